@@ -1,0 +1,103 @@
+export const MATERIAL_TOPICS = [
+  'results',
+  'dividend',
+  'capital',
+  'deal',
+  'halt',
+  'ipo',
+  'assembly',
+  'rate',
+] as const;
+export const TOPICS = [
+  ...MATERIAL_TOPICS,
+  'company',
+  'routine',
+  'debt',
+  'market',
+  'tip',
+  'off_topic',
+] as const;
+export type MaterialTopic = (typeof MATERIAL_TOPICS)[number];
+export type Topic = (typeof TOPICS)[number];
+
+/** `official`: a filing, the regulator or the central bank. `reported`: press only. `denied`: the company denied it. */
+export const STANDINGS = ['official', 'reported', 'denied'] as const;
+export type Standing = (typeof STANDINGS)[number];
+
+/** How far a matter has progressed. `intended` is talks, a study or a plan; `declared` is final, with its dates. */
+export const STAGES = [
+  'unstated',
+  'intended',
+  'proposed',
+  'approved',
+  'declared',
+  'completed',
+  'postponed',
+  'cancelled',
+  'denial',
+  'correction',
+] as const;
+export type Stage = (typeof STAGES)[number];
+
+export const EVENT_STATUSES = ['pending', 'published', 'hidden'] as const;
+export type EventStatus = (typeof EVENT_STATUSES)[number];
+
+export const EVENT_KINDS = ['disclosure', 'earnings', 'dividend', 'news', 'rate', 'ipo', 'agm'] as const;
+export type EventKind = (typeof EVENT_KINDS)[number];
+
+export const MIN_IMPORTANCE = 1;
+export const DEFAULT_FEED_IMPORTANCE = 2;
+export const EXPLAINED_IMPORTANCE = 3;
+export const HIGH_IMPORTANCE = 4;
+export const MAX_IMPORTANCE = 5;
+
+/** The terms that an importance score is the sum of. */
+export const IMPORTANCE_REASON_CODES = [
+  // Weights: an event has exactly one.
+  'tender_offer',
+  'delisting',
+  'rate_decision',
+  'suspension',
+  'dated_capital_change',
+  'results',
+  'dividend',
+  'capital_change',
+  'deal',
+  'ipo',
+  'resumption',
+  'assembly',
+  'price_limit_pause',
+  'substantive_filing',
+  'routine_filing',
+  'debt_filing',
+  'press_report',
+  'editor',
+  // Additions.
+  'profit_change',
+  'profit_swing',
+  'dividend_yield',
+  'rate_change',
+  'breadth',
+  'material_topic',
+] as const;
+export type ImportanceReasonCode = (typeof IMPORTANCE_REASON_CODES)[number];
+
+const KIND_BY_TOPIC: Partial<Record<Topic, EventKind>> = {
+  results: 'earnings',
+  dividend: 'dividend',
+  rate: 'rate',
+  ipo: 'ipo',
+  assembly: 'agm',
+};
+
+export function getEventKind(topic: Topic, standing: Standing): EventKind {
+  return KIND_BY_TOPIC[topic] ?? (standing === 'official' ? 'disclosure' : 'news');
+}
+
+export function isMaterialTopic(topic: Topic): topic is MaterialTopic {
+  return (MATERIAL_TOPICS as readonly Topic[]).includes(topic);
+}
+
+export function isPublishableTopic(topic: Topic): boolean {
+  return topic !== 'tip' && topic !== 'off_topic';
+}

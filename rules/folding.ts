@@ -1,0 +1,39 @@
+const LETTER_VARIANTS: Record<string, string> = {
+  ٱ: 'ا',
+  ى: 'ي',
+  ی: 'ي',
+  ة: 'ه',
+  ک: 'ك',
+  ڤ: 'ف',
+  چ: 'ج',
+  پ: 'ب',
+};
+const NUMBER_SIGNS: Record<string, string> = { '٫': '.', '٬': ',', '٪': '%' };
+
+/** Converts Arabic-Indic and Persian digits, separators and the percent sign to ASCII. */
+export function normalizeDigits(text: string): string {
+  // Both digit blocks start at a multiple of 16, so the low four bits are the digit's value.
+  return text.replace(
+    /[٠-٩۰-۹٫٬٪]/g,
+    (character) => NUMBER_SIGNS[character] ?? String(character.charCodeAt(0) % 16),
+  );
+}
+
+/**
+ * Maps spelling variants to one form, for matching and never for display: letter case, hamza,
+ * alef maqsura, ta marbuta, diacritics, tatweel, bidi controls, digits and whitespace runs.
+ */
+export function foldText(text: string): string {
+  // NFKD splits a hamza from its carrier letter, so removing marks also folds أ, إ, آ, ؤ and ئ.
+  return normalizeDigits(text.replace(/\p{M}/gu, '').normalize('NFKD'))
+    .replace(/[\p{M}\p{Cf}ـ]/gu, '')
+    .replace(/[ٱىیةکڤچپ]/g, (letter) => LETTER_VARIANTS[letter] ?? letter)
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** Splits `text` into folded words and numbers. A decimal number is one token. */
+export function tokenizeText(text: string): string[] {
+  return foldText(text).match(/\d+(?:[.,]\d+)*|\p{L}+/gu) ?? [];
+}

@@ -1,0 +1,18 @@
+import { DateTime } from 'luxon';
+
+export const MARKET_TIME_ZONE = 'Africa/Cairo';
+
+/** A calendar day as `YYYY-MM-DD`. */
+export type IsoDate = string;
+
+/** A wall-clock time as `HH:mm`. */
+export type IsoTime = string;
+
+export function toMarketTime(instant: Date): DateTime {
+  return DateTime.fromJSDate(instant, { zone: MARKET_TIME_ZONE }).setLocale('en-US');
+}
+
+/** Returns the Cairo calendar day that contains `instant`. */
+export function getMarketDay(instant: Date): IsoDate {
+  return toMarketTime(instant).toFormat('yyyy-MM-dd');
+}

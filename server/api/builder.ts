@@ -1,0 +1,46 @@
+import { LANGUAGES } from '@egx/rules/language';
+import type { IsoDate } from '@egx/rules/market-time';
+import SchemaBuilder from '@pothos/core';
+import { DateTime } from 'luxon';
+import type { PubSub } from 'mercurius';
+import type { Runtime } from '../runtime';
+import { ApiError } from './errors';
+
+export interface RequestContext {
+  runtime: Runtime;
+  /** Added by Mercurius. */
+  pubsub: PubSub;
+}
+
+export const builder = new SchemaBuilder<{
+  Context: RequestContext;
+  DefaultFieldNullability: false;
+  Scalars: {
+    ID: { Input: string; Output: string };
+    Date: { Input: IsoDate; Output: IsoDate };
+    DateTime: { Input: Date; Output: Date };
+  };
+}>({ defaultFieldNullability: false });
+
+builder.queryType({});
+builder.subscriptionType({});
+
+builder.scalarType('Date', {
+  description: 'A Cairo calendar day as YYYY-MM-DD.',
+  serialize: (day) => day,
+  parseValue: (value) => parseIsoValue(value).toISODate(),
+});
+
+builder.scalarType('DateTime', {
+  description: 'An ISO 8601 timestamp.',
+  serialize: (instant) => instant.toISOString(),
+  parseValue: (value) => parseIsoValue(value).toJSDate(),
+});
+
+export const LanguageEnum = builder.enumType('Language', { values: LANGUAGES });
+
+function parseIsoValue(value: unknown): DateTime<true> {
+  const dateTime = DateTime.fromISO(typeof value === 'string' ? value : '', { setZone: true });
+  if (!dateTime.isValid) throw new ApiError('INVALID_INPUT', 'Expected an ISO 8601 value');
+  return dateTime;
+}

@@ -1,0 +1,37 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import mercurius from 'mercurius';
+import { forwardPublishedEvents } from '../events/api/subscription';
+import type { Runtime } from '../runtime';
+import { maskUnexpectedError } from './errors';
+import { schema } from './schema';
+
+const MAX_REQUEST_BYTES = 64 * 1024;
+const PREFLIGHT_MAX_AGE_SECONDS = 7200;
+
+export async function createHttpServer(runtime: Runtime): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = runtime.log;
+  const http = Fastify({
+    loggerInstance,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_REQUEST_BYTES,
+  });
+  // Any origin is allowed: the API uses no cookies, so another site gains nothing from the user's browser.
+  await http.register(cors, { maxAge: PREFLIGHT_MAX_AGE_SECONDS });
+  await http.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await http.register(mercurius, {
+    schema,
+    jit: 1,
+    context: () => ({ runtime }),
+    subscription: { context: () => ({ runtime }) },
+    errorFormatter: (result, context) =>
+      mercurius.defaultErrorFormatter(
+        { ...result, errors: result.errors.map((error) => maskUnexpectedError(error, http.log)) },
+        context,
+      ),
+  });
+  forwardPublishedEvents(runtime, http.graphql.pubsub);
+  http.get('/healthz', () => ({ status: 'ok' }));
+  return http;
+}

@@ -1,0 +1,8 @@
+import '../events/api/event';
+import '../events/api/feed';
+import '../events/api/subscription';
+import '../market/api';
+import { builder } from './builder';
+
+/** Each import above registers its subject's types and fields on `builder`. */
+export const schema = builder.toSchema();

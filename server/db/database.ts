@@ -1,0 +1,35 @@
+import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction as KyselyTransaction } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { Tables } from './tables';
+
+export type Database = Kysely<Tables>;
+export type Transaction = KyselyTransaction<Tables>;
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+export function createPool(databaseUrl: string, poolSize: number, log: Logger): pg.Pool {
+  const types = new pg.TypeOverrides();
+  // By default pg parses `date` as local midnight, which shifts the day in other time zones.
+  types.setTypeParser(pg.types.builtins.DATE, (value) => value);
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: poolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    types,
+  });
+  // An `error` event without a listener terminates the process. The pool only listens to idle clients.
+  const logConnectionError = (err: Error): void => log.warn({ err }, 'database connection lost');
+  pool.on('error', logConnectionError);
+  pool.on('acquire', (client) => client.on('error', logConnectionError));
+  pool.on('release', (_error, client) => client.off('error', logConnectionError));
+  return pool;
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}

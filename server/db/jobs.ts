@@ -1,0 +1,148 @@
+import { EventEmitter } from 'node:events';
+import { MARKET_TIME_ZONE } from '@egx/rules/market-time';
+import { CompiledQuery } from 'kysely';
+import type pg from 'pg';
+import PgBoss from 'pg-boss';
+import type { Logger } from 'pino';
+import { waitForTimeout } from '../timers';
+import type { Database } from './database';
+import { sendNotifications, type NotificationListener } from './notifications';
+
+/** Only delayed and retried jobs depend on polling; a new job wakes the workers through NOTIFY. */
+const POLL_INTERVAL_MS = 1000;
+/** Bounds how long a job of a crashed process stays active past its timeout. */
+const MAINTENANCE_INTERVAL_SECONDS = 5;
+
+/** Jobs run at least once, so `handleJobs` must be idempotent. */
+export interface Queue<Payload extends object, Context> {
+  name: string;
+  batchSize: number;
+  /** Workers per process. */
+  concurrency: number;
+  /** An active job older than this is assumed to have lost its process, and is retried. */
+  timeoutSeconds: number;
+  /** Retries back off exponentially from one second. */
+  retryLimit: number;
+  /** A cron expression in Cairo time that enqueues an empty payload, once across all processes. */
+  schedule?: string;
+  handleJobs(context: Context, payloads: Payload[]): Promise<void>;
+}
+
+export interface EnqueueOptions {
+  /** A higher value runs first. */
+  priority?: number;
+  delaySeconds?: number;
+}
+
+export interface JobQueue {
+  /** Inserts through `db`, so the jobs commit or roll back with the caller's transaction. */
+  enqueueJobs<Payload extends object>(
+    db: Database,
+    queue: Queue<Payload, never>,
+    payloads: Payload[],
+    options?: EnqueueOptions,
+  ): Promise<void>;
+  startWorkers<Context>(queues: Queue<never, Context>[], context: Context): Promise<void>;
+  /** Counts waiting, retrying and active jobs. */
+  countPendingJobs(queueName: string): Promise<number>;
+  /** Waits for active jobs to finish. */
+  stop(): Promise<void>;
+}
+
+export async function startJobQueue(
+  pool: pg.Pool,
+  listener: NotificationListener,
+  log: Logger,
+): Promise<JobQueue> {
+  const boss = new PgBoss({
+    db: { executeSql: (text, values) => pool.query(text, values) },
+    maintenanceIntervalSeconds: MAINTENANCE_INTERVAL_SECONDS,
+  });
+  boss.on('error', (err) => log.warn({ err }, 'job maintenance failed'));
+  await boss.start();
+
+  const wakeups = new EventEmitter().setMaxListeners(0);
+  listener.onNotification('job_queued', (queueName) => wakeups.emit(queueName));
+  const workers: Promise<void>[] = [];
+  let isStopping = false;
+
+  // Replaces `boss.work`, which sleeps between batches and leaves `complete` unawaited, so that a lost
+  // connection is an unhandled rejection.
+  async function runWorker<Context>(queue: Queue<never, Context>, context: Context): Promise<void> {
+    let wakeup = new AbortController();
+    wakeups.on(queue.name, () => wakeup.abort());
+    while (!isStopping) {
+      wakeup = new AbortController();
+      const jobs = await boss.fetch<never>(queue.name, { batchSize: queue.batchSize });
+      if (jobs.length === 0) {
+        await waitForTimeout(POLL_INTERVAL_MS, wakeup.signal);
+        continue;
+      }
+      await processJobs(queue, context, jobs).catch((err: unknown) =>
+        log.warn({ err, queue: queue.name }, 'job state not saved; the job is retried after its timeout'),
+      );
+    }
+  }
+
+  async function processJobs<Context>(
+    queue: Queue<never, Context>,
+    context: Context,
+    jobs: PgBoss.Job<never>[],
+  ): Promise<void> {
+    const jobIds = jobs.map((job) => job.id);
+    const payloads = jobs.map((job) => job.data);
+    try {
+      await queue.handleJobs(context, payloads);
+    } catch (err) {
+      if (jobs.length === 1) {
+        log.error({ err, queue: queue.name }, 'job failed');
+        await boss.fail(queue.name, jobIds);
+      } else {
+        // Runs the jobs one by one, so that a failing payload does not block the rest of its batch.
+        for (const job of jobs) await processJobs(queue, context, [job]);
+      }
+      return;
+    }
+    // Deleted instead of completed: pg-boss would archive the payload for a week.
+    await boss.deleteJob(queue.name, jobIds);
+  }
+
+  return {
+    async enqueueJobs(db, queue, payloads, { priority = 0, delaySeconds = 0 } = {}) {
+      if (payloads.length === 0) return;
+      const jobs = payloads.map((data) => ({
+        name: queue.name,
+        data,
+        priority,
+        startAfter: String(delaySeconds),
+        expireInSeconds: queue.timeoutSeconds,
+        retryLimit: queue.retryLimit,
+        retryBackoff: true,
+      }));
+      await boss.insert(jobs, {
+        db: { executeSql: (text, values) => db.executeQuery(CompiledQuery.raw(text, values)) },
+      });
+      await sendNotifications(db, 'job_queued', [queue.name]);
+    },
+
+    async startWorkers(queues, context) {
+      // pg-boss silently drops a job whose queue does not exist, so all queues exist before any worker runs.
+      for (const { name, schedule } of queues) {
+        await boss.createQueue(name);
+        if (schedule) await boss.schedule(name, schedule, {}, { tz: MARKET_TIME_ZONE });
+      }
+      for (const queue of queues) {
+        workers.push(...Array.from({ length: queue.concurrency }, () => runWorker(queue, context)));
+      }
+    },
+
+    countPendingJobs: (queueName) => boss.getQueueSize(queueName, { before: 'completed' }),
+
+    async stop() {
+      isStopping = true;
+      for (const queueName of wakeups.eventNames()) wakeups.emit(queueName);
+      await Promise.all(workers);
+      await boss.stop({ graceful: false });
+    },
+  };
+}

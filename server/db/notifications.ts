@@ -1,0 +1,61 @@
+import { EventEmitter } from 'node:events';
+import { sql } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { Database } from './database';
+
+const CHANNELS = ['job_queued', 'event_published', 'companies_changed'] as const;
+type Channel = (typeof CHANNELS)[number];
+
+const RECONNECT_DELAY_MS = 500;
+
+export interface NotificationListener {
+  onNotification(channel: Channel, handler: (payload: string) => unknown): void;
+  /** PostgreSQL drops notifications while the connection is down, so caches reload here. */
+  onReconnect(handler: () => unknown): void;
+  close(): Promise<void>;
+}
+
+/** Sends one notification per payload to every server process. In a transaction, it is sent on commit. */
+export async function sendNotifications(db: Database, channel: Channel, payloads: string[]): Promise<void> {
+  if (payloads.length === 0) return;
+  await sql`select pg_notify(${channel}, payload) from unnest(${payloads}::text[]) as payload`.execute(db);
+}
+
+export async function startNotificationListener(
+  databaseUrl: string,
+  log: Logger,
+): Promise<NotificationListener> {
+  const emitter = new EventEmitter({ captureRejections: true });
+  emitter.on('error', (err: unknown) => log.error({ err }, 'notification handler failed'));
+  let client: pg.Client | undefined;
+  let reconnectTimer: NodeJS.Timeout | undefined;
+  let isClosed = false;
+
+  async function openConnection(): Promise<void> {
+    client = new pg.Client({ connectionString: databaseUrl, keepAlive: true });
+    client.on('error', (err) => log.warn({ err }, 'LISTEN connection lost'));
+    client.on('notification', ({ channel, payload }) => emitter.emit(channel, payload));
+    await client.connect();
+    await client.query(CHANNELS.map((channel) => `listen ${channel}`).join(';'));
+    client.once('end', scheduleReconnect);
+  }
+
+  function scheduleReconnect(): void {
+    if (isClosed) return;
+    reconnectTimer = setTimeout(() => {
+      openConnection().then(() => emitter.emit('reconnect'), scheduleReconnect);
+    }, RECONNECT_DELAY_MS);
+  }
+
+  await openConnection();
+  return {
+    onNotification: (channel, handler) => void emitter.on(channel, handler),
+    onReconnect: (handler) => void emitter.on('reconnect', handler),
+    async close() {
+      isClosed = true;
+      clearTimeout(reconnectTimer);
+      await client?.end();
+    },
+  };
+}

@@ -1,0 +1,140 @@
+import type { Topic } from '@egx/rules/events';
+import { builder } from '../../api/builder';
+import type {
+  AssemblyFacts,
+  CapitalFacts,
+  DividendFacts,
+  DividendInstalment,
+  EntitlementDates,
+  IpoFacts,
+  OfferTerms,
+  Period,
+  RateFacts,
+  ResultsFacts,
+} from '../../reading/facts';
+import type { Reading } from '../../reading/reading';
+
+const NULLABLE = { nullable: true } as const;
+const NULLABLE_DATE = { type: 'Date', nullable: true } as const;
+
+const BasisEnum = builder.enumType('ResultsBasis', { values: ['consolidated', 'standalone'] as const });
+const CapitalActionEnum = builder.enumType('CapitalAction', {
+  values: ['bonus', 'rights', 'split', 'increase', 'decrease'] as const,
+});
+const AssemblyTypeEnum = builder.enumType('AssemblyType', {
+  values: ['ordinary', 'extraordinary', 'both'] as const,
+});
+const RateDecisionEnum = builder.enumType('RateDecision', {
+  values: ['raised', 'cut', 'unchanged'] as const,
+});
+
+const PeriodType = builder.objectRef<Period>('Period').implement({
+  fields: (t) => ({
+    start: t.expose('start', NULLABLE_DATE),
+    end: t.expose('end', NULLABLE_DATE),
+    monthCount: t.exposeInt('monthCount', NULLABLE),
+  }),
+});
+
+const EntitlementDatesType = builder.interfaceRef<EntitlementDates>('EntitlementDates').implement({
+  fields: (t) => ({
+    cutOffDate: t.expose('cutOffDate', NULLABLE_DATE),
+    exDate: t.expose('exDate', NULLABLE_DATE),
+    paymentDate: t.expose('paymentDate', NULLABLE_DATE),
+  }),
+});
+
+const OfferTermsType = builder.interfaceRef<OfferTerms>('OfferTerms').implement({
+  fields: (t) => ({
+    pricePerShare: t.exposeFloat('pricePerShare', NULLABLE),
+    currency: t.exposeString('currency', NULLABLE),
+    subscriptionStart: t.expose('subscriptionStart', NULLABLE_DATE),
+    subscriptionEnd: t.expose('subscriptionEnd', NULLABLE_DATE),
+  }),
+});
+
+const ResultsFactsType = builder.objectRef<ResultsFacts>('ResultsFacts');
+ResultsFactsType.implement({
+  fields: (t) => ({
+    basis: t.expose('basis', { type: BasisEnum, nullable: true }),
+    period: t.expose('period', { type: PeriodType, nullable: true }),
+    priorPeriod: t.expose('priorPeriod', { type: PeriodType, nullable: true }),
+    currency: t.exposeString('currency', NULLABLE),
+    netProfit: t.exposeFloat('netProfit', NULLABLE),
+    priorNetProfit: t.exposeFloat('priorNetProfit', NULLABLE),
+    standalone: t.expose('standalone', { type: ResultsFactsType, nullable: true }),
+  }),
+});
+
+const DividendInstalmentType = builder.objectRef<DividendInstalment>('DividendInstalment').implement({
+  interfaces: [EntitlementDatesType],
+  fields: (t) => ({ perShare: t.exposeFloat('perShare') }),
+});
+
+const DividendFactsType = builder.objectRef<DividendFacts>('DividendFacts').implement({
+  interfaces: [EntitlementDatesType],
+  fields: (t) => ({
+    perShare: t.exposeFloat('perShare', NULLABLE),
+    currency: t.exposeString('currency', NULLABLE),
+    instalments: t.field({ type: [DividendInstalmentType], resolve: (facts) => facts.instalments ?? [] }),
+  }),
+});
+
+const CapitalFactsType = builder.objectRef<CapitalFacts>('CapitalFacts').implement({
+  interfaces: [EntitlementDatesType, OfferTermsType],
+  fields: (t) => ({
+    action: t.expose('action', { type: CapitalActionEnum, nullable: true }),
+    shareRatio: t.exposeFloat('shareRatio', NULLABLE),
+  }),
+});
+
+const IpoFactsType = builder.objectRef<IpoFacts>('IpoFacts').implement({
+  interfaces: [OfferTermsType],
+  fields: (t) => ({ stakePercent: t.exposeFloat('stakePercent', NULLABLE) }),
+});
+
+const AssemblyFactsType = builder.objectRef<AssemblyFacts>('AssemblyFacts').implement({
+  fields: (t) => ({
+    type: t.expose('type', { type: AssemblyTypeEnum, nullable: true }),
+    date: t.expose('date', NULLABLE_DATE),
+    time: t.exposeString('time', { nullable: true, description: 'Cairo time as HH:mm.' }),
+  }),
+});
+
+const RateFactsType = builder.objectRef<RateFacts>('RateFacts').implement({
+  fields: (t) => ({
+    decision: t.expose('decision', { type: RateDecisionEnum, nullable: true }),
+    changeBasisPoints: t.exposeFloat('changeBasisPoints', NULLABLE),
+    depositRatePercent: t.exposeFloat('depositRatePercent', NULLABLE),
+    lendingRatePercent: t.exposeFloat('lendingRatePercent', NULLABLE),
+  }),
+});
+
+const TYPE_NAME_BY_TOPIC: Partial<Record<Topic, string>> = {
+  results: ResultsFactsType.name,
+  dividend: DividendFactsType.name,
+  capital: CapitalFactsType.name,
+  ipo: IpoFactsType.name,
+  assembly: AssemblyFactsType.name,
+  rate: RateFactsType.name,
+};
+
+export const EventFactsType = builder.unionType('EventFacts', {
+  description: 'Amounts are in whole currency units, and a loss is negative.',
+  types: [
+    ResultsFactsType,
+    DividendFactsType,
+    CapitalFactsType,
+    IpoFactsType,
+    AssemblyFactsType,
+    RateFactsType,
+  ],
+});
+
+type EventFacts = typeof EventFactsType.$inferType & { __typename: string };
+
+/** Returns null for a topic whose facts are only shown as text. */
+export function toEventFacts({ topic, facts }: Reading): EventFacts | null {
+  const typeName = TYPE_NAME_BY_TOPIC[topic];
+  return typeName ? { ...facts, __typename: typeName } : null;
+}

@@ -1,0 +1,75 @@
+import type { ImportanceReasonCode, Standing } from '@egx/rules/events';
+import type { Localized } from '@egx/rules/language';
+import type { Company } from '../market/company';
+import type { Quote } from '../market/quote';
+import type { Reading } from '../reading/reading';
+import type { SourceItem } from '../sources/source-item';
+
+/** A stored source item with its reading. */
+export interface StoredItem extends SourceItem {
+  id: string;
+  reading: Reading;
+  /** Null for a tip or an off-topic item, and until the item is joined. */
+  eventId: string | null;
+  /** True for an item that must not trigger an alert. */
+  isBackfill: boolean;
+}
+
+/** Why an event is in the review queue. Only `advice` keeps it from being published. */
+export type FlagReason = 'advice' | 'implausible_figures' | 'impossible_date';
+
+/** One term of the importance score, as the detail screen lists it. */
+export interface ImportanceReason {
+  code: ImportanceReasonCode;
+  points: number;
+}
+
+/** What scoring and wording know of an event. */
+export interface EventSubject {
+  /** The merged reading of `items`, without any figure that failed the plausibility check. */
+  reading: Reading;
+  standing: Standing;
+  /** The companies of `reading.companyIds`, in the same order. */
+  companies: Company[];
+  /** Oldest first. */
+  items: StoredItem[];
+  /** The latest delayed quote of the first company. */
+  quote: Quote | null;
+}
+
+/** Writes "why it matters". `startServer` takes one, so a different writer can replace the default. */
+export type Explainer = (subject: EventSubject) => Localized<string | null>;
+
+/** A text that exists in one language only is null in the other. */
+export interface EventText {
+  title: Localized<string | null>;
+  summary: Localized<string | null>;
+  why: Localized<string | null>;
+}
+
+/** The input of `deriveEvent`. */
+export interface EventInputs {
+  /** Oldest first, and never empty. */
+  items: StoredItem[];
+  /** Every company that an item names. */
+  companies: Company[];
+  /** The latest delayed quotes, by company id. */
+  quotes: ReadonlyMap<string, Quote>;
+  /** The currencies of the company's results filings outside this event, newest first. */
+  priorFilingCurrencies: string[];
+  /** True when a denial in the event's thread answers it. */
+  isDenied: boolean;
+}
+
+/** The output of `deriveEvent`: every column of an event that follows from its items. */
+export interface DerivedEvent {
+  reading: Reading;
+  standing: Standing;
+  importance: number;
+  importanceReasons: ImportanceReason[];
+  /** The `publishedAt` of the item that last raised `importance`. */
+  rankedAt: Date;
+  sourceCount: number;
+  text: EventText;
+  flagReasons: FlagReason[];
+}

@@ -1,0 +1,60 @@
+import { sortBy } from 'es-toolkit';
+import type { Queue } from '../db/jobs';
+import { registerCompany } from '../market/companies';
+import type { CompanyDirectory } from '../market/company';
+import { readUnregisteredIssuer } from '../reading/issuer';
+import { readItem } from '../reading/read-item';
+import type { Runtime } from '../runtime';
+import type { SourceItem } from '../sources/source-item';
+import { joinItem } from './joining/join-item';
+import { scoreQueue } from './score';
+import { runEventTransaction } from './write-lock';
+
+/** Reads stored items and joins each to an event. */
+export const ingestQueue: Queue<{ itemIds: string[] }, Runtime> = {
+  name: 'ingest',
+  batchSize: 1,
+  concurrency: 1,
+  timeoutSeconds: 30,
+  retryLimit: 12,
+  async handleJobs(runtime, payloads) {
+    const itemIds = payloads.flatMap((payload) => payload.itemIds);
+    try {
+      await ingestItems(runtime, itemIds);
+    } catch (error) {
+      if (itemIds.length === 1) throw error;
+      // One job per item, so that an item that throws does not block the others.
+      const singleItemPayloads = itemIds.map((itemId) => ({ itemIds: [itemId] }));
+      await runtime.jobs.enqueueJobs(runtime.db, ingestQueue, singleItemPayloads);
+    }
+  },
+};
+
+async function ingestItems(runtime: Runtime, itemIds: string[]): Promise<void> {
+  const itemQuery = runtime.db.selectFrom('sourceItems').selectAll().where('id', 'in', itemIds);
+  const directory = await registerIssuers(runtime, await itemQuery.execute());
+
+  await runEventTransaction(runtime.db, async (transaction) => {
+    // Selected again under the lock: another worker may have joined an item, or a poll edited it.
+    const { rows: items } = await transaction.executeQuery(itemQuery);
+    const changedEventIds = new Set<string>();
+    for (const item of sortBy(items, [({ id }) => itemIds.indexOf(id)])) {
+      const storedItem = { ...item, reading: readItem(item, directory) };
+      for (const eventId of await joinItem(transaction, storedItem, directory, runtime.now()))
+        changedEventIds.add(eventId);
+    }
+    const payloads = [...changedEventIds].map((eventId) => ({ eventId }));
+    await runtime.jobs.enqueueJobs(transaction, scoreQueue, payloads);
+  });
+}
+
+async function registerIssuers({ db, companies }: Runtime, items: SourceItem[]): Promise<CompanyDirectory> {
+  let directory = companies.getDirectory();
+  for (const item of items) {
+    const issuer = readUnregisteredIssuer(item, directory);
+    if (!issuer) continue;
+    await registerCompany(db, issuer);
+    directory = await companies.reloadDirectory();
+  }
+  return directory;
+}

@@ -1,0 +1,76 @@
+import { groupBy, uniq } from 'es-toolkit';
+import { sql, type NotNull } from 'kysely';
+import type { Transaction } from '../db/database';
+import { listCompanies } from '../market/company';
+import { loadCompanyDirectory } from '../market/company-cache';
+import { findDelayedQuotes } from '../market/quotes';
+import type { Runtime } from '../runtime';
+import type { EventInputs, StoredItem } from './event';
+import type { EventRow } from './tables';
+
+const PRIOR_FILING_COUNT = 8;
+
+/** Loads what `deriveEvent` needs, by event id. An event without items (a merged one) has no entry. */
+export async function loadEventInputs(
+  transaction: Transaction,
+  runtime: Runtime,
+  events: EventRow[],
+): Promise<Map<string, EventInputs>> {
+  const allItems = await transaction
+    .selectFrom('sourceItems')
+    .selectAll()
+    .where(
+      'eventId',
+      'in',
+      events.map((event) => event.id),
+    )
+    .orderBy('publishedAt')
+    .orderBy('sourceId')
+    .orderBy('lang')
+    .$narrowType<{ eventId: NotNull; reading: NotNull }>()
+    .execute();
+  const companyIds = listCompanyIds(allItems);
+  const quotes = await findDelayedQuotes(transaction, companyIds, runtime.now());
+
+  let directory = runtime.companies.getDirectory();
+  // Another process may have registered a company before its notification reached this one.
+  if (companyIds.some((companyId) => !directory.findById(companyId)))
+    directory = await loadCompanyDirectory(transaction);
+
+  const itemsByEventId = groupBy(allItems, (item) => item.eventId);
+  const inputsByEventId = new Map<string, EventInputs>();
+  for (const event of events) {
+    const items = itemsByEventId[event.id];
+    if (!items) continue;
+    inputsByEventId.set(event.id, {
+      items,
+      companies: listCompanies(directory, listCompanyIds(items)),
+      quotes,
+      priorFilingCurrencies: await listPriorFilingCurrencies(transaction, event.id, items),
+      isDenied: event.deniedBy !== null,
+    });
+  }
+  return inputsByEventId;
+}
+
+function listCompanyIds(items: StoredItem[]): string[] {
+  return uniq(items.flatMap((item) => item.reading.companyIds));
+}
+
+async function listPriorFilingCurrencies(
+  transaction: Transaction,
+  eventId: string,
+  items: StoredItem[],
+): Promise<string[]> {
+  const companyId = items.find((item) => item.reading.topic === 'results')?.reading.companyIds[0];
+  if (!companyId) return [];
+  const { rows } = await sql<{ currency: string | null }>`
+    select reading #>> '{facts,currency}' as currency
+    from source_items
+    where kind <> 'news' and reading ->> 'topic' = 'results'
+      and reading #>> '{companyIds,0}' = ${companyId} and event_id <> ${eventId}
+    order by published_at desc
+    limit ${PRIOR_FILING_COUNT}
+  `.execute(transaction);
+  return rows.flatMap((row) => row.currency ?? []);
+}

@@ -1,0 +1,22 @@
+import type { Transaction } from '../db/database';
+import { sendNotifications } from '../db/notifications';
+import type { StoredItem } from './event';
+import { updateFeedEntries } from './feed-entries';
+import type { EventRow } from './tables';
+
+export interface EventChange {
+  previous: EventRow;
+  current: EventRow;
+  items: StoredItem[];
+}
+
+/** Applies everything that follows from saved events, in the transaction that saved them. */
+export async function publishChanges(transaction: Transaction, changes: EventChange[]): Promise<void> {
+  const publishedChanges = changes.filter(({ current }) => current.status === 'published');
+  await updateFeedEntries(transaction, publishedChanges);
+  await sendNotifications(
+    transaction,
+    'event_published',
+    publishedChanges.map(({ current }) => current.id),
+  );
+}

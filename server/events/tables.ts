@@ -1,0 +1,47 @@
+import type { EventKind, EventStatus, Standing } from '@egx/rules/events';
+import type { IsoDate } from '@egx/rules/market-time';
+import type { Generated, JSONColumnType, Selectable } from 'kysely';
+import type { Reading } from '../reading/reading';
+import type { FlagReason, ImportanceReason } from './event';
+
+interface EventTable {
+  id: Generated<string>;
+  status: Generated<EventStatus>;
+  reading: JSONColumnType<Reading>;
+  standing: Standing;
+  importance: Generated<number>;
+  importanceReasons: JSONColumnType<ImportanceReason[], string | undefined>;
+  sourceCount: Generated<number>;
+  titleAr: string | null;
+  titleEn: string | null;
+  summaryAr: string | null;
+  summaryEn: string | null;
+  whyAr: string | null;
+  whyEn: string | null;
+  flagReasons: Generated<FlagReason[]>;
+  threadId: string | null;
+  deniedBy: string | null;
+  mergedInto: string | null;
+  firstSeenAt: Date;
+  rankedAt: Date;
+  scoredAt: Date | null;
+  publishedAt: Date | null;
+}
+
+interface FeedEntryTable {
+  id: Generated<number>;
+  eventId: string;
+  supersededBy: number | null;
+  day: IsoDate;
+  importance: number;
+  rankedAt: Date;
+  kind: EventKind;
+  companyIds: string[];
+}
+
+export type EventRow = Selectable<EventTable>;
+
+export interface EventTables {
+  events: EventTable;
+  feedEntries: FeedEntryTable;
+}

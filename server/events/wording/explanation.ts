@@ -1,0 +1,3 @@
+import type { Explainer } from '../event';
+
+export const composeExplanation: Explainer = () => ({ ar: null, en: null });

@@ -1,0 +1,8 @@
+export interface Quote {
+  companyId: string;
+  last: number;
+  changePct: number;
+  currency: string;
+  marketValue: number | null;
+  asOf: Date;
+}

@@ -1,0 +1,48 @@
+import { MINUTE_MS } from '@egx/rules/durations';
+import { QUOTE_DELAY_MINUTES } from '@egx/rules/limits';
+import { chunk } from 'es-toolkit';
+import type { Database } from '../db/database';
+import type { Quote } from './quote';
+
+/** Keeps one statement below PostgreSQL's limit of 65,535 parameters. */
+const INSERT_BATCH_SIZE = 2000;
+
+export async function storeQuotes(db: Database, quotes: Quote[]): Promise<void> {
+  for (const batch of chunk(quotes, INSERT_BATCH_SIZE)) {
+    await db
+      .insertInto('quotes')
+      .values(batch)
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
+}
+
+/** The newest `asOf` that exchange rules allow at `now`. Every query on `quotes` applies it. */
+export function getQuoteCutoff(now: Date): Date {
+  return new Date(now.getTime() - QUOTE_DELAY_MINUTES * MINUTE_MS);
+}
+
+/** Returns each company's latest quote that is at least 15 minutes old, by company id. */
+export async function findDelayedQuotes(
+  db: Database,
+  companyIds: readonly string[],
+  now: Date,
+): Promise<Map<string, Quote>> {
+  if (companyIds.length === 0) return new Map();
+  const quotes = await db
+    .selectFrom('companies')
+    .where('companies.id', 'in', companyIds)
+    .crossJoinLateral((query) =>
+      query
+        .selectFrom('quotes')
+        .selectAll('quotes')
+        .whereRef('companyId', '=', 'companies.id')
+        .where('asOf', '<=', getQuoteCutoff(now))
+        .orderBy('asOf', 'desc')
+        .limit(1)
+        .as('quote'),
+    )
+    .selectAll('quote')
+    .execute();
+  return new Map(quotes.map((quote) => [quote.companyId, quote]));
+}

@@ -1,0 +1,103 @@
+import type { IsoDate, IsoTime } from '@egx/rules/market-time';
+
+// Every field is optional: an absent field means that the source did not state it.
+// Amounts are in whole currency units, a loss is negative and `currency` is an ISO 4217 code.
+
+export interface Period {
+  start?: IsoDate;
+  end?: IsoDate;
+  monthCount?: number;
+}
+
+export interface ResultsFigures {
+  basis?: 'consolidated' | 'standalone';
+  period?: Period;
+  priorPeriod?: Period;
+  currency?: string;
+  netProfit?: number;
+  priorNetProfit?: number;
+  revenue?: number;
+  /** The signed profit change as the source words it; filings leave it to be computed. */
+  statedChangePercent?: number;
+}
+
+export interface ResultsFacts extends ResultsFigures {
+  /** Set on an event that has both bases; the top-level figures are then the consolidated ones. */
+  standalone?: ResultsFigures;
+}
+
+export interface EntitlementDates {
+  /** The last session in which the share carries the entitlement. */
+  cutOffDate?: IsoDate;
+  exDate?: IsoDate;
+  paymentDate?: IsoDate;
+}
+
+export interface DividendInstalment extends EntitlementDates {
+  perShare: number;
+}
+
+export interface DividendFacts extends EntitlementDates {
+  /** The total of all instalments. */
+  perShare?: number;
+  currency?: string;
+  instalments?: DividendInstalment[];
+}
+
+export interface OfferTerms {
+  pricePerShare?: number;
+  currency?: string;
+  subscriptionStart?: IsoDate;
+  subscriptionEnd?: IsoDate;
+}
+
+export interface CapitalFacts extends EntitlementDates, OfferTerms {
+  action?: 'bonus' | 'rights' | 'split' | 'increase' | 'decrease';
+  /** Bonus and rights: new shares per share held. Split: shares after per share before. */
+  shareRatio?: number;
+  oldCapital?: number;
+  newCapital?: number;
+}
+
+export interface DealFacts {
+  action?: 'tender_offer' | 'acquisition' | 'merger' | 'stake_sale';
+  pricePerShare?: number;
+  value?: number;
+  currency?: string;
+  stakePercent?: number;
+}
+
+export interface HaltFacts {
+  action?: 'suspension' | 'resumption' | 'delisting' | 'price_limit_pause';
+  date?: IsoDate;
+  time?: IsoTime;
+}
+
+export interface IpoFacts extends OfferTerms {
+  stakePercent?: number;
+}
+
+export interface AssemblyFacts {
+  type?: 'ordinary' | 'extraordinary' | 'both';
+  date?: IsoDate;
+  time?: IsoTime;
+  isSecondMeeting?: boolean;
+}
+
+export interface RateFacts {
+  decision?: 'raised' | 'cut' | 'unchanged';
+  changeBasisPoints?: number;
+  depositRatePercent?: number;
+  lendingRatePercent?: number;
+}
+
+export interface FactsByTopic {
+  results: ResultsFacts;
+  dividend: DividendFacts;
+  capital: CapitalFacts;
+  deal: DealFacts;
+  halt: HaltFacts;
+  ipo: IpoFacts;
+  assembly: AssemblyFacts;
+  rate: RateFacts;
+}

@@ -1,0 +1,26 @@
+import type { Logger } from 'pino';
+import type { Config } from './config';
+import type { Database } from './db/database';
+import type { JobQueue } from './db/jobs';
+import type { NotificationListener } from './db/notifications';
+import type { Explainer } from './events/event';
+import type { CompanyCache } from './market/company-cache';
+import type { MarketFeed } from './sources/market-feed';
+
+/** What an entry point passes to `startServer`. */
+export interface Services {
+  feeds: MarketFeed[];
+  explain: Explainer;
+  /** The clock of every product rule. Code reads neither `Date.now()` nor SQL `now()` for one. */
+  now: () => Date;
+}
+
+/** The dependencies of one server process. */
+export interface Runtime extends Services {
+  config: Config;
+  log: Logger;
+  db: Database;
+  jobs: JobQueue;
+  listener: NotificationListener;
+  companies: CompanyCache;
+}

@@ -1,0 +1,319 @@
+type AssemblyFacts {
+  date: Date
+
+  """Cairo time as HH:mm."""
+  time: String
+  type: AssemblyType
+}
+
+enum AssemblyType {
+  both
+  extraordinary
+  ordinary
+}
+
+enum CapitalAction {
+  bonus
+  decrease
+  increase
+  rights
+  split
+}
+
+type CapitalFacts implements EntitlementDates & OfferTerms {
+  action: CapitalAction
+  currency: String
+  cutOffDate: Date
+  exDate: Date
+  paymentDate: Date
+  pricePerShare: Float
+  shareRatio: Float
+  subscriptionEnd: Date
+  subscriptionStart: Date
+}
+
+type Company {
+  """Other names and former symbols, for search."""
+  aliases: [String!]!
+  currency: String!
+
+  """Stable across a change of symbol."""
+  id: ID!
+  isEgx30: Boolean!
+  isListed: Boolean!
+  isin: String
+  nameAr: String
+  nameEn: String
+  quote: Quote
+  sectorAr: String
+  sectorEn: String
+  shortNameAr: String
+  shortNameEn: String
+  symbol: String!
+}
+
+"""A Cairo calendar day as YYYY-MM-DD."""
+scalar Date
+
+"""An ISO 8601 timestamp."""
+scalar DateTime
+
+type DividendFacts implements EntitlementDates {
+  currency: String
+  cutOffDate: Date
+  exDate: Date
+  instalments: [DividendInstalment!]!
+  paymentDate: Date
+  perShare: Float
+}
+
+type DividendInstalment implements EntitlementDates {
+  cutOffDate: Date
+  exDate: Date
+  paymentDate: Date
+  perShare: Float!
+}
+
+interface EntitlementDates {
+  cutOffDate: Date
+  exDate: Date
+  paymentDate: Date
+}
+
+"""
+One happening, however many items report it. A text that exists in one language is null in the other.
+"""
+type Event {
+  """
+  Narrows a capital, deal or halt topic, such as `bonus`, `tender_offer` or `suspension`.
+  """
+  action: String
+  companies: [Company!]!
+
+  """The feed section: the Cairo day of `rankedAt`."""
+  day: Date!
+  facts: EventFacts
+  id: ID!
+  importance: Int!
+  importanceReasons: [ImportanceReason!]!
+  kind: EventKind!
+
+  """The time of the item that last raised the importance."""
+  rankedAt: DateTime!
+
+  """Reports, not counting translations."""
+  sourceCount: Int!
+  sources: [Source!]!
+  stage: Stage!
+  standing: Standing!
+  summaryAr: String
+  summaryEn: String
+  titleAr: String
+  titleEn: String
+  topic: Topic!
+  whyAr: String
+  whyEn: String
+}
+
+"""Amounts are in whole currency units, and a loss is negative."""
+union EventFacts = AssemblyFacts | CapitalFacts | DividendFacts | IpoFacts | RateFacts | ResultsFacts
+
+enum EventKind {
+  agm
+  disclosure
+  dividend
+  earnings
+  ipo
+  news
+  rate
+}
+
+type EventPage {
+  events: [Event!]!
+
+  """Null on the last page."""
+  nextCursor: String
+}
+
+type ImportanceReason {
+  code: ImportanceReasonCode!
+  points: Int!
+}
+
+enum ImportanceReasonCode {
+  assembly
+  breadth
+  capital_change
+  dated_capital_change
+  deal
+  debt_filing
+  delisting
+  dividend
+  dividend_yield
+  editor
+  ipo
+  material_topic
+  press_report
+  price_limit_pause
+  profit_change
+  profit_swing
+  rate_change
+  rate_decision
+  results
+  resumption
+  routine_filing
+  substantive_filing
+  suspension
+  tender_offer
+}
+
+type IpoFacts implements OfferTerms {
+  currency: String
+  pricePerShare: Float
+  stakePercent: Float
+  subscriptionEnd: Date
+  subscriptionStart: Date
+}
+
+enum Language {
+  ar
+  en
+}
+
+interface OfferTerms {
+  currency: String
+  pricePerShare: Float
+  subscriptionEnd: Date
+  subscriptionStart: Date
+}
+
+type Period {
+  end: Date
+  monthCount: Int
+  start: Date
+}
+
+type Query {
+  companies: [Company!]!
+  company(
+    """A company id, or a current or former symbol."""
+    id: ID!
+  ): Company
+
+  """
+  A published event. The id of a merged event returns the event that it was merged into.
+  """
+  event(id: ID!): Event
+
+  """
+  Published events by Cairo day, then importance, then ownership, then time. Later pages keep the ranking of the first.
+  """
+  feed(
+    after: String
+
+    """Only events of these companies."""
+    companyIds: [ID!]
+    first: Int! = 20
+
+    """Only events of these kinds."""
+    kinds: [EventKind!]
+    minImportance: Int! = 2
+
+    """Events of these companies rank first among equals."""
+    ownedCompanyIds: [ID!]
+  ): EventPage!
+}
+
+"""A price that is at least 15 minutes old."""
+type Quote {
+  asOf: DateTime!
+  changePct: Float!
+  currency: String!
+  last: Float!
+}
+
+enum RateDecision {
+  cut
+  raised
+  unchanged
+}
+
+type RateFacts {
+  changeBasisPoints: Float
+  decision: RateDecision
+  depositRatePercent: Float
+  lendingRatePercent: Float
+}
+
+enum ResultsBasis {
+  consolidated
+  standalone
+}
+
+type ResultsFacts {
+  basis: ResultsBasis
+  currency: String
+  netProfit: Float
+  period: Period
+  priorNetProfit: Float
+  priorPeriod: Period
+  standalone: ResultsFacts
+}
+
+"""A filing or press item of an event, in one language."""
+type Source {
+  id: ID!
+  isOfficial: Boolean!
+  lang: Language!
+  publishedAt: DateTime!
+  publisherNameAr: String!
+  publisherNameEn: String!
+
+  """Equal for the translations of one report."""
+  reportKey: String!
+  title: String!
+  url: String
+}
+
+enum Stage {
+  approved
+  cancelled
+  completed
+  correction
+  declared
+  denial
+  intended
+  postponed
+  proposed
+  unstated
+}
+
+enum Standing {
+  denied
+  official
+  reported
+}
+
+type Subscription {
+  """
+  Emits an event when it is published, and again each time it is updated.
+  """
+  eventPublished: Event!
+}
+
+enum Topic {
+  assembly
+  capital
+  company
+  deal
+  debt
+  dividend
+  halt
+  ipo
+  market
+  off_topic
+  rate
+  results
+  routine
+  tip
+}

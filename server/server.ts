@@ -1,0 +1,57 @@
+import { pino } from 'pino';
+import { createHttpServer } from './api/http';
+import type { Config } from './config';
+import { createDatabase, createPool } from './db/database';
+import { startJobQueue } from './db/jobs';
+import { migrateDatabase } from './db/migrate';
+import { startNotificationListener } from './db/notifications';
+import { ingestQueue } from './events/ingest';
+import { scoreQueue } from './events/score';
+import { seedBundledCompanies } from './market/companies';
+import { createCompanyCache } from './market/company-cache';
+import type { Runtime, Services } from './runtime';
+import { startPolling } from './sources/polling';
+
+const QUEUES = [ingestQueue, scoreQueue];
+
+export interface RunningServer {
+  url: string;
+  runtime: Runtime;
+  /** Stops accepting work, waits for active requests and jobs, then closes the connections. */
+  stop: () => Promise<void>;
+}
+
+export async function startServer(config: Config, services: Services): Promise<RunningServer> {
+  const log = pino({ level: config.logLevel });
+  const cleanups: (() => Promise<unknown>)[] = [];
+  async function stopServer(): Promise<void> {
+    for (const cleanUp of cleanups.splice(0).reverse()) await cleanUp();
+  }
+
+  try {
+    const pool = createPool(config.databaseUrl, config.databasePoolSize, log);
+    cleanups.push(() => pool.end());
+    const db = createDatabase(pool);
+    await migrateDatabase(db);
+    await seedBundledCompanies(db);
+
+    const listener = await startNotificationListener(config.databaseUrl, log);
+    cleanups.push(() => listener.close());
+    const companies = await createCompanyCache(db, listener);
+    const jobs = await startJobQueue(pool, listener, log);
+    cleanups.push(() => jobs.stop());
+
+    const runtime: Runtime = { ...services, config, log, db, jobs, listener, companies };
+    await jobs.startWorkers(QUEUES, runtime);
+
+    const http = await createHttpServer(runtime);
+    cleanups.push(() => http.close());
+    const url = await http.listen({ host: config.host, port: config.port });
+
+    cleanups.push(startPolling(runtime));
+    return { url, runtime, stop: stopServer };
+  } catch (error) {
+    await stopServer();
+    throw error;
+  }
+}

@@ -1,0 +1,20 @@
+import { ValidationError, type AnyObjectSchema, type InferType } from 'yup';
+
+export type Environment = Record<string, string | undefined>;
+
+export class SettingsError extends Error {}
+
+/** Validates environment variables, and names every invalid one in one error. An empty value counts as unset. */
+export function parseSettings<Schema extends AnyObjectSchema>(
+  schema: Schema,
+  environment: Environment,
+): InferType<Schema> {
+  const values = Object.fromEntries(Object.entries(environment).filter(([, value]) => value?.trim()));
+  try {
+    return schema.validateSync(values, { abortEarly: false, stripUnknown: true });
+  } catch (error) {
+    if (error instanceof ValidationError)
+      throw new SettingsError(`Invalid settings: ${error.errors.join('; ')}`);
+    throw error;
+  }
+}

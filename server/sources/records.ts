@@ -1,0 +1,110 @@
+import { detectLanguage, LANGUAGES } from '@egx/rules/language';
+import { MARKET_TIME_ZONE } from '@egx/rules/market-time';
+import { sanitizeLine, sanitizeText, truncateText } from '@egx/rules/sanitize';
+import { DateTime } from 'luxon';
+import { date, number, object, string, type InferType, type StringSchema } from 'yup';
+import { computeDigest } from '../digest';
+import { normalizeSymbol } from '../market/company';
+import { ITEM_KINDS } from './market-feed';
+import type { SourceItem } from './source-item';
+
+const MAX_TITLE_LENGTH = 1000;
+const MAX_BODY_LENGTH = 100_000;
+const MAX_URL_LENGTH = 4000;
+const MAX_IDENTIFIER_LENGTH = 300;
+/** A press article belongs to its publisher, so only its lead is stored. */
+const MAX_LEAD_LENGTH = 400;
+
+const TYPE_ERROR = '${path} must be a ${type}';
+
+const timestampSchema = date()
+  .transform((_value, input: unknown) =>
+    DateTime.fromISO(String(input), { zone: MARKET_TIME_ZONE }).toJSDate(),
+  )
+  .typeError('${path} must be an ISO 8601 timestamp')
+  .min(new Date(0).toISOString())
+  .required();
+
+const symbolSchema = createTextSchema(20, sanitizeLine).matches(
+  /^[\w.=-]*$/,
+  '${path} must be a Reuters code',
+);
+
+const finiteNumberSchema = number()
+  .typeError(TYPE_ERROR)
+  .test('finite', '${path} must be finite', (value) => value == null || Number.isFinite(value));
+
+const itemSchema = object({
+  kind: string().typeError(TYPE_ERROR).trim().lowercase().oneOf(ITEM_KINDS).required(),
+  title: createTextSchema(MAX_TITLE_LENGTH, sanitizeLine).required(),
+  publishedAt: timestampSchema,
+  body: createTextSchema(MAX_BODY_LENGTH, sanitizeText).nullable(),
+  url: createTextSchema(MAX_URL_LENGTH, sanitizeLine).nullable(),
+  symbol: symbolSchema.nullable(),
+  lang: string().typeError(TYPE_ERROR).trim().lowercase().oneOf(LANGUAGES).nullable(),
+  sourceName: createTextSchema(MAX_IDENTIFIER_LENGTH, sanitizeLine).nullable(),
+  sourceId: createTextSchema(MAX_IDENTIFIER_LENGTH, sanitizeLine).nullable(),
+  publisher: createTextSchema(MAX_IDENTIFIER_LENGTH, sanitizeLine).nullable(),
+})
+  .label('record')
+  .typeError('record must be a JSON object');
+
+const quoteSchema = object({
+  symbol: symbolSchema.required(),
+  last: finiteNumberSchema.positive().required(),
+  changePct: finiteNumberSchema.required(),
+  asOf: timestampSchema,
+  currency: string()
+    .typeError(TYPE_ERROR)
+    .uppercase()
+    .matches(/^[A-Z]{3}$/, '${path} must be an ISO 4217 code')
+    .nullable(),
+  marketValue: finiteNumberSchema.positive().nullable(),
+})
+  .label('record')
+  .typeError('record must be a JSON object');
+
+export type ParsedQuote = InferType<typeof quoteSchema>;
+
+/** @throws ValidationError naming the invalid field. */
+export function parseItemRecord(input: unknown, feedName: string): SourceItem {
+  const { kind, title, publishedAt, ...record } = itemSchema.validateSync(input, { stripUnknown: true });
+  const sourceName = record.sourceName || feedName;
+  const body = record.body ?? '';
+  const url = parseWebUrl(record.url ?? '');
+  const symbol = record.symbol ? normalizeSymbol(record.symbol) : null;
+  return {
+    kind,
+    publisher: (record.publisher || sourceName.replace(/^(www|ar|en|arabic|english)\./i, '')).toLowerCase(),
+    sourceName,
+    sourceId: record.sourceId || computeDigest(JSON.stringify([symbol, title, publishedAt, url])),
+    lang: record.lang ?? detectLanguage(title),
+    title,
+    body: kind === 'news' ? truncateText(body, MAX_LEAD_LENGTH) : body,
+    url,
+    symbol,
+    publishedAt,
+  };
+}
+
+/** @throws ValidationError naming the invalid field. */
+export function parseQuoteRecord(input: unknown): ParsedQuote {
+  const quote = quoteSchema.validateSync(input, { stripUnknown: true });
+  return { ...quote, symbol: normalizeSymbol(quote.symbol) };
+}
+
+/** An oversized value skips `sanitize` and fails the length check, so it is rejected in constant time. */
+function createTextSchema(maxLength: number, sanitize: (text: string) => string): StringSchema {
+  return string()
+    .typeError(TYPE_ERROR)
+    .transform((value: unknown) =>
+      typeof value === 'string' && value.length <= maxLength ? sanitize(value) : value,
+    )
+    .max(maxLength);
+}
+
+/** An unusable link does not invalidate its record: the item is stored without one. */
+function parseWebUrl(text: string): string | null {
+  const url = URL.parse(text);
+  return url?.protocol === 'https:' || url?.protocol === 'http:' ? url.href : null;
+}

@@ -1,0 +1,45 @@
+import { inspect } from 'node:util';
+import { sanitizeLine } from '@egx/rules/sanitize';
+import { ValidationError } from 'yup';
+import { computeDigest } from '../digest';
+import type { Runtime } from '../runtime';
+
+const MAX_EXCERPT_LENGTH = 2000;
+
+/** Parses each record. One that fails validation is stored in `rejected_records` and left out of the result. */
+export async function parseOrRejectRecords<Parsed>(
+  runtime: Runtime,
+  feedName: string,
+  records: readonly unknown[],
+  parseRecord: (record: unknown, feedName: string) => Parsed,
+): Promise<Parsed[]> {
+  const parsedRecords: Parsed[] = [];
+  for (const record of records) {
+    try {
+      parsedRecords.push(parseRecord(record, feedName));
+    } catch (error) {
+      const reason = error instanceof ValidationError ? error.message : String(error);
+      await storeRejection(runtime, feedName, record, reason);
+    }
+  }
+  return parsedRecords;
+}
+
+async function storeRejection(
+  { db, log, now }: Runtime,
+  feedName: string,
+  record: unknown,
+  reason: string,
+): Promise<void> {
+  // Unlike JSON.stringify, `inspect` bounds the depth and string length that it visits.
+  const excerpt = sanitizeLine(
+    inspect(record, { depth: 1, maxStringLength: 300 }).slice(0, MAX_EXCERPT_LENGTH),
+  );
+  const { numInsertedOrUpdatedRows } = await db
+    .insertInto('rejectedRecords')
+    .values({ digest: computeDigest(feedName + excerpt), feedName, reason, excerpt, receivedAt: now() })
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirstOrThrow();
+  // A feed returns the same record on every poll; it is logged once.
+  if (numInsertedOrUpdatedRows) log.warn({ feed: feedName, reason }, 'record rejected');
+}

@@ -1,0 +1,56 @@
+import { parseConfig } from '@egx/server/config';
+import { composeExplanation } from '@egx/server/events/wording/explanation';
+import { startServer } from '@egx/server/server';
+import { storeBatch } from '@egx/server/sources/intake';
+import { createScratchDatabase } from '../../dev/databases';
+import { waitForPipeline } from '../../dev/pipeline';
+
+const FEED_NAME = 'EGX';
+
+/** Starts the real server on a scratch database and a free port. `time` fixes the clock; by default it is real. */
+export async function startTestServer({ time = undefined, settings = {}, services = {} } = {}) {
+  const database = await createScratchDatabase('test');
+  let fixedTime = time;
+  const server = await startServer(
+    parseConfig({
+      DATABASE_URL: database.url,
+      DATABASE_POOL_SIZE: '5',
+      PORT: '0',
+      LOG_LEVEL: 'error',
+      ...settings,
+    }),
+    { feeds: [], explain: composeExplanation, now: () => new Date(fixedTime ?? Date.now()), ...services },
+  );
+  // An empty first import, so that the items of a test count as live.
+  await storeBatch(server.runtime, FEED_NAME, { items: [], quotes: [] });
+
+  return {
+    url: server.url,
+    runtime: server.runtime,
+    db: server.runtime.db,
+
+    setTime(newTime) {
+      fixedTime = newTime;
+    },
+
+    /** Stores records as a poll does, and waits until their events are published. */
+    async ingestRecords({ items = [], quotes = [] }) {
+      await storeBatch(server.runtime, FEED_NAME, { items, quotes });
+      await waitForPipeline(server.runtime, 30_000);
+    },
+
+    async executeQuery(query, variables = {}, headers = {}) {
+      const response = await fetch(`${server.url}/graphql`, {
+        method: 'POST',
+        headers: { 'content-type': 'application/json', ...headers },
+        body: JSON.stringify({ query, variables }),
+      });
+      return response.json();
+    },
+
+    async stop() {
+      await server.stop();
+      await database.drop();
+    },
+  };
+}
