@@ -1,0 +1,42 @@
+import type { Language, Localized } from './language';
+import { toMarketTime, type IsoDate, type IsoTime } from './market-time';
+
+// The names are listed because Intl's Arabic digits, month names and calendar vary by platform.
+const MONTH_NAMES: Localized<string[]> = {
+  ar: 'يناير فبراير مارس أبريل مايو يونيو يوليو أغسطس سبتمبر أكتوبر نوفمبر ديسمبر'.split(' '),
+  en: 'January February March April May June July August September October November December'.split(' '),
+};
+const WEEKDAY_NAMES: Localized<string[]> = {
+  ar: 'الأحد الاثنين الثلاثاء الأربعاء الخميس الجمعة السبت'.split(' '),
+  en: 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' '),
+};
+const DAY_PERIODS = { ar: { am: 'ص', pm: 'م' }, en: { am: 'AM', pm: 'PM' } };
+
+interface DateFormatOptions {
+  hasWeekday?: boolean;
+  hasYear?: boolean;
+}
+
+/** `19 يناير`, or with both options `Tuesday 19 January 2027`. */
+export function formatDate(date: IsoDate, language: Language, options: DateFormatOptions = {}): string {
+  const midnight = new Date(`${date}T00:00:00Z`);
+  return [
+    options.hasWeekday && WEEKDAY_NAMES[language][midnight.getUTCDay()],
+    midnight.getUTCDate(),
+    MONTH_NAMES[language][midnight.getUTCMonth()],
+    options.hasYear && midnight.getUTCFullYear(),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** `9:02 ص`, `3:00 PM`. */
+export function formatTime(time: IsoTime, language: Language): string {
+  const hour = Number(time.slice(0, 2));
+  return `${hour % 12 || 12}:${time.slice(3, 5)} ${DAY_PERIODS[language][hour < 12 ? 'am' : 'pm']}`;
+}
+
+/** The Cairo wall-clock time of `instant`. */
+export function formatMarketTime(instant: Date, language: Language): string {
+  return formatTime(toMarketTime(instant).toFormat('HH:mm'), language);
+}
