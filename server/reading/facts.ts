@@ -17,6 +17,10 @@ export interface ResultsFigures {
   netProfit?: number;
   priorNetProfit?: number;
   revenue?: number;
+  /** Kept apart from `revenue`: a developer's contracted sales are several times its revenue. */
+  sales?: number;
+  /** The direction of the net profit as the source words it. */
+  direction?: 'up' | 'down' | 'turned_to_profit' | 'turned_to_loss';
   /** The signed profit change as the source words it; filings leave it to be computed. */
   statedChangePercent?: number;
 }
@@ -40,6 +44,8 @@ export interface DividendInstalment extends EntitlementDates {
 export interface DividendFacts extends EntitlementDates {
   /** The total of all instalments. */
   perShare?: number;
+  /** What the company pays to all shareholders together. */
+  totalAmount?: number;
   currency?: string;
   instalments?: DividendInstalment[];
 }
@@ -64,7 +70,10 @@ export interface DealFacts {
   pricePerShare?: number;
   value?: number;
   currency?: string;
+  /** The stake that changes hands. For a tender offer, the most that the bidder seeks. */
   stakePercent?: number;
+  /** The stake that the shareholder has after the trade. */
+  resultingStakePercent?: number;
 }
 
 export interface HaltFacts {

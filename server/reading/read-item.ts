@@ -1,13 +1,24 @@
-import type { CompanyDirectory } from '../market/company';
+import type { Company, CompanyDirectory } from '../market/company';
 import { isOfficialItem, type SourceItem } from '../sources/source-item';
-import type { Reading } from './reading';
+import type { Classification, Reading } from './reading';
 
+type ItemSubject = Classification & { companies: Company[] };
+
+/** Reads an item into its companies, topic, stage and facts. Pure. */
 export function readItem(item: SourceItem, directory: CompanyDirectory): Reading {
+  const readSubject = isOfficialItem(item) ? readFilingSubject : readPressSubject;
+  const { topic, stage, companies } = readSubject(item, directory);
+  const companyIds = topic === 'off_topic' || topic === 'debt' ? [] : companies.map(({ id }) => id);
+  return { topic, facts: {}, stage, companyIds };
+}
+
+function readPressSubject(item: SourceItem, directory: CompanyDirectory): ItemSubject {
   const company = item.symbol ? directory.findBySymbol(item.symbol) : undefined;
-  return {
-    topic: isOfficialItem(item) ? 'routine' : 'company',
-    stage: 'unstated',
-    facts: {},
-    companyIds: company ? [company.id] : [],
-  };
+  const companies = company ? [company] : [];
+  return { topic: 'company', stage: 'unstated', companies };
+}
+
+function readFilingSubject(item: SourceItem, directory: CompanyDirectory): ItemSubject {
+  const company = item.symbol ? directory.findBySymbol(item.symbol) : undefined;
+  return { topic: 'routine', stage: 'unstated', companies: company ? [company] : [] };
 }

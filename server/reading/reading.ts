@@ -8,7 +8,14 @@ export type TopicFacts =
 
 /** What an item, or an event as a whole, says. Later steps use this and not the raw text. */
 export type Reading = TopicFacts & {
-  /** `Company.id` values, with the subject of the news first. */
+  /** `Company.id` values, with the subject of the news first: for a tender offer, its target. */
   companyIds: string[];
   stage: Stage;
+  /** The source gave a date that cannot be right. `facts` omit it, and the event goes to review. */
+  hasImpossibleDate?: boolean;
 };
+
+export interface Classification {
+  topic: Topic;
+  stage: Stage;
+}
