@@ -1,0 +1,56 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+/** Imports run `test -> dev -> server, app -> rules` and never back. */
+const FORBIDDEN_IMPORTS = {
+  rules: ['server', 'app', 'dev', 'test'],
+  server: ['app', 'dev', 'test'],
+  app: ['server', 'dev', 'test'],
+  dev: ['test'],
+};
+
+/** These directories are bundled into the phone app, where Node's modules do not exist. */
+const PHONE_DIRECTORIES = ['rules', 'app'];
+
+function createImportRule([directory, forbiddenDirectories]) {
+  const patterns = [
+    {
+      regex: `^(@egx/|(\\.\\./)+)(${forbiddenDirectories.join('|')})(-app)?(/|$)`,
+      message: `${directory}/ must not import from ${forbiddenDirectories.join(', ')}.`,
+    },
+  ];
+  if (PHONE_DIRECTORIES.includes(directory)) {
+    patterns.push({ regex: '^node:', message: `${directory}/ runs on the phone, without Node's modules.` });
+  }
+  return {
+    files: [`${directory}/**/*.{ts,tsx}`],
+    rules: { 'no-restricted-imports': ['error', { patterns }] },
+  };
+}
+
+export default defineConfig(
+  globalIgnores(['**/{dist,.expo,android,ios,test-results,playwright-report}/', '**/*-env.d.ts']),
+  js.configs.recommended,
+  { linterOptions: { reportUnusedDisableDirectives: 'error' }, rules: { eqeqeq: ['error', 'smart'] } },
+  { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    extends: [typescript.configs.recommended],
+    rules: {
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['{rules,server,app,dev}/**/*.{ts,tsx}'],
+    extends: [typescript.configs.recommendedTypeCheckedOnly],
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  { files: ['{app,dev/app}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
+);
