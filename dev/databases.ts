@@ -19,6 +19,8 @@ export function getAdminUrl(): string {
 export function getDatabaseUrl(databaseName: string): string {
   const url = new URL(getAdminUrl());
   url.pathname = databaseName;
+  // Development data can be recreated, so a commit need not wait for the disk.
+  url.searchParams.set('options', '-c synchronous_commit=off');
   return url.href;
 }
 

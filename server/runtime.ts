@@ -1,4 +1,4 @@
-import type { Logger } from 'pino';
+import type { DestinationStream, Logger } from 'pino';
 import type { Config } from './config';
 import type { Database } from './db/database';
 import type { JobQueue } from './db/jobs';
@@ -13,6 +13,8 @@ export interface Services {
   explain: Explainer;
   /** The clock of every product rule. Code reads neither `Date.now()` nor SQL `now()` for one. */
   now: () => Date;
+  /** Defaults to standard output. */
+  logDestination?: DestinationStream;
 }
 
 /** The dependencies of one server process. */

@@ -22,7 +22,7 @@ export interface RunningServer {
 }
 
 export async function startServer(config: Config, services: Services): Promise<RunningServer> {
-  const log = pino({ level: config.logLevel });
+  const log = pino({ level: config.logLevel }, services.logDestination);
   const cleanups: (() => Promise<unknown>)[] = [];
   async function stopServer(): Promise<void> {
     for (const cleanUp of cleanups.splice(0).reverse()) await cleanUp();

@@ -8,7 +8,7 @@ import type { Runtime } from '../runtime';
 import type { FeedBatch } from './market-feed';
 import { parseItemRecord, parseQuoteRecord, type ParsedQuote } from './records';
 import { parseOrRejectRecords } from './rejections';
-import type { SourceItem } from './source-item';
+import { getItemKey, type SourceItem } from './source-item';
 
 const ITEMS_PER_JOB = 50;
 /** A `publishedAt` further ahead of the server's clock than this is wrong, not skewed. */
@@ -43,9 +43,7 @@ export async function storeBatch(runtime: Runtime, feedName: string, batch: Feed
 
 /** Keeps the last version of each item in the batch, oldest item first. */
 function selectLatestVersions(items: SourceItem[]): SourceItem[] {
-  const itemsByKey = new Map(
-    items.map((item) => [JSON.stringify([item.publisher, item.sourceId, item.lang]), item]),
-  );
+  const itemsByKey = new Map(items.map((item) => [getItemKey(item), item]));
   return [...itemsByKey.values()].sort(
     (first, second) => first.publishedAt.getTime() - second.publishedAt.getTime(),
   );

@@ -22,3 +22,8 @@ export interface SourceItem {
 export function isOfficialItem(item: Pick<SourceItem, 'kind'>): boolean {
   return item.kind !== 'news';
 }
+
+/** Two records with the same key are versions of one item. */
+export function getItemKey({ publisher, sourceId, lang }: SourceItem): string {
+  return JSON.stringify([publisher, sourceId, lang]);
+}

@@ -1,0 +1,10 @@
+import path from 'node:path';
+
+export function resolveProjectPath(...segments: string[]): string {
+  return path.resolve(import.meta.dirname, '..', ...segments);
+}
+
+/** Resolves a command-line path. npm runs scripts in the project root and passes the caller's directory in `INIT_CWD`. */
+export function resolveArgumentPath(argument: string): string {
+  return path.resolve(process.env.INIT_CWD ?? '.', argument);
+}
