@@ -53,4 +53,5 @@ export default defineConfig(
     },
   },
   { files: ['{app,dev/app}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
+  Object.entries(FORBIDDEN_IMPORTS).map(createImportRule),
 );

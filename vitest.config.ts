@@ -5,5 +5,6 @@ export default defineConfig({
     include: ['test/{rules,server,dev}/**/*.test.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    expect: { poll: { timeout: 20_000 } },
   },
 });

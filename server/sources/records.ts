@@ -18,9 +18,7 @@ const MAX_LEAD_LENGTH = 400;
 const TYPE_ERROR = '${path} must be a ${type}';
 
 const timestampSchema = date()
-  .transform((_value, input: unknown) =>
-    DateTime.fromISO(String(input), { zone: MARKET_TIME_ZONE }).toJSDate(),
-  )
+  .transform((_value, input: unknown) => parseTimestamp(input))
   .typeError('${path} must be an ISO 8601 timestamp')
   .min(new Date(0).toISOString())
   .required();
@@ -91,6 +89,13 @@ export function parseItemRecord(input: unknown, feedName: string): SourceItem {
 export function parseQuoteRecord(input: unknown): ParsedQuote {
   const quote = quoteSchema.validateSync(input, { stripUnknown: true });
   return { ...quote, symbol: normalizeSymbol(quote.symbol) };
+}
+
+/** Requires a full date: Luxon would read a bare time as a time of the current day. */
+function parseTimestamp(input: unknown): Date {
+  const text =
+    typeof input === 'string' && /^\d{4}-\d{2}-\d{2}/.test(input) ? input.trim().replace(' ', 'T') : '';
+  return DateTime.fromISO(text, { zone: MARKET_TIME_ZONE }).toJSDate();
 }
 
 /** An oversized value skips `sanitize` and fails the length check, so it is rejected in constant time. */

@@ -19,7 +19,7 @@ export async function parseOrRejectRecords<Parsed>(
       parsedRecords.push(parseRecord(record, feedName));
     } catch (error) {
       const reason = error instanceof ValidationError ? error.message : String(error);
-      await storeRejection(runtime, feedName, record, reason);
+      await storeRejection(runtime, feedName, record, sanitizeLine(reason));
     }
   }
   return parsedRecords;
