@@ -1,0 +1,21 @@
+import { loadAsync } from 'expo-font';
+import { hide } from 'expo-splash-screen';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { waitForPersistedStores } from '../../device/persisted-store';
+import { FONT_SOURCES } from '../../ui/fonts';
+
+/** Keeps the splash screen up until the fonts and the stored state are loaded. It waits for no API request. */
+export function StartupGate({ children }: PropsWithChildren): ReactNode {
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    // A font that fails to load falls back to the system font.
+    void Promise.allSettled([loadAsync(FONT_SOURCES), waitForPersistedStores()]).then(() => setIsReady(true));
+  }, []);
+
+  useEffect(() => {
+    if (isReady) hide();
+  }, [isReady]);
+
+  return isReady ? children : null;
+}

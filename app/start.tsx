@@ -1,0 +1,32 @@
+// Must be the first import: it installs Fast Refresh on web.
+import '@expo/metro-runtime';
+import './i18n/polyfills';
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { Fragment, type ComponentType, type PropsWithChildren, type ReactNode } from 'react';
+import { syncActiveLanguage } from './features/settings/preferences';
+import { AppProviders } from './features/shell/app-providers';
+import { StartupGate } from './features/shell/startup-gate';
+import { loadCatalogs } from './i18n/catalogs';
+import { Router } from './router';
+import type { Services } from './services';
+
+/** Mounts the app. `Wrapper` renders inside the providers and around all routes. */
+export function start(services: Services, Wrapper: ComponentType<PropsWithChildren> = Fragment): void {
+  function App(): ReactNode {
+    return (
+      <StartupGate>
+        <AppProviders services={services}>
+          <Wrapper>
+            <Router />
+          </Wrapper>
+        </AppProviders>
+      </StartupGate>
+    );
+  }
+
+  void preventAutoHideAsync();
+  loadCatalogs();
+  syncActiveLanguage();
+  registerRootComponent(App);
+}

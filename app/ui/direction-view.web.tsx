@@ -1,0 +1,15 @@
+import { useEffect, type ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { DIRECTIONS, useLanguage } from '../i18n/language';
+
+/** react-native-web resolves `start` and `end` styles from the nearest `dir` attribute. */
+export function DirectionView(props: ViewProps): ReactNode {
+  const language = useLanguage();
+  const htmlAttributes = { dir: DIRECTIONS[language], lang: language };
+
+  useEffect(() => {
+    document.documentElement.lang = language;
+  }, [language]);
+
+  return <View {...props} {...htmlAttributes} />;
+}

@@ -1,0 +1,63 @@
+import type { Language } from '@egx/rules/language';
+import type { ReactNode } from 'react';
+import { Text as NativeText, Platform, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import { DIRECTIONS, useLanguage, type Direction } from '../i18n/language';
+import { TYPOGRAPHY, useColors, type ColorName } from './theme';
+
+const MAX_FONT_SCALE = 2;
+const RIGHT_TO_LEFT_MARK = '\u200f';
+
+type Alignment = 'start' | 'center' | 'end';
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof TYPOGRAPHY;
+  color?: ColorName;
+  /** Relative to the layout direction. */
+  align?: Alignment;
+  /** The language of the content, when it may differ from the interface's. Sets the writing direction. */
+  language?: Language;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align = 'start',
+  language,
+  style,
+  children,
+  ...props
+}: TextProps): ReactNode {
+  const colors = useColors();
+  const interfaceLanguage = useLanguage();
+  const contentLanguage = language ?? interfaceLanguage;
+  const textStyle: TextStyle = {
+    color: colors[color],
+    textAlign: getTextAlign(align, DIRECTIONS[interfaceLanguage]),
+    writingDirection: DIRECTIONS[contentLanguage],
+  };
+  return (
+    <NativeText
+      lang={language}
+      accessibilityLanguage={contentLanguage}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[TYPOGRAPHY[variant], textStyle, style]}
+      {...props}
+    >
+      {needsDirectionMark(children, contentLanguage) && RIGHT_TO_LEFT_MARK}
+      {children}
+    </NativeText>
+  );
+}
+
+/** iOS and Android swap `left` and `right` in a right-to-left layout; a browser does not. */
+function getTextAlign(align: Alignment, layoutDirection: Direction): TextStyle['textAlign'] {
+  if (align === 'center') return 'center';
+  if (Platform.OS === 'web' && layoutDirection === 'rtl') return align === 'start' ? 'right' : 'left';
+  return align === 'start' ? 'left' : 'right';
+}
+
+/** Android ignores `writingDirection`, and lays out Arabic text that starts with a ticker left to right. */
+function needsDirectionMark(content: ReactNode, language: Language): boolean {
+  if (Platform.OS !== 'android' || language !== 'ar' || typeof content !== 'string') return false;
+  return /^[^a-zء-ي]*[a-z]/i.test(content) && /[ء-ي]/.test(content);
+}

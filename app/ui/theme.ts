@@ -1,0 +1,100 @@
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
+import { FONT_FAMILIES } from './fonts';
+
+export type ColorScheme = 'light' | 'dark';
+
+const lightColors = {
+  background: '#F5F4EF',
+  card: '#FFFFFF',
+  /** A neutral fill: skeletons, tags and the area beside the column in a wide window. */
+  fill: '#E8E7E0',
+  border: '#E1E0D8',
+  /** The boundary of a control, at 3:1 against `background` and `card`. */
+  outline: '#7F8B87',
+  text: '#14211E',
+  muted: '#5A6763',
+  brand: '#0B5D55',
+  onBrand: '#FFFFFF',
+  brandSoft: '#E2F0ED',
+  accent: '#F2B33D',
+  onAccent: '#14211E',
+  warning: '#7A4A00',
+  warningSoft: '#FBEFD5',
+  /** Importance 5, errors and destructive actions. It is not red, which means a falling price. */
+  critical: '#7A1F5C',
+  onCritical: '#FFFFFF',
+  priceUp: '#137333',
+  priceDown: '#B3261E',
+  inverse: '#14211E',
+  onInverse: '#ECF1EF',
+  brandOnInverse: '#5FD0C0',
+  scrim: '#0E151480',
+};
+
+export type Colors = typeof lightColors;
+export type ColorName = keyof Colors;
+
+const darkColors: Colors = {
+  background: '#0E1514',
+  card: '#18211F',
+  fill: '#26312E',
+  border: '#293532',
+  outline: '#6C7B76',
+  text: '#ECF1EF',
+  muted: '#9AA9A4',
+  brand: '#5FD0C0',
+  onBrand: '#06231F',
+  brandSoft: '#15332F',
+  accent: '#F2B33D',
+  onAccent: '#14211E',
+  warning: '#F2C36B',
+  warningSoft: '#352A12',
+  critical: '#F0A3D4',
+  onCritical: '#3A0A2A',
+  priceUp: '#5BD68A',
+  priceDown: '#FF8A7E',
+  inverse: '#ECF1EF',
+  onInverse: '#14211E',
+  brandOnInverse: '#0B5D55',
+  scrim: '#000000A6',
+};
+
+export const PALETTES: Record<ColorScheme, Colors> = { light: lightColors, dark: darkColors };
+
+export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const RADIUS = { sm: 8, md: 12, lg: 16, xl: 24, full: 999 } as const;
+export const MIN_TARGET_SIZE = 44;
+export const MAX_COLUMN_WIDTH = 480;
+
+/** Line heights are at least 1.5 times the size: Arabic marks and descenders clip below that. */
+export const TYPOGRAPHY = {
+  display: { fontFamily: FONT_FAMILIES.semibold, fontSize: 27, lineHeight: 42 },
+  title: { fontFamily: FONT_FAMILIES.semibold, fontSize: 22, lineHeight: 34 },
+  headline: { fontFamily: FONT_FAMILIES.semibold, fontSize: 17, lineHeight: 27 },
+  body: { fontFamily: FONT_FAMILIES.regular, fontSize: 16, lineHeight: 26 },
+  bodyStrong: { fontFamily: FONT_FAMILIES.semibold, fontSize: 16, lineHeight: 26 },
+  label: { fontFamily: FONT_FAMILIES.regular, fontSize: 14, lineHeight: 22 },
+  labelStrong: { fontFamily: FONT_FAMILIES.semibold, fontSize: 14, lineHeight: 22 },
+  caption: { fontFamily: FONT_FAMILIES.regular, fontSize: 13, lineHeight: 20 },
+  captionStrong: { fontFamily: FONT_FAMILIES.semibold, fontSize: 13, lineHeight: 20 },
+} as const;
+
+export const ColorSchemeContext = createContext<ColorScheme>('light');
+
+export function useColors(): Colors {
+  return PALETTES[use(ColorSchemeContext)];
+}
+
+/** Builds one style sheet per colour scheme, once, and returns a hook that selects the current one. */
+export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  defineStyles: (colors: Colors) => Styles,
+): () => Styles {
+  const styleSheets = {
+    light: StyleSheet.create(defineStyles(lightColors)),
+    dark: StyleSheet.create(defineStyles(darkColors)),
+  };
+  return function useStyles() {
+    return styleSheets[use(ColorSchemeContext)];
+  };
+}

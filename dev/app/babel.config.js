@@ -1,0 +1,1 @@
+module.exports = require('@egx/app/babel.config.js');

@@ -1,0 +1,5 @@
+import { start } from '@egx/app/start';
+import { getApiUrl } from './api-url';
+import { DevFrame } from './dev-frame';
+
+start({ apiUrl: getApiUrl() }, DevFrame);
