@@ -35,7 +35,7 @@ module.exports = {
   },
   web: { output: 'single', favicon: require.resolve('./assets/icon.png') },
   plugins: [
-    ['expo-router', { root: `${__dirname}/routes`, sitemap: false }],
+    ['expo-router', { root: './routes', sitemap: false }],
     [
       'expo-splash-screen',
       { image: require.resolve('./assets/adaptive-icon.png'), imageWidth: 220, backgroundColor: BRAND_COLOR },
