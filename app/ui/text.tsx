@@ -1,6 +1,11 @@
 import type { Language } from '@egx/rules/language';
 import type { ReactNode } from 'react';
-import { Text as NativeText, Platform, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import {
+  Text as NativeText,
+  Platform,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 import { DIRECTIONS, useLanguage, type Direction } from '../i18n/language';
 import { TYPOGRAPHY, useColors, type ColorName } from './theme';
 

@@ -13,7 +13,8 @@ export function ThemeProvider({
 
   useEffect(() => {
     // Themes the keyboard and system dialogs. A browser has no such override.
-    if (Platform.OS !== 'web') Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+    if (Platform.OS !== 'web')
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
   }, [appearance]);
 
   useEffect(() => {
