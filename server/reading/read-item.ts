@@ -1,5 +1,6 @@
 import type { Company, CompanyDirectory } from '../market/company';
 import { isOfficialItem, type SourceItem } from '../sources/source-item';
+import { findCompanies } from './companies/find-companies';
 import type { Classification, Reading } from './reading';
 
 type ItemSubject = Classification & { companies: Company[] };
@@ -13,8 +14,7 @@ export function readItem(item: SourceItem, directory: CompanyDirectory): Reading
 }
 
 function readPressSubject(item: SourceItem, directory: CompanyDirectory): ItemSubject {
-  const company = item.symbol ? directory.findBySymbol(item.symbol) : undefined;
-  const companies = company ? [company] : [];
+  const companies = findCompanies(item, directory);
   return { topic: 'company', stage: 'unstated', companies };
 }
 
