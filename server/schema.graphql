@@ -108,6 +108,11 @@ type Event {
   standing: Standing!
   summaryAr: String
   summaryEn: String
+
+  """
+  The published stages, denials and corrections of this matter, oldest first and this event included. Empty when there is no other.
+  """
+  thread: [Event!]!
   titleAr: String
   titleEn: String
   topic: Topic!

@@ -1,6 +1,7 @@
 import '../events/api/event';
 import '../events/api/feed';
 import '../events/api/subscription';
+import '../events/api/thread';
 import '../market/api';
 import { builder } from './builder';
 

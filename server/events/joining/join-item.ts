@@ -1,37 +1,41 @@
-import { isPublishableTopic } from '@egx/rules/events';
 import type { Transaction } from '../../db/database';
 import type { CompanyDirectory } from '../../market/company';
-import { isOfficialItem } from '../../sources/source-item';
 import type { StoredItem } from '../event';
+import { loadCandidates, saveItem } from './candidates';
+import { absorbEvent, assignItems, createEvent, saveThreadLinks, withdrawDenials } from './event-writes';
+import { createFingerprint } from './fingerprint';
+import { isPublishableReport, selectEvents } from './placement';
+import { findThreadLinks } from './threads';
 
 /** Saves the reading of `item` and assigns it to an event. Returns the ids of the events that need scoring. */
 export async function joinItem(
   transaction: Transaction,
   item: StoredItem,
-  _directory: CompanyDirectory,
+  directory: CompanyDirectory,
   now: Date,
 ): Promise<string[]> {
-  const eventId =
-    item.eventId ??
-    (isPublishableTopic(item.reading.topic) ? await createEvent(transaction, item, now) : null);
-  await transaction
-    .updateTable('sourceItems')
-    .set({ eventId, reading: JSON.stringify(item.reading) })
-    .where('id', '=', item.id)
-    .execute();
-  return eventId ? [eventId] : [];
-}
+  const fingerprint = createFingerprint(item, directory);
+  const { report, candidates } = await loadCandidates(transaction, item, fingerprint);
+  const isPublishable = isPublishableReport(report);
+  const events = isPublishable ? selectEvents(report, candidates) : [];
+  const eventId = isPublishable ? (events[0]?.id ?? (await createEvent(transaction, item, now))) : null;
 
-async function createEvent(transaction: Transaction, item: StoredItem, now: Date): Promise<string> {
-  const event = await transaction
-    .insertInto('events')
-    .values({
-      reading: JSON.stringify(item.reading),
-      standing: isOfficialItem(item) ? 'official' : 'reported',
-      firstSeenAt: now,
-      rankedAt: item.publishedAt,
-    })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  return event.id;
+  await saveItem(transaction, { ...item, eventId }, fingerprint);
+  if (eventId !== report.eventId && report.itemIds.length > 1)
+    await assignItems(transaction, report.itemIds, eventId);
+
+  const changedIds = report.eventId ? [report.eventId] : [];
+  if (report.eventId && report.previousVersions.some(({ reading }) => reading.stage === 'denial'))
+    changedIds.push(...(await withdrawDenials(transaction, report.eventId)));
+  if (!eventId) return changedIds;
+
+  for (const { id } of events.slice(1)) {
+    await absorbEvent(transaction, eventId, id);
+    changedIds.push(id);
+  }
+  const links = findThreadLinks(
+    { id: eventId, items: [...report.versions, ...events.flatMap(({ items }) => items)] },
+    candidates.filter((candidate) => !events.includes(candidate)),
+  );
+  return [eventId, ...changedIds, ...(await saveThreadLinks(transaction, links))];
 }

@@ -1,0 +1,98 @@
+import { uniq } from 'es-toolkit';
+import { sql } from 'kysely';
+import type { Transaction } from '../../db/database';
+import { isOfficialItem } from '../../sources/source-item';
+import type { StoredItem } from '../event';
+import type { ThreadLink } from './threads';
+
+/** Inserts a pending event for `item`. Scoring fills in the rest. */
+export async function createEvent(transaction: Transaction, item: StoredItem, now: Date): Promise<string> {
+  const event = await transaction
+    .insertInto('events')
+    .values({
+      reading: JSON.stringify(item.reading),
+      standing: isOfficialItem(item) ? 'official' : 'reported',
+      firstSeenAt: now,
+      rankedAt: item.publishedAt,
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return event.id;
+}
+
+export async function assignItems(
+  transaction: Transaction,
+  itemIds: string[],
+  eventId: string | null,
+): Promise<void> {
+  await transaction.updateTable('sourceItems').set({ eventId }).where('id', 'in', itemIds).execute();
+}
+
+/** Moves the items, thread and denials of `mergedId` to `survivorId`, and redirects its links there. */
+export async function absorbEvent(
+  transaction: Transaction,
+  survivorId: string,
+  mergedId: string,
+): Promise<void> {
+  await transaction
+    .updateTable('sourceItems')
+    .set({ eventId: survivorId })
+    .where('eventId', '=', mergedId)
+    .execute();
+  const { threadId, deniedBy } = await transaction
+    .updateTable('events')
+    .set({ mergedInto: survivorId })
+    .where('id', '=', mergedId)
+    .returning(['threadId', 'deniedBy'])
+    .executeTakeFirstOrThrow();
+  if (!threadId) return;
+  await uniteThreads(transaction, [survivorId, mergedId]);
+  if (deniedBy) await denyEvent(transaction, survivorId, deniedBy);
+  await transaction
+    .updateTable('events')
+    .set({ deniedBy: sql`nullif(${survivorId}::uuid, id)` })
+    .where('deniedBy', 'in', [mergedId, survivorId])
+    .execute();
+}
+
+/** Saves `links`. Returns the ids of the events that became denied. */
+export async function saveThreadLinks(transaction: Transaction, links: ThreadLink[]): Promise<string[]> {
+  if (links.length === 0) return [];
+  await uniteThreads(transaction, uniq(links.flatMap((link) => [link.earlierId, link.laterId])));
+  const deniedIds: string[] = [];
+  for (const { earlierId, laterId, isDenial } of links) {
+    if (isDenial && (await denyEvent(transaction, earlierId, laterId))) deniedIds.push(earlierId);
+  }
+  return deniedIds;
+}
+
+/** Withdraws the denials of an event that no longer holds a denial. Returns the ids of the events it had denied. */
+export async function withdrawDenials(transaction: Transaction, eventId: string): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    update events set denied_by = null
+    where denied_by = ${eventId}
+      and not exists (select from source_items where event_id = ${eventId} and reading ->> 'stage' = 'denial')
+    returning id
+  `.execute(transaction);
+  return rows.map(({ id }) => id);
+}
+
+/** Returns false when the event was already denied. */
+async function denyEvent(transaction: Transaction, eventId: string, denialId: string): Promise<boolean> {
+  const { numUpdatedRows } = await transaction
+    .updateTable('events')
+    .set({ deniedBy: denialId })
+    .where('id', '=', eventId)
+    .where('deniedBy', 'is', null)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
+}
+
+/** Puts the events, and every event of their threads, in one thread. */
+async function uniteThreads(transaction: Transaction, eventIds: string[]): Promise<void> {
+  await sql`
+    with threads as (select thread_id from events where id = any(${eventIds}::uuid[]) and thread_id is not null)
+    update events set thread_id = (select coalesce((select thread_id from threads limit 1), gen_random_uuid()))
+    where id = any(${eventIds}::uuid[]) or thread_id = any(array(select thread_id from threads))
+  `.execute(transaction);
+}

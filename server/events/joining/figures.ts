@@ -1,0 +1,39 @@
+import { tokenizeText } from '@egx/rules/folding';
+import { uniq } from 'es-toolkit';
+
+const MIN_SIGNIFICANT_DIGITS = 2;
+/** Two roundings of one figure, such as 22.5 and 22.6 for 22.58, are this close. */
+const RELATIVE_TOLERANCE = 0.005;
+
+export function listFigures(text: string): number[] {
+  const values = tokenizeText(text).map((token) => Number(token.replaceAll(',', '')));
+  return uniq(
+    values.filter((value) => value > 0 && (!Number.isInteger(value) || (value > 31 && value < 1900))),
+  );
+}
+
+export function countSignificantDigits(value: number): number {
+  const [mantissa = ''] = Math.abs(value).toExponential(11).split('e');
+  return String(Number(mantissa)).replace('.', '').length;
+}
+
+/** True when `rounded` is `exact` rounded or truncated to fewer digits. */
+function isRoundingOf(rounded: number, exact: number): boolean {
+  const digitCount = Math.max(countSignificantDigits(rounded), MIN_SIGNIFICANT_DIGITS);
+  const lastDigitUnit = 10 ** (Math.floor(Math.log10(Math.abs(rounded))) - digitCount + 1);
+  const excessUnits = Number(((Math.abs(exact) - Math.abs(rounded)) / lastDigitUnit).toFixed(6));
+  return Math.sign(rounded) === Math.sign(exact) && excessUnits >= -0.5 && excessUnits < 1;
+}
+
+export function isEqualWithinRounding(first: number, second: number): boolean {
+  return first === second || isRoundingOf(first, second) || isRoundingOf(second, first);
+}
+
+export function isNearlyEqual(first: number, second: number): boolean {
+  const tolerance = RELATIVE_TOLERANCE * Math.max(Math.abs(first), Math.abs(second));
+  return Math.abs(first - second) <= tolerance || isEqualWithinRounding(first, second);
+}
+
+export function listSharedFigures(first: number[], second: number[]): number[] {
+  return first.filter((figure) => second.some((other) => isNearlyEqual(figure, other)));
+}

@@ -1,0 +1,57 @@
+import { difference, intersection } from 'es-toolkit';
+import { countSignificantDigits, listSharedFigures } from './figures';
+import { countSharedCompanies, type Fingerprint } from './fingerprint';
+import { isSpecificTerm } from './terms';
+
+/** A figure with this many significant digits rarely recurs by chance. */
+const DISTINCTIVE_DIGIT_COUNT = 3;
+const MIN_COMPANY_TERM_COUNT = 2;
+const MIN_MARKET_TERM_COUNT = 3;
+const MIN_TERM_SHARE = 0.5;
+
+export function listSharedTerms(first: string[], second: string[]): string[] {
+  return intersection(first, second).filter(isSpecificTerm);
+}
+
+function listHeadlineFigures(first: Fingerprint, second: Fingerprint): number[] {
+  return [
+    ...listSharedFigures(first.titleFigures, second.figures),
+    ...listSharedFigures(second.titleFigures, first.figures),
+  ];
+}
+
+/** True when each item names a listed company that the other does not. */
+export function hasOtherParty({ reading: first }: Fingerprint, { reading: second }: Fingerprint): boolean {
+  return (
+    difference(first.companyIds, second.companyIds).length > 0 &&
+    difference(second.companyIds, first.companyIds).length > 0
+  );
+}
+
+/** True when both headlines state figures, and neither's are in the other item. */
+export function hasOtherHeadlineFigures(first: Fingerprint, second: Fingerprint): boolean {
+  const hasFigures = first.titleFigures.length > 0 && second.titleFigures.length > 0;
+  return hasFigures && listHeadlineFigures(first, second).length === 0;
+}
+
+/** A headline's figure is in the other item, with enough context to rule out chance. Works across languages. */
+export function hasSameFigure(first: Fingerprint, second: Fingerprint): boolean {
+  const figures = listHeadlineFigures(first, second);
+  if (figures.length === 0) return false;
+  const isDistinctive = figures.some((figure) => countSignificantDigits(figure) >= DISTINCTIVE_DIGIT_COUNT);
+  const contextCount =
+    countSharedCompanies(first, second) + intersection(first.titleTerms, second.titleTerms).length;
+  return contextCount >= (isDistinctive ? 1 : 2);
+}
+
+/** Most of what one headline says is in the other item's headline or lead. */
+export function hasSameTerms(first: Fingerprint, second: Fingerprint): boolean {
+  const minCount = countSharedCompanies(first, second) > 0 ? MIN_COMPANY_TERM_COUNT : MIN_MARKET_TERM_COUNT;
+  function isCoveredBy(item: Fingerprint, other: Fingerprint): boolean {
+    const sharedCount = listSharedTerms(item.titleTerms, other.terms).length;
+    return (
+      sharedCount >= minCount && sharedCount > MIN_TERM_SHARE * item.titleTerms.filter(isSpecificTerm).length
+    );
+  }
+  return isCoveredBy(first, second) || isCoveredBy(second, first);
+}

@@ -1,0 +1,58 @@
+import { tokenizeText } from '@egx/rules/folding';
+import { compileVocabulary } from '@egx/rules/phrases';
+import { uniq } from 'es-toolkit';
+import type { Company } from '../../market/company';
+import { BROAD_CONCEPTS, CONCEPTS, STOP_WORDS } from './vocabulary';
+
+// The lookarounds leave a stem of at least three letters.
+const ARABIC_ARTICLE = /^و?(?:[بكف]?ال|لل)(?=.{3})/;
+const ARABIC_PARTICLES = /^[وبل]{1,3}(?=.{3})/;
+const ARABIC_SUFFIX = /(?<=.{3})(?:اتها|اته|تها|يات|ات|ها|ون|ين|يه|يا|ته|ه|ي|ا)$/;
+const ENGLISH_SUFFIX = /(?<=.{3})(?:ing|ed|es|e|s)$/;
+
+const conceptMatcher = compileVocabulary(CONCEPTS);
+const stopStems = new Set(tokenizeText(STOP_WORDS).map(stemWord));
+const broadTerms = new Set(BROAD_CONCEPTS.map(toConceptTerm));
+
+/** A light stemmer: a stem need not be a word, only the same for the inflections of one word. */
+function stemWord(word: string): string {
+  return word
+    .replace(ARABIC_ARTICLE, '')
+    .replace(ARABIC_SUFFIX, '')
+    .replace(ARABIC_PARTICLES, '')
+    .replace(ENGLISH_SUFFIX, '');
+}
+
+function toConceptTerm(concept: string): string {
+  return `#${concept}`;
+}
+
+/** Returns a filter that drops the words of the companies' names, which all their headlines share. */
+export function createNameFilter(companies: Company[]): (token: string) => boolean {
+  const names = companies.flatMap((company) => [
+    company.symbol,
+    company.nameAr,
+    company.nameEn,
+    company.shortNameAr,
+    company.shortNameEn,
+    ...company.aliases,
+    ...company.ambiguousAliases,
+  ]);
+  const nameStems = new Set(tokenizeText(names.join(' ')).map(stemWord));
+  return (token) => !nameStems.has(stemWord(token));
+}
+
+/** Returns the distinct concepts and stems of `tokens`, without numbers, stop words and company names. */
+export function listTerms(tokens: string[], isOutsideName: (token: string) => boolean): string[] {
+  const concepts = conceptMatcher.findLongest(tokens);
+  const stems = tokens
+    .filter((_token, index) => !concepts.some(({ start, end }) => start <= index && index < end))
+    .filter((token) => /^\p{L}{2}/u.test(token) && isOutsideName(token))
+    .map(stemWord)
+    .filter((stem) => !stopStems.has(stem));
+  return uniq([...concepts.map(({ value }) => toConceptTerm(value)), ...stems]);
+}
+
+export function isSpecificTerm(term: string): boolean {
+  return !broadTerms.has(term);
+}

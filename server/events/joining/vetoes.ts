@@ -1,0 +1,98 @@
+import { isMaterialTopic, type Stage, type Topic } from '@egx/rules/events';
+import { xor } from 'es-toolkit';
+import { compareFact, compareMeasures, comparePeriods, getFact, hasOtherAction } from './compare-facts';
+import { isEqualWithinRounding } from './figures';
+import { isWithinDays, type Fingerprint, type PairRule } from './fingerprint';
+import { EVENT_WINDOW_DAYS } from './windows';
+
+const ANSWER_STAGES: Stage[] = ['denial', 'correction', 'postponed', 'cancelled'];
+const DAILY_FILING_TOPICS: Topic[] = ['routine', 'debt', 'halt'];
+
+const VETOES: PairRule[] = [
+  isOutsideEventWindow,
+  hasOtherMaterialTopic,
+  hasOtherStage,
+  hasOtherPeriod,
+  hasOtherAction,
+  hasOtherMeeting,
+  hasOtherRateDecision,
+  hasOtherSeries,
+];
+/** These apply when both items are official. */
+const FILING_VETOES: PairRule[] = [hasOtherAmount, hasOtherStatedTime, hasOtherNumbers, isAnotherDaysFiling];
+
+/** True when two items are different events, however alike they read. */
+export function isVetoed(first: Fingerprint, second: Fingerprint): boolean {
+  if (VETOES.some((veto) => veto(first, second))) return true;
+  return first.isOfficial && second.isOfficial && FILING_VETOES.some((veto) => veto(first, second));
+}
+
+/** True for a denial, correction, postponement or cancellation. */
+export function isAnswer({ reading }: Fingerprint): boolean {
+  return ANSWER_STAGES.includes(reading.stage);
+}
+
+function isOutsideEventWindow(first: Fingerprint, second: Fingerprint): boolean {
+  return !isWithinDays(first, second, EVENT_WINDOW_DAYS);
+}
+
+function hasOtherMaterialTopic({ reading: first }: Fingerprint, { reading: second }: Fingerprint): boolean {
+  return first.topic !== second.topic && isMaterialTopic(first.topic) && isMaterialTopic(second.topic);
+}
+
+function hasOtherStage(first: Fingerprint, second: Fingerprint): boolean {
+  if (first.reading.stage === second.reading.stage) return false;
+  if (isAnswer(first) || isAnswer(second)) return true;
+  // Results and rate decisions happen once, whichever verb reports them.
+  return [first, second].every(
+    ({ reading }) => reading.stage !== 'unstated' && reading.topic !== 'results' && reading.topic !== 'rate',
+  );
+}
+
+function hasOtherPeriod(first: Fingerprint, second: Fingerprint): boolean {
+  return comparePeriods(first, second) === 'different';
+}
+
+function hasOtherMeeting(first: Fingerprint, second: Fingerprint): boolean {
+  if (first.reading.topic !== 'assembly') return false;
+  return (
+    compareFact(first, second, 'type') === 'different' || compareFact(first, second, 'date') === 'different'
+  );
+}
+
+function hasOtherRateDecision(first: Fingerprint, second: Fingerprint): boolean {
+  return compareFact(first, second, 'decision') === 'different';
+}
+
+function hasOtherSeries(first: Fingerprint, second: Fingerprint): boolean {
+  const isSessionWrap = first.series?.kind === 'session' || second.series?.kind === 'session';
+  if (isSessionWrap && first.day !== second.day) return true;
+  if (!first.series || !second.series) return false;
+  return first.series.kind !== second.series.kind || first.series.name !== second.series.name;
+}
+
+function hasOtherAmount(first: Fingerprint, second: Fingerprint): boolean {
+  const isSameBasis = getFact(first, 'basis') === getFact(second, 'basis');
+  return isSameBasis && compareMeasures(first, second).includes('different');
+}
+
+function hasOtherStatedTime(first: Fingerprint, second: Fingerprint): boolean {
+  const names = ['date', 'time', 'cutOffDate', 'paymentDate'] as const;
+  return names.some((name) => compareFact(first, second, name) === 'different');
+}
+
+/** Filings without typed facts differ by a number in the title (a coupon, a session) or by an amount. */
+function hasOtherNumbers(first: Fingerprint, second: Fingerprint): boolean {
+  if (first.lang !== second.lang || [first, second].some(({ reading }) => isMaterialTopic(reading.topic)))
+    return false;
+  const hasOwnNumber: PairRule = (item, other) =>
+    item.titleTokens.some((token) => /^\d/.test(token) && !other.titleTokens.includes(token)) ||
+    item.figures.some((figure) => !other.figures.some((value) => isEqualWithinRounding(figure, value)));
+  return hasOwnNumber(first, second) && hasOwnNumber(second, first);
+}
+
+function isAnotherDaysFiling(first: Fingerprint, second: Fingerprint): boolean {
+  if (first.day === second.day || compareFact(first, second, 'basis') === 'different') return false;
+  if ([first, second].every(({ reading }) => DAILY_FILING_TOPICS.includes(reading.topic))) return true;
+  return xor(first.titleTokens, second.titleTokens).length === 0;
+}

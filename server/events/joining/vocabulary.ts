@@ -1,0 +1,108 @@
+// Phrases use the syntax of `createPhraseMatcher`.
+
+/** Words that two unrelated stories share as readily as two reports of one story. */
+export const STOP_WORDS = `
+  في من إلى على عن مع بعد قبل خلال بين عبر حتى منذ ضمن نحو لدى حول دون تحت أمام عند رغم وسط مقابل بشأن بخصوص داخل
+  أن إن أو أي ما لا لم لن هل كيف قد كل غير كما حيث هذا هذه ذلك تلك التي الذي هو هي به بها له لها فيه فيها أنه أنها
+  كان تم يتم وجود يوجد توجد أكثر أكبر أول أولى ثاني جديد كبير كبرى كامل كافة بعض عدد حجم إجمالي تفاصيل خاص عاجل
+  اليوم أمس عام سنة سنوي شهر أسبوع الحالي الجاري المقبل الماضي نهاية تاريخ الأحد الاثنين الثلاثاء الأربعاء الخميس
+  مصر مصري شركة مجموعة قطاع سوق سهم أسهم بورصة اقتصاد رئيس تنفيذي مجلس تعاملات تداول تداولات جلسة
+  جنيه دولار قرش ألف مليون ملايين مليار تريليون قيمة نسبة تبلغ بلغت تصل تتجاوز يتجاوز تسجل يسجل تحقق يحقق
+  قال قالت تعلن يعلن أعلن أعلنت تؤكد يؤكد أكد أكدت تكشف كشف كشفت تقرر قرر قررت أوضح أوضحت مصادر وفق حسب
+  توقع توقيع وقعت اتفاق اتفاقية بروتوكول عقد عقود تعاون تتعاون شراكة استراتيجية تطلق إطلاق تعزيز تعزز دعم تستهدف
+  اسم كود ترقيم دولي رويترز مضمون إعلان بيان إفصاح ورد خبر أخبار أنباء نشر منشور جريدة موقع صحة رد تعقيب تردد
+  تنفي ينفي نفت نفى استدراك تصحيح تأجيل تؤجل يؤجل تلغي يلغي
+  a an the of in on at to for from by with and or as is are was were be been has have had it its this that than not no
+  will would may after before over into about any up out new first more egypt egyptian egx company co sae group firm
+  share stock market egp le usd mn bn million billion pound say said announce report sign agreement contract launch
+  name isin code reuters symbol content release regarding concerning kb ca published news statement year month
+  deny denies denied rumor rumour correction postpone postponement cancel cancellation
+`;
+
+/** Synonyms and translations, which count as one term. They let an Arabic and an English headline overlap. */
+export const CONCEPTS = {
+  talks: [
+    'مفاوضات|محادثات|مباحثات|تفاوض|تتفاوض|يتفاوض|تدرس|يدرس|دراسة|تعتزم|يعتزم|اعتزام|نية|تخطط|يخطط',
+    'talks|negotiations|negotiating|mulls|weighs|eyes|considers|considering|plans|intention',
+  ],
+  deal: [
+    'استحواذ|تستحوذ|يستحوذ|اندماج|دمج|صفقة|شراء|بيع|تبيع|يبيع|حصة|حصص',
+    'acquire|acquires|acquiring|acquisition|merger|merge|takeover|buy|buys|sell|sells|sale|stake',
+  ],
+  offering: ['طرح|تطرح|اكتتاب|قيد', 'ipo|listing|list|float'],
+  capital: ['رأس مال', 'رأسمال', 'capital'],
+  dividend: ['توزيع|توزيعات أرباح|نقدي|نقدية|', 'كوبون', 'cash| dividend|dividends'],
+  bonds: ['سندات', 'bond|bonds'],
+  sukuk: ['صكوك', 'sukuk'],
+  securitization: ['توريق', 'securitization|securitisation|securitized'],
+  loan: ['قرض|قرضا|قروض|تقترض|تسهيلات|تسهيل', 'loan|loans|facility'],
+  factory: ['مصنع|مصنعا|مصانع', 'factory|plant'],
+  hotel: ['فندق|فنادق|فندقي|فندقية', 'hotel|hotels'],
+  licence: ['رخصة|ترخيص|تراخيص', 'license|licence|licenses'],
+  founding: ['تأسيس|تؤسس|يؤسس', 'establish|establishes'],
+  appointment: ['تعيين|تعين|يعين', 'appoints|appointed|appointment'],
+  resignation: ['استقالة|يستقيل', 'resigns|resignation'],
+  lawsuit: ['دعوى|تحكيم', 'lawsuit|arbitration'],
+  mortgage: ['تمويل عقاري', 'mortgage|mortgages'],
+  consumerFinance: ['تمويل استهلاكي', 'consumer finance'],
+  shortSelling: ['شورت سيلينج|سيلنج', 'بيع على المكشوف', 'short selling'],
+  hedgeFund: ['صندوق|صناديق تحوط', 'hedge fund|funds'],
+  derivatives: ['مشتقات', 'عقود آجلة|مستقبلية', 'derivatives|futures'],
+  stampDuty: ['ضريبة| دمغة', 'stamp duty|tax'],
+  capitalGains: ['أرباح رأسمالية', 'capital gains'],
+  marketValue: ['رأس مال سوقي', 'قيمة سوقية', 'market cap|capitalization|value'],
+  treasuryShares: ['أسهم خزينة', 'treasury shares|stocks', 'buyback'],
+  review: ['مراجعة', 'review'],
+  creditRating: ['تصنيف ائتماني|', 'credit| rating'],
+  fitch: ['فيتش', 'fitch'],
+  moodys: ['موديز', 'moody'],
+  standardAndPoors: ['ستاندرد آند| بورز', 'إس آند بي', 's-p'],
+  imf: ['صندوق النقد الدولي|', 'النقد الدولي', 'imf'],
+  regulator: ['هيئة| العامة| الرقابة المالية|', 'fra', 'financial regulatory authority'],
+  centralBank: ['البنك| المركزي', 'cbe', 'central bank'],
+} as const;
+export type Concept = keyof typeof CONCEPTS;
+
+/** Concepts that name who speaks or what kind of matter it is, and not which matter. */
+export const BROAD_CONCEPTS: readonly Concept[] = [
+  'talks',
+  'deal',
+  'offering',
+  'capital',
+  'dividend',
+  'imf',
+  'regulator',
+  'centralBank',
+];
+
+/** Figures that are published on a schedule. All reports of one release are one event. */
+export const INDICATORS = {
+  inflation: ['تضخم', 'inflation'],
+  reserves: ['احتياطي|احتياطيات', 'reserves'],
+  purchasingManagers: ['مديري مشتريات', 'pmi', 'purchasing managers', 'القطاع الخاص غير النفطي'],
+  unemployment: ['بطالة', 'unemployment|jobless'],
+  remittances: ['تحويلات المصريين|العاملين', 'remittances'],
+  netForeignAssets: ['أصول أجنبية', 'net foreign assets', 'nfa|nfas'],
+  externalDebt: ['دين|ديون مصر| الخارجي|الخارجية', 'external|foreign debt'],
+  currentAccount: ['حساب جاري', 'معاملات جارية', 'current account'],
+  tradeDeficit: ['عجز|ميزان تجاري', 'trade deficit'],
+} as const;
+
+export const FORECAST_PHRASES = [
+  'توقعات|يتوقع|تتوقع|يتوقعون|متوقع|متوقعة|استطلاع|ترجح|يرجح|ترقب|هل|يستهدف|تستهدف',
+  'expect|expects|expected|forecast|forecasts|poll|sees|likely|could|targets',
+];
+
+export const MARKET_INDEX_PHRASES = ['بورصة|مؤشر|مؤشرات', 'egx|bourse|index|indices|stocks'];
+
+/** The part of the trading calendar that a market wrap covers. The first label that matches applies. */
+export const SESSION_PHASES = {
+  week: ['أسبوع|أسبوعية|أسبوعي', 'week|weekly'],
+  close: [
+    'ختام|تختتم|يختتم|إغلاق|تغلق|يغلق|تنهي|ينهي',
+    'نهاية تعاملات|جلسة|تداولات',
+    'close|closes|closed|ends',
+  ],
+  midday: ['منتصف', 'midday'],
+  open: ['مستهل|تستهل|يستهل|افتتاح|تفتتح|صباحية', 'بداية تعاملات|جلسة|تداولات', 'open|opens|opening'],
+} as const;
