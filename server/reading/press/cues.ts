@@ -1,0 +1,81 @@
+import { tokenizeText } from '@egx/rules/folding';
+import { compileVocabulary, type PhraseMatch } from '@egx/rules/phrases';
+import { CORPORATE_ACTION_VOCABULARY } from './vocabulary/corporate-actions';
+import { MARKET_VOCABULARY } from './vocabulary/market';
+import { OFF_TOPIC_VOCABULARY } from './vocabulary/off-topic';
+import { PLACE_VOCABULARY } from './vocabulary/places';
+import { RATE_VOCABULARY } from './vocabulary/rates';
+import { RESULTS_VOCABULARY } from './vocabulary/results';
+import { STAGE_VOCABULARY } from './vocabulary/stages';
+import { TIP_VOCABULARY } from './vocabulary/tips';
+
+// A vocabulary maps each cue to its phrases, in the syntax of `createPhraseMatcher`; `NUM` stands for a
+// number and `YYYY` for a year. Within one vocabulary a longer phrase overrides the phrases that it
+// contains, which is the only purpose of those under `unrelated`.
+const VOCABULARIES = [
+  CORPORATE_ACTION_VOCABULARY,
+  MARKET_VOCABULARY,
+  OFF_TOPIC_VOCABULARY,
+  PLACE_VOCABULARY,
+  RATE_VOCABULARY,
+  RESULTS_VOCABULARY,
+  STAGE_VOCABULARY,
+  TIP_VOCABULARY,
+] as const;
+
+type KeyOfUnion<Union> = Union extends unknown ? keyof Union : never;
+export type Cue = KeyOfUnion<(typeof VOCABULARIES)[number]>;
+
+/** A headline or a lead, with the cues found in it. */
+export interface Passage {
+  text: string;
+  tokens: readonly string[];
+  /** The first match of each cue. */
+  cues: ReadonlyMap<Cue, PhraseMatch<Cue>>;
+}
+
+export interface CuePattern {
+  cue: Cue;
+  /** At least one of these must also occur. */
+  withAny?: readonly Cue[];
+  /** None of these may occur. */
+  without?: readonly Cue[];
+  /** None of these may start at or before `cue`. */
+  notAfter?: readonly Cue[];
+}
+
+const MATCHERS = VOCABULARIES.map((vocabulary) => compileVocabulary<Cue>(vocabulary));
+
+function replaceNumber(token: string): string {
+  if (/^20\d\d$/.test(token)) return 'yyyy';
+  return /^\d/.test(token) ? 'num' : token;
+}
+
+export function readPassage(text: string): Passage {
+  const tokens = tokenizeText(text).map(replaceNumber);
+  const cues = new Map<Cue, PhraseMatch<Cue>>();
+  for (const match of MATCHERS.flatMap((matcher) => matcher.findLongest(tokens))) {
+    if (!cues.has(match.value)) cues.set(match.value, match);
+  }
+  return { text, tokens, cues };
+}
+
+export function hasAnyCue(passage: Passage, cues: readonly Cue[]): boolean {
+  return cues.some((cue) => passage.cues.has(cue));
+}
+
+/** Returns the token index of the earliest of `cues`, or `Infinity` when none occurs. */
+export function findCueIndex(passage: Passage, cues: readonly Cue[]): number {
+  return Math.min(...cues.map((cue) => passage.cues.get(cue)?.start ?? Infinity));
+}
+
+export function matchesPattern(passage: Passage, pattern: CuePattern): boolean {
+  const { cue, withAny, without = [], notAfter = [] } = pattern;
+  const match = passage.cues.get(cue);
+  return (
+    match !== undefined &&
+    (!withAny || hasAnyCue(passage, withAny)) &&
+    !hasAnyCue(passage, without) &&
+    match.start < findCueIndex(passage, notAfter)
+  );
+}

@@ -1,0 +1,57 @@
+import type { Topic } from '@egx/rules/events';
+import type { CuePattern } from './cues';
+
+export interface TopicPattern extends CuePattern {
+  topic: Topic;
+}
+
+/** A tip whatever the subject. */
+export const TIP_PATTERNS: readonly CuePattern[] = [{ cue: 'advice' }, { cue: 'technicalAnalysis' }];
+
+/** A tip when the subject is a share, an index or the exchange. */
+export const PRICE_FORECAST_PATTERNS: readonly CuePattern[] = [
+  { cue: 'chartTerm' },
+  { cue: 'forecast', withAny: ['priceMove'] },
+];
+
+/** Off topic even when a listed company is named. */
+export const CONSUMER_PATTERNS: readonly CuePattern[] = [
+  { cue: 'priceList', without: ['profit', 'macro'], notAfter: ['exchange', 'share', 'revenue'] },
+  { cue: 'lifestyle', without: ['exchange', 'share', 'ipo', 'dividend', 'acquisition', 'macro'] },
+];
+
+/** For an item about a listed company. The pattern whose cue comes first in the headline wins. */
+export const COMPANY_PATTERNS: readonly TopicPattern[] = [
+  { topic: 'assembly', cue: 'assembly', withAny: ['assemblyCall'], without: ['approved'] },
+  { topic: 'halt', cue: 'halt', without: ['bond'] },
+  { topic: 'capital', cue: 'capitalChange' },
+  { topic: 'debt', cue: 'bond', withAny: ['dividend', 'halt'] },
+  { topic: 'dividend', cue: 'dividend', without: ['bond'] },
+  { topic: 'dividend', cue: 'distribution', withAny: ['perShare'], without: ['bond', 'capitalChange', 'treasuryShares', 'acquisition'] },
+  { topic: 'deal', cue: 'acquisition', without: ['marketShare', 'treasuryShares', 'adviser'] },
+  { topic: 'deal', cue: 'stake', withAny: ['trade'], without: ['marketShare', 'treasuryShares', 'ipo'] },
+  { topic: 'results', cue: 'profit', withAny: ['period', 'change', 'report'], notAfter: ['guidance'] },
+  { topic: 'results', cue: 'revenue', withAny: ['period', 'report'], notAfter: ['guidance'] },
+  { topic: 'results', cue: 'earns', notAfter: ['share'] },
+  { topic: 'results', cue: 'statements', without: ['upcoming'], notAfter: ['guidance', 'postponed'] },
+];
+
+/** An offering or a new listing, whose company is usually not listed yet. */
+export const IPO_PATTERNS: readonly CuePattern[] = [
+  { cue: 'ipo', without: ['ipoProgram', 'bond', 'capitalChange', 'halt'] },
+  { cue: 'listing', withAny: ['exchange'], without: ['ipoProgram', 'bond', 'capitalChange', 'halt', 'marketStructure'] },
+];
+
+/** For an item about no listed company and no other country. The first matching pattern wins. */
+export const DOMESTIC_PATTERNS: readonly TopicPattern[] = [
+  { topic: 'debt', cue: 'bond', notAfter: ['marketStructure', 'international', 'macro'] },
+  { topic: 'market', cue: 'exchange', notAfter: ['commodity'] },
+  { topic: 'market', cue: 'index' },
+  { topic: 'market', cue: 'share', withAny: ['egypt'] },
+  { topic: 'market', cue: 'ipoProgram' },
+  { topic: 'market', cue: 'marketStructure', without: ['licensing'] },
+  { topic: 'market', cue: 'macro', notAfter: ['commodity'] },
+  { topic: 'market', cue: 'international', withAny: ['egypt', 'programReview'] },
+  { topic: 'market', cue: 'interestRate', without: ['bankProduct'], notAfter: ['commodity'] },
+  { topic: 'market', cue: 'egyptianCentralBank', withAny: ['interestRate', 'rates'], notAfter: ['commodity'] },
+];

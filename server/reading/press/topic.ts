@@ -1,0 +1,67 @@
+import type { Topic } from '@egx/rules/events';
+import { findCueIndex, hasAnyCue, matchesPattern, type CuePattern, type Passage } from './cues';
+import { hasForeignCentralBank, isRateDecision } from './rate-decision';
+import {
+  COMPANY_PATTERNS,
+  CONSUMER_PATTERNS,
+  DOMESTIC_PATTERNS,
+  IPO_PATTERNS,
+  PRICE_FORECAST_PATTERNS,
+  TIP_PATTERNS,
+} from './topic-patterns';
+
+function matchesAnyPattern(passage: Passage, patterns: readonly CuePattern[]): boolean {
+  return patterns.some((pattern) => matchesPattern(passage, pattern));
+}
+
+function isTip(passage: Passage): boolean {
+  return (
+    matchesAnyPattern(passage, TIP_PATTERNS) ||
+    (hasAnyCue(passage, ['share', 'index', 'exchange']) && matchesAnyPattern(passage, PRICE_FORECAST_PATTERNS))
+  );
+}
+
+/** The Egyptian press leaves Egypt implicit, so an item is domestic unless it names only other places. */
+function isForeignItem(headline: Passage, lead: Passage): boolean {
+  if (hasAnyCue(headline, ['egypt', 'foreign'])) return !headline.cues.has('egypt');
+  return hasForeignCentralBank(headline) || findCueIndex(lead, ['foreign']) < findCueIndex(lead, ['egypt']);
+}
+
+/** True for a headline on one line of the results, such as deposits or subscribers. */
+function isResultsDetail(headline: Passage, lead: Passage): boolean {
+  if (hasAnyCue(headline, ['guidance', 'share']) || !hasAnyCue(headline, ['change', 'report'])) return false;
+  return (
+    matchesPattern(headline, { cue: 'balance', withAny: ['period'] }) ||
+    (headline.cues.has('revenue') && headline.tokens.includes('num')) ||
+    matchesPattern(lead, { cue: 'statements', withAny: ['period'], notAfter: ['guidance'] })
+  );
+}
+
+function classifyCompanyItem(headline: Passage, lead: Passage, isForeign: boolean): Topic {
+  const [earliest] = COMPANY_PATTERNS.filter((pattern) => matchesPattern(headline, pattern)).sort(
+    (first, second) => findCueIndex(headline, [first.cue]) - findCueIndex(headline, [second.cue]),
+  );
+  if (earliest) return earliest.topic;
+  if (!isForeign && matchesAnyPattern(headline, IPO_PATTERNS)) return 'ipo';
+  if (headline.cues.has('sessionSummary')) return 'market';
+  return isResultsDetail(headline, lead) ? 'results' : 'company';
+}
+
+function classifyDomesticItem(headline: Passage): Topic {
+  if (matchesAnyPattern(headline, IPO_PATTERNS)) return 'ipo';
+  return DOMESTIC_PATTERNS.find((pattern) => matchesPattern(headline, pattern))?.topic ?? 'off_topic';
+}
+
+function classifyHeadline(headline: Passage, lead: Passage, hasCompany: boolean): Topic {
+  const isForeign = isForeignItem(headline, lead);
+  if (!isForeign && isRateDecision(headline)) return 'rate';
+  if (matchesAnyPattern(headline, CONSUMER_PATTERNS) || (isForeign && !hasCompany)) return 'off_topic';
+  if (isTip(headline)) return 'tip';
+  return hasCompany ? classifyCompanyItem(headline, lead, isForeign) : classifyDomesticItem(headline);
+}
+
+export function classifyTopic(headline: Passage, lead: Passage, hasCompany: boolean): Topic {
+  const topic = classifyHeadline(headline, lead, hasCompany);
+  // Analysts' notes often run under a neutral headline.
+  return (topic === 'company' || topic === 'market') && isTip(lead) ? 'tip' : topic;
+}
