@@ -1,6 +1,7 @@
 import { tokenizeText } from '@egx/rules/folding';
 import type { PhraseMatch } from '@egx/rules/phrases';
 import { findCueIndex, hasAnyCue, matchesPattern, type Cue, type Passage } from './cues';
+import { findDomesticInstitution } from './location';
 
 /** The most tokens between the bank and its verb, as in "المركزي يخالف التوقعات ويخفض". */
 const MAX_VERB_DISTANCE = 4;
@@ -8,20 +9,13 @@ const NEWS_FLASH_LABELS = new Set(tokenizeText('عاجل رسميا الآن bre
 const OTHER_SUBJECTS: readonly Cue[] = ['upcoming', 'bankProduct', 'bond', 'denial'];
 const SPECULATION: readonly Cue[] = ['commentary', 'forecast', 'intended'];
 
-/** Detects a country by its position, so it need not be in the vocabulary: "المركزي الأوزبكي", "X central bank". */
-export function hasForeignCentralBank({ tokens, cues }: Passage): boolean {
-  const bank = cues.get('centralBank');
-  if (!bank) return false;
-  const isEnglishPossessive = tokens[bank.start - 1] === 's';
-  const isEnglishAdjective = bank.start === 1 && /^(?!the$|breaking$|num$|yyyy$)[a-z]/.test(tokens[0] ?? '');
-  const hasTrailingQualifier = /^ال.+ي$|^of$/.test(tokens[bank.end] ?? '');
-  return isEnglishPossessive || isEnglishAdjective || hasTrailingQualifier || tokens[bank.start - 2] === 'بنك';
-}
-
-function findSubject({ cues }: Passage): PhraseMatch<Cue> | undefined {
-  const unnamedBank = cues.has('foreign') ? undefined : cues.get('centralBank');
-  const state = cues.get('state');
-  return cues.get('egyptianCentralBank') ?? unnamedBank ?? (state?.start === 0 ? state : undefined);
+function findSubject(headline: Passage): PhraseMatch<Cue> | undefined {
+  const state = headline.cues.get('state');
+  return (
+    headline.cues.get('egyptianCentralBank') ??
+    findDomesticInstitution(headline, 'centralBank') ??
+    (state?.start === 0 ? state : undefined)
+  );
 }
 
 /** True for "Research house: the central bank cuts...", which is that speaker's forecast. */
@@ -33,7 +27,9 @@ function hasSpeakerBefore(headline: Passage, subject: PhraseMatch<Cue>): boolean
 /** True for "المركزي: تثبيت الفائدة عند 19%", where a verbal noun and a figure state the decision. */
 function isVerbalNounDecision(headline: Passage, subject: PhraseMatch<Cue>): boolean {
   const isOpening = headline.tokens.slice(0, subject.start).every((token) => NEWS_FLASH_LABELS.has(token));
-  return isOpening && headline.cues.get('rateAction')?.start === subject.end && headline.tokens.includes('num');
+  return (
+    isOpening && headline.cues.get('rateAction')?.start === subject.end && headline.tokens.includes('num')
+  );
 }
 
 /** True when a domestic `headline` states a decision that the Central Bank of Egypt has taken on its policy rates. */

@@ -1,5 +1,5 @@
 import type { Topic } from '@egx/rules/events';
-import type { CuePattern } from './cues';
+import type { Cue, CuePattern } from './cues';
 
 export interface TopicPattern extends CuePattern {
   topic: Topic;
@@ -27,31 +27,56 @@ export const COMPANY_PATTERNS: readonly TopicPattern[] = [
   { topic: 'capital', cue: 'capitalChange' },
   { topic: 'debt', cue: 'bond', withAny: ['dividend', 'halt'] },
   { topic: 'dividend', cue: 'dividend', without: ['bond'] },
-  { topic: 'dividend', cue: 'distribution', withAny: ['perShare'], without: ['bond', 'capitalChange', 'treasuryShares', 'acquisition'] },
+  {
+    topic: 'dividend',
+    cue: 'distribution',
+    withAny: ['dividendTerms'],
+    without: ['bond', 'capitalChange', 'treasuryShares', 'acquisition'],
+  },
   { topic: 'deal', cue: 'acquisition', without: ['marketShare', 'treasuryShares', 'adviser'] },
-  { topic: 'deal', cue: 'stake', withAny: ['trade'], without: ['marketShare', 'treasuryShares', 'ipo'] },
+  {
+    topic: 'deal',
+    cue: 'stake',
+    withAny: ['trade'],
+    without: ['marketShare', 'treasuryShares', 'ipo', 'localOffering', 'profit'],
+  },
   { topic: 'results', cue: 'profit', withAny: ['period', 'change', 'report'], notAfter: ['guidance'] },
   { topic: 'results', cue: 'revenue', withAny: ['period', 'report'], notAfter: ['guidance'] },
+  { topic: 'results', cue: 'statedFigure', without: ['projectedFigure'], notAfter: ['guidance'] },
   { topic: 'results', cue: 'earns', notAfter: ['share'] },
   { topic: 'results', cue: 'statements', without: ['upcoming'], notAfter: ['guidance', 'postponed'] },
 ];
 
+const OTHER_OFFERINGS: readonly Cue[] = ['ipoProgram', 'bond', 'bankProduct', 'capitalChange', 'halt'];
+
 /** An offering or a new listing, whose company is usually not listed yet. */
 export const IPO_PATTERNS: readonly CuePattern[] = [
-  { cue: 'ipo', without: ['ipoProgram', 'bond', 'capitalChange', 'halt'] },
-  { cue: 'listing', withAny: ['exchange'], without: ['ipoProgram', 'bond', 'capitalChange', 'halt', 'marketStructure'] },
+  { cue: 'ipo', without: OTHER_OFFERINGS },
+  { cue: 'localOffering', without: OTHER_OFFERINGS },
+  { cue: 'listing', withAny: ['exchange'], without: [...OTHER_OFFERINGS, 'marketStructure', 'index'] },
 ];
 
 /** For an item about no listed company and no other country. The first matching pattern wins. */
 export const DOMESTIC_PATTERNS: readonly TopicPattern[] = [
-  { topic: 'debt', cue: 'bond', notAfter: ['marketStructure', 'international', 'macro'] },
+  {
+    topic: 'debt',
+    cue: 'bond',
+    withAny: ['egypt', 'government', 'centralBank', 'exchange'],
+    notAfter: ['marketStructure', 'international', 'macro'],
+  },
   { topic: 'market', cue: 'exchange', notAfter: ['commodity'] },
   { topic: 'market', cue: 'index' },
+  { topic: 'market', cue: 'sessionSummary' },
   { topic: 'market', cue: 'share', withAny: ['egypt'] },
   { topic: 'market', cue: 'ipoProgram' },
   { topic: 'market', cue: 'marketStructure', without: ['licensing'] },
   { topic: 'market', cue: 'macro', notAfter: ['commodity'] },
   { topic: 'market', cue: 'international', withAny: ['egypt', 'programReview'] },
   { topic: 'market', cue: 'interestRate', without: ['bankProduct'], notAfter: ['commodity'] },
-  { topic: 'market', cue: 'egyptianCentralBank', withAny: ['interestRate', 'rates'], notAfter: ['commodity'] },
+  {
+    topic: 'market',
+    cue: 'egyptianCentralBank',
+    withAny: ['interestRate', 'rates'],
+    notAfter: ['commodity'],
+  },
 ];

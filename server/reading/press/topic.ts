@@ -1,6 +1,7 @@
 import type { Topic } from '@egx/rules/events';
-import { findCueIndex, hasAnyCue, matchesPattern, type CuePattern, type Passage } from './cues';
-import { hasForeignCentralBank, isRateDecision } from './rate-decision';
+import { findCueIndex, hasAnyCue, matchesPattern, type Cue, type CuePattern, type Passage } from './cues';
+import { isForeignItem } from './location';
+import { isRateDecision } from './rate-decision';
 import {
   COMPANY_PATTERNS,
   CONSUMER_PATTERNS,
@@ -10,6 +11,8 @@ import {
   TIP_PATTERNS,
 } from './topic-patterns';
 
+const EGYPTIAN_OFFERING_CUES: readonly Cue[] = ['egypt', 'government', 'exchange', 'localOffering'];
+
 function matchesAnyPattern(passage: Passage, patterns: readonly CuePattern[]): boolean {
   return patterns.some((pattern) => matchesPattern(passage, pattern));
 }
@@ -17,14 +20,9 @@ function matchesAnyPattern(passage: Passage, patterns: readonly CuePattern[]): b
 function isTip(passage: Passage): boolean {
   return (
     matchesAnyPattern(passage, TIP_PATTERNS) ||
-    (hasAnyCue(passage, ['share', 'index', 'exchange']) && matchesAnyPattern(passage, PRICE_FORECAST_PATTERNS))
+    (hasAnyCue(passage, ['share', 'index', 'exchange']) &&
+      matchesAnyPattern(passage, PRICE_FORECAST_PATTERNS))
   );
-}
-
-/** The Egyptian press leaves Egypt implicit, so an item is domestic unless it names only other places. */
-function isForeignItem(headline: Passage, lead: Passage): boolean {
-  if (hasAnyCue(headline, ['egypt', 'foreign'])) return !headline.cues.has('egypt');
-  return hasForeignCentralBank(headline) || findCueIndex(lead, ['foreign']) < findCueIndex(lead, ['egypt']);
 }
 
 /** True for a headline on one line of the results, such as deposits or subscribers. */
@@ -47,8 +45,10 @@ function classifyCompanyItem(headline: Passage, lead: Passage, isForeign: boolea
   return isResultsDetail(headline, lead) ? 'results' : 'company';
 }
 
-function classifyDomesticItem(headline: Passage): Topic {
-  if (matchesAnyPattern(headline, IPO_PATTERNS)) return 'ipo';
+function classifyDomesticItem(headline: Passage, lead: Passage): Topic {
+  // Headlines on a well-known foreign company's offering name no country either.
+  const isEgyptian = hasAnyCue(headline, EGYPTIAN_OFFERING_CUES) || lead.cues.has('egypt');
+  if (isEgyptian && matchesAnyPattern(headline, IPO_PATTERNS)) return 'ipo';
   return DOMESTIC_PATTERNS.find((pattern) => matchesPattern(headline, pattern))?.topic ?? 'off_topic';
 }
 
@@ -57,7 +57,7 @@ function classifyHeadline(headline: Passage, lead: Passage, hasCompany: boolean)
   if (!isForeign && isRateDecision(headline)) return 'rate';
   if (matchesAnyPattern(headline, CONSUMER_PATTERNS) || (isForeign && !hasCompany)) return 'off_topic';
   if (isTip(headline)) return 'tip';
-  return hasCompany ? classifyCompanyItem(headline, lead, isForeign) : classifyDomesticItem(headline);
+  return hasCompany ? classifyCompanyItem(headline, lead, isForeign) : classifyDomesticItem(headline, lead);
 }
 
 export function classifyTopic(headline: Passage, lead: Passage, hasCompany: boolean): Topic {

@@ -6,9 +6,9 @@ export const CORPORATE_ACTION_VOCABULARY = {
     'dividend|dividends|payout|coupon',
   ],
   distribution: ['توزيع|توزع|يوزع|صرف|تصرف|يصرف', 'distribute|distributes|distribution|disburse|pay|pays'],
-  perShare: [
+  dividendTerms: [
     'للسهم|لكل-سهم|عن-كل-سهم|على-المساهمين|على-مساهميها|على-مساهميه|للمساهمين|لمساهميها|قرش|قرشا|قروش',
-    'جنيه|دولار أرباح|أرباحا',
+    'جنيه|جنيها|جنيهات|دولار عن|من| أرباح|أرباحا',
     'shr|per-share|NUM-share|NUM-a-share|piasters|piastres|to-shareholders',
   ],
   capitalChange: [
@@ -56,7 +56,12 @@ export const CORPORATE_ACTION_VOCABULARY = {
     'من سوق|تداولات|تعاملات|التداول|صادرات|قيم-التداول|إجمالي-التداولات',
     'market share',
   ],
-  treasuryShares: ['سهم|أسهم خزينة', 'الإثابة والتحفيز', 'treasury share|shares|stock|stocks', 'buyback|esop'],
+  treasuryShares: [
+    'سهم|أسهم خزينة',
+    'الإثابة والتحفيز',
+    'treasury share|shares|stock|stocks',
+    'buyback|esop',
+  ],
   halt: [
     'إيقاف|وقف|توقف|تعليق|تعلق|استئناف|تستأنف|إعادة|تعيد|عودة تداول|التعامل-على',
     'إيقاف|وقف|توقف|تعليق سهم|أسهم',
@@ -68,19 +73,26 @@ export const CORPORATE_ACTION_VOCABULARY = {
     'suspension|resumption of trading',
   ],
   ipo: [
-    'طرح|اكتتاب عام|أولي|خاص',
-    'طرح|تطرح|يطرح|قيد|إدراج أسهم',
-    'طرح|تطرح|يطرح حصة',
+    'طرح|اكتتاب عام|أولي',
+    'طرح|تطرح|يطرح|إدراج أسهم',
+    'ipo|public-offering|go-public|goes-public',
+    'egx|trading|market|bourse debut',
+    'float|list NUM stake|of',
+  ],
+  /** Wordings of Egypt's own offering procedure, which need no other sign that the offering is on EGX. */
+  localOffering: [
+    'قيد أسهم|مؤقت',
+    'قيدا مؤقتا',
+    'طرح حصة|بنك|مصرف|شركة|شركتي',
+    'تطرح|يطرح حصة',
     'طرح|تطرح|يطرح نحو|حتى| NUM بالمئة|بالمائة| من',
-    'قيد|قيدا مؤقت|مؤقتا',
-    'تغطية طرح|اكتتاب',
+    'تغطية الطرح|طرح|اكتتاب',
+    'الطرح الخاص',
     'نشرة طرح',
     'ضمن برنامج الطروحات',
     'أول|أولى أيام|جلسات|جلسة|يوم تداول',
     'بدء تداول على| سهم|أسهم',
-    'ipo|public-offering|go-public|goes-public|temporary-listing',
-    'egx|trading|market|bourse debut',
-    'float|list|offer NUM stake|of',
+    'temporary listing',
   ],
   listing: ['طرح|تطرح|يطرح|قيد|إدراج|اكتتاب', 'list|lists|listing|float|offering|debut|debuts'],
   ipoProgram: [
@@ -91,7 +103,10 @@ export const CORPORATE_ACTION_VOCABULARY = {
     'ipo|offering|offerings|divestment program|programme|pipeline|activity|market',
   ],
   adviser: ['المستشار القانوني', 'تقدم|تقديم خدمات| استشارات|استشارية', 'advises|advised|advisory'],
-  assembly: ['عمومية|عموميتها|جمعية-عامة', 'agm|ogm|egm|general-assembly|general-meeting|shareholders-meeting'],
+  assembly: [
+    'عمومية|عموميتها|جمعية-عامة',
+    'agm|ogm|egm|general-assembly|general-meeting|shareholders-meeting',
+  ],
   assemblyCall: [
     'تدعو|يدعو|دعوة|انعقاد|تنعقد|تعقد|يعقد|تجتمع|موعد|تحدد|يحدد|تأجيل|تؤجل|يؤجل',
     'تناقش|مناقشة|تبحث|لبحث|تنظر|للنظر|تحسم|تصوت|المقبل|الجاري|غدا',

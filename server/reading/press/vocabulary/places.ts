@@ -25,8 +25,12 @@ function listCountryNames(): string[] {
 
 export const PLACE_VOCABULARY = {
   egypt: [
-    'مصر|مصري|مصرية|مصريين|مصريون|جنيه|مدبولي|السيسي|كجوك',
-    'egypt|egyptian|egp|egx|cbe|fra|capmas|madbouly',
+    'مصر|مصري|مصرية|مصريين|مصريون|جنيه|مدبولي|السيسي|كجوك|القاهرة|الإسكندرية|الرقابة-المالية',
+    'egypt|egyptian|egp|egx|cbe|fra|capmas|madbouly|misr|cairo|caire|alexandria',
+  ],
+  government: [
+    'الحكومة|وزارة-المالية|وزير-المالية|الصندوق-السيادي|قطاع-الأعمال',
+    'government|gov-t|finmin|state-owned',
   ],
   foreign: [
     ...listCountryNames(),

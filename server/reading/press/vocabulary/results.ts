@@ -7,6 +7,10 @@ export const RESULTS_VOCABULARY = {
     'bottom line',
   ],
   revenue: ['إيرادات|إيراد|مبيعات|عائدات|حجم-أعمال', 'revenue|revenues|sales|turnover|top-line|topline'],
+  statedFigure: ['جنيه|دولار صافي|إجمالي|حجم| أرباح|أرباحا|ربح|إيرادات|مبيعات'],
+  projectedFigure: [
+    'صافي| أرباح|أرباحا|ربح|إيرادات|مبيعات|عائدات|خسائر متوقعة|متوقع|مستهدفة|مستهدف|تقديرية|مرتقبة',
+  ],
   earns: ['تربح|يربح|ربحت|تخسر|يخسر|خسرت'],
   statements: [
     'نتائج أعمال|مالية|قياسية|قوية|فصلية|سنوية|مجمعة|الربع|النصف',
@@ -51,7 +55,6 @@ export const RESULTS_VOCABULARY = {
   ],
   guidance: [
     'تستهدف|يستهدف|نستهدف|تتوقع|يتوقع|نتوقع|توقعات|ترجح|يرجح|تخطط|يخطط|تسعى|تتطلع|تطمح|موازنة|مستهدفات',
-    'أرباح|أرباحا|ربح|إيرادات|مبيعات|عائدات|خسائر متوقعة|متوقع|مستهدفة|مستهدف|تقديرية|مرتقبة',
     'موعد إعلان',
     'targets|targeting|eyes|expects|expected|forecasts|forecast|plans|aims|budget|guidance|estimated|projected',
     'profit|revenue|sales target|guidance|forecast',

@@ -11,7 +11,11 @@ export const STAGE_VOCABULARY = {
     'no plan|plans|talks|intention|offer|truth',
     'not in-talks|planning|considering',
   ],
-  correction: ['استدراك|تستدرك|تصحح|يصحح', 'تصحيح خبر|بيان|خطأ|إفصاح', 'correction|corrects|corrected|restates'],
+  correction: [
+    'استدراك|تستدرك|تصحح|يصحح',
+    'تصحيح خبر|بيان|خطأ|إفصاح',
+    'correction|corrects|corrected|restates',
+  ],
   cancelled: [
     'إلغاء|تلغي|يلغي|ألغت|ترفض|يرفض|رفضت|رفض|تنسحب|ينسحب|انسحاب|فشل|انهيار|تتخلى|يتخلى',
     'تتراجع|يتراجع|التراجع|تعدل|العدول عن',
