@@ -1,6 +1,7 @@
 import type { Company, CompanyDirectory } from '../market/company';
 import { isOfficialItem, type SourceItem } from '../sources/source-item';
 import { findCompanies } from './companies/find-companies';
+import { classifyPressItem } from './press/classify-press-item';
 import type { Classification, Reading } from './reading';
 
 type ItemSubject = Classification & { companies: Company[] };
@@ -15,7 +16,7 @@ export function readItem(item: SourceItem, directory: CompanyDirectory): Reading
 
 function readPressSubject(item: SourceItem, directory: CompanyDirectory): ItemSubject {
   const companies = findCompanies(item, directory);
-  return { topic: 'company', stage: 'unstated', companies };
+  return { ...classifyPressItem(item, companies), companies };
 }
 
 function readFilingSubject(item: SourceItem, directory: CompanyDirectory): ItemSubject {
