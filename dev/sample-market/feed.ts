@@ -1,0 +1,82 @@
+import { MINUTE_MS, SECOND_MS } from '@egx/rules/durations';
+import { QUOTE_DELAY_MINUTES } from '@egx/rules/limits';
+import { toMarketTime } from '@egx/rules/market-time';
+import { loadBundledCompanies } from '@egx/server/market/bundled-companies';
+import type { ItemRecord, MarketFeed, QuoteRecord } from '@egx/server/sources/market-feed';
+import { partition, range } from 'es-toolkit';
+import { listStoryFactories } from './generated-stories';
+import { loadRealIssuers } from './issuers';
+import { createPastWeekItems } from './past-week';
+import { BASE_PRICES, createQuotes, getClosingTime } from './quotes';
+import { getSessionTime } from './sessions';
+import { createTodayItems } from './today';
+
+const HISTORY_SESSION_COUNT = 66;
+const SESSIONS_PER_WEEK = 5;
+/** Bounds the minutes that one poll catches up on, as after the computer has slept. */
+const MAX_MINUTES_PER_POLL = 5;
+
+interface SampleBatch {
+  items: ItemRecord[];
+  quotes: QuoteRecord[];
+}
+
+/**
+ * An invented market that never closes. The first poll returns the week that ends at `createdAt`; each later
+ * minute adds a story and a quote for every company. Equal `createdAt` values give equal records.
+ */
+export function createSampleFeed(createdAt: Date, now: () => Date): MarketFeed {
+  const startTime = toMarketTime(createdAt);
+  const symbols = [...loadBundledCompanies().map(({ symbol }) => symbol), ...BASE_PRICES.keys()];
+  // EGX30 companies come first because most watchlists hold them. Each has one story in the past week.
+  const [egx30Issuers, otherIssuers] = partition(loadRealIssuers(), ({ isEgx30 }) => isEgx30);
+  const storyFactories = [...listStoryFactories(egx30Issuers), ...listStoryFactories(otherIssuers)];
+  const pastStoryFactories = storyFactories.slice(0, egx30Issuers.length);
+  const liveStoryFactories = storyFactories.slice(egx30Issuers.length);
+
+  function createDelayedQuotes(minuteIndex: number): QuoteRecord[] {
+    return createQuotes(symbols, startTime.plus({ minutes: minuteIndex - QUOTE_DELAY_MINUTES }));
+  }
+
+  function createHistoryBatch(minuteIndex: number): SampleBatch {
+    const generatedItems = pastStoryFactories.flatMap((createStory, index) =>
+      createStory(
+        getSessionTime(startTime, -1 - (Math.floor(index / 2) % SESSIONS_PER_WEEK), 8, 45).plus({
+          minutes: 13 * index,
+        }),
+      ),
+    );
+    const closingQuotes = range(-HISTORY_SESSION_COUNT, 0).flatMap((sessionCount) =>
+      createQuotes(symbols, getClosingTime(startTime, sessionCount)),
+    );
+    return {
+      items: [...createPastWeekItems(startTime), ...generatedItems, ...createTodayItems(startTime)],
+      quotes: [...closingQuotes, ...createDelayedQuotes(minuteIndex)],
+    };
+  }
+
+  function createLiveBatch(minuteIndexes: number[]): SampleBatch {
+    return {
+      items: minuteIndexes.flatMap((minuteIndex) => {
+        const createStory = liveStoryFactories[minuteIndex % liveStoryFactories.length];
+        return createStory?.(startTime.plus({ minutes: minuteIndex })) ?? [];
+      }),
+      quotes: minuteIndexes.flatMap(createDelayedQuotes),
+    };
+  }
+
+  let lastMinuteIndex: number | undefined;
+  return {
+    name: 'Sample market',
+    pollIntervalMs: 2 * SECOND_MS,
+    fetchBatch() {
+      const minuteIndex = Math.floor((now().getTime() - createdAt.getTime()) / MINUTE_MS);
+      const batch =
+        lastMinuteIndex === undefined
+          ? createHistoryBatch(minuteIndex)
+          : createLiveBatch(range(lastMinuteIndex + 1, minuteIndex + 1).slice(-MAX_MINUTES_PER_POLL));
+      lastMinuteIndex = minuteIndex;
+      return Promise.resolve(batch);
+    },
+  };
+}
