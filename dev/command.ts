@@ -1,16 +1,20 @@
 import { constants } from 'node:os';
 import { SettingsError } from '@egx/server/settings';
-import { getErrorCode, SetupError } from './errors';
+import { CommandError, getErrorCode } from './errors';
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
 /** By shell convention, an interrupted command exits with this value plus the signal's number. */
 const SIGNAL_EXIT_CODE_BASE = 128;
 
-/**
- * Runs a command's main function, and prints a stack trace only for an unexpected error.
- * A stop signal aborts `signal` instead of ending the process, so that `main` can clean up.
- */
-export async function runCommand(main: (signal: AbortSignal) => Promise<void>): Promise<void> {
+interface CommandContext {
+  /** Aborts on a stop signal, which does not end the process by itself. */
+  signal: AbortSignal;
+  /** Registers a function to run after `main`, in reverse order of registration. */
+  addCleanup: (cleanUp: () => Promise<unknown>) => void;
+}
+
+/** Runs a command's main function, and prints a stack trace only for an unexpected error. */
+export async function runCommand(main: (context: CommandContext) => Promise<void>): Promise<void> {
   const controller = new AbortController();
   let failureExitCode = 1;
   for (const signalName of STOP_SIGNALS) {
@@ -25,11 +29,18 @@ export async function runCommand(main: (signal: AbortSignal) => Promise<void>): 
     if (getErrorCode(error) !== 'EPIPE') throw error;
   });
 
-  try {
-    await main(controller.signal);
-  } catch (error) {
-    process.exitCode = failureExitCode;
-    if (controller.signal.aborted) return;
-    console.error(error instanceof SetupError || error instanceof SettingsError ? error.message : error);
-  }
+  const cleanups: (() => Promise<unknown>)[] = [];
+  const errors: unknown[] = [];
+  const recordError = (error: unknown): void => void errors.push(error);
+  await main({ signal: controller.signal, addCleanup: (cleanUp) => cleanups.unshift(cleanUp) }).catch(
+    recordError,
+  );
+  for (const cleanUp of cleanups) await cleanUp().catch(recordError);
+  if (errors.length === 0) return;
+
+  process.exitCode = failureExitCode;
+  if (controller.signal.aborted) return;
+  // Later errors are usually consequences of the first.
+  const [error] = errors;
+  console.error(error instanceof CommandError || error instanceof SettingsError ? error.message : error);
 }

@@ -1,6 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { userInfo } from 'node:os';
 import pg from 'pg';
+import { CommandError, getErrorCode } from './errors';
+
+const EXAMPLE_URL = 'postgres://USER:PASSWORD@127.0.0.1:5432/postgres';
+const CONNECTION_TIMEOUT_MS = 10_000;
+const INSUFFICIENT_PRIVILEGE_CODE = '42501';
 
 export interface ScratchDatabase {
   url: string;
@@ -10,6 +15,9 @@ export interface ScratchDatabase {
 /** `DATABASE_URL` names the PostgreSQL server and a database to connect to while creating others. */
 export function getAdminUrl(): string {
   const { DATABASE_URL, PGUSER = userInfo().username, PGHOST = '127.0.0.1', PGPORT = '5432' } = process.env;
+  if (DATABASE_URL && !URL.parse(DATABASE_URL)?.protocol.startsWith('postgres')) {
+    throw new CommandError(`DATABASE_URL is not a PostgreSQL URL. Use the form ${EXAMPLE_URL}`);
+  }
   return (
     DATABASE_URL ||
     `postgres://${encodeURIComponent(PGUSER)}@${encodeURIComponent(PGHOST)}:${PGPORT}/postgres`
@@ -24,23 +32,54 @@ export function getDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-export async function runAdminQuery(text: string, values: unknown[] = []): Promise<pg.QueryResult> {
-  const client = new pg.Client(getAdminUrl());
-  await client.connect();
+export async function runAdminQuery<Row extends pg.QueryResultRow>(
+  text: string,
+  values: unknown[] = [],
+): Promise<pg.QueryResult<Row>> {
+  const client = new pg.Client({
+    connectionString: getAdminUrl(),
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
   try {
-    return await client.query(text, values);
+    await client.connect().catch((error: unknown) => {
+      throw new CommandError(describeConnectionError(client, error));
+    });
+    return await client.query<Row>(text, values);
   } finally {
     await client.end();
   }
 }
 
+function describeConnectionError({ host, port, user }: pg.Client, error: unknown): string {
+  // pg reports a missing password as a plain error from its SASL client.
+  const isLoginError =
+    error instanceof pg.DatabaseError || (error instanceof Error && error.message.startsWith('SASL'));
+  return isLoginError
+    ? `PostgreSQL at ${host}:${port} refused the login of "${user}" (${error.message}). Set DATABASE_URL=${EXAMPLE_URL}`
+    : `PostgreSQL is not answering at ${host}:${port}. Start it, or set DATABASE_URL=${EXAMPLE_URL}`;
+}
+
+export async function createEmptyDatabase(name: string): Promise<void> {
+  try {
+    await runAdminQuery(`create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`);
+  } catch (error) {
+    if (getErrorCode(error) !== INSUFFICIENT_PRIVILEGE_CODE) throw error;
+    throw new CommandError(
+      'The PostgreSQL role cannot create databases. Grant it CREATEDB, or name another role in DATABASE_URL.',
+    );
+  }
+}
+
+export async function dropDatabase(name: string): Promise<void> {
+  await runAdminQuery(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);
+}
+
+export function createDatabaseName(purpose: string): string {
+  return `egx_${purpose}_${randomBytes(6).toString('hex')}`;
+}
+
 export async function createScratchDatabase(purpose: string): Promise<ScratchDatabase> {
-  const name = `egx_${purpose}_${randomBytes(6).toString('hex')}`;
-  await runAdminQuery(`create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`);
-  return {
-    url: getDatabaseUrl(name),
-    drop: async () => {
-      await runAdminQuery(`drop database ${pg.escapeIdentifier(name)} with (force)`);
-    },
-  };
+  const name = createDatabaseName(purpose);
+  await createEmptyDatabase(name);
+  return { url: getDatabaseUrl(name), drop: () => dropDatabase(name) };
 }

@@ -1,5 +1,5 @@
-/** A failure that the developer can fix. Its message is one line that says how. */
-export class SetupError extends Error {}
+/** An expected failure. `runCommand` prints its message without a stack trace. */
+export class CommandError extends Error {}
 
 /** Returns the `code` of a Node.js system error or a PostgreSQL error. */
 export function getErrorCode(error: unknown): string | undefined {

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { parseItemRecord, parseQuoteRecord } from '@egx/server/sources/records';
 import type { SourceItem } from '@egx/server/sources/source-item';
 import { isPlainObject } from 'es-toolkit';
-import { getErrorCode, SetupError } from './errors';
+import { CommandError, getErrorCode } from './errors';
 
 /** The publisher of a record that has no `sourceName`. */
 export const FEED_NAME = 'EGX';
@@ -32,7 +32,7 @@ export type FeedLine = ItemLine | QuoteLine | InvalidLine;
 /** Reads a JSON Lines file of item and quote records, and reports each invalid line on stderr. */
 export async function readFeedFile(filePath: string): Promise<FeedLine[]> {
   const text = await readFile(filePath, 'utf8').catch((error: unknown) => {
-    throw new SetupError(
+    throw new CommandError(
       `Cannot read ${filePath} (${getErrorCode(error)}). Pass the path of a JSON Lines file.`,
     );
   });

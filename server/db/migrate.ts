@@ -12,12 +12,21 @@ export async function migrateDatabase(db: Database): Promise<void> {
   if (error) throw new Error('Database migration failed', { cause: error });
 }
 
+/** Returns the migrations in name order. */
+export async function readMigrationFiles(): Promise<{ name: string; statements: string }[]> {
+  const fileNames = (await readdir(MIGRATION_DIRECTORY)).filter((fileName) => fileName.endsWith('.sql'));
+  return Promise.all(
+    fileNames.sort().map(async (fileName) => ({
+      name: path.basename(fileName, '.sql'),
+      statements: await readFile(path.join(MIGRATION_DIRECTORY, fileName), 'utf8'),
+    })),
+  );
+}
+
 async function getMigrations(): Promise<Record<string, Migration>> {
   const migrations: Record<string, Migration> = {};
-  for (const fileName of await readdir(MIGRATION_DIRECTORY)) {
-    if (!fileName.endsWith('.sql')) continue;
-    const statements = await readFile(path.join(MIGRATION_DIRECTORY, fileName), 'utf8');
-    migrations[path.basename(fileName, '.sql')] = {
+  for (const { name, statements } of await readMigrationFiles()) {
+    migrations[name] = {
       up: async (db) => {
         await sql.raw(statements).execute(db);
       },
