@@ -32,6 +32,18 @@ export const NOUNS = {
     ar: declineMasculineNoun('قسط', 'أقساط'),
     en: { singular: 'instalment', plural: 'instalments' },
   },
+  percentagePoint: {
+    ar: {
+      one: 'نقطة مئوية واحدة',
+      oneAccusative: 'نقطة مئوية واحدة',
+      dual: 'نقطتان مئويتان',
+      dualOblique: 'نقطتين مئويتين',
+      plural: 'نقاط مئوية',
+      singularAccusative: 'نقطة مئوية',
+      singular: 'نقطة مئوية',
+    },
+    en: { singular: 'percentage point', plural: 'percentage points' },
+  },
 };
 
 /** By ISO 4217 code. A currency that is not listed is shown as its code. */

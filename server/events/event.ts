@@ -35,6 +35,8 @@ export interface EventSubject {
   items: StoredItem[];
   /** The latest delayed quote of the first company. */
   quote: Quote | null;
+  /** True when the plausibility check removed a figure. The items' text still contains it. */
+  hasWithheldFigures: boolean;
 }
 
 /** Writes "why it matters". `startServer` takes one, so a different writer can replace the default. */

@@ -1,3 +1,22 @@
+import { MAX_EXPLANATION_LENGTH } from '@egx/rules/limits';
+import { compact } from 'es-toolkit';
 import type { Explainer } from '../event';
+import { UNCONFIRMED_NOTE } from './attribution';
+import { localize } from './phrases';
+import { getStageNote } from './stage';
+import { composeTopicWording } from './topics';
 
-export const composeExplanation: Explainer = () => ({ ar: null, en: null });
+/** The default explainer. Caveats come first, so that the length limit never drops one. */
+export const composeExplanation: Explainer = (subject) => {
+  const sentences = compact([
+    subject.standing !== 'official' && UNCONFIRMED_NOTE,
+    getStageNote(subject.reading.stage),
+    ...composeTopicWording(subject).why,
+  ]);
+  return localize((language) => joinWithinLimit(sentences.map((sentence) => sentence[language])));
+};
+
+function joinWithinLimit(sentences: string[]): string {
+  const text = sentences.join(' ');
+  return text.length <= MAX_EXPLANATION_LENGTH ? text : joinWithinLimit(sentences.slice(0, -1));
+}

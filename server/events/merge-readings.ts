@@ -1,0 +1,38 @@
+import { isMaterialTopic } from '@egx/rules/events';
+import { maxBy, uniq } from 'es-toolkit';
+import type { Reading, TopicFacts } from '../reading/reading';
+import { isOfficialItem } from '../sources/source-item';
+import type { StoredItem } from './event';
+import { mergeFacts, mergeResultsFacts } from './merge-facts';
+import { selectAuthoritativeItems } from './sourcing';
+
+/**
+ * Merges the readings of `items` (oldest first). Press items are ignored once there is an official one,
+ * because every fact of an official event is shown as official.
+ */
+export function mergeReadings(items: StoredItem[]): Reading {
+  const readings = selectAuthoritativeItems(items)
+    .map((item) => item.reading)
+    .toReversed();
+  const leadReading = maxBy(readings, getTopicRank);
+  if (!leadReading) throw new Error('mergeReadings requires at least one item');
+
+  const { topic } = leadReading;
+  const topicReadings = readings.filter((reading) => reading.topic === topic);
+  const candidates = topicReadings.map((reading): object => reading.facts);
+  const preference = items.some(isOfficialItem) ? 'recency' : 'precision';
+  const facts = (topic === 'results' ? mergeResultsFacts : mergeFacts)(candidates, preference);
+  // The reading that names the most parties is the one that knows which of them is the subject.
+  const fullestReading = maxBy(topicReadings.toReversed(), (reading) => reading.companyIds.length);
+  return {
+    ...({ topic, facts } as TopicFacts),
+    companyIds: uniq([fullestReading ?? leadReading, ...readings].flatMap((reading) => reading.companyIds)),
+    stage: topicReadings.find((reading) => reading.stage !== 'unstated')?.stage ?? 'unstated',
+  };
+}
+
+/** One language of a filing may state the news while the other only names an attachment. */
+function getTopicRank({ topic }: Reading): number {
+  if (isMaterialTopic(topic)) return 2;
+  return topic === 'routine' ? 0 : 1;
+}

@@ -1,0 +1,24 @@
+import { isolateLtr } from '@egx/rules/format';
+import type { Localized } from '@egx/rules/language';
+import type { Company } from '../../market/company';
+
+/** A company is feminine (شركة) unless its name makes it a bank or a fund. */
+const MASCULINE_NAME = /^(?:ال)?(?:بنك|مصرف|صندوق) | بنك$/;
+
+export function getCompanyName(company: Company): Localized {
+  const ticker = company.symbol.replace(/\.CA$/, '');
+  return {
+    ar: `«${company.shortNameAr ?? company.nameAr ?? isolateLtr(ticker)}»`,
+    en: company.shortNameEn ?? company.nameEn ?? ticker,
+  };
+}
+
+/** Puts the company's name before `predicate`, whose Arabic starts with a feminine present-tense verb. */
+export function composeCompanyClause(company: Company, predicate: Localized): Localized {
+  const name = getCompanyName(company);
+  const isMasculine = [company.shortNameAr, company.nameAr].some((text) => MASCULINE_NAME.test(text ?? ''));
+  return {
+    ar: `${name.ar} ${isMasculine ? predicate.ar.replace(/^ت/, 'ي') : predicate.ar}`,
+    en: `${name.en} ${predicate.en}`,
+  };
+}

@@ -1,0 +1,84 @@
+import type { Localized } from '@egx/rules/language';
+import type { DealFacts } from '../../reading/facts';
+import type { EventSubject } from '../event';
+import { getCompanyName } from './company-name';
+import {
+  describeAmount,
+  describeMoney,
+  describePercent,
+  fillTemplate,
+  joinPhrases,
+  type OptionalPhrase,
+  type TopicWording,
+} from './phrases';
+import { describeStage, isWithdrawn } from './stage';
+
+type DealAction = NonNullable<DealFacts['action']> | 'unstated';
+
+const DEAL_NAMES: Record<DealAction, Localized> = {
+  tender_offer: { ar: 'عرض شراء', en: 'tender offer' },
+  acquisition: { ar: 'صفقة استحواذ', en: 'acquisition deal' },
+  merger: { ar: 'صفقة اندماج', en: 'merger' },
+  stake_sale: { ar: 'صفقة بيع حصة', en: 'stake sale' },
+  unstated: { ar: 'صفقة', en: 'deal' },
+};
+const MEANINGS: Record<DealAction, Localized> = {
+  tender_offer: {
+    ar: 'عرض الشراء دعوة لمساهمي الشركة المستهدفة إلى نقل أسهمهم لمقدم العرض بمقابل معلن خلال مدة محددة. الاستجابة له اختيارية، وقد تتغير بعده الجهة المسيطرة على الشركة.',
+    en: 'A tender offer invites the target’s shareholders to hand their shares to the bidder on stated terms within a set period. Taking part is optional, and control of the company may change.',
+  },
+  acquisition: {
+    ar: 'الاستحواذ ينقل ملكية شركة أو حصة فيها إلى مالك جديد، فينتقل معها نصيبها من الأرباح وقد تتغير الإدارة.',
+    en: 'An acquisition moves a company, or a stake in it, to a new owner. Its share of the profit moves too, and management may change.',
+  },
+  merger: {
+    ar: 'الاندماج يجمع شركتين أو أكثر في كيان واحد، وقد تُستبدل فيه أسهم المساهمين وفق نسبة معلنة.',
+    en: 'A merger combines companies into one, and shares may be exchanged at a stated ratio.',
+  },
+  stake_sale: {
+    ar: 'بيع حصة ينقل جزءًا من ملكية شركة إلى طرف آخر، ويذهب الثمن إلى مالك الحصة السابق.',
+    en: 'A stake sale moves part of a company to another owner, and the money goes to the stake’s former owner.',
+  },
+  unstated: {
+    ar: 'قد تغيّر الصفقة هيكل ملكية الشركة أو ما تملكه من أصول.',
+    en: 'A deal can change who owns the company or what the company owns.',
+  },
+};
+
+export function composeDealWording(facts: DealFacts, subject: EventSubject): TopicWording {
+  const isOpenOffer = facts.action === 'tender_offer' && !isWithdrawn(subject.reading.stage);
+  const price = isOpenOffer && describeMoney(facts.pricePerShare, facts.currency, 'accusative');
+  return {
+    // The facts do not name the parties' roles, which a press headline does.
+    title: subject.standing === 'official' && composeTitle(facts, subject),
+    why: [
+      fillTemplate(price, 'يبلغ سعر العرض {} للسهم.', 'The offer price is {} a share.'),
+      MEANINGS[facts.action ?? 'unstated'],
+    ],
+  };
+}
+
+function composeTitle(facts: DealFacts, { companies, reading }: EventSubject): OptionalPhrase {
+  const [company] = companies;
+  if (!company) return null;
+  const name = getCompanyName(company);
+  const dealName = DEAL_NAMES[facts.action ?? 'unstated'];
+  const price = fillTemplate(
+    describeMoney(facts.pricePerShare, facts.currency),
+    'بسعر {} للسهم',
+    'at {} a share',
+  );
+  if (facts.action === 'tender_offer')
+    return describeStage(
+      reading.stage,
+      joinPhrases([dealName, fillTemplate(name, 'لأسهم {}', 'for {}'), price]),
+    );
+
+  const terms = [
+    fillTemplate(describePercent(facts.stakePercent), 'بنسبة {}', 'of {}'),
+    fillTemplate(describeAmount(facts.value, facts.currency), 'بقيمة {}', 'worth {}') ?? price,
+  ];
+  if (!terms.some(Boolean)) return null;
+  const deal = describeStage(reading.stage, joinPhrases([dealName, ...terms]));
+  return joinPhrases([name, deal], { ar: ': ', en: ': ' });
+}

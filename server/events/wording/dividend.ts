@@ -1,0 +1,111 @@
+import { formatCount } from '@egx/rules/format';
+import type { Localized } from '@egx/rules/language';
+import { getMarketDay } from '@egx/rules/market-time';
+import type { Quote } from '../../market/quote';
+import type { DividendFacts } from '../../reading/facts';
+import type { EventSubject } from '../event';
+import { getDividendYield } from '../size-cues';
+import { composeCompanyClause } from './company-name';
+import {
+  describeAmount,
+  describeDate,
+  describeMoney,
+  describePercent,
+  fillTemplate,
+  joinPhrases,
+  localize,
+  type OptionalPhrase,
+  type TopicWording,
+} from './phrases';
+import { appendCutOff, describeSchedule, explainEntitlement } from './schedule';
+import { composeStageTitle, isTentative, isWithdrawn } from './stage';
+
+const EXAMPLE_SHARE_COUNT = 100;
+const MEANING = {
+  ar: 'التوزيع النقدي جزء من الأرباح يُدفع للمساهمين بحسب عدد أسهمهم.',
+  en: 'A cash dividend is a part of the profit, paid to shareholders for each share they own.',
+};
+
+export function composeDividendWording(facts: DividendFacts, subject: EventSubject): TopicWording {
+  const title = composeTitle(facts, subject);
+  if (isWithdrawn(subject.reading.stage)) return { title, why: [MEANING] };
+
+  const { perShare = 0, currency, instalments = [] } = facts;
+  const hasSeveralCutOffs = instalments.some(
+    ({ cutOffDate }) => cutOffDate && cutOffDate !== facts.cutOffDate,
+  );
+  const entitlement = hasSeveralCutOffs
+    ? { ar: 'القسط الأول', en: 'the first instalment' }
+    : { ar: 'التوزيع', en: 'the dividend' };
+  return {
+    title,
+    summary: [
+      fillTemplate(
+        describeMoney(perShare * EXAMPLE_SHARE_COUNT, currency, 'accusative'),
+        `يبلغ نصيب كل ${EXAMPLE_SHARE_COUNT} سهم {} قبل الضريبة.`,
+        `The dividend comes to {} for every ${EXAMPLE_SHARE_COUNT} shares, before tax.`,
+      ),
+      title &&
+        fillTemplate(
+          describeAmount(facts.totalAmount, currency),
+          'يبلغ إجمالي التوزيع {}.',
+          'The total is {}.',
+        ),
+      describeInstalments(facts),
+      ...describeSchedule(instalments.length > 1 ? { ...facts, paymentDate: undefined } : facts),
+    ],
+    why: [explainEntitlement(entitlement, facts), explainYield(facts, subject.quote), MEANING],
+  };
+}
+
+function composeTitle(facts: DividendFacts, subject: EventSubject): OptionalPhrase {
+  const [company] = subject.companies;
+  const { stage } = subject.reading;
+  const amount = describeMoney(facts.perShare, facts.currency);
+  if (!company || !(amount || facts.cutOffDate || subject.hasWithheldFigures)) return null;
+
+  const action = fillTemplate(amount, 'توزيع {} للسهم', 'dividend of {} a share');
+  const stageTitle = composeStageTitle(
+    company,
+    stage,
+    action ?? { ar: 'توزيع أرباح نقدية', en: 'cash dividend' },
+  );
+  if (isTentative(stage) || isWithdrawn(stage)) return stageTitle;
+
+  const isFinal = stage === 'declared' || facts.cutOffDate !== undefined;
+  const objectAmount = describeMoney(facts.perShare, facts.currency, 'accusative');
+  const predicate = isFinal && fillTemplate(objectAmount, 'توزع {} للسهم', 'pays {} a share');
+  return appendCutOff(predicate ? composeCompanyClause(company, predicate) : stageTitle, facts);
+}
+
+function describeInstalments({ instalments = [], currency }: DividendFacts): Localized | null {
+  if (instalments.length < 2) return null;
+  const count = localize((language) => formatCount(instalments.length, 'instalment', language, 'genitive'));
+  const payments = instalments.map(({ perShare, paymentDate }) =>
+    joinPhrases([
+      describeMoney(perShare, currency, 'nominative'),
+      fillTemplate(describeDate(paymentDate), 'في {}', 'on {}'),
+    ]),
+  );
+  const paymentList = joinPhrases(payments, { ar: '، ثم ', en: ', then ' });
+  return fillTemplate(
+    paymentList,
+    `يُصرف نصيب السهم على ${count.ar}: {}.`,
+    `Each share is paid in ${count.en}: {}.`,
+  );
+}
+
+/** The text is stored, so it names the price and the day that the yield was computed from. */
+function explainYield(facts: DividendFacts, quote: Quote | null): OptionalPhrase {
+  const percent = describePercent(getDividendYield(facts, quote), 1);
+  if (!quote || !percent) return null;
+  return joinPhrases([
+    fillTemplate(percent, 'يعادل المبلغ {}', 'The amount is {}'),
+    fillTemplate(
+      describeMoney(quote.last, quote.currency, 'accusative'),
+      'من سعر السهم البالغ {}',
+      'of the share price of {}',
+    ),
+    fillTemplate(describeDate(getMarketDay(quote.asOf)), 'في {}.', 'on {}.'),
+  ]);
+}

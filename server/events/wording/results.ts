@@ -1,0 +1,164 @@
+import { formatCount } from '@egx/rules/format';
+import { formatDate } from '@egx/rules/format-date';
+import type { Localized } from '@egx/rules/language';
+import { getMonthCount, hasUnequalPeriods, type ProfitChange } from '@egx/rules/results';
+import { isSubset } from 'es-toolkit';
+import type { Company } from '../../market/company';
+import { groupShareLines } from '../../reading/companies/share-lines';
+import type { Period, ResultsFacts, ResultsFigures } from '../../reading/facts';
+import { isOfficialItem } from '../../sources/source-item';
+import type { EventSubject } from '../event';
+import { mergeReadings } from '../merge-readings';
+import { getProfitChange } from '../size-cues';
+import { attributeToPress } from './attribution';
+import { composeCompanyClause, getCompanyName } from './company-name';
+import {
+  composeSentence,
+  describeAmount,
+  describePercent,
+  fillTemplate,
+  joinPhrases,
+  localize,
+  type OptionalPhrase,
+  type TopicWording,
+} from './phrases';
+import { explainResults } from './results-explanation';
+import { isWithdrawn } from './stage';
+
+const BASIS_NAMES = {
+  consolidated: { ar: 'المجمعة', en: 'consolidated' },
+  standalone: { ar: 'المستقلة', en: 'standalone' },
+};
+const CHANGE_VERBS = {
+  profit_rose: { ar: 'ترتفع', en: 'rises' },
+  profit_fell: { ar: 'تتراجع', en: 'falls' },
+  loss_widened: { ar: 'تزيد', en: 'widens' },
+  loss_narrowed: { ar: 'تتقلص', en: 'narrows' },
+};
+
+export function composeResultsWording(facts: ResultsFacts, subject: EventSubject): TopicWording {
+  const { companies, standing, reading, hasWithheldFigures } = subject;
+  const [company] = companies;
+  // A press report that names several companies does not say whose profit was read.
+  const isAmbiguous = standing !== 'official' && groupShareLines(companies).length > 1;
+  if (!company || isAmbiguous || isWithdrawn(reading.stage)) return { why: explainResults({}) };
+
+  const reportedFigures = findReportedFigures(facts, subject);
+  const reportedSentence = reportedFigures && describeFigures(reportedFigures);
+  return {
+    title: composeTitle(facts, company) ?? (hasWithheldFigures && composeTitleWithoutFigures(facts, company)),
+    summary: [
+      describeFigures(facts),
+      facts.standalone && describeFigures({ ...facts.standalone, period: undefined }),
+      reportedSentence && attributeToPress(reportedSentence),
+    ],
+    why: explainResults(facts),
+  };
+}
+
+function composeTitle(figures: ResultsFigures, company: Company): Localized | null {
+  const { netProfit = 0, basis } = figures;
+  const amount = describeAmount(figures.netProfit, figures.currency);
+  if (!amount) return null;
+  const change = getProfitChange(figures);
+  const duration = fillTemplate(describeDuration(figures.period), 'في {}', 'in {}');
+
+  if (change?.kind === 'turned_to_profit' || change?.kind === 'turned_to_loss') {
+    const predicate = joinPhrases([
+      { ar: netProfit > 0 ? 'تتحول إلى الربح' : 'تتحول إلى الخسارة', en: 'turned to a' },
+      { ar: '', en: netProfit > 0 ? 'profit' : 'loss' },
+      fillTemplate(amount, 'بصافي {}', 'of {}'),
+      duration,
+      fillTemplate(basis && BASIS_NAMES[basis], 'وفق القوائم {}', '({})'),
+    ]);
+    return composeCompanyClause(company, predicate);
+  }
+
+  const name = joinPhrases([getCompanyName(company), basis && BASIS_NAMES[basis]]);
+  const movement =
+    change?.percent === undefined
+      ? [{ ar: 'تبلغ', en: 'is' }]
+      : [CHANGE_VERBS[change.kind], describeChangePercent(change), { ar: 'إلى', en: 'to' }];
+  return joinPhrases([
+    netProfit < 0 ? fillTemplate(name, 'خسائر {}', '{} loss') : fillTemplate(name, 'أرباح {}', '{} profit'),
+    ...movement,
+    amount,
+    duration,
+  ]);
+}
+
+function composeTitleWithoutFigures({ basis, period }: ResultsFigures, company: Company): Localized {
+  const predicate = joinPhrases([
+    { ar: 'تعلن', en: 'reports' },
+    fillTemplate(basis && BASIS_NAMES[basis], 'النتائج {}', '{} results') ?? { ar: 'النتائج', en: 'results' },
+    fillTemplate(describeDuration(period), 'عن {}', 'for {}'),
+  ]);
+  return composeCompanyClause(company, predicate);
+}
+
+function describeChangePercent({ kind, percent = 0 }: ProfitChange): OptionalPhrase {
+  // A fall that rounds to 100% would say that nothing is left.
+  const isFall = kind === 'profit_fell' || kind === 'loss_narrowed';
+  if (isFall && Math.round(percent) >= 100) return null;
+  return describePercent(percent, percent < 20 ? 1 : 0);
+}
+
+function describeDuration(period: Period | undefined): Localized | null {
+  const monthCount = getMonthCount(period);
+  return monthCount ? localize((language) => formatCount(monthCount, 'month', language, 'genitive')) : null;
+}
+
+function describePeriod(period: Period | undefined): Localized | null {
+  const end = period?.end;
+  const duration = fillTemplate(describeDuration(period), 'في {}', 'in the {}');
+  if (!end) return duration;
+  const endDate = localize((language) => formatDate(end, language, { hasYear: true }));
+  return joinPhrases([
+    duration ?? { ar: 'في الفترة', en: 'in the period' },
+    fillTemplate(endDate, 'حتى {}', 'to {}'),
+  ]);
+}
+
+function describeProfit(profit: number | undefined, currency: string | undefined): Localized | null {
+  const amount = describeAmount(profit, currency);
+  return (profit ?? 0) < 0
+    ? fillTemplate(amount, 'صافي خسارة بقيمة {}', 'a net loss of {}')
+    : fillTemplate(amount, 'صافي ربح بقيمة {}', 'a net profit of {}');
+}
+
+function describeFigures(figures: ResultsFigures): Localized | null {
+  const { basis, currency, netProfit = 0, priorNetProfit } = figures;
+  const profit = describeProfit(figures.netProfit, currency);
+  if (!profit) return null;
+  const hasSameSign = Math.sign(netProfit) === Math.sign(priorNetProfit ?? 0);
+  const priorProfit =
+    !!priorNetProfit && (hasSameSign ? describeAmount : describeProfit)(priorNetProfit, currency);
+  const priorPeriod = hasUnequalPeriods(figures)
+    ? describePeriod(figures.priorPeriod)
+    : { ar: 'في فترة المقارنة', en: 'in the comparative period' };
+  return joinPhrases([
+    composeSentence(
+      fillTemplate(basis && BASIS_NAMES[basis], 'أظهرت القوائم {}', 'The {} statements show') ?? {
+        ar: 'أظهرت النتائج',
+        en: 'The results show',
+      },
+      profit,
+      describePeriod(figures.period),
+      fillTemplate(priorProfit, 'مقابل {}', 'against {}'),
+      priorProfit && priorPeriod,
+    ),
+    fillTemplate(describeAmount(figures.revenue, currency), 'وبلغت الإيرادات {}.', 'Revenue was {}.'),
+  ]);
+}
+
+/** Returns the press figures that an official event's filings lack: any profit, or the consolidated one. */
+function findReportedFigures(filed: ResultsFacts, subject: EventSubject): ResultsFigures | null {
+  const articles = subject.items.filter(
+    (item) => !isOfficialItem(item) && isSubset(subject.reading.companyIds, item.reading.companyIds),
+  );
+  if (subject.standing !== 'official' || subject.hasWithheldFigures || articles.length === 0) return null;
+  const { topic, facts } = mergeReadings(articles);
+  if (topic !== 'results') return null;
+  const lacksConsolidated = filed.basis === 'standalone' && facts.basis === 'consolidated';
+  return filed.netProfit === undefined || lacksConsolidated ? facts : null;
+}

@@ -1,0 +1,75 @@
+import { containsAdvice } from '@egx/rules/advice';
+import { tokenizeText } from '@egx/rules/folding';
+import type { Language, Localized } from '@egx/rules/language';
+import { sanitizeLine, truncateText } from '@egx/rules/sanitize';
+import { sortBy } from 'es-toolkit';
+import { isOfficialItem } from '../../sources/source-item';
+import type { EventSubject, StoredItem } from '../event';
+import { selectAuthoritativeItems } from '../sourcing';
+import { PRESS_QUOTE_LABEL } from './attribution';
+import { localize } from './phrases';
+
+const MAX_SUMMARY_LENGTH = 700;
+const PARENTHESIZED_TEXT = /\({1,2}[^()]{1,60}\){0,2}/g;
+const SECURITY_CODES = /^\(+ ?(?:[A-Z0-9]{2,20}(?:[.=]CA|CV)\b[ ,.-]{0,3})+\)*/;
+const CONTENT_LABEL = /^(?:Content|مضمون ال[اإ]علان) ?:/im;
+const HEADER_FIELD = /^(?:Company|Issuer|ISIN|Symbols|Reuters|اسم ال|كود )[^:]{0,20}:/i;
+const ATTACHMENT_LINE = /\([\d,.]{1,12} ?[KM]B\)$/i;
+
+/** Returns the earliest title in each language, preferring one without advice. */
+export function selectSourceTitle(subject: EventSubject): Localized<string | null> {
+  return localize((language) => {
+    const titles = listCandidates(subject, language).map(
+      (item) => removeSecurityCodes(item.title) || item.title,
+    );
+    return titles.find((title) => !containsAdvice(title, 'source')) ?? titles[0] ?? null;
+  });
+}
+
+/** Returns a filing's content or a press lead that adds to `title` and has no advice. */
+export function selectSourceSummary(
+  subject: EventSubject,
+  title: Localized<string | null>,
+): Localized<string | null> {
+  return localize((language) => {
+    const summary = listCandidates(subject, language)
+      .map((item) => (isOfficialItem(item) ? extractFilingContent(item.body) : extractLead(item)))
+      .map((text) => truncateText(text, MAX_SUMMARY_LENGTH))
+      .find((text) => text && text !== title[language] && !containsAdvice(text, 'source'));
+    return [summary, quotePressHeadline(subject, language)].filter(Boolean).join('\n') || null;
+  });
+}
+
+/** Items that were read as the event's topic come first. */
+function listCandidates({ items, reading }: EventSubject, language: Language): StoredItem[] {
+  const candidates = selectAuthoritativeItems(items).filter((item) => item.lang === language);
+  return sortBy(candidates, [(item) => Number(item.reading.topic !== reading.topic)]);
+}
+
+/** A filing often says nothing outside its attachment, while the press has reported the attachment's content. */
+function quotePressHeadline({ items, standing }: EventSubject, language: Language): string | null {
+  if (standing !== 'official') return null;
+  const article = items.find(
+    (item) => !isOfficialItem(item) && item.lang === language && !containsAdvice(item.title, 'source'),
+  );
+  return article ? `${PRESS_QUOTE_LABEL[language]} ${article.title}` : null;
+}
+
+function removeSecurityCodes(text: string): string {
+  return sanitizeLine(text.replace(PARENTHESIZED_TEXT, (match) => match.replace(SECURITY_CODES, ' ')));
+}
+
+function extractFilingContent(body: string): string {
+  const [header = '', content] = body.split(CONTENT_LABEL);
+  return (content ?? header)
+    .split('\n')
+    .map(removeSecurityCodes)
+    .filter((line) => line && !HEADER_FIELD.test(line) && !ATTACHMENT_LINE.test(line))
+    .join('\n');
+}
+
+/** Aggregators send the headline followed by the outlet's name as the lead. */
+function extractLead({ title, body }: StoredItem): string {
+  const repeatsHeadline = tokenizeText(body).join(' ').startsWith(tokenizeText(title).join(' '));
+  return repeatsHeadline && body.length < title.length * 2 ? '' : body;
+}
