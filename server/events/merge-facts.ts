@@ -1,5 +1,6 @@
 import { isPlainObject, orderBy, sum, toMerged } from 'es-toolkit';
 import type { ResultsFacts, ResultsFigures } from '../reading/facts';
+import { countSignificantDigits, isNearlyEqual } from './joining/figures';
 
 /** The figure that a title is built on, whatever the topic. */
 const MAIN_FIGURE_NAMES = new Set([
@@ -11,7 +12,6 @@ const MAIN_FIGURE_NAMES = new Set([
   'value',
   'depositRatePercent',
 ]);
-const MAX_ROUNDING_ERROR = 0.05;
 
 /** `recency` suits filings, which supersede each other; `precision` suits press reports, which round. */
 export type FactPreference = 'recency' | 'precision';
@@ -58,22 +58,11 @@ function listMainFigures(facts: object): number[] {
 
 function areCompatible(first: unknown, second: unknown): boolean {
   if (first === undefined || second === undefined || first === second) return true;
-  if (typeof first === 'number' && typeof second === 'number') return areEqualWithinRounding(first, second);
+  if (typeof first === 'number' && typeof second === 'number') return isNearlyEqual(first, second);
   if (Array.isArray(first) && Array.isArray(second))
     return (
       first.length === second.length && first.every((value, index) => areCompatible(value, second[index]))
     );
   if (!isPlainObject(first) || !isPlainObject(second)) return false;
   return Object.keys(first).every((name) => areCompatible(first[name], second[name]));
-}
-
-function areEqualWithinRounding(first: number, second: number): boolean {
-  const magnitude = Math.max(Math.abs(first), Math.abs(second));
-  const digitCount = Math.min(countSignificantDigits(first), countSignificantDigits(second));
-  const lastDigitValue = 10 ** (Math.floor(Math.log10(magnitude)) - digitCount + 1);
-  return Math.abs(first - second) <= Math.min(lastDigitValue, magnitude * MAX_ROUNDING_ERROR);
-}
-
-function countSignificantDigits(value: number): number {
-  return value.toExponential().replace(/e.*|\D/g, '').length;
 }
