@@ -1,13 +1,19 @@
 import { tokenizeText } from '@egx/rules/folding';
 import type { PhraseMatch } from '@egx/rules/phrases';
-import { findCueIndex, hasAnyCue, matchesPattern, type Cue, type Passage } from './cues';
+import { findCueIndex, type Cue, type Passage } from './cues';
 import { findDomesticInstitution } from './location';
 
-/** The most tokens between the bank and its verb, as in "المركزي يخالف التوقعات ويخفض". */
-const MAX_VERB_DISTANCE = 4;
+/** The most tokens between subject, verb and object, as in "المركزي يخالف التوقعات ويخفض". */
+const MAX_GAP = 4;
+/** A cue further than this after the object belongs to another clause. */
+const MAX_MODIFIER_DISTANCE = 6;
 const NEWS_FLASH_LABELS = new Set(tokenizeText('عاجل رسميا الآن breaking urgent update'));
-const OTHER_SUBJECTS: readonly Cue[] = ['upcoming', 'bankProduct', 'bond', 'denial'];
+const OTHER_SUBJECTS: readonly Cue[] = ['upcoming', 'retrospective', 'bankProduct', 'bond', 'denial'];
 const SPECULATION: readonly Cue[] = ['commentary', 'forecast', 'intended'];
+
+function isWithinGap(gap: number, maxGap: number): boolean {
+  return gap >= 0 && gap <= maxGap;
+}
 
 function findSubject(headline: Passage): PhraseMatch<Cue> | undefined {
   const state = headline.cues.get('state');
@@ -35,15 +41,14 @@ function isVerbalNounDecision(headline: Passage, subject: PhraseMatch<Cue>): boo
 /** True when a domestic `headline` states a decision that the Central Bank of Egypt has taken on its policy rates. */
 export function isRateDecision(headline: Passage): boolean {
   const subject = findSubject(headline);
-  if (!subject || hasSpeakerBefore(headline, subject) || !hasAnyCue(headline, ['interestRate', 'rates'])) {
-    return false;
-  }
-  const cue = isVerbalNounDecision(headline, subject) ? 'rateAction' : 'rateDecision';
-  const verbIndex = findCueIndex(headline, [cue]);
-  const maxDistance = subject.value === 'state' ? 0 : MAX_VERB_DISTANCE;
+  if (!subject || /[?؟]/.test(headline.text) || hasSpeakerBefore(headline, subject)) return false;
+  const verb = headline.cues.get(isVerbalNounDecision(headline, subject) ? 'rateAction' : 'rateDecision');
+  if (!verb) return false;
+  const objectIndex = findCueIndex(headline, ['interestRate', 'rates']);
   return (
-    verbIndex >= subject.end &&
-    verbIndex <= subject.end + maxDistance &&
-    matchesPattern(headline, { cue, without: OTHER_SUBJECTS, notAfter: SPECULATION })
+    isWithinGap(verb.start - subject.end, subject.value === 'state' ? 0 : MAX_GAP) &&
+    isWithinGap(objectIndex - verb.end, MAX_GAP) &&
+    findCueIndex(headline, SPECULATION) > objectIndex &&
+    findCueIndex(headline, OTHER_SUBJECTS) > objectIndex + MAX_MODIFIER_DISTANCE
   );
 }

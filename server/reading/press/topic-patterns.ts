@@ -6,7 +6,12 @@ export interface TopicPattern extends CuePattern {
 }
 
 /** A tip whatever the subject. */
-export const TIP_PATTERNS: readonly CuePattern[] = [{ cue: 'advice' }, { cue: 'technicalAnalysis' }];
+export const TIP_PATTERNS: readonly CuePattern[] = [
+  { cue: 'advice' },
+  { cue: 'fairValue' },
+  { cue: 'ratingChange', withAny: ['stockRating', 'share'] },
+  { cue: 'technicalAnalysis' },
+];
 
 /** A tip when the subject is a share, an index or the exchange. */
 export const PRICE_FORECAST_PATTERNS: readonly CuePattern[] = [
@@ -16,16 +21,21 @@ export const PRICE_FORECAST_PATTERNS: readonly CuePattern[] = [
 
 /** Off topic even when a listed company is named. */
 export const CONSUMER_PATTERNS: readonly CuePattern[] = [
-  { cue: 'priceList', without: ['profit', 'macro'], notAfter: ['exchange', 'share', 'revenue'] },
+  {
+    cue: 'priceList',
+    without: ['profit', 'revenue', 'statedFigure', 'macro'],
+    notAfter: ['exchange', 'share'],
+  },
+  { cue: 'savingsOffer', without: ['exchange', 'share'] },
   { cue: 'lifestyle', without: ['exchange', 'share', 'ipo', 'dividend', 'acquisition', 'macro'] },
 ];
 
 /** For an item about a listed company. The pattern whose cue comes first in the headline wins. */
 export const COMPANY_PATTERNS: readonly TopicPattern[] = [
-  { topic: 'assembly', cue: 'assembly', withAny: ['assemblyCall'], without: ['approved'] },
-  { topic: 'halt', cue: 'halt', without: ['bond'] },
+  { topic: 'assembly', cue: 'assembly', withAny: ['assemblyCall'], without: ['assemblyResolution'] },
+  { topic: 'halt', cue: 'halt', without: ['bond', 'priceLimitPause'] },
   { topic: 'capital', cue: 'capitalChange' },
-  { topic: 'debt', cue: 'bond', withAny: ['dividend', 'halt'] },
+  { topic: 'debt', cue: 'bond', withAny: ['dividend', 'halt', 'completed'] },
   { topic: 'dividend', cue: 'dividend', without: ['bond'] },
   {
     topic: 'dividend',
@@ -44,7 +54,12 @@ export const COMPANY_PATTERNS: readonly TopicPattern[] = [
   { topic: 'results', cue: 'revenue', withAny: ['period', 'report'], notAfter: ['guidance'] },
   { topic: 'results', cue: 'statedFigure', without: ['projectedFigure'], notAfter: ['guidance'] },
   { topic: 'results', cue: 'earns', notAfter: ['share'] },
-  { topic: 'results', cue: 'statements', without: ['upcoming'], notAfter: ['guidance', 'postponed'] },
+  {
+    topic: 'results',
+    cue: 'statements',
+    without: ['upcoming', 'announcedDate'],
+    notAfter: ['guidance', 'postponed'],
+  },
 ];
 
 const OTHER_OFFERINGS: readonly Cue[] = ['ipoProgram', 'bond', 'bankProduct', 'capitalChange', 'halt'];
@@ -71,6 +86,8 @@ export const DOMESTIC_PATTERNS: readonly TopicPattern[] = [
   { topic: 'market', cue: 'ipoProgram' },
   { topic: 'market', cue: 'marketStructure', without: ['licensing'] },
   { topic: 'market', cue: 'macro', notAfter: ['commodity'] },
+  { topic: 'market', cue: 'macro', withAny: ['egypt'], without: ['priceList'] },
+  { topic: 'market', cue: 'treasuryShares' },
   { topic: 'market', cue: 'international', withAny: ['egypt', 'programReview'] },
   { topic: 'market', cue: 'interestRate', without: ['bankProduct'], notAfter: ['commodity'] },
   {

@@ -62,6 +62,8 @@ function classifyHeadline(headline: Passage, lead: Passage, hasCompany: boolean)
 
 export function classifyTopic(headline: Passage, lead: Passage, hasCompany: boolean): Topic {
   const topic = classifyHeadline(headline, lead, hasCompany);
-  // Analysts' notes often run under a neutral headline.
-  return (topic === 'company' || topic === 'market') && isTip(lead) ? 'tip' : topic;
+  // Analysts' notes often run under a neutral headline. A fair value or an outlook is normal in the
+  // lead of a material report, so there only a recommendation counts.
+  if (topic === 'company' || topic === 'market') return isTip(lead) ? 'tip' : topic;
+  return topic !== 'off_topic' && lead.cues.has('advice') ? 'tip' : topic;
 }

@@ -1,8 +1,12 @@
+import { ARABIC_MONTHS } from './months';
+
 export const CORPORATE_ACTION_VOCABULARY = {
   dividend: [
     'كوبون|كوبونا|كوبونات|توزيعات',
     'توزيع|توزيعا|توزع|يوزع|صرف|تصرف|يصرف أرباح|أرباحا|نقدي|نقديا',
     'ترحيل|ترحل|احتجاز أرباح',
+    'أرباح|أرباحا نقدية',
+    'القسط|الدفعة الأول|الثاني|الأولى|الثانية|الأخير|الأخيرة من أرباح',
     'dividend|dividends|payout|coupon',
   ],
   distribution: ['توزيع|توزع|يوزع|صرف|تصرف|يصرف', 'distribute|distributes|distribution|disburse|pay|pays'],
@@ -21,6 +25,7 @@ export const CORPORATE_ACTION_VOCABULARY = {
     'قدامى المساهمين',
     'أسهم الزيادة',
     'إعدام|تعدم أسهم',
+    'توزيع|توزع|يوزع أرباح|أرباحا في|على صورة|شكل|هيئة أسهم',
     'capital increase|hike|raise|cut|reduction|decrease|injection|top-up',
     'raise|raises|raising|increase|increases|increasing|hike|hikes|double|doubles|ups its| issued|paid-in|authorized| capital',
     'cut|cuts|cutting|reduce|reduces|reducing its| issued| capital',
@@ -37,8 +42,12 @@ export const CORPORATE_ACTION_VOCABULARY = {
     'مبادلة أسهم',
     'بيع|تبيع|شراء|تشتري شركة|شركتين|تابعة',
     'بيع|تبيع|يبيع|شراء|تشتري|يشتري|تقتنص NUM من',
+    'بيع|تبيع|يبيع|شراء|تشتري|يشتري كامل أسهم',
+    'فحص نافي|ناف',
     'acquire|acquires|acquired|acquiring|acquisition|takeover|take-over|takes-over|buyout',
     'merge|merges|merger|mto|tender-offer|share-swap|divest|divests|divestment|exit|exits|exiting',
+    'buy|buys|sell|sells NUM of',
+    'due diligence',
   ],
   stake: [
     'حصة|حصص|حصصا|ملكيته|ملكيتها|مساهمته|مساهمتها',
@@ -72,6 +81,7 @@ export const CORPORATE_ACTION_VOCABULARY = {
     'trading|shares|stock halt|halted|suspension|suspended|resumes|resumption',
     'suspension|resumption of trading',
   ],
+  priceLimitPause: ['دقائق|دقيقة|نصف-ساعة', 'minutes|circuit-breaker'],
   ipo: [
     'طرح|اكتتاب عام|أولي',
     'طرح|تطرح|يطرح|إدراج أسهم',
@@ -92,6 +102,9 @@ export const CORPORATE_ACTION_VOCABULARY = {
     'ضمن برنامج الطروحات',
     'أول|أولى أيام|جلسات|جلسة|يوم تداول',
     'بدء تداول على| سهم|أسهم',
+    'الاكتتاب في|على أسهم',
+    'سعر|نطاق طرح',
+    'النطاق السعري',
     'temporary listing',
   ],
   listing: ['طرح|تطرح|يطرح|قيد|إدراج|اكتتاب', 'list|lists|listing|float|offering|debut|debuts'],
@@ -99,6 +112,7 @@ export const CORPORATE_ACTION_VOCABULARY = {
     'طروحات|اكتتابات|أطروحات',
     'طرح|قيد|إدراج حصص-من|حصص-في|أسهم| NUM| شركات|بنوك|شركتين',
     'طرح|قيد|إدراج NUM شركة',
+    'ضوابط|قواعد|شروط|مهلة القيد|الطرح المؤقت|العام|',
     'ipos|listings|privatization|privatisation',
     'ipo|offering|offerings|divestment program|programme|pipeline|activity|market',
   ],
@@ -107,10 +121,16 @@ export const CORPORATE_ACTION_VOCABULARY = {
     'عمومية|عموميتها|جمعية-عامة',
     'agm|ogm|egm|general-assembly|general-meeting|shareholders-meeting',
   ],
+  assemblyResolution: [
+    'تقر|أقرت|توافق|وافقت|تعتمد|اعتمدت|تقرر|قررت|تصادق|ترفض|رفضت|تنتخب',
+    'approve|approves|approved|oks|nods|greenlights|ratifies|rejects|elects',
+  ],
   assemblyCall: [
     'تدعو|يدعو|دعوة|انعقاد|تنعقد|تعقد|يعقد|تجتمع|موعد|تحدد|يحدد|تأجيل|تؤجل|يؤجل',
     'تناقش|مناقشة|تبحث|لبحث|تنظر|للنظر|تحسم|تصوت|المقبل|الجاري|غدا',
-    'calls|invites|convene|convenes|sets|schedules|postpones|discuss|vote|to-hold|to-consider|to-review',
+    'تقرر|توافق على| دعوة|عقد|تأجيل',
+    `NUM ${ARABIC_MONTHS}`,
+    'calls|invites|convene|convenes|sets|schedules|postpones|discuss|vote|to-hold|to-approve|to-consider|to-review',
   ],
   unrelated: [
     'زيادة|رفع|ترفع|يرفع رأسمال|رأس-مال سوقي|عامل|بشري',
@@ -122,7 +142,9 @@ export const CORPORATE_ACTION_VOCABULARY = {
     'حصيلة|متحصلات زيادة رأسمال|رأس-مال',
     'قيد الدراسة|التنفيذ|الإنشاء|التطوير',
     'كوبون|كوبونات خصم|شراء|مشتريات',
+    'طرح|تطرح|يطرح|بيع|تبيع NUM من وحدات|أراضي|مشروع|إنتاج',
     'capital raise|increase proceeds',
     'acquire|acquires land|plot|license|licence',
+    'dividend|dividends to employee|employees',
   ],
 } as const;

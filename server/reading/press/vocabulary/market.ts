@@ -9,6 +9,7 @@ export const MARKET_VOCABULARY = {
     'المؤشر الرئيسي',
     'الثلاثيني|السبعيني|مؤشر-الشريعة',
     'الأسهم القيادية|الصغيرة|المتوسطة',
+    'إيجي|إي-جي إكس| NUM',
     'main|benchmark index',
   ],
   marketStructure: [

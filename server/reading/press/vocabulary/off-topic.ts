@@ -14,6 +14,12 @@ export const OFF_TOPIC_VOCABULARY = {
     'بكام|بكم',
     'gold|dollar|steel|silver price|prices',
   ],
+  savingsOffer: [
+    'شهادة|شهادات ادخار|ادخارية|بنك|بنوك|ثلاثية|دولارية|بلاتينية',
+    'حساب|حسابات توفير',
+    'أعلى عائد|فائدة شهري|سنوي|يومي|على',
+    'saving|savings|triple certificate|certificates|account|accounts',
+  ],
   lifestyle: [
     'الدوري|دوري-المحترفين|دوري-القسم|مباراة|مباريات|كأس-مصر|كرة|لاعب|مدرب|الزمالك|يتعادل|يهزم|يفوز-على',
     'وظائف خالية|شاغرة|بنك|شركة',

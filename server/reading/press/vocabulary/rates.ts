@@ -25,9 +25,8 @@ export const RATE_VOCABULARY = {
   ],
   rates: ['rate|rates'],
   bankProduct: [
-    'شهادة|شهادات|حساب|حسابات|الودائع|مبادرة|مبادرات|التمويل-العقاري|قرض|القروض|بطاقات',
+    'شهادة|شهادات|حساب|حسابات|مبادرة|مبادرات|التمويل-العقاري|قرض|بطاقات',
     'certificate|certificates|cds|saving|savings|mortgage|initiative|loans|financing',
-    'exchange|inflation|growth|unemployment rate|rates',
   ],
   commentary: [
     'لماذا|كيف|ماذا|هل|متى|أسباب|خبير|خبيرة|خبراء|محلل|محللون|محللين|مصرفيون|اقتصاديون|استطلاع|بنوك-استثمار',
@@ -38,4 +37,6 @@ export const RATE_VOCABULARY = {
     'غدا|أم|المقبل|المقبلة|القادم|المرتقب|يحسم|تحسم|قبل-اجتماع|سيناريوهات|استطلاع',
     'tomorrow|next-week|next-meeting|upcoming|poll',
   ],
+  retrospective: ['حصاد', 'NUM مرات', 'NUM خلال|في|منذ YYYY|عام', 'year in review'],
+  unrelated: ['exchange|inflation|growth|unemployment|tax rate|rates', 'الجهاز المركزي'],
 } as const;

@@ -1,3 +1,5 @@
+import { ARABIC_MONTHS } from './months';
+
 export const RESULTS_VOCABULARY = {
   profit: [
     'أرباح|أرباحا|ربحا|ربحية|خسائر|خسارة',
@@ -11,6 +13,7 @@ export const RESULTS_VOCABULARY = {
   projectedFigure: [
     'صافي| أرباح|أرباحا|ربح|إيرادات|مبيعات|عائدات|خسائر متوقعة|متوقع|مستهدفة|مستهدف|تقديرية|مرتقبة',
   ],
+  announcedDate: [`يوم NUM ${ARABIC_MONTHS}`],
   earns: ['تربح|يربح|ربحت|تخسر|يخسر|خسرت'],
   statements: [
     'نتائج أعمال|مالية|قياسية|قوية|فصلية|سنوية|مجمعة|الربع|النصف',
@@ -42,6 +45,7 @@ export const RESULTS_VOCABULARY = {
     'ترتفع|تنمو|تقفز|تصعد|تزيد|تتضاعف|تتراجع|تنخفض|تهبط|تهوي|تتقلص|تتفاقم|تتحول|تعمق',
     'يرتفع|ينمو|يقفز|يصعد|يتضاعف|يضاعف|يتراجع|ينخفض|يهبط|يقلص|يتحول|يقفزان|تقفزان',
     'ترفع|يرفع|تدعم|يدعم|تدفع|يدفع|تضغط|يضغط|تلتهم|تعود|تفوق',
+    'تتجاوز|يتجاوز|تفوق|يفوق|تخالف|يخالف|تتخطى|خلافا|متجاوزة التوقعات|للتوقعات',
     'rise|rises|rose|jump|jumps|leap|leaps|soar|soars|surge|surges|climb|climbs|grow|grows|grew|hikes',
     'fall|falls|fell|drop|drops|decline|declines|plunge|plunges|retreat|retreats|dip|dips|slip|slips',
     'double|doubles|triple|triples|widen|widens|narrow|narrows|shrink|shrinks|swings|turns|shifts',
@@ -58,6 +62,7 @@ export const RESULTS_VOCABULARY = {
     'موعد إعلان',
     'targets|targeting|eyes|expects|expected|forecasts|forecast|plans|aims|budget|guidance|estimated|projected',
     'profit|revenue|sales target|guidance|forecast',
+    'targeted',
   ],
   unrelated: [
     'جني أرباح',
