@@ -34,6 +34,13 @@ export interface Passage {
   cues: ReadonlyMap<Cue, PhraseMatch<Cue>>;
 }
 
+export interface Article {
+  headline: Passage;
+  lead: Passage;
+  /** The first words of the lead, which state the news; the rest is often background. */
+  opening: Passage;
+}
+
 export interface CuePattern {
   cue: Cue;
   /** At least one of these must also occur. */
@@ -44,6 +51,9 @@ export interface CuePattern {
   notAfter?: readonly Cue[];
 }
 
+const OPENING_TOKEN_COUNT = 16;
+/** لـ«البورصة» credits the newspaper of that name and does not refer to the exchange. */
+const NEWSPAPER_CREDIT = /لـ? ?["«“”]البورص[ةه]["»“”]/g;
 const MATCHERS = VOCABULARIES.map((vocabulary) => compileVocabulary<Cue>(vocabulary));
 
 function replaceNumber(token: string): string {
@@ -51,13 +61,20 @@ function replaceNumber(token: string): string {
   return /^\d/.test(token) ? 'num' : token;
 }
 
-export function readPassage(text: string): Passage {
+function readPassage(source: string): Passage {
+  const text = source.replace(NEWSPAPER_CREDIT, '');
   const tokens = tokenizeText(text).map(replaceNumber);
   const cues = new Map<Cue, PhraseMatch<Cue>>();
   for (const match of MATCHERS.flatMap((matcher) => matcher.findLongest(tokens))) {
     if (!cues.has(match.value)) cues.set(match.value, match);
   }
   return { text, tokens, cues };
+}
+
+export function readArticle(title: string, body: string): Article {
+  const lead = readPassage(body);
+  const openingCues = new Map([...lead.cues].filter(([, match]) => match.start < OPENING_TOKEN_COUNT));
+  return { headline: readPassage(title), lead, opening: { ...lead, cues: openingCues } };
 }
 
 export function hasAnyCue(passage: Passage, cues: readonly Cue[]): boolean {

@@ -6,7 +6,7 @@ import { findDomesticInstitution } from './location';
 /** The most tokens between subject, verb and object, as in "المركزي يخالف التوقعات ويخفض". */
 const MAX_GAP = 4;
 /** A cue further than this after the object belongs to another clause. */
-const MAX_MODIFIER_DISTANCE = 6;
+const MAX_MODIFIER_DISTANCE = 4;
 const NEWS_FLASH_LABELS = new Set(tokenizeText('عاجل رسميا الآن breaking urgent update'));
 const OTHER_SUBJECTS: readonly Cue[] = ['upcoming', 'retrospective', 'bankProduct', 'bond', 'denial'];
 const SPECULATION: readonly Cue[] = ['commentary', 'forecast', 'intended'];
@@ -43,12 +43,12 @@ export function isRateDecision(headline: Passage): boolean {
   const subject = findSubject(headline);
   if (!subject || /[?؟]/.test(headline.text) || hasSpeakerBefore(headline, subject)) return false;
   const verb = headline.cues.get(isVerbalNounDecision(headline, subject) ? 'rateAction' : 'rateDecision');
-  if (!verb) return false;
-  const objectIndex = findCueIndex(headline, ['interestRate', 'rates']);
+  const object = headline.cues.get('interestRate') ?? headline.cues.get('rates');
+  if (!verb || !object) return false;
   return (
     isWithinGap(verb.start - subject.end, subject.value === 'state' ? 0 : MAX_GAP) &&
-    isWithinGap(objectIndex - verb.end, MAX_GAP) &&
-    findCueIndex(headline, SPECULATION) > objectIndex &&
-    findCueIndex(headline, OTHER_SUBJECTS) > objectIndex + MAX_MODIFIER_DISTANCE
+    isWithinGap(object.start - verb.end, MAX_GAP) &&
+    findCueIndex(headline, SPECULATION) > object.start &&
+    findCueIndex(headline, OTHER_SUBJECTS) >= object.end + MAX_MODIFIER_DISTANCE
   );
 }

@@ -1,5 +1,5 @@
 import type { Stage, Topic } from '@egx/rules/events';
-import { findCueIndex, type Passage } from './cues';
+import { findCueIndex, hasAnyCue, type Article, type Cue, type Passage } from './cues';
 
 type StatedStage = Exclude<Stage, 'unstated'>;
 
@@ -22,17 +22,29 @@ const STAGES_BY_TOPIC: Partial<Record<Topic, readonly StatedStage[]>> = {
   market: RETRACTIONS,
 };
 
-export function classifyStage(headline: Passage, topic: Topic): Stage {
-  const stages = (STAGES_BY_TOPIC[topic] ?? []).filter((stage) => headline.cues.has(stage));
+const APPROVERS: readonly Cue[] = ['assembly', 'shareholders', 'marketStructure', 'exchange'];
+
+/** A board only proposes a dividend or a capital change, so "the company approves" states no stage. */
+function classifyApproval(passage: Passage, topic: Topic): Stage {
+  if (topic !== 'dividend' && topic !== 'capital') return 'approved';
+  if (findCueIndex(passage, ['board']) < findCueIndex(passage, APPROVERS)) return 'proposed';
+  return hasAnyCue(passage, APPROVERS) ? 'approved' : 'unstated';
+}
+
+function findStage(passage: Passage, topic: Topic): Stage {
+  const stages = (STAGES_BY_TOPIC[topic] ?? []).filter((stage) => passage.cues.has(stage));
   if (stages.includes('denial')) return 'denial';
   // The first verb governs the rest: "تدرس إلغاء" is a study and "تلغي دراسة" a cancellation.
   const [first = 'unstated', second] = stages.sort(
-    (left, right) => findCueIndex(headline, [left]) - findCueIndex(headline, [right]),
+    (left, right) => findCueIndex(passage, [left]) - findCueIndex(passage, [right]),
   );
   if (first !== 'approved') return first;
   // An approval takes the stage of what was approved: "تقرر تأجيل", "توافق على دراسة".
   if (second === 'cancelled' || second === 'postponed' || second === 'intended') return second;
-  // A board only proposes a dividend or a capital change; the general assembly approves it.
-  const needsAssembly = topic === 'dividend' || topic === 'capital';
-  return needsAssembly && headline.cues.has('board') && !headline.cues.has('assembly') ? 'proposed' : first;
+  return classifyApproval(passage, topic);
+}
+
+export function classifyStage({ headline, opening }: Article, topic: Topic): Stage {
+  const stage = findStage(headline, topic);
+  return stage === 'unstated' ? findStage(opening, topic) : stage;
 }

@@ -1,5 +1,13 @@
 import type { Topic } from '@egx/rules/events';
-import { findCueIndex, hasAnyCue, matchesPattern, type Cue, type CuePattern, type Passage } from './cues';
+import {
+  findCueIndex,
+  hasAnyCue,
+  matchesPattern,
+  type Article,
+  type Cue,
+  type CuePattern,
+  type Passage,
+} from './cues';
 import { isForeignItem } from './location';
 import { isRateDecision } from './rate-decision';
 import {
@@ -11,6 +19,8 @@ import {
   TIP_PATTERNS,
 } from './topic-patterns';
 
+/** The topics that a lead can supply for a vague headline. Leads mention profits too often in passing. */
+const LEAD_TOPICS: readonly Topic[] = ['dividend', 'capital', 'deal', 'halt'];
 const EGYPTIAN_OFFERING_CUES: readonly Cue[] = ['egypt', 'government', 'exchange', 'localOffering'];
 
 function matchesAnyPattern(passage: Passage, patterns: readonly CuePattern[]): boolean {
@@ -26,7 +36,7 @@ function isTip(passage: Passage): boolean {
 }
 
 /** True for a headline on one line of the results, such as deposits or subscribers. */
-function isResultsDetail(headline: Passage, lead: Passage): boolean {
+function isResultsDetail({ headline, lead }: Article): boolean {
   if (hasAnyCue(headline, ['guidance', 'share']) || !hasAnyCue(headline, ['change', 'report'])) return false;
   return (
     matchesPattern(headline, { cue: 'balance', withAny: ['period'] }) ||
@@ -35,35 +45,44 @@ function isResultsDetail(headline: Passage, lead: Passage): boolean {
   );
 }
 
-function classifyCompanyItem(headline: Passage, lead: Passage, isForeign: boolean): Topic {
-  const [earliest] = COMPANY_PATTERNS.filter((pattern) => matchesPattern(headline, pattern)).sort(
-    (first, second) => findCueIndex(headline, [first.cue]) - findCueIndex(headline, [second.cue]),
+function findCompanyTopic(passage: Passage): Topic | undefined {
+  const [earliest] = COMPANY_PATTERNS.filter((pattern) => matchesPattern(passage, pattern)).sort(
+    (first, second) => findCueIndex(passage, [first.cue]) - findCueIndex(passage, [second.cue]),
   );
-  if (earliest) return earliest.topic;
-  if (!isForeign && matchesAnyPattern(headline, IPO_PATTERNS)) return 'ipo';
-  if (headline.cues.has('sessionSummary')) return 'market';
-  return isResultsDetail(headline, lead) ? 'results' : 'company';
+  return earliest?.topic;
 }
 
-function classifyDomesticItem(headline: Passage, lead: Passage): Topic {
+function classifyCompanyItem(article: Article, isForeign: boolean): Topic {
+  const { headline, opening } = article;
+  const headlineTopic = findCompanyTopic(headline);
+  if (headlineTopic) return headlineTopic;
+  if (!isForeign && matchesAnyPattern(headline, IPO_PATTERNS)) return 'ipo';
+  if (headline.cues.has('sessionSummary')) return 'market';
+  if (isResultsDetail(article)) return 'results';
+  const openingTopic = findCompanyTopic(opening);
+  return openingTopic && LEAD_TOPICS.includes(openingTopic) ? openingTopic : 'company';
+}
+
+function classifyDomesticItem({ headline, lead }: Article): Topic {
   // Headlines on a well-known foreign company's offering name no country either.
   const isEgyptian = hasAnyCue(headline, EGYPTIAN_OFFERING_CUES) || lead.cues.has('egypt');
   if (isEgyptian && matchesAnyPattern(headline, IPO_PATTERNS)) return 'ipo';
   return DOMESTIC_PATTERNS.find((pattern) => matchesPattern(headline, pattern))?.topic ?? 'off_topic';
 }
 
-function classifyHeadline(headline: Passage, lead: Passage, hasCompany: boolean): Topic {
+function classifySubject(article: Article, hasCompany: boolean): Topic {
+  const { headline, lead } = article;
   const isForeign = isForeignItem(headline, lead);
   if (!isForeign && isRateDecision(headline)) return 'rate';
   if (matchesAnyPattern(headline, CONSUMER_PATTERNS) || (isForeign && !hasCompany)) return 'off_topic';
   if (isTip(headline)) return 'tip';
-  return hasCompany ? classifyCompanyItem(headline, lead, isForeign) : classifyDomesticItem(headline, lead);
+  return hasCompany ? classifyCompanyItem(article, isForeign) : classifyDomesticItem(article);
 }
 
-export function classifyTopic(headline: Passage, lead: Passage, hasCompany: boolean): Topic {
-  const topic = classifyHeadline(headline, lead, hasCompany);
+export function classifyTopic(article: Article, hasCompany: boolean): Topic {
+  const topic = classifySubject(article, hasCompany);
   // Analysts' notes often run under a neutral headline. A fair value or an outlook is normal in the
   // lead of a material report, so there only a recommendation counts.
-  if (topic === 'company' || topic === 'market') return isTip(lead) ? 'tip' : topic;
-  return topic !== 'off_topic' && lead.cues.has('advice') ? 'tip' : topic;
+  if (topic === 'company' || topic === 'market') return isTip(article.lead) ? 'tip' : topic;
+  return topic !== 'off_topic' && article.lead.cues.has('advice') ? 'tip' : topic;
 }

@@ -85,6 +85,7 @@ export const CORPORATE_ACTION_VOCABULARY = {
   ipo: [
     'طرح|اكتتاب عام|أولي',
     'طرح|تطرح|يطرح|إدراج أسهم',
+    'سعر|نطاق طرح',
     'ipo|public-offering|go-public|goes-public',
     'egx|trading|market|bourse debut',
     'float|list NUM stake|of',
@@ -103,7 +104,6 @@ export const CORPORATE_ACTION_VOCABULARY = {
     'أول|أولى أيام|جلسات|جلسة|يوم تداول',
     'بدء تداول على| سهم|أسهم',
     'الاكتتاب في|على أسهم',
-    'سعر|نطاق طرح',
     'النطاق السعري',
     'temporary listing',
   ],

@@ -60,10 +60,9 @@ export const STAGE_VOCABULARY = {
   declared: [
     'موعد|مواعيد|نهاية-حق|آخر-يوم|اعتبارا-من',
     'تعلن|يعلن عن| توزيع|توزيعا|توزيعات|كوبون|صرف',
-    'توزع|يوزع|تصرف|يصرف',
+    'تصرف|يصرف',
     'بدء|تبدأ|يبدأ|فتح-باب|تفتح-باب صرف|توزيع|اكتتاب',
     'declares|declared|date|dates',
-    'to pay|distribute|disburse',
   ],
   completed: [
     'إتمام|تتم|أتمت|تتمم|تكمل|يكمل|تستكمل|يستكمل|اكتمال|تنهي|ينهي|تنتهي-من|تنفذ|تغلق|تغطية',
@@ -72,6 +71,13 @@ export const STAGE_VOCABULARY = {
     'completes|completed|finalizes|finalises|closes|concludes|wraps-up|acquires|acquired|buys|sells|exits',
     'subscribed|oversubscribed',
   ],
+  shareholders: ['مساهمو|المساهمون', 'shareholders approve|pass|greenlight|ok|back'],
   board: ['مجلس إدارة', 'board'],
-  unrelated: ['NUM|in may', 'may NUM|YYYY', 'الانسحاب|تنسحب من البورصة', 'market|price|after correction'],
+  unrelated: [
+    'الانسحاب|تنسحب من البورصة',
+    'مجلس إدارة الهيئة|البورصة|الرقابة',
+    'NUM|in may',
+    'may NUM|YYYY',
+    'market|price|after correction',
+  ],
 } as const;
