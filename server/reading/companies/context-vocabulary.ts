@@ -5,7 +5,8 @@ const BUSINESS_VERB_STEMS = `
   حقق سجل ربح خسر تكبد تحول علن كشف وقع برم طلق فتتح دشن ستحوذ شتري بيع تخارج ستثمر ضخ رصد خصص ستهدف
   خطط عتزم درس بحث ناقش سعى تفاوض تعاقد تعاون تفق قر قرر وافق عتمد وزع رفع خفض زيد ضاعف قلص قترض حصل مول
   منح سدد صدر طرح ؤسس نشئ نفذ طور توسع وسع نفي وضح ؤكد توقع عين بدأ نتهي نهي ستكمل فوز قدم تيح تلقى
-  تقدم قترب ستعد دخل ؤجل رفض جدد دعو نضم قفز تراجع عزز نافس ترقب تجه ستأنف عدل`;
+  تقدم قترب ستعد دخل ؤجل رفض جدد دعو نضم قفز تراجع عزز نافس ترقب تجه ستأنف عدل رد واصل شارك دير ختار
+  درج قيد جمع حول سلم نتج شغل لغي طعن قاضي سوي`;
 
 function conjugateVerbs(stems: string, suffix: string): string {
   const stemList = stems.trim().split(/\s+/);
@@ -15,24 +16,29 @@ function conjugateVerbs(stems: string, suffix: string): string {
 export const CONTEXT_VOCABULARY = {
   /** Before a name: something that only a company has. */
   financials: [
-    'أرباح|ربح|ربحية|خسائر|خسارة|إيرادات|مبيعات|نتائج|نتائج-أعمال|توزيعات|كوبون',
+    'أرباح|ربح|ربحية|خسائر|خسارة|إيرادات|مبيعات|نتائج-أعمال|توزيعات|كوبون',
     'عمومية|رأسمال|رأس-مال|مساهمو|مساهمي',
   ],
   /** Before an ambiguous name: marks it as a company's. */
   designator: [
-    'شركة|شركتي|مجموعة|سهم|أسهم|بنك|مصرف|تابعة|مملوكة|ذراع|تطبيق|منصة',
+    'شركة|شركتي|مجموعة|سهم|أسهم|بنك|مصرف|تابعة|مملوكة|ذراع|تطبيق|تحالف|قيد|شطب|اكتتاب|طرح',
+    'قروض|ودائع|محفظة|تمويلات|ديون|مديونية|بقيادة',
     'مجلس إدارة',
     'رئيس|التنفيذي|المنتدب|مؤسس|استحواذ|تخارج',
-    'حصة|حصص في|من|',
+    'حصة|حصص|ملكية|مساهمة في|من|',
+    'التداول|التعامل|الاستحواذ|تستحوذ|يستحوذ على',
     'شراكة|تعاون|اتفاقية|اتفاق|بروتوكول|استراتيجية|تتعاون|يتعاون|تتعاقد|يتعاقد|تفاهم مع|بين',
     'stake|shares in|of',
     'partners|partnership|deal|agreement|up with',
     'acquire|acquires|Egypt-s',
   ],
+  /** Before an ambiguous name: enough only for a company's usual short name. */
+  counterparty: ['مع|بين|لصالح|ضد', 'with'],
   /** After an ambiguous name: marks it as a company's. */
   attribute: [
     conjugateVerbs('وقع طلق علن تعاون تفق برم بحث ؤسس', 'ان'),
     's| stock|shares|shareholders|board|profit|profits|earnings|revenues|subsidiary|unit|consolidated|standalone|net|IPO|CEO|OGM|EGM',
+    'Company|Co|Holding|general-assembly',
   ],
   /** After an ambiguous name that opens a clause: marks it as a company's. */
   businessVerb: [
@@ -40,12 +46,20 @@ export const CONTEXT_VOCABULARY = {
     'posts|reports|records|logs|sees|achieves|generates|registers|turns|swings|shifts|incurs|narrows|widens',
     'signs|inks|pens|seals|launches|unveils|announces|approves|secures|obtains|wins|appoints|denies|opens',
     'acquires|buys|sells|raises|cuts|invests|expands|partners|plans|eyes|mulls|targets|completes|lines-up',
-    'to acquire|buy|sell|pay|distribute|disburse|invest|launch|raise|list|build|establish',
+    'to acquire|buy|sell|pay|distribute|disburse|invest|launch|raise|list|build|establish|set-up|open|expand',
   ],
   /** After an ambiguous name: it belongs to another company, as in مصر العليا لتوزيع الكهرباء. */
   otherBusiness: ['لتوزيع|لإنتاج|لنقل الكهرباء', 'لمياه|لصناعة|لتجارة'],
   /** Words in لل that follow a name without being a line of business. */
   adverbial: ['للربع|للنصف|للعام|للسنة|للفترة|للمرة|للشهر|للجلسة|للمساهمين|للاستحواذ|للتوسع'],
+
+  /** Before a name that starts with ال: its words are this noun's adjectives, as in التحكيم التجاري الدولي. */
+  modifiedNoun: [
+    'الهيئة|الرابطة|المنظمة|الشعبة|الغرفة|المؤسسة|اللجنة|الاستراتيجية|المبادرة|الخطة|السوق|الصادرات|الواردات',
+    'التحكيم|النظام|التبادل|القانون|المعرض|المركز|الممر|النشاط|التعاون|الميزان',
+  ],
+  /** Before any name: it names a club, a school or a place. */
+  otherEntity: ['نادي|فريق|جامعة|أكاديمية|مدرسة|ميناء|مطار|مترو|حي|محافظة|معرض|قرب'],
 
   foreign: [
     'الإمارات|الإماراتي|الإماراتية|دبي|القطري|القطرية|الدوحة|البحرين|البحرينية|السعودية|الفرنسي|الفرنسية',
@@ -62,6 +76,7 @@ export const CONTEXT_VOCABULARY = {
     'يقود|تقود|يقودان|تقودان مكاسب|صعود|هبوط|تراجع|ارتفاع|خسائر| البورصة|المؤشر|المؤشرات|المكاسب',
     'حيث قيمة|قيم|حجم|أحجام التداول',
     'الأسهم القيادية',
+    'صعود|هبوط|تراجع|ارتفاع المؤشر',
     'top gainers|losers|movers',
     'most traded|active',
     'مباراة|مباريات|دوري-المحترفين|الدوري-الممتاز|كأس-مصر|مدرب|لاعبي',
@@ -71,7 +86,9 @@ export const CONTEXT_VOCABULARY = {
     'سعر|أسعار صرف|شراء|طن| الدولار|اليورو|الريال|الدرهم|الدينار|الإسترليني|العملات|الذهب|الحديد|الأسمنت|الأخضر',
     'المؤشر الرئيسي|الثلاثيني|السبعيني',
     'مؤشر|مؤشرات البورصة|قطاع',
-    'البورصة المصرية| ترتفع|تتراجع|تصعد|تهبط|تربح|تخسر|تغلق|تختتم|تنهي|تستهل|تواصل|تقفز|تتباين',
+    'البورصة المصرية| ترتفع|تتراجع|تصعد|تهبط|تربح|تخسر|تختتم|تستهل|تقفز|تتباين',
+    'نهاية|ختام|منتصف|مستهل|بداية|تنهي|تغلق تعاملات|جلسة|التداولات',
+    'أداء|أسهم قطاع',
     'صعود|هبوط|تراجع|ارتفاع|تباين جماعي| البورصة',
     'EGX 30|70| rises|falls|gains|drops|closes|ends|climbs|slips|rose|fell|indices|hits|up|down',
     'exchange rate|rates',
@@ -82,7 +99,7 @@ export const CONTEXT_VOCABULARY = {
 
   /** Next to a financial firm's name: it is giving a view. */
   opinion: [
-    'تتوقع|يتوقع|ترجح|يرجح|ترى|يرى|تستبعد|توصي|يوصي|تحدد|بحوث|أبحاث|تقرير|توقعات|محلل|محللو',
+    'تتوقع|يتوقع|ترجح|يرجح|يتوقعان|تتوقعان|يرجحان|ترجحان|ترى|يرى|تستبعد|توصي|يوصي|تحدد|بحوث|أبحاث|تقرير|توقعات|محلل|محللو',
     'ترفع|تخفض|تبقي|تثبت|يرفع|يخفض القيمة|السعر|تقييم|توقعات|توصية|مستهدف',
     'expects|forecasts|predicts|sees|says|recommends|research',
     'raises|cuts|sets|lowers fair|target|price',

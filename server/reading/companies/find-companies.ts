@@ -2,10 +2,12 @@ import type { Company, CompanyDirectory } from '../../market/company';
 import type { SourceItem } from '../../sources/source-item';
 import { findMentions, type Mention } from './mentions';
 import { parsePassage, type Passage } from './passage';
-import { findShareLines } from './share-lines';
+import { findShareLines, type ShareLines } from './share-lines';
 
 /** A lead names the parties at its start; later names are background. */
-const LEAD_WORD_COUNT = 30;
+const LEAD_OPENING_TOKEN_COUNT = 30;
+/** How far into the lead a full name can confirm an ambiguous one in the headline. */
+const LEAD_WORD_COUNT = 80;
 const FINANCIAL_SECTORS = new Set(['Banks', 'Non-bank financial services']);
 
 /** Tells whether `mention` is a financial firm giving its view of the economy or of another company. */
@@ -16,41 +18,47 @@ function isResearchHouse({ lines, start, end }: Mention, passage: Passage, issue
   return passage.hasCue('researchSubject') ? givesOpinion || isSpeaker : givesOpinion && issuerCount > 1;
 }
 
-function removePassingMentions(mentions: readonly Mention[], passage: Passage): Mention[] {
-  const firstNameIndex = mentions[0]?.start ?? Infinity;
-  if (isRoundup(passage, firstNameIndex)) {
-    return mentions.filter(({ start }) => passage.hasCueEndingAt('financials', start));
-  }
-  const issuerCount = new Set(mentions.map(({ lines }) => lines)).size;
-  return mentions.filter((mention) => !isResearchHouse(mention, passage, issuerCount));
+function collectIssuers(mentions: readonly Mention[]): Set<ShareLines> {
+  return new Set(mentions.map(({ lines }) => lines));
 }
 
 /** Tells whether `passage` is a market wrap, a ranking or a price list. */
-function isRoundup(passage: Passage, firstNameIndex: number): boolean {
-  return passage.hasCue('listing') || passage.findCue('overview') < firstNameIndex;
+function isRoundup(passage: Passage, mentions: readonly Mention[]): boolean {
+  return passage.hasCue('listing') || passage.findCue('overview') < (mentions[0]?.start ?? Infinity);
+}
+
+function removePassingMentions(mentions: readonly Mention[], passage: Passage): Mention[] {
+  if (isRoundup(passage, mentions)) {
+    return mentions.filter(({ start }) => passage.hasCueEndingAt('financials', start));
+  }
+  const issuerCount = collectIssuers(mentions).size;
+  return mentions.filter((mention) => !isResearchHouse(mention, passage, issuerCount));
 }
 
 /** The subject is the first company named, except that a tender offer's subject is its target. */
-function findSubject(parties: readonly Mention[], headline: Passage): Mention | undefined {
-  return parties.find(({ start }) => start > headline.findCue('tenderOffer')) ?? parties[0];
+function moveSubjectFirst(parties: readonly Mention[], headline: Passage): readonly Mention[] {
+  const target = parties.find(({ start }) => start > headline.findCue('tenderOffer'));
+  return target ? [target, ...parties.filter((party) => party !== target)] : parties;
 }
 
 function findParties(headline: Passage, lead: Passage, directory: CompanyDirectory): Mention[] {
-  const headlineMentions = findMentions(headline, directory);
   const leadMentions = findMentions(lead, directory).filter(({ isCertain }) => isCertain);
-  const leadIssuers = new Set(leadMentions.map(({ lines }) => lines));
-  const confirmedMentions = headlineMentions.filter(
+  const leadIssuers = collectIssuers(leadMentions);
+  const headlineMentions = findMentions(headline, directory).filter(
     ({ isCertain, lines }) => isCertain || leadIssuers.has(lines),
   );
-  const headlineParties = removePassingMentions(confirmedMentions, headline);
-  if (isRoundup(headline, confirmedMentions[0]?.start ?? Infinity)) return headlineParties;
+  const headlineIssuers = collectIssuers(headlineMentions);
+  if (headlineIssuers.size > 1 && lead.findCue('listing') < LEAD_OPENING_TOKEN_COUNT) return [];
 
-  const headlineIssuers = new Set(confirmedMentions.map(({ lines }) => lines));
-  const leadParties = removePassingMentions(leadMentions, lead).filter(
-    ({ lines, start }) => !headlineIssuers.has(lines) && start < lead.findCue('commentator'),
-  );
-  const subject = findSubject(headlineParties, headline);
-  return [...(subject ? [subject] : []), ...headlineParties, ...leadParties];
+  const headlineParties = removePassingMentions(headlineMentions, headline);
+  if (isRoundup(headline, headlineMentions)) return headlineParties;
+
+  const openingEnd = Math.min(LEAD_OPENING_TOKEN_COUNT, lead.findCue('commentator'));
+  const leadParties = removePassingMentions(leadMentions, lead)
+    .filter(({ lines, start }) => start < openingEnd && !headlineIssuers.has(lines))
+    // In a story about another company, an ambiguous name is usually one of its projects or subsidiaries.
+    .filter(({ isAmbiguous }) => !isAmbiguous || headlineParties.length === 0);
+  return [...moveSubjectFirst(headlineParties, headline), ...leadParties];
 }
 
 /**
@@ -63,7 +71,8 @@ export function findCompanies(
 ): Company[] {
   const taggedCompany = item.symbol ? directory.findBySymbol(item.symbol) : undefined;
   const taggedLines = taggedCompany ? findShareLines(taggedCompany, directory) : [];
-  const lead = item.body.split(/\s+/, LEAD_WORD_COUNT).join(' ');
+  // Some feeds repeat the headline at the start of the lead.
+  const lead = item.body.replace(item.title, '').split(/\s+/, LEAD_WORD_COUNT).join(' ');
   const parties = findParties(parsePassage(item.title), parsePassage(lead), directory);
   return [...new Set([...taggedLines, ...parties.flatMap(({ lines }) => lines)])];
 }

@@ -11,6 +11,8 @@ export interface Mention {
   start: number;
   /** Index after the name's last token. */
   end: number;
+  /** The name is also an ordinary word, a place or another body's name. */
+  isAmbiguous: boolean;
   /** False for an ambiguous name whose context does not show that it means the company. */
   isCertain: boolean;
 }
@@ -35,7 +37,8 @@ function hasProperCase({ start, end, value }: NameMatch, passage: Passage): bool
   const lastWord = passage.getLatinSpelling(end - 1);
   if (!lastWord) return true;
   const hasCapital = lastWord !== lastWord.toLowerCase();
-  if (value.kind === 'distinctive') return hasCapital || end - start === 1 || !value.spelling.includes(' ');
+  if (value.kind === 'distinctive')
+    return hasCapital || end - start === 1 || value.spelling.endsWith(lastWord);
   const isAbbreviation = value.spelling === value.spelling.toUpperCase();
   return isAbbreviation ? lastWord === lastWord.toUpperCase() : hasCapital;
 }
@@ -45,41 +48,67 @@ function isForeignNamesake({ start, end }: NameMatch, passage: Passage): boolean
   return sharedBrandMatcher.findAll(passage.tokens.slice(start, end)).length > 0;
 }
 
-/** A line of business that no listed name includes belongs to another company: شركة عامر للمقاولات. */
-function hasOtherBusiness({ end }: NameMatch, passage: Passage): boolean {
-  if (passage.hasCueStartingAt('adverbial', end)) return false;
-  return passage.hasCueStartingAt('otherBusiness', end) || (passage.tokens[end] ?? '').startsWith('لل');
+/** Tells whether the name continues a noun phrase about something else: الرابطة الدولية للأسمدة. */
+function describesOtherEntity({ start, prefix }: NameMatch, passage: Passage): boolean {
+  if (prefix !== '' || passage.getSeparator(start) !== ' ') return false;
+  const canBeAdjective = passage.tokens[start]?.startsWith('ال') ?? false;
+  return (
+    passage.hasCueEndingAt('otherEntity', start) ||
+    (canBeAdjective && passage.hasCueEndingAt('modifiedNoun', start))
+  );
+}
+
+/** Tells whether the next word makes the name another company's (عامر للمقاولات) or a noun (طاقة صينية). */
+function hasOtherQualifier({ end }: NameMatch, passage: Passage): boolean {
+  if (passage.getSeparator(end) !== ' ' || passage.hasCueStartingAt('adverbial', end)) return false;
+  const nextToken = passage.tokens[end] ?? '';
+  const isIndefiniteAdjective = nextToken.endsWith('يه') && !/^(?:ال|[بلو])/.test(nextToken);
+  return (
+    isIndefiniteAdjective || nextToken.startsWith('لل') || passage.hasCueStartingAt('otherBusiness', end)
+  );
+}
+
+/** Tells whether a name that opens a clause is its speaker or its grammatical subject. */
+function actsAsCompany({ start, end, value }: NameMatch, passage: Passage): boolean {
+  // Any English word is capitalized here, and a single word before a colon is usually a surname.
+  const isArabicShortName = value.kind === 'ambiguous_short' && !passage.getLatinSpelling(start);
+  const isSpeaker = end - start > 1 && passage.getSeparator(end).includes(':');
+  return isArabicShortName || isSpeaker || passage.hasCueStartingAt('businessVerb', end);
 }
 
 function hasCompanyContext(match: NameMatch, passage: Passage): boolean {
-  const { start, end } = match;
-  const before = passage.getSeparator(start);
-  const after = passage.getSeparator(end);
-  if (QUOTE.test(before) && QUOTE.test(after)) return true;
-  if (hasOtherBusiness(match, passage)) return false;
-  const opensClause = start === 0 || CLAUSE_BREAK.test(before);
+  const { start, end, value, prefix } = match;
+  const separatorBefore = passage.getSeparator(start);
+  if (QUOTE.test(separatorBefore) && QUOTE.test(passage.getSeparator(end))) return true;
+  if (hasOtherQualifier(match, passage)) return false;
+  if (passage.hasCueStartingAt('attribute', end)) return true;
+  if (start === 0 || CLAUSE_BREAK.test(separatorBefore)) return actsAsCompany(match, passage);
+  const isCounterparty = prefix === 'ل' || passage.hasCueEndingAt('counterparty', start);
   return (
-    (opensClause && passage.hasCueStartingAt('businessVerb', end)) ||
+    (value.kind === 'ambiguous_short' && isCounterparty) ||
     passage.hasCueEndingAt('financials', start) ||
-    passage.hasCueEndingAt('designator', start) ||
-    passage.hasCueStartingAt('attribute', end)
+    passage.hasCueEndingAt('designator', start)
+  );
+}
+
+function canReferToCompany(match: NameMatch, passage: Passage): boolean {
+  return (
+    hasProperCase(match, passage) &&
+    !hasAddedArticle(match) &&
+    !crossesClauseBreak(match, passage) &&
+    !describesOtherEntity(match, passage) &&
+    !isForeignNamesake(match, passage)
   );
 }
 
 /** Finds the names in `passage` that may refer to a listed company, in reading order. */
 export function findMentions(passage: Passage, directory: CompanyDirectory): Mention[] {
   return matchNames(passage.tokens, directory)
-    .filter(
-      (match) =>
-        hasProperCase(match, passage) &&
-        !hasAddedArticle(match) &&
-        !crossesClauseBreak(match, passage) &&
-        !isForeignNamesake(match, passage),
-    )
-    .map((match) => ({
-      lines: match.value.lines,
-      start: match.start,
-      end: match.end,
-      isCertain: match.value.kind !== 'ambiguous' || hasCompanyContext(match, passage),
-    }));
+    .filter((match) => canReferToCompany(match, passage))
+    .map((match) => {
+      const { value, start, end } = match;
+      const isAmbiguous = value.kind === 'ambiguous' || value.kind === 'ambiguous_short';
+      const isCertain = !isAmbiguous || hasCompanyContext(match, passage);
+      return { lines: value.lines, start, end, isAmbiguous, isCertain };
+    });
 }

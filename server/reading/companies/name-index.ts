@@ -6,7 +6,8 @@ import { groupShareLines, type ShareLines } from './share-lines';
 
 interface Name {
   spelling: string;
-  kind: 'distinctive' | 'ambiguous' | 'ticker';
+  /** `ambiguous_short` is an ambiguous name that is also the company's usual name in headlines, such as فوري. */
+  kind: 'distinctive' | 'ambiguous' | 'ambiguous_short' | 'ticker';
 }
 
 type IssuerName = Name & { lines: ShareLines };
@@ -50,26 +51,38 @@ function deriveShortNames(registeredName: string): string[] {
   return [description, head.includes(' ') ? head : '', isCountry ? '' : brand].filter(Boolean);
 }
 
+function listTickers({ symbol, formerSymbols }: Company): string[] {
+  return [symbol, ...formerSymbols].flatMap((reutersCode) => {
+    const ticker = reutersCode.replace(/\.CA$/, '');
+    return [reutersCode, AMBIGUOUS_TICKERS.has(ticker) ? `EGX: ${ticker}` : ticker];
+  });
+}
+
+function normalizeName(spelling: string): string {
+  return buildPhrase(tokenizeText(spelling));
+}
+
 function listNames(company: Company): Name[] {
   const nameAr = company.nameAr?.replace(LEGAL_FORM, '') ?? '';
   const nameEn = company.nameEn?.replace(LEGAL_FORM, '') ?? '';
-  const ambiguousPhrases = new Set(company.ambiguousAliases.map((alias) => buildPhrase(tokenizeText(alias))));
-  const distinctiveNames = [nameAr, nameEn, company.shortNameAr ?? '', company.shortNameEn ?? '']
-    .concat(company.aliases)
-    .filter((name) => name && !ambiguousPhrases.has(buildPhrase(tokenizeText(name))));
-  const ambiguousNames = [
-    ...company.ambiguousAliases,
+  const shortNames = [company.shortNameAr ?? '', company.shortNameEn ?? ''];
+  const shortPhrases = new Set(shortNames.map(normalizeName));
+  const ambiguousPhrases = new Set(company.ambiguousAliases.map(normalizeName));
+  function classifyName(spelling: string): Name {
+    const phrase = normalizeName(spelling);
+    if (!ambiguousPhrases.has(phrase)) return { spelling, kind: 'distinctive' };
+    return { spelling, kind: shortPhrases.has(phrase) ? 'ambiguous_short' : 'ambiguous' };
+  }
+
+  const storedNames = [nameAr, nameEn, ...shortNames, ...company.aliases, ...company.ambiguousAliases];
+  const derivedNames = [
     ...(company.shortNameAr ? [] : deriveShortNames(nameAr)),
     ...(company.shortNameEn ? [] : deriveShortNames(nameEn)),
   ];
-  const tickers = [company.symbol, ...company.formerSymbols].flatMap((symbol) => {
-    const ticker = symbol.replace(/\.CA$/, '');
-    return AMBIGUOUS_TICKERS.has(ticker) ? [symbol, `EGX: ${ticker}`] : [symbol, ticker];
-  });
   return [
-    ...distinctiveNames.map((spelling): Name => ({ spelling, kind: 'distinctive' })),
-    ...ambiguousNames.map((spelling): Name => ({ spelling, kind: 'ambiguous' })),
-    ...tickers.map((spelling): Name => ({ spelling, kind: 'ticker' })),
+    ...storedNames.filter(Boolean).map(classifyName),
+    ...derivedNames.map((spelling): Name => ({ spelling, kind: 'ambiguous_short' })),
+    ...listTickers(company).map((spelling): Name => ({ spelling, kind: 'ticker' })),
   ];
 }
 
@@ -93,6 +106,7 @@ export function matchNames(tokens: readonly string[], directory: CompanyDirector
     const firstWord = words[start];
     const lastWord = words[end - 1];
     if (!value || !firstWord || !lastWord) return [];
-    return { value, prefix, start: firstWord.index, end: lastWord.index + 1 };
+    const articleLength = /^(?:al|el)$/.test(tokens[firstWord.index - 1] ?? '') ? 1 : 0;
+    return { value, prefix, start: firstWord.index - articleLength, end: lastWord.index + 1 };
   });
 }

@@ -19,7 +19,13 @@ export const WORD_VARIANTS = new Map([
   ['investments', 'investment'],
   ['pharmaceutical', 'pharma'],
   ['pharmaceuticals', 'pharma'],
+  ['الكتريك', 'اليكتريك'],
+  ['انفستمنت', 'انفستمنتس'],
+  ['انفستمينتس', 'انفستمنتس'],
+  ['انفيستمنت', 'انفستمنتس'],
+  ['انفيستمنتس', 'انفستمنتس'],
   ['غروب', 'جروب'],
+  ['غولدن', 'جولدن'],
 ]);
 
 export const LEGAL_FORM = /^(?:ال)?شركة | (?:S\.?A\.?E|ش[. ]م[. ]م)\.?$/gi;
@@ -31,33 +37,42 @@ export const AMBIGUOUS_TICKERS = new Set(
 
 /** Phrases that contain a company's name and mean something else. As the longer match, they hide the name. */
 export const NAMESAKES = [
-  'مركز|مدينة|قبيلة|مستشفى|أهالي جهينة',
+  // People
   'أحمد|محمد|زكي|صادق|طلعت السويدي',
-  'Ahmed|Mohamed|Sadek Elsewedy|Sewedy',
-  'جامعة|أكاديمية|مؤسسة السويدي|غبور',
-  'إعمار العقارية|للتطوير|غزة',
-  'إعادة إعمار مصر|',
+  'Ahmed|Mohamed|Zaki|Sadek Elsewedy|Sewedy',
+  // Other companies
+  'إعمار العقارية|للتطوير',
   'بنك القاهرة عمان',
-  'التجاري الدولي الإماراتي',
-  'متلايف أليكو',
-  'MetLife Alico',
-  'فاليو مصر|إيجيبت',
-  'هيرميس|هيرمس للطيران',
+  'متلايف|MetLife أليكو|Alico',
+  'فاليو مصر|إيجيبت|الفرنسية',
+  'هيرميس|هيرمس الفرنسية|إنترناشونال',
+  'حقائب|دار هيرميس|هيرمس',
   'جدوى للاستثمار',
-  'سيراميكا|مجموعة كليوباترا',
-  'القلعة الحمراء|البيضاء',
-  'أمازون برايم',
-  'نادي|فريق|منتخب المصرية-للاتصالات|الشرقية-للدخان|إيسترن-كومباني|أبو-قير-للأسمدة|أبوقير-للأسمدة|إنبي|راية',
+  'كونكريت بلس',
+  'سيراميكا|مجموعة|سجائر كليوباترا',
+  'الأهلي للتنمية العقارية',
+  'الإسكندرية للزيوت والصابون',
+  'السعودية المصرية للتعمير',
+  'لافارج|تيتان مصر للأسمنت',
+  'EFG International',
   'United Bank Africa|Limited',
-  'Eastern Province',
-  'Attijariwafa|Agricole|Natixis CIB',
+  'Agricole|Natixis CIB',
+  // Places and ordinary phrases
+  'مركز|مدينة|قبيلة|مستشفى|أهالي جهينة',
+  'مدينة مصر الجديدة|الدولية|للألعاب|الأولمبية',
+  'منصة مصر الرقمية|الصناعية|العقارية',
+  'القلعة الحمراء|البيضاء|الصناعية',
+  'إعادة إعمار مصر|',
+  'طاقة متجددة|نظيفة|خضراء|رياح|إنتاج|مصنع',
+  'Middle Eastern',
+  'Hari Raya',
 ];
 
 /** Brands that a foreign parent or namesake also trades under. */
 export const SHARED_BRANDS = [
   'أبوظبي|أبو-ظبي الإسلامي',
   'قطر الوطني',
-  'كريدي|إعمار|البركة|جلاكسو|طاقة|هيرميس|هيرمس|فاليو|باندا|Taqa',
-  'ADIB|QNB|GSK|Glaxo|GlaxoSmithKline|Agricole|Baraka',
+  'كريدي|إعمار|البركة|جلاكسو|طاقة|باندا|جدوى|سيرا|بنيان|تعليم',
+  'ADIB|QNB|GSK|Glaxo|GlaxoSmithKline|Agricole|Baraka|Taqa|Taaleem',
   'Abu-Dhabi-Islamic|Qatar-National|Arabian-Cement',
 ];
