@@ -83,6 +83,7 @@ describe('text that links no company', () => {
     ['a person', 'محمد السويدي يبحث مطالب المصنعين'],
     ['a surname as speaker', 'عامر: الصادرات في تحسن'],
     ['a foreign namesake', 'أرباح إعمار العقارية تنمو'],
+    ['initials that start a foreign name', 'نمو أرباح جي بي مورجان وسي آي بي سي'],
     ['a foreign parent', 'مصرف أبوظبي الإسلامي يربح 3 مليارات درهم'],
     ['lower-case English words', 'Cairo housing costs keep rising'],
     ['an English word', 'Eastern Mediterranean gas talks resume'],
