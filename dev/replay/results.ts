@@ -15,7 +15,8 @@ export async function loadReplayResults({ db, companies }: Runtime, lines: FeedL
 
   return lines.map((line) => {
     const item = line.type === 'item' ? itemsByKey.get(getItemKey(line.item)) : undefined;
-    const identity = item ?? (isPlainObject(line.record) ? line.record : undefined);
+    const identity: { sourceId?: unknown; lang?: unknown } | undefined =
+      item ?? (isPlainObject(line.record) ? line.record : undefined);
     return {
       sourceId: identity?.sourceId ?? null,
       lang: identity?.lang ?? null,

@@ -7,7 +7,8 @@ const STOP_TIMEOUT_MS = 3000;
 
 interface AppServerOptions {
   port: number;
-  apiUrl: string;
+  /** The `EXPO_PUBLIC_*` variables that dev/app reads. */
+  appSettings: Record<string, string>;
   /** The address at which phones reach this computer. Without it, only this computer can connect. */
   lanAddress: string | undefined;
   signal: AbortSignal;
@@ -17,7 +18,7 @@ interface AppServerOptions {
 /** Runs Expo's development server until `signal` aborts. Rejects if the server exits by itself. */
 export async function runAppServer({
   port,
-  apiUrl,
+  appSettings,
   lanAddress,
   signal,
   onReady,
@@ -29,10 +30,11 @@ export async function runAppServer({
     {
       stdio: ['ignore', 'pipe', 'inherit'],
       env: {
+        ...process.env,
+        ...appSettings,
         NODE_ENV: 'development',
         // `localhost` may resolve to ::1 first, but `adb reverse` and many clients connect to 127.0.0.1.
         NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --dns-result-order=ipv4first`,
-        EXPO_PUBLIC_API_URL: apiUrl,
         REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress,
       },
     },

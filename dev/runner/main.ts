@@ -1,11 +1,10 @@
-import { hash } from 'node:crypto';
 import { Command } from 'commander';
 import { runCommand } from '../command';
 import { createDatabaseName, dropDatabase } from '../databases';
 import { startDevServer } from '../dev-server';
 import { CommandError } from '../errors';
 import { createSampleMarket, loadFileMarket } from '../markets';
-import { resolveArgumentPath, resolveProjectPath } from '../paths';
+import { computePathId, resolveArgumentPath, resolveProjectPath } from '../paths';
 import { runAppServer } from './app-server';
 import { findLanAddress, parsePort, resolveFreePort } from './network';
 
@@ -60,10 +59,14 @@ await runCommand(async ({ signal, addCleanup }) => {
       ].join('\n'),
     );
   }
-  await runAppServer({ port: appPort, apiUrl, lanAddress, signal, onReady: printAddresses });
+  const appSettings = {
+    EXPO_PUBLIC_API_PORT: String(apiPort),
+    EXPO_PUBLIC_DATA_SOURCE: options.feed ? 'file' : 'sample',
+  };
+  await runAppServer({ port: appPort, appSettings, lanAddress, signal, onReady: printAddresses });
 });
 
 /** Each checkout, and each feed file in it, has its own database. */
 function getPersistentDatabaseName(feedPath = ''): string {
-  return `egx_${feedPath ? 'feed' : 'dev'}_${hash('sha256', resolveProjectPath() + feedPath).slice(0, 8)}`;
+  return `egx_${feedPath ? 'feed' : 'dev'}_${computePathId(resolveProjectPath(), feedPath)}`;
 }

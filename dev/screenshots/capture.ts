@@ -1,0 +1,41 @@
+import type { Language } from '@egx/rules/language';
+import type { Browser, ViewportSize } from '@playwright/test';
+import { PHONE_OPTIONS } from '../browser/chromium';
+import { seedStores, skipOnboarding, type StoreStates } from '../browser/storage-state';
+import { injectApiUrl } from '../browser/web-app';
+
+export type ColorScheme = 'light' | 'dark';
+
+interface Screenshot {
+  url: string;
+  apiUrl: string;
+  /** The server's time, which the browser's clock starts from. */
+  time: Date;
+  language: Language;
+  colorScheme: ColorScheme;
+  viewport: ViewportSize;
+  stores: StoreStates;
+  outputPath: string;
+}
+
+export async function captureScreenshot(browser: Browser, screenshot: Screenshot): Promise<void> {
+  const { url, apiUrl, time, language, colorScheme, viewport, stores, outputPath } = screenshot;
+  const context = await browser.newContext({
+    ...PHONE_OPTIONS,
+    viewport,
+    colorScheme,
+    deviceScaleFactor: 2,
+    reducedMotion: 'reduce',
+  });
+  context.on('weberror', (webError) => console.error(webError.error()));
+  await context.clock.setSystemTime(time);
+  await injectApiUrl(context, apiUrl);
+  // The first value of a store wins, so `stores` can replace the onboarding state.
+  await seedStores(context, { ...stores, preferences: { ...stores.preferences, language } });
+  await skipOnboarding(context, language);
+
+  const page = await context.newPage();
+  await page.goto(url, { waitUntil: 'networkidle' });
+  await page.screenshot({ path: outputPath, animations: 'disabled' });
+  await context.close();
+}

@@ -1,0 +1,89 @@
+import path from 'node:path';
+import { LANGUAGES, type Language } from '@egx/rules/language';
+import { chromium } from '@playwright/test';
+import { Command, Option } from 'commander';
+import { findChromiumPath, PHONE_OPTIONS } from '../browser/chromium';
+import type { StoreStates } from '../browser/storage-state';
+import { exportWebApp, serveWebApp } from '../browser/web-app';
+import { runCommand } from '../command';
+import { createDatabaseName, dropDatabase } from '../databases';
+import { startDevServer } from '../dev-server';
+import { createSampleMarket, loadFileMarket } from '../markets';
+import { resolveArgumentPath, resolveProjectPath } from '../paths';
+import { captureScreenshot, type ColorScheme } from './capture';
+import { getRouteName, resolveRoute } from './routes';
+
+interface Options {
+  route: string[];
+  language: Language[];
+  scheme: ColorScheme[];
+  width: number;
+  height: number;
+  stores: StoreStates;
+  feed?: string;
+  output: string;
+}
+
+const COLOR_SCHEMES = ['light', 'dark'];
+
+const options = new Command('npm run screenshots --')
+  .description('Saves a screenshot for each route, language and colour scheme.')
+  .option('--route <routes...>', ':TOPIC stands for the id of the top event of that topic', [
+    '/',
+    '/event/:dividend',
+  ])
+  .addOption(new Option('--language <languages...>').choices(LANGUAGES).default(LANGUAGES))
+  .addOption(new Option('--scheme <schemes...>').choices(COLOR_SCHEMES).default(COLOR_SCHEMES))
+  .option('--width <points>', 'viewport width', Number, PHONE_OPTIONS.viewport.width)
+  .option('--height <points>', 'viewport height', Number, PHONE_OPTIONS.viewport.height)
+  .option(
+    '--stores <json>',
+    "the state of the app's stores, by name",
+    (json) => JSON.parse(json) as StoreStates,
+    {},
+  )
+  .option('--feed <file>', 'serve a JSON Lines file instead of the sample market', resolveArgumentPath)
+  .option(
+    '--output <directory>',
+    'output directory',
+    resolveArgumentPath,
+    resolveProjectPath('docs/screenshots'),
+  )
+  .parse()
+  .opts<Options>();
+
+await runCommand(async ({ signal, addCleanup }) => {
+  const executablePath = findChromiumPath();
+  const market = options.feed ? await loadFileMarket(options.feed) : createSampleMarket();
+  await exportWebApp(signal);
+
+  const databaseName = createDatabaseName('screenshots');
+  addCleanup(() => dropDatabase(databaseName));
+  const server = await startDevServer({ databaseName, market, settings: { PORT: '0' } });
+  addCleanup(server.stop);
+  const webApp = await serveWebApp();
+  addCleanup(webApp.stop);
+  // Playwright's own SIGINT handler would exit before the database is dropped.
+  const browser = await chromium.launch({ executablePath, handleSIGINT: false });
+  addCleanup(() => browser.close());
+
+  for (const route of options.route) {
+    const url = new URL(await resolveRoute(server.runtime.db, route), webApp.url).href;
+    for (const language of options.language) {
+      for (const colorScheme of options.scheme) {
+        const outputPath = path.join(options.output, `${getRouteName(route)}-${language}-${colorScheme}.png`);
+        await captureScreenshot(browser, {
+          url,
+          apiUrl: server.url,
+          time: market.now(),
+          language,
+          colorScheme,
+          viewport: { width: options.width, height: options.height },
+          stores: options.stores,
+          outputPath,
+        });
+        console.log(outputPath);
+      }
+    }
+  }
+});

@@ -1,0 +1,43 @@
+import { test as baseTest, expect } from '@playwright/test';
+import { injectApiUrl, serveWebApp } from '../../../dev/browser/web-app';
+import { startTestServer } from '../../support/server';
+import { monitorContext } from './monitor';
+
+export { expect };
+
+export const test = baseTest.extend({
+  /** The options of `startTestServer`: `test.use({ serverOptions: { time } })`. */
+  serverOptions: [{}, { option: true }],
+  /** A regular expression for the console errors that a test causes on purpose. */
+  expectedConsoleError: [undefined, { option: true }],
+
+  webApp: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
+    async ({}, provide) => {
+      const webApp = await serveWebApp();
+      await provide(webApp);
+      await webApp.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  baseURL: ({ webApp }, provide) => provide(webApp.url),
+
+  /** The real server on its own database. */
+  server: async ({ serverOptions }, provide) => {
+    const server = await startTestServer(serverOptions);
+    await provide(server);
+    await server.stop();
+  },
+
+  context: async ({ context, server, expectedConsoleError }, provide) => {
+    await injectApiUrl(context, server.url);
+    const { consoleErrors, externalUrls } = await monitorContext(context);
+    await provide(context);
+    expect(externalUrls, 'requests to a host other than loopback').toEqual([]);
+    expect(
+      consoleErrors.filter((text) => !expectedConsoleError?.test(text)),
+      'console errors',
+    ).toEqual([]);
+  },
+});
