@@ -1,25 +1,23 @@
-import type { Company, CompanyDirectory } from '../market/company';
+import type { CompanyDirectory } from '../market/company';
 import { isOfficialItem, type SourceItem } from '../sources/source-item';
 import { findCompanies } from './companies/find-companies';
+import { readFiling } from './filings/read-filing';
+import { parseItemText } from './item-text';
 import { classifyPressItem } from './press/classify-press-item';
-import type { Classification, Reading } from './reading';
-
-type ItemSubject = Classification & { companies: Company[] };
+import type { Reading } from './reading';
+import { readFacts } from './topics/read-facts';
 
 /** Reads an item into its companies, topic, stage and facts. Pure. */
 export function readItem(item: SourceItem, directory: CompanyDirectory): Reading {
-  const readSubject = isOfficialItem(item) ? readFilingSubject : readPressSubject;
-  const { topic, stage, companies } = readSubject(item, directory);
-  const companyIds = topic === 'off_topic' || topic === 'debt' ? [] : companies.map(({ id }) => id);
-  return { topic, facts: {}, stage, companyIds };
+  return isOfficialItem(item) ? readFiling(item, directory) : readPressItem(item, directory);
 }
 
-function readPressSubject(item: SourceItem, directory: CompanyDirectory): ItemSubject {
+function readPressItem(item: SourceItem, directory: CompanyDirectory): Reading {
   const companies = findCompanies(item, directory);
-  return { ...classifyPressItem(item, companies), companies };
-}
-
-function readFilingSubject(item: SourceItem, directory: CompanyDirectory): ItemSubject {
-  const company = item.symbol ? directory.findBySymbol(item.symbol) : undefined;
-  return { topic: 'routine', stage: 'unstated', companies: company ? [company] : [] };
+  const { topic, stage } = classifyPressItem(item, companies);
+  const companyIds = topic === 'off_topic' || topic === 'debt' ? [] : companies.map(({ id }) => id);
+  const topicFacts = readFacts(parseItemText(item), { topic, stage });
+  // Outlets republish old articles under a new date, which is nothing for an editor to review.
+  delete topicFacts.hasImpossibleDate;
+  return { ...topicFacts, stage, companyIds };
 }

@@ -1,0 +1,81 @@
+import type { Topic } from '@egx/rules/events';
+import type { ItemText } from '../item-text';
+import type { Classification } from '../reading';
+import { listCueValues } from '../text/cues';
+import { parseSentence } from '../text/sentences';
+import { findHaltAction } from '../topics/halt';
+import { hasRateDecision } from '../topics/rate';
+import { hasResultsTable } from '../topics/results-table';
+import { hasShareCode, type Filing } from './filing';
+import { findFilingStage } from './stage';
+import { BOILERPLATE, SUBJECTS, type Subject } from './vocabulary';
+
+/** The subjects that a filing's title and body name. */
+interface Subjects {
+  title: Subject[];
+  body: Subject[];
+  all: Subject[];
+}
+
+/** A filing that names several of these takes the first. */
+const ANNOUNCED_TOPICS = ['dividend', 'capital', 'deal', 'ipo', 'results'] as const;
+
+/** Decides the topic and stage of an official item. It is never `off_topic` or `tip`. */
+export function classifyFiling(text: ItemText, hasIssuer: boolean): Classification {
+  const title = listCueValues(SUBJECTS, text.title);
+  const body = listCueValues(SUBJECTS, text.body);
+  const subjects = { title, body, all: [...title, ...body] };
+  const topic = hasIssuer ? findIssuerTopic(text, subjects) : findMarketTopic(text, subjects);
+  return { topic, stage: findFilingStage(text, topic, subjects.all) };
+}
+
+/** For a filing that names no known share: true when it is about a bond, sukuk, bill or fund certificate. */
+export function isDebtFiling(filing: Filing): boolean {
+  const subjects = listCueValues(SUBJECTS, [parseSentence(filing.heading)]);
+  return (
+    filing.hasBondCode || subjects.includes('bond') || (subjects.includes('fund') && hasShareCode(filing))
+  );
+}
+
+function findMarketTopic(text: ItemText, { title, all }: Subjects): Topic {
+  if (hasRateDecision(text.sentences)) return 'rate';
+  if (title.includes('form')) return 'routine';
+  if (title.includes('ipo')) return 'ipo';
+  if (title.includes('market')) return 'market';
+  if (title.includes('routine')) return 'routine';
+  return all.includes('market') ? 'market' : 'routine';
+}
+
+function findIssuerTopic(text: ItemText, subjects: Subjects): Topic {
+  const { title, body, all } = subjects;
+  if (hasResultsTable(text.body)) return 'results';
+  if (title.includes('bond') && title.includes('dividend')) return 'debt';
+  if (findHaltAction(text.title)) return 'halt';
+
+  // The exchange announces a halt under the title of the filing that caused or ended it.
+  const haltAction = findHaltAction(text.body);
+  if (all.includes('denial') && haltAction !== 'resumption') return 'company';
+  if (all.includes('tenderOffer') && !all.includes('denial') && !title.includes('form')) return 'deal';
+  if (haltAction === 'resumption') return 'halt';
+  const titleTopic = title.includes('form') ? undefined : findAnnouncedTopic(title, subjects);
+  if (titleTopic) return titleTopic;
+  if (haltAction) return 'halt';
+
+  if (title.includes('form') || body[0] === 'form' || all.includes('penalty')) return 'routine';
+  return findAnnouncedTopic(body, subjects) ?? (hasSubstance(text, all) ? 'company' : 'routine');
+}
+
+function findAnnouncedTopic(named: Subject[], { title, all }: Subjects): Topic | undefined {
+  const isAssemblyRecord = title.includes('assembly') && title.includes('minutes');
+  const isAssemblyCall = named.includes('assembly') && all.includes('call') && !isAssemblyRecord;
+  const topic = ANNOUNCED_TOPICS.find((candidate) => named.includes(candidate));
+  // A call lists its agenda after the assembly; a board's decisions end with the call.
+  const isAgendaItem = topic && named.indexOf('assembly') < named.indexOf(topic) && !all.includes('minutes');
+  return isAssemblyCall && (!topic || (isAgendaItem && named.includes('call'))) ? 'assembly' : topic;
+}
+
+function hasSubstance({ sentences }: ItemText, subjects: Subject[]): boolean {
+  if (subjects.includes('company')) return true;
+  if (subjects.some((subject) => ['routine', 'minutes', 'form', 'assembly'].includes(subject))) return false;
+  return sentences.some(({ tokens }) => BOILERPLATE.findLongest(tokens).length < tokens.length);
+}

@@ -1,0 +1,36 @@
+import type { Company, CompanyDirectory } from '../../market/company';
+import type { SourceItem } from '../../sources/source-item';
+import { findCompanies } from '../companies/find-companies';
+import { findIssuers } from '../issuer';
+import type { Reading } from '../reading';
+import { readFacts } from '../topics/read-facts';
+import { readResultsTable } from '../topics/results-table';
+import { classifyFiling, isDebtFiling } from './classify';
+import { findDealParties } from './deal-parties';
+import { hasShareCode, parseFiling } from './filing';
+
+/** Reads an official item: an exchange filing, or a statement of the regulator or the central bank. */
+export function readFiling(item: SourceItem, directory: CompanyDirectory): Reading {
+  const filing = parseFiling(item);
+  const codedIssuers = findIssuers(filing, directory);
+  if (codedIssuers.length === 0 && isDebtFiling(filing)) {
+    const facts = readResultsTable(filing.text.body, filing.text.publicationDay) ?? {};
+    return { topic: 'debt', facts, stage: 'unstated', companyIds: [] };
+  }
+
+  // The regulator names a company in prose, without its codes.
+  const issuers = hasShareCode(filing) ? codedIssuers : findCompanies(item, directory);
+  const classification = classifyFiling(filing.text, hasShareCode(filing) || issuers.length > 0);
+  const reading = { ...readFacts(filing.text, classification), stage: classification.stage };
+  if (reading.topic !== 'deal') return { ...reading, companyIds: listIds(issuers) };
+
+  const { companies, hasListedTarget } = findDealParties(filing.content, issuers, directory);
+  // An offer for an unlisted company is an acquisition for the bidder's shareholders.
+  const isOutwardOffer = reading.facts.action === 'tender_offer' && !hasListedTarget;
+  const facts = isOutwardOffer ? { ...reading.facts, action: 'acquisition' as const } : reading.facts;
+  return { ...reading, facts, companyIds: listIds(companies) };
+}
+
+function listIds(companies: Company[]): string[] {
+  return companies.map(({ id }) => id);
+}

@@ -1,0 +1,159 @@
+import { compileVocabulary } from '@egx/rules/phrases';
+import { ASSEMBLY_PHRASES } from '../topics/assembly';
+import { CAPITAL_PHRASES } from '../topics/capital';
+import { DEAL_PHRASES } from '../topics/deal';
+
+// Only the longest match counts, so a longer phrase under another label excludes a shorter one:
+// "stock dividends" is `capital`, although "dividends" is `dividend`.
+const SUBJECT_PHRASES = {
+  tenderOffer: DEAL_PHRASES.tender_offer,
+  deal: [
+    ...DEAL_PHRASES.acquisition,
+    ...DEAL_PHRASES.merger,
+    ...DEAL_PHRASES.stake_sale,
+    'عرض غير ملزم',
+    'non-binding offer',
+  ],
+  capital: [...Object.values(CAPITAL_PHRASES).flat(), 'تغطية الاكتتاب', 'subscription coverage'],
+  dividend: [
+    'توزيع|توزيعا|توزيعات|توزع|صرف نقدي|نقديا|نقدية|أرباح|أرباحا',
+    'كوبون|كوبونا',
+    'dividend|dividends|cash-distribution|profit-distribution',
+    'per share dividend|dividends',
+  ],
+  results: [
+    'نتائج أعمال|مالية',
+    'مؤشرات مالية|الأداء',
+    'الأداء المالي',
+    'صافي ربح|أرباح|خسارة|خسائر',
+    'مبيعات الشركة',
+    'financial|business|consolidated|standalone|months|quarter|year|annual results',
+    'financial|performance indicators',
+    'financial and| operational| performance',
+    'net profit|profits|loss|income',
+    'earnings-release|reports-year',
+    'company-s sales',
+  ],
+  ipo: [
+    'طرح عام|أولي|أسهم',
+    'نشرة الطرح',
+    'قيد مؤقت|مؤقتا|أسهم-شركة|أسهم-بنك',
+    'بدء التداول|التعامل على أسهم',
+    'IPO|public-offering|new-listing|temporary-listing',
+    'listing|list of| the| company-s| shares',
+    'start|commencement of| trading on|in',
+  ],
+  assembly: Object.values(ASSEMBLY_PHRASES).flat(),
+  call: [
+    'دعوة|تدعو|يدعو|تأجيل|إرجاء|إلغاء|موعد|المقرر-انعقاد|ستنعقد|تنعقد|النصاب',
+    'invitation|invite|invites|inviting|call|calls|convene|convenes|be-held|scheduled|quorum',
+    'postpone|postpones|postponed|postponement|postponing|cancellation|cancels',
+  ],
+  minutes: ['محضر|قرارات|قرار|قرارت', 'minutes|resolutions|resolution|decisions|decision'],
+  denial: [
+    'تنفي|ينفي|نفي|نفت',
+    'لا|عدم صحة',
+    'لا أساس',
+    'غير صحيح|صحيحة',
+    'عار|عارية تماما| من|عن الصحة',
+    'deny|denies|denied|denial|untrue|unfounded|baseless|no-truth|not-true',
+  ],
+  /** Forms that name a material topic without announcing anything about it. */
+  form: [
+    'نموذج إفصاح',
+    'الإفصاح الدوري',
+    'استخدام متحصلات|حصيلة',
+    'تعاملات الداخليين',
+    'مراقب|مراقبي الحسابات',
+    'الجهاز المركزي للمحاسبات',
+    'disclosure-form|periodic-disclosure|insiders|auditor|auditors|central-auditing',
+    'use of the| funds|proceeds',
+  ],
+  penalty: ['التزام مالي', 'مهلة', 'penalty|grace-period', 'grant|granting the company|companies'],
+  routine: [
+    'مجلس إدارة',
+    'لجنة القيد|المراجعة',
+    'علاقات المستثمرين',
+    'إطار تنظيمي',
+    'هيكل المساهمين',
+    'سعر السهم',
+    'أحداث|معلومات جوهرية',
+    'أسهم خزينة',
+    'قوائم مالية',
+    'بيانات الشركة',
+    'حوكمة|استدامة|إلحاقي|تذكيري|لتداول-الأوراق',
+    'board|BoD|governance|ESG|TCFD|supplementary|reminder|referring|IR',
+    'listing|audit committee',
+    'investor relations',
+    'shareholder|shareholders structure',
+    'stock|share price',
+    'material events|information',
+    'treasury stock|stocks|shares',
+    'financial statements',
+    'company data',
+  ],
+  company: [
+    'توقيع|توقع|اتفاقية|اتفاق|تعاقد|مذكرة-تفاهم|بروتوكول|ترسية|إسناد|مزاد|مزايدة|مناقصة|مشروع|مشروعات|مصنع|قطعة-أرض',
+    'دعوى|قضية|تحكيم|محكمة|قرض|تسهيل|تسهيلات|تصنيف-ائتماني|تأسيس|ترخيص|رخصة|حريق|استقالة|تعيين|موازنة',
+    'sign|signs|signing|agreement|contract|memorandum|protocol|award|auction|project|projects|factory|plant|piece-of-land',
+    'lawsuit|arbitration|court|loan|facility|credit-rating|establishment|license|fire|resignation|appointment|appoints|budget',
+  ],
+  market: [
+    'قانون|قرار رقم',
+    'قرار مجلس إدارة الهيئة',
+    'الرقابة-المالية|البنك-المركزي|السياسة-النقدية|تضخم|احتياطي|احتياطيات|إجازة|عطلة|مؤشر|مؤشرات|ضوابط|مواعيد-التداول',
+    'decree|law|FRA|regulator|regulatory|CBE|central-bank|monetary|inflation|reserves|holiday|index|indices|trading-hours',
+  ],
+  bond: [
+    'سند|سندات|صكوك|تصكيك|توريق|أذون',
+    'bond|bonds|sukuk|sukuks|sukkuk|taskeek|securitization|treasury-bills|t-bills',
+  ],
+  fund: ['وثائق|صندوق|صناديق', 'fund|certificates|ETF'],
+};
+
+export type Subject = keyof typeof SUBJECT_PHRASES;
+
+export const SUBJECTS = compileVocabulary(SUBJECT_PHRASES);
+
+export const STAGE_CUES = compileVocabulary({
+  correction: ['استدراك|تصحيح|تصويب', 'correction|corrigendum|erratum|rectification'],
+  cancelled: [
+    'عدم توزيع|إجراء-توزيعات أرباح|كوبون|نقدية|',
+    'no|not-to-distribute|not-to-pay|not-distributing cash| dividend|dividends',
+    'إلغاء|تلغي|عدول|رفض|ترفض|رفضت|سحب|عدم-الموافقة',
+    'cancel|cancels|cancelled|canceled|cancellation|withdraws|withdrawal|rejects|rejected|rejection|refusal',
+  ],
+  postponed: [
+    'تأجيل|تؤجل|إرجاء|تعديل-موعد|تغيير-موعد',
+    'postpone|postpones|postponed|postponement|postponing|adjourned|rescheduled',
+  ],
+  intended: [
+    'دراسة|تدرس|نية|تعتزم|اعتزام|مفاوضات|غير-ملزم|الفحص-النافي|مبدئي|مبدئية',
+    'study|studies|studying|intention|intends|talks|negotiations|non-binding|due-diligence|preliminary',
+  ],
+  proposed: [
+    'اقتراح|مقترح|يقترح|تقترح|اقترح|توصية|يوصي|أوصى',
+    'propose|proposes|proposed|proposal|proposing|recommend|recommends|recommended',
+  ],
+  approved: [
+    'موافقة|وافق|وافقت|يوافق|توافق|تقر|يقر|أقرت|إقرار|اعتماد|اعتمدت|تعتمد',
+    'approve|approves|approved|approval|approving|ratifies|ratified',
+  ],
+  declared: ['تعلن|يعلن عن| توزيع|تجزئة', 'declare|declares|declared'],
+  completed: ['إتمام|أتمت|تم-تنفيذ|نتيجة-عرض|تغطية', 'completes|completed|completion|executed|coverage'],
+  other: ['إلغاء|إعدام أسهم', 'دراسة القيمة', 'cancellation|cancel of| treasury', 'value study'],
+});
+
+/** The words of a notice that only points to its attachment. */
+export const BOILERPLATE = compileVocabulary({
+  word: [
+    'ورد|بيان|مرفق|توضيحي|من|شركة|بنك|الهيئة|العامة|للرقابة|المالية|سوق|الشركات|الصغيرة|والمتوسطة',
+    'a|the|release|from|company|bank|FRA|attached|was|received|SMEs|market',
+  ],
+});
+
+export const DECISION_MAKERS = compileVocabulary({
+  board: ['مجلس إدارة', 'board|BoD'],
+  assembly: ['جمعية|عمومية', 'AGM|OGM|EGM|assembly|general-meeting'],
+  authority: ['لجنة-القيد|الرقابة-المالية|مجلس-إدارة-الهيئة', 'listing-committee|FRA'],
+});

@@ -1,0 +1,194 @@
+import { compileVocabulary, createPhraseMatcher, type PhraseMatch } from '@egx/rules/phrases';
+import { findCueAfter, findCueBefore } from './cues';
+import { findNumbers, parseNumber, roundFigure, type NumberMention } from './numbers';
+import { getPunctuation, sliceSentence, type Sentence, type Span } from './sentences';
+
+export interface Amount extends Span {
+  /** In whole currency units. */
+  value: number;
+  currency: string;
+}
+
+type StatedAmount = NumberMention & { currency: string | undefined };
+
+interface Units {
+  scales: PhraseMatch<number>[];
+  currencies: PhraseMatch<string>[];
+}
+
+const DEFAULT_CURRENCY = 'EGP';
+const PIASTRES_PER_POUND = 100;
+/** No share is priced or pays near this, and no company-wide sum is below it. */
+const MAX_PER_SHARE_AMOUNT = 10_000;
+const EXACT_WORDS = { matchSuffixes: false };
+
+const CURRENCIES = compileVocabulary<string>(
+  {
+    EGP: ['جنيه|جنيها|جنيهات|جنيهين|جنيهان مصري|مصريا|', 'جم|ج.م', 'EGP|LE|L.E', 'Egyptian| pound|pounds'],
+    piastre: ['قرش|قرشا|قروش|قرشين|قرشان', 'piastre|piastres|piaster|piasters'],
+    USD: ['دولار|دولارا|دولارات|دولارين|دولاران أمريكي|', 'USD', 'US| dollar|dollars'],
+    EUR: ['يورو', 'EUR|euro|euros'],
+    GBP: ['جنيه إسترليني', 'GBP|pounds-sterling'],
+    SAR: ['ريال', 'SAR'],
+    QAR: ['ريال قطري', 'QAR'],
+    AED: ['درهم', 'AED'],
+    MAD: ['درهم مغربي'],
+    KWD: ['دينار كويتي', 'KWD'],
+    CHF: ['فرنك', 'CHF'],
+  },
+  EXACT_WORDS,
+);
+const CURRENCY_SIGNS: Record<string, string> = { $: 'USD', '€': 'EUR' };
+const SCALES = createPhraseMatcher(
+  [
+    ['ألف|ألفا|ألفي|آلاف|thousand|thousands|k', 1e3],
+    ['مليون|مليونا|مليوني|مليونين|مليونان|ملايين|million|millions|mn|mln|m', 1e6],
+    ['مليار|مليارا|ملياري|مليارين|ملياران|مليارات|billion|billions|bn|bln|b', 1e9],
+    ['تريليون|تريليونات|trillion|tn|trn', 1e12],
+  ],
+  EXACT_WORDS,
+);
+const COUNTED_NOUNS = compileVocabulary({
+  noun: [
+    'سهم|سهما|أسهم|طن|متر|وحدة|عميل|مشترك|فدان|برميل|معاملة|دينار|ليرة|يوان',
+    'share|shares|tons|tonnes|sqm|units|customers|users|subscribers|transactions',
+  ],
+});
+const TRAILING_FRACTIONS = new Map([
+  ['ونصف', 0.5],
+  ['وربع', 0.25],
+]);
+const PLURAL_ENDING = /(ات|ملايين|الاف|قروش)$/;
+const DUAL_ENDING = /(ين|ان|(ليار|ليون|الف)ي)$/;
+
+/** Finds sums of money. One with a scale and no currency takes that of the sum before it, or else pounds. */
+export function findAmounts(sentence: Sentence): Amount[] {
+  const units = {
+    scales: SCALES.findLongest(sentence.tokens),
+    currencies: CURRENCIES.findLongest(sentence.tokens),
+  };
+  const numbers = findNumbers(sentence);
+  const countedNouns = COUNTED_NOUNS.findLongest(sentence.tokens).filter(({ prefix }) => prefix === '');
+  const statedAmounts = [...numbers, ...findImpliedNumbers(sentence, numbers, units)]
+    .sort((first, second) => first.start - second.start)
+    .flatMap((number) => readAmount(sentence, number, units) ?? [])
+    .filter((amount) => amount.currency ?? !findCueAfter(countedNouns, amount, 0));
+
+  let currency = DEFAULT_CURRENCY;
+  return joinCompoundAmounts(sentence, statedAmounts)
+    .filter(({ value }) => Number.isFinite(value))
+    .map((amount) => {
+      currency = amount.currency ?? currency;
+      return { ...amount, value: roundFigure(amount.value), currency };
+    });
+}
+
+export function isPerShareSize({ value }: Amount): boolean {
+  return value > 0 && value < MAX_PER_SHARE_AMOUNT;
+}
+
+export function findCurrency({ tokens, separators }: Sentence): string | undefined {
+  return CURRENCIES.findLongest(tokens)[0]?.value ?? CURRENCY_SIGNS[separators.join('').trim().slice(-1)];
+}
+
+/** Returns the multiplier of the first scale word in `sentence`, such as 1000 for "Value In Thousand". */
+export function findScale({ tokens }: Sentence): number | undefined {
+  return SCALES.findLongest(tokens)[0]?.value;
+}
+
+/** Arabic writes one and two with the unit alone: مليون جنيه, ملياري جنيه, جنيهين. Their spans are empty. */
+function findImpliedNumbers(sentence: Sentence, numbers: NumberMention[], units: Units): NumberMention[] {
+  const { scales, currencies } = units;
+  return [...scales, ...currencies].flatMap((unit) => {
+    if (findCueBefore(numbers, unit, 0) ?? findCueBefore(scales, unit, 0)) return [];
+    const value = getImpliedCount(sentence, unit, findCueAfter(currencies, unit, 0) !== undefined);
+    return value ? [{ start: unit.start, end: unit.start, value }] : [];
+  });
+}
+
+function getImpliedCount(
+  { tokens }: Sentence,
+  unit: PhraseMatch<unknown>,
+  precedesCurrency: boolean,
+): number | undefined {
+  const word = tokens[unit.start] ?? '';
+  if (isLatinWord(word) || PLURAL_ENDING.test(word) || /[ال]ل$/.test(unit.prefix)) return undefined;
+  if (DUAL_ENDING.test(word)) return 2;
+  // مليارا is the dual directly before a currency, and the accusative of one elsewhere.
+  if (word.endsWith('ا')) return precedesCurrency ? 2 : 1;
+  return precedesCurrency || /^(واحد|ونصف|وربع|و|للسهم|لكل)$/.test(tokens[unit.end] ?? '') ? 1 : undefined;
+}
+
+function readAmount(sentence: Sentence, number: NumberMention, units: Units): StatedAmount | undefined {
+  const scale = findUnitAfter(sentence, units.scales, number);
+  const span = { start: number.start, end: scale?.end ?? number.end };
+  const value = number.value * (scale?.value ?? 1);
+  const currency = findAdjacentCurrency(sentence, span, units.currencies);
+  if (!currency) {
+    // Without a currency, a one-letter scale is something else: 9M is nine months.
+    const hasScaleWord = scale && sentence.tokens[scale.start]?.length !== 1;
+    return hasScaleWord ? { ...span, value, currency: undefined } : undefined;
+  }
+  const fullSpan = { start: Math.min(span.start, currency.start), end: Math.max(span.end, currency.end) };
+  return currency.value === 'piastre'
+    ? { ...fullSpan, value: value / PIASTRES_PER_POUND, currency: 'EGP' }
+    : { ...fullSpan, value, currency: currency.value };
+}
+
+function findUnitAfter<Unit extends Span>(sentence: Sentence, units: Unit[], span: Span): Unit | undefined {
+  const isAdjacent = span.start === span.end || /^-?$/.test(getPunctuation(sentence, span.end));
+  return isAdjacent ? findCueAfter(units, span, 0) : undefined;
+}
+
+function findAdjacentCurrency(
+  sentence: Sentence,
+  span: Span,
+  currencies: Units['currencies'],
+): (Span & { value: string }) | undefined {
+  const { tokens } = sentence;
+  const leadingSign = CURRENCY_SIGNS[getPunctuation(sentence, span.start).slice(-1)];
+  if (leadingSign) return { ...span, value: leadingSign };
+  const leadingCode = findCueBefore(currencies, span, 0);
+  if (leadingCode && isLatinWord(tokens[leadingCode.start])) return leadingCode;
+
+  // A code or sign between two numbers belongs to the second: "in 2025 EGP 3bn".
+  const trailingWord = findUnitAfter(sentence, currencies, span);
+  if (trailingWord && !isLatinWord(tokens[trailingWord.start])) return trailingWord;
+  const trailingSign = CURRENCY_SIGNS[getPunctuation(sentence, span.end).charAt(0)];
+  const trailing = trailingSign ? { ...span, value: trailingSign } : trailingWord;
+  return trailing && parseNumber(tokens[trailing.end]) === undefined ? trailing : undefined;
+}
+
+/** Adds up "مليار و200 مليون جنيه", "3 جنيهات و25 قرشًا" and "جنيه ونصف". */
+function joinCompoundAmounts(sentence: Sentence, amounts: StatedAmount[]): StatedAmount[] {
+  const { tokens } = sentence;
+  const joinedAmounts: StatedAmount[] = [];
+  for (const amount of amounts) {
+    const previous = joinedAmounts.at(-1);
+    const isInPiastres = /^قرو?ش/.test(tokens[amount.end - 1] ?? '');
+    const followsConjunction = previous?.end === amount.start - 1 && tokens[previous.end] === 'و';
+    if (
+      followsConjunction &&
+      (!previous.currency || isInPiastres) &&
+      amount.value < getAmountScale(sentence, previous)
+    ) {
+      Object.assign(previous, {
+        end: amount.end,
+        value: previous.value + amount.value,
+        currency: amount.currency,
+      });
+    } else {
+      const fraction = TRAILING_FRACTIONS.get(tokens[amount.end] ?? '') ?? 0;
+      joinedAmounts.push({ ...amount, value: amount.value + fraction * getAmountScale(sentence, amount) });
+    }
+  }
+  return joinedAmounts;
+}
+
+function getAmountScale(sentence: Sentence, { start, end }: Span): number {
+  return findScale(sliceSentence(sentence, start, end)) ?? 1;
+}
+
+function isLatinWord(token = ''): boolean {
+  return /^[a-z]/.test(token);
+}

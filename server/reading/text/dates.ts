@@ -1,0 +1,108 @@
+import { DAY_MS } from '@egx/rules/durations';
+import type { IsoDate } from '@egx/rules/market-time';
+import { createPhraseMatcher } from '@egx/rules/phrases';
+import { DateTime } from 'luxon';
+import type { NumberMention } from './numbers';
+import { getPunctuation, type Sentence, type Span } from './sentences';
+
+export interface DateMention extends Span {
+  /** Undefined when the text is no calendar day, such as 31/02/2027. */
+  date: IsoDate | undefined;
+}
+
+/** The days from publication between which a date is possible; negative is before publication. */
+export interface DayRange {
+  min: number;
+  max: number;
+}
+
+/** A date without a year takes the year that puts it in this range. */
+const YEARLESS_DATE_RANGE: DayRange = { min: -90, max: 275 };
+
+const MONTHS = createPhraseMatcher(
+  [
+    'يناير|January|Jan',
+    'فبراير|February|Feb',
+    'مارس|March|Mar',
+    'أبريل|April|Apr',
+    'مايو|May',
+    'يونيو|يونية|June|Jun',
+    'يوليو|يولية|July|Jul',
+    'أغسطس|August|Aug',
+    'سبتمبر|September|Sept|Sep',
+    'أكتوبر|October|Oct',
+    'نوفمبر|November|Nov',
+    'ديسمبر|December|Dec',
+  ].map((names, index) => [names, index + 1] as const),
+  { matchSuffixes: false },
+);
+const DAY_SUFFIXES = new Set(['st', 'nd', 'rd', 'th', 'of', 'من', 'شهر']);
+
+/** Finds dates in digits (24/01/2027, 2027-01-24) and with a month's name (24 يناير, January 24th, 2027). */
+export function findDates(sentence: Sentence, publicationDay: IsoDate): DateMention[] {
+  return [
+    ...sentence.tokens.flatMap((_, index) => readNumericDate(sentence, index) ?? []),
+    ...findMonths(sentence).flatMap((month) => readNamedDate(sentence, month, publicationDay) ?? []),
+  ].sort((first, second) => first.start - second.start);
+}
+
+export function findMonths({ tokens }: Sentence): NumberMention[] {
+  return MONTHS.findLongest(tokens);
+}
+
+export function parseYear(token = ''): number | undefined {
+  return /^(19|20)\d\d$/.test(token) ? Number(token) : undefined;
+}
+
+export function isInDayRange(
+  date: IsoDate | undefined,
+  publicationDay: IsoDate,
+  { min, max }: DayRange,
+): boolean {
+  if (date === undefined) return false;
+  const dayCount = (Date.parse(date) - Date.parse(publicationDay)) / DAY_MS;
+  return dayCount >= min && dayCount <= max;
+}
+
+function readNumericDate(sentence: Sentence, start: number): DateMention | undefined {
+  const separator = getPunctuation(sentence, start + 1);
+  const hasThreeParts = /^[/\\-]$/.test(separator) && getPunctuation(sentence, start + 2) === separator;
+  // A dotted date is one token.
+  const end = start + (hasThreeParts ? 3 : 1);
+  const text = sentence.tokens.slice(start, end).join('.');
+  if (!/^(\d{1,2}\.\d{1,2}\.\d{2,5}|\d{4}\.\d{1,2}\.\d{1,2})$/.test(text)) return undefined;
+
+  const [first = 0, second = 0, third = 0] = text.split('.').map(Number);
+  if (first > 999) return { start, end, date: buildDate(first, second, third) };
+  const year = third < 100 ? 2000 + third : third;
+  // Month-first is read only where day-first is no date, so an ambiguous date is never swapped.
+  return { start, end, date: buildDate(year, second, first) ?? buildDate(year, first, second) };
+}
+
+function readNamedDate(
+  { tokens }: Sentence,
+  month: NumberMention,
+  publicationDay: IsoDate,
+): DateMention | undefined {
+  let indexBefore = month.start - 1;
+  while (DAY_SUFFIXES.has(tokens[indexBefore] ?? '')) indexBefore -= 1;
+  const dayIndex = [indexBefore, month.end].find((index) => /^\d{1,2}$/.test(tokens[index] ?? ''));
+  if (dayIndex === undefined) return undefined;
+
+  const day = Number(tokens[dayIndex]);
+  const start = Math.min(dayIndex, month.start);
+  const end = Math.max(dayIndex + 1, month.end);
+  const yearIndex = DAY_SUFFIXES.has(tokens[end] ?? '') ? end + 1 : end;
+  const year = parseYear(tokens[yearIndex]);
+  if (year) return { start, end: yearIndex + 1, date: buildDate(year, month.value, day) };
+
+  const publicationYear = Number(publicationDay.slice(0, 4));
+  const date = [0, 1, -1]
+    .map((yearOffset) => buildDate(publicationYear + yearOffset, month.value, day))
+    .find((candidate) => isInDayRange(candidate, publicationDay, YEARLESS_DATE_RANGE));
+  return { start, end, date };
+}
+
+function buildDate(year: number, month: number, day: number): IsoDate | undefined {
+  return DateTime.utc(year, month, day).toISODate() ?? undefined;
+}

@@ -1,0 +1,79 @@
+import { createPhraseMatcher } from '@egx/rules/phrases';
+import type { Sentence, Span } from './sentences';
+
+export interface NumberMention extends Span {
+  value: number;
+}
+
+/** Tried in order. A single dot is always a decimal point: `16.000` is sixteen. */
+const NUMBER_FORMATS = [
+  { pattern: /^\d+(\.\d+)?$/, groupSeparator: ',' },
+  { pattern: /^[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/, groupSeparator: ',' },
+  { pattern: /^[1-9]\d{0,2}(\.\d{3})+(,\d+)?$/, groupSeparator: '.' },
+  { pattern: /^\d+,\d+$/, groupSeparator: '.' },
+];
+const MAX_NUMBER_LENGTH = 24;
+
+const NUMBER_WORDS = createPhraseMatcher(
+  [
+    ['ربع', 0.25],
+    ['ثلث', 1 / 3],
+    ['نصف|half|half-a', 0.5],
+    ['واحد|واحدا|أحد|one', 1],
+    ['اثنين|اثنان|اثني|اثنا|two', 2],
+    ['ثلاثة|ثلاث|three', 3],
+    ['أربعة|أربع|four', 4],
+    ['خمسة|خمس|five', 5],
+    ['ستة|ست|six', 6],
+    ['سبعة|سبع|seven', 7],
+    ['ثمانية|ثماني|eight', 8],
+    ['تسعة|تسع|nine', 9],
+    ['عشرة|عشر|ten', 10],
+    ['twelve', 12],
+    ['عشرين|عشرون|twenty', 20],
+    ['ثلاثين|ثلاثون|thirty', 30],
+    ['أربعين|أربعون|forty', 40],
+    ['خمسين|خمسون|fifty', 50],
+    ['ستين|ستون|sixty', 60],
+    ['سبعين|سبعون|seventy', 70],
+    ['ثمانين|ثمانون|eighty', 80],
+    ['تسعين|تسعون|ninety', 90],
+    ['مائة|مئة|hundred', 100],
+    ['مائتي|مائتا|مئتي|مئتا', 200],
+    ['ثلاثمائة', 300],
+    ['أربعمائة', 400],
+    ['خمسمائة', 500],
+    ['ستمائة', 600],
+    ['سبعمائة', 700],
+    ['ثمانمائة', 800],
+    ['تسعمائة', 900],
+  ],
+  { matchSuffixes: false },
+);
+
+/** Parses a token of digits and separators. Returns undefined for a word or a malformed number. */
+export function parseNumber(token: string | undefined): number | undefined {
+  if (token === undefined || token.length > MAX_NUMBER_LENGTH) return undefined;
+  const format = NUMBER_FORMATS.find(({ pattern }) => pattern.test(token));
+  return format && Number(token.replaceAll(format.groupSeparator, '').replace(',', '.'));
+}
+
+/**
+ * Finds numbers in digits or in one word. A malformed number, and each word of a number
+ * in several words (خمسة عشر), has the value NaN, so that no caller reads a part of it.
+ */
+export function findNumbers({ tokens }: Sentence): NumberMention[] {
+  const wordNumbers = NUMBER_WORDS.findLongest(tokens).map(({ start, end, value }, index, words) => {
+    const isCompound = words[index - 1]?.end === start || words[index + 1]?.start === end;
+    return { start, end, value: isCompound ? NaN : value };
+  });
+  const digitNumbers = tokens.flatMap((token, start) =>
+    /^\d/.test(token) ? [{ start, end: start + 1, value: parseNumber(token) ?? NaN }] : [],
+  );
+  return [...wordNumbers, ...digitNumbers].sort((first, second) => first.start - second.start);
+}
+
+/** Removes floating-point error, ours or the source's: 1.8999999998 becomes 1.9. */
+export function roundFigure(value: number): number {
+  return Number(Number(value.toPrecision(15)).toFixed(8));
+}

@@ -1,0 +1,60 @@
+import { foldText, tokenizeText } from '@egx/rules/folding';
+
+export interface Sentence {
+  /** The output of `tokenizeText`, which phrase matchers take. */
+  tokens: string[];
+  /** `separators[i]` is the text before `tokens[i]`; the last entry is the text after the last token. */
+  separators: string[];
+}
+
+/** A range of token indexes; `end` is exclusive. */
+export interface Span {
+  start: number;
+  end: number;
+}
+
+// A period after one or two letters ends an abbreviation (ج.م. or No.), not a sentence.
+const SENTENCE_BOUNDARY = /[\n!?؟;؛•]|\.{2,}|(?<=[\p{L}\p{M}]{3}|[\d%٪)"»” ]|bn|mn|\dm)\.(?=\s)/u;
+const LINE_BREAK_AFTER_LABEL = /: ?\n(?![^\n]*:)/g;
+
+/** Splits `text` into sentences. A `label: value` line is one sentence, also with its value on the next line. */
+export function splitSentences(text: string): Sentence[] {
+  return text
+    .replace(LINE_BREAK_AFTER_LABEL, ': ')
+    .split(SENTENCE_BOUNDARY)
+    .map(parseSentence)
+    .filter(({ tokens }) => tokens.length > 0);
+}
+
+export function parseSentence(text: string): Sentence {
+  const foldedText = foldText(text);
+  const tokens = tokenizeText(text);
+  const separators: string[] = [];
+  let offset = 0;
+  for (const token of tokens) {
+    const tokenOffset = foldedText.indexOf(token, offset);
+    separators.push(foldedText.slice(offset, tokenOffset));
+    offset = tokenOffset + token.length;
+  }
+  return { tokens, separators: [...separators, foldedText.slice(offset)] };
+}
+
+export function sliceSentence(
+  { tokens, separators }: Sentence,
+  start: number,
+  end = tokens.length,
+): Sentence {
+  return { tokens: tokens.slice(start, end), separators: separators.slice(start, end + 1) };
+}
+
+/** Returns the punctuation before the token at `index`, without spaces around it. */
+export function getPunctuation(sentence: Sentence, index: number): string {
+  return sentence.separators[index]?.trim() ?? '';
+}
+
+/** Splits a `label: value` line at its first colon. */
+export function splitField(sentence: Sentence): { label: Sentence; value: Sentence } | undefined {
+  const colonIndex = sentence.separators.findIndex((separator) => separator.includes(':'));
+  if (colonIndex < 1) return undefined;
+  return { label: sliceSentence(sentence, 0, colonIndex), value: sliceSentence(sentence, colonIndex) };
+}

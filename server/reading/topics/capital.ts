@@ -1,0 +1,94 @@
+import { compileVocabulary } from '@egx/rules/phrases';
+import type { CapitalFacts } from '../facts';
+import type { ItemText } from '../item-text';
+import type { DateCheck } from '../reading';
+import { findAmounts, isPerShareSize, type Amount } from '../text/amounts';
+import { findCueBefore, listCueValues } from '../text/cues';
+import { roundFigure } from '../text/numbers';
+import type { Sentence } from '../text/sentences';
+import { buildSchedule, ENTITLEMENT_ROLES, findScheduledDates } from './schedule';
+import { findShareRatio, findSplitCount } from './share-ratio';
+import { PAR_VALUE_PHRASES, readOfferTerms } from './terms';
+
+type CapitalAction = NonNullable<CapitalFacts['action']>;
+
+/** Most specific first: a bonus issue is also an increase. */
+export const CAPITAL_PHRASES: Record<CapitalAction, string[]> = {
+  bonus: [
+    'أسهم|أسهما|سهم|سهما|سهمين|زيادة|توزيعات مجانية|مجاني|مجانيا|مجانيين',
+    'stock|share dividend|dividends',
+    'bonus|free share|shares|issue|stocks',
+  ],
+  rights: [
+    'حق|حقوق اكتتاب|أولوية',
+    'قدامى المساهمين',
+    'المساهمين القدامى',
+    'rights|right issue|offering',
+    'subscription right|rights',
+    'existing|old shareholders to subscribe',
+  ],
+  split: [
+    'تجزئة|تجزئ|تقسيم سهم|أسهم|القيمة-الاسمية',
+    'stock|share|value split',
+    'split|splits|splitting the|its| par|nominal|stock|shares',
+  ],
+  decrease: [
+    'تخفيض|خفض|تخفض|يخفض رأسمال|رأس-مال',
+    'capital decrease|reduction|cut',
+    'decrease|decreasing|reduce|reduces|reducing|reduction|cut|cuts of|in| the|its| company-s| issued| capital',
+  ],
+  increase: [
+    'زيادة|رفع|ترفع|يرفع|تزيد|مضاعفة|تضاعف رأسمال|رأس-مال',
+    'capital increase|hike|raise',
+    'increase|increases|increasing|raise|raises|raising|hikes of|in| the|its| company-s| issued| capital',
+  ],
+};
+const ACTIONS_BY_PRIORITY = Object.keys(CAPITAL_PHRASES) as CapitalAction[];
+const CAPITAL_ACTIONS = compileVocabulary(CAPITAL_PHRASES);
+const MEASURES = compileVocabulary({
+  capital: ['رأسمال|رأس-مال|المصدر|المدفوع', 'capital|issued'],
+  parValue: PAR_VALUE_PHRASES,
+  other: ['المرخص|المصرح|أرباح|إيرادات|خسائر', 'authorized|authorised capital|', 'profit|profits|revenue'],
+});
+const BOUNDS = compileVocabulary({ from: ['من', 'from'], to: ['إلى|ليصبح|لتصبح|ليبلغ|ليصل', 'to'] });
+
+export function readCapitalFacts(text: ItemText): CapitalFacts & DateCheck {
+  const { sentences, publicationDay } = text;
+  const statedActions = listCueValues(CAPITAL_ACTIONS, sentences);
+  const action = ACTIONS_BY_PRIORITY.find((candidate) => statedActions.includes(candidate));
+  const capital = findChange(sentences, 'capital');
+  const offerTerms = action === 'rights' || action === 'increase' ? readOfferTerms(text) : {};
+  const currency = offerTerms.currency ?? capital.to?.currency;
+  return {
+    action,
+    shareRatio: action === 'split' ? findSplitRatio(sentences) : findShareRatio(sentences),
+    ...(capital.to &&
+      capital.to.currency === currency && { oldCapital: capital.from?.value, newCapital: capital.to.value }),
+    ...offerTerms,
+    currency,
+    ...buildSchedule(findScheduledDates(text), ENTITLEMENT_ROLES, publicationDay),
+  };
+}
+
+/** Reads "from X to Y" for `measure`. */
+function findChange(sentences: Sentence[], measure: 'capital' | 'parValue'): { from?: Amount; to?: Amount } {
+  const change: { from?: Amount; to?: Amount } = {};
+  for (const sentence of sentences) {
+    const measures = MEASURES.findLongest(sentence.tokens);
+    const bounds = BOUNDS.findLongest(sentence.tokens);
+    for (const amount of findAmounts(sentence)) {
+      const bound = findCueBefore(bounds, amount, 1)?.value;
+      const hasExpectedSize = isPerShareSize(amount) === (measure === 'parValue');
+      if (bound && hasExpectedSize && findCueBefore(measures, amount)?.value === measure)
+        change[bound] ??= amount;
+    }
+  }
+  return change;
+}
+
+function findSplitRatio(sentences: Sentence[]): number | undefined {
+  const { from, to } = findChange(sentences, 'parValue');
+  return from && to
+    ? roundFigure(from.value / to.value)
+    : (findShareRatio(sentences) ?? findSplitCount(sentences));
+}

@@ -1,0 +1,117 @@
+import { compileVocabulary } from '@egx/rules/phrases';
+import { omit, sum, uniqBy } from 'es-toolkit';
+import type { DividendFacts } from '../facts';
+import type { ItemText } from '../item-text';
+import type { DateCheck } from '../reading';
+import { findAmounts, isPerShareSize, type Amount } from '../text/amounts';
+import { findCueAfter, findCueBefore, listCueValues } from '../text/cues';
+import { roundFigure } from '../text/numbers';
+import { getPunctuation, type Sentence } from '../text/sentences';
+import { buildSchedule, ENTITLEMENT_ROLES, findScheduledDates, type ScheduledDate } from './schedule';
+import { PAR_VALUE_PHRASES, PER_SHARE } from './terms';
+
+interface DividendAmount extends Amount {
+  /** Named as an instalment, or written as a `label: value` line, which filings repeat for instalments. */
+  mayBeInstalment: boolean;
+}
+
+/** Allows for instalments that the source rounded. */
+const SUM_TOLERANCE = 0.005;
+
+const AMOUNT_CUES = compileVocabulary({
+  dividend: [
+    'توزيع|توزيعا|توزيعات|توزع|يوزع|صرف|تصرف|كوبون|كوبونا أرباح|أرباحا|',
+    'أرباح|أرباحا نقدية|على-المساهمين',
+    'عن|من صافي| أرباح',
+    'dividend|dividends|coupon|payout|distribute|distributes|DPS',
+  ],
+  instalment: [
+    'قسط|دفعة|قسطين|دفعتين|أقساط|دفعات',
+    'instalment|installment|instalments|installments|tranche|tranches',
+  ],
+  other: [
+    ...PAR_VALUE_PHRASES,
+    'أرباح|ربح|ربحية|إيرادات|مبيعات|رأسمال|رأس-مال|سعر|احتجاز|ترحيل|احتياطي|العاملين|مكافأة',
+    'بدلا-من|مقابل|مقارنة|يعادل',
+    'profit|profits|income|earnings|EPS|revenue|revenues|capital|price|employees|instead-of|versus|compared|from',
+  ],
+});
+const PLAN_CUES = compileVocabulary({
+  instalments: ['قسطين|دفعتين|أقساط|دفعات', 'instalments|installments|tranches'],
+  equal: ['متساويين|متساويتين|متساوية|بالتساوي', 'equal'],
+});
+
+export function readDividendFacts(text: ItemText): DividendFacts & DateCheck {
+  const bodyAmounts = text.body.flatMap(findDividendAmounts);
+  const amounts = [...text.title.flatMap(findDividendAmounts), ...bodyAmounts];
+  const statedPerShare = amounts.find(isPerShareSize);
+  const currency = (statedPerShare ?? amounts[0])?.currency;
+  const totalAmount = amounts.find(
+    (amount) => amount.currency === currency && !isPerShareSize(amount),
+  )?.value;
+
+  const dates = findScheduledDates(text);
+  const paymentCount = uniqBy(
+    dates.filter(({ role }) => role === 'paymentDate'),
+    ({ date }) => date,
+  ).length;
+  const planCues = listCueValues(PLAN_CUES, text.sentences);
+  const perShareAmounts = bodyAmounts.filter(
+    (amount) => amount.currency === currency && isPerShareSize(amount),
+  );
+  const parts = listInstalmentAmounts(perShareAmounts, paymentCount, planCues);
+  const buildInstalmentSchedule = (index: number): DividendFacts & DateCheck =>
+    buildSchedule(selectInstalmentDates(dates, index), ENTITLEMENT_ROLES, text.publicationDay);
+
+  const facts = { perShare: statedPerShare?.value, totalAmount, currency, ...buildInstalmentSchedule(0) };
+  // The first payment date of an unknown plan would read as the day on which the whole amount is paid.
+  if (parts.length === 0) return planCues.includes('instalments') ? omit(facts, ['paymentDate']) : facts;
+
+  const instalments = parts.map((perShare, index) => ({ ...buildInstalmentSchedule(index), perShare }));
+  return {
+    ...facts,
+    perShare: roundFigure(sum(parts)),
+    instalments: instalments.map((instalment) => omit(instalment, ['hasImpossibleDate'])),
+    hasImpossibleDate: instalments.some(({ hasImpossibleDate }) => hasImpossibleDate),
+  };
+}
+
+function findDividendAmounts(sentence: Sentence): DividendAmount[] {
+  const cues = AMOUNT_CUES.findLongest(sentence.tokens);
+  const perShareCues = PER_SHARE.findLongest(sentence.tokens);
+  return findAmounts(sentence).flatMap((amount) => {
+    const perShareCue = findCueAfter(perShareCues, amount, 0);
+    const nextCue = findCueAfter(cues, perShareCue ?? amount, 1)?.value;
+    const cue = findCueBefore(cues, amount)?.value ?? nextCue;
+    if (cue ? cue === 'other' : !perShareCue) return [];
+    const isFieldValue = [amount.start - 1, amount.start].some((index) =>
+      getPunctuation(sentence, index).includes(':'),
+    );
+    return [{ ...amount, mayBeInstalment: cue === 'instalment' || isFieldValue }];
+  });
+}
+
+/** Returns two or more amounts per share, or none when `amounts` are not a complete plan. */
+function listInstalmentAmounts(
+  amounts: DividendAmount[],
+  paymentCount: number,
+  planCues: string[],
+): number[] {
+  const values = amounts.map(({ value }) => value);
+  const [first, ...rest] = values;
+  if (first === undefined) return [];
+  if (rest.length >= 2 && Math.abs(first - sum(rest)) <= SUM_TOLERANCE) return rest;
+
+  if (rest.length > 0 && amounts.every(({ mayBeInstalment }) => mayBeInstalment)) {
+    // A company with two share lines states one payment twice.
+    const isRepetition = paymentCount < 2 && planCues.length === 0 && rest.every((value) => value === first);
+    return isRepetition ? [] : values;
+  }
+  const isEqualPlan = planCues.includes('equal') && paymentCount >= 2 && !amounts[0]?.mayBeInstalment;
+  return isEqualPlan ? Array<number>(paymentCount).fill(first / paymentCount) : [];
+}
+
+/** The dates of each role are stated in the order of the instalments. */
+function selectInstalmentDates(dates: ScheduledDate[], index: number): ScheduledDate[] {
+  return ENTITLEMENT_ROLES.flatMap((role) => dates.filter((date) => date.role === role)[index] ?? []);
+}

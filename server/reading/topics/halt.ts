@@ -1,0 +1,82 @@
+import { compileVocabulary } from '@egx/rules/phrases';
+import type { HaltFacts } from '../facts';
+import type { ItemText } from '../item-text';
+import type { DateCheck } from '../reading';
+import { findCueBefore, listCueValues, truncateAtCue } from '../text/cues';
+import { findDates } from '../text/dates';
+import { sliceSentence, type Sentence } from '../text/sentences';
+import { findTime } from '../text/times';
+import { checkDate, REFERENCE_DATE_PHRASES } from './schedule';
+
+type HaltAction = NonNullable<HaltFacts['action']>;
+
+interface HaltStatement {
+  action: HaltAction;
+  isDecision: boolean;
+  /** The text from the action to the next action. */
+  clause: Sentence;
+}
+
+const POSSIBLE_DAYS = { min: -30, max: 180 };
+const MAX_VERB_GAP = 4;
+
+const HALT_ACTIONS = compileVocabulary({
+  suspension: [
+    'إيقاف|وقف|توقف|أوقفت|تعليق|تعلق تعامل|تداول|التعاملات|الورقة|سهم|أسهم',
+    'suspension|suspend|suspends|suspended|suspending|halt|halts|halted of| the| trading',
+    'trading suspension|halt|suspended|halted',
+  ],
+  resumption: [
+    'إعادة|تعيد|يعاد|أعادت|استئناف|تستأنف|عودة تعامل|تداول',
+    'resume|resumes|resumed|resuming|resumption of| the| trading',
+    'trading resumption|resumes|resumed',
+  ],
+  delisting: ['شطب|تشطب|شطبت', 'delisting|delist|delists|delisted|de-listing'],
+  other: [
+    'قواعد قيد وشطب|والشطب|و-شطب',
+    'واستمرار قيد وشطب|والشطب',
+    'listing and| delisting|de-listing rules',
+    'شطب دعوى|قضية|ديون|رهن|أسهم-الخزينة',
+  ],
+});
+const VERBS = compileVocabulary({
+  decision: ['قررت|تقرر|قرر|تم', 'decided|decides'],
+  condition: ['النظر-في|لحين|وإلا|تجنبا|احتمال', 'consider|considering|until|otherwise|pending|avoid|may'],
+});
+const PAUSE_DURATIONS = compileVocabulary({ pause: ['10|عشر|عشرة دقائق', '10|ten minutes|minute|mins'] });
+const CLAUSE_ENDS = compileVocabulary({
+  end: [...REFERENCE_DATE_PHRASES, 'حتى|لحين|حيث', 'until|till|pending'],
+});
+
+export function readHaltFacts({ title, body, sentences, publicationDay }: ItemText): HaltFacts & DateCheck {
+  const action = findHaltAction(title) ?? findHaltAction(body);
+  const clauses = sentences
+    .flatMap(findStatements)
+    .filter((statement) => statement.action === action)
+    .map(({ clause }) => truncateAtCue(clause, CLAUSE_ENDS));
+  const [mention] = clauses.flatMap((clause) => findDates(clause, publicationDay));
+  const isPause = action === 'suspension' && listCueValues(PAUSE_DURATIONS, sentences).length > 0;
+  return {
+    action: isPause ? 'price_limit_pause' : action,
+    time: clauses.map(findTime).find(Boolean),
+    ...checkDate(mention, publicationDay, POSSIBLE_DAYS),
+  };
+}
+
+/** Returns the action that `sentences` announce. A resumption often recalls its suspension first. */
+export function findHaltAction(sentences: readonly Sentence[]): HaltAction | undefined {
+  const statements = sentences.flatMap(findStatements);
+  return (statements.find(({ isDecision }) => isDecision) ?? statements[0])?.action;
+}
+
+function findStatements(sentence: Sentence): HaltStatement[] {
+  const actions = HALT_ACTIONS.findLongest(sentence.tokens);
+  if (actions.length === 0) return [];
+  const verbs = VERBS.findLongest(sentence.tokens);
+  return actions.flatMap((action, index) => {
+    const verb = findCueBefore(verbs, action, MAX_VERB_GAP)?.value;
+    if (action.value === 'other' || verb === 'condition') return [];
+    const clause = sliceSentence(sentence, action.end, actions[index + 1]?.start);
+    return [{ action: action.value, isDecision: verb === 'decision', clause }];
+  });
+}

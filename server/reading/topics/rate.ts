@@ -1,0 +1,116 @@
+import { compileVocabulary } from '@egx/rules/phrases';
+import type { RateFacts } from '../facts';
+import type { ItemText } from '../item-text';
+import { findCueAfter, findCueBefore } from '../text/cues';
+import { findNumbers, roundFigure, type NumberMention } from '../text/numbers';
+import { findPercentages } from '../text/percentages';
+import { sliceSentence, type Sentence } from '../text/sentences';
+
+type Decision = NonNullable<RateFacts['decision']>;
+
+const BASIS_POINTS_PER_PERCENT = 100;
+/** A larger figure after "rates" is a level, not a change. */
+const MAX_CHANGE_PERCENT = 7;
+/** Allows for the bank's full name between the verb and "rates". */
+const MAX_VERB_GAP = 10;
+
+const DECISIONS = compileVocabulary({
+  raised: [
+    'رفع|يرفع|ترفع|رفعت|زيادة',
+    'raise|raises|raised|hike|hikes|hiked|increase|increases|increased|lifts',
+  ],
+  cut: ['خفض|يخفض|تخفض|خفضت|تخفيض', 'cut|cuts|lower|lowers|lowered|reduce|reduces|reduced|slashes|trims'],
+  unchanged: [
+    'تثبيت|يثبت|تثبت|ثبت|ثبتت|إبقاء|يبقي|تبقي|أبقى|أبقت|دون-تغيير',
+    'keep|keeps|kept|hold|holds|leave|leaves|left|maintain|maintains|maintained|unchanged|steady',
+  ],
+});
+const RATE_WORDS = compileVocabulary({
+  rate: [
+    'فائدة',
+    'سعر|سعري|أسعار عائد',
+    'interest|policy|key|deposit|lending|overnight rate',
+    'rates|rate-cut|rate-hike',
+  ],
+});
+/** What follows these is an earlier or an expected decision. */
+const BACKGROUND_CUES = compileVocabulary({
+  background: ['بعد|عقب|رغم|منذ|توقعات|بإجمالي', 'after|following|despite|since|expectations|cumulative'],
+});
+const RATE_NAMES = compileVocabulary({
+  depositRatePercent: ['إيداع', 'deposit|deposits'],
+  lendingRatePercent: ['إقراض', 'lending'],
+  other: ['العملية الرئيسية', 'الائتمان والخصم', 'تضخم|احتياطي', 'main-operation|discount|inflation|reserve'],
+});
+const FIGURE_ROLES = compileVocabulary({
+  change: ['بنسبة|بواقع|بمقدار|ب|فائدة', 'by|rates'],
+  level: ['إلى|عند|لتصبح|ليصبح|مستوى', 'to|at'],
+  previous: ['من|مقابل', 'from'],
+});
+const POINT_UNITS = compileVocabulary({
+  basis: ['نقطة|نقاط أساس|', 'basis point|points', 'bps|bp'],
+  percentage: ['نقطة|نقاط مئوية', 'percentage point|points'],
+});
+
+export function readRateFacts({ sentences }: ItemText): RateFacts {
+  const statements = sentences.flatMap(findStatements);
+  const decision = statements[0]?.decision;
+  const changes = statements
+    .filter((statement) => statement.decision === decision)
+    .map(({ clause }) => findChange(clause));
+  const levels = sentences.map(findLevels);
+  const depositRatePercent = levels.find((level) => level.depositRatePercent)?.depositRatePercent;
+  const lendingRatePercent = levels.find((level) => level.lendingRatePercent)?.lendingRatePercent;
+  const isInverted = (depositRatePercent ?? 0) >= (lendingRatePercent ?? Infinity);
+  return {
+    decision,
+    changeBasisPoints: decision === 'unchanged' ? undefined : changes.find(Boolean),
+    ...(!isInverted && { depositRatePercent, lendingRatePercent }),
+  };
+}
+
+export function hasRateDecision(sentences: readonly Sentence[]): boolean {
+  return sentences.some((sentence) => findStatements(sentence).length > 0);
+}
+
+function findStatements(sentence: Sentence): { decision: Decision; clause: Sentence }[] {
+  const rateWords = RATE_WORDS.findLongest(sentence.tokens);
+  if (rateWords.length === 0) return [];
+  const backgroundCues = BACKGROUND_CUES.findLongest(sentence.tokens);
+  const verb = DECISIONS.findLongest(sentence.tokens).find(
+    (candidate) =>
+      !findCueBefore(backgroundCues, candidate, 2) &&
+      rateWords.some(({ start }) => Math.abs(start - candidate.end) <= MAX_VERB_GAP),
+  );
+  if (!verb) return [];
+  return [
+    { decision: verb.value, clause: sliceSentence(sentence, 0, findCueAfter(backgroundCues, verb)?.start) },
+  ];
+}
+
+function findChange(clause: Sentence): number | undefined {
+  const units = POINT_UNITS.findLongest(clause.tokens);
+  const points = findNumbers(clause).find((number) => findCueAfter(units, number, 0));
+  if (points && findCueAfter(units, points, 0)?.value === 'basis') return points.value;
+  const percent = points ?? findFigures(clause).find(({ role }) => role === 'change');
+  return percent && roundFigure(percent.value * BASIS_POINTS_PER_PERCENT);
+}
+
+/** Pairs names and levels by order, since statements list the names and then the levels "respectively". */
+function findLevels(sentence: Sentence): RateFacts {
+  const levels = findFigures(sentence).filter(({ role }) => role === 'level');
+  const names = RATE_NAMES.findLongest(sentence.tokens);
+  if (levels.length < Math.min(names.length, 2)) return {};
+  return Object.fromEntries(names.map(({ value }, index) => [value, levels[index]?.value]));
+}
+
+function findFigures(sentence: Sentence): (NumberMention & { role: string })[] {
+  const roles = FIGURE_ROLES.findLongest(sentence.tokens);
+  return findPercentages(sentence).map((percentage) => {
+    const role = findCueBefore(roles, percentage, 0)?.value ?? 'level';
+    return {
+      ...percentage,
+      role: role === 'change' && percentage.value > MAX_CHANGE_PERCENT ? 'level' : role,
+    };
+  });
+}

@@ -1,0 +1,37 @@
+import { isMaterialTopic, type MaterialTopic, type Stage } from '@egx/rules/events';
+import { isUndefined, omitBy } from 'es-toolkit';
+import type { FactsByTopic } from '../facts';
+import type { ItemText } from '../item-text';
+import type { Classification, DateCheck, TopicFacts } from '../reading';
+import { readAssemblyFacts } from './assembly';
+import { readCapitalFacts } from './capital';
+import { readDealFacts } from './deal';
+import { readDividendFacts } from './dividend';
+import { readHaltFacts } from './halt';
+import { readIpoFacts } from './ipo';
+import { readRateFacts } from './rate';
+import { readResultsFacts } from './results';
+
+type FactReaders = {
+  [Name in MaterialTopic]: (text: ItemText, stage: Stage) => FactsByTopic[Name] & DateCheck;
+};
+
+const FACT_READERS: FactReaders = {
+  results: readResultsFacts,
+  dividend: readDividendFacts,
+  capital: readCapitalFacts,
+  deal: readDealFacts,
+  halt: readHaltFacts,
+  ipo: readIpoFacts,
+  assembly: readAssemblyFacts,
+  rate: readRateFacts,
+};
+
+/** Reads the facts of `topic` from a filing or a press item. */
+export function readFacts(text: ItemText, { topic, stage }: Classification): TopicFacts & DateCheck {
+  if (!isMaterialTopic(topic)) return { topic, facts: {} };
+  const { hasImpossibleDate, ...facts } = FACT_READERS[topic](text, stage);
+  // TypeScript cannot correlate `topic` with the return type of the reader that it selects.
+  const topicFacts = { topic, facts: omitBy(facts, isUndefined) } as TopicFacts;
+  return hasImpossibleDate ? { ...topicFacts, hasImpossibleDate } : topicFacts;
+}

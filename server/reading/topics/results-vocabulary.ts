@@ -1,0 +1,95 @@
+import { compileVocabulary } from '@egx/rules/phrases';
+
+const PROFIT = 'ربح|ربحا|أرباح|أرباحا';
+const LOSS = 'خسارة|خسائر';
+const ENGLISH_RESULT = 'profit|profits|income|earnings|loss|losses';
+
+export const MEASURES = compileVocabulary({
+  profit: [
+    `صافي| ${PROFIT}`,
+    'تربح|يربح|ربحت',
+    'net| profit|profits|earnings',
+    'net-income|bottom-line|earns',
+  ],
+  loss: [`صافي| ${LOSS}`, 'تخسر|يخسر|خسرت', 'net| loss|losses', 'loses'],
+  revenue: ['إجمالي|حجم| إيرادات', 'revenue|revenues|turnover|top-line'],
+  sales: ['إجمالي|حجم|صافي| مبيعات', 'sales'],
+  other: [
+    `مجمل|إجمالي|هامش|توزيع|توزيعات صافي| ${PROFIT}|${LOSS}`,
+    `صافي| ${PROFIT}|${LOSS} تشغيل|تشغيلي|تشغيلية|رأسمالية|مرحلة|محتجزة|متراكمة|نقدية|فروق|العملة|المعدل|المعدلة`,
+    'نصيب السهم من| الأرباح|',
+    'ربحية السهم',
+    'إيرادات عقارية|النشاط-العقاري|خدمات|فوائد|متكررة',
+    'أصول|ودائع|قروض|محفظة|تمويلات|استثمارات|رأسمال|رأس-مال|تكاليف|تكلفة|مصروفات|مخصصات|ديون|سيولة|تداولات|سهم',
+    'صافي دخل|عائد',
+    'حقوق الملكية|المساهمين',
+    `gross|operating|pre-tax|pretax|adjusted|recurring|retained|accumulated|interest|fee|FX|exchange net| ${ENGLISH_RESULT}`,
+    `net| ${ENGLISH_RESULT} margin|per-share`,
+    'EBITDA|EBIT|EPS|assets|deposits|loans|portfolio|costs|expenses|provisions|debt|dividend|dividends|backlog|shares|stock',
+  ],
+});
+
+/** These turn the profit that they follow into another measure, also across a company's name. */
+export const PROFIT_QUALIFIERS = compileVocabulary({
+  other: ['قبل خصم|حساب|احتساب| ضرائب|ضريبة|فوائد|إهلاك', 'before income| tax|taxes|interest'],
+  net: ['بعد خصم| ضرائب|ضريبة', 'after tax|taxes'],
+});
+
+export const AMOUNT_ROLES = compileVocabulary({
+  current: ['إلى|لتصل|ليصل|لتسجل|ليسجل|لتبلغ|ليبلغ|مسجلة|مسجلا|محققة|محققا', 'to|reaching|at'],
+  prior: ['مقابل|مقارنة', 'compared to|with', 'versus|vs|against'],
+  origin: ['من', 'from'],
+  difference: ['بمقدار|بفارق', 'زيادة|ارتفاع|تراجع|انخفاض|نمو قدره|قدرها|بلغت|بلغ', 'بزيادة', 'by'],
+});
+
+export const DIRECTIONS = compileVocabulary({
+  up: [
+    'ارتفاع|ارتفاعا|ارتفع|ارتفعت|يرتفع|ترتفع|زيادة|زاد|زادت|تزيد|يزيد|نمو|نموا|نما|نمت|ينمو|تنمو',
+    'قفزة|قفز|قفزت|يقفز|تقفز|صعود|صعودا|صعد|صعدت|يصعد|تصعد|تضاعف|تضاعفت|تتضاعف|يتضاعف|ترفع|يرفع',
+    'up|higher|rise|rises|rose|jump|jumps|jumped|leap|leaps|hike|hikes|surge|surges|surged|soar|soars|soared',
+    'grow|grows|grew|growth|climb|climbs|climbed|increase|increases|increased|double|doubles|doubled',
+  ],
+  down: [
+    'تراجع|تراجعا|تراجعت|يتراجع|تتراجع|انخفاض|انخفاضا|انخفض|انخفضت|ينخفض|تنخفض',
+    'هبوط|هبوطا|هبط|هبطت|يهبط|تهبط|تهوي|يهوي|هوت|انكماش|تنكمش|تتقلص',
+    'down|lower|fall|falls|fell|drop|drops|dropped|decline|declines|declined|plunge|plunges|plunged',
+    'retreat|retreats|slide|slides|slid|slip|slips|dip|dips|shrink|shrinks|shrank|decrease|decreases|decreased|tumble|tumbles',
+  ],
+  turned_to_profit: [
+    'تتحول|يتحول|تحولت|تحول|تعود|يعود للربحية|للربح|للأرباح|إلى-الربحية|إلى-الربح|من-الخسارة|من-الخسائر',
+    'turn|turns|turned|swings|swung|returns|shifts|moves to|into a| net| profit|profits|profitability',
+    'turns|turned profitable',
+  ],
+  turned_to_loss: [
+    'تتحول|يتحول|تحولت|تحول للخسارة|للخسائر|إلى-الخسارة|إلى-الخسائر|من-الربحية|من-الربح',
+    'turn|turns|turned|swings|swung|shifts|moves|slips to|into a| net| loss|losses',
+  ],
+});
+
+export const BASES = compileVocabulary({
+  consolidated: ['مجمع|مجمعة', 'consolidated'],
+  standalone: ['مستقلة|منفردة|غير-مجمعة', 'standalone|stand-alone|unconsolidated|non-consolidated|separate'],
+});
+
+/** The figures after these, to the end of the sentence, are forecasts or components of the result. */
+export const DIGRESSIONS = compileVocabulary({
+  forecast: [
+    'تستهدف|يستهدف|مستهدف|مستهدفة|تتوقع|يتوقع|توقعات|متوقع|متوقعة|موازنة|تقديرية|تخطط',
+    'target|targets|targeting|eyes|expects|expected|forecast|forecasts|budget|guidance|aims',
+  ],
+  cause: [
+    'بدعم|مدفوعا|مدفوعة|مدعوما|مدعومة|بفضل|بسبب|بضغط|نتيجة|رغم|منها',
+    'driven|backed|supported|thanks|despite|due-to|of-which',
+  ],
+});
+
+/** A sentence with one of these describes a part of the company, or an adjusted figure. */
+export const PARTIAL_SCOPES = compileVocabulary({
+  subsidiary: ['تابعة|التابع|شقيقة|ذراع|حصتها|حصته', 'subsidiary|subsidiaries|affiliate|arm|unit'],
+  segment: [
+    'إيرادات|أرباح|مبيعات قطاع|مشروع',
+    'من بيع|قطاع|النشاط|مشروع',
+    'تحييد|استبعاد',
+    'segment|division|excluding|from-the-sale',
+  ],
+});

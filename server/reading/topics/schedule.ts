@@ -1,0 +1,122 @@
+import type { IsoDate } from '@egx/rules/market-time';
+import { compileVocabulary } from '@egx/rules/phrases';
+import type { ItemText } from '../item-text';
+import type { DateCheck } from '../reading';
+import { findCueBefore } from '../text/cues';
+import { findDates, isInDayRange, type DateMention, type DayRange } from '../text/dates';
+import type { Sentence } from '../text/sentences';
+
+/** In the order in which they occur. */
+export const ENTITLEMENT_ROLES = ['cutOffDate', 'exDate', 'paymentDate'] as const;
+export const SUBSCRIPTION_ROLES = ['subscriptionStart', 'subscriptionEnd'] as const;
+type DateRole = (typeof ENTITLEMENT_ROLES | typeof SUBSCRIPTION_ROLES)[number];
+
+export interface ScheduledDate {
+  role: DateRole;
+  date: IsoDate | undefined;
+}
+
+/** Narrower than a year each way, so that a date with the wrong year is outside its range. */
+const POSSIBLE_DAYS: Record<DateRole, DayRange> = {
+  cutOffDate: { min: -30, max: 300 },
+  exDate: { min: -30, max: 300 },
+  paymentDate: { min: -30, max: 364 },
+  subscriptionStart: { min: -90, max: 180 },
+  subscriptionEnd: { min: -60, max: 210 },
+};
+
+/** Phrases that introduce the date of a past meeting, notice or financial period. */
+export const REFERENCE_DATE_PHRASES = [
+  'المنعقدة|المنعقد|انعقدت|المنتهية|المنتهي|المنشور|الصادر|المؤرخ',
+  'بدلا من',
+  'held|ended|published|dated|instead-of',
+  'period|year ending',
+];
+
+const DATE_CUES = compileVocabulary({
+  cutOffDate: [
+    'نهاية|ينتهي|انتهاء|سينتهي حق|انتقاله|انتقال-الحق في| توزيع|اكتتاب|',
+    'حتى|بنهاية|بإغلاق|نهاية|إغلاق جلسة|تداول|تعاملات',
+    'حامل|حاملي|مالك|مالكي|مشتري السهم|الأسهم',
+    'آخر موعد|يوم للاستحقاق|للأحقية',
+    'تاريخ الاستحقاق|الأحقية',
+    'dividend|dividends|record|due|eligibility|entitlement due| date',
+    'cut-off|cutoff|of-record|end-of-right|end-of-the-right',
+    'shareholders|holders until|till|as-of|registered',
+    'end|close of the| trading|session',
+  ],
+  exDate: [
+    'تحريك الحدود',
+    'غير محمل بالحق|بالكوبون|بالتوزيع|بحق-الاكتتاب|',
+    'ex dividend|coupon|right|rights|bonus|date date|',
+  ],
+  paymentDate: [
+    'تاريخ|موعد توزيع|سداد',
+    'يبدأ|بدء|يتم|سيتم توزيع',
+    'التوزيع اعتبارا|يوم',
+    'صرف|يصرف|تصرف|سيصرف|ستصرف|يسدد|تسدد|يستحق',
+    'payment|paid|payable|distributed|disbursed|disbursement|distribution-date',
+  ],
+  subscription: ['اكتتاب', 'subscription|subscriptions|subscribe|offering-period|offer-period'],
+  other: [
+    ...REFERENCE_DATE_PHRASES,
+    'تداول على| حق|حقوق الاكتتاب|',
+    'trading on|of|in| the| subscription| right|rights',
+    'rights trading',
+  ],
+});
+const SUBSCRIPTION_BOUNDS = compileVocabulary({
+  subscriptionStart: ['من|فتح|يفتح|بداية|بدء|يبدأ|تبدأ', 'from|start|starts|starting|opens|opening|begins'],
+  subscriptionEnd: [
+    'حتى|إلى|غلق|إغلاق|يغلق|نهاية|انتهاء|ينتهي|تنتهي',
+    'to|until|till|through|end|ends|ending|closes|closing',
+  ],
+});
+
+/** Finds the dates of a corporate action, each with the role that the nearest phrase before it gives. */
+export function findScheduledDates({ sentences, publicationDay }: ItemText): ScheduledDate[] {
+  return sentences.flatMap((sentence) => findSentenceDates(sentence, publicationDay));
+}
+
+/** Takes the first date of each of `roles`, and drops those out of range or out of the order of `roles`. */
+export function buildSchedule<Role extends DateRole>(
+  dates: readonly ScheduledDate[],
+  roles: readonly Role[],
+  publicationDay: IsoDate,
+): Partial<Record<Role, IsoDate>> & DateCheck {
+  const statedDates = roles.flatMap((role) => dates.find((date) => date.role === role) ?? []);
+  const entries = statedDates.flatMap(({ role, date }) =>
+    date && isInDayRange(date, publicationDay, POSSIBLE_DAYS[role]) ? [[role, date] as const] : [],
+  );
+  const orderedEntries = entries.filter(([, date], index) =>
+    entries.every(([, otherDate], otherIndex) =>
+      otherIndex < index ? otherDate <= date : otherDate >= date,
+    ),
+  );
+  const schedule = Object.fromEntries(orderedEntries) as Partial<Record<Role, IsoDate>>;
+  return { ...schedule, ...(orderedEntries.length < statedDates.length && { hasImpossibleDate: true }) };
+}
+
+/** Returns the date of `mention`, or the mark of an impossible date when it is outside `range`. */
+export function checkDate(
+  mention: DateMention | undefined,
+  publicationDay: IsoDate,
+  range: DayRange,
+): { date?: IsoDate } & DateCheck {
+  if (!mention) return {};
+  return isInDayRange(mention.date, publicationDay, range)
+    ? { date: mention.date }
+    : { hasImpossibleDate: true };
+}
+
+function findSentenceDates(sentence: Sentence, publicationDay: IsoDate): ScheduledDate[] {
+  const mentions = findDates(sentence, publicationDay);
+  if (mentions.length === 0) return [];
+  const cues = DATE_CUES.findLongest(sentence.tokens);
+  const bounds = SUBSCRIPTION_BOUNDS.findLongest(sentence.tokens);
+  return mentions.flatMap((mention) => {
+    const cue = findCueBefore(cues, mention)?.value;
+    const role = cue === 'subscription' ? findCueBefore(bounds, mention)?.value : cue;
+    return role && role !== 'other' ? [{ role, date: mention.date }] : [];
+  });
+}
