@@ -50,7 +50,7 @@ const MEANINGS: Record<CapitalAction | 'unstated', Localized> = {
 };
 const ENTITLEMENTS: Partial<Record<CapitalAction, Localized>> = {
   bonus: { ar: 'الأسهم المجانية', en: 'the bonus shares' },
-  rights: { ar: 'حق الاكتتاب', en: 'the right to subscribe' },
+  rights: { ar: 'المشاركة في الاكتتاب', en: 'the option to subscribe' },
 };
 
 export function composeCapitalWording(

@@ -1,6 +1,7 @@
 import { isolateLtr } from '@egx/rules/format';
 import type { Localized } from '@egx/rules/language';
 import type { Company } from '../../market/company';
+import { joinPhrases } from './phrases';
 
 /** A company is feminine (شركة) unless its name makes it a bank or a fund. */
 const MASCULINE_NAME = /^(?:ال)?(?:بنك|مصرف|صندوق) | بنك$/;
@@ -21,4 +22,9 @@ export function composeCompanyClause(company: Company, predicate: Localized): Lo
     ar: `${name.ar} ${isMasculine ? predicate.ar.replace(/^ت/, 'ي') : predicate.ar}`,
     en: `${name.en} ${predicate.en}`,
   };
+}
+
+/** Names the company without giving it a role in `phrase`. */
+export function prefixCompanyName(company: Company, phrase: Localized): Localized {
+  return joinPhrases([getCompanyName(company), phrase], { ar: ' – ', en: ' – ' });
 }

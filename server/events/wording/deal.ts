@@ -1,11 +1,13 @@
 import type { Localized } from '@egx/rules/language';
 import type { DealFacts } from '../../reading/facts';
 import type { EventSubject } from '../event';
-import { getCompanyName } from './company-name';
+import { getCompanyName, prefixCompanyName } from './company-name';
 import {
+  composeSentence,
   describeAmount,
   describeMoney,
   describePercent,
+  describeQuote,
   fillTemplate,
   joinPhrases,
   type OptionalPhrase,
@@ -17,7 +19,7 @@ type DealAction = NonNullable<DealFacts['action']> | 'unstated';
 
 const DEAL_NAMES: Record<DealAction, Localized> = {
   tender_offer: { ar: 'عرض شراء', en: 'tender offer' },
-  acquisition: { ar: 'صفقة استحواذ', en: 'acquisition deal' },
+  acquisition: { ar: 'صفقة استحواذ', en: 'acquisition' },
   merger: { ar: 'صفقة اندماج', en: 'merger' },
   stake_sale: { ar: 'صفقة بيع حصة', en: 'stake sale' },
   unstated: { ar: 'صفقة', en: 'deal' },
@@ -46,39 +48,46 @@ const MEANINGS: Record<DealAction, Localized> = {
 };
 
 export function composeDealWording(facts: DealFacts, subject: EventSubject): TopicWording {
-  const isOpenOffer = facts.action === 'tender_offer' && !isWithdrawn(subject.reading.stage);
-  const price = isOpenOffer && describeMoney(facts.pricePerShare, facts.currency, 'accusative');
-  return {
-    // The facts do not name the parties' roles, which a press headline does.
-    title: subject.standing === 'official' && composeTitle(facts, subject),
-    why: [
-      fillTemplate(price, 'يبلغ سعر العرض {} للسهم.', 'The offer price is {} a share.'),
-      MEANINGS[facts.action ?? 'unstated'],
-    ],
-  };
+  const meaning = MEANINGS[facts.action ?? 'unstated'];
+  // The facts do not name the parties' roles, which a press headline does.
+  if (subject.standing !== 'official') return { why: [meaning] };
+  return { title: composeTitle(facts, subject), why: [explainOfferPrice(facts, subject), meaning] };
 }
 
 function composeTitle(facts: DealFacts, { companies, reading }: EventSubject): OptionalPhrase {
   const [company] = companies;
   if (!company) return null;
-  const name = getCompanyName(company);
   const dealName = DEAL_NAMES[facts.action ?? 'unstated'];
+  const stake = describePercent(facts.stakePercent);
   const price = fillTemplate(
     describeMoney(facts.pricePerShare, facts.currency),
     'بسعر {} للسهم',
     'at {} a share',
   );
-  if (facts.action === 'tender_offer')
-    return describeStage(
-      reading.stage,
-      joinPhrases([dealName, fillTemplate(name, 'لأسهم {}', 'for {}'), price]),
-    );
+  if (facts.action === 'tender_offer') {
+    const scope = fillTemplate(stake, 'حتى {} من أسهم', 'for up to {} of') ?? { ar: 'لأسهم', en: 'for' };
+    return describeStage(reading.stage, joinPhrases([dealName, scope, getCompanyName(company), price]));
+  }
 
   const terms = [
-    fillTemplate(describePercent(facts.stakePercent), 'بنسبة {}', 'of {}'),
-    fillTemplate(describeAmount(facts.value, facts.currency), 'بقيمة {}', 'worth {}') ?? price,
+    fillTemplate(stake, 'بنسبة {}', 'of {}'),
+    fillTemplate(describeAmount(facts.value, facts.currency), 'مقابل {}', 'for {}') ?? price,
   ];
   if (!terms.some(Boolean)) return null;
-  const deal = describeStage(reading.stage, joinPhrases([dealName, ...terms]));
-  return joinPhrases([name, deal], { ar: ': ', en: ': ' });
+  return prefixCompanyName(company, describeStage(reading.stage, joinPhrases([dealName, ...terms])));
+}
+
+function explainOfferPrice(
+  { action, pricePerShare, currency }: DealFacts,
+  { quote, reading }: EventSubject,
+): OptionalPhrase {
+  const isOpenOffer =
+    action === 'tender_offer' && reading.stage !== 'completed' && !isWithdrawn(reading.stage);
+  if (!isOpenOffer || !pricePerShare || !quote?.last || currency !== quote.currency) return null;
+  const gap = describePercent((pricePerShare / quote.last - 1) * 100, 1);
+  const comparison =
+    pricePerShare > quote.last
+      ? fillTemplate(gap, 'يزيد سعر العرض {} على', 'The offer is {} above')
+      : fillTemplate(gap, 'يقل سعر العرض {} عن', 'The offer is {} below');
+  return comparison && composeSentence(comparison, describeQuote(quote));
 }

@@ -1,16 +1,17 @@
 import { formatCount } from '@egx/rules/format';
 import type { Localized } from '@egx/rules/language';
-import { getMarketDay } from '@egx/rules/market-time';
 import type { Quote } from '../../market/quote';
 import type { DividendFacts } from '../../reading/facts';
 import type { EventSubject } from '../event';
 import { getDividendYield } from '../size-cues';
 import { composeCompanyClause } from './company-name';
 import {
+  composeSentence,
   describeAmount,
   describeDate,
   describeMoney,
   describePercent,
+  describeQuote,
   fillTemplate,
   joinPhrases,
   localize,
@@ -95,17 +96,11 @@ function describeInstalments({ instalments = [], currency }: DividendFacts): Loc
   );
 }
 
-/** The text is stored, so it names the price and the day that the yield was computed from. */
 function explainYield(facts: DividendFacts, quote: Quote | null): OptionalPhrase {
   const percent = describePercent(getDividendYield(facts, quote), 1);
   if (!quote || !percent) return null;
-  return joinPhrases([
-    fillTemplate(percent, 'يعادل المبلغ {}', 'The amount is {}'),
-    fillTemplate(
-      describeMoney(quote.last, quote.currency, 'accusative'),
-      'من سعر السهم البالغ {}',
-      'of the share price of {}',
-    ),
-    fillTemplate(describeDate(getMarketDay(quote.asOf)), 'في {}.', 'on {}.'),
-  ]);
+  return composeSentence(
+    fillTemplate(percent, 'يعادل التوزيع كاملًا {} من', 'The full dividend is {} of'),
+    describeQuote(quote),
+  );
 }

@@ -1,6 +1,6 @@
 import type { IpoFacts } from '../../reading/facts';
 import type { EventSubject } from '../event';
-import { getCompanyName } from './company-name';
+import { prefixCompanyName } from './company-name';
 import {
   describeDate,
   describeMoney,
@@ -38,8 +38,5 @@ function composeTitle(facts: IpoFacts, { companies, reading, standing }: EventSu
   if (!company || standing !== 'official' || !terms.some(Boolean)) return null;
   // The linked company may be the listed parent of the one on offer, so the title does not say whose shares.
   const offering = joinPhrases([{ ar: 'طرح أسهم في البورصة', en: 'share offering' }, ...terms]);
-  return joinPhrases([getCompanyName(company), describeStage(reading.stage, offering)], {
-    ar: ': ',
-    en: ': ',
-  });
+  return prefixCompanyName(company, describeStage(reading.stage, offering));
 }

@@ -1,8 +1,9 @@
 import { formatAmount, formatMoney, formatPercent, type GrammaticalCase } from '@egx/rules/format';
 import { formatDate, formatTime } from '@egx/rules/format-date';
 import type { Language, Localized } from '@egx/rules/language';
-import type { IsoDate, IsoTime } from '@egx/rules/market-time';
+import { getMarketDay, type IsoDate, type IsoTime } from '@egx/rules/market-time';
 import { compact } from 'es-toolkit';
+import type { Quote } from '../../market/quote';
 
 /** A phrase in both languages, or a falsy value when a fact that it needs is absent. */
 export type OptionalPhrase = Localized | null | undefined | false;
@@ -76,4 +77,12 @@ export function describeAmount(amount: number | undefined, currency: string | un
 export function describePercent(percent: number | null | undefined, maxFractionDigits = 3): Localized | null {
   const text = formatPercent(percent ?? 0, maxFractionDigits);
   return text === '0%' ? null : { ar: text, en: text };
+}
+
+/** The text is stored, so a figure that was computed from a quote names its price and day. */
+export function describeQuote({ last, currency, asOf }: Quote): Localized {
+  return joinPhrases([
+    fillTemplate(describeMoney(last, currency, 'accusative'), 'سعر السهم البالغ {}', 'the share price of {}'),
+    fillTemplate(describeDate(getMarketDay(asOf)), 'في {}', 'on {}'),
+  ]);
 }

@@ -25,7 +25,7 @@ export function explainEntitlement(entitlement: Localized, dates: EntitlementDat
     fillTemplate(describeDate(dates.exDate), 'عند إغلاق آخر جلسة قبل {}', 'at the last close before {}');
   return fillTemplate(
     deadline,
-    `يستحق ${entitlement.ar} من يملك السهم {}.`,
-    `Whoever owns the share {} gets ${entitlement.en}.`,
+    `يستحق ${entitlement.ar} من يملك السهم {}، ويُتداول السهم بعدها بدون هذا الحق.`,
+    `Whoever owns the share {} gets ${entitlement.en}; after that, the share trades without this right.`,
   );
 }

@@ -1,7 +1,7 @@
 import type { Stage } from '@egx/rules/events';
 import type { Localized } from '@egx/rules/language';
 import type { Company } from '../../market/company';
-import { composeCompanyClause, getCompanyName } from './company-name';
+import { composeCompanyClause, prefixCompanyName } from './company-name';
 import { joinPhrases } from './phrases';
 
 const COMPANY_VERBS: Partial<Record<Stage, Localized>> = {
@@ -24,8 +24,8 @@ const STAGE_NOTES: Partial<Record<Stage, Localized>> = {
     en: 'This was postponed, so any dates announced earlier no longer apply.',
   },
   cancelled: {
-    ar: 'لن يُنفَّذ هذا الإجراء بالصورة المعلنة من قبل.',
-    en: 'This will not go ahead as announced earlier.',
+    ar: 'رُفض هذا الإجراء أو تقرر عدم تنفيذه.',
+    en: 'This step was refused or decided against.',
   },
   denial: { ar: 'هذا نفي لخبر نُشر من قبل.', en: 'This denies an earlier report.' },
   correction: { ar: 'هذا تصحيح لإعلان سابق.', en: 'This corrects an earlier announcement.' },
@@ -68,5 +68,5 @@ export function describeStage(stage: Stage, action: Localized): Localized {
 export function composeStageTitle(company: Company, stage: Stage, action: Localized): Localized {
   const verb = COMPANY_VERBS[stage];
   if (verb) return composeCompanyClause(company, joinPhrases([verb, action]));
-  return joinPhrases([getCompanyName(company), describeStage(stage, action)], { ar: ': ', en: ': ' });
+  return prefixCompanyName(company, describeStage(stage, action));
 }

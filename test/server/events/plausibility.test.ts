@@ -1,0 +1,64 @@
+import { describe, expect, it } from 'vitest';
+import { createFiling, createQuotes, deriveFromItems, HALF_YEAR } from '../../support/derived-events';
+
+const RESULTS = { ...HALF_YEAR, basis: 'standalone', netProfit: 777e6, priorNetProfit: 111e6 };
+const DOLLAR_RESULTS = { ...RESULTS, currency: 'USD' };
+
+describe('a profit above the market value', () => {
+  const filing = createFiling('results', RESULTS, {
+    title: 'Profit of 777m',
+    body: 'Net profit: 777,000,000',
+  });
+  const event = deriveFromItems([filing], { quotes: createQuotes({ marketValue: 500e6 }) });
+
+  it('is flagged', () => {
+    expect(event.flagReasons).toEqual(['implausible_figures']);
+  });
+
+  it('appears in neither the facts nor the text', () => {
+    expect(JSON.stringify([event.reading, event.text])).not.toMatch(/777|111/);
+  });
+
+  it('earns no size cue', () => {
+    expect(event.importance).toBe(3);
+  });
+});
+
+describe('results in dollars', () => {
+  it.each([
+    [['EGP'], ['implausible_figures']],
+    [['EGP', 'EGP', 'EGP', 'USD'], ['implausible_figures']],
+    [['USD', 'USD'], []],
+    [[], []],
+  ])('after filings in %j have the flags %j', (priorFilingCurrencies, expected) => {
+    const event = deriveFromItems([createFiling('results', DOLLAR_RESULTS)], { priorFilingCurrencies });
+    expect(event.flagReasons).toEqual(expected);
+  });
+
+  it("are dropped when the event's other filing is in pounds", () => {
+    const consolidated = { ...RESULTS, basis: 'consolidated' };
+    const items = [createFiling('results', DOLLAR_RESULTS), createFiling('results', consolidated)];
+    expect(deriveFromItems(items).reading.facts).toEqual(consolidated);
+  });
+});
+
+describe('other checks', () => {
+  it('accepts a loss somewhat above the market value', () => {
+    const filing = createFiling('results', { ...RESULTS, netProfit: -777e6 });
+    expect(deriveFromItems([filing], { quotes: createQuotes({ marketValue: 500e6 }) }).flagReasons).toEqual(
+      [],
+    );
+  });
+
+  it('keeps only the dates of a dividend above the share price', () => {
+    const filing = createFiling('dividend', { perShare: 16000, currency: 'EGP', cutOffDate: '2027-01-19' });
+    expect(deriveFromItems([filing], { quotes: createQuotes() }).reading.facts).toEqual({
+      cutOffDate: '2027-01-19',
+    });
+  });
+
+  it('flags a reading with an impossible date', () => {
+    const filing = createFiling('assembly', {}, { hasImpossibleDate: true });
+    expect(deriveFromItems([filing]).flagReasons).toEqual(['impossible_date']);
+  });
+});
