@@ -92,6 +92,7 @@ function listAllowedFigures(facts) {
     netProfit - priorNetProfit,
     (netProfit / priorNetProfit - 1) * 100,
     (perShare / QUOTE_FIGURES[0]) * 100,
+    (facts.pricePerShare / QUOTE_FIGURES[0] - 1) * 100,
     EXAMPLE_SHARE_COUNT,
     EXAMPLE_SHARE_COUNT * perShare,
     EXAMPLE_SHARE_COUNT * shareRatio,
