@@ -23,5 +23,10 @@ const concatenateEventPages: Resolver = (_parent, args, cache, { parentKey, fiel
 };
 
 export function createCacheExchange(): Exchange {
-  return cacheExchange({ keys, resolvers: { Query: { feed: concatenateEventPages } } });
+  return cacheExchange({
+    keys,
+    // Its presence makes fragments match by exact type name. A fragment on an interface needs an entry.
+    possibleTypes: {},
+    resolvers: { Query: { feed: concatenateEventPages } },
+  });
 }

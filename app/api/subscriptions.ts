@@ -13,6 +13,8 @@ export function createSubscriptionExchange(graphqlUrl: string): Exchange {
   const socketClient = createClient({
     url: graphqlUrl.replace(/^http/, 'ws'),
     keepAlive: KEEP_ALIVE_MS,
+    // Keeps the socket open while one subscriber replaces another.
+    lazyCloseTimeout: SECOND_MS,
     retryAttempts: Infinity,
     shouldRetry: () => true,
     retryWait: (retryCount) => delay(getRetryDelayMs(retryCount)),

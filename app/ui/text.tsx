@@ -7,9 +7,8 @@ import {
   type TextStyle,
 } from 'react-native';
 import { DIRECTIONS, useLanguage, type Direction } from '../i18n/language';
-import { TYPOGRAPHY, useColors, type ColorName } from './theme';
+import { MAX_FONT_SCALE, TYPOGRAPHY, useColors, type ColorName } from './theme';
 
-const MAX_FONT_SCALE = 2;
 const RIGHT_TO_LEFT_MARK = '\u200f';
 
 type Alignment = 'start' | 'center' | 'end';
@@ -36,6 +35,8 @@ export function Text({
   const interfaceLanguage = useLanguage();
   const contentLanguage = language ?? interfaceLanguage;
   const textStyle: TextStyle = {
+    // Without it, text in a row overflows instead of wrapping.
+    flexShrink: 1,
     color: colors[color],
     textAlign: getTextAlign(align, DIRECTIONS[interfaceLanguage]),
     writingDirection: DIRECTIONS[contentLanguage],

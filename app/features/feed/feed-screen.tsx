@@ -1,8 +1,49 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactNode } from 'react';
-import { Text } from '../../ui/text';
+import { router } from 'expo-router';
+import Star from 'lucide-react-native/icons/star';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ChipGroup } from '../../ui/chip';
+import { EmptyState } from '../../ui/empty-state';
+import { TitleHeader } from '../../ui/header';
+import { Screen } from '../../ui/screen';
+import { SPACING } from '../../ui/theme';
+import { useFeedCriteria, type FeedFilter } from './feed-criteria';
+import { FeedList } from './feed-list';
 
 export function FeedScreen(): ReactNode {
   const { t } = useLingui();
-  return <Text variant="display" role="heading">{t`Feed`}</Text>;
+  const [filter, setFilter] = useState<FeedFilter>('all');
+  const criteria = useFeedCriteria(filter);
+  return (
+    <Screen>
+      <TitleHeader title={t`Feed`} />
+      <View style={styles.filters}>
+        <ChipGroup
+          label={t`Filter the feed`}
+          options={[
+            { value: 'all', label: t`All` },
+            { value: 'mine', label: t`My stocks` },
+            { value: 'high', label: t`High only` },
+          ]}
+          value={filter}
+          onChange={setFilter}
+        />
+      </View>
+      {criteria.companyIds?.length === 0 ? (
+        <EmptyState
+          icon={Star}
+          title={t`You follow no stocks yet`}
+          message={t`Pick the stocks that you care about, and their events appear here.`}
+          action={{ label: t`Pick your stocks`, onPress: () => router.navigate('/pick-stocks') }}
+        />
+      ) : (
+        <FeedList key={filter} criteria={criteria} />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  filters: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+});

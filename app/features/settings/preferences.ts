@@ -20,7 +20,8 @@ export function updatePreferences(changes: Partial<Preferences>): void {
 }
 
 function activateLanguage({ language }: Preferences): void {
-  if (i18n.locale !== language) i18n.activate(language);
+  // `nu-latn` keeps the digits of plurals Western; Android defaults to Arabic-Indic ones.
+  if (i18n.locale !== language) i18n.activate(language, `${language}-u-nu-latn`);
 }
 
 /** Keeps Lingui's active locale equal to the `language` preference. */

@@ -5,6 +5,7 @@ import { ApiProvider } from '../../api/api-provider';
 import { ServicesContext, type Services } from '../../services';
 import { AppFrame } from '../../ui/app-frame';
 import { ThemeProvider } from '../../ui/theme-provider';
+import { TodayProvider } from '../../ui/today';
 import { usePreferences } from '../settings/preferences';
 
 export function AppProviders({ services, children }: PropsWithChildren<{ services: Services }>): ReactNode {
@@ -14,7 +15,9 @@ export function AppProviders({ services, children }: PropsWithChildren<{ service
       <I18nProvider i18n={i18n}>
         <ThemeProvider appearance={appearance}>
           <ApiProvider>
-            <AppFrame>{children}</AppFrame>
+            <TodayProvider>
+              <AppFrame>{children}</AppFrame>
+            </TodayProvider>
           </ApiProvider>
         </ThemeProvider>
       </I18nProvider>

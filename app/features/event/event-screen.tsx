@@ -1,0 +1,50 @@
+import { useLingui } from '@lingui/react/macro';
+import { router, useLocalSearchParams } from 'expo-router';
+import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
+import type { ReactNode } from 'react';
+import { useQuery } from 'urql';
+import { graphql } from '../../api/graphql';
+import { QueryFallback } from '../../api/query-fallback';
+import { EmptyState } from '../../ui/empty-state';
+import { BackHeader } from '../../ui/header';
+import { Screen } from '../../ui/screen';
+import { EventDetail, EventDetailFragment } from './event-detail';
+
+const EventQuery = graphql(
+  `
+    query Event($id: ID!) {
+      event(id: $id) {
+        ...EventDetail
+      }
+    }
+  `,
+  [EventDetailFragment],
+);
+
+export function EventScreen(): ReactNode {
+  const { t } = useLingui();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const [result, reexecuteQuery] = useQuery({
+    query: EventQuery,
+    variables: { id },
+    requestPolicy: 'cache-and-network',
+  });
+  const event = result.data?.event;
+  // A resolver error also makes `event` null.
+  const isMissing = event === null && !result.error;
+  return (
+    <Screen>
+      <BackHeader />
+      {event && <EventDetail event={event} />}
+      {!event && !isMissing && <QueryFallback result={result} onRetry={reexecuteQuery} cardCount={3} />}
+      {isMissing && (
+        <EmptyState
+          icon={FileQuestionMark}
+          title={t`This event is not available`}
+          message={t`It may have been withdrawn, or the link is incomplete.`}
+          action={{ label: t`Go to the feed`, onPress: () => router.dismissTo('/') }}
+        />
+      )}
+    </Screen>
+  );
+}

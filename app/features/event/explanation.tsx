@@ -1,0 +1,30 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { graphql, type ResultOf } from '../../api/graphql';
+import { Card } from '../../ui/card';
+import { Text } from '../../ui/text';
+import { EventText } from './event-text';
+import { OwnerLine, OwnerLineFragment } from './owner-line';
+
+export const ExplanationFragment = graphql(
+  `
+    fragment Explanation on Event {
+      whyAr
+      whyEn
+      ...OwnerLine
+    }
+  `,
+  [OwnerLineFragment],
+);
+
+export function Explanation({ event }: { event: ResultOf<typeof ExplanationFragment> }): ReactNode {
+  const { t } = useLingui();
+  if (!event.whyAr && !event.whyEn) return <OwnerLine event={event} />;
+  return (
+    <Card>
+      <Text role="heading" aria-level={2} variant="bodyStrong" color="brand">{t`Why it matters`}</Text>
+      <EventText selectable ar={event.whyAr} en={event.whyEn} />
+      <OwnerLine event={event} />
+    </Card>
+  );
+}

@@ -1,0 +1,53 @@
+import { formatMoney, formatNumber } from '@egx/rules/format';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { graphql, type ResultOf } from '../../../api/graphql';
+import { useLanguage } from '../../../i18n/language';
+import { FactsCard } from './facts-card';
+
+const RATIO_FRACTION_DIGITS = 6;
+
+export const CapitalFactsFragment = graphql(`
+  fragment CapitalFacts on CapitalFacts {
+    action
+    shareRatio
+    pricePerShare
+    currency
+    cutOffDate
+    exDate
+    paymentDate
+    subscriptionStart
+    subscriptionEnd
+  }
+`);
+
+export function CapitalFacts({ facts }: { facts: ResultOf<typeof CapitalFactsFragment> }): ReactNode {
+  const { t } = useLingui();
+  const language = useLanguage();
+  const { shareRatio, pricePerShare, currency } = facts;
+  return (
+    <FactsCard
+      figures={[
+        {
+          label:
+            facts.action === 'split'
+              ? t`Shares after the split, per share held`
+              : t`New shares per share held`,
+          value: shareRatio ? formatNumber(shareRatio, RATIO_FRACTION_DIGITS) : null,
+        },
+        {
+          label: t`Price per share`,
+          value:
+            pricePerShare && currency ? formatMoney(pricePerShare, currency, language, 'nominative') : null,
+        },
+      ]}
+      dates={[
+        { label: t`Cut-off`, date: facts.cutOffDate },
+        { label: t`Ex-date`, date: facts.exDate },
+        { label: t`Shares credited`, date: facts.paymentDate },
+        { label: t`Subscription opens`, date: facts.subscriptionStart },
+        { label: t`Subscription closes`, date: facts.subscriptionEnd },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import type { IsoDate } from '@egx/rules/market-time';
+import { sortBy } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card, Divider } from '../../../ui/card';
+import { Column, Row } from '../../../ui/layout';
+import { Text } from '../../../ui/text';
+import { SPACING } from '../../../ui/theme';
+import { DateTimeline } from './date-timeline';
+
+/** An entry whose value or date is null was not stated by the source, and is left out. */
+interface FactsCardProps {
+  figures: { label: string; value: string | null }[];
+  dates?: { label: string; date: IsoDate | null }[];
+}
+
+export function FactsCard({ figures, dates = [] }: FactsCardProps): ReactNode {
+  const statedFigures = figures.filter(({ value }) => value !== null);
+  const statedDates = dates.flatMap(({ label, date }) => (date === null ? [] : { label, date }));
+  const hasFigures = statedFigures.length > 0;
+  const hasDates = statedDates.length > 0;
+  if (!hasFigures && !hasDates) return null;
+  return (
+    <Card style={styles.card}>
+      {hasFigures && (
+        <Row gap="lg" align="flex-start" wraps>
+          {statedFigures.map(({ label, value }) => (
+            <Column key={label} accessible style={styles.figure}>
+              <Text variant="caption" color="muted">
+                {label}
+              </Text>
+              <Text variant="headline">{value}</Text>
+            </Column>
+          ))}
+        </Row>
+      )}
+      {hasFigures && hasDates && <Divider />}
+      {hasDates && <DateTimeline milestones={sortBy(statedDates, ['date'])} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md },
+  figure: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,39 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { graphql, type ResultOf } from '../../api/graphql';
+import { Card } from '../../ui/card';
+import { Text } from '../../ui/text';
+import { getImportanceReasonLabel } from './event-labels';
+
+export const ImportanceReasonsFragment = graphql(`
+  fragment ImportanceReasons on Event {
+    importance
+    importanceReasons {
+      code
+      points
+    }
+  }
+`);
+
+export function ImportanceReasons({
+  event,
+}: {
+  event: ResultOf<typeof ImportanceReasonsFragment>;
+}): ReactNode {
+  const { t } = useLingui();
+  const { importance, importanceReasons } = event;
+  const terms = importanceReasons.map(
+    ({ code, points }) => `${t(getImportanceReasonLabel(code))}\u00a0(${points})`,
+  );
+  return (
+    <Card>
+      <Text
+        role="heading"
+        aria-level={2}
+        variant="label"
+        color="muted"
+      >{t`Why importance ${importance}?`}</Text>
+      <Text>{terms.join(' + ')}</Text>
+    </Card>
+  );
+}

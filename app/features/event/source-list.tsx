@@ -1,0 +1,100 @@
+import type { Language } from '@egx/rules/language';
+import { useLingui } from '@lingui/react/macro';
+import { sortBy, uniqBy } from 'es-toolkit';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { graphql, type ResultOf } from '../../api/graphql';
+import { openWebPage } from '../../device/browser';
+import { useLanguage } from '../../i18n/language';
+import { ListCard } from '../../ui/card';
+import { Icon } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
+import { SectionHeading } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { showToast } from '../../ui/toast';
+import { Touchable } from '../../ui/touchable';
+import { useDateFormatter } from '../../ui/use-date-formatter';
+
+export const SourceListFragment = graphql(`
+  fragment SourceList on Event {
+    sources {
+      id
+      reportKey
+      isOfficial
+      lang
+      publisherNameAr
+      publisherNameEn
+      publishedAt
+      title
+      url
+    }
+  }
+`);
+
+type Source = ResultOf<typeof SourceListFragment>['sources'][number];
+
+export function SourceList({ event }: { event: ResultOf<typeof SourceListFragment> }): ReactNode {
+  const { t } = useLingui();
+  const sources = selectReports(event.sources, useLanguage());
+  if (sources.length === 0) return null;
+  return (
+    <>
+      <SectionHeading>{t`Sources`}</SectionHeading>
+      <ListCard>
+        {sources.map((source) => (
+          <SourceRow key={source.id} source={source} />
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
+/** One source per report, in `language` where it has that translation. Official ones first, then the oldest. */
+function selectReports(sources: Source[], language: Language): Source[] {
+  const preferredFirst = sortBy(sources, [(source) => source.lang !== language]);
+  const reports = uniqBy(preferredFirst, (source) => source.reportKey);
+  return sortBy(reports, [(source) => !source.isOfficial, 'publishedAt']);
+}
+
+function SourceRow({ source }: { source: Source }): ReactNode {
+  const { t } = useLingui();
+  const language = useLanguage();
+  const { formatTimestamp } = useDateFormatter();
+  const { url } = source;
+
+  async function openSource(sourceUrl: string): Promise<void> {
+    const isOpened = await openWebPage(sourceUrl);
+    if (!isOpened) showToast({ message: t`The link could not be opened` });
+  }
+
+  const content = (
+    <Row gap="md" style={styles.row}>
+      <Column gap="xxs" grows>
+        <Row gap="sm" wraps>
+          <Text variant="bodyStrong">
+            {language === 'ar' ? source.publisherNameAr : source.publisherNameEn}
+          </Text>
+          <Text variant="caption" color="muted">
+            {formatTimestamp(source.publishedAt)}
+          </Text>
+        </Row>
+        <Text variant="label" color="muted" language={source.lang} numberOfLines={2}>
+          {source.title}
+        </Text>
+      </Column>
+      {url !== null && <Icon source={ExternalLink} size={18} color="brand" isDirectional />}
+    </Row>
+  );
+  if (url === null) return content;
+  return (
+    <Touchable role="link" onPress={() => void openSource(url)}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+});

@@ -1,0 +1,24 @@
+import { graphql, type ResultOf } from '../../api/graphql';
+import { EventCardFragment } from '../event/event-card';
+
+export const FeedQuery = graphql(
+  `
+    query Feed($minImportance: Int!, $companyIds: [ID!], $ownedCompanyIds: [ID!], $after: String) {
+      feed(
+        minImportance: $minImportance
+        companyIds: $companyIds
+        ownedCompanyIds: $ownedCompanyIds
+        after: $after
+      ) {
+        events {
+          day
+          ...EventCard
+        }
+        nextCursor
+      }
+    }
+  `,
+  [EventCardFragment],
+);
+
+export type FeedEvent = ResultOf<typeof FeedQuery>['feed']['events'][number];

@@ -1,0 +1,49 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import type { ResultOf } from '../../api/graphql';
+import { Card, Divider } from '../../ui/card';
+import { CheckMark } from '../../ui/check-mark';
+import { Switch } from '../../ui/switch';
+import { createThemedStyles, SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { CompanyName, formatSymbol, type CompanyNameFragment } from '../company/company-name';
+import { followStock, unfollowStock } from '../watchlist/follow-actions';
+import { updateWatchItem, useWatchItem } from '../watchlist/watchlist-store';
+
+export function StockOption({ company }: { company: ResultOf<typeof CompanyNameFragment> }): ReactNode {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const watchItem = useWatchItem(company.id);
+  const isFollowed = watchItem !== undefined;
+  const symbol = formatSymbol(company.symbol);
+  return (
+    <Card style={[styles.card, isFollowed && styles.followed]}>
+      <Touchable
+        role="checkbox"
+        aria-checked={isFollowed}
+        style={styles.checkbox}
+        onPress={() => (isFollowed ? unfollowStock(company) : followStock(company))}
+      >
+        <CompanyName company={company} />
+        <CheckMark isChecked={isFollowed} />
+      </Touchable>
+      {isFollowed && (
+        <>
+          <Divider />
+          <Switch
+            label={t`I own this stock`}
+            accessibleName={t`I own this stock: ${symbol}`}
+            isOn={watchItem.isOwned}
+            onChange={(isOwned) => updateWatchItem(company.id, { isOwned })}
+          />
+        </>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { gap: 0, paddingVertical: 0 },
+  followed: { borderColor: colors.brand },
+  checkbox: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
+}));

@@ -1,0 +1,111 @@
+import { createCompanySearch } from '@egx/rules/company-search';
+import { useLingui } from '@lingui/react/macro';
+import { orderBy } from 'es-toolkit';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useQuery } from 'urql';
+import { graphql, type ResultOf } from '../../api/graphql';
+import { QueryFallback } from '../../api/query-fallback';
+import { CardList } from '../../ui/card-list';
+import { EmptyState } from '../../ui/empty-state';
+import { SearchField } from '../../ui/text-field';
+import { SPACING } from '../../ui/theme';
+import { CompanyNameFragment } from '../company/company-name';
+import { useWatchlist } from '../watchlist/watchlist-store';
+import { StockOption } from './stock-option';
+
+const CompaniesQuery = graphql(
+  `
+    query Companies {
+      companies {
+        ...CompanyName
+        nameAr
+        nameEn
+        aliases
+        isEgx30
+        isListed
+      }
+    }
+  `,
+  [CompanyNameFragment],
+);
+
+type Company = ResultOf<typeof CompaniesQuery>['companies'][number];
+
+/** A searchable list of companies that edits the watchlist directly. */
+export function StockPicker(): ReactNode {
+  const { t } = useLingui();
+  const [searchText, setSearchText] = useState('');
+  const deferredSearchText = useDeferredValue(searchText);
+  const [result, reexecuteQuery] = useQuery({ query: CompaniesQuery, requestPolicy: 'cache-and-network' });
+  return (
+    <>
+      <View style={styles.searchField}>
+        <SearchField
+          label={t`Search for a stock`}
+          placeholder={t`Company name or symbol`}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </View>
+      {result.data ? (
+        <SearchResults companies={result.data.companies} searchText={deferredSearchText} />
+      ) : (
+        <QueryFallback result={result} onRetry={reexecuteQuery} cardCount={10} lineWidths={['60%', '35%']} />
+      )}
+    </>
+  );
+}
+
+function SearchResults({ companies, searchText }: { companies: Company[]; searchText: string }): ReactNode {
+  const { t } = useLingui();
+  // Read once, so that a row does not move when it is pressed.
+  const [followedIds] = useState(() => new Set(useWatchlist.getState().items.map((item) => item.companyId)));
+  const search = useMemo(
+    () => createCompanySearch(listOptions(companies, followedIds)),
+    [companies, followedIds],
+  );
+  const matches = useMemo(() => search(searchText), [search, searchText]);
+
+  if (matches.length === 0) {
+    return (
+      <EmptyState
+        icon={SearchX}
+        title={t`No matching company`}
+        message={t`Try part of the name, in Arabic or English, or the symbol.`}
+      />
+    );
+  }
+  // The key resets the scroll position for each search.
+  return (
+    <CardList
+      key={searchText}
+      items={matches}
+      getKey={getCompanyId}
+      renderItem={renderOption}
+      estimatedItemHeight={80}
+    />
+  );
+}
+
+/** Followed companies first, then the EGX30. A delisted company appears only while it is followed. */
+function listOptions(companies: Company[], followedIds: Set<string>): Company[] {
+  return orderBy(
+    companies.filter((company) => company.isListed || followedIds.has(company.id)),
+    [(company) => followedIds.has(company.id), 'isEgx30', 'symbol'],
+    ['desc', 'desc', 'asc'],
+  );
+}
+
+function getCompanyId(company: Company): string {
+  return company.id;
+}
+
+function renderOption(company: Company): ReactNode {
+  return <StockOption company={company} />;
+}
+
+const styles = StyleSheet.create({
+  searchField: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+});

@@ -1,0 +1,21 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { Disclaimer } from '../../ui/disclaimer';
+import { TitleHeader } from '../../ui/header';
+import { Screen, ScreenScroll } from '../../ui/screen';
+import { DisplaySection } from './display-section';
+import { FeedSection } from './feed-section';
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useLingui();
+  return (
+    <Screen>
+      <TitleHeader title={t`Settings`} />
+      <ScreenScroll>
+        <FeedSection />
+        <DisplaySection />
+        <Disclaimer />
+      </ScreenScroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export { PickStocksScreen as default } from '../features/pick-stocks/pick-stocks-screen';

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, type IconSource } from './icon';
+import { Row } from './layout';
+import { Text } from './text';
+import { RADIUS, SPACING, useColors } from './theme';
+
+interface CalloutProps {
+  icon: IconSource;
+  text: string;
+  tone?: 'brand' | 'warning';
+}
+
+/** One emphasised line on a tinted background. */
+export function Callout({ icon, text, tone = 'brand' }: CalloutProps): ReactNode {
+  const backgroundColor = useColors()[`${tone}Soft`];
+  return (
+    <Row gap="sm" style={[styles.callout, { backgroundColor }]}>
+      <Icon source={icon} size={16} color={tone} />
+      <Text variant="labelStrong" color={tone}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  callout: { paddingHorizontal: SPACING.md, paddingVertical: 6, borderRadius: RADIUS.sm },
+});

@@ -1,0 +1,78 @@
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import { useCallback, type ReactElement, type ReactNode, type Ref } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { SPACING, useColors } from './theme';
+
+interface CardListProps<Item> {
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  /** Separates items of different shapes, such as headings and cards, for size estimates. */
+  getType?: (item: Item) => string;
+  /** A new function re-renders all visible items, so keep its identity stable. */
+  renderItem: (item: Item) => ReactNode;
+  estimatedItemHeight: number;
+  header?: ReactElement;
+  footer?: ReactElement;
+  isRefreshing?: boolean;
+  onRefresh?: () => void;
+  onEndReached?: () => void;
+  ref?: Ref<LegendListRef>;
+}
+
+/** A virtualised list with the standard gutters and gaps, and optional pull to refresh. */
+export function CardList<Item>({
+  items,
+  getKey,
+  getType,
+  renderItem,
+  estimatedItemHeight,
+  header,
+  footer,
+  isRefreshing = false,
+  onRefresh,
+  onEndReached,
+  ref,
+}: CardListProps<Item>): ReactNode {
+  const colors = useColors();
+  const renderCell = useCallback(
+    ({ item }: { item: Item }) => <View style={styles.cell}>{renderItem(item)}</View>,
+    [renderItem],
+  );
+  return (
+    <LegendList
+      ref={ref}
+      data={items}
+      extraData={renderCell}
+      keyExtractor={getKey}
+      getItemType={getType}
+      renderItem={renderCell}
+      recycleItems={false}
+      estimatedItemSize={estimatedItemHeight}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      style={styles.list}
+      contentContainerStyle={styles.content}
+      refreshControl={
+        onRefresh && (
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={onRefresh}
+            colors={[colors.brand]}
+            tintColor={colors.brand}
+            progressBackgroundColor={colors.card}
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  content: { paddingBottom: SPACING.lg },
+  cell: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+});

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Row } from './layout';
+import { Text } from './text';
+import { createThemedStyles, RADIUS, SPACING } from './theme';
+import { Touchable } from './touchable';
+
+interface ChipProps {
+  label: string;
+  role: 'radio' | 'checkbox';
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function Chip({ label, role, isSelected, onPress }: ChipProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable role={role} aria-checked={isSelected} onPress={onPress}>
+      <View style={[styles.chip, isSelected && styles.selected]}>
+        <Text
+          variant={isSelected ? 'labelStrong' : 'label'}
+          color={isSelected ? 'onBrand' : 'text'}
+          align="center"
+        >
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+export interface ChipGroupProps<Value> {
+  /** The group's accessible name. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** A choice of exactly one option. */
+export function ChipGroup<const Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChipGroupProps<Value>): ReactNode {
+  return (
+    <Row role="radiogroup" aria-label={label} gap="sm" wraps>
+      {options.map((option) => (
+        <Chip
+          key={option.label}
+          role="radio"
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  chip: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 6,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.brand, backgroundColor: colors.brand },
+}));

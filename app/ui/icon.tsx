@@ -1,0 +1,38 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDirection } from '../i18n/language';
+import { useColors, type ColorName } from './theme';
+
+/** The default export of `lucide-react-native/icons/NAME`. The package's index would bundle every icon. */
+export type IconSource = LucideIcon;
+
+interface IconProps {
+  source: IconSource;
+  size?: number;
+  color?: ColorName;
+  fill?: ColorName;
+  /** Mirrors the icon in a right-to-left layout. Set it for icons that point back or forward. */
+  isDirectional?: boolean;
+}
+
+/** A decorative icon. Its control or the text beside it carries the accessible name. */
+export function Icon({
+  source: Glyph,
+  size = 22,
+  color = 'text',
+  fill,
+  isDirectional,
+}: IconProps): ReactNode {
+  const colors = useColors();
+  const isMirrored = useDirection() === 'rtl' && isDirectional;
+  return (
+    <View aria-hidden style={isMirrored && styles.mirrored}>
+      <Glyph size={size} color={colors[color]} fill={fill ? colors[fill] : 'none'} strokeWidth={1.9} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  mirrored: { transform: [{ scaleX: -1 }] },
+});

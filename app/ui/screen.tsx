@@ -1,0 +1,63 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Text } from './text';
+import { createThemedStyles, SPACING } from './theme';
+
+/** The root of every screen. It keeps its content clear of the status bar and the keyboard. */
+export function Screen({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
+  const paddingTop = useSafeAreaInsets().top;
+  return (
+    <KeyboardAvoidingView role="main" behavior="padding" style={[styles.screen, { paddingTop }]}>
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A screen's scrolling body, with the standard gutters and gaps. */
+export function ScreenScroll({ contentContainerStyle, ...props }: ScrollViewProps): ReactNode {
+  const styles = useStyles();
+  const paddingBottom = useSafeAreaInsets().bottom + SPACING.xl;
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}
+      {...props}
+    />
+  );
+}
+
+/** Pins a screen's main action above the home indicator. */
+export function ScreenFooter({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
+  const paddingBottom = useSafeAreaInsets().bottom + SPACING.md;
+  return <View style={[styles.footer, { paddingBottom }]}>{children}</View>;
+}
+
+export function SectionHeading({ children }: PropsWithChildren): ReactNode {
+  return (
+    <Text
+      role="heading"
+      aria-level={2}
+      variant="labelStrong"
+      color="muted"
+      style={useStyles().sectionHeading}
+    >
+      {children}
+    </Text>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  footer: {
+    gap: SPACING.sm,
+    paddingTop: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  sectionHeading: { paddingTop: SPACING.sm },
+}));
