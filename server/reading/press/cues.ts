@@ -1,4 +1,4 @@
-import { tokenizeText } from '@egx/rules/folding';
+import { foldText, tokenizeText } from '@egx/rules/folding';
 import { compileVocabulary, type PhraseMatch } from '@egx/rules/phrases';
 import { CORPORATE_ACTION_VOCABULARY } from './vocabulary/corporate-actions';
 import { MARKET_VOCABULARY } from './vocabulary/market';
@@ -28,6 +28,7 @@ export type Cue = KeyOfUnion<(typeof VOCABULARIES)[number]>;
 
 /** A headline or a lead, with the cues found in it. */
 export interface Passage {
+  /** Folded, with its punctuation. */
   text: string;
   tokens: readonly string[];
   /** The first match of each cue. */
@@ -53,7 +54,7 @@ export interface CuePattern {
 
 const OPENING_TOKEN_COUNT = 16;
 /** لـ«البورصة» credits the newspaper of that name and does not refer to the exchange. */
-const NEWSPAPER_CREDIT = /لـ? ?["«“”]البورص[ةه]["»“”]/g;
+const NEWSPAPER_CREDIT = /(?<!\p{L})ل ?["«»“”]البورصه["«»“”]/gu;
 const MATCHERS = VOCABULARIES.map((vocabulary) => compileVocabulary<Cue>(vocabulary));
 
 function replaceNumber(token: string): string {
@@ -62,7 +63,7 @@ function replaceNumber(token: string): string {
 }
 
 function readPassage(source: string): Passage {
-  const text = source.replace(NEWSPAPER_CREDIT, '');
+  const text = foldText(source).replace(NEWSPAPER_CREDIT, '');
   const tokens = tokenizeText(text).map(replaceNumber);
   const cues = new Map<Cue, PhraseMatch<Cue>>();
   for (const match of MATCHERS.flatMap((matcher) => matcher.findLongest(tokens))) {

@@ -1,5 +1,5 @@
 import type { Stage, Topic } from '@egx/rules/events';
-import { findCueIndex, hasAnyCue, type Article, type Cue, type Passage } from './cues';
+import { findCueIndex, hasAnyCue, matchesPattern, type Article, type Cue, type Passage } from './cues';
 
 type StatedStage = Exclude<Stage, 'unstated'>;
 
@@ -31,6 +31,15 @@ function classifyApproval(passage: Passage, topic: Topic): Stage {
   return hasAnyCue(passage, APPROVERS) ? 'approved' : 'unstated';
 }
 
+/** True for "the assembly approves the proposal", where the assembly is the subject. */
+function isAssemblyResolution(passage: Passage): boolean {
+  return matchesPattern(passage, {
+    cue: 'assembly',
+    withAny: ['assemblyResolution'],
+    notAfter: ['assemblyResolution'],
+  });
+}
+
 function findStage(passage: Passage, topic: Topic): Stage {
   const stages = (STAGES_BY_TOPIC[topic] ?? []).filter((stage) => passage.cues.has(stage));
   if (stages.includes('denial')) return 'denial';
@@ -38,6 +47,7 @@ function findStage(passage: Passage, topic: Topic): Stage {
   const [first = 'unstated', second] = stages.sort(
     (left, right) => findCueIndex(passage, [left]) - findCueIndex(passage, [right]),
   );
+  if (first === 'proposed' && isAssemblyResolution(passage)) return 'approved';
   if (first !== 'approved') return first;
   // An approval takes the stage of what was approved: "تقرر تأجيل", "توافق على دراسة".
   if (second === 'cancelled' || second === 'postponed' || second === 'intended') return second;

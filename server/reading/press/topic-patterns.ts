@@ -50,8 +50,20 @@ export const COMPANY_PATTERNS: readonly TopicPattern[] = [
     withAny: ['trade'],
     without: ['marketShare', 'treasuryShares', 'ipo', 'localOffering', 'profit'],
   },
-  { topic: 'results', cue: 'profit', withAny: ['period', 'change', 'report'], notAfter: ['guidance'] },
-  { topic: 'results', cue: 'revenue', withAny: ['period', 'report'], notAfter: ['guidance'] },
+  {
+    topic: 'results',
+    cue: 'profit',
+    withAny: ['period', 'change', 'report'],
+    without: ['futurePeriod'],
+    notAfter: ['guidance'],
+  },
+  {
+    topic: 'results',
+    cue: 'revenue',
+    withAny: ['period', 'report'],
+    without: ['futurePeriod'],
+    notAfter: ['guidance'],
+  },
   { topic: 'results', cue: 'statedFigure', without: ['projectedFigure'], notAfter: ['guidance'] },
   { topic: 'results', cue: 'earns', notAfter: ['share'] },
   {

@@ -113,6 +113,7 @@ export const CORPORATE_ACTION_VOCABULARY = {
     'طرح|قيد|إدراج حصص-من|حصص-في|أسهم| NUM| شركات|بنوك|شركتين',
     'طرح|قيد|إدراج NUM شركة',
     'ضوابط|قواعد|شروط|مهلة القيد|الطرح المؤقت|العام|',
+    'حوافز|تشجيع',
     'ipos|listings|privatization|privatisation',
     'ipo|offering|offerings|divestment program|programme|pipeline|activity|market',
   ],
@@ -143,8 +144,10 @@ export const CORPORATE_ACTION_VOCABULARY = {
     'قيد الدراسة|التنفيذ|الإنشاء|التطوير',
     'كوبون|كوبونات خصم|شراء|مشتريات',
     'طرح|تطرح|يطرح|بيع|تبيع NUM من وحدات|أراضي|مشروع|إنتاج',
+    'طرح|تطرح|يطرح|قيد صندوق|صندوقا|صناديق|تطبيق|تطبيقا|منصة|خدمة|منتجا|مشروع|مشروعا|وحدات',
     'capital raise|increase proceeds',
     'acquire|acquires land|plot|license|licence',
     'dividend|dividends to employee|employees',
+    'ceo|chairman|cfo exits',
   ],
 } as const;

@@ -10,6 +10,7 @@ export const MARKET_VOCABULARY = {
     'الثلاثيني|السبعيني|مؤشر-الشريعة',
     'الأسهم القيادية|الصغيرة|المتوسطة',
     'إيجي|إي-جي إكس| NUM',
+    'في|ضمن مؤشر|مؤشرات egx|إيجي|البورصة',
     'main|benchmark index',
   ],
   marketStructure: [
@@ -55,6 +56,7 @@ export const MARKET_VOCABULARY = {
     'سحب|يسحب|فائض سيولة',
     'السيولة-المحلية|المعروض-النقدي|الاحتياطي-الإلزامي|السوق-المفتوحة|الإنتربنك|تعويم',
     'تحرير|مرونة سعر الصرف',
+    'الأموال الساخنة',
     'inflation|unemployment|pmi|gdp|remittances|devaluation|money-supply|economic-growth',
     'foreign|fx|international|currency reserves',
     'net foreign assets',
@@ -64,12 +66,14 @@ export const MARKET_VOCABULARY = {
     'monetary policy|easing|tightening',
     'egyptian|egypt-s|egypt economy|growth',
     'flexible regime|exchange-rate',
+    'hot money',
   ],
   /** Market news only when the headline names Egypt: these mostly report on other countries. */
   international: [
     'صندوق-النقد|النقد-الدولي|موديز|فيتش|ستاندرد|ستاندرد-آند-بورز|إس-آند-بي|فوتسي|مورجان-ستانلي',
     'تصنيف مصر|ائتماني|سيادي',
     'استثمار|استثمارات أجنبي|أجنبية|الأجانب',
+    'الشريحة الأولى|الثانية|الثالثة|الأخيرة من قرض|تمويل|حزمة',
     'imf|moody|fitch|s-p|msci|ftse|credit-rating|sovereign-rating|fdi|eu-tranche|cds',
   ],
   programReview: [

@@ -25,7 +25,7 @@ function listCountryNames(): string[] {
 
 export const PLACE_VOCABULARY = {
   egypt: [
-    'مصر|مصري|مصرية|مصريين|مصريون|جنيه|مدبولي|السيسي|كجوك|القاهرة|الإسكندرية|الرقابة-المالية',
+    'مصر|مصري|مصرية|مصريين|مصريون|جنيه|جنيها|جنيهات|مدبولي|السيسي|كجوك|القاهرة|الإسكندرية|الرقابة-المالية',
     'egypt|egyptian|egp|egx|cbe|fra|capmas|madbouly|misr|cairo|caire|alexandria',
   ],
   government: [
@@ -44,6 +44,7 @@ export const PLACE_VOCABULARY = {
     'us|u-s|uk|uae|ksa|gcc|gulf|saudi|emirati|qatari|kuwaiti|dubai|abu-dhabi|riyadh|london|new-york|hong-kong',
     'america|american|britain|british|england|europe|european|euro-zone|asia|asian|africa|global|world',
     'chinese|japanese|indian|turkey|turkish|russian|german|french|swiss|korean|nigerian|emerging-markets',
+    'dow|nikkei|dax|stoxx|sensex',
     'fed|federal-reserve|ecb|boe|boj|rbi|wall-street|nasdaq|nyse|tadawul|dfm|adx|trump|opec|aramco|sar|aed',
   ],
   unrelated: ['world bank', 's-p global'],

@@ -1,0 +1,54 @@
+import { describe, expect, it } from 'vitest';
+import { classifyWithoutCompany } from './classify';
+
+describe('interest rate news', () => {
+  it.each([
+    'عاجل: البنك المركزي يرفع الفائدة 150 نقطة أساس',
+    'للمرة السابعة.. «المركزي» يُبقي على أسعار الفائدة دون تغيير',
+    'خلافًا للتوقعات.. المركزي المصري يرفع الفائدة',
+    'لجنة السياسة النقدية بالبنك المركزي تقرر الإبقاء على سعري عائد الإيداع والإقراض',
+    'مصر تخفض أسعار الفائدة نصف نقطة',
+    'البنك المركزي: تثبيت أسعار الفائدة عند 17% للإيداع',
+    'المركزي يثبت الفائدة ويتوقع تراجع التضخم العام المقبل',
+    'المركزي يثبت الفائدة وسط اضطراب الأسواق العالمية',
+    'على خطى الفيدرالي.. المركزي المصري يخفض الفائدة',
+    'CBE cuts rates by 100 bps as inflation rate cools',
+    "Egypt's central bank keeps key rates on hold",
+  ])('is rate for the decision "%s"', (title) => {
+    expect(classifyWithoutCompany(title)).toEqual({ topic: 'rate', stage: 'unstated' });
+  });
+
+  it.each([
+    ['a question', 'المركزي يخفض الفائدة اليوم؟'],
+    ["a speaker's forecast", 'دلتا كابيتال: المركزي يخفض الفائدة 1% في ديسمبر'],
+    ['a preview', 'المركزي يحسم أسعار الفائدة مساء الخميس'],
+    ['a possibility', 'المركزي قد يرفع الفائدة'],
+    ['a comment', 'بعد قرار المركزي خفض الفائدة.. ما القطاعات المستفيدة'],
+    ['a raised forecast', 'المركزي يرفع توقعاته للتضخم بعد تثبيت الفائدة'],
+    ["a year's total", 'المركزي المصري يخفض الفائدة 6% خلال 2028'],
+    ['a poll', 'CBE expected to hold rates on Thursday'],
+  ])('is market for %s', (_description, title) => {
+    expect(classifyWithoutCompany(title).topic).toBe('market');
+  });
+
+  it.each([
+    'المركزي الهندي يبقي الفائدة دون تغيير',
+    'المركزي الأوزبكي يخفض الفائدة',
+    'البنك المركزي في تركيا يرفع الفائدة',
+    'بنك كازاخستان المركزي يرفع الفائدة',
+    'الفيدرالي يخفض الفائدة ربع نقطة',
+    'Czech central bank holds interest rates',
+    'بنك مصر يخفض الفائدة على الشهادات',
+  ])('is off_topic for the other bank in "%s"', (title) => {
+    expect(classifyWithoutCompany(title).topic).toBe('off_topic');
+  });
+
+  it('is not rate when a foreign decision mentions Egypt', () => {
+    expect(classifyWithoutCompany('المركزي التركي يرفع الفائدة وينافس مصر').topic).not.toBe('rate');
+  });
+
+  it('is off_topic when only the lead names the foreign bank', () => {
+    const lead = 'قرر البنك المركزي الروسي خفض الفائدة.';
+    expect(classifyWithoutCompany('المركزي يخفض الفائدة', lead).topic).toBe('off_topic');
+  });
+});

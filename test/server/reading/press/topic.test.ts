@@ -1,0 +1,155 @@
+import { describe, expect, it } from 'vitest';
+import { classifyWithCompany, classifyWithoutCompany } from './classify';
+
+describe('the topic of an item about a listed company', () => {
+  it.each([
+    ['results', 'الشركة تتحول للخسارة في الربع الأول'],
+    ['results', 'أرباح الشركة تنكمش 8%'],
+    ['results', 'تراجع مبيعات الشركة 12%'],
+    ['results', 'الشركة تتجاوز التوقعات وتحقق أرباحًا قياسية'],
+    ['results', 'رغم تراجع أسعار الأسمنت.. إيرادات الشركة ترتفع 10%'],
+    ['results', 'ودائع البنك تقفز إلى 90 مليار جنيه بنهاية سبتمبر'],
+    ['results', 'Acme swings to the red in 1H'],
+    ['dividend', 'الشركة توصي بتوزيع 50 قرشًا'],
+    ['dividend', 'عمومية الشركة تعتمد توزيع أرباح نقدية'],
+    ['dividend', 'الشركة تصرف القسط الثاني من الأرباح'],
+    ['dividend', 'Acme to disburse EGP 2 per share'],
+    ['capital', 'الشركة توزع أرباحًا في صورة أسهم مجانية'],
+    ['capital', 'الشركة ترفع رأسمالها المصدر إلى مليار جنيه'],
+    ['capital', 'الشركة تدعو قدامى المساهمين للاكتتاب'],
+    ['capital', 'Acme announces a five-for-one stock split'],
+    ['deal', 'الشركة تتلقى عرض استحواذ من مستثمر إماراتي'],
+    ['deal', 'صندوق سيادي يقلص ملكيته في الشركة'],
+    ['deal', 'تعيين مستشار لتحديد القيمة العادلة لسهم الشركة بعد عرض الشراء'],
+    ['deal', 'Acme to buy 60% of Delta'],
+    ['halt', 'البورصة توقف التداول على سهم الشركة'],
+    ['halt', 'Acme to delist voluntarily'],
+    ['assembly', 'الشركة تدعو لعمومية غير عادية للموافقة على زيادة رأس المال'],
+    ['assembly', 'عمومية الشركة 20 أبريل لاعتماد القوائم المالية'],
+    ['assembly', 'Acme calls EGM on merger'],
+    ['debt', 'الشركة تصرف الكوبون الخامس لحملة السندات'],
+  ])('is %s for "%s"', (topic, title) => {
+    expect(classifyWithCompany(title).topic).toBe(topic);
+  });
+
+  it.each([
+    ['a profit target', 'الشركة تستهدف أرباحًا 500 مليون جنيه في 2027'],
+    ['a profit outlook', 'خفض الفائدة يدعم أرباح الشركة العام المقبل'],
+    ['a sales target', 'Acme launches a project with EGP 10 bn in targeted sales in 2027'],
+    ['the date of results', 'الشركة تعلن نتائج أعمالها يوم 12 مايو'],
+    ['a share price gain', 'سهم الشركة يربح 5% في جلسة اليوم'],
+    ['a price-limit pause', 'إيقاف سهم الشركة 10 دقائق بعد صعوده 10%'],
+    ['a share buyback', 'الشركة تشتري 2 مليون سهم خزينة'],
+    ['market share', 'الشركة تستحوذ على 30% من سوق الألبان'],
+    ["a new subsidiary's capital", 'الشركة تؤسس شركة برأسمال 50 مليون جنيه'],
+    ['a sale of homes', 'الشركة تطرح 20% من وحدات مشروعها الجديد'],
+    ['an index inclusion', 'إدراج الشركة في مؤشر EGX30'],
+    ['a foreign IPO mandate', 'Acme advises on a Tadawul IPO'],
+    ['a distribution contract', 'Acme inks distribution deal'],
+  ])('is company for %s', (_description, title) => {
+    expect(classifyWithCompany(title).topic).toBe('company');
+  });
+
+  it.each([
+    'سعر الدولار في البنك صباح الأحد',
+    'أرباح 100 ألف جنيه في شهادة البنك تصل إلى 1500 جنيه شهريًا',
+    'فريق الشركة يتعادل في مباراة الافتتاح',
+  ])('is off_topic for the consumer item "%s"', (title) => {
+    expect(classifyWithCompany(title).topic).toBe('off_topic');
+  });
+
+  it('is the first of two topics in a headline', () => {
+    expect(classifyWithCompany('Acme profit up 9%; dividend proposed').topic).toBe('results');
+    expect(classifyWithCompany('Acme proposes dividend as profit rises 9%').topic).toBe('dividend');
+  });
+
+  it('comes from the lead when the headline is vague', () => {
+    const lead = 'أعلنت الشركة صرف كوبون نقدي بواقع جنيهين.';
+    expect(classifyWithCompany('خبر سار من الشركة', lead).topic).toBe('dividend');
+  });
+});
+
+describe('the topic of an item about no listed company', () => {
+  it.each([
+    'الحكومة تعتزم طرح بنك الدلتا في الربع الثاني',
+    '«دلتا» تدرس الإدراج في بورصة مصر',
+    'تغطية الطرح العام لـ«دلتا» 12 مرة',
+    'تحديد سعر طرح «دلتا» عند 3 جنيهات للسهم',
+    'Delta to list 47% on EGX',
+  ])('is ipo for "%s"', (title) => {
+    expect(classifyWithoutCompany(title).topic).toBe('ipo');
+  });
+
+  it.each([
+    'البورصة تربح 30 مليار جنيه في أسبوع',
+    'البورصة تتراجع بضغط من الرسوم الجمركية الأمريكية',
+    'الرقابة المالية تعدل قواعد القيد والشطب',
+    'الحكومة تستهدف طرح 10 شركات في البورصة',
+    'الذهب يدعم ارتفاع احتياطي النقد الأجنبي في مصر',
+    'موديز ترفع تصنيف مصر الائتماني مع نظرة مستقبلية إيجابية',
+    'صندوق النقد يرجئ المراجعة الخامسة',
+    'Core inflation eases for a third month',
+    'EGX30 falls on foreign selling pressure',
+  ])('is market for "%s"', (title) => {
+    expect(classifyWithoutCompany(title).topic).toBe('market');
+  });
+
+  it.each(['المركزي يبيع أذون خزانة لأجل 6 أشهر', 'Egypt prices a five-year eurobond'])(
+    'is debt for "%s"',
+    (title) => {
+      expect(classifyWithoutCompany(title).topic).toBe('debt');
+    },
+  );
+
+  it.each([
+    'أرباح «دلتا» تتراجع 20% في الربع الأول',
+    'شركة سعودية تعتزم طرح 30% من أسهمها',
+    'Globex files for IPO',
+    'سوق الأسهم السعودية تتراجع',
+    'التضخم في المجر يتباطأ',
+    'موديز تخفض تصنيف فرنسا',
+    'وزير الإسكان: طرح 5 آلاف وحدة',
+    'رئيس الشعبة لـ«البورصة»: وفرة في محصول البصل',
+  ])('is off_topic for "%s"', (title) => {
+    expect(classifyWithoutCompany(title).topic).toBe('off_topic');
+  });
+
+  it('is off_topic when only the lead names another country', () => {
+    const lead = 'أظهرت بيانات رسمية في ألمانيا تباطؤ الأسعار.';
+    expect(classifyWithoutCompany('التضخم يتباطأ للشهر الثالث', lead).topic).toBe('off_topic');
+  });
+});
+
+describe('tips', () => {
+  it.each([
+    'بنك استثمار يوصي بالاحتفاظ بأسهم الشركة',
+    'سهم الشركة يستهدف 12 جنيهًا',
+    '«دلتا» تحدد 40 جنيهًا قيمة عادلة للشركة',
+    'هل حان وقت شراء سهم الشركة؟',
+    'أرباح الشركة تقفز 30% ورفع السعر المستهدف',
+    'Delta upgrades Acme to buy',
+    'Acme shares could double, says broker',
+    'Acme stock slips below its support zone',
+  ])('detects the share tip "%s"', (title) => {
+    expect(classifyWithCompany(title).topic).toBe('tip');
+  });
+
+  it.each([
+    'توقعات بصعود البورصة إلى 60 ألف نقطة',
+    '5 أسهم يرشحها الخبراء للشراء',
+    'ماذا ينتظر البورصة المصرية الأسبوع المقبل؟',
+    'EGX30 seen reaching 60,000 by year-end',
+  ])('detects the market tip "%s"', (title) => {
+    expect(classifyWithoutCompany(title).topic).toBe('tip');
+  });
+
+  it('detects a recommendation in the lead of a results headline', () => {
+    const lead = 'جددت وحدة البحوث توصيتها بشراء السهم.';
+    expect(classifyWithCompany('أرباح الشركة تقفز 30%', lead).topic).toBe('tip');
+  });
+
+  it('ignores fair value accounting in the lead of a results headline', () => {
+    const lead = 'جاء النمو من فروق القيمة العادلة للاستثمارات.';
+    expect(classifyWithCompany('أرباح الشركة تقفز 30%', lead).topic).toBe('results');
+  });
+});
