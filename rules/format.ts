@@ -95,8 +95,11 @@ export function formatAmount(
   if (!scale) return formatMoney(Math.round(amount * 100) / 100, currency, language, grammaticalCase);
   const digits = formatNumber(amount / scale.factor);
   if (language === 'en') return `${currency} ${digits} ${scale.en}`;
-  const scaleWord = getArabicPluralCategory(digits) === 'few' ? scale.arPlural : scale.ar;
-  return `${digits} ${scaleWord} ${CURRENCY_NOUNS[currency]?.singular ?? currency}`;
+  const currencyName = CURRENCY_NOUNS[currency]?.singular ?? currency;
+  if (digits === '1') return `${scale.ar} ${currencyName}`;
+  // A dual loses its final ن before the noun that it counts.
+  if (digits === '2') return `${scale.ar}${grammaticalCase === 'nominative' ? 'ا' : 'ي'} ${currencyName}`;
+  return `${digits} ${getArabicPluralCategory(digits) === 'few' ? scale.arPlural : scale.ar} ${currencyName}`;
 }
 
 function attachCurrency(

@@ -47,7 +47,8 @@ export function mergeResultsFacts(candidates: ResultsFacts[], preference: FactPr
   const consolidated = mergeBasis('consolidated');
   if (!consolidated) return mergeFacts(statements, preference);
   const standalone = mergeBasis('standalone');
-  return standalone ? { ...consolidated, standalone } : consolidated;
+  const isSamePeriod = areCompatible(consolidated.period, standalone?.period);
+  return standalone && isSamePeriod ? { ...consolidated, standalone } : consolidated;
 }
 
 function listMainFigures(facts: object): number[] {

@@ -14,11 +14,13 @@ export function mergeReadings(items: StoredItem[]): Reading {
   const readings = selectAuthoritativeItems(items)
     .map((item) => item.reading)
     .toReversed();
-  const leadReading = maxBy(readings, getTopicRank);
+  const leadReading = maxBy(readings, getSpecificity);
   if (!leadReading) throw new Error('mergeReadings requires at least one item');
 
   const { topic } = leadReading;
-  const topicReadings = readings.filter((reading) => reading.topic === topic);
+  const topicReadings = readings.filter(
+    (reading) => reading.topic === topic && getSpecificity(reading) === getSpecificity(leadReading),
+  );
   const candidates = topicReadings.map((reading): object => reading.facts);
   const preference = items.some(isOfficialItem) ? 'recency' : 'precision';
   const facts = (topic === 'results' ? mergeResultsFacts : mergeFacts)(candidates, preference);
@@ -31,8 +33,9 @@ export function mergeReadings(items: StoredItem[]): Reading {
   };
 }
 
-/** One language of a filing may state the news while the other only names an attachment. */
-function getTopicRank({ topic }: Reading): number {
+/** One language of a filing may state the news while the other is vaguer or only names an attachment. */
+function getSpecificity({ topic, facts }: Reading): number {
+  if (topic === 'deal' && facts.action === 'tender_offer') return 3;
   if (isMaterialTopic(topic)) return 2;
   return topic === 'routine' ? 0 : 1;
 }

@@ -7,6 +7,8 @@ import type { EventInputs, StoredItem } from './event';
 
 /** A distressed company can truly lose more than its market value. */
 const MAX_LOSS_TO_MARKET_VALUE = 10;
+/** Lower bounds, far below the market rates, so that the checks need no exchange-rate feed. */
+const MIN_POUND_RATES: Partial<Record<string, number>> = { USD: 25, EUR: 25 };
 
 /** Returns the reading of `item` without its figures if they are implausible, and null if they are plausible. */
 export function redactImplausibleFigures(item: StoredItem, inputs: EventInputs): Reading | null {
@@ -22,25 +24,29 @@ export function redactImplausibleFigures(item: StoredItem, inputs: EventInputs):
   return null;
 }
 
-/** Every other reporting currency is worth more than the pound, so exceeding a pound amount needs no rate. */
-function isComparableWithQuote(currency: string | undefined, quote: Quote): boolean {
-  return currency === quote.currency || quote.currency === 'EGP';
+/** Returns a lower bound for one unit of `currency` in the quote's currency, or 0 when none is known. */
+function getMinRate(currency: string | undefined, quote: Quote): number {
+  if (currency === quote.currency) return 1;
+  return quote.currency === 'EGP' ? (MIN_POUND_RATES[currency ?? ''] ?? 0) : 0;
 }
 
 function exceedsSharePrice({ perShare = 0, currency }: DividendFacts, quote: Quote | undefined): boolean {
-  return !!quote?.last && isComparableWithQuote(currency, quote) && perShare > quote.last;
+  return !!quote?.last && perShare * getMinRate(currency, quote) > quote.last;
 }
 
 function exceedsMarketValue({ netProfit = 0, currency }: ResultsFigures, quote: Quote | undefined): boolean {
-  if (!quote?.marketValue || !isComparableWithQuote(currency, quote)) return false;
-  return netProfit > quote.marketValue || -netProfit > quote.marketValue * MAX_LOSS_TO_MARKET_VALUE;
+  if (!quote?.marketValue) return false;
+  const profit = netProfit * getMinRate(currency, quote);
+  return profit > quote.marketValue || -profit > quote.marketValue * MAX_LOSS_TO_MARKET_VALUE;
 }
 
 /**
- * True when more of the company's results filings use another currency. The trading currency only breaks a
- * tie, since some companies trade in pounds and report in dollars.
+ * True when more of the company's results filings use another currency. Some companies trade in pounds and
+ * report in dollars, so the trading currency decides only a tie, or a lone filing with no market value to check.
  */
-function hasOddCurrency(item: StoredItem, { items, companies, priorFilingCurrencies }: EventInputs): boolean {
+function hasOddCurrency(item: StoredItem, inputs: EventInputs): boolean {
+  const { items, companies, quotes, priorFilingCurrencies } = inputs;
+  const [companyId = ''] = item.reading.companyIds;
   const currency = getFilingCurrency(item);
   if (!currency) return false;
   const filings = uniqBy(items, (other) => `${other.sourceId}:${getFilingCurrency(other)}`);
@@ -50,8 +56,9 @@ function hasOddCurrency(item: StoredItem, { items, companies, priorFilingCurrenc
   ];
   const { [currency]: ownCount = 0, ...otherCounts } = countBy(currencies, (code) => code);
   const largestOtherCount = Math.max(0, ...Object.values(otherCounts));
-  if (largestOtherCount !== ownCount) return largestOtherCount > ownCount;
-  return currency !== companies.find((company) => company.id === item.reading.companyIds[0])?.currency;
+  const isUnverifiable = currencies.length === 1 && currency !== 'EGP' && !quotes.get(companyId)?.marketValue;
+  if (largestOtherCount !== ownCount && !isUnverifiable) return largestOtherCount > ownCount;
+  return currency !== companies.find((company) => company.id === companyId)?.currency;
 }
 
 function getFilingCurrency(item: StoredItem): string | undefined {

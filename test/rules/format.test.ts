@@ -46,7 +46,8 @@ describe('formatAmount', () => {
   it.each([
     [4_200_000_000, '4.2 مليار جنيه', 'EGP 4.2 billion'],
     [5_000_400, '5 ملايين جنيه', 'EGP 5 million'],
-    [999_999_999, '1 مليار جنيه', 'EGP 1 billion'],
+    [999_999_999, 'مليار جنيه', 'EGP 1 billion'],
+    [2_000_000_000, 'ملياري جنيه', 'EGP 2 billion'],
     [146_884, '146,884 جنيهًا', 'EGP 146,884'],
   ])('formats %d', (amount, expectedArabic, expectedEnglish) => {
     expect(formatAmount(amount, 'EGP', 'ar')).toBe(expectedArabic);

@@ -58,8 +58,11 @@ export function composeAssemblyWording(
   const { name, meaning } = TYPES[facts.type ?? 'unstated'];
   const [company] = companies;
   const why = [meaning];
-  if (company && isWithdrawn(reading.stage))
-    return { title: composeStageTitle(company, reading.stage, name), why };
+  if (company && isWithdrawn(reading.stage)) {
+    const newDate =
+      reading.stage === 'postponed' && fillTemplate(describeDate(facts.date), 'إلى {}', 'to {}');
+    return { title: joinPhrases([composeStageTitle(company, reading.stage, name), newDate]), why };
+  }
   if (!company || !facts.date) return { why };
 
   const predicate = joinPhrases([

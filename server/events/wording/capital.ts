@@ -78,10 +78,18 @@ function describeAction(facts: CapitalFacts): Localized | null {
   if (!capital && !price && !facts.shareRatio && !describeDates(facts).some(Boolean)) return null;
   switch (facts.action) {
     case 'bonus':
+      if (capital && !facts.shareRatio)
+        return fillTemplate(
+          capital,
+          'زيادة رأس المال إلى {} بأسهم مجانية',
+          'bonus issue raising capital to {}',
+        );
       return joinPhrases([{ ar: 'توزيع أسهم مجانية', en: 'bonus issue' }, describeRatio(facts.shareRatio)]);
     case 'rights':
       return joinPhrases([
-        { ar: 'زيادة رأس المال باكتتاب لقدامى المساهمين', en: 'rights issue' },
+        { ar: 'زيادة رأس المال', en: 'rights issue' },
+        fillTemplate(!price && capital, 'إلى {}', 'raising capital to {}'),
+        { ar: 'باكتتاب لقدامى المساهمين', en: '' },
         fillTemplate(price, 'بسعر {} للسهم', 'at {} a share'),
       ]);
     case 'split':

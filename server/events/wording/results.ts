@@ -25,6 +25,7 @@ import {
 import { explainResults } from './results-explanation';
 import { isWithdrawn } from './stage';
 
+const WHOLE_PERCENT_THRESHOLD = 20;
 const BASIS_NAMES = {
   consolidated: { ar: 'المجمعة', en: 'consolidated' },
   standalone: { ar: 'المستقلة', en: 'standalone' },
@@ -75,16 +76,23 @@ function composeTitle(figures: ResultsFigures, company: Company): Localized | nu
   }
 
   const name = joinPhrases([getCompanyName(company), basis && BASIS_NAMES[basis]]);
-  const movement =
-    change?.percent === undefined
-      ? [{ ar: 'تبلغ', en: 'is' }]
-      : [CHANGE_VERBS[change.kind], describeChangePercent(change), { ar: 'إلى', en: 'to' }];
   return joinPhrases([
     netProfit < 0 ? fillTemplate(name, 'خسائر {}', '{} loss') : fillTemplate(name, 'أرباح {}', '{} profit'),
-    ...movement,
+    describeMovement(figures),
     amount,
     duration,
   ]);
+}
+
+function describeMovement(figures: ResultsFigures): Localized {
+  const { netProfit = 0, direction } = figures;
+  const change = getProfitChange(figures);
+  const preposition = { ar: 'إلى', en: 'to' };
+  if (change?.percent !== undefined)
+    return joinPhrases([CHANGE_VERBS[change.kind], describeChangePercent(change, figures), preposition]);
+  if (netProfit > 0 && (direction === 'up' || direction === 'down'))
+    return joinPhrases([CHANGE_VERBS[direction === 'up' ? 'profit_rose' : 'profit_fell'], preposition]);
+  return { ar: 'تبلغ', en: 'is' };
 }
 
 function composeTitleWithoutFigures({ basis, period }: ResultsFigures, company: Company): Localized {
@@ -96,11 +104,14 @@ function composeTitleWithoutFigures({ basis, period }: ResultsFigures, company: 
   return composeCompanyClause(company, predicate);
 }
 
-function describeChangePercent({ kind, percent = 0 }: ProfitChange): OptionalPhrase {
+function describeChangePercent(
+  { kind, percent = 0 }: ProfitChange,
+  { statedChangePercent }: ResultsFigures,
+): OptionalPhrase {
   // A fall that rounds to 100% would say that nothing is left.
   const isFall = kind === 'profit_fell' || kind === 'loss_narrowed';
   if (isFall && Math.round(percent) >= 100) return null;
-  return describePercent(percent, percent < 20 ? 1 : 0);
+  return describePercent(percent, statedChangePercent || percent < WHOLE_PERCENT_THRESHOLD ? 1 : 0);
 }
 
 function describeDuration(period: Period | undefined): Localized | null {

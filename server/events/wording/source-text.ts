@@ -3,6 +3,7 @@ import { tokenizeText } from '@egx/rules/folding';
 import type { Language, Localized } from '@egx/rules/language';
 import { sanitizeLine, truncateText } from '@egx/rules/sanitize';
 import { sortBy } from 'es-toolkit';
+import { parseFiling } from '../../reading/filings/filing';
 import { isOfficialItem } from '../../sources/source-item';
 import type { EventSubject, StoredItem } from '../event';
 import { selectAuthoritativeItems } from '../sourcing';
@@ -11,10 +12,7 @@ import { localize } from './phrases';
 
 const MAX_SUMMARY_LENGTH = 700;
 const PARENTHESIZED_TEXT = /\({1,2}[^()]{1,60}\){0,2}/g;
-const SECURITY_CODES = /^\(+ ?(?:[A-Z0-9]{2,20}(?:[.=]CA|CV)\b[ ,.-]{0,3})+\)*/;
-const CONTENT_LABEL = /^(?:Content|مضمون ال[اإ]علان) ?:/im;
-const HEADER_FIELD = /^(?:Company|Issuer|ISIN|Symbols|Reuters|اسم ال|كود )[^:]{0,20}:/i;
-const ATTACHMENT_LINE = /\([\d,.]{1,12} ?[KM]B\)$/i;
+const SECURITY_CODES = /^\(+ ?(?:(?:\w{2,20}[.=]CA|EG[BT][A-Z0-9]{8,12})\b[ ,.-]{0,3})+\)*/;
 
 /** Returns the earliest title in each language, preferring one without advice. */
 export function selectSourceTitle(subject: EventSubject): Localized<string | null> {
@@ -33,7 +31,7 @@ export function selectSourceSummary(
 ): Localized<string | null> {
   return localize((language) => {
     const summary = listCandidates(subject, language)
-      .map((item) => (isOfficialItem(item) ? extractFilingContent(item.body) : extractLead(item)))
+      .map((item) => (isOfficialItem(item) ? extractFilingContent(item) : extractLead(item)))
       .map((text) => truncateText(text, MAX_SUMMARY_LENGTH))
       .find((text) => text && text !== title[language] && !containsAdvice(text, 'source'));
     return [summary, quotePressHeadline(subject, language)].filter(Boolean).join('\n') || null;
@@ -59,13 +57,8 @@ function removeSecurityCodes(text: string): string {
   return sanitizeLine(text.replace(PARENTHESIZED_TEXT, (match) => match.replace(SECURITY_CODES, ' ')));
 }
 
-function extractFilingContent(body: string): string {
-  const [header = '', content] = body.split(CONTENT_LABEL);
-  return (content ?? header)
-    .split('\n')
-    .map(removeSecurityCodes)
-    .filter((line) => line && !HEADER_FIELD.test(line) && !ATTACHMENT_LINE.test(line))
-    .join('\n');
+function extractFilingContent(item: StoredItem): string {
+  return parseFiling(item).content.split('\n').map(removeSecurityCodes).filter(Boolean).join('\n');
 }
 
 /** Aggregators send the headline followed by the outlet's name as the lead. */

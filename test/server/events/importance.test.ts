@@ -49,8 +49,8 @@ describe('the importance of an official event', () => {
   });
 
   it('computes no yield across currencies', () => {
-    const filing = createFiling('dividend', { perShare: 3, currency: 'USD' });
-    expect(deriveFromItems([filing], { quotes: createQuotes() }).importance).toBe(3);
+    const filing = createFiling('dividend', { perShare: 3, currency: 'EGP' });
+    expect(deriveFromItems([filing], { quotes: createQuotes({ currency: 'USD' }) }).importance).toBe(3);
   });
 
   it('adds a point for three publishers', () => {

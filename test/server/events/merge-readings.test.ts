@@ -62,6 +62,11 @@ describe('mergeReadings', () => {
     expect(mergeReadings(items)).toMatchObject({ topic: 'halt', facts: { action: 'resumption' } });
   });
 
+  it('prefers a tender offer to a later reading of it as an acquisition', () => {
+    const items = ['tender_offer', 'acquisition'].map((action) => createFiling('deal', { action }));
+    expect(mergeReadings(items).facts).toEqual({ action: 'tender_offer' });
+  });
+
   it('keeps the target first when the bidder files the same offer', () => {
     const items = [['MNRA'], ['SNBL', 'MNRA']].map((companyIds) =>
       createFiling('deal', { action: 'tender_offer' }, { companyIds }),

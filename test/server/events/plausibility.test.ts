@@ -29,9 +29,19 @@ describe('results in dollars', () => {
     [['EGP'], ['implausible_figures']],
     [['EGP', 'EGP', 'EGP', 'USD'], ['implausible_figures']],
     [['USD', 'USD'], []],
-    [[], []],
+    [[], ['implausible_figures']],
   ])('after filings in %j have the flags %j', (priorFilingCurrencies, expected) => {
     const event = deriveFromItems([createFiling('results', DOLLAR_RESULTS)], { priorFilingCurrencies });
+    expect(event.flagReasons).toEqual(expected);
+  });
+
+  it.each([
+    [80e9, []],
+    [8e9, ['implausible_figures']],
+  ])('in a first filing, at a market value of EGP %d, have the flags %j', (marketValue, expected) => {
+    const event = deriveFromItems([createFiling('results', DOLLAR_RESULTS)], {
+      quotes: createQuotes({ marketValue }),
+    });
     expect(event.flagReasons).toEqual(expected);
   });
 

@@ -60,6 +60,11 @@ describe('results wording', () => {
     );
   });
 
+  it('words a direction that the press states without a percentage', () => {
+    const article = createArticle('results', { netProfit: 5e6, direction: 'down', currency: 'EGP' });
+    expect(deriveFromItems([article]).text.title.en).toContain('profit falls to EGP 5 million');
+  });
+
   it('keeps the headline of a report that names two companies', () => {
     const article = createArticle(
       'results',

@@ -12,6 +12,7 @@ describe('composed titles', () => {
   it.each([
     ['dividend', 'declared', DIVIDEND, '«سنابل الدلتا» توزع 1.90 جنيه للسهم، ونهاية الحق 19 يناير'],
     ['dividend', 'proposed', DIVIDEND, '«سنابل الدلتا» تقترح توزيع 1.90 جنيه للسهم'],
+    ['assembly', 'postponed', { date: '2027-02-02' }, '«سنابل الدلتا» – تأجيل جمعية عامة إلى 2 فبراير'],
     ['dividend', 'postponed', DIVIDEND, '«سنابل الدلتا» – تأجيل توزيع 1.90 جنيه للسهم'],
     [
       'capital',
