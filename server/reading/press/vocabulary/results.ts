@@ -49,7 +49,7 @@ export const RESULTS_VOCABULARY = {
     'يرتفع|ينمو|يقفز|يصعد|يتضاعف|يضاعف|يتراجع|ينخفض|يهبط|يقلص|يتحول|يقفزان|تقفزان',
     'ترفع|يرفع|تدعم|يدعم|تدفع|يدفع|تضغط|يضغط|تلتهم|تعود|تفوق',
     'تتجاوز|يتجاوز|تفوق|يفوق|تخالف|يخالف|تتخطى|خلافا|متجاوزة التوقعات|للتوقعات',
-    'تتعمق|تنكمش|انكماش|تتباطأ|تتسارع|تتحسن|تتعافى|تستقر|استقرار|تتسع|تتهاوى|تنتعش|تزداد|تفقد|تقترب|تكسر',
+    'تتعمق|تنكمش|انكماش|تتباطأ|تتسارع|تتحسن|تتعافى|تستقر|استقرار|تتسع|تتهاوى|تنتعش|تزداد|تفقد|تقترب',
     'rise|rises|rose|jump|jumps|leap|leaps|soar|soars|surge|surges|climb|climbs|grow|grows|grew|hikes',
     'fall|falls|fell|drop|drops|decline|declines|plunge|plunges|retreat|retreats|dip|dips|slip|slips',
     'double|doubles|triple|triples|widen|widens|narrow|narrows|shrink|shrinks|swings|turns|shifts',
