@@ -27,8 +27,10 @@ export const CONSUMER_PATTERNS: readonly CuePattern[] = [
     notAfter: ['exchange', 'share'],
   },
   { cue: 'savingsOffer', without: ['exchange', 'share'] },
-  { cue: 'lifestyle', without: ['exchange', 'share', 'ipo', 'dividend', 'acquisition', 'macro'] },
+  { cue: 'lifestyle', without: ['exchange', 'share', 'profit', 'ipo', 'dividend', 'acquisition', 'macro'] },
 ];
+
+const OTHER_DISTRIBUTIONS: readonly Cue[] = ['bond', 'capitalChange', 'treasuryShares', 'acquisition'];
 
 /** For an item about a listed company. The pattern whose cue comes first in the headline wins. */
 export const COMPANY_PATTERNS: readonly TopicPattern[] = [
@@ -41,8 +43,9 @@ export const COMPANY_PATTERNS: readonly TopicPattern[] = [
     topic: 'dividend',
     cue: 'distribution',
     withAny: ['dividendTerms'],
-    without: ['bond', 'capitalChange', 'treasuryShares', 'acquisition'],
+    without: OTHER_DISTRIBUTIONS,
   },
+  { topic: 'dividend', cue: 'cashDistribution', without: OTHER_DISTRIBUTIONS },
   { topic: 'deal', cue: 'acquisition', without: ['marketShare', 'treasuryShares', 'adviser'] },
   {
     topic: 'deal',
@@ -53,7 +56,7 @@ export const COMPANY_PATTERNS: readonly TopicPattern[] = [
   {
     topic: 'results',
     cue: 'profit',
-    withAny: ['period', 'change', 'report'],
+    withAny: ['period', 'change', 'report', 'statements'],
     without: ['futurePeriod'],
     notAfter: ['guidance'],
   },
@@ -73,6 +76,17 @@ export const COMPANY_PATTERNS: readonly TopicPattern[] = [
     notAfter: ['guidance', 'postponed'],
   },
 ];
+
+/** One line of the results, when the headline also has a figure. */
+export const RESULTS_DETAIL_PATTERNS: readonly CuePattern[] = [
+  { cue: 'balance', withAny: ['period'] },
+  { cue: 'revenue', withAny: ['change'] },
+];
+
+/** A lead that draws on a results report. */
+export const RESULTS_LEAD_PATTERNS: readonly CuePattern[] = (
+  ['statements', 'profit', 'statedFigure'] as const
+).map((cue) => ({ cue, withAny: ['period'], notAfter: ['guidance'] }));
 
 const OTHER_OFFERINGS: readonly Cue[] = ['ipoProgram', 'bond', 'bankProduct', 'capitalChange', 'halt'];
 

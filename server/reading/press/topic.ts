@@ -16,11 +16,20 @@ import {
   DOMESTIC_PATTERNS,
   IPO_PATTERNS,
   PRICE_FORECAST_PATTERNS,
+  RESULTS_DETAIL_PATTERNS,
+  RESULTS_LEAD_PATTERNS,
   TIP_PATTERNS,
 } from './topic-patterns';
 
 /** The topics that a lead can supply for a vague headline. Leads mention profits too often in passing. */
 const LEAD_TOPICS: readonly Topic[] = ['dividend', 'capital', 'deal', 'halt'];
+const NON_RESULTS_CUES: readonly Cue[] = [
+  'guidance',
+  'projectedFigure',
+  'futurePeriod',
+  'announcedDate',
+  'share',
+];
 const EGYPTIAN_OFFERING_CUES: readonly Cue[] = ['egypt', 'government', 'exchange', 'localOffering'];
 
 function matchesAnyPattern(passage: Passage, patterns: readonly CuePattern[]): boolean {
@@ -37,12 +46,11 @@ function isTip(passage: Passage): boolean {
 
 /** True for a headline on one line of the results, such as deposits or subscribers. */
 function isResultsDetail({ headline, lead }: Article): boolean {
-  if (hasAnyCue(headline, ['guidance', 'share']) || !hasAnyCue(headline, ['change', 'report'])) return false;
-  return (
-    matchesPattern(headline, { cue: 'balance', withAny: ['period'] }) ||
-    (headline.cues.has('revenue') && headline.tokens.includes('num')) ||
-    matchesPattern(lead, { cue: 'statements', withAny: ['period'], notAfter: ['guidance'] })
-  );
+  if (hasAnyCue(headline, NON_RESULTS_CUES)) return false;
+  const hasFigure = headline.tokens.includes('num');
+  if (hasFigure && matchesAnyPattern(headline, RESULTS_DETAIL_PATTERNS)) return true;
+  const isReport = hasAnyCue(headline, ['change', 'report', 'revenue', 'balance']);
+  return isReport && matchesAnyPattern(lead, RESULTS_LEAD_PATTERNS);
 }
 
 function findCompanyTopic(passage: Passage): Topic | undefined {

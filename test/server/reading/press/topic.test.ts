@@ -13,6 +13,7 @@ describe('the topic of an item about a listed company', () => {
     ['dividend', 'الشركة توصي بتوزيع 50 قرشًا'],
     ['dividend', 'عمومية الشركة تعتمد توزيع أرباح نقدية'],
     ['dividend', 'الشركة تصرف القسط الثاني من الأرباح'],
+    ['dividend', 'الشركة توزع 3 جنيهات'],
     ['dividend', 'Acme to disburse EGP 2 per share'],
     ['capital', 'الشركة توزع أرباحًا في صورة أسهم مجانية'],
     ['capital', 'الشركة ترفع رأسمالها المصدر إلى مليار جنيه'],
@@ -21,6 +22,7 @@ describe('the topic of an item about a listed company', () => {
     ['deal', 'الشركة تتلقى عرض استحواذ من مستثمر إماراتي'],
     ['deal', 'صندوق سيادي يقلص ملكيته في الشركة'],
     ['deal', 'تعيين مستشار لتحديد القيمة العادلة لسهم الشركة بعد عرض الشراء'],
+    ['deal', 'الحكومة تطرح حصة إضافية من الشركة'],
     ['deal', 'Acme to buy 60% of Delta'],
     ['halt', 'البورصة توقف التداول على سهم الشركة'],
     ['halt', 'Acme to delist voluntarily'],
@@ -45,6 +47,8 @@ describe('the topic of an item about a listed company', () => {
     ['a sale of homes', 'الشركة تطرح 20% من وحدات مشروعها الجديد'],
     ['an index inclusion', 'إدراج الشركة في مؤشر EGX30'],
     ['a foreign IPO mandate', 'Acme advises on a Tadawul IPO'],
+    ['a compensation payment', 'الشركة تصرف 50 مليون جنيه تعويضات'],
+    ['a loan', 'البنك يمنح دلتا تسهيلات بقيمة 500 مليون جنيه لزيادة الإنتاج'],
     ['a distribution contract', 'Acme inks distribution deal'],
   ])('is company for %s', (_description, title) => {
     expect(classifyWithCompany(title).topic).toBe('company');
