@@ -5,6 +5,7 @@ import { CommandError, getErrorCode } from './errors';
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
 /** By shell convention, an interrupted command exits with this value plus the signal's number. */
 const SIGNAL_EXIT_CODE_BASE = 128;
+const PARENT_CHECK_INTERVAL_MS = 200;
 
 interface CommandContext {
   /** Aborts on a stop signal, which does not end the process by itself. */
@@ -24,6 +25,11 @@ export async function runCommand(main: (context: CommandContext) => Promise<void
       controller.abort();
     });
   }
+  // npm forwards SIGTERM to the script's shell, and dash exits without passing it on.
+  const parentPid = process.ppid;
+  setInterval(() => {
+    if (process.ppid !== parentPid) controller.abort();
+  }, PARENT_CHECK_INTERVAL_MS).unref();
   // A reader such as `head` may close the pipe early.
   process.stdout.on('error', (error) => {
     if (getErrorCode(error) !== 'EPIPE') throw error;

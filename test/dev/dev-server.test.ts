@@ -1,0 +1,51 @@
+import { TOPICS } from '@egx/rules/events';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { createDatabaseName, dropDatabase } from '../../dev/databases';
+import { startDevServer } from '../../dev/dev-server';
+import { createSampleMarket } from '../../dev/markets';
+import { INVENTED_ISSUERS, MARSA, SANABEL, WAHA } from '../../dev/sample-market/issuers';
+
+const databaseName = createDatabaseName('test');
+let server, items, events;
+
+beforeAll(async () => {
+  const market = createSampleMarket(() => new Date('2027-01-08T12:00:00+02:00'));
+  server = await startDevServer({ databaseName, market, settings: { PORT: '0' } });
+  const { db } = server.runtime;
+  items = await db.selectFrom('sourceItems').selectAll().execute();
+  events = await db.selectFrom('events').selectAll().where('status', '=', 'published').execute();
+});
+
+afterAll(async () => {
+  await server?.stop();
+  await dropDatabase(databaseName);
+});
+
+function findEvents(issuer, topic) {
+  return events.filter(({ reading }) => reading.companyIds.includes(issuer.isin) && reading.topic === topic);
+}
+
+test('the sample market covers every topic', () => {
+  expect(new Set(items.map(({ reading }) => reading.topic))).toEqual(new Set(TOPICS));
+});
+
+test('the tender offer and its three reports are one event', () => {
+  expect(findEvents(WAHA, 'deal')).toMatchObject([{ importance: 5, sourceCount: 4 }]);
+});
+
+test("today's dividend has upcoming dates", () => {
+  const facts = { perShare: 1.9, cutOffDate: '2027-01-19', exDate: '2027-01-20', paymentDate: '2027-01-24' };
+  expect(findEvents(SANABEL, 'dividend')).toMatchObject([{ reading: { facts } }]);
+});
+
+test('the report of talks is denied', () => {
+  expect(findEvents(MARSA, 'deal')).toMatchObject([{ standing: 'denied', sourceCount: 2 }]);
+});
+
+test('losses, halts and deals concern invented companies only', () => {
+  const companyIds = events
+    .filter(({ reading }) => ['halt', 'deal'].includes(reading.topic) || reading.facts.netProfit < 0)
+    .flatMap(({ reading }) => reading.companyIds);
+  expect(companyIds).not.toEqual([]);
+  expect(INVENTED_ISSUERS.map(({ isin }) => isin)).toEqual(expect.arrayContaining(companyIds));
+});
