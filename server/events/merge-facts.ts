@@ -41,8 +41,11 @@ export function mergeResultsFacts(candidates: ResultsFacts[], preference: FactPr
 
   const mergeBasis = (basis: ResultsFigures['basis']): ResultsFigures | undefined => {
     const labelled = statements.filter((figures) => figures.basis === basis);
-    const matching = statements.filter((figures) => labelled.some((other) => areCompatible(other, figures)));
-    return matching.length > 0 ? { ...mergeFacts(matching, preference), basis } : undefined;
+    if (labelled.length === 0) return undefined;
+    // A report that names no basis may still give the same figure more precisely.
+    const merged = mergeFacts(labelled, preference);
+    const matching = statements.filter((figures) => !figures.basis && areCompatible(merged, figures));
+    return { ...mergeFacts([merged, ...matching], preference), basis };
   };
   const consolidated = mergeBasis('consolidated');
   if (!consolidated) return mergeFacts(statements, preference);

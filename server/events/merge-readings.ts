@@ -1,5 +1,5 @@
 import { isMaterialTopic } from '@egx/rules/events';
-import { maxBy, uniq } from 'es-toolkit';
+import { maxBy, uniq, uniqBy } from 'es-toolkit';
 import type { Reading, TopicFacts } from '../reading/reading';
 import { isOfficialItem } from '../sources/source-item';
 import type { StoredItem } from './event';
@@ -21,7 +21,10 @@ export function mergeReadings(items: StoredItem[]): Reading {
   const topicReadings = readings.filter(
     (reading) => reading.topic === topic && getSpecificity(reading) === getSpecificity(leadReading),
   );
-  const candidates = topicReadings.map((reading): object => reading.facts);
+  const candidates = uniqBy(
+    topicReadings.map((reading): object => reading.facts),
+    (facts) => JSON.stringify(facts),
+  );
   const preference = items.some(isOfficialItem) ? 'recency' : 'precision';
   const facts = (topic === 'results' ? mergeResultsFacts : mergeFacts)(candidates, preference);
   // The reading that names the most parties is the one that knows which of them is the subject.

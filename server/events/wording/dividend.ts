@@ -43,13 +43,13 @@ export function composeDividendWording(facts: DividendFacts, subject: EventSubje
     summary: [
       fillTemplate(
         describeMoney(perShare * EXAMPLE_SHARE_COUNT, currency, 'accusative'),
-        `يبلغ نصيب كل ${EXAMPLE_SHARE_COUNT} سهم {} قبل الضريبة.`,
+        `يبلغ التوزيع {} لكل ${EXAMPLE_SHARE_COUNT} سهم، قبل الضريبة.`,
         `The dividend comes to {} for every ${EXAMPLE_SHARE_COUNT} shares, before tax.`,
       ),
       title &&
         fillTemplate(
           describeAmount(facts.totalAmount, currency),
-          'يبلغ إجمالي التوزيع {}.',
+          'الإجمالي لكل المساهمين {}.',
           'The total is {}.',
         ),
       describeInstalments(facts),
