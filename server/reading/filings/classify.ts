@@ -1,4 +1,5 @@
 import type { Topic } from '@egx/rules/events';
+import { takeWhile } from 'es-toolkit';
 import type { ItemText } from '../item-text';
 import type { Classification } from '../reading';
 import { listCueValues } from '../text/cues';
@@ -20,6 +21,10 @@ interface Subjects {
 /** A filing that names several of these takes the first. */
 const ANNOUNCED_TOPICS = ['dividend', 'capital', 'deal', 'ipo', 'results'] as const;
 
+/** A topic named after one of these is not announced: the profit in a budget, the offering that has a deadline. */
+const CONTEXT_SUBJECTS: Subject[] = ['form', 'budget', 'deadline'];
+const ROUTINE_SUBJECTS: Subject[] = ['routine', 'minutes', 'form', 'assembly', 'deadline'];
+
 /** Decides the topic and stage of an official item. It is never `off_topic` or `tip`. */
 export function classifyFiling(text: ItemText, hasIssuer: boolean): Classification {
   const title = listCueValues(SUBJECTS, text.title);
@@ -40,10 +45,11 @@ export function isDebtFiling(filing: Filing): boolean {
 function findMarketTopic(text: ItemText, { title, all }: Subjects): Topic {
   if (hasRateDecision(text.sentences)) return 'rate';
   if (title.includes('form')) return 'routine';
+  if (title.includes('regulation')) return 'market';
   if (title.includes('ipo')) return 'ipo';
   if (title.includes('market')) return 'market';
   if (title.includes('routine')) return 'routine';
-  return all.includes('market') ? 'market' : 'routine';
+  return all.includes('market') || all.includes('regulation') ? 'market' : 'routine';
 }
 
 function findIssuerTopic(text: ItemText, subjects: Subjects): Topic {
@@ -61,11 +67,13 @@ function findIssuerTopic(text: ItemText, subjects: Subjects): Topic {
   if (titleTopic) return titleTopic;
   if (haltAction) return 'halt';
 
-  if (title.includes('form') || body[0] === 'form' || all.includes('penalty')) return 'routine';
+  if (title.includes('budget')) return 'company';
+  if (title.includes('form') || all.includes('penalty')) return 'routine';
   return findAnnouncedTopic(body, subjects) ?? (hasSubstance(text, all) ? 'company' : 'routine');
 }
 
-function findAnnouncedTopic(named: Subject[], { title, all }: Subjects): Topic | undefined {
+function findAnnouncedTopic(subjects: Subject[], { title, all }: Subjects): Topic | undefined {
+  const named = takeWhile(subjects, (subject) => !CONTEXT_SUBJECTS.includes(subject));
   const isAssemblyRecord = title.includes('assembly') && title.includes('minutes');
   const isAssemblyCall = named.includes('assembly') && all.includes('call') && !isAssemblyRecord;
   const topic = ANNOUNCED_TOPICS.find((candidate) => named.includes(candidate));
@@ -75,7 +83,7 @@ function findAnnouncedTopic(named: Subject[], { title, all }: Subjects): Topic |
 }
 
 function hasSubstance({ sentences }: ItemText, subjects: Subject[]): boolean {
-  if (subjects.includes('company')) return true;
-  if (subjects.some((subject) => ['routine', 'minutes', 'form', 'assembly'].includes(subject))) return false;
+  if (subjects.includes('company') || subjects.includes('budget')) return true;
+  if (subjects.some((subject) => ROUTINE_SUBJECTS.includes(subject))) return false;
   return sentences.some(({ tokens }) => BOILERPLATE.findLongest(tokens).length < tokens.length);
 }

@@ -9,6 +9,8 @@ export interface Filing {
   isins: string[];
   symbols: string[];
   hasBondCode: boolean;
+  /** False for free prose, which has neither the exchange's header nor its title format. */
+  isExchangeForm: boolean;
   issuerName: string | undefined;
   /** The whole title, with the issuer's name. */
   heading: string;
@@ -28,7 +30,7 @@ const SHARE_SYMBOL = /\b([A-Z][A-Z0-9]{1,9})(?:_[rR]\d{0,2})?\.CA\b/g;
 const BOND_CODE = /\bEG[BT][A-Z]{0,6}\d[0-9A-Z]{1,9}\b|[0-9A-Z]=CA?\b/;
 /** A title is an optional lead-in, the issuer's name, its symbols in parentheses and then the subject. */
 const TITLE_LEAD_IN =
-  /^(?:.{1,40}? (?:from|trading on|trading in)|delisting|listing|(?:بيان|[اإ]ستدراك) من|\S{1,12} (?:التعامل|التداول)|شطب|قيد \S{1,12} \S{1,12}) /i;
+  /^.{0,40}(?: from|trading [oi]n|listing of|بيان من|ستدراك من|التعامل عل[ىي]|التداول عل[ىي]|[أا]سهم|شطب) /i;
 const TITLE_ISSUER = /^.*\([A-Z0-9_r.,\s-]{1,60}\.CA\b/;
 const NAME_LINE = /^(?:[اإ]سم (?:الشرك[ةه]|البنك)|Company(?: Name)?) ?:(.*)/i;
 const CODE_LINE = /^(?:كود [^:]{1,20}|ISIN(?: Code)?|Reuters(?: Code)?|Symbols?) ?:/i;
@@ -54,6 +56,7 @@ export function parseFiling(item: SourceItem): Filing {
     isins: uniq(fullText.match(SHARE_ISIN) ?? []),
     symbols: uniq([...(item.symbol ? [item.symbol] : []), ...statedSymbols]),
     hasBondCode: BOND_CODE.test(`${item.symbol ?? ''} ${fullText}`),
+    isExchangeForm: issuerName !== undefined || TITLE_ISSUER.test(item.title),
     issuerName,
     heading: item.title,
     content,

@@ -1,8 +1,10 @@
+import { isMaterialTopic } from '@egx/rules/events';
 import type { Company, CompanyDirectory } from '../../market/company';
 import type { SourceItem } from '../../sources/source-item';
 import { findCompanies } from '../companies/find-companies';
 import { findIssuers } from '../issuer';
-import type { Reading } from '../reading';
+import { classifyPressItem } from '../press/classify-press-item';
+import type { Classification, Reading } from '../reading';
 import { readFacts } from '../topics/read-facts';
 import { readResultsTable } from '../topics/results-table';
 import { classifyFiling, isDebtFiling } from './classify';
@@ -20,8 +22,12 @@ export function readFiling(item: SourceItem, directory: CompanyDirectory): Readi
 
   // The regulator names a company in prose, without its codes.
   const issuers = hasShareCode(filing) ? codedIssuers : findCompanies(item, directory);
-  const classification = classifyFiling(filing.text, hasShareCode(filing) || issuers.length > 0);
+  const filingClassification = classifyFiling(filing.text, hasShareCode(filing) || issuers.length > 0);
+  const classification = filing.isExchangeForm
+    ? filingClassification
+    : refineProseClassification(filingClassification, item, issuers);
   const reading = { ...readFacts(filing.text, classification), stage: classification.stage };
+  if (reading.topic === 'debt') return { ...reading, companyIds: [] };
   if (reading.topic !== 'deal') return { ...reading, companyIds: listIds(issuers) };
 
   const { companies, hasListedTarget } = findDealParties(filing.content, issuers, directory);
@@ -29,6 +35,18 @@ export function readFiling(item: SourceItem, directory: CompanyDirectory): Readi
   const isOutwardOffer = reading.facts.action === 'tender_offer' && !hasListedTarget;
   const facts = isOutwardOffer ? { ...reading.facts, action: 'acquisition' as const } : reading.facts;
   return { ...reading, facts, companyIds: listIds(companies) };
+}
+
+/** An official item may be worded as a headline ("Profit up 25%"), which the press vocabulary covers. */
+function refineProseClassification(
+  classification: Classification,
+  item: SourceItem,
+  issuers: Company[],
+): Classification {
+  if (classification.topic !== 'company' || classification.stage === 'denial') return classification;
+  if (item.kind === 'earnings') return { ...classification, topic: 'results' };
+  const pressClassification = classifyPressItem({ ...item, body: '' }, issuers);
+  return isMaterialTopic(pressClassification.topic) ? pressClassification : classification;
 }
 
 function listIds(companies: Company[]): string[] {

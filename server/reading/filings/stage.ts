@@ -12,7 +12,8 @@ const APPROVABLE_STAGES: Stage[] = ['cancelled', 'postponed', 'intended'];
 export function findFilingStage(text: ItemText, topic: Topic, subjects: Subject[]): Stage {
   const stages = listCueValues(STAGE_CUES, text.sentences).filter((stage) => stage !== 'other');
   const [first, second] = stages;
-  const stage = first === 'approved' && second && APPROVABLE_STAGES.includes(second) ? second : first;
+  const hasObject = first === 'approved' || first === 'proposed';
+  const stage = hasObject && second && APPROVABLE_STAGES.includes(second) ? second : first;
 
   if (stages.includes('correction')) return 'correction';
   if (subjects.includes('denial') && (topic === 'company' || topic === 'market')) return 'denial';

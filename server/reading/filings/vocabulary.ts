@@ -14,7 +14,13 @@ const SUBJECT_PHRASES = {
     'عرض غير ملزم',
     'non-binding offer',
   ],
-  capital: [...Object.values(CAPITAL_PHRASES).flat(), 'تغطية الاكتتاب', 'subscription coverage'],
+  capital: [
+    ...Object.values(CAPITAL_PHRASES).flat(),
+    'تغطية الاكتتاب',
+    'توزيع|توزيعات أرباح في صورة|شكل أسهم',
+    'subscription coverage',
+    'dividend|dividends in the form of',
+  ],
   dividend: [
     'توزيع|توزيعا|توزيعات|توزع|صرف نقدي|نقديا|نقدية|أرباح|أرباحا',
     'كوبون|كوبونا',
@@ -69,7 +75,10 @@ const SUBJECT_PHRASES = {
     'disclosure-form|periodic-disclosure|insiders|auditor|auditors|central-auditing',
     'use of the| funds|proceeds',
   ],
-  penalty: ['التزام مالي', 'مهلة', 'penalty|grace-period', 'grant|granting the company|companies'],
+  penalty: ['التزام مالي', 'penalty'],
+  deadline: ['مهلة', 'grace-period|deadline', 'grant|granting the company|companies'],
+  budget: ['موازنة', 'budget'],
+  regulation: ['قانون|قرار رقم', 'قرار مجلس إدارة الهيئة', 'ضوابط', 'decree|law|regulations'],
   routine: [
     'مجلس إدارة',
     'لجنة القيد|المراجعة',
@@ -94,15 +103,13 @@ const SUBJECT_PHRASES = {
   ],
   company: [
     'توقيع|توقع|اتفاقية|اتفاق|تعاقد|مذكرة-تفاهم|بروتوكول|ترسية|إسناد|مزاد|مزايدة|مناقصة|مشروع|مشروعات|مصنع|قطعة-أرض',
-    'دعوى|قضية|تحكيم|محكمة|قرض|تسهيل|تسهيلات|تصنيف-ائتماني|تأسيس|ترخيص|رخصة|حريق|استقالة|تعيين|موازنة',
+    'دعوى|قضية|تحكيم|محكمة|قرض|تسهيل|تسهيلات|تصنيف-ائتماني|تأسيس|ترخيص|رخصة|حريق|استقالة|تعيين',
     'sign|signs|signing|agreement|contract|memorandum|protocol|award|auction|project|projects|factory|plant|piece-of-land',
-    'lawsuit|arbitration|court|loan|facility|credit-rating|establishment|license|fire|resignation|appointment|appoints|budget',
+    'lawsuit|arbitration|court|loan|facility|credit-rating|establishment|license|fire|resignation|appointment|appoints',
   ],
   market: [
-    'قانون|قرار رقم',
-    'قرار مجلس إدارة الهيئة',
-    'الرقابة-المالية|البنك-المركزي|السياسة-النقدية|تضخم|احتياطي|احتياطيات|إجازة|عطلة|مؤشر|مؤشرات|ضوابط|مواعيد-التداول',
-    'decree|law|FRA|regulator|regulatory|CBE|central-bank|monetary|inflation|reserves|holiday|index|indices|trading-hours',
+    'الرقابة-المالية|البنك-المركزي|السياسة-النقدية|تضخم|احتياطي|احتياطيات|إجازة|عطلة|مؤشر|مؤشرات|مواعيد-التداول',
+    'FRA|regulator|regulatory|CBE|central-bank|monetary|inflation|reserves|holiday|index|indices|trading-hours',
   ],
   bond: [
     'سند|سندات|صكوك|تصكيك|توريق|أذون',

@@ -17,7 +17,8 @@ interface Units {
 }
 
 const DEFAULT_CURRENCY = 'EGP';
-const PIASTRES_PER_POUND = 100;
+/** The currency of each hundredth unit. */
+const SUBUNIT_CURRENCIES: Record<string, string> = { piastre: 'EGP', cent: 'USD' };
 /** No share is priced or pays near this, and no company-wide sum is below it. */
 const MAX_PER_SHARE_AMOUNT = 10_000;
 const EXACT_WORDS = { matchSuffixes: false };
@@ -27,6 +28,7 @@ const CURRENCIES = compileVocabulary<string>(
     EGP: ['جنيه|جنيها|جنيهات|جنيهين|جنيهان مصري|مصريا|', 'جم|ج.م', 'EGP|LE|L.E', 'Egyptian| pound|pounds'],
     piastre: ['قرش|قرشا|قروش|قرشين|قرشان', 'piastre|piastres|piaster|piasters'],
     USD: ['دولار|دولارا|دولارات|دولارين|دولاران أمريكي|', 'USD', 'US| dollar|dollars'],
+    cent: ['سنت|سنتا|سنتات', 'cents'],
     EUR: ['يورو', 'EUR|euro|euros'],
     GBP: ['جنيه إسترليني', 'GBP|pounds-sterling'],
     SAR: ['ريال', 'SAR'],
@@ -83,12 +85,13 @@ export function findAmounts(sentence: Sentence): Amount[] {
     });
 }
 
-export function isPerShareSize({ value }: Amount): boolean {
+export function isPerShareSize({ value }: Pick<Amount, 'value'>): boolean {
   return value > 0 && value < MAX_PER_SHARE_AMOUNT;
 }
 
 export function findCurrency({ tokens, separators }: Sentence): string | undefined {
-  return CURRENCIES.findLongest(tokens)[0]?.value ?? CURRENCY_SIGNS[separators.join('').trim().slice(-1)];
+  const word = CURRENCIES.findLongest(tokens).find(({ value }) => !SUBUNIT_CURRENCIES[value]);
+  return word?.value ?? CURRENCY_SIGNS[separators.join('').trim().slice(-1)];
 }
 
 /** Returns the multiplier of the first scale word in `sentence`, such as 1000 for "Value In Thousand". */
@@ -123,6 +126,11 @@ function readAmount(sentence: Sentence, number: NumberMention, units: Units): St
   const scale = findUnitAfter(sentence, units.scales, number);
   const span = { start: number.start, end: scale?.end ?? number.end };
   const value = number.value * (scale?.value ?? 1);
+  // In "2,889 مليار" the comma may be a decimal point. An ellipsis may have replaced the scale.
+  const hasAmbiguousComma =
+    (scale?.value ?? 1) >= 1e9 && /^\d+,\d{3}$/.test(sentence.tokens[number.start] ?? '');
+  if (hasAmbiguousComma || getPunctuation(sentence, span.end) === '...') return undefined;
+
   const currency = findAdjacentCurrency(sentence, span, units.currencies);
   if (!currency) {
     // Without a currency, a one-letter scale is something else: 9M is nine months.
@@ -130,9 +138,8 @@ function readAmount(sentence: Sentence, number: NumberMention, units: Units): St
     return hasScaleWord ? { ...span, value, currency: undefined } : undefined;
   }
   const fullSpan = { start: Math.min(span.start, currency.start), end: Math.max(span.end, currency.end) };
-  return currency.value === 'piastre'
-    ? { ...fullSpan, value: value / PIASTRES_PER_POUND, currency: 'EGP' }
-    : { ...fullSpan, value, currency: currency.value };
+  const mainCurrency = SUBUNIT_CURRENCIES[currency.value];
+  return { ...fullSpan, value: mainCurrency ? value / 100 : value, currency: mainCurrency ?? currency.value };
 }
 
 function findUnitAfter<Unit extends Span>(sentence: Sentence, units: Unit[], span: Span): Unit | undefined {

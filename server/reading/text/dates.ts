@@ -36,13 +36,14 @@ const MONTHS = createPhraseMatcher(
   ].map((names, index) => [names, index + 1] as const),
   { matchSuffixes: false },
 );
+const RANGE_WORDS = new Set(['to', 'until', 'الي', 'حتي', 'وحتي']);
 const DAY_SUFFIXES = new Set(['st', 'nd', 'rd', 'th', 'of', 'من', 'شهر']);
 
 /** Finds dates in digits (24/01/2027, 2027-01-24) and with a month's name (24 يناير, January 24th, 2027). */
 export function findDates(sentence: Sentence, publicationDay: IsoDate): DateMention[] {
   return [
     ...sentence.tokens.flatMap((_, index) => readNumericDate(sentence, index) ?? []),
-    ...findMonths(sentence).flatMap((month) => readNamedDate(sentence, month, publicationDay) ?? []),
+    ...findMonths(sentence).flatMap((month) => readNamedDates(sentence, month, publicationDay)),
   ].sort((first, second) => first.start - second.start);
 }
 
@@ -77,6 +78,24 @@ function readNumericDate(sentence: Sentence, start: number): DateMention | undef
   const year = third < 100 ? 2000 + third : third;
   // Month-first is read only where day-first is no date, so an ambiguous date is never swapped.
   return { start, end, date: buildDate(year, second, first) ?? buildDate(year, first, second) };
+}
+
+/** In "24 to 28 January", both days share the month and year. */
+function readNamedDates(sentence: Sentence, month: NumberMention, publicationDay: IsoDate): DateMention[] {
+  const mention = readNamedDate(sentence, month, publicationDay);
+  if (!mention?.date) return mention ? [mention] : [];
+  const start = mention.start - 2;
+  const firstDay = Number(sentence.tokens[start]);
+  const { year, day: lastDay } = DateTime.fromISO(mention.date);
+  if (
+    !RANGE_WORDS.has(sentence.tokens[start + 1] ?? '') ||
+    !Number.isInteger(firstDay) ||
+    firstDay >= lastDay
+  )
+    return [mention];
+  // In "January 24 to February 28", the first day has its own month.
+  if (mention.start === month.start) return [mention];
+  return [{ start, end: start + 1, date: buildDate(year, month.value, firstDay) }, mention];
 }
 
 function readNamedDate(

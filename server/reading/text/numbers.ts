@@ -59,18 +59,28 @@ export function parseNumber(token: string | undefined): number | undefined {
 }
 
 /**
- * Finds numbers in digits or in one word. A malformed number, and each word of a number
- * in several words (خمسة عشر), has the value NaN, so that no caller reads a part of it.
+ * Finds numbers in digits or in one word. A malformed number, each bound of a range (6-7) and each word
+ * of a number in several words (خمسة عشر) has the value NaN, so that no caller reads a part of it.
  */
-export function findNumbers({ tokens }: Sentence): NumberMention[] {
+export function findNumbers(sentence: Sentence): NumberMention[] {
+  const { tokens } = sentence;
   const wordNumbers = NUMBER_WORDS.findLongest(tokens).map(({ start, end, value }, index, words) => {
     const isCompound = words[index - 1]?.end === start || words[index + 1]?.start === end;
     return { start, end, value: isCompound ? NaN : value };
   });
-  const digitNumbers = tokens.flatMap((token, start) =>
-    /^\d/.test(token) ? [{ start, end: start + 1, value: parseNumber(token) ?? NaN }] : [],
-  );
+  const digitNumbers = tokens.flatMap((token, start) => {
+    if (!/^\d/.test(token)) return [];
+    const isBound = startsRange(sentence, start) || startsRange(sentence, start - 1);
+    return [{ start, end: start + 1, value: isBound ? NaN : (parseNumber(token) ?? NaN) }];
+  });
   return [...wordNumbers, ...digitNumbers].sort((first, second) => first.start - second.start);
+}
+
+function startsRange({ tokens, separators }: Sentence, index: number): boolean {
+  return (
+    /^[-–]$/.test(separators[index + 1] ?? '') &&
+    [index, index + 1].every((bound) => /^\d/.test(tokens[bound] ?? ''))
+  );
 }
 
 /** Removes floating-point error, ours or the source's: 1.8999999998 becomes 1.9. */

@@ -125,29 +125,33 @@ function inferEnd(
 ): IsoDate | undefined {
   const { lastMonth, maxAgeDays } = part.value;
   const context = sliceSentence(sentence, part.start, part.end + MAX_YEAR_GAP + 1);
-  const yearIndex = context.tokens.findIndex((token) => parseYear(token));
-  const year = parseYear(context.tokens[yearIndex]);
+  const years = listYears(context);
   const findRecentEnd = (month: number, ageDays: number): IsoDate | undefined =>
     [0, 1, 2]
       .map((yearsAgo) => getMonthEnd(parseDay(publicationDay).year - yearsAgo, month))
       .find((end) => isInDayRange(end, publicationDay, { min: -ageDays, max: 0 }));
 
-  if (hasYearPair(context)) return findRecentEnd(lastMonth + JULY_YEAR_OFFSET, REPORTING_DAYS);
-  if (findPeriodCues(context, 'fiscal').length > 0) {
-    return (
-      findRecentEnd(lastMonth + JULY_YEAR_OFFSET, REPORTING_DAYS) ?? findRecentEnd(lastMonth, REPORTING_DAYS)
-    );
+  const [year, secondYear] = years;
+  if (!secondYear && findPeriodCues(context, 'fiscal').length === 0) {
+    return year ? getMonthEnd(year, lastMonth) : findRecentEnd(lastMonth, maxAgeDays);
   }
-  return year ? getMonthEnd(year, lastMonth) : findRecentEnd(lastMonth, maxAgeDays);
+  // Most financial years that are not calendar years start on 1 July.
+  const julyYearEnd = findRecentEnd(lastMonth + JULY_YEAR_OFFSET, REPORTING_DAYS);
+  const end = julyYearEnd ?? (secondYear ? undefined : findRecentEnd(lastMonth, REPORTING_DAYS));
+  const isAfterStatedYear = end && year && parseDay(end).year > Math.max(...years);
+  return isAfterStatedYear ? undefined : end;
 }
 
-/** Detects a financial year that spans two calendar years: 2025/2026, 2026-2025, 25/26. */
-function hasYearPair(sentence: Sentence): boolean {
-  const years = sentence.tokens.map((token) => (/^(20)?\d\d$/.test(token) ? Number(token) % 100 : NaN));
-  return years.some(
-    (year, index) =>
-      Math.abs(year - (years[index - 1] ?? NaN)) === 1 && /^[/–-]$/.test(getPunctuation(sentence, index)),
-  );
+/** Returns the first year (2026, Q1-26, FY26), or the two of a financial year (2025/2026, 25/26). */
+function listYears(sentence: Sentence): number[] {
+  const years = sentence.tokens.map((token, index) => {
+    const isAttached = index > 0 && /^[/-]?$/.test(sentence.separators[index] ?? ' ');
+    return parseYear(token) ?? (isAttached ? parseYear(`20${token}`) : undefined);
+  });
+  const index = years.findIndex(Boolean);
+  const [year, nextYear] = years.slice(index);
+  if (!year) return [];
+  return nextYear && /^[/–-]$/.test(getPunctuation(sentence, index + 1)) ? [year, nextYear] : [year];
 }
 
 /** A `month` above 12 falls in the next year. */

@@ -15,12 +15,14 @@ export interface Span {
 
 // A period after one or two letters ends an abbreviation (ج.م. or No.), not a sentence.
 const SENTENCE_BOUNDARY = /[\n!?؟;؛•]|\.{2,}|(?<=[\p{L}\p{M}]{3}|[\d%٪)"»” ]|bn|mn|\dm)\.(?=\s)/u;
+const ARABIC_COMMA_IN_NUMBER = /(?<=\p{Nd})،(?=\p{Nd})/gu;
 const LINE_BREAK_AFTER_LABEL = /: ?\n(?![^\n]*:)/g;
 
 /** Splits `text` into sentences. A `label: value` line is one sentence, also with its value on the next line. */
 export function splitSentences(text: string): Sentence[] {
   return text
     .replace(LINE_BREAK_AFTER_LABEL, ': ')
+    .replace(ARABIC_COMMA_IN_NUMBER, ',')
     .split(SENTENCE_BOUNDARY)
     .map(parseSentence)
     .filter(({ tokens }) => tokens.length > 0);

@@ -7,7 +7,7 @@ import { findCueBefore, listCueValues, truncateAtCue } from '../text/cues';
 import { findDates, type DateMention } from '../text/dates';
 import { sliceSentence, type Sentence } from '../text/sentences';
 import { findTime } from '../text/times';
-import { checkDate, REFERENCE_DATE_PHRASES } from './schedule';
+import { checkDate, MAX_WEEKDAY_GAP, REFERENCE_DATE_PHRASES } from './schedule';
 
 interface MeetingDate extends DateMention {
   isNewDate: boolean;
@@ -16,8 +16,6 @@ interface MeetingDate extends DateMention {
 }
 
 const POSSIBLE_DAYS = { min: -3, max: 120 };
-/** Allows for a weekday: "إلى يوم الأحد الموافق". */
-const MAX_NEW_DATE_GAP = 3;
 
 export const ASSEMBLY_PHRASES = {
   ordinary: ['جمعية|عمومية عامة|عمومية| عادية', 'AGM|OGM', 'ordinary|annual general assembly|meeting'],
@@ -54,7 +52,7 @@ const DATE_CUES = compileVocabulary({
 });
 const NEW_DATE_CUES = compileVocabulary({
   newDate: ['إلى|ليصبح|لتصبح|ليكون|لتكون|لتنعقد|لتعقد|ليوم|الجديد|الصحيح', 'to|until|new-date|correct-date'],
-  other: ['scheduled|due|was to'],
+  other: ['scheduled|due|was to', 'to be'],
 });
 
 export function readAssemblyFacts(text: ItemText, stage: Stage): AssemblyFacts & DateCheck {
@@ -83,7 +81,7 @@ function findMeetingDates(sentence: Sentence, { publicationDay }: ItemText): Mee
   return findDates(sentence, publicationDay)
     .map((mention, index, mentions) => ({
       ...mention,
-      isNewDate: findCueBefore(newDateCues, mention, MAX_NEW_DATE_GAP)?.value === 'newDate',
+      isNewDate: findCueBefore(newDateCues, mention, MAX_WEEKDAY_GAP)?.value === 'newDate',
       clause: sliceSentence(sentence, mention.end, mentions[index + 1]?.start),
     }))
     .filter((mention) => findCueBefore(cues, mention)?.value !== 'other');

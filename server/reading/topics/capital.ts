@@ -15,7 +15,7 @@ type CapitalAction = NonNullable<CapitalFacts['action']>;
 /** Most specific first: a bonus issue is also an increase. */
 export const CAPITAL_PHRASES: Record<CapitalAction, string[]> = {
   bonus: [
-    'أسهم|أسهما|سهم|سهما|سهمين|زيادة|توزيعات مجانية|مجاني|مجانيا|مجانيين',
+    'أسهم|أسهما|سهم|سهما|سهمين|زيادة|توزيعات واحد| مجانية|مجاني|مجانيا|مجانيين',
     'stock|share dividend|dividends',
     'bonus|free share|shares|issue|stocks',
   ],

@@ -27,7 +27,7 @@ export const DEAL_PHRASES = {
     'بيع|تبيع|يبيع|باعت|باع|يخفض|تخفض|خفض|خفضت|يقلص|تقلص كامل| حصة|حصص',
     'تخارج|تتخارج|يتخارج',
     'sell|sells|sold|selling|sale-of|cuts|reduces|trims a|its| entire| stake|stakes',
-    'exits|divests|divestment',
+    'sells|exits|divests|divestment',
   ],
 };
 const DEAL_ACTIONS = compileVocabulary(DEAL_PHRASES);

@@ -3,46 +3,50 @@ import { omit, sum, uniqBy } from 'es-toolkit';
 import type { DividendFacts } from '../facts';
 import type { ItemText } from '../item-text';
 import type { DateCheck } from '../reading';
-import { findAmounts, isPerShareSize, type Amount } from '../text/amounts';
+import { findAmounts, findCurrency, isPerShareSize } from '../text/amounts';
 import { findCueAfter, findCueBefore, listCueValues } from '../text/cues';
-import { roundFigure } from '../text/numbers';
-import { getPunctuation, type Sentence } from '../text/sentences';
+import { parseNumber, roundFigure } from '../text/numbers';
+import { splitField, type Sentence } from '../text/sentences';
 import { buildSchedule, ENTITLEMENT_ROLES, findScheduledDates, type ScheduledDate } from './schedule';
 import { PAR_VALUE_PHRASES, PER_SHARE } from './terms';
 
-interface DividendAmount extends Amount {
-  /** Named as an instalment, or written as a `label: value` line, which filings repeat for instalments. */
-  mayBeInstalment: boolean;
+interface DividendAmount {
+  value: number;
+  currency: string | undefined;
+  /** A `field` is a `label: value` line, which filings repeat for instalments. */
+  form: 'instalment' | 'field' | 'prose';
 }
 
 /** Allows for instalments that the source rounded. */
 const SUM_TOLERANCE = 0.005;
 
+const INSTALMENTS_PHRASES = ['قسطين|دفعتين|أقساط|دفعات', 'instalments|installments|tranches'];
 const AMOUNT_CUES = compileVocabulary({
   dividend: [
     'توزيع|توزيعا|توزيعات|توزع|يوزع|صرف|تصرف|كوبون|كوبونا أرباح|أرباحا|',
     'أرباح|أرباحا نقدية|على-المساهمين',
     'عن|من صافي| أرباح',
-    'dividend|dividends|coupon|payout|distribute|distributes|DPS',
+    'dividend|dividends|coupon|pay|pays|payout|distribute|distributes|DPS',
   ],
-  instalment: [
-    'قسط|دفعة|قسطين|دفعتين|أقساط|دفعات',
-    'instalment|installment|instalments|installments|tranche|tranches',
-  ],
+  instalment: ['قسط|دفعة', 'instalment|installment|tranche'],
+  instalments: INSTALMENTS_PHRASES,
   other: [
     ...PAR_VALUE_PHRASES,
-    'أرباح|ربح|ربحية|إيرادات|مبيعات|رأسمال|رأس-مال|سعر|احتجاز|ترحيل|احتياطي|العاملين|مكافأة',
-    'بدلا-من|مقابل|مقارنة|يعادل',
-    'profit|profits|income|earnings|EPS|revenue|revenues|capital|price|employees|instead-of|versus|compared|from',
+    'أرباح|ربح|تربح|يربح|ربحية|إيرادات|مبيعات|رأسمال|رأس-مال|سعر|احتجاز|ترحيل|احتياطي|العاملين|مكافأة',
+    'بدلا-من|مقابل|مقارنة|يعادل|البالغة',
+    'profit|profits|income|earnings|EPS|revenue|revenues|capital|price|employees|instead-of|versus|compared',
   ],
 });
+const AMOUNT_LABELS = compileVocabulary({ label: ['قيمة الكوبون', 'dividend|dividends per share'] });
 const PLAN_CUES = compileVocabulary({
-  instalments: ['قسطين|دفعتين|أقساط|دفعات', 'instalments|installments|tranches'],
+  instalments: INSTALMENTS_PHRASES,
   equal: ['متساويين|متساويتين|متساوية|بالتساوي', 'equal'],
 });
 
 export function readDividendFacts(text: ItemText): DividendFacts & DateCheck {
-  const bodyAmounts = text.body.flatMap(findDividendAmounts);
+  const bodyAmounts = text.body.flatMap(
+    (sentence) => readBareField(sentence, text) ?? findDividendAmounts(sentence),
+  );
   const amounts = [...text.title.flatMap(findDividendAmounts), ...bodyAmounts];
   const statedPerShare = amounts.find(isPerShareSize);
   const currency = (statedPerShare ?? amounts[0])?.currency;
@@ -79,16 +83,27 @@ export function readDividendFacts(text: ItemText): DividendFacts & DateCheck {
 function findDividendAmounts(sentence: Sentence): DividendAmount[] {
   const cues = AMOUNT_CUES.findLongest(sentence.tokens);
   const perShareCues = PER_SHARE.findLongest(sentence.tokens);
-  return findAmounts(sentence).flatMap((amount) => {
+  return findAmounts(sentence).flatMap((amount): DividendAmount[] => {
     const perShareCue = findCueAfter(perShareCues, amount, 0);
     const nextCue = findCueAfter(cues, perShareCue ?? amount, 1)?.value;
     const cue = findCueBefore(cues, amount)?.value ?? nextCue;
-    if (cue ? cue === 'other' : !perShareCue) return [];
-    const isFieldValue = [amount.start - 1, amount.start].some((index) =>
-      getPunctuation(sentence, index).includes(':'),
-    );
-    return [{ ...amount, mayBeInstalment: cue === 'instalment' || isFieldValue }];
+    const isFormerAmount = ['من', 'from'].includes(sentence.tokens[amount.start - 1] ?? '');
+    if (isFormerAmount || (cue ? cue === 'other' : !perShareCue)) return [];
+
+    if (cue === 'instalment' || cue === 'instalments' || nextCue === 'instalment')
+      return [{ ...amount, form: 'instalment' }];
+    const isField = splitField(sentence)?.label.tokens.length === amount.start && nextCue !== 'instalments';
+    return [{ ...amount, form: isField ? 'field' : 'prose' }];
   });
+}
+
+/** Reads "Dividend per Share : 0.5", whose currency is on another line or not stated. */
+function readBareField(sentence: Sentence, { body }: ItemText): DividendAmount | undefined {
+  const field = splitField(sentence);
+  if (field?.value.tokens.length !== 1 || findAmounts(sentence).length > 0) return undefined;
+  const value = parseNumber(field.value.tokens[0]);
+  if (!value || listCueValues(AMOUNT_LABELS, [field.label]).length === 0) return undefined;
+  return { value: roundFigure(value), currency: body.map(findCurrency).find(Boolean), form: 'field' };
 }
 
 /** Returns two or more amounts per share, or none when `amounts` are not a complete plan. */
@@ -100,14 +115,16 @@ function listInstalmentAmounts(
   const values = amounts.map(({ value }) => value);
   const [first, ...rest] = values;
   if (first === undefined) return [];
-  if (rest.length >= 2 && Math.abs(first - sum(rest)) <= SUM_TOLERANCE) return rest;
+  const parts = rest.filter((value) => value !== first);
+  if (parts.length >= 2 && Math.abs(first - sum(parts)) <= SUM_TOLERANCE) return parts;
 
-  if (rest.length > 0 && amounts.every(({ mayBeInstalment }) => mayBeInstalment)) {
+  const form = amounts[0]?.form;
+  if (rest.length > 0 && form !== 'prose' && amounts.every((amount) => amount.form === form)) {
     // A company with two share lines states one payment twice.
     const isRepetition = paymentCount < 2 && planCues.length === 0 && rest.every((value) => value === first);
     return isRepetition ? [] : values;
   }
-  const isEqualPlan = planCues.includes('equal') && paymentCount >= 2 && !amounts[0]?.mayBeInstalment;
+  const isEqualPlan = planCues.includes('equal') && paymentCount >= 2 && form !== 'instalment';
   return isEqualPlan ? Array<number>(paymentCount).fill(first / paymentCount) : [];
 }
 

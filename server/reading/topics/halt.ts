@@ -41,7 +41,10 @@ const HALT_ACTIONS = compileVocabulary({
 });
 const VERBS = compileVocabulary({
   decision: ['قررت|تقرر|قرر|تم', 'decided|decides'],
-  condition: ['النظر-في|لحين|وإلا|تجنبا|احتمال', 'consider|considering|until|otherwise|pending|avoid|may'],
+  condition: [
+    'النظر-في|لحين|وإلا|تجنبا|احتمال',
+    'consider|considering|until|otherwise|pending|avoid|look-into',
+  ],
 });
 const PAUSE_DURATIONS = compileVocabulary({ pause: ['10|عشر|عشرة دقائق', '10|ten minutes|minute|mins'] });
 const CLAUSE_ENDS = compileVocabulary({
@@ -74,9 +77,10 @@ function findStatements(sentence: Sentence): HaltStatement[] {
   if (actions.length === 0) return [];
   const verbs = VERBS.findLongest(sentence.tokens);
   return actions.flatMap((action, index) => {
-    const verb = findCueBefore(verbs, action, MAX_VERB_GAP)?.value;
-    if (action.value === 'other' || verb === 'condition') return [];
+    const verb = findCueBefore(verbs, action);
+    if (action.value === 'other' || verb?.value === 'condition') return [];
     const clause = sliceSentence(sentence, action.end, actions[index + 1]?.start);
-    return [{ action: action.value, isDecision: verb === 'decision', clause }];
+    const isDecision = findCueBefore(verbs, action, MAX_VERB_GAP) !== undefined;
+    return [{ action: action.value, isDecision, clause }];
   });
 }

@@ -32,10 +32,14 @@ const RATE_WORDS = compileVocabulary({
     'interest|policy|key|deposit|lending|overnight rate',
     'rates|rate-cut|rate-hike',
   ],
+  other: ['inflation|exchange|growth|unemployment|tax rates'],
 });
-/** What follows these is an earlier or an expected decision. */
+/** What follows these is background: an earlier or expected decision, a running total or a reason. */
 const BACKGROUND_CUES = compileVocabulary({
-  background: ['بعد|عقب|رغم|منذ|توقعات|بإجمالي', 'after|following|despite|since|expectations|cumulative'],
+  background: [
+    'بعد|عقب|رغم|منذ|توقعات|إجمالي|تضخم',
+    'after|following|despite|since|expectations|cumulative|total|inflation',
+  ],
 });
 const RATE_NAMES = compileVocabulary({
   depositRatePercent: ['إيداع', 'deposit|deposits'],
@@ -74,7 +78,7 @@ export function hasRateDecision(sentences: readonly Sentence[]): boolean {
 }
 
 function findStatements(sentence: Sentence): { decision: Decision; clause: Sentence }[] {
-  const rateWords = RATE_WORDS.findLongest(sentence.tokens);
+  const rateWords = RATE_WORDS.findLongest(sentence.tokens).filter(({ value }) => value === 'rate');
   if (rateWords.length === 0) return [];
   const backgroundCues = BACKGROUND_CUES.findLongest(sentence.tokens);
   const verb = DECISIONS.findLongest(sentence.tokens).find(

@@ -3,8 +3,8 @@ import type { ResultsFigures } from '../facts';
 import { findAmounts, isPerShareSize, type Amount } from '../text/amounts';
 import { findCueAfter, findCueBefore } from '../text/cues';
 import { findPercentages } from '../text/percentages';
-import { getPunctuation, type Sentence, type Span } from '../text/sentences';
-import { AMOUNT_ROLES, DIRECTIONS, MEASURES, PROFIT_QUALIFIERS } from './results-vocabulary';
+import { getPunctuation, sliceSentence, splitField, type Sentence, type Span } from '../text/sentences';
+import { AMOUNT_ROLES, DIRECTIONS, MEASURES, PROFIT_QUALIFIERS, SWINGS } from './results-vocabulary';
 
 type Measure = 'profit' | 'loss' | 'revenue' | 'sales' | 'other';
 
@@ -12,25 +12,34 @@ interface SentenceCues {
   sentence: Sentence;
   measures: PhraseMatch<Measure>[];
   qualifiers: PhraseMatch<string>[];
-  directions: PhraseMatch<NonNullable<ResultsFigures['direction']>>[];
+  directions: PhraseMatch<'up' | 'down'>[];
 }
 
-/** Words that may stand between a figure and the measure after it: "21% jump in net income". */
-const LINKING_WORDS = new Set(['in', 'of', 'في', 'consolidated', 'standalone', 'yoy']);
+/** What may stand between a figure and the measure after it: "EGP 13m in 9M-25 consolidated net profits". */
+const LINKING_WORD = /^(in|of|في|consolidated|standalone|unaudited|yoy|fy|[hqm]|\d+)$/;
+const MAX_LINK_LENGTH = 8;
+const OPENING_QUOTE = /["«“]/;
 
 /** Reads the figures of one sentence of prose. Each figure belongs to the measure named next to it. */
 export function readSentenceFigures(sentence: Sentence): ResultsFigures {
-  const { tokens } = sentence;
   const cues = {
     sentence,
-    // With the prefix لل, a word such as استثمارات is part of a company's name.
-    measures: MEASURES.findLongest(tokens).filter(
-      ({ value, prefix }) => value !== 'other' || prefix !== 'لل',
-    ),
-    qualifiers: PROFIT_QUALIFIERS.findLongest(tokens),
-    directions: DIRECTIONS.findLongest(tokens),
+    measures: findMeasures(sentence),
+    qualifiers: PROFIT_QUALIFIERS.findLongest(sentence.tokens),
+    directions: DIRECTIONS.findLongest(sentence.tokens),
   };
-  return { ...readAmounts(cues), ...readProfitChange(cues) };
+  return { ...readAmounts(cues), ...(readSwing(cues) ?? readProfitChange(cues)) };
+}
+
+function findMeasures(sentence: Sentence): PhraseMatch<Measure>[] {
+  const speakerEnd = splitField(sentence)?.label.tokens.length ?? Infinity;
+  // In "Company: sales of «Name»", the quoted name is one of the company's projects or services.
+  const namesSegment = ({ start, end }: Span): boolean =>
+    start >= speakerEnd && OPENING_QUOTE.test(getPunctuation(sentence, end));
+  // With the prefix لل, a word such as استثمارات is part of a company's name.
+  return MEASURES.findLongest(sentence.tokens)
+    .filter(({ value, prefix }) => value !== 'other' || prefix !== 'لل')
+    .map((measure) => (namesSegment(measure) ? { ...measure, value: 'other' } : measure));
 }
 
 function readAmounts(cues: SentenceCues): ResultsFigures {
@@ -68,13 +77,10 @@ function findRole(
   const adjacentRole =
     findCueBefore(roles, amount, 0) ??
     findCueBefore(roles, findCueBefore(cues.measures, amount, 1) ?? amount, 1);
-  const isComparative = /^[بل]?(اكثر|اقل|يقرب)$/.test(
-    cues.sentence.tokens[(adjacentRole?.start ?? 0) - 1] ?? '',
-  );
-  if (adjacentRole?.value === 'origin' && !isComparative) return 'prior';
-  const directionBefore = findCueBefore(cues.directions, amount, 0)?.value;
-  if (adjacentRole?.value === 'difference' || directionBefore === 'up' || directionBefore === 'down')
-    return 'difference';
+  if (adjacentRole?.value === 'origin') return 'prior';
+  const approximation = adjacentRole?.value === 'approximation' ? adjacentRole : undefined;
+  const followsDirection = findCueBefore(cues.directions, approximation ?? amount, 0);
+  if (adjacentRole?.value === 'difference' || followsDirection) return 'difference';
   const role = findCueBefore(
     roles.filter(({ value }) => value === 'current' || value === 'prior'),
     amount,
@@ -96,29 +102,43 @@ function findMeasureAfter(
   { sentence, measures }: SentenceCues,
   span: Span,
 ): PhraseMatch<Measure> | undefined {
-  const measure = findCueAfter(measures, span, 2);
-  if (!measure || !['', 'ال'].includes(measure.prefix) || /[,،]/.test(getPunctuation(sentence, span.end)))
-    return undefined;
-  return sentence.tokens.slice(span.end, measure.start).every((token) => LINKING_WORDS.has(token))
-    ? measure
-    : undefined;
+  const measure = findCueAfter(measures, span, MAX_LINK_LENGTH);
+  if (!measure || !['', 'ال'].includes(measure.prefix)) return undefined;
+  const link = sliceSentence(sentence, span.end, measure.start);
+  const isLinked =
+    link.tokens.every((token) => LINKING_WORD.test(token)) && !/[,،]/.test(link.separators.join(''));
+  return isLinked ? measure : undefined;
 }
 
-function readProfitChange(cues: SentenceCues): Pick<ResultsFigures, 'direction' | 'statedChangePercent'> {
-  const { sentence, directions, measures } = cues;
-  const swing = directions.find(({ value }) => value !== 'up' && value !== 'down');
-  if (swing) return { direction: swing.value };
+/** Reads "swings to a loss", "تتحول للربحية" and "تتحول من الخسارة". */
+function readSwing({ sentence, measures }: SentenceCues): ResultsFigures | undefined {
+  const [swing] = SWINGS.findLongest(sentence.tokens);
+  const measure = swing && findCueAfter(measures, swing, MAX_LINK_LENGTH);
+  if (!measure || (measure.value !== 'profit' && measure.value !== 'loss')) return undefined;
+  // Directly after the verb, a bare Arabic noun is its subject: "تحولت أرباح الشركة إلى خسائر".
+  const isSubject =
+    measure.start === swing.end &&
+    !measure.prefix.startsWith('ل') &&
+    sentence.tokens[measure.start] !== 'profitable';
+  const isOrigin =
+    isSubject ||
+    sentence.tokens.slice(swing.end, measure.start).some((token) => token === 'من' || token === 'from');
+  return { direction: (measure.value === 'profit') === isOrigin ? 'turned_to_loss' : 'turned_to_profit' };
+}
 
+function readProfitChange(cues: SentenceCues): ResultsFigures {
+  const { sentence, directions, measures } = cues;
+  const bareDirections = directions.filter(({ prefix }) => prefix === '');
   for (const percentage of findPercentages(sentence)) {
-    const directionAfter = findCueAfter(
-      directions.filter(({ prefix }) => prefix === ''),
-      percentage,
-      0,
-    );
-    const direction = (directionAfter ?? findCueBefore(directions, percentage))?.value;
-    const span = { start: percentage.start, end: (directionAfter ?? percentage).end };
+    // The direction follows in "21% jump in profit" and "21% profit jump", and precedes in "profit up 21%".
+    const adjacentDirection = findCueAfter(bareDirections, percentage, 0);
+    const adjacentMeasure = findCueAfter(measures, percentage, 0);
+    const direction =
+      findCueAfter(bareDirections, adjacentMeasure ?? percentage, 0) ?? findCueBefore(directions, percentage);
+    const span = { start: percentage.start, end: (adjacentDirection ?? percentage).end };
     if (direction && findMeasure(cues, span) === 'profit') {
-      return { direction, statedChangePercent: direction === 'up' ? percentage.value : -percentage.value };
+      const sign = direction.value === 'up' ? 1 : -1;
+      return { direction: direction.value, statedChangePercent: sign * percentage.value };
     }
   }
   const isOnlyAboutProfit = measures.length > 0 && measures.every(({ value }) => value === 'profit');

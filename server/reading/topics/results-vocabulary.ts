@@ -7,15 +7,15 @@ const ENGLISH_RESULT = 'profit|profits|income|earnings|loss|losses';
 export const MEASURES = compileVocabulary({
   profit: [
     `صافي| ${PROFIT}`,
-    'تربح|يربح|ربحت',
+    'تربح|يربح|ربحت|الربحية',
     'net| profit|profits|earnings',
-    'net-income|bottom-line|earns',
+    'net-income|bottom-line|earns|profitable|profitability',
   ],
   loss: [`صافي| ${LOSS}`, 'تخسر|يخسر|خسرت', 'net| loss|losses', 'loses'],
   revenue: ['إجمالي|حجم| إيرادات', 'revenue|revenues|turnover|top-line'],
   sales: ['إجمالي|حجم|صافي| مبيعات', 'sales'],
   other: [
-    `مجمل|إجمالي|هامش|توزيع|توزيعات صافي| ${PROFIT}|${LOSS}`,
+    `مجمل|إجمالي|هامش|توزيع|توزيعات صافي| ${PROFIT}|الربحية|${LOSS}`,
     `صافي| ${PROFIT}|${LOSS} تشغيل|تشغيلي|تشغيلية|رأسمالية|مرحلة|محتجزة|متراكمة|نقدية|فروق|العملة|المعدل|المعدلة`,
     'نصيب السهم من| الأرباح|',
     'ربحية السهم',
@@ -35,10 +35,15 @@ export const PROFIT_QUALIFIERS = compileVocabulary({
   net: ['بعد خصم| ضرائب|ضريبة', 'after tax|taxes'],
 });
 
+const COMPARISON_PHRASES = ['مقابل|مقارنة', 'compared to|with', 'versus|vs|against'];
+
+export const COMPARISONS = compileVocabulary({ comparison: COMPARISON_PHRASES });
+
 export const AMOUNT_ROLES = compileVocabulary({
-  current: ['إلى|لتصل|ليصل|لتسجل|ليسجل|لتبلغ|ليبلغ|مسجلة|مسجلا|محققة|محققا', 'to|reaching|at'],
-  prior: ['مقابل|مقارنة', 'compared to|with', 'versus|vs|against'],
+  current: ['إلى|لتصل|ليصل|لتسجل|ليسجل|لتبلغ|ليبلغ|مسجلة|مسجلا|محققة|محققا', 'أكثر|أقل من', 'to|reaching|at'],
+  prior: COMPARISON_PHRASES,
   origin: ['من', 'from'],
+  approximation: ['ب|بنحو|بحوالي|بقيمة', 'بأكثر|بأقل|يقرب من', 'about|nearly|almost'],
   difference: ['بمقدار|بفارق', 'زيادة|ارتفاع|تراجع|انخفاض|نمو قدره|قدرها|بلغت|بلغ', 'بزيادة', 'by'],
 });
 
@@ -55,15 +60,10 @@ export const DIRECTIONS = compileVocabulary({
     'down|lower|fall|falls|fell|drop|drops|dropped|decline|declines|declined|plunge|plunges|plunged',
     'retreat|retreats|slide|slides|slid|slip|slips|dip|dips|shrink|shrinks|shrank|decrease|decreases|decreased|tumble|tumbles',
   ],
-  turned_to_profit: [
-    'تتحول|يتحول|تحولت|تحول|تعود|يعود للربحية|للربح|للأرباح|إلى-الربحية|إلى-الربح|من-الخسارة|من-الخسائر',
-    'turn|turns|turned|swings|swung|returns|shifts|moves to|into a| net| profit|profits|profitability',
-    'turns|turned profitable',
-  ],
-  turned_to_loss: [
-    'تتحول|يتحول|تحولت|تحول للخسارة|للخسائر|إلى-الخسارة|إلى-الخسائر|من-الربحية|من-الربح',
-    'turn|turns|turned|swings|swung|shifts|moves|slips to|into a| net| loss|losses',
-  ],
+});
+
+export const SWINGS = compileVocabulary({
+  swing: ['تتحول|يتحول|تحولت|تعود|يعود', 'turns|turned|swings|swung', 'turn|returns|shifts|moves to|into'],
 });
 
 export const BASES = compileVocabulary({

@@ -1,3 +1,4 @@
+import type { IsoDate } from '@egx/rules/market-time';
 import { isUndefined, omitBy, pick } from 'es-toolkit';
 import type { Period, ResultsFigures } from '../facts';
 import type { ItemText } from '../item-text';
@@ -8,7 +9,7 @@ import { findPeriod } from '../text/periods';
 import type { Sentence } from '../text/sentences';
 import { readSentenceFigures } from './results-sentence';
 import { readResultsTable } from './results-table';
-import { BASES, DIGRESSIONS, PARTIAL_SCOPES } from './results-vocabulary';
+import { BASES, COMPARISONS, DIGRESSIONS, PARTIAL_SCOPES } from './results-vocabulary';
 
 /** Some companies file years late, but none before its period ends. */
 const POSSIBLE_END_DAYS = { min: -4 * 365, max: 0 };
@@ -39,10 +40,19 @@ function findBasis(sentences: Sentence[]): ResultsFigures['basis'] {
 /** Returns the first period of the text, with the dates of a later mention when it has none itself. */
 function findMainPeriod({ sentences, publicationDay }: ItemText): Period | undefined {
   const periods = sentences.flatMap(
-    (sentence) => findPeriod(truncateAtCue(sentence, DIGRESSIONS), publicationDay) ?? [],
+    (sentence) => findReportedPeriod(removeDigression(sentence), publicationDay) ?? [],
   );
   const [first] = periods;
   return periods.find((period) => period.end && period.monthCount && isSamePeriod(period, first)) ?? first;
+}
+
+/** A period after "compared with" is the prior one. */
+function findReportedPeriod(sentence: Sentence, publicationDay: IsoDate): Period | undefined {
+  return findPeriod(truncateAtCue(sentence, COMPARISONS), publicationDay);
+}
+
+function removeDigression(sentence: Sentence): Sentence {
+  return truncateAtCue(sentence, DIGRESSIONS);
 }
 
 /** True unless the periods differ in a field that both have. */
@@ -57,24 +67,24 @@ function selectSentences(
   { title, sentences, publicationDay }: ItemText,
   period: Period | undefined,
 ): Sentence[] {
-  const removeDigression = (sentence: Sentence): Sentence => truncateAtCue(sentence, DIGRESSIONS);
   if (listCueValues(PARTIAL_SCOPES, title.map(removeDigression)).length > 0) return [];
   let currentPeriod = period;
   return sentences.map(removeDigression).filter((sentence) => {
-    currentPeriod = findPeriod(sentence, publicationDay) ?? currentPeriod;
+    currentPeriod = findReportedPeriod(sentence, publicationDay) ?? currentPeriod;
     return isSamePeriod(currentPeriod, period) && listCueValues(PARTIAL_SCOPES, [sentence]).length === 0;
   });
 }
 
 function readProse(sentences: Sentence[]): ResultsFigures {
-  const figures = sentences.map(readSentenceFigures).reduce(mergeFigures, {});
+  const figures = sentences
+    .map((sentence) => ({ ...readSentenceFigures(sentence), basis: findBasis([sentence]) }))
+    .reduce<ResultsFigures>(mergeFigures, {});
   const { netProfit, priorNetProfit } = figures;
   // "Up" and a percentage describe a profit that follows a profit.
   const involvesLoss = Math.min(netProfit ?? 0, priorNetProfit ?? 0) < 0;
   const isSwing = figures.direction?.startsWith('turned');
   return {
     ...figures,
-    basis: findBasis(sentences),
     priorNetProfit: netProfit === undefined ? undefined : priorNetProfit,
     direction: involvesLoss && !isSwing ? undefined : figures.direction,
     statedChangePercent: involvesLoss || isSwing ? undefined : figures.statedChangePercent,
@@ -83,11 +93,11 @@ function readProse(sentences: Sentence[]): ResultsFigures {
 
 /** Earlier figures win. A later sentence adds to them only if it does not contradict them. */
 function mergeFigures(earlier: ResultsFigures, later: ResultsFigures): ResultsFigures {
-  const differsIn = (key: 'currency' | 'direction'): boolean =>
-    Boolean(earlier[key] && later[key] && earlier[key] !== later[key]);
+  const isContradiction = (['currency', 'direction', 'basis'] as const).some(
+    (key) => earlier[key] && later[key] && earlier[key] !== later[key],
+  );
   const profitRatio = earlier.netProfit && later.netProfit ? later.netProfit / earlier.netProfit : 1;
-  if (differsIn('currency') || differsIn('direction') || Math.abs(profitRatio - 1) > ROUNDING_TOLERANCE)
-    return earlier;
+  if (isContradiction || Math.abs(profitRatio - 1) > ROUNDING_TOLERANCE) return earlier;
 
   const merged = { ...later, ...omitBy(earlier, isUndefined) };
   // Both figures of a comparison come from one sentence, so that they have the same rounding.

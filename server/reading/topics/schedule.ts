@@ -16,6 +16,9 @@ export interface ScheduledDate {
   date: IsoDate | undefined;
 }
 
+/** Allows for a weekday between a cue and its date: "يوم الأحد الموافق". */
+export const MAX_WEEKDAY_GAP = 3;
+
 /** Narrower than a year each way, so that a date with the wrong year is outside its range. */
 const POSSIBLE_DAYS: Record<DateRole, DayRange> = {
   cutOffDate: { min: -30, max: 300 },
@@ -64,6 +67,11 @@ const DATE_CUES = compileVocabulary({
     'trading on|of|in| the| subscription| right|rights',
     'rights trading',
   ],
+});
+/** Together these mark a payment date that has no cue of its own: "توزيع الكوبون ... اعتبارًا من". */
+const PAYMENT_HINTS = compileVocabulary({
+  distribution: ['توزيع|توزع|قسط|دفعة', 'distribute|distribution|pay|instalment|installment'],
+  starting: ['اعتبارا|بدءا|ابتداء من', 'starting|as-of|as-from'],
 });
 const SUBSCRIPTION_BOUNDS = compileVocabulary({
   subscriptionStart: ['من|فتح|يفتح|بداية|بدء|يبدأ|تبدأ', 'from|start|starts|starting|opens|opening|begins'],
@@ -114,8 +122,16 @@ function findSentenceDates(sentence: Sentence, publicationDay: IsoDate): Schedul
   if (mentions.length === 0) return [];
   const cues = DATE_CUES.findLongest(sentence.tokens);
   const bounds = SUBSCRIPTION_BOUNDS.findLongest(sentence.tokens);
-  return mentions.flatMap((mention) => {
-    const cue = findCueBefore(cues, mention)?.value;
+  const paymentHints = PAYMENT_HINTS.findLongest(sentence.tokens);
+  return mentions.flatMap((mention, index): ScheduledDate[] => {
+    const nearestCue = findCueBefore(cues, mention);
+    const hasOwnCue = nearestCue && nearestCue.start >= (mentions[index - 1]?.end ?? 0);
+    const startsDistribution =
+      findCueBefore(paymentHints, mention, MAX_WEEKDAY_GAP)?.value === 'starting' &&
+      paymentHints.some(({ value }) => value === 'distribution');
+    if (!hasOwnCue && startsDistribution) return [{ role: 'paymentDate', date: mention.date }];
+
+    const cue = nearestCue?.value;
     const role = cue === 'subscription' ? findCueBefore(bounds, mention)?.value : cue;
     return role && role !== 'other' ? [{ role, date: mention.date }] : [];
   });

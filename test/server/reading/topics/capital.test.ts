@@ -1,0 +1,85 @@
+import { expect, test } from 'vitest';
+import { readTopic } from '../../../support/reading';
+
+function readCapital(title, ...lines) {
+  return readTopic('capital', title, { body: lines.join('\n') }).facts;
+}
+
+test.each([
+  ['بواقع 0.25 سهم مجاني لكل 1 سهم أصلي', 0.25],
+  ['سهم مجاني لكل 5 أسهم', 0.2],
+  ['سهم واحد مجاني لكل خمسة أسهم أصلية', 0.2],
+  ['سهم مجاني لكل سهمين', 0.5],
+  ['سهمين مجانيين لكل سهم', 2],
+  ['ربع سهم مجاني لكل سهم أصلي', 0.25],
+  ['0.1 bonus share for each 1 original share', 0.1],
+  ['three free shares for every four shares held', 0.75],
+  ['a 1-for-8 bonus issue', 0.125],
+  ['1/3 سهم مجاني لكل سهم', undefined],
+  ['EGP 2bn bonus shares for 2026', undefined],
+])('reads the bonus ratio of "%s"', (title, shareRatio) => {
+  expect(readCapital(title)).toEqual({ action: 'bonus', shareRatio });
+});
+
+test('reads the three dates of a bonus issue', () => {
+  expect(
+    readCapital(
+      'تعلن عن توزيع أسهم مجانية',
+      'تاريخ نهاية الحق : 20/01/2027',
+      'تاريخ التداول على السهم غير محمل بالحق : 21/01/2027',
+      'تاريخ التوزيع : 21/01/2027',
+    ),
+  ).toEqual({ action: 'bonus', cutOffDate: '2027-01-20', exDate: '2027-01-21', paymentDate: '2027-01-21' });
+});
+
+test.each([
+  [
+    [
+      'دعوة قدامى المساهمين للاكتتاب بواقع سهم لكل سهمين بسعر 2.5 جنيه للسهم بالإضافة إلى مصاريف إصدار 2 قرش',
+      'نهاية الحق في الاكتتاب : 19/01/2027',
+      'يفتح باب الاكتتاب من 24/01/2027 حتى 22/02/2027',
+      'ويتم تداول حق الاكتتاب من 24/01/2027 حتى 17/02/2027',
+    ],
+  ],
+  [
+    [
+      'Rights issue of 0.5 share for each share',
+      'Trading on the subscription right runs from 24/01/2027 to 17/02/2027',
+      'Subscription Price : EGP 2.5',
+      'Record Date : 19/01/2027',
+      'Subscription Start Date : 24/01/2027',
+      'Subscription End Date : 22/02/2027',
+    ],
+  ],
+])('reads the terms of a rights issue: %j', (lines) => {
+  expect(readCapital(...lines)).toEqual({
+    action: 'rights',
+    shareRatio: 0.5,
+    pricePerShare: 2.5,
+    currency: 'EGP',
+    cutOffDate: '2027-01-19',
+    subscriptionStart: '2027-01-24',
+    subscriptionEnd: '2027-02-22',
+  });
+});
+
+test.each([
+  'تجزئة القيمة الاسمية للسهم من جنيه واحد إلى 20 قرشًا',
+  'تجزئة السهم إلى 5 أسهم',
+  'Stock split of the par value from EGP 10 to EGP 2',
+  'A 5-for-1 stock split',
+])('reads a split into five from "%s"', (title) => {
+  expect(readCapital(title)).toEqual({ action: 'split', shareRatio: 5 });
+});
+
+test('takes the issued capital, not the authorized capital', () => {
+  expect(
+    readCapital(
+      'زيادة رأس المال المرخص به من مليار جنيه إلى 3 مليارات جنيه والمصدر من 200.000.000 جنيه إلى 500.000.000 جنيه',
+    ),
+  ).toEqual({ action: 'increase', oldCapital: 2e8, newCapital: 5e8, currency: 'EGP' });
+});
+
+test('does not take the size of a change for the new capital', () => {
+  expect(readCapital('Oasis approves EGP 60m capital cut')).toEqual({ action: 'decrease' });
+});

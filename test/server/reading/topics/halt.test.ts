@@ -1,0 +1,24 @@
+import { expect, test } from 'vitest';
+import { readTopic } from '../../../support/reading';
+
+test.each([
+  [
+    'EGX decided to suspend trading on the shares from the 10/01/2027 session at 10:20 AM until the company replies',
+    { action: 'suspension', date: '2027-01-10', time: '10:20' },
+  ],
+  [
+    'تقرر إيقاف التعامل على أسهم الشركة لحين إرسال قرارات المجلس المنعقد في 07/01/2027',
+    { action: 'suspension' },
+  ],
+  [
+    'إلحاقًا بإيقاف التعامل الساعة 10:20، تقرر إعادة التعامل اعتبارًا من الساعة 11:30 من جلسة 10/01/2027',
+    { action: 'resumption', date: '2027-01-10', time: '11:30' },
+  ],
+  ['تم إيقاف الورقة المالية لمدة 10 دقائق لتجاوزها الحد', { action: 'price_limit_pause' }],
+  [
+    'قررت اللجنة المنعقدة في 06/01/2027 شطب قيد أسهم الشركة اعتبارًا من 14/01/2027',
+    { action: 'delisting', date: '2027-01-14' },
+  ],
+])('reads "%s"', (body, expected) => {
+  expect(readTopic('halt', 'Notice', { body }).facts).toEqual(expected);
+});
