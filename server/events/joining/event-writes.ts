@@ -66,12 +66,11 @@ export async function saveThreadLinks(transaction: Transaction, links: ThreadLin
   return deniedIds;
 }
 
-/** Withdraws the denials of an event that no longer holds a denial. Returns the ids of the events it had denied. */
-export async function withdrawDenials(transaction: Transaction, eventId: string): Promise<string[]> {
+/** Takes an event out of its thread. Returns the ids of the events that changed: it, and those it had denied. */
+export async function unlinkEvent(transaction: Transaction, eventId: string): Promise<string[]> {
   const { rows } = await sql<{ id: string }>`
-    update events set denied_by = null
-    where denied_by = ${eventId}
-      and not exists (select from source_items where event_id = ${eventId} and reading ->> 'stage' = 'denial')
+    update events set denied_by = null, thread_id = case when id <> ${eventId} then thread_id end
+    where id = ${eventId} or denied_by = ${eventId}
     returning id
   `.execute(transaction);
   return rows.map(({ id }) => id);

@@ -1,15 +1,16 @@
-import { tokenizeText } from '@egx/rules/folding';
 import { uniq } from 'es-toolkit';
+import { findAmounts } from '../../reading/text/amounts';
+import { findPercentages } from '../../reading/text/percentages';
+import type { Sentence } from '../../reading/text/sentences';
 
 const MIN_SIGNIFICANT_DIGITS = 2;
 /** Two roundings of one figure, such as 22.5 and 22.6 for 22.58, are this close. */
 const RELATIVE_TOLERANCE = 0.005;
 
-export function listFigures(text: string): number[] {
-  const values = tokenizeText(text).map((token) => Number(token.replaceAll(',', '')));
-  return uniq(
-    values.filter((value) => value > 0 && (!Number.isInteger(value) || (value > 31 && value < 1900))),
-  );
+/** Returns the sums of money and the percentages of `sentences`. */
+export function listFigures(sentences: Sentence[]): number[] {
+  const mentions = sentences.flatMap((sentence) => [...findAmounts(sentence), ...findPercentages(sentence)]);
+  return uniq(mentions.map(({ value }) => value));
 }
 
 export function countSignificantDigits(value: number): number {

@@ -1,15 +1,18 @@
 import { DAY_MS } from '@egx/rules/durations';
+import type { Topic } from '@egx/rules/events';
 import { foldText, tokenizeText } from '@egx/rules/folding';
 import type { Language } from '@egx/rules/language';
 import { getMarketDay, type IsoDate } from '@egx/rules/market-time';
-import { intersection, uniq } from 'es-toolkit';
+import { intersection, union, uniq } from 'es-toolkit';
 import { computeDigest } from '../../digest';
 import { listCompanies, type CompanyDirectory } from '../../market/company';
+import { parseFiling } from '../../reading/filings/filing';
+import { parseItemText } from '../../reading/item-text';
 import type { Reading } from '../../reading/reading';
 import { isOfficialItem, type SourceItem } from '../../sources/source-item';
 import { listFigures } from './figures';
 import { findSeries, type Series } from './series';
-import { createNameFilter, listTerms } from './terms';
+import { createNameFilter, listQuotedNames, listTerms } from './terms';
 
 /** How much of a body is compared. A filing states its subject within this length. */
 const MAX_LEAD_LENGTH = 800;
@@ -26,6 +29,8 @@ export interface Fingerprint {
   titleTokens: string[];
   /** `titleTokens` without the companies' names. */
   subjectTokens: string[];
+  /** The terms of each name that the title quotes, other than its listed companies. */
+  quotedNames: string[][];
   titleTerms: string[];
   titleFigures: number[];
   /** The terms of the title and the lead. */
@@ -42,33 +47,46 @@ export function createFingerprint(
   item: SourceItem & { reading: Reading },
   directory: CompanyDirectory,
 ): Fingerprint {
-  const { reading, title, body } = item;
-  const day = getMarketDay(item.publishedAt);
-  const lead = body.slice(0, MAX_LEAD_LENGTH);
+  const { reading } = item;
+  const isOfficial = isOfficialItem(item);
+  const excerpt = { ...item, body: item.body.slice(0, MAX_LEAD_LENGTH) };
+  const {
+    title,
+    body: lead,
+    publicationDay: day,
+  } = isOfficial ? parseFiling(excerpt).text : parseItemText(excerpt);
   const isOutsideName = createNameFilter(listCompanies(directory, reading.companyIds));
-  const titleTokens = tokenizeText(title);
-  const titleTerms = listTerms(titleTokens, isOutsideName);
+  const titleTokens = tokenizeText(item.title);
+  const titleTerms = uniq(title.flatMap(({ tokens }) => listTerms(tokens, isOutsideName)));
   const titleFigures = listFigures(title);
-  const figures = uniq([...titleFigures, ...listFigures(lead)]);
   return {
     reading,
-    isOfficial: isOfficialItem(item),
+    isOfficial,
     lang: item.lang,
     publishedAtMs: item.publishedAt.getTime(),
     day,
-    contentHash: computeDigest(JSON.stringify([reading.companyIds, day, titleTokens, foldText(body)])),
+    contentHash: computeDigest(JSON.stringify([reading.companyIds, day, titleTokens, foldText(item.body)])),
     titleTokens: uniq(titleTokens),
     subjectTokens: uniq(titleTokens.filter(isOutsideName)),
+    quotedNames: listQuotedNames(item.title, isOutsideName),
     titleTerms,
     titleFigures,
-    terms: uniq([...titleTerms, ...listTerms(tokenizeText(lead), isOutsideName)]),
-    figures,
-    series: reading.topic === 'market' ? findSeries(titleTokens, figures.length > 0) : null,
+    terms: union(
+      titleTerms,
+      lead.flatMap(({ tokens }) => listTerms(tokens, isOutsideName)),
+    ),
+    figures: union(titleFigures, listFigures(lead)),
+    series: reading.topic === 'market' ? findSeries(title) : null,
   };
 }
 
 export function isWithinDays(first: Fingerprint, second: Fingerprint, dayCount: number): boolean {
   return Math.abs(first.publishedAtMs - second.publishedAtMs) <= dayCount * DAY_MS;
+}
+
+/** True when both items have the same topic, and it is one of `topics`. */
+export function hasSharedTopic(first: Fingerprint, second: Fingerprint, topics: readonly Topic[]): boolean {
+  return first.reading.topic === second.reading.topic && topics.includes(first.reading.topic);
 }
 
 export function countSharedCompanies(first: Fingerprint, second: Fingerprint): number {

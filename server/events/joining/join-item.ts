@@ -2,7 +2,7 @@ import type { Transaction } from '../../db/database';
 import type { CompanyDirectory } from '../../market/company';
 import type { StoredItem } from '../event';
 import { loadCandidates, saveItem } from './candidates';
-import { absorbEvent, assignItems, createEvent, saveThreadLinks, withdrawDenials } from './event-writes';
+import { absorbEvent, assignItems, createEvent, saveThreadLinks, unlinkEvent } from './event-writes';
 import { createFingerprint } from './fingerprint';
 import { isPublishableReport, selectEvents } from './placement';
 import { findThreadLinks } from './threads';
@@ -25,8 +25,10 @@ export async function joinItem(
     await assignItems(transaction, report.itemIds, eventId);
 
   const changedIds = report.eventId ? [report.eventId] : [];
-  if (report.eventId && report.previousVersions.some(({ reading }) => reading.stage === 'denial'))
-    changedIds.push(...(await withdrawDenials(transaction, report.eventId)));
+  const previousEvent = candidates.find(({ id }) => id === item.eventId);
+  // An edit of an event's only report can change its matter, so its links are found anew.
+  if (previousEvent?.items.length === 0)
+    changedIds.push(...(await unlinkEvent(transaction, previousEvent.id)));
   if (!eventId) return changedIds;
 
   for (const { id } of events.slice(1)) {

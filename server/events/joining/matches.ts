@@ -1,7 +1,13 @@
 import { isMaterialTopic, type Topic } from '@egx/rules/events';
 import { intersection } from 'es-toolkit';
 import { compareFact, compareMeasures, comparePeriods, getFact } from './compare-facts';
-import { countSharedCompanies, isWithinDays, type Fingerprint, type PairRule } from './fingerprint';
+import {
+  countSharedCompanies,
+  hasSharedTopic,
+  isWithinDays,
+  type Fingerprint,
+  type PairRule,
+} from './fingerprint';
 import { hasOtherHeadlineFigures, hasOtherParty, hasSameFigure, hasSameTerms } from './stories';
 import { WORDING_WINDOW_DAYS } from './windows';
 
@@ -42,7 +48,7 @@ function hasSamePeriodOrDate(first: Fingerprint, second: Fingerprint): boolean {
 }
 
 function isSameRateDecision(first: Fingerprint, second: Fingerprint): boolean {
-  return first.reading.topic === 'rate' && second.reading.topic === 'rate';
+  return hasSharedTopic(first, second, ['rate']);
 }
 
 /** True when the items share a company, or neither names one. */

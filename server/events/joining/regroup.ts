@@ -1,6 +1,6 @@
 import type { NotNull } from 'kysely';
 import type { Transaction } from '../../db/database';
-import { absorbEvent, assignItems, createEvent, withdrawDenials } from './event-writes';
+import { absorbEvent, assignItems, createEvent } from './event-writes';
 
 // An editor's corrections. Call them in `runEventTransaction`, and pass the returned ids to `refreshEvents`.
 
@@ -43,7 +43,7 @@ export async function moveItem(
   await pinItems(transaction, versionIds);
   if ((await listItemIds(transaction, item.eventId)).length === 0)
     await absorbEvent(transaction, eventId, item.eventId);
-  return [eventId, item.eventId, ...(await withdrawDenials(transaction, item.eventId))];
+  return [eventId, item.eventId];
 }
 
 /** Rejects repeated and merged ids, either of which could make `mergedInto` a cycle. */

@@ -1,6 +1,6 @@
 import { difference, intersection } from 'es-toolkit';
 import { countSignificantDigits, listSharedFigures } from './figures';
-import { countSharedCompanies, type Fingerprint } from './fingerprint';
+import { countSharedCompanies, type Fingerprint, type PairRule } from './fingerprint';
 import { isSpecificTerm } from './terms';
 
 /** A figure with this many significant digits rarely recurs by chance. */
@@ -20,11 +20,23 @@ function listHeadlineFigures(first: Fingerprint, second: Fingerprint): number[] 
   ];
 }
 
-/** True when each item names a listed company that the other does not. */
-export function hasOtherParty({ reading: first }: Fingerprint, { reading: second }: Fingerprint): boolean {
+function mentionsQuotedName(item: Fingerprint, quoting: Fingerprint): boolean {
+  return quoting.quotedNames.some((name) => name.every((term) => item.terms.includes(term)));
+}
+
+export function hasSameQuotedName(first: Fingerprint, second: Fingerprint): boolean {
+  return mentionsQuotedName(first, second) || mentionsQuotedName(second, first);
+}
+
+/** True when each item names a listed company, or quotes a name, that the other does not. */
+export function hasOtherParty(first: Fingerprint, second: Fingerprint): boolean {
+  const hasOwnCompany: PairRule = (item, other) =>
+    difference(item.reading.companyIds, other.reading.companyIds).length > 0;
+  const hasOwnName: PairRule = (item, other) =>
+    item.lang === other.lang && item.quotedNames.length > 0 && !hasSameQuotedName(item, other);
   return (
-    difference(first.companyIds, second.companyIds).length > 0 &&
-    difference(second.companyIds, first.companyIds).length > 0
+    (hasOwnCompany(first, second) || hasOwnName(first, second)) &&
+    (hasOwnCompany(second, first) || hasOwnName(second, first))
   );
 }
 

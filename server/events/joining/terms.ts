@@ -2,7 +2,7 @@ import { tokenizeText } from '@egx/rules/folding';
 import { compileVocabulary } from '@egx/rules/phrases';
 import { uniq } from 'es-toolkit';
 import type { Company } from '../../market/company';
-import { BROAD_CONCEPTS, CONCEPTS, STOP_WORDS } from './vocabulary';
+import { CONCEPTS, INSTITUTION_CONCEPTS, MATTER_CONCEPTS, STOP_WORDS, type Concept } from './vocabulary';
 
 // The lookarounds leave a stem of at least three letters.
 const ARABIC_ARTICLE = /^و?(?:[بكف]?ال|لل)(?=.{3})/;
@@ -10,9 +10,12 @@ const ARABIC_PARTICLES = /^[وبل]{1,3}(?=.{3})/;
 const ARABIC_SUFFIX = /(?<=.{3})(?:اتها|اته|تها|يات|ات|ها|ون|ين|يه|يا|ته|ه|ي|ا)$/;
 const ENGLISH_SUFFIX = /(?<=.{3})(?:ing|ed|es|e|s)$/;
 
+const QUOTATION = /[«"“”]([^«»"“”]{2,60})[»"“”]/g;
+
 const conceptMatcher = compileVocabulary(CONCEPTS);
 const stopStems = new Set(tokenizeText(STOP_WORDS).map(stemWord));
-const broadTerms = new Set(BROAD_CONCEPTS.map(toConceptTerm));
+const matterTerms = new Set(MATTER_CONCEPTS.map(toConceptTerm));
+const broadTerms = new Set([...MATTER_CONCEPTS, ...INSTITUTION_CONCEPTS].map(toConceptTerm));
 
 /** A light stemmer: a stem need not be a word, only the same for the inflections of one word. */
 function stemWord(word: string): string {
@@ -23,7 +26,7 @@ function stemWord(word: string): string {
     .replace(ENGLISH_SUFFIX, '');
 }
 
-function toConceptTerm(concept: string): string {
+export function toConceptTerm(concept: Concept): string {
   return `#${concept}`;
 }
 
@@ -51,6 +54,17 @@ export function listTerms(tokens: string[], isOutsideName: (token: string) => bo
     .map(stemWord)
     .filter((stem) => !stopStems.has(stem));
   return uniq([...concepts.map(({ value }) => toConceptTerm(value)), ...stems]);
+}
+
+/** Returns the terms of each quoted name in `title`. The Arabic press quotes the names of firms and projects. */
+export function listQuotedNames(title: string, isOutsideName: (token: string) => boolean): string[][] {
+  return [...title.matchAll(QUOTATION)]
+    .map(([quotation]) => listTerms(tokenizeText(quotation), isOutsideName).filter(isSpecificTerm))
+    .filter((terms) => terms.length > 0);
+}
+
+export function isMatterTerm(term: string): boolean {
+  return matterTerms.has(term);
 }
 
 export function isSpecificTerm(term: string): boolean {

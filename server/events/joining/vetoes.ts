@@ -2,10 +2,13 @@ import { isMaterialTopic, type Stage, type Topic } from '@egx/rules/events';
 import { xor } from 'es-toolkit';
 import { compareFact, compareMeasures, comparePeriods, getFact, hasOtherAction } from './compare-facts';
 import { isEqualWithinRounding } from './figures';
-import { isWithinDays, type Fingerprint, type PairRule } from './fingerprint';
+import { hasSharedTopic, isWithinDays, type Fingerprint, type PairRule } from './fingerprint';
+import { hasOtherParty } from './stories';
+import { toConceptTerm } from './terms';
 import { EVENT_WINDOW_DAYS } from './windows';
 
 const ANSWER_STAGES: Stage[] = ['denial', 'correction', 'postponed', 'cancelled'];
+const COUNTERPARTY_TOPICS: Topic[] = ['deal', 'ipo', 'company'];
 const DAILY_FILING_TOPICS: Topic[] = ['routine', 'debt', 'halt'];
 
 const VETOES: PairRule[] = [
@@ -17,9 +20,16 @@ const VETOES: PairRule[] = [
   hasOtherMeeting,
   hasOtherRateDecision,
   hasOtherSeries,
+  hasOtherCounterparty,
 ];
 /** These apply when both items are official. */
-const FILING_VETOES: PairRule[] = [hasOtherAmount, hasOtherStatedTime, hasOtherNumbers, isAnotherDaysFiling];
+const FILING_VETOES: PairRule[] = [
+  hasOtherAmount,
+  hasOtherStatedTime,
+  hasOtherNumbers,
+  hasOtherInstrument,
+  isAnotherDaysFiling,
+];
 
 /** True when two items are different events, however alike they read. */
 export function isVetoed(first: Fingerprint, second: Fingerprint): boolean {
@@ -54,9 +64,15 @@ function hasOtherPeriod(first: Fingerprint, second: Fingerprint): boolean {
 }
 
 function hasOtherMeeting(first: Fingerprint, second: Fingerprint): boolean {
-  if (first.reading.topic !== 'assembly') return false;
+  if (hasSharedTopic(first, second, ['routine'])) {
+    // Minutes and resolutions have no typed facts.
+    const term = toConceptTerm('extraordinary');
+    return first.titleTerms.includes(term) !== second.titleTerms.includes(term);
+  }
+  const names = ['type', 'date'] as const;
   return (
-    compareFact(first, second, 'type') === 'different' || compareFact(first, second, 'date') === 'different'
+    hasSharedTopic(first, second, ['assembly']) &&
+    names.some((name) => compareFact(first, second, name) === 'different')
   );
 }
 
@@ -69,6 +85,13 @@ function hasOtherSeries(first: Fingerprint, second: Fingerprint): boolean {
   if (isSessionWrap && first.day !== second.day) return true;
   if (!first.series || !second.series) return false;
   return first.series.kind !== second.series.kind || first.series.name !== second.series.name;
+}
+
+function hasOtherCounterparty(first: Fingerprint, second: Fingerprint): boolean {
+  return (
+    [first, second].every(({ reading }) => COUNTERPARTY_TOPICS.includes(reading.topic)) &&
+    hasOtherParty(first, second)
+  );
 }
 
 function hasOtherAmount(first: Fingerprint, second: Fingerprint): boolean {
@@ -91,8 +114,17 @@ function hasOtherNumbers(first: Fingerprint, second: Fingerprint): boolean {
   return hasOwnNumber(first, second) && hasOwnNumber(second, first);
 }
 
+/** The titles of two tranches' notices can differ by one letter. */
+function hasOtherInstrument(first: Fingerprint, second: Fingerprint): boolean {
+  return (
+    hasSharedTopic(first, second, ['debt']) &&
+    first.lang === second.lang &&
+    first.contentHash !== second.contentHash
+  );
+}
+
 function isAnotherDaysFiling(first: Fingerprint, second: Fingerprint): boolean {
   if (first.day === second.day || compareFact(first, second, 'basis') === 'different') return false;
-  if ([first, second].every(({ reading }) => DAILY_FILING_TOPICS.includes(reading.topic))) return true;
+  if (hasSharedTopic(first, second, DAILY_FILING_TOPICS)) return true;
   return xor(first.titleTokens, second.titleTokens).length === 0;
 }

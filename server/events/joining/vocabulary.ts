@@ -32,6 +32,7 @@ export const CONCEPTS = {
   offering: ['طرح|تطرح|اكتتاب|قيد', 'ipo|listing|list|float'],
   capital: ['رأس مال', 'رأسمال', 'capital'],
   dividend: ['توزيع|توزيعات أرباح|نقدي|نقدية|', 'كوبون', 'cash| dividend|dividends'],
+  extraordinary: ['غير عادية', 'egm|extraordinary'],
   bonds: ['سندات', 'bond|bonds'],
   sukuk: ['صكوك', 'sukuk'],
   securitization: ['توريق', 'securitization|securitisation|securitized'],
@@ -63,22 +64,17 @@ export const CONCEPTS = {
 } as const;
 export type Concept = keyof typeof CONCEPTS;
 
-/** Concepts that name who speaks or what kind of matter it is, and not which matter. */
-export const BROAD_CONCEPTS: readonly Concept[] = [
-  'talks',
-  'deal',
-  'offering',
-  'capital',
-  'dividend',
-  'imf',
-  'regulator',
-  'centralBank',
-];
+/** These say what kind of matter a story is, or who speaks in it, and not which story it is. */
+export const MATTER_CONCEPTS: Concept[] = ['talks', 'deal', 'offering', 'capital', 'dividend'];
+export const INSTITUTION_CONCEPTS: Concept[] = ['imf', 'regulator', 'centralBank'];
 
 /** Figures that are published on a schedule. All reports of one release are one event. */
 export const INDICATORS = {
   inflation: ['تضخم', 'inflation'],
-  reserves: ['احتياطي|احتياطيات', 'reserves'],
+  reserves: [
+    'احتياطي|احتياطيات مصر| من| النقد|النقدي|الأجنبي|الأجنبية|الدولية',
+    'foreign|international|fx currency|exchange| reserves',
+  ],
   purchasingManagers: ['مديري مشتريات', 'pmi', 'purchasing managers', 'القطاع الخاص غير النفطي'],
   unemployment: ['بطالة', 'unemployment|jobless'],
   remittances: ['تحويلات المصريين|العاملين', 'remittances'],
