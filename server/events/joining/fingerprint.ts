@@ -1,5 +1,5 @@
 import { DAY_MS } from '@egx/rules/durations';
-import type { Topic } from '@egx/rules/events';
+import { isMaterialTopic, type Topic } from '@egx/rules/events';
 import { foldText, tokenizeText } from '@egx/rules/folding';
 import type { Language } from '@egx/rules/language';
 import { getMarketDay, type IsoDate } from '@egx/rules/market-time';
@@ -11,7 +11,7 @@ import { parseItemText } from '../../reading/item-text';
 import type { Reading } from '../../reading/reading';
 import { isOfficialItem, type SourceItem } from '../../sources/source-item';
 import { listFigures } from './figures';
-import { findSeries, type Series } from './series';
+import { findSeries, isSessionReport, type Series } from './series';
 import { createNameFilter, listQuotedNames, listTerms } from './terms';
 
 /** How much of a body is compared. A filing states its subject within this length. */
@@ -21,6 +21,7 @@ const MAX_LEAD_LENGTH = 800;
 export interface Fingerprint {
   reading: Reading;
   isOfficial: boolean;
+  publisher: string;
   lang: Language;
   publishedAtMs: number;
   day: IsoDate;
@@ -38,6 +39,7 @@ export interface Fingerprint {
   /** The figures of the title and the lead. */
   figures: number[];
   series: Series | null;
+  isSessionReport: boolean;
 }
 
 /** A symmetric test on two items. */
@@ -62,6 +64,7 @@ export function createFingerprint(
   return {
     reading,
     isOfficial,
+    publisher: item.publisher,
     lang: item.lang,
     publishedAtMs: item.publishedAt.getTime(),
     day,
@@ -77,6 +80,7 @@ export function createFingerprint(
     ),
     figures: union(titleFigures, listFigures(lead)),
     series: reading.topic === 'market' ? findSeries(title) : null,
+    isSessionReport: !isMaterialTopic(reading.topic) && isSessionReport(title),
   };
 }
 

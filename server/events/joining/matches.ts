@@ -1,6 +1,6 @@
-import { isMaterialTopic, type Topic } from '@egx/rules/events';
-import { intersection } from 'es-toolkit';
-import { compareFact, compareMeasures, comparePeriods, getFact } from './compare-facts';
+import { MATERIAL_TOPICS } from '@egx/rules/events';
+import { difference, intersection, union } from 'es-toolkit';
+import { compareFact, compareMeasures, comparePeriods } from './compare-facts';
 import {
   countSharedCompanies,
   hasSharedTopic,
@@ -8,42 +8,39 @@ import {
   type Fingerprint,
   type PairRule,
 } from './fingerprint';
-import { hasOtherHeadlineFigures, hasOtherParty, hasSameFigure, hasSameTerms } from './stories';
+import { hasSameSubject, isSameMatter } from './matters';
+import { hasOtherHeadlineFigures, hasOtherParty, hasSameFigure, hasSameLead, hasSameTerms } from './stories';
 import { WORDING_WINDOW_DAYS } from './windows';
 
 const MIN_TITLE_SIMILARITY = 0.8;
-/** A company has one matter of each of these topics at a time, unlike deals or contracts. */
-const SINGLE_MATTER_TOPICS: Topic[] = ['results', 'dividend', 'capital', 'halt', 'ipo', 'assembly'];
+const MIN_BODY_SIMILARITY = 0.5;
 
 /** The ways to join, strongest first. Each assumes that no veto applies. */
 export const MATCH_RULES: PairRule[] = [
   hasSameContent,
-  hasSameAmounts,
+  hasSameAmount,
   hasSamePeriodOrDate,
   isSameRateDecision,
   hasSimilarTitle,
   isSameSeries,
   isSameStory,
-  isSameCompanyMatter,
+  isUncontradictedMatter,
 ];
 
 function hasSameContent(first: Fingerprint, second: Fingerprint): boolean {
   return first.contentHash === second.contentHash;
 }
 
-function hasSameCompanyAndTopic(first: Fingerprint, second: Fingerprint): boolean {
-  const { topic, companyIds } = first.reading;
-  if (topic !== second.reading.topic || countSharedCompanies(first, second) === 0) return false;
+function hasSameAmount(first: Fingerprint, second: Fingerprint): boolean {
+  if (!hasSharedTopic(first, second, MATERIAL_TOPICS)) return false;
   // Either party can be the subject of a deal's headline.
-  return topic === 'deal' ? !hasOtherParty(first, second) : companyIds[0] === second.reading.companyIds[0];
-}
-
-function hasSameAmounts(first: Fingerprint, second: Fingerprint): boolean {
-  return hasSameCompanyAndTopic(first, second) && compareMeasures(first, second).includes('equal');
+  const hasSameCompany =
+    first.reading.topic === 'deal' ? countSharedCompanies(first, second) > 0 : hasSameSubject(first, second);
+  return hasSameCompany && compareMeasures(first, second).includes('equal');
 }
 
 function hasSamePeriodOrDate(first: Fingerprint, second: Fingerprint): boolean {
-  if (!hasSameCompanyAndTopic(first, second)) return false;
+  if (!hasSameSubject(first, second)) return false;
   return comparePeriods(first, second) === 'equal' || compareFact(first, second, 'date') === 'equal';
 }
 
@@ -57,42 +54,50 @@ function hasSameScope(first: Fingerprint, second: Fingerprint): boolean {
   return companyCount === 0 || countSharedCompanies(first, second) > 0;
 }
 
+/** The Jaccard index of two lists of distinct tokens. */
+function computeSimilarity(first: string[], second: string[]): number {
+  return intersection(first, second).length / union(first, second).length;
+}
+
 function hasSimilarTitle(first: Fingerprint, second: Fingerprint): boolean {
-  if (!hasSameScope(first, second) || !isWithinDays(first, second, WORDING_WINDOW_DAYS)) return false;
+  if (!isWithinDays(first, second, WORDING_WINDOW_DAYS) || !hasSameScope(first, second)) return false;
+  if (!first.isOfficial || !second.isOfficial)
+    return computeSimilarity(first.titleTokens, second.titleTokens) >= MIN_TITLE_SIMILARITY;
   // A long company name would make any two of its filings similar.
-  const field = first.isOfficial && second.isOfficial ? 'subjectTokens' : 'titleTokens';
-  const sharedCount = intersection(first[field], second[field]).length;
-  return sharedCount / (first[field].length + second[field].length - sharedCount) >= MIN_TITLE_SIMILARITY;
+  return (
+    computeSimilarity(first.subjectTokens, second.subjectTokens) >= MIN_TITLE_SIMILARITY &&
+    !hasOtherBody(first, second)
+  );
+}
+
+/** Unrelated filings share titles such as "Release from the Company". */
+function hasOtherBody(first: Fingerprint, second: Fingerprint): boolean {
+  const firstTerms = difference(first.terms, first.titleTerms);
+  const secondTerms = difference(second.terms, second.titleTerms);
+  return (
+    firstTerms.length > 0 &&
+    secondTerms.length > 0 &&
+    computeSimilarity(firstTerms, secondTerms) < MIN_BODY_SIMILARITY
+  );
 }
 
 function isSameSeries(first: Fingerprint, second: Fingerprint): boolean {
-  return (
-    first.series !== null && first.series.kind !== 'forecast' && first.series.name === second.series?.name
-  );
+  return [first, second].every(({ series }) => series?.kind === 'release' || series?.kind === 'wrap');
 }
 
 function isSameStory(first: Fingerprint, second: Fingerprint): boolean {
-  const items = [first, second];
   // Filings share so much boilerplate that their wording is no evidence.
-  if (items.every((item) => item.isOfficial)) return false;
-  if (items.some(({ reading }) => reading.topic === 'routine' || reading.topic === 'rate')) return false;
+  if (first.isOfficial && second.isOfficial) return false;
+  if (first.reading.topic === 'routine' || second.reading.topic === 'routine') return false;
   if (!hasSameScope(first, second) || hasOtherParty(first, second)) return false;
   if (hasSameFigure(first, second)) return true;
-  return (
-    isWithinDays(first, second, WORDING_WINDOW_DAYS) &&
-    hasSameTerms(first, second) &&
-    !hasOtherHeadlineFigures(first, second)
-  );
+  if (!isWithinDays(first, second, WORDING_WINDOW_DAYS) || hasOtherHeadlineFigures(first, second))
+    return false;
+  return hasSameTerms(first, second) || hasSameLead(first, second) || countSharedCompanies(first, second) > 1;
 }
 
-function isSameCompanyMatter(first: Fingerprint, second: Fingerprint): boolean {
-  const { topic } = first.reading;
-  if (!isMaterialTopic(topic) || !hasSameCompanyAndTopic(first, second)) return false;
+function isUncontradictedMatter(first: Fingerprint, second: Fingerprint): boolean {
+  if (!isSameMatter(first, second)) return false;
   // Reports of one set of results quote different lines of it.
-  if (topic !== 'results' && compareMeasures(first, second).includes('different')) return false;
-  return (
-    SINGLE_MATTER_TOPICS.includes(topic) ||
-    countSharedCompanies(first, second) > 1 ||
-    [first, second].every((item) => getFact(item, 'action') === 'tender_offer')
-  );
+  return first.reading.topic === 'results' || !compareMeasures(first, second).includes('different');
 }

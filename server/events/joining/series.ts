@@ -1,31 +1,44 @@
 import { compileVocabulary } from '@egx/rules/phrases';
+import { listCueValues } from '../../reading/text/cues';
 import { findMonths } from '../../reading/text/dates';
 import type { Sentence } from '../../reading/text/sentences';
 import { listFigures } from './figures';
-import { FORECAST_PHRASES, INDICATORS, MARKET_INDEX_PHRASES, SESSION_PHASES } from './vocabulary';
+import { INDICATORS, SERIES_CUES, WRAP_PERIODS } from './vocabulary';
 
-/** Market news that recurs under the same words: an indicator's release, or the wrap of a session. */
+/** Market news that recurs under the same words. `name` is the indicator, or the period of a wrap or ranking. */
 export interface Series {
-  kind: 'release' | 'forecast' | 'session';
+  kind: 'release' | 'forecast' | 'wrap' | 'ranking';
   name: string;
 }
 
 const indicatorMatcher = compileVocabulary(INDICATORS);
-const phaseMatcher = compileVocabulary(SESSION_PHASES);
-const cueMatcher = compileVocabulary({ forecast: FORECAST_PHRASES, index: MARKET_INDEX_PHRASES });
+const periodMatcher = compileVocabulary<string>(WRAP_PERIODS);
+const cueMatcher = compileVocabulary(SERIES_CUES);
 
 export function findSeries(title: Sentence[]): Series | null {
-  const titleTokens = title.flatMap(({ tokens }) => tokens);
-  const cues = new Set(cueMatcher.findAll(titleTokens).map(({ value }) => value));
-  const [indicator] = indicatorMatcher.findAll(titleTokens);
-  if (cues.has('forecast')) return indicator ? { kind: 'forecast', name: indicator.value } : null;
+  const cues = listCueValues(cueMatcher, title);
+  const [indicator] = listCueValues(indicatorMatcher, title);
+  if (cues.includes('forecast')) return indicator ? { kind: 'forecast', name: indicator } : null;
   if (indicator) {
     // Comment also names an indicator, but without its figure or month.
     const isRelease = listFigures(title).length > 0 || title.flatMap(findMonths).length > 0;
-    return isRelease ? { kind: 'release', name: indicator.value } : null;
+    return isRelease ? { kind: 'release', name: indicator } : null;
   }
 
-  const phases = new Set<string>(phaseMatcher.findLongest(titleTokens).map(({ value }) => value));
-  const phase = Object.keys(SESSION_PHASES).find((name) => phases.has(name));
-  return phase && cues.has('index') ? { kind: 'session', name: phase } : null;
+  const period = findWrapPeriod(title);
+  if (!period || !cues.includes('index')) return null;
+  return { kind: cues.includes('ranking') ? 'ranking' : 'wrap', name: period };
+}
+
+/** True for a headline about one session's trading, which the next session repeats in the same words. */
+export function isSessionReport(title: Sentence[]): boolean {
+  const cues = listCueValues(cueMatcher, title);
+  const period = findWrapPeriod(title);
+  if (period === 'week' || !(cues.includes('index') || cues.includes('share'))) return false;
+  return period !== undefined || cues.includes('move');
+}
+
+function findWrapPeriod(title: Sentence[]): string | undefined {
+  const periods = listCueValues(periodMatcher, title);
+  return Object.keys(WRAP_PERIODS).find((period) => periods.includes(period));
 }

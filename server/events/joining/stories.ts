@@ -1,16 +1,18 @@
-import { difference, intersection } from 'es-toolkit';
+import { difference, intersection, sumBy } from 'es-toolkit';
 import { countSignificantDigits, listSharedFigures } from './figures';
 import { countSharedCompanies, type Fingerprint, type PairRule } from './fingerprint';
-import { isSpecificTerm } from './terms';
+import { getTermWeight, isConceptTerm } from './terms';
 
 /** A figure with this many significant digits rarely recurs by chance. */
 const DISTINCTIVE_DIGIT_COUNT = 3;
-const MIN_COMPANY_TERM_COUNT = 2;
-const MIN_MARKET_TERM_COUNT = 3;
-const MIN_TERM_SHARE = 0.5;
+const MIN_LARGE_AMOUNT = 1_000_000;
+/** The weight of shared terms that identifies a story; a shared company is evidence in itself. */
+const MIN_COMPANY_STORY_WEIGHT = 2;
+const MIN_MARKET_STORY_WEIGHT = 3;
+const MIN_LEAD_WEIGHT = 8;
 
-export function listSharedTerms(first: string[], second: string[]): string[] {
-  return intersection(first, second).filter(isSpecificTerm);
+function getWeight(terms: string[]): number {
+  return sumBy(terms, getTermWeight);
 }
 
 function listHeadlineFigures(first: Fingerprint, second: Fingerprint): number[] {
@@ -46,24 +48,59 @@ export function hasOtherHeadlineFigures(first: Fingerprint, second: Fingerprint)
   return hasFigures && listHeadlineFigures(first, second).length === 0;
 }
 
-/** A headline's figure is in the other item, with enough context to rule out chance. Works across languages. */
+/** A lead often recalls other news as background, so each headline must have something of the other item. */
+function hasMutualHeadlines(first: Fingerprint, second: Fingerprint): boolean {
+  const isHeadlineIn: PairRule = (item, other) =>
+    (item.isOfficial && !other.isOfficial) ||
+    intersection(item.titleTerms, other.terms).length > 0 ||
+    listSharedFigures(item.titleFigures, other.figures).length > 0;
+  return isHeadlineIn(first, second) && isHeadlineIn(second, first);
+}
+
+/** A headline's figure is in the other item, with two signs that this is not chance. Works across languages. */
 export function hasSameFigure(first: Fingerprint, second: Fingerprint): boolean {
   const figures = listHeadlineFigures(first, second);
-  if (figures.length === 0) return false;
-  const isDistinctive = figures.some((figure) => countSignificantDigits(figure) >= DISTINCTIVE_DIGIT_COUNT);
-  const contextCount =
-    countSharedCompanies(first, second) + intersection(first.titleTerms, second.titleTerms).length;
-  return contextCount >= (isDistinctive ? 1 : 2);
+  if (figures.length === 0 || !hasMutualHeadlines(first, second)) return false;
+  const sharedTermCount = intersection(first.titleTerms, second.titleTerms).length;
+  const signs = [
+    countSharedCompanies(first, second) > 0,
+    sharedTermCount > 0,
+    sharedTermCount > 1,
+    figures.some((figure) => countSignificantDigits(figure) >= DISTINCTIVE_DIGIT_COUNT),
+    listSharedFigures(first.titleFigures, second.titleFigures).some(
+      (figure) => figure >= MIN_LARGE_AMOUNT && countSignificantDigits(figure) > 1,
+    ),
+  ];
+  return signs.filter(Boolean).length >= 2;
+}
+
+/** True when `otherTerms` has more than half of the weight of `terms`, and at least `minWeight`. */
+function isCoveredBy(terms: string[], otherTerms: string[], minWeight: number): boolean {
+  const sharedWeight = getWeight(intersection(terms, otherTerms));
+  return sharedWeight >= minWeight && sharedWeight * 2 > getWeight(terms);
 }
 
 /** Most of what one headline says is in the other item's headline or lead. */
-export function hasSameTerms(first: Fingerprint, second: Fingerprint): boolean {
-  const minCount = countSharedCompanies(first, second) > 0 ? MIN_COMPANY_TERM_COUNT : MIN_MARKET_TERM_COUNT;
-  function isCoveredBy(item: Fingerprint, other: Fingerprint): boolean {
-    const sharedCount = listSharedTerms(item.titleTerms, other.terms).length;
-    return (
-      sharedCount >= minCount && sharedCount > MIN_TERM_SHARE * item.titleTerms.filter(isSpecificTerm).length
-    );
-  }
-  return isCoveredBy(first, second) || isCoveredBy(second, first);
+export function hasSameTerms(
+  first: Fingerprint,
+  second: Fingerprint,
+  minWeight: number = countSharedCompanies(first, second) > 0
+    ? MIN_COMPANY_STORY_WEIGHT
+    : MIN_MARKET_STORY_WEIGHT,
+): boolean {
+  const listComparableTerms = ({ titleTerms }: Fingerprint): string[] =>
+    first.lang === second.lang ? titleTerms : titleTerms.filter(isConceptTerm);
+  const isCovered =
+    isCoveredBy(listComparableTerms(first), second.terms, minWeight) ||
+    isCoveredBy(listComparableTerms(second), first.terms, minWeight);
+  return isCovered && hasMutualHeadlines(first, second);
+}
+
+/** Two publishers ran one press release under their own headlines. One publisher's leads share boilerplate. */
+export function hasSameLead(first: Fingerprint, second: Fingerprint): boolean {
+  if (first.publisher === second.publisher) return false;
+  const isCovered =
+    isCoveredBy(first.terms, second.terms, MIN_LEAD_WEIGHT) ||
+    isCoveredBy(second.terms, first.terms, MIN_LEAD_WEIGHT);
+  return isCovered && hasMutualHeadlines(first, second);
 }

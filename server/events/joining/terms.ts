@@ -70,3 +70,13 @@ export function isMatterTerm(term: string): boolean {
 export function isSpecificTerm(term: string): boolean {
   return !broadTerms.has(term);
 }
+
+export function isConceptTerm(term: string): boolean {
+  return term.startsWith('#');
+}
+
+/** How much a term says about which story an item is. */
+export function getTermWeight(term: string): number {
+  if (!isSpecificTerm(term)) return 0;
+  return isConceptTerm(term) ? 2 : 1;
+}

@@ -1,5 +1,5 @@
 import { isMaterialTopic, type Stage, type Topic } from '@egx/rules/events';
-import { xor } from 'es-toolkit';
+import { isEqual, xor } from 'es-toolkit';
 import { compareFact, compareMeasures, comparePeriods, getFact, hasOtherAction } from './compare-facts';
 import { isEqualWithinRounding } from './figures';
 import { hasSharedTopic, isWithinDays, type Fingerprint, type PairRule } from './fingerprint';
@@ -20,6 +20,7 @@ const VETOES: PairRule[] = [
   hasOtherMeeting,
   hasOtherRateDecision,
   hasOtherSeries,
+  isAnotherSession,
   hasOtherCounterparty,
 ];
 /** These apply when both items are official. */
@@ -80,11 +81,12 @@ function hasOtherRateDecision(first: Fingerprint, second: Fingerprint): boolean 
   return compareFact(first, second, 'decision') === 'different';
 }
 
-function hasOtherSeries(first: Fingerprint, second: Fingerprint): boolean {
-  const isSessionWrap = first.series?.kind === 'session' || second.series?.kind === 'session';
-  if (isSessionWrap && first.day !== second.day) return true;
-  if (!first.series || !second.series) return false;
-  return first.series.kind !== second.series.kind || first.series.name !== second.series.name;
+function hasOtherSeries({ series: first }: Fingerprint, { series: second }: Fingerprint): boolean {
+  return first !== null && second !== null && !isEqual(first, second);
+}
+
+function isAnotherSession(first: Fingerprint, second: Fingerprint): boolean {
+  return first.isSessionReport && second.isSessionReport && first.day !== second.day;
 }
 
 function hasOtherCounterparty(first: Fingerprint, second: Fingerprint): boolean {

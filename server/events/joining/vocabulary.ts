@@ -1,7 +1,17 @@
 // Phrases use the syntax of `createPhraseMatcher`.
 
+const MOVE_WORDS = `
+  ارتفاع يرتفع ترتفع ارتفع ارتفعت صعود يصعد تصعد قفزة يقفز تقفز مكاسب يربح تربح
+  تراجع يتراجع تتراجع انخفاض ينخفض تنخفض هبوط يهبط تهبط يخسر تخسر تباين
+  rise rises rose gain gains jump jumps climb climbs rally fall falls fell drop drops slip slips
+`;
+
 /** Words that two unrelated stories share as readily as two reports of one story. */
 export const STOP_WORDS = `
+  ${MOVE_WORDS}
+  وفي ومن وهو وهي وقد بما يبلغ مرة نمو زيادة تابعة قابضة بنك مالية أعمال تحصل يحصل تبدأ بدء تتم إتمام تنفيذ تنفذ
+  توافق يوافق موافقة تقر يقر تعتمد يعتمد تقترح يقترح شائعات متداول
+  approve approval propose complete secure subsidiary holding bank board director
   في من إلى على عن مع بعد قبل خلال بين عبر حتى منذ ضمن نحو لدى حول دون تحت أمام عند رغم وسط مقابل بشأن بخصوص داخل
   أن إن أو أي ما لا لم لن هل كيف قد كل غير كما حيث هذا هذه ذلك تلك التي الذي هو هي به بها له لها فيه فيها أنه أنها
   كان تم يتم وجود يوجد توجد أكثر أكبر أول أولى ثاني جديد كبير كبرى كامل كافة بعض عدد حجم إجمالي تفاصيل خاص عاجل
@@ -32,6 +42,7 @@ export const CONCEPTS = {
   offering: ['طرح|تطرح|اكتتاب|قيد', 'ipo|listing|list|float'],
   capital: ['رأس مال', 'رأسمال', 'capital'],
   dividend: ['توزيع|توزيعات أرباح|نقدي|نقدية|', 'كوبون', 'cash| dividend|dividends'],
+  investment: ['استثمار|استثمارات|تستثمر|يستثمر|ضخ|تضخ', 'invest|invests|investment|investments'],
   extraordinary: ['غير عادية', 'egm|extraordinary'],
   bonds: ['سندات', 'bond|bonds'],
   sukuk: ['صكوك', 'sukuk'],
@@ -65,7 +76,7 @@ export const CONCEPTS = {
 export type Concept = keyof typeof CONCEPTS;
 
 /** These say what kind of matter a story is, or who speaks in it, and not which story it is. */
-export const MATTER_CONCEPTS: Concept[] = ['talks', 'deal', 'offering', 'capital', 'dividend'];
+export const MATTER_CONCEPTS: Concept[] = ['talks', 'deal', 'offering', 'capital', 'dividend', 'investment'];
 export const INSTITUTION_CONCEPTS: Concept[] = ['imf', 'regulator', 'centralBank'];
 
 /** Figures that are published on a schedule. All reports of one release are one event. */
@@ -84,15 +95,19 @@ export const INDICATORS = {
   tradeDeficit: ['عجز|ميزان تجاري', 'trade deficit'],
 } as const;
 
-export const FORECAST_PHRASES = [
-  'توقعات|يتوقع|تتوقع|يتوقعون|متوقع|متوقعة|استطلاع|ترجح|يرجح|ترقب|هل|يستهدف|تستهدف',
-  'expect|expects|expected|forecast|forecasts|poll|sees|likely|could|targets',
-];
-
-export const MARKET_INDEX_PHRASES = ['بورصة|مؤشر|مؤشرات', 'egx|bourse|index|indices|stocks'];
+export const SERIES_CUES = {
+  forecast: [
+    'توقعات|يتوقع|تتوقع|يتوقعون|متوقع|متوقعة|استطلاع|ترجح|يرجح|ترقب|هل|يستهدف|تستهدف',
+    'expect|expects|expected|forecast|forecasts|poll|sees|likely|could|targets',
+  ],
+  index: ['بورصة|مؤشر|مؤشرات', 'egx|bourse|index|indices|stocks'],
+  share: ['سهم|أسهم', 'shares|stock'],
+  move: [MOVE_WORDS.trim().replace(/\s+/g, '|')],
+  ranking: ['قطاع|قطاعا|قطاعات|يتصدر|تتصدر|صدارة|الأكثر|أنشط', 'sector|sectors|tops|gainers|losers'],
+} as const;
 
 /** The part of the trading calendar that a market wrap covers. The first label that matches applies. */
-export const SESSION_PHASES = {
+export const WRAP_PERIODS = {
   week: ['أسبوع|أسبوعية|أسبوعي', 'week|weekly'],
   close: [
     'ختام|تختتم|يختتم|إغلاق|تغلق|يغلق|تنهي|ينهي',
