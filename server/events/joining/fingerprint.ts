@@ -12,7 +12,7 @@ import type { Reading } from '../../reading/reading';
 import { isOfficialItem, type SourceItem } from '../../sources/source-item';
 import { listFigures } from './figures';
 import { findSeries, isSessionReport, type Series } from './series';
-import { createNameFilter, listQuotedNames, listTerms } from './terms';
+import { createNameFilter, isNameTerm, listQuotedNames, listTerms } from './terms';
 
 /** How much of a body is compared. A filing states its subject within this length. */
 const MAX_LEAD_LENGTH = 800;
@@ -30,10 +30,13 @@ export interface Fingerprint {
   titleTokens: string[];
   /** `titleTokens` without the companies' names. */
   subjectTokens: string[];
+  numberTokens: string[];
   /** The terms of each name that the title quotes, other than its listed companies. */
-  quotedNames: string[][];
-  titleTerms: string[];
-  titleFigures: number[];
+  names: string[][];
+  /** The terms of the title, or of a filing's first sentence when its title says nothing. */
+  headlineTerms: string[];
+  /** The figures of the title, or all those of a filing, which has no background. */
+  headlineFigures: number[];
   /** The terms of the title and the lead. */
   terms: string[];
   /** The figures of the title and the lead. */
@@ -54,13 +57,15 @@ export function createFingerprint(
   const excerpt = { ...item, body: item.body.slice(0, MAX_LEAD_LENGTH) };
   const {
     title,
-    body: lead,
+    body,
+    sentences,
     publicationDay: day,
   } = isOfficial ? parseFiling(excerpt).text : parseItemText(excerpt);
   const isOutsideName = createNameFilter(listCompanies(directory, reading.companyIds));
   const titleTokens = tokenizeText(item.title);
   const titleTerms = uniq(title.flatMap(({ tokens }) => listTerms(tokens, isOutsideName)));
-  const titleFigures = listFigures(title);
+  const termsBySentence = body.map(({ tokens }) => listTerms(tokens, isOutsideName));
+  const figures = listFigures(sentences);
   return {
     reading,
     isOfficial,
@@ -71,14 +76,15 @@ export function createFingerprint(
     contentHash: computeDigest(JSON.stringify([reading.companyIds, day, titleTokens, foldText(item.body)])),
     titleTokens: uniq(titleTokens),
     subjectTokens: uniq(titleTokens.filter(isOutsideName)),
-    quotedNames: listQuotedNames(item.title, isOutsideName),
-    titleTerms,
-    titleFigures,
-    terms: union(
-      titleTerms,
-      lead.flatMap(({ tokens }) => listTerms(tokens, isOutsideName)),
-    ),
-    figures: union(titleFigures, listFigures(lead)),
+    numberTokens: uniq(sentences.flatMap(({ tokens }) => tokens).filter((token) => /^\d/.test(token))),
+    names: [
+      ...listQuotedNames(item.title, isOutsideName),
+      ...titleTerms.filter(isNameTerm).map((term) => [term]),
+    ],
+    headlineTerms: isOfficial && titleTerms.length === 0 ? (termsBySentence[0] ?? []) : titleTerms,
+    headlineFigures: isOfficial ? figures : listFigures(title),
+    terms: union(titleTerms, termsBySentence.flat()),
+    figures,
     series: reading.topic === 'market' ? findSeries(title) : null,
     isSessionReport: !isMaterialTopic(reading.topic) && isSessionReport(title),
   };

@@ -3,13 +3,13 @@ import { intersection } from 'es-toolkit';
 import { compareFact, comparePeriods, getFact, hasOtherAction } from './compare-facts';
 import { countSharedCompanies, hasSharedTopic, isWithinDays, type Fingerprint } from './fingerprint';
 import { isSameMatter } from './matters';
-import { hasOtherParty, hasSameFigure, hasSameQuotedName, hasSameTerms } from './stories';
-import { isMatterTerm, isSpecificTerm } from './terms';
+import { hasOtherParty, hasSameFigure, hasSameName, hasSameTerms } from './stories';
+import { isMatterTerm, isSpecificTerm, toConceptTerm } from './terms';
 import { isAnswer } from './vetoes';
 import { ANSWER_WINDOW_DAYS, EVENT_WINDOW_DAYS, STAGE_WINDOW_DAYS } from './windows';
 
 /** A denial repeats this share of the claim that it answers. */
-const MIN_CLAIM_SHARE = 0.75;
+const MIN_CLAIM_SHARE = 0.8;
 const MIN_CLAIM_TERM_COUNT = 2;
 
 /** True when `later` continues the matter of `earlier`, so that they belong in one thread. */
@@ -26,18 +26,23 @@ export function isDeniedBy(report: Fingerprint, denial: Fingerprint): boolean {
     return false;
   if (hasOtherParty(report, denial)) return false;
 
-  // A filing's title rarely says what it denies.
-  const claim = denial.isOfficial || denial.titleTerms.length === 0 ? denial.terms : denial.titleTerms;
-  if (containsClaim(report.terms, claim) || containsClaim(claim, report.titleTerms)) return true;
-  if (countSharedCompanies(report, denial) === 0) return false;
+  const claim = denial.headlineTerms.length > 0 ? denial.headlineTerms : denial.terms;
+  if (containsClaim(report.terms, claim)) return true;
+  if (countSharedCompanies(report, denial) === 0 || !isSameKindOfClaim(report, claim)) return false;
+  if (countSharedCompanies(report, denial) > 1 || hasSameName(report, denial)) return true;
 
-  const isRecent = isWithinDays(report, denial, EVENT_WINDOW_DAYS);
-  if (claim.length === 0) return isRecent && report.reading.stage === 'intended';
-  const sharedTerms = intersection(claim, report.titleTerms);
-  if (!sharedTerms.some(isMatterTerm)) return false;
-  if (countSharedCompanies(report, denial) > 1 || hasSameQuotedName(report, denial)) return true;
-  const namesSubject = claim.some(isSpecificTerm) || denial.reading.companyIds.length > 1;
-  return namesSubject ? sharedTerms.some(isSpecificTerm) : isRecent && report.reading.stage !== 'completed';
+  const isGeneralDenial = !claim.some(isSpecificTerm) && denial.reading.companyIds.length === 1;
+  return isGeneralDenial
+    ? isWithinDays(report, denial, EVENT_WINDOW_DAYS) && report.reading.stage !== 'completed'
+    : intersection(claim, report.headlineTerms).some(isSpecificTerm);
+}
+
+/** A denial that names no kind of matter, such as a deal or a dividend, can only answer talks or a plan. */
+function isSameKindOfClaim(report: Fingerprint, claim: string[]): boolean {
+  const talksTerm = toConceptTerm('talks');
+  const kinds = claim.filter((term) => isMatterTerm(term) && term !== talksTerm);
+  if (kinds.length > 0) return intersection(kinds, report.headlineTerms).length > 0;
+  return report.reading.stage === 'intended' && (claim.length === 0 || claim.includes(talksTerm));
 }
 
 function containsClaim(terms: string[], claim: string[]): boolean {
@@ -62,13 +67,18 @@ function isResumedBy(halt: Fingerprint, resumption: Fingerprint): boolean {
 function isAmendedBy(notice: Fingerprint, amendment: Fingerprint): boolean {
   if (hasSharedTopic(notice, amendment, MATERIAL_TOPICS)) return continuesMatter(notice, amendment);
   if (!isWithinDays(notice, amendment, ANSWER_WINDOW_DAYS) || hasOtherParty(notice, amendment)) return false;
+  // The exchange repeats the title of the filing that it amends, which can be a single term.
+  if (notice.isOfficial && amendment.isOfficial)
+    return countSharedCompanies(notice, amendment) > 0 && hasSameTerms(notice, amendment, 1);
   return hasSameFigure(notice, amendment) || hasSameTerms(notice, amendment);
 }
 
 function isNextStage(earlier: Fingerprint, later: Fingerprint): boolean {
   const earlierStage = earlier.reading.stage;
   const hasAdvanced =
-    earlierStage === 'postponed' || STAGES.indexOf(later.reading.stage) > STAGES.indexOf(earlierStage);
+    earlierStage === 'postponed' ||
+    getFact(later, 'isSecondMeeting') === true ||
+    STAGES.indexOf(later.reading.stage) > STAGES.indexOf(earlierStage);
   // A deal or an IPO is identified by its parties, so any later news of it continues it.
   return (hasAdvanced || hasSharedTopic(earlier, later, ['deal', 'ipo'])) && continuesMatter(earlier, later);
 }

@@ -1,5 +1,5 @@
-import { MATERIAL_TOPICS } from '@egx/rules/events';
-import { difference, intersection, union } from 'es-toolkit';
+import { isMaterialTopic, MATERIAL_TOPICS } from '@egx/rules/events';
+import { intersection, isSubset, union } from 'es-toolkit';
 import { compareFact, compareMeasures, comparePeriods } from './compare-facts';
 import {
   countSharedCompanies,
@@ -9,7 +9,14 @@ import {
   type PairRule,
 } from './fingerprint';
 import { hasSameSubject, isSameMatter } from './matters';
-import { hasOtherHeadlineFigures, hasOtherParty, hasSameFigure, hasSameLead, hasSameTerms } from './stories';
+import {
+  hasOtherHeadlineFigures,
+  hasOtherParty,
+  hasSameFigure,
+  hasSameLead,
+  hasSameTerms,
+  hasUnrelatedHeadlines,
+} from './stories';
 import { WORDING_WINDOW_DAYS } from './windows';
 
 const MIN_TITLE_SIMILARITY = 0.8;
@@ -32,11 +39,11 @@ function hasSameContent(first: Fingerprint, second: Fingerprint): boolean {
 }
 
 function hasSameAmount(first: Fingerprint, second: Fingerprint): boolean {
-  if (!hasSharedTopic(first, second, MATERIAL_TOPICS)) return false;
-  // Either party can be the subject of a deal's headline.
-  const hasSameCompany =
-    first.reading.topic === 'deal' ? countSharedCompanies(first, second) > 0 : hasSameSubject(first, second);
-  return hasSameCompany && compareMeasures(first, second).includes('equal');
+  if (!hasSharedTopic(first, second, MATERIAL_TOPICS) || !compareMeasures(first, second).includes('equal'))
+    return false;
+  if (first.reading.topic !== 'deal') return hasSameSubject(first, second);
+  // Either party can be the subject of a deal's headline, and many deals are for 51%.
+  return countSharedCompanies(first, second) > 0 && !hasUnrelatedHeadlines(first, second);
 }
 
 function hasSamePeriodOrDate(first: Fingerprint, second: Fingerprint): boolean {
@@ -71,13 +78,11 @@ function hasSimilarTitle(first: Fingerprint, second: Fingerprint): boolean {
 }
 
 /** Unrelated filings share titles such as "Release from the Company". */
-function hasOtherBody(first: Fingerprint, second: Fingerprint): boolean {
-  const firstTerms = difference(first.terms, first.titleTerms);
-  const secondTerms = difference(second.terms, second.titleTerms);
+function hasOtherBody({ terms: first }: Fingerprint, { terms: second }: Fingerprint): boolean {
   return (
-    firstTerms.length > 0 &&
-    secondTerms.length > 0 &&
-    computeSimilarity(firstTerms, secondTerms) < MIN_BODY_SIMILARITY
+    !isSubset(first, second) &&
+    !isSubset(second, first) &&
+    computeSimilarity(first, second) < MIN_BODY_SIMILARITY
   );
 }
 
@@ -90,6 +95,17 @@ function isSameStory(first: Fingerprint, second: Fingerprint): boolean {
   if (first.isOfficial && second.isOfficial) return false;
   if (first.reading.topic === 'routine' || second.reading.topic === 'routine') return false;
   if (!hasSameScope(first, second) || hasOtherParty(first, second)) return false;
+  return hasSameWording(removeBackground(first, second), removeBackground(second, first));
+}
+
+/** The lead of any story about a company may recall its latest results or dividend. */
+function removeBackground(item: Fingerprint, other: Fingerprint): Fingerprint {
+  const isBackground =
+    !item.isOfficial && isMaterialTopic(other.reading.topic) && item.reading.topic !== other.reading.topic;
+  return isBackground ? { ...item, terms: item.headlineTerms, figures: item.headlineFigures } : item;
+}
+
+function hasSameWording(first: Fingerprint, second: Fingerprint): boolean {
   if (hasSameFigure(first, second)) return true;
   if (!isWithinDays(first, second, WORDING_WINDOW_DAYS) || hasOtherHeadlineFigures(first, second))
     return false;
@@ -98,6 +114,8 @@ function isSameStory(first: Fingerprint, second: Fingerprint): boolean {
 
 function isUncontradictedMatter(first: Fingerprint, second: Fingerprint): boolean {
   if (!isSameMatter(first, second)) return false;
+  // A share can be halted twice in a week.
+  if (first.reading.topic === 'halt') return isWithinDays(first, second, WORDING_WINDOW_DAYS);
   // Reports of one set of results quote different lines of it.
   return first.reading.topic === 'results' || !compareMeasures(first, second).includes('different');
 }

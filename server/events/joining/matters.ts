@@ -1,7 +1,7 @@
 import type { Topic } from '@egx/rules/events';
 import { getFact } from './compare-facts';
 import { countSharedCompanies, hasSharedTopic, type Fingerprint } from './fingerprint';
-import { hasOtherParty, hasSameFigure, hasSameQuotedName, hasSameTerms } from './stories';
+import { hasOtherParty, hasSameFigure, hasSameName, hasSameTerms } from './stories';
 
 /** A company has one matter of each of these topics at a time, unlike deals or contracts. */
 const SINGLE_MATTER_TOPICS: Topic[] = ['results', 'dividend', 'capital', 'halt', 'assembly'];
@@ -23,7 +23,7 @@ export function isSameMatter(first: Fingerprint, second: Fingerprint): boolean {
     [first, second].every((item) => getFact(item, 'action') === 'tender_offer');
   return (
     countSharedCompanies(first, second) >= (isOffer ? 1 : 2) ||
-    hasSameQuotedName(first, second) ||
+    hasSameName(first, second) ||
     hasSameFigure(first, second) ||
     hasSameTerms(first, second, MIN_COUNTERPARTY_WEIGHT)
   );

@@ -1,7 +1,7 @@
 import { difference, intersection, sumBy } from 'es-toolkit';
 import { countSignificantDigits, listSharedFigures } from './figures';
 import { countSharedCompanies, type Fingerprint, type PairRule } from './fingerprint';
-import { getTermWeight, isConceptTerm } from './terms';
+import { getTermWeight, isConceptTerm, isSpecificTerm } from './terms';
 
 /** A figure with this many significant digits rarely recurs by chance. */
 const DISTINCTIVE_DIGIT_COUNT = 3;
@@ -17,17 +17,17 @@ function getWeight(terms: string[]): number {
 
 function listHeadlineFigures(first: Fingerprint, second: Fingerprint): number[] {
   return [
-    ...listSharedFigures(first.titleFigures, second.figures),
-    ...listSharedFigures(second.titleFigures, first.figures),
+    ...listSharedFigures(first.headlineFigures, second.figures),
+    ...listSharedFigures(second.headlineFigures, first.figures),
   ];
 }
 
-function mentionsQuotedName(item: Fingerprint, quoting: Fingerprint): boolean {
-  return quoting.quotedNames.some((name) => name.every((term) => item.terms.includes(term)));
+function mentionsName(item: Fingerprint, quoting: Fingerprint): boolean {
+  return quoting.names.some((name) => name.every((term) => item.terms.includes(term)));
 }
 
-export function hasSameQuotedName(first: Fingerprint, second: Fingerprint): boolean {
-  return mentionsQuotedName(first, second) || mentionsQuotedName(second, first);
+export function hasSameName(first: Fingerprint, second: Fingerprint): boolean {
+  return mentionsName(first, second) || mentionsName(second, first);
 }
 
 /** True when each item names a listed company, or quotes a name, that the other does not. */
@@ -35,16 +35,23 @@ export function hasOtherParty(first: Fingerprint, second: Fingerprint): boolean 
   const hasOwnCompany: PairRule = (item, other) =>
     difference(item.reading.companyIds, other.reading.companyIds).length > 0;
   const hasOwnName: PairRule = (item, other) =>
-    item.lang === other.lang && item.quotedNames.length > 0 && !hasSameQuotedName(item, other);
+    item.lang === other.lang && item.names.length > 0 && !hasSameName(item, other);
   return (
     (hasOwnCompany(first, second) || hasOwnName(first, second)) &&
     (hasOwnCompany(second, first) || hasOwnName(second, first))
   );
 }
 
+/** True when each headline names something, and none of it is in the other item. */
+export function hasUnrelatedHeadlines(first: Fingerprint, second: Fingerprint): boolean {
+  const isUnrelated: PairRule = ({ headlineTerms }, other) =>
+    getWeight(headlineTerms) > 0 && getWeight(intersection(headlineTerms, other.terms)) === 0;
+  return first.lang === second.lang && isUnrelated(first, second) && isUnrelated(second, first);
+}
+
 /** True when both headlines state figures, and neither's are in the other item. */
 export function hasOtherHeadlineFigures(first: Fingerprint, second: Fingerprint): boolean {
-  const hasFigures = first.titleFigures.length > 0 && second.titleFigures.length > 0;
+  const hasFigures = first.headlineFigures.length > 0 && second.headlineFigures.length > 0;
   return hasFigures && listHeadlineFigures(first, second).length === 0;
 }
 
@@ -52,8 +59,9 @@ export function hasOtherHeadlineFigures(first: Fingerprint, second: Fingerprint)
 function hasMutualHeadlines(first: Fingerprint, second: Fingerprint): boolean {
   const isHeadlineIn: PairRule = (item, other) =>
     (item.isOfficial && !other.isOfficial) ||
-    intersection(item.titleTerms, other.terms).length > 0 ||
-    listSharedFigures(item.titleFigures, other.figures).length > 0;
+    getWeight(item.headlineTerms) + item.headlineFigures.length === 0 ||
+    getWeight(intersection(item.headlineTerms, other.terms)) > 0 ||
+    listSharedFigures(item.headlineFigures, other.figures).length > 0;
   return isHeadlineIn(first, second) && isHeadlineIn(second, first);
 }
 
@@ -61,13 +69,13 @@ function hasMutualHeadlines(first: Fingerprint, second: Fingerprint): boolean {
 export function hasSameFigure(first: Fingerprint, second: Fingerprint): boolean {
   const figures = listHeadlineFigures(first, second);
   if (figures.length === 0 || !hasMutualHeadlines(first, second)) return false;
-  const sharedTermCount = intersection(first.titleTerms, second.titleTerms).length;
+  const sharedTerms = intersection(first.headlineTerms, second.headlineTerms);
   const signs = [
-    countSharedCompanies(first, second) > 0,
-    sharedTermCount > 0,
-    sharedTermCount > 1,
+    countSharedCompanies(first, second) > 0 || !sharedTerms.every(isSpecificTerm),
+    getWeight(sharedTerms) > 0,
+    getWeight(sharedTerms) > 1,
     figures.some((figure) => countSignificantDigits(figure) >= DISTINCTIVE_DIGIT_COUNT),
-    listSharedFigures(first.titleFigures, second.titleFigures).some(
+    listSharedFigures(first.headlineFigures, second.headlineFigures).some(
       (figure) => figure >= MIN_LARGE_AMOUNT && countSignificantDigits(figure) > 1,
     ),
   ];
@@ -88,8 +96,8 @@ export function hasSameTerms(
     ? MIN_COMPANY_STORY_WEIGHT
     : MIN_MARKET_STORY_WEIGHT,
 ): boolean {
-  const listComparableTerms = ({ titleTerms }: Fingerprint): string[] =>
-    first.lang === second.lang ? titleTerms : titleTerms.filter(isConceptTerm);
+  const listComparableTerms = ({ headlineTerms }: Fingerprint): string[] =>
+    first.lang === second.lang ? headlineTerms : headlineTerms.filter(isConceptTerm);
   const isCovered =
     isCoveredBy(listComparableTerms(first), second.terms, minWeight) ||
     isCoveredBy(listComparableTerms(second), first.terms, minWeight);

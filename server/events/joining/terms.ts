@@ -2,7 +2,15 @@ import { tokenizeText } from '@egx/rules/folding';
 import { compileVocabulary } from '@egx/rules/phrases';
 import { uniq } from 'es-toolkit';
 import type { Company } from '../../market/company';
-import { CONCEPTS, INSTITUTION_CONCEPTS, MATTER_CONCEPTS, STOP_WORDS, type Concept } from './vocabulary';
+import {
+  CONCEPTS,
+  INSTITUTION_CONCEPTS,
+  MATTER_CONCEPTS,
+  NAME_CONCEPTS,
+  RARE_CONCEPTS,
+  STOP_WORDS,
+  type Concept,
+} from './vocabulary';
 
 // The lookarounds leave a stem of at least three letters.
 const ARABIC_ARTICLE = /^و?(?:[بكف]?ال|لل)(?=.{3})/;
@@ -14,6 +22,8 @@ const QUOTATION = /[«"“”]([^«»"“”]{2,60})[»"“”]/g;
 
 const conceptMatcher = compileVocabulary(CONCEPTS);
 const stopStems = new Set(tokenizeText(STOP_WORDS).map(stemWord));
+const rareTerms = new Set(RARE_CONCEPTS.map(toConceptTerm));
+const nameTerms = new Set(NAME_CONCEPTS.map(toConceptTerm));
 const matterTerms = new Set(MATTER_CONCEPTS.map(toConceptTerm));
 const broadTerms = new Set([...MATTER_CONCEPTS, ...INSTITUTION_CONCEPTS].map(toConceptTerm));
 
@@ -63,6 +73,10 @@ export function listQuotedNames(title: string, isOutsideName: (token: string) =>
     .filter((terms) => terms.length > 0);
 }
 
+export function isNameTerm(term: string): boolean {
+  return nameTerms.has(term);
+}
+
 export function isMatterTerm(term: string): boolean {
   return matterTerms.has(term);
 }
@@ -78,5 +92,5 @@ export function isConceptTerm(term: string): boolean {
 /** How much a term says about which story an item is. */
 export function getTermWeight(term: string): number {
   if (!isSpecificTerm(term)) return 0;
-  return isConceptTerm(term) ? 2 : 1;
+  return rareTerms.has(term) ? 2 : 1;
 }

@@ -1,14 +1,19 @@
 import { isMaterialTopic, type Stage, type Topic } from '@egx/rules/events';
-import { isEqual, xor } from 'es-toolkit';
+import { isEqual, isSubset, xor } from 'es-toolkit';
 import { compareFact, compareMeasures, comparePeriods, getFact, hasOtherAction } from './compare-facts';
-import { isEqualWithinRounding } from './figures';
 import { hasSharedTopic, isWithinDays, type Fingerprint, type PairRule } from './fingerprint';
 import { hasOtherParty } from './stories';
 import { toConceptTerm } from './terms';
-import { EVENT_WINDOW_DAYS } from './windows';
+import { EVENT_WINDOW_DAYS, WORDING_WINDOW_DAYS } from './windows';
 
 const ANSWER_STAGES: Stage[] = ['denial', 'correction', 'postponed', 'cancelled'];
-const COUNTERPARTY_TOPICS: Topic[] = ['deal', 'ipo', 'company'];
+/** Headlines say "plans" of a proposal, "announces" of any decision and "acquires" of an agreement. */
+const STAGES_BY_PRESS_STAGE: Partial<Record<Stage, Stage[]>> = {
+  intended: ['proposed'],
+  declared: ['proposed', 'approved'],
+  completed: ['approved'],
+};
+const COUNTERPARTY_TOPICS: Topic[] = ['deal', 'ipo', 'company', 'market'];
 const DAILY_FILING_TOPICS: Topic[] = ['routine', 'debt', 'halt'];
 
 const VETOES: PairRule[] = [
@@ -54,9 +59,19 @@ function hasOtherMaterialTopic({ reading: first }: Fingerprint, { reading: secon
 function hasOtherStage(first: Fingerprint, second: Fingerprint): boolean {
   if (first.reading.stage === second.reading.stage) return false;
   if (isAnswer(first) || isAnswer(second)) return true;
+  if (isLooseWording(first, second) || isLooseWording(second, first)) return false;
   // Results and rate decisions happen once, whichever verb reports them.
   return [first, second].every(
     ({ reading }) => reading.stage !== 'unstated' && reading.topic !== 'results' && reading.topic !== 'rate',
+  );
+}
+
+function isLooseWording(report: Fingerprint, other: Fingerprint): boolean {
+  return (
+    !report.isOfficial &&
+    (STAGES_BY_PRESS_STAGE[report.reading.stage] ?? []).includes(other.reading.stage) &&
+    isWithinDays(report, other, WORDING_WINDOW_DAYS) &&
+    compareMeasures(report, other).includes('equal')
   );
 }
 
@@ -68,7 +83,7 @@ function hasOtherMeeting(first: Fingerprint, second: Fingerprint): boolean {
   if (hasSharedTopic(first, second, ['routine'])) {
     // Minutes and resolutions have no typed facts.
     const term = toConceptTerm('extraordinary');
-    return first.titleTerms.includes(term) !== second.titleTerms.includes(term);
+    return first.headlineTerms.includes(term) !== second.headlineTerms.includes(term);
   }
   const names = ['type', 'date'] as const;
   return (
@@ -91,7 +106,7 @@ function isAnotherSession(first: Fingerprint, second: Fingerprint): boolean {
 
 function hasOtherCounterparty(first: Fingerprint, second: Fingerprint): boolean {
   return (
-    [first, second].every(({ reading }) => COUNTERPARTY_TOPICS.includes(reading.topic)) &&
+    [first, second].every(({ reading, series }) => !series && COUNTERPARTY_TOPICS.includes(reading.topic)) &&
     hasOtherParty(first, second)
   );
 }
@@ -106,14 +121,13 @@ function hasOtherStatedTime(first: Fingerprint, second: Fingerprint): boolean {
   return names.some((name) => compareFact(first, second, name) === 'different');
 }
 
-/** Filings without typed facts differ by a number in the title (a coupon, a session) or by an amount. */
+/** Filings without typed facts are told apart by their numbers: a session, a share count, an amount. */
 function hasOtherNumbers(first: Fingerprint, second: Fingerprint): boolean {
   if (first.lang !== second.lang || [first, second].some(({ reading }) => isMaterialTopic(reading.topic)))
     return false;
-  const hasOwnNumber: PairRule = (item, other) =>
-    item.titleTokens.some((token) => /^\d/.test(token) && !other.titleTokens.includes(token)) ||
-    item.figures.some((figure) => !other.figures.some((value) => isEqualWithinRounding(figure, value)));
-  return hasOwnNumber(first, second) && hasOwnNumber(second, first);
+  return (
+    !isSubset(first.numberTokens, second.numberTokens) && !isSubset(second.numberTokens, first.numberTokens)
+  );
 }
 
 /** The titles of two tranches' notices can differ by one letter. */

@@ -10,8 +10,9 @@ const MOVE_WORDS = `
 export const STOP_WORDS = `
   ${MOVE_WORDS}
   وفي ومن وهو وهي وقد بما يبلغ مرة نمو زيادة تابعة قابضة بنك مالية أعمال تحصل يحصل تبدأ بدء تتم إتمام تنفيذ تنفذ
-  توافق يوافق موافقة تقر يقر تعتمد يعتمد تقترح يقترح شائعات متداول
-  approve approval propose complete secure subsidiary holding bank board director
+  توافق يوافق موافقة تقر يقر تعتمد يعتمد تقترح يقترح شائعات متداول وافق وافقت إدارة تفتتح افتتاح إنشاء تنشئ
+  تلقي تتلق عرض عروض مواقع صحف وسائل إعلام إلكترونية التزام التزامها تلتزم قواعد أحداث جوهرية معلومات رسمي أساس
+  approve approval propose complete secure subsidiary holding bank board director offer receive media press
   في من إلى على عن مع بعد قبل خلال بين عبر حتى منذ ضمن نحو لدى حول دون تحت أمام عند رغم وسط مقابل بشأن بخصوص داخل
   أن إن أو أي ما لا لم لن هل كيف قد كل غير كما حيث هذا هذه ذلك تلك التي الذي هو هي به بها له لها فيه فيها أنه أنها
   كان تم يتم وجود يوجد توجد أكثر أكبر أول أولى ثاني جديد كبير كبرى كامل كافة بعض عدد حجم إجمالي تفاصيل خاص عاجل
@@ -78,6 +79,23 @@ export type Concept = keyof typeof CONCEPTS;
 /** These say what kind of matter a story is, or who speaks in it, and not which story it is. */
 export const MATTER_CONCEPTS: Concept[] = ['talks', 'deal', 'offering', 'capital', 'dividend', 'investment'];
 export const INSTITUTION_CONCEPTS: Concept[] = ['imf', 'regulator', 'centralBank'];
+
+/** These are rare enough that two headlines with one of them are probably one story. */
+export const RARE_CONCEPTS: Concept[] = [
+  'bonds',
+  'sukuk',
+  'securitization',
+  'resignation',
+  'lawsuit',
+  'shortSelling',
+  'hedgeFund',
+  'derivatives',
+  'stampDuty',
+  'capitalGains',
+  'creditRating',
+];
+/** These count as names whether or not a headline quotes them. */
+export const NAME_CONCEPTS: Concept[] = ['fitch', 'moodys', 'standardAndPoors'];
 
 /** Figures that are published on a schedule. All reports of one release are one event. */
 export const INDICATORS = {
