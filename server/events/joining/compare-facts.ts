@@ -1,7 +1,7 @@
 import { getMonthCount } from '@egx/rules/results';
 import type { FactsByTopic, ResultsFacts } from '../../reading/facts';
 import { isEqualWithinRounding, isNearlyEqual } from './figures';
-import type { Fingerprint } from './fingerprint';
+import { hasSharedTopic, type Fingerprint } from './fingerprint';
 
 type KeysOfUnion<Union> = Union extends unknown ? keyof Union : never;
 type FactName = KeysOfUnion<FactsByTopic[keyof FactsByTopic]>;
@@ -64,6 +64,7 @@ function getPeriod({ reading }: Fingerprint): ResultsFacts['period'] {
 }
 
 export function comparePeriods(first: Fingerprint, second: Fingerprint): Comparison {
+  if (!hasSharedTopic(first, second, ['results'])) return 'unknown';
   const firstPeriod = getPeriod(first);
   const secondPeriod = getPeriod(second);
   const ends = compareValues(firstPeriod?.end, secondPeriod?.end);

@@ -2,7 +2,7 @@ import { DAY_MS } from '@egx/rules/durations';
 import { isMaterialTopic, type Topic } from '@egx/rules/events';
 import { foldText, tokenizeText } from '@egx/rules/folding';
 import type { Language } from '@egx/rules/language';
-import { getMarketDay, type IsoDate } from '@egx/rules/market-time';
+import type { IsoDate } from '@egx/rules/market-time';
 import { intersection, union, uniq } from 'es-toolkit';
 import { computeDigest } from '../../digest';
 import { listCompanies, type CompanyDirectory } from '../../market/company';

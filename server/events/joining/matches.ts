@@ -31,6 +31,7 @@ export const MATCH_RULES: PairRule[] = [
   hasSimilarTitle,
   isSameSeries,
   isSameStory,
+  isSameDenial,
   isUncontradictedMatter,
 ];
 
@@ -110,6 +111,16 @@ function hasSameWording(first: Fingerprint, second: Fingerprint): boolean {
   if (!isWithinDays(first, second, WORDING_WINDOW_DAYS) || hasOtherHeadlineFigures(first, second))
     return false;
   return hasSameTerms(first, second) || hasSameLead(first, second) || countSharedCompanies(first, second) > 1;
+}
+
+function isSameDenial(first: Fingerprint, second: Fingerprint): boolean {
+  return (
+    [first, second].every(({ reading }) => reading.stage === 'denial') &&
+    countSharedCompanies(first, second) > 0 &&
+    isWithinDays(first, second, WORDING_WINDOW_DAYS) &&
+    intersection(first.headlineTerms, second.headlineTerms).length > 0 &&
+    !hasUnrelatedHeadlines(first, second)
+  );
 }
 
 function isUncontradictedMatter(first: Fingerprint, second: Fingerprint): boolean {

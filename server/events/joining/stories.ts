@@ -57,12 +57,17 @@ export function hasOtherHeadlineFigures(first: Fingerprint, second: Fingerprint)
 
 /** A lead often recalls other news as background, so each headline must have something of the other item. */
 function hasMutualHeadlines(first: Fingerprint, second: Fingerprint): boolean {
-  const isHeadlineIn: PairRule = (item, other) =>
-    (item.isOfficial && !other.isOfficial) ||
-    getWeight(item.headlineTerms) + item.headlineFigures.length === 0 ||
-    getWeight(intersection(item.headlineTerms, other.terms)) > 0 ||
-    listSharedFigures(item.headlineFigures, other.figures).length > 0;
-  return isHeadlineIn(first, second) && isHeadlineIn(second, first);
+  return overlapsHeadline(first, second) && overlapsHeadline(second, first);
+}
+
+function overlapsHeadline(item: Fingerprint, other: Fingerprint): boolean {
+  if (item.isOfficial && !other.isOfficial) return true;
+  const sharedTerms = intersection(item.headlineTerms, other.terms);
+  if (getWeight(sharedTerms) > 0 || listSharedFigures(item.headlineFigures, other.figures).length > 0)
+    return true;
+  // A headline with no name or figure of its own may share only the kind of matter.
+  const isVague = item.names.length === 0 && item.headlineFigures.length === 0;
+  return isVague && (sharedTerms.length > 0 || item.headlineTerms.length === 0);
 }
 
 /** A headline's figure is in the other item, with two signs that this is not chance. Works across languages. */

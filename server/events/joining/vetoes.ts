@@ -7,9 +7,9 @@ import { toConceptTerm } from './terms';
 import { EVENT_WINDOW_DAYS, WORDING_WINDOW_DAYS } from './windows';
 
 const ANSWER_STAGES: Stage[] = ['denial', 'correction', 'postponed', 'cancelled'];
-/** Headlines say "plans" of a proposal, "announces" of any decision and "acquires" of an agreement. */
+/** Headlines say "plans" of any future payout, "announces" of any decision, "acquires" of an agreement. */
 const STAGES_BY_PRESS_STAGE: Partial<Record<Stage, Stage[]>> = {
-  intended: ['proposed'],
+  intended: ['proposed', 'declared'],
   declared: ['proposed', 'approved'],
   completed: ['approved'],
 };

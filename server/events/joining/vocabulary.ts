@@ -12,7 +12,10 @@ export const STOP_WORDS = `
   وفي ومن وهو وهي وقد بما يبلغ مرة نمو زيادة تابعة قابضة بنك مالية أعمال تحصل يحصل تبدأ بدء تتم إتمام تنفيذ تنفذ
   توافق يوافق موافقة تقر يقر تعتمد يعتمد تقترح يقترح شائعات متداول وافق وافقت إدارة تفتتح افتتاح إنشاء تنشئ
   تلقي تتلق عرض عروض مواقع صحف وسائل إعلام إلكترونية التزام التزامها تلتزم قواعد أحداث جوهرية معلومات رسمي أساس
+  إشارة عنوان استفسار تود تفيد أفادت توضح توضيح نحيط علما سيادتكم صحيح حاليا الآن الشأن الصدد جهة طرف دخول دخولها
   approve approval propose complete secure subsidiary holding bank board director offer receive media press
+  state confirm clarify clarification inform reference response reply newspaper website titled dated true truth there
+  which whether such currently official material information disclose disclosure rule committed circulated
   في من إلى على عن مع بعد قبل خلال بين عبر حتى منذ ضمن نحو لدى حول دون تحت أمام عند رغم وسط مقابل بشأن بخصوص داخل
   أن إن أو أي ما لا لم لن هل كيف قد كل غير كما حيث هذا هذه ذلك تلك التي الذي هو هي به بها له لها فيه فيها أنه أنها
   كان تم يتم وجود يوجد توجد أكثر أكبر أول أولى ثاني جديد كبير كبرى كامل كافة بعض عدد حجم إجمالي تفاصيل خاص عاجل

@@ -31,6 +31,22 @@ const REPEATS = {
     createArticle(0, 'لوتسيا للزجاج تقترح توزيع كوبون نقدي 75 قرشًا للسهم'),
     createFiling(120, 'Board proposes cash dividend 0.75 EGP'),
   ],
+  'a proposed dividend and the headline that says "announces" of it': [
+    createFiling(0, 'Board proposes cash dividend 0.75 EGP'),
+    createArticle(1, 'لوتسيا للزجاج تعلن توزيع كوبون نقدي 75 قرشًا للسهم'),
+  ],
+  'a contract in the body of a filing and its report in the other language': [
+    createFiling(0, 'Release from Lotusia Glass (LOTS.CA)', {
+      body: 'Content : The company signed a contract worth USD 120 million to supply panels to Kuwait.',
+    }),
+    createArticle(3, 'لوتسيا للزجاج تفوز بعقد توريد في الكويت بقيمة 120 مليون دولار'),
+  ],
+  'a denial in a filing and its report in the other language': [
+    createFiling(0, 'Release from Lotusia Glass (LOTS.CA) Regarding Published News', {
+      body: 'Content : The company denies any talks on the sale of a stake in it.',
+    }),
+    createArticle(1, 'لوتسيا للزجاج تنفي التفاوض على بيع حصة لصندوق خليجي'),
+  ],
   'reports that quote different lines of one set of results': [
     createArticle(0, 'إيرادات لوتسيا للزجاج ترتفع إلى 3.4 مليار جنيه في النصف الأول'),
     createArticle(2, 'أرباح لوتسيا للزجاج تقفز إلى 120 مليون جنيه في الربع الثاني'),

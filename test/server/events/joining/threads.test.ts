@@ -14,7 +14,11 @@ const THREADS = {
   'a suspension and its resumption': [createFiling(0, SUSPENSION_TITLE), createFiling(1, RESUMPTION_TITLE)],
   'an assembly call and its correction': [
     assemblyCall,
-    createFiling(2, 'استدراك: لوتسيا للزجاج (LOTS.CA) - الدعوة للجمعية العامة العادية'),
+    createFiling(2, 'استدراك من لوتسيا للزجاج (LOTS.CA) بشأن الدعوة للجمعية العامة العادية'),
+  ],
+  'a routine filing and its correction': [
+    createFiling(0, 'Release from Lotusia Glass (LOTS.CA) Regarding a Disclosure Form'),
+    createFiling(26, 'Correction from Lotusia Glass (LOTS.CA) Regarding a Disclosure Form'),
   ],
   'an assembly call and its postponement': [
     assemblyCall,
@@ -46,6 +50,10 @@ const DENIALS = {
 const UNRELATED_DENIALS = {
   'a denial of another matter': createArticle(24, 'لوتسيا للزجاج تنفي توقف الإنتاج في مصنعها'),
   'a denial of another deal': createArticle(24, 'لوتسيا للزجاج تنفي التفاوض للاستحواذ على «مرايا الشرق»'),
+  'a denial of another kind of plan': createArticle(24, 'لوتسيا للزجاج تنفي دراسة زيادة رأس المال'),
+  'a denial whose lead recalls the report': createArticle(24, 'لوتسيا للزجاج تنفي تسريح عمال', {
+    body: 'وكانت الشركة تتفاوض للاستحواذ على «رمال سيناء».',
+  }),
   "another company's denial": createArticle(24, 'سندالة للتغليف تنفي وجود أي مفاوضات للاستحواذ'),
   'a denial that predates the report': createArticle(-240, talksDenial.title),
 };

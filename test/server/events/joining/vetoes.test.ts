@@ -70,6 +70,28 @@ const DISTINCT_PAIRS = {
     createArticle(0, 'لوتسيا للزجاج تستحوذ على 51% من «رمال سيناء»'),
     createArticle(3, 'لوتسيا للزجاج تستحوذ على 51% من «مرايا الشرق»'),
   ],
+  'two acquisitions of an equal stake whose targets are not quoted': [
+    createArticle(0, 'لوتسيا للزجاج تستحوذ على 51% من شركة أردنية'),
+    createArticle(3, 'لوتسيا للزجاج تستحوذ على 51% من منتج مرايا يوناني'),
+  ],
+  'results and a story whose lead recalls them': [
+    createArticle(0, 'أرباح لوتسيا للزجاج ترتفع إلى 226 مليون جنيه في النصف الأول'),
+    createArticle(3, 'لوتسيا للزجاج تتوقع نمو أرباحها 15% العام المقبل', {
+      body: 'وكانت أرباح الشركة ارتفعت إلى 226 مليون جنيه في النصف الأول.',
+    }),
+  ],
+  'two purchases of treasury shares on one day': [
+    createFiling(0, 'Lotusia Glass (LOTS.CA) - Treasury Shares', {
+      body: 'Purchased 120,000 treasury shares.',
+    }),
+    createFiling(1, 'Lotusia Glass (LOTS.CA) - Treasury Shares', {
+      body: 'Purchased 95,000 treasury shares.',
+    }),
+  ],
+  "two agencies' ratings": [
+    createArticle(0, 'فيتش تثبت التصنيف الائتماني لمصر مع نظرة مستقبلية مستقرة'),
+    createArticle(3, 'موديز تثبت التصنيف الائتماني لمصر مع نظرة مستقبلية مستقرة'),
+  ],
   'the closes of two sessions under one headline': [
     createArticle(5, 'البورصة المصرية تختتم التعاملات على صعود جماعي'),
     createArticle(29, 'البورصة المصرية تختتم التعاملات على صعود جماعي'),
