@@ -1,7 +1,8 @@
-// Renders the logo to the PNG files in app/assets. Usage: tsx dev/draw-icons.ts CHROMIUM_PATH
+// Renders the logo to the PNG files in app/assets.
 import { fileURLToPath } from 'node:url';
 import { LOGO } from '@egx/app/ui/logo-shapes';
 import { chromium } from '@playwright/test';
+import { findChromiumPath } from './browser/chromium';
 
 const ICON_SIZE = 1024;
 const ICONS = [
@@ -11,7 +12,7 @@ const ICONS = [
 ];
 
 const paths = LOGO.shapes.map(({ path, color }) => `<path d="${path}" fill="${color}" stroke="${color}"/>`);
-const browser = await chromium.launch({ executablePath: process.argv[2] });
+const browser = await chromium.launch({ executablePath: findChromiumPath() });
 const page = await browser.newPage({ viewport: { width: ICON_SIZE, height: ICON_SIZE } });
 for (const { fileName, viewBox, background } of ICONS) {
   await page.setContent(`

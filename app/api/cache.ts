@@ -1,4 +1,4 @@
-import { cacheExchange, type KeyingConfig, type Resolver } from '@urql/exchange-graphcache';
+import { cacheExchange, type KeyingConfig, type Logger, type Resolver } from '@urql/exchange-graphcache';
 import type { Exchange } from 'urql';
 
 // graphcache's documented way to give all types one rule: an object without an `id` is embedded in its parent.
@@ -22,9 +22,19 @@ const concatenateEventPages: Resolver = (_parent, args, cache, { parentKey, fiel
   return { __typename: 'EventPage', events: [...new Set(eventKeys)], nextCursor };
 };
 
+/**
+ * Without a schema, graphcache writes the fragments of all members of a union, and in development warns about
+ * each field of the other members. Remove the filter once its writes consult `possibleTypes`.
+ */
+const logCacheMessage: Logger = (severity, message) => {
+  const isUnionWarning = message.startsWith('Invalid undefined') && message.includes('"EventFacts" Fragment');
+  if (severity !== 'debug' && !isUnionWarning) console[severity](message);
+};
+
 export function createCacheExchange(): Exchange {
   return cacheExchange({
     keys,
+    logger: logCacheMessage,
     // Its presence makes fragments match by exact type name. A fragment on an interface needs an entry.
     possibleTypes: {},
     resolvers: { Query: { feed: concatenateEventPages } },

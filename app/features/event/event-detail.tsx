@@ -10,6 +10,7 @@ import { Explanation, ExplanationFragment } from './explanation';
 import { EventFacts, EventFactsFragment } from './facts/event-facts';
 import { ImportanceReasons, ImportanceReasonsFragment } from './importance-reasons';
 import { SourceList, SourceListFragment } from './source-list';
+import { Summary, SummaryFragment } from './summary';
 import { Thread, ThreadFragment } from './thread';
 
 export const EventDetailFragment = graphql(
@@ -18,14 +19,13 @@ export const EventDetailFragment = graphql(
       id
       titleAr
       titleEn
-      summaryAr
-      summaryEn
       companies {
         ...AffectedStock
       }
       ...EventByline
       ...Explanation
       ...EventFacts
+      ...Summary
       ...Thread
       ...ImportanceReasons
       ...SourceList
@@ -36,6 +36,7 @@ export const EventDetailFragment = graphql(
     EventBylineFragment,
     ExplanationFragment,
     EventFactsFragment,
+    SummaryFragment,
     ThreadFragment,
     ImportanceReasonsFragment,
     SourceListFragment,
@@ -46,15 +47,15 @@ export function EventDetail({ event }: { event: ResultOf<typeof EventDetailFragm
   return (
     <ScreenScroll tabIndex={0}>
       <EventByline event={event} />
-      <Column gap="xs">
+      <Column>
         <EventText role="heading" variant="title" selectable ar={event.titleAr} en={event.titleEn} />
-        <EventText color="muted" selectable ar={event.summaryAr} en={event.summaryEn} />
         <Row>
           <LanguageTag ar={event.titleAr} en={event.titleEn} />
         </Row>
       </Column>
       <Explanation event={event} />
       <EventFacts event={event} />
+      <Summary event={event} />
       {event.companies.map((company) => (
         <AffectedStock key={company.id} company={company} />
       ))}

@@ -3,6 +3,10 @@ import { hide } from 'expo-splash-screen';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { waitForPersistedStores } from '../../device/persisted-store';
 import { FONT_SOURCES } from '../../ui/fonts';
+// Routes load lazily, so their stores are imported here to be restored before the first screen.
+import '../onboarding/onboarding-store';
+import '../settings/preferences';
+import '../watchlist/watchlist-store';
 
 /** Keeps the splash screen up until the fonts and the stored state are loaded. It waits for no API request. */
 export function StartupGate({ children }: PropsWithChildren): ReactNode {

@@ -1,0 +1,29 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { graphql, type ResultOf } from '../../api/graphql';
+import { Card } from '../../ui/card';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { EventText, LanguageTag } from './event-text';
+
+export const SummaryFragment = graphql(`
+  fragment Summary on Event {
+    summaryAr
+    summaryEn
+  }
+`);
+
+export function Summary({ event }: { event: ResultOf<typeof SummaryFragment> }): ReactNode {
+  const { t } = useLingui();
+  const { summaryAr, summaryEn } = event;
+  if (!summaryAr && !summaryEn) return null;
+  return (
+    <Card>
+      <Row gap="sm" justify="space-between">
+        <Text role="heading" aria-level={2} variant="label" color="muted">{t`Summary`}</Text>
+        <LanguageTag ar={summaryAr} en={summaryEn} />
+      </Row>
+      <EventText selectable ar={summaryAr} en={summaryEn} />
+    </Card>
+  );
+}

@@ -1,0 +1,40 @@
+import { fileURLToPath } from 'node:url';
+
+const BABEL_CONFIG_PATH = fileURLToPath(new URL('app/babel.config.js', import.meta.url));
+
+/** Prefixes of the packages that ship ES modules or Flow, which Jest must transform. */
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '(jest-)?expo',
+  '@expo',
+  '@formatjs',
+  '@legendapp',
+  'lucide-react-native',
+  'standard-navigation',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/test/app'],
+    testMatch: ['**/*.test.{ts,tsx}', `**/*.test.${platform}.{ts,tsx}`],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.ts'],
+    transform: {
+      '\\.[jt]sx?$': createBabelTransform(platform),
+      '\\.mjs$': createBabelTransform(platform),
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+  };
+}
+
+function createBabelTransform(platform) {
+  return [
+    'babel-jest',
+    { configFile: BABEL_CONFIG_PATH, caller: { name: 'metro', bundler: 'metro', platform } },
+  ];
+}
+
+export default { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };

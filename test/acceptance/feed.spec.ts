@@ -1,0 +1,109 @@
+import { range } from 'es-toolkit';
+import { seedStores, skipOnboarding } from '../../dev/browser/storage-state';
+import { getEventCards } from './support/app';
+import { expect, test } from './support/fixtures';
+import { COMPANY_IDS, createItem, SERVER_TIME } from './support/records';
+
+test.use({ serverOptions: { time: SERVER_TIME } });
+
+test.beforeEach(({ context }) => skipOnboarding(context, 'en'));
+
+test('acceptance 3: two items about one dividend make one event with two sources', async ({
+  page,
+  server,
+}) => {
+  await server.ingestRecords({ items: [createItem('JUFO', '09:02')] });
+  const article = {
+    kind: 'news',
+    sourceName: 'Nile Ledger',
+    title: 'Juhayna board proposes a dividend of EGP 0.50 per share',
+  };
+  await server.ingestRecords({ items: [createItem('JUFO', '09:07', article)] });
+
+  await page.goto('/');
+  await expect(getEventCards(page)).toHaveText([/2 sources/]);
+});
+
+test('the filters select followed stocks and high importance', async ({ context, page, server }) => {
+  const suspension = createItem('ABCD', '10:00', { title: 'Suspension of Trading on Example Mills' });
+  await server.ingestRecords({ items: [createItem('JUFO'), createItem('COMI'), suspension] });
+  await seedStores(context, { watchlist: { items: [{ companyId: COMPANY_IDS.COMI, isOwned: false }] } });
+  await page.goto('/');
+  await expect(getEventCards(page)).toHaveCount(3);
+
+  await page.getByRole('radio', { name: 'My stocks' }).click();
+  await expect(getEventCards(page)).toHaveText([/COMI/]);
+  await page.getByRole('radio', { name: 'High only' }).click();
+  await expect(getEventCards(page)).toHaveText([/ABCD/]);
+});
+
+test('My stocks with an empty watchlist leads to Pick stocks', async ({ page }) => {
+  await page.goto('/');
+  await page.getByRole('radio', { name: 'My stocks' }).click();
+  await page.getByRole('button', { name: 'Pick your stocks' }).click();
+  await expect(page.getByRole('searchbox')).toBeVisible();
+});
+
+test('scrolling loads every page', async ({ page, server }) => {
+  await server.ingestRecords({
+    items: range(10, 55).map((minute) => createItem(`AB${minute}`, `09:${minute}`)),
+  });
+  await page.goto('/');
+  await getEventCards(page).first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(page.getByText('No older events')).toBeInViewport({ timeout: 200 });
+  }).toPass();
+  await expect(getEventCards(page).filter({ hasText: 'AB10' })).toBeVisible();
+});
+
+test('a new event waits behind the pill', async ({ page, server }) => {
+  await server.ingestRecords({ items: [createItem('JUFO')] });
+  const subscribed = page
+    .waitForEvent('websocket')
+    .then((socket) => socket.waitForEvent('framesent', ({ payload }) => payload.includes('eventPublished')));
+  await page.goto('/');
+  await expect(getEventCards(page)).toHaveCount(1);
+  await subscribed;
+
+  await server.ingestRecords({ items: [createItem('COMI', '11:59')] });
+  const pill = page.getByRole('button', { name: '1 new event' });
+  await expect(pill).toBeVisible();
+  await expect(getEventCards(page)).toHaveCount(1);
+
+  await pill.click();
+  await expect(getEventCards(page)).toHaveCount(2);
+  await expect(pill).toBeHidden();
+});
+
+test('an event published while the socket was down shows the pill after reconnecting', async ({
+  page,
+  server,
+}) => {
+  let isSocketAvailable = false;
+  await page.routeWebSocket(/graphql/, (socket) =>
+    isSocketAvailable ? socket.connectToServer() : socket.close(),
+  );
+  await page.goto('/');
+  await expect(page.getByText('No events here yet')).toBeVisible();
+
+  await server.ingestRecords({ items: [createItem('COMI')] });
+  isSocketAvailable = true;
+  await expect(page.getByRole('button', { name: '1 new event' })).toBeVisible({ timeout: 30_000 });
+});
+
+test.describe('with no connection', () => {
+  test.use({ expectedConsoleError: /ERR_INTERNET_DISCONNECTED/ });
+
+  test('the feed says so and loads on retry', async ({ page, server }) => {
+    await server.ingestRecords({ items: [createItem('JUFO')] });
+    await page.route('**/graphql', (route) => route.abort('internetdisconnected'));
+    await page.goto('/');
+    await expect(page.getByText('No connection')).toBeVisible();
+
+    await page.unroute('**/graphql');
+    await page.getByRole('button', { name: 'Try again' }).click();
+    await expect(getEventCards(page)).toHaveCount(1);
+  });
+});

@@ -1,0 +1,37 @@
+import { createPersistedStore, waitForPersistedStores } from '@egx/app/device/persisted-store';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+const OPTIONS = { name: 'example', version: 1, initialState: { count: 0, label: 'initial' } };
+
+async function openStore(options = OPTIONS) {
+  const store = createPersistedStore(options);
+  await waitForPersistedStores();
+  return store;
+}
+
+beforeEach(() => AsyncStorage.clear());
+
+it('restores the state of the previous run', async () => {
+  (await openStore()).setState({ count: 3 });
+  expect((await openStore()).getState().count).toBe(3);
+});
+
+it('gives a new field its initial value', async () => {
+  await AsyncStorage.setItem('example', JSON.stringify({ state: { count: 3 }, version: 1 }));
+  expect((await openStore()).getState()).toEqual({ count: 3, label: 'initial' });
+});
+
+it('migrates the state of an older version', async () => {
+  (await openStore()).setState({ count: 3 });
+  const store = await openStore({
+    ...OPTIONS,
+    version: 2,
+    migrate: (state) => ({ count: state.count * 10 }),
+  });
+  expect(store.getState().count).toBe(30);
+});
+
+it('starts with the initial state when the stored value is not JSON', async () => {
+  await AsyncStorage.setItem('example', '{"state":');
+  expect((await openStore()).getState()).toEqual(OPTIONS.initialState);
+});

@@ -1,0 +1,56 @@
+import { EventCard } from '@egx/app/features/event/event-card';
+import { addWatchItem } from '@egx/app/features/watchlist/watchlist-store';
+import { screen } from '@testing-library/react-native';
+import { COMPANY, createEvent } from '../../support/events';
+import { renderInApp } from '../../support/render';
+
+it.each([
+  [1, 'مصدر واحد'],
+  [2, 'مصدران'],
+  [6, '6 مصادر'],
+  [11, '11 مصدرًا'],
+  [100, '100 مصدر'],
+])('words a source count of %i in Arabic with Western digits', (sourceCount, expected) => {
+  renderInApp(<EventCard event={createEvent({ sourceCount })} />, { language: 'ar' });
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+it.each([
+  ['official', 'Official filing'],
+  ['reported', 'Unconfirmed report'],
+  ['denied', 'Denied by the company'],
+])('labels the standing %s', (standing, expected) => {
+  renderInApp(<EventCard event={createEvent({ standing })} />);
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+it('tags a title that exists only in the other language', () => {
+  renderInApp(<EventCard event={createEvent({ titleEn: null })} />);
+  expect(screen.getByText('توزيع نقدي')).toHaveStyle({ writingDirection: 'rtl' });
+  expect(screen.getByText('In Arabic')).toBeOnTheScreen();
+});
+
+it('shows only the Cairo time inside the section of its day', () => {
+  renderInApp(<EventCard event={createEvent()} sectionDay="2026-06-18" />);
+  expect(screen.getByText('9:02 AM')).toBeOnTheScreen();
+});
+
+it('marks a followed stock without the owner line', () => {
+  addWatchItem({ companyId: COMPANY.id, isOwned: false });
+  renderInApp(<EventCard event={createEvent()} />);
+  expect(screen.getByLabelText('In your stocks')).toBeOnTheScreen();
+  expect(screen.queryByText('You own this stock')).toBeNull();
+});
+
+it('names the owned stock when the event has several companies', () => {
+  addWatchItem({ companyId: COMPANY.id, isOwned: true });
+  renderInApp(
+    <EventCard event={createEvent({ companies: [{ id: 'company-2', symbol: 'WXYZ.CA' }, COMPANY] })} />,
+  );
+  expect(screen.getByText(/^You own .ABCD.$/)).toBeOnTheScreen();
+});
+
+it('renders a topic that this release does not know', () => {
+  renderInApp(<EventCard event={createEvent({ topic: 'future_topic' })} />);
+  expect(screen.getByText('Other')).toBeOnTheScreen();
+});

@@ -1,0 +1,34 @@
+import { followStock, unfollowStock } from '@egx/app/features/watchlist/follow-actions';
+import { StockLimitSheet } from '@egx/app/features/watchlist/stock-limit-sheet';
+import { useWatchlist } from '@egx/app/features/watchlist/watchlist-store';
+import { ToastHost } from '@egx/app/ui/toast';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
+import { COMPANY } from '../../support/events';
+import { renderInApp } from '../../support/render';
+
+it('follows a stock once', () => {
+  followStock(COMPANY);
+  followStock(COMPANY);
+  expect(useWatchlist.getState().items).toHaveLength(1);
+});
+
+it("refuses a guest's eleventh stock and says why", async () => {
+  renderInApp(<StockLimitSheet />);
+  await act(async () =>
+    range(11).forEach((index) => followStock({ id: `company-${index}`, symbol: 'ABCD' })),
+  );
+  expect(screen.getByText(/up to 10 stocks/)).toBeOnTheScreen();
+  expect(useWatchlist.getState().items).toHaveLength(10);
+});
+
+it('restores the position and ownership of a stock on Undo', async () => {
+  const items = ['first', COMPANY.id, 'last'].map((companyId) => ({ companyId, isOwned: true }));
+  useWatchlist.setState({ items });
+  renderInApp(<ToastHost />);
+  await act(async () => unfollowStock(COMPANY));
+  expect(useWatchlist.getState().items).toHaveLength(2);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+  expect(useWatchlist.getState().items).toEqual(items);
+});

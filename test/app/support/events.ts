@@ -1,0 +1,20 @@
+export const COMPANY = { __typename: 'Company', id: 'company-1', symbol: 'ABCD.CA' };
+
+/** An event with the fields of a feed card. */
+export function createEvent(overrides = {}) {
+  return {
+    __typename: 'Event',
+    id: 'event-1',
+    titleAr: 'توزيع نقدي',
+    titleEn: 'Cash dividend declared',
+    sourceCount: 1,
+    companies: [COMPANY],
+    importance: 3,
+    topic: 'dividend',
+    action: null,
+    standing: 'official',
+    rankedAt: '2026-06-18T06:02:00Z',
+    day: '2026-06-18',
+    ...overrides,
+  };
+}

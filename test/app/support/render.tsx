@@ -1,0 +1,43 @@
+import { createCacheExchange } from '@egx/app/api/cache';
+import { updatePreferences } from '@egx/app/features/settings/preferences';
+import { AppProviders } from '@egx/app/features/shell/app-providers';
+import { render } from '@testing-library/react-native';
+import { Client, fetchExchange, subscriptionExchange } from 'urql';
+
+const API_URL = 'http://127.0.0.1';
+
+/**
+ * Renders `element` inside the app's providers, with the real cache over a stub API.
+ * `respond({ operationName, variables })` returns a request's `data`, or throws for a network error.
+ */
+export function renderInApp(element, { language = 'en', respond = () => ({}), services = {} } = {}) {
+  updatePreferences({ language });
+  const subscribers = new Set();
+  const client = new Client({
+    url: API_URL,
+    preferGetMethod: false,
+    fetch: async (_url, { body }) => createResponse(await respond(JSON.parse(body))),
+    exchanges: [createCacheExchange(), createStubSubscriptionExchange(subscribers), fetchExchange],
+  });
+  render(
+    <AppProviders services={{ apiUrl: API_URL, ...services }} apiClient={client}>
+      {element}
+    </AppProviders>,
+  );
+  return { emitSubscriptionData: (data) => subscribers.forEach((subscriber) => subscriber.next({ data })) };
+}
+
+function createResponse(data) {
+  return new Response(JSON.stringify({ data }), { headers: { 'content-type': 'application/json' } });
+}
+
+function createStubSubscriptionExchange(subscribers) {
+  return subscriptionExchange({
+    forwardSubscription: () => ({
+      subscribe(subscriber) {
+        subscribers.add(subscriber);
+        return { unsubscribe: () => subscribers.delete(subscriber) };
+      },
+    }),
+  });
+}

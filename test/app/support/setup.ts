@@ -1,0 +1,37 @@
+import '@egx/app/i18n/polyfills';
+import { readdirSync, readFileSync } from 'node:fs';
+import { syncActiveLanguage, usePreferences } from '@egx/app/features/settings/preferences';
+import { useWatchlist } from '@egx/app/features/watchlist/watchlist-store';
+import { LANGUAGES } from '@egx/rules/language';
+import { i18n } from '@lingui/core';
+import { formatter } from '@lingui/format-po';
+import { configure } from '@testing-library/react-native';
+import { mapValues } from 'es-toolkit';
+
+// The mocks that these libraries publish for their native modules.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+configure({ asyncUtilTimeout: 15_000 });
+
+// Jest has no `require.context`, which the app's own catalog loader uses.
+const featureDirectories = readdirSync('app/features').map((name) => `app/features/${name}`);
+for (const directory of ['app/api', 'app/ui', ...featureDirectories]) {
+  for (const language of LANGUAGES) {
+    const entries = formatter().parse(readFileSync(`${directory}/locales/${language}.po`, 'utf8'));
+    i18n.load(
+      language,
+      mapValues(entries, (entry) => entry.translation),
+    );
+  }
+}
+syncActiveLanguage();
+
+beforeEach(() => {
+  for (const store of [usePreferences, useWatchlist]) store.setState(store.getInitialState());
+});

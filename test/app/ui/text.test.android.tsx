@@ -1,0 +1,13 @@
+import { Text } from '@egx/app/ui/text';
+import { screen } from '@testing-library/react-native';
+import { renderInApp } from '../support/render';
+
+it('prefixes a right-to-left mark to Arabic text that starts with a ticker', () => {
+  renderInApp(<Text>ABCD تعلن نتائجها</Text>, { language: 'ar' });
+  expect(screen.getByText('\u200fABCD تعلن نتائجها')).toBeOnTheScreen();
+});
+
+it.each(['نتائج ABCD', 'ABCD'])('adds no mark to %s', (text) => {
+  renderInApp(<Text>{text}</Text>, { language: 'ar' });
+  expect(screen.getByText(text)).toBeOnTheScreen();
+});
