@@ -3,6 +3,11 @@ import type { Browser, ViewportSize } from '@playwright/test';
 import { PHONE_OPTIONS } from '../browser/chromium';
 import { seedStores, skipOnboarding, type StoreStates } from '../browser/storage-state';
 import { injectApiUrl } from '../browser/web-app';
+import { MANARA, SANABEL } from '../sample-market/issuers';
+
+const DEFAULT_WATCHLIST = {
+  items: [SANABEL, MANARA].map(({ isin }) => ({ companyId: isin, isOwned: true })),
+};
 
 export type ColorScheme = 'light' | 'dark';
 
@@ -31,7 +36,11 @@ export async function captureScreenshot(browser: Browser, screenshot: Screenshot
   await context.clock.setSystemTime(time);
   await injectApiUrl(context, apiUrl);
   // The first value of a store wins, so `stores` can replace the onboarding state.
-  await seedStores(context, { ...stores, preferences: { ...stores.preferences, language } });
+  await seedStores(context, {
+    watchlist: DEFAULT_WATCHLIST,
+    ...stores,
+    preferences: { ...stores.preferences, language },
+  });
   await skipOnboarding(context, language);
 
   const page = await context.newPage();
