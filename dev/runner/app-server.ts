@@ -49,14 +49,16 @@ export async function runAppServer({
   // Covers an uncaught exception, which skips the `finally` block.
   process.once('exit', stopChild);
 
+  const pageUrl = `http://127.0.0.1:${port}`;
   try {
     // Expo prints its address before it answers, so its start-up output is discarded.
     child.stdout?.resume();
-    await waitUntil(async () => hasExited() || isAnswering(`http://127.0.0.1:${port}`, signal), {
+    await waitUntil(async () => hasExited() || isAnswering(pageUrl, signal), {
       description: 'the Expo server',
       intervalMs: 200,
       signal,
     });
+    if (!hasExited()) await buildWebBundle(pageUrl, signal);
     child.stdout?.pipe(process.stdout);
     if (!hasExited()) onReady();
     await exitPromise;
@@ -76,4 +78,12 @@ function isAnswering(url: string, signal: AbortSignal): Promise<boolean> {
     (response) => response.ok,
     () => false,
   );
+}
+
+/** Metro builds a bundle on its first request, during which a browser would show a blank page. */
+async function buildWebBundle(pageUrl: string, signal: AbortSignal): Promise<void> {
+  const html = await (await fetch(pageUrl, { signal })).text();
+  const bundlePath = /<script src="([^"]+)"/.exec(html)?.[1];
+  if (!bundlePath) throw new Error(`The page at ${pageUrl} has no script element`);
+  await (await fetch(new URL(bundlePath, pageUrl), { signal })).arrayBuffer();
 }

@@ -63,6 +63,7 @@ await runCommand(async ({ signal, addCleanup }) => {
     EXPO_PUBLIC_API_PORT: String(apiPort),
     EXPO_PUBLIC_DATA_SOURCE: options.feed ? 'file' : 'sample',
   };
+  console.log('Building the app. The first build takes about a minute.');
   await runAppServer({ port: appPort, appSettings, lanAddress, signal, onReady: printAddresses });
 });
 

@@ -1,9 +1,10 @@
 import type { Language } from '@egx/rules/language';
-import type { Browser, ViewportSize } from '@playwright/test';
+import type { Browser, Page, ViewportSize } from '@playwright/test';
 import { PHONE_OPTIONS } from '../browser/chromium';
 import { seedStores, skipOnboarding, type StoreStates } from '../browser/storage-state';
 import { injectApiUrl } from '../browser/web-app';
 import { MANARA, SANABEL } from '../sample-market/issuers';
+import { waitUntil } from '../wait-until';
 
 const DEFAULT_WATCHLIST = {
   items: [SANABEL, MANARA].map(({ isin }) => ({ companyId: isin, isOwned: true })),
@@ -45,6 +46,33 @@ export async function captureScreenshot(browser: Browser, screenshot: Screenshot
 
   const page = await context.newPage();
   await page.goto(url, { waitUntil: 'networkidle' });
+  await waitForStableContent(page);
   await page.screenshot({ path: outputPath, animations: 'disabled' });
   await context.close();
+}
+
+/** Resolves when the app has rendered, nothing is loading and two consecutive screenshots are equal. */
+async function waitForStableContent(page: Page): Promise<void> {
+  await page.locator('#root [role]').first().waitFor({ state: 'attached' });
+  let previousImage: Buffer | undefined;
+  async function isStable(): Promise<boolean> {
+    if (await hasLoadingIndicator(page)) return false;
+    const image = await page.screenshot({ animations: 'disabled', scale: 'css' });
+    const isUnchanged = previousImage?.equals(image) ?? false;
+    previousImage = image;
+    return isUnchanged;
+  }
+  await waitUntil(isStable, {
+    description: `${page.url()} to finish loading`,
+    intervalMs: 300,
+    timeoutMs: 30_000,
+  });
+}
+
+/** Ignores an indicator below the viewport, where a paginated list always has one. */
+async function hasLoadingIndicator(page: Page): Promise<boolean> {
+  const indicator = await page.$('[role=progressbar]');
+  const bounds = await indicator?.boundingBox();
+  const viewport = page.viewportSize();
+  return Boolean(bounds && viewport && bounds.y < viewport.height);
 }
