@@ -6,6 +6,7 @@ import { CommandError, getErrorCode } from './errors';
 const EXAMPLE_URL = 'postgres://USER:PASSWORD@127.0.0.1:5432/postgres';
 const CONNECTION_TIMEOUT_MS = 10_000;
 const INSUFFICIENT_PRIVILEGE_CODE = '42501';
+const OBJECT_IN_USE_CODE = '55006';
 
 export interface ScratchDatabase {
   url: string;
@@ -71,7 +72,14 @@ export async function createEmptyDatabase(name: string): Promise<void> {
 }
 
 export async function dropDatabase(name: string): Promise<void> {
-  await runAdminQuery(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);
+  const statement = `drop database if exists ${pg.escapeIdentifier(name)}`;
+  try {
+    // Without `force`, PostgreSQL waits up to five seconds for connections that are still closing.
+    await runAdminQuery(statement);
+  } catch (error) {
+    if (getErrorCode(error) !== OBJECT_IN_USE_CODE) throw error;
+    await runAdminQuery(`${statement} with (force)`);
+  }
 }
 
 export function createDatabaseName(purpose: string): string {

@@ -20,7 +20,9 @@ export function createPool(databaseUrl: string, poolSize: number, log: Logger): 
     types,
   });
   // An `error` event without a listener terminates the process. The pool only listens to idle clients.
-  const logConnectionError = (err: Error): void => log.warn({ err }, 'database connection lost');
+  // Only the message is logged: the pool attaches the whole client, with its cancellation key, to the error.
+  const logConnectionError = ({ message }: Error): void =>
+    log.warn({ reason: message }, 'database connection lost');
   pool.on('error', logConnectionError);
   pool.on('acquire', (client) => client.on('error', logConnectionError));
   pool.on('release', (_error, client) => client.off('error', logConnectionError));
