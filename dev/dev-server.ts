@@ -2,15 +2,19 @@ import { parseConfig } from '@egx/server/config';
 import { composeExplanation } from '@egx/server/events/wording/explanation';
 import { startServer, type RunningServer } from '@egx/server/server';
 import type { Environment } from '@egx/server/settings';
+import { ACCOUNT_SETTINGS } from './account-settings';
 import { getDatabaseUrl } from './databases';
 import { prepareDevDatabase } from './dev-database';
+import { startMailbox, type Mailbox, type ReceivedMail } from './mailbox';
 import type { DevMarket } from './markets';
 import { waitForFirstImport } from './pipeline';
+import { seedSampleAccounts } from './sample-accounts';
 
 export interface DevServerOptions {
   databaseName: string;
   market: DevMarket;
   settings: Environment;
+  onMail?: (mail: ReceivedMail) => void;
 }
 
 /** Starts the real server with the development stand-ins, and resolves when the market's events are published. */
@@ -18,19 +22,32 @@ export async function startDevServer({
   databaseName,
   market,
   settings,
-}: DevServerOptions): Promise<RunningServer> {
-  const config = parseConfig({ LOG_LEVEL: 'warn', ...settings, DATABASE_URL: getDatabaseUrl(databaseName) });
+  onMail,
+}: DevServerOptions): Promise<RunningServer & { mailbox: Mailbox }> {
+  const mailbox = await startMailbox(onMail);
+  const config = parseConfig({
+    LOG_LEVEL: 'warn',
+    ...settings,
+    ...ACCOUNT_SETTINGS,
+    SMTP_URL: mailbox.url,
+    DATABASE_URL: getDatabaseUrl(databaseName),
+  });
   const marketCreatedAt = await prepareDevDatabase(databaseName, market);
   const server = await startServer(config, {
     feeds: [market.createFeed(marketCreatedAt)],
     explain: composeExplanation,
     now: market.now,
   });
-  try {
-    await waitForFirstImport(server.runtime);
-    return server;
-  } catch (error) {
+  async function stopServers(): Promise<void> {
     await server.stop();
+    await mailbox.stop();
+  }
+  try {
+    await seedSampleAccounts(server.runtime);
+    await waitForFirstImport(server.runtime);
+    return { ...server, mailbox, stop: stopServers };
+  } catch (error) {
+    await stopServers();
     throw error;
   }
 }

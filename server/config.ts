@@ -1,4 +1,6 @@
+import { createSecretKey, type KeyObject } from 'node:crypto';
 import { number, object, string } from 'yup';
+import type { MailConfig } from './mail/smtp';
 import { parseSettings, type Environment } from './settings';
 
 const settingsSchema = object({
@@ -9,6 +11,17 @@ const settingsSchema = object({
   HOST: string().default('127.0.0.1'),
   PORT: number().typeError('${path} must be a number').integer().min(0).max(65_535).default(4000),
   LOG_LEVEL: string().oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  SIGNING_SECRET: string().required().min(32),
+  SMTP_URL: string()
+    .required()
+    .test(
+      'url',
+      '${path} must be an smtp:// or smtps:// URL',
+      (url) => !url || (/^smtps?:\/\/[^/]/.test(url) && URL.canParse(url)),
+    ),
+  SMTP_TIMEOUT_MS: number().typeError('${path} must be a number').integer().min(1).default(10_000),
+  MAIL_FROM: string().required().matches(/@/, '${path} must contain an e-mail address'),
+  TRUSTED_PROXIES: string().default('loopback'),
 });
 
 export interface Config {
@@ -17,6 +30,10 @@ export interface Config {
   host: string;
   port: number;
   logLevel: string;
+  signingKey: KeyObject;
+  mail: MailConfig;
+  /** Comma-separated addresses or CIDR ranges whose `X-Forwarded-For` header is trusted. */
+  trustedProxies: string;
 }
 
 export function parseConfig(environment: Environment): Config {
@@ -27,5 +44,8 @@ export function parseConfig(environment: Environment): Config {
     host: settings.HOST,
     port: settings.PORT,
     logLevel: settings.LOG_LEVEL,
+    signingKey: createSecretKey(settings.SIGNING_SECRET, 'utf8'),
+    mail: { smtpUrl: settings.SMTP_URL, from: settings.MAIL_FROM, timeoutMs: settings.SMTP_TIMEOUT_MS },
+    trustedProxies: settings.TRUSTED_PROXIES,
   };
 }

@@ -1,3 +1,9 @@
+enum AlertLevel {
+  all
+  high
+  none
+}
+
 type AssemblyFacts {
   date: Date
 
@@ -30,6 +36,12 @@ type CapitalFacts implements EntitlementDates & OfferTerms {
   shareRatio: Float
   subscriptionEnd: Date
   subscriptionStart: Date
+}
+
+"""A mailed code that `exchangeCode` redeems."""
+type Challenge {
+  challengeId: ID!
+  codeLength: Int!
 }
 
 type Company {
@@ -185,6 +197,71 @@ enum Language {
   en
 }
 
+type Mutation {
+  """Also ends every other session of the user."""
+  changePassword(currentPassword: String!, newPassword: String!): Boolean!
+
+  """Deletes the account and all its data at once."""
+  deleteAccount(password: String!): Boolean!
+
+  """Completes a sign-up, sign-in or password reset."""
+  exchangeCode(challengeId: ID!, code: String!, codeVerifier: String!): SessionTokens!
+
+  """
+  Rotates the refresh token. It can be retried until the returned refresh token is used.
+  """
+  refreshSession(refreshToken: String!): SessionTokens!
+
+  """
+  Ends the session of `refreshToken`. Idempotent, and needs no access token.
+  """
+  signOut(refreshToken: String!): Boolean!
+  signOutOtherSessions(password: String!): Boolean!
+
+  """Mails a code that sets `password`, ends every session and signs in."""
+  startPasswordReset(
+    """The PKCE S256 challenge."""
+    codeChallenge: String!
+    email: String!
+
+    """The language of the mail."""
+    lang: Language!
+    password: String!
+  ): Challenge!
+
+  """Checks the password and mails a code that signs in."""
+  startSignIn(
+    """The PKCE S256 challenge."""
+    codeChallenge: String!
+    email: String!
+
+    """The language of the mail."""
+    lang: Language!
+    password: String!
+  ): Challenge!
+
+  """Mails a code that creates the account."""
+  startSignUp(
+    """The PKCE S256 challenge."""
+    codeChallenge: String!
+    email: String!
+
+    """The language of the mail."""
+    lang: Language!
+    password: String!
+  ): Challenge!
+
+  """
+  Applies each edit exactly once and in order, and returns the list. Without edits it only reads.
+  """
+  syncWatchlist(
+    """A random id of the outbox."""
+    clientId: ID!
+    edits: [WatchlistEditInput!]!
+  ): WatchlistSync!
+  updateSettings(settings: SettingsInput!): User!
+}
+
 interface OfferTerms {
   currency: String
   pricePerShare: Float
@@ -204,6 +281,9 @@ type Query {
     """A company id, or a current or former symbol."""
     id: ID!
   ): Company
+
+  """All that is stored about the signed-in user, as a JSON document."""
+  dataExport: String!
 
   """
   A published event. The id of a merged event returns the event that it was merged into.
@@ -227,6 +307,14 @@ type Query {
     """Events of these companies rank first among equals."""
     ownedCompanyIds: [ID!]
   ): EventPage!
+
+  """
+  For each marker, the default-feed events of the last 30 days that are newer than `lastReadAt`.
+  """
+  unreadCounts(markers: [ReadMarkerInput!]!): [UnreadCount!]!
+
+  """Null for a request without an access token."""
+  viewer: User
 }
 
 """A price that is at least 15 minutes old."""
@@ -250,6 +338,22 @@ type RateFacts {
   lendingRatePercent: Float
 }
 
+input ReadMarkerInput {
+  companyId: ID!
+  lastReadAt: DateTime!
+}
+
+enum RefusalReason {
+  limit
+  unknown_company
+}
+
+type RefusedEdit {
+  companyId: ID!
+  reason: RefusalReason!
+  sequence: Int!
+}
+
 enum ResultsBasis {
   consolidated
   standalone
@@ -263,6 +367,34 @@ type ResultsFacts {
   priorNetProfit: Float
   priorPeriod: Period
   standalone: ResultsFacts
+}
+
+enum Role {
+  editor
+  user
+}
+
+type SessionTokens {
+  """Sent as `Authorization: Bearer <token>`."""
+  accessToken: String!
+
+  """The lifetime of `accessToken`."""
+  expiresInSeconds: Int!
+  refreshToken: String!
+  user: User!
+}
+
+"""
+An omitted field keeps its value. Null for both `quietStart` and `quietEnd` turns quiet hours off.
+"""
+input SettingsInput {
+  alertThreshold: Int
+  cutOffReminders: Boolean
+  lang: Language
+  quietEnd: String
+  quietStart: String
+  rateAlerts: Boolean
+  timeZone: String
 }
 
 """A filing or press item of an event, in one language."""
@@ -321,4 +453,76 @@ enum Topic {
   results
   routine
   tip
+}
+
+type UnreadCount {
+  companyId: ID!
+  count: Int!
+}
+
+"""The signed-in user. No field returns another user."""
+type User {
+  """The lowest importance that alerts: 4 or 5."""
+  alertThreshold: Int!
+  cutOffReminders: Boolean!
+  email: String!
+  id: ID!
+  lang: Language!
+
+  """
+  HH:mm in `timeZone`. Earlier than `quietStart` if the range crosses midnight.
+  """
+  quietEnd: String
+
+  """HH:mm in `timeZone`."""
+  quietStart: String
+  rateAlerts: Boolean!
+  role: Role!
+
+  """An IANA name."""
+  timeZone: String!
+  watchlist: [WatchItem!]!
+}
+
+type WatchItem {
+  alertLevel: AlertLevel!
+  companyId: ID!
+  isOwned: Boolean!
+  lastReadAt: DateTime!
+}
+
+input WatchlistEditInput {
+  """For `move`. Null moves to the top."""
+  afterCompanyId: ID
+
+  """For `add` and `set_alert_level`."""
+  alertLevel: AlertLevel
+  companyId: ID!
+
+  """For `add` and `set_owned`."""
+  isOwned: Boolean
+
+  """For `add` and `mark_read`. The default and the maximum is now."""
+  lastReadAt: DateTime
+
+  """Counts from 1 for each `clientId`, without gaps."""
+  sequence: Int!
+  type: WatchlistEditType!
+}
+
+enum WatchlistEditType {
+  add
+  mark_read
+  move
+  remove
+  set_alert_level
+  set_owned
+}
+
+type WatchlistSync {
+  items: [WatchItem!]!
+
+  """Edits up to this number can leave the outbox."""
+  lastSequence: Int!
+  refusedEdits: [RefusedEdit!]!
 }

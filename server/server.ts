@@ -1,4 +1,5 @@
 import { pino } from 'pino';
+import { accountCleanupQueue } from './accounts/cleanup';
 import { createHttpServer } from './api/http';
 import type { Config } from './config';
 import { createDatabase, createPool } from './db/database';
@@ -12,7 +13,7 @@ import { createCompanyCache } from './market/company-cache';
 import type { Runtime, Services } from './runtime';
 import { startPolling } from './sources/polling';
 
-const QUEUES = [ingestQueue, scoreQueue];
+const QUEUES = [ingestQueue, scoreQueue, accountCleanupQueue];
 
 export interface RunningServer {
   url: string;

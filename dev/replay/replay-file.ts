@@ -1,6 +1,7 @@
 import { parseConfig } from '@egx/server/config';
 import { composeExplanation } from '@egx/server/events/wording/explanation';
 import { startServer, type RunningServer } from '@egx/server/server';
+import { ACCOUNT_SETTINGS } from '../account-settings';
 import { createScratchDatabase } from '../databases';
 import { readFeedFile } from '../feed-file';
 import { replayLines } from './replay-lines';
@@ -13,12 +14,15 @@ export async function replayFile(filePath: string, signal: AbortSignal): Promise
   const database = await createScratchDatabase('replay');
   let server: RunningServer | undefined;
   try {
-    server = await startServer(parseConfig({ DATABASE_URL: database.url, PORT: '0', LOG_LEVEL: 'error' }), {
-      feeds: [],
-      explain: composeExplanation,
-      now: () => currentTime,
-      logDestination: process.stderr,
-    });
+    server = await startServer(
+      parseConfig({ ...ACCOUNT_SETTINGS, DATABASE_URL: database.url, PORT: '0', LOG_LEVEL: 'error' }),
+      {
+        feeds: [],
+        explain: composeExplanation,
+        now: () => currentTime,
+        logDestination: process.stderr,
+      },
+    );
     await replayLines(server.runtime, lines, (time) => {
       signal.throwIfAborted();
       currentTime = time;

@@ -3,8 +3,10 @@ import { runCommand } from '../command';
 import { createDatabaseName, dropDatabase } from '../databases';
 import { startDevServer } from '../dev-server';
 import { CommandError } from '../errors';
+import { printMail } from '../mailbox';
 import { createSampleMarket, loadFileMarket } from '../markets';
 import { computePathId, resolveArgumentPath, resolveProjectPath } from '../paths';
+import { SAMPLE_ACCOUNTS, SAMPLE_PASSWORD } from '../sample-accounts';
 import { runAppServer } from './app-server';
 import { findLanAddress, parsePort, resolveFreePort } from './network';
 
@@ -45,7 +47,7 @@ await runCommand(async ({ signal, addCleanup }) => {
   if (options.temporary) addCleanup(() => dropDatabase(databaseName));
 
   const settings = { ...process.env, HOST: lanAddress ? '0.0.0.0' : '127.0.0.1', PORT: String(apiPort) };
-  const server = await startDevServer({ databaseName, market, settings });
+  const server = await startDevServer({ databaseName, market, settings, onMail: printMail });
   addCleanup(server.stop);
 
   function printAddresses(): void {
@@ -55,6 +57,8 @@ await runCommand(async ({ signal, addCleanup }) => {
         `API       ${apiUrl}/graphql (health: ${apiUrl}/healthz)`,
         `Data      ${options.feed ?? 'invented sample market'}`,
         `Database  ${databaseName}`,
+        `Accounts  ${SAMPLE_ACCOUNTS.map((account) => account.email).join(', ')}`,
+        `Password  ${SAMPLE_PASSWORD} (mailed codes are printed here)`,
         'Press Ctrl-C to stop.',
       ].join('\n'),
     );

@@ -8,6 +8,9 @@ import { ApiError } from './errors';
 
 export interface RequestContext {
   runtime: Runtime;
+  /** The `Authorization` header. A WebSocket has none, because it would outlive a sign-out. */
+  authorization?: string;
+  ipAddress: string;
   /** Added by Mercurius. */
   pubsub: PubSub;
 }
@@ -23,6 +26,7 @@ export const builder = new SchemaBuilder<{
 }>({ defaultFieldNullability: false });
 
 builder.queryType({});
+builder.mutationType({});
 builder.subscriptionType({});
 
 builder.scalarType('Date', {

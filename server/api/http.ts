@@ -3,6 +3,7 @@ import cors from '@fastify/cors';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import mercurius from 'mercurius';
 import { forwardPublishedEvents } from '../events/api/subscription';
+import { registerPages } from '../pages/routes';
 import type { Runtime } from '../runtime';
 import { maskUnexpectedError } from './errors';
 import { schema } from './schema';
@@ -16,6 +17,7 @@ export async function createHttpServer(runtime: Runtime): Promise<FastifyInstanc
     loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_REQUEST_BYTES,
+    trustProxy: runtime.config.trustedProxies,
   });
   // Any origin is allowed: the API uses no cookies, so another site gains nothing from the user's browser.
   await http.register(cors, { maxAge: PREFLIGHT_MAX_AGE_SECONDS });
@@ -23,14 +25,15 @@ export async function createHttpServer(runtime: Runtime): Promise<FastifyInstanc
   await http.register(mercurius, {
     schema,
     jit: 1,
-    context: () => ({ runtime }),
-    subscription: { context: () => ({ runtime }) },
+    context: ({ headers, ip }) => ({ runtime, authorization: headers.authorization, ipAddress: ip }),
+    subscription: { context: (_socket, { ip }) => ({ runtime, ipAddress: ip }) },
     errorFormatter: (result, context) =>
       mercurius.defaultErrorFormatter(
         { ...result, errors: result.errors.map((error) => maskUnexpectedError(error, http.log)) },
         context,
       ),
   });
+  await http.register(registerPages, { runtime });
   forwardPublishedEvents(runtime, http.graphql.pubsub);
   http.get('/healthz', () => ({ status: 'ok' }));
   return http;

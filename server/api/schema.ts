@@ -1,8 +1,11 @@
+import '../accounts/api/sign-in';
+import '../accounts/api/user';
 import '../events/api/event';
 import '../events/api/feed';
 import '../events/api/subscription';
 import '../events/api/thread';
 import '../market/api';
+import '../watchlist/api';
 import { builder } from './builder';
 
 /** Each import above registers its subject's types and fields on `builder`. */

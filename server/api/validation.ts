@@ -1,5 +1,7 @@
-import { ValidationError, type InferType, type Schema } from 'yup';
+import { string, ValidationError, type InferType, type Schema } from 'yup';
 import { ApiError } from './errors';
+
+export const companyIdSchema = string().matches(/^[\w.=-]{1,64}$/, '${path} must be a company id');
 
 /** Validates resolver arguments. A failure is an `INVALID_INPUT` error with the argument's name in `field`. */
 export function parseInput<InputSchema extends Schema>(

@@ -1,6 +1,13 @@
+import type { AccountTables } from '../accounts/tables';
 import type { JoiningTables } from '../events/joining/tables';
 import type { EventTables } from '../events/tables';
 import type { MarketTables } from '../market/tables';
 import type { SourceTables } from '../sources/tables';
+import type { WatchlistTables } from '../watchlist/tables';
 
-export type Tables = EventTables & JoiningTables & MarketTables & SourceTables;
+export type Tables = AccountTables &
+  EventTables &
+  JoiningTables &
+  MarketTables &
+  SourceTables &
+  WatchlistTables;

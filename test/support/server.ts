@@ -2,7 +2,9 @@ import { parseConfig } from '@egx/server/config';
 import { composeExplanation } from '@egx/server/events/wording/explanation';
 import { startServer } from '@egx/server/server';
 import { storeBatch } from '@egx/server/sources/intake';
+import { ACCOUNT_SETTINGS } from '../../dev/account-settings';
 import { createScratchDatabase } from '../../dev/databases';
+import { startMailbox } from '../../dev/mailbox';
 import { waitForPipeline } from '../../dev/pipeline';
 
 const FEED_NAME = 'EGX';
@@ -10,9 +12,12 @@ const FEED_NAME = 'EGX';
 /** Starts the real server on a scratch database and a free port. `time` fixes the clock; by default it is real. */
 export async function startTestServer({ time = undefined, settings = {}, services = {} } = {}) {
   const database = await createScratchDatabase('test');
+  const mailbox = await startMailbox();
   let fixedTime = time;
   const server = await startServer(
     parseConfig({
+      ...ACCOUNT_SETTINGS,
+      SMTP_URL: mailbox.url,
       DATABASE_URL: database.url,
       DATABASE_POOL_SIZE: '5',
       PORT: '0',
@@ -28,6 +33,7 @@ export async function startTestServer({ time = undefined, settings = {}, service
     url: server.url,
     runtime: server.runtime,
     db: server.runtime.db,
+    mailbox,
 
     setTime(newTime) {
       fixedTime = newTime;
@@ -50,6 +56,7 @@ export async function startTestServer({ time = undefined, settings = {}, service
 
     async stop() {
       await server.stop();
+      await mailbox.stop();
       await database.drop();
     },
   };

@@ -1,0 +1,18 @@
+import type { Queue } from '../db/jobs';
+import type { Runtime } from '../runtime';
+
+/** Deletes expired rows. The privacy notice promises this within two hours for codes and attempt counters. */
+export const accountCleanupQueue: Queue<object, Runtime> = {
+  name: 'account-cleanup',
+  batchSize: 1,
+  concurrency: 1,
+  timeoutSeconds: 60,
+  retryLimit: 2,
+  schedule: '*/15 * * * *',
+  async handleJobs({ db, now }) {
+    await db.deleteFrom('challenges').where('expiresAt', '<=', now()).execute();
+    await db.deleteFrom('sessions').where('expiresAt', '<=', now()).execute();
+    // rate-limiter-flexible reads the system clock.
+    await db.deleteFrom('attemptCounters').where('expire', '<=', String(Date.now())).execute();
+  },
+};

@@ -1,0 +1,51 @@
+import { LANGUAGES, type Language } from '@egx/rules/language';
+import { LEGAL_NOTICE } from '@egx/rules/legal-notice';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import Mustache from 'mustache';
+import { STYLESHEET } from './stylesheet';
+
+const LAYOUT_TEMPLATE = `<!doctype html>
+<html lang="{{lang}}" dir="{{direction}}">
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>{{title}}</title>
+<style>${STYLESHEET}</style>
+</head>
+<body>
+<nav>
+<a href="/privacy?lang={{lang}}">{{noticeTitle}}</a>
+<a href="?lang={{otherLang}}" lang="{{otherLang}}">{{otherLanguageName}}</a>
+</nav>
+<main>
+<h1>{{title}}</h1>
+{{> content}}
+</main>
+</body>
+</html>`;
+
+const LAYOUT_VALUES = {
+  ar: { direction: 'rtl', otherLang: 'en', otherLanguageName: 'English' },
+  en: { direction: 'ltr', otherLang: 'ar', otherLanguageName: 'العربية' },
+};
+
+interface Page {
+  lang: Language;
+  title: string;
+  /** A constant Mustache template. Variable text goes in `values`, which `{{name}}` escapes. */
+  template: string;
+  values: object;
+}
+
+export function sendPage(reply: FastifyReply, { lang, title, template, values }: Page): FastifyReply {
+  const view = { ...values, ...LAYOUT_VALUES[lang], lang, title, noticeTitle: LEGAL_NOTICE[lang].title };
+  return reply
+    .type('text/html; charset=utf-8')
+    .send(Mustache.render(LAYOUT_TEMPLATE, view, { content: template }));
+}
+
+/** Reads the `lang` query parameter. The default is Arabic. */
+export function getPageLanguage(request: FastifyRequest): Language {
+  const { lang } = request.query as { lang?: unknown };
+  return LANGUAGES.find((language) => language === lang) ?? 'ar';
+}

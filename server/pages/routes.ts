@@ -1,0 +1,27 @@
+import { createHash } from 'node:crypto';
+import formbody from '@fastify/formbody';
+import helmet from '@fastify/helmet';
+import type { FastifyInstance } from 'fastify';
+import type { Runtime } from '../runtime';
+import { addDeletionRoutes } from './deletion';
+import { addPrivacyRoute } from './privacy';
+import { STYLESHEET } from './stylesheet';
+
+/** A Fastify plugin. Its encapsulation keeps form parsing away from the GraphQL route. */
+export async function registerPages(http: FastifyInstance, { runtime }: { runtime: Runtime }): Promise<void> {
+  await http.register(formbody);
+  await http.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'none'"],
+        styleSrc: [`'sha256-${createHash('sha256').update(STYLESHEET).digest('base64')}'`],
+        formAction: ["'self'"],
+        baseUri: ["'none'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+  });
+  addPrivacyRoute(http);
+  addDeletionRoutes(http, runtime);
+}

@@ -1,0 +1,24 @@
+import type { AlertLevel, RefusedEdit } from '@egx/rules/watchlist';
+import type { JSONColumnType } from 'kysely';
+
+interface WatchItemTable {
+  userId: number;
+  companyId: string;
+  position: number;
+  isOwned: boolean;
+  alertLevel: AlertLevel;
+  lastReadAt: Date;
+}
+
+interface WatchlistClientTable {
+  userId: number;
+  clientId: string;
+  lastSequence: number;
+  refusedEdits: JSONColumnType<RefusedEdit[]>;
+  updatedAt: Date;
+}
+
+export interface WatchlistTables {
+  watchItems: WatchItemTable;
+  watchlistClients: WatchlistClientTable;
+}

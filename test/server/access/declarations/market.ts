@@ -1,0 +1,12 @@
+export async function seedFixture({ server, companyId }) {
+  await server.db
+    .insertInto('quotes')
+    .values({ companyId, asOf: '2026-06-17T11:00:00+03:00', last: 80, changePct: 1, currency: 'EGP' })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export const fields = {
+  'Query.companies': { access: 'public' },
+  'Query.company': { access: 'public', getArguments: ({ companyId }) => ({ id: companyId }) },
+};
