@@ -1,7 +1,12 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useCallback, type ReactElement, type ReactNode, type Ref } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import { SPACING, useColors } from './theme';
+
+// On web, Legend List would forward these props to the DOM.
+const KEYBOARD_PROPS = Platform.select({
+  native: { keyboardDismissMode: 'on-drag', keyboardShouldPersistTaps: 'handled' } as const,
+});
 
 interface CardListProps<Item> {
   items: readonly Item[];
@@ -10,6 +15,7 @@ interface CardListProps<Item> {
   getType?: (item: Item) => string;
   /** A new function re-renders all visible items, so keep its identity stable. */
   renderItem: (item: Item) => ReactNode;
+  /** Sizes the pool of cells, so estimate low. */
   estimatedItemHeight: number;
   header?: ReactElement;
   footer?: ReactElement;
@@ -52,8 +58,7 @@ export function CardList<Item>({
       ListFooterComponent={footer}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
+      {...KEYBOARD_PROPS}
       style={styles.list}
       contentContainerStyle={styles.content}
       refreshControl={

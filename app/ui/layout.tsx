@@ -27,6 +27,6 @@ export function Row({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  wrapping: { flexWrap: 'wrap', rowGap: SPACING.xs },
+  wrapping: { maxWidth: '100%', flexWrap: 'wrap', rowGap: SPACING.xs },
   growing: { flex: 1 },
 });

@@ -8,6 +8,7 @@ import { PressableCard } from '../../ui/card';
 import { Row } from '../../ui/layout';
 import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
+import { useDateFormatter } from '../../ui/use-date-formatter';
 import { SymbolTag } from '../company/symbol-tag';
 import { EventByline, EventBylineFragment } from './event-byline';
 import { EventText, LanguageTag } from './event-text';
@@ -23,6 +24,7 @@ export const EventCardFragment = graphql(
       id
       titleAr
       titleEn
+      rankedAt
       sourceCount
       companies {
         id
@@ -43,14 +45,16 @@ interface EventCardProps {
 
 export const EventCard = memo(function EventCard({ event, sectionDay }: EventCardProps): ReactNode {
   const { t } = useLingui();
+  const { formatTimestamp } = useDateFormatter();
   const { companies, sourceCount } = event;
+  const sourcesLabel = t`${plural(sourceCount, { one: '# source', other: '# sources' })}`;
   const omittedCompanyCount = companies.length - MAX_SYMBOL_TAGS;
   return (
     <PressableCard onPress={() => openEvent(event.id)}>
-      <EventByline event={event} sectionDay={sectionDay} />
+      <EventByline event={event} />
       <EventText variant="headline" numberOfLines={MAX_TITLE_LINES} ar={event.titleAr} en={event.titleEn} />
-      <Row gap="sm">
-        <Row gap="xs" grows wraps>
+      <Row gap="sm" justify="space-between" wraps>
+        <Row gap="xs" wraps>
           {companies.slice(0, MAX_SYMBOL_TAGS).map((company) => (
             <SymbolTag key={company.id} company={company} />
           ))}
@@ -58,7 +62,7 @@ export const EventCard = memo(function EventCard({ event, sectionDay }: EventCar
           <LanguageTag ar={event.titleAr} en={event.titleEn} />
         </Row>
         <Text variant="caption" color="muted">
-          {t`${plural(sourceCount, { one: '# source', other: '# sources' })}`}
+          {`${sourcesLabel} · ${formatTimestamp(event.rankedAt, sectionDay)}`}
         </Text>
       </Row>
       <OwnerLine event={event} />

@@ -3,6 +3,8 @@ import { graphql, type ResultOf } from '../../api/graphql';
 import { Disclaimer } from '../../ui/disclaimer';
 import { Column, Row } from '../../ui/layout';
 import { ScreenScroll } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { useDateFormatter } from '../../ui/use-date-formatter';
 import { AffectedStock, AffectedStockFragment } from './affected-stock';
 import { EventByline, EventBylineFragment } from './event-byline';
 import { EventText, LanguageTag } from './event-text';
@@ -19,6 +21,7 @@ export const EventDetailFragment = graphql(
       id
       titleAr
       titleEn
+      rankedAt
       companies {
         ...AffectedStock
       }
@@ -44,12 +47,16 @@ export const EventDetailFragment = graphql(
 );
 
 export function EventDetail({ event }: { event: ResultOf<typeof EventDetailFragment> }): ReactNode {
+  const { formatTimestamp } = useDateFormatter();
   return (
     <ScreenScroll tabIndex={0}>
       <EventByline event={event} />
-      <Column>
+      <Column gap="xs">
         <EventText role="heading" variant="title" selectable ar={event.titleAr} en={event.titleEn} />
-        <Row>
+        <Row gap="sm" wraps>
+          <Text variant="caption" color="muted">
+            {formatTimestamp(event.rankedAt)}
+          </Text>
           <LanguageTag ar={event.titleAr} en={event.titleEn} />
         </Row>
       </Column>

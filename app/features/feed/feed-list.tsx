@@ -57,7 +57,7 @@ export function FeedList({ criteria }: { criteria: FeedCriteria }): ReactNode {
           getKey={getFeedRowKey}
           getType={getFeedRowType}
           renderItem={renderFeedRow}
-          estimatedItemHeight={150}
+          estimatedItemHeight={110}
           footer={<NextPageFooter status={pages.nextPageStatus} onRetry={() => void pages.loadNextPage()} />}
           isRefreshing={pages.isRefreshing}
           onRefresh={() => void refreshFeed()}

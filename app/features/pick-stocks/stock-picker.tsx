@@ -84,7 +84,7 @@ function SearchResults({ companies, searchText }: { companies: Company[]; search
       items={matches}
       getKey={getCompanyId}
       renderItem={renderOption}
-      estimatedItemHeight={80}
+      estimatedItemHeight={64}
     />
   );
 }
