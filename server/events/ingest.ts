@@ -6,7 +6,7 @@ import { readUnregisteredIssuer } from '../reading/issuer';
 import { readItem } from '../reading/read-item';
 import type { Runtime } from '../runtime';
 import type { SourceItem } from '../sources/source-item';
-import { joinItem } from './joining/join-item';
+import { joinItems } from './joining/join-items';
 import { scoreQueue } from './score';
 import { runEventTransaction } from './write-lock';
 
@@ -37,13 +37,12 @@ async function ingestItems(runtime: Runtime, itemIds: string[]): Promise<void> {
   await runEventTransaction(runtime.db, async (transaction) => {
     // Selected again under the lock: another worker may have joined an item, or a poll edited it.
     const { rows: items } = await transaction.executeQuery(itemQuery);
-    const changedEventIds = new Set<string>();
-    for (const item of sortBy(items, [({ id }) => itemIds.indexOf(id)])) {
-      const storedItem = { ...item, reading: readItem(item, directory) };
-      for (const eventId of await joinItem(transaction, storedItem, directory, runtime.now()))
-        changedEventIds.add(eventId);
-    }
-    const payloads = [...changedEventIds].map((eventId) => ({ eventId }));
+    const storedItems = sortBy(items, [({ id }) => itemIds.indexOf(id)]).map((item) => ({
+      ...item,
+      reading: readItem(item, directory),
+    }));
+    const eventIds = await joinItems(transaction, storedItems, directory, runtime.now());
+    const payloads = eventIds.map((eventId) => ({ eventId }));
     await runtime.jobs.enqueueJobs(transaction, scoreQueue, payloads);
   });
 }

@@ -5,19 +5,21 @@ import { isOfficialItem } from '../../sources/source-item';
 import type { StoredItem } from '../event';
 import type { ThreadLink } from './threads';
 
-/** Inserts a pending event for `item`. Scoring fills in the rest. */
-export async function createEvent(transaction: Transaction, item: StoredItem, now: Date): Promise<string> {
-  const event = await transaction
-    .insertInto('events')
-    .values({
-      reading: JSON.stringify(item.reading),
-      standing: isOfficialItem(item) ? 'official' : 'reported',
-      firstSeenAt: now,
-      rankedAt: item.publishedAt,
-    })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  return event.id;
+/** Inserts pending events, each from its first item. Scoring fills in the rest. */
+export async function createEvents(
+  transaction: Transaction,
+  events: { id: string; item: StoredItem }[],
+  now: Date,
+): Promise<void> {
+  if (events.length === 0) return;
+  const rows = events.map(({ id, item }) => ({
+    id,
+    reading: JSON.stringify(item.reading),
+    standing: isOfficialItem(item) ? ('official' as const) : ('reported' as const),
+    firstSeenAt: now,
+    rankedAt: item.publishedAt,
+  }));
+  await transaction.insertInto('events').values(rows).execute();
 }
 
 export async function assignItems(

@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import type { NotNull } from 'kysely';
 import type { Transaction } from '../../db/database';
-import { absorbEvent, assignItems, createEvent } from './event-writes';
+import { absorbEvent, assignItems, createEvents } from './event-writes';
 
 // An editor's corrections. Call them in `runEventTransaction`, and pass the returned ids to `refreshEvents`.
 
@@ -35,9 +36,11 @@ export async function moveItem(
     .execute();
   const [item] = versions;
   if (!item) throw new Error(`itemId ${itemId} does not belong to an event`);
-  if (targetId) await assertUnmergedEvents(transaction, [targetId]);
 
-  const eventId = targetId ?? (await createEvent(transaction, item, now));
+  const eventId = targetId ?? randomUUID();
+  if (targetId) await assertUnmergedEvents(transaction, [targetId]);
+  else await createEvents(transaction, [{ id: eventId, item }], now);
+
   const versionIds = versions.map(({ id }) => id);
   await assignItems(transaction, versionIds, eventId);
   await pinItems(transaction, versionIds);

@@ -89,6 +89,11 @@ describe.each([
   });
 });
 
+it('marks a report as denied when its denial arrives in the same poll', async () => {
+  await harness.server.ingestRecords({ items: [talksReport, talksDenial] });
+  expect((await harness.getEvent(talksReport)).standing).toBe('denied');
+});
+
 it('does not deny reported results with a denial that names no subject', async () => {
   const results = createArticle(0, 'أرباح لوتسيا للزجاج تقفز إلى 226 مليون جنيه');
   await harness.ingestInOrder([results, DENIALS['a denial that names no subject']]);

@@ -1,5 +1,6 @@
 import { startServer } from '@egx/server/server';
 import { storeBatch } from '@egx/server/sources/intake';
+import { chunk } from 'es-toolkit';
 import fc from 'fast-check';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { waitForPipeline } from '../../../../dev/pipeline';
@@ -21,6 +22,12 @@ describe('a late item that matches two events', () => {
       '{ feed(minImportance: 1) { events { sourceCount } } }',
     );
     expect(data.feed.events).toEqual([{ sourceCount: 3 }]);
+  });
+
+  it('merges them when all three arrive in one poll', async () => {
+    const records = [...reports, lateReport];
+    await harness.server.ingestRecords({ items: records });
+    expect(await harness.getGrouping(records)).toEqual([0, 0, 0]);
   });
 
   it('leads the links of both to the survivor', async () => {
@@ -88,7 +95,7 @@ it('makes one event when two servers receive one story at once', async () => {
   ]);
 });
 
-it('groups clear cases the same in any arrival order', async () => {
+it('groups clear cases the same in any arrival order and batch size', async () => {
   const events = [
     [
       createResultsFiling(30, { basis: 'Consolidated' }),
@@ -110,11 +117,15 @@ it('groups clear cases the same in any arrival order', async () => {
   const expectedGrouping = events.flatMap((eventRecords, index) => eventRecords.map(() => index));
 
   await fc.assert(
-    fc.asyncProperty(fc.shuffledSubarray(records, { minLength: records.length }), async (arrivals) => {
-      await harness.clearEvents();
-      await harness.ingestInOrder(arrivals);
-      expect(await harness.getGrouping(records)).toEqual(expectedGrouping);
-    }),
+    fc.asyncProperty(
+      fc.shuffledSubarray(records, { minLength: records.length }),
+      fc.integer({ min: 1, max: records.length }),
+      async (arrivals, batchSize) => {
+        await harness.clearEvents();
+        for (const items of chunk(arrivals, batchSize)) await harness.server.ingestRecords({ items });
+        expect(await harness.getGrouping(records)).toEqual(expectedGrouping);
+      },
+    ),
     { seed: 3, numRuns: 12 },
   );
 });

@@ -1,0 +1,119 @@
+import { randomUUID } from 'node:crypto';
+import { uniq } from 'es-toolkit';
+import type { Transaction } from '../../db/database';
+import type { CompanyDirectory } from '../../market/company';
+import type { StoredItem } from '../event';
+import { findReport, listCandidateEvents, type IndexedItem } from './candidates';
+import { absorbEvent, assignItems, createEvents, saveThreadLinks, unlinkEvent } from './event-writes';
+import { createFingerprint } from './fingerprint';
+import { loadRelatedItems, saveItems } from './item-index';
+import { isPublishableReport, selectEvents, type Report } from './placement';
+import { findThreadLinks, type ThreadLink } from './threads';
+
+type IncomingItem = StoredItem & IndexedItem;
+
+/** Everything that the arrival of one item changes. */
+interface Decision {
+  /** With its new `eventId`. */
+  item: IncomingItem;
+  report: Report;
+  isNewEvent: boolean;
+  mergedIds: string[];
+  /** The event whose only report was edited. That can change its matter, so its links are found anew. */
+  unlinkedId: string | undefined;
+  links: ThreadLink[];
+}
+
+/**
+ * Saves the readings of new or edited items and assigns each to an event, in the given order.
+ * Call it in `runEventTransaction`. Returns the ids of the events that need scoring.
+ */
+export async function joinItems(
+  transaction: Transaction,
+  storedItems: StoredItem[],
+  directory: CompanyDirectory,
+  now: Date,
+): Promise<string[]> {
+  const items = storedItems.map((item) => ({
+    ...item,
+    fingerprint: createFingerprint(item, directory),
+    isPinned: false,
+    isHidden: false,
+  }));
+  let knownItems = await loadRelatedItems(transaction, items);
+  const decisions: Decision[] = [];
+  for (const item of items) {
+    const decision = decideItem(item, knownItems);
+    knownItems = updateKnownItems(knownItems, decision);
+    decisions.push(decision);
+  }
+
+  await createEvents(
+    transaction,
+    decisions.flatMap(({ item, isNewEvent }) =>
+      isNewEvent && item.eventId ? { id: item.eventId, item } : [],
+    ),
+    now,
+  );
+  await saveItems(
+    transaction,
+    decisions.map(({ item }) => item),
+  );
+  const changedIds: string[] = [];
+  for (const decision of decisions) changedIds.push(...(await saveEventChanges(transaction, decision)));
+  return uniq(changedIds);
+}
+
+function decideItem(item: IncomingItem, knownItems: IndexedItem[]): Decision {
+  const report = findReport(item, knownItems);
+  const candidates = listCandidateEvents(item.fingerprint, report, knownItems);
+  const unlinkedId = candidates.find(({ id, items }) => id === item.eventId && items.length === 0)?.id;
+  if (!isPublishableReport(report))
+    return {
+      item: { ...item, eventId: null },
+      report,
+      isNewEvent: false,
+      mergedIds: [],
+      unlinkedId,
+      links: [],
+    };
+
+  const events = selectEvents(report, candidates);
+  const [eventId = randomUUID(), ...mergedIds] = events.map(({ id }) => id);
+  const links = findThreadLinks(
+    { id: eventId, items: [...report.versions, ...events.flatMap(({ items }) => items)] },
+    candidates.filter((candidate) => !events.includes(candidate)),
+  );
+  return {
+    item: { ...item, eventId },
+    report,
+    isNewEvent: events.length === 0,
+    mergedIds,
+    unlinkedId,
+    links,
+  };
+}
+
+/** Applies `decision` in memory, so that the next item of the batch sees it. */
+function updateKnownItems(knownItems: IndexedItem[], { item, report, mergedIds }: Decision): IndexedItem[] {
+  const { eventId } = item;
+  const isHidden = knownItems.some((known) => known.eventId === eventId && known.isHidden);
+  const isMoved = (known: IndexedItem): boolean =>
+    report.itemIds.includes(known.id) || mergedIds.some((id) => id === known.eventId);
+  const items = knownItems.some(({ id }) => id === item.id)
+    ? knownItems.map((known) => (known.id === item.id ? { ...known, fingerprint: item.fingerprint } : known))
+    : [...knownItems, item];
+  return items.map((known) => (isMoved(known) ? { ...known, eventId, isHidden } : known));
+}
+
+/** Most items need none of these statements. Returns the ids of the events that changed. */
+async function saveEventChanges(transaction: Transaction, decision: Decision): Promise<string[]> {
+  const { item, report, mergedIds, unlinkedId, links } = decision;
+  const { eventId } = item;
+  if (eventId !== report.eventId && report.itemIds.length > 1)
+    await assignItems(transaction, report.itemIds, eventId);
+  const unlinkedIds = unlinkedId ? await unlinkEvent(transaction, unlinkedId) : [];
+  if (eventId) for (const mergedId of mergedIds) await absorbEvent(transaction, eventId, mergedId);
+  const deniedIds = await saveThreadLinks(transaction, links);
+  return [eventId, report.eventId, ...mergedIds, ...unlinkedIds, ...deniedIds].filter((id) => id !== null);
+}
