@@ -3,13 +3,13 @@ import { takeWhile } from 'es-toolkit';
 import type { ItemText } from '../item-text';
 import type { Classification } from '../reading';
 import { listCueValues } from '../text/cues';
-import { parseSentence } from '../text/sentences';
+import { parseSentence, type Sentence } from '../text/sentences';
 import { findHaltAction } from '../topics/halt';
 import { hasRateDecision } from '../topics/rate';
 import { hasResultsTable } from '../topics/results-table';
 import { hasShareCode, type Filing } from './filing';
 import { findFilingStage } from './stage';
-import { BOILERPLATE, SUBJECTS, type Subject } from './vocabulary';
+import { BOILERPLATE, SUBJECTS, TRADED_OBJECTS, type Subject } from './vocabulary';
 
 /** The subjects that a filing's title and body name. */
 interface Subjects {
@@ -27,9 +27,7 @@ const ROUTINE_SUBJECTS: Subject[] = ['routine', 'minutes', 'form', 'assembly', '
 
 /** Decides the topic and stage of an official item. It is never `off_topic` or `tip`. */
 export function classifyFiling(text: ItemText, hasIssuer: boolean): Classification {
-  const title = listCueValues(SUBJECTS, text.title);
-  const body = listCueValues(SUBJECTS, text.body);
-  const subjects = { title, body, all: [...title, ...body] };
+  const subjects = findSubjects(text);
   const topic = hasIssuer ? findIssuerTopic(text, subjects) : findMarketTopic(text, subjects);
   return { topic, stage: findFilingStage(text, topic, subjects.all) };
 }
@@ -40,6 +38,18 @@ export function isDebtFiling(filing: Filing): boolean {
   return (
     filing.hasBondCode || subjects.includes('bond') || (subjects.includes('fund') && hasShareCode(filing))
   );
+}
+
+function findSubjects(text: ItemText): Subjects {
+  const objects = listCueValues(TRADED_OBJECTS, text.sentences);
+  const isPropertyTrade = objects.includes('property') && !objects.includes('equity');
+  const listSubjects = (sentences: Sentence[]): Subject[] =>
+    listCueValues(SUBJECTS, sentences).map((subject) =>
+      isPropertyTrade && (subject === 'deal' || subject === 'tenderOffer') ? 'company' : subject,
+    );
+  const title = listSubjects(text.title);
+  const body = listSubjects(text.body);
+  return { title, body, all: [...title, ...body] };
 }
 
 function findMarketTopic(text: ItemText, { title, all }: Subjects): Topic {

@@ -21,7 +21,7 @@ export interface Filing {
 }
 
 /** Several times the length of a real filing. It bounds the time that reading one can take. */
-const MAX_BODY_LENGTH = 6000;
+const MAX_BODY_LENGTH = 5000;
 const MAX_NAME_LENGTH = 200;
 
 const SHARE_ISIN = /\bEGS[0-9A-Z]{9}\b/g;
@@ -30,10 +30,10 @@ const SHARE_SYMBOL = /\b([A-Z][A-Z0-9]{1,9})(?:_[rR]\d{0,2})?\.CA\b/g;
 const BOND_CODE = /\bEG[BT][A-Z]{0,6}\d[0-9A-Z]{1,9}\b|[0-9A-Z]=CA?\b/;
 /** A title is an optional lead-in, the issuer's name, its symbols in parentheses and then the subject. */
 const TITLE_LEAD_IN =
-  /^.{0,40}(?: from|trading [oi]n|listing of|بيان من|ستدراك من|التعامل عل[ىي]|التداول عل[ىي]|[أا]سهم|شطب) /i;
+  /^.{0,40}(?: from|trading [oi]n|listing of|offering of|offer for|correction ?[:-]?|ستدراك ?[:-]?|بيان من|ستدراك من|التعامل عل[ىي]|التداول عل[ىي]|[أا]سهم|شطب) /i;
 const TITLE_ISSUER = /^.*\([A-Z0-9_r.,\s-]{1,60}\.CA\b/;
-const NAME_LINE = /^(?:[اإ]سم (?:الشرك[ةه]|البنك)|Company(?: Name)?) ?:(.*)/i;
-const CODE_LINE = /^(?:كود [^:]{1,20}|ISIN(?: Code)?|Reuters(?: Code)?|Symbols?) ?:/i;
+const NAME_LINE = /^(?:[اإ]سم (?:الشرك[ةه]|البنك)|Company(?: Name)?) ?:([^:]*)$/i;
+const CODE_LINE = /^(?:كود [^:]{1,20}|ISIN(?: Code)?|Reuters(?: Code)?|Symbols?) ?:[^:]*$/i;
 const CONTENT_LABEL = /^(?:مضمون ال[اإ]علان|Content) ?:/i;
 const ATTACHMENT_LINE = /\([\d,.]{1,12} ?[KM]B\)$/i;
 
@@ -60,7 +60,7 @@ export function parseFiling(item: SourceItem): Filing {
     issuerName,
     heading: item.title,
     content,
-    text: parseItemText({ ...item, title: removeIssuer(item.title), body: content }),
+    text: parseItemText({ ...item, title: removeIssuer(item.title, issuerName), body: content }),
   };
 }
 
@@ -69,6 +69,9 @@ export function hasShareCode({ isins, symbols }: Filing): boolean {
 }
 
 /** A name such as "Industrial Projects" would otherwise read as the subject of each of its filings. */
-function removeIssuer(title: string): string {
-  return title.replace(TITLE_ISSUER, (issuer) => TITLE_LEAD_IN.exec(issuer)?.[0] ?? '');
+function removeIssuer(title: string, issuerName: string | undefined): string {
+  return title.replace(TITLE_ISSUER, (prefix) => {
+    const nameIndex = issuerName ? prefix.indexOf(issuerName) : -1;
+    return nameIndex >= 0 ? prefix.slice(0, nameIndex) : (TITLE_LEAD_IN.exec(prefix)?.[0] ?? '');
+  });
 }

@@ -2,13 +2,13 @@ import { isMaterialTopic } from '@egx/rules/events';
 import type { Company, CompanyDirectory } from '../../market/company';
 import type { SourceItem } from '../../sources/source-item';
 import { findCompanies } from '../companies/find-companies';
+import { addDealParties, orderOfferParties } from '../deal-parties';
 import { findIssuers } from '../issuer';
 import { classifyPressItem } from '../press/classify-press-item';
 import type { Classification, Reading } from '../reading';
 import { readFacts } from '../topics/read-facts';
 import { readResultsTable } from '../topics/results-table';
 import { classifyFiling, isDebtFiling } from './classify';
-import { findDealParties } from './deal-parties';
 import { hasShareCode, parseFiling } from './filing';
 
 /** Reads an official item: an exchange filing, or a statement of the regulator or the central bank. */
@@ -26,15 +26,13 @@ export function readFiling(item: SourceItem, directory: CompanyDirectory): Readi
   const classification = filing.isExchangeForm
     ? filingClassification
     : refineProseClassification(filingClassification, item, issuers);
-  const reading = { ...readFacts(filing.text, classification), stage: classification.stage };
-  if (reading.topic === 'debt') return { ...reading, companyIds: [] };
-  if (reading.topic !== 'deal') return { ...reading, companyIds: listIds(issuers) };
-
-  const { companies, hasListedTarget } = findDealParties(filing.content, issuers, directory);
-  // An offer for an unlisted company is an acquisition for the bidder's shareholders.
-  const isOutwardOffer = reading.facts.action === 'tender_offer' && !hasListedTarget;
-  const facts = isOutwardOffer ? { ...reading.facts, action: 'acquisition' as const } : reading.facts;
-  return { ...reading, facts, companyIds: listIds(companies) };
+  const reading = {
+    ...readFacts(filing.text, classification),
+    stage: classification.stage,
+    companyIds: classification.topic === 'debt' ? [] : issuers.map(({ id }) => id),
+  };
+  const prose = `${item.title}\n${filing.content}`;
+  return orderOfferParties(addDealParties(reading, prose, directory), prose, directory);
 }
 
 /** An official item may be worded as a headline ("Profit up 25%"), which the press vocabulary covers. */
@@ -43,12 +41,9 @@ function refineProseClassification(
   item: SourceItem,
   issuers: Company[],
 ): Classification {
-  if (classification.topic !== 'company' || classification.stage === 'denial') return classification;
-  if (item.kind === 'earnings') return { ...classification, topic: 'results' };
+  const { topic, stage } = classification;
+  if ((topic !== 'company' && topic !== 'routine') || stage === 'denial') return classification;
+  if (item.kind === 'earnings' && topic === 'company') return { topic: 'results', stage };
   const pressClassification = classifyPressItem({ ...item, body: '' }, issuers);
   return isMaterialTopic(pressClassification.topic) ? pressClassification : classification;
-}
-
-function listIds(companies: Company[]): string[] {
-  return companies.map(({ id }) => id);
 }

@@ -102,6 +102,8 @@ const SUBJECT_PHRASES = {
     'company data',
   ],
   company: [
+    'زيادة|تخفيض رأسمال|رأس-مال إحدى| شركة|شركات تابعة',
+    'capital increase|decrease of|in its|a subsidiary',
     'توقيع|توقع|اتفاقية|اتفاق|تعاقد|مذكرة-تفاهم|بروتوكول|ترسية|إسناد|مزاد|مزايدة|مناقصة|مشروع|مشروعات|مصنع|قطعة-أرض',
     'دعوى|قضية|تحكيم|محكمة|قرض|تسهيل|تسهيلات|تصنيف-ائتماني|تأسيس|ترخيص|رخصة|حريق|استقالة|تعيين',
     'sign|signs|signing|agreement|contract|memorandum|protocol|award|auction|project|projects|factory|plant|piece-of-land',
@@ -121,6 +123,12 @@ const SUBJECT_PHRASES = {
 export type Subject = keyof typeof SUBJECT_PHRASES;
 
 export const SUBJECTS = compileVocabulary(SUBJECT_PHRASES);
+
+/** A purchase or a sale is a deal only when its object is a company or its shares. */
+export const TRADED_OBJECTS = compileVocabulary({
+  equity: ['أسهم|سهم|حصة|حصص|رأسمال|رأس-مال|إجباري', 'share|shares|stake|stakes|capital|tender'],
+  property: ['أرض|أراضي|مبنى|عقار|معدات|آلات|خردة', 'land|plot|building|property|equipment|machinery|scrap'],
+});
 
 export const STAGE_CUES = compileVocabulary({
   correction: ['استدراك|تصحيح|تصويب', 'correction|corrigendum|erratum|rectification'],
@@ -148,7 +156,14 @@ export const STAGE_CUES = compileVocabulary({
   ],
   declared: ['تعلن|يعلن عن| توزيع|تجزئة', 'declare|declares|declared'],
   completed: ['إتمام|أتمت|تم-تنفيذ|نتيجة-عرض|تغطية', 'completes|completed|completion|executed|coverage'],
-  other: ['إلغاء|إعدام أسهم', 'دراسة القيمة', 'cancellation|cancel of| treasury', 'value study'],
+  other: [
+    'إلغاء|إعدام أسهم',
+    'دراسة القيمة',
+    'قيد|محل الدراسة',
+    'under study',
+    'cancellation|cancel of| treasury',
+    'value study',
+  ],
 });
 
 /** The words of a notice that only points to its attachment. */

@@ -95,9 +95,9 @@ function findYearPart(sentence: Sentence): (Span & { value: YearPart }) | undefi
 /** Finds cumulative periods: 9 أشهر, التسعة شهور, six months, 9M. */
 function findMonthCounts(sentence: Sentence): (Span & { value: YearPart })[] {
   const monthWords = findPeriodCues(sentence, 'months');
+  const amounts = sentence.tokens.includes('m') ? findAmounts(sentence) : [];
   const isMonthSuffix = (index: number): boolean =>
-    sentence.tokens[index] === 'm' &&
-    !findAmounts(sentence).some(({ start, end }) => start < index && index < end);
+    sentence.tokens[index] === 'm' && !amounts.some(({ start, end }) => start < index && index < end);
   return findNumbers(sentence)
     .filter(({ value }) => Number.isInteger(value) && value >= 1 && value <= 12)
     .filter((number) => findCueAfter(monthWords, number, 0) ?? isMonthSuffix(number.end))

@@ -21,6 +21,7 @@ export const CAPITAL_PHRASES: Record<CapitalAction, string[]> = {
   ],
   rights: [
     'حق|حقوق اكتتاب|أولوية',
+    'باب الاكتتاب في أسهم| زيادة',
     'قدامى المساهمين',
     'المساهمين القدامى',
     'rights|right issue|offering',

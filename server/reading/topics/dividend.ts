@@ -92,7 +92,9 @@ function findDividendAmounts(sentence: Sentence): DividendAmount[] {
 
     if (cue === 'instalment' || cue === 'instalments' || nextCue === 'instalment')
       return [{ ...amount, form: 'instalment' }];
-    const isField = splitField(sentence)?.label.tokens.length === amount.start && nextCue !== 'instalments';
+    // The amount of "US $ 0.3" starts at the value's second token.
+    const valueStart = splitField(sentence)?.label.tokens.length ?? -Infinity;
+    const isField = amount.start - valueStart <= 1 && nextCue !== 'instalments';
     return [{ ...amount, form: isField ? 'field' : 'prose' }];
   });
 }
@@ -115,6 +117,9 @@ function listInstalmentAmounts(
   const values = amounts.map(({ value }) => value);
   const [first, ...rest] = values;
   if (first === undefined) return [];
+  const hasOwnPaymentDates = rest.length > 0 && paymentCount === values.length;
+  if (hasOwnPaymentDates && amounts.every(({ form }) => form !== 'prose')) return values;
+
   const parts = rest.filter((value) => value !== first);
   if (parts.length >= 2 && Math.abs(first - sum(parts)) <= SUM_TOLERANCE) return parts;
 

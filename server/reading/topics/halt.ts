@@ -33,9 +33,9 @@ const HALT_ACTIONS = compileVocabulary({
   ],
   delisting: ['شطب|تشطب|شطبت', 'delisting|delist|delists|delisted|de-listing'],
   other: [
-    'قواعد قيد وشطب|والشطب|و-شطب',
-    'واستمرار قيد وشطب|والشطب',
-    'listing and| delisting|de-listing rules',
+    'قيد وشطب|والشطب|و-شطب',
+    'listing and| delisting|de-listing',
+    'إيقاف|وقف|تعليق|إعادة|استئناف تعامل مع',
     'شطب دعوى|قضية|ديون|رهن|أسهم-الخزينة',
   ],
 });

@@ -27,13 +27,15 @@ const DECISIONS = compileVocabulary({
 });
 const RATE_WORDS = compileVocabulary({
   rate: [
-    'فائدة',
+    'الفائدة',
     'سعر|سعري|أسعار عائد',
     'interest|policy|key|deposit|lending|overnight rate',
     'rates|rate-cut|rate-hike',
   ],
   other: ['inflation|exchange|growth|unemployment|tax rates'],
 });
+/** The rate of one of these is not a policy rate. */
+const PRODUCTS = compileVocabulary({ product: ['مبادرة|شهادات|عطاء', 'initiative|certificates|auction'] });
 /** What follows these is background: an earlier or expected decision, a running total or a reason. */
 const BACKGROUND_CUES = compileVocabulary({
   background: [
@@ -79,7 +81,7 @@ export function hasRateDecision(sentences: readonly Sentence[]): boolean {
 
 function findStatements(sentence: Sentence): { decision: Decision; clause: Sentence }[] {
   const rateWords = RATE_WORDS.findLongest(sentence.tokens).filter(({ value }) => value === 'rate');
-  if (rateWords.length === 0) return [];
+  if (rateWords.length === 0 || PRODUCTS.findAll(sentence.tokens).length > 0) return [];
   const backgroundCues = BACKGROUND_CUES.findLongest(sentence.tokens);
   const verb = DECISIONS.findLongest(sentence.tokens).find(
     (candidate) =>

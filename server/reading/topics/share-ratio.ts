@@ -43,11 +43,10 @@ function listRatios(sentence: Sentence): number[] {
   const numbers = findNumbers(sentence);
   const amounts = findAmounts(sentence);
   return FOR_EACH.findLongest(sentence.tokens).flatMap((cue) => {
-    if (findCueBefore(amounts, cue, 0)) return [];
-    const isHyphenated = sentence.separators[cue.start] === '-';
-    const issued = isHyphenated ? findCueBefore(numbers, cue, 0) : findCueBefore(counts, cue, MAX_RATIO_GAP);
+    if (findCueBefore(amounts, cue, 0) ?? sentence.separators[cue.start]?.includes('%')) return [];
+    const issued = findCueBefore(counts, cue, MAX_RATIO_GAP) ?? findCueBefore(numbers, cue, 0);
     const held = findCueAfter(counts, cue, 1) ?? findCueAfter(numbers, cue, 0);
-    const isYear = held && parseYear(sentence.tokens[held.start]);
+    const isYear = [issued, held].some((count) => count && parseYear(sentence.tokens[count.start]));
     return issued && held && !isYear ? [issued.value / held.value] : [];
   });
 }

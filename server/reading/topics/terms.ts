@@ -35,7 +35,7 @@ const PRICE_CUES = compileVocabulary({
 const STAKE_WORDS = compileVocabulary({
   stake: [
     'حصة|تمثل|استحواذ|يستحوذ|تستحوذ|استحوذ|استحوذت|شراء|تشتري|يشتري|بيع|تبيع|يبيع|طرح|تطرح',
-    'stake|representing|acquire|acquires|acquired|buy|buys|sell|sells|sold|float|offer|offers|offering',
+    'stake|representing|acquisition|acquire|acquires|acquired|buy|buys|sell|sells|sold|float|offer|offers|offering',
   ],
   other: ['أرباح|إيرادات|نمو|عائد|علاوة|خصم|سعر', 'profit|revenue|growth|premium|discount|price|IRR|return'],
 });

@@ -31,6 +31,22 @@ test('reads the facts of a press item', () => {
   expect(reading).toMatchObject({ topic: 'results', companyIds: ['GLAS'], facts: { netProfit: 22.6e9 } });
 });
 
+test('puts the target of a tender offer first in a press item', () => {
+  const reading = readOfficialItem('البردي للورق تتقدم بعرض شراء إجباري على أسهم الواحة للزجاج', '', {
+    kind: 'news',
+  });
+  expect(reading.companyIds).toEqual(['GLAS', 'PAPR']);
+});
+
+test('reads a filing whose fields are on one line', () => {
+  const body = 'Company Name : Oasis Glass Dividend per Share : EGP 0.500 Payment Date : 24/01/2027';
+  expect(readOfficialItem('Oasis Glass (GLAS.CA) Declares Cash Dividends', body).facts).toEqual({
+    perShare: 0.5,
+    currency: 'EGP',
+    paymentDate: '2027-01-24',
+  });
+});
+
 test('omits an impossible date of a press item without asking for review', () => {
   const reading = readOfficialItem('الواحة للزجاج تصرف كوبونًا نقديًا في 24 يناير 2019', '', { kind: 'news' });
   expect(reading.facts).toEqual({});

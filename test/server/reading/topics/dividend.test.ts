@@ -101,6 +101,15 @@ test.each([
   });
 });
 
+test('adds up instalments in dollars, also when the first equals the sum of the others', () => {
+  const lines = [
+    ['0.2', '24/01/2027'],
+    ['0.1', '25/04/2027'],
+    ['0.1', '25/07/2027'],
+  ].map(([amount, date]) => `Dividend per Share : US $ ${amount}\nPayment Date : ${date}`);
+  expect(readDividend(...lines).facts).toMatchObject({ perShare: 0.4, currency: 'USD' });
+});
+
 test('divides a total into equal instalments', () => {
   const { facts } = readDividend(
     'A dividend of EGP 3 per share is paid in two equal instalments on 24 January and 30 June',
