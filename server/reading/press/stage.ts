@@ -56,5 +56,8 @@ function findStage(passage: Passage, topic: Topic): Stage {
 
 export function classifyStage({ headline, opening }: Article, topic: Topic): Stage {
   const stage = findStage(headline, topic);
-  return stage === 'unstated' ? findStage(opening, topic) : stage;
+  if (stage !== 'unstated') return stage;
+  // A cancellation or postponement of the story's own matter would be in its headline.
+  const openingStage = findStage(opening, topic);
+  return openingStage === 'cancelled' || openingStage === 'postponed' ? 'unstated' : openingStage;
 }
