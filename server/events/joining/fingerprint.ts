@@ -11,7 +11,7 @@ import { parseItemText } from '../../reading/item-text';
 import type { Reading } from '../../reading/reading';
 import { isOfficialItem, type SourceItem } from '../../sources/source-item';
 import { listFigures } from './figures';
-import { findSeries, isSessionReport, type Series } from './series';
+import { findSeries, isForecast, isSessionReport, type Series } from './series';
 import { createNameFilter, isNameTerm, listQuotedNames, listTerms } from './terms';
 
 /** How much of a body is compared. A filing states its subject within this length. */
@@ -43,6 +43,7 @@ export interface Fingerprint {
   figures: number[];
   series: Series | null;
   isSessionReport: boolean;
+  isForecast: boolean;
 }
 
 /** A symmetric test on two items. */
@@ -87,6 +88,7 @@ export function createFingerprint(
     figures,
     series: reading.topic === 'market' ? findSeries(title) : null,
     isSessionReport: !isMaterialTopic(reading.topic) && isSessionReport(title),
+    isForecast: reading.topic === 'company' && isForecast(title),
   };
 }
 

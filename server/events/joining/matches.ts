@@ -14,6 +14,7 @@ import {
   hasOtherParty,
   hasSameFigure,
   hasSameLead,
+  hasSamePartners,
   hasSameTerms,
   hasUnrelatedHeadlines,
 } from './stories';
@@ -30,6 +31,7 @@ export const MATCH_RULES: PairRule[] = [
   isSameRateDecision,
   hasSimilarTitle,
   isSameSeries,
+  isSameShareMove,
   isSameStory,
   isSameDenial,
   isUncontradictedMatter,
@@ -91,6 +93,14 @@ function isSameSeries(first: Fingerprint, second: Fingerprint): boolean {
   return [first, second].every(({ series }) => series?.kind === 'release' || series?.kind === 'wrap');
 }
 
+function isSameShareMove(first: Fingerprint, second: Fingerprint): boolean {
+  return (
+    [first, second].every((item) => item.isSessionReport && !item.isOfficial) &&
+    hasSameSubject(first, second) &&
+    !hasUnrelatedHeadlines(first, second)
+  );
+}
+
 function isSameStory(first: Fingerprint, second: Fingerprint): boolean {
   // Filings share so much boilerplate that their wording is no evidence.
   if (first.isOfficial && second.isOfficial) return false;
@@ -110,7 +120,7 @@ function hasSameWording(first: Fingerprint, second: Fingerprint): boolean {
   if (hasSameFigure(first, second)) return true;
   if (!isWithinDays(first, second, WORDING_WINDOW_DAYS) || hasOtherHeadlineFigures(first, second))
     return false;
-  return hasSameTerms(first, second) || hasSameLead(first, second) || countSharedCompanies(first, second) > 1;
+  return hasSameTerms(first, second) || hasSameLead(first, second) || hasSamePartners(first, second);
 }
 
 function isSameDenial(first: Fingerprint, second: Fingerprint): boolean {
@@ -124,9 +134,13 @@ function isSameDenial(first: Fingerprint, second: Fingerprint): boolean {
 }
 
 function isUncontradictedMatter(first: Fingerprint, second: Fingerprint): boolean {
-  if (!isSameMatter(first, second)) return false;
-  // A share can be halted twice in a week.
-  if (first.reading.topic === 'halt') return isWithinDays(first, second, WORDING_WINDOW_DAYS);
+  const { topic } = first.reading;
+  // A filing can follow its report by days, but a share can be halted twice in a week.
+  const hasFullWindow = (first.isOfficial || second.isOfficial) && topic !== 'halt';
+  if (!hasFullWindow && !isWithinDays(first, second, WORDING_WINDOW_DAYS)) return false;
   // Reports of one set of results quote different lines of it.
-  return first.reading.topic === 'results' || !compareMeasures(first, second).includes('different');
+  return (
+    isSameMatter(first, second) &&
+    (topic === 'results' || !compareMeasures(first, second).includes('different'))
+  );
 }

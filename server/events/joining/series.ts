@@ -3,31 +3,37 @@ import { listCueValues } from '../../reading/text/cues';
 import { findMonths } from '../../reading/text/dates';
 import type { Sentence } from '../../reading/text/sentences';
 import { listFigures } from './figures';
-import { INDICATORS, SERIES_CUES, WRAP_PERIODS } from './vocabulary';
+import { INDICATORS, SERIES_CUES, WEEKDAY_PHRASES, WRAP_PERIODS } from './vocabulary';
 
 /** Market news that recurs under the same words. `name` is the indicator, or the period of a wrap or ranking. */
 export interface Series {
-  kind: 'release' | 'forecast' | 'wrap' | 'ranking';
+  kind: 'release' | 'comment' | 'wrap' | 'ranking';
   name: string;
 }
 
 const indicatorMatcher = compileVocabulary(INDICATORS);
-const periodMatcher = compileVocabulary<string>(WRAP_PERIODS);
+const periodMatcher = compileVocabulary<string>({ ...WRAP_PERIODS, weekday: WEEKDAY_PHRASES });
 const cueMatcher = compileVocabulary(SERIES_CUES);
 
 export function findSeries(title: Sentence[]): Series | null {
   const cues = listCueValues(cueMatcher, title);
   const [indicator] = listCueValues(indicatorMatcher, title);
-  if (cues.includes('forecast')) return indicator ? { kind: 'forecast', name: indicator } : null;
-  if (indicator) {
-    // Comment also names an indicator, but without its figure or month.
-    const isRelease = listFigures(title).length > 0 || title.flatMap(findMonths).length > 0;
-    return isRelease ? { kind: 'release', name: indicator } : null;
-  }
+  if (cues.includes('forecast') || cues.includes('comment'))
+    return indicator ? { kind: 'comment', name: indicator } : null;
+  const hasFigure = listFigures(title).length > 0;
+  if (indicator)
+    return hasFigure || title.flatMap(findMonths).length > 0 ? { kind: 'release', name: indicator } : null;
 
   const period = findWrapPeriod(title);
-  if (!period || !cues.includes('index')) return null;
-  return { kind: cues.includes('ranking') ? 'ranking' : 'wrap', name: period };
+  const isAboutTrading = hasFigure || cues.includes('move') || cues.includes('session');
+  if (!period || !cues.includes('index') || !isAboutTrading) return null;
+  // A wrap's headline may go on to name the day's leaders.
+  const isRanking = listCueValues(cueMatcher, title.slice(0, 1)).includes('ranking');
+  return { kind: isRanking ? 'ranking' : 'wrap', name: period };
+}
+
+export function isForecast(title: Sentence[]): boolean {
+  return listCueValues(cueMatcher, title).includes('forecast');
 }
 
 /** True for a headline about one session's trading, which the next session repeats in the same words. */

@@ -22,6 +22,16 @@ function listHeadlineFigures(first: Fingerprint, second: Fingerprint): number[] 
   ];
 }
 
+function listSharedSums(first: Fingerprint, second: Fingerprint): number[] {
+  return listSharedFigures(first.headlineFigures, second.headlineFigures).filter(
+    (figure) => figure >= MIN_LARGE_AMOUNT,
+  );
+}
+
+function isDistinctive(figure: number): boolean {
+  return countSignificantDigits(figure) >= DISTINCTIVE_DIGIT_COUNT;
+}
+
 function mentionsName(item: Fingerprint, quoting: Fingerprint): boolean {
   return quoting.names.some((name) => name.every((term) => item.terms.includes(term)));
 }
@@ -32,6 +42,8 @@ export function hasSameName(first: Fingerprint, second: Fingerprint): boolean {
 
 /** True when each item names a listed company, or quotes a name, that the other does not. */
 export function hasOtherParty(first: Fingerprint, second: Fingerprint): boolean {
+  // Each outlet may name another party of one transaction.
+  if (listSharedSums(first, second).some(isDistinctive)) return false;
   const hasOwnCompany: PairRule = (item, other) =>
     difference(item.reading.companyIds, other.reading.companyIds).length > 0;
   const hasOwnName: PairRule = (item, other) =>
@@ -79,10 +91,8 @@ export function hasSameFigure(first: Fingerprint, second: Fingerprint): boolean 
     countSharedCompanies(first, second) > 0 || !sharedTerms.every(isSpecificTerm),
     getWeight(sharedTerms) > 0,
     getWeight(sharedTerms) > 1,
-    figures.some((figure) => countSignificantDigits(figure) >= DISTINCTIVE_DIGIT_COUNT),
-    listSharedFigures(first.headlineFigures, second.headlineFigures).some(
-      (figure) => figure >= MIN_LARGE_AMOUNT && countSignificantDigits(figure) > 1,
-    ),
+    figures.some(isDistinctive),
+    listSharedSums(first, second).some((sum) => countSignificantDigits(sum) > 1),
   ];
   return signs.filter(Boolean).length >= 2;
 }
@@ -116,4 +126,12 @@ export function hasSameLead(first: Fingerprint, second: Fingerprint): boolean {
     isCoveredBy(first.terms, second.terms, MIN_LEAD_WEIGHT) ||
     isCoveredBy(second.terms, first.terms, MIN_LEAD_WEIGHT);
   return isCovered && hasMutualHeadlines(first, second);
+}
+
+export function hasSamePartners(first: Fingerprint, second: Fingerprint): boolean {
+  return (
+    first.reading.topic === second.reading.topic &&
+    countSharedCompanies(first, second) > 1 &&
+    hasMutualHeadlines(first, second)
+  );
 }

@@ -19,7 +19,9 @@ const DAILY_FILING_TOPICS: Topic[] = ['routine', 'debt', 'halt'];
 const VETOES: PairRule[] = [
   isOutsideEventWindow,
   hasOtherMaterialTopic,
+  hasOtherIssuer,
   hasOtherStage,
+  isForecastAndOutcome,
   hasOtherPeriod,
   hasOtherAction,
   hasOtherMeeting,
@@ -72,6 +74,21 @@ function isLooseWording(report: Fingerprint, other: Fingerprint): boolean {
     (STAGES_BY_PRESS_STAGE[report.reading.stage] ?? []).includes(other.reading.stage) &&
     isWithinDays(report, other, WORDING_WINDOW_DAYS) &&
     compareMeasures(report, other).includes('equal')
+  );
+}
+
+function isForecastAndOutcome(first: Fingerprint, second: Fingerprint): boolean {
+  return (
+    (first.isForecast || second.isForecast) &&
+    [first, second].some(({ reading }) => reading.topic === 'results')
+  );
+}
+
+/** A report of one company's results or dividend may also name its parent or a peer. */
+function hasOtherIssuer(first: Fingerprint, second: Fingerprint): boolean {
+  return (
+    hasSharedTopic(first, second, ['results', 'dividend']) &&
+    first.reading.companyIds[0] !== second.reading.companyIds[0]
   );
 }
 

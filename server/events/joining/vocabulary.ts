@@ -121,6 +121,8 @@ export const SERIES_CUES = {
     'توقعات|يتوقع|تتوقع|يتوقعون|متوقع|متوقعة|استطلاع|ترجح|يرجح|ترقب|هل|يستهدف|تستهدف',
     'expect|expects|expected|forecast|forecasts|poll|sees|likely|could|targets',
   ],
+  comment: ['لماذا|كيف|مصير|خبير|خبراء|محلل|محللون|اقتصاديون', 'why|how|analysts|economists'],
+  session: ['تعاملات|جلسة|جلسات|تداولات|نقطة', 'session|trading|points'],
   index: ['بورصة|مؤشر|مؤشرات', 'egx|bourse|index|indices|stocks'],
   share: ['سهم|أسهم', 'shares|stock'],
   move: [MOVE_WORDS.trim().replace(/\s+/g, '|')],
@@ -133,8 +135,12 @@ export const WRAP_PERIODS = {
   close: [
     'ختام|تختتم|يختتم|إغلاق|تغلق|يغلق|تنهي|ينهي',
     'نهاية تعاملات|جلسة|تداولات',
+    'ختام تعاملات|جلسات|تداولات| الأسبوع',
     'close|closes|closed|ends',
   ],
   midday: ['منتصف', 'midday'],
   open: ['مستهل|تستهل|يستهل|افتتاح|تفتتح|صباحية', 'بداية تعاملات|جلسة|تداولات', 'open|opens|opening'],
 } as const;
+
+/** These name the day of a session, such as Sunday's or Thursday's, and not a period. */
+export const WEEKDAY_PHRASES = ['مستهل|بداية|أولى|ثاني|منتصف|نهاية|آخر تعاملات|جلسات|تداولات| الأسبوع'];

@@ -56,6 +56,12 @@ const REPEATS = {
     createArticle(0, 'لوتسيا للزجاج تنشئ مصنعًا للألواح الشمسية في العين السخنة'),
     createArticle(20, 'مصنع ألواح شمسية جديد لـ«لوتسيا للزجاج» بالسخنة'),
   ],
+  'reports of a project, one of whose leads mentions an unrelated cancellation': [
+    createArticle(0, 'لوتسيا للزجاج تنشئ مصنعًا للألواح الشمسية في العين السخنة'),
+    createArticle(2, 'مصنع ألواح شمسية جديد لـ«لوتسيا للزجاج» بالسخنة', {
+      body: 'يأتي المصنع بعد إلغاء الرسوم الجمركية على الخامات.',
+    }),
+  ],
   'an Arabic and an English report of a loan': [
     createArticle(0, 'لوتسيا للزجاج تحصل على قرض بقيمة 865 مليون جنيه'),
     createArticle(70, 'Lotusia Glass secures EGP 865 mn from local banks'),
@@ -72,6 +78,10 @@ const REPEATS = {
   "reports of a session's close": [
     createArticle(5, 'البورصة المصرية تختتم التعاملات على صعود جماعي'),
     createArticle(6, 'مؤشر EGX30 يغلق مرتفعًا 1.2% بدعم مشتريات الأجانب'),
+  ],
+  "reports of Thursday's close, one of which calls it the close of the week": [
+    createArticle(101, 'تراجع جماعي لمؤشرات البورصة المصرية في ختام تعاملات الأسبوع'),
+    createArticle(102, 'البورصة المصرية تغلق على هبوط بضغط مبيعات المؤسسات'),
   ],
   'reports of a rate decision, which has no symbol': [
     createArticle(0, 'البنك المركزي المصري يخفض أسعار الفائدة 100 نقطة أساس'),

@@ -104,6 +104,10 @@ const DISTINCT_PAIRS = {
     createArticle(0, 'استطلاع: توقعات بتراجع التضخم في مصر إلى 12.4% في يوليو'),
     createArticle(24, 'تراجع التضخم في مصر إلى 12.4% في يوليو'),
   ],
+  'a profit forecast and the results': [
+    createArticle(0, 'لوتسيا للزجاج تتوقع أرباحًا بقيمة 226 مليون جنيه في النصف الأول'),
+    createArticle(24, 'لوتسيا للزجاج تحقق أرباحًا بقيمة 226 مليون جنيه في النصف الأول'),
+  ],
   'two indicators with one figure': [
     createArticle(0, 'تراجع معدل التضخم في مصر إلى 6.4%'),
     createArticle(1, 'تراجع معدل البطالة في مصر إلى 6.4%'),
