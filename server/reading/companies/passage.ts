@@ -1,5 +1,5 @@
-import { foldText, tokenizeText } from '@egx/rules/folding';
 import { compileVocabulary } from '@egx/rules/phrases';
+import { parseSentence } from '../text/sentences';
 import { CONTEXT_VOCABULARY } from './context-vocabulary';
 
 type Cue = keyof typeof CONTEXT_VOCABULARY;
@@ -20,20 +20,8 @@ export interface Passage {
 
 const cueMatcher = compileVocabulary<Cue>(CONTEXT_VOCABULARY);
 
-function listSeparators(foldedText: string, tokens: readonly string[]): string[] {
-  const separators: string[] = [];
-  let offset = 0;
-  for (const token of tokens) {
-    const tokenOffset = foldedText.indexOf(token, offset);
-    separators.push(foldedText.slice(offset, tokenOffset));
-    offset = tokenOffset + token.length;
-  }
-  return [...separators, foldedText.slice(offset)];
-}
-
 export function parsePassage(text: string): Passage {
-  const tokens = tokenizeText(text);
-  const separators = listSeparators(foldText(text), tokens);
+  const { tokens, separators } = parseSentence(text);
   // In both maps the entries are reversed, so that a key's first occurrence is the one kept.
   const latinWords = text.match(/\p{Script=Latin}+/gu) ?? [];
   const latinSpellings = new Map(latinWords.toReversed().map((word) => [word.toLowerCase(), word]));
