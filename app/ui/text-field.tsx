@@ -1,14 +1,14 @@
+import { isolateLtr } from '@egx/rules/format';
 import { useLingui } from '@lingui/react/macro';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { useDirection, type Direction } from '../i18n/language';
+import { FieldFrame } from './field-frame';
 import { Icon, type IconSource } from './icon';
 import { IconButton } from './icon-button';
-import { Column, Row } from './layout';
-import { Text } from './text';
+import { Row } from './layout';
 import { createThemedStyles, MAX_FONT_SCALE, RADIUS, SPACING, TYPOGRAPHY, useColors } from './theme';
 
 interface InputProps extends Omit<TextInputProps, 'style'> {
@@ -21,29 +21,19 @@ interface InputProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
 }
 
+interface TextFieldProps extends InputProps {
+  hint?: string;
+  /** Shows a counter. Unlike `maxLength`, it does not cut a pasted text. */
+  characterLimit?: number;
+}
+
 /** An input with its label above it and its error below it. */
-export function TextField({ hint, ...props }: InputProps & { hint?: string }): ReactNode {
+export function TextField({ hint, characterLimit, ...props }: TextFieldProps): ReactNode {
+  const counter = characterLimit ? isolateLtr(`${props.value?.length ?? 0} / ${characterLimit}`) : undefined;
   return (
-    <Column gap="xs">
-      <Text variant="labelStrong" aria-hidden>
-        {props.label}
-      </Text>
+    <FieldFrame label={props.label} error={props.error} hint={hint} counter={counter}>
       <Input accessibilityHint={props.error ?? hint} {...props} />
-      {props.error ? (
-        <Row role="alert" aria-live="polite" gap="xs">
-          <Icon source={CircleAlert} size={16} color="critical" />
-          <Text variant="label" color="critical">
-            {props.error}
-          </Text>
-        </Row>
-      ) : (
-        hint !== undefined && (
-          <Text variant="caption" color="muted">
-            {hint}
-          </Text>
-        )
-      )}
-    </Column>
+    </FieldFrame>
   );
 }
 
@@ -99,7 +89,11 @@ function Input({
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.muted}
         cursorColor={colors.brand}
-        style={[styles.input, { writingDirection, textAlign: writingDirection === 'rtl' ? 'right' : 'left' }]}
+        style={[
+          styles.input,
+          props.multiline && styles.multiline,
+          { writingDirection, textAlign: writingDirection === 'rtl' ? 'right' : 'left' },
+        ]}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);
@@ -132,5 +126,11 @@ const useStyles = createThemedStyles((colors) => ({
     // The box draws the focus ring.
     outlineStyle: 'solid',
     outlineWidth: 0,
+  },
+  multiline: {
+    minHeight: 68,
+    textAlignVertical: 'top',
+    // A native multiline input grows with its text by default.
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
   },
 }));

@@ -1,0 +1,57 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Icon } from './icon';
+import { Column, Row } from './layout';
+import { Text } from './text';
+
+export interface FieldFrameProps {
+  label: string;
+  error?: string;
+  hint?: string;
+  /** Shown opposite the label. */
+  counter?: string;
+}
+
+/** Puts a label above a control, and its error or hint below. The control needs the label as its own name. */
+export function FieldFrame({
+  label,
+  error,
+  hint,
+  counter,
+  children,
+}: PropsWithChildren<FieldFrameProps>): ReactNode {
+  return (
+    <Column gap="xs">
+      <Row gap="sm" justify="space-between" wraps>
+        <Text variant="labelStrong" aria-hidden>
+          {label}
+        </Text>
+        {counter !== undefined && (
+          <Text variant="caption" color="muted">
+            {counter}
+          </Text>
+        )}
+      </Row>
+      {children}
+      <ErrorText message={error} />
+      {!error && hint !== undefined && (
+        <Text variant="caption" color="muted">
+          {hint}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+/** Renders nothing without a message. */
+export function ErrorText({ message }: { message: string | undefined }): ReactNode {
+  if (!message) return null;
+  return (
+    <Row role="alert" aria-live="polite" gap="xs">
+      <Icon source={CircleAlert} size={16} color="critical" />
+      <Text variant="label" color="critical">
+        {message}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,36 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import {
+  useForm,
+  type UseFormProps,
+  type FieldError,
+  type FieldValues,
+  type Resolver,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type { AnyObjectSchema, ISchema } from 'yup';
+
+/** User-facing messages, by a schema's message key or by the name of its test. */
+type ErrorMessages = Partial<Record<string, MessageDescriptor>>;
+
+const FALLBACK_MESSAGE = msg`Check this value.`;
+
+/** A form of flat fields that `schema` validates. Its errors carry the translated text of `errorMessages`. */
+export function useSchemaForm<Values extends FieldValues>(
+  schema: AnyObjectSchema & ISchema<Values>,
+  errorMessages: ErrorMessages,
+  options: UseFormProps<Values>,
+): UseFormReturn<Values> {
+  const { t } = useLingui();
+  const validateValues = yupResolver(schema) as Resolver<Values>;
+  const resolver: Resolver<Values> = async (...resolverArguments) => {
+    const result = await validateValues(...resolverArguments);
+    for (const error of Object.values(result.errors) as FieldError[]) {
+      error.message = t(errorMessages[error.message ?? ''] ?? errorMessages[error.type] ?? FALLBACK_MESSAGE);
+    }
+    return result;
+  };
+  return useForm({ resolver, mode: 'onTouched', ...options });
+}
