@@ -4,7 +4,9 @@ import './i18n/polyfills';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { Fragment, type ComponentType, type PropsWithChildren, type ReactNode } from 'react';
+import { create } from 'zustand';
 import { createApiClient } from './api/client';
+import { onSignOut } from './features/account/session-store';
 import { syncActiveLanguage } from './features/settings/preferences';
 import { AppProviders } from './features/shell/app-providers';
 import { StartupGate } from './features/shell/startup-gate';
@@ -14,9 +16,12 @@ import type { Services } from './services';
 
 /** Mounts the app. `Wrapper` renders inside the providers and around all routes. */
 export function start(services: Services, Wrapper: ComponentType<PropsWithChildren> = Fragment): void {
-  const apiClient = createApiClient(services.apiUrl);
+  const useApiClient = create(() => ({ apiClient: createApiClient(services.apiUrl) }));
+  // A new client is urql's way to drop its cache.
+  onSignOut(() => useApiClient.setState({ apiClient: createApiClient(services.apiUrl) }));
 
   function App(): ReactNode {
+    const { apiClient } = useApiClient();
     return (
       <StartupGate>
         <AppProviders services={services} apiClient={apiClient}>

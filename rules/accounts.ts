@@ -16,6 +16,12 @@ const MAX_EMAIL_LENGTH = 254;
 export const CODE_LENGTHS = { sign_up: 6, sign_in: 6, password_reset: 8, deletion: 8 } as const;
 export type CodePurpose = keyof typeof CODE_LENGTHS;
 
+/** A refresh token is `<family>.<secret>`. The family alone can end its session, and cannot refresh it. */
+export function getTokenFamily(refreshToken: string): string {
+  const [family = ''] = refreshToken.split('.', 1);
+  return family;
+}
+
 /** The messages of the schemas below. They are keys, which each form translates. */
 export type AccountInputError =
   | 'email_invalid'

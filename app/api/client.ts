@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@egx/rules/durations';
 import { Client, fetchExchange } from 'urql';
+import { createAuthExchange } from '../features/account/auth-exchange';
 import { createCacheExchange } from './cache';
 import { createSubscriptionExchange } from './subscriptions';
 
@@ -12,7 +13,7 @@ export function createApiClient(apiUrl: string): Client {
     // POST keeps the user's company ids out of URLs, which proxies log.
     preferGetMethod: false,
     fetch: fetchWithTimeout,
-    exchanges: [createCacheExchange(), createSubscriptionExchange(url), fetchExchange],
+    exchanges: [createCacheExchange(), createSubscriptionExchange(url), createAuthExchange(), fetchExchange],
   });
 }
 

@@ -1,27 +1,30 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 
 interface PersistedStoreOptions<State> {
-  /** The AsyncStorage key. */
+  /** The storage key. */
   name: string;
   /** Increment it, and supply `migrate`, when a stored field changes its shape. A new field needs neither. */
   version: number;
   initialState: State;
+  /** Defaults to AsyncStorage. */
+  storage?: StateStorage;
   migrate?: (storedState: unknown, storedVersion: number) => State;
 }
 
 const hydrations: Promise<void>[] = [];
 
-/** Creates a zustand store that is restored from AsyncStorage at start and saved on every change. */
+/** Creates a zustand store that is restored from `storage` at start and saved on every change. */
 export function createPersistedStore<State>({
   initialState,
+  storage = AsyncStorage,
   ...options
 }: PersistedStoreOptions<State>): UseBoundStore<StoreApi<State>> {
   const store = create<State>()(
     persist(() => initialState, {
       ...options,
-      storage: createJSONStorage(() => AsyncStorage),
+      storage: createJSONStorage(() => storage),
       skipHydration: true,
     }),
   );

@@ -1,3 +1,4 @@
+import { getTokenFamily } from '@egx/rules/accounts';
 import { DAY_MS } from '@egx/rules/durations';
 import { ApiError } from '../api/errors';
 import type { Database } from '../db/database';
@@ -37,7 +38,7 @@ export async function createSession(runtime: Runtime, db: Database, user: UserRo
     .insertInto('sessions')
     .values({
       userId: user.id,
-      familyDigest: computeDigest(getFamily(refreshToken)),
+      familyDigest: computeDigest(getTokenFamily(refreshToken)),
       tokenDigest: computeDigest(refreshToken),
       createdAt: now,
       refreshedAt: now,
@@ -55,7 +56,7 @@ export async function createSession(runtime: Runtime, db: Database, user: UserRo
 export async function refreshSession(runtime: Runtime, refreshToken: string): Promise<SessionTokens> {
   const { db, config, log } = runtime;
   const now = runtime.now();
-  const family = getFamily(refreshToken);
+  const family = getTokenFamily(refreshToken);
   const successor = `${family}.${computeKeyedDigest(config.signingKey, 'refresh', refreshToken)}`;
 
   const viewer = await db
@@ -105,7 +106,7 @@ export async function getSessionViewer({ db, now }: Runtime, sessionId: string):
 export async function endSession(db: Database, refreshToken: string): Promise<void> {
   await db
     .deleteFrom('sessions')
-    .where('familyDigest', '=', computeDigest(getFamily(refreshToken)))
+    .where('familyDigest', '=', computeDigest(getTokenFamily(refreshToken)))
     .execute();
 }
 
@@ -119,11 +120,6 @@ export async function endOtherSessions(db: Database, viewer: Viewer): Promise<vo
 
 export function createSessionEndedError(): ApiError {
   return new ApiError('UNAUTHENTICATED', 'The session has ended');
-}
-
-function getFamily(refreshToken: string): string {
-  const [family = ''] = refreshToken.split('.', 1);
-  return family;
 }
 
 function computeExpiry(createdAt: Date, refreshedAt: Date): Date {

@@ -1,6 +1,7 @@
 import { DEFAULT_FEED_IMPORTANCE, HIGH_IMPORTANCE, MIN_IMPORTANCE } from '@egx/rules/events';
+import type { WatchItem } from '@egx/rules/watchlist';
 import { usePreferences } from '../settings/preferences';
-import { useWatchItems, type WatchItem } from '../watchlist/watchlist-store';
+import { useWatchItems } from '../watchlist/watchlist-store';
 
 export type FeedFilter = 'all' | 'mine' | 'high';
 
@@ -32,6 +33,6 @@ export function matchesCriteria(
 }
 
 /** Sorted, so that reordering the watchlist keeps the feed's cache key. */
-function getSortedIds(items: WatchItem[]): string[] {
+function getSortedIds(items: readonly WatchItem[]): string[] {
   return items.map((item) => item.companyId).sort();
 }

@@ -8,7 +8,7 @@ import { createThemedStyles, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { CompanyName, formatSymbol, type CompanyNameFragment } from '../company/company-name';
 import { followStock, unfollowStock } from '../watchlist/follow-actions';
-import { updateWatchItem, useWatchItem } from '../watchlist/watchlist-store';
+import { setOwned, useWatchItem } from '../watchlist/watchlist-store';
 
 export function StockOption({ company }: { company: ResultOf<typeof CompanyNameFragment> }): ReactNode {
   const { t } = useLingui();
@@ -34,7 +34,7 @@ export function StockOption({ company }: { company: ResultOf<typeof CompanyNameF
             label={t`I own this stock`}
             accessibleName={t`I own this stock: ${symbol}`}
             isOn={watchItem.isOwned}
-            onChange={(isOwned) => updateWatchItem(company.id, { isOwned })}
+            onChange={(isOwned) => setOwned(company.id, isOwned)}
           />
         </>
       )}

@@ -1,8 +1,9 @@
+import type { WatchItem } from '@egx/rules/watchlist';
 import { t } from '@lingui/core/macro';
 import { showToast } from '../../ui/toast';
 import { formatSymbol } from '../company/company-name';
 import { showStockLimitSheet } from './stock-limit-sheet';
-import { addWatchItem, removeWatchItem, useWatchlist, type WatchItem } from './watchlist-store';
+import { addWatchItem, removeWatchItem, restoreWatchItem, useWatchlist } from './watchlist-store';
 
 export interface CompanyReference {
   id: string;
@@ -11,7 +12,7 @@ export interface CompanyReference {
 
 /** Follows `company`, or explains the limit when the watchlist is full. */
 export function followStock(company: CompanyReference): void {
-  addOrShowLimit({ companyId: company.id, isOwned: false });
+  if (!addWatchItem(company.id)) showStockLimitSheet();
 }
 
 /** Unfollows `company` and offers Undo, which restores its position and settings. */
@@ -24,10 +25,10 @@ export function unfollowStock(company: CompanyReference): void {
   const symbol = formatSymbol(company.symbol);
   showToast({
     message: t`Removed ${symbol} from your stocks`,
-    action: { label: t`Undo`, onPress: () => addOrShowLimit(item, items.indexOf(item)) },
+    action: { label: t`Undo`, onPress: () => restoreOrShowLimit(item, items.indexOf(item)) },
   });
 }
 
-function addOrShowLimit(item: WatchItem, index?: number): void {
-  if (!addWatchItem(item, index)) showStockLimitSheet();
+function restoreOrShowLimit(item: WatchItem, index: number): void {
+  if (!restoreWatchItem(item, index)) showStockLimitSheet();
 }

@@ -1,19 +1,52 @@
-import { MAX_GUEST_STOCKS } from '@egx/rules/limits';
+import { MAX_GUEST_STOCKS, MAX_USER_STOCKS } from '@egx/rules/limits';
+import {
+  applyEdits,
+  DEFAULT_ALERT_LEVEL,
+  type AlertLevel,
+  type WatchItem,
+  type WatchlistEdit,
+} from '@egx/rules/watchlist';
+import { isEqual } from 'es-toolkit';
 import { createPersistedStore } from '../../device/persisted-store';
+import { onSignOut } from '../account/session-store';
 
-export interface WatchItem {
-  companyId: string;
-  isOwned: boolean;
+/** The edits that the server has not acknowledged, oldest first. */
+export interface Outbox {
+  userId: string;
+  clientId: string;
+  /** `edits[0]` has the next sequence number. */
+  acknowledgedSequence: number;
+  edits: WatchlistEdit[];
 }
 
-export const useWatchlist = createPersistedStore<{ items: WatchItem[] }>({
+/** By company id. */
+export type ShareCounts = Partial<Record<string, number>>;
+
+interface WatchlistState {
+  /** The list as the user sees it, with the queued edits applied. */
+  items: readonly WatchItem[];
+  /** Kept apart from `items`, so that no edit can send one to the server. */
+  shareCounts: ShareCounts;
+  /** Null for a guest's list. */
+  outbox: Outbox | null;
+}
+
+const INITIAL_STATE: WatchlistState = { items: [], shareCounts: {}, outbox: null };
+
+export const useWatchlist = createPersistedStore({
   name: 'watchlist',
   version: 1,
-  initialState: { items: [] },
+  initialState: INITIAL_STATE,
 });
 
+onSignOut(clearWatchlist);
+
+export function clearWatchlist(): void {
+  useWatchlist.setState(INITIAL_STATE);
+}
+
 /** The followed stocks, in the user's order. */
-export function useWatchItems(): WatchItem[] {
+export function useWatchItems(): readonly WatchItem[] {
   return useWatchlist(({ items }) => items);
 }
 
@@ -21,21 +54,66 @@ export function useWatchItem(companyId: string): WatchItem | undefined {
   return useWatchlist(({ items }) => items.find((item) => item.companyId === companyId));
 }
 
-/** Inserts `item` at `index`, by default at the end. Returns false when the watchlist is full. */
-export function addWatchItem(item: WatchItem, index = Infinity): boolean {
-  const { items } = useWatchlist.getState();
-  if (items.some(({ companyId }) => companyId === item.companyId)) return true;
-  if (items.length >= MAX_GUEST_STOCKS) return false;
-  useWatchlist.setState({ items: [...items.slice(0, index), item, ...items.slice(index)] });
-  return true;
+export function useShareCounts(): ShareCounts {
+  return useWatchlist(({ shareCounts }) => shareCounts);
+}
+
+/** A count outlives its item's removal, for Undo. Show it only for an owned item. */
+export function useShareCount(companyId: string): number | undefined {
+  return useWatchlist(({ shareCounts }) => shareCounts[companyId]);
+}
+
+export function setShareCount(companyId: string, shareCount: number | undefined): void {
+  useWatchlist.setState(({ shareCounts }) => ({ shareCounts: { ...shareCounts, [companyId]: shareCount } }));
+}
+
+/** Appends a stock with the default settings. Returns false when the watchlist is full. */
+export function addWatchItem(companyId: string): boolean {
+  if (useWatchlist.getState().items.some((item) => item.companyId === companyId)) return true;
+  setShareCount(companyId, undefined);
+  const lastReadAt = new Date().toISOString();
+  return commitEdit({ type: 'add', companyId, isOwned: false, alertLevel: DEFAULT_ALERT_LEVEL, lastReadAt });
+}
+
+/** Undoes the removal of `item` from `index`. Returns false when the watchlist is full. */
+export function restoreWatchItem(item: WatchItem, index: number): boolean {
+  const isAdded = commitEdit({ type: 'add', ...item });
+  moveWatchItem(item.companyId, index);
+  return isAdded;
 }
 
 export function removeWatchItem(companyId: string): void {
-  useWatchlist.setState(({ items }) => ({ items: items.filter((item) => item.companyId !== companyId) }));
+  commitEdit({ type: 'remove', companyId });
 }
 
-export function updateWatchItem(companyId: string, changes: Partial<Omit<WatchItem, 'companyId'>>): void {
-  useWatchlist.setState(({ items }) => ({
-    items: items.map((item) => (item.companyId === companyId ? { ...item, ...changes } : item)),
-  }));
+/** `toIndex` is the stock's index after the move. */
+export function moveWatchItem(companyId: string, toIndex: number): void {
+  const otherItems = useWatchlist.getState().items.filter((item) => item.companyId !== companyId);
+  const previousItem = otherItems[Math.min(toIndex, otherItems.length) - 1];
+  commitEdit({ type: 'move', companyId, afterCompanyId: previousItem?.companyId ?? null });
+}
+
+export function setOwned(companyId: string, isOwned: boolean): void {
+  commitEdit({ type: 'set_owned', companyId, isOwned });
+}
+
+export function setAlertLevel(companyId: string, alertLevel: AlertLevel): void {
+  commitEdit({ type: 'set_alert_level', companyId, alertLevel });
+}
+
+export function markRead(companyId: string, lastReadAt = new Date().toISOString()): void {
+  commitEdit({ type: 'mark_read', companyId, lastReadAt });
+}
+
+/** Applies and queues `edit` in one write. Returns false if the limit refuses it. */
+function commitEdit(edit: WatchlistEdit): boolean {
+  const { items, outbox } = useWatchlist.getState();
+  const outcome = applyEdits(items, [edit], outbox ? MAX_USER_STOCKS : MAX_GUEST_STOCKS);
+  if (!isEqual(outcome.items, items)) {
+    useWatchlist.setState({
+      items: outcome.items,
+      outbox: outbox && { ...outbox, edits: [...outbox.edits, edit] },
+    });
+  }
+  return outcome.refusedEdits.length === 0;
 }

@@ -1,5 +1,5 @@
 import { EventCard } from '@egx/app/features/event/event-card';
-import { addWatchItem } from '@egx/app/features/watchlist/watchlist-store';
+import { addWatchItem, setOwned } from '@egx/app/features/watchlist/watchlist-store';
 import { screen } from '@testing-library/react-native';
 import { COMPANY, createEvent } from '../../support/events';
 import { renderInApp } from '../../support/render';
@@ -36,14 +36,15 @@ it('shows only the Cairo time inside the section of its day', () => {
 });
 
 it('marks a followed stock without the owner line', () => {
-  addWatchItem({ companyId: COMPANY.id, isOwned: false });
+  addWatchItem(COMPANY.id);
   renderInApp(<EventCard event={createEvent()} />);
   expect(screen.getByLabelText('In your stocks')).toBeOnTheScreen();
   expect(screen.queryByText('You own this stock')).toBeNull();
 });
 
 it('names the owned stock when the event has several companies', () => {
-  addWatchItem({ companyId: COMPANY.id, isOwned: true });
+  addWatchItem(COMPANY.id);
+  setOwned(COMPANY.id, true);
   renderInApp(
     <EventCard event={createEvent({ companies: [{ id: 'company-2', symbol: 'WXYZ.CA' }, COMPANY] })} />,
   );
