@@ -1,0 +1,40 @@
+import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+
+// By default NetInfo probes a Google host. The app's own requests show whether the server is reachable.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+/** `isOffline` is true from a lost network or an unanswered request until the server answers again. */
+export const useConnectivity = create(() => ({ isOffline: false }));
+
+export function reportReachability(isReachable: boolean): void {
+  useConnectivity.setState({ isOffline: !isReachable });
+}
+
+/** Calls `listener` when the phone loses or regains its network. Returns the function that unsubscribes. */
+export function onNetworkChange(listener: (isConnected: boolean) => void): () => void {
+  let wasConnected = true;
+  return NetInfo.addEventListener(({ isConnected }) => {
+    if (isConnected === null || isConnected === wasConnected) return;
+    wasConnected = isConnected;
+    listener(isConnected);
+  });
+}
+
+/**
+ * Calls `listener` when the server answers again after being unreachable, and when the app returns to the
+ * foreground. Returns the function that unsubscribes.
+ */
+export function onResume(listener: () => void): () => void {
+  const unsubscribeFromStore = useConnectivity.subscribe((current, previous) => {
+    if (previous.isOffline && !current.isOffline) listener();
+  });
+  const appStateSubscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') listener();
+  });
+  return () => {
+    unsubscribeFromStore();
+    appStateSubscription.remove();
+  };
+}
