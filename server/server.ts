@@ -10,6 +10,7 @@ import { ingestQueue } from './events/ingest';
 import { scoreQueue } from './events/score';
 import { seedBundledCompanies } from './market/companies';
 import { createCompanyCache } from './market/company-cache';
+import { seedBundledHolidays } from './market/holidays';
 import type { Runtime, Services } from './runtime';
 import { startPolling } from './sources/polling';
 
@@ -35,6 +36,7 @@ export async function startServer(config: Config, services: Services): Promise<R
     const db = createDatabase(pool);
     await migrateDatabase(db);
     await seedBundledCompanies(db);
+    await seedBundledHolidays(db);
 
     const listener = await startNotificationListener(config.databaseUrl, log);
     cleanups.push(() => listener.close());

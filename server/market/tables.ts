@@ -1,3 +1,5 @@
+import type { IsoDate } from '@egx/rules/market-time';
+import type { Holiday } from '@egx/rules/trading-calendar';
 import type { Generated } from 'kysely';
 import type { Company } from './company';
 import type { Quote } from './quote';
@@ -7,4 +9,6 @@ type DefaultedColumn = 'currency' | 'isEgx30' | 'isListed' | 'aliases' | 'ambigu
 export interface MarketTables {
   companies: Omit<Company, DefaultedColumn> & { [Column in DefaultedColumn]: Generated<Company[Column]> };
   quotes: Quote;
+  holidays: Holiday;
+  seededHolidays: { day: IsoDate };
 }

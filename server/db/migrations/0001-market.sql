@@ -26,3 +26,14 @@ create table quotes (
   market_value double precision,
   primary key (company_id, as_of)
 );
+
+create table holidays (
+  day date primary key,
+  -- Cairo time as HH:mm. Null when the exchange is closed all day.
+  early_close_time text check (early_close_time ~ '^([01][0-9]|2[0-3]):[0-5][0-9]$')
+);
+
+-- The bundled days that were already added once, so that a restart does not undo an operator's deletion.
+create table seeded_holidays (
+  day date primary key
+);
