@@ -2,10 +2,11 @@ import { parseConfig } from './config';
 import { composeExplanation } from './events/wording/explanation';
 import { startServer } from './server';
 import { SettingsError } from './settings';
+import { loadFeeds } from './sources/feeds';
 
 try {
   const server = await startServer(parseConfig(process.env), {
-    feeds: [],
+    feeds: loadFeeds(process.env),
     explain: composeExplanation,
     now: () => new Date(),
   });

@@ -309,6 +309,14 @@ type Query {
   ): EventPage!
 
   """
+  The time from which the exchange's filings may be missing. Null while they are up to date.
+  """
+  filingsBehindSince: DateTime
+
+  """For editors."""
+  sourceStatuses: [SourceStatus!]!
+
+  """
   For each marker, the default-feed events of the last 30 days that are newer than `lastReadAt`.
   """
   unreadCounts(markers: [ReadMarkerInput!]!): [UnreadCount!]!
@@ -352,6 +360,14 @@ type RefusedEdit {
   companyId: ID!
   reason: RefusalReason!
   sequence: Int!
+}
+
+"""A record that failed validation."""
+type RejectedRecord {
+  excerpt: String!
+  id: ID!
+  reason: String!
+  receivedAt: DateTime!
 }
 
 enum ResultsBasis {
@@ -410,6 +426,33 @@ type Source {
   reportKey: String!
   title: String!
   url: String
+}
+
+enum SourceHealth {
+  failing
+  healthy
+  silent
+}
+
+type SourceStatus {
+  """
+  The time from which records may be missing. Null while the source is healthy.
+  """
+  behindSince: DateTime
+
+  """Consecutive failed polls."""
+  failureCount: Int!
+  health: SourceHealth!
+
+  """The source's name in the operator's settings."""
+  id: ID!
+  lastError: String
+  lastRecordAt: DateTime
+  lastSuccessAt: DateTime
+  nextPollAt: DateTime!
+
+  """The 20 most recent, newest first."""
+  rejectedRecords: [RejectedRecord!]!
 }
 
 enum Stage {

@@ -51,7 +51,7 @@ export async function startServer(config: Config, services: Services): Promise<R
     cleanups.push(() => http.close());
     const url = await http.listen({ host: config.host, port: config.port });
 
-    cleanups.push(startPolling(runtime));
+    cleanups.push(await startPolling(runtime));
     return { url, runtime, stop: stopServer };
   } catch (error) {
     await stopServer();

@@ -5,6 +5,7 @@ import '../events/api/feed';
 import '../events/api/subscription';
 import '../events/api/thread';
 import '../market/api';
+import '../sources/api';
 import '../watchlist/api';
 import { builder } from './builder';
 

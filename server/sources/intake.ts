@@ -3,46 +3,49 @@ import { chunk, uniqBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import { ingestQueue } from '../events/ingest';
 import { registerCompany } from '../market/companies';
+import type { CompanyDirectory } from '../market/company';
 import { storeQuotes } from '../market/quotes';
 import type { Runtime } from '../runtime';
+import { refreshCompanies } from './company-refresh';
+import { hasFirstImport, recordFirstImport } from './feed-state';
 import type { FeedBatch } from './market-feed';
-import { parseItemRecord, parseQuoteRecord, type ParsedQuote } from './records';
+import {
+  parseCompanyRecord,
+  parseItemRecord,
+  parseQuoteRecord,
+  type ParsedItem,
+  type ParsedQuote,
+} from './records';
 import { parseOrRejectRecords } from './rejections';
-import { getItemKey, type SourceItem } from './source-item';
+import { getItemKey } from './source-item';
 
 const ITEMS_PER_JOB = 50;
 /** A `publishedAt` further ahead of the server's clock than this is wrong, not skewed. */
 const MAX_CLOCK_SKEW_MS = HOUR_MS;
 
-/** Validates and stores a batch, and enqueues its new and edited items for ingestion. Idempotent. */
-export async function storeBatch(runtime: Runtime, feedName: string, batch: FeedBatch): Promise<void> {
-  const { db, now } = runtime;
-  // Quotes come first: a dividend in the same batch needs the price for its yield.
-  await storeQuoteRecords(
-    runtime,
-    await parseOrRejectRecords(runtime, feedName, batch.quotes, parseQuoteRecord),
-  );
+/**
+ * Validates and stores a batch, and enqueues its new and edited items for ingestion. Idempotent.
+ * Returns the number of those items plus the number of valid quotes.
+ */
+export async function storeBatch(runtime: Runtime, feedName: string, batch: FeedBatch): Promise<number> {
+  // A quote may carry a company's new symbol, and a dividend in the same batch needs the price for its yield.
+  const companies = await parseOrRejectRecords(runtime, feedName, batch.companies ?? [], parseCompanyRecord);
+  const directory = await refreshCompanies(runtime, companies);
+  const quotes = await parseOrRejectRecords(runtime, feedName, batch.quotes, parseQuoteRecord);
+  await storeQuoteRecords(runtime, directory, quotes);
 
   const items = await parseOrRejectRecords(runtime, feedName, batch.items, parseItemRecord);
-  const isFirstImport = !(await db
-    .selectFrom('feeds')
-    .select('name')
-    .where('name', '=', feedName)
-    .executeTakeFirst());
+  const isFirstImport = !(await hasFirstImport(runtime.db, feedName));
+  let changedItemCount = 0;
   for (const itemBatch of chunk(selectLatestVersions(items), ITEMS_PER_JOB)) {
-    await storeItems(runtime, itemBatch, isFirstImport);
+    changedItemCount += await storeItems(runtime, itemBatch, isFirstImport);
   }
-  if (isFirstImport) {
-    await db
-      .insertInto('feeds')
-      .values({ name: feedName, firstImportedAt: now() })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-  }
+  if (isFirstImport) await recordFirstImport(runtime.db, feedName, runtime.now());
+  return changedItemCount + quotes.length;
 }
 
 /** Keeps the last version of each item in the batch, oldest item first. */
-function selectLatestVersions(items: SourceItem[]): SourceItem[] {
+function selectLatestVersions(items: ParsedItem[]): ParsedItem[] {
   const itemsByKey = new Map(items.map((item) => [getItemKey(item), item]));
   return [...itemsByKey.values()].sort(
     (first, second) => first.publishedAt.getTime() - second.publishedAt.getTime(),
@@ -51,21 +54,21 @@ function selectLatestVersions(items: SourceItem[]): SourceItem[] {
 
 async function storeItems(
   { db, jobs, now }: Runtime,
-  items: SourceItem[],
+  items: ParsedItem[],
   isFirstImport: boolean,
-): Promise<void> {
+): Promise<number> {
   const receivedAt = now();
-  const rows = items.map((item) => {
+  const rows = items.map(({ isUndated = false, ...item }) => {
     const skewMs = item.publishedAt.getTime() - receivedAt.getTime();
     return {
       ...item,
       // A future date would pin the event to the top of the feed.
       publishedAt: skewMs > 0 ? receivedAt : item.publishedAt,
       receivedAt,
-      isBackfill: isFirstImport || skewMs > MAX_CLOCK_SKEW_MS,
+      isBackfill: isFirstImport || isUndated || skewMs > MAX_CLOCK_SKEW_MS,
     };
   });
-  await db.transaction().execute(async (transaction) => {
+  return db.transaction().execute(async (transaction) => {
     const changedItems = await transaction
       .insertInto('sourceItems')
       .values(rows)
@@ -77,21 +80,26 @@ async function storeItems(
       )
       .returning('id')
       .execute();
-    if (changedItems.length === 0) return;
+    if (changedItems.length === 0) return 0;
     const itemIds = changedItems.map((item) => item.id);
     // Live items overtake a first import's backlog.
     await jobs.enqueueJobs(transaction, ingestQueue, [{ itemIds }], { priority: isFirstImport ? 0 : 1 });
+    return itemIds.length;
   });
 }
 
-async function storeQuoteRecords({ db, companies }: Runtime, records: ParsedQuote[]): Promise<void> {
-  const unknownRecords = records.filter(({ symbol }) => !companies.getDirectory().findBySymbol(symbol));
+async function storeQuoteRecords(
+  { db, companies }: Runtime,
+  directory: CompanyDirectory,
+  records: ParsedQuote[],
+): Promise<void> {
+  const unknownRecords = records.filter(({ symbol }) => !directory.findBySymbol(symbol));
   for (const { symbol, currency } of uniqBy(unknownRecords, (record) => record.symbol)) {
     await registerCompany(db, { id: symbol, symbol, currency: currency ?? undefined });
   }
-  const directory = unknownRecords.length > 0 ? await companies.reloadDirectory() : companies.getDirectory();
+  const fullDirectory = unknownRecords.length > 0 ? await companies.reloadDirectory() : directory;
   const quotes = records.flatMap(({ symbol, currency, marketValue = null, ...price }) => {
-    const company = directory.findBySymbol(symbol);
+    const company = fullDirectory.findBySymbol(symbol);
     return company
       ? { ...price, companyId: company.id, currency: currency ?? company.currency, marketValue }
       : [];

@@ -1,4 +1,4 @@
-import type { Language } from '@egx/rules/language';
+import type { Language, Localized } from '@egx/rules/language';
 
 export const ITEM_KINDS = ['disclosure', 'earnings', 'news'] as const;
 export type ItemKind = (typeof ITEM_KINDS)[number];
@@ -9,6 +9,8 @@ export interface ItemRecord {
   title: string;
   /** ISO 8601; a value without an offset is Cairo time. */
   publishedAt: string;
+  /** True when the source gave no usable date and `publishedAt` is the time of the poll. */
+  isUndated?: boolean;
   url?: string;
   symbol?: string;
   body?: string;
@@ -29,7 +31,20 @@ export interface QuoteRecord {
   asOf: string;
   /** Defaults to the currency that the company's share trades in. */
   currency?: string;
+  /** In `currency`. */
   marketValue?: number;
+}
+
+/** A share line as the exchange lists it. */
+export interface CompanyRecord {
+  isin: string;
+  symbol: string;
+  nameAr?: string | null;
+  nameEn?: string | null;
+  sectorAr?: string | null;
+  sectorEn?: string | null;
+  currency?: string | null;
+  isEgx30?: boolean;
 }
 
 /** Records are `unknown` because the server validates each one and sets aside those that fail. */
@@ -38,11 +53,32 @@ export interface FeedBatch {
   items: readonly unknown[];
   /** Expected to be `QuoteRecord` values. */
   quotes: readonly unknown[];
+  /** Expected to be `CompanyRecord` values. A company that is absent stays listed. */
+  companies?: readonly unknown[];
+  /** JSON for the next request, saved only after the batch is stored. If omitted, the saved one is kept. */
+  checkpoint?: object;
+}
+
+export interface FeedRequest {
+  signal: AbortSignal;
+  now: Date;
+  /** Null at the first poll. It can be another adapter's, if the operator reused a source's name. */
+  checkpoint: unknown;
+}
+
+export interface Publisher {
+  id: string;
+  name: Localized;
 }
 
 /** A source of filings, news and quotes. Returning a record more than once is harmless. */
 export interface MarketFeed {
   name: string;
   pollIntervalMs: number;
-  fetchBatch(request: { signal: AbortSignal }): Promise<FeedBatch>;
+  publisher?: Publisher;
+  /** Readers are told that filings are behind while a feed with this flag is unhealthy. */
+  hasFilings?: boolean;
+  /** The market time without a new record after which the feed is unhealthy. Unlimited by default. */
+  maxSilenceMs?: number;
+  fetchBatch(request: FeedRequest): Promise<FeedBatch>;
 }

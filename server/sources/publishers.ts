@@ -1,4 +1,5 @@
 import type { Localized } from '@egx/rules/language';
+import type { MarketFeed } from './market-feed';
 import type { SourceItem } from './source-item';
 
 const PUBLISHER_NAMES = new Map<string, Localized>([
@@ -20,10 +21,11 @@ const PUBLISHER_NAMES = new Map<string, Localized>([
   ['youm7.com', { ar: 'اليوم السابع', en: 'Youm7' }],
 ]);
 
-/** A publisher that is not listed here is shown by its source's name. */
-export function getPublisherName({
-  publisher,
-  sourceName,
-}: Pick<SourceItem, 'publisher' | 'sourceName'>): Localized {
-  return PUBLISHER_NAMES.get(publisher) ?? { ar: sourceName, en: sourceName };
+/** Prefers the name in the operator's settings, then the bundled name, then the source's name. */
+export function getPublisherName(
+  { publisher, sourceName }: Pick<SourceItem, 'publisher' | 'sourceName'>,
+  feeds: readonly MarketFeed[],
+): Localized {
+  const configuredName = feeds.find((feed) => feed.publisher?.id === publisher)?.publisher?.name;
+  return configuredName ?? PUBLISHER_NAMES.get(publisher) ?? { ar: sourceName, en: sourceName };
 }

@@ -2,10 +2,10 @@ import { detectLanguage, LANGUAGES } from '@egx/rules/language';
 import { MARKET_TIME_ZONE } from '@egx/rules/market-time';
 import { sanitizeLine, sanitizeText, truncateText } from '@egx/rules/sanitize';
 import { DateTime } from 'luxon';
-import { date, number, object, string, type InferType, type StringSchema } from 'yup';
+import { boolean, date, number, object, string, type InferType, type StringSchema } from 'yup';
 import { computeDigest } from '../digest';
 import { normalizeSymbol } from '../market/company';
-import { ITEM_KINDS } from './market-feed';
+import { ITEM_KINDS, type CompanyRecord } from './market-feed';
 import type { SourceItem } from './source-item';
 
 const MAX_TITLE_LENGTH = 1000;
@@ -15,7 +15,7 @@ const MAX_IDENTIFIER_LENGTH = 300;
 /** A press article belongs to its publisher, so only its lead is stored. */
 const MAX_LEAD_LENGTH = 400;
 
-const TYPE_ERROR = '${path} must be a ${type}';
+export const TYPE_ERROR = '${path} must be a ${type}';
 
 const timestampSchema = date()
   .transform((_value, input: unknown) => parseTimestamp(input))
@@ -32,17 +32,26 @@ const finiteNumberSchema = number()
   .typeError(TYPE_ERROR)
   .test('finite', '${path} must be finite', (value) => value == null || Number.isFinite(value));
 
+const currencySchema = string()
+  .typeError(TYPE_ERROR)
+  .uppercase()
+  .matches(/^[A-Z]{3}$/, '${path} must be an ISO 4217 code')
+  .nullable();
+
+const nameSchema = createTextSchema(MAX_IDENTIFIER_LENGTH, sanitizeLine).nullable();
+
 const itemSchema = object({
   kind: string().typeError(TYPE_ERROR).trim().lowercase().oneOf(ITEM_KINDS).required(),
   title: createTextSchema(MAX_TITLE_LENGTH, sanitizeLine).required(),
   publishedAt: timestampSchema,
+  isUndated: boolean().typeError(TYPE_ERROR),
   body: createTextSchema(MAX_BODY_LENGTH, sanitizeText).nullable(),
   url: createTextSchema(MAX_URL_LENGTH, sanitizeLine).nullable(),
   symbol: symbolSchema.nullable(),
   lang: string().typeError(TYPE_ERROR).trim().lowercase().oneOf(LANGUAGES).nullable(),
-  sourceName: createTextSchema(MAX_IDENTIFIER_LENGTH, sanitizeLine).nullable(),
+  sourceName: nameSchema,
   sourceId: createTextSchema(MAX_IDENTIFIER_LENGTH, sanitizeLine).nullable(),
-  publisher: createTextSchema(MAX_IDENTIFIER_LENGTH, sanitizeLine).nullable(),
+  publisher: nameSchema,
 })
   .label('record')
   .typeError('record must be a JSON object');
@@ -52,20 +61,32 @@ const quoteSchema = object({
   last: finiteNumberSchema.positive().required(),
   changePct: finiteNumberSchema.required(),
   asOf: timestampSchema,
-  currency: string()
-    .typeError(TYPE_ERROR)
-    .uppercase()
-    .matches(/^[A-Z]{3}$/, '${path} must be an ISO 4217 code')
-    .nullable(),
+  currency: currencySchema,
   marketValue: finiteNumberSchema.positive().nullable(),
 })
   .label('record')
   .typeError('record must be a JSON object');
 
+const companySchema = object({
+  isin: createTextSchema(20, sanitizeLine)
+    .matches(/^[A-Z]{2}[0-9A-Z]{9}\d$/, '${path} must be an ISIN')
+    .required(),
+  symbol: symbolSchema.required(),
+  nameAr: nameSchema,
+  nameEn: nameSchema,
+  sectorAr: nameSchema,
+  sectorEn: nameSchema,
+  currency: currencySchema,
+  isEgx30: boolean().typeError(TYPE_ERROR),
+})
+  .label('record')
+  .typeError('record must be a JSON object');
+
+export type ParsedItem = SourceItem & { isUndated?: boolean };
 export type ParsedQuote = InferType<typeof quoteSchema>;
 
 /** @throws ValidationError naming the invalid field. */
-export function parseItemRecord(input: unknown, feedName: string): SourceItem {
+export function parseItemRecord(input: unknown, feedName: string): ParsedItem {
   const { kind, title, publishedAt, ...record } = itemSchema.validateSync(input, { stripUnknown: true });
   const sourceName = record.sourceName || feedName;
   const body = record.body ?? '';
@@ -82,6 +103,7 @@ export function parseItemRecord(input: unknown, feedName: string): SourceItem {
     url,
     symbol,
     publishedAt,
+    ...(record.isUndated && { isUndated: true }),
   };
 }
 
@@ -91,8 +113,14 @@ export function parseQuoteRecord(input: unknown): ParsedQuote {
   return { ...quote, symbol: normalizeSymbol(quote.symbol) };
 }
 
+/** @throws ValidationError naming the invalid field. */
+export function parseCompanyRecord(input: unknown): CompanyRecord {
+  const company = companySchema.validateSync(input, { stripUnknown: true });
+  return { ...company, symbol: normalizeSymbol(company.symbol) };
+}
+
 /** Requires a full date: Luxon would read a bare time as a time of the current day. */
-function parseTimestamp(input: unknown): Date {
+export function parseTimestamp(input: unknown): Date {
   const text =
     typeof input === 'string' && /^\d{4}-\d{2}-\d{2}/.test(input) ? input.trim().replace(' ', 'T') : '';
   return DateTime.fromISO(text, { zone: MARKET_TIME_ZONE }).toJSDate();
@@ -109,7 +137,7 @@ function createTextSchema(maxLength: number, sanitize: (text: string) => string)
 }
 
 /** An unusable link does not invalidate its record: the item is stored without one. */
-function parseWebUrl(text: string): string | null {
-  const url = URL.parse(text);
+export function parseWebUrl(text: string, baseUrl?: string): string | null {
+  const url = URL.parse(text, baseUrl);
   return url?.protocol === 'https:' || url?.protocol === 'http:' ? url.href : null;
 }

@@ -1,10 +1,13 @@
 import { inspect } from 'node:util';
 import { sanitizeLine } from '@egx/rules/sanitize';
-import { ValidationError } from 'yup';
 import { computeDigest } from '../digest';
+import type { Database } from '../db/database';
 import type { Runtime } from '../runtime';
+import { describeError } from './errors';
+import type { RejectedRecord } from './tables';
 
 const MAX_EXCERPT_LENGTH = 2000;
+const RECENT_REJECTION_COUNT = 20;
 
 /** Parses each record. One that fails validation is stored in `rejected_records` and left out of the result. */
 export async function parseOrRejectRecords<Parsed>(
@@ -18,11 +21,20 @@ export async function parseOrRejectRecords<Parsed>(
     try {
       parsedRecords.push(parseRecord(record, feedName));
     } catch (error) {
-      const reason = error instanceof ValidationError ? error.message : String(error);
-      await storeRejection(runtime, feedName, record, sanitizeLine(reason));
+      await storeRejection(runtime, feedName, record, describeError(error));
     }
   }
   return parsedRecords;
+}
+
+export function listRecentRejections(db: Database, feedName: string): Promise<RejectedRecord[]> {
+  return db
+    .selectFrom('rejectedRecords')
+    .selectAll()
+    .where('feedName', '=', feedName)
+    .orderBy('receivedAt', 'desc')
+    .limit(RECENT_REJECTION_COUNT)
+    .execute();
 }
 
 async function storeRejection(

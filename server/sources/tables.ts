@@ -1,5 +1,6 @@
-import type { ColumnType, Generated } from 'kysely';
+import type { ColumnType, Generated, Selectable } from 'kysely';
 import type { Reading } from '../reading/reading';
+import type { SourceHealth } from './health';
 import type { SourceItem } from './source-item';
 
 interface SourceItemTable extends SourceItem {
@@ -12,8 +13,41 @@ interface SourceItemTable extends SourceItem {
   reading: ColumnType<Reading | null, string | undefined, string>;
 }
 
+interface FeedTable {
+  name: string;
+  firstImportedAt: Date | null;
+  checkpoint: ColumnType<unknown, never, string>;
+  nextPollAt: Generated<Date>;
+  leaseId: string | null;
+  createdAt: Date;
+  lastSuccessAt: Date | null;
+  /** The time of the last poll that stored a new or edited record. */
+  lastRecordAt: Date | null;
+  /** Consecutive failed polls. */
+  failureCount: Generated<number>;
+  lastError: string | null;
+  health: Generated<SourceHealth>;
+}
+
+export type FeedRow = Selectable<FeedTable>;
+
+export interface RejectedRecord {
+  digest: string;
+  feedName: string;
+  reason: string;
+  excerpt: string;
+  receivedAt: Date;
+}
+
+export interface ListedNames {
+  isin: string;
+  nameAr: string | null;
+  nameEn: string | null;
+}
+
 export interface SourceTables {
-  feeds: { name: string; firstImportedAt: Date };
-  rejectedRecords: { digest: string; feedName: string; reason: string; excerpt: string; receivedAt: Date };
+  feeds: FeedTable;
+  listedNames: ListedNames;
+  rejectedRecords: RejectedRecord;
   sourceItems: SourceItemTable;
 }

@@ -1,16 +1,3 @@
-create table feeds (
-  name text primary key,
-  first_imported_at timestamptz not null
-);
-
-create table rejected_records (
-  digest text primary key,
-  feed_name text not null,
-  reason text not null,
-  excerpt text not null,
-  received_at timestamptz not null
-);
-
 create table events (
   id uuid primary key default gen_random_uuid(),
   status text not null default 'pending' check (status in ('pending', 'published', 'hidden')),

@@ -59,8 +59,12 @@ const SourceType = builder.objectRef<Source>('Source').implement({
       description: 'Equal for the translations of one report.',
       resolve: (source) => `${source.publisher}:${source.sourceId}`,
     }),
-    publisherNameAr: t.string({ resolve: (source) => getPublisherName(source).ar }),
-    publisherNameEn: t.string({ resolve: (source) => getPublisherName(source).en }),
+    publisherNameAr: t.string({
+      resolve: (source, _args, { runtime }) => getPublisherName(source, runtime.feeds).ar,
+    }),
+    publisherNameEn: t.string({
+      resolve: (source, _args, { runtime }) => getPublisherName(source, runtime.feeds).en,
+    }),
     isOfficial: t.boolean({ resolve: isOfficialItem }),
     lang: t.expose('lang', { type: LanguageEnum }),
     title: t.exposeString('title'),

@@ -1,0 +1,72 @@
+import { MINUTE_MS, SECOND_MS } from '@egx/rules/durations';
+import { minBy } from 'es-toolkit';
+import type { Database } from '../db/database';
+import type { Runtime } from '../runtime';
+import type { MarketFeed } from './market-feed';
+import type { FeedRow } from './tables';
+
+/** Longer than the backoff and timeouts that precede a `failing` state. */
+const OVERDUE_INTERVAL_COUNT = 10;
+const OVERDUE_GRACE_MS = 2 * MINUTE_MS;
+const CACHE_DURATION_MS = SECOND_MS;
+
+const STATE_COLUMNS = [
+  'name',
+  'health',
+  'createdAt',
+  'lastSuccessAt',
+  'lastRecordAt',
+  'nextPollAt',
+  'failureCount',
+  'lastError',
+] as const;
+
+type FeedState = Pick<FeedRow, (typeof STATE_COLUMNS)[number]>;
+
+export interface SourceStatus extends Omit<FeedState, 'createdAt'> {
+  /** The time from which records may be missing. Null while the source is healthy. */
+  behindSince: Date | null;
+}
+
+const filingsCache = new WeakMap<Runtime, { expiresAtMs: number; behindSince: Promise<Date | null> }>();
+
+/** Returns the status of each of `feeds` that a server has started with, in the same order. */
+export async function listSourceStatuses(
+  db: Database,
+  feeds: readonly MarketFeed[],
+  now: Date,
+): Promise<SourceStatus[]> {
+  const states = await db.selectFrom('feeds').select(STATE_COLUMNS).execute();
+  return feeds.flatMap((feed) => {
+    const state = states.find(({ name }) => name === feed.name);
+    return state ? createStatus(feed, state, now) : [];
+  });
+}
+
+/** Every feed request reads this, so a process queries it at most once in `CACHE_DURATION_MS`. */
+export function getFilingsBehindSince(runtime: Runtime): Promise<Date | null> {
+  const cached = filingsCache.get(runtime);
+  if (cached && performance.now() < cached.expiresAtMs) return cached.behindSince;
+  const behindSince = loadFilingsBehindSince(runtime);
+  filingsCache.set(runtime, { expiresAtMs: performance.now() + CACHE_DURATION_MS, behindSince });
+  return behindSince;
+}
+
+async function loadFilingsBehindSince({ db, feeds, now }: Runtime): Promise<Date | null> {
+  const filingFeeds = feeds.filter((feed) => feed.hasFilings);
+  const statuses = await listSourceStatuses(db, filingFeeds, now());
+  const times = statuses.flatMap((status) => status.behindSince ?? []);
+  return minBy(times, (time) => time.getTime()) ?? null;
+}
+
+function createStatus(feed: MarketFeed, { createdAt, ...state }: FeedState, now: Date): SourceStatus {
+  const upToDateAt = state.lastSuccessAt ?? createdAt;
+  // The stored health is stale when no process completes a poll, as after a server outage.
+  const isOverdue =
+    now.getTime() - upToDateAt.getTime() > feed.pollIntervalMs * OVERDUE_INTERVAL_COUNT + OVERDUE_GRACE_MS;
+  if (state.health === 'failing' || isOverdue) {
+    const lastError = state.lastError ?? 'Poll is overdue';
+    return { ...state, health: 'failing', lastError, behindSince: upToDateAt };
+  }
+  return { ...state, behindSince: state.health === 'silent' ? (state.lastRecordAt ?? createdAt) : null };
+}

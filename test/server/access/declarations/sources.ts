@@ -1,0 +1,4 @@
+export const fields = {
+  'Query.filingsBehindSince': { access: 'public' },
+  'Query.sourceStatuses': { access: 'editor' },
+};

@@ -1,0 +1,197 @@
+import { checkSource } from '@egx/server/sources/check-source';
+import { parseEntryDate } from '@egx/server/sources/rss/dates';
+import { extractLead } from '@egx/server/sources/rss/lead';
+import { escape } from 'es-toolkit';
+import fc from 'fast-check';
+import { beforeAll, expect, test } from 'vitest';
+import { createRssItem, renderRss, startRssServer } from '../../support/rss-server';
+
+const NOW = new Date('2026-08-16T12:00:00+03:00');
+/** "أرباح البنك" in windows-1256, one character for each byte. */
+const WINDOWS_1256_TITLE = '\xc3\xd1\xc8\xc7\xcd \xc7\xe1\xc8\xe4\xdf';
+
+let outlet;
+
+beforeAll(async () => {
+  outlet = await startRssServer();
+  return outlet.stop;
+});
+
+function checkFeed(body, contentType = 'text/xml') {
+  outlet.override = { headers: { 'content-type': contentType }, body };
+  return checkSource({ protocol: 'rss', url: outlet.url, now: NOW });
+}
+
+async function readItem(overrides) {
+  const { records } = await checkFeed(renderRss([createRssItem(1, overrides)]));
+  return records[0];
+}
+
+function createWindows1256Feed(declaredEncoding) {
+  return Buffer.from(
+    renderRss([createRssItem(1, { title: WINDOWS_1256_TITLE })], declaredEncoding),
+    'latin1',
+  );
+}
+
+test('decodes windows-1256 that only the XML prolog declares', async () => {
+  const { records } = await checkFeed(createWindows1256Feed('windows-1256'));
+  expect(records).toMatchObject([{ title: 'أرباح البنك', lang: 'ar' }]);
+});
+
+test('prefers the charset of Content-Type to that of the prolog', async () => {
+  const { records } = await checkFeed(createWindows1256Feed('UTF-8'), 'text/xml; charset="windows-1256"');
+  expect(records).toMatchObject([{ title: 'أرباح البنك' }]);
+});
+
+test('reports a feed that is not in its declared encoding', async () => {
+  const { errors } = await checkFeed(createWindows1256Feed('UTF-8'));
+  expect(errors).toEqual(['rss: Feed is not in its declared character encoding']);
+});
+
+test.each([
+  ['Food & Beverages', 'Food & Beverages'],
+  ['M&A deals rise', 'M&A deals rise'],
+  ['Profit&nbsp;rises', 'Profit rises'],
+  ['&#8220;Delta&#8221; expands', '“Delta” expands'],
+  ['&amp;#8220;Delta&amp;#8221; expands', '“Delta” expands'],
+  ['Profit <b>rises</b>', 'Profit rises'],
+  ['Profit &lt;b&gt;rises&lt;/b&gt;', 'Profit rises'],
+  ['<![CDATA[<h1>Profit<br>rises &amp; more</h1><script>run()</script>]]>', 'Profit rises & more'],
+  ['Inflation &lt; 10%', 'Inflation < 10%'],
+])('cleans the title %s', async (title, expected) => {
+  expect((await readItem({ title })).title).toBe(expected);
+});
+
+test('uses the description of an item that has no title', async () => {
+  expect((await readItem({ title: undefined })).title).toBe('The lead of story 1.');
+});
+
+test.each(['javascript:alert(1)', ' JaVa\tScript:alert(1)', 'data:text/html,x', 'file:///etc/passwd'])(
+  'keeps an item without its link %j',
+  async (link) => {
+    expect(await readItem({ link })).toMatchObject({ title: 'Story 1', url: null });
+  },
+);
+
+test('resolves a relative link against the feed URL', async () => {
+  expect((await readItem({ link: '/stories/1' })).url).toBe(`${outlet.url}stories/1`);
+});
+
+test.each([
+  ['https://paper.example/1', 'https://paper.example/1'],
+  ['story-1', null],
+])('an item with no link and the guid %s has the URL %s', async (guid, expected) => {
+  expect((await readItem({ link: undefined, guid })).url).toBe(expected);
+});
+
+test('reads an Atom entry', async () => {
+  const { records } = await checkFeed(`<feed xmlns="http://www.w3.org/2005/Atom"><title>Paper</title><entry>
+    <id>urn:story:1</id><title type="html"><![CDATA[&#8220;Delta&#8221; expands]]></title>
+    <link rel="replies" href="https://paper.example/1#comments"/><link href="https://paper.example/1"/>
+    <updated>2026-08-16T08:50:00Z</updated><published>2026-08-16T08:30:00Z</published>
+    <summary type="html">&lt;p&gt;A new plant.&lt;/p&gt;</summary></entry></feed>`);
+  expect(records).toMatchObject([
+    {
+      kind: 'news',
+      title: '“Delta” expands',
+      body: 'A new plant.',
+      url: 'https://paper.example/1',
+      publishedAt: new Date('2026-08-16T08:30:00Z'),
+    },
+  ]);
+});
+
+test('reads an RSS 1.0 item', async () => {
+  const { records } = await checkFeed(`<rdf:RDF xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#"
+    xmlns="http://purl.org/rss/1.0/" xmlns:dc="http://purl.org/dc/elements/1.1/">
+    <channel><title>Paper</title></channel><item><title>Story 1</title><link>https://paper.example/1</link>
+    <dc:date>2026-08-16T08:30:00Z</dc:date></item></rdf:RDF>`);
+  expect(records).toMatchObject([{ title: 'Story 1', publishedAt: new Date('2026-08-16T08:30:00Z') }]);
+});
+
+test('accepts a feed without items', async () => {
+  expect(await checkFeed(renderRss([]))).toEqual({ records: [], rejections: [], errors: [] });
+});
+
+test('reports a feed that ends in the middle of a title', async () => {
+  const [truncatedFeed] = renderRss([createRssItem(1, { title: 'Profit of 125 million' })]).split(
+    '5 million',
+  );
+  expect((await checkFeed(truncatedFeed)).errors).toEqual(['rss: Response is not a valid RSS or Atom feed']);
+});
+
+test('reports a feed with more than 1000 items', async () => {
+  const items = Array.from({ length: 1001 }, (_, index) => ({ title: `Story ${index}` }));
+  expect((await checkFeed(renderRss(items))).errors).toEqual(['rss: Feed exceeds 1000 items']);
+});
+
+test('reports a feed in which every item is invalid', async () => {
+  const { errors } = await checkFeed(renderRss([{ link: 'https://paper.example/1' }]));
+  expect(errors).toEqual(['rss: Every record is invalid: title is a required field']);
+});
+
+test('keeps an item whose description is deeply nested', async () => {
+  const description = `<![CDATA[${'<div>'.repeat(9000)}text]]>`;
+  expect((await readItem({ description })).title).toBe('Story 1');
+});
+
+test.each([
+  'Sun, 16 Aug 2026 08:30:00 GMT',
+  'Sun, 16 Aug 2026 08:30:00 UTC',
+  'Mon, 16 Aug 2026 11:30:00 +0300',
+  'Sun, 16 Aug 2026 11:30:00 +03:00',
+  'Sunday, 16 Aug 2026 11:30 EEST',
+  'Sun, 16 August 2026 08:30:00 Z',
+  'Sun, 16 Aug 2026 11:30:00',
+  '2026-08-16T08:30:00Z',
+  '2026-08-16 11:30:00',
+])('reads the date %s', (text) => {
+  expect(parseEntryDate(text)).toEqual(new Date('2026-08-16T08:30:00Z'));
+});
+
+test.each(['', 'الأحد، 16 أغسطس 2026 11:30 ص', '01/02/2026', 'Thu, 01 Jan 1970 00:00:00 +0000', 'story 5'])(
+  'does not guess the date %j',
+  (text) => {
+    expect(parseEntryDate(text)).toBeNull();
+  },
+);
+
+test('reads back any HTTP date', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 1_000_000_000, max: 2_000_000_000 }), (seconds) => {
+      const date = new Date(seconds * 1000);
+      expect(parseEntryDate(date.toUTCString())).toEqual(date);
+    }),
+    { seed: 1 },
+  );
+});
+
+test.each([
+  [
+    '<p>Profit rose.</p><p>The post <a href="/1">Delta grows</a> appeared first on <a href="/">Paper</a>.</p>',
+    'Profit rose.',
+  ],
+  ['Profit rose. The post Delta grows first appeared on Paper.', 'Profit rose.'],
+  ['<p>ارتفعت الأرباح.</p><p>ظهرت المقالة <a>نمو الدلتا</a> أولاً على <a>الجريدة</a>.</p>', 'ارتفعت الأرباح.'],
+  ['Profit rose in the first [&#8230;]', 'Profit rose in the first…'],
+  ['Profit rose. <a class="more-link" href="/1">More</a>', 'Profit rose.'],
+  ['Profit rose… Continue reading Delta grows →', 'Profit rose…'],
+  ['ارتفعت الأرباح. اقرأ أيضًا: تراجع أرباح شركة أخرى', 'ارتفعت الأرباح.'],
+  [
+    '<figure><img alt="Logo" src="/a.png"><figcaption>File photo</figcaption></figure>Profit rose.',
+    'Profit rose.',
+  ],
+  ['The post office will sell a stake.', 'The post office will sell a stake.'],
+])('extracts the lead of %s', (html, expected) => {
+  expect(extractLead(html)).toBe(expected);
+});
+
+test('a lead keeps any escaped text', () => {
+  fc.assert(
+    fc.property(fc.stringMatching(/^[!-Z]{1,40}$/), (text) => {
+      expect(extractLead(`<p>${escape(text)}</p>`)).toBe(text);
+    }),
+    { seed: 1 },
+  );
+});

@@ -1,0 +1,98 @@
+import { orderBy } from 'es-toolkit';
+import { startSourceServer } from './source-server';
+
+const MAX_NEWS_PAGE_SIZE = 200;
+
+/**
+ * Imitates the exchange's JSON service. A test edits `filings`, `sessionFilings` (the list of
+ * `marketSessionNews: true`) and `quotes`. A request without `requiredHeaders` gets an empty 404.
+ */
+export async function startExchangeServer({ requiredHeaders = {} } = {}) {
+  const exchange = await startSourceServer((request) => {
+    const isAllowed = Object.entries(requiredHeaders).every(
+      ([name, value]) => request.headers[name.toLowerCase()] === value,
+    );
+    if (!isAllowed) return { status: 404 };
+    exchange.beforeReply?.(request);
+    const route = `${request.method} ${request.url.pathname}`;
+    if (route === 'POST /news-search') return createJsonReply(searchNews(exchange, JSON.parse(request.body)));
+    if (route === 'GET /market-watch') return createJsonReply(listQuotes(exchange, request.url.searchParams));
+    return { status: 404 };
+  });
+  return Object.assign(exchange, { filings: [], sessionFilings: [], quotes: [], beforeReply: undefined });
+}
+
+/** Returns a news-search row of an invented company. `dateStamp` is Cairo time. */
+export function createFilingRow(code, overrides = {}) {
+  return {
+    code,
+    dateStamp: '2026-08-16T11:00:00',
+    heading: `Nile Paper Mills (NPML.CA) - Release ${code}`,
+    headingArabic: `مصانع النيل للورق (NPML.CA) - بيان ${code}`,
+    content:
+      'Company Name : Nile Paper Mills<br />ISIN Code : EGS99991C011<br />Reuters Code : NPML.CA<br />' +
+      'Content : <br />The company has started a new production line.',
+    contentArabic:
+      'اسم الشركة : مصانع النيل للورق<br />كود الترقيم الدولي : EGS99991C011<br />كود رويترز : NPML.CA<br />' +
+      'مضمون الاعلان : <br />بدأت الشركة تشغيل خط إنتاج جديد.',
+    secId: 3,
+    isin: 'EGS99991C011',
+    ...overrides,
+  };
+}
+
+/** Returns a market-watch row of the same invented company. `writeTime` is Cairo time. */
+export function createQuoteRow(overrides = {}) {
+  return {
+    isin: 'EGS99991C011',
+    reuters: 'NPML.CA',
+    symbolType: 'C',
+    name: 'Nile Paper Mills',
+    nameA: 'مصانع النيل للورق',
+    sector: 'Paper & Packaging',
+    sectorA: 'ورق و مواد تعبئة و تغليف',
+    currShort: 'L.E',
+    case30: 'N',
+    closePrice: 12.5,
+    lastPrice: 12.7,
+    chgPer: -1.2,
+    mc: 2_500_000_000,
+    writeTime: '202608161130',
+    ...overrides,
+  };
+}
+
+function searchNews(exchange, { marketSessionNews, secIds, dateFrom, dateTo, pageNumber, pageSize }) {
+  const rows = (marketSessionNews ? exchange.sessionFilings : exchange.filings).filter((row) => {
+    const day = row.dateStamp.slice(0, 10);
+    return secIds.includes(row.secId) && day >= dateFrom && day <= dateTo;
+  });
+  const sortedRows = orderBy(rows, ['dateStamp', 'code'], ['desc', 'desc']);
+  return createPage(sortedRows, pageNumber, Math.min(pageSize, MAX_NEWS_PAGE_SIZE));
+}
+
+function listQuotes(exchange, parameters) {
+  const page = createPage(
+    exchange.quotes,
+    Number(parameters.get('Page')),
+    Number(parameters.get('PageSize')),
+  );
+  // The service reports a total of 1 for an empty list.
+  return { ...page, data: { data: page.data }, totalCount: page.totalCount || 1 };
+}
+
+function createPage(rows, pageNumber, pageSize) {
+  return {
+    data: rows.slice((pageNumber - 1) * pageSize, pageNumber * pageSize),
+    success: true,
+    message: null,
+    totalCount: rows.length,
+    pageNumber,
+    pageSize,
+    totalPages: Math.ceil(rows.length / pageSize),
+  };
+}
+
+function createJsonReply(value) {
+  return { headers: { 'content-type': 'application/json' }, body: JSON.stringify(value) };
+}

@@ -1,0 +1,2 @@
+# For a server process that must poll nothing.
+sources: []
