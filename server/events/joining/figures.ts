@@ -35,6 +35,11 @@ export function isNearlyEqual(first: number, second: number): boolean {
   return Math.abs(first - second) <= tolerance || isEqualWithinRounding(first, second);
 }
 
+/** Returns each figure that both lists have, at the lower of its two precisions. */
 export function listSharedFigures(first: number[], second: number[]): number[] {
-  return first.filter((figure) => second.some((other) => isNearlyEqual(figure, other)));
+  return first.flatMap((figure) =>
+    second
+      .filter((other) => isNearlyEqual(figure, other))
+      .map((other) => (countSignificantDigits(other) < countSignificantDigits(figure) ? other : figure)),
+  );
 }

@@ -71,6 +71,9 @@ function computeSimilarity(first: string[], second: string[]): number {
 
 function hasSimilarTitle(first: Fingerprint, second: Fingerprint): boolean {
   if (!isWithinDays(first, second, WORDING_WINDOW_DAYS) || !hasSameScope(first, second)) return false;
+  // Block trades, loans and contracts recur under one headline with another amount.
+  if (hasSharedTopic(first, second, ['company', 'market', 'deal']) && hasOtherHeadlineFigures(first, second))
+    return false;
   if (!first.isOfficial || !second.isOfficial)
     return computeSimilarity(first.titleTokens, second.titleTokens) >= MIN_TITLE_SIMILARITY;
   // A long company name would make any two of its filings similar.

@@ -40,7 +40,8 @@ export function isForecast(title: Sentence[]): boolean {
 export function isSessionReport(title: Sentence[]): boolean {
   const cues = listCueValues(cueMatcher, title);
   const period = findWrapPeriod(title);
-  if (period === 'week' || !(cues.includes('index') || cues.includes('share'))) return false;
+  if (period === 'week' || listCueValues(indicatorMatcher, title).length > 0) return false;
+  if (!(cues.includes('index') || cues.includes('share'))) return false;
   return period !== undefined || cues.includes('move');
 }
 

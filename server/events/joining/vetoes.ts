@@ -118,7 +118,11 @@ function hasOtherSeries({ series: first }: Fingerprint, { series: second }: Fing
 }
 
 function isAnotherSession(first: Fingerprint, second: Fingerprint): boolean {
-  return first.isSessionReport && second.isSessionReport && first.day !== second.day;
+  if (first.day === second.day) return false;
+  // A share's move may follow its company's news by a day, but a market report has only its own session.
+  return hasSharedTopic(first, second, ['market'])
+    ? first.isSessionReport || second.isSessionReport
+    : first.isSessionReport && second.isSessionReport;
 }
 
 function hasOtherCounterparty(first: Fingerprint, second: Fingerprint): boolean {

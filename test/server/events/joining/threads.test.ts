@@ -16,6 +16,10 @@ const THREADS = {
     assemblyCall,
     createFiling(2, 'استدراك من لوتسيا للزجاج (LOTS.CA) بشأن الدعوة للجمعية العامة العادية'),
   ],
+  'an assembly call and its repeat under a correction prefix': [
+    assemblyCall,
+    createFiling(2, `استدراك: ${assemblyCall.title}`),
+  ],
   'a routine filing and its correction': [
     createFiling(0, 'Release from Lotusia Glass (LOTS.CA) Regarding a Disclosure Form'),
     createFiling(26, 'Correction from Lotusia Glass (LOTS.CA) Regarding a Disclosure Form'),

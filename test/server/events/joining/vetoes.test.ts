@@ -108,6 +108,14 @@ const DISTINCT_PAIRS = {
     createArticle(0, 'لوتسيا للزجاج تتوقع أرباحًا بقيمة 226 مليون جنيه في النصف الأول'),
     createArticle(24, 'لوتسيا للزجاج تحقق أرباحًا بقيمة 226 مليون جنيه في النصف الأول'),
   ],
+  'two contracts under one headline with different amounts': [
+    createArticle(0, 'لوتسيا للزجاج توقع عقد توريد ألواح مع عميل أوروبي بقيمة 415.2 مليون جنيه'),
+    createArticle(24, 'لوتسيا للزجاج توقع عقد توريد ألواح مع عميل أوروبي بقيمة 96.8 مليون جنيه'),
+  ],
+  'two stories whose amounts agree only as a round number': [
+    createArticle(0, 'لوتسيا للزجاج تحصل على قرض بقيمة 1.04 مليار جنيه'),
+    createArticle(24, 'لوتسيا للزجاج تفوز بمناقصة بقيمة مليار جنيه'),
+  ],
   'two indicators with one figure': [
     createArticle(0, 'تراجع معدل التضخم في مصر إلى 6.4%'),
     createArticle(1, 'تراجع معدل البطالة في مصر إلى 6.4%'),
