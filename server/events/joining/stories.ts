@@ -1,11 +1,11 @@
-import { difference, intersection, sumBy } from 'es-toolkit';
+import { difference, intersection, intersectionBy, sumBy } from 'es-toolkit';
 import { countSignificantDigits, listSharedFigures } from './figures';
 import { countSharedCompanies, type Fingerprint, type PairRule } from './fingerprint';
 import { getTermWeight, isConceptTerm, isSpecificTerm } from './terms';
 
 /** A figure with this many significant digits rarely recurs by chance. */
 const DISTINCTIVE_DIGIT_COUNT = 3;
-const MIN_LARGE_AMOUNT = 1_000_000;
+const MIN_SUM = 1_000_000;
 /** The weight of shared terms that identifies a story; a shared company is evidence in itself. */
 const MIN_COMPANY_STORY_WEIGHT = 2;
 const MIN_MARKET_STORY_WEIGHT = 3;
@@ -23,9 +23,11 @@ function listHeadlineFigures(first: Fingerprint, second: Fingerprint): number[] 
 }
 
 function listSharedSums(first: Fingerprint, second: Fingerprint): number[] {
-  return listSharedFigures(first.headlineFigures, second.headlineFigures).filter(
-    (figure) => figure >= MIN_LARGE_AMOUNT,
-  );
+  return listSharedFigures(first.headlineFigures, second.headlineFigures).filter(isSum);
+}
+
+function isSum(figure: number): boolean {
+  return figure >= MIN_SUM;
 }
 
 function isDistinctive(figure: number): boolean {
@@ -61,10 +63,10 @@ export function hasUnrelatedHeadlines(first: Fingerprint, second: Fingerprint): 
   return first.lang === second.lang && isUnrelated(first, second) && isUnrelated(second, first);
 }
 
-/** True when both headlines state figures, and neither's are in the other item. */
+/** True when both headlines state sums, or both state rates or prices, and none is in the other item. */
 export function hasOtherHeadlineFigures(first: Fingerprint, second: Fingerprint): boolean {
-  const hasFigures = first.headlineFigures.length > 0 && second.headlineFigures.length > 0;
-  return hasFigures && listHeadlineFigures(first, second).length === 0;
+  const isComparable = intersectionBy(first.headlineFigures, second.headlineFigures, isSum).length > 0;
+  return isComparable && listHeadlineFigures(first, second).length === 0;
 }
 
 /** A lead often recalls other news as background, so each headline must have something of the other item. */
@@ -128,10 +130,8 @@ export function hasSameLead(first: Fingerprint, second: Fingerprint): boolean {
   return isCovered && hasMutualHeadlines(first, second);
 }
 
+/** Both items name the same company and the same second party or project. */
 export function hasSamePartners(first: Fingerprint, second: Fingerprint): boolean {
-  return (
-    first.reading.topic === second.reading.topic &&
-    countSharedCompanies(first, second) > 1 &&
-    hasMutualHeadlines(first, second)
-  );
+  const partyCount = countSharedCompanies(first, second) + Number(hasSameName(first, second));
+  return first.reading.topic === second.reading.topic && partyCount > 1 && hasMutualHeadlines(first, second);
 }

@@ -68,9 +68,13 @@ export function listTerms(tokens: string[], isOutsideName: (token: string) => bo
 
 /** Returns the terms of each quoted name in `title`. The Arabic press quotes the names of firms and projects. */
 export function listQuotedNames(title: string, isOutsideName: (token: string) => boolean): string[][] {
-  return [...title.matchAll(QUOTATION)]
-    .map(([quotation]) => listTerms(tokenizeText(quotation), isOutsideName).filter(isSpecificTerm))
-    .filter((terms) => terms.length > 0);
+  return (
+    [...title.matchAll(QUOTATION)]
+      // A name before a colon is the speaker.
+      .filter(({ 0: quotation, index }) => title[index + quotation.length] !== ':')
+      .map(([quotation]) => listTerms(tokenizeText(quotation), isOutsideName).filter(isSpecificTerm))
+      .filter((terms) => terms.length > 0)
+  );
 }
 
 export function isNameTerm(term: string): boolean {

@@ -69,12 +69,10 @@ function hasOtherStage(first: Fingerprint, second: Fingerprint): boolean {
 }
 
 function isLooseWording(report: Fingerprint, other: Fingerprint): boolean {
-  return (
-    !report.isOfficial &&
-    (STAGES_BY_PRESS_STAGE[report.reading.stage] ?? []).includes(other.reading.stage) &&
-    isWithinDays(report, other, WORDING_WINDOW_DAYS) &&
-    compareMeasures(report, other).includes('equal')
-  );
+  if (report.isOfficial || !STAGES_BY_PRESS_STAGE[report.reading.stage]?.includes(other.reading.stage))
+    return false;
+  if (!other.isOfficial && report.day === other.day) return true;
+  return isWithinDays(report, other, WORDING_WINDOW_DAYS) && compareMeasures(report, other).includes('equal');
 }
 
 function isForecastAndOutcome(first: Fingerprint, second: Fingerprint): boolean {

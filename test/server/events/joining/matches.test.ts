@@ -62,6 +62,10 @@ const REPEATS = {
       body: 'يأتي المصنع بعد إلغاء الرسوم الجمركية على الخامات.',
     }),
   ],
+  'reports of a partnership that share only the partner': [
+    createArticle(0, 'لوتسيا للزجاج تختار «نجمة الدلتا» لتوزيع منتجاتها في الصعيد'),
+    createArticle(2, '«نجمة الدلتا» وكيلًا حصريًا لعبوات لوتسيا للزجاج بمحافظات الجنوب'),
+  ],
   'an Arabic and an English report of a loan': [
     createArticle(0, 'لوتسيا للزجاج تحصل على قرض بقيمة 865 مليون جنيه'),
     createArticle(70, 'Lotusia Glass secures EGP 865 mn from local banks'),
