@@ -44,6 +44,14 @@ type Challenge {
   codeLength: Int!
 }
 
+enum ChartRange {
+  day
+  month
+  quarter
+  week
+  year
+}
+
 type Company {
   """Other names and former symbols, for search."""
   aliases: [String!]!
@@ -62,6 +70,7 @@ type Company {
   shortNameAr: String
   shortNameEn: String
   symbol: String!
+  tradingState: TradingState
 }
 
 """A Cairo calendar day as YYYY-MM-DD."""
@@ -69,6 +78,11 @@ scalar Date
 
 """An ISO 8601 timestamp."""
 scalar DateTime
+
+type DealFacts {
+  currency: String
+  pricePerShare: Float
+}
 
 type DividendFacts implements EntitlementDates {
   currency: String
@@ -105,6 +119,11 @@ type Event {
   """The feed section: the Cairo day of `rankedAt`."""
   day: Date!
   facts: EventFacts
+
+  """
+  A later filing cancelled, postponed or corrected this dividend, capital change or deal.
+  """
+  hasWithdrawnTerms: Boolean!
   id: ID!
   importance: Int!
   importanceReasons: [ImportanceReason!]!
@@ -133,7 +152,7 @@ type Event {
 }
 
 """Amounts are in whole currency units, and a loss is negative."""
-union EventFacts = AssemblyFacts | CapitalFacts | DividendFacts | IpoFacts | RateFacts | ResultsFacts
+union EventFacts = AssemblyFacts | CapitalFacts | DealFacts | DividendFacts | IpoFacts | RateFacts | ResultsFacts
 
 enum EventKind {
   agm
@@ -275,8 +294,30 @@ type Period {
   start: Date
 }
 
+"""
+Delayed prices that end at the latest quote. They are not adjusted for splits or dividends.
+"""
+type PriceChart {
+  """
+  Up to 12 events since the day of the first point, the most important first.
+  """
+  events: [Event!]!
+
+  """Oldest first."""
+  points: [PricePoint!]!
+  range: ChartRange!
+}
+
+type PricePoint {
+  asOf: DateTime!
+  last: Float!
+}
+
 type Query {
-  companies: [Company!]!
+  companies(
+    """Only these companies. By default, all."""
+    ids: [ID!]
+  ): [Company!]!
   company(
     """A company id, or a current or former symbol."""
     id: ID!
@@ -313,16 +354,23 @@ type Query {
   """
   filingsBehindSince: DateTime
 
+  """`open`, `closed` or `outdated`."""
+  marketState: TradingState!
+
   """For editors."""
   sourceStatuses: [SourceStatus!]!
-
-  """
-  For each marker, the default-feed events of the last 30 days that are newer than `lastReadAt`.
-  """
-  unreadCounts(markers: [ReadMarkerInput!]!): [UnreadCount!]!
+  stock(
+    """As for `company`."""
+    id: ID!
+  ): Stock
 
   """Null for a request without an access token."""
   viewer: User
+
+  """
+  A row for each marker of a known company. The caller supplies the list, so a guest can use it.
+  """
+  watchedStocks(markers: [ReadMarkerInput!]!): [WatchedStock!]!
 }
 
 """A price that is at least 15 minutes old."""
@@ -474,6 +522,20 @@ enum Standing {
   reported
 }
 
+"""The history of one company."""
+type Stock {
+  chart(range: ChartRange! = month): PriceChart!
+
+  """Events of any importance, in the order of the feed."""
+  events(after: String, kinds: [EventKind!]): EventPage!
+
+  """The server's time, to use as `lastReadAt`."""
+  fetchedAt: DateTime!
+
+  """The company id."""
+  id: ID!
+}
+
 type Subscription {
   """
   Emits an event when it is published, and again each time it is updated.
@@ -498,9 +560,16 @@ enum Topic {
   tip
 }
 
-type UnreadCount {
-  companyId: ID!
-  count: Int!
+"""
+`outdated`: the market is open but no quotes arrive. `not_traded`: the latest session has quotes only for other shares.
+"""
+enum TradingState {
+  closed
+  delisted
+  not_traded
+  open
+  outdated
+  suspended
 }
 
 """The signed-in user. No field returns another user."""
@@ -532,6 +601,26 @@ type WatchItem {
   companyId: ID!
   isOwned: Boolean!
   lastReadAt: DateTime!
+}
+
+type WatchedStock {
+  company: Company!
+
+  """The company id."""
+  id: ID!
+
+  """The marker's value."""
+  lastReadAt: DateTime!
+
+  """
+  The delayed prices of the latest quote's session, one for each 15 minutes.
+  """
+  sparkline: [Float!]!
+
+  """
+  The default-feed events of the last 30 days that are newer than `lastReadAt`.
+  """
+  unreadCount: Int!
 }
 
 input WatchlistEditInput {

@@ -1,5 +1,6 @@
 import { cacheExchange, type KeyingConfig, type Logger, type Resolver } from '@urql/exchange-graphcache';
 import type { Exchange } from 'urql';
+import { companyResolvers } from './company-resolvers';
 
 // graphcache's documented way to give all types one rule: an object without an `id` is embedded in its parent.
 const keys = new Proxy<KeyingConfig>({}, { get: () => (data: { id?: string }) => data.id ?? null });
@@ -37,6 +38,9 @@ export function createCacheExchange(): Exchange {
     logger: logCacheMessage,
     // Its presence makes fragments match by exact type name. A fragment on an interface needs an entry.
     possibleTypes: {},
-    resolvers: { Query: { feed: concatenateEventPages } },
+    resolvers: {
+      Query: { feed: concatenateEventPages, ...companyResolvers },
+      Stock: { events: concatenateEventPages },
+    },
   });
 }

@@ -4,7 +4,7 @@ import { useClient, useQuery, type AnyVariables, type DocumentInput, type UseQue
 /** `available` also covers a request in flight. */
 export type NextPageStatus = 'none' | 'available' | 'failed';
 
-interface EventPages<Data> {
+export interface EventPages<Data> {
   /** Its page field holds every page loaded so far: see `concatenateEventPages` in cache.ts. */
   result: UseQueryState<Data>;
   nextPageStatus: NextPageStatus;

@@ -1,7 +1,8 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useCallback, type ReactElement, type ReactNode, type Ref } from 'react';
-import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
-import { SPACING, useColors } from './theme';
+import { Platform, StyleSheet, View } from 'react-native';
+import { RefreshControl } from './refresh-control';
+import { SPACING } from './theme';
 
 // On web, Legend List would forward these props to the DOM.
 const KEYBOARD_PROPS = Platform.select({
@@ -39,7 +40,6 @@ export function CardList<Item>({
   onEndReached,
   ref,
 }: CardListProps<Item>): ReactNode {
-  const colors = useColors();
   const renderCell = useCallback(
     ({ item }: { item: Item }) => <View style={styles.cell}>{renderItem(item)}</View>,
     [renderItem],
@@ -61,17 +61,7 @@ export function CardList<Item>({
       {...KEYBOARD_PROPS}
       style={styles.list}
       contentContainerStyle={styles.content}
-      refreshControl={
-        onRefresh && (
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={onRefresh}
-            colors={[colors.brand]}
-            tintColor={colors.brand}
-            progressBackgroundColor={colors.card}
-          />
-        )
-      }
+      refreshControl={onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}
     />
   );
 }

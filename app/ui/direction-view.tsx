@@ -1,8 +1,13 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { useDirection } from '../i18n/language';
+import { useDirection, type Direction } from '../i18n/language';
 
-/** Lays its subtree out in the current language's direction. Unlike `I18nManager`, it needs no restart. */
-export function DirectionView({ style, ...props }: ViewProps): ReactNode {
-  return <View {...props} style={[style, { direction: useDirection() }]} />;
+/** Lays its subtree out in `direction`, by default the current language's. Unlike `I18nManager`, it needs no restart. */
+export function DirectionView({
+  direction,
+  style,
+  ...props
+}: ViewProps & { direction?: Direction }): ReactNode {
+  const languageDirection = useDirection();
+  return <View {...props} style={[style, { direction: direction ?? languageDirection }]} />;
 }

@@ -1,11 +1,11 @@
 import { useEffect, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { DIRECTIONS, useLanguage } from '../i18n/language';
+import { DIRECTIONS, useLanguage, type Direction } from '../i18n/language';
 
 /** react-native-web resolves `start` and `end` styles from the nearest `dir` attribute. */
-export function DirectionView(props: ViewProps): ReactNode {
+export function DirectionView({ direction, ...props }: ViewProps & { direction?: Direction }): ReactNode {
   const language = useLanguage();
-  const htmlAttributes = { dir: DIRECTIONS[language], lang: language };
+  const htmlAttributes = { dir: direction ?? DIRECTIONS[language], lang: language };
 
   useEffect(() => {
     document.documentElement.lang = language;

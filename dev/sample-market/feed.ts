@@ -13,6 +13,8 @@ import { createTodayItems } from './today';
 
 const HISTORY_SESSION_COUNT = 66;
 const SESSIONS_PER_WEEK = 5;
+const INTRADAY_MINUTES = 270;
+const INTRADAY_STEP_MINUTES = 15;
 /** Bounds the minutes that one poll catches up on, as after the computer has slept. */
 const MAX_MINUTES_PER_POLL = 5;
 
@@ -49,9 +51,10 @@ export function createSampleFeed(createdAt: Date, now: () => Date): MarketFeed {
     const closingQuotes = range(-HISTORY_SESSION_COUNT, 0).flatMap((sessionCount) =>
       createQuotes(symbols, getClosingTime(startTime, sessionCount)),
     );
+    const intradayQuotes = range(-INTRADAY_MINUTES, 0, INTRADAY_STEP_MINUTES).flatMap(createDelayedQuotes);
     return {
       items: [...createPastWeekItems(startTime), ...generatedItems, ...createTodayItems(startTime)],
-      quotes: [...closingQuotes, ...createDelayedQuotes(minuteIndex)],
+      quotes: [...closingQuotes, ...intradayQuotes, ...createDelayedQuotes(minuteIndex)],
     };
   }
 

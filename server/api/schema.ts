@@ -4,8 +4,11 @@ import '../events/api/event';
 import '../events/api/feed';
 import '../events/api/subscription';
 import '../events/api/thread';
+import '../events/api/withdrawal';
 import '../market/api';
 import '../sources/api';
+import '../stock/api';
+import '../stock/watched-stocks-api';
 import '../watchlist/api';
 import { builder } from './builder';
 

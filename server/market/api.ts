@@ -1,12 +1,54 @@
+import { MAX_USER_STOCKS } from '@egx/rules/limits';
+import { array, object } from 'yup';
 import { builder } from '../api/builder';
 import { createBatchLoader } from '../api/loader';
-import type { Company } from './company';
+import { companyIdSchema, parseInput } from '../api/validation';
+import type { Runtime } from '../runtime';
+import { listCompanies, type Company } from './company';
+import { loadTradingCalendar } from './holidays';
 import type { Quote } from './quote';
-import { findDelayedQuotes } from './quotes';
+import { findDelayedQuotes, findNewestQuoteTime } from './quotes';
+import { findSuspendedCompanyIds } from './suspensions';
+import { getMarketStatus, getTradingState, TRADING_STATES, type MarketStatus } from './trading-state';
 
-const loadDelayedQuote = createBatchLoader(({ runtime }, companyIds) =>
+const companiesArgumentsSchema = object({ ids: array(companyIdSchema).max(MAX_USER_STOCKS).nullable() });
+
+export const loadDelayedQuote = createBatchLoader(({ runtime }, companyIds) =>
   findDelayedQuotes(runtime.db, companyIds, runtime.now()),
 );
+
+const loadTradingState = createBatchLoader(async ({ runtime }, companyIds) => {
+  const [market, quotes, suspendedIds] = await Promise.all([
+    loadMarketStatus(runtime),
+    findDelayedQuotes(runtime.db, companyIds, runtime.now()),
+    findSuspendedCompanyIds(runtime.db, companyIds, runtime.now()),
+  ]);
+  return new Map(
+    listCompanies(runtime.companies.getDirectory(), companyIds).map(({ id, isListed }) => {
+      const share = { isListed, isSuspended: suspendedIds.has(id), quotedAt: quotes.get(id)?.asOf ?? null };
+      return [id, getTradingState(share, market)];
+    }),
+  );
+});
+
+async function loadMarketStatus({ db, now }: Runtime): Promise<MarketStatus> {
+  const [newestQuoteAt, calendar] = await Promise.all([
+    findNewestQuoteTime(db, now()),
+    loadTradingCalendar(db),
+  ]);
+  return getMarketStatus(now(), newestQuoteAt, calendar);
+}
+
+export function findCompany(runtime: Runtime, idOrSymbol: string): Company | undefined {
+  const directory = runtime.companies.getDirectory();
+  return directory.findById(idOrSymbol) ?? directory.findBySymbol(idOrSymbol);
+}
+
+const TradingStateEnum = builder.enumType('TradingState', {
+  description:
+    '`outdated`: the market is open but no quotes arrive. `not_traded`: the latest session has quotes only for other shares.',
+  values: TRADING_STATES,
+});
 
 const QuoteType = builder.objectRef<Quote>('Quote').implement({
   description: 'A price that is at least 15 minutes old.',
@@ -41,21 +83,33 @@ export const CompanyType = builder.objectRef<Company>('Company').implement({
       nullable: true,
       resolve: (company, _args, context) => loadDelayedQuote(context, company.id),
     }),
+    tradingState: t.field({
+      type: TradingStateEnum,
+      nullable: true,
+      resolve: (company, _args, context) => loadTradingState(context, company.id),
+    }),
   }),
 });
 
 builder.queryFields((t) => ({
   companies: t.field({
     type: [CompanyType],
-    resolve: (_root, _args, { runtime }) => runtime.companies.getDirectory().companies,
+    args: { ids: t.arg.idList({ description: 'Only these companies. By default, all.' }) },
+    resolve: (_root, { ids }, { runtime }) => {
+      parseInput(companiesArgumentsSchema, { ids });
+      const directory = runtime.companies.getDirectory();
+      return ids ? listCompanies(directory, ids) : directory.companies;
+    },
   }),
   company: t.field({
     type: CompanyType,
     nullable: true,
     args: { id: t.arg.id({ required: true, description: 'A company id, or a current or former symbol.' }) },
-    resolve: (_root, { id }, { runtime }) => {
-      const directory = runtime.companies.getDirectory();
-      return directory.findById(id) ?? directory.findBySymbol(id);
-    },
+    resolve: (_root, { id }, { runtime }) => findCompany(runtime, id),
+  }),
+  marketState: t.field({
+    type: TradingStateEnum,
+    description: '`open`, `closed` or `outdated`.',
+    resolve: async (_root, _args, { runtime }) => (await loadMarketStatus(runtime)).state,
   }),
 }));

@@ -46,3 +46,15 @@ export async function findDelayedQuotes(
     .execute();
   return new Map(quotes.map((quote) => [quote.companyId, quote]));
 }
+
+/** Returns the `asOf` of the newest delayed quote of any share. */
+export async function findNewestQuoteTime(db: Database, now: Date): Promise<Date | null> {
+  const quote = await db
+    .selectFrom('quotes')
+    .select('asOf')
+    .where('asOf', '<=', getQuoteCutoff(now))
+    .orderBy('asOf', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return quote?.asOf ?? null;
+}

@@ -1,31 +1,17 @@
-import { MAX_USER_STOCKS } from '@egx/rules/limits';
-import {
-  ALERT_LEVELS,
-  REFUSAL_REASONS,
-  UNREAD_WINDOW_DAYS,
-  type RefusedEdit,
-  type WatchItem,
-} from '@egx/rules/watchlist';
-import { array, date, object, string } from 'yup';
+import { ALERT_LEVELS, REFUSAL_REASONS, type RefusedEdit, type WatchItem } from '@egx/rules/watchlist';
+import { object, string } from 'yup';
 import { UserType } from '../accounts/api/user';
 import { requireUser } from '../accounts/viewer';
 import { builder } from '../api/builder';
-import { companyIdSchema, parseInput } from '../api/validation';
+import { parseInput } from '../api/validation';
 import { parseEdits } from './edit-input';
 import { listWatchItems } from './items';
 import { syncWatchlist, type SyncResult } from './sync';
-import { countUnreadEvents, type UnreadCount } from './unread';
 
 const clientSchema = object({
   clientId: string().matches(
     /^[\w-]{8,64}$/,
     '${path} must be 8 to 64 letters, digits, hyphens or underscores',
-  ),
-});
-
-const markersSchema = object({
-  markers: array(object({ companyId: companyIdSchema, lastReadAt: date().min(new Date(0)) })).max(
-    MAX_USER_STOCKS,
   ),
 });
 
@@ -62,10 +48,6 @@ const SyncResultType = builder.objectRef<SyncResult>('WatchlistSync').implement(
   }),
 });
 
-const UnreadCountType = builder.objectRef<UnreadCount>('UnreadCount').implement({
-  fields: (t) => ({ companyId: t.exposeID('companyId'), count: t.exposeInt('count') }),
-});
-
 const EditInput = builder.inputType('WatchlistEditInput', {
   fields: (t) => ({
     sequence: t.int({ required: true, description: 'Counts from 1 for each `clientId`, without gaps.' }),
@@ -81,29 +63,10 @@ const EditInput = builder.inputType('WatchlistEditInput', {
   }),
 });
 
-const ReadMarkerInput = builder.inputType('ReadMarkerInput', {
-  fields: (t) => ({
-    companyId: t.id({ required: true }),
-    lastReadAt: t.field({ type: 'DateTime', required: true }),
-  }),
-});
-
 builder.objectField(UserType, 'watchlist', (t) =>
   t.field({
     type: [WatchItemType],
     resolve: (user, _args, { runtime }) => listWatchItems(runtime.db, user.id),
-  }),
-);
-
-builder.queryField('unreadCounts', (t) =>
-  t.field({
-    type: [UnreadCountType],
-    description: `For each marker, the default-feed events of the last ${UNREAD_WINDOW_DAYS} days that are newer than \`lastReadAt\`.`,
-    args: { markers: t.arg({ type: [ReadMarkerInput], required: true }) },
-    resolve: (_root, { markers }, { runtime }) => {
-      parseInput(markersSchema, { markers });
-      return countUnreadEvents(runtime.db, markers, runtime.now());
-    },
   }),
 );
 

@@ -10,17 +10,8 @@ interface ReadMarker {
   lastReadAt: Date;
 }
 
-export interface UnreadCount {
-  companyId: string;
-  count: number;
-}
-
 /** Counts the default-feed events that were published, or rose in importance, after each marker's `lastReadAt`. */
-export async function countUnreadEvents(
-  db: Database,
-  markers: ReadMarker[],
-  now: Date,
-): Promise<UnreadCount[]> {
+export async function countUnreadEvents(db: Database, markers: ReadMarker[], now: Date): Promise<number[]> {
   const firstDay = getMarketDay(new Date(now.getTime() - UNREAD_WINDOW_DAYS * DAY_MS));
   const companyIds = markers.map((marker) => marker.companyId);
   const readTimes = markers.map((marker) => marker.lastReadAt);
@@ -42,5 +33,5 @@ export async function countUnreadEvents(
     group by marker.ordinal
   `.execute(db);
   const counts = new Map(rows.map((row) => [row.markerIndex, row.count]));
-  return companyIds.map((companyId, index) => ({ companyId, count: counts.get(index) ?? 0 }));
+  return markers.map((_marker, index) => counts.get(index) ?? 0);
 }

@@ -7,37 +7,47 @@ import { useLanguage } from '../../i18n/language';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
-import { useDateFormatter } from '../../ui/use-date-formatter';
+import { getChangeColor } from './price-series';
+import { isInactive, PriceStatus } from './trading-state';
 
-/** A smaller change is displayed as 0.00%. */
-const MIN_VISIBLE_CHANGE_PERCENT = 0.005;
-const RISE = { color: 'priceUp', trianglePath: 'M5 1 10 9H0Z' } as const;
-const FALL = { color: 'priceDown', trianglePath: 'M5 9 0 1H10Z' } as const;
+const RISE_TRIANGLE = 'M5 1 10 9H0Z';
+const FALL_TRIANGLE = 'M5 9 0 1H10Z';
 
 export const DelayedQuoteFragment = graphql(`
-  fragment DelayedQuote on Quote {
-    last
-    changePct
-    currency
-    asOf
+  fragment DelayedQuote on Company {
+    tradingState
+    quote {
+      last
+      changePct
+      currency
+      asOf
+    }
   }
 `);
 
-/** A price with its change, its time and the delay label that the exchange requires. */
-export function DelayedQuote({ quote }: { quote: ResultOf<typeof DelayedQuoteFragment> | null }): ReactNode {
+interface DelayedQuoteProps {
+  company: ResultOf<typeof DelayedQuoteFragment>;
+  variant?: 'headline' | 'display';
+}
+
+/** A price with its change, its trading state and its time. */
+export function DelayedQuote({
+  company: { quote, tradingState },
+  variant = 'headline',
+}: DelayedQuoteProps): ReactNode {
   const { t } = useLingui();
   const language = useLanguage();
-  const { formatTimestamp } = useDateFormatter();
-  if (!quote) return <Text variant="caption" color="muted">{t`No price available`}</Text>;
-
-  const time = formatTimestamp(quote.asOf);
   return (
     <Column>
-      <Row gap="md" wraps>
-        <Text variant="headline">{formatPrice(quote.last, quote.currency, language)}</Text>
-        <PriceChange percent={quote.changePct} />
-      </Row>
-      <Text variant="caption" color="muted">{t`Delayed 15 min · ${time}`}</Text>
+      {quote ? (
+        <Row gap="md" wraps>
+          <Text variant={variant}>{formatPrice(quote.last, quote.currency, language)}</Text>
+          {!isInactive(tradingState) && <PriceChange percent={quote.changePct} />}
+        </Row>
+      ) : (
+        <Text variant="label" color="muted">{t`No price available`}</Text>
+      )}
+      <PriceStatus state={tradingState} asOf={quote?.asOf} />
     </Column>
   );
 }
@@ -45,16 +55,15 @@ export function DelayedQuote({ quote }: { quote: ResultOf<typeof DelayedQuoteFra
 /** Shows the direction by sign and shape as well as by colour. */
 export function PriceChange({ percent }: { percent: number }): ReactNode {
   const colors = useColors();
-  const hasChanged = Math.abs(percent) >= MIN_VISIBLE_CHANGE_PERCENT;
-  const { color, trianglePath } = percent > 0 ? RISE : FALL;
+  const color = getChangeColor(percent);
   return (
     <Row gap="xs">
-      {hasChanged && (
+      {color !== 'muted' && (
         <Svg aria-hidden width={10} height={10}>
-          <Path d={trianglePath} fill={colors[color]} />
+          <Path d={percent > 0 ? RISE_TRIANGLE : FALL_TRIANGLE} fill={colors[color]} />
         </Svg>
       )}
-      <Text variant="labelStrong" color={hasChanged ? color : 'muted'}>
+      <Text variant="labelStrong" color={color}>
         {formatSignedPercent(percent)}
       </Text>
     </Row>

@@ -1,18 +1,21 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { graphql, type ResultOf } from '../../api/graphql';
-import { Card, Divider } from '../../ui/card';
-import { Row } from '../../ui/layout';
+import { Divider, PressableCard } from '../../ui/card';
+import { Icon } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
+import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme';
 import { CompanyName, CompanyNameFragment } from '../company/company-name';
 import { DelayedQuote, DelayedQuoteFragment } from '../company/delayed-quote';
+import { openStock } from '../stock/open-stock';
 import { FollowButton } from '../watchlist/follow-button';
 
 export const AffectedStockFragment = graphql(
   `
     fragment AffectedStock on Company {
       ...CompanyName
-      quote {
-        ...DelayedQuote
-      }
+      ...DelayedQuote
     }
   `,
   [CompanyNameFragment, DelayedQuoteFragment],
@@ -20,13 +23,28 @@ export const AffectedStockFragment = graphql(
 
 export function AffectedStock({ company }: { company: ResultOf<typeof AffectedStockFragment> }): ReactNode {
   return (
-    <Card>
-      <Row gap="sm">
-        <CompanyName company={company} />
+    <View>
+      <PressableCard onPress={() => openStock(company.id)}>
+        <Row style={styles.name}>
+          <CompanyName company={company} />
+        </Row>
+        <Divider />
+        <Row gap="sm">
+          <Column grows>
+            <DelayedQuote company={company} />
+          </Column>
+          <Icon source={ChevronRight} size={20} color="muted" isDirectional />
+        </Row>
+      </PressableCard>
+      {/* A screen reader cannot reach a button inside another button. */}
+      <View style={styles.followButton}>
         <FollowButton company={company} />
-      </Row>
-      <Divider />
-      <DelayedQuote quote={company.quote} />
-    </Card>
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  name: { paddingEnd: MIN_TARGET_SIZE },
+  followButton: { position: 'absolute', top: SPACING.md, end: SPACING.xs },
+});

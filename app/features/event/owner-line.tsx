@@ -1,33 +1,105 @@
-import { isolateLtr } from '@egx/rules/format';
-import { useLingui } from '@lingui/react/macro';
+import { describeHolding } from '@egx/rules/personal-line/holding-line';
+import { describeRateHoldings } from '@egx/rules/personal-line/rate-line';
 import Briefcase from 'lucide-react-native/icons/briefcase-business';
 import type { ReactNode } from 'react';
+import { useQuery } from 'urql';
 import { graphql, type ResultOf } from '../../api/graphql';
+import { useLanguage } from '../../i18n/language';
 import { Callout } from '../../ui/callout';
+import { useToday } from '../../ui/today';
 import { formatSymbol } from '../company/company-name';
-import { useWatchItems } from '../watchlist/watchlist-store';
+import { useShareCounts, useWatchItems } from '../watchlist/watchlist-store';
 
 export const OwnerLineFragment = graphql(`
   fragment OwnerLine on Event {
+    topic
+    action
+    stage
+    standing
+    hasWithdrawnTerms
     companies {
       id
+      isin
       symbol
+      currency
+    }
+    facts {
+      __typename
+      ... on DividendFacts {
+        currency
+        perShare
+        cutOffDate
+        exDate
+        paymentDate
+        instalments {
+          perShare
+          paymentDate
+        }
+      }
+      ... on CapitalFacts {
+        currency
+        shareRatio
+        pricePerShare
+        cutOffDate
+        exDate
+        paymentDate
+      }
+      ... on DealFacts {
+        currency
+        pricePerShare
+      }
+      ... on RateFacts {
+        decision
+      }
     }
   }
 `);
 
-/** Relates an event to the user's holdings. Renders nothing when they own none of its companies. */
-export function OwnerLine({ event }: { event: ResultOf<typeof OwnerLineFragment> }): ReactNode {
-  const { t } = useLingui();
-  const ownedItems = useWatchItems().filter((item) => item.isOwned);
-  const ownedCompanies = event.companies.filter(({ id }) => ownedItems.some((item) => item.companyId === id));
-  if (ownedCompanies.length === 0) return null;
+const OwnedSectorsQuery = graphql(`
+  query OwnedSectors($ids: [ID!]!) {
+    companies(ids: $ids) {
+      id
+      symbol
+      sectorEn
+    }
+  }
+`);
 
-  const symbols = isolateLtr(ownedCompanies.map((company) => formatSymbol(company.symbol)).join(', '));
-  return (
-    <Callout
-      icon={Briefcase}
-      text={event.companies.length === 1 ? t`You own this stock` : t`You own ${symbols}`}
-    />
-  );
+/** Relates an event to the user's holdings. Renders nothing when it concerns none of them. */
+export function OwnerLine({ event }: { event: ResultOf<typeof OwnerLineFragment> }): ReactNode {
+  const language = useLanguage();
+  const today = useToday();
+  const shareCounts = useShareCounts();
+  const ownedIds = useWatchItems().flatMap((item) => (item.isOwned ? item.companyId : []));
+  const { facts, stage, standing } = event;
+  if (ownedIds.length === 0) return null;
+
+  const isDenied = standing === 'denied' || stage === 'denial';
+  if (facts?.__typename === 'RateFacts' && facts.decision && !isDenied)
+    return <RateLine ownedIds={ownedIds} />;
+
+  const holdingEvent = { ...event, facts: facts && 'currency' in facts ? facts : null };
+  return event.companies
+    .filter((line) => ownedIds.includes(line.id))
+    .map((line) => {
+      const holding = { line, ticker: formatSymbol(line.symbol), shareCount: shareCounts[line.id] };
+      return (
+        <Callout
+          key={line.id}
+          icon={Briefcase}
+          text={describeHolding(holdingEvent, holding, language, today)}
+        />
+      );
+    });
+}
+
+function RateLine({ ownedIds }: { ownedIds: string[] }): ReactNode {
+  const language = useLanguage();
+  const [{ data }] = useQuery({ query: OwnedSectorsQuery, variables: { ids: ownedIds } });
+  const holdings = (data?.companies ?? []).map(({ symbol, sectorEn }) => ({
+    ticker: formatSymbol(symbol),
+    sectorEn,
+  }));
+  const text = describeRateHoldings(holdings, language);
+  return text !== null && <Callout icon={Briefcase} text={text} />;
 }

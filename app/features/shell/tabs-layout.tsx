@@ -2,11 +2,13 @@ import { msg } from '@lingui/core/macro';
 import { Tabs } from 'expo-router/js-tabs';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { TabBar, type TabDefinition } from './tab-bar';
 
 const TABS: TabDefinition[] = [
   { routeName: 'index', label: msg`Feed`, icon: Newspaper },
+  { routeName: 'watchlist', label: msg`Watchlist`, icon: Star },
   { routeName: 'settings', label: msg`Settings`, icon: SlidersHorizontal },
 ];
 

@@ -3,6 +3,7 @@ import { builder } from '../../api/builder';
 import type {
   AssemblyFacts,
   CapitalFacts,
+  DealFacts,
   DividendFacts,
   DividendInstalment,
   EntitlementDates,
@@ -88,6 +89,13 @@ const CapitalFactsType = builder.objectRef<CapitalFacts>('CapitalFacts').impleme
   }),
 });
 
+const DealFactsType = builder.objectRef<DealFacts>('DealFacts').implement({
+  fields: (t) => ({
+    pricePerShare: t.exposeFloat('pricePerShare', NULLABLE),
+    currency: t.exposeString('currency', NULLABLE),
+  }),
+});
+
 const IpoFactsType = builder.objectRef<IpoFacts>('IpoFacts').implement({
   interfaces: [OfferTermsType],
   fields: (t) => ({ stakePercent: t.exposeFloat('stakePercent', NULLABLE) }),
@@ -114,6 +122,7 @@ const TYPE_NAME_BY_TOPIC: Partial<Record<Topic, string>> = {
   results: ResultsFactsType.name,
   dividend: DividendFactsType.name,
   capital: CapitalFactsType.name,
+  deal: DealFactsType.name,
   ipo: IpoFactsType.name,
   assembly: AssemblyFactsType.name,
   rate: RateFactsType.name,
@@ -125,6 +134,7 @@ export const EventFactsType = builder.unionType('EventFacts', {
     ResultsFactsType,
     DividendFactsType,
     CapitalFactsType,
+    DealFactsType,
     IpoFactsType,
     AssemblyFactsType,
     RateFactsType,

@@ -1,15 +1,8 @@
+import { getIssuerKey } from '@egx/rules/issuers';
 import type { Company, CompanyDirectory } from '../../market/company';
 
 /** The share lines of one issuer, with its EGP ordinary line first. */
 export type ShareLines = readonly Company[];
-
-const ISSUER_ISIN_LENGTH = 7;
-const ISSUER_TICKER_LENGTH = 4;
-
-/** Lines of one issuer share the start of both ISIN and ticker, as FAIT and FAITA do. */
-function getIssuerKey({ id, isin, symbol }: Company): string {
-  return isin ? isin.slice(0, ISSUER_ISIN_LENGTH) + symbol.slice(0, ISSUER_TICKER_LENGTH) : id;
-}
 
 function compareShareLines(first: Company, second: Company): number {
   const currencyOrder = Number(second.currency === 'EGP') - Number(first.currency === 'EGP');

@@ -1,4 +1,10 @@
-export const COMPANY = { __typename: 'Company', id: 'company-1', symbol: 'ABCD.CA' };
+export const COMPANY = {
+  __typename: 'Company',
+  id: 'company-1',
+  isin: null,
+  symbol: 'ABCD.CA',
+  currency: 'EGP',
+};
 
 /** An event with the fields of a feed card. */
 export function createEvent(overrides = {}) {
@@ -12,6 +18,9 @@ export function createEvent(overrides = {}) {
     importance: 3,
     topic: 'dividend',
     action: null,
+    stage: 'declared',
+    hasWithdrawnTerms: false,
+    facts: null,
     standing: 'official',
     rankedAt: '2026-06-18T06:02:00Z',
     day: '2026-06-18',

@@ -24,12 +24,12 @@ function ingestItem(symbol, fields = {}) {
 async function fetchUnreadCount(symbol, readTime = NOW - HOUR_MS) {
   const companyId = server.runtime.companies.getDirectory().findBySymbol(symbol).id;
   const { data } = await server.executeQuery(
-    'query ($markers: [ReadMarkerInput!]!) { unreadCounts(markers: $markers) { count } }',
+    'query ($markers: [ReadMarkerInput!]!) { watchedStocks(markers: $markers) { unreadCount } }',
     {
       markers: [{ companyId, lastReadAt: new Date(readTime) }],
     },
   );
-  return data.unreadCounts[0].count;
+  return data.watchedStocks[0].unreadCount;
 }
 
 test('counts an event until it is read', async () => {

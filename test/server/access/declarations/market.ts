@@ -8,5 +8,7 @@ export async function seedFixture({ server, companyId }) {
 
 export const fields = {
   'Query.companies': { access: 'public' },
+  'Query.marketState': { access: 'public' },
+  'Query.stock': { access: 'public', getArguments: ({ companyId }) => ({ id: companyId }) },
   'Query.company': { access: 'public', getArguments: ({ companyId }) => ({ id: companyId }) },
 };

@@ -17,7 +17,7 @@ export async function seedFixture({ server, owner, companyId, ownerSecrets }) {
 }
 
 export const fields = {
-  'Query.unreadCounts': {
+  'Query.watchedStocks': {
     access: 'public',
     getArguments: ({ companyId }) => ({ markers: [{ companyId, lastReadAt: '2026-01-01T00:00:00Z' }] }),
   },

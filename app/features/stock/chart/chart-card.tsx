@@ -1,0 +1,60 @@
+import { useLingui } from '@lingui/react/macro';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../../ui/card';
+import { SectionPlaceholder } from '../section-placeholder';
+import type { Chart, ChartQuote, ChartRange } from './chart-data';
+import { PriceChart } from './price-chart';
+import { RangeSelector } from './range-selector';
+
+/** About the height of a loaded chart, so that the page does not shift. */
+const PLACEHOLDER_HEIGHT = 240;
+
+interface ChartCardProps {
+  /** While a range loads, this is still the previous range's chart. */
+  chart: Chart | undefined;
+  quote: ChartQuote;
+  range: ChartRange;
+  hasFailed: boolean;
+  onRangeChange: (range: ChartRange) => void;
+  onRetry: () => void;
+}
+
+export function ChartCard({
+  chart,
+  quote,
+  range,
+  hasFailed,
+  onRangeChange,
+  onRetry,
+}: ChartCardProps): ReactNode {
+  const { t } = useLingui();
+  const [width, setWidth] = useState(0);
+
+  function renderChart(): ReactNode {
+    if (!chart && hasFailed)
+      return (
+        <SectionPlaceholder
+          minHeight={PLACEHOLDER_HEIGHT}
+          message={t`The chart could not be loaded`}
+          onRetry={onRetry}
+        />
+      );
+    if (!chart || width === 0) return <SectionPlaceholder minHeight={PLACEHOLDER_HEIGHT} />;
+    if (chart.points.length < 2)
+      return <SectionPlaceholder message={t`Too few prices in this period for a chart`} />;
+    return <PriceChart key={chart.range} chart={chart} quote={quote} width={width} />;
+  }
+
+  return (
+    <Card>
+      <RangeSelector value={range} onChange={onRangeChange} />
+      <View
+        onLayout={({ nativeEvent }) => setWidth((current) => nativeEvent.layout.width || current)}
+        style={{ opacity: chart && chart.range !== range ? 0.4 : 1 }}
+      >
+        {renderChart()}
+      </View>
+    </Card>
+  );
+}

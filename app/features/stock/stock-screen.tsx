@@ -1,0 +1,103 @@
+import { useLingui } from '@lingui/react/macro';
+import { router, useLocalSearchParams } from 'expo-router';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactNode } from 'react';
+import { useQuery } from 'urql';
+import { graphql } from '../../api/graphql';
+import { QueryFallback } from '../../api/query-fallback';
+import { usePolledQuery } from '../../api/use-polled-query';
+import { EmptyState } from '../../ui/empty-state';
+import { BackHeader } from '../../ui/header';
+import { Screen } from '../../ui/screen';
+import { formatSymbol } from '../company/company-name';
+import { FollowButton } from '../watchlist/follow-button';
+import { ChartCard } from './chart/chart-card';
+import { PriceChartFragment, type ChartRange } from './chart/chart-data';
+import { HoldingCard } from './holding-card';
+import { StockEventList, useStockEvents } from './stock-events';
+import { StockHeader, StockHeaderFragment } from './stock-header';
+
+const StockQuery = graphql(
+  `
+    query Stock($id: ID!, $range: ChartRange!) {
+      company(id: $id) {
+        ...StockHeader
+      }
+      stock(id: $id) {
+        id
+        chart(range: $range) {
+          ...PriceChart
+        }
+      }
+    }
+  `,
+  [StockHeaderFragment, PriceChartFragment],
+);
+
+/** The watchlist or an event has usually cached the header, which then shows at once and offline. */
+const CachedStockHeaderQuery = graphql(
+  `
+    query CachedStockHeader($id: ID!) {
+      company(id: $id) {
+        ...StockHeader
+      }
+    }
+  `,
+  [StockHeaderFragment],
+);
+
+export function StockScreen(): ReactNode {
+  const { t } = useLingui();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const [range, setRange] = useState<ChartRange>('month');
+  const [result, refetch] = usePolledQuery(StockQuery, { id, range });
+  const [cachedHeader] = useQuery({
+    query: CachedStockHeaderQuery,
+    variables: { id },
+    requestPolicy: 'cache-only',
+  });
+  const stockEvents = useStockEvents(id);
+  const company = result.data?.company ?? cachedHeader.data?.company;
+
+  if (!company) {
+    // A resolver error also makes `company` null.
+    const isMissing = result.data?.company === null && !result.error;
+    return (
+      <Screen>
+        <BackHeader />
+        {isMissing ? (
+          <EmptyState
+            icon={SearchX}
+            title={t`This stock was not found`}
+            message={t`The link may be incomplete. Search by the company's name or symbol.`}
+            action={{ label: t`Search for a stock`, onPress: () => router.replace('/pick-stocks') }}
+          />
+        ) : (
+          <QueryFallback result={result} onRetry={refetch} cardCount={3} />
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen>
+      <BackHeader title={formatSymbol(company.symbol)}>
+        <FollowButton company={company} />
+      </BackHeader>
+      <StockEventList {...stockEvents} onRefresh={refetch}>
+        <StockHeader company={company} />
+        {company.quote && (
+          <ChartCard
+            chart={result.data?.stock?.chart}
+            quote={company.quote}
+            range={range}
+            hasFailed={result.error !== undefined && !result.fetching}
+            onRangeChange={setRange}
+            onRetry={refetch}
+          />
+        )}
+        <HoldingCard company={company} />
+      </StockEventList>
+    </Screen>
+  );
+}

@@ -1,0 +1,100 @@
+import type { WatchItem } from '@egx/rules/watchlist';
+import { useLingui } from '@lingui/react/macro';
+import { keyBy, maxBy } from 'es-toolkit';
+import { useScrollToTop } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+import { usePolledQuery } from '../../api/use-polled-query';
+import { useConnectivity } from '../../device/connectivity';
+import { RefreshControl } from '../../ui/refresh-control';
+import { SkeletonList } from '../../ui/skeleton';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { PriceStatus } from '../company/trading-state';
+import { getWatchlistVariables, WatchlistQuery } from './watchlist-query';
+import { WatchlistRow } from './watchlist-row';
+import { moveWatchItem } from './watchlist-store';
+
+const LONG_PRESS_MS = 350;
+
+export function WatchlistBody({
+  items,
+  isEditing,
+}: {
+  items: readonly WatchItem[];
+  isEditing: boolean;
+}): ReactNode {
+  const { t } = useLingui();
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const [{ data, error, fetching, stale }, refetch] = usePolledQuery(
+    WatchlistQuery,
+    getWatchlistVariables(items),
+  );
+  const isOffline = useConnectivity((connectivity) => connectivity.isOffline);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  if (isRefreshing && !fetching && !stale) setIsRefreshing(false);
+  useScrollToTop(scrollRef);
+
+  function refreshPrices(): void {
+    refetch();
+    setIsRefreshing(true);
+  }
+
+  if (!data && !error)
+    return <SkeletonList cardCount={Math.min(items.length, 8)} lineWidths={['30%', '55%']} />;
+
+  const stocks = data?.watchedStocks ?? [];
+  const stocksById = keyBy(stocks, (stock) => stock.id);
+  const newestQuoteTime = maxBy(
+    stocks.flatMap(({ company }) => company.quote?.asOf ?? []),
+    Date.parse,
+  );
+  return (
+    <Animated.ScrollView
+      ref={scrollRef}
+      contentContainerStyle={styles.content}
+      refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshPrices} />}
+    >
+      {/* A cached "Market open" may no longer be true. */}
+      <PriceStatus state={data && !error && !isOffline ? data.marketState : null} asOf={newestQuoteTime} />
+      {error && !isOffline && (
+        <Text
+          variant="caption"
+          color="warning"
+        >{t`Prices could not be updated. Pull down to try again.`}</Text>
+      )}
+      <Sortable.Grid
+        data={[...items]}
+        keyExtractor={getItemKey}
+        renderItem={({ item, index }) => (
+          <WatchlistRow
+            item={item}
+            stock={stocksById[item.companyId]}
+            index={index}
+            rowCount={items.length}
+            newestQuoteTime={newestQuoteTime}
+            isEditing={isEditing}
+          />
+        )}
+        onDragEnd={({ key, toIndex }) => moveWatchItem(key, toIndex)}
+        customHandle
+        dragActivationDelay={isEditing ? 0 : LONG_PRESS_MS}
+        scrollableRef={scrollRef}
+        rowGap={SPACING.sm}
+        overDrag="vertical"
+        enableActiveItemSnap={false}
+        activeItemScale={1.03}
+      />
+    </Animated.ScrollView>
+  );
+}
+
+function getItemKey(item: WatchItem): string {
+  return item.companyId;
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
+});

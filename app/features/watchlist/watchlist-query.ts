@@ -1,0 +1,33 @@
+import type { WatchItem } from '@egx/rules/watchlist';
+import { sortBy } from 'es-toolkit';
+import { graphql, type ResultOf, type VariablesOf } from '../../api/graphql';
+import { CompanyNameFragment } from '../company/company-name';
+import { DelayedQuoteFragment } from '../company/delayed-quote';
+
+export const WatchlistQuery = graphql(
+  `
+    query Watchlist($markers: [ReadMarkerInput!]!) {
+      marketState
+      watchedStocks(markers: $markers) {
+        id
+        lastReadAt
+        unreadCount
+        sparkline
+        company {
+          ...CompanyName
+          ...DelayedQuote
+        }
+      }
+    }
+  `,
+  [CompanyNameFragment, DelayedQuoteFragment],
+);
+
+export type WatchedStock = ResultOf<typeof WatchlistQuery>['watchedStocks'][number];
+
+/** The markers are sorted, so that reordering the list sends no request. */
+export function getWatchlistVariables(items: readonly WatchItem[]): VariablesOf<typeof WatchlistQuery> {
+  return {
+    markers: sortBy(items, ['companyId']).map(({ companyId, lastReadAt }) => ({ companyId, lastReadAt })),
+  };
+}

@@ -1,0 +1,120 @@
+import type { WatchItem } from '@egx/rules/watchlist';
+import { useLingui } from '@lingui/react/macro';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Sortable from 'react-native-sortables';
+import { useQuery } from 'urql';
+import { graphql } from '../../api/graphql';
+import { Card } from '../../ui/card';
+import { Icon } from '../../ui/icon';
+import { IconButton } from '../../ui/icon-button';
+import { Row } from '../../ui/layout';
+import { MIN_TARGET_SIZE } from '../../ui/theme';
+import { CompanyNameFragment, formatSymbol } from '../company/company-name';
+import { openStock } from '../stock/open-stock';
+import { unfollowStock } from './follow-actions';
+import { RowPrice } from './row-price';
+import { RowTitle } from './row-title';
+import { SwipeableCard } from './swipeable-card';
+import type { WatchedStock } from './watchlist-query';
+import { moveWatchItem } from './watchlist-store';
+
+const CachedCompanyNameQuery = graphql(
+  `
+    query CachedCompanyName($id: ID!) {
+      company(id: $id) {
+        ...CompanyName
+      }
+    }
+  `,
+  [CompanyNameFragment],
+);
+
+interface WatchlistRowProps {
+  item: WatchItem;
+  /** Absent for a stock that was added offline. */
+  stock: WatchedStock | undefined;
+  index: number;
+  rowCount: number;
+  newestQuoteTime: string | undefined;
+  isEditing: boolean;
+}
+
+export function WatchlistRow({
+  item,
+  stock,
+  index,
+  rowCount,
+  newestQuoteTime,
+  isEditing,
+}: WatchlistRowProps): ReactNode {
+  const { t } = useLingui();
+  const id = item.companyId;
+  const [cachedName] = useQuery({
+    query: CachedCompanyNameQuery,
+    variables: { id },
+    requestPolicy: 'cache-only',
+    pause: stock !== undefined,
+  });
+  const company = stock?.company ?? cachedName.data?.company ?? { id, symbol: id };
+  const symbol = formatSymbol(company.symbol);
+  // A count that was fetched before the stock was last read is obsolete.
+  const unreadCount =
+    stock && Date.parse(stock.lastReadAt) >= Date.parse(item.lastReadAt) ? stock.unreadCount : 0;
+
+  const remove = { label: t`Remove ${symbol}`, disabled: false, onPress: () => unfollowStock(company) };
+  const moveUp = {
+    label: t`Move ${symbol} up`,
+    disabled: index === 0,
+    onPress: () => moveWatchItem(id, index - 1),
+  };
+  const moveDown = {
+    label: t`Move ${symbol} down`,
+    disabled: index === rowCount - 1,
+    onPress: () => moveWatchItem(id, index + 1),
+  };
+
+  if (isEditing) {
+    return (
+      <Card style={styles.editCard}>
+        <Row>
+          <IconButton icon={CircleMinus} size={22} color="critical" {...remove} />
+          <RowTitle company={company} isOwned={item.isOwned} unreadCount={0} />
+          <IconButton icon={ChevronUp} size={22} {...moveUp} />
+          <IconButton icon={ChevronDown} size={22} {...moveDown} />
+          <Sortable.Handle style={styles.handle}>
+            <Icon source={GripVertical} color="muted" />
+          </Sortable.Handle>
+        </Row>
+      </Card>
+    );
+  }
+
+  const actions = [moveUp, moveDown, remove].filter((action) => !action.disabled);
+  return (
+    <Sortable.Handle>
+      <SwipeableCard
+        onPress={() => openStock(id)}
+        onRemove={remove.onPress}
+        accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
+        }
+      >
+        <Row gap="sm">
+          <RowTitle company={company} isOwned={item.isOwned} unreadCount={unreadCount} />
+          {stock && <RowPrice stock={stock} newestQuoteTime={newestQuoteTime} />}
+        </Row>
+      </SwipeableCard>
+    </Sortable.Handle>
+  );
+}
+
+const styles = StyleSheet.create({
+  editCard: { paddingHorizontal: 0 },
+  handle: { width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
+});

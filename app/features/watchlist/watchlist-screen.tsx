@@ -1,0 +1,50 @@
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Star from 'lucide-react-native/icons/star';
+import { useState, type ReactNode } from 'react';
+import { EmptyState } from '../../ui/empty-state';
+import { TitleHeader } from '../../ui/header';
+import { IconButton } from '../../ui/icon-button';
+import { Screen } from '../../ui/screen';
+import { WatchlistBody } from './watchlist-body';
+import { useWatchItems } from './watchlist-store';
+
+export function WatchlistScreen(): ReactNode {
+  const { t } = useLingui();
+  const items = useWatchItems();
+  const [isEditing, setIsEditing] = useState(false);
+  const isEmpty = items.length === 0;
+  if (isEmpty && isEditing) setIsEditing(false);
+
+  return (
+    <Screen>
+      <TitleHeader title={t`Watchlist`}>
+        {isEditing ? (
+          <IconButton icon={Check} color="brand" label={t`Done`} onPress={() => setIsEditing(false)} />
+        ) : (
+          !isEmpty && (
+            <IconButton icon={Pencil} size={20} label={t`Edit the list`} onPress={() => setIsEditing(true)} />
+          )
+        )}
+        <IconButton icon={Plus} label={t`Add a stock`} onPress={openStockPicker} />
+      </TitleHeader>
+      {isEmpty ? (
+        <EmptyState
+          icon={Star}
+          title={t`Your watchlist is empty`}
+          message={t`Add the stocks that you own or follow, to see their prices and what happened to them.`}
+          action={{ label: t`Pick your stocks`, onPress: openStockPicker }}
+        />
+      ) : (
+        <WatchlistBody items={items} isEditing={isEditing} />
+      )}
+    </Screen>
+  );
+}
+
+function openStockPicker(): void {
+  router.navigate('/pick-stocks');
+}

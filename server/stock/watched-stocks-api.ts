@@ -1,0 +1,69 @@
+import { MAX_USER_STOCKS } from '@egx/rules/limits';
+import { UNREAD_WINDOW_DAYS } from '@egx/rules/watchlist';
+import { compact } from 'es-toolkit';
+import { array, date, object } from 'yup';
+import { builder } from '../api/builder';
+import { createBatchLoader } from '../api/loader';
+import { companyIdSchema, parseInput } from '../api/validation';
+import { CompanyType, loadDelayedQuote } from '../market/api';
+import type { Company } from '../market/company';
+import { findPriceSeries, SPARKLINE_SAMPLING } from '../market/price-history';
+import { countUnreadEvents } from '../watchlist/unread';
+
+interface WatchedStock {
+  company: Company;
+  lastReadAt: Date;
+  unreadCount: number;
+}
+
+const markersSchema = object({
+  markers: array(object({ companyId: companyIdSchema, lastReadAt: date().min(new Date(0)) })).max(
+    MAX_USER_STOCKS,
+  ),
+});
+
+const loadSparkline = createBatchLoader(async (context, companyIds) => {
+  const quotes = await Promise.all(companyIds.map((companyId) => loadDelayedQuote(context, companyId)));
+  return findPriceSeries(context.runtime.db, compact(quotes), SPARKLINE_SAMPLING);
+});
+
+const ReadMarkerInput = builder.inputType('ReadMarkerInput', {
+  fields: (t) => ({
+    companyId: t.id({ required: true }),
+    lastReadAt: t.field({ type: 'DateTime', required: true }),
+  }),
+});
+
+const WatchedStockType = builder.objectRef<WatchedStock>('WatchedStock').implement({
+  fields: (t) => ({
+    id: t.id({ description: 'The company id.', resolve: ({ company }) => company.id }),
+    company: t.expose('company', { type: CompanyType }),
+    lastReadAt: t.expose('lastReadAt', { type: 'DateTime', description: "The marker's value." }),
+    unreadCount: t.exposeInt('unreadCount', {
+      description: `The default-feed events of the last ${UNREAD_WINDOW_DAYS} days that are newer than \`lastReadAt\`.`,
+    }),
+    sparkline: t.floatList({
+      description: "The delayed prices of the latest quote's session, one for each 15 minutes.",
+      resolve: async ({ company }, _args, context) =>
+        (await loadSparkline(context, company.id))?.map((point) => point.last) ?? [],
+    }),
+  }),
+});
+
+builder.queryField('watchedStocks', (t) =>
+  t.field({
+    type: [WatchedStockType],
+    description:
+      'A row for each marker of a known company. The caller supplies the list, so a guest can use it.',
+    args: { markers: t.arg({ type: [ReadMarkerInput], required: true }) },
+    resolve: async (_root, { markers }, { runtime }) => {
+      parseInput(markersSchema, { markers });
+      const directory = runtime.companies.getDirectory();
+      const unreadCounts = await countUnreadEvents(runtime.db, markers, runtime.now());
+      return markers.flatMap(({ companyId, lastReadAt }, index) => {
+        const company = directory.findById(companyId);
+        return company ? { company, lastReadAt, unreadCount: unreadCounts[index] ?? 0 } : [];
+      });
+    },
+  }),
+);
