@@ -1,16 +1,18 @@
 import { parseConfig } from './config';
 import { composeExplanation } from './events/wording/explanation';
 import { startServer } from './server';
-import { SettingsError } from './settings';
+import { collectSettings, SettingsError } from './settings';
+import { stopOnSignal } from './shutdown';
 import { loadFeeds } from './sources/feeds';
 
 try {
-  const server = await startServer(parseConfig(process.env), {
-    feeds: loadFeeds(process.env),
-    explain: composeExplanation,
-    now: () => new Date(),
+  const { config, ...adapters } = collectSettings({
+    config: () => parseConfig(process.env),
+    feeds: () => loadFeeds(process.env),
   });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop());
+  stopOnSignal(
+    await startServer(config, { ...adapters, explain: composeExplanation, now: () => new Date() }),
+  );
 } catch (error) {
   console.error(error instanceof SettingsError ? error.message : error);
   process.exitCode = 1;

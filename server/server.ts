@@ -1,11 +1,12 @@
 import { pino } from 'pino';
 import { accountCleanupQueue } from './accounts/cleanup';
-import { createHttpServer } from './api/http';
+import { createHttpServer, startListening } from './api/http';
 import type { Config } from './config';
 import { createDatabase, createPool } from './db/database';
 import { startJobQueue } from './db/jobs';
 import { migrateDatabase } from './db/migrate';
 import { startNotificationListener } from './db/notifications';
+import { acquireStartupLock } from './db/startup-lock';
 import { ingestQueue } from './events/ingest';
 import { scoreQueue } from './events/score';
 import { seedBundledCompanies } from './market/companies';
@@ -25,7 +26,7 @@ export interface RunningServer {
 
 export async function startServer(config: Config, services: Services): Promise<RunningServer> {
   const log = pino({ level: config.logLevel }, services.logDestination);
-  const cleanups: (() => Promise<unknown>)[] = [];
+  const cleanups: (() => unknown)[] = [];
   async function stopServer(): Promise<void> {
     for (const cleanUp of cleanups.splice(0).reverse()) await cleanUp();
   }
@@ -33,6 +34,8 @@ export async function startServer(config: Config, services: Services): Promise<R
   try {
     const pool = createPool(config.databaseUrl, config.databasePoolSize, log);
     cleanups.push(() => pool.end());
+    const releaseStartupLock = await acquireStartupLock(pool);
+    cleanups.push(releaseStartupLock);
     const db = createDatabase(pool);
     await migrateDatabase(db);
     await seedBundledCompanies(db);
@@ -46,10 +49,11 @@ export async function startServer(config: Config, services: Services): Promise<R
 
     const runtime: Runtime = { ...services, config, log, db, jobs, listener, companies };
     await jobs.startWorkers(QUEUES, runtime);
+    releaseStartupLock();
 
     const http = await createHttpServer(runtime);
     cleanups.push(() => http.close());
-    const url = await http.listen({ host: config.host, port: config.port });
+    const url = await startListening(http, config.host, config.port);
 
     cleanups.push(await startPolling(runtime));
     return { url, runtime, stop: stopServer };

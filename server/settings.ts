@@ -18,3 +18,21 @@ export function parseSettings<Schema extends AnyObjectSchema>(
     throw error;
   }
 }
+
+/** Runs every parser, so that one error names the invalid settings of all of them. */
+export function collectSettings<Results extends object>(parsers: {
+  [Name in keyof Results]: () => Results[Name];
+}): Results {
+  const results: Partial<Results> = {};
+  const messages: string[] = [];
+  for (const name in parsers) {
+    try {
+      results[name] = parsers[name]();
+    } catch (error) {
+      if (!(error instanceof SettingsError)) throw error;
+      messages.push(error.message);
+    }
+  }
+  if (messages.length > 0) throw new SettingsError(messages.join('\n'));
+  return results as Results;
+}

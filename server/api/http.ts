@@ -5,6 +5,9 @@ import mercurius from 'mercurius';
 import { forwardPublishedEvents } from '../events/api/subscription';
 import { registerPages } from '../pages/routes';
 import type { Runtime } from '../runtime';
+import { SettingsError } from '../settings';
+import { describeError } from '../sources/errors';
+import { registerConnectionDraining } from './draining';
 import { maskUnexpectedError } from './errors';
 import { schema } from './schema';
 
@@ -19,6 +22,7 @@ export async function createHttpServer(runtime: Runtime): Promise<FastifyInstanc
     bodyLimit: MAX_REQUEST_BYTES,
     trustProxy: runtime.config.trustedProxies,
   });
+  registerConnectionDraining(http);
   // Any origin is allowed: the API uses no cookies, so another site gains nothing from the user's browser.
   await http.register(cors, { maxAge: PREFLIGHT_MAX_AGE_SECONDS });
   await http.register(compress, { encodings: ['gzip'], globalDecompression: false });
@@ -37,4 +41,15 @@ export async function createHttpServer(runtime: Runtime): Promise<FastifyInstanc
   forwardPublishedEvents(runtime, http.graphql.pubsub);
   http.get('/healthz', () => ({ status: 'ok' }));
   return http;
+}
+
+/**
+ * Returns the URL that `http` listens on.
+ * @throws SettingsError if the address is in use or is not local.
+ */
+export async function startListening(http: FastifyInstance, host: string, port: number): Promise<string> {
+  await http.ready();
+  return http.listen({ host, port }).catch((error: unknown) => {
+    throw new SettingsError(`Cannot listen on port ${port}: ${describeError(error)}`);
+  });
 }

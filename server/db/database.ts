@@ -1,6 +1,8 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction as KyselyTransaction } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { SettingsError } from '../settings';
+import { describeError } from '../sources/errors';
 import type { Tables } from './tables';
 
 export type Database = Kysely<Tables>;
@@ -27,6 +29,13 @@ export function createPool(databaseUrl: string, poolSize: number, log: Logger): 
   pool.on('acquire', (client) => client.on('error', logConnectionError));
   pool.on('release', (_error, client) => client.off('error', logConnectionError));
   return pool;
+}
+
+/** @throws SettingsError if the database is unreachable or refuses the login. */
+export function connectClient(pool: pg.Pool): Promise<pg.PoolClient> {
+  return pool.connect().catch((error: unknown) => {
+    throw new SettingsError(`Cannot connect to DATABASE_URL: ${describeError(error)}`);
+  });
 }
 
 export function createDatabase(pool: pg.Pool): Database {
