@@ -1,3 +1,4 @@
+import type {} from '@fastify/websocket';
 import type { FastifyInstance } from 'fastify';
 
 const GOING_AWAY_CLOSE_CODE = 1001;
