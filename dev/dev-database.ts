@@ -39,7 +39,8 @@ export async function prepareDevDatabase(name: string, market: DevMarket): Promi
     await migrateDatabase(db).catch((error: Error) => {
       throw new CommandError(`${error.message} (${String(error.cause)}). Check server/db/migrations.`);
     });
-    if (!isSameMarket) await pool.query('truncate feeds, source_items, events, quotes cascade');
+    if (!isSameMarket)
+      await pool.query('truncate feeds, source_items, events, search_postings, quotes cascade');
     for (const company of market.companies) await registerCompany(db, company);
   } finally {
     await pool.end();

@@ -40,7 +40,8 @@ const PRONOUN_SUFFIXES = ['ه', 'ها', 'هم', 'هما', 'نا'];
 const MIN_STEM_LENGTH = 3;
 const FIRST_ARABIC_LETTER = 'ء';
 
-function removePrefixes(token: string): WordForm[] {
+/** Returns `token` and every form of it without attached particles and the article. */
+export function removePrefixes(token: string): WordForm[] {
   const forms = [{ word: token, prefix: '' }];
   for (const prefix of PARTICLES) {
     if (!token.startsWith(prefix)) continue;
@@ -58,9 +59,14 @@ function removePrefixes(token: string): WordForm[] {
   return [...forms, ...indefiniteForms];
 }
 
+/** Returns whether the removed prefix ends with the article. */
+export function hasArticle({ prefix }: WordForm): boolean {
+  return prefix.endsWith(ARTICLE) || prefix.endsWith('لل');
+}
+
 function removeSuffix({ word, prefix }: WordForm): WordForm[] {
   const suffix = PRONOUN_SUFFIXES.find((pronoun) => word.endsWith(pronoun));
-  const isDefinite = word.startsWith(ARTICLE) || prefix.endsWith(ARTICLE) || prefix.endsWith('لل');
+  const isDefinite = word.startsWith(ARTICLE) || hasArticle({ word, prefix });
   if (!suffix || isDefinite || word.length - suffix.length < MIN_STEM_LENGTH) return [];
   const stem = word.slice(0, -suffix.length);
   // Ta marbuta is written ت before a pronoun: حصتها is حصة + ها.

@@ -164,6 +164,21 @@ enum EventKind {
   rate
 }
 
+type EventManifest {
+  digest: String!
+  entries: [EventManifestEntry!]!
+}
+
+type EventManifestEntry {
+  eventId: ID!
+
+  """Listed only because of `companyIds`."""
+  isPersonal: Boolean!
+
+  """Changes with the event or its thread."""
+  revision: String!
+}
+
 type EventPage {
   events: [Event!]!
 
@@ -332,6 +347,16 @@ type Query {
   event(id: ID!): Event
 
   """
+  The events to keep offline: the first 200 of the feed, and the first page for high importance and for `companyIds`. Null when its digest is `knownDigest`.
+  """
+  eventManifest(companyIds: [ID!]!, knownDigest: String, minImportance: Int!): EventManifest
+
+  """
+  The published events among `ids`, in no order. Hidden and merged events are left out.
+  """
+  events(ids: [ID!]!): [Event!]!
+
+  """
   Published events by Cairo day, then importance, then ownership, then time. Later pages keep the ranking of the first.
   """
   feed(
@@ -356,6 +381,11 @@ type Query {
 
   """`open`, `closed` or `outdated`."""
   marketState: TradingState!
+
+  """
+  Published events, newest first, whose text or company has a word that starts with each word of `text`.
+  """
+  searchEvents(after: String, first: Int! = 20, text: String!): EventPage!
 
   """For editors."""
   sourceStatuses: [SourceStatus!]!

@@ -2,6 +2,7 @@ import type { AccountTables } from '../accounts/tables';
 import type { JoiningTables } from '../events/joining/tables';
 import type { EventTables } from '../events/tables';
 import type { MarketTables } from '../market/tables';
+import type { SearchTables } from '../search/tables';
 import type { SourceTables } from '../sources/tables';
 import type { WatchlistTables } from '../watchlist/tables';
 
@@ -9,5 +10,6 @@ export type Tables = AccountTables &
   EventTables &
   JoiningTables &
   MarketTables &
+  SearchTables &
   SourceTables &
   WatchlistTables;

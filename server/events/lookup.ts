@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Database } from '../db/database';
 import type { EventRow } from './tables';
 
@@ -13,4 +14,14 @@ export async function findEvent(db: Database, eventId: string): Promise<EventRow
 export async function findPublishedEvent(db: Database, eventId: string): Promise<EventRow | null> {
   const event = await findEvent(db, eventId);
   return event?.status === 'published' ? event : null;
+}
+
+export function listPublishedEvents(db: Database, eventIds: string[]): Promise<EventRow[]> {
+  const validIds = eventIds.filter((eventId) => UUID_PATTERN.test(eventId));
+  return db
+    .selectFrom('events')
+    .selectAll()
+    .where(sql<boolean>`id = any(${validIds}::uuid[])`)
+    .where('status', '=', 'published')
+    .execute();
 }

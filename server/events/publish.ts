@@ -1,5 +1,6 @@
 import type { Transaction } from '../db/database';
 import { sendNotifications } from '../db/notifications';
+import { updateSearchIndex } from '../search/indexing';
 import type { StoredItem } from './event';
 import { updateFeedEntries } from './feed-entries';
 import type { EventRow } from './tables';
@@ -14,6 +15,10 @@ export interface EventChange {
 export async function publishChanges(transaction: Transaction, changes: EventChange[]): Promise<void> {
   const publishedChanges = changes.filter(({ current }) => current.status === 'published');
   await updateFeedEntries(transaction, publishedChanges);
+  await updateSearchIndex(
+    transaction,
+    changes.map(({ current }) => current),
+  );
   await sendNotifications(
     transaction,
     'event_published',

@@ -8,7 +8,7 @@ import { EventKindEnum, EventType } from './event';
 
 const companyIdsSchema = array(companyIdSchema).max(MAX_USER_STOCKS).nullable();
 
-const feedArgumentsSchema = object({
+export const feedArgumentsSchema = object({
   minImportance: number().min(MIN_IMPORTANCE).max(MAX_IMPORTANCE),
   companyIds: companyIdsSchema,
   ownedCompanyIds: companyIdsSchema,

@@ -5,7 +5,7 @@ import { createBatchLoader } from '../../api/loader';
 import type { EventRow } from '../tables';
 import { EventType } from './event';
 
-const loadThread = createBatchLoader<EventRow[]>(async ({ runtime }, threadIds) => {
+export const loadThread = createBatchLoader<EventRow[]>(async ({ runtime }, threadIds) => {
   const events = await runtime.db
     .selectFrom('events')
     .selectAll()
@@ -14,6 +14,7 @@ const loadThread = createBatchLoader<EventRow[]>(async ({ runtime }, threadIds) 
     // Not `rankedAt`: a late repeat can raise a report's importance after its denial.
     .orderBy(sql`(select min(published_at) from source_items where event_id = events.id)`)
     .orderBy('firstSeenAt')
+    .orderBy('id')
     .execute();
   return new Map(Object.entries(groupBy(events, (event) => String(event.threadId))));
 });

@@ -1,0 +1,61 @@
+import { differenceBy } from 'es-toolkit';
+import { sql, type RawBuilder } from 'kysely';
+import type { Transaction } from '../db/database';
+import type { EventRow } from '../events/tables';
+import type { SearchDocument, SearchPosting } from './tables';
+import { getCompanyTerm, listTextTerms } from './terms';
+
+/** Indexes the published ones of `events` and removes the others. It writes only the postings that changed. */
+export async function updateSearchIndex(transaction: Transaction, events: EventRow[]): Promise<void> {
+  if (events.length === 0) return;
+  const eventIds = events.map(({ id }) => id);
+  const previousDocuments = await transaction
+    .deleteFrom('searchDocuments')
+    .where('eventId', 'in', eventIds)
+    .returningAll()
+    .execute();
+  const documents = events.filter(({ status }) => status === 'published').map(createDocument);
+  if (documents.length > 0) await transaction.insertInto('searchDocuments').values(documents).execute();
+
+  const previousPostings = previousDocuments.flatMap(listPostings);
+  const postings = documents.flatMap(listPostings);
+  await sql`
+    with deleted as (
+      delete from search_postings
+      where (term, ranked_at, event_id) in (${selectDifference(previousPostings, postings)})
+    )
+    insert into search_postings (term, ranked_at, event_id) ${selectDifference(postings, previousPostings)}
+  `.execute(transaction);
+}
+
+function createDocument(event: EventRow): SearchDocument {
+  const { titleAr, titleEn, summaryAr, summaryEn, whyAr, whyEn } = event;
+  return {
+    eventId: event.id,
+    rankedAt: event.rankedAt,
+    terms: [
+      ...event.reading.companyIds.map(getCompanyTerm),
+      ...listTextTerms([titleAr, titleEn, summaryAr, summaryEn, whyAr, whyEn]),
+    ],
+  };
+}
+
+function listPostings({ eventId, rankedAt, terms }: SearchDocument): SearchPosting[] {
+  return terms.map((term) => ({ term, rankedAt, eventId }));
+}
+
+/** Builds a `select` of the `postings` that are not among `excludedPostings`. */
+function selectDifference(postings: SearchPosting[], excludedPostings: SearchPosting[]): RawBuilder<unknown> {
+  const rows = differenceBy(postings, excludedPostings, getPostingKey);
+  return sql`
+    select distinct * from unnest(
+      ${rows.map(({ term }) => term)}::text[],
+      ${rows.map(({ rankedAt }) => rankedAt)}::timestamptz[],
+      ${rows.map(({ eventId }) => eventId)}::uuid[]
+    )
+  `;
+}
+
+function getPostingKey({ term, rankedAt, eventId }: SearchPosting): string {
+  return `${term} ${rankedAt.getTime()} ${eventId}`;
+}

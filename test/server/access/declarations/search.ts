@@ -1,0 +1,4 @@
+export const fields = {
+  // The fixture's hidden event is about this company.
+  'Query.searchEvents': { access: 'public', getArguments: () => ({ text: 'COMI' }) },
+};

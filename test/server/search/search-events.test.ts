@@ -1,0 +1,155 @@
+import { mergeEvents } from '@egx/server/events/joining/regroup';
+import { refreshEvents } from '@egx/server/events/refresh';
+import { runEventTransaction } from '@egx/server/events/write-lock';
+import { range } from 'es-toolkit';
+import fc from 'fast-check';
+import { sql } from 'kysely';
+import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
+import { insertPublishedEvents, updatePublishedEvent } from '../../support/published-events';
+import { startTestServer } from '../../support/server';
+
+const SEARCH_QUERY = `query ($text: String!, $first: Int, $after: String) {
+  searchEvents(text: $text, first: $first, after: $after) { events { id } nextCursor }
+}`;
+
+let server;
+beforeAll(async () => {
+  server = await startTestServer({ time: '2026-06-18T12:00:00+03:00' });
+});
+afterAll(() => server.stop());
+beforeEach(() => sql`delete from search_postings`.execute(server.db));
+
+async function searchIds(text) {
+  const { data, errors } = await server.executeQuery(SEARCH_QUERY, { text });
+  expect(errors).toBeUndefined();
+  return data.searchEvents.events.map(({ id }) => id);
+}
+
+it.each([
+  ['a hamza variant', 'ارباح', 'ارتفاع أرباح الشركة'],
+  ['a ta marbuta variant and diacritics', 'جَمعيه', 'دعوة إلى جمعية عامة'],
+  ['an article in the text', 'توزيعات', 'موعد التوزيعات'],
+  ['an article in the query', 'التوزيعات', 'إعلان توزيعات نقدية'],
+  ['attached prefixes in the text', 'استحواذ', 'خطة للتوسع وللاستحواذ'],
+  ['an attached prefix in the query', 'بأرباح', 'نمو الأرباح'],
+  ['an unfinished word', 'الاستح', 'صفقة استحواذ'],
+  ['words in any order', 'نقدية توزيعات', 'توزيعات أرباح نقدية'],
+  ['English in any case', 'DIVID', 'Cash dividend declared'],
+  ['Arabic-Indic digits', '٢٢٫٦', 'ربح 22.6 مليار'],
+  ['a number without its separators', '1500', 'EGP 1,500 a share'],
+  ['a single digit', '9 أشهر', 'نتائج 9 أشهر'],
+])('matches %s', async (_description, text, titleAr) => {
+  const [event] = await insertPublishedEvents(server, [{ titleAr }, { titleAr: 'خبر آخر' }]);
+  expect(await searchIds(text)).toEqual([event.id]);
+});
+
+it.each([
+  ['only one of two words', 'أرباح قياسية', 'تراجع الأرباح'],
+  ['the middle of a word', 'rate', 'An integrated plan'],
+  ['a word that differs in its first letter', 'فوري', 'مستثمر كوري'],
+  ['a longer number for a single digit', '9', 'نمو 95%'],
+])('does not match %s', async (_description, text, titleAr) => {
+  await insertPublishedEvents(server, [{ titleAr }]);
+  expect(await searchIds(text)).toEqual([]);
+});
+
+it.each([
+  ['COMI', 'comi'],
+  ['COMI', 'COMI.CA'],
+  ['COMI', 'CIB'],
+  ['COMI', 'Commercial International Bank'],
+  ['COMI', 'توزيعات التجاري الدولي'],
+  ['ABUK', 'أبوقير'],
+  ['ABUK', 'ابو قير'],
+  ['FWRY', 'لفوري'],
+])('finds an event of %s by "%s"', async (symbol, text) => {
+  const [event] = await insertPublishedEvents(server, [
+    { symbol, titleAr: 'توزيعات نقدية' },
+    { symbol: 'JUFO', titleAr: 'توزيعات نقدية' },
+  ]);
+  expect(await searchIds(text)).toEqual([event.id]);
+});
+
+it('orders the matches of several terms newest first, each once', async () => {
+  const events = await insertPublishedEvents(server, [
+    { titleEn: 'Profits', minutesAgo: 1 },
+    { titleEn: 'Profit and profitability', minutesAgo: 2 },
+    { titleEn: 'Profits', minutesAgo: 3 },
+  ]);
+  expect(await searchIds('prof')).toEqual(events.map(({ id }) => id));
+});
+
+it('pages through equal times without a gap or a repeat', async () => {
+  const events = await insertPublishedEvents(
+    server,
+    range(7).map((index) => ({ titleEn: 'Cash dividend', minutesAgo: index % 2 })),
+  );
+  const pagedIds = [];
+  let after = null;
+  do {
+    const { data } = await server.executeQuery(SEARCH_QUERY, { text: 'cash div', first: 2, after });
+    pagedIds.push(...data.searchEvents.events.map(({ id }) => id));
+    after = data.searchEvents.nextCursor;
+  } while (after);
+  expect(pagedIds.sort()).toEqual(events.map(({ id }) => id).sort());
+});
+
+it('replaces the words of an edited text', async () => {
+  const [event] = await insertPublishedEvents(server, [{ whyEn: 'Original wording' }]);
+  await updatePublishedEvent(server, event, { whyEn: 'Corrected wording' });
+  expect(await searchIds('corrected wording')).toEqual([event.id]);
+  expect(await searchIds('original')).toEqual([]);
+});
+
+it.each(['hidden', 'pending'])('does not let a %s event take up a page', async (status) => {
+  const [newerEvent, olderEvent] = await insertPublishedEvents(server, [
+    { titleEn: 'Merger', minutesAgo: 1 },
+    { titleEn: 'Merger', minutesAgo: 2 },
+    { titleEn: 'Merger', minutesAgo: 3 },
+  ]);
+  await updatePublishedEvent(server, newerEvent, { status });
+  const { data } = await server.executeQuery(SEARCH_QUERY, { text: 'merger', first: 1 });
+  expect(data.searchEvents).toEqual({ events: [{ id: olderEvent.id }], nextCursor: expect.any(String) });
+});
+
+it('finds ingested filings, and only the survivor after a merge', async () => {
+  const filing = { kind: 'disclosure', symbol: 'SWDY.CA', publishedAt: '2026-06-18T09:00:00+03:00' };
+  await server.ingestRecords({
+    items: [
+      { ...filing, title: 'Board proposes cash dividend 0.50 EGP' },
+      { ...filing, title: 'Invitation to the ordinary general assembly' },
+    ],
+  });
+  const [survivorId, mergedId] = await searchIds('swdy');
+  await runEventTransaction(server.db, async (transaction) =>
+    refreshEvents(transaction, server.runtime, await mergeEvents(transaction, survivorId, mergedId)),
+  );
+  expect(await searchIds('swdy')).toEqual([survivorId]);
+});
+
+it.each(['', '%', '_*', "'; drop table events; --", 'zz:* | !qq', '\u0000\\', '#EGS60121C018', '\ud800'])(
+  'treats %j as text',
+  async (text) => {
+    await insertPublishedEvents(server, [{ symbol: 'COMI' }]);
+    expect(await searchIds(text)).toEqual([]);
+  },
+);
+
+it('finds an event by any text that it contains', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.string({ unit: 'grapheme', maxLength: 12 }), async (randomText) => {
+      const text = `sample ${randomText}`;
+      const [event] = await insertPublishedEvents(server, [{ titleEn: text }]);
+      expect(await searchIds(text)).toContain(event.id);
+    }),
+    { seed: 1, numRuns: 20 },
+  );
+});
+
+it.each([{ text: 'a'.repeat(101) }, { text: 'bank', after: '1.x' }, { text: 'bank', first: 101 }])(
+  'rejects %j',
+  async (variables) => {
+    const { errors } = await server.executeQuery(SEARCH_QUERY, variables);
+    expect(errors[0].extensions.code).toBe('INVALID_INPUT');
+  },
+);
