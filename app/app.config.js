@@ -41,6 +41,7 @@ module.exports = {
       { image: require.resolve('./assets/adaptive-icon.png'), imageWidth: 220, backgroundColor: BRAND_COLOR },
     ],
     'expo-font',
+    ['expo-secure-store', { faceIDPermission: false }],
     'expo-web-browser',
   ],
 };

@@ -6,6 +6,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { Fragment, type ComponentType, type PropsWithChildren, type ReactNode } from 'react';
 import { create } from 'zustand';
 import { createApiClient } from './api/client';
+import { deleteSharedFiles } from './device/share-file';
 import { onSignOut } from './features/account/session-store';
 import { syncActiveLanguage } from './features/settings/preferences';
 import { AppProviders } from './features/shell/app-providers';
@@ -19,6 +20,7 @@ export function start(services: Services, Wrapper: ComponentType<PropsWithChildr
   const useApiClient = create(() => ({ apiClient: createApiClient(services.apiUrl) }));
   // A new client is urql's way to drop its cache.
   onSignOut(() => useApiClient.setState({ apiClient: createApiClient(services.apiUrl) }));
+  onSignOut(deleteSharedFiles);
 
   function App(): ReactNode {
     const { apiClient } = useApiClient();

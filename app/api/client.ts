@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@egx/rules/durations';
+import { compact } from 'es-toolkit';
 import { Client, fetchExchange } from 'urql';
 import { createAuthExchange } from '../features/account/auth-exchange';
 import { createCacheExchange } from './cache';
@@ -17,15 +18,8 @@ export function createApiClient(apiUrl: string): Client {
   });
 }
 
-/** React Native's fetch has no timeout. urql aborts the request once this promise has rejected. */
+/** The timeout also covers a response body that stalls. Expo provides both `AbortSignal` functions. */
 function fetchWithTimeout(input: RequestInfo | URL, init?: RequestInit): Promise<Response> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new Error(`No response within ${REQUEST_TIMEOUT_MS} ms`)),
-      REQUEST_TIMEOUT_MS,
-    );
-    void fetch(input, init)
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
-  });
+  const signal = AbortSignal.any(compact([init?.signal, AbortSignal.timeout(REQUEST_TIMEOUT_MS)]));
+  return fetch(input, { ...init, signal });
 }

@@ -3,9 +3,9 @@ import { delay } from 'es-toolkit';
 import { createClient } from 'graphql-ws';
 import { useEffect, useEffectEvent } from 'react';
 import { subscriptionExchange, type Exchange } from 'urql';
+import { getRetryDelayMs } from './retry-delay';
 
 const KEEP_ALIVE_MS = 30 * SECOND_MS;
-const MAX_RETRY_DELAY_MS = 15 * SECOND_MS;
 
 const reconnectListeners = new Set<() => void>();
 
@@ -31,11 +31,6 @@ export function createSubscriptionExchange(graphqlUrl: string): Exchange {
       }),
     }),
   });
-}
-
-/** Capped exponential backoff. The jitter spreads the reconnections that follow a server restart. */
-function getRetryDelayMs(retryCount: number): number {
-  return Math.min(2 ** retryCount * SECOND_MS, MAX_RETRY_DELAY_MS) * (0.5 + Math.random());
 }
 
 /** Calls `onReconnect` when the socket is restored. Subscriptions do not replay what they missed meanwhile. */

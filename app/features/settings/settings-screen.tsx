@@ -3,6 +3,9 @@ import type { ReactNode } from 'react';
 import { Disclaimer } from '../../ui/disclaimer';
 import { TitleHeader } from '../../ui/header';
 import { Screen, ScreenScroll } from '../../ui/screen';
+import { AccountCard } from '../account/account-card';
+import { AccountSection } from '../account/account-section';
+import { AboutSection } from './about-section';
 import { DisplaySection } from './display-section';
 import { FeedSection } from './feed-section';
 
@@ -12,8 +15,11 @@ export function SettingsScreen(): ReactNode {
     <Screen>
       <TitleHeader title={t`Settings`} />
       <ScreenScroll>
+        <AccountCard />
         <FeedSection />
         <DisplaySection />
+        <AccountSection />
+        <AboutSection />
         <Disclaimer />
       </ScreenScroll>
     </Screen>

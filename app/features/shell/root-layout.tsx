@@ -1,20 +1,26 @@
 import { LocaleProvider, Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { useClient } from 'urql';
 import { useDirection } from '../../i18n/language';
 import { useColors } from '../../ui/theme';
 import { ToastHost } from '../../ui/toast';
+import { startAccountSync } from '../account/account-sync';
+import { ExpiredSessionSheet } from '../account/expired-session-sheet';
 import { OnboardingGate } from '../onboarding/onboarding-gate';
 import { StockLimitSheet } from '../watchlist/stock-limit-sheet';
 
 export function RootLayout(): ReactNode {
   const direction = useDirection();
   const colors = useColors();
+  const client = useClient();
+  useEffect(() => startAccountSync(client), [client]);
   return (
     <LocaleProvider direction={direction}>
       <OnboardingGate>
         <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
       </OnboardingGate>
       <StockLimitSheet />
+      <ExpiredSessionSheet />
       <ToastHost />
     </LocaleProvider>
   );

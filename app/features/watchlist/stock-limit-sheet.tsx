@@ -1,18 +1,38 @@
-import { MAX_GUEST_STOCKS } from '@egx/rules/limits';
+import { MAX_GUEST_STOCKS, MAX_USER_STOCKS } from '@egx/rules/limits';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
+import { uniq } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
+import { useQuery } from 'urql';
 import { create } from 'zustand';
+import { graphql } from '../../api/graphql';
 import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Row } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
+import { openSignIn } from '../account/open-sign-in';
+import { CompanyName, CompanyNameFragment } from '../company/company-name';
+import { useWatchlist } from './watchlist-store';
 
-const useSheetStore = create(() => ({ isOpen: false }));
+const RefusedCompanyQuery = graphql(
+  `
+    query RefusedCompany($id: ID!) {
+      company(id: $id) {
+        ...CompanyName
+      }
+    }
+  `,
+  [CompanyNameFragment],
+);
 
-export function showStockLimitSheet(): void {
+const useSheetStore = create(() => ({ isOpen: false, refusedCompanyIds: [] as string[] }));
+
+/** `refusedCompanyIds` are stocks that the list showed until the server refused them. */
+export function showStockLimitSheet(refusedCompanyIds: string[] = []): void {
   Keyboard.dismiss();
-  useSheetStore.setState({ isOpen: true });
+  useSheetStore.setState({ isOpen: true, refusedCompanyIds: uniq(refusedCompanyIds) });
 }
 
 function closeSheet(): void {
@@ -21,13 +41,63 @@ function closeSheet(): void {
 
 export function StockLimitSheet(): ReactNode {
   const { t } = useLingui();
-  const { isOpen } = useSheetStore();
+  const { isOpen, refusedCompanyIds } = useSheetStore();
+  const isGuestList = useWatchlist(({ outbox }) => outbox === null);
   return (
     <Sheet title={t`Your list is full`} isOpen={isOpen} onClose={closeSheet}>
-      <Text color="muted">
-        {t`Without an account you can follow up to ${plural(MAX_GUEST_STOCKS, { one: '# stock', other: '# stocks' })}. Remove one to add another.`}
-      </Text>
-      <Button label={t`OK`} onPress={closeSheet} />
+      {isGuestList ? <GuestLimit /> : <AccountLimit refusedCompanyIds={refusedCompanyIds} />}
     </Sheet>
+  );
+}
+
+function GuestLimit(): ReactNode {
+  const { t } = useLingui();
+
+  function continueToSignIn(): void {
+    closeSheet();
+    openSignIn();
+  }
+
+  return (
+    <>
+      <Text color="muted">
+        {t`Without an account you can follow up to ${plural(MAX_GUEST_STOCKS, { one: '# stock', other: '# stocks' })}. Sign in to follow up to ${MAX_USER_STOCKS} and get alerts. Your list comes with you.`}
+      </Text>
+      <Button label={t`Sign in or create an account`} onPress={continueToSignIn} />
+      <Button label={t`Not now`} variant="plain" onPress={closeSheet} />
+    </>
+  );
+}
+
+function AccountLimit({ refusedCompanyIds }: { refusedCompanyIds: string[] }): ReactNode {
+  const { t } = useLingui();
+  const refusedCount = refusedCompanyIds.length;
+  return (
+    <>
+      <Text color="muted">
+        {t`You can follow up to ${plural(MAX_USER_STOCKS, { one: '# stock', other: '# stocks' })}. Remove one to add another.`}
+      </Text>
+      {refusedCount > 0 && (
+        <Text variant="bodyStrong">
+          {t`${plural(refusedCount, { one: '# stock was not added to your account:', other: '# stocks were not added to your account:' })}`}
+        </Text>
+      )}
+      {refusedCompanyIds.map((id) => (
+        <RefusedCompany key={id} id={id} />
+      ))}
+      <Button label={t`OK`} onPress={closeSheet} />
+    </>
+  );
+}
+
+function RefusedCompany({ id }: { id: string }): ReactNode {
+  const [{ data }] = useQuery({ query: RefusedCompanyQuery, variables: { id } });
+  if (!data?.company) return null;
+  return (
+    <Card>
+      <Row>
+        <CompanyName company={data.company} />
+      </Row>
+    </Card>
   );
 }

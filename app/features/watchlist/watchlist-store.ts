@@ -54,6 +54,10 @@ export function useWatchItem(companyId: string): WatchItem | undefined {
   return useWatchlist(({ items }) => items.find((item) => item.companyId === companyId));
 }
 
+export function useHasQueuedEdits(): boolean {
+  return useWatchlist(({ outbox }) => outbox !== null && outbox.edits.length > 0);
+}
+
 export function useShareCounts(): ShareCounts {
   return useWatchlist(({ shareCounts }) => shareCounts);
 }

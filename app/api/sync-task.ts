@@ -1,0 +1,52 @@
+import { onResume } from '../device/connectivity';
+import { getRetryDelayMs } from './retry-delay';
+
+interface SyncTask {
+  /** Runs the task now, or once more after the run in progress. */
+  requestRun: () => void;
+  stop: () => void;
+}
+
+/**
+ * Runs `sync` now, on reconnection and on return to the foreground, and with backoff after it rejects.
+ * Runs never overlap.
+ */
+export function startSyncTask(sync: () => Promise<void>): SyncTask {
+  let isRunning = false;
+  let isRunRequested = false;
+  let isStopped = false;
+  let failureCount = 0;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function requestRun(): void {
+    isRunRequested = true;
+    if (!isRunning) void runWhileRequested();
+  }
+
+  async function runWhileRequested(): Promise<void> {
+    isRunning = true;
+    while (isRunRequested && !isStopped) {
+      isRunRequested = false;
+      clearTimeout(retryTimer);
+      try {
+        await sync();
+        failureCount = 0;
+      } catch {
+        retryTimer = setTimeout(requestRun, getRetryDelayMs(failureCount));
+        failureCount += 1;
+      }
+    }
+    isRunning = false;
+  }
+
+  const unsubscribe = onResume(requestRun);
+  requestRun();
+  return {
+    requestRun,
+    stop: () => {
+      isStopped = true;
+      clearTimeout(retryTimer);
+      unsubscribe();
+    },
+  };
+}

@@ -1,0 +1,69 @@
+import { getCalendars } from 'expo-localization';
+import type { Client } from 'urql';
+import { getErrorCode } from '../../api/errors';
+import { graphql } from '../../api/graphql';
+import { runMutation } from '../../api/requests';
+import { startSyncTask } from '../../api/sync-task';
+import { usePreferences } from '../settings/preferences';
+import { syncWatchlist } from '../watchlist/outbox';
+import { useWatchlist } from '../watchlist/watchlist-store';
+import { getViewer, useSession } from './session-store';
+import { reloadViewer, updateSettings } from './viewer';
+
+const SignOutMutation = graphql(`
+  mutation SignOut($refreshToken: String!) {
+    signOut(refreshToken: $refreshToken)
+  }
+`);
+
+/** Keeps the phone and the account in step until the returned function is called. */
+export function startAccountSync(client: Client): () => void {
+  const watchlistTask = startSyncTask(() => syncWatchlist(client));
+  const viewerTask = startSyncTask(() => syncViewer(client));
+  const revocationTask = startSyncTask(() => revokeSessions(client));
+
+  const stopFunctions = [
+    watchlistTask.stop,
+    viewerTask.stop,
+    revocationTask.stop,
+    useWatchlist.subscribe(({ outbox }, previous) => {
+      if (outbox !== previous.outbox && outbox?.edits.length) watchlistTask.requestRun();
+    }),
+    usePreferences.subscribe(({ language }, previous) => {
+      if (language !== previous.language) viewerTask.requestRun();
+    }),
+    useSession.subscribe(({ session }, previous) => {
+      if (session?.viewer.id === previous.session?.viewer.id) return;
+      for (const task of [watchlistTask, viewerTask, revocationTask]) task.requestRun();
+    }),
+  ];
+  return () => stopFunctions.forEach((stop) => stop());
+}
+
+/** Alerts and mail follow the language and time zone of the phone that was used last. */
+async function syncViewer(client: Client): Promise<void> {
+  if (getViewer()) await reloadViewer(client);
+  const viewer = getViewer();
+  if (!viewer) return;
+
+  const { language } = usePreferences.getState();
+  if (language !== viewer.lang) await updateSettings(client, { lang: language });
+
+  const { timeZone } = getCalendars()[0];
+  if (!timeZone || timeZone === viewer.timeZone) return;
+  try {
+    await updateSettings(client, { timeZone });
+  } catch (error) {
+    // A retry cannot help with a time zone that the server does not know.
+    if (getErrorCode(error) !== 'INVALID_INPUT') throw error;
+  }
+}
+
+async function revokeSessions(client: Client): Promise<void> {
+  for (const family of useSession.getState().pendingRevocations) {
+    await runMutation(client, SignOutMutation, { refreshToken: family });
+    useSession.setState(({ pendingRevocations }) => ({
+      pendingRevocations: pendingRevocations.filter((pendingFamily) => pendingFamily !== family),
+    }));
+  }
+}

@@ -1,0 +1,34 @@
+import { useLingui } from '@lingui/react/macro';
+import { useState, type ReactNode } from 'react';
+import { Button } from '../../ui/button';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { openSignIn } from './open-sign-in';
+import { useSession } from './session-store';
+
+/** Opens when the server ends the session, and at each start until the user signs in or out. */
+export function ExpiredSessionSheet(): ReactNode {
+  const expiredUser = useSession((state) => state.expiredUser);
+  return expiredUser && <SignInPrompt />;
+}
+
+function SignInPrompt(): ReactNode {
+  const { t } = useLingui();
+  const [isOpen, setIsOpen] = useState(true);
+  const closeSheet = (): void => setIsOpen(false);
+
+  function continueToSignIn(): void {
+    closeSheet();
+    openSignIn();
+  }
+
+  return (
+    <Sheet title={t`Your session has ended`} isOpen={isOpen} onClose={closeSheet}>
+      <Text color="muted">
+        {t`Sign in again to get your alerts and sync your stocks. Your list and your changes are safe on this phone.`}
+      </Text>
+      <Button label={t`Sign in again`} onPress={continueToSignIn} />
+      <Button label={t`Not now`} variant="plain" onPress={closeSheet} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,48 @@
+import { SECOND_MS } from '@egx/rules/durations';
+import { useLingui } from '@lingui/react/macro';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useClient } from 'urql';
+import { Button } from '../../ui/button';
+import { showToast } from '../../ui/toast';
+import { requestCode, type Challenge } from './challenge';
+import { useAccountAction } from './use-account-action';
+
+/** A slow mail must not tempt the user into spending the hourly limit of mails. */
+const COOLDOWN_SECONDS = 30;
+
+interface ResendButtonProps {
+  challenge: Challenge;
+  onResend: (challenge: Challenge) => void;
+}
+
+export function ResendButton({ challenge, onResend }: ResendButtonProps): ReactNode {
+  const { t } = useLingui();
+  const client = useClient();
+  const remainingSeconds = useCountdown(COOLDOWN_SECONDS);
+  const [isResending, resendCode] = useAccountAction(async () => {
+    onResend(await requestCode(client, challenge));
+    showToast({ message: t`We sent a new message. Use its code.` });
+  });
+  return (
+    <Button
+      variant="plain"
+      label={remainingSeconds > 0 ? t`Send a new code (${remainingSeconds})` : t`Send a new code`}
+      disabled={remainingSeconds > 0}
+      isLoading={isResending}
+      onPress={resendCode}
+    />
+  );
+}
+
+/** Reads the clock on each tick, because timers pause while the user is in the mail app. */
+function useCountdown(totalSeconds: number): number {
+  const [remainingSeconds, setRemainingSeconds] = useState(totalSeconds);
+  useEffect(() => {
+    const startTime = Date.now();
+    const timer = setInterval(() => {
+      setRemainingSeconds(Math.max(0, totalSeconds - Math.round((Date.now() - startTime) / SECOND_MS)));
+    }, SECOND_MS);
+    return () => clearInterval(timer);
+  }, [totalSeconds]);
+  return remainingSeconds;
+}

@@ -1,0 +1,47 @@
+import { startSyncTask } from '@egx/app/api/sync-task';
+import { reportReachability } from '@egx/app/device/connectivity';
+
+let sync;
+let task;
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: 0 });
+  // Makes the jitter factor 1.
+  jest.spyOn(Math, 'random').mockReturnValue(0.5);
+  sync = jest.fn().mockRejectedValue(new Error('Network request failed'));
+  task = startSyncTask(() => sync(Date.now()));
+  await jest.advanceTimersByTimeAsync(0);
+});
+
+afterEach(() => {
+  task.stop();
+  Math.random.mockRestore();
+  jest.useRealTimers();
+});
+
+it('doubles the delay after each failure', async () => {
+  await jest.advanceTimersByTimeAsync(8000);
+  expect(sync.mock.calls.flat()).toEqual([0, 1000, 3000, 7000]);
+});
+
+it('runs once more for all requests made during a run', async () => {
+  sync.mockClear().mockImplementationOnce(async () => {
+    task.requestRun();
+    task.requestRun();
+  });
+  task.requestRun();
+  await jest.advanceTimersByTimeAsync(0);
+  expect(sync).toHaveBeenCalledTimes(2);
+});
+
+it('runs at once on reconnection', () => {
+  reportReachability(false);
+  reportReachability(true);
+  expect(sync).toHaveBeenCalledTimes(2);
+});
+
+it('does not retry after stop', async () => {
+  task.stop();
+  await jest.advanceTimersByTimeAsync(8000);
+  expect(sync).toHaveBeenCalledTimes(1);
+});
