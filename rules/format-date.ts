@@ -30,6 +30,12 @@ export function formatDate(date: IsoDate, language: Language, options: DateForma
     .join(' ');
 }
 
+/** `Jan`. Arabic does not abbreviate month names. */
+export function formatShortMonth(date: IsoDate, language: Language): string {
+  const name = MONTH_NAMES[language][new Date(date).getUTCMonth()] ?? '';
+  return language === 'en' ? name.slice(0, 3) : name;
+}
+
 /** `9:02 ص`, `3:00 PM`. */
 export function formatTime(time: IsoTime, language: Language): string {
   const hour = Number(time.slice(0, 2));

@@ -16,3 +16,12 @@ export function toMarketTime(instant: Date): DateTime {
 export function getMarketDay(instant: Date): IsoDate {
   return toMarketTime(instant).toFormat('yyyy-MM-dd');
 }
+
+export function addDays(day: IsoDate, dayCount: number): IsoDate {
+  return parseDay(day).plus({ days: dayCount }).toFormat('yyyy-MM-dd');
+}
+
+/** The fixed locale keeps formatted digits ASCII on a phone that is set to Arabic. */
+export function parseDay(day: IsoDate): DateTime {
+  return DateTime.fromISO(day, { zone: 'utc', locale: 'en-US' });
+}

@@ -1,5 +1,5 @@
 import { DateTime } from 'luxon';
-import { getMarketDay, MARKET_TIME_ZONE, type IsoDate, type IsoTime } from './market-time';
+import { addDays, getMarketDay, MARKET_TIME_ZONE, parseDay, type IsoDate, type IsoTime } from './market-time';
 
 /** Friday and Saturday, in Luxon's numbering. */
 const WEEKEND_DAYS = [5, 6];
@@ -66,13 +66,4 @@ function getTradingHours(day: IsoDate, calendar: TradingCalendar): TradingHours 
 
 function toInstant(day: IsoDate, time: IsoTime): Date {
   return DateTime.fromISO(`${day}T${time}`, { zone: MARKET_TIME_ZONE }).toJSDate();
-}
-
-function addDays(day: IsoDate, dayCount: number): IsoDate {
-  return parseDay(day).plus({ days: dayCount }).toFormat('yyyy-MM-dd');
-}
-
-/** The fixed locale keeps formatted digits ASCII on a phone that is set to Arabic. */
-function parseDay(day: IsoDate): DateTime {
-  return DateTime.fromISO(day, { zone: 'utc', locale: 'en-US' });
 }

@@ -18,6 +18,49 @@ enum AssemblyType {
   ordinary
 }
 
+type CalendarEntry {
+  companies: [Company!]!
+  date: Date!
+  detailsAr: String
+  detailsEn: String
+
+  """The last day, inclusive."""
+  endDate: Date!
+
+  """The latest event about the entry."""
+  eventId: ID
+
+  """Stays the same when the entry moves."""
+  id: ID!
+
+  """Rises with each change of the entry."""
+  sequence: Int!
+  status: CalendarEntryStatus!
+  summaryAr: String
+  summaryEn: String
+
+  """Cairo time as HH:mm. Null for all day."""
+  time: String
+  titleAr: String!
+  titleEn: String!
+  type: CalendarEntryType!
+}
+
+enum CalendarEntryStatus {
+  cancelled
+  postponed
+  scheduled
+}
+
+enum CalendarEntryType {
+  agm
+  bonus_cutoff
+  dividend_cutoff
+  ipo
+  rate_decision
+  rights_cutoff
+}
+
 enum CapitalAction {
   bonus
   decrease
@@ -114,6 +157,9 @@ type Event {
   Narrows a capital, deal or halt topic, such as `bonus`, `tender_offer` or `suspension`.
   """
   action: String
+
+  """The entries that this event announced or amended, as they stand now."""
+  calendarEntries: [CalendarEntry!]!
   companies: [Company!]!
 
   """The feed section: the Cairo day of `rankedAt`."""
@@ -329,6 +375,17 @@ type PricePoint {
 }
 
 type Query {
+  """The entries that overlap a range of days, by date and time."""
+  calendarEntries(
+    companyIds: [ID!]
+
+    """Defaults to today in Cairo."""
+    from: Date
+
+    """At most, and by default, 400 days after `from`."""
+    to: Date
+    types: [CalendarEntryType!]
+  ): [CalendarEntry!]!
   companies(
     """Only these companies. By default, all."""
     ids: [ID!]

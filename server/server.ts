@@ -1,6 +1,7 @@
 import { pino } from 'pino';
 import { accountCleanupQueue } from './accounts/cleanup';
 import { createHttpServer, startListening } from './api/http';
+import { seedBundledEntries } from './calendar/bundled-entries';
 import type { Config } from './config';
 import { createDatabase, createPool } from './db/database';
 import { startJobQueue } from './db/jobs';
@@ -39,6 +40,7 @@ export async function startServer(config: Config, services: Services): Promise<R
     const db = createDatabase(pool);
     await migrateDatabase(db);
     await seedBundledCompanies(db);
+    await seedBundledEntries(db, services.now());
     await seedBundledHolidays(db);
 
     const listener = await startNotificationListener(config.databaseUrl, log);

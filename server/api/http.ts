@@ -2,6 +2,7 @@ import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import mercurius from 'mercurius';
+import { registerCalendarRoutes } from '../calendar/routes';
 import { forwardPublishedEvents } from '../events/api/subscription';
 import { registerPages } from '../pages/routes';
 import type { Runtime } from '../runtime';
@@ -38,6 +39,7 @@ export async function createHttpServer(runtime: Runtime): Promise<FastifyInstanc
       ),
   });
   await http.register(registerPages, { runtime });
+  registerCalendarRoutes(http, runtime);
   forwardPublishedEvents(runtime, http.graphql.pubsub);
   http.get('/healthz', () => ({ status: 'ok' }));
   return http;

@@ -1,5 +1,6 @@
 import '../accounts/api/sign-in';
 import '../accounts/api/user';
+import '../calendar/api';
 import '../events/api/event';
 import '../events/api/feed';
 import '../events/api/manifest';

@@ -1,4 +1,5 @@
 import type { AccountTables } from '../accounts/tables';
+import type { CalendarTables } from '../calendar/tables';
 import type { JoiningTables } from '../events/joining/tables';
 import type { EventTables } from '../events/tables';
 import type { MarketTables } from '../market/tables';
@@ -7,6 +8,7 @@ import type { SourceTables } from '../sources/tables';
 import type { WatchlistTables } from '../watchlist/tables';
 
 export type Tables = AccountTables &
+  CalendarTables &
   EventTables &
   JoiningTables &
   MarketTables &

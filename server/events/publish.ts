@@ -1,6 +1,8 @@
+import { updateCalendar } from '../calendar/publish';
 import type { Transaction } from '../db/database';
 import { sendNotifications } from '../db/notifications';
 import { updateSearchIndex } from '../search/indexing';
+import type { Runtime } from '../runtime';
 import type { StoredItem } from './event';
 import { updateFeedEntries } from './feed-entries';
 import type { EventRow } from './tables';
@@ -12,13 +14,18 @@ export interface EventChange {
 }
 
 /** Applies everything that follows from saved events, in the transaction that saved them. */
-export async function publishChanges(transaction: Transaction, changes: EventChange[]): Promise<void> {
+export async function publishChanges(
+  transaction: Transaction,
+  runtime: Runtime,
+  changes: EventChange[],
+): Promise<void> {
   const publishedChanges = changes.filter(({ current }) => current.status === 'published');
   await updateFeedEntries(transaction, publishedChanges);
   await updateSearchIndex(
     transaction,
     changes.map(({ current }) => current),
   );
+  await updateCalendar(transaction, runtime, changes);
   await sendNotifications(
     transaction,
     'event_published',

@@ -23,7 +23,7 @@ export async function refreshEvents(
       : await hideEmptyEvent(transaction, previous, runtime.now());
     changes.push({ previous, current, items: inputs?.items ?? [] });
   }
-  await publishChanges(transaction, changes);
+  await publishChanges(transaction, runtime, changes);
 }
 
 function saveEvent(

@@ -111,7 +111,7 @@ function describeShares(count: number | undefined): Localized | null {
 }
 
 /** Words 0.25 as one share for every four, and a ratio without a small denominator as a decimal. */
-function describeRatio(shareRatio: number | undefined): OptionalPhrase {
+export function describeRatio(shareRatio: number | undefined): OptionalPhrase {
   if (!shareRatio) return null;
   const isWhole = (value: number): boolean => Math.abs(value - Math.round(value)) < RATIO_TOLERANCE;
   const heldCount = range(1, MAX_RATIO_DENOMINATOR + 1).find((count) => isWhole(count * shareRatio)) ?? 1;

@@ -79,7 +79,7 @@ function composeTitle(facts: DividendFacts, subject: EventSubject): OptionalPhra
   return appendCutOff(predicate ? composeCompanyClause(company, predicate) : stageTitle, facts);
 }
 
-function describeInstalments({ instalments = [], currency }: DividendFacts): Localized | null {
+export function describeInstalments({ instalments = [], currency }: DividendFacts): Localized | null {
   if (instalments.length < 2) return null;
   const count = localize((language) => formatCount(instalments.length, 'instalment', language, 'genitive'));
   const payments = instalments.map(({ perShare, paymentDate }) =>

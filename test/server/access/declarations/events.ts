@@ -16,7 +16,7 @@ async function ingestFiling(server, title) {
 }
 
 /** Creates a published and a hidden event in one thread, once per server. */
-const createEvents = memoize(async (server) => {
+export const createEvents = memoize(async (server) => {
   const eventId = await ingestFiling(server, 'Board proposes cash dividend 0.50 EGP');
   const hiddenEventId = await ingestFiling(server, 'Invitation to the ordinary general assembly');
   await server.db

@@ -1,0 +1,97 @@
+import { DateTime } from 'luxon';
+import { object, string, type InferType, type StringSchema } from 'yup';
+import { containsAdvice } from './advice';
+import { addDays, type IsoDate, type IsoTime } from './market-time';
+import { sanitizeLine, sanitizeText } from './sanitize';
+
+export const CUT_OFF_TYPES = ['dividend_cutoff', 'bonus_cutoff', 'rights_cutoff'] as const;
+export const CALENDAR_ENTRY_TYPES = [...CUT_OFF_TYPES, 'agm', 'ipo', 'rate_decision'] as const;
+export type CalendarEntryType = (typeof CALENDAR_ENTRY_TYPES)[number];
+
+/** A `postponed` entry has no new date yet. It keeps the former one until a filing reschedules it. */
+export const CALENDAR_ENTRY_STATUSES = ['scheduled', 'postponed', 'cancelled'] as const;
+export type CalendarEntryStatus = (typeof CALENDAR_ENTRY_STATUSES)[number];
+
+export const MAX_ENTRY_SPAN_DAYS = 366;
+const MAX_TITLE_LENGTH = 160;
+const MAX_DETAILS_LENGTH = 1000;
+
+type SiblingFields = Partial<Record<string, string | null>>;
+
+export interface EntrySchedule {
+  date: IsoDate;
+  /** The last day, inclusive. It equals `date` for an entry of one day. */
+  endDate: IsoDate;
+  /** Cairo time. Null for an all-day entry. */
+  time: IsoTime | null;
+}
+
+export const calendarDateSchema = string().test(
+  'date',
+  '${path} must be an existing date as YYYY-MM-DD',
+  (date) => date == null || (/^20\d\d-\d\d-\d\d$/.test(date) && DateTime.fromISO(date).isValid),
+);
+
+function createTextSchema(maxLength: number, sanitize: (text: string) => string): StringSchema {
+  return string()
+    .transform((text: unknown) => (typeof text === 'string' ? sanitize(text) : text))
+    .max(maxLength)
+    .test('advice', '${path} must not contain advice', (text) => !text || !containsAdvice(text, 'strict'));
+}
+
+/** Reads an empty form field or CSV cell as null. */
+function makeOptional(schema: StringSchema): StringSchema<string | null, object, null, 'd'> {
+  return schema
+    .transform((text: unknown) => (text === '' ? null : text))
+    .nullable()
+    .defined()
+    .default(null);
+}
+
+/** An optional date from 0 to `maxDayCount` days after the one in the field `startField`. */
+export function createEndDateSchema(
+  startField: string,
+  maxDayCount: number,
+): ReturnType<typeof makeOptional> {
+  return makeOptional(calendarDateSchema).test(
+    'range',
+    `\${path} must be from 0 to ${maxDayCount} days after ${startField}`,
+    (endDate, { parent }) => {
+      const startDate = (parent as SiblingFields)[startField];
+      return !endDate || !startDate || (endDate >= startDate && endDate <= addDays(startDate, maxDayCount));
+    },
+  );
+}
+
+/** An entry as an editor or an import gives it. Without a title, one is composed from the type and the company. */
+export const calendarEntrySchema = object({
+  type: string().oneOf(CALENDAR_ENTRY_TYPES).required(),
+  status: string().oneOf(CALENDAR_ENTRY_STATUSES).default('scheduled'),
+  companyId: makeOptional(string().max(64)).test(
+    'required',
+    '${path} is required, except for a rate decision and for an IPO with a title',
+    (companyId, { parent }) => {
+      const { type, titleAr, titleEn } = parent as SiblingFields;
+      return (
+        companyId !== null || type === 'rate_decision' || (type === 'ipo' && Boolean(titleAr ?? titleEn))
+      );
+    },
+  ),
+  date: calendarDateSchema.required(),
+  endDate: createEndDateSchema('date', MAX_ENTRY_SPAN_DAYS),
+  time: makeOptional(string().matches(/^([01]\d|2[0-3]):[0-5]\d$/, '${path} must be a time as HH:mm')).test(
+    'single-day',
+    '${path} must be empty for an entry of several days',
+    (time, { parent }) => {
+      const { date, endDate } = parent as SiblingFields;
+      return time === null || (endDate ?? date) === date;
+    },
+  ),
+  titleAr: makeOptional(createTextSchema(MAX_TITLE_LENGTH, sanitizeLine)),
+  titleEn: makeOptional(createTextSchema(MAX_TITLE_LENGTH, sanitizeLine)),
+  detailsAr: makeOptional(createTextSchema(MAX_DETAILS_LENGTH, sanitizeText)),
+  detailsEn: makeOptional(createTextSchema(MAX_DETAILS_LENGTH, sanitizeText)),
+  eventId: makeOptional(string().uuid()),
+});
+
+export type CalendarEntryInput = InferType<typeof calendarEntrySchema>;

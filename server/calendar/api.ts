@@ -1,0 +1,85 @@
+import {
+  CALENDAR_ENTRY_STATUSES,
+  CALENDAR_ENTRY_TYPES,
+  calendarDateSchema,
+  createEndDateSchema,
+} from '@egx/rules/calendar';
+import { MAX_USER_STOCKS } from '@egx/rules/limits';
+import { getMarketDay } from '@egx/rules/market-time';
+import { array, object } from 'yup';
+import { builder } from '../api/builder';
+import { createBatchLoader } from '../api/loader';
+import { companyIdSchema, parseInput } from '../api/validation';
+import { EventType } from '../events/api/event';
+import { CompanyType } from '../market/api';
+import { listCompanies } from '../market/company';
+import { findEntriesByEvent, listEntries, MAX_RANGE_DAYS, type VisibleEntry } from './entries';
+
+const filterSchema = object({
+  from: calendarDateSchema.required(),
+  to: createEndDateSchema('from', MAX_RANGE_DAYS),
+  companyIds: array(companyIdSchema).max(MAX_USER_STOCKS).nullable(),
+});
+
+const loadEventEntries = createBatchLoader(({ runtime }, eventIds) =>
+  findEntriesByEvent(runtime.db, eventIds),
+);
+
+const EntryTypeEnum = builder.enumType('CalendarEntryType', { values: CALENDAR_ENTRY_TYPES });
+const EntryStatusEnum = builder.enumType('CalendarEntryStatus', { values: CALENDAR_ENTRY_STATUSES });
+
+const CalendarEntryObject = builder.objectRef<VisibleEntry>('CalendarEntry').implement({
+  fields: (t) => ({
+    id: t.exposeID('id', { description: 'Stays the same when the entry moves.' }),
+    sequence: t.exposeInt('sequence', { description: 'Rises with each change of the entry.' }),
+    type: t.expose('type', { type: EntryTypeEnum }),
+    status: t.expose('status', { type: EntryStatusEnum }),
+    date: t.expose('date', { type: 'Date' }),
+    endDate: t.expose('endDate', { type: 'Date', description: 'The last day, inclusive.' }),
+    time: t.exposeString('time', { nullable: true, description: 'Cairo time as HH:mm. Null for all day.' }),
+    titleAr: t.exposeString('titleAr'),
+    titleEn: t.exposeString('titleEn'),
+    summaryAr: t.exposeString('summaryAr', { nullable: true }),
+    summaryEn: t.exposeString('summaryEn', { nullable: true }),
+    detailsAr: t.exposeString('detailsAr', { nullable: true }),
+    detailsEn: t.exposeString('detailsEn', { nullable: true }),
+    eventId: t.exposeID('publishedEventId', {
+      nullable: true,
+      description: 'The latest event about the entry.',
+    }),
+    companies: t.field({
+      type: [CompanyType],
+      resolve: (entry, _args, { runtime }) =>
+        listCompanies(runtime.companies.getDirectory(), entry.companyIds),
+    }),
+  }),
+});
+
+builder.queryField('calendarEntries', (t) =>
+  t.field({
+    type: [CalendarEntryObject],
+    description: 'The entries that overlap a range of days, by date and time.',
+    args: {
+      from: t.arg({ type: 'Date', description: 'Defaults to today in Cairo.' }),
+      to: t.arg({
+        type: 'Date',
+        description: `At most, and by default, ${MAX_RANGE_DAYS} days after \`from\`.`,
+      }),
+      types: t.arg({ type: [EntryTypeEnum] }),
+      companyIds: t.arg.idList(),
+    },
+    resolve: (_root, args, { runtime }) => {
+      const filter = { ...args, from: args.from ?? getMarketDay(runtime.now()) };
+      parseInput(filterSchema, filter);
+      return listEntries(runtime.db, filter);
+    },
+  }),
+);
+
+builder.objectField(EventType, 'calendarEntries', (t) =>
+  t.field({
+    type: [CalendarEntryObject],
+    description: 'The entries that this event announced or amended, as they stand now.',
+    resolve: async (event, _args, context) => (await loadEventEntries(context, event.id)) ?? [],
+  }),
+);
