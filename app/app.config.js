@@ -1,4 +1,16 @@
 const BRAND_COLOR = '#0B5D55';
+const CALENDAR_USAGE = {
+  ar: 'لإضافة مواعيد البورصة التي تختارها إلى تقويمك، وتحديثها إذا تغيّرت.',
+  en: 'To add the market dates that you choose to your calendar, and to update them when they change.',
+};
+
+/** iOS 17 and later read the second key. */
+function describeCalendarUsage(language) {
+  return {
+    NSCalendarsUsageDescription: CALENDAR_USAGE[language],
+    NSCalendarsFullAccessUsageDescription: CALENDAR_USAGE[language],
+  };
+}
 
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
@@ -12,8 +24,14 @@ module.exports = {
   // Paths are absolute because a second entry in another directory reuses this file.
   icon: require.resolve('./assets/icon.png'),
   locales: {
-    ar: { ios: { CFBundleDisplayName: 'أخبار البورصة' }, android: { app_name: 'أخبار البورصة' } },
-    en: { ios: { CFBundleDisplayName: 'EGX News' }, android: { app_name: 'EGX News' } },
+    ar: {
+      ios: { CFBundleDisplayName: 'أخبار البورصة', ...describeCalendarUsage('ar') },
+      android: { app_name: 'أخبار البورصة' },
+    },
+    en: {
+      ios: { CFBundleDisplayName: 'EGX News', ...describeCalendarUsage('en') },
+      android: { app_name: 'EGX News' },
+    },
   },
   ios: {
     bundleIdentifier: 'com.egxnews.app',
@@ -40,6 +58,7 @@ module.exports = {
       'expo-splash-screen',
       { image: require.resolve('./assets/adaptive-icon.png'), imageWidth: 220, backgroundColor: BRAND_COLOR },
     ],
+    ['expo-calendar', { calendarPermission: CALENDAR_USAGE.en, remindersPermission: false }],
     'expo-font',
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-web-browser',

@@ -1,4 +1,5 @@
 import { start } from './start';
 import { parseApiUrl } from './api/api-url';
+import { createNativeCalendar } from './device/native-calendar';
 
-start({ apiUrl: parseApiUrl(process.env.EXPO_PUBLIC_API_URL) });
+start({ deviceCalendar: createNativeCalendar(), apiUrl: parseApiUrl(process.env.EXPO_PUBLIC_API_URL) });

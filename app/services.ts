@@ -1,9 +1,12 @@
 import { createContext, use } from 'react';
+import type { DeviceCalendar } from './device/device-calendar';
 
 /** What an entry point supplies to `start`: settings and the adapters that differ between entries. */
 export interface Services {
   /** The API's base URL, without a trailing slash. */
   apiUrl: string;
+  /** Null in a browser. */
+  deviceCalendar: DeviceCalendar | null;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -1,5 +1,7 @@
 import { start } from '@egx/app/start';
+import { createNativeCalendar } from '@egx/app/device/native-calendar';
 import { getApiUrl } from './api-url';
+import { createCalendarStandIn } from './calendar-stand-in';
 import { DevFrame } from './dev-frame';
 
-start({ apiUrl: getApiUrl() }, DevFrame);
+start({ deviceCalendar: createNativeCalendar() ?? createCalendarStandIn(), apiUrl: getApiUrl() }, DevFrame);

@@ -5,6 +5,7 @@ import { Column, Row } from '../../ui/layout';
 import { ScreenScroll } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useDateFormatter } from '../../ui/use-date-formatter';
+import { EventDates, EventDatesFragment } from '../calendar/event-dates';
 import { AffectedStock, AffectedStockFragment } from './affected-stock';
 import { EventByline, EventBylineFragment } from './event-byline';
 import { EventText, LanguageTag } from './event-text';
@@ -28,6 +29,7 @@ export const EventDetailFragment = graphql(
       ...EventByline
       ...Explanation
       ...EventFacts
+      ...EventDates
       ...Summary
       ...Thread
       ...ImportanceReasons
@@ -39,6 +41,7 @@ export const EventDetailFragment = graphql(
     EventBylineFragment,
     ExplanationFragment,
     EventFactsFragment,
+    EventDatesFragment,
     SummaryFragment,
     ThreadFragment,
     ImportanceReasonsFragment,
@@ -62,6 +65,7 @@ export function EventDetail({ event }: { event: ResultOf<typeof EventDetailFragm
       </Column>
       <Explanation event={event} />
       <EventFacts event={event} />
+      <EventDates event={event} />
       <Summary event={event} />
       {event.companies.map((company) => (
         <AffectedStock key={company.id} company={company} />

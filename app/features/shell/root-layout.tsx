@@ -6,6 +6,8 @@ import { useColors } from '../../ui/theme';
 import { ToastHost } from '../../ui/toast';
 import { startAccountSync } from '../account/account-sync';
 import { ExpiredSessionSheet } from '../account/expired-session-sheet';
+import { CalendarSync } from '../calendar/calendar-sync';
+import { EntrySheetHost } from '../calendar/entry-sheet';
 import { OnboardingGate } from '../onboarding/onboarding-gate';
 import { StockLimitSheet } from '../watchlist/stock-limit-sheet';
 
@@ -21,6 +23,8 @@ export function RootLayout(): ReactNode {
       </OnboardingGate>
       <StockLimitSheet />
       <ExpiredSessionSheet />
+      <EntrySheetHost />
+      <CalendarSync />
       <ToastHost />
     </LocaleProvider>
   );

@@ -1,0 +1,182 @@
+import { buildGoogleEventUrl, exportEntry } from '@egx/rules/calendar-export';
+import { useLingui } from '@lingui/react/macro';
+import { compact, uniq } from 'es-toolkit';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Cloud from 'lucide-react-native/icons/cloud';
+import Download from 'lucide-react-native/icons/download';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Settings from 'lucide-react-native/icons/settings';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { WritableCalendar } from '../../device/device-calendar';
+import { useLanguage } from '../../i18n/language';
+import { useServices } from '../../services';
+import { Button } from '../../ui/button';
+import { Callout } from '../../ui/callout';
+import { ListCard } from '../../ui/card';
+import { ListRow } from '../../ui/list-row';
+import { SectionHeading } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { selectCalendar, useAddedEvents, useIsAdded } from './added-events';
+import type { CalendarEntry } from './calendar-query';
+import { LinkRow } from './link-row';
+import type { AddAttempt } from './sheet-store';
+import { SUCCESS_MESSAGES, useAddToCalendar } from './use-add-to-calendar';
+
+interface AddOptionsProps {
+  entry: CalendarEntry;
+  attempt: AddAttempt | null;
+}
+
+/** The part of the entry sheet that leads the user from the last attempt to the next step. */
+export function AddOptions({ entry, attempt }: AddOptionsProps): ReactNode {
+  const { t } = useLingui();
+  const addToCalendar = useAddToCalendar();
+  switch (attempt?.outcome) {
+    case 'unsupported':
+      return <ExportLinks entry={entry} heading={t`Add to calendar`} />;
+    case 'needs_choice':
+      return <CalendarChoice entry={entry} calendars={attempt.calendars} />;
+    case 'denied':
+    case 'failed':
+      return (
+        <>
+          {attempt.outcome === 'denied' ? (
+            <PermissionExplanation />
+          ) : (
+            <Warning text={t`The date could not be saved to your calendar`} />
+          )}
+          <Button variant="secondary" label={t`Try again`} onPress={() => addToCalendar(entry)} />
+          <ExportLinks entry={entry} heading={t`Other ways to add it`} />
+        </>
+      );
+    default:
+      return <AddButton entry={entry} attempt={attempt} />;
+  }
+}
+
+function AddButton({ entry, attempt }: AddOptionsProps): ReactNode {
+  const { t } = useLingui();
+  const addToCalendar = useAddToCalendar();
+  const isAdded = useIsAdded(entry.id);
+  const calendarTitle = useAddedEvents(({ calendar }) => calendar?.title);
+  const successMessage = isAdded && SUCCESS_MESSAGES[attempt?.outcome ?? 'unchanged'];
+
+  function chooseOtherCalendar(): void {
+    selectCalendar(null);
+    addToCalendar(entry);
+  }
+
+  return (
+    <>
+      {successMessage && (
+        <View role="status" aria-live="polite">
+          <Callout icon={Check} text={t(successMessage)} />
+        </View>
+      )}
+      <Button
+        variant={isAdded ? 'secondary' : 'primary'}
+        icon={CalendarPlus}
+        label={t`Add to calendar`}
+        onPress={() => addToCalendar(entry)}
+      />
+      {!isAdded && calendarTitle !== undefined && (
+        <ListCard>
+          <ListRow
+            title={t`Use another calendar`}
+            subtitle={t`Now: ${calendarTitle}`}
+            onPress={chooseOtherCalendar}
+          />
+        </ListCard>
+      )}
+    </>
+  );
+}
+
+function Warning({ text }: { text: string }): ReactNode {
+  return (
+    <View role="alert" aria-live="assertive">
+      <Callout tone="warning" icon={CircleAlert} text={text} />
+    </View>
+  );
+}
+
+function PermissionExplanation(): ReactNode {
+  const { t } = useLingui();
+  const { deviceCalendar } = useServices();
+  return (
+    <>
+      <Warning text={t`Calendar access is off, so nothing was added`} />
+      <Text variant="label" color="muted">
+        {t`The app needs it to add this date, and to update it if it changes. Your calendar is never sent to us. Allow full access in Settings, then try again.`}
+      </Text>
+      <Button
+        icon={Settings}
+        label={t`Open Settings`}
+        onPress={() => void deviceCalendar?.openPermissionSettings()}
+      />
+    </>
+  );
+}
+
+function CalendarChoice({
+  entry,
+  calendars,
+}: {
+  entry: CalendarEntry;
+  calendars: WritableCalendar[];
+}): ReactNode {
+  const { t } = useLingui();
+  const addToCalendar = useAddToCalendar();
+
+  function addToChosenCalendar(calendar: WritableCalendar): void {
+    selectCalendar(calendar);
+    addToCalendar(entry);
+  }
+
+  return (
+    <>
+      <SectionHeading>{t`Choose a calendar`}</SectionHeading>
+      <ListCard>
+        {calendars.map((calendar) => (
+          <ListRow
+            key={calendar.id}
+            icon={calendar.isGoogle ? Cloud : Smartphone}
+            title={calendar.isGoogle ? t`Google account calendar` : t`Device calendar`}
+            subtitle={uniq(compact([calendar.title, calendar.accountName])).join(' · ')}
+            onPress={() => addToChosenCalendar(calendar)}
+          />
+        ))}
+      </ListCard>
+      {!calendars.some(({ isGoogle }) => isGoogle) && (
+        <ExportLinks entry={entry} heading={t`Other ways to add it`} />
+      )}
+    </>
+  );
+}
+
+function ExportLinks({ entry, heading }: { entry: CalendarEntry; heading: string }): ReactNode {
+  const { t } = useLingui();
+  const { apiUrl } = useServices();
+  const language = useLanguage();
+  return (
+    <>
+      <SectionHeading>{heading}</SectionHeading>
+      <ListCard>
+        <LinkRow
+          icon={ExternalLink}
+          title={t`Open in Google Calendar`}
+          url={buildGoogleEventUrl(exportEntry(entry, language))}
+        />
+        <LinkRow
+          icon={Download}
+          title={t`Download an .ics file`}
+          url={`${apiUrl}/calendar/${entry.id}.ics?lang=${language}`}
+        />
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import { sortBy } from 'es-toolkit';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useMemo } from 'react';
+import { useClient, useQuery, type Client, type UseQueryState } from 'urql';
+import { graphql, type ResultOf } from '../../api/graphql';
+import { useToday } from '../../ui/today';
+
+export const CalendarEntryFragment = graphql(`
+  fragment CalendarEntry on CalendarEntry {
+    id
+    sequence
+    type
+    status
+    date
+    endDate
+    time
+    titleAr
+    titleEn
+    summaryAr
+    summaryEn
+    detailsAr
+    detailsEn
+    eventId
+    companies {
+      id
+      symbol
+    }
+  }
+`);
+
+export type CalendarEntry = ResultOf<typeof CalendarEntryFragment>;
+
+/** Every screen filters this one result on the phone, so one cached response serves all of them offline. */
+export const CalendarQuery = graphql(
+  `
+    query Calendar($from: Date) {
+      calendarEntries(from: $from) {
+        ...CalendarEntry
+      }
+    }
+  `,
+  [CalendarEntryFragment],
+);
+
+/** Reloads the cached entries. On failure it resolves to false, and they stay. */
+export async function refreshCalendar(client: Client): Promise<boolean> {
+  // `from: null` makes this another operation on the same cache field, so that its error cannot blank a screen.
+  const { error } = await client.query(CalendarQuery, { from: null }, { requestPolicy: 'network-only' });
+  return !error;
+}
+
+interface UpcomingEntries {
+  /** Undefined until the first response, from the server or from the cache. */
+  entries: CalendarEntry[] | undefined;
+  result: UseQueryState;
+  retry: () => void;
+}
+
+/** Returns the entries that have not ended, and reloads them whenever the screen gains focus. */
+export function useUpcomingEntries(): UpcomingEntries {
+  const client = useClient();
+  const today = useToday();
+  const [result, retry] = useQuery({ query: CalendarQuery, variables: {} });
+  useFocusEffect(useCallback(() => void refreshCalendar(client), [client]));
+  const loadedEntries = result.data?.calendarEntries;
+  const entries = useMemo(
+    // Another query can move a cached entry without reordering this list.
+    () => loadedEntries && sortBy(loadedEntries, ['date']).filter(({ endDate }) => endDate >= today),
+    [loadedEntries, today],
+  );
+  return { entries, result, retry };
+}
+
+export function concernsCompanies(entry: CalendarEntry, companyIds: readonly string[]): boolean {
+  return entry.companies.some(({ id }) => companyIds.includes(id));
+}

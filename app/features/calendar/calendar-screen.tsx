@@ -1,0 +1,55 @@
+import type { CalendarEntryType } from '@egx/rules/calendar';
+import { useLingui } from '@lingui/react/macro';
+import CalendarSyncIcon from 'lucide-react-native/icons/calendar-sync';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TitleHeader } from '../../ui/header';
+import { IconButton } from '../../ui/icon-button';
+import { Screen } from '../../ui/screen';
+import { Switch } from '../../ui/switch';
+import { SPACING } from '../../ui/theme';
+import { useWatchItems } from '../watchlist/watchlist-store';
+import { TypeChips } from './calendar-filter';
+import { CalendarList } from './calendar-list';
+import { SubscriptionSheet } from './subscription-sheet';
+
+export function CalendarScreen(): ReactNode {
+  const { t } = useLingui();
+  const [types, setTypes] = useState<CalendarEntryType[]>([]);
+  const [isWatchlistOnly, setIsWatchlistOnly] = useState(false);
+  const [isSubscribing, setIsSubscribing] = useState(false);
+  const followedIds = useWatchItems().map(({ companyId }) => companyId);
+
+  function clearFilter(): void {
+    setTypes([]);
+    setIsWatchlistOnly(false);
+  }
+
+  return (
+    <Screen>
+      <TitleHeader title={t`Calendar`}>
+        <View style={styles.toggle}>
+          <Switch label={t`My stocks only`} isOn={isWatchlistOnly} onChange={setIsWatchlistOnly} />
+        </View>
+        <IconButton
+          icon={CalendarSyncIcon}
+          label={t`Subscribe to the calendar`}
+          onPress={() => setIsSubscribing(true)}
+        />
+      </TitleHeader>
+      <View style={styles.chips}>
+        <TypeChips selectedTypes={types} onChange={setTypes} />
+      </View>
+      <CalendarList
+        filter={{ types, companyIds: isWatchlistOnly ? followedIds : null }}
+        onClearFilter={clearFilter}
+      />
+      <SubscriptionSheet isOpen={isSubscribing} onClose={() => setIsSubscribing(false)} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  toggle: { maxWidth: '45%', marginEnd: SPACING.xs },
+  chips: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+});

@@ -1,0 +1,66 @@
+import { useLingui } from '@lingui/react/macro';
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { ListCard } from '../../ui/card';
+import { Icon } from '../../ui/icon';
+import { IconButton } from '../../ui/icon-button';
+import { Row } from '../../ui/layout';
+import { Tag } from '../../ui/tag';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { useIsAdded } from './added-events';
+import type { CalendarEntry } from './calendar-query';
+import { openEntrySheet } from './sheet-store';
+import { useAddToCalendar } from './use-add-to-calendar';
+import { useEntryText } from './use-entry-text';
+
+export function EntryCard({ entry }: { entry: CalendarEntry }): ReactNode {
+  const { t } = useLingui();
+  const { title, subtitle, statusLabel } = useEntryText(entry);
+  return (
+    <ListCard>
+      <Row style={styles.row}>
+        <Touchable onPress={() => openEntrySheet(entry)} style={styles.content}>
+          <Text variant="bodyStrong" color={statusLabel ? 'muted' : 'text'}>
+            {title}
+          </Text>
+          <Row>
+            {statusLabel ? (
+              <Tag variant="warning" label={statusLabel} />
+            ) : (
+              <Text variant="label" color="muted" numberOfLines={3}>
+                {subtitle || t`All day`}
+              </Text>
+            )}
+          </Row>
+        </Touchable>
+        {!statusLabel && <QuickAdd entry={entry} title={title} />}
+      </Row>
+    </ListCard>
+  );
+}
+
+function QuickAdd({ entry, title }: { entry: CalendarEntry; title: string }): ReactNode {
+  const { t } = useLingui();
+  const isAdded = useIsAdded(entry.id);
+  const addToCalendar = useAddToCalendar();
+  if (!isAdded)
+    return (
+      <IconButton icon={Plus} label={t`Add ${title} to your calendar`} onPress={() => addToCalendar(entry)} />
+    );
+  return (
+    <Row gap="xs" style={styles.addedLabel}>
+      <Icon source={Check} size={16} color="brand" />
+      <Text variant="label" color="brand">{t`Added`}</Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingEnd: SPACING.sm },
+  content: { flex: 1, gap: SPACING.xxs, paddingVertical: SPACING.md, paddingStart: SPACING.lg },
+  addedLabel: { paddingHorizontal: SPACING.sm },
+});

@@ -1,0 +1,79 @@
+import { formatTime } from '@egx/rules/format-date';
+import { useLingui } from '@lingui/react/macro';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import type { ReactNode } from 'react';
+import { useLanguage } from '../../i18n/language';
+import { Button } from '../../ui/button';
+import { Callout } from '../../ui/callout';
+import { Column, Row } from '../../ui/layout';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { useDateFormatter } from '../../ui/use-date-formatter';
+import { SymbolTag } from '../company/symbol-tag';
+import { EventText } from '../event/event-text';
+import { openEvent } from '../event/open-event';
+import { AddOptions } from './add-options';
+import type { CalendarEntry } from './calendar-query';
+import { closeEntrySheet, useEntrySheet } from './sheet-store';
+import { SUCCESS_MESSAGES } from './use-add-to-calendar';
+import { useEntryText } from './use-entry-text';
+
+/** Renders the entry that `openEntrySheet` was last called with. */
+export function EntrySheetHost(): ReactNode {
+  const entry = useEntrySheet((state) => state.entry);
+  return entry && <EntrySheet entry={entry} />;
+}
+
+function EntrySheet({ entry }: { entry: CalendarEntry }): ReactNode {
+  const { t } = useLingui();
+  const { isOpen, attempt } = useEntrySheet();
+  const { title, statusLabel } = useEntryText(entry);
+  const { eventId } = entry;
+  // A question or an error takes the place of the details, so that it is visible without scrolling.
+  const showsDetails = !attempt || attempt.outcome in SUCCESS_MESSAGES;
+  return (
+    <Sheet title={title} isOpen={isOpen} onClose={closeEntrySheet}>
+      <EntrySchedule entry={entry} />
+      {showsDetails && <EventText selectable ar={entry.detailsAr} en={entry.detailsEn} />}
+      {statusLabel ? (
+        <Callout tone="warning" icon={CalendarOff} text={statusLabel} />
+      ) : (
+        <AddOptions entry={entry} attempt={attempt} />
+      )}
+      {showsDetails && eventId && (
+        <Button
+          variant="plain"
+          label={t`Read the announcement`}
+          onPress={() => {
+            closeEntrySheet();
+            openEvent(eventId);
+          }}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+function EntrySchedule({ entry }: { entry: CalendarEntry }): ReactNode {
+  const { t } = useLingui();
+  const language = useLanguage();
+  const { formatDayHeading } = useDateFormatter();
+  const time = entry.time && formatTime(entry.time, language);
+  const lastDay = formatDayHeading(entry.endDate);
+  return (
+    <Row gap="sm" justify="space-between" wraps>
+      <Column>
+        <Text variant="bodyStrong" color={entry.status === 'scheduled' ? 'brand' : 'muted'}>
+          {formatDayHeading(entry.date)}
+        </Text>
+        {time && <Text variant="label" color="muted">{t`${time} Cairo time`}</Text>}
+        {entry.endDate !== entry.date && <Text variant="label" color="muted">{t`Until ${lastDay}`}</Text>}
+      </Column>
+      <Row gap="xs">
+        {entry.companies.map((company) => (
+          <SymbolTag key={company.id} company={company} />
+        ))}
+      </Row>
+    </Row>
+  );
+}

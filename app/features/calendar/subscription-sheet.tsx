@@ -1,0 +1,88 @@
+import { useLingui } from '@lingui/react/macro';
+import Calendar from 'lucide-react-native/icons/calendar';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import { useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { useQuery } from 'urql';
+import { graphql } from '../../api/graphql';
+import { useLanguage } from '../../i18n/language';
+import { useServices } from '../../services';
+import { Card, ListCard } from '../../ui/card';
+import { ChipGroup } from '../../ui/chip';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { useWatchItems } from '../watchlist/watchlist-store';
+import { LinkRow } from './link-row';
+
+const CompanySymbolsQuery = graphql(`
+  query CompanySymbols {
+    companies {
+      id
+      symbol
+    }
+  }
+`);
+
+export function SubscriptionSheet(props: { isOpen: boolean; onClose: () => void }): ReactNode {
+  const { t } = useLingui();
+  return (
+    <Sheet title={t`Subscribe to the calendar`} {...props}>
+      <SubscriptionOptions />
+    </Sheet>
+  );
+}
+
+function SubscriptionOptions(): ReactNode {
+  const { t } = useLingui();
+  const { apiUrl } = useServices();
+  const language = useLanguage();
+  const symbols = useFollowedSymbols();
+  const [isWatchlistOnly, setIsWatchlistOnly] = useState(false);
+  const symbolParameter = isWatchlistOnly ? `&symbols=${symbols.join(',')}` : '';
+  const feedUrl = `${apiUrl}/calendar.ics?lang=${language}${symbolParameter}`;
+  const webcalUrl = feedUrl.replace(/^https?:/, 'webcal:');
+  return (
+    <>
+      <Text color="muted">{t`Subscribe once, and your calendar app fetches new and changed dates by itself.`}</Text>
+      {symbols.length > 0 && (
+        <ChipGroup
+          label={t`Dates to include`}
+          options={[
+            { value: false, label: t`Whole market` },
+            { value: true, label: t`My stocks only` },
+          ]}
+          value={isWatchlistOnly}
+          onChange={setIsWatchlistOnly}
+        />
+      )}
+      {isWatchlistOnly && (
+        <Text variant="label" color="muted">
+          {t`The link names the stocks that you follow now. Subscribe again when your list changes.`}
+        </Text>
+      )}
+      <ListCard>
+        <LinkRow
+          icon={ExternalLink}
+          title={t`Google Calendar`}
+          url={`https://calendar.google.com/calendar/render?cid=${encodeURIComponent(webcalUrl)}`}
+        />
+        {Platform.OS !== 'android' && (
+          <LinkRow icon={Calendar} title={t`This device’s calendar app`} url={webcalUrl} />
+        )}
+      </ListCard>
+      <Card>
+        <Text variant="caption" color="muted">{t`Or copy this link into any calendar app`}</Text>
+        <Text variant="label" language="en" selectable>
+          {feedUrl}
+        </Text>
+      </Card>
+    </>
+  );
+}
+
+function useFollowedSymbols(): string[] {
+  const [{ data }] = useQuery({ query: CompanySymbolsQuery });
+  return useWatchItems().flatMap(
+    ({ companyId }) => data?.companies.find(({ id }) => id === companyId)?.symbol ?? [],
+  );
+}

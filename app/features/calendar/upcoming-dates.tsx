@@ -1,0 +1,92 @@
+import { formatShortMonth } from '@egx/rules/format-date';
+import type { IsoDate } from '@egx/rules/market-time';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { compact } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { useLanguage } from '../../i18n/language';
+import { PressableCard } from '../../ui/card';
+import { Column, Row } from '../../ui/layout';
+import { SectionHeading } from '../../ui/screen';
+import { Tag } from '../../ui/tag';
+import { Text } from '../../ui/text';
+import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
+import { formatSymbol } from '../company/company-name';
+import { concernsCompanies, useUpcomingEntries, type CalendarEntry } from './calendar-query';
+import { openEntrySheet } from './sheet-store';
+import { useEntryText } from './use-entry-text';
+
+const TYPE_LABELS = {
+  dividend_cutoff: msg`Dividend cut-off`,
+  bonus_cutoff: msg`Bonus share cut-off`,
+  rights_cutoff: msg`Rights issue cut-off`,
+  agm: msg`General assembly`,
+  ipo: msg`IPO subscription`,
+  rate_decision: msg`Rate decision`,
+};
+
+interface UpcomingDatesProps {
+  heading: string;
+  companyIds: readonly string[];
+}
+
+/** A section with the upcoming entries of `companyIds`. It renders nothing when there are none. */
+export function UpcomingDates({ heading, companyIds }: UpcomingDatesProps): ReactNode {
+  const entries = useUpcomingEntries().entries?.filter((entry) => concernsCompanies(entry, companyIds));
+  return entries?.length ? <DatedEntryList heading={heading} entries={entries} /> : null;
+}
+
+export function DatedEntryList({
+  heading,
+  entries,
+}: {
+  heading: string;
+  entries: CalendarEntry[];
+}): ReactNode {
+  return (
+    <Column gap="sm">
+      <SectionHeading>{heading}</SectionHeading>
+      {entries.map((entry) => (
+        <DatedEntryCard key={entry.id} entry={entry} />
+      ))}
+    </Column>
+  );
+}
+
+function DatedEntryCard({ entry }: { entry: CalendarEntry }): ReactNode {
+  const { t } = useLingui();
+  const { subtitle, statusLabel } = useEntryText(entry);
+  const symbols = entry.companies.map(({ symbol }) => formatSymbol(symbol));
+  return (
+    <PressableCard onPress={() => openEntrySheet(entry)}>
+      <Row gap="md">
+        <DateBadge date={entry.date} />
+        <Column grows align="flex-start">
+          <Text variant="bodyStrong">{t(TYPE_LABELS[entry.type])}</Text>
+          <Text variant="label" color="muted">
+            {compact([...symbols, subtitle]).join(' · ')}
+          </Text>
+          {statusLabel && <Tag variant="warning" label={statusLabel} />}
+        </Column>
+      </Row>
+    </PressableCard>
+  );
+}
+
+function DateBadge({ date }: { date: IsoDate }): ReactNode {
+  const language = useLanguage();
+  return (
+    <Column style={useStyles().badge}>
+      <Text variant="bodyStrong" color="brand" align="center">
+        {new Date(date).getUTCDate()}
+      </Text>
+      <Text variant="caption" color="brand" align="center">
+        {formatShortMonth(date, language)}
+      </Text>
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  badge: { minWidth: 56, padding: SPACING.xs, borderRadius: RADIUS.md, backgroundColor: colors.brandSoft },
+}));

@@ -1,0 +1,138 @@
+import {
+  addEntry,
+  selectCalendar,
+  syncAddedEvents,
+  useAddedEvents,
+} from '@egx/app/features/calendar/added-events';
+import { CalendarSync } from '@egx/app/features/calendar/calendar-sync';
+import { EntrySheetHost } from '@egx/app/features/calendar/entry-sheet';
+import { openEntrySheet } from '@egx/app/features/calendar/sheet-store';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { createCalendarEntry, deviceCalendar } from '../../support/calendar';
+import {
+  calendarModule,
+  calendarState,
+  LOCAL_CALENDAR,
+  resetCalendarState,
+} from '../../support/calendar-module';
+import { renderInApp } from '../../support/render';
+
+const ENTRY = createCalendarEntry();
+const MOVED_ENTRY = createCalendarEntry({ sequence: 1, date: '2099-06-01' });
+
+beforeEach(() => {
+  resetCalendarState();
+  useAddedEvents.setState(useAddedEvents.getInitialState());
+});
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+describe('the entry sheet', () => {
+  beforeEach(() => {
+    openEntrySheet(ENTRY);
+    renderInApp(<EntrySheetHost />, { services: { deviceCalendar } });
+  });
+
+  test('acceptance 9: a denied permission shows an explanation with a Settings link and writes nothing', async () => {
+    calendarState.isGranted = false;
+    await pressButton('Add to calendar');
+    await pressButton('Open Settings');
+
+    expect(screen.getByText('Calendar access is off, so nothing was added')).toBeOnTheScreen();
+    expect(Linking.openSettings).toHaveBeenCalled();
+    expect(calendarState.events).toEqual([]);
+  });
+
+  test('acceptance 10: a dividend cut-off that is added twice gives one calendar event', async () => {
+    await pressButton('Add to calendar');
+    await pressButton(/Google account calendar/);
+    await screen.findByText('Added to your calendar');
+    await pressButton('Add to calendar');
+    await screen.findByText('Already in your calendar');
+
+    expect(calendarState.events).toMatchObject([{ calendarId: 'google', title: ENTRY.titleEn }]);
+  });
+
+  test('a phone without a Google account gets the Google Calendar link', async () => {
+    calendarState.calendars = [LOCAL_CALENDAR];
+    Linking.openURL.mockResolvedValueOnce(true);
+    await pressButton('Add to calendar');
+    await pressButton('Open in Google Calendar');
+
+    expect(Linking.openURL).toHaveBeenCalledWith(expect.stringContaining('dates=20990119%2F20990120'));
+  });
+
+  test('a failed write is shown', async () => {
+    jest
+      .spyOn(calendarModule.ExpoCalendar.prototype, 'createEvent')
+      .mockRejectedValueOnce(new Error('Not saved'));
+    await pressButton('Add to calendar');
+    await pressButton(/Device calendar/);
+
+    expect(await screen.findByText('The date could not be saved to your calendar')).toBeOnTheScreen();
+  });
+});
+
+describe('with a chosen calendar', () => {
+  const addToCalendar = (entry) => addEntry(deviceCalendar, entry, 'en');
+
+  beforeEach(() => selectCalendar({ id: 'google' }));
+
+  test('a double tap gives one event', async () => {
+    await Promise.all([addToCalendar(ENTRY), addToCalendar(ENTRY)]);
+    expect(calendarState.events).toHaveLength(1);
+  });
+
+  test('an event that the user deleted can be added again', async () => {
+    await addToCalendar(ENTRY);
+    calendarState.events = [];
+    await addToCalendar(ENTRY);
+    expect(calendarState.events).toHaveLength(1);
+  });
+
+  test('the choice is offered again when the calendar is gone', async () => {
+    calendarState.calendars = [LOCAL_CALENDAR];
+    expect(await addToCalendar(ENTRY)).toMatchObject({ outcome: 'needs_choice' });
+  });
+
+  test('a moved date is updated in place without the sheet', async () => {
+    await addToCalendar(ENTRY);
+    const [{ id }] = calendarState.events;
+    renderInApp(<CalendarSync />, {
+      services: { deviceCalendar },
+      respond: () => ({ calendarEntries: [MOVED_ENTRY] }),
+    });
+
+    await waitFor(() =>
+      expect(calendarState.events).toMatchObject([
+        { id, startDate: expect.stringContaining(MOVED_ENTRY.date) },
+      ]),
+    );
+  });
+
+  test('a cancellation is written to the title', async () => {
+    await addToCalendar(ENTRY);
+    await syncAddedEvents(
+      deviceCalendar,
+      [{ ...ENTRY, sequence: 1, status: 'cancelled' }],
+      'en',
+      '2099-01-10',
+    );
+    expect(calendarState.events).toMatchObject([{ title: `Cancelled: ${ENTRY.titleEn}` }]);
+  });
+
+  test('an outdated cached entry does not move the event back', async () => {
+    await addToCalendar(MOVED_ENTRY);
+    expect(await addToCalendar(ENTRY)).toEqual({ outcome: 'unchanged' });
+  });
+
+  test('an unrelated event with the stored id is not overwritten', async () => {
+    await addToCalendar(ENTRY);
+    Object.assign(calendarState.events[0], { title: 'Dentist', notes: null });
+    await addToCalendar(MOVED_ENTRY);
+    expect(calendarState.events).toMatchObject([{ title: 'Dentist' }, { title: ENTRY.titleEn }]);
+  });
+});
