@@ -1,4 +1,7 @@
+const path = require('node:path');
+
 const BRAND_COLOR = '#0B5D55';
+const NOTIFEE_DIRECTORY = path.dirname(require.resolve('@notifee/react-native/package.json'));
 const CALENDAR_USAGE = {
   ar: 'لإضافة مواعيد البورصة التي تختارها إلى تقويمك، وتحديثها إذا تغيّرت.',
   en: 'To add the market dates that you choose to your calendar, and to update them when they change.',
@@ -40,6 +43,8 @@ module.exports = {
   },
   android: {
     package: 'com.egxnews.app',
+    // The path of Firebase's google-services.json. A build without it gets no push token.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: require.resolve('./assets/adaptive-icon.png'),
       monochromeImage: require.resolve('./assets/adaptive-icon.png'),
@@ -49,6 +54,9 @@ module.exports = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      // Notifee declares these for scheduled notifications and foreground services, which the app does not use.
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.FOREGROUND_SERVICE',
     ],
   },
   web: { output: 'single', favicon: require.resolve('./assets/icon.png') },
@@ -59,6 +67,12 @@ module.exports = {
       { image: require.resolve('./assets/adaptive-icon.png'), imageWidth: 220, backgroundColor: BRAND_COLOR },
     ],
     ['expo-calendar', { calendarPermission: CALENDAR_USAGE.en, remindersPermission: false }],
+    ['expo-notifications', { icon: require.resolve('./assets/notification-icon.png'), color: BRAND_COLOR }],
+    // Notifee's native core is a Maven repository inside its npm package.
+    [
+      'expo-build-properties',
+      { android: { extraMavenRepos: [path.join(NOTIFEE_DIRECTORY, 'android/libs')] } },
+    ],
     'expo-font',
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-web-browser',

@@ -9,6 +9,8 @@ const ICONS = [
   { fileName: 'icon.png', viewBox: '0 0 100 100', background: LOGO.backgroundColor },
   // Android masks an adaptive icon to its central two thirds.
   { fileName: 'adaptive-icon.png', viewBox: '-25 -23 150 150', background: 'transparent' },
+  // Android draws only the alpha channel of a notification's icon, at 24 points.
+  { fileName: 'notification-icon.png', viewBox: '15 12.5 70 70', background: 'transparent' },
 ];
 
 const paths = LOGO.shapes.map(({ path, color }) => `<path d="${path}" fill="${color}" stroke="${color}"/>`);
