@@ -5,7 +5,8 @@ import type { ReactNode } from 'react';
 import { ChoiceRow } from '../../ui/choice-row';
 import { setAlertLevel } from '../watchlist/watchlist-store';
 
-export function AlertLevelRow({ item }: { item: WatchItem }): ReactNode {
+/** `label` names the stock, where one screen lists several. */
+export function AlertLevelRow({ item, label }: { item: WatchItem; label?: string }): ReactNode {
   const { t } = useLingui();
   const descriptions: Record<AlertLevel, string> = {
     all: t`Also official events of importance 3 and up`,
@@ -15,7 +16,7 @@ export function AlertLevelRow({ item }: { item: WatchItem }): ReactNode {
   return (
     <ChoiceRow
       icon={Bell}
-      label={t`Alerts`}
+      label={label ?? t`Alerts`}
       subtitle={descriptions[item.alertLevel]}
       options={[
         { value: 'all', label: t({ message: 'More', context: 'alert level' }) },

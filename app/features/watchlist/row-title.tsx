@@ -1,4 +1,3 @@
-import { isolateLtr } from '@egx/rules/format';
 import { selectText } from '@egx/rules/language';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
@@ -6,13 +5,11 @@ import Briefcase from 'lucide-react-native/icons/briefcase-business';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLanguage } from '../../i18n/language';
+import { CountBadge } from '../../ui/count-badge';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { createThemedStyles, RADIUS } from '../../ui/theme';
 import { formatSymbol } from '../company/company-name';
-
-const MAX_BADGE_COUNT = 99;
 
 interface RowTitleProps {
   company: { symbol: string; shortNameAr?: string | null; shortNameEn?: string | null };
@@ -22,23 +19,18 @@ interface RowTitleProps {
 
 export function RowTitle({ company, isOwned, unreadCount }: RowTitleProps): ReactNode {
   const { t } = useLingui();
-  const styles = useStyles();
   const name = selectText({ ar: company.shortNameAr, en: company.shortNameEn }, useLanguage());
   return (
     <Column grows>
       <Row gap="xs" wraps>
         <Text variant="bodyStrong">{formatSymbol(company.symbol)}</Text>
         {unreadCount > 0 && (
-          <View
+          <CountBadge
             accessible
             role="img"
             aria-label={t`${plural(unreadCount, { one: '# unread event', other: '# unread events' })}`}
-            style={styles.badge}
-          >
-            <Text variant="captionStrong" color="onBrand" align="center">
-              {unreadCount > MAX_BADGE_COUNT ? isolateLtr(`${MAX_BADGE_COUNT}+`) : unreadCount}
-            </Text>
-          </View>
+            count={unreadCount}
+          />
         )}
         {isOwned && (
           <View accessible role="img" aria-label={t`You own this stock`}>
@@ -54,7 +46,3 @@ export function RowTitle({ company, isOwned, unreadCount }: RowTitleProps): Reac
     </Column>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  badge: { minWidth: 20, paddingHorizontal: 5, borderRadius: RADIUS.full, backgroundColor: colors.brand },
-}));
