@@ -68,7 +68,9 @@ function IdentityCard({
       <Row gap="md">
         <IconBadge icon={UserRound} />
         <Column grows>
-          <Text variant="bodyStrong">{title}</Text>
+          <Text variant="bodyStrong" numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.8}>
+            {title}
+          </Text>
           <Text variant="label" color="muted">
             {subtitle}
           </Text>

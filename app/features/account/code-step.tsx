@@ -9,6 +9,7 @@ import { Button } from '../../ui/button';
 import { ErrorText } from '../../ui/field-frame';
 import { FormTextField } from '../../ui/form-fields';
 import { Column } from '../../ui/layout';
+import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
 import { signInWithCode, type Challenge } from './challenge';
 import { FormHeading } from './form-heading';
@@ -26,8 +27,7 @@ interface CodeStepProps {
 export function CodeStep({ challenge, onResend, onBack }: CodeStepProps): ReactNode {
   const { t } = useLingui();
   const client = useClient();
-  const { codeLength } = challenge;
-  const email = isolateLtr(challenge.email);
+  const { codeLength, email } = challenge;
   const form = useAccountForm({
     schema: codeFormSchema,
     defaultValues: { code: '' },
@@ -49,8 +49,9 @@ export function CodeStep({ challenge, onResend, onBack }: CodeStepProps): ReactN
       <FormHeading
         icon={MailCheck}
         title={t`Check your e-mail`}
-        message={t`We sent a message to ${email}. If it is not in your inbox, look in the spam folder.`}
+        message={t`We sent a message to this address. If it is not in your inbox, look in the spam folder.`}
       />
+      <Text variant="bodyStrong">{isolateLtr(email)}</Text>
       <FormTextField
         control={form.control}
         name="code"
