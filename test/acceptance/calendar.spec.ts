@@ -135,6 +135,15 @@ test.describe('with a followed stock', () => {
     await expect(getAssemblyCard(page)).toBeHidden();
   });
 
+  for (const route of ['/watchlist', '/stock/ETEL']) {
+    test(`${route} lists only its upcoming dates`, async ({ page }) => {
+      await page.goto(route);
+
+      await expect(getButton(page, '19 Jan Dividend cut-off ETEL · EGP 1.90 a share')).toBeVisible();
+      await expect(getButton(page, '26 Jan General assembly')).toBeHidden();
+    });
+  }
+
   test('the subscription link names the followed symbols', async ({ page, server }) => {
     await page.goto('/calendar');
     await getButton(page, 'Subscribe to the calendar').click();

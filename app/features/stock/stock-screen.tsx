@@ -9,6 +9,7 @@ import { usePolledQuery } from '../../api/use-polled-query';
 import { EmptyState } from '../../ui/empty-state';
 import { BackHeader } from '../../ui/header';
 import { Screen } from '../../ui/screen';
+import { UpcomingDates } from '../calendar/upcoming-dates';
 import { formatSymbol } from '../company/company-name';
 import { FollowButton } from '../watchlist/follow-button';
 import { ChartCard } from './chart/chart-card';
@@ -97,6 +98,7 @@ export function StockScreen(): ReactNode {
           />
         )}
         <HoldingCard company={company} />
+        <UpcomingDates heading={t`Upcoming dates`} companyIds={[company.id]} />
       </StockEventList>
     </Screen>
   );

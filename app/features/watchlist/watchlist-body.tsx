@@ -12,6 +12,7 @@ import { RefreshControl } from '../../ui/refresh-control';
 import { SkeletonList } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
+import { UpcomingDates } from '../calendar/upcoming-dates';
 import { PriceStatus } from '../company/trading-state';
 import { getWatchlistVariables, WatchlistQuery } from './watchlist-query';
 import { WatchlistRow } from './watchlist-row';
@@ -86,6 +87,10 @@ export function WatchlistBody({
         overDrag="vertical"
         enableActiveItemSnap={false}
         activeItemScale={1.03}
+      />
+      <UpcomingDates
+        heading={t`Coming up for your stocks`}
+        companyIds={items.map(({ companyId }) => companyId)}
       />
     </Animated.ScrollView>
   );
