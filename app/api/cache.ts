@@ -10,7 +10,8 @@ const keys = new Proxy<KeyingConfig>({}, { get: () => (data: { id?: string }) =>
  * A refreshed first page with another cursor thereby drops the pages of the older ranking.
  */
 const concatenateEventPages: Resolver = (_parent, args, cache, { parentKey, fieldName }) => {
-  let pageKey = cache.resolve(parentKey, fieldName, args);
+  // graphcache passes `{}` for a field without arguments, but stores that field under null.
+  let pageKey = cache.resolve(parentKey, fieldName, Object.keys(args).length > 0 ? args : null);
   if (!pageKey) return undefined;
 
   const eventKeys: string[] = [];

@@ -9,7 +9,7 @@ const resolveCompany: Resolver = (_parent, args, cache) => {
 };
 
 const resolveCompanies: Resolver = (_parent, args, cache) =>
-  cache.resolve('Query', 'companies', args) ??
+  cache.resolve('Query', 'companies', args.ids ? args : null) ??
   (args.ids as string[] | undefined)?.map((id) => ({ __typename: 'Company', id }));
 
 /** Omits the stocks that were never fetched, so query it with `cache-and-network`. */
