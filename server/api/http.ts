@@ -1,5 +1,6 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
+import websocket from '@fastify/websocket';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import mercurius from 'mercurius';
 import { registerCalendarRoutes } from '../calendar/routes';
@@ -24,6 +25,8 @@ export async function createHttpServer(runtime: Runtime): Promise<FastifyInstanc
     trustProxy: runtime.config.trustedProxies,
   });
   registerConnectionDraining(http);
+  // Mercurius would register it in a child scope, where `http.websocketServer` is not visible.
+  await http.register(websocket, { options: { maxPayload: MAX_REQUEST_BYTES } });
   // Any origin is allowed: the API uses no cookies, so another site gains nothing from the user's browser.
   await http.register(cors, { maxAge: PREFLIGHT_MAX_AGE_SECONDS });
   await http.register(compress, { encodings: ['gzip'], globalDecompression: false });
