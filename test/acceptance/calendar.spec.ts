@@ -51,7 +51,7 @@ test('acceptance 9: a denied permission shows an explanation with a Settings lin
 
 test('acceptance 10: a dividend cut-off that is added twice gives one calendar event', async ({ page }) => {
   await addToGoogleCalendar(page);
-  await tapAddToCalendar(page, 'granted');
+  await getButton(page, 'Add to calendar').dblclick();
 
   await expect(page.getByText('Already in your calendar')).toBeVisible();
   expect(await readDeviceEvents(page)).toMatchObject([
@@ -124,7 +124,9 @@ test('the tab has no serious accessibility violation', async ({ page }) => {
 test.describe('with a followed stock', () => {
   test.beforeEach(async ({ context, server }) => {
     const companyId = server.runtime.companies.getDirectory().findBySymbol('ETEL').id;
-    await seedStores(context, { watchlist: { items: [{ companyId, isOwned: true }] } });
+    await seedStores(context, {
+      watchlist: { items: [{ companyId, isOwned: true, alertLevel: 'high', lastReadAt: CALENDAR_TIME }] },
+    });
   });
 
   test('"My stocks only" hides other companies', async ({ page }) => {
@@ -139,7 +141,7 @@ test.describe('with a followed stock', () => {
     test(`${route} lists only its upcoming dates`, async ({ page }) => {
       await page.goto(route);
 
-      await expect(getButton(page, '19 Jan Dividend cut-off ETEL · EGP 1.90 a share')).toBeVisible();
+      await expect(getButton(page, '19 Jan Dividend cut-off')).toContainText('EGP 1.90 a share');
       await expect(getButton(page, '26 Jan General assembly')).toBeHidden();
     });
   }

@@ -6,10 +6,10 @@ import { StyleSheet } from 'react-native';
 import { ListCard } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
-import { Row } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
+import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useIsAdded } from './added-events';
 import type { CalendarEntry } from './calendar-query';
@@ -52,15 +52,16 @@ function QuickAdd({ entry, title }: { entry: CalendarEntry; title: string }): Re
       <IconButton icon={Plus} label={t`Add ${title} to your calendar`} onPress={() => addToCalendar(entry)} />
     );
   return (
-    <Row gap="xs" style={styles.addedLabel}>
-      <Icon source={Check} size={16} color="brand" />
-      <Text variant="label" color="brand">{t`Added`}</Text>
-    </Row>
+    <Column align="center" style={styles.addedLabel}>
+      <Icon source={Check} size={18} color="brand" />
+      <Text variant="caption" color="brand">{t`Added`}</Text>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingEnd: SPACING.sm },
   content: { flex: 1, gap: SPACING.xxs, paddingVertical: SPACING.md, paddingStart: SPACING.lg },
-  addedLabel: { paddingHorizontal: SPACING.sm },
+  // As wide as the button that it replaces, so that the title does not rewrap.
+  addedLabel: { minWidth: MIN_TARGET_SIZE },
 });

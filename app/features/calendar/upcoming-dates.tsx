@@ -1,3 +1,4 @@
+import { isolateLtr } from '@egx/rules/format';
 import { formatShortMonth } from '@egx/rules/format-date';
 import type { IsoDate } from '@egx/rules/market-time';
 import { msg } from '@lingui/core/macro';
@@ -56,7 +57,7 @@ export function DatedEntryList({
 function DatedEntryCard({ entry }: { entry: CalendarEntry }): ReactNode {
   const { t } = useLingui();
   const { subtitle, statusLabel } = useEntryText(entry);
-  const symbols = entry.companies.map(({ symbol }) => formatSymbol(symbol));
+  const symbols = entry.companies.map(({ symbol }) => isolateLtr(formatSymbol(symbol)));
   return (
     <PressableCard onPress={() => openEntrySheet(entry)}>
       <Row gap="md">
