@@ -1,2 +1,3 @@
 # For a server process that must poll nothing.
+publishers: {}
 sources: []
