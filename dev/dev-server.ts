@@ -9,6 +9,7 @@ import { startMailbox, type Mailbox, type ReceivedMail } from './mailbox';
 import type { DevMarket } from './markets';
 import { waitForFirstImport } from './pipeline';
 import { seedSampleAccounts } from './sample-accounts';
+import { startSocketSender } from './socket-sender';
 
 export interface DevServerOptions {
   databaseName: string;
@@ -23,7 +24,7 @@ export async function startDevServer({
   market,
   settings,
   onMail,
-}: DevServerOptions): Promise<RunningServer & { mailbox: Mailbox }> {
+}: DevServerOptions): Promise<RunningServer & { mailbox: Mailbox; pushPort: number }> {
   const mailbox = await startMailbox(onMail);
   const config = parseConfig({
     LOG_LEVEL: 'warn',
@@ -33,8 +34,10 @@ export async function startDevServer({
     DATABASE_URL: getDatabaseUrl(databaseName),
   });
   const marketCreatedAt = await prepareDevDatabase(databaseName, market);
+  const pushSender = await startSocketSender(config.host);
   const server = await startServer(config, {
     feeds: [market.createFeed(marketCreatedAt)],
+    pushSender,
     explain: composeExplanation,
     now: market.now,
   });
@@ -45,7 +48,7 @@ export async function startDevServer({
   try {
     await seedSampleAccounts(server.runtime);
     await waitForFirstImport(server.runtime);
-    return { ...server, mailbox, stop: stopServers };
+    return { ...server, mailbox, pushPort: pushSender.port, stop: stopServers };
   } catch (error) {
     await stopServers();
     throw error;

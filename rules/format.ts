@@ -28,6 +28,11 @@ export function isolateLtr(text: string): string {
   return `\u2066${text}\u2069`;
 }
 
+/** `COMI` for the symbol `COMI.CA`. */
+export function getTicker(symbol: string): string {
+  return symbol.replace(/\.CA$/, '');
+}
+
 /** `1,234.5`, in Western digits for both languages. A negative number is isolated with its sign. */
 export function formatNumber(value: number, maxFractionDigits = 2, minFractionDigits = 0): string {
   const digits = getNumberFormat(minFractionDigits)(maxFractionDigits).format(Math.abs(value));

@@ -1,3 +1,4 @@
+import { createProviderSender } from './alerts/senders/provider-sender';
 import { parseConfig } from './config';
 import { composeExplanation } from './events/wording/explanation';
 import { startServer } from './server';
@@ -9,6 +10,7 @@ try {
   const { config, ...adapters } = collectSettings({
     config: () => parseConfig(process.env),
     feeds: () => loadFeeds(process.env),
+    pushSender: () => createProviderSender(process.env),
   });
   stopOnSignal(
     await startServer(config, { ...adapters, explain: composeExplanation, now: () => new Date() }),

@@ -1,4 +1,5 @@
 import type { DestinationStream, Logger } from 'pino';
+import type { PushSender } from './alerts/push-sender';
 import type { Config } from './config';
 import type { Database } from './db/database';
 import type { JobQueue } from './db/jobs';
@@ -10,6 +11,8 @@ import type { MarketFeed } from './sources/market-feed';
 /** What an entry point passes to `startServer`. */
 export interface Services {
   feeds: MarketFeed[];
+  /** Without one, alerts reach the inbox only. */
+  pushSender?: PushSender;
   explain: Explainer;
   /** The clock of every product rule. Code reads neither `Date.now()` nor SQL `now()` for one. */
   now: () => Date;

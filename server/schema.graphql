@@ -1,7 +1,43 @@
+"""An alert that the user qualified for, whether or not it was sent."""
+type Alert {
+  """After a merge, the surviving event."""
+  event: Event!
+  id: ID!
+  isRead: Boolean!
+  kind: AlertKind!
+  qualifiedAt: DateTime!
+  result: AlertResult!
+}
+
+enum AlertKind {
+  event
+  results_reversal
+  test
+}
+
 enum AlertLevel {
   all
   high
   none
+}
+
+type AlertPage {
+  alerts: [Alert!]!
+
+  """Null on the last page."""
+  nextCursor: String
+}
+
+"""
+`suppressed`: quiet hours. `skipped`: alerts were off or paused on the server, or the event was not published at the time.
+"""
+enum AlertResult {
+  failed
+  no_device
+  pending
+  sent
+  skipped
+  suppressed
 }
 
 type AssemblyFacts {
@@ -125,6 +161,11 @@ scalar DateTime
 type DealFacts {
   currency: String
   pricePerShare: Float
+}
+
+enum DevicePlatform {
+  android
+  ios
 }
 
 type DividendFacts implements EntitlementDates {
@@ -287,10 +328,26 @@ type Mutation {
   """Completes a sign-up, sign-in or password reset."""
   exchangeCode(challengeId: ID!, code: String!, codeVerifier: String!): SessionTokens!
 
+  """Marks the alert with the id `upTo`, and every older one, as read."""
+  markAlertsRead(upTo: ID!): User!
+
   """
   Rotates the refresh token. It can be retried until the returned refresh token is used.
   """
   refreshSession(refreshToken: String!): SessionTokens!
+
+  """
+  Binds a native FCM or APNs token to this sign-in, replacing its previous token. A token of another account moves here.
+  """
+  registerDevice(platform: DevicePlatform!, pushToken: String!): Boolean!
+
+  """
+  Pushes a test alert to every device of the user, also in quiet hours. Returns `pending` when it is on its way, or else `no_device` or `skipped`.
+  """
+  sendTestAlert(
+    """Leaves the user time to close the app."""
+    delaySeconds: Int! = 0
+  ): AlertResult!
 
   """
   Ends the session of `refreshToken`. Idempotent, and needs no access token.
@@ -339,6 +396,9 @@ type Mutation {
     clientId: ID!
     edits: [WatchlistEditInput!]!
   ): WatchlistSync!
+
+  """Stops pushes to the device of this sign-in. Signing out does the same."""
+  unregisterDevice: Boolean!
   updateSettings(settings: SettingsInput!): User!
 }
 
@@ -666,6 +726,9 @@ type User {
   cutOffReminders: Boolean!
   email: String!
   id: ID!
+
+  """Alerts of published events, newest first."""
+  inbox(after: String, first: Int! = 20): AlertPage!
   lang: Language!
 
   """
@@ -680,6 +743,7 @@ type User {
 
   """An IANA name."""
   timeZone: String!
+  unreadAlertCount: Int!
   watchlist: [WatchItem!]!
 }
 

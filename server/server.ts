@@ -1,5 +1,7 @@
 import { pino } from 'pino';
 import { accountCleanupQueue } from './accounts/cleanup';
+import { DELIVERY_QUEUES } from './alerts/delivery';
+import { fanOutQueue } from './alerts/fan-out';
 import { createHttpServer, startListening } from './api/http';
 import { seedBundledEntries } from './calendar/bundled-entries';
 import type { Config } from './config';
@@ -16,7 +18,7 @@ import { seedBundledHolidays } from './market/holidays';
 import type { Runtime, Services } from './runtime';
 import { startPolling } from './sources/polling';
 
-const QUEUES = [ingestQueue, scoreQueue, accountCleanupQueue];
+const QUEUES = [ingestQueue, scoreQueue, fanOutQueue, ...DELIVERY_QUEUES, accountCleanupQueue];
 
 export interface RunningServer {
   url: string;
@@ -31,6 +33,10 @@ export async function startServer(config: Config, services: Services): Promise<R
   async function stopServer(): Promise<void> {
     for (const cleanUp of cleanups.splice(0).reverse()) await cleanUp();
   }
+
+  const { pushSender } = services;
+  if (pushSender) cleanups.push(() => pushSender.close());
+  else log.warn('alerts are off: no push sender is configured; set the FCM_* or APNS_* settings');
 
   try {
     const pool = createPool(config.databaseUrl, config.databasePoolSize, log);

@@ -30,3 +30,7 @@ export async function injectApiUrl(context: BrowserContext, apiUrl: string): Pro
     `globalThis.egxDev = { ...globalThis.egxDev, apiUrl: ${JSON.stringify(apiUrl)} };`,
   );
 }
+
+export async function injectPushPort(context: BrowserContext, pushPort: number): Promise<void> {
+  await context.addInitScript(`globalThis.egxDev = { ...globalThis.egxDev, pushPort: ${pushPort} };`);
+}

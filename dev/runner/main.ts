@@ -65,6 +65,7 @@ await runCommand(async ({ signal, addCleanup }) => {
   }
   const appSettings = {
     EXPO_PUBLIC_API_PORT: String(apiPort),
+    EXPO_PUBLIC_PUSH_PORT: String(server.pushPort),
     EXPO_PUBLIC_DATA_SOURCE: options.feed ? 'file' : 'sample',
   };
   console.log('Building the app. The first build takes about a minute.');

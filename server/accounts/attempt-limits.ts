@@ -46,6 +46,16 @@ export async function consumeNetworkAttempt({ db, config }: Runtime, ipAddress: 
   await incrementCounter(db, getNetworkKey(config, ipAddress), maxCount, windowSeconds);
 }
 
+/** Counts an action of a signed-in user. Throws `RATE_LIMITED` past `maxCount`. */
+export async function consumeUserAttempt(
+  { db, config }: Runtime,
+  email: string,
+  { action, maxCount, windowSeconds }: { action: string; maxCount: number; windowSeconds: number },
+): Promise<void> {
+  const key = `${computeKeyedDigest(config.signingKey, 'email', email)}:${action}`;
+  await incrementCounter(db, key, maxCount, windowSeconds);
+}
+
 export async function deleteAttemptCounters(db: Database, config: Config, email: string): Promise<void> {
   const emailDigest = computeKeyedDigest(config.signingKey, 'email', email);
   await db.deleteFrom('attemptCounters').where('key', 'like', `${emailDigest}:%`).execute();

@@ -1,5 +1,6 @@
 import { omit } from 'es-toolkit';
 import { sql } from 'kysely';
+import { lockAlertClaims } from '../alerts/claim';
 import type { Config } from '../config';
 import type { Database, Transaction } from '../db/database';
 import type { Tables } from '../db/tables';
@@ -15,6 +16,8 @@ type UserTableName = {
  * this list, and a new table does not compile until it is here. Keep `rules/legal-notice.ts` true to it.
  */
 const EXPORTED_COLUMNS: { [Name in UserTableName]: (keyof Tables[Name])[] } = {
+  alertLog: ['alertId', 'qualifiedAt', 'lang', 'result', 'isRead'],
+  devices: ['pushToken', 'platform', 'updatedAt'],
   sessions: ['createdAt', 'refreshedAt', 'expiresAt'],
   watchItems: ['companyId', 'position', 'isOwned', 'alertLevel', 'lastReadAt'],
   watchlistClients: ['clientId', 'lastSequence', 'refusedEdits', 'updatedAt'],
@@ -41,6 +44,7 @@ export async function deleteUserData(transaction: Transaction, config: Config, e
     .executeTakeFirst();
   await deleteAttemptCounters(transaction, config, email);
   if (!user) return;
+  await lockAlertClaims(transaction);
   // Does not rely on `on delete cascade`: a table that is written in bulk may have no foreign key.
   for (const tableName of Object.keys(EXPORTED_COLUMNS)) {
     await sql`delete from ${sql.table(tableName)} where user_id = ${user.id}`.execute(transaction);

@@ -1,5 +1,7 @@
 import '../accounts/api/sign-in';
 import '../accounts/api/user';
+import '../alerts/api/devices';
+import '../alerts/api/inbox';
 import '../calendar/api';
 import '../events/api/event';
 import '../events/api/feed';

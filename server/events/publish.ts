@@ -1,8 +1,9 @@
+import { enqueueEventAlerts } from '../alerts/triggers';
 import { updateCalendar } from '../calendar/publish';
 import type { Transaction } from '../db/database';
 import { sendNotifications } from '../db/notifications';
-import { updateSearchIndex } from '../search/indexing';
 import type { Runtime } from '../runtime';
+import { updateSearchIndex } from '../search/indexing';
 import type { StoredItem } from './event';
 import { updateFeedEntries } from './feed-entries';
 import type { EventRow } from './tables';
@@ -11,6 +12,8 @@ export interface EventChange {
   previous: EventRow;
   current: EventRow;
   items: StoredItem[];
+  /** Set when an editor caused the change. An alert's age then counts from this time instead of an item's. */
+  editedAt?: Date;
 }
 
 /** Applies everything that follows from saved events, in the transaction that saved them. */
@@ -25,6 +28,7 @@ export async function publishChanges(
     transaction,
     changes.map(({ current }) => current),
   );
+  await enqueueEventAlerts(transaction, runtime, publishedChanges);
   await updateCalendar(transaction, runtime, changes);
   await sendNotifications(
     transaction,

@@ -12,6 +12,7 @@ export async function refreshEvents(
   transaction: Transaction,
   runtime: Runtime,
   eventIds: string[],
+  { editedAt }: Pick<EventChange, 'editedAt'> = {},
 ): Promise<void> {
   const events = await transaction.selectFrom('events').selectAll().where('id', 'in', eventIds).execute();
   const inputsByEventId = await loadEventInputs(transaction, runtime, events);
@@ -21,7 +22,7 @@ export async function refreshEvents(
     const current = inputs
       ? await saveEvent(transaction, previous, deriveEvent(inputs, runtime.explain), runtime.now())
       : await hideEmptyEvent(transaction, previous, runtime.now());
-    changes.push({ previous, current, items: inputs?.items ?? [] });
+    changes.push({ previous, current, items: inputs?.items ?? [], editedAt });
   }
   await publishChanges(transaction, runtime, changes);
 }

@@ -1,5 +1,6 @@
 import { uniq } from 'es-toolkit';
 import { sql } from 'kysely';
+import { moveAlerts } from '../../alerts/alerts';
 import type { Transaction } from '../../db/database';
 import { isOfficialItem } from '../../sources/source-item';
 import type { StoredItem } from '../event';
@@ -30,7 +31,7 @@ export async function assignItems(
   await transaction.updateTable('sourceItems').set({ eventId }).where('id', 'in', itemIds).execute();
 }
 
-/** Moves the items, thread and denials of `mergedId` to `survivorId`, and redirects its links there. */
+/** Moves the items, alerts, thread and denials of `mergedId` to `survivorId`, and redirects its links there. */
 export async function absorbEvent(
   transaction: Transaction,
   survivorId: string,
@@ -47,6 +48,7 @@ export async function absorbEvent(
     .where('id', '=', mergedId)
     .returning(['threadId', 'deniedBy'])
     .executeTakeFirstOrThrow();
+  await moveAlerts(transaction, survivorId, mergedId);
   if (!threadId) return;
   await uniteThreads(transaction, [survivorId, mergedId]);
   if (deniedBy) await denyEvent(transaction, survivorId, deniedBy);

@@ -6,7 +6,7 @@ import { hasOtherParty } from './stories';
 import { toConceptTerm } from './terms';
 import { EVENT_WINDOW_DAYS, WORDING_WINDOW_DAYS } from './windows';
 
-const ANSWER_STAGES: Stage[] = ['denial', 'correction', 'postponed', 'cancelled'];
+export const ANSWER_STAGES: Stage[] = ['denial', 'correction', 'postponed', 'cancelled'];
 /** Headlines say "plans" of any future payout, "announces" of any decision, "acquires" of an agreement. */
 const STAGES_BY_PRESS_STAGE: Partial<Record<Stage, Stage[]>> = {
   intended: ['proposed', 'declared'],

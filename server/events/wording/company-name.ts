@@ -1,4 +1,4 @@
-import { isolateLtr } from '@egx/rules/format';
+import { getTicker, isolateLtr } from '@egx/rules/format';
 import type { Localized } from '@egx/rules/language';
 import type { Company } from '../../market/company';
 import { joinPhrases } from './phrases';
@@ -7,7 +7,7 @@ import { joinPhrases } from './phrases';
 const MASCULINE_NAME = /^(?:ال)?(?:بنك|مصرف|صندوق) | بنك$/;
 
 export function getCompanyName(company: Company): Localized {
-  const ticker = company.symbol.replace(/\.CA$/, '');
+  const ticker = getTicker(company.symbol);
   return {
     ar: `«${company.shortNameAr ?? company.nameAr ?? isolateLtr(ticker)}»`,
     en: company.shortNameEn ?? company.nameEn ?? ticker,

@@ -1,5 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
-import { injectApiUrl, serveWebApp } from '../../../dev/browser/web-app';
+import { injectApiUrl, injectPushPort, serveWebApp } from '../../../dev/browser/web-app';
+import { startSocketSender } from '../../../dev/socket-sender';
 import { startTestServer } from '../../support/server';
 import { monitorContext } from './monitor';
 
@@ -23,15 +24,18 @@ export const test = baseTest.extend({
 
   baseURL: ({ webApp }, provide) => provide(webApp.url),
 
-  /** The real server on its own database. */
+  /** The real server on its own database, with the socket push sender. */
   server: async ({ serverOptions }, provide) => {
-    const server = await startTestServer(serverOptions);
-    await provide(server);
+    const pushSender = await startSocketSender();
+    const services = { ...serverOptions.services, pushSender };
+    const server = await startTestServer({ ...serverOptions, services });
+    await provide({ ...server, pushPort: pushSender.port });
     await server.stop();
   },
 
   context: async ({ context, server, expectedConsoleError }, provide) => {
     await injectApiUrl(context, server.url);
+    await injectPushPort(context, server.pushPort);
     const { consoleErrors, externalUrls } = await monitorContext(context);
     await provide(context);
     expect(externalUrls, 'requests to a host other than loopback').toEqual([]);

@@ -1,0 +1,60 @@
+import type { AlertResult, DevicePlatform } from '@egx/rules/alerts';
+import type { Language } from '@egx/rules/language';
+import { sql } from 'kysely';
+import type { Database } from '../db/database';
+
+/** Names up to a thousand rows of `alert_log`. Jobs carry this key, so no job row holds a user's id or token. */
+export interface BatchKey {
+  alertId: number;
+  batchId: number;
+}
+
+export interface Recipient {
+  userId: number;
+  lang: Language;
+  deviceId: number;
+  token: string;
+  platform: DevicePlatform;
+}
+
+/** Lists the devices of the batch's pending users or, for a retry, those of `deviceIds` that still exist. */
+export async function listRecipients(
+  db: Database,
+  { alertId, batchId }: BatchKey,
+  deviceIds?: number[],
+): Promise<Recipient[]> {
+  return db
+    .selectFrom('alertLog')
+    .innerJoin('devices', 'devices.userId', 'alertLog.userId')
+    .select(['devices.userId', 'lang', 'devices.id as deviceId', 'pushToken as token', 'platform'])
+    .where('alertId', '=', alertId)
+    .where('batchId', '=', batchId)
+    .where((row) =>
+      deviceIds ? row('devices.id', '=', row.fn.any(row.val(deviceIds))) : row('result', '=', 'pending'),
+    )
+    .execute();
+}
+
+/** Sets the result of the batch's pending rows: the first result that lists the user, or else `defaultResult`. */
+export async function saveResults(
+  db: Database,
+  { alertId, batchId }: BatchKey,
+  defaultResult: AlertResult,
+  userIdsByResult: [AlertResult, number[]][] = [],
+): Promise<void> {
+  const branches = userIdsByResult.map(
+    ([result, userIds]) => sql`when user_id = any(${userIds}) then ${result}`,
+  );
+  await db
+    .updateTable('alertLog')
+    .set({
+      result:
+        branches.length > 0
+          ? sql`case ${sql.join(branches, sql` `)} else ${defaultResult} end`
+          : defaultResult,
+    })
+    .where('alertId', '=', alertId)
+    .where('batchId', '=', batchId)
+    .where('result', '=', 'pending')
+    .execute();
+}

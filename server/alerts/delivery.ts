@@ -1,0 +1,133 @@
+import { SECOND_MS } from '@egx/rules/durations';
+import { chunk, countBy, partition, zipWith } from 'es-toolkit';
+import type { Logger } from 'pino';
+import type { Transaction } from '../db/database';
+import type { JobQueue, Queue } from '../db/jobs';
+import type { Runtime } from '../runtime';
+import { listRecipients, saveResults, type BatchKey } from './batches';
+import { composeNotifications } from './notifications';
+import { findActiveSender } from './pause';
+import { MAX_PUSH_BATCH_SIZE, type PushMessage, type PushOutcome, type PushSender } from './push-sender';
+import { planRetry, type RetryState } from './retries';
+
+interface DeliveryJob extends BatchKey {
+  /** The position of the batch in its fan-out. */
+  batchIndex: number;
+  retry?: RetryState;
+}
+
+interface Attempt {
+  userId: number;
+  deviceId: number;
+  outcome: PushOutcome;
+}
+
+/** Takes the first batch of every alert, so that a broadcast cannot occupy the workers that the next alert needs. */
+const firstBatchQueue = createDeliveryQueue('alert-delivery');
+const laterBatchQueue = createDeliveryQueue('alert-delivery-bulk');
+export const DELIVERY_QUEUES = [firstBatchQueue, laterBatchQueue];
+
+export async function enqueueDeliveries(
+  transaction: Transaction,
+  jobs: JobQueue,
+  deliveries: DeliveryJob[],
+  delaySeconds: number,
+): Promise<void> {
+  const [firstBatches, laterBatches] = partition(deliveries, ({ batchIndex }) => batchIndex === 0);
+  await jobs.enqueueJobs(transaction, firstBatchQueue, firstBatches, { delaySeconds });
+  // The early batches of a new alert overtake the remainder of a broadcast.
+  const priority = -(laterBatches[0]?.batchIndex ?? 0);
+  await jobs.enqueueJobs(transaction, laterBatchQueue, laterBatches, { priority, delaySeconds });
+}
+
+function createDeliveryQueue(name: string): Queue<DeliveryJob, Runtime> {
+  return {
+    name,
+    batchSize: 1,
+    concurrency: 3,
+    // Above two provider timeouts (access token, then send), and low enough to recover from a crash within 60 s.
+    timeoutSeconds: 25,
+    retryLimit: 12,
+    async handleJobs(runtime, payloads) {
+      for (const payload of payloads) await deliverBatch(runtime, payload);
+    },
+  };
+}
+
+async function deliverBatch(runtime: Runtime, job: DeliveryJob): Promise<void> {
+  const { db, now } = runtime;
+  const alert = await db
+    .selectFrom('alerts')
+    .selectAll()
+    .where('id', '=', job.alertId)
+    .executeTakeFirstOrThrow();
+  const [sender, notifications] = await Promise.all([
+    findActiveSender(runtime),
+    composeNotifications(runtime, alert),
+  ]);
+  if (!sender || !notifications) return saveResults(db, job, 'skipped');
+  const ttlSeconds = Math.floor((alert.expiresAt.getTime() - now().getTime()) / SECOND_MS);
+  if (ttlSeconds < 0) return saveResults(db, job, 'failed');
+
+  const recipients = await listRecipients(db, job, job.retry?.deviceIds);
+  const messages = recipients.map(({ token, platform, lang }) => ({
+    token,
+    platform,
+    notification: notifications[lang],
+    ttlSeconds,
+  }));
+  const outcomes = await sendMessages(sender, messages);
+  const attempts = zipWith(recipients, outcomes, ({ userId, deviceId }, outcome) => ({
+    userId,
+    deviceId,
+    outcome,
+  }));
+  await saveAttempts(runtime, job, attempts);
+}
+
+async function sendMessages(sender: PushSender, messages: PushMessage[]): Promise<PushOutcome[]> {
+  const outcomeBatches = chunk(messages, MAX_PUSH_BATCH_SIZE).map((batch) =>
+    sender
+      .sendBatch(batch)
+      .catch((error: unknown) =>
+        batch.map((): PushOutcome => ({ status: 'retryable', reason: String(error) })),
+      ),
+  );
+  return (await Promise.all(outcomeBatches)).flat();
+}
+
+async function saveAttempts(
+  { db, jobs, log, now }: Runtime,
+  job: DeliveryJob,
+  attempts: Attempt[],
+): Promise<void> {
+  const plan = planRetry(attempts, job.retry, now());
+  const retriedDeviceIds = new Set(plan?.retry.deviceIds);
+  const listUserIds = (isMatch: (attempt: Attempt) => boolean): number[] =>
+    attempts.filter(isMatch).map(({ userId }) => userId);
+  logFailures(log, job, attempts, plan !== null);
+
+  await db.transaction().execute(async (transaction) => {
+    await saveResults(transaction, job, 'no_device', [
+      ['sent', listUserIds(({ outcome }) => outcome.status === 'accepted')],
+      ['pending', listUserIds(({ deviceId }) => retriedDeviceIds.has(deviceId))],
+      ['failed', listUserIds(({ outcome }) => outcome.status !== 'accepted')],
+    ]);
+    if (plan) await enqueueDeliveries(transaction, jobs, [{ ...job, retry: plan.retry }], plan.delaySeconds);
+  });
+
+  // Outside the transaction: account deletion locks devices before log rows, and the reverse order can deadlock.
+  const unregisteredIds = attempts
+    .filter(({ outcome }) => outcome.status === 'unregistered')
+    .map(({ deviceId }) => deviceId);
+  if (unregisteredIds.length > 0) await db.deleteFrom('devices').where('id', 'in', unregisteredIds).execute();
+}
+
+function logFailures(log: Logger, { alertId }: DeliveryJob, attempts: Attempt[], willRetry: boolean): void {
+  const reasons = attempts.flatMap(({ outcome }) => ('reason' in outcome ? outcome.reason : []));
+  if (reasons.length === 0) return;
+  log[willRetry ? 'warn' : 'error'](
+    { alertId, reasons: countBy(reasons, String), willRetry },
+    'pushes failed',
+  );
+}

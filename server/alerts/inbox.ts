@@ -1,0 +1,77 @@
+import type { AlertKind, AlertResult } from '@egx/rules/alerts';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Database } from '../db/database';
+import type { Tables } from '../db/tables';
+import type { EventRow } from '../events/tables';
+
+export interface InboxEntry {
+  /** Unique within one user's inbox, and higher for a later alert. */
+  batchId: number;
+  kind: AlertKind;
+  result: AlertResult;
+  qualifiedAt: Date;
+  isRead: boolean;
+  event: EventRow;
+}
+
+export interface InboxPage {
+  entries: InboxEntry[];
+  nextCursor: string | null;
+}
+
+/** Returns the user's alerts, newest first, starting below `beforeBatchId`. */
+export async function getInboxPage(
+  db: Database,
+  userId: number,
+  pageSize: number,
+  beforeBatchId?: number | null,
+): Promise<InboxPage> {
+  let query = selectInbox(db, userId);
+  if (beforeBatchId) query = query.where('batchId', '<', beforeBatchId);
+  const rows = await query
+    .selectAll('events')
+    .select(['batchId', 'alerts.kind', 'result', 'qualifiedAt', 'isRead'])
+    .orderBy('batchId', 'desc')
+    .limit(pageSize + 1)
+    .execute();
+  const entries = rows.slice(0, pageSize).map(({ batchId, kind, result, qualifiedAt, isRead, ...event }) => ({
+    batchId,
+    kind,
+    result,
+    qualifiedAt,
+    isRead,
+    event,
+  }));
+  return { entries, nextCursor: rows.length > pageSize ? String(entries.at(-1)?.batchId) : null };
+}
+
+export async function countUnreadAlerts(db: Database, userId: number): Promise<number> {
+  const { unreadCount } = await selectInbox(db, userId)
+    .select(({ fn }) => fn.countAll().as('unreadCount'))
+    .where('isRead', '=', false)
+    .executeTakeFirstOrThrow();
+  return Number(unreadCount);
+}
+
+/** Alerts that are newer than `lastBatchId` stay unread: the user has not seen them. */
+export async function markAlertsRead(db: Database, userId: number, lastBatchId: number): Promise<void> {
+  await db
+    .updateTable('alertLog')
+    .set({ isRead: true })
+    .where('userId', '=', userId)
+    .where('batchId', '<=', lastBatchId)
+    .where('isRead', '=', false)
+    .execute();
+}
+
+function selectInbox(
+  db: Database,
+  userId: number,
+): SelectQueryBuilder<Tables, 'alertLog' | 'alerts' | 'events', object> {
+  return db
+    .selectFrom('alertLog')
+    .innerJoin('alerts', 'alerts.id', 'alertLog.alertId')
+    .innerJoin('events', 'events.id', 'alerts.eventId')
+    .where('userId', '=', userId)
+    .where('events.status', '=', 'published');
+}

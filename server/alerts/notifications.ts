@@ -1,0 +1,53 @@
+import type { AlertKind, PushNotification } from '@egx/rules/alerts';
+import type { Language, Localized } from '@egx/rules/language';
+import { findPublishedEvent } from '../events/lookup';
+import { listCompanies } from '../market/company';
+import type { Runtime } from '../runtime';
+import {
+  composeEventPushText,
+  formatPushText,
+  REVERSAL_NOTE,
+  TEST_ALERT_TEXT,
+  type PushText,
+} from './push-text';
+import type { AlertRow } from './tables';
+
+/** Returns null when the alert must no longer be sent. */
+type TextLoader = (runtime: Runtime, alert: AlertRow) => Promise<Localized<PushText> | null>;
+
+const TEXT_LOADERS: Record<AlertKind, TextLoader> = {
+  event: loadEventText,
+  results_reversal: (runtime, alert) => loadEventText(runtime, alert, REVERSAL_NOTE),
+  test: () => Promise.resolve(TEST_ALERT_TEXT),
+};
+
+/** Composes an alert from the current state of its subject. Returns null when it must no longer be sent. */
+export async function composeNotifications(
+  runtime: Runtime,
+  alert: AlertRow,
+): Promise<Localized<PushNotification> | null> {
+  const texts = await TEXT_LOADERS[alert.kind](runtime, alert);
+  if (!texts) return null;
+  const composeNotification = (language: Language): PushNotification => ({
+    id: alert.notificationId,
+    ...formatPushText(texts[language]),
+    data: { kind: alert.kind, eventId: alert.eventId ?? undefined },
+  });
+  return { ar: composeNotification('ar'), en: composeNotification('en') };
+}
+
+async function loadEventText(
+  { db, companies }: Runtime,
+  { eventId }: AlertRow,
+  note?: Localized,
+): Promise<Localized<PushText> | null> {
+  const event = eventId && (await findPublishedEvent(db, eventId));
+  if (!event) return null;
+  const symbols = listCompanies(companies.getDirectory(), event.reading.companyIds).map(
+    ({ symbol }) => symbol,
+  );
+  return {
+    ar: composeEventPushText(event, symbols, 'ar', note),
+    en: composeEventPushText(event, symbols, 'en', note),
+  };
+}

@@ -1,0 +1,57 @@
+import { formatBidiLine } from '@egx/rules/bidi';
+import type { Standing } from '@egx/rules/events';
+import { getTicker } from '@egx/rules/format';
+import { selectText, type Language, type Localized } from '@egx/rules/language';
+import { truncateText } from '@egx/rules/sanitize';
+import { compact } from 'es-toolkit';
+import type { EventRow } from '../events/tables';
+
+// A UTF-16 code unit takes at most three bytes of UTF-8, so both texts use under 2,400 of a payload's 4,096 bytes.
+const MAX_TITLE_LENGTH = 100;
+const MAX_BODY_LENGTH = 700;
+const MAX_TICKER_COUNT = 3;
+
+export interface PushText {
+  title: string;
+  body: string;
+}
+
+const STANDING_LABELS: Record<Standing, Localized> = {
+  official: { ar: 'مصدر رسمي', en: 'Official source' },
+  reported: { ar: 'تقرير صحفي', en: 'Press report' },
+  denied: { ar: 'نفته الشركة', en: 'Denied by the company' },
+};
+
+export const REVERSAL_NOTE: Localized = {
+  ar: 'تحديث: جاءت النتائج المجمعة في عكس اتجاه النتائج المستقلة المعلنة قبلها.',
+  en: 'Update: the consolidated results moved the opposite way to the standalone results announced earlier.',
+};
+
+export const TEST_ALERT_TEXT: Localized<PushText> = {
+  ar: { title: 'تنبيه تجريبي', body: 'التنبيهات تعمل على هذا الهاتف.' },
+  en: { title: 'Test alert', body: 'Alerts are working on this phone.' },
+};
+
+/** The headline goes in the body, because a phone cuts a title to one line. `note` replaces the explanation. */
+export function composeEventPushText(
+  event: EventRow,
+  symbols: string[],
+  language: Language,
+  note?: Localized,
+): PushText {
+  const tickers = symbols.slice(0, MAX_TICKER_COUNT).map(getTicker);
+  const headline = selectText({ ar: event.titleAr, en: event.titleEn }, language);
+  const detail = (note ?? { ar: event.whyAr, en: event.whyEn })[language];
+  return {
+    title: [STANDING_LABELS[event.standing][language], ...tickers].join(' · '),
+    body: compact([headline?.text, detail]).join('\n'),
+  };
+}
+
+/** Adds the bidi controls that plain text needs, and applies the size limit. */
+export function formatPushText({ title, body }: PushText): PushText {
+  return {
+    title: truncateText(formatBidiLine(title), MAX_TITLE_LENGTH),
+    body: truncateText(body.split('\n').map(formatBidiLine).join('\n'), MAX_BODY_LENGTH),
+  };
+}

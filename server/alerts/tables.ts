@@ -1,0 +1,41 @@
+import type { AlertKind, AlertResult, DevicePlatform } from '@egx/rules/alerts';
+import type { Language } from '@egx/rules/language';
+import type { Generated, Selectable } from 'kysely';
+
+interface DeviceTable {
+  id: Generated<number>;
+  userId: number;
+  sessionId: string;
+  pushToken: string;
+  platform: DevicePlatform;
+  updatedAt: Date;
+}
+
+interface AlertTable {
+  id: Generated<number>;
+  kind: AlertKind;
+  /** At most 64 bytes, the limit of `apns-collapse-id`. With `kind`, it identifies the alert. */
+  notificationId: string;
+  eventId: string | null;
+  /** Nothing is sent after this time, and the provider discards what it has not delivered. */
+  expiresAt: Date;
+}
+
+interface AlertLogTable {
+  qualifiedAt: Date;
+  userId: number;
+  alertId: number;
+  batchId: number;
+  isRead: Generated<boolean>;
+  lang: Language;
+  result: AlertResult;
+}
+
+export type AlertRow = Selectable<AlertTable>;
+
+export interface AlertTables {
+  devices: DeviceTable;
+  alerts: AlertTable;
+  alertLog: AlertLogTable;
+  alertPause: { isPaused: true };
+}

@@ -1,0 +1,63 @@
+import type { AlertKind } from '@egx/rules/alerts';
+import { HOUR_MS } from '@egx/rules/durations';
+import type { Transaction } from '../db/database';
+import type { StoredItem } from '../events/event';
+import type { EventChange } from '../events/publish';
+import type { Runtime } from '../runtime';
+import { saveAlert } from './alerts';
+import { getAlertCriteria, hasReversedResults, hasWiderAudience } from './criteria';
+import { fanOutQueue, type FanOutJob } from './fan-out';
+
+/** Counted from the item, or the editor's action, that made the event qualify. */
+const ALERT_LIFETIME_MS = 12 * HOUR_MS;
+
+/** Enqueues a fan-out for each change that is due an alert, in the transaction that publishes it. */
+export async function enqueueEventAlerts(
+  transaction: Transaction,
+  { jobs, now }: Runtime,
+  publishedChanges: EventChange[],
+): Promise<void> {
+  const fanOuts: FanOutJob[] = [];
+  for (const change of publishedChanges) {
+    const fanOut = await createFanOut(transaction, change, now());
+    if (fanOut.qualification || fanOut.reversalAlertId) fanOuts.push(fanOut);
+  }
+  await jobs.enqueueJobs(transaction, fanOutQueue, fanOuts);
+}
+
+async function createFanOut(transaction: Transaction, change: EventChange, now: Date): Promise<FanOutJob> {
+  const { previous, current, items, editedAt } = change;
+  const eventId = current.id;
+
+  /** Returns undefined when the cause is a first import or is too old. */
+  async function saveFreshAlert(kind: AlertKind, cause: StoredItem | undefined): Promise<number | undefined> {
+    const qualifiedAt = editedAt ?? (cause?.isBackfill ? undefined : cause?.publishedAt);
+    const expiresAt = qualifiedAt && new Date(qualifiedAt.getTime() + ALERT_LIFETIME_MS);
+    if (!expiresAt || expiresAt < now) return undefined;
+    return saveAlert(transaction, { kind, notificationId: eventId, eventId, expiresAt });
+  }
+
+  const fanOut: FanOutJob = { eventId };
+  if (previous.publishedAt && hasReversedResults(previous, current))
+    fanOut.reversalAlertId = await saveFreshAlert('results_reversal', items.findLast(isConsolidatedResults));
+
+  const criteria = getAlertCriteria(current);
+  const previousCriteria = getAlertCriteria(previous);
+  if (criteria && hasWiderAudience(criteria, previousCriteria)) {
+    const alertId = await saveFreshAlert('event', findQualifyingItem(change));
+    if (alertId) fanOut.qualification = { alertId, criteria, previousCriteria };
+  }
+  return fanOut;
+}
+
+/** Returns the item that raised the importance or, for a change without a rise, the newest item. */
+function findQualifyingItem({ previous, current, items }: EventChange): StoredItem | undefined {
+  const hasRisen = previous.status !== 'published' || current.importance > previous.importance;
+  if (!hasRisen) return items.at(-1);
+  // The translations of a filing share a time, and may come from sources of which only one is in its first import.
+  return items.find((item) => item.publishedAt.getTime() === current.rankedAt.getTime() && !item.isBackfill);
+}
+
+function isConsolidatedResults({ reading }: StoredItem): boolean {
+  return reading.topic === 'results' && reading.facts.basis === 'consolidated';
+}
