@@ -66,6 +66,9 @@ type CalendarEntry {
   """The latest event about the entry."""
   eventId: ID
 
+  """Newest first. Null unless the viewer is an editor."""
+  history: [EditorAction!]
+
   """Stays the same when the entry moves."""
   id: ID!
 
@@ -82,6 +85,22 @@ type CalendarEntry {
   type: CalendarEntryType!
 }
 
+"""Without a title, one is composed from the type and the company."""
+input CalendarEntryInput {
+  companyId: ID
+  date: Date!
+  detailsAr: String
+  detailsEn: String
+  endDate: Date
+  status: CalendarEntryStatus!
+
+  """Cairo time as HH:mm."""
+  time: String
+  titleAr: String
+  titleEn: String
+  type: CalendarEntryType!
+}
+
 enum CalendarEntryStatus {
   cancelled
   postponed
@@ -95,6 +114,11 @@ enum CalendarEntryType {
   ipo
   rate_decision
   rights_cutoff
+}
+
+input CalendarEntryVersionInput {
+  id: ID!
+  sequence: Int!
 }
 
 enum CapitalAction {
@@ -184,6 +208,34 @@ type DividendInstalment implements EntitlementDates {
   perShare: Float!
 }
 
+type EditorAction {
+  changes: [FieldChange!]!
+  createdAt: DateTime!
+
+  """Null for a deleted account."""
+  editorEmail: String
+  id: ID!
+  type: EditorActionType!
+}
+
+enum EditorActionType {
+  add_calendar_entry
+  add_event
+  approve
+  confirm_figures
+  edit_calendar_entry
+  edit_text
+  hide
+  merge
+  reset_companies
+  reset_importance
+  reset_text
+  restore
+  set_companies
+  set_importance
+  split
+}
+
 interface EntitlementDates {
   cutOffDate: Date
   exDate: Date
@@ -218,6 +270,9 @@ type Event {
 
   """The time of the item that last raised the importance."""
   rankedAt: DateTime!
+
+  """Null unless the viewer is an editor."""
+  review: EventReview
 
   """Reports, not counting translations."""
   sourceCount: Int!
@@ -273,6 +328,66 @@ type EventPage {
   nextCursor: String
 }
 
+type EventReview {
+  editedFields: [TextField!]!
+  flagReasons: [FlagReason!]!
+  hasEditedCompanies: Boolean!
+  hasEditedImportance: Boolean!
+
+  """Newest first."""
+  history: [EditorAction!]!
+
+  """The events of the surrounding days, the likeliest duplicates first."""
+  mergeCandidates: [Event!]!
+  openReportCount: Int!
+
+  """Newest first."""
+  openReports: [Report!]!
+  sourceTexts: [SourceText!]!
+  status: EventStatus!
+
+  """Every edit must name the version that the editor saw."""
+  version: Int!
+}
+
+enum EventStatus {
+  hidden
+  pending
+  published
+}
+
+"""The whole text of an event. An empty or absent field has no text."""
+input EventTextInput {
+  summaryAr: String
+  summaryEn: String
+  titleAr: String
+  titleEn: String
+  whyAr: String
+  whyEn: String
+}
+
+"""
+An event as the editor saw it. An outdated version fails with `VERSION_CONFLICT`.
+"""
+input EventVersionInput {
+  id: ID!
+  version: Int!
+}
+
+type FieldChange {
+  field: String!
+  newValue: String
+  oldValue: String
+}
+
+enum FlagReason {
+  advice
+  advice_reports
+  facts_changed
+  implausible_figures
+  impossible_date
+}
+
 type ImportanceReason {
   code: ImportanceReasonCode!
   points: Int!
@@ -313,23 +428,79 @@ type IpoFacts implements OfferTerms {
   subscriptionStart: Date
 }
 
+input IpoTermsInput {
+  """In Egyptian pounds."""
+  pricePerShare: Float
+  stakePercent: Float
+  subscriptionEnd: Date
+  subscriptionStart: Date
+}
+
 enum Language {
   ar
   en
 }
 
+input ManualEventInput {
+  companyIds: [ID!]!
+  origin: SourceOrigin!
+  summaryAr: String
+  summaryEn: String
+  titleAr: String!
+  titleEn: String
+  url: String!
+}
+
 type Mutation {
+  """
+  Publishes a statement. A second entry with the same origin, Arabic title and day corrects the first.
+  """
+  addEvent(
+    input: ManualEventInput!
+
+    """Makes the event an IPO."""
+    ipoTerms: IpoTermsInput
+  ): Event!
+
+  """
+  Publishes the central bank's decision. A second entry on the same day corrects the first.
+  """
+  addRateDecision(input: RateDecisionInput!): Event!
+
+  """
+  Clears the flags and resolves the reports. Fails while the text has advice.
+  """
+  approveEvent(
+    """Publishes the figures that were withheld as implausible."""
+    confirmsFigures: Boolean! = false
+    event: EventVersionInput!
+
+    """The newest report that the editor saw. Later ones stay open."""
+    lastReportId: ID
+  ): Event!
+
   """Also ends every other session of the user."""
   changePassword(currentPassword: String!, newPassword: String!): Boolean!
 
   """Deletes the account and all its data at once."""
   deleteAccount(password: String!): Boolean!
 
+  """A held event is published as soon as its text has no advice."""
+  editEventText(
+    event: EventVersionInput!
+
+    """Null restores the composed text."""
+    text: EventTextInput
+  ): Event!
+
   """Completes a sign-up, sign-in or password reset."""
   exchangeCode(challengeId: ID!, code: String!, codeVerifier: String!): SessionTokens!
 
   """Marks the alert with the id `upTo`, and every older one, as read."""
   markAlertsRead(upTo: ID!): User!
+
+  """Merges `event` into `target`, and returns `target`."""
+  mergeEvent(event: EventVersionInput!, target: EventVersionInput!): Event!
 
   """
   Rotates the refresh token. It can be retried until the returned refresh token is used.
@@ -340,6 +511,12 @@ type Mutation {
   Binds a native FCM or APNs token to this sign-in, replacing its previous token. A token of another account moves here.
   """
   registerDevice(platform: DevicePlatform!, pushToken: String!): Boolean!
+  reportEvent(eventId: ID!, report: ReportInput!): Boolean!
+
+  """
+  For editors: adds an entry, or replaces the content of `entry`. Returns the entry's id.
+  """
+  saveCalendarEntry(entry: CalendarEntryVersionInput, input: CalendarEntryInput!): ID!
 
   """
   Pushes a test alert to every device of the user, also in quiet hours. Returns `pending` when it is on its way, or else `no_device` or `skipped`.
@@ -348,12 +525,29 @@ type Mutation {
     """Leaves the user time to close the app."""
     delaySeconds: Int! = 0
   ): AlertResult!
+  setEventCompanies(
+    """The subject of the news first. Null restores the detected ones."""
+    companyIds: [ID!]
+    event: EventVersionInput!
+  ): Event!
+  setEventHidden(event: EventVersionInput!, isHidden: Boolean!): Event!
+  setEventImportance(
+    event: EventVersionInput!
+
+    """Null restores the computed importance."""
+    importance: Int
+  ): Event!
 
   """
   Ends the session of `refreshToken`. Idempotent, and needs no access token.
   """
   signOut(refreshToken: String!): Boolean!
   signOutOtherSessions(password: String!): Boolean!
+
+  """
+  Moves a source and its translations to a new event, and returns the event that it left.
+  """
+  splitSource(event: EventVersionInput!, sourceId: ID!): Event!
 
   """Mails a code that sets `password`, ends every session and signs in."""
   startPasswordReset(
@@ -499,6 +693,22 @@ type Query {
   """`open`, `closed` or `outdated`."""
   marketState: TradingState!
 
+  """For editors."""
+  reviewCalendarEntry(id: ID!): CalendarEntry
+
+  """
+  For editors: an event of any status. A merged id returns the event that it was merged into.
+  """
+  reviewEvent(id: ID!): Event
+
+  """For editors."""
+  reviewEventCount(list: ReviewList!): Int!
+
+  """
+  For editors. `flagged` and `reported` list the most urgent event first, the others the newest.
+  """
+  reviewEvents(after: String, list: ReviewList!): EventPage!
+
   """
   Published events, newest first, whose text or company has a word that starts with each word of `text`.
   """
@@ -534,6 +744,15 @@ enum RateDecision {
   unchanged
 }
 
+input RateDecisionInput {
+  """Unsigned. Required unless the rates are unchanged."""
+  changeBasisPoints: Int
+  decision: RateDecision!
+  depositRatePercent: Float!
+  lendingRatePercent: Float!
+  url: String!
+}
+
 type RateFacts {
   changeBasisPoints: Float
   decision: RateDecision
@@ -565,6 +784,26 @@ type RejectedRecord {
   receivedAt: DateTime!
 }
 
+"""A problem that a reader reported. Editors are not told who."""
+type Report {
+  createdAt: DateTime!
+  id: ID!
+  note: String
+  reason: ReportReason!
+}
+
+input ReportInput {
+  note: String
+  reason: ReportReason!
+}
+
+enum ReportReason {
+  advice
+  duplicate
+  other
+  wrong
+}
+
 enum ResultsBasis {
   consolidated
   standalone
@@ -578,6 +817,13 @@ type ResultsFacts {
   priorNetProfit: Float
   priorPeriod: Period
   standalone: ResultsFacts
+}
+
+enum ReviewList {
+  flagged
+  hidden
+  published
+  reported
 }
 
 enum Role {
@@ -629,6 +875,13 @@ enum SourceHealth {
   silent
 }
 
+enum SourceOrigin {
+  cbe
+  egx
+  fra
+  press
+}
+
 type SourceStatus {
   """
   The time from which records may be missing. Null while the source is healthy.
@@ -648,6 +901,12 @@ type SourceStatus {
 
   """The 20 most recent, newest first."""
   rejectedRecords: [RejectedRecord!]!
+}
+
+type SourceText {
+  """The text of a filing without its header, or the lead of a press item."""
+  body: String!
+  source: Source!
 }
 
 enum Stage {
@@ -688,6 +947,15 @@ type Subscription {
   Emits an event when it is published, and again each time it is updated.
   """
   eventPublished: Event!
+}
+
+enum TextField {
+  summaryAr
+  summaryEn
+  titleAr
+  titleEn
+  whyAr
+  whyEn
 }
 
 enum Topic {

@@ -4,6 +4,7 @@ import { lockAlertClaims } from '../alerts/claim';
 import type { Config } from '../config';
 import type { Database, Transaction } from '../db/database';
 import type { Tables } from '../db/tables';
+import { listActionsOfEditor } from '../review/action-log';
 import { deleteAttemptCounters } from './attempt-limits';
 import type { Viewer } from './sessions';
 
@@ -18,6 +19,7 @@ type UserTableName = {
 const EXPORTED_COLUMNS: { [Name in UserTableName]: (keyof Tables[Name])[] } = {
   alertLog: ['alertId', 'qualifiedAt', 'lang', 'result', 'isRead'],
   devices: ['pushToken', 'platform', 'updatedAt'],
+  reports: ['eventId', 'reason', 'note', 'createdAt', 'resolvedAt'],
   sessions: ['createdAt', 'refreshedAt', 'expiresAt'],
   watchItems: ['companyId', 'position', 'isOwned', 'alertLevel', 'lastReadAt'],
   watchlistClients: ['clientId', 'lastSequence', 'refusedEdits', 'updatedAt'],
@@ -32,6 +34,7 @@ export async function exportUserData(db: Database, viewer: Viewer): Promise<stri
       await sql`select ${selection} from ${sql.table(tableName)} where user_id = ${viewer.id}`.execute(db);
     data[tableName] = rows;
   }
+  data.editorActions = await listActionsOfEditor(db, viewer.id);
   return JSON.stringify(data, null, 2);
 }
 

@@ -25,10 +25,10 @@ const loadEventEntries = createBatchLoader(({ runtime }, eventIds) =>
   findEntriesByEvent(runtime.db, eventIds),
 );
 
-const EntryTypeEnum = builder.enumType('CalendarEntryType', { values: CALENDAR_ENTRY_TYPES });
-const EntryStatusEnum = builder.enumType('CalendarEntryStatus', { values: CALENDAR_ENTRY_STATUSES });
+export const EntryTypeEnum = builder.enumType('CalendarEntryType', { values: CALENDAR_ENTRY_TYPES });
+export const EntryStatusEnum = builder.enumType('CalendarEntryStatus', { values: CALENDAR_ENTRY_STATUSES });
 
-const CalendarEntryObject = builder.objectRef<VisibleEntry>('CalendarEntry').implement({
+export const CalendarEntryObject = builder.objectRef<VisibleEntry>('CalendarEntry').implement({
   fields: (t) => ({
     id: t.exposeID('id', { description: 'Stays the same when the entry moves.' }),
     sequence: t.exposeInt('sequence', { description: 'Rises with each change of the entry.' }),

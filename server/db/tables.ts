@@ -4,6 +4,7 @@ import type { CalendarTables } from '../calendar/tables';
 import type { JoiningTables } from '../events/joining/tables';
 import type { EventTables } from '../events/tables';
 import type { MarketTables } from '../market/tables';
+import type { ReviewTables } from '../review/tables';
 import type { SearchTables } from '../search/tables';
 import type { SourceTables } from '../sources/tables';
 import type { WatchlistTables } from '../watchlist/tables';
@@ -14,6 +15,7 @@ export type Tables = AccountTables &
   EventTables &
   JoiningTables &
   MarketTables &
+  ReviewTables &
   SearchTables &
   SourceTables &
   WatchlistTables;

@@ -1,6 +1,15 @@
 import { EXPLAINED_IMPORTANCE } from '@egx/rules/events';
 import { compact, sortBy } from 'es-toolkit';
-import type { DerivedEvent, EventInputs, EventSubject, Explainer, FlagReason, StoredItem } from './event';
+import type {
+  DerivedEvent,
+  EventInputs,
+  EventSubject,
+  Explainer,
+  Flag,
+  ImportanceReason,
+  StoredItem,
+} from './event';
+import { createDateFlag, createFactsFlag, createFiguresFlag, dependsOnFacts, includesFlag } from './flags';
 import { listImportanceReasons, sumImportance } from './importance';
 import { mergeReadings } from './merge-readings';
 import { redactImplausibleFigures } from './plausibility';
@@ -9,18 +18,27 @@ import { composeEventText } from './wording/event-text';
 
 interface CheckedItem extends StoredItem {
   isRedacted: boolean;
+  flags: Flag[];
 }
 
 /** Computes an event from its items. Pure, and independent of the order in which the items arrived. */
 export function deriveEvent(inputs: EventInputs, explain: Explainer): DerivedEvent {
-  const items = sortBy(inputs.items, ['publishedAt', 'sourceId', 'lang']).map((item): CheckedItem => {
-    const redactedReading = redactImplausibleFigures(item, inputs);
-    return { ...item, reading: redactedReading ?? item.reading, isRedacted: redactedReading !== null };
-  });
+  const { overrides } = inputs;
+  const items = sortBy(inputs.items, ['publishedAt', 'sourceId', 'lang']).map((item) =>
+    checkItem(item, inputs),
+  );
   const subject = createSubject(items, inputs);
-  const importanceReasons = listImportanceReasons(subject);
+  const importanceReasons: ImportanceReason[] = overrides.importance
+    ? [{ code: 'editor', points: overrides.importance }]
+    : listImportanceReasons(subject);
   const importance = sumImportance(importanceReasons);
-  const { text, hasAdvice } = composeEventText(subject, importance >= EXPLAINED_IMPORTANCE ? explain : null);
+  const explainer = importance >= EXPLAINED_IMPORTANCE ? explain : null;
+  const { text, hasAdvice } = composeEventText(subject, explainer, overrides.text);
+  const flags = compact<Flag | false>([
+    hasAdvice && { reason: 'advice', evidence: {} },
+    ...items.flatMap((item) => item.flags),
+    dependsOnFacts(overrides) && createFactsFlag(subject),
+  ]);
   return {
     reading: subject.reading,
     standing: subject.standing,
@@ -29,11 +47,22 @@ export function deriveEvent(inputs: EventInputs, explain: Explainer): DerivedEve
     rankedAt: findRankingItem(items, inputs).publishedAt,
     sourceCount: countSources(items),
     text,
-    flagReasons: compact<FlagReason | false>([
-      hasAdvice && 'advice',
-      subject.hasWithheldFigures && 'implausible_figures',
-      items.some((item) => item.reading.hasImpossibleDate) && 'impossible_date',
-    ]),
+    flags: flags.filter((flag) => !includesFlag(overrides.approvedFlags, flag)),
+  };
+}
+
+function checkItem(storedItem: StoredItem, inputs: EventInputs): CheckedItem {
+  const { companyIds = storedItem.reading.companyIds, confirmedFlags } = inputs.overrides;
+  const item = { ...storedItem, reading: { ...storedItem.reading, companyIds } };
+  const figuresFlag = createFiguresFlag(item);
+  const redactedReading = includesFlag(confirmedFlags, figuresFlag)
+    ? null
+    : redactImplausibleFigures(item, inputs);
+  return {
+    ...item,
+    reading: redactedReading ?? item.reading,
+    isRedacted: redactedReading !== null,
+    flags: compact([redactedReading && figuresFlag, item.reading.hasImpossibleDate && createDateFlag(item)]),
   };
 }
 

@@ -1,5 +1,6 @@
 import type { ImportanceReasonCode, Standing } from '@egx/rules/events';
 import type { Localized } from '@egx/rules/language';
+import type { FlagReason, TextValues } from '@egx/rules/review';
 import type { Company } from '../market/company';
 import type { Quote } from '../market/quote';
 import type { Reading } from '../reading/reading';
@@ -15,8 +16,22 @@ export interface StoredItem extends SourceItem {
   isBackfill: boolean;
 }
 
-/** Why an event is in the review queue. Only `advice` keeps it from being published. */
-export type FlagReason = 'advice' | 'implausible_figures' | 'impossible_date';
+export interface Flag {
+  reason: FlagReason;
+  /** The JSON values that caused the flag. An approval covers equal evidence only. */
+  evidence: object;
+}
+
+/** Editors' decisions on an event. Every derivation applies them, so they survive rescoring. */
+export interface EventOverrides {
+  importance?: number;
+  companyIds?: string[];
+  /** An absent field keeps its composed text, and null removes it. */
+  text?: Partial<TextValues>;
+  approvedFlags?: Flag[];
+  /** The `implausible_figures` flags whose figures are right, and are therefore shown. */
+  confirmedFlags?: Flag[];
+}
 
 /** One term of the importance score, as the detail screen lists it. */
 export interface ImportanceReason {
@@ -53,7 +68,7 @@ export interface EventText {
 export interface EventInputs {
   /** Oldest first, and never empty. */
   items: StoredItem[];
-  /** Every company that an item names. */
+  /** Every company that an item or `overrides` names. */
   companies: Company[];
   /** The latest delayed quotes, by company id. */
   quotes: ReadonlyMap<string, Quote>;
@@ -61,6 +76,7 @@ export interface EventInputs {
   priorFilingCurrencies: string[];
   /** True when a denial in the event's thread answers it. */
   isDenied: boolean;
+  overrides: EventOverrides;
 }
 
 /** The output of `deriveEvent`: every column of an event that follows from its items. */
@@ -73,5 +89,5 @@ export interface DerivedEvent {
   rankedAt: Date;
   sourceCount: number;
   text: EventText;
-  flagReasons: FlagReason[];
+  flags: Flag[];
 }

@@ -29,7 +29,7 @@ export async function loadEventInputs(
     .orderBy('lang')
     .$narrowType<{ eventId: NotNull; reading: NotNull }>()
     .execute();
-  const companyIds = listCompanyIds(allItems);
+  const companyIds = listCompanyIds(events, allItems);
   const quotes = await findDelayedQuotes(transaction, companyIds, runtime.now());
 
   let directory = runtime.companies.getDirectory();
@@ -44,17 +44,21 @@ export async function loadEventInputs(
     if (!items) continue;
     inputsByEventId.set(event.id, {
       items,
-      companies: listCompanies(directory, listCompanyIds(items)),
+      companies: listCompanies(directory, listCompanyIds([event], items)),
       quotes,
       priorFilingCurrencies: await listPriorFilingCurrencies(transaction, event.id, items),
       isDenied: event.deniedBy !== null,
+      overrides: event.overrides,
     });
   }
   return inputsByEventId;
 }
 
-function listCompanyIds(items: StoredItem[]): string[] {
-  return uniq(items.flatMap((item) => item.reading.companyIds));
+function listCompanyIds(events: EventRow[], items: StoredItem[]): string[] {
+  return uniq([
+    ...items.flatMap((item) => item.reading.companyIds),
+    ...events.flatMap((event) => event.overrides.companyIds ?? []),
+  ]);
 }
 
 async function listPriorFilingCurrencies(

@@ -2,7 +2,7 @@ import type { EventKind, EventStatus, Standing } from '@egx/rules/events';
 import type { IsoDate } from '@egx/rules/market-time';
 import type { Generated, JSONColumnType, Selectable } from 'kysely';
 import type { Reading } from '../reading/reading';
-import type { FlagReason, ImportanceReason } from './event';
+import type { EventOverrides, Flag, ImportanceReason } from './event';
 
 interface EventTable {
   id: Generated<string>;
@@ -18,7 +18,11 @@ interface EventTable {
   summaryEn: string | null;
   whyAr: string | null;
   whyEn: string | null;
-  flagReasons: Generated<FlagReason[]>;
+  /** The flags that no editor has approved. */
+  flags: JSONColumnType<Flag[], string | undefined>;
+  overrides: JSONColumnType<EventOverrides, string | undefined>;
+  /** Increases with each editor's action, and whenever rescoring changes what an editor reviews. */
+  version: Generated<number>;
   threadId: string | null;
   deniedBy: string | null;
   mergedInto: string | null;

@@ -1,5 +1,6 @@
 import { deriveEvent } from '@egx/server/events/derive';
 import { composeExplanation } from '@egx/server/events/wording/explanation';
+import { uniq } from 'es-toolkit';
 
 export function createCompany(ticker, overrides = {}) {
   return {
@@ -54,7 +55,14 @@ export function createQuotes(overrides = {}) {
   return new Map([['SNBL', { last: 31.15, currency: 'EGP', marketValue: null, asOf, ...overrides }]]);
 }
 
-export function deriveFromItems(items, { explain = composeExplanation, ...overrides } = {}) {
-  const defaults = { companies: COMPANIES, quotes: new Map(), priorFilingCurrencies: [], isDenied: false };
-  return deriveEvent({ items, ...defaults, ...overrides }, explain);
+export function deriveFromItems(items, { explain = composeExplanation, ...inputs } = {}) {
+  const defaults = {
+    companies: COMPANIES,
+    quotes: new Map(),
+    priorFilingCurrencies: [],
+    isDenied: false,
+    overrides: {},
+  };
+  const event = deriveEvent({ items, ...defaults, ...inputs }, explain);
+  return { ...event, flagReasons: uniq(event.flags.map((flag) => flag.reason)) };
 }

@@ -51,7 +51,7 @@ const loadSources = createBatchLoader<Source[]>(async ({ runtime }, eventIds) =>
   return new Map(Object.entries(groupBy(items, (item) => String(item.eventId))));
 });
 
-const SourceType = builder.objectRef<Source>('Source').implement({
+export const SourceType = builder.objectRef<Source>('Source').implement({
   description: 'A filing or press item of an event, in one language.',
   fields: (t) => ({
     id: t.exposeID('id'),

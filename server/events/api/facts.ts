@@ -1,3 +1,4 @@
+import { RATE_DECISIONS } from '@egx/rules/manual-events';
 import type { Topic } from '@egx/rules/events';
 import { builder } from '../../api/builder';
 import type {
@@ -25,9 +26,7 @@ const CapitalActionEnum = builder.enumType('CapitalAction', {
 const AssemblyTypeEnum = builder.enumType('AssemblyType', {
   values: ['ordinary', 'extraordinary', 'both'] as const,
 });
-const RateDecisionEnum = builder.enumType('RateDecision', {
-  values: ['raised', 'cut', 'unchanged'] as const,
-});
+export const RateDecisionEnum = builder.enumType('RateDecision', { values: RATE_DECISIONS });
 
 const PeriodType = builder.objectRef<Period>('Period').implement({
   fields: (t) => ({

@@ -2,6 +2,7 @@ import { uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 import { moveAlerts } from '../../alerts/alerts';
 import type { Transaction } from '../../db/database';
+import { moveReviewState } from '../../review/merged-state';
 import { isOfficialItem } from '../../sources/source-item';
 import type { StoredItem } from '../event';
 import type { ThreadLink } from './threads';
@@ -42,6 +43,7 @@ export async function absorbEvent(
     .set({ eventId: survivorId })
     .where('eventId', '=', mergedId)
     .execute();
+  await moveReviewState(transaction, survivorId, mergedId);
   const { threadId, deniedBy } = await transaction
     .updateTable('events')
     .set({ mergedInto: survivorId })

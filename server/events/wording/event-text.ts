@@ -1,6 +1,7 @@
 import { containsAdvice } from '@egx/rules/advice';
 import { LANGUAGES, type Localized } from '@egx/rules/language';
 import { MAX_EXPLANATION_LENGTH } from '@egx/rules/limits';
+import type { TextValues } from '@egx/rules/review';
 import { truncateText } from '@egx/rules/sanitize';
 import { compact, upperFirst } from 'es-toolkit';
 import type { EventSubject, EventText, Explainer } from '../event';
@@ -12,19 +13,24 @@ import { composeTopicWording } from './topics';
 
 const CORRECTION_LABEL = { ar: 'تصحيح:', en: 'Correction:' };
 const WITHHELD_FIGURES_NOTE = {
-  ar: 'في المصدر أرقام لا تتسق مع البيانات الأخرى، فلا نعرضها قبل مراجعتها.',
-  en: 'The source has figures that do not fit other data, so they are not shown until reviewed.',
+  ar: 'في المصدر أرقام لا تتسق مع البيانات الأخرى، فلا نعرضها قبل التحقق منها.',
+  en: 'The source has figures that do not fit other data, so they are not shown until confirmed.',
 };
 
 /** Writes an event's texts and checks them for advice. Pass null as `explain` to write no explanation. */
 export function composeEventText(
   subject: EventSubject,
   explain: Explainer | null,
+  edits: Partial<TextValues> = {},
 ): { text: EventText; hasAdvice: boolean } {
   const wording = composeTopicWording(subject);
-  const title = composeTitle(wording, subject) ?? selectSourceTitle(subject);
-  const summary = composeSummary(wording, subject) ?? selectSourceSummary(subject, title);
-  const explanation = explain?.(subject) ?? { ar: null, en: null };
+  const composedTitle = composeTitle(wording, subject) ?? selectSourceTitle(subject);
+  const composedSummary = composeSummary(wording, subject) ?? selectSourceSummary(subject, composedTitle);
+  const title = applyEdits(composedTitle, edits.titleAr, edits.titleEn);
+  const summary = applyEdits(composedSummary, edits.summaryAr, edits.summaryEn);
+  const explanation = explain
+    ? applyEdits(explain(subject), edits.whyAr, edits.whyEn)
+    : { ar: null, en: null };
   const why = localize(
     (language) => truncateText(explanation[language] ?? '', MAX_EXPLANATION_LENGTH) || null,
   );
@@ -34,6 +40,11 @@ export function composeEventText(
       containsAdvice(title[language] ?? '', 'source') || containsAdvice(explanation[language] ?? ''),
   );
   return { text: { title, summary, why }, hasAdvice };
+}
+
+/** An undefined edit keeps the composed text of its language. */
+function applyEdits(text: Localized<string | null>, ar = text.ar, en = text.en): Localized<string | null> {
+  return { ar, en };
 }
 
 function composeTitle(

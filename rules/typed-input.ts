@@ -1,0 +1,26 @@
+import { number, string, type NumberSchema, type StringSchema } from 'yup';
+import { normalizeDigits } from './folding';
+
+/** Sanitizes typed text. Empty text becomes null. */
+export function createTypedTextSchema(
+  sanitize: (text: string) => string,
+): StringSchema<string | null, object, null, 'd'> {
+  return string()
+    .transform((value: unknown) => (typeof value === 'string' ? sanitize(value) || null : value))
+    .nullable()
+    .defined()
+    .default(null);
+}
+
+/** Accepts a number, or one typed in Western or Arabic-Indic digits. Empty text becomes null. */
+export function createTypedNumberSchema(message: string): NumberSchema<number | null, object, null, 'd'> {
+  return number()
+    .transform((value: unknown, input: unknown) => {
+      if (typeof input !== 'string') return value;
+      return input.trim() === '' ? null : Number(normalizeDigits(input));
+    })
+    .typeError(message)
+    .nullable()
+    .defined()
+    .default(null);
+}

@@ -1,0 +1,114 @@
+import { EVENT_STATUSES } from '@egx/rules/events';
+import { EDITOR_ACTION_TYPES, FLAG_REASONS, TEXT_FIELDS } from '@egx/rules/review';
+import { groupBy } from 'es-toolkit';
+import { findViewer } from '../../accounts/viewer';
+import { builder, type RequestContext } from '../../api/builder';
+import { createBatchLoader } from '../../api/loader';
+import { EventType, SourceType } from '../../events/api/event';
+import type { StoredItem } from '../../events/event';
+import type { EventRow } from '../../events/tables';
+import { parseFiling } from '../../reading/filings/filing';
+import { isOfficialItem } from '../../sources/source-item';
+import { listHistory, type HistoryEntry } from '../action-log';
+import { listEventItems } from '../event-items';
+import { listMergeCandidates } from '../lists';
+import { hasEnoughAdviceReports, listOpenReports } from '../reports';
+import type { FieldChange, ReportRow } from '../tables';
+import { ReportType } from './reports';
+
+const EventStatusEnum = builder.enumType('EventStatus', { values: EVENT_STATUSES });
+const FlagReasonEnum = builder.enumType('FlagReason', { values: FLAG_REASONS });
+const TextFieldEnum = builder.enumType('TextField', { values: TEXT_FIELDS });
+const EditorActionTypeEnum = builder.enumType('EditorActionType', { values: EDITOR_ACTION_TYPES });
+
+const loadReportBatch = createBatchLoader<ReportRow[]>(async ({ runtime }, eventIds) => {
+  const reports = await listOpenReports(runtime.db, eventIds);
+  return new Map(Object.entries(groupBy(reports, (report) => report.eventId)));
+});
+
+async function loadOpenReports(context: RequestContext, event: EventRow): Promise<ReportRow[]> {
+  return (await loadReportBatch(context, event.id)) ?? [];
+}
+
+const SourceTextType = builder.objectRef<StoredItem>('SourceText').implement({
+  fields: (t) => ({
+    source: t.field({ type: SourceType, resolve: (item) => item }),
+    body: t.string({
+      description: 'The text of a filing without its header, or the lead of a press item.',
+      resolve: (item) => (isOfficialItem(item) ? parseFiling(item).content : item.body),
+    }),
+  }),
+});
+
+const FieldChangeType = builder.objectRef<FieldChange>('FieldChange').implement({
+  fields: (t) => ({
+    field: t.exposeString('field'),
+    oldValue: t.exposeString('oldValue', { nullable: true }),
+    newValue: t.exposeString('newValue', { nullable: true }),
+  }),
+});
+
+export const EditorActionType = builder.objectRef<HistoryEntry>('EditorAction').implement({
+  fields: (t) => ({
+    id: t.id({ resolve: (action) => String(action.id) }),
+    type: t.expose('type', { type: EditorActionTypeEnum }),
+    editorEmail: t.exposeString('editorEmail', {
+      nullable: true,
+      description: 'Null for a deleted account.',
+    }),
+    changes: t.expose('changes', { type: [FieldChangeType] }),
+    createdAt: t.expose('createdAt', { type: 'DateTime' }),
+  }),
+});
+
+const EventReviewType = builder.objectRef<EventRow>('EventReview').implement({
+  fields: (t) => ({
+    version: t.exposeInt('version', { description: 'Every edit must name the version that the editor saw.' }),
+    status: t.expose('status', { type: EventStatusEnum }),
+    flagReasons: t.field({
+      type: [FlagReasonEnum],
+      resolve: async (event, _args, context) => {
+        const reasons = new Set(event.flags.map((flag) => flag.reason));
+        if (hasEnoughAdviceReports(await loadOpenReports(context, event))) reasons.add('advice_reports');
+        return FLAG_REASONS.filter((reason) => reasons.has(reason));
+      },
+    }),
+    editedFields: t.field({
+      type: [TextFieldEnum],
+      resolve: ({ overrides }) => TEXT_FIELDS.filter((field) => overrides.text?.[field] !== undefined),
+    }),
+    hasEditedImportance: t.boolean({ resolve: ({ overrides }) => overrides.importance !== undefined }),
+    hasEditedCompanies: t.boolean({ resolve: ({ overrides }) => overrides.companyIds !== undefined }),
+    openReportCount: t.int({
+      resolve: async (event, _args, context) => (await loadOpenReports(context, event)).length,
+    }),
+    openReports: t.field({
+      type: [ReportType],
+      description: 'Newest first.',
+      resolve: (event, _args, context) => loadOpenReports(context, event),
+    }),
+    sourceTexts: t.field({
+      type: [SourceTextType],
+      resolve: (event, _args, { runtime }) => listEventItems(runtime.db, event.id),
+    }),
+    history: t.field({
+      type: [EditorActionType],
+      description: 'Newest first.',
+      resolve: (event, _args, { runtime }) => listHistory(runtime.db, 'eventId', event.id),
+    }),
+    mergeCandidates: t.field({
+      type: [EventType],
+      description: 'The events of the surrounding days, the likeliest duplicates first.',
+      resolve: (event, _args, { runtime }) => listMergeCandidates(runtime.db, event),
+    }),
+  }),
+});
+
+builder.objectField(EventType, 'review', (t) =>
+  t.field({
+    type: EventReviewType,
+    nullable: true,
+    description: 'Null unless the viewer is an editor.',
+    resolve: async (event, _args, context) => ((await findViewer(context))?.role === 'editor' ? event : null),
+  }),
+);

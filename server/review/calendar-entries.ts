@@ -1,0 +1,65 @@
+import { pick } from 'es-toolkit';
+import { ApiError } from '../api/errors';
+import { saveManualEntry } from '../calendar/manual';
+import type { CalendarEntryRow } from '../calendar/tables';
+import { runEventTransaction } from '../events/write-lock';
+import type { CompanyDirectory } from '../market/company';
+import type { Runtime } from '../runtime';
+import { formatCompanies, listChanges, logAction, type LoggedValues } from './action-log';
+
+const LOGGED_COLUMNS = [
+  'type',
+  'status',
+  'date',
+  'endDate',
+  'time',
+  'titleAr',
+  'titleEn',
+  'detailsAr',
+  'detailsEn',
+] as const;
+
+/** An entry as an editor saw it. */
+interface EntryVersion {
+  id: string;
+  sequence: number;
+}
+
+/** Replaces the content of `entry`, or adds an entry when it is undefined. Returns the entry's id. */
+export function saveCalendarEntry(
+  runtime: Runtime,
+  editorId: number,
+  input: unknown,
+  entry: EntryVersion | undefined,
+): Promise<string> {
+  const directory = runtime.companies.getDirectory();
+  const now = runtime.now();
+  return runEventTransaction(runtime.db, async (transaction) => {
+    const { previous, current } = await saveManualEntry({ transaction, directory, now }, input, entry?.id);
+    if (previous?.sequence === current.sequence) return current.id;
+    // Throwing rolls the save back.
+    if (previous && !entry)
+      throw new ApiError('ALREADY_EXISTS', `Entry ${previous.id} has the same type, company and date`);
+    if (previous?.sequence !== entry?.sequence)
+      throw new ApiError('VERSION_CONFLICT', `The sequence of entry ${current.id} is outdated`);
+
+    await logAction(transaction, {
+      editorId,
+      calendarEntryId: current.id,
+      type: previous ? 'edit_calendar_entry' : 'add_calendar_entry',
+      changes: listChanges(
+        previous ? getLoggedValues(previous, directory) : {},
+        getLoggedValues(current, directory),
+      ),
+      createdAt: now,
+    });
+    return current.id;
+  });
+}
+
+function getLoggedValues(entry: CalendarEntryRow, directory: CompanyDirectory): LoggedValues {
+  return {
+    ...pick(entry, LOGGED_COLUMNS),
+    companies: formatCompanies(directory, entry.companyIds),
+  };
+}

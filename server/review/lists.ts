@@ -1,0 +1,91 @@
+import { DAY_MS } from '@egx/rules/durations';
+import type { ReviewList } from '@egx/rules/review';
+import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../db/database';
+import type { EventPage } from '../events/feed';
+import { EVENT_WINDOW_DAYS } from '../events/joining/windows';
+import type { EventRow } from '../events/tables';
+import { ADVICE_REPORTER_THRESHOLD } from './reports';
+
+const MAX_MERGE_CANDIDATE_COUNT = 30;
+
+const RECENCY_KEY = [sql`first_seen_at`, sql`id`];
+/** Held events, then the most important, then the newest. */
+const URGENCY_KEY = [sql`status = 'pending'`, sql`importance`, ...RECENCY_KEY];
+
+const LISTS: Record<ReviewList, { condition: RawBuilder<boolean>; sortKey: RawBuilder<unknown>[] }> = {
+  flagged: {
+    condition: sql`status <> 'hidden' and id in (
+      select id from events where flags <> '[]' and status <> 'hidden'
+      union
+      select event_id from reports where resolved_at is null and reason = 'advice'
+      group by event_id having count(distinct user_id) >= ${ADVICE_REPORTER_THRESHOLD}
+    )`,
+    sortKey: URGENCY_KEY,
+  },
+  reported: {
+    condition: sql`status <> 'hidden' and id in (select event_id from reports where resolved_at is null)`,
+    sortKey: URGENCY_KEY,
+  },
+  published: { condition: sql`status = 'published' and merged_into is null`, sortKey: RECENCY_KEY },
+  // An event that has lost all its items is hidden too, but there is nothing to restore.
+  hidden: {
+    condition: sql`status = 'hidden' and merged_into is null
+      and exists (select from source_items where event_id = events.id)`,
+    sortKey: RECENCY_KEY,
+  },
+};
+
+/** `cursor` is the id of the last event of the previous page. */
+export async function getReviewPage(
+  db: Database,
+  list: ReviewList,
+  pageSize: number,
+  cursor: string | null,
+): Promise<EventPage> {
+  const { condition, sortKey } = LISTS[list];
+  let query = db
+    .selectFrom('events')
+    .selectAll()
+    .where(condition)
+    .limit(pageSize + 1);
+  for (const term of sortKey) query = query.orderBy(term, 'desc');
+  if (cursor) {
+    const key = sql.join(sortKey);
+    query = query.where(sql<boolean>`(${key}) < (select ${key} from events where id = ${cursor})`);
+  }
+  const rows = await query.execute();
+  const events = rows.slice(0, pageSize);
+  return { events, nextCursor: rows.length > pageSize ? (events.at(-1)?.id ?? null) : null };
+}
+
+export async function countReviewEvents(db: Database, list: ReviewList): Promise<number> {
+  const { eventCount } = await db
+    .selectFrom('events')
+    .select(({ fn }) => fn.countAll().as('eventCount'))
+    .where(LISTS[list].condition)
+    .executeTakeFirstOrThrow();
+  return Number(eventCount);
+}
+
+/** Lists what `event` may duplicate: events of its companies, then of its topic, then the nearest in time. */
+export function listMergeCandidates(
+  db: Database,
+  { id, reading, firstSeenAt }: EventRow,
+): Promise<EventRow[]> {
+  const windowMs = EVENT_WINDOW_DAYS * DAY_MS;
+  return db
+    .selectFrom('events')
+    .selectAll()
+    .where('id', '<>', id)
+    .where('status', 'in', ['published', 'pending'])
+    .where('mergedInto', 'is', null)
+    .where('scoredAt', 'is not', null)
+    .where('firstSeenAt', '>=', new Date(firstSeenAt.getTime() - windowMs))
+    .where('firstSeenAt', '<=', new Date(firstSeenAt.getTime() + windowMs))
+    .orderBy(sql`reading -> 'companyIds' ?| ${reading.companyIds}::text[]`, 'desc')
+    .orderBy(sql`reading ->> 'topic' = ${reading.topic}`, 'desc')
+    .orderBy(sql`abs(extract(epoch from first_seen_at - ${firstSeenAt}))`)
+    .limit(MAX_MERGE_CANDIDATE_COUNT)
+    .execute();
+}

@@ -1,0 +1,82 @@
+import { LANGUAGES } from '@egx/rules/language';
+import { getMarketDay } from '@egx/rules/market-time';
+import type { Transaction } from '../db/database';
+import { computeDigest } from '../digest';
+import type { StoredItem } from '../events/event';
+import { joinItems } from '../events/joining/join-items';
+import { refreshEvents } from '../events/refresh';
+import type { EventRow } from '../events/tables';
+import { runEventTransaction } from '../events/write-lock';
+import type { Runtime } from '../runtime';
+import { parseItemRecord } from '../sources/records';
+import type { SourceItem } from '../sources/source-item';
+import { listChanges, logAction } from './action-log';
+import { getEvent } from './run-action';
+import type { Statement } from './statements';
+
+/**
+ * Stores `statement` as source items, then joins, scores and publishes them like a feed's. Returns their event,
+ * which is an existing one when the press has reported the statement already.
+ */
+export function addManualEvent(runtime: Runtime, editorId: number, statement: Statement): Promise<EventRow> {
+  const editedAt = runtime.now();
+  const directory = runtime.companies.getDirectory();
+  return runEventTransaction(runtime.db, async (transaction) => {
+    const items: StoredItem[] = [];
+    for (const sourceItem of createItems(statement, editedAt)) {
+      const item = await storeItem(transaction, sourceItem, editedAt);
+      items.push({ ...item, reading: statement.createReading(item, directory) });
+    }
+    // The items' own event is the first of the list.
+    const changedEventIds = await joinItems(transaction, items, directory, editedAt);
+    await refreshEvents(transaction, runtime, changedEventIds, { editedAt });
+
+    const event = await getEvent(transaction, changedEventIds[0] ?? '');
+    const changes = listChanges({}, { titleAr: event.titleAr, source: statement.url });
+    await logAction(transaction, {
+      editorId,
+      eventId: event.id,
+      type: 'add_event',
+      changes,
+      createdAt: editedAt,
+    });
+    return event;
+  });
+}
+
+/** The source id covers the day and the title, so entering a statement again corrects it instead of repeating it. */
+function createItems({ origin, url, title, body }: Statement, publishedAt: Date): SourceItem[] {
+  const sourceId = `manual:${computeDigest(JSON.stringify([getMarketDay(publishedAt), title.ar]))}`;
+  const kind = origin === 'press' ? 'news' : 'disclosure';
+  const sourceName = origin === 'press' ? new URL(url).hostname : origin;
+  return LANGUAGES.filter((lang) => title[lang]).map((lang) =>
+    parseItemRecord(
+      {
+        kind,
+        sourceId,
+        lang,
+        url,
+        title: title[lang],
+        body: body[lang],
+        publishedAt: publishedAt.toISOString(),
+      },
+      sourceName,
+    ),
+  );
+}
+
+function storeItem(
+  transaction: Transaction,
+  item: SourceItem,
+  receivedAt: Date,
+): Promise<Omit<StoredItem, 'reading'>> {
+  const { title, body, url } = item;
+  return transaction
+    .insertInto('sourceItems')
+    .values({ ...item, receivedAt, isBackfill: false })
+    .onConflict((conflict) =>
+      conflict.columns(['publisher', 'sourceId', 'lang']).doUpdateSet({ title, body, url }),
+    )
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}

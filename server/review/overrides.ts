@@ -1,0 +1,49 @@
+import { isEqual, uniqWith } from 'es-toolkit';
+import type { Transaction } from '../db/database';
+import type { EventOverrides, Flag } from '../events/event';
+import type { EventRow } from '../events/tables';
+
+export type OverriddenEvent = Pick<EventRow, 'overrides' | 'importance'>;
+
+export async function saveOverrides(
+  transaction: Transaction,
+  eventId: string,
+  overrides: EventOverrides,
+): Promise<void> {
+  await transaction
+    .updateTable('events')
+    .set({ overrides: JSON.stringify(overrides) })
+    .where('id', '=', eventId)
+    .execute();
+}
+
+/** A new `facts_changed` approval replaces the previous one: the edits fit one set of facts only. */
+export function approveFlags(overrides: EventOverrides, flags: Flag[]): EventOverrides {
+  const isFactsFlag = (flag: Flag): boolean => flag.reason === 'facts_changed';
+  const previousFlags = overrides.approvedFlags ?? [];
+  const keptFlags = flags.some(isFactsFlag)
+    ? previousFlags.filter((flag) => !isFactsFlag(flag))
+    : previousFlags;
+  return { ...overrides, approvedFlags: uniteFlags(keptFlags, flags) };
+}
+
+/**
+ * The survivor's overrides win, and those of the merged event fill the gaps. The exception is a lowered importance:
+ * demoting a duplicate must not demote the event that it duplicates.
+ */
+export function mergeOverrides(survivor: OverriddenEvent, merged: OverriddenEvent): EventOverrides {
+  const { overrides: kept } = survivor;
+  const { overrides: inherited } = merged;
+  const inheritedImportance = merged.importance >= survivor.importance ? inherited.importance : undefined;
+  return {
+    importance: kept.importance ?? inheritedImportance,
+    companyIds: kept.companyIds ?? inherited.companyIds,
+    text: (kept.text ?? inherited.text) && { ...inherited.text, ...kept.text },
+    approvedFlags: uniteFlags(kept.approvedFlags, inherited.approvedFlags),
+    confirmedFlags: uniteFlags(kept.confirmedFlags, inherited.confirmedFlags),
+  };
+}
+
+export function uniteFlags(firstFlags: Flag[] = [], secondFlags: Flag[] = []): Flag[] {
+  return uniqWith([...firstFlags, ...secondFlags], isEqual);
+}

@@ -1,0 +1,94 @@
+import { TEXT_FIELDS, type EditorActionType } from '@egx/rules/review';
+import { pick } from 'es-toolkit';
+import { ApiError } from '../api/errors';
+import type { Transaction } from '../db/database';
+import type { EventOverrides } from '../events/event';
+import { findEvent } from '../events/lookup';
+import { refreshEvents } from '../events/refresh';
+import type { EventRow } from '../events/tables';
+import { runEventTransaction } from '../events/write-lock';
+import type { Runtime } from '../runtime';
+import { formatCompanies, listChanges, logAction, type LoggedValues } from './action-log';
+import type { FieldChange } from './tables';
+
+/** An event as an editor saw it. */
+export interface EventVersion {
+  id: string;
+  version: number;
+}
+
+export interface EditRequest {
+  runtime: Runtime;
+  editorId: number;
+  event: EventVersion;
+}
+
+interface ActionResult {
+  /** Replaces the event's overrides. */
+  overrides?: EventOverrides;
+  isHidden?: boolean;
+  /** Other events that need rescoring. */
+  changedEventIds?: string[];
+  /** What to log beside the changes of the event's own fields. */
+  changes?: FieldChange[];
+}
+
+/** Checks the version, applies an action, rescores and logs, all in one transaction. Returns the updated event. */
+export function runEventAction(
+  { runtime, editorId, event: { id, version } }: EditRequest,
+  type: EditorActionType,
+  applyAction: (event: EventRow, transaction: Transaction) => ActionResult | Promise<ActionResult>,
+): Promise<EventRow> {
+  return runEventTransaction(runtime.db, async (transaction) => {
+    const previous = await getUnchangedEvent(transaction, { id, version });
+    const result = await applyAction(previous, transaction);
+    const { overrides, isHidden, changedEventIds = [], changes = [] } = result;
+    await transaction
+      .updateTable('events')
+      .set({ version: version + 1, overrides: overrides && JSON.stringify(overrides) })
+      .where('id', '=', id)
+      .execute();
+
+    const createdAt = runtime.now();
+    // A restored event qualified for its alerts when it was first published, so it is not news again.
+    const editedAt = type === 'restore' && previous.publishedAt ? undefined : createdAt;
+    await refreshEvents(transaction, runtime, [id, ...changedEventIds], { editedAt, isHidden });
+    const current = await getEvent(transaction, id);
+    await logAction(transaction, {
+      editorId,
+      eventId: id,
+      type,
+      changes: [
+        ...changes,
+        ...listChanges(getLoggedValues(runtime, previous), getLoggedValues(runtime, current)),
+      ],
+      createdAt,
+    });
+    return current;
+  });
+}
+
+export async function getEvent(transaction: Transaction, eventId: string): Promise<EventRow> {
+  const event = await findEvent(transaction, eventId);
+  if (!event) throw new ApiError('NOT_FOUND', 'No event has this id');
+  return event;
+}
+
+/** Throws `VERSION_CONFLICT` when the event has changed or was merged since the editor loaded it. */
+export async function getUnchangedEvent(
+  transaction: Transaction,
+  { id, version }: EventVersion,
+): Promise<EventRow> {
+  const event = await getEvent(transaction, id);
+  if (event.id !== id || event.version !== version)
+    throw new ApiError('VERSION_CONFLICT', `Version ${version} of event ${id} is outdated`);
+  return event;
+}
+
+function getLoggedValues({ companies }: Runtime, event: EventRow): LoggedValues {
+  return {
+    importance: String(event.importance),
+    companies: formatCompanies(companies.getDirectory(), event.reading.companyIds),
+    ...pick(event, TEXT_FIELDS),
+  };
+}
