@@ -1,6 +1,7 @@
 import { array, object, string, type ObjectSchema, type StringSchema } from 'yup';
 import { containsAdvice } from './advice';
 import { EXPLAINED_IMPORTANCE } from './events';
+import type { Language } from './language';
 import { MAX_EXPLANATION_LENGTH } from './limits';
 import { sanitizeLine, sanitizeText } from './sanitize';
 import { createTypedTextSchema } from './typed-input';
@@ -32,6 +33,8 @@ export const EDITOR_ACTION_TYPES = [
   'split',
   'hide',
   'restore',
+  'add_calendar_entry',
+  'edit_calendar_entry',
 ] as const;
 export type EditorActionType = (typeof EDITOR_ACTION_TYPES)[number];
 
@@ -47,7 +50,11 @@ export type ReviewInputError =
   | 'end_before_start'
   | 'lending_below_deposit';
 
-export const TEXT_FIELDS = ['titleAr', 'titleEn', 'whyAr', 'whyEn', 'summaryAr', 'summaryEn'] as const;
+export const TEXT_FIELDS_BY_LANGUAGE = {
+  ar: ['titleAr', 'whyAr', 'summaryAr'],
+  en: ['titleEn', 'whyEn', 'summaryEn'],
+} as const;
+export const TEXT_FIELDS = [...TEXT_FIELDS_BY_LANGUAGE.ar, ...TEXT_FIELDS_BY_LANGUAGE.en] as const;
 export type TextField = (typeof TEXT_FIELDS)[number];
 export type TextValues = Record<TextField, string | null>;
 
@@ -67,8 +74,17 @@ export const eventCompanyIdsSchema = array(string().required())
   .max(MAX_EVENT_COMPANY_COUNT, 'too_many_companies')
   .required();
 
+export function getFieldLanguage(field: TextField): Language {
+  return field.endsWith('Ar') ? 'ar' : 'en';
+}
+
 export function isExplanationField(field: TextField): boolean {
   return field === 'whyAr' || field === 'whyEn';
+}
+
+/** True when the stored text of `field` holds its event. A title or a summary may be a source's own. */
+export function hasAdvice(event: TextValues, field: TextField): boolean {
+  return containsAdvice(event[field] ?? '', isExplanationField(field) ? 'strict' : 'source');
 }
 
 /** The schema of a text that an editor writes. A value equal to `keptText` is not the editor's, and always passes. */
@@ -85,9 +101,7 @@ export function createEditorTextSchema(
 /** The schema of a text edit of `event`. A source's headline that reports a company's own trade may stay as it is. */
 export function createTextEditSchema(event: TextValues & { importance: number }): ObjectSchema<TextValues> {
   function createFieldSchema(field: TextField): ReturnType<typeof createEditorTextSchema> {
-    const text = normalizeText(field, event[field]);
-    const hasAdvice = containsAdvice(text ?? '', isExplanationField(field) ? 'strict' : 'source');
-    return createEditorTextSchema(field, hasAdvice ? null : text);
+    return createEditorTextSchema(field, hasAdvice(event, field) ? null : normalizeText(field, event[field]));
   }
   const needsExplanation = event.importance >= EXPLAINED_IMPORTANCE;
   return object({

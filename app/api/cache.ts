@@ -1,6 +1,7 @@
 import { cacheExchange, type KeyingConfig, type Logger, type Resolver } from '@urql/exchange-graphcache';
 import type { Exchange } from 'urql';
 import { companyResolvers } from './company-resolvers';
+import { editorUpdates } from './editor-updates';
 
 // graphcache's documented way to give all types one rule: an object without an `id` is embedded in its parent.
 const keys = new Proxy<KeyingConfig>({}, { get: () => (data: { id?: string }) => data.id ?? null });
@@ -40,8 +41,9 @@ export function createCacheExchange(): Exchange {
     // Its presence makes fragments match by exact type name. A fragment on an interface needs an entry.
     possibleTypes: {},
     resolvers: {
-      Query: { feed: concatenateEventPages, ...companyResolvers },
+      Query: { feed: concatenateEventPages, reviewEvents: concatenateEventPages, ...companyResolvers },
       Stock: { events: concatenateEventPages },
     },
+    updates: { Mutation: editorUpdates },
   });
 }

@@ -12,6 +12,7 @@ import { useDateFormatter } from '../../ui/use-date-formatter';
 import { SymbolTag } from '../company/symbol-tag';
 import { EventText } from '../event/event-text';
 import { openEvent } from '../event/open-event';
+import { EditEntryButton } from '../review/entry-points';
 import { AddOptions } from './add-options';
 import type { CalendarEntry } from './calendar-query';
 import { closeEntrySheet, useEntrySheet } from './sheet-store';
@@ -50,6 +51,7 @@ function EntrySheet({ entry }: { entry: CalendarEntry }): ReactNode {
           }}
         />
       )}
+      {showsDetails && <EditEntryButton entryId={entry.id} onPress={closeEntrySheet} />}
     </Sheet>
   );
 }

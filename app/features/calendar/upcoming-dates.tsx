@@ -17,7 +17,7 @@ import { concernsCompanies, useUpcomingEntries, type CalendarEntry } from './cal
 import { openEntrySheet } from './sheet-store';
 import { useEntryText } from './use-entry-text';
 
-const TYPE_LABELS = {
+export const TYPE_LABELS = {
   dividend_cutoff: msg`Dividend cut-off`,
   bonus_cutoff: msg`Bonus share cut-off`,
   rights_cutoff: msg`Rights issue cut-off`,

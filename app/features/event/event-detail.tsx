@@ -6,6 +6,7 @@ import { ScreenScroll } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useDateFormatter } from '../../ui/use-date-formatter';
 import { EventDates, EventDatesFragment } from '../calendar/event-dates';
+import { ReportEventButton } from '../report/report-event-button';
 import { AffectedStock, AffectedStockFragment } from './affected-stock';
 import { EventByline, EventBylineFragment } from './event-byline';
 import { EventText, LanguageTag } from './event-text';
@@ -73,6 +74,7 @@ export function EventDetail({ event }: { event: ResultOf<typeof EventDetailFragm
       <ImportanceReasons event={event} />
       <Thread event={event} />
       <SourceList event={event} />
+      <ReportEventButton eventId={event.id} />
       <Disclaimer />
     </ScreenScroll>
   );

@@ -8,6 +8,7 @@ import { QueryFallback } from '../../api/query-fallback';
 import { EmptyState } from '../../ui/empty-state';
 import { BackHeader } from '../../ui/header';
 import { Screen } from '../../ui/screen';
+import { EditEventButton } from '../review/entry-points';
 import { EventDetail, EventDetailFragment } from './event-detail';
 
 const EventQuery = graphql(
@@ -34,7 +35,9 @@ export function EventScreen(): ReactNode {
   const isMissing = event === null && !result.error;
   return (
     <Screen>
-      <BackHeader />
+      <BackHeader>
+        <EditEventButton eventId={id} />
+      </BackHeader>
       {event && <EventDetail event={event} />}
       {!event && !isMissing && <QueryFallback result={result} onRetry={reexecuteQuery} cardCount={3} />}
       {isMissing && (

@@ -1,4 +1,6 @@
 import type { Language } from '@egx/rules/language';
+import { i18n } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { sortBy, uniqBy } from 'es-toolkit';
 import ExternalLink from 'lucide-react-native/icons/external-link';
@@ -52,22 +54,21 @@ export function SourceList({ event }: { event: ResultOf<typeof SourceListFragmen
 }
 
 /** One source per report, in `language` where it has that translation. Official ones first, then the oldest. */
-function selectReports(sources: Source[], language: Language): Source[] {
+export function selectReports<Item extends Source>(sources: Item[], language: Language): Item[] {
   const preferredFirst = sortBy(sources, [(source) => source.lang !== language]);
   const reports = uniqBy(preferredFirst, (source) => source.reportKey);
   return sortBy(reports, [(source) => !source.isOfficial, 'publishedAt']);
 }
 
+export async function openSource(url: string): Promise<void> {
+  const isOpened = await openWebPage(url);
+  if (!isOpened) showToast({ message: i18n.t(msg`The link could not be opened`) });
+}
+
 function SourceRow({ source }: { source: Source }): ReactNode {
-  const { t } = useLingui();
   const language = useLanguage();
   const { formatTimestamp } = useDateFormatter();
   const { url } = source;
-
-  async function openSource(sourceUrl: string): Promise<void> {
-    const isOpened = await openWebPage(sourceUrl);
-    if (!isOpened) showToast({ message: t`The link could not be opened` });
-  }
 
   const content = (
     <Row gap="md" style={styles.row}>

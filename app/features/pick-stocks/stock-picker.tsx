@@ -15,7 +15,7 @@ import { CompanyNameFragment } from '../company/company-name';
 import { useWatchlist } from '../watchlist/watchlist-store';
 import { StockOption } from './stock-option';
 
-const CompaniesQuery = graphql(
+export const CompaniesQuery = graphql(
   `
     query Companies {
       companies {

@@ -6,6 +6,7 @@ import { Screen, ScreenScroll } from '../../ui/screen';
 import { AccountCard } from '../account/account-card';
 import { AccountSection } from '../account/account-section';
 import { AboutSection } from './about-section';
+import { EditorSection } from '../review/entry-points';
 import { DisplaySection } from './display-section';
 import { FeedSection } from './feed-section';
 
@@ -16,6 +17,7 @@ export function SettingsScreen(): ReactNode {
       <TitleHeader title={t`Settings`} />
       <ScreenScroll>
         <AccountCard />
+        <EditorSection />
         <FeedSection />
         <DisplaySection />
         <AccountSection />

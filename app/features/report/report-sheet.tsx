@@ -1,0 +1,130 @@
+import type { ErrorCode } from '@egx/rules/errors';
+import {
+  MAX_REPORT_NOTE_LENGTH,
+  reportSchema,
+  type ReportInput,
+  type ReportInputError,
+  type ReportReason,
+} from '@egx/rules/reports';
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import type { CombinedError } from 'urql';
+import { getErrorCode } from '../../api/errors';
+import { Button } from '../../ui/button';
+import { CheckMark } from '../../ui/check-mark';
+import { ErrorText } from '../../ui/field-frame';
+import { FormTextField } from '../../ui/form-fields';
+import { Column, Row } from '../../ui/layout';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { showToast } from '../../ui/toast';
+import { Touchable } from '../../ui/touchable';
+import { useSchemaForm } from '../../ui/use-schema-form';
+import { openSignIn } from '../account/open-sign-in';
+import { useViewer } from '../account/session-store';
+import { REPORT_REASON_LABELS } from './report-reasons';
+
+const INPUT_ERRORS: Record<ReportInputError, MessageDescriptor> = {
+  reason_required: msg`Choose what the problem is.`,
+  note_required: msg`Describe the problem in a few words.`,
+  note_too_long: msg`The limit is ${MAX_REPORT_NOTE_LENGTH} characters.`,
+};
+
+const SEND_ERRORS: Partial<Record<ErrorCode, MessageDescriptor>> = {
+  RATE_LIMITED: msg`You have sent many reports. Try again in an hour.`,
+  NOT_FOUND: msg`This has already been withdrawn.`,
+};
+const DEFAULT_SEND_ERROR = msg`The report was not sent. Check your connection and try again.`;
+
+interface ReportSheetProps {
+  reasons: readonly ReportReason[];
+  isOpen: boolean;
+  sendReport: (report: ReportInput) => Promise<{ error?: CombinedError }>;
+  onClose: () => void;
+}
+
+/** "Report a problem", for any subject. Keep it mounted while closed, so that a typed note survives. */
+export function ReportSheet({ reasons, isOpen, sendReport, onClose }: ReportSheetProps): ReactNode {
+  const { t } = useLingui();
+  const viewer = useViewer();
+  const { control, formState, handleSubmit, reset, setError } = useSchemaForm<ReportInput>(
+    reportSchema,
+    INPUT_ERRORS,
+    { defaultValues: { note: '' } },
+  );
+
+  const submitReport = handleSubmit(async (report) => {
+    const { error } = await sendReport(report);
+    if (error) {
+      setError('root', { message: t(SEND_ERRORS[getErrorCode(error) ?? 'INTERNAL'] ?? DEFAULT_SEND_ERROR) });
+      return;
+    }
+    onClose();
+    reset();
+    showToast({ message: t`Thank you. Your report has reached our editors.` });
+  });
+
+  function signIn(): void {
+    onClose();
+    openSignIn();
+  }
+
+  return (
+    <Sheet title={t`Report a problem`} isOpen={isOpen} onClose={onClose}>
+      {viewer ? (
+        <>
+          <ReasonOptions control={control} reasons={reasons} />
+          <FormTextField
+            control={control}
+            name="note"
+            label={t`Details`}
+            characterLimit={MAX_REPORT_NOTE_LENGTH}
+            multiline
+          />
+          <ErrorText message={formState.errors.root?.message} />
+          <Button
+            label={t`Send report`}
+            isLoading={formState.isSubmitting}
+            onPress={() => void submitReport()}
+          />
+        </>
+      ) : (
+        <>
+          <Text color="muted">{t`Sign in to send a report. Our editors do not see who sent it.`}</Text>
+          <Button label={t`Sign in`} onPress={signIn} />
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+function ReasonOptions({
+  control,
+  reasons,
+}: { control: Control<ReportInput> } & Pick<ReportSheetProps, 'reasons'>): ReactNode {
+  const { t } = useLingui();
+  const { field, fieldState } = useController({ control, name: 'reason' });
+  return (
+    <>
+      <Column role="radiogroup" aria-label={t`The problem`}>
+        {reasons.map((reason) => (
+          <Touchable
+            key={reason}
+            role="radio"
+            aria-checked={field.value === reason}
+            onPress={() => field.onChange(reason)}
+          >
+            <Row gap="md">
+              <CheckMark isChecked={field.value === reason} />
+              <Text>{t(REPORT_REASON_LABELS[reason])}</Text>
+            </Row>
+          </Touchable>
+        ))}
+      </Column>
+      <ErrorText message={fieldState.error?.message} />
+    </>
+  );
+}

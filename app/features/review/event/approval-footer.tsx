@@ -1,0 +1,54 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { Button } from '../../../ui/button';
+import { ErrorText } from '../../../ui/field-frame';
+import { ScreenFooter } from '../../../ui/screen';
+import { showToast } from '../../../ui/toast';
+import { openTextEditor } from '../review-routes';
+import { useEditorMutation } from '../use-editor-mutation';
+import { ApproveEventMutation } from './mutations';
+import { getEventVersion, type ReviewEventProps } from './review-event';
+
+/** The step that takes the event out of the queue. Renders nothing for an event that is not in it. */
+export function ApprovalFooter({ event, reloadEvent }: ReviewEventProps): ReactNode {
+  const { t } = useLingui();
+  const { save, isSaving, errorMessage } = useEditorMutation(ApproveEventMutation, reloadEvent);
+  const { status, flagReasons, openReports } = event.review;
+  const hasWithheldFigures = flagReasons.includes('implausible_figures');
+
+  async function approveEvent(confirmsFigures: boolean): Promise<void> {
+    const isSaved = await save({
+      event: getEventVersion(event),
+      lastReportId: openReports[0]?.id,
+      confirmsFigures,
+    });
+    if (isSaved) showToast({ message: t`The event is approved.` });
+  }
+
+  if (status === 'hidden' || flagReasons.length + openReports.length === 0) return null;
+  if (flagReasons.includes('advice')) {
+    return (
+      <ScreenFooter>
+        <Button label={t`Rewrite and publish`} onPress={() => openTextEditor(event.id)} />
+      </ScreenFooter>
+    );
+  }
+  return (
+    <ScreenFooter>
+      <ErrorText message={errorMessage} />
+      <Button
+        label={hasWithheldFigures ? t`Approve without the figures` : t`Approve`}
+        isLoading={isSaving}
+        onPress={() => void approveEvent(false)}
+      />
+      {hasWithheldFigures && (
+        <Button
+          variant="secondary"
+          label={t`The figures are right: show them`}
+          disabled={isSaving}
+          onPress={() => void approveEvent(true)}
+        />
+      )}
+    </ScreenFooter>
+  );
+}

@@ -1,0 +1,141 @@
+import { useLingui } from '@lingui/react/macro';
+import { debounce } from 'es-toolkit';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useQuery } from 'urql';
+import { graphql } from '../../../api/graphql';
+import { QueryFallback } from '../../../api/query-fallback';
+import { CardList } from '../../../ui/card-list';
+import { ConfirmSheet } from '../../../ui/confirm-sheet';
+import { EmptyState } from '../../../ui/empty-state';
+import { BackHeader, navigateBack } from '../../../ui/header';
+import { Column } from '../../../ui/layout';
+import { Screen } from '../../../ui/screen';
+import { Text } from '../../../ui/text';
+import { SearchField } from '../../../ui/text-field';
+import { SPACING } from '../../../ui/theme';
+import { showToast } from '../../../ui/toast';
+import { EventText } from '../../event/event-text';
+import { ReviewCard, type ReviewCardEvent } from '../review-card';
+import { useEditorMutation } from '../use-editor-mutation';
+import { MergeEventMutation } from './mutations';
+import { getEventVersion, VersionedEventFragment, type ReviewEventProps } from './review-event';
+import { ReviewEventLoader } from './review-event-loader';
+
+const DEBOUNCE_MS = 300;
+
+const MergeCandidatesQuery = graphql(
+  `
+    query MergeCandidates($id: ID!, $text: String!, $isSearching: Boolean!) {
+      searchEvents(text: $text) @include(if: $isSearching) {
+        events {
+          ...VersionedEvent
+        }
+        nextCursor
+      }
+      reviewEvent(id: $id) @skip(if: $isSearching) {
+        id
+        review {
+          mergeCandidates {
+            ...VersionedEvent
+          }
+        }
+      }
+    }
+  `,
+  [VersionedEventFragment],
+);
+
+export function MergeScreen(): ReactNode {
+  return <ReviewEventLoader content={MergeTargets} />;
+}
+
+function MergeTargets({ event, reloadEvent }: ReviewEventProps): ReactNode {
+  const { t } = useLingui();
+  const [typedText, setTypedText] = useState('');
+  const [text, setText] = useState('');
+  const [scheduleSearch] = useState(() => debounce(setText, DEBOUNCE_MS));
+  const [targetId, setTargetId] = useState<string | null>(null);
+  const [result, reloadCandidates] = useQuery({
+    query: MergeCandidatesQuery,
+    variables: { id: event.id, text, isSearching: text !== '' },
+    requestPolicy: 'network-only',
+  });
+  const { save, isSaving, errorMessage } = useEditorMutation(MergeEventMutation, () => {
+    reloadEvent();
+    reloadCandidates();
+  });
+  const events = result.data?.searchEvents?.events ?? result.data?.reviewEvent?.review?.mergeCandidates;
+  const candidates = events?.filter(({ id }) => id !== event.id);
+  const target = candidates?.find(({ id }) => id === targetId);
+  const renderCandidate = useCallback(
+    (candidate: ReviewCardEvent) => (
+      <ReviewCard event={candidate} onPress={() => setTargetId(candidate.id)} />
+    ),
+    [],
+  );
+
+  async function mergeEvent(): Promise<void> {
+    if (!target?.review) return;
+    if (
+      !(await save({
+        event: getEventVersion(event),
+        target: { id: target.id, version: target.review.version },
+      }))
+    )
+      return;
+    navigateBack();
+    showToast({ message: t`The events are merged.` });
+  }
+
+  return (
+    <Screen>
+      <BackHeader title={t`Merge into another event`} />
+      <Column gap="sm" style={styles.controls}>
+        <EventText variant="label" color="muted" numberOfLines={2} ar={event.titleAr} en={event.titleEn} />
+        <SearchField
+          label={t`Search all events`}
+          placeholder={t`Search all events`}
+          value={typedText}
+          onChangeText={(newText) => {
+            setTypedText(newText);
+            scheduleSearch(newText.trim());
+          }}
+        />
+      </Column>
+      {!candidates && <QueryFallback result={result} onRetry={reloadCandidates} />}
+      {candidates?.length === 0 && (
+        <EmptyState
+          icon={SearchX}
+          title={t`No event to merge into`}
+          message={t`Search by a company or by a word of the title.`}
+        />
+      )}
+      {candidates && candidates.length > 0 && (
+        <CardList
+          items={candidates}
+          getKey={({ id }) => id}
+          renderItem={renderCandidate}
+          estimatedItemHeight={140}
+        />
+      )}
+      <ConfirmSheet
+        title={t`Merge into this event?`}
+        confirmLabel={t`Merge`}
+        isOpen={target !== undefined}
+        isLoading={isSaving}
+        errorMessage={errorMessage}
+        onConfirm={() => void mergeEvent()}
+        onClose={() => setTargetId(null)}
+      >
+        {target && <EventText variant="bodyStrong" ar={target.titleAr} en={target.titleEn} />}
+        <Text color="muted">{t`Readers will see one card with the sources of both. Links to either event lead to it.`}</Text>
+      </ConfirmSheet>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+});

@@ -1,0 +1,48 @@
+import { useLingui } from '@lingui/react/macro';
+import Eye from 'lucide-react-native/icons/eye';
+import type { ReactNode } from 'react';
+import { BackHeader } from '../../../ui/header';
+import { IconButton } from '../../../ui/icon-button';
+import { Row } from '../../../ui/layout';
+import { Screen, ScreenScroll } from '../../../ui/screen';
+import { Tag } from '../../../ui/tag';
+import { EventByline } from '../../event/event-byline';
+import { openEvent } from '../../event/open-event';
+import { History } from '../history';
+import { STATUS_LABELS } from '../review-labels';
+import { ApprovalFooter } from './approval-footer';
+import { Concerns } from './concerns';
+import { Corrections } from './corrections';
+import type { ReviewEventProps } from './review-event';
+import { ReviewEventLoader } from './review-event-loader';
+import { TextComparison } from './text-comparison';
+
+export function ReviewEventScreen(): ReactNode {
+  return <ReviewEventLoader content={ReviewEventContent} />;
+}
+
+function ReviewEventContent(props: ReviewEventProps): ReactNode {
+  const { t } = useLingui();
+  const { event } = props;
+  const isPublished = event.review.status === 'published';
+  return (
+    <Screen>
+      <BackHeader title={t`Review event`}>
+        {isPublished && (
+          <IconButton icon={Eye} label={t`View as a reader`} onPress={() => openEvent(event.id)} />
+        )}
+      </BackHeader>
+      <ScreenScroll>
+        <Row gap="sm" justify="space-between" wraps>
+          <EventByline event={event} />
+          <Tag variant={isPublished ? 'brand' : 'warning'} label={t(STATUS_LABELS[event.review.status])} />
+        </Row>
+        <Concerns review={event.review} />
+        <TextComparison {...props} />
+        <Corrections {...props} />
+        <History actions={event.review.history} />
+      </ScreenScroll>
+      <ApprovalFooter {...props} />
+    </Screen>
+  );
+}

@@ -1,0 +1,147 @@
+import {
+  CALENDAR_ENTRY_STATUSES,
+  CALENDAR_ENTRY_TYPES,
+  calendarEntrySchema,
+  type CalendarEntryInput,
+} from '@egx/rules/calendar';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { pick } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { graphql, type ResultOf } from '../../../api/graphql';
+import { FieldFrame } from '../../../ui/field-frame';
+import { FormChipGroup, FormDateTimeField, FormTextField } from '../../../ui/form-fields';
+import { navigateBack } from '../../../ui/header';
+import { SectionHeading } from '../../../ui/screen';
+import { showToast } from '../../../ui/toast';
+import { useSchemaForm } from '../../../ui/use-schema-form';
+import { CalendarEntryFragment } from '../../calendar/calendar-query';
+import { CompanyPicker } from '../company-picker';
+import { EditorActionFragment, History } from '../history';
+import { CALENDAR_FIELD_LABELS as LABELS, CALENDAR_VALUE_LABELS, INPUT_ERRORS } from '../review-labels';
+import { useEditorMutation } from '../use-editor-mutation';
+import { FormScreen } from './form-screen';
+import { useEditBase } from './use-edit-base';
+
+export const EditableEntryFragment = graphql(
+  `
+    fragment EditableEntry on CalendarEntry {
+      ...CalendarEntry
+      history {
+        ...EditorAction
+      }
+    }
+  `,
+  [CalendarEntryFragment, EditorActionFragment],
+);
+
+const SaveCalendarEntryMutation = graphql(`
+  mutation SaveCalendarEntry($input: CalendarEntryInput!, $entry: CalendarEntryVersionInput) {
+    saveCalendarEntry(input: $input, entry: $entry)
+  }
+`);
+
+type EditableEntry = ResultOf<typeof EditableEntryFragment>;
+type FormValues = Omit<CalendarEntryInput, 'eventId'>;
+
+const TEXT_FIELDS = ['titleAr', 'detailsAr', 'titleEn', 'detailsEn'] as const;
+const formSchema = calendarEntrySchema.omit(['eventId']);
+
+/** By the names of the tests of `calendarEntrySchema`. */
+const ERROR_MESSAGES = {
+  required: INPUT_ERRORS.required,
+  optionality: INPUT_ERRORS.required,
+  nullable: INPUT_ERRORS.required,
+  date: INPUT_ERRORS.date_invalid,
+  max: INPUT_ERRORS.too_long,
+  advice: INPUT_ERRORS.contains_advice,
+  range: msg`Choose a day within a year after the first.`,
+  'single-day': msg`An entry of several days has no time.`,
+};
+
+interface CalendarEntryFormProps {
+  /** Null for a new entry. */
+  entry: EditableEntry | null;
+  reloadEntry?: () => void;
+}
+
+export function CalendarEntryForm({ entry, reloadEntry }: CalendarEntryFormProps): ReactNode {
+  const { t } = useLingui();
+  const { base, acceptNextVersion } = useEditBase(entry, (subject) => subject?.sequence ?? 0);
+  const form = useSchemaForm<FormValues>(formSchema, ERROR_MESSAGES, {
+    defaultValues: { status: 'scheduled' },
+    values: base ? toFormValues(base) : undefined,
+    resetOptions: { keepDirtyValues: true },
+  });
+  const { control } = form;
+  const company = useController({ control, name: 'companyId' });
+  const { save, ...saveState } = useEditorMutation(SaveCalendarEntryMutation, () => {
+    acceptNextVersion();
+    reloadEntry?.();
+  });
+
+  return (
+    <FormScreen
+      title={t`Calendar entry`}
+      submitLabel={t`Save`}
+      form={form}
+      saveState={saveState}
+      onSubmit={(input) => save({ input, entry: base && pick(base, ['id', 'sequence']) })}
+      onSaved={() => {
+        navigateBack();
+        showToast({ message: t`The calendar is updated.` });
+      }}
+    >
+      {base ? (
+        <FormChipGroup
+          control={control}
+          name="status"
+          label={t(LABELS.status)}
+          options={CALENDAR_ENTRY_STATUSES.map((value) => ({
+            value,
+            label: t(CALENDAR_VALUE_LABELS[value]),
+          }))}
+        />
+      ) : (
+        <>
+          <FormChipGroup
+            control={control}
+            name="type"
+            label={t(LABELS.type)}
+            options={CALENDAR_ENTRY_TYPES.map((value) => ({ value, label: t(CALENDAR_VALUE_LABELS[value]) }))}
+          />
+          <FieldFrame label={t`The company`} error={company.fieldState.error?.message}>
+            <CompanyPicker
+              companyIds={company.field.value ? [company.field.value] : []}
+              onChange={(companyIds) => company.field.onChange(companyIds.at(-1) ?? null)}
+            />
+          </FieldFrame>
+        </>
+      )}
+      <FormDateTimeField control={control} name="date" mode="date" label={t(LABELS.date)} />
+      <SectionHeading>{t`Optional`}</SectionHeading>
+      <FormDateTimeField control={control} name="time" mode="time" label={t(LABELS.time)} />
+      <FormDateTimeField control={control} name="endDate" mode="date" label={t(LABELS.endDate)} />
+      {TEXT_FIELDS.map((name) => (
+        <FormTextField
+          key={name}
+          control={control}
+          name={name}
+          label={t(LABELS[name])}
+          direction={name.endsWith('Ar') ? 'rtl' : 'ltr'}
+          multiline
+        />
+      ))}
+      <History actions={entry?.history ?? []} />
+    </FormScreen>
+  );
+}
+
+function toFormValues(entry: EditableEntry): FormValues {
+  return {
+    ...pick(entry, ['type', 'status', 'date', 'time', ...TEXT_FIELDS]),
+    companyId: entry.companies[0]?.id ?? null,
+    endDate: entry.endDate === entry.date ? null : entry.endDate,
+  };
+}

@@ -1,0 +1,110 @@
+import { formatPercent } from '@egx/rules/format';
+import { RATE_DECISIONS, rateDecisionSchema, type RateDecisionInput } from '@egx/rules/manual-events';
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { graphql } from '../../../api/graphql';
+import { Callout } from '../../../ui/callout';
+import { ConfirmSheet } from '../../../ui/confirm-sheet';
+import { FormChipGroup, FormNumberField } from '../../../ui/form-fields';
+import { Text } from '../../../ui/text';
+import { useSchemaForm } from '../../../ui/use-schema-form';
+import { INPUT_ERRORS } from '../review-labels';
+import { getReviewEventPath } from '../review-routes';
+import { useEditorMutation } from '../use-editor-mutation';
+import { FormScreen } from './form-screen';
+import { SourceLinkField } from './source-link-field';
+
+const AddRateDecisionMutation = graphql(`
+  mutation AddRateDecision($input: RateDecisionInput!) {
+    addRateDecision(input: $input) {
+      id
+    }
+  }
+`);
+
+const DECISION_LABELS: Record<RateDecisionInput['decision'], MessageDescriptor> = {
+  raised: msg`Rates raised`,
+  cut: msg`Rates cut`,
+  unchanged: msg`Rates unchanged`,
+};
+
+export function RateDecisionScreen(): ReactNode {
+  const { t } = useLingui();
+  const form = useSchemaForm<RateDecisionInput>(rateDecisionSchema, INPUT_ERRORS, {
+    defaultValues: { url: '' },
+  });
+  const { control } = form;
+  const isUnchanged = useWatch({ control, name: 'decision' }) === 'unchanged';
+  const [unconfirmedInput, setUnconfirmedInput] = useState<RateDecisionInput | null>(null);
+  const { save, ...saveState } = useEditorMutation(AddRateDecisionMutation);
+
+  function publishDecision(input: RateDecisionInput): void {
+    setUnconfirmedInput(null);
+    void save({ input });
+  }
+
+  return (
+    <FormScreen
+      title={t`Central bank decision`}
+      submitLabel={t`Publish`}
+      form={form}
+      saveState={saveState}
+      onSubmit={(input) => setUnconfirmedInput(input)}
+      onSaved={(data) => router.replace(getReviewEventPath(data.addRateDecision.id))}
+    >
+      <Text color="muted">{t`The text is composed from these figures in both languages. Entering today’s decision again corrects it.`}</Text>
+      <FormChipGroup
+        control={control}
+        name="decision"
+        label={t`The decision`}
+        options={RATE_DECISIONS.map((value) => ({ value, label: t(DECISION_LABELS[value]) }))}
+      />
+      {!isUnchanged && (
+        <FormNumberField
+          control={control}
+          name="changeBasisPoints"
+          label={t`Change in basis points`}
+          hint={t`100 basis points are one percentage point.`}
+        />
+      )}
+      <FormNumberField control={control} name="depositRatePercent" label={t`Overnight deposit rate (%)`} />
+      <FormNumberField control={control} name="lendingRatePercent" label={t`Overnight lending rate (%)`} />
+      <SourceLinkField control={control} name="url" />
+      {unconfirmedInput && (
+        <DecisionConfirmation
+          input={unconfirmedInput}
+          onConfirm={() => publishDecision(unconfirmedInput)}
+          onClose={() => setUnconfirmedInput(null)}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+interface DecisionConfirmationProps {
+  input: RateDecisionInput;
+  onConfirm: () => void;
+  onClose: () => void;
+}
+
+function DecisionConfirmation({ input, ...handlers }: DecisionConfirmationProps): ReactNode {
+  const { t } = useLingui();
+  const { decision, changeBasisPoints } = input;
+  const depositRate = formatPercent(input.depositRatePercent, 2);
+  const lendingRate = formatPercent(input.lendingRatePercent, 2);
+  return (
+    <ConfirmSheet title={t`Check the figures`} confirmLabel={t`Publish the decision`} isOpen {...handlers}>
+      <Text variant="title">{t(DECISION_LABELS[decision])}</Text>
+      {changeBasisPoints !== null && <Text>{t`Change in basis points: ${changeBasisPoints}`}</Text>}
+      <Text>{t`Deposit rate ${depositRate}, lending rate ${lendingRate}`}</Text>
+      {decision !== 'unchanged' && (
+        <Callout tone="warning" icon={BellRing} text={t`Everyone with rate alerts on is alerted at once.`} />
+      )}
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,135 @@
+import { EXPLAINED_IMPORTANCE } from '@egx/rules/events';
+import type { Language } from '@egx/rules/language';
+import {
+  createTextEditSchema,
+  getFieldLanguage,
+  isExplanationField,
+  TEXT_FIELDS,
+  type TextValues,
+} from '@egx/rules/review';
+import { useLingui } from '@lingui/react/macro';
+import { pick } from 'es-toolkit';
+import { Fragment, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useLanguage } from '../../../i18n/language';
+import { Button } from '../../../ui/button';
+import { Card } from '../../../ui/card';
+import { navigateBack } from '../../../ui/header';
+import { Text } from '../../../ui/text';
+import { SPACING } from '../../../ui/theme';
+import { showToast } from '../../../ui/toast';
+import { useSchemaForm } from '../../../ui/use-schema-form';
+import { Collapsible } from '../collapsible';
+import { EditEventTextMutation } from '../event/mutations';
+import { getEventVersion, type ReviewEvent, type ReviewEventProps } from '../event/review-event';
+import { ReviewEventLoader } from '../event/review-event-loader';
+import { selectSourceTexts, SourceText } from '../event/source-text';
+import { QuotedText } from '../quoted-text';
+import { INPUT_ERRORS } from '../review-labels';
+import { useEditorMutation } from '../use-editor-mutation';
+import { EventTextField } from './event-text-field';
+import { FormScreen } from './form-screen';
+import { useEditBase } from './use-edit-base';
+
+/** Leaves room for a field above the keyboard on a small phone. */
+const SOURCE_PANE_HEIGHT_RATIO = 0.17;
+
+export function TextEditorScreen(): ReactNode {
+  return <ReviewEventLoader content={TextEditor} />;
+}
+
+function TextEditor({ event, reloadEvent }: ReviewEventProps): ReactNode {
+  const { t } = useLingui();
+  const [sourceLanguage, setSourceLanguage] = useState(useLanguage());
+  const { base, previousBase, acceptNextVersion } = useEditBase(
+    event,
+    ({ id, review }) => `${id}:${review.version}`,
+  );
+  const schema = useMemo(() => createTextEditSchema(base), [base]);
+  const form = useSchemaForm<TextValues>(schema, INPUT_ERRORS, {
+    mode: 'onChange',
+    values: pick(base, TEXT_FIELDS),
+    resetOptions: { keepDirtyValues: true },
+  });
+  const { save, ...saveState } = useEditorMutation(EditEventTextMutation, () => {
+    acceptNextVersion();
+    reloadEvent();
+  });
+  const {
+    trigger,
+    formState: { dirtyFields },
+  } = form;
+  // Marks and focuses the text that holds the event.
+  useEffect(() => void trigger(TEXT_FIELDS, { shouldFocus: true }), [trigger]);
+
+  const fields = TEXT_FIELDS.filter(
+    (field) => base.importance >= EXPLAINED_IMPORTANCE || !isExplanationField(field),
+  );
+  return (
+    <FormScreen
+      title={t`Edit the text`}
+      submitLabel={base.review.status === 'pending' ? t`Publish` : t`Save`}
+      form={form}
+      saveState={saveState}
+      pinnedContent={<SourcePane event={event} language={sourceLanguage} />}
+      onSubmit={(text) => save({ event: getEventVersion(base), text })}
+      onSaved={() => {
+        navigateBack();
+        showToast({ message: t`The text is saved.` });
+      }}
+    >
+      {fields.map((field) => (
+        <Fragment key={field}>
+          <EventTextField
+            control={form.control}
+            name={field}
+            onFocus={() => setSourceLanguage(getFieldLanguage(field))}
+          />
+          {previousBase && dirtyFields[field] && previousBase[field] !== base[field] && (
+            <Card>
+              <Text
+                variant="captionStrong"
+                color="warning"
+              >{t`Changed meanwhile. Saving replaces this text with yours:`}</Text>
+              <QuotedText variant="label" text={base[field] ?? t`Removed`} />
+            </Card>
+          )}
+        </Fragment>
+      ))}
+      {base.review.editedFields.length > 0 && (
+        <Button
+          variant="plain"
+          label={t`Restore the automatic text`}
+          disabled={saveState.isSaving}
+          onPress={() => void save({ event: getEventVersion(base), text: null })}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+function SourcePane({ event, language }: { event: ReviewEvent; language: Language }): ReactNode {
+  const { t } = useLingui();
+  const maxHeight = useWindowDimensions().height * SOURCE_PANE_HEIGHT_RATIO;
+  return (
+    <Card style={styles.sourcePane}>
+      <Collapsible title={t`Sources`} isInitiallyOpen>
+        <ScrollView
+          tabIndex={0}
+          persistentScrollbar
+          style={{ maxHeight }}
+          contentContainerStyle={styles.sources}
+        >
+          {selectSourceTexts(event, language).map((source) => (
+            <SourceText key={source.id} source={source} />
+          ))}
+        </ScrollView>
+      </Collapsible>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  sourcePane: { gap: 0, paddingVertical: 0 },
+  sources: { gap: SPACING.xs, paddingBottom: SPACING.md },
+});

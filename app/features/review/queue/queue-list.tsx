@@ -1,0 +1,93 @@
+import { SECOND_MS } from '@egx/rules/durations';
+import type { ReviewList } from '@egx/rules/review';
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { useIsFocused } from 'expo-router';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { graphql } from '../../../api/graphql';
+import { NextPageFooter } from '../../../api/next-page-footer';
+import { QueryFallback } from '../../../api/query-fallback';
+import { useEventPages } from '../../../api/use-event-pages';
+import { CardList } from '../../../ui/card-list';
+import { EmptyState } from '../../../ui/empty-state';
+import { showToast } from '../../../ui/toast';
+import { openReviewEvent } from '../review-routes';
+import { ReviewCard, ReviewCardFragment, type ReviewCardEvent } from '../review-card';
+
+/** A subscription cannot carry held events, because a WebSocket is always a guest. */
+const POLL_INTERVAL_MS = 20 * SECOND_MS;
+
+const ReviewEventsQuery = graphql(
+  `
+    query ReviewEvents($list: ReviewList!, $after: String) {
+      reviewEvents(list: $list, after: $after) {
+        events {
+          ...ReviewCard
+        }
+        nextCursor
+      }
+    }
+  `,
+  [ReviewCardFragment],
+);
+
+const EMPTY_MESSAGES: Record<ReviewList, MessageDescriptor> = {
+  flagged: msg`An event appears here when a check holds or flags it.`,
+  reported: msg`An event appears here when a reader reports a problem with it.`,
+  published: msg`Every published event appears here, the newest first.`,
+  hidden: msg`An event that an editor hides appears here, and can be restored.`,
+};
+
+export function QueueList({ list, onRefresh }: { list: ReviewList; onRefresh: () => void }): ReactNode {
+  const { t } = useLingui();
+  const pages = useEventPages(ReviewEventsQuery, { list }, (data) => data.reviewEvents.nextCursor);
+  const events = pages.result.data?.reviewEvents.events;
+
+  const isFocused = useIsFocused();
+  const pollQueue = useEffectEvent(() => {
+    pages.retry();
+    onRefresh();
+  });
+  useEffect(() => {
+    if (!isFocused) return;
+    const timer = setInterval(() => pollQueue(), POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isFocused]);
+
+  async function refreshQueue(): Promise<void> {
+    onRefresh();
+    if (!(await pages.refresh()))
+      showToast({ message: t`The queue could not be updated. Check your connection.` });
+  }
+
+  if (!events) return <QueryFallback result={pages.result} onRetry={pages.retry} />;
+  if (events.length === 0) {
+    const action = { label: t`Refresh`, onPress: () => void refreshQueue() };
+    return (
+      <EmptyState
+        icon={ClipboardCheck}
+        title={t`Nothing here now`}
+        message={t(EMPTY_MESSAGES[list])}
+        action={action}
+      />
+    );
+  }
+  return (
+    <CardList
+      items={events}
+      getKey={(event) => event.id}
+      renderItem={renderCard}
+      estimatedItemHeight={160}
+      footer={<NextPageFooter status={pages.nextPageStatus} onRetry={() => void pages.loadNextPage()} />}
+      isRefreshing={pages.isRefreshing}
+      onRefresh={() => void refreshQueue()}
+      onEndReached={() => void pages.loadNextPage()}
+    />
+  );
+}
+
+function renderCard(event: ReviewCardEvent): ReactNode {
+  return <ReviewCard event={event} onPress={() => openReviewEvent(event.id)} />;
+}

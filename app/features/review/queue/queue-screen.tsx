@@ -1,0 +1,74 @@
+import type { ReviewList } from '@egx/rules/review';
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import Activity from 'lucide-react-native/icons/activity';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Callout } from '../../../ui/callout';
+import { ChipGroup } from '../../../ui/chip';
+import { BackHeader } from '../../../ui/header';
+import { IconButton } from '../../../ui/icon-button';
+import { Screen } from '../../../ui/screen';
+import { SPACING } from '../../../ui/theme';
+import { Touchable } from '../../../ui/touchable';
+import { AddMenu } from './add-menu';
+import { QueueList } from './queue-list';
+import { useQueueSummary } from './use-queue-summary';
+
+export function QueueScreen(): ReactNode {
+  const { t } = useLingui();
+  const [list, setList] = useState<ReviewList>('flagged');
+  const { summary, reloadSummary } = useQueueSummary();
+  const unhealthyCount = summary?.sourceStatuses.filter(({ health }) => health !== 'healthy').length ?? 0;
+  return (
+    <Screen>
+      <BackHeader title={t`Review queue`}>
+        <IconButton icon={Activity} label={t`Source health`} onPress={openSourceHealth} />
+        <AddMenu />
+      </BackHeader>
+      {unhealthyCount > 0 && (
+        <Touchable style={styles.controls} onPress={openSourceHealth}>
+          <Callout
+            tone="warning"
+            icon={TriangleAlert}
+            text={t`${plural(unhealthyCount, { one: '# source is behind', other: '# sources are behind' })}`}
+          />
+        </Touchable>
+      )}
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.filters}
+        contentContainerStyle={styles.controls}
+      >
+        <ChipGroup
+          label={t`Filter the queue`}
+          options={[
+            { value: 'flagged', label: appendCount(t`Flagged`, summary?.flaggedCount) },
+            { value: 'reported', label: appendCount(t`Reports`, summary?.reportedCount) },
+            { value: 'published', label: t`Live` },
+            { value: 'hidden', label: t`Hidden` },
+          ]}
+          value={list}
+          onChange={setList}
+        />
+      </ScrollView>
+      <QueueList key={list} list={list} onRefresh={reloadSummary} />
+    </Screen>
+  );
+}
+
+function openSourceHealth(): void {
+  router.navigate('/review/sources');
+}
+
+function appendCount(label: string, count: number | undefined): string {
+  return count ? `${label} ${count}` : label;
+}
+
+const styles = StyleSheet.create({
+  filters: { flexGrow: 0, flexShrink: 0 },
+  controls: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+});

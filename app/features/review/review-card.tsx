@@ -1,0 +1,69 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import Flag from 'lucide-react-native/icons/flag';
+import type { ReactNode } from 'react';
+import { graphql, type ResultOf } from '../../api/graphql';
+import { Callout } from '../../ui/callout';
+import { PressableCard } from '../../ui/card';
+import { Row } from '../../ui/layout';
+import { Tag } from '../../ui/tag';
+import { Text } from '../../ui/text';
+import { useDateFormatter } from '../../ui/use-date-formatter';
+import { SymbolTag } from '../company/symbol-tag';
+import { EventByline, EventBylineFragment } from '../event/event-byline';
+import { EventText } from '../event/event-text';
+import { FLAG_LABELS, STATUS_LABELS } from './review-labels';
+
+export const ReviewCardFragment = graphql(
+  `
+    fragment ReviewCard on Event {
+      id
+      titleAr
+      titleEn
+      rankedAt
+      companies {
+        id
+        symbol
+      }
+      review {
+        status
+        flagReasons
+        openReportCount
+      }
+      ...EventByline
+    }
+  `,
+  [EventBylineFragment],
+);
+
+export type ReviewCardEvent = ResultOf<typeof ReviewCardFragment>;
+
+export function ReviewCard({ event, onPress }: { event: ReviewCardEvent; onPress: () => void }): ReactNode {
+  const { t } = useLingui();
+  const { formatTimestamp } = useDateFormatter();
+  const { review } = event;
+  const reportCount = review?.openReportCount ?? 0;
+  return (
+    <PressableCard onPress={onPress}>
+      <EventByline event={event} />
+      <EventText variant="bodyStrong" numberOfLines={3} ar={event.titleAr} en={event.titleEn} />
+      <Row gap="xs" wraps>
+        {review && review.status !== 'published' && (
+          <Tag variant="warning" label={t(STATUS_LABELS[review.status])} />
+        )}
+        {reportCount > 0 && (
+          <Tag variant="brand" label={t`${plural(reportCount, { one: '# report', other: '# reports' })}`} />
+        )}
+        {event.companies.map((company) => (
+          <SymbolTag key={company.id} company={company} />
+        ))}
+        <Text variant="caption" color="muted">
+          {formatTimestamp(event.rankedAt)}
+        </Text>
+      </Row>
+      {review?.flagReasons.map((reason) => (
+        <Callout key={reason} tone="warning" icon={Flag} text={t(FLAG_LABELS[reason].title)} />
+      ))}
+    </PressableCard>
+  );
+}

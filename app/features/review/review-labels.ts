@@ -1,0 +1,75 @@
+import type { CalendarEntryStatus, CalendarEntryType } from '@egx/rules/calendar';
+import type { EventStatus } from '@egx/rules/events';
+import type { FlagReason, ReviewInputError, TextField } from '@egx/rules/review';
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import { TYPE_LABELS } from '../calendar/upcoming-dates';
+
+export const STATUS_LABELS: Record<EventStatus, MessageDescriptor> = {
+  pending: msg`Held from readers`,
+  published: msg`Visible to readers`,
+  hidden: msg`Hidden from readers`,
+};
+
+export const FLAG_LABELS: Record<FlagReason, { title: MessageDescriptor; guidance: MessageDescriptor }> = {
+  advice: {
+    title: msg`The text contains advice`,
+    guidance: msg`Rewrite the marked text with facts only. The event is published when you save it.`,
+  },
+  advice_reports: {
+    title: msg`Readers reported advice`,
+    guidance: msg`At least three readers did. Edit the text if they are right, then approve.`,
+  },
+  implausible_figures: {
+    title: msg`Implausible figures`,
+    guidance: msg`A figure does not fit the share’s price, market value or usual currency, so readers do not see it. Check it against the original.`,
+  },
+  impossible_date: {
+    title: msg`Impossible date`,
+    guidance: msg`A date in the source cannot be right, so it was left out. If you can confirm the date, add it to the calendar.`,
+  },
+  facts_changed: {
+    title: msg`The facts changed after an edit`,
+    guidance: msg`Check that the edited text and importance still match the sources, then approve.`,
+  },
+};
+
+export const TEXT_FIELD_LABELS: Record<TextField, MessageDescriptor> = {
+  titleAr: msg`Title in Arabic`,
+  titleEn: msg`Title in English`,
+  whyAr: msg`Why it matters, in Arabic`,
+  whyEn: msg`Why it matters, in English`,
+  summaryAr: msg`Summary in Arabic`,
+  summaryEn: msg`Summary in English`,
+};
+
+export const CALENDAR_FIELD_LABELS = {
+  titleAr: TEXT_FIELD_LABELS.titleAr,
+  titleEn: TEXT_FIELD_LABELS.titleEn,
+  type: msg`Kind of entry`,
+  status: msg`Status`,
+  date: msg`Date`,
+  endDate: msg`Last day, if it lasts several`,
+  time: msg`Time in Cairo`,
+  detailsAr: msg`Details in Arabic`,
+  detailsEn: msg`Details in English`,
+};
+
+export const CALENDAR_VALUE_LABELS: Record<CalendarEntryType | CalendarEntryStatus, MessageDescriptor> = {
+  ...TYPE_LABELS,
+  scheduled: msg`Going ahead`,
+  postponed: msg`Postponed, with no new date`,
+  cancelled: msg`Cancelled`,
+};
+
+export const INPUT_ERRORS: Record<ReviewInputError, MessageDescriptor> = {
+  required: msg`This field is required.`,
+  too_long: msg`This text is too long.`,
+  contains_advice: msg`This reads as advice. State the facts without words such as buy, sell, hold or target price.`,
+  too_many_companies: msg`There are too many companies.`,
+  number_invalid: msg`Check this number.`,
+  url_invalid: msg`Paste the full link, starting with https.`,
+  date_invalid: msg`Check this date.`,
+  end_before_start: msg`The last day cannot come before the first.`,
+  lending_below_deposit: msg`The lending rate cannot be below the deposit rate.`,
+};

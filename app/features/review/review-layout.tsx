@@ -1,0 +1,25 @@
+import { useLingui } from '@lingui/react/macro';
+import { router, Stack } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { EmptyState } from '../../ui/empty-state';
+import { BackHeader } from '../../ui/header';
+import { Screen } from '../../ui/screen';
+import { useViewer } from '../account/session-store';
+
+/** The navigator of the editors' screens. The server checks the role again on every request. */
+export function ReviewLayout(): ReactNode {
+  const { t } = useLingui();
+  if (useViewer()?.role === 'editor') return <Stack screenOptions={{ headerShown: false }} />;
+  return (
+    <Screen>
+      <BackHeader />
+      <EmptyState
+        icon={Lock}
+        title={t`For editors only`}
+        message={t`Sign in with an editor’s account to open the review queue.`}
+        action={{ label: t`Go to the feed`, onPress: () => router.dismissTo('/') }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,17 @@
+import { router } from 'expo-router';
+
+export function getReviewEventPath(eventId: string): string {
+  return `/review/event/${eventId}`;
+}
+
+export function openReviewEvent(eventId: string): void {
+  router.navigate(getReviewEventPath(eventId));
+}
+
+export function openTextEditor(eventId: string): void {
+  router.navigate(`${getReviewEventPath(eventId)}/text`);
+}
+
+export function openMergeTargets(eventId: string): void {
+  router.navigate(`${getReviewEventPath(eventId)}/merge`);
+}

@@ -1,0 +1,8 @@
+import { useState } from 'react';
+
+/** Returns the latest `value` that was present, so that a failed reload cannot unmount a form with typed text. */
+export function useRetainedValue<Value>(value: Value | null | undefined): Value | undefined {
+  const [retainedValue, setRetainedValue] = useState(value ?? undefined);
+  if (value && value !== retainedValue) setRetainedValue(value);
+  return value ?? retainedValue;
+}

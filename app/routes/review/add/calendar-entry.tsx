@@ -1,0 +1,1 @@
+export { AddCalendarEntryScreen as default } from '../../../features/review/forms/calendar-entry-screen';

@@ -1,0 +1,1 @@
+export { OtherEventScreen as default } from '../../../features/review/forms/manual-event-screen';

@@ -1,0 +1,1 @@
+export { IpoScreen as default } from '../../../features/review/forms/manual-event-screen';

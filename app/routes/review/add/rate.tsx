@@ -1,0 +1,1 @@
+export { RateDecisionScreen as default } from '../../../features/review/forms/rate-decision-screen';

@@ -1,0 +1,1 @@
+export { EditCalendarEntryScreen as default } from '../../../features/review/forms/calendar-entry-screen';

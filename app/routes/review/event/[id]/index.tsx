@@ -1,0 +1,1 @@
+export { ReviewEventScreen as default } from '../../../../features/review/event/review-event-screen';

@@ -1,0 +1,1 @@
+export { TextEditorScreen as default } from '../../../../features/review/forms/text-editor-screen';

@@ -1,0 +1,1 @@
+export { SourceHealthScreen as default } from '../../features/review/source-health-screen';
