@@ -1,3 +1,4 @@
+import type { Socket } from 'node:net';
 import type {} from '@fastify/websocket';
 import type { FastifyInstance } from 'fastify';
 
@@ -7,6 +8,11 @@ const SWEEP_INTERVAL_MS = 500;
 /** Makes `http.close()` wait for active requests only. Register it before Mercurius, whose hook sends no close code. */
 export function registerConnectionDraining(http: FastifyInstance): void {
   let sweepTimer: NodeJS.Timeout | undefined;
+  const connections = new Set<Socket>();
+  http.server.on('connection', (connection) => {
+    connections.add(connection);
+    connection.once('close', () => connections.delete(connection));
+  });
 
   http.addHook('preClose', (done) => {
     const sockets = http.websocketServer.clients;
@@ -16,6 +22,8 @@ export function registerConnectionDraining(http: FastifyInstance): void {
       for (const socket of sockets) socket.terminate();
       // Node closes idle connections once, and misses those whose request finishes later.
       http.server.closeIdleConnections();
+      // Node does not count a connection as idle before its first request, and browsers open spare ones.
+      for (const connection of connections) if (connection.bytesRead === 0) connection.destroy();
     }, SWEEP_INTERVAL_MS);
     done();
   });
