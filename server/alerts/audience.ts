@@ -29,6 +29,10 @@ export function selectEventRecipients(eventId: string): Audience {
   return selectRecipients(sql`${eventId}`, eventId);
 }
 
+export function selectEditors(): Audience {
+  return sql`select id from users where role = 'editor'`;
+}
+
 function selectQualifiedUsers(eventId: string, criteria: AlertCriteria): Audience {
   const audiences = [selectWatchers(criteria)];
   if (criteria.isRateBroadcast) audiences.push(sql`select id from users where rate_alerts`);

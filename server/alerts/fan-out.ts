@@ -1,16 +1,22 @@
 import type { Queue } from '../db/jobs';
 import type { Runtime } from '../runtime';
-import { selectEventRecipients, selectNewlyQualifiedUsers, selectThreadRecipients } from './audience';
+import {
+  selectEditors,
+  selectEventRecipients,
+  selectNewlyQualifiedUsers,
+  selectThreadRecipients,
+} from './audience';
 import { claimAlert } from './claim';
 import { isFollowUp, type AlertCriteria } from './criteria';
 
 export interface FanOutJob {
   eventId: string;
+  heldAlertId?: number;
   reversalAlertId?: number;
   qualification?: { alertId: number; criteria: AlertCriteria; previousCriteria: AlertCriteria | null };
 }
 
-/** Claims the alerts of one published change for their audiences. */
+/** Claims the alerts of one change for their audiences. */
 export const fanOutQueue: Queue<FanOutJob, Runtime> = {
   name: 'alert-fan-out',
   batchSize: 1,
@@ -24,8 +30,9 @@ export const fanOutQueue: Queue<FanOutJob, Runtime> = {
 
 async function fanOutAlerts(
   runtime: Runtime,
-  { eventId, reversalAlertId, qualification }: FanOutJob,
+  { eventId, heldAlertId, reversalAlertId, qualification }: FanOutJob,
 ): Promise<void> {
+  if (heldAlertId) await claimAlert(runtime, heldAlertId, selectEditors());
   // The reversal comes first: a user who only now qualifies has no notification to replace.
   if (reversalAlertId) await claimAlert(runtime, reversalAlertId, selectEventRecipients(eventId));
   if (!qualification) return;

@@ -73,5 +73,6 @@ function selectInbox(
     .innerJoin('alerts', 'alerts.id', 'alertLog.alertId')
     .innerJoin('events', 'events.id', 'alerts.eventId')
     .where('userId', '=', userId)
+    .where('alerts.kind', '<>', 'held_event')
     .where('events.status', '=', 'published');
 }

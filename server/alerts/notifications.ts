@@ -1,10 +1,11 @@
 import type { AlertKind, PushNotification } from '@egx/rules/alerts';
 import type { Language, Localized } from '@egx/rules/language';
-import { findPublishedEvent } from '../events/lookup';
+import { findEvent, findPublishedEvent } from '../events/lookup';
 import { listCompanies } from '../market/company';
 import type { Runtime } from '../runtime';
 import {
   composeEventPushText,
+  composeHeldEventPushText,
   formatPushText,
   REVERSAL_NOTE,
   TEST_ALERT_TEXT,
@@ -18,6 +19,7 @@ type TextLoader = (runtime: Runtime, alert: AlertRow) => Promise<Localized<PushT
 const TEXT_LOADERS: Record<AlertKind, TextLoader> = {
   event: loadEventText,
   results_reversal: (runtime, alert) => loadEventText(runtime, alert, REVERSAL_NOTE),
+  held_event: loadHeldEventText,
   test: () => Promise.resolve(TEST_ALERT_TEXT),
 };
 
@@ -50,4 +52,13 @@ async function loadEventText(
     ar: composeEventPushText(event, symbols, 'ar', note),
     en: composeEventPushText(event, symbols, 'en', note),
   };
+}
+
+async function loadHeldEventText(
+  { db }: Runtime,
+  { eventId }: AlertRow,
+): Promise<Localized<PushText> | null> {
+  const event = eventId ? await findEvent(db, eventId) : null;
+  if (event?.status !== 'pending') return null;
+  return { ar: composeHeldEventPushText(event, 'ar'), en: composeHeldEventPushText(event, 'en') };
 }

@@ -27,6 +27,11 @@ export const REVERSAL_NOTE: Localized = {
   en: 'Update: the consolidated results moved the opposite way to the standalone results announced earlier.',
 };
 
+const HELD_EVENT_TITLE: Localized = {
+  ar: 'حدث مهم ينتظر المراجعة',
+  en: 'An important event is held for review',
+};
+
 export const TEST_ALERT_TEXT: Localized<PushText> = {
   ar: { title: 'تنبيه تجريبي', body: 'التنبيهات تعمل على هذا الهاتف.' },
   en: { title: 'Test alert', body: 'Alerts are working on this phone.' },
@@ -46,6 +51,11 @@ export function composeEventPushText(
     title: [STANDING_LABELS[event.standing][language], ...tickers].join(' · '),
     body: compact([headline?.text, detail]).join('\n'),
   };
+}
+
+export function composeHeldEventPushText(event: EventRow, language: Language): PushText {
+  const headline = selectText({ ar: event.titleAr, en: event.titleEn }, language);
+  return { title: HELD_EVENT_TITLE[language], body: headline?.text ?? '' };
 }
 
 /** Adds the bidi controls that plain text needs, and applies the size limit. */

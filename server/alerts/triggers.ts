@@ -1,5 +1,6 @@
 import type { AlertKind } from '@egx/rules/alerts';
 import { HOUR_MS } from '@egx/rules/durations';
+import { EXPLAINED_IMPORTANCE } from '@egx/rules/events';
 import type { Transaction } from '../db/database';
 import type { StoredItem } from '../events/event';
 import type { EventChange } from '../events/publish';
@@ -11,16 +12,16 @@ import { fanOutQueue, type FanOutJob } from './fan-out';
 /** Counted from the item, or the editor's action, that made the event qualify. */
 const ALERT_LIFETIME_MS = 12 * HOUR_MS;
 
-/** Enqueues a fan-out for each change that is due an alert, in the transaction that publishes it. */
+/** Enqueues a fan-out for each change that is due an alert, in the transaction that saves it. */
 export async function enqueueEventAlerts(
   transaction: Transaction,
   { jobs, now }: Runtime,
-  publishedChanges: EventChange[],
+  changes: EventChange[],
 ): Promise<void> {
   const fanOuts: FanOutJob[] = [];
-  for (const change of publishedChanges) {
+  for (const change of changes) {
     const fanOut = await createFanOut(transaction, change, now());
-    if (fanOut.qualification || fanOut.reversalAlertId) fanOuts.push(fanOut);
+    if (fanOut.qualification || fanOut.reversalAlertId || fanOut.heldAlertId) fanOuts.push(fanOut);
   }
   await jobs.enqueueJobs(transaction, fanOutQueue, fanOuts);
 }
@@ -38,6 +39,11 @@ async function createFanOut(transaction: Transaction, change: EventChange, now: 
   }
 
   const fanOut: FanOutJob = { eventId };
+  // After an editor's action, that editor is already looking at the event.
+  if (current.status === 'pending' && current.importance >= EXPLAINED_IMPORTANCE && !editedAt)
+    fanOut.heldAlertId = await saveFreshAlert('held_event', items.at(-1));
+  if (current.status !== 'published') return fanOut;
+
   if (previous.publishedAt && hasReversedResults(previous, current))
     fanOut.reversalAlertId = await saveFreshAlert('results_reversal', items.findLast(isConsolidatedResults));
 

@@ -28,7 +28,7 @@ export async function publishChanges(
     transaction,
     changes.map(({ current }) => current),
   );
-  await enqueueEventAlerts(transaction, runtime, publishedChanges);
+  await enqueueEventAlerts(transaction, runtime, changes);
   await updateCalendar(transaction, runtime, changes);
   await sendNotifications(
     transaction,
