@@ -2,6 +2,10 @@ const path = require('node:path');
 
 const BRAND_COLOR = '#0B5D55';
 const NOTIFEE_DIRECTORY = path.dirname(require.resolve('@notifee/react-native/package.json'));
+// Shared links are on the API's host. A development build has no fixed host, and claims no links.
+const LINK_HOSTS = process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')
+  ? [new URL(process.env.EXPO_PUBLIC_API_URL).hostname]
+  : [];
 const CALENDAR_USAGE = {
   ar: 'لإضافة مواعيد البورصة التي تختارها إلى تقويمك، وتحديثها إذا تغيّرت.',
   en: 'To add the market dates that you choose to your calendar, and to update them when they change.',
@@ -38,6 +42,7 @@ module.exports = {
   },
   ios: {
     bundleIdentifier: 'com.egxnews.app',
+    associatedDomains: LINK_HOSTS.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
     infoPlist: { CFBundleAllowMixedLocalizations: true },
   },
@@ -45,6 +50,12 @@ module.exports = {
     package: 'com.egxnews.app',
     // The path of Firebase's google-services.json. A build without it gets no push token.
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    intentFilters: LINK_HOSTS.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: [{ scheme: 'https', host, pathPrefix: '/event/' }],
+    })),
     adaptiveIcon: {
       foregroundImage: require.resolve('./assets/adaptive-icon.png'),
       monochromeImage: require.resolve('./assets/adaptive-icon.png'),

@@ -11,15 +11,12 @@ const LEFT_TO_RIGHT_RUNS = new RegExp(
   'gu',
 );
 
-/**
- * Prepares a line for a plain-text surface, such as a notification. An Arabic line gets a right-to-left base
- * direction, and isolates around its Latin words and signed numbers.
- */
+/** Wraps the Latin words and signed numbers of Arabic text in isolates, so that a sign stays with its number. */
+export function isolateLtrRuns(text: string): string {
+  return text.replace(LEFT_TO_RIGHT_RUNS, (run, isolatedRun?: string) => isolatedRun ?? isolateLtr(run));
+}
+
+/** Prepares a line for a plain-text surface, where only a leading mark can set an Arabic line's direction. */
 export function formatBidiLine(line: string): string {
-  if (detectLanguage(line) !== 'ar') return line;
-  const isolatedLine = line.replace(
-    LEFT_TO_RIGHT_RUNS,
-    (run, isolatedRun?: string) => isolatedRun ?? isolateLtr(run),
-  );
-  return `${RIGHT_TO_LEFT_MARK}${isolatedLine}`;
+  return detectLanguage(line) === 'ar' ? `${RIGHT_TO_LEFT_MARK}${isolateLtrRuns(line)}` : line;
 }

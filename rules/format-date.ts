@@ -1,5 +1,5 @@
 import type { Language, Localized } from './language';
-import { toMarketTime, type IsoDate, type IsoTime } from './market-time';
+import { getMarketDay, toMarketTime, type IsoDate, type IsoTime } from './market-time';
 
 // The names are listed because Intl's Arabic digits, month names and calendar vary by platform.
 const MONTH_NAMES: Localized<string[]> = {
@@ -45,4 +45,11 @@ export function formatTime(time: IsoTime, language: Language): string {
 /** The Cairo wall-clock time of `instant`. */
 export function formatMarketTime(instant: Date, language: Language): string {
   return formatTime(toMarketTime(instant).toFormat('HH:mm'), language);
+}
+
+/** `18 June 2026, 9:02 AM Cairo time`, for text that is read outside the app. */
+export function formatMarketDateTime(instant: Date, language: Language): string {
+  const date = formatDate(getMarketDay(instant), language, { hasYear: true });
+  const time = formatMarketTime(instant, language);
+  return language === 'ar' ? `${date}، ${time} بتوقيت القاهرة` : `${date}, ${time} Cairo time`;
 }

@@ -1,6 +1,7 @@
 import { createSecretKey, type KeyObject } from 'node:crypto';
 import { number, object, string } from 'yup';
 import type { MailConfig } from './mail/smtp';
+import { appLinkSettingsSchema, toAppLinkConfig, type AppLinkConfig } from './pages/app-links';
 import { parseSettings, type Environment } from './settings';
 
 const settingsSchema = object({
@@ -22,7 +23,7 @@ const settingsSchema = object({
   SMTP_TIMEOUT_MS: number().typeError('${path} must be a number').integer().min(1).default(10_000),
   MAIL_FROM: string().required().matches(/@/, '${path} must contain an e-mail address'),
   TRUSTED_PROXIES: string().default('loopback'),
-});
+}).concat(appLinkSettingsSchema);
 
 export interface Config {
   databaseUrl: string;
@@ -32,6 +33,7 @@ export interface Config {
   logLevel: string;
   signingKey: KeyObject;
   mail: MailConfig;
+  appLinks: AppLinkConfig;
   /** Comma-separated addresses or CIDR ranges whose `X-Forwarded-For` header is trusted. */
   trustedProxies: string;
 }
@@ -46,6 +48,7 @@ export function parseConfig(environment: Environment): Config {
     logLevel: settings.LOG_LEVEL,
     signingKey: createSecretKey(settings.SIGNING_SECRET, 'utf8'),
     mail: { smtpUrl: settings.SMTP_URL, from: settings.MAIL_FROM, timeoutMs: settings.SMTP_TIMEOUT_MS },
+    appLinks: toAppLinkConfig(settings),
     trustedProxies: settings.TRUSTED_PROXIES,
   };
 }

@@ -1,6 +1,6 @@
 import { formatBidiLine } from '@egx/rules/bidi';
-import type { Standing } from '@egx/rules/events';
 import { getTicker } from '@egx/rules/format';
+import { getStandingLabel } from '@egx/rules/labels';
 import { selectText, type Language, type Localized } from '@egx/rules/language';
 import { truncateText } from '@egx/rules/sanitize';
 import { compact } from 'es-toolkit';
@@ -15,12 +15,6 @@ export interface PushText {
   title: string;
   body: string;
 }
-
-const STANDING_LABELS: Record<Standing, Localized> = {
-  official: { ar: 'مصدر رسمي', en: 'Official source' },
-  reported: { ar: 'تقرير صحفي', en: 'Press report' },
-  denied: { ar: 'نفته الشركة', en: 'Denied by the company' },
-};
 
 export const REVERSAL_NOTE: Localized = {
   ar: 'تحديث: جاءت النتائج المجمعة في عكس اتجاه النتائج المستقلة المعلنة قبلها.',
@@ -48,7 +42,7 @@ export function composeEventPushText(
   const headline = selectText({ ar: event.titleAr, en: event.titleEn }, language);
   const detail = (note ?? { ar: event.whyAr, en: event.whyEn })[language];
   return {
-    title: [STANDING_LABELS[event.standing][language], ...tickers].join(' · '),
+    title: [getStandingLabel(event.standing, event.reading.topic)[language], ...tickers].join(' · '),
     body: compact([headline?.text, detail]).join('\n'),
   };
 }

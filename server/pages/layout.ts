@@ -10,6 +10,7 @@ const LAYOUT_TEMPLATE = `<!doctype html>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>{{title}}</title>
+{{> head}}
 <style>${STYLESHEET}</style>
 </head>
 <body>
@@ -18,7 +19,7 @@ const LAYOUT_TEMPLATE = `<!doctype html>
 <a href="?lang={{otherLang}}" lang="{{otherLang}}">{{otherLanguageName}}</a>
 </nav>
 <main>
-<h1>{{title}}</h1>
+<h1 dir="auto">{{title}}</h1>
 {{> content}}
 </main>
 </body>
@@ -34,14 +35,19 @@ interface Page {
   title: string;
   /** A constant Mustache template. Variable text goes in `values`, which `{{name}}` escapes. */
   template: string;
+  /** Like `template`, for the document's head. */
+  headTemplate?: string;
   values: object;
 }
 
-export function sendPage(reply: FastifyReply, { lang, title, template, values }: Page): FastifyReply {
+export function sendPage(
+  reply: FastifyReply,
+  { lang, title, template, headTemplate = '', values }: Page,
+): FastifyReply {
   const view = { ...values, ...LAYOUT_VALUES[lang], lang, title, noticeTitle: LEGAL_NOTICE[lang].title };
   return reply
     .type('text/html; charset=utf-8')
-    .send(Mustache.render(LAYOUT_TEMPLATE, view, { content: template }));
+    .send(Mustache.render(LAYOUT_TEMPLATE, view, { head: headTemplate, content: template }));
 }
 
 /** Reads the `lang` query parameter. The default is Arabic. */

@@ -3,7 +3,9 @@ import formbody from '@fastify/formbody';
 import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
 import type { Runtime } from '../runtime';
+import { addAppLinkRoutes } from './app-links';
 import { addDeletionRoutes } from './deletion';
+import { addEventRoutes } from './event';
 import { addPrivacyRoute } from './privacy';
 import { STYLESHEET } from './stylesheet';
 
@@ -24,4 +26,6 @@ export async function registerPages(http: FastifyInstance, { runtime }: { runtim
   });
   addPrivacyRoute(http);
   addDeletionRoutes(http, runtime);
+  addEventRoutes(http, runtime);
+  addAppLinkRoutes(http, runtime.config.appLinks);
 }

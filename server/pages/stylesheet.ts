@@ -17,9 +17,16 @@ h2 { margin: 1.75rem 0 0; font-size: 1.125rem; color: var(--brand); }
 p { margin: 0.75rem 0 0; }
 a { color: var(--brand); }
 label { display: block; margin: 1.25rem 0 0.25rem; font-weight: 600; }
-input, button { width: 100%; min-height: 3rem; padding: 0 0.875rem; border-radius: 0.75rem; font: inherit; }
+input, button, .button { width: 100%; min-height: 3rem; padding: 0 0.875rem; border-radius: 0.75rem; font: inherit; }
 input { border: 1px solid var(--muted); background: var(--ground); color: inherit; }
-button { margin-top: 1rem; border: 0; background: var(--brand); color: var(--card); font-weight: 600; cursor: pointer; }
-button:active { opacity: 0.8; }
+button, .button { margin-top: 1rem; border: 0; background: var(--brand); color: var(--card); font-weight: 600; cursor: pointer; }
+button:active, .button:active { opacity: 0.8; }
+.button { display: grid; place-items: center; text-decoration: none; }
+small { color: var(--muted); }
+.standing { display: inline-block; margin-inline-end: 0.5rem; padding: 0 0.5rem; border: 1px solid; border-radius: 0.5rem; }
+.official { color: var(--brand); }
+.reported { border-style: dashed; color: var(--muted); }
+.denied { background: var(--ink); color: var(--card); }
+.stores { display: flex; justify-content: center; gap: 2rem; line-height: 2.75rem; }
 [role='alert'] { padding-inline-start: 0.75rem; border-inline-start: 4px solid var(--brand); font-weight: 600; }
 `;

@@ -9,6 +9,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { BackHeader } from '../../ui/header';
 import { Screen } from '../../ui/screen';
 import { EditEventButton } from '../review/entry-points';
+import { ShareButton } from '../share/share-button';
 import { EventDetail, EventDetailFragment } from './event-detail';
 
 const EventQuery = graphql(
@@ -37,6 +38,7 @@ export function EventScreen(): ReactNode {
     <Screen>
       <BackHeader>
         <EditEventButton eventId={id} />
+        {event && <ShareButton event={event} />}
       </BackHeader>
       {event && <EventDetail event={event} />}
       {!event && !isMissing && <QueryFallback result={result} onRetry={reexecuteQuery} cardCount={3} />}

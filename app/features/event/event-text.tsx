@@ -1,3 +1,4 @@
+import { isolateLtrRuns } from '@egx/rules/bidi';
 import { selectText, type Localized } from '@egx/rules/language';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
@@ -14,7 +15,7 @@ export function EventText({ ar, en, ...props }: Translations & TextProps): React
   if (!selected) return null;
   return (
     <Text language={selected.language} align={selected.language === language ? 'start' : 'end'} {...props}>
-      {selected.text}
+      {selected.language === 'ar' ? isolateLtrRuns(selected.text) : selected.text}
     </Text>
   );
 }

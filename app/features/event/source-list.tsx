@@ -1,8 +1,7 @@
-import type { Language } from '@egx/rules/language';
+import { selectReports } from '@egx/rules/sources';
 import { i18n } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { sortBy, uniqBy } from 'es-toolkit';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -51,13 +50,6 @@ export function SourceList({ event }: { event: ResultOf<typeof SourceListFragmen
       </ListCard>
     </>
   );
-}
-
-/** One source per report, in `language` where it has that translation. Official ones first, then the oldest. */
-export function selectReports<Item extends Source>(sources: Item[], language: Language): Item[] {
-  const preferredFirst = sortBy(sources, [(source) => source.lang !== language]);
-  const reports = uniqBy(preferredFirst, (source) => source.reportKey);
-  return sortBy(reports, [(source) => !source.isOfficial, 'publishedAt']);
 }
 
 export async function openSource(url: string): Promise<void> {

@@ -7,19 +7,15 @@ import {
   TOPICS,
 } from '@egx/rules/events';
 import { getMarketDay } from '@egx/rules/market-time';
-import { groupBy } from 'es-toolkit';
 import { builder, LanguageEnum } from '../../api/builder';
 import { createBatchLoader } from '../../api/loader';
 import { CompanyType } from '../../market/api';
 import { listCompanies } from '../../market/company';
-import { getPublisherName } from '../../sources/publishers';
-import { isOfficialItem, type SourceItem } from '../../sources/source-item';
 import type { ImportanceReason } from '../event';
 import { findPublishedEvent } from '../lookup';
+import { listEventSources, type PublicSource } from '../sources';
 import type { EventRow } from '../tables';
 import { EventFactsType, toEventFacts } from './facts';
-
-type Source = Omit<SourceItem, 'body' | 'symbol'> & { id: string };
 
 export const EventKindEnum = builder.enumType('EventKind', { values: EVENT_KINDS });
 const TopicEnum = builder.enumType('Topic', { values: TOPICS });
@@ -29,43 +25,16 @@ const ImportanceReasonCodeEnum = builder.enumType('ImportanceReasonCode', {
   values: IMPORTANCE_REASON_CODES,
 });
 
-const loadSources = createBatchLoader<Source[]>(async ({ runtime }, eventIds) => {
-  const items = await runtime.db
-    .selectFrom('sourceItems')
-    .select([
-      'id',
-      'eventId',
-      'kind',
-      'publisher',
-      'sourceName',
-      'sourceId',
-      'lang',
-      'title',
-      'url',
-      'publishedAt',
-    ])
-    .where('eventId', 'in', eventIds)
-    .orderBy('publishedAt')
-    .orderBy('lang')
-    .execute();
-  return new Map(Object.entries(groupBy(items, (item) => String(item.eventId))));
-});
+const loadSources = createBatchLoader(({ runtime }, eventIds) => listEventSources(runtime, eventIds));
 
-export const SourceType = builder.objectRef<Source>('Source').implement({
+export const SourceType = builder.objectRef<PublicSource>('Source').implement({
   description: 'A filing or press item of an event, in one language.',
   fields: (t) => ({
     id: t.exposeID('id'),
-    reportKey: t.string({
-      description: 'Equal for the translations of one report.',
-      resolve: (source) => `${source.publisher}:${source.sourceId}`,
-    }),
-    publisherNameAr: t.string({
-      resolve: (source, _args, { runtime }) => getPublisherName(source, runtime.feeds).ar,
-    }),
-    publisherNameEn: t.string({
-      resolve: (source, _args, { runtime }) => getPublisherName(source, runtime.feeds).en,
-    }),
-    isOfficial: t.boolean({ resolve: isOfficialItem }),
+    reportKey: t.exposeString('reportKey', { description: 'Equal for the translations of one report.' }),
+    publisherNameAr: t.string({ resolve: (source) => source.publisherName.ar }),
+    publisherNameEn: t.string({ resolve: (source) => source.publisherName.en }),
+    isOfficial: t.exposeBoolean('isOfficial'),
     lang: t.expose('lang', { type: LanguageEnum }),
     title: t.exposeString('title'),
     url: t.exposeString('url', { nullable: true }),

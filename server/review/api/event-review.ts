@@ -6,6 +6,7 @@ import { builder, type RequestContext } from '../../api/builder';
 import { createBatchLoader } from '../../api/loader';
 import { EventType, SourceType } from '../../events/api/event';
 import type { StoredItem } from '../../events/event';
+import { toPublicSource } from '../../events/sources';
 import type { EventRow } from '../../events/tables';
 import { parseFiling } from '../../reading/filings/filing';
 import { isOfficialItem } from '../../sources/source-item';
@@ -32,7 +33,10 @@ async function loadOpenReports(context: RequestContext, event: EventRow): Promis
 
 const SourceTextType = builder.objectRef<StoredItem>('SourceText').implement({
   fields: (t) => ({
-    source: t.field({ type: SourceType, resolve: (item) => item }),
+    source: t.field({
+      type: SourceType,
+      resolve: (item, _args, { runtime }) => toPublicSource(item, runtime.feeds),
+    }),
     body: t.string({
       description: 'The text of a filing without its header, or the lead of a press item.',
       resolve: (item) => (isOfficialItem(item) ? parseFiling(item).content : item.body),

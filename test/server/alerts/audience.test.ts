@@ -60,7 +60,7 @@ describe('a rate decision of importance 5', () => {
     const user = await createWatcher(server, { rateAlerts: true });
     const story = createRateStory(getServerTime(server).minus({ hours: 1 }));
     await publishItems(story.filter((item) => item.kind === 'news').slice(0, 2));
-    expect(sender.listNotifications(user)).toMatchObject([{ title: 'Press report' }]);
+    expect(sender.listNotifications(user)).toMatchObject([{ title: 'Unconfirmed report' }]);
   });
 });
 

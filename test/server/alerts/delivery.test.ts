@@ -44,13 +44,13 @@ test('each user gets the push in their language, with the standing and the event
   expect([arabicUser, englishUser].flatMap(sender.listNotifications)).toEqual([
     {
       id: eventId,
-      title: '\u200fمصدر رسمي · \u2066COMI\u2069',
+      title: '\u200fإفصاح رسمي · \u2066COMI\u2069',
       body: expect.stringContaining('المجمعة'),
       data: { kind: 'event', eventId },
     },
     {
       id: eventId,
-      title: 'Official source · COMI',
+      title: 'Official filing · COMI',
       body: expect.stringContaining('consolidated'),
       data: { kind: 'event', eventId },
     },

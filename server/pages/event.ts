@@ -1,0 +1,109 @@
+import { readFile } from 'node:fs/promises';
+import { formatBidiLine } from '@egx/rules/bidi';
+import { formatMarketDateTime } from '@egx/rules/format-date';
+import { APP_NAME, DISCLAIMER, getStandingLabel } from '@egx/rules/labels';
+import { selectText, type Language, type Localized, type TaggedText } from '@egx/rules/language';
+import { getEventUrl } from '@egx/rules/share';
+import { selectReports } from '@egx/rules/sources';
+import type { FastifyInstance } from 'fastify';
+import { findPublishedEvent } from '../events/lookup';
+import { listEventSources, type PublicSource } from '../events/sources';
+import type { EventRow } from '../events/tables';
+import { resolveServerPath } from '../paths';
+import type { Runtime } from '../runtime';
+import { getPageLanguage, sendPage } from './layout';
+
+const TEXTS = {
+  ar: {
+    why: 'لماذا يهمك؟',
+    sources: 'المصادر',
+    openApp: 'افتح في التطبيق',
+    missingTitle: 'هذا الخبر غير متاح',
+    missingMessage: 'ربما سُحب الخبر، أو أن الرابط ناقص.',
+  },
+  en: {
+    why: 'Why it matters',
+    sources: 'Sources',
+    openApp: 'Open in the app',
+    missingTitle: 'This event is not available',
+    missingMessage: 'It may have been withdrawn, or the link is incomplete.',
+  },
+};
+
+const HEAD_TEMPLATE = `<meta property="og:type" content="article">
+<meta property="og:site_name" content="{{appName}}">
+<meta property="og:title" content="{{title}}">
+<meta property="og:description" content="{{standingLabel}} · {{time}}">
+<meta property="og:url" content="{{url}}">
+<meta property="og:image" content="{{origin}}/share-image.png">`;
+
+const TEMPLATE = `<p><b class="standing {{standing}}">{{standingLabel}}</b> <small>{{time}}</small></p>
+{{#summary}}<p lang="{{language}}" dir="auto">{{text}}</p>{{/summary}}
+{{#why.length}}<h2>{{texts.why}}</h2>{{/why.length}}
+{{#why}}<p lang="{{language}}" dir="auto">{{text}}</p>{{/why}}
+<h2>{{texts.sources}}</h2>
+{{#sources}}
+<p>{{#link}}<a href="{{link}}">{{name}}</a>{{/link}}{{^link}}{{name}}{{/link}}<br><small>{{time}}</small></p>
+{{/sources}}
+<a class="button" href="egxnews://event/{{id}}">{{texts.openApp}}</a>
+<p class="stores">{{#stores}}<a href="{{url}}">{{name}}</a>{{/stores}}</p>
+<p><small>{{appName}} · {{disclaimer}}</small></p>`;
+
+/** The page behind a shared link. */
+export function addEventRoutes(http: FastifyInstance, runtime: Runtime): void {
+  http.get<{ Params: { id: string } }>('/event/:id', async (request, reply) => {
+    const lang = getPageLanguage(request);
+    const texts = TEXTS[lang];
+    // A cached copy would outlive a denial or a withdrawal.
+    reply.header('cache-control', 'no-cache');
+    const event = await findPublishedEvent(runtime.db, request.params.id);
+    if (!event) {
+      const template = '<p>{{missingMessage}}</p>';
+      return sendPage(reply.code(404), { lang, title: texts.missingTitle, template, values: texts });
+    }
+
+    const sources = (await listEventSources(runtime, [event.id])).get(event.id) ?? [];
+    const origin = `${request.protocol}://${request.host}`;
+    return sendPage(reply, {
+      lang,
+      title: formatBidiLine(selectText({ ar: event.titleAr, en: event.titleEn }, lang)?.text ?? ''),
+      headTemplate: HEAD_TEMPLATE,
+      template: TEMPLATE,
+      values: {
+        ...toEventValues(event, sources, lang),
+        texts,
+        origin,
+        url: getEventUrl(origin, event.id, lang),
+        stores: runtime.config.appLinks.stores,
+        appName: APP_NAME[lang],
+        disclaimer: DISCLAIMER[lang],
+      },
+    });
+  });
+
+  http.get('/share-image.png', (_request, reply) => {
+    reply.type('image/png').header('cache-control', 'max-age=86400');
+    return readFile(resolveServerPath('data/share-image.png'));
+  });
+}
+
+function toEventValues(event: EventRow, sources: PublicSource[], lang: Language): object {
+  return {
+    id: event.id,
+    standing: event.standing,
+    standingLabel: getStandingLabel(event.standing, event.reading.topic)[lang],
+    time: formatMarketDateTime(event.rankedAt, lang),
+    summary: toParagraphs({ ar: event.summaryAr, en: event.summaryEn }, lang),
+    why: toParagraphs({ ar: event.whyAr, en: event.whyEn }, lang),
+    sources: selectReports(sources, lang).map((source) => ({
+      name: source.publisherName[lang],
+      link: source.url,
+      time: formatMarketDateTime(source.publishedAt, lang),
+    })),
+  };
+}
+
+function toParagraphs(translations: Localized<string | null>, lang: Language): TaggedText[] {
+  const selected = selectText(translations, lang);
+  return selected?.text.split('\n').map((line) => ({ ...selected, text: formatBidiLine(line) })) ?? [];
+}
