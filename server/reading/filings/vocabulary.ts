@@ -53,7 +53,7 @@ const SUBJECT_PHRASES = {
   call: [
     'دعوة|تدعو|يدعو|تأجيل|إرجاء|إلغاء|موعد|المقرر-انعقاد|ستنعقد|تنعقد|النصاب',
     'invitation|invite|invites|inviting|call|calls|convene|convenes|be-held|scheduled|quorum',
-    'postpone|postpones|postponed|postponement|postponing|cancellation|cancels',
+    'postpone|postpones|postponed|postponement|postponing|rescheduled|moved-to|changed-to|cancellation|cancels',
   ],
   minutes: ['محضر|قرارات|قرار|قرارت', 'minutes|resolutions|resolution|decisions|decision'],
   denial: [
@@ -141,6 +141,7 @@ export const STAGE_CUES = compileVocabulary({
   postponed: [
     'تأجيل|تؤجل|إرجاء|تعديل-موعد|تغيير-موعد',
     'postpone|postpones|postponed|postponement|postponing|adjourned|rescheduled',
+    'amending|amendment|changing|change of|to| the| AGM|OGM|EGM|assembly|dividend date',
   ],
   intended: [
     'دراسة|تدرس|نية|تعتزم|اعتزام|مفاوضات|غير-ملزم|الفحص-النافي|مبدئي|مبدئية',

@@ -142,6 +142,7 @@ describe('amending entries', () => {
   });
 
   test.each([
+    ['an amended date', 'CLHO', 'Amending the AGM Date', 'The AGM is moved to 09/02/2027 at 11:00 AM.'],
     ['a postponement', 'PHDC', 'Postponement of the AGM', 'The AGM is postponed to 09/02/2027 at 11:00 AM.'],
     [
       'a second meeting',
