@@ -7,7 +7,7 @@ export type DevicePlatform = (typeof DEVICE_PLATFORMS)[number];
  * `results_reversal` replaces an `event` alert whose standalone results the consolidated ones contradict.
  * `held_event` tells editors that an important event waits for them.
  */
-export const ALERT_KINDS = ['event', 'results_reversal', 'held_event', 'test'] as const;
+export const ALERT_KINDS = ['event', 'results_reversal', 'cut_off_reminder', 'held_event', 'test'] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];
 
 /**

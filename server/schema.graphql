@@ -10,6 +10,7 @@ type Alert {
 }
 
 enum AlertKind {
+  cut_off_reminder
   event
   results_reversal
   test

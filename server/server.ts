@@ -4,6 +4,7 @@ import { DELIVERY_QUEUES } from './alerts/delivery';
 import { fanOutQueue } from './alerts/fan-out';
 import { createHttpServer, startListening } from './api/http';
 import { seedBundledEntries } from './calendar/bundled-entries';
+import { reminderQueue } from './calendar/reminders';
 import type { Config } from './config';
 import { createDatabase, createPool } from './db/database';
 import { startJobQueue } from './db/jobs';
@@ -18,7 +19,7 @@ import { seedBundledHolidays } from './market/holidays';
 import type { Runtime, Services } from './runtime';
 import { startPolling } from './sources/polling';
 
-const QUEUES = [ingestQueue, scoreQueue, fanOutQueue, ...DELIVERY_QUEUES, accountCleanupQueue];
+const QUEUES = [ingestQueue, scoreQueue, fanOutQueue, ...DELIVERY_QUEUES, reminderQueue, accountCleanupQueue];
 
 export interface RunningServer {
   url: string;

@@ -84,11 +84,15 @@ async function insertLogRows(
   return rows.map(({ batchId }) => batchId);
 }
 
-/** Locks the alert and those that a merge has put on the same event, and returns their ids. */
+/**
+ * Locks the alert and those that a merge has put on the same event, and returns their ids.
+ * Two reminders of one event are for different cut-offs, so they are not equivalent.
+ */
 async function lockEquivalentAlerts(transaction: Transaction, alertId: number): Promise<number[]> {
   const { rows } = await sql<{ id: number }>`
     select other.id from alerts as alert
-    join alerts as other on other.id = alert.id or (other.event_id = alert.event_id and other.kind = alert.kind)
+    join alerts as other on other.id = alert.id
+      or (other.event_id = alert.event_id and other.kind = alert.kind and alert.kind <> 'cut_off_reminder')
     where alert.id = ${alertId}
     order by other.id
     for no key update of other
@@ -97,7 +101,7 @@ async function lockEquivalentAlerts(transaction: Transaction, alertId: number): 
 }
 
 /** A condition on a row of `users`. The start is inclusive and the end exclusive. */
-function isInQuietHours(now: Date): RawBuilder<boolean> {
+export function isInQuietHours(now: Date): RawBuilder<boolean> {
   const localTime = sql`(${now}::timestamptz at time zone time_zone)::time`;
   return sql`case
     when quiet_start is null then false

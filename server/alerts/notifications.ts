@@ -1,6 +1,8 @@
 import type { AlertKind, PushNotification } from '@egx/rules/alerts';
 import type { Language, Localized } from '@egx/rules/language';
 import { findEvent, findPublishedEvent } from '../events/lookup';
+import { loadReminderText } from '../calendar/reminder-text';
+import { findPublishedEvent } from '../events/lookup';
 import { listCompanies } from '../market/company';
 import type { Runtime } from '../runtime';
 import {
@@ -20,6 +22,7 @@ const TEXT_LOADERS: Record<AlertKind, TextLoader> = {
   event: loadEventText,
   results_reversal: (runtime, alert) => loadEventText(runtime, alert, REVERSAL_NOTE),
   held_event: loadHeldEventText,
+  cut_off_reminder: loadReminderText,
   test: () => Promise.resolve(TEST_ALERT_TEXT),
 };
 
