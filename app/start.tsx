@@ -22,15 +22,24 @@ export function start(services: Services, Wrapper: ComponentType<PropsWithChildr
   onSignOut(() => useApiClient.setState({ apiClient: createApiClient(services.apiUrl) }));
   onSignOut(deleteSharedFiles);
 
-  function App(): ReactNode {
+  // Separate from `App`, because a second render of `Router` would reset the navigation history.
+  function Providers({ children }: PropsWithChildren): ReactNode {
     const { apiClient } = useApiClient();
     return (
+      <AppProviders services={services} apiClient={apiClient}>
+        {children}
+      </AppProviders>
+    );
+  }
+
+  function App(): ReactNode {
+    return (
       <StartupGate>
-        <AppProviders services={services} apiClient={apiClient}>
+        <Providers>
           <Wrapper>
             <Router />
           </Wrapper>
-        </AppProviders>
+        </Providers>
       </StartupGate>
     );
   }
