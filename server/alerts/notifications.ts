@@ -2,7 +2,6 @@ import type { AlertKind, PushNotification } from '@egx/rules/alerts';
 import type { Language, Localized } from '@egx/rules/language';
 import { findEvent, findPublishedEvent } from '../events/lookup';
 import { loadReminderText } from '../calendar/reminder-text';
-import { findPublishedEvent } from '../events/lookup';
 import { listCompanies } from '../market/company';
 import type { Runtime } from '../runtime';
 import {
