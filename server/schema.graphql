@@ -12,6 +12,7 @@ type Alert {
 enum AlertKind {
   cut_off_reminder
   event
+  held_event
   results_reversal
   test
 }
