@@ -319,7 +319,7 @@ type EventManifestEntry {
   """Listed only because of `companyIds`."""
   isPersonal: Boolean!
 
-  """Changes with the event or its thread."""
+  """Changes with the event, its thread or its dates."""
   revision: String!
 }
 
@@ -642,10 +642,7 @@ type Query {
     to: Date
     types: [CalendarEntryType!]
   ): [CalendarEntry!]!
-  companies(
-    """Only these companies. By default, all."""
-    ids: [ID!]
-  ): [Company!]!
+  companies: [Company!]!
   company(
     """A company id, or a current or former symbol."""
     id: ID!

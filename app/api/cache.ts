@@ -1,7 +1,14 @@
-import { cacheExchange, type KeyingConfig, type Logger, type Resolver } from '@urql/exchange-graphcache';
-import type { Exchange } from 'urql';
-import { companyResolvers } from './company-resolvers';
+import {
+  cacheExchange,
+  type KeyingConfig,
+  type Logger,
+  type Resolver,
+  type UpdateResolver,
+} from '@urql/exchange-graphcache';
+import { difference } from 'es-toolkit';
+import { composeExchanges, type Exchange } from 'urql';
 import { editorUpdates } from './editor-updates';
+import { reachabilityExchange, revalidationExchange } from './offline-exchanges';
 
 // graphcache's documented way to give all types one rule: an object without an `id` is embedded in its parent.
 const keys = new Proxy<KeyingConfig>({}, { get: () => (data: { id?: string }) => data.id ?? null });
@@ -25,6 +32,25 @@ const concatenateEventPages: Resolver = (_parent, args, cache, { parentKey, fiel
   return { __typename: 'EventPage', events: [...new Set(eventKeys)], nextCursor };
 };
 
+/** Also omits evicted events, which would make the whole list a cache miss and lose the reader's position. */
+const concatenatePublishedPages: Resolver = (parent, args, cache, info) => {
+  const page = concatenateEventPages(parent, args, cache, info) as { events: string[] } | undefined;
+  return page && { ...page, events: page.events.filter((eventKey) => cache.resolve(eventKey, 'id')) };
+};
+
+/** Reads a company that any earlier query cached. A symbol resolves only through the server's own response. */
+const resolveCompany: Resolver = (_parent, args, cache) => {
+  const fetchedKey = cache.resolve('Query', 'company', args);
+  return fetchedKey === undefined ? { __typename: 'Company', id: args.id } : fetchedKey;
+};
+
+/** The server leaves hidden and merged events out of `events(ids)`. */
+const evictWithdrawnEvents: UpdateResolver = (_result, args, cache) => {
+  const requestedKeys = (args.ids as string[]).map((id) => cache.keyOfEntity({ __typename: 'Event', id }));
+  const returnedKeys = cache.resolve('Query', 'events', args) as string[];
+  for (const eventKey of difference(requestedKeys, returnedKeys)) cache.invalidate(eventKey);
+};
+
 /**
  * Without a schema, graphcache writes the fragments of all members of a union, and in development warns about
  * each field of the other members. Remove the filter once its writes consult `possibleTypes`.
@@ -35,15 +61,21 @@ const logCacheMessage: Logger = (severity, message) => {
 };
 
 export function createCacheExchange(): Exchange {
-  return cacheExchange({
+  const graphcacheExchange = cacheExchange({
     keys,
     logger: logCacheMessage,
     // Its presence makes fragments match by exact type name. A fragment on an interface needs an entry.
     possibleTypes: {},
     resolvers: {
-      Query: { feed: concatenateEventPages, reviewEvents: concatenateEventPages, ...companyResolvers },
-      Stock: { events: concatenateEventPages },
+      Query: {
+        feed: concatenatePublishedPages,
+        reviewEvents: concatenateEventPages,
+        searchEvents: concatenatePublishedPages,
+        company: resolveCompany,
+      },
+      Stock: { events: concatenatePublishedPages },
     },
-    updates: { Mutation: editorUpdates },
+    updates: { Query: { events: evictWithdrawnEvents }, Mutation: editorUpdates },
   });
+  return composeExchanges([revalidationExchange, graphcacheExchange, reachabilityExchange]);
 }

@@ -1,7 +1,7 @@
 import { onResume } from '../device/connectivity';
 import { getRetryDelayMs } from './retry-delay';
 
-interface SyncTask {
+export interface SyncTask {
   /** Runs the task now, or once more after the run in progress. */
   requestRun: () => void;
   stop: () => void;

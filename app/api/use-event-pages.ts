@@ -1,5 +1,7 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useClient, useQuery, type AnyVariables, type DocumentInput, type UseQueryState } from 'urql';
+import { useResumeEffect } from '../device/connectivity';
+import { SKIP_REFETCH_CONTEXT } from './offline-exchanges';
 
 /** `available` also covers a request in flight. */
 export type NextPageStatus = 'none' | 'available' | 'failed';
@@ -23,32 +25,48 @@ export function useEventPages<Data, Variables extends AnyVariables & { after?: s
   getNextCursor: (data: Data) => string | null,
 ): EventPages<Data> {
   const client = useClient();
-  const [result, reexecuteQuery] = useQuery<Data>({ query, variables, requestPolicy: 'cache-and-network' });
+  const [result, reexecuteQuery] = useQuery<Data>({
+    query,
+    variables,
+    requestPolicy: 'cache-and-network',
+    context: SKIP_REFETCH_CONTEXT,
+  });
   const [isRefreshing, setIsRefreshing] = useState(false);
   const [failedCursor, setFailedCursor] = useState<string | null>(null);
   const nextCursor = result.data ? getNextCursor(result.data) : null;
+  /** The key of the operation whose later pages are listed. */
+  const pagedOperationKey = useRef<number>(undefined);
+
+  useResumeEffect(() => {
+    // A new first page drops the later pages, and with them the reader's position.
+    if (!result.data || pagedOperationKey.current !== result.operation?.key) reexecuteQuery();
+    else if (getNextPageStatus() === 'failed') void loadNextPage();
+  });
 
   async function refresh(): Promise<boolean> {
     setIsRefreshing(true);
-    // `after: null` makes this another operation on the same cache field, so that its error cannot blank `result`.
-    const { error } = await client.query(
-      query,
-      { ...variables, after: null },
-      { requestPolicy: 'network-only' },
-    );
+    const { error } = await client.query(query, variables, {
+      ...SKIP_REFETCH_CONTEXT,
+      requestPolicy: 'network-only',
+    });
     setIsRefreshing(false);
+    if (!error) pagedOperationKey.current = undefined;
     return !error;
   }
 
   async function loadNextPage(): Promise<void> {
+    if (!result.data && result.error) reexecuteQuery();
     // While `variables` change, `result` still holds the cursor of the previous ranking.
     if (nextCursor === null || result.fetching) return;
     setFailedCursor(null);
+    pagedOperationKey.current = result.operation?.key;
     const { error } = await client.query(query, { ...variables, after: nextCursor });
     if (error) setFailedCursor(nextCursor);
   }
 
   function getNextPageStatus(): NextPageStatus {
+    // A list of saved events has no first page yet.
+    if (!result.data) return result.error && !result.fetching ? 'failed' : 'available';
     if (nextCursor === null) return 'none';
     return nextCursor === failedCursor ? 'failed' : 'available';
   }

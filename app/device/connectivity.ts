@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 
@@ -37,4 +38,14 @@ export function onResume(listener: () => void): () => void {
     unsubscribeFromStore();
     appStateSubscription.remove();
   };
+}
+
+/** `onResume` for the lifetime of a component. */
+export function useResumeEffect(listener: () => void): void {
+  const handleResume = useEffectEvent(listener);
+  useEffect(() => onResume(() => handleResume()), []);
+}
+
+export function useIsOffline(): boolean {
+  return useConnectivity(({ isOffline }) => isOffline);
 }

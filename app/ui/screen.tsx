@@ -1,8 +1,11 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { createContext, use, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from './text';
 import { createThemedStyles, SPACING } from './theme';
+
+/** What every screen shows above its header. */
+export const ScreenBannerContext = createContext<ReactNode>(null);
 
 /** The root of every screen. It keeps its content clear of the status bar and the keyboard. */
 export function Screen({ children }: PropsWithChildren): ReactNode {
@@ -10,6 +13,7 @@ export function Screen({ children }: PropsWithChildren): ReactNode {
   const paddingTop = useSafeAreaInsets().top;
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={[styles.screen, { paddingTop }]}>
+      {use(ScreenBannerContext)}
       {children}
     </KeyboardAvoidingView>
   );

@@ -21,7 +21,7 @@ const filterSchema = object({
   companyIds: array(companyIdSchema).max(MAX_USER_STOCKS).nullable(),
 });
 
-const loadEventEntries = createBatchLoader(({ runtime }, eventIds) =>
+export const loadEventEntries = createBatchLoader(({ runtime }, eventIds) =>
   findEntriesByEvent(runtime.db, eventIds),
 );
 

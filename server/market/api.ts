@@ -1,8 +1,5 @@
-import { MAX_USER_STOCKS } from '@egx/rules/limits';
-import { array, object } from 'yup';
 import { builder } from '../api/builder';
 import { createBatchLoader } from '../api/loader';
-import { companyIdSchema, parseInput } from '../api/validation';
 import type { Runtime } from '../runtime';
 import { listCompanies, type Company } from './company';
 import { loadTradingCalendar } from './holidays';
@@ -10,8 +7,6 @@ import type { Quote } from './quote';
 import { findDelayedQuotes, findNewestQuoteTime } from './quotes';
 import { findSuspendedCompanyIds } from './suspensions';
 import { getMarketStatus, getTradingState, TRADING_STATES, type MarketStatus } from './trading-state';
-
-const companiesArgumentsSchema = object({ ids: array(companyIdSchema).max(MAX_USER_STOCKS).nullable() });
 
 export const loadDelayedQuote = createBatchLoader(({ runtime }, companyIds) =>
   findDelayedQuotes(runtime.db, companyIds, runtime.now()),
@@ -94,12 +89,7 @@ export const CompanyType = builder.objectRef<Company>('Company').implement({
 builder.queryFields((t) => ({
   companies: t.field({
     type: [CompanyType],
-    args: { ids: t.arg.idList({ description: 'Only these companies. By default, all.' }) },
-    resolve: (_root, { ids }, { runtime }) => {
-      parseInput(companiesArgumentsSchema, { ids });
-      const directory = runtime.companies.getDirectory();
-      return ids ? listCompanies(directory, ids) : directory.companies;
-    },
+    resolve: (_root, _args, { runtime }) => runtime.companies.getDirectory().companies,
   }),
   company: t.field({
     type: CompanyType,

@@ -4,6 +4,7 @@ import { useCallback, useMemo } from 'react';
 import { useClient, useQuery, type Client, type UseQueryState } from 'urql';
 import { graphql, type ResultOf } from '../../api/graphql';
 import { useToday } from '../../ui/today';
+import { createSavedResult, useSavedData } from '../offline/saved-result';
 
 export const CalendarEntryFragment = graphql(`
   fragment CalendarEntry on CalendarEntry {
@@ -42,6 +43,8 @@ export const CalendarQuery = graphql(
   [CalendarEntryFragment],
 );
 
+export const savedCalendar = createSavedResult('calendar', CalendarQuery);
+
 /** Reloads the cached entries. On failure it resolves to false, and they stay. */
 export async function refreshCalendar(client: Client): Promise<boolean> {
   // `from: null` makes this another operation on the same cache field, so that its error cannot blank a screen.
@@ -62,7 +65,7 @@ export function useUpcomingEntries(): UpcomingEntries {
   const today = useToday();
   const [result, retry] = useQuery({ query: CalendarQuery, variables: {} });
   useFocusEffect(useCallback(() => void refreshCalendar(client), [client]));
-  const loadedEntries = result.data?.calendarEntries;
+  const loadedEntries = useSavedData(savedCalendar, result)?.calendarEntries;
   const entries = useMemo(
     // Another query can move a cached entry without reordering this list.
     () => loadedEntries && sortBy(loadedEntries, ['date']).filter(({ endDate }) => endDate >= today),

@@ -4,8 +4,9 @@ import { onResume } from '../../device/connectivity';
 import { useLanguage } from '../../i18n/language';
 import { useServices } from '../../services';
 import { useToday } from '../../ui/today';
+import { useSavedData } from '../offline/saved-result';
 import { syncAddedEvents } from './added-events';
-import { CalendarQuery, refreshCalendar } from './calendar-query';
+import { CalendarQuery, refreshCalendar, savedCalendar } from './calendar-query';
 
 /** Returns the function that unsubscribes. */
 function runNowAndOnResume(task: () => Promise<unknown>): () => void {
@@ -19,8 +20,10 @@ export function CalendarSync(): null {
   const { deviceCalendar } = useServices();
   const language = useLanguage();
   const today = useToday();
-  const [{ data }] = useQuery({ query: CalendarQuery, variables: {}, requestPolicy: 'cache-only' });
-  const entries = data?.calendarEntries;
+  const [result] = useQuery({ query: CalendarQuery, variables: {}, requestPolicy: 'cache-only' });
+  useSavedData(savedCalendar, result);
+  // Saved entries may be older than the phone's calendar, so only fetched ones update it.
+  const entries = result.data?.calendarEntries;
 
   useEffect(() => runNowAndOnResume(() => refreshCalendar(client)), [client]);
   useEffect(() => {

@@ -4,6 +4,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { graphql } from '../../api/graphql';
+import { useIsOffline } from '../../device/connectivity';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { RADIUS, useColors, type ColorName } from '../../ui/theme';
@@ -29,8 +30,10 @@ export function isInactive(state: TradingState | null): boolean {
 export function TradingStateLabel({ state }: { state: TradingState | null }): ReactNode {
   const { t } = useLingui();
   const colors = useColors();
+  const isOffline = useIsOffline();
   const appearance = state && APPEARANCES[state];
-  if (!appearance) return null;
+  // A saved "Market open" or "Market closed" may no longer be true.
+  if (!appearance || (isOffline && !isInactive(state))) return null;
   return (
     <Row gap="xs" style={styles.label}>
       <View style={[styles.dot, { backgroundColor: colors[appearance.color] }]} />

@@ -8,6 +8,7 @@ import { QueryFallback } from '../../api/query-fallback';
 import { EmptyState } from '../../ui/empty-state';
 import { BackHeader } from '../../ui/header';
 import { Screen } from '../../ui/screen';
+import { useSavedEventDetail } from '../offline/event-store';
 import { EditEventButton } from '../review/entry-points';
 import { ShareButton } from '../share/share-button';
 import { EventDetail, EventDetailFragment } from './event-detail';
@@ -31,9 +32,10 @@ export function EventScreen(): ReactNode {
     variables: { id },
     requestPolicy: 'cache-and-network',
   });
-  const event = result.data?.event;
+  const savedEvent = useSavedEventDetail(id);
   // A resolver error also makes `event` null.
-  const isMissing = event === null && !result.error;
+  const isMissing = result.data?.event === null && !result.error;
+  const event = isMissing ? null : (result.data?.event ?? savedEvent);
   return (
     <Screen>
       <BackHeader>

@@ -2,11 +2,11 @@ import { describeHolding } from '@egx/rules/personal-line/holding-line';
 import { describeRateHoldings } from '@egx/rules/personal-line/rate-line';
 import Briefcase from 'lucide-react-native/icons/briefcase-business';
 import type { ReactNode } from 'react';
-import { useQuery } from 'urql';
 import { graphql, type ResultOf } from '../../api/graphql';
 import { useLanguage } from '../../i18n/language';
 import { Callout } from '../../ui/callout';
 import { useToday } from '../../ui/today';
+import { useSavedCompanies } from '../company/companies-query';
 import { formatSymbol } from '../company/company-name';
 import { useShareCounts, useWatchItems } from '../watchlist/watchlist-store';
 
@@ -55,16 +55,6 @@ export const OwnerLineFragment = graphql(`
   }
 `);
 
-const OwnedSectorsQuery = graphql(`
-  query OwnedSectors($ids: [ID!]!) {
-    companies(ids: $ids) {
-      id
-      symbol
-      sectorEn
-    }
-  }
-`);
-
 /** Relates an event to the user's holdings. Renders nothing when it concerns none of them. */
 export function OwnerLine({ event }: { event: ResultOf<typeof OwnerLineFragment> }): ReactNode {
   const language = useLanguage();
@@ -95,8 +85,8 @@ export function OwnerLine({ event }: { event: ResultOf<typeof OwnerLineFragment>
 
 function RateLine({ ownedIds }: { ownedIds: string[] }): ReactNode {
   const language = useLanguage();
-  const [{ data }] = useQuery({ query: OwnedSectorsQuery, variables: { ids: ownedIds } });
-  const holdings = (data?.companies ?? []).map(({ symbol, sectorEn }) => ({
+  const ownedCompanies = useSavedCompanies().filter(({ id }) => ownedIds.includes(id));
+  const holdings = ownedCompanies.map(({ symbol, sectorEn }) => ({
     ticker: formatSymbol(symbol),
     sectorEn,
   }));

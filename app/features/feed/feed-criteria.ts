@@ -1,5 +1,6 @@
 import { DEFAULT_FEED_IMPORTANCE, HIGH_IMPORTANCE, MIN_IMPORTANCE } from '@egx/rules/events';
 import type { WatchItem } from '@egx/rules/watchlist';
+import { useMemo } from 'react';
 import { usePreferences } from '../settings/preferences';
 import { useWatchItems } from '../watchlist/watchlist-store';
 
@@ -16,6 +17,17 @@ export type FeedCriteria = {
 export function useFeedCriteria(filter: FeedFilter): FeedCriteria {
   const watchItems = useWatchItems();
   const showsRoutineEvents = usePreferences((preferences) => preferences.showsRoutineEvents);
+  return useMemo(
+    () => getFeedCriteria(filter, watchItems, showsRoutineEvents),
+    [filter, watchItems, showsRoutineEvents],
+  );
+}
+
+export function getFeedCriteria(
+  filter: FeedFilter,
+  watchItems: readonly WatchItem[],
+  showsRoutineEvents: boolean,
+): FeedCriteria {
   const defaultImportance = showsRoutineEvents ? MIN_IMPORTANCE : DEFAULT_FEED_IMPORTANCE;
   return {
     minImportance: filter === 'high' ? HIGH_IMPORTANCE : defaultImportance,

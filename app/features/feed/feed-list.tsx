@@ -2,7 +2,7 @@ import type { LegendListRef } from '@legendapp/list/react-native';
 import { useLingui } from '@lingui/react/macro';
 import { useScrollToTop } from 'expo-router';
 import Inbox from 'lucide-react-native/icons/inbox';
-import { useMemo, useRef, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, type ReactNode } from 'react';
 import { NextPageFooter } from '../../api/next-page-footer';
 import { QueryFallback } from '../../api/query-fallback';
 import { useEventPages } from '../../api/use-event-pages';
@@ -10,17 +10,21 @@ import { CardList } from '../../ui/card-list';
 import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
 import { showToast } from '../../ui/toast';
+import { requestOfflineSync } from '../offline/sync';
 import type { FeedCriteria } from './feed-criteria';
 import { FeedQuery } from './feed-query';
 import { buildFeedRows, getFeedRowKey, getFeedRowType, renderFeedRow } from './feed-rows';
+import { FilingsNotice } from './filings-notice';
 import { NewEventsPill } from './new-events-pill';
+import { useFeedEvents } from './use-feed-events';
 import { useNewEvents } from './use-new-events';
 
 export function FeedList({ criteria }: { criteria: FeedCriteria }): ReactNode {
   const { t } = useLingui();
   const listRef = useRef<LegendListRef>(null);
   const pages = useEventPages(FeedQuery, criteria, (data) => data.feed.nextCursor);
-  const events = pages.result.data?.feed.events;
+  const { feed, filingsBehindSince } = pages.result.data ?? {};
+  const events = useFeedEvents(criteria, feed?.events);
   const rows = useMemo(() => buildFeedRows(events ?? []), [events]);
   const { newEventCount, dismissNewEvents } = useNewEvents(
     criteria,
@@ -29,10 +33,27 @@ export function FeedList({ criteria }: { criteria: FeedCriteria }): ReactNode {
   );
   useScrollToTop(listRef);
 
+  const rowCountAtEnd = useRef<number>(undefined);
+
+  function loadOlderEvents(): void {
+    rowCountAtEnd.current = rows.length;
+    void pages.loadNextPage();
+  }
+
+  // A page of events that were already saved adds no row, so the list would not report its end again.
+  const continueLoading = useEffectEvent(() => {
+    if (rowCountAtEnd.current === rows.length) void pages.loadNextPage();
+    else rowCountAtEnd.current = undefined;
+  });
+  useEffect(() => continueLoading(), [feed?.nextCursor]);
+
   async function refreshFeed(): Promise<void> {
-    const isRefreshed = await pages.refresh();
-    if (isRefreshed) dismissNewEvents();
-    else showToast({ message: t`The feed could not be updated. Check your connection.` });
+    if (await pages.refresh()) {
+      dismissNewEvents();
+      requestOfflineSync();
+    } else {
+      showToast({ message: t`The feed could not be updated. Check your connection.` });
+    }
   }
 
   function showNewEvents(): void {
@@ -43,6 +64,7 @@ export function FeedList({ criteria }: { criteria: FeedCriteria }): ReactNode {
   if (!events) return <QueryFallback result={pages.result} onRetry={pages.retry} />;
   return (
     <Column grows>
+      {filingsBehindSince && <FilingsNotice behindSince={filingsBehindSince} />}
       {events.length === 0 ? (
         <EmptyState
           icon={Inbox}
@@ -58,10 +80,10 @@ export function FeedList({ criteria }: { criteria: FeedCriteria }): ReactNode {
           getType={getFeedRowType}
           renderItem={renderFeedRow}
           estimatedItemHeight={110}
-          footer={<NextPageFooter status={pages.nextPageStatus} onRetry={() => void pages.loadNextPage()} />}
+          footer={<NextPageFooter status={pages.nextPageStatus} onRetry={loadOlderEvents} />}
           isRefreshing={pages.isRefreshing}
           onRefresh={() => void refreshFeed()}
-          onEndReached={() => void pages.loadNextPage()}
+          onEndReached={loadOlderEvents}
         />
       )}
       {newEventCount > 0 && <NewEventsPill eventCount={newEventCount} onPress={showNewEvents} />}

@@ -4,6 +4,7 @@ import { EventCardFragment } from '../event/event-card';
 export const FeedQuery = graphql(
   `
     query Feed($minImportance: Int!, $companyIds: [ID!], $ownedCompanyIds: [ID!], $after: String) {
+      filingsBehindSince
       feed(
         minImportance: $minImportance
         companyIds: $companyIds

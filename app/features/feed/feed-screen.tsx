@@ -1,11 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
 import Star from 'lucide-react-native/icons/star';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChipGroup } from '../../ui/chip';
 import { EmptyState } from '../../ui/empty-state';
 import { TitleHeader } from '../../ui/header';
+import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
 import { SPACING } from '../../ui/theme';
 import { useFeedCriteria, type FeedFilter } from './feed-criteria';
@@ -17,7 +19,9 @@ export function FeedScreen(): ReactNode {
   const criteria = useFeedCriteria(filter);
   return (
     <Screen>
-      <TitleHeader title={t`Feed`} />
+      <TitleHeader title={t`Feed`}>
+        <IconButton icon={Search} label={t`Search`} onPress={() => router.navigate('/search')} />
+      </TitleHeader>
       <View style={styles.filters}>
         <ChipGroup
           label={t`Filter the feed`}

@@ -26,6 +26,7 @@ const EventPublishedSubscription = graphql(
 const MissedEventsQuery = graphql(
   `
     query MissedEvents($minImportance: Int!, $companyIds: [ID!], $ownedCompanyIds: [ID!]) {
+      filingsBehindSince
       feed(
         minImportance: $minImportance
         companyIds: $companyIds

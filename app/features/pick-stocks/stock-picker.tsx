@@ -4,41 +4,21 @@ import { orderBy } from 'es-toolkit';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useQuery } from 'urql';
-import { graphql, type ResultOf } from '../../api/graphql';
 import { QueryFallback } from '../../api/query-fallback';
 import { CardList } from '../../ui/card-list';
 import { EmptyState } from '../../ui/empty-state';
 import { SearchField } from '../../ui/text-field';
 import { SPACING } from '../../ui/theme';
-import { CompanyNameFragment } from '../company/company-name';
+import { useCompanies, type Company } from '../company/companies-query';
 import { useWatchlist } from '../watchlist/watchlist-store';
 import { StockOption } from './stock-option';
-
-export const CompaniesQuery = graphql(
-  `
-    query Companies {
-      companies {
-        ...CompanyName
-        nameAr
-        nameEn
-        aliases
-        isEgx30
-        isListed
-      }
-    }
-  `,
-  [CompanyNameFragment],
-);
-
-type Company = ResultOf<typeof CompaniesQuery>['companies'][number];
 
 /** A searchable list of companies that edits the watchlist directly. */
 export function StockPicker(): ReactNode {
   const { t } = useLingui();
   const [searchText, setSearchText] = useState('');
   const deferredSearchText = useDeferredValue(searchText);
-  const [result, reexecuteQuery] = useQuery({ query: CompaniesQuery, requestPolicy: 'cache-and-network' });
+  const { companies, result, retry } = useCompanies();
   return (
     <>
       <View style={styles.searchField}>
@@ -49,10 +29,10 @@ export function StockPicker(): ReactNode {
           onChangeText={setSearchText}
         />
       </View>
-      {result.data ? (
-        <SearchResults companies={result.data.companies} searchText={deferredSearchText} />
+      {companies ? (
+        <SearchResults companies={companies} searchText={deferredSearchText} />
       ) : (
-        <QueryFallback result={result} onRetry={reexecuteQuery} cardCount={10} lineWidths={['60%', '35%']} />
+        <QueryFallback result={result} onRetry={retry} cardCount={10} lineWidths={['60%', '35%']} />
       )}
     </>
   );

@@ -8,8 +8,8 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SearchField } from '../../ui/text-field';
 import { Touchable } from '../../ui/touchable';
+import { CompaniesQuery } from '../company/companies-query';
 import { CompanyName } from '../company/company-name';
-import { CompaniesQuery } from '../pick-stocks/stock-picker';
 
 const MAX_MATCH_COUNT = 4;
 

@@ -8,6 +8,7 @@ import { startAccountSync } from '../account/account-sync';
 import { ExpiredSessionSheet } from '../account/expired-session-sheet';
 import { CalendarSync } from '../calendar/calendar-sync';
 import { EntrySheetHost } from '../calendar/entry-sheet';
+import { OfflineProvider } from '../offline/offline-provider';
 import { OnboardingGate } from '../onboarding/onboarding-gate';
 import { StockLimitSheet } from '../watchlist/stock-limit-sheet';
 
@@ -18,9 +19,13 @@ export function RootLayout(): ReactNode {
   useEffect(() => startAccountSync(client), [client]);
   return (
     <LocaleProvider direction={direction}>
-      <OnboardingGate>
-        <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
-      </OnboardingGate>
+      <OfflineProvider>
+        <OnboardingGate>
+          <Stack
+            screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+          />
+        </OnboardingGate>
+      </OfflineProvider>
       <StockLimitSheet />
       <ExpiredSessionSheet />
       <EntrySheetHost />

@@ -1,6 +1,7 @@
 import type { EventKind } from '@egx/rules/events';
 import { useLingui } from '@lingui/react/macro';
-import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { orderBy } from 'es-toolkit';
+import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { graphql, type ResultOf } from '../../api/graphql';
@@ -14,6 +15,7 @@ import { SectionHeading } from '../../ui/screen';
 import { SPACING } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
 import { EventCard, EventCardFragment } from '../event/event-card';
+import { useEventStore } from '../offline/event-store';
 import { markRead } from '../watchlist/watchlist-store';
 import { SectionPlaceholder } from './section-placeholder';
 
@@ -48,6 +50,7 @@ const KINDS_BY_FILTER: Record<EventFilter, EventKind[] | null> = {
 
 interface StockEvents {
   pages: EventPages<ResultOf<typeof StockEventsQuery>>;
+  events: StockEvent[] | undefined;
   filter: EventFilter;
   onFilterChange: (filter: EventFilter) => void;
 }
@@ -61,17 +64,35 @@ export function useStockEvents(idOrSymbol: string): StockEvents {
     (data) => data.stock?.events.nextCursor ?? null,
   );
   const { id: companyId, fetchedAt } = pages.result.data?.stock ?? {};
+  const savedEvents = useSavedStockEvents(idOrSymbol, KINDS_BY_FILTER[filter]);
+  // While `fetching`, `data` still holds the events of the previous filter.
+  const loadedEvents = pages.result.fetching ? undefined : pages.result.data?.stock?.events.events;
 
   useEffect(() => {
     if (companyId && filter === 'all') markRead(companyId, fetchedAt);
   }, [companyId, fetchedAt, filter]);
 
-  return { pages, filter, onFilterChange: setFilter };
+  return { pages, events: loadedEvents ?? savedEvents, filter, onFilterChange: setFilter };
+}
+
+/** Returns undefined when none is saved, which does not mean that the stock has none. */
+function useSavedStockEvents(companyId: string, kinds: EventKind[] | null): StockEvent[] | undefined {
+  const savedEvents = useEventStore((state) => state.events);
+  return useMemo(() => {
+    const cards = savedEvents
+      .map(({ card }) => card)
+      .filter(
+        ({ companies, kind }) =>
+          companies.some(({ id }) => id === companyId) && (kinds?.includes(kind) ?? true),
+      );
+    return cards.length > 0 ? orderBy(cards, ['rankedAt'], ['desc']) : undefined;
+  }, [savedEvents, companyId, kinds]);
 }
 
 /** The scrolling body of the stock page. `children` come before the events. */
 export function StockEventList({
   pages,
+  events,
   filter,
   onFilterChange,
   onRefresh,
@@ -79,9 +100,7 @@ export function StockEventList({
 }: PropsWithChildren<StockEvents & { onRefresh: () => void }>): ReactNode {
   const { t } = useLingui();
   const paddingBottom = useSafeAreaInsets().bottom;
-  const { data, error, fetching } = pages.result;
-  // While `fetching`, `data` still holds the events of the previous filter.
-  const events = fetching ? undefined : data?.stock?.events.events;
+  const { error, fetching } = pages.result;
 
   async function refreshPage(): Promise<void> {
     onRefresh();

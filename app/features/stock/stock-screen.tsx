@@ -13,27 +13,12 @@ import { UpcomingDates } from '../calendar/upcoming-dates';
 import { formatSymbol } from '../company/company-name';
 import { FollowButton } from '../watchlist/follow-button';
 import { ChartCard } from './chart/chart-card';
-import { PriceChartFragment, type ChartRange } from './chart/chart-data';
+import type { ChartRange } from './chart/chart-data';
 import { HoldingCard } from './holding-card';
+import { useSavedStock } from './saved-stock';
 import { StockEventList, useStockEvents } from './stock-events';
 import { StockHeader, StockHeaderFragment } from './stock-header';
-
-const StockQuery = graphql(
-  `
-    query Stock($id: ID!, $range: ChartRange!) {
-      company(id: $id) {
-        ...StockHeader
-      }
-      stock(id: $id) {
-        id
-        chart(range: $range) {
-          ...PriceChart
-        }
-      }
-    }
-  `,
-  [StockHeaderFragment, PriceChartFragment],
-);
+import { StockQuery } from './stock-query';
 
 /** The watchlist or an event has usually cached the header, which then shows at once and offline. */
 const CachedStockHeaderQuery = graphql(
@@ -58,7 +43,8 @@ export function StockScreen(): ReactNode {
     requestPolicy: 'cache-only',
   });
   const stockEvents = useStockEvents(id);
-  const company = result.data?.company ?? cachedHeader.data?.company;
+  const savedStock = useSavedStock(id, range, result);
+  const company = result.data?.company ?? cachedHeader.data?.company ?? savedStock.company;
 
   if (!company) {
     // A resolver error also makes `company` null.
@@ -89,7 +75,7 @@ export function StockScreen(): ReactNode {
         <StockHeader company={company} />
         {company.quote && (
           <ChartCard
-            chart={result.data?.stock?.chart}
+            chart={result.data?.stock?.chart ?? savedStock.chart}
             quote={company.quote}
             range={range}
             hasFailed={result.error !== undefined && !result.fetching}

@@ -7,14 +7,15 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { usePolledQuery } from '../../api/use-polled-query';
-import { useConnectivity } from '../../device/connectivity';
+import { useIsOffline } from '../../device/connectivity';
 import { RefreshControl } from '../../ui/refresh-control';
 import { SkeletonList } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { UpcomingDates } from '../calendar/upcoming-dates';
 import { PriceStatus } from '../company/trading-state';
-import { getWatchlistVariables, WatchlistQuery } from './watchlist-query';
+import { useSavedData } from '../offline/saved-result';
+import { getWatchlistVariables, savedWatchlist, WatchlistQuery } from './watchlist-query';
 import { WatchlistRow } from './watchlist-row';
 import { moveWatchItem } from './watchlist-store';
 
@@ -29,11 +30,10 @@ export function WatchlistBody({
 }): ReactNode {
   const { t } = useLingui();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const [{ data, error, fetching, stale }, refetch] = usePolledQuery(
-    WatchlistQuery,
-    getWatchlistVariables(items),
-  );
-  const isOffline = useConnectivity((connectivity) => connectivity.isOffline);
+  const [result, refetch] = usePolledQuery(WatchlistQuery, getWatchlistVariables(items));
+  const { error, fetching, stale } = result;
+  const data = useSavedData(savedWatchlist, result);
+  const isOffline = useIsOffline();
   const [isRefreshing, setIsRefreshing] = useState(false);
   if (isRefreshing && !fetching && !stale) setIsRefreshing(false);
   useScrollToTop(scrollRef);
@@ -59,7 +59,7 @@ export function WatchlistBody({
       refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshPrices} />}
     >
       {/* A cached "Market open" may no longer be true. */}
-      <PriceStatus state={data && !error && !isOffline ? data.marketState : null} asOf={newestQuoteTime} />
+      <PriceStatus state={result.data && !error ? result.data.marketState : null} asOf={newestQuoteTime} />
       {error && !isOffline && (
         <Text
           variant="caption"

@@ -3,6 +3,7 @@ import { sortBy } from 'es-toolkit';
 import { graphql, type ResultOf, type VariablesOf } from '../../api/graphql';
 import { CompanyNameFragment } from '../company/company-name';
 import { DelayedQuoteFragment } from '../company/delayed-quote';
+import { createSavedResult } from '../offline/saved-result';
 
 export const WatchlistQuery = graphql(
   `
@@ -22,6 +23,8 @@ export const WatchlistQuery = graphql(
   `,
   [CompanyNameFragment, DelayedQuoteFragment],
 );
+
+export const savedWatchlist = createSavedResult('watchlist', WatchlistQuery);
 
 export type WatchedStock = ResultOf<typeof WatchlistQuery>['watchedStocks'][number];
 

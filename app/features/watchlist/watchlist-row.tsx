@@ -7,14 +7,13 @@ import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Sortable from 'react-native-sortables';
-import { useQuery } from 'urql';
-import { graphql } from '../../api/graphql';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
 import { Row } from '../../ui/layout';
 import { MIN_TARGET_SIZE } from '../../ui/theme';
-import { CompanyNameFragment, formatSymbol } from '../company/company-name';
+import { useSavedCompanies } from '../company/companies-query';
+import { formatSymbol } from '../company/company-name';
 import { openStock } from '../stock/open-stock';
 import { unfollowStock } from './follow-actions';
 import { RowPrice } from './row-price';
@@ -22,17 +21,6 @@ import { RowTitle } from './row-title';
 import { SwipeableCard } from './swipeable-card';
 import type { WatchedStock } from './watchlist-query';
 import { moveWatchItem } from './watchlist-store';
-
-const CachedCompanyNameQuery = graphql(
-  `
-    query CachedCompanyName($id: ID!) {
-      company(id: $id) {
-        ...CompanyName
-      }
-    }
-  `,
-  [CompanyNameFragment],
-);
 
 interface WatchlistRowProps {
   item: WatchItem;
@@ -54,13 +42,8 @@ export function WatchlistRow({
 }: WatchlistRowProps): ReactNode {
   const { t } = useLingui();
   const id = item.companyId;
-  const [cachedName] = useQuery({
-    query: CachedCompanyNameQuery,
-    variables: { id },
-    requestPolicy: 'cache-only',
-    pause: stock !== undefined,
-  });
-  const company = stock?.company ?? cachedName.data?.company ?? { id, symbol: id };
+  const savedCompany = useSavedCompanies().find((candidate) => candidate.id === id);
+  const company = stock?.company ?? savedCompany ?? { id, symbol: id };
   const symbol = formatSymbol(company.symbol);
   // A count that was fetched before the stock was last read is obsolete.
   const unreadCount =

@@ -4,6 +4,7 @@ import { differenceBy, uniqBy } from 'es-toolkit';
 import { array, object } from 'yup';
 import { builder, type RequestContext } from '../../api/builder';
 import { parseInput } from '../../api/validation';
+import { loadEventEntries } from '../../calendar/api';
 import type { Database } from '../../db/database';
 import { computeDigest } from '../../digest';
 import { getFeedPage, type FeedRequest } from '../feed';
@@ -32,7 +33,7 @@ const eventsArgumentsSchema = object({ ids: array().max(MAX_PAGE_SIZE) });
 const ManifestEntryType = builder.objectRef<ManifestEntry>('EventManifestEntry').implement({
   fields: (t) => ({
     eventId: t.exposeID('eventId'),
-    revision: t.exposeString('revision', { description: 'Changes with the event or its thread.' }),
+    revision: t.exposeString('revision', { description: 'Changes with the event, its thread or its dates.' }),
     isPersonal: t.exposeBoolean('isPersonal', { description: 'Listed only because of `companyIds`.' }),
   }),
 });
@@ -105,6 +106,9 @@ async function listFeedEvents(
 }
 
 async function computeRevision(context: RequestContext, event: EventRow): Promise<string> {
-  const thread = event.threadId ? await loadThread(context, event.threadId) : null;
-  return computeDigest(JSON.stringify([event, thread])).slice(0, REVISION_LENGTH);
+  const [thread, calendarEntries] = await Promise.all([
+    event.threadId ? loadThread(context, event.threadId) : null,
+    loadEventEntries(context, event.id),
+  ]);
+  return computeDigest(JSON.stringify([event, thread, calendarEntries])).slice(0, REVISION_LENGTH);
 }

@@ -1,5 +1,6 @@
 import '@egx/app/i18n/polyfills';
 import { readdirSync, readFileSync } from 'node:fs';
+import { useConnectivity } from '@egx/app/device/connectivity';
 import { useSession } from '@egx/app/features/account/session-store';
 import { syncActiveLanguage, usePreferences } from '@egx/app/features/settings/preferences';
 import { useWatchlist } from '@egx/app/features/watchlist/watchlist-store';
@@ -37,5 +38,6 @@ for (const directory of ['app/api', 'app/ui', ...featureDirectories]) {
 syncActiveLanguage();
 
 beforeEach(() => {
-  for (const store of [usePreferences, useSession, useWatchlist]) store.setState(store.getInitialState());
+  for (const store of [useConnectivity, usePreferences, useSession, useWatchlist])
+    store.setState(store.getInitialState());
 });

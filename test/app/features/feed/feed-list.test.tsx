@@ -1,4 +1,6 @@
+import { reportReachability } from '@egx/app/device/connectivity';
 import { FeedList } from '@egx/app/features/feed/feed-list';
+import { useEventStore } from '@egx/app/features/offline/event-store';
 import { CardList } from '@egx/app/ui/card-list';
 import { ToastHost } from '@egx/app/ui/toast';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -11,7 +13,10 @@ jest.mock('expo-router', () => ({ useScrollToTop: jest.fn() }));
 const CRITERIA = { minImportance: 2, companyIds: null, ownedCompanyIds: [] };
 
 function createPage(ids, nextCursor = null) {
-  return { feed: { __typename: 'EventPage', events: ids.map((id) => createEvent({ id })), nextCursor } };
+  return {
+    filingsBehindSince: null,
+    feed: { __typename: 'EventPage', events: ids.map((id) => createEvent({ id })), nextCursor },
+  };
 }
 
 async function renderFeed(firstPage) {
@@ -39,6 +44,17 @@ function pullToRefresh() {
 function scrollToEnd() {
   fireEvent(screen.UNSAFE_getByType(CardList), 'endReached');
 }
+
+function saveEvents(overridesList) {
+  useEventStore.setState({ events: overridesList.map((overrides) => ({ card: createEvent(overrides) })) });
+}
+
+async function reconnect() {
+  await act(async () => reportReachability(false));
+  await act(async () => reportReachability(true));
+}
+
+beforeEach(() => saveEvents([]));
 
 it('appends the next page at the end of the list', async () => {
   const { respond } = await renderFeed(createPage(['a'], 'cursor-1'));
@@ -85,4 +101,51 @@ it.each([
   await act(async () => emitSubscriptionData({ eventPublished: createEvent(overrides) }));
   await act(async () => emitSubscriptionData({ eventPublished: createEvent({ id: 'new' }) }));
   expect(screen.getByRole('button', { name: '1 new event' })).toBeOnTheScreen();
+});
+
+it('ranks the saved events while the first request is pending', async () => {
+  saveEvents([
+    { id: 'routine', importance: 1 },
+    { id: 'yesterday', importance: 5, day: '2026-06-17' },
+    { id: 'earlier' },
+    { id: 'later', rankedAt: '2026-06-18T08:00:00Z' },
+    { id: 'owned', companies: [{ id: 'owned-company', symbol: 'OWND.CA' }] },
+    { id: 'important', importance: 4 },
+  ]);
+  renderInApp(<FeedList criteria={{ ...CRITERIA, ownedCompanyIds: ['owned-company'] }} />, {
+    respond: () => new Promise(() => {}),
+  });
+  expect(await waitFor(getListedIds)).toEqual(['important', 'owned', 'later', 'earlier', 'yesterday']);
+});
+
+it('reloads the first page on reconnecting', async () => {
+  const { respond } = await renderFeed(createPage(['a']));
+  respond.mockResolvedValue(createPage(['b']));
+  await reconnect();
+  await waitFor(() => expect(getListedIds()).toEqual(['b']));
+});
+
+it('keeps the later pages on reconnecting', async () => {
+  const { respond } = await renderFeed(createPage(['a'], 'cursor-1'));
+  respond.mockResolvedValue(createPage(['b']));
+  scrollToEnd();
+  await waitFor(() => expect(getListedIds()).toHaveLength(2));
+  await reconnect();
+  expect(respond).toHaveBeenCalledTimes(2);
+});
+
+it('pages past the saved events after reconnecting', async () => {
+  saveEvents([{ id: 'a' }, { id: 'b' }]);
+  const { respond } = await renderFeed(createPage(['a'], 'cursor-1'));
+  await waitFor(() => expect(getListedIds()).toEqual(['a']));
+  await reconnect();
+  await waitFor(() => expect(respond).toHaveBeenCalledTimes(2));
+  respond.mockResolvedValueOnce(createPage(['b'], 'cursor-2')).mockResolvedValueOnce(createPage(['c']));
+  scrollToEnd();
+  await waitFor(() => expect(getListedIds()).toEqual(['a', 'b', 'c']));
+});
+
+it('says since when filings may be missing', async () => {
+  await renderFeed({ ...createPage(['a']), filingsBehindSince: '2026-06-18T06:30:00Z' });
+  expect(screen.getByText(/Exchange filings since .*9:30.* may be missing/)).toBeOnTheScreen();
 });

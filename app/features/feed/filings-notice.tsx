@@ -1,0 +1,23 @@
+import { useLingui } from '@lingui/react/macro';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Callout } from '../../ui/callout';
+import { SPACING } from '../../ui/theme';
+import { useToday } from '../../ui/today';
+import { useDateFormatter } from '../../ui/use-date-formatter';
+
+/** Keeps a quiet feed from reading as "nothing happened" while the exchange cannot be polled. */
+export function FilingsNotice({ behindSince }: { behindSince: string }): ReactNode {
+  const { t } = useLingui();
+  const time = useDateFormatter().formatTimestamp(behindSince, useToday());
+  return (
+    <View style={styles.notice}>
+      <Callout icon={CircleAlert} tone="warning" text={t`Exchange filings since ${time} may be missing`} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+});

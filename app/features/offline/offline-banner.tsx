@@ -1,0 +1,30 @@
+import { useLingui } from '@lingui/react/macro';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsOffline } from '../../device/connectivity';
+import { Callout } from '../../ui/callout';
+import { SPACING } from '../../ui/theme';
+import { useToday } from '../../ui/today';
+import { useDateFormatter } from '../../ui/use-date-formatter';
+import { useEventStore } from './event-store';
+
+export function OfflineBanner(): ReactNode {
+  const { t } = useLingui();
+  const { formatTimestamp } = useDateFormatter();
+  const today = useToday();
+  const isOffline = useIsOffline();
+  const updatedAt = useEventStore((state) => state.updatedAt);
+  if (!isOffline) return null;
+
+  const time = updatedAt && formatTimestamp(updatedAt, today);
+  return (
+    <View aria-live="polite" style={styles.banner}>
+      <Callout icon={WifiOff} tone="warning" text={time ? t`Offline, updated ${time}` : t`Offline`} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+});

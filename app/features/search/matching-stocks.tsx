@@ -1,0 +1,27 @@
+import { useLingui } from '@lingui/react/macro';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { PressableCard } from '../../ui/card';
+import { Icon } from '../../ui/icon';
+import { Row } from '../../ui/layout';
+import { SectionHeading } from '../../ui/screen';
+import type { Company } from '../company/companies-query';
+import { CompanyName } from '../company/company-name';
+import { openStock } from '../stock/open-stock';
+
+export function MatchingStocks({ companies }: { companies: Company[] }): ReactNode {
+  const { t } = useLingui();
+  return (
+    <>
+      <SectionHeading>{t`Stocks`}</SectionHeading>
+      {companies.map((company) => (
+        <PressableCard key={company.id} onPress={() => openStock(company.id)}>
+          <Row gap="sm">
+            <CompanyName company={company} />
+            <Icon source={ChevronRight} size={20} color="muted" isDirectional />
+          </Row>
+        </PressableCard>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,98 @@
+import { useLingui } from '@lingui/react/macro';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { graphql, type ResultOf } from '../../api/graphql';
+import { NextPageFooter } from '../../api/next-page-footer';
+import { QueryFallback } from '../../api/query-fallback';
+import { useEventPages } from '../../api/use-event-pages';
+import { CardList } from '../../ui/card-list';
+import { EmptyState } from '../../ui/empty-state';
+import { Column } from '../../ui/layout';
+import { SectionHeading } from '../../ui/screen';
+import { SPACING } from '../../ui/theme';
+import type { Company } from '../company/companies-query';
+import { EventCard, EventCardFragment } from '../event/event-card';
+import { MatchingStocks } from './matching-stocks';
+
+const SearchEventsQuery = graphql(
+  `
+    query SearchEvents($text: String!, $after: String) {
+      searchEvents(text: $text, after: $after) {
+        events {
+          ...EventCard
+        }
+        nextCursor
+      }
+    }
+  `,
+  [EventCardFragment],
+);
+
+type MatchingEvent = ResultOf<typeof EventCardFragment>;
+
+interface SearchResultsProps {
+  searchText: string;
+  /** The stocks that match `searchText`. They show while the events load, and offline. */
+  companies: Company[];
+}
+
+export function SearchResults({ searchText, companies }: SearchResultsProps): ReactNode {
+  const { t } = useLingui();
+  const paddingBottom = useSafeAreaInsets().bottom;
+  const pages = useEventPages(
+    SearchEventsQuery,
+    { text: searchText },
+    (data) => data.searchEvents.nextCursor,
+  );
+  const events = pages.result.data?.searchEvents.events;
+
+  function renderStatus(): ReactNode {
+    if (events?.length)
+      return <NextPageFooter status={pages.nextPageStatus} onRetry={() => void pages.loadNextPage()} />;
+    return (
+      <View style={styles.placeholder}>
+        {events ? (
+          <EmptyState
+            icon={SearchX}
+            title={t`No matching events`}
+            message={t`Try fewer words, another spelling, or the company's symbol.`}
+          />
+        ) : (
+          <QueryFallback result={pages.result} onRetry={pages.retry} cardCount={3} />
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <CardList
+      items={events ?? []}
+      getKey={getEventId}
+      renderItem={renderEvent}
+      estimatedItemHeight={110}
+      header={
+        <Column gap="sm" style={styles.header}>
+          {companies.length > 0 && <MatchingStocks companies={companies} />}
+          {!!events?.length && <SectionHeading>{t`Latest events`}</SectionHeading>}
+        </Column>
+      }
+      footer={<View style={{ paddingBottom }}>{renderStatus()}</View>}
+      onEndReached={() => void pages.loadNextPage()}
+    />
+  );
+}
+
+function getEventId(event: MatchingEvent): string {
+  return event.id;
+}
+
+function renderEvent(event: MatchingEvent): ReactNode {
+  return <EventCard event={event} />;
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  placeholder: { minHeight: 320 },
+});

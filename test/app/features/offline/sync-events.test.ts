@@ -1,0 +1,87 @@
+import { clearCacheStore } from '@egx/app/features/offline/cache-store';
+import { useEventStore } from '@egx/app/features/offline/event-store';
+import { removePersonalEvents, syncEvents } from '@egx/app/features/offline/sync-events';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { range, sumBy } from 'es-toolkit';
+import { createEvent } from '../../support/events';
+
+beforeEach(async () => {
+  clearCacheStore(useEventStore);
+  await AsyncStorage.clear();
+});
+
+function createEntry(eventId, overrides = {}) {
+  return { eventId, revision: 'first', isPersonal: false, ...overrides };
+}
+
+function createEntries(count) {
+  return range(count).map((index) => createEntry(`event-${index}`));
+}
+
+/** Syncs against a stub API that lists `entries`, and returns the ids of the downloaded events. */
+async function syncEntries(entries, { summaryAr = 'ملخص', maxDownloadCount = Infinity } = {}) {
+  const digest = JSON.stringify(entries);
+  const downloadedIds = [];
+  async function fetchData(query, { ids, knownDigest }) {
+    const operationName = query.definitions[0].name.value;
+    if (operationName === 'EventManifest')
+      return { eventManifest: digest === knownDigest ? null : { digest, entries } };
+    if (operationName === 'PublishedEvents') return { events: [] };
+    if (downloadedIds.length >= maxDownloadCount) throw new Error('Network request failed');
+    downloadedIds.push(...ids);
+    return { cards: ids.map((id) => createEvent({ id })), details: ids.map((id) => ({ id, summaryAr })) };
+  }
+  await syncEvents(fetchData, { minImportance: 2, companyIds: [] });
+  return downloadedIds;
+}
+
+async function readStorage() {
+  return AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+}
+
+it('downloads nothing when nothing changed', async () => {
+  await syncEntries(createEntries(3));
+  expect(await syncEntries(createEntries(3))).toEqual([]);
+});
+
+it('downloads only new and edited events', async () => {
+  await syncEntries([createEntry('unchanged'), createEntry('edited')]);
+  const entries = [
+    createEntry('new'),
+    createEntry('unchanged'),
+    createEntry('edited', { revision: 'second' }),
+  ];
+  expect(await syncEntries(entries)).toEqual(['new', 'edited']);
+});
+
+it('continues an interrupted download', async () => {
+  await expect(syncEntries(createEntries(25), { maxDownloadCount: 20 })).rejects.toThrow('Network');
+  expect(await syncEntries(createEntries(25))).toHaveLength(5);
+});
+
+it('erases an event that left the manifest', async () => {
+  await syncEntries([createEntry('kept-event'), createEntry('hidden-event')]);
+  await syncEntries([createEntry('kept-event')]);
+  const storedText = String(await readStorage());
+  expect(storedText).toContain('kept-event');
+  expect(storedText).not.toContain('hidden-event');
+});
+
+it('erases the events that reveal the watchlist', async () => {
+  await syncEntries([createEntry('shared-event'), createEntry('followed-event', { isPersonal: true })]);
+  await removePersonalEvents();
+  const storedText = String(await readStorage());
+  expect(storedText).toContain('shared-event');
+  expect(storedText).not.toContain('followed-event');
+});
+
+it('keeps every card and stays within the storage limit when details are large', async () => {
+  await syncEntries(createEntries(70), { summaryAr: 'س'.repeat(50_000) });
+  expect(useEventStore.getState().events).toHaveLength(70);
+  expect(sumBy(await readStorage(), ([, value]) => Buffer.byteLength(value))).toBeLessThan(3_100_000);
+});
+
+it("saves no detail above Android's row limit", async () => {
+  await syncEntries(createEntries(1), { summaryAr: 'س'.repeat(1_100_000) });
+  expect(await AsyncStorage.getAllKeys()).toEqual(['cache/events']);
+});
