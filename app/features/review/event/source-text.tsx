@@ -1,6 +1,6 @@
+import { selectReports } from '@egx/rules/sources';
 import type { Language } from '@egx/rules/language';
 import type { ReactNode } from 'react';
-import { selectReports } from '../../event/source-list';
 import { QuotedText } from '../quoted-text';
 import type { ReviewEvent } from './review-event';
 
