@@ -1,3 +1,4 @@
+import { saveCampaign } from '@egx/server/ads/campaigns';
 import { parseConfig } from '@egx/server/config';
 import { composeExplanation } from '@egx/server/events/wording/explanation';
 import { startServer, type RunningServer } from '@egx/server/server';
@@ -47,6 +48,7 @@ export async function startDevServer({
   }
   try {
     await seedSampleAccounts(server.runtime);
+    if (market.campaign) await saveCampaign(server.runtime.db, market.campaign);
     await waitForFirstImport(server.runtime);
     return { ...server, mailbox, pushPort: pushSender.port, stop: stopServers };
   } catch (error) {

@@ -1,12 +1,14 @@
 import { stat } from 'node:fs/promises';
 import { SECOND_MS } from '@egx/rules/durations';
 import { getMarketDay } from '@egx/rules/market-time';
+import type { CampaignInput } from '@egx/server/ads/campaign-schema';
 import { computeDigest } from '@egx/server/digest';
 import type { NewCompany } from '@egx/server/market/companies';
 import type { FeedBatch, MarketFeed } from '@egx/server/sources/market-feed';
 import { maxBy } from 'es-toolkit';
 import { CommandError } from './errors';
 import { FEED_NAME, readFeedFile, type FeedLine } from './feed-file';
+import { createSampleCampaign } from './sample-market/campaign';
 import { createSampleFeed } from './sample-market/feed';
 import { INVENTED_ISSUERS } from './sample-market/issuers';
 
@@ -16,6 +18,7 @@ export interface DevMarket {
   version: string;
   /** Companies to add to the bundled list. */
   companies: NewCompany[];
+  campaign?: CampaignInput;
   now: () => Date;
   /** `createdAt` is the market's time at the first run of this version. */
   createFeed: (createdAt: Date) => MarketFeed;
@@ -25,6 +28,7 @@ export function createSampleMarket(now = (): Date => new Date()): DevMarket {
   return {
     version: getMarketDay(now()),
     companies: INVENTED_ISSUERS.map((issuer) => ({ ...issuer, id: issuer.isin })),
+    campaign: createSampleCampaign(getMarketDay(now())),
     now,
     createFeed: (createdAt) => createSampleFeed(createdAt, now),
   };

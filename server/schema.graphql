@@ -1,3 +1,39 @@
+"""What readers see of a campaign. It has the campaign's id."""
+type Ad {
+  advertiserAr: String!
+  advertiserEn: String!
+
+  """The last day on which it may be shown."""
+  endDate: Date!
+  id: ID!
+  textAr: String!
+  textEn: String!
+  url: String!
+}
+
+"""What editors see of a campaign."""
+type AdCampaign {
+  ad: Ad!
+  id: ID!
+  isPaused: Boolean!
+
+  """The 50 oldest, oldest first."""
+  openReports: [AdReport!]!
+  startDate: Date!
+}
+
+enum AdInteraction {
+  tap
+  view
+}
+
+type AdReport {
+  createdAt: DateTime!
+  id: Int!
+  note: String
+  reason: ReportReason!
+}
+
 """An alert that the user qualified for, whether or not it was sent."""
 type Alert {
   """After a merge, the surviving event."""
@@ -484,6 +520,9 @@ type Mutation {
   """Also ends every other session of the user."""
   changePassword(currentPassword: String!, newPassword: String!): Boolean!
 
+  """False if the campaign is not active."""
+  countAdInteraction(adId: ID!, interaction: AdInteraction!): Boolean!
+
   """Deletes the account and all its data at once."""
   deleteAccount(password: String!): Boolean!
 
@@ -513,7 +552,11 @@ type Mutation {
   Binds a native FCM or APNs token to this sign-in, replacing its previous token. A token of another account moves here.
   """
   registerDevice(platform: DevicePlatform!, pushToken: String!): Boolean!
+  reportAd(adId: ID!, report: ReportInput!): Boolean!
   reportEvent(eventId: ID!, report: ReportInput!): Boolean!
+
+  """Resolves the open reports up to `lastReportId`. Later ones stay open."""
+  resolveAdReports(id: ID!, lastReportId: Int!): AdCampaign!
 
   """
   For editors: adds an entry, or replaces the content of `entry`. Returns the entry's id.
@@ -527,6 +570,7 @@ type Mutation {
     """Leaves the user time to close the app."""
     delaySeconds: Int! = 0
   ): AlertResult!
+  setAdCampaignPaused(id: ID!, isPaused: Boolean!): AdCampaign!
   setEventCompanies(
     """The subject of the news first. Null restores the detected ones."""
     companyIds: [ID!]
@@ -631,6 +675,12 @@ type PricePoint {
 }
 
 type Query {
+  """For editors: the campaigns that have not ended."""
+  adCampaigns: [AdCampaign!]!
+
+  """The active campaigns, the same for every reader."""
+  ads: [Ad!]!
+
   """The entries that overlap a range of days, by date and time."""
   calendarEntries(
     companyIds: [ID!]

@@ -23,6 +23,12 @@ const ACTION_LIMITS = {
   deletion: MAIL_LIMITS,
 };
 
+interface ActionLimit {
+  action: string;
+  maxCount: number;
+  windowSeconds: number;
+}
+
 interface Attempt {
   action: keyof typeof ACTION_LIMITS;
   email: string;
@@ -46,11 +52,20 @@ export async function consumeNetworkAttempt({ db, config }: Runtime, ipAddress: 
   await incrementCounter(db, getNetworkKey(config, ipAddress), maxCount, windowSeconds);
 }
 
+/** Counts an action by its network alone. Throws `RATE_LIMITED` past `maxCount`. */
+export async function consumeAnonymousAttempt(
+  { db, config }: Runtime,
+  ipAddress: string,
+  { action, maxCount, windowSeconds }: ActionLimit,
+): Promise<void> {
+  await incrementCounter(db, `${getNetworkKey(config, ipAddress)}:${action}`, maxCount, windowSeconds);
+}
+
 /** Counts an action of a signed-in user. Throws `RATE_LIMITED` past `maxCount`. */
 export async function consumeUserAttempt(
   { db, config }: Runtime,
   email: string,
-  { action, maxCount, windowSeconds }: { action: string; maxCount: number; windowSeconds: number },
+  { action, maxCount, windowSeconds }: ActionLimit,
 ): Promise<void> {
   const key = `${computeKeyedDigest(config.signingKey, 'email', email)}:${action}`;
   await incrementCounter(db, key, maxCount, windowSeconds);

@@ -17,6 +17,7 @@ type UserTableName = {
  * this list, and a new table does not compile until it is here. Keep `rules/legal-notice.ts` true to it.
  */
 const EXPORTED_COLUMNS: { [Name in UserTableName]: (keyof Tables[Name])[] } = {
+  adReports: ['campaignId', 'reason', 'note', 'createdAt', 'resolvedAt'],
   alertLog: ['alertId', 'qualifiedAt', 'lang', 'result', 'isRead'],
   devices: ['pushToken', 'platform', 'updatedAt'],
   reports: ['eventId', 'reason', 'note', 'createdAt', 'resolvedAt'],

@@ -1,5 +1,7 @@
 import '../accounts/api/sign-in';
 import '../accounts/api/user';
+import '../ads/api/ads';
+import '../ads/api/review';
 import '../alerts/api/devices';
 import '../alerts/api/inbox';
 import '../calendar/api';

@@ -1,4 +1,5 @@
 import type { AccountTables } from '../accounts/tables';
+import type { AdTables } from '../ads/tables';
 import type { AlertTables } from '../alerts/tables';
 import type { CalendarTables } from '../calendar/tables';
 import type { JoiningTables } from '../events/joining/tables';
@@ -10,6 +11,7 @@ import type { SourceTables } from '../sources/tables';
 import type { WatchlistTables } from '../watchlist/tables';
 
 export type Tables = AccountTables &
+  AdTables &
   AlertTables &
   CalendarTables &
   EventTables &

@@ -13,7 +13,7 @@ import type { ReportRow } from './tables';
 /** This many different users must report advice to flag an event. It stays published. */
 export const ADVICE_REPORTER_THRESHOLD = 3;
 
-const REPORT_LIMIT = { action: 'report', maxCount: 10, windowSeconds: 3600 };
+export const REPORT_LIMIT = { action: 'report', maxCount: 10, windowSeconds: 3600 };
 
 /** Stores a report on a published event. It replaces the user's open report with the same reason. */
 export async function reportEvent(

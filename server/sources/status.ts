@@ -1,14 +1,14 @@
-import { MINUTE_MS, SECOND_MS } from '@egx/rules/durations';
+import { MINUTE_MS } from '@egx/rules/durations';
 import { minBy } from 'es-toolkit';
 import type { Database } from '../db/database';
 import type { Runtime } from '../runtime';
+import { createCachedLoader } from '../runtime-cache';
 import type { MarketFeed } from './market-feed';
 import type { FeedRow } from './tables';
 
 /** Longer than the backoff and timeouts that precede a `failing` state. */
 const OVERDUE_INTERVAL_COUNT = 10;
 const OVERDUE_GRACE_MS = 2 * MINUTE_MS;
-const CACHE_DURATION_MS = SECOND_MS;
 
 const STATE_COLUMNS = [
   'name',
@@ -28,8 +28,6 @@ export interface SourceStatus extends Omit<FeedState, 'createdAt'> {
   behindSince: Date | null;
 }
 
-const filingsCache = new WeakMap<Runtime, { expiresAtMs: number; behindSince: Promise<Date | null> }>();
-
 /** Returns the status of each of `feeds` that a server has started with, in the same order. */
 export async function listSourceStatuses(
   db: Database,
@@ -43,14 +41,7 @@ export async function listSourceStatuses(
   });
 }
 
-/** Every feed request reads this, so a process queries it at most once in `CACHE_DURATION_MS`. */
-export function getFilingsBehindSince(runtime: Runtime): Promise<Date | null> {
-  const cached = filingsCache.get(runtime);
-  if (cached && performance.now() < cached.expiresAtMs) return cached.behindSince;
-  const behindSince = loadFilingsBehindSince(runtime);
-  filingsCache.set(runtime, { expiresAtMs: performance.now() + CACHE_DURATION_MS, behindSince });
-  return behindSince;
-}
+export const getFilingsBehindSince = createCachedLoader(loadFilingsBehindSince);
 
 async function loadFilingsBehindSince({ db, feeds, now }: Runtime): Promise<Date | null> {
   const filingFeeds = feeds.filter((feed) => feed.hasFilings);

@@ -5,9 +5,9 @@ import { parseInput } from '../../api/validation';
 import { reportEvent } from '../reports';
 import type { ReportRow } from '../tables';
 
-const ReportReasonEnum = builder.enumType('ReportReason', { values: REPORT_REASONS });
+export const ReportReasonEnum = builder.enumType('ReportReason', { values: REPORT_REASONS });
 
-const ReportInputType = builder.inputType('ReportInput', {
+export const ReportInputType = builder.inputType('ReportInput', {
   fields: (t) => ({ reason: t.field({ type: ReportReasonEnum, required: true }), note: t.string() }),
 });
 

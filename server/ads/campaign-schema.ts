@@ -1,0 +1,42 @@
+import { containsAdvice } from '@egx/rules/advice';
+import { calendarDateSchema } from '@egx/rules/calendar';
+import { sanitizeLine } from '@egx/rules/sanitize';
+import { object, string, type InferType } from 'yup';
+
+const MAX_ADVERTISER_LENGTH = 60;
+const MAX_TEXT_LENGTH = 160;
+const MAX_URL_LENGTH = 2000;
+
+const lineSchema = string()
+  .transform((value: unknown) => (typeof value === 'string' ? sanitizeLine(value) : value))
+  .required();
+
+const shownTextSchema = lineSchema.test({
+  name: 'advice',
+  message: '${path} reads as investment advice',
+  skipAbsent: true,
+  test: (text) => !containsAdvice(text, 'strict'),
+});
+
+export const campaignIdSchema = lineSchema
+  .lowercase()
+  .matches(/^[\w-]{1,64}$/, 'id must be up to 64 Latin letters, digits, hyphens and underscores');
+
+export const campaignSchema = object({
+  id: campaignIdSchema,
+  advertiserAr: shownTextSchema.max(MAX_ADVERTISER_LENGTH),
+  advertiserEn: shownTextSchema.max(MAX_ADVERTISER_LENGTH),
+  textAr: shownTextSchema.max(MAX_TEXT_LENGTH),
+  textEn: shownTextSchema.max(MAX_TEXT_LENGTH),
+  url: lineSchema
+    .max(MAX_URL_LENGTH)
+    .matches(/^https:\/\/([a-z\d-]+\.)+[a-z\d-]{2,}([/?#]\S*)?$/i, '${path} must be an https:// link'),
+  startDate: calendarDateSchema.required(),
+  endDate: calendarDateSchema
+    .required()
+    .test('order', '${path} must not be before startDate', (endDate, { parent }) => {
+      const { startDate } = parent as { startDate?: string };
+      return !endDate || !startDate || endDate >= startDate;
+    }),
+});
+export type CampaignInput = InferType<typeof campaignSchema>;

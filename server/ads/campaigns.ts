@@ -1,0 +1,74 @@
+import { getMarketDay } from '@egx/rules/market-time';
+import { sql } from 'kysely';
+import { ApiError } from '../api/errors';
+import { parseInput } from '../api/validation';
+import type { Database } from '../db/database';
+import { createCachedLoader } from '../runtime-cache';
+import { campaignIdSchema, campaignSchema, type CampaignInput } from './campaign-schema';
+import type { CampaignRow } from './tables';
+
+/** Bounds the size of a feed response. */
+const MAX_SERVED_CAMPAIGN_COUNT = 20;
+
+/**
+ * Adds a campaign, or replaces the one with `input.id`, which keeps its counts, reports and pause.
+ * @throws ApiError `INVALID_INPUT` if `input` fails `campaignSchema`.
+ */
+export async function saveCampaign(
+  db: Database,
+  input: Partial<CampaignInput>,
+): Promise<{ previous: CampaignRow | undefined; current: CampaignRow }> {
+  const campaign = parseInput(campaignSchema, input);
+  // In a transaction, the lock keeps a concurrent view from making `previous` differ from `current`.
+  const previous = await db
+    .selectFrom('adCampaigns')
+    .selectAll()
+    .where('id', '=', campaign.id)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  const current = await db
+    .insertInto('adCampaigns')
+    .values(campaign)
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(campaign))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return { previous, current };
+}
+
+/** Returns every campaign with its counts, the latest end date first. */
+export function listCampaigns(db: Database): Promise<CampaignRow[]> {
+  return db.selectFrom('adCampaigns').selectAll().orderBy('endDate', 'desc').orderBy('id').execute();
+}
+
+export function getCampaign(db: Database, id: string): Promise<CampaignRow> {
+  return db
+    .selectFrom('adCampaigns')
+    .selectAll()
+    .where('id', '=', parseInput(campaignIdSchema, id))
+    .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', 'No campaign has this id'));
+}
+
+/** Returns the campaigns that run today and are not paused. */
+export const listActiveCampaigns = createCachedLoader(({ db, now }): Promise<CampaignRow[]> => {
+  const today = getMarketDay(now());
+  // Stable within a day. Above the limit, each day serves another subset.
+  const dailyOrder = sql`md5(id || ${today})`;
+  return db
+    .selectFrom('adCampaigns')
+    .selectAll()
+    .where('isPaused', '=', false)
+    .where('startDate', '<=', today)
+    .where('endDate', '>=', today)
+    .orderBy(dailyOrder)
+    .limit(MAX_SERVED_CAMPAIGN_COUNT)
+    .execute();
+});
+
+export function setCampaignPaused(db: Database, id: string, isPaused: boolean): Promise<CampaignRow> {
+  return db
+    .updateTable('adCampaigns')
+    .set({ isPaused })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
