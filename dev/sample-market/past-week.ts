@@ -13,6 +13,7 @@ import {
   createDividendFiling,
   createResultsFiling,
 } from './filings';
+import { createFlaggedStories } from './flagged-stories';
 import { LOTUS, MANARA, MARSA, NAWL, QANDIL, SANABEL, WAHA } from './issuers';
 import { createBondCouponNotice, createRateStory, createSessionCloseStory } from './market-stories';
 import { getSessionTime } from './sessions';
@@ -53,6 +54,7 @@ export function createPastWeekItems(now: DateTime): ItemRecord[] {
       sessionsToCutOff: 6,
     }),
     createIpoStory(getSessionTime(now, -1, 12, 30)),
+    createFlaggedStories(getSessionTime(now, -1, 13, 20)),
     createSessionCloseStory(getSessionTime(now, -1, 14, 50)),
     createRateStory(getSessionTime(now, -1, 18, 10)),
   ].flat();

@@ -1,4 +1,5 @@
 import { TOPICS } from '@egx/rules/events';
+import { getReviewPage } from '@egx/server/review/lists';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createDatabaseName, dropDatabase } from '../../dev/databases';
 import { startDevServer } from '../../dev/dev-server';
@@ -40,6 +41,11 @@ test("today's dividend has upcoming dates", () => {
 
 test('the report of talks is denied', () => {
   expect(findEvents(MARSA, 'deal')).toMatchObject([{ standing: 'denied', sourceCount: 2 }]);
+});
+
+test('the review queue has a held event and a flagged one', async () => {
+  const page = await getReviewPage(server.runtime.db, 'flagged', 10, null);
+  expect(page.events.map(({ flags }) => flags[0].reason)).toEqual(['advice', 'implausible_figures']);
 });
 
 test('losses, halts and deals concern invented companies only', () => {
