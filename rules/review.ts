@@ -58,8 +58,8 @@ export const TEXT_FIELDS = [...TEXT_FIELDS_BY_LANGUAGE.ar, ...TEXT_FIELDS_BY_LAN
 export type TextField = (typeof TEXT_FIELDS)[number];
 export type TextValues = Record<TextField, string | null>;
 
-export const MAX_TITLE_LENGTH = 200;
-export const MAX_SUMMARY_LENGTH = 1500;
+const MAX_TITLE_LENGTH = 200;
+const MAX_SUMMARY_LENGTH = 1500;
 export const MAX_TEXT_LENGTHS: Record<TextField, number> = {
   titleAr: MAX_TITLE_LENGTH,
   titleEn: MAX_TITLE_LENGTH,
@@ -68,7 +68,7 @@ export const MAX_TEXT_LENGTHS: Record<TextField, number> = {
   summaryAr: MAX_SUMMARY_LENGTH,
   summaryEn: MAX_SUMMARY_LENGTH,
 };
-export const MAX_EVENT_COMPANY_COUNT = 20;
+const MAX_EVENT_COMPANY_COUNT = 20;
 
 export const eventCompanyIdsSchema = array(string().required())
   .max(MAX_EVENT_COMPANY_COUNT, 'too_many_companies')

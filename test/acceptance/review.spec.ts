@@ -144,6 +144,19 @@ test('the companies can be replaced', async ({ page, server }) => {
   await expect(page.getByText(/^Fawry proposes/)).toBeVisible();
 });
 
+test('a search finds a merge target of another week', async ({ page, server }) => {
+  server.setTime('2026-06-01T12:00:00+03:00');
+  await ingestItem(server, { symbol: 'FWRY.CA' });
+  server.setTime(SERVER_TIME);
+  await openLiveEvent(page, server);
+  await pressButton(page, 'Merge into another event');
+  await expect(page.getByText('No event to merge into')).toBeVisible();
+
+  await page.getByRole('searchbox').fill('fawry');
+
+  await expect(getEventCards(page)).toContainText(['Fawry']);
+});
+
 test('a merged event can be split off again', async ({ page, server }) => {
   await ingestItem(server, { symbol: 'COMI.CA', title: 'Release regarding a new branch' });
   await openLiveEvent(page, server);
@@ -220,4 +233,20 @@ test('a calendar entry is added, then cancelled from the calendar', async ({ pag
   await pressButton(page, 'Save');
 
   await expect(entryCard).toContainText('Cancelled');
+});
+
+test.describe('with a failing source', () => {
+  const feed = { name: 'paper', pollIntervalMs: 20, fetchBatch: () => Promise.reject(new Error('HTTP 503')) };
+  test.use({ serverOptions: { settings: { LOG_LEVEL: 'silent' }, services: { feeds: [feed] } } });
+
+  test('the queue says so, and leads to the cause', async ({ page, editor }) => {
+    await expect
+      .poll(() => editor.executeQuery('{ sourceStatuses { health } }'))
+      .toEqual({ data: { sourceStatuses: [{ health: 'failing' }] } });
+    await page.goto('/review');
+
+    await pressButton(page, '1 source is behind');
+
+    await expect(page.getByText('HTTP 503')).toBeVisible();
+  });
 });

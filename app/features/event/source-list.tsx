@@ -18,23 +18,32 @@ import { showToast } from '../../ui/toast';
 import { Touchable } from '../../ui/touchable';
 import { useDateFormatter } from '../../ui/use-date-formatter';
 
-export const SourceListFragment = graphql(`
-  fragment SourceList on Event {
-    sources {
-      id
-      reportKey
-      isOfficial
-      lang
-      publisherNameAr
-      publisherNameEn
-      publishedAt
-      title
-      url
-    }
+export const SourceFragment = graphql(`
+  fragment Source on Source {
+    id
+    reportKey
+    isOfficial
+    lang
+    publisherNameAr
+    publisherNameEn
+    publishedAt
+    title
+    url
   }
 `);
 
-type Source = ResultOf<typeof SourceListFragment>['sources'][number];
+export const SourceListFragment = graphql(
+  `
+    fragment SourceList on Event {
+      sources {
+        ...Source
+      }
+    }
+  `,
+  [SourceFragment],
+);
+
+type Source = ResultOf<typeof SourceFragment>;
 
 export function SourceList({ event }: { event: ResultOf<typeof SourceListFragment> }): ReactNode {
   const { t } = useLingui();

@@ -1,15 +1,22 @@
 import { useLingui } from '@lingui/react/macro';
+import { noop } from 'es-toolkit';
 import { router, Stack } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { useClient } from 'urql';
 import { EmptyState } from '../../ui/empty-state';
 import { BackHeader } from '../../ui/header';
 import { Screen } from '../../ui/screen';
 import { useViewer } from '../account/session-store';
+import { reloadViewer } from '../account/viewer';
 
 /** The navigator of the editors' screens. The server checks the role again on every request. */
 export function ReviewLayout(): ReactNode {
   const { t } = useLingui();
+  const client = useClient();
+  // The stored role may have been revoked. Each screen reports its own connection errors.
+  useEffect(() => void reloadViewer(client).catch(noop), [client]);
+
   if (useViewer()?.role === 'editor') return <Stack screenOptions={{ headerShown: false }} />;
   return (
     <Screen>

@@ -97,6 +97,12 @@ describe('merging', () => {
     );
   });
 
+  test('a merge into an outdated version of the target is a conflict', async () => {
+    const { target, duplicate } = await createPair();
+    await editText(editor, target, { titleEn: 'Newer title' });
+    expect(getErrorCode(await mergeEvent(duplicate, target))).toBe('VERSION_CONFLICT');
+  });
+
   test('an event cannot be merged into itself', async () => {
     const event = await createEvent({ title: ASSEMBLY_TITLE });
     expect(getErrorCode(await mergeEvent(event, event))).toBe('INVALID_INPUT');

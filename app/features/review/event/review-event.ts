@@ -1,4 +1,5 @@
 import { graphql, type ResultOf } from '../../../api/graphql';
+import { SourceFragment } from '../../event/source-list';
 import { EditorActionFragment } from '../history';
 import { ReviewCardFragment } from '../review-card';
 
@@ -36,15 +37,7 @@ export const ReviewEventFragment = graphql(
         sourceTexts {
           body
           source {
-            id
-            reportKey
-            isOfficial
-            lang
-            publisherNameAr
-            publisherNameEn
-            publishedAt
-            title
-            url
+            ...Source
           }
         }
         history {
@@ -53,7 +46,7 @@ export const ReviewEventFragment = graphql(
       }
     }
   `,
-  [EditorActionFragment, VersionedEventFragment],
+  [EditorActionFragment, SourceFragment, VersionedEventFragment],
 );
 
 export const ReviewEventQuery = graphql(
