@@ -22,6 +22,13 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// On Android this library throws on import without its native modules, and it publishes no mock of them.
+jest.mock('@react-native-community/datetimepicker', () =>
+  jest.requireActual('react-native').Platform.OS === 'android'
+    ? { DateTimePickerAndroid: { open: jest.fn() } }
+    : jest.requireActual('@react-native-community/datetimepicker'),
+);
+
 configure({ asyncUtilTimeout: 15_000 });
 
 // Jest has no `require.context`, which the app's own catalog loader uses.
