@@ -1,6 +1,7 @@
 import { mergeEvents } from '@egx/server/events/joining/regroup';
 import { refreshEvents } from '@egx/server/events/refresh';
 import { runEventTransaction } from '@egx/server/events/write-lock';
+import { searchEvents } from '@egx/server/search/search-events';
 import { range } from 'es-toolkit';
 import fc from 'fast-check';
 import { sql } from 'kysely';
@@ -17,12 +18,20 @@ beforeAll(async () => {
   server = await startTestServer({ time: '2026-06-18T12:00:00+03:00' });
 });
 afterAll(() => server.stop());
-beforeEach(() => sql`delete from search_postings`.execute(server.db));
+beforeEach(() => sql`truncate search_postings`.execute(server.db));
 
 async function searchIds(text) {
   const { data, errors } = await server.executeQuery(SEARCH_QUERY, { text });
   expect(errors).toBeUndefined();
   return data.searchEvents.events.map(({ id }) => id);
+}
+
+async function countPostingReads(transaction) {
+  const { rows } = await sql`
+    select pg_stat_get_xact_tuples_returned('search_postings'::regclass)
+      + pg_stat_get_xact_tuples_returned('search_postings_pkey'::regclass) as count
+  `.execute(transaction);
+  return Number(rows[0].count);
 }
 
 it.each([
@@ -92,6 +101,21 @@ it('pages through equal times without a gap or a repeat', async () => {
     after = data.searchEvents.nextCursor;
   } while (after);
   expect(pagedIds.sort()).toEqual(events.map(({ id }) => id).sort());
+});
+
+it.each(['profit', 'profit merger'])('reads only a few of many postings for "%s"', async (text) => {
+  await insertPublishedEvents(server, [
+    ...range(1000).map((minutesAgo) => ({ titleEn: 'Profit', minutesAgo })),
+    { titleEn: 'Profit after a merger', minutesAgo: 2000 },
+  ]);
+  await sql`analyze search_postings`.execute(server.db);
+  const readCount = await server.db.transaction().execute(async (transaction) => {
+    const initialReadCount = await countPostingReads(transaction);
+    await searchEvents({ ...server.runtime, db: transaction }, { text, pageSize: 20, cursor: null });
+    return (await countPostingReads(transaction)) - initialReadCount;
+  });
+  expect(readCount).toBeGreaterThan(0);
+  expect(readCount).toBeLessThan(50);
 });
 
 it('replaces the words of an edited text', async () => {
