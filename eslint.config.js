@@ -15,6 +15,12 @@ const FORBIDDEN_IMPORTS = {
 /** These directories are bundled into the phone app, where Node's modules do not exist. */
 const PHONE_DIRECTORIES = ['rules', 'app'];
 
+const LUCIDE_INDEX_RESTRICTION = {
+  name: 'lucide-react-native',
+  allowTypeImports: true,
+  message: 'The index adds every icon to the bundle. Import lucide-react-native/icons/NAME.',
+};
+
 function createImportRule([directory, forbiddenDirectories]) {
   const patterns = [
     {
@@ -27,7 +33,7 @@ function createImportRule([directory, forbiddenDirectories]) {
   }
   return {
     files: [`${directory}/**/*.{ts,tsx}`],
-    rules: { 'no-restricted-imports': ['error', { patterns }] },
+    rules: { 'no-restricted-imports': ['error', { patterns, paths: [LUCIDE_INDEX_RESTRICTION] }] },
   };
 }
 
