@@ -1,5 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import { tokenizeText } from './folding';
+import { getTicker } from './format';
 
 interface SearchableCompany {
   symbol: string;
@@ -65,7 +66,7 @@ function foldCompany(company: SearchableCompany): FoldedCompany {
     foldName(name ?? ''),
   );
   const words = names.flatMap((name) => name.words).flatMap((word) => [word, removeArticle(word)]);
-  return { ticker: tokenizeText(symbol.replace(/\.CA$/, '')).join(''), names, words: [...new Set(words)] };
+  return { ticker: tokenizeText(getTicker(symbol)).join(''), names, words: [...new Set(words)] };
 }
 
 function foldName(name: string): FoldedName {

@@ -1,3 +1,5 @@
+import { getTicker } from '@egx/rules/format';
+
 export interface Company {
   /** The ISIN, or the first known symbol of a company that was first seen without one. It never changes. */
   id: string;
@@ -48,7 +50,7 @@ export function createCompanyDirectory(companies: readonly Company[]): CompanyDi
 
 /** Converts `comi` or `comi.ca` to `COMI.CA`. */
 export function normalizeSymbol(symbol: string): string {
-  return `${symbol.trim().toUpperCase().replace(/\.CA$/, '')}.CA`;
+  return `${getTicker(symbol.trim().toUpperCase())}.CA`;
 }
 
 /** Looks up `companyIds` in order. */

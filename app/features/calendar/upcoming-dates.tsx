@@ -1,4 +1,4 @@
-import { isolateLtr } from '@egx/rules/format';
+import { getTicker, isolateLtr } from '@egx/rules/format';
 import { formatShortMonth } from '@egx/rules/format-date';
 import type { IsoDate } from '@egx/rules/market-time';
 import { msg } from '@lingui/core/macro';
@@ -12,7 +12,6 @@ import { SectionHeading } from '../../ui/screen';
 import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
 import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
-import { formatSymbol } from '../company/company-name';
 import { concernsCompanies, useUpcomingEntries, type CalendarEntry } from './calendar-query';
 import { openEntrySheet } from './sheet-store';
 import { useEntryText } from './use-entry-text';
@@ -57,7 +56,7 @@ export function DatedEntryList({
 function DatedEntryCard({ entry }: { entry: CalendarEntry }): ReactNode {
   const { t } = useLingui();
   const { subtitle, statusLabel } = useEntryText(entry);
-  const symbols = entry.companies.map(({ symbol }) => isolateLtr(formatSymbol(symbol)));
+  const symbols = entry.companies.map(({ symbol }) => isolateLtr(getTicker(symbol)));
   return (
     <PressableCard onPress={() => openEntrySheet(entry)}>
       <Row gap="md">

@@ -1,4 +1,4 @@
-import { isolateLtr } from '@egx/rules/format';
+import { getTicker, isolateLtr } from '@egx/rules/format';
 import { selectText } from '@egx/rules/language';
 import type { ReactNode } from 'react';
 import { graphql, type ResultOf } from '../../api/graphql';
@@ -17,15 +17,10 @@ export const CompanyNameFragment = graphql(`
   }
 `);
 
-/** `COMI` for the Reuters code `COMI.CA`. */
-export function formatSymbol(symbol: string): string {
-  return symbol.replace(/\.CA$/, '');
-}
-
 /** A company's name, above its symbol and sector. */
 export function CompanyName({ company }: { company: ResultOf<typeof CompanyNameFragment> }): ReactNode {
   const language = useLanguage();
-  const symbol = formatSymbol(company.symbol);
+  const symbol = getTicker(company.symbol);
   const name = selectText({ ar: company.shortNameAr, en: company.shortNameEn }, language);
   const sector = selectText({ ar: company.sectorAr, en: company.sectorEn }, language);
   return (

@@ -1,3 +1,4 @@
+import { getTicker } from '@egx/rules/format';
 import { useLingui } from '@lingui/react/macro';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
@@ -5,14 +6,13 @@ import { View } from 'react-native';
 import { Icon } from '../../ui/icon';
 import { Tag } from '../../ui/tag';
 import { useWatchItem } from '../watchlist/watchlist-store';
-import { formatSymbol } from './company-name';
 
 /** A company's symbol, with a star when the user follows it. */
 export function SymbolTag({ company }: { company: { id: string; symbol: string } }): ReactNode {
   const { t } = useLingui();
   const isFollowed = useWatchItem(company.id) !== undefined;
   return (
-    <Tag variant="outlined" label={formatSymbol(company.symbol)}>
+    <Tag variant="outlined" label={getTicker(company.symbol)}>
       {isFollowed && (
         <View accessible role="img" aria-label={t`In your stocks`}>
           <Icon source={Star} size={13} color="warning" fill="accent" />

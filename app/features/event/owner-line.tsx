@@ -1,3 +1,4 @@
+import { getTicker } from '@egx/rules/format';
 import { describeHolding } from '@egx/rules/personal-line/holding-line';
 import { describeRateHoldings } from '@egx/rules/personal-line/rate-line';
 import Briefcase from 'lucide-react-native/icons/briefcase-business';
@@ -7,7 +8,6 @@ import { useLanguage } from '../../i18n/language';
 import { Callout } from '../../ui/callout';
 import { useToday } from '../../ui/today';
 import { useSavedCompanies } from '../company/companies-query';
-import { formatSymbol } from '../company/company-name';
 import { useShareCounts, useWatchItems } from '../watchlist/watchlist-store';
 
 export const OwnerLineFragment = graphql(`
@@ -72,7 +72,7 @@ export function OwnerLine({ event }: { event: ResultOf<typeof OwnerLineFragment>
   return event.companies
     .filter((line) => ownedIds.includes(line.id))
     .map((line) => {
-      const holding = { line, ticker: formatSymbol(line.symbol), shareCount: shareCounts[line.id] };
+      const holding = { line, ticker: getTicker(line.symbol), shareCount: shareCounts[line.id] };
       return (
         <Callout
           key={line.id}
@@ -87,7 +87,7 @@ function RateLine({ ownedIds }: { ownedIds: string[] }): ReactNode {
   const language = useLanguage();
   const ownedCompanies = useSavedCompanies().filter(({ id }) => ownedIds.includes(id));
   const holdings = ownedCompanies.map(({ symbol, sectorEn }) => ({
-    ticker: formatSymbol(symbol),
+    ticker: getTicker(symbol),
     sectorEn,
   }));
   const text = describeRateHoldings(holdings, language);

@@ -1,3 +1,4 @@
+import { getTicker } from '@egx/rules/format';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import type { ResultOf } from '../../api/graphql';
@@ -6,7 +7,7 @@ import { CheckMark } from '../../ui/check-mark';
 import { Switch } from '../../ui/switch';
 import { createThemedStyles, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { CompanyName, formatSymbol, type CompanyNameFragment } from '../company/company-name';
+import { CompanyName, type CompanyNameFragment } from '../company/company-name';
 import { followStock, unfollowStock } from '../watchlist/follow-actions';
 import { setOwned, useWatchItem } from '../watchlist/watchlist-store';
 
@@ -15,7 +16,7 @@ export function StockOption({ company }: { company: ResultOf<typeof CompanyNameF
   const styles = useStyles();
   const watchItem = useWatchItem(company.id);
   const isFollowed = watchItem !== undefined;
-  const symbol = formatSymbol(company.symbol);
+  const symbol = getTicker(company.symbol);
   return (
     <Card style={[styles.card, isFollowed && styles.followed]}>
       <Touchable

@@ -1,3 +1,4 @@
+import { getTicker } from '@egx/rules/format';
 import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -10,7 +11,6 @@ import { EmptyState } from '../../ui/empty-state';
 import { BackHeader } from '../../ui/header';
 import { Screen } from '../../ui/screen';
 import { UpcomingDates } from '../calendar/upcoming-dates';
-import { formatSymbol } from '../company/company-name';
 import { FollowButton } from '../watchlist/follow-button';
 import { ChartCard } from './chart/chart-card';
 import type { ChartRange } from './chart/chart-data';
@@ -68,7 +68,7 @@ export function StockScreen(): ReactNode {
 
   return (
     <Screen>
-      <BackHeader title={formatSymbol(company.symbol)}>
+      <BackHeader title={getTicker(company.symbol)}>
         <FollowButton company={company} />
       </BackHeader>
       <StockEventList {...stockEvents} onRefresh={refetch}>

@@ -1,7 +1,7 @@
+import { getTicker } from '@egx/rules/format';
 import type { WatchItem } from '@egx/rules/watchlist';
 import { t } from '@lingui/core/macro';
 import { showToast } from '../../ui/toast';
-import { formatSymbol } from '../company/company-name';
 import { showStockLimitSheet } from './stock-limit-sheet';
 import { addWatchItem, removeWatchItem, restoreWatchItem, useWatchlist } from './watchlist-store';
 
@@ -22,7 +22,7 @@ export function unfollowStock(company: CompanyReference): void {
   if (!item) return;
 
   removeWatchItem(company.id);
-  const symbol = formatSymbol(company.symbol);
+  const symbol = getTicker(company.symbol);
   showToast({
     message: t`Removed ${symbol} from your stocks`,
     action: { label: t`Undo`, onPress: () => restoreOrShowLimit(item, items.indexOf(item)) },

@@ -1,15 +1,15 @@
+import { getTicker } from '@egx/rules/format';
 import { useLingui } from '@lingui/react/macro';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { IconButton } from '../../ui/icon-button';
-import { formatSymbol } from '../company/company-name';
 import { followStock, unfollowStock, type CompanyReference } from './follow-actions';
 import { useWatchItem } from './watchlist-store';
 
 export function FollowButton({ company }: { company: CompanyReference }): ReactNode {
   const { t } = useLingui();
   const isFollowed = useWatchItem(company.id) !== undefined;
-  const symbol = formatSymbol(company.symbol);
+  const symbol = getTicker(company.symbol);
   return isFollowed ? (
     <IconButton
       icon={Star}

@@ -1,3 +1,4 @@
+import { getTicker } from '@egx/rules/format';
 import { selectText } from '@egx/rules/language';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
@@ -9,7 +10,6 @@ import { CountBadge } from '../../ui/count-badge';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { formatSymbol } from '../company/company-name';
 
 interface RowTitleProps {
   company: { symbol: string; shortNameAr?: string | null; shortNameEn?: string | null };
@@ -23,7 +23,7 @@ export function RowTitle({ company, isOwned, unreadCount }: RowTitleProps): Reac
   return (
     <Column grows>
       <Row gap="xs" wraps>
-        <Text variant="bodyStrong">{formatSymbol(company.symbol)}</Text>
+        <Text variant="bodyStrong">{getTicker(company.symbol)}</Text>
         {unreadCount > 0 && (
           <CountBadge
             accessible

@@ -1,3 +1,4 @@
+import { getTicker } from '@egx/rules/format';
 import type { WatchItem } from '@egx/rules/watchlist';
 import { useLingui } from '@lingui/react/macro';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -13,7 +14,6 @@ import { IconButton } from '../../ui/icon-button';
 import { Row } from '../../ui/layout';
 import { MIN_TARGET_SIZE } from '../../ui/theme';
 import { useSavedCompanies } from '../company/companies-query';
-import { formatSymbol } from '../company/company-name';
 import { openStock } from '../stock/open-stock';
 import { unfollowStock } from './follow-actions';
 import { RowPrice } from './row-price';
@@ -44,7 +44,7 @@ export function WatchlistRow({
   const id = item.companyId;
   const savedCompany = useSavedCompanies().find((candidate) => candidate.id === id);
   const company = stock?.company ?? savedCompany ?? { id, symbol: id };
-  const symbol = formatSymbol(company.symbol);
+  const symbol = getTicker(company.symbol);
   // A count that was fetched before the stock was last read is obsolete.
   const unreadCount =
     stock && Date.parse(stock.lastReadAt) >= Date.parse(item.lastReadAt) ? stock.unreadCount : 0;

@@ -1,4 +1,5 @@
 import { tokenizeText } from '@egx/rules/folding';
+import { getTicker } from '@egx/rules/format';
 import { createPhraseMatcher, type PhraseMatch, type PhraseMatcher } from '@egx/rules/phrases';
 import type { Company, CompanyDirectory } from '../../market/company';
 import { AMBIGUOUS_TICKERS, FILLER_WORDS, LEGAL_FORM, NAMESAKES, WORD_VARIANTS } from './name-vocabulary';
@@ -53,7 +54,7 @@ function deriveShortNames(registeredName: string): string[] {
 
 function listTickers({ symbol, formerSymbols }: Company): string[] {
   return [symbol, ...formerSymbols].flatMap((reutersCode) => {
-    const ticker = reutersCode.replace(/\.CA$/, '');
+    const ticker = getTicker(reutersCode);
     return [reutersCode, AMBIGUOUS_TICKERS.has(ticker) ? `EGX: ${ticker}` : ticker];
   });
 }

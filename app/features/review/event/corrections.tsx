@@ -1,4 +1,4 @@
-import { isolateLtr } from '@egx/rules/format';
+import { getTicker, isolateLtr } from '@egx/rules/format';
 import { useLingui } from '@lingui/react/macro';
 import Building from 'lucide-react-native/icons/building';
 import Eye from 'lucide-react-native/icons/eye';
@@ -11,7 +11,6 @@ import { ErrorText } from '../../../ui/field-frame';
 import { ListRow } from '../../../ui/list-row';
 import { SectionHeading } from '../../../ui/screen';
 import { showToast } from '../../../ui/toast';
-import { formatSymbol } from '../../company/company-name';
 import { openMergeTargets } from '../review-routes';
 import { useEditorMutation } from '../use-editor-mutation';
 import { CompaniesSheet } from './companies-sheet';
@@ -25,7 +24,7 @@ export function Corrections(props: ReviewEventProps): ReactNode {
   const [openSheet, setOpenSheet] = useState<'importance' | 'companies' | null>(null);
   const { save, isSaving, errorMessage } = useEditorMutation(SetEventHiddenMutation, reloadEvent);
   const isHidden = event.review.status === 'hidden';
-  const tickers = event.companies.map(({ symbol }) => isolateLtr(formatSymbol(symbol))).join(' ');
+  const tickers = event.companies.map(({ symbol }) => isolateLtr(getTicker(symbol))).join(' ');
 
   function describeValue(value: string, isEdited: boolean): string {
     return `${value} · ${isEdited ? t`set by an editor` : t`set automatically`}`;
