@@ -26,9 +26,11 @@ export function describeHolding(
   language: Language,
   today: IsoDate,
 ): string {
-  const possession = describePossession(holding, event.companies.length > 1);
-  const ownership = { ar: `تملك ${possession.ar}`, en: `You own ${possession.en}` }[language];
   const entitlement = holding.shareCount && computeEntitlement(event, holding.line, holding.shareCount);
+  // The count shows only where it explains a figure, because users share screenshots.
+  const shareCount = entitlement ? holding.shareCount : undefined;
+  const possession = describePossession({ ...holding, shareCount }, event.companies.length > 1);
+  const ownership = { ar: `تملك ${possession.ar}`, en: `You own ${possession.en}` }[language];
   if (!entitlement) return ownership;
 
   const outcome = describeEntitlement(entitlement, language, today);

@@ -1,6 +1,5 @@
 import { formatCount } from '@egx/rules/format';
 import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import Briefcase from 'lucide-react-native/icons/briefcase-business';
 import Hash from 'lucide-react-native/icons/hash';
@@ -12,6 +11,7 @@ import { ListCard } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { SwitchRow } from '../../ui/switch';
+import { openSignIn } from '../account/open-sign-in';
 import { useViewer } from '../account/session-store';
 import { followStock, type CompanyReference } from '../watchlist/follow-actions';
 import { setOwned, useShareCount, useWatchItem } from '../watchlist/watchlist-store';
@@ -52,12 +52,7 @@ export function HoldingCard({ company }: { company: CompanyReference }): ReactNo
         {viewer ? (
           <AlertLevelRow item={item} />
         ) : (
-          <ListRow
-            icon={Bell}
-            title={t`Alerts`}
-            subtitle={t`Sign in to get alerts for this stock`}
-            onPress={() => router.push('/sign-in')}
-          />
+          <ListRow icon={Bell} title={t`Sign in to get alerts`} onPress={openSignIn} />
         )}
       </ListCard>
       <Sheet title={t`How many shares do you own?`} isOpen={isFormOpen} onClose={() => setIsFormOpen(false)}>

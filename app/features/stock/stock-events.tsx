@@ -8,10 +8,10 @@ import { graphql, type ResultOf } from '../../api/graphql';
 import { NextPageFooter } from '../../api/next-page-footer';
 import { useEventPages, type EventPages } from '../../api/use-event-pages';
 import { CardList } from '../../ui/card-list';
-import { ChipGroup } from '../../ui/chip';
 import { Disclaimer } from '../../ui/disclaimer';
 import { Column } from '../../ui/layout';
 import { SectionHeading } from '../../ui/screen';
+import { SegmentedControl } from '../../ui/segmented-control';
 import { SPACING } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
 import { EventCard, EventCardFragment } from '../event/event-card';
@@ -132,11 +132,11 @@ export function StockEventList({
           {children}
           <Column>
             <SectionHeading>{t`Events`}</SectionHeading>
-            <ChipGroup
+            <SegmentedControl
               label={t`Filter the events`}
               options={[
                 { value: 'all', label: t`All` },
-                { value: 'results', label: t`Results` },
+                { value: 'results', label: t({ message: 'Results', context: 'event filter' }) },
                 { value: 'dividends', label: t`Dividends` },
                 { value: 'filings', label: t`Filings` },
                 { value: 'news', label: t`News` },

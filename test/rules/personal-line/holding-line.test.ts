@@ -123,7 +123,7 @@ test.each([
   ['an acquisition', { ...TENDER_OFFER, action: 'acquisition' }],
   ['less than one bonus share', createCapitalChange('bonus', { shareRatio: 0.001 })],
 ])('gives no figure for %s', (_name, overrides) => {
-  expect(getLine({ ...DIVIDEND, ...overrides })).toBe('You own 500 shares');
+  expect(getLine({ ...DIVIDEND, ...overrides })).toBe('You own this stock');
 });
 
 test('gives an amount only to the share line in its currency', () => {
@@ -132,12 +132,12 @@ test('gives an amount only to the share line in its currency', () => {
     companies: [POUND_LINE, DOLLAR_LINE],
   };
   expect(getLine(event, { line: DOLLAR_LINE })).toBe('You own 500 shares of FAITA: USD 50 before tax');
-  expect(getLine(event, { line: POUND_LINE })).toBe('You own 500 shares of FAIT');
+  expect(getLine(event, { line: POUND_LINE })).toBe('You own FAIT');
 });
 
 test("gives no offer value to the bidder's shareholders", () => {
   expect(getLine({ ...TENDER_OFFER, companies: [POUND_LINE, BIDDER] }, { line: BIDDER })).toBe(
-    'You own 500 shares of COMI',
+    'You own COMI',
   );
 });
 

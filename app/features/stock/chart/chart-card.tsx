@@ -1,11 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../ui/card';
+import { SegmentedControl } from '../../../ui/segmented-control';
+import { SPACING } from '../../../ui/theme';
 import { SectionPlaceholder } from '../section-placeholder';
 import type { Chart, ChartQuote, ChartRange } from './chart-data';
 import { PriceChart } from './price-chart';
-import { RangeSelector } from './range-selector';
 
 /** About the height of a loaded chart, so that the page does not shift. */
 const PLACEHOLDER_HEIGHT = 240;
@@ -47,14 +48,30 @@ export function ChartCard({
   }
 
   return (
-    <Card>
-      <RangeSelector value={range} onChange={onRangeChange} />
+    <Card style={styles.card}>
+      <SegmentedControl
+        label={t`Chart period`}
+        options={[
+          { value: 'day', label: t({ message: 'Day', context: 'chart range' }) },
+          { value: 'week', label: t({ message: 'Week', context: 'chart range' }) },
+          { value: 'month', label: t({ message: 'Month', context: 'chart range' }) },
+          { value: 'quarter', label: t({ message: '3 mo', context: 'chart range' }) },
+          { value: 'year', label: t({ message: 'Year', context: 'chart range' }) },
+        ]}
+        value={range}
+        onChange={onRangeChange}
+      />
       <View
         onLayout={({ nativeEvent }) => setWidth((current) => nativeEvent.layout.width || current)}
-        style={{ opacity: chart && chart.range !== range ? 0.4 : 1 }}
+        style={chart && chart.range !== range && styles.loading}
       >
         {renderChart()}
       </View>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.xs, paddingTop: SPACING.sm },
+  loading: { opacity: 0.4 },
+});

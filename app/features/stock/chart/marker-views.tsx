@@ -86,5 +86,5 @@ const useStyles = createThemedStyles((colors) => ({
   ring: { borderWidth: 2, borderColor: 'transparent', borderRadius: RADIUS.sm + 2 },
   selectedRing: { borderColor: colors.text },
   count: { lineHeight: 16 },
-  event: { paddingTop: SPACING.sm, borderTopWidth: 1, borderTopColor: colors.border },
+  event: { marginTop: SPACING.xs, paddingTop: SPACING.md, borderTopWidth: 1, borderTopColor: colors.border },
 }));
