@@ -63,10 +63,12 @@ test('prices refresh each minute while the market is open', async ({ page, serve
   await expect(getWatchlistRow(page, 'COMI')).toContainText('81.00');
 });
 
-test('opening a stock clears its unread count', async ({ page }) => {
+test('opening a stock shows its unread event and clears the count', async ({ page }) => {
   await openWatchlist(page);
   await getWatchlistRow(page, 'COMI').tap();
-  await expect(getEventCards(page)).toBeVisible();
+  await expect(
+    getEventCards(page.getByRole('region', { name: 'New since your last visit' })),
+  ).toBeInViewport();
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(getWatchlistRow(page, 'COMI')).toHaveAccessibleName(/^COMI You own/);
   await expect(getWatchlistRow(page, 'SWDY')).toBeInViewport({ ratio: 0.9 });

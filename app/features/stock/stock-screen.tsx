@@ -12,6 +12,7 @@ import { BackHeader } from '../../ui/header';
 import { Screen } from '../../ui/screen';
 import { UpcomingDates } from '../calendar/upcoming-dates';
 import { FollowButton } from '../watchlist/follow-button';
+import { useWatchItems } from '../watchlist/watchlist-store';
 import { ChartCard } from './chart/chart-card';
 import type { ChartRange } from './chart/chart-data';
 import { HoldingCard } from './holding-card';
@@ -19,6 +20,7 @@ import { useSavedStock } from './saved-stock';
 import { StockEventList, useStockEvents } from './stock-events';
 import { StockHeader, StockHeaderFragment } from './stock-header';
 import { StockQuery } from './stock-query';
+import { UnreadEvents } from './unread-events';
 
 /** The watchlist or an event has usually cached the header, which then shows at once and offline. */
 const CachedStockHeaderQuery = graphql(
@@ -42,6 +44,7 @@ export function StockScreen(): ReactNode {
     variables: { id },
     requestPolicy: 'cache-only',
   });
+  const [initialWatchItems] = useState(useWatchItems());
   const stockEvents = useStockEvents(id);
   const savedStock = useSavedStock(id, range, result);
   const company = result.data?.company ?? cachedHeader.data?.company ?? savedStock.company;
@@ -66,6 +69,7 @@ export function StockScreen(): ReactNode {
     );
   }
 
+  const lastReadAt = initialWatchItems.find((item) => item.companyId === company.id)?.lastReadAt;
   return (
     <Screen>
       <BackHeader title={getTicker(company.symbol)}>
@@ -73,6 +77,12 @@ export function StockScreen(): ReactNode {
       </BackHeader>
       <StockEventList {...stockEvents} onRefresh={refetch}>
         <StockHeader company={company} />
+        {lastReadAt !== undefined && (
+          <UnreadEvents
+            events={stockEvents.filter === 'all' ? stockEvents.events : undefined}
+            lastReadAt={lastReadAt}
+          />
+        )}
         {company.quote && (
           <ChartCard
             chart={result.data?.stock?.chart ?? savedStock.chart}

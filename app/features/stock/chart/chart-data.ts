@@ -1,5 +1,5 @@
 import { graphql, type ResultOf } from '../../../api/graphql';
-import { EventBylineFragment } from '../../event/event-byline';
+import { EventRowFragment } from '../event-row';
 
 export const PriceChartFragment = graphql(
   `
@@ -10,15 +10,11 @@ export const PriceChartFragment = graphql(
         last
       }
       events {
-        id
-        titleAr
-        titleEn
-        rankedAt
-        ...EventByline
+        ...EventRow
       }
     }
   `,
-  [EventBylineFragment],
+  [EventRowFragment],
 );
 
 export type Chart = ResultOf<typeof PriceChartFragment>;

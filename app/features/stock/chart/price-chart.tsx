@@ -12,9 +12,10 @@ import { Text } from '../../../ui/text';
 import { useDateFormatter } from '../../../ui/use-date-formatter';
 import { PriceChange } from '../../company/delayed-quote';
 import { getChangeColor, getPreviousClose, plotPrices } from '../../company/price-series';
+import { EventRow } from '../event-row';
 import type { Chart, ChartQuote } from './chart-data';
 import { ChartPlot, PLOT_HEIGHT, PLOT_PADDING } from './chart-plot';
-import { MarkerButtons, MarkerEvents } from './marker-views';
+import { MarkerButtons } from './marker-buttons';
 import { placeMarkers } from './markers';
 
 const SCRUB_ACTIVATION_DISTANCE = 6;
@@ -110,7 +111,9 @@ export function PriceChart({
       {chart.events.some(({ action }) => PRICE_ADJUSTING_ACTIONS.includes(action ?? '')) && (
         <Text variant="caption" color="muted">{t`Prices are not adjusted for capital changes.`}</Text>
       )}
-      {selectedMarker && <MarkerEvents marker={selectedMarker} />}
+      {selectedMarker?.events.map((event) => (
+        <EventRow key={event.id} event={event} />
+      ))}
     </Column>
   );
 }

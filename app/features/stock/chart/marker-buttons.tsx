@@ -1,19 +1,13 @@
 import { isolateLtr } from '@egx/rules/format';
 import { useLingui } from '@lingui/react/macro';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Icon } from '../../../ui/icon';
-import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
-import { createThemedStyles, MAX_FONT_SCALE, MIN_TARGET_SIZE, RADIUS, SPACING } from '../../../ui/theme';
+import { createThemedStyles, MAX_FONT_SCALE, MIN_TARGET_SIZE, RADIUS } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { useDateFormatter } from '../../../ui/use-date-formatter';
-import { EventByline } from '../../event/event-byline';
 import { getSubjectLabel } from '../../event/event-labels';
-import { EventText } from '../../event/event-text';
 import { ImportanceBadge } from '../../event/importance-badge';
-import { openEvent } from '../../event/open-event';
 import type { Marker } from './markers';
 
 interface MarkerButtonsProps {
@@ -57,25 +51,6 @@ export function MarkerButtons({ markers, selectedMarker, onPress }: MarkerButton
   );
 }
 
-export function MarkerEvents({ marker }: { marker: Marker }): ReactNode {
-  const styles = useStyles();
-  const { formatTimestamp } = useDateFormatter();
-  return marker.events.map((event) => (
-    <Touchable key={event.id} onPress={() => openEvent(event.id)} style={styles.event}>
-      <Row gap="sm">
-        <Column grows gap="xxs">
-          <EventByline event={event} />
-          <EventText variant="labelStrong" numberOfLines={3} ar={event.titleAr} en={event.titleEn} />
-          <Text variant="caption" color="muted">
-            {formatTimestamp(event.rankedAt)}
-          </Text>
-        </Column>
-        <Icon source={ChevronRight} size={20} color="muted" isDirectional />
-      </Row>
-    </Touchable>
-  ));
-}
-
 const useStyles = createThemedStyles((colors) => ({
   button: {
     position: 'absolute',
@@ -86,5 +61,4 @@ const useStyles = createThemedStyles((colors) => ({
   ring: { borderWidth: 2, borderColor: 'transparent', borderRadius: RADIUS.sm + 2 },
   selectedRing: { borderColor: colors.text },
   count: { lineHeight: 16 },
-  event: { marginTop: SPACING.xs, paddingTop: SPACING.md, borderTopWidth: 1, borderTopColor: colors.border },
 }));
