@@ -10,6 +10,7 @@ const UNTRANSPILED_PACKAGES = [
   '@expo',
   '@formatjs',
   '@legendapp',
+  '@notifee',
   'lucide-react-native',
   'standard-navigation',
 ];

@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 import type { DeviceCalendar } from './device/device-calendar';
+import type { Notifications } from './device/notifications/notifications';
 
 /** What an entry point supplies to `start`: settings and the adapters that differ between entries. */
 export interface Services {
@@ -7,6 +8,7 @@ export interface Services {
   apiUrl: string;
   /** Null in a browser. */
   deviceCalendar: DeviceCalendar | null;
+  notifications: Notifications;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

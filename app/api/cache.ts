@@ -1,5 +1,6 @@
 import {
   cacheExchange,
+  type Cache,
   type KeyingConfig,
   type Logger,
   type Resolver,
@@ -14,29 +15,41 @@ import { reachabilityExchange, revalidationExchange } from './offline-exchanges'
 const keys = new Proxy<KeyingConfig>({}, { get: () => (data: { id?: string }) => data.id ?? null });
 
 /**
- * Resolves an `EventPage` field to its own events plus those of the cached pages that its cursor leads to.
+ * Creates a resolver that gives a page field its own items plus those of the cached pages that its cursor leads to.
  * A refreshed first page with another cursor thereby drops the pages of the older ranking.
  */
-const concatenateEventPages: Resolver = (_parent, args, cache, { parentKey, fieldName }) => {
-  // graphcache passes `{}` for a field without arguments, but stores that field under null.
-  let pageKey = cache.resolve(parentKey, fieldName, Object.keys(args).length > 0 ? args : null);
-  if (!pageKey) return undefined;
+function createPageResolver(
+  typename: string,
+  itemsField: string,
+  isListed: (cache: Cache, itemKey: string) => boolean = () => true,
+): Resolver {
+  return (_parent, args, cache, { parentKey, fieldName }) => {
+    // graphcache passes `{}` for a field without arguments, but stores that field under null.
+    let pageKey = cache.resolve(parentKey, fieldName, Object.keys(args).length > 0 ? args : null);
+    if (!pageKey) return undefined;
 
-  const eventKeys: string[] = [];
-  let nextCursor: string | null = null;
-  while (typeof pageKey === 'string') {
-    eventKeys.push(...(cache.resolve(pageKey, 'events') as string[]));
-    nextCursor = cache.resolve(pageKey, 'nextCursor') as string | null;
-    pageKey = nextCursor ? cache.resolve(parentKey, fieldName, { ...args, after: nextCursor }) : null;
-  }
-  return { __typename: 'EventPage', events: [...new Set(eventKeys)], nextCursor };
-};
+    const itemKeys: string[] = [];
+    let nextCursor: string | null = null;
+    while (typeof pageKey === 'string') {
+      itemKeys.push(...(cache.resolve(pageKey, itemsField) as string[]));
+      nextCursor = cache.resolve(pageKey, 'nextCursor') as string | null;
+      pageKey = nextCursor ? cache.resolve(parentKey, fieldName, { ...args, after: nextCursor }) : null;
+    }
+    const items = [...new Set(itemKeys)].filter((itemKey) => isListed(cache, itemKey));
+    return { __typename: typename, [itemsField]: items, nextCursor };
+  };
+}
 
-/** Also omits evicted events, which would make the whole list a cache miss and lose the reader's position. */
-const concatenatePublishedPages: Resolver = (parent, args, cache, info) => {
-  const page = concatenateEventPages(parent, args, cache, info) as { events: string[] } | undefined;
-  return page && { ...page, events: page.events.filter((eventKey) => cache.resolve(eventKey, 'id')) };
-};
+/** An evicted event would make its whole list a cache miss and lose the reader's position. */
+function isEventCached(cache: Cache, eventKey: string): boolean {
+  return Boolean(cache.resolve(eventKey, 'id'));
+}
+
+const concatenateEventPages = createPageResolver('EventPage', 'events');
+const concatenatePublishedPages = createPageResolver('EventPage', 'events', isEventCached);
+const concatenateAlertPages = createPageResolver('AlertPage', 'alerts', (cache, alertKey) =>
+  isEventCached(cache, cache.resolve(alertKey, 'event') as string),
+);
 
 /** Reads a company that any earlier query cached. A symbol resolves only through the server's own response. */
 const resolveCompany: Resolver = (_parent, args, cache) => {
@@ -73,6 +86,7 @@ export function createCacheExchange(): Exchange {
         searchEvents: concatenatePublishedPages,
         company: resolveCompany,
       },
+      User: { inbox: concatenateAlertPages },
       Stock: { events: concatenatePublishedPages },
     },
     updates: { Query: { events: evictWithdrawnEvents }, Mutation: editorUpdates },

@@ -3,5 +3,13 @@ import { createNativeCalendar } from '@egx/app/device/native-calendar';
 import { getApiUrl } from './api-url';
 import { createCalendarStandIn } from './calendar-stand-in';
 import { DevFrame } from './dev-frame';
+import { createSocketNotifications } from './notifications/socket-notifications';
 
-start({ deviceCalendar: createNativeCalendar() ?? createCalendarStandIn(), apiUrl: getApiUrl() }, DevFrame);
+start(
+  {
+    notifications: createSocketNotifications(),
+    deviceCalendar: createNativeCalendar() ?? createCalendarStandIn(),
+    apiUrl: getApiUrl(),
+  },
+  DevFrame,
+);

@@ -15,7 +15,11 @@ export async function seedStores(context: BrowserContext, states: StoreStates): 
   }
 }
 
-/** Makes the app start as it does for a user who has finished onboarding. */
+/** Makes the app start as it does for a user who has finished onboarding and answered the offer of alerts. */
 export function skipOnboarding(context: BrowserContext, language: Language): Promise<void> {
-  return seedStores(context, { onboarding: { step: 'done' }, preferences: { language } });
+  return seedStores(context, {
+    onboarding: { step: 'done' },
+    'alert-opt-in': { isAnswered: true },
+    preferences: { language },
+  });
 }

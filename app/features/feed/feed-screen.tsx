@@ -10,6 +10,7 @@ import { TitleHeader } from '../../ui/header';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
 import { SPACING } from '../../ui/theme';
+import { InboxButton } from '../alerts/inbox/inbox-button';
 import { useFeedCriteria, type FeedFilter } from './feed-criteria';
 import { FeedList } from './feed-list';
 
@@ -21,6 +22,7 @@ export function FeedScreen(): ReactNode {
     <Screen>
       <TitleHeader title={t`Feed`}>
         <IconButton icon={Search} label={t`Search`} onPress={() => router.navigate('/search')} />
+        <InboxButton />
       </TitleHeader>
       <View style={styles.filters}>
         <ChipGroup

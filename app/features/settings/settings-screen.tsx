@@ -5,6 +5,7 @@ import { TitleHeader } from '../../ui/header';
 import { Screen, ScreenScroll } from '../../ui/screen';
 import { AccountCard } from '../account/account-card';
 import { AccountSection } from '../account/account-section';
+import { AlertsSection } from '../alerts/settings/alerts-section';
 import { AboutSection } from './about-section';
 import { EditorSection } from '../review/entry-points';
 import { DisplaySection } from './display-section';
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactNode {
       <ScreenScroll>
         <AccountCard />
         <EditorSection />
+        <AlertsSection />
         <FeedSection />
         <DisplaySection />
         <AccountSection />

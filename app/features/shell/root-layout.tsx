@@ -9,6 +9,7 @@ import { ExpiredSessionSheet } from '../account/expired-session-sheet';
 import { CalendarSync } from '../calendar/calendar-sync';
 import { EntrySheetHost } from '../calendar/entry-sheet';
 import { OfflineProvider } from '../offline/offline-provider';
+import { AlertsHost } from '../alerts/alerts-host';
 import { OnboardingGate } from '../onboarding/onboarding-gate';
 import { StockLimitSheet } from '../watchlist/stock-limit-sheet';
 
@@ -24,6 +25,7 @@ export function RootLayout(): ReactNode {
           <Stack
             screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
           />
+          <AlertsHost />
         </OnboardingGate>
       </OfflineProvider>
       <StockLimitSheet />

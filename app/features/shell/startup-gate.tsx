@@ -6,6 +6,7 @@ import { FONT_SOURCES } from '../../ui/fonts';
 // Routes load lazily, so their stores are imported here to be restored before the first screen.
 import '../calendar/calendar-query';
 import '../offline/sync';
+import '../alerts/opt-in-store';
 import '../onboarding/onboarding-store';
 import '../settings/preferences';
 import '../watchlist/watchlist-store';

@@ -1,0 +1,95 @@
+// The only file that imports Notifee, which is not linked on iOS.
+import { ALERT_CHANNEL_ID, parsePushData } from '@egx/rules/alerts';
+import { i18n } from '@lingui/core';
+import notifee, { AndroidImportance, AndroidStyle, EventType, type Event } from '@notifee/react-native';
+import { escape } from 'es-toolkit';
+import { setNotificationHandler, type Notification, type NotificationBehavior } from 'expo-notifications';
+import { ALERT_CHANNEL_NAME } from '../../features/alerts/alert-labels';
+import { PALETTES } from '../../ui/theme';
+import { createExpoAdapter, getDeliveryId } from './expo-adapter';
+import type { Notifications } from './notifications';
+import { createTapBuffer, type TapBuffer } from './tap-buffer';
+
+/**
+ * Android replaces a notification that has the same tag and numeric id. expo-notifications posts with the numeric
+ * id 0, and Notifee with the Java hash code of its string id, which for this string is also 0.
+ */
+const ZERO_HASH_ID = 'f5a5a608';
+
+/** The Android adapter. Notifee displays a push in the foreground, and expo-notifications in every other state. */
+export function createNativeNotifications(): Notifications {
+  const tapBuffer = createTapBuffer();
+  const expoAdapter = createExpoAdapter(tapBuffer);
+  setNotificationHandler({ handleNotification: handleForegroundPush });
+  subscribeToNotifeeTaps(tapBuffer);
+  return {
+    ...expoAdapter,
+    async getPermission() {
+      // The app checks the permission before it registers, so the channel exists before the first push.
+      await createAlertChannel();
+      return (await notifee.isChannelBlocked(ALERT_CHANNEL_ID)) ? 'blocked' : expoAdapter.getPermission();
+    },
+    async openNotificationSettings() {
+      const isAppAllowed = (await expoAdapter.getPermission()) === 'granted';
+      await notifee.openNotificationSettings(isAppAllowed ? ALERT_CHANNEL_ID : undefined);
+    },
+  };
+}
+
+/** For an existing channel, Android updates the name and keeps the user's settings. */
+async function createAlertChannel(): Promise<void> {
+  await notifee.createChannel({
+    id: ALERT_CHANNEL_ID,
+    name: i18n._(ALERT_CHANNEL_NAME),
+    importance: AndroidImportance.HIGH,
+    sound: 'default',
+  });
+}
+
+async function handleForegroundPush(notification: Notification): Promise<NotificationBehavior> {
+  const { identifier, content } = notification.request;
+  const body = convertToHtml(content.body ?? '');
+  await notifee.displayNotification({
+    id: ZERO_HASH_ID,
+    title: convertToHtml(content.title ?? ''),
+    body,
+    data: { ...parsePushData(content.data), deliveryId: getDeliveryId(notification) },
+    android: {
+      tag: identifier,
+      channelId: ALERT_CHANNEL_ID,
+      // Android 7 has no channels, and reads these two from the notification.
+      importance: AndroidImportance.HIGH,
+      sound: 'default',
+      // The drawable that the expo-notifications config plugin generates.
+      smallIcon: 'notification_icon',
+      color: PALETTES.light.brand,
+      style: { type: AndroidStyle.BIGTEXT, text: body },
+      showTimestamp: true,
+      pressAction: { id: 'default' },
+    },
+  });
+  return { shouldShowBanner: false, shouldShowList: false, shouldPlaySound: false, shouldSetBadge: false };
+}
+
+/** Notifee parses a title and a body as HTML. */
+function convertToHtml(text: string): string {
+  return escape(text).replaceAll('\n', '<br>');
+}
+
+function subscribeToNotifeeTaps(tapBuffer: TapBuffer): void {
+  function reportTap({ notification }: Event['detail']): void {
+    const { deliveryId, ...data } = notification?.data ?? {};
+    tapBuffer.reportTap(deliveryId, data);
+  }
+
+  function handleEvent({ type, detail }: Event): void {
+    if (type === EventType.PRESS) reportTap(detail);
+  }
+
+  notifee.onForegroundEvent(handleEvent);
+  notifee.onBackgroundEvent((event) => Promise.resolve(handleEvent(event)));
+  void notifee.getInitialNotification().then((launch) => {
+    // Without `pressAction`, Android has restored the activity with the intent of an earlier tap.
+    if (launch?.pressAction) reportTap(launch);
+  });
+}

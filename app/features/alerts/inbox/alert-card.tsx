@@ -1,0 +1,76 @@
+import { useLingui } from '@lingui/react/macro';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Moon from 'lucide-react-native/icons/moon';
+import type { ReactNode } from 'react';
+import { graphql, type ResultOf } from '../../../api/graphql';
+import { PressableCard } from '../../../ui/card';
+import { Icon } from '../../../ui/icon';
+import { Row } from '../../../ui/layout';
+import { Tag } from '../../../ui/tag';
+import { Text } from '../../../ui/text';
+import { useDateFormatter } from '../../../ui/use-date-formatter';
+import { EventByline, EventBylineFragment } from '../../event/event-byline';
+import { EventText } from '../../event/event-text';
+import { openEvent } from '../../event/open-event';
+import { KIND_LABELS, RESULT_LABELS } from '../alert-labels';
+
+const MAX_TITLE_LINES = 4;
+
+export const AlertCardFragment = graphql(
+  `
+    fragment AlertCard on Alert {
+      id
+      kind
+      result
+      qualifiedAt
+      isRead
+      event {
+        id
+        titleAr
+        titleEn
+        ...EventByline
+      }
+    }
+  `,
+  [EventBylineFragment],
+);
+
+export type InboxAlert = ResultOf<typeof AlertCardFragment>;
+
+export function AlertCard({ alert }: { alert: InboxAlert }): ReactNode {
+  const { t } = useLingui();
+  const { formatTimestamp } = useDateFormatter();
+  const { event } = alert;
+  const kindLabel = KIND_LABELS[alert.kind];
+  return (
+    <PressableCard onPress={() => openEvent(event.id)}>
+      <EventByline event={event} />
+      <EventText variant="headline" numberOfLines={MAX_TITLE_LINES} ar={event.titleAr} en={event.titleEn} />
+      <Row gap="sm" wraps>
+        {!alert.isRead && <Tag variant="brand" label={t({ message: 'New', context: 'alert' })} />}
+        {kindLabel && <Tag variant="outlined" label={t(kindLabel)} />}
+        <Text variant="caption" color="muted">
+          {formatTimestamp(alert.qualifiedAt)}
+        </Text>
+      </Row>
+      <ResultLine result={alert.result} />
+    </PressableCard>
+  );
+}
+
+function ResultLine({ result }: Pick<InboxAlert, 'result'>): ReactNode {
+  const { t } = useLingui();
+  const label = RESULT_LABELS[result];
+  if (!label) return null;
+  const color = result === 'failed' ? 'warning' : 'muted';
+  return (
+    <Row gap="sm">
+      {result !== 'pending' && (
+        <Icon source={result === 'suppressed' ? Moon : BellOff} size={16} color={color} />
+      )}
+      <Text variant="label" color={color}>
+        {t(label)}
+      </Text>
+    </Row>
+  );
+}

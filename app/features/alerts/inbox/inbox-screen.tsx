@@ -1,0 +1,86 @@
+import { useLingui } from '@lingui/react/macro';
+import Bell from 'lucide-react-native/icons/bell';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { NextPageFooter } from '../../../api/next-page-footer';
+import { QueryFallback } from '../../../api/query-fallback';
+import { CardList } from '../../../ui/card-list';
+import { EmptyState } from '../../../ui/empty-state';
+import { BackHeader } from '../../../ui/header';
+import { Screen } from '../../../ui/screen';
+import { SPACING } from '../../../ui/theme';
+import { showToast } from '../../../ui/toast';
+import { openSignIn } from '../../account/open-sign-in';
+import { useViewer } from '../../account/session-store';
+import { GUEST_MESSAGE } from '../alert-labels';
+import { DeviceNotice } from '../device-notice';
+import { AlertCard, type InboxAlert } from './alert-card';
+import { useInbox } from './use-inbox';
+
+const ESTIMATED_CARD_HEIGHT = 120;
+
+export function InboxScreen(): ReactNode {
+  const { t } = useLingui();
+  const viewer = useViewer();
+  return (
+    <Screen>
+      <BackHeader title={t`Alerts`} />
+      {viewer ? (
+        <InboxList />
+      ) : (
+        <EmptyState
+          icon={Bell}
+          title={t`Alerts need an account`}
+          message={t(GUEST_MESSAGE)}
+          action={{ label: t`Sign in`, onPress: () => openSignIn() }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function InboxList(): ReactNode {
+  const { t } = useLingui();
+  const { alerts, result, nextPageStatus, isRefreshing, retry, refresh, loadNextPage } = useInbox();
+
+  async function refreshInbox(): Promise<void> {
+    if (!(await refresh())) showToast({ message: t`Your alerts could not be refreshed` });
+  }
+
+  if (!alerts) return <QueryFallback result={result} onRetry={retry} />;
+
+  const notice = <DeviceNotice style={styles.notice} />;
+  if (alerts.length === 0) {
+    return (
+      <>
+        {notice}
+        <EmptyState
+          icon={Bell}
+          title={t`No alerts yet`}
+          message={t`Important events of the stocks that you follow appear here, including those in your quiet hours.`}
+        />
+      </>
+    );
+  }
+  return (
+    <CardList
+      items={alerts}
+      getKey={(alert) => alert.id}
+      renderItem={renderAlert}
+      estimatedItemHeight={ESTIMATED_CARD_HEIGHT}
+      header={notice}
+      footer={<NextPageFooter status={nextPageStatus} onRetry={() => void loadNextPage()} />}
+      isRefreshing={isRefreshing}
+      onRefresh={() => void refreshInbox()}
+      onEndReached={() => void loadNextPage()}
+    />
+  );
+}
+
+function renderAlert(alert: InboxAlert): ReactNode {
+  return <AlertCard alert={alert} />;
+}
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
+});

@@ -1,0 +1,1 @@
+export { AlertHelpScreen as default } from '../../features/alerts/help/help-screen';

@@ -1,0 +1,1 @@
+export { StockLevelsScreen as default } from '../../features/alerts/settings/stock-levels-screen';
