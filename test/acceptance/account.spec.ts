@@ -56,7 +56,8 @@ test('signing out offline erases the user at once, and ends the session on recon
   await page.getByRole('button', { name: 'Sign out', exact: true }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByText('You follow no stocks yet')).toBeVisible();
-  for (const value of ['userId', user.email, user.accessToken, user.refreshToken, COMPANY_IDS.COMI]) {
+  // The saved public company list has every company id, so a watch item is recognised by `lastReadAt`.
+  for (const value of ['userId', 'lastReadAt', user.email, user.accessToken, user.refreshToken]) {
     await expect.poll(() => readStoredText(page)).not.toContain(value);
   }
 

@@ -4,28 +4,16 @@ import { useLingui } from '@lingui/react/macro';
 import { uniq } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { useQuery } from 'urql';
 import { create } from 'zustand';
-import { graphql } from '../../api/graphql';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Row } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { openSignIn } from '../account/open-sign-in';
-import { CompanyName, CompanyNameFragment } from '../company/company-name';
+import { useCompanies } from '../company/companies-query';
+import { CompanyName } from '../company/company-name';
 import { useWatchlist } from './watchlist-store';
-
-const RefusedCompanyQuery = graphql(
-  `
-    query RefusedCompany($id: ID!) {
-      company(id: $id) {
-        ...CompanyName
-      }
-    }
-  `,
-  [CompanyNameFragment],
-);
 
 const useSheetStore = create(() => ({ isOpen: false, refusedCompanyIds: [] as string[] }));
 
@@ -71,6 +59,8 @@ function GuestLimit(): ReactNode {
 
 function AccountLimit({ refusedCompanyIds }: { refusedCompanyIds: string[] }): ReactNode {
   const { t } = useLingui();
+  const { companies = [] } = useCompanies();
+  const refusedCompanies = companies.filter(({ id }) => refusedCompanyIds.includes(id));
   const refusedCount = refusedCompanyIds.length;
   return (
     <>
@@ -82,22 +72,14 @@ function AccountLimit({ refusedCompanyIds }: { refusedCompanyIds: string[] }): R
           {t`${plural(refusedCount, { one: '# stock was not added to your account:', other: '# stocks were not added to your account:' })}`}
         </Text>
       )}
-      {refusedCompanyIds.map((id) => (
-        <RefusedCompany key={id} id={id} />
+      {refusedCompanies.map((company) => (
+        <Card key={company.id}>
+          <Row>
+            <CompanyName company={company} />
+          </Row>
+        </Card>
       ))}
       <Button label={t`OK`} onPress={closeSheet} />
     </>
-  );
-}
-
-function RefusedCompany({ id }: { id: string }): ReactNode {
-  const [{ data }] = useQuery({ query: RefusedCompanyQuery, variables: { id } });
-  if (!data?.company) return null;
-  return (
-    <Card>
-      <Row>
-        <CompanyName company={data.company} />
-      </Row>
-    </Card>
   );
 }
