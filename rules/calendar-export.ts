@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 import { DateTime } from 'luxon';
 import type { CalendarEntryStatus, EntrySchedule } from './calendar';
+import { DISCLAIMER } from './labels';
 import { selectText, type Language, type Localized } from './language';
 import { MARKET_TIME_ZONE } from './market-time';
 
@@ -12,10 +13,6 @@ const TITLE_PREFIXES: Record<CalendarEntryStatus, Localized> = {
   scheduled: { ar: '', en: '' },
   postponed: { ar: 'تأجّل: ', en: 'Postponed: ' },
   cancelled: { ar: 'أُلغي: ', en: 'Cancelled: ' },
-};
-const DISCLAIMER: Localized = {
-  ar: 'للمعلومات فقط، وليست نصيحة استثمارية.',
-  en: 'For information only. Not investment advice.',
 };
 
 export interface ExportableEntry extends EntrySchedule {

@@ -80,7 +80,7 @@ test('a cancelled entry says so in its status and its title', async () => {
 
 test('iCalendar syntax in an entry stays text', async () => {
   const titleEn = 'A, B; C \\n D';
-  const detailsEn = `${'نص طويل '.repeat(30)}\nEND:VEVENT\nBEGIN:VEVENT`.replace(' \n', '\n');
+  const detailsEn = `${'نص طويل '.repeat(30)}.\nEND:VEVENT\nBEGIN:VEVENT`;
   const event = await saveAndFetchEvent({ type: 'ipo', date: '2027-03-01', titleEn, detailsEn });
   expect([event.summary, event.description]).toEqual([titleEn, expect.stringContaining(detailsEn)]);
 });
