@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@egx/rules/durations';
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useCallback, type ReactElement, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -8,6 +9,8 @@ import { SPACING } from './theme';
 const KEYBOARD_PROPS = Platform.select({
   native: { keyboardDismissMode: 'on-drag', keyboardShouldPersistTaps: 'handled' } as const,
 });
+
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50, minimumViewTime: SECOND_MS };
 
 interface CardListProps<Item> {
   items: readonly Item[];
@@ -23,6 +26,8 @@ interface CardListProps<Item> {
   isRefreshing?: boolean;
   onRefresh?: () => void;
   onEndReached?: () => void;
+  /** Receives the items that meet `VIEWABILITY_CONFIG`, whenever they change. */
+  onItemsViewed?: (items: Item[]) => void;
   ref?: Ref<LegendListRef>;
 }
 
@@ -38,6 +43,7 @@ export function CardList<Item>({
   isRefreshing = false,
   onRefresh,
   onEndReached,
+  onItemsViewed,
   ref,
 }: CardListProps<Item>): ReactNode {
   const renderCell = useCallback(
@@ -58,6 +64,10 @@ export function CardList<Item>({
       ListFooterComponent={footer}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
+      viewabilityConfig={onItemsViewed && VIEWABILITY_CONFIG}
+      onViewableItemsChanged={
+        onItemsViewed && (({ viewableItems }) => onItemsViewed(viewableItems.map(({ item }) => item)))
+      }
       {...KEYBOARD_PROPS}
       style={styles.list}
       contentContainerStyle={styles.content}

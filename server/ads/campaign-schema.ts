@@ -6,6 +6,8 @@ import { object, string, type InferType } from 'yup';
 const MAX_ADVERTISER_LENGTH = 60;
 const MAX_TEXT_LENGTH = 160;
 const MAX_URL_LENGTH = 2000;
+/** Requires a domain name, and refuses the credentials that could disguise it. */
+const HTTPS_URL_PATTERN = /^https:\/\/([a-z\d-]+\.)+[a-z][a-z\d-]+([/?#]\S*)?$/i;
 
 const lineSchema = string()
   .transform((value: unknown) => (typeof value === 'string' ? sanitizeLine(value) : value))
@@ -30,7 +32,12 @@ export const campaignSchema = object({
   textEn: shownTextSchema.max(MAX_TEXT_LENGTH),
   url: lineSchema
     .max(MAX_URL_LENGTH)
-    .matches(/^https:\/\/([a-z\d-]+\.)+[a-z\d-]{2,}([/?#]\S*)?$/i, '${path} must be an https:// link'),
+    .test({
+      name: 'url',
+      message: '${path} must be an https:// link',
+      skipAbsent: true,
+      test: (url) => HTTPS_URL_PATTERN.test(url) && URL.canParse(url),
+    }),
   startDate: calendarDateSchema.required(),
   endDate: calendarDateSchema
     .required()

@@ -17,6 +17,9 @@ const RefreshSessionMutation = graphql(
   [SessionFragment],
 );
 
+/** The context of an operation that must not identify the user. */
+export const ANONYMOUS_CONTEXT = { isAnonymous: true };
+
 /** What an operation was last sent with. */
 interface Credentials {
   userId: string;
@@ -33,7 +36,7 @@ function createAuthConfig(utilities: AuthUtilities): AuthConfig {
   return {
     addAuthToOperation(operation) {
       const session = getSession();
-      if (!session) return operation;
+      if (!session || operation.context.isAnonymous) return operation;
       const credentials: Credentials = { userId: session.viewer.id, accessToken: session.accessToken };
       // One user's operation must not be repeated with the next user's token.
       if ((getCredentials(operation) ?? credentials).userId !== credentials.userId) return operation;

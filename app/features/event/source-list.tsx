@@ -1,20 +1,17 @@
 import { selectReports } from '@egx/rules/sources';
-import { i18n } from '@lingui/core';
-import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { graphql, type ResultOf } from '../../api/graphql';
-import { openWebPage } from '../../device/browser';
 import { useLanguage } from '../../i18n/language';
 import { ListCard } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
+import { openLink } from '../../ui/open-link';
 import { SectionHeading } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
-import { showToast } from '../../ui/toast';
 import { Touchable } from '../../ui/touchable';
 import { useDateFormatter } from '../../ui/use-date-formatter';
 
@@ -61,11 +58,6 @@ export function SourceList({ event }: { event: ResultOf<typeof SourceListFragmen
   );
 }
 
-export async function openSource(url: string): Promise<void> {
-  const isOpened = await openWebPage(url);
-  if (!isOpened) showToast({ message: i18n.t(msg`The link could not be opened`) });
-}
-
 function SourceRow({ source }: { source: Source }): ReactNode {
   const language = useLanguage();
   const { formatTimestamp } = useDateFormatter();
@@ -91,7 +83,7 @@ function SourceRow({ source }: { source: Source }): ReactNode {
   );
   if (url === null) return content;
   return (
-    <Touchable role="link" onPress={() => void openSource(url)}>
+    <Touchable role="link" onPress={() => void openLink(url)}>
       {content}
     </Touchable>
   );

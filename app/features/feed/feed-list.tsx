@@ -10,10 +10,12 @@ import { CardList } from '../../ui/card-list';
 import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
 import { showToast } from '../../ui/toast';
+import { useAdViewCounter } from '../ads/interactions';
+import { useAdSlots } from '../ads/use-ad-slots';
 import { requestOfflineSync } from '../offline/sync';
 import type { FeedCriteria } from './feed-criteria';
 import { FeedQuery } from './feed-query';
-import { buildFeedRows, getFeedRowKey, getFeedRowType, renderFeedRow } from './feed-rows';
+import { buildFeedRows, getFeedRowKey, getFeedRowType, listAdSlots, renderFeedRow } from './feed-rows';
 import { FilingsNotice } from './filings-notice';
 import { NewEventsPill } from './new-events-pill';
 import { useFeedEvents } from './use-feed-events';
@@ -23,9 +25,12 @@ export function FeedList({ criteria }: { criteria: FeedCriteria }): ReactNode {
   const { t } = useLingui();
   const listRef = useRef<LegendListRef>(null);
   const pages = useEventPages(FeedQuery, criteria, (data) => data.feed.nextCursor);
-  const { feed, filingsBehindSince } = pages.result.data ?? {};
+  const { ads, feed, filingsBehindSince } = pages.result.data ?? {};
   const events = useFeedEvents(criteria, feed?.events);
-  const rows = useMemo(() => buildFeedRows(events ?? []), [events]);
+  const isFullyLoaded = feed?.nextCursor === null;
+  const adSlots = useAdSlots(ads, events, !isFullyLoaded);
+  const countAdViews = useAdViewCounter();
+  const rows = useMemo(() => buildFeedRows(events ?? [], adSlots), [events, adSlots]);
   const { newEventCount, dismissNewEvents } = useNewEvents(
     criteria,
     events ?? [],
@@ -84,6 +89,7 @@ export function FeedList({ criteria }: { criteria: FeedCriteria }): ReactNode {
           isRefreshing={pages.isRefreshing}
           onRefresh={() => void refreshFeed()}
           onEndReached={loadOlderEvents}
+          onItemsViewed={(viewedRows) => countAdViews(listAdSlots(viewedRows))}
         />
       )}
       {newEventCount > 0 && <NewEventsPill eventCount={newEventCount} onPress={showNewEvents} />}

@@ -1,10 +1,14 @@
 import { graphql, type ResultOf } from '../../api/graphql';
+import { AdFragment } from '../ads/ad';
 import { EventCardFragment } from '../event/event-card';
 
 export const FeedQuery = graphql(
   `
     query Feed($minImportance: Int!, $companyIds: [ID!], $ownedCompanyIds: [ID!], $after: String) {
       filingsBehindSince
+      ads {
+        ...Ad
+      }
       feed(
         minImportance: $minImportance
         companyIds: $companyIds
@@ -19,7 +23,7 @@ export const FeedQuery = graphql(
       }
     }
   `,
-  [EventCardFragment],
+  [AdFragment, EventCardFragment],
 );
 
 export type FeedEvent = ResultOf<typeof FeedQuery>['feed']['events'][number];

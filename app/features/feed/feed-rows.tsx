@@ -2,20 +2,33 @@ import type { IsoDate } from '@egx/rules/market-time';
 import { groupBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { DayHeading } from '../../ui/day-heading';
+import { FeedAd } from '../ads/feed-ad';
+import type { AdSlot } from '../ads/use-ad-slots';
 import { EventCard } from '../event/event-card';
 import type { FeedEvent } from './feed-query';
 
-type FeedRow = { type: 'heading'; day: IsoDate } | { type: 'event'; event: FeedEvent };
+type FeedRow =
+  { type: 'heading'; day: IsoDate } | { type: 'event'; event: FeedEvent } | { type: 'ad'; slot: AdSlot };
 
-/** Flattens ranked events into list rows, with a heading before each day. */
-export function buildFeedRows(events: FeedEvent[]): FeedRow[] {
+/** Flattens ranked events into list rows, with a heading before each day. `adSlots` is keyed by event id. */
+export function buildFeedRows(events: FeedEvent[], adSlots: Map<string, AdSlot>): FeedRow[] {
   return Object.entries(groupBy(events, (event) => event.day)).flatMap(([day, dayEvents]): FeedRow[] => [
     { type: 'heading', day },
-    ...dayEvents.map((event): FeedRow => ({ type: 'event', event })),
+    ...dayEvents.flatMap((event) => buildEventRows(event, adSlots.get(event.id))),
   ]);
 }
 
+function buildEventRows(event: FeedEvent, slot: AdSlot | undefined): FeedRow[] {
+  const eventRow: FeedRow = { type: 'event', event };
+  return slot ? [eventRow, { type: 'ad', slot }] : [eventRow];
+}
+
+export function listAdSlots(rows: FeedRow[]): AdSlot[] {
+  return rows.flatMap((row) => (row.type === 'ad' ? row.slot : []));
+}
+
 export function getFeedRowKey(row: FeedRow): string {
+  if (row.type === 'ad') return row.slot.key;
   return row.type === 'heading' ? row.day : row.event.id;
 }
 
@@ -29,5 +42,7 @@ export function renderFeedRow(row: FeedRow): ReactNode {
       return <DayHeading day={row.day} />;
     case 'event':
       return <EventCard event={row.event} sectionDay={row.event.day} />;
+    case 'ad':
+      return <FeedAd slot={row.slot} />;
   }
 }

@@ -1,6 +1,7 @@
 import { orderBy, uniqBy } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useIsOffline } from '../../device/connectivity';
+import { useRetainedValue } from '../../ui/use-retained-value';
 import { useEventStore } from '../offline/event-store';
 import { matchesCriteria, type FeedCriteria } from './feed-criteria';
 import type { FeedEvent } from './feed-query';
@@ -16,8 +17,7 @@ export function useFeedEvents(
   const [wasOffline, setWasOffline] = useState(isOffline);
   if (isOffline && !wasOffline) setWasOffline(true);
   // A watchlist edit changes `criteria`, for which nothing is loaded yet.
-  const [lastLoadedEvents, setLastLoadedEvents] = useState(loadedEvents);
-  if (loadedEvents && loadedEvents !== lastLoadedEvents) setLastLoadedEvents(loadedEvents);
+  const lastLoadedEvents = useRetainedValue(loadedEvents);
 
   return useMemo(() => {
     if (loadedEvents && !wasOffline) return loadedEvents;

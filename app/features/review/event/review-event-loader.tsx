@@ -7,7 +7,7 @@ import { QueryFallback } from '../../../api/query-fallback';
 import { EmptyState } from '../../../ui/empty-state';
 import { BackHeader } from '../../../ui/header';
 import { Screen } from '../../../ui/screen';
-import { useRetainedValue } from '../use-retained-value';
+import { useRetainedValue } from '../../../ui/use-retained-value';
 import { isReviewEvent, ReviewEventQuery, type ReviewEventProps } from './review-event';
 
 /** Loads the event of the route's `id`, and renders `content` with it. */

@@ -6,10 +6,10 @@ import { useLanguage } from '../../../i18n/language';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { ConfirmSheet } from '../../../ui/confirm-sheet';
+import { openLink } from '../../../ui/open-link';
 import { Text } from '../../../ui/text';
 import { showToast } from '../../../ui/toast';
 import { useDateFormatter } from '../../../ui/use-date-formatter';
-import { openSource } from '../../event/source-list';
 import { Collapsible } from '../collapsible';
 import { QuotedText } from '../quoted-text';
 import { useEditorMutation } from '../use-editor-mutation';
@@ -57,7 +57,7 @@ export function SourceCard({
             variant="plain"
             icon={ExternalLink}
             label={t`Open the original`}
-            onPress={() => void openSource(url)}
+            onPress={() => void openLink(url)}
           />
         )}
         {canSplit && (

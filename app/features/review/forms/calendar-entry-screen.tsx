@@ -8,7 +8,7 @@ import { QueryFallback } from '../../../api/query-fallback';
 import { EmptyState } from '../../../ui/empty-state';
 import { BackHeader } from '../../../ui/header';
 import { Screen } from '../../../ui/screen';
-import { useRetainedValue } from '../use-retained-value';
+import { useRetainedValue } from '../../../ui/use-retained-value';
 import { CalendarEntryForm, EditableEntryFragment } from './calendar-entry-form';
 
 const EditableEntryQuery = graphql(

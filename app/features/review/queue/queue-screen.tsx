@@ -3,6 +3,7 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import Activity from 'lucide-react-native/icons/activity';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -22,9 +23,13 @@ export function QueueScreen(): ReactNode {
   const [list, setList] = useState<ReviewList>('flagged');
   const { summary, reloadSummary } = useQueueSummary();
   const unhealthyCount = summary?.sourceStatuses.filter(({ health }) => health !== 'healthy').length ?? 0;
+  const reportedAdCount =
+    summary?.adCampaigns.filter(({ isPaused, openReports }) => !isPaused && openReports.length > 0).length ??
+    0;
   return (
     <Screen>
       <BackHeader title={t`Review queue`}>
+        <IconButton icon={Megaphone} label={t`Ads`} isDirectional onPress={openCampaigns} />
         <IconButton icon={Activity} label={t`Source health`} onPress={openSourceHealth} />
         <AddMenu />
       </BackHeader>
@@ -34,6 +39,15 @@ export function QueueScreen(): ReactNode {
             tone="warning"
             icon={TriangleAlert}
             text={t`${plural(unhealthyCount, { one: '# source is behind', other: '# sources are behind' })}`}
+          />
+        </Touchable>
+      )}
+      {reportedAdCount > 0 && (
+        <Touchable style={styles.controls} onPress={openCampaigns}>
+          <Callout
+            tone="warning"
+            icon={TriangleAlert}
+            text={t`${plural(reportedAdCount, { one: '# ad was reported', other: '# ads were reported' })}`}
           />
         </Touchable>
       )}
@@ -62,6 +76,10 @@ export function QueueScreen(): ReactNode {
 
 function openSourceHealth(): void {
   router.navigate('/review/sources');
+}
+
+function openCampaigns(): void {
+  router.navigate('/review/ads');
 }
 
 function appendCount(label: string, count: number | undefined): string {

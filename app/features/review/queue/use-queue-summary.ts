@@ -11,6 +11,13 @@ const QueueSummaryQuery = graphql(`
       id
       health
     }
+    adCampaigns {
+      id
+      isPaused
+      openReports {
+        id
+      }
+    }
   }
 `);
 
