@@ -1,4 +1,5 @@
 import { saveCampaign } from '@egx/server/ads/campaigns';
+import { runCleanups } from '@egx/server/cleanups';
 import { parseConfig } from '@egx/server/config';
 import { composeExplanation } from '@egx/server/events/wording/explanation';
 import { startServer, type RunningServer } from '@egx/server/server';
@@ -43,8 +44,7 @@ export async function startDevServer({
     now: market.now,
   });
   async function stopServers(): Promise<void> {
-    await server.stop();
-    await mailbox.stop();
+    await runCleanups([server.stop, () => mailbox.stop()]);
   }
   try {
     await seedSampleAccounts(server.runtime);

@@ -5,6 +5,7 @@ import { fanOutQueue } from './alerts/fan-out';
 import { createHttpServer, startListening } from './api/http';
 import { seedBundledEntries } from './calendar/bundled-entries';
 import { reminderQueue } from './calendar/reminders';
+import { runCleanups } from './cleanups';
 import type { Config } from './config';
 import { createDatabase, createPool } from './db/database';
 import { startJobQueue } from './db/jobs';
@@ -32,7 +33,7 @@ export async function startServer(config: Config, services: Services): Promise<R
   const log = pino({ level: config.logLevel }, services.logDestination);
   const cleanups: (() => unknown)[] = [];
   async function stopServer(): Promise<void> {
-    for (const cleanUp of cleanups.splice(0).reverse()) await cleanUp();
+    await runCleanups(cleanups.splice(0).reverse());
   }
 
   const { pushSender } = services;

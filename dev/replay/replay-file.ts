@@ -1,3 +1,4 @@
+import { runCleanups } from '@egx/server/cleanups';
 import { parseConfig } from '@egx/server/config';
 import { composeExplanation } from '@egx/server/events/wording/explanation';
 import { startServer, type RunningServer } from '@egx/server/server';
@@ -30,7 +31,6 @@ export async function replayFile(filePath: string, signal: AbortSignal): Promise
     const results = await loadReplayResults(server.runtime, lines);
     return results.map((result) => `${JSON.stringify(result)}\n`).join('');
   } finally {
-    await server?.stop();
-    await database.drop();
+    await runCleanups([() => server?.stop(), () => database.drop()]);
   }
 }

@@ -1,3 +1,4 @@
+import { runCleanups } from '@egx/server/cleanups';
 import { parseConfig } from '@egx/server/config';
 import { composeExplanation } from '@egx/server/events/wording/explanation';
 import { startServer } from '@egx/server/server';
@@ -54,10 +55,6 @@ export async function startTestServer({ time = undefined, settings = {}, service
       return response.json();
     },
 
-    async stop() {
-      await server.stop();
-      await mailbox.stop();
-      await database.drop();
-    },
+    stop: () => runCleanups([server.stop, () => mailbox.stop(), () => database.drop()]),
   };
 }
