@@ -17,8 +17,7 @@ export function QueryFallback({ result, onRetry, ...skeletonProps }: QueryFallba
   if (result.fetching || !result.error) return <SkeletonList {...skeletonProps} />;
 
   const action = { label: t`Try again`, onPress: () => onRetry() };
-  // An error without a response means that the request never reached a server.
-  return result.error.response ? (
+  return result.error.graphQLErrors.length > 0 ? (
     <EmptyState
       icon={CircleAlert}
       title={t`The service is unavailable`}

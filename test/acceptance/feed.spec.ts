@@ -1,8 +1,9 @@
 import { range } from 'es-toolkit';
-import { seedStores, skipOnboarding } from '../../dev/browser/storage-state';
+import { skipOnboarding } from '../../dev/browser/storage-state';
 import { getEventCards } from './support/app';
 import { expect, test } from './support/fixtures';
-import { COMPANY_IDS, createItem, SERVER_TIME } from './support/records';
+import { createItem, SERVER_TIME } from './support/records';
+import { seedWatchlist } from './support/stocks';
 
 test.use({ serverOptions: { time: SERVER_TIME } });
 
@@ -27,7 +28,7 @@ test('acceptance 3: two items about one dividend make one event with two sources
 test('the filters select followed stocks and high importance', async ({ context, page, server }) => {
   const suspension = createItem('ABCD', '10:00', { title: 'Suspension of Trading on Example Mills' });
   await server.ingestRecords({ items: [createItem('JUFO'), createItem('COMI'), suspension] });
-  await seedStores(context, { watchlist: { items: [{ companyId: COMPANY_IDS.COMI, isOwned: false }] } });
+  await seedWatchlist(context, server, ['COMI']);
   await page.goto('/');
   await expect(getEventCards(page)).toHaveCount(3);
 
