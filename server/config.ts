@@ -1,16 +1,26 @@
 import { createSecretKey, type KeyObject } from 'node:crypto';
+import ipaddr from 'ipaddr.js';
 import { number, object, string } from 'yup';
 import type { MailConfig } from './mail/smtp';
 import { appLinkSettingsSchema, toAppLinkConfig, type AppLinkConfig } from './pages/app-links';
 import { parseSettings, type Environment } from './settings';
 
+const PROXY_RANGE_NAMES = ['loopback', 'linklocal', 'uniquelocal'];
+
+const integerSchema = number().typeError('${path} must be a number').integer();
+const portSchema = integerSchema.min(0).max(65_535);
+
 const settingsSchema = object({
   DATABASE_URL: string()
     .required()
     .matches(/^postgres(ql)?:\/\//, '${path} must start with postgres://'),
-  DATABASE_POOL_SIZE: number().typeError('${path} must be a number').integer().min(2).default(10),
+  DATABASE_POOL_SIZE: integerSchema.min(2).default(10),
   HOST: string().default('127.0.0.1'),
-  PORT: number().typeError('${path} must be a number').integer().min(0).max(65_535).default(4000),
+  PORT: portSchema.default(4000),
+  METRICS_HOST: string().default('127.0.0.1'),
+  METRICS_PORT: portSchema,
+  MAX_COST_PER_MINUTE: integerSchema.min(1).default(30_000_000),
+  MAX_SOCKETS_PER_NETWORK: integerSchema.min(1).default(10_000),
   LOG_LEVEL: string().oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   SIGNING_SECRET: string().required().min(32),
   SMTP_URL: string()
@@ -20,9 +30,13 @@ const settingsSchema = object({
       '${path} must be an smtp:// or smtps:// URL',
       (url) => !url || (/^smtps?:\/\/[^/]/.test(url) && URL.canParse(url)),
     ),
-  SMTP_TIMEOUT_MS: number().typeError('${path} must be a number').integer().min(1).default(10_000),
+  SMTP_TIMEOUT_MS: integerSchema.min(1).default(10_000),
   MAIL_FROM: string().required().matches(/@/, '${path} must contain an e-mail address'),
-  TRUSTED_PROXIES: string().default('loopback'),
+  TRUSTED_PROXIES: string()
+    .default('loopback')
+    .test('ranges', '${path} must list addresses or CIDR ranges', (list) =>
+      list.split(',').every((range) => isProxyRange(range.trim())),
+    ),
 }).concat(appLinkSettingsSchema);
 
 export interface Config {
@@ -30,6 +44,11 @@ export interface Config {
   databasePoolSize: number;
   host: string;
   port: number;
+  /** Undefined if metrics are off. */
+  metricsAddress: { host: string; port: number } | undefined;
+  /** For each client network and server process. */
+  maxCostPerMinute: number;
+  maxSocketsPerNetwork: number;
   logLevel: string;
   signingKey: KeyObject;
   mail: MailConfig;
@@ -45,10 +64,24 @@ export function parseConfig(environment: Environment): Config {
     databasePoolSize: settings.DATABASE_POOL_SIZE,
     host: settings.HOST,
     port: settings.PORT,
+    metricsAddress:
+      settings.METRICS_PORT === undefined
+        ? undefined
+        : { host: settings.METRICS_HOST, port: settings.METRICS_PORT },
+    maxCostPerMinute: settings.MAX_COST_PER_MINUTE,
+    maxSocketsPerNetwork: settings.MAX_SOCKETS_PER_NETWORK,
     logLevel: settings.LOG_LEVEL,
     signingKey: createSecretKey(settings.SIGNING_SECRET, 'utf8'),
     mail: { smtpUrl: settings.SMTP_URL, from: settings.MAIL_FROM, timeoutMs: settings.SMTP_TIMEOUT_MS },
     appLinks: toAppLinkConfig(settings),
     trustedProxies: settings.TRUSTED_PROXIES,
   };
+}
+
+export function parseDatabaseUrl(environment: Environment): string {
+  return parseSettings(settingsSchema.pick(['DATABASE_URL']), environment).DATABASE_URL;
+}
+
+function isProxyRange(range: string): boolean {
+  return PROXY_RANGE_NAMES.includes(range) || ipaddr.isValid(range) || ipaddr.isValidCIDR(range);
 }

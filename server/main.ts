@@ -1,9 +1,10 @@
 import { createProviderSender } from './alerts/senders/provider-sender';
 import { parseConfig } from './config';
 import { composeExplanation } from './events/wording/explanation';
+import { createRollbarReporter } from './monitoring/rollbar';
+import { exitOnCrash, exitOnSignal } from './process-exit';
 import { startServer } from './server';
 import { collectSettings, SettingsError } from './settings';
-import { stopOnSignal } from './shutdown';
 import { loadFeeds } from './sources/feeds';
 
 try {
@@ -11,11 +12,14 @@ try {
     config: () => parseConfig(process.env),
     feeds: () => loadFeeds(process.env),
     pushSender: () => createProviderSender(process.env),
+    errorReporter: () => createRollbarReporter(process.env),
   });
-  stopOnSignal(
+  exitOnCrash(adapters.errorReporter);
+  exitOnSignal(
     await startServer(config, { ...adapters, explain: composeExplanation, now: () => new Date() }),
   );
 } catch (error) {
-  console.error(error instanceof SettingsError ? error.message : error);
+  if (!(error instanceof SettingsError)) throw error;
+  console.error(error.message);
   process.exitCode = 1;
 }

@@ -6,6 +6,7 @@ import type { JobQueue } from './db/jobs';
 import type { NotificationListener } from './db/notifications';
 import type { Explainer } from './events/event';
 import type { CompanyCache } from './market/company-cache';
+import type { ErrorReporter } from './monitoring/error-reporter';
 import type { MarketFeed } from './sources/market-feed';
 
 /** What an entry point passes to `startServer`. */
@@ -16,6 +17,8 @@ export interface Services {
   explain: Explainer;
   /** The clock of every product rule. Code reads neither `Date.now()` nor SQL `now()` for one. */
   now: () => Date;
+  /** Receives each error-level log entry. */
+  errorReporter?: ErrorReporter;
   /** Defaults to standard output. */
   logDestination?: DestinationStream;
 }

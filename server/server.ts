@@ -1,4 +1,3 @@
-import { pino } from 'pino';
 import { accountCleanupQueue } from './accounts/cleanup';
 import { DELIVERY_QUEUES } from './alerts/delivery';
 import { fanOutQueue } from './alerts/fan-out';
@@ -17,10 +16,21 @@ import { scoreQueue } from './events/score';
 import { seedBundledCompanies } from './market/companies';
 import { createCompanyCache } from './market/company-cache';
 import { seedBundledHolidays } from './market/holidays';
+import { createLogger } from './monitoring/logger';
+import { createMetricsServer } from './monitoring/metrics';
+import { retentionQueue } from './retention';
 import type { Runtime, Services } from './runtime';
 import { startPolling } from './sources/polling';
 
-const QUEUES = [ingestQueue, scoreQueue, fanOutQueue, ...DELIVERY_QUEUES, reminderQueue, accountCleanupQueue];
+const QUEUES = [
+  ingestQueue,
+  scoreQueue,
+  fanOutQueue,
+  ...DELIVERY_QUEUES,
+  reminderQueue,
+  accountCleanupQueue,
+  retentionQueue,
+];
 
 export interface RunningServer {
   url: string;
@@ -30,7 +40,7 @@ export interface RunningServer {
 }
 
 export async function startServer(config: Config, services: Services): Promise<RunningServer> {
-  const log = pino({ level: config.logLevel }, services.logDestination);
+  const log = createLogger(config.logLevel, services);
   const cleanups: (() => unknown)[] = [];
   async function stopServer(): Promise<void> {
     await runCleanups(cleanups.splice(0).reverse());
@@ -63,9 +73,15 @@ export async function startServer(config: Config, services: Services): Promise<R
 
     const http = await createHttpServer(runtime);
     cleanups.push(() => http.close());
-    const url = await startListening(http, config.host, config.port);
+    if (config.metricsAddress) {
+      const metrics = createMetricsServer({ runtime, http, pool, queues: QUEUES });
+      cleanups.push(() => metrics.close());
+      log.info({ url: await startListening(metrics, config.metricsAddress) }, 'metrics listening');
+    }
+    const url = await startListening(http, config);
 
     cleanups.push(await startPolling(runtime));
+    log.info({ url }, 'server listening');
     return { url, runtime, stop: stopServer };
   } catch (error) {
     await stopServer();

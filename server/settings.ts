@@ -1,8 +1,15 @@
-import { ValidationError, type AnyObjectSchema, type InferType } from 'yup';
+import { string, ValidationError, type AnyObjectSchema, type InferType } from 'yup';
+import { isSecureHttpUrl } from './network';
 
 export type Environment = Record<string, string | undefined>;
 
 export class SettingsError extends Error {}
+
+export const secureUrlSchema = string().test(
+  'url',
+  '${path} must be an https:// URL, or an http:// URL on loopback',
+  (url) => !url || isSecureHttpUrl(url),
+);
 
 /** Validates environment variables, and names every invalid one in one error. An empty value counts as unset. */
 export function parseSettings<Schema extends AnyObjectSchema>(

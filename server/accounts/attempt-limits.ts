@@ -1,10 +1,10 @@
 import { SECOND_MS } from '@egx/rules/durations';
-import ipaddr from 'ipaddr.js';
 import { CompiledQuery } from 'kysely';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { ApiError } from '../api/errors';
 import type { Config } from '../config';
 import type { Database } from '../db/database';
+import { getNetwork } from '../network';
 import type { Runtime } from '../runtime';
 import { computeKeyedDigest } from './secrets';
 
@@ -76,12 +76,8 @@ export async function deleteAttemptCounters(db: Database, config: Config, email:
   await db.deleteFrom('attemptCounters').where('key', 'like', `${emailDigest}:%`).execute();
 }
 
-/** A network is an IPv4 address, or the /64 prefix of an IPv6 address: one subscriber controls the whole prefix. */
 function getNetworkKey(config: Config, ipAddress: string): string {
-  const network = ipaddr.isValid(ipAddress)
-    ? ipaddr.process(ipAddress).toByteArray().slice(0, 8).join('.')
-    : ipAddress;
-  return computeKeyedDigest(config.signingKey, 'network', network);
+  return computeKeyedDigest(config.signingKey, 'network', getNetwork(ipAddress));
 }
 
 async function incrementCounter(

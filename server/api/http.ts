@@ -1,50 +1,44 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import websocket from '@fastify/websocket';
-import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import mercurius from 'mercurius';
+import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
 import { registerCalendarRoutes } from '../calendar/routes';
-import { forwardPublishedEvents } from '../events/api/subscription';
+import { registerHealthRoutes } from '../monitoring/health';
 import { registerPages } from '../pages/routes';
 import type { Runtime } from '../runtime';
 import { SettingsError } from '../settings';
 import { describeError } from '../sources/errors';
 import { registerConnectionDraining } from './draining';
-import { maskUnexpectedError } from './errors';
-import { schema } from './schema';
+import { registerGraphql } from './graphql';
+import { API_LIMITS } from './limits';
+import { createRateLimiter, limitRequestRate } from './rate-limit';
+import { registerSockets } from './sockets';
 
-const MAX_REQUEST_BYTES = 64 * 1024;
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 
 export async function createHttpServer(runtime: Runtime): Promise<FastifyInstance> {
-  const loggerInstance: FastifyBaseLogger = runtime.log;
+  const { config, log } = runtime;
+  const chargeCost = createRateLimiter(config.maxCostPerMinute);
+  // Fastify gets no logger: Mercurius would log the values of invalid variables, and a disconnection as an error.
   const http = Fastify({
-    loggerInstance,
-    logController: new LogController({ disableRequestLogging: true }),
-    bodyLimit: MAX_REQUEST_BYTES,
-    trustProxy: runtime.config.trustedProxies,
+    bodyLimit: API_LIMITS.requestBytes,
+    requestTimeout: API_LIMITS.uploadTimeoutMs,
+    trustProxy: config.trustedProxies,
+  });
+  http.setErrorHandler<FastifyError>((err, request, reply) => {
+    if (err.statusCode && err.statusCode < 500) return reply.send(err);
+    log.error({ err, route: request.routeOptions.url }, 'request failed');
+    return reply.code(500).send({ message: 'Internal server error' });
   });
   registerConnectionDraining(http);
-  // Mercurius would register it in a child scope, where `http.websocketServer` is not visible.
-  await http.register(websocket, { options: { maxPayload: MAX_REQUEST_BYTES } });
+  await registerSockets(http, config.maxSocketsPerNetwork, chargeCost);
   // Any origin is allowed: the API uses no cookies, so another site gains nothing from the user's browser.
   await http.register(cors, { maxAge: PREFLIGHT_MAX_AGE_SECONDS });
   await http.register(compress, { encodings: ['gzip'], globalDecompression: false });
-  await http.register(mercurius, {
-    schema,
-    jit: 1,
-    context: ({ headers, ip }) => ({ runtime, authorization: headers.authorization, ipAddress: ip }),
-    subscription: { context: (_socket, { ip }) => ({ runtime, ipAddress: ip }) },
-    errorFormatter: (result, context) =>
-      mercurius.defaultErrorFormatter(
-        { ...result, errors: result.errors.map((error) => maskUnexpectedError(error, http.log)) },
-        context,
-      ),
-  });
+  limitRequestRate(http, chargeCost);
+  await registerGraphql(http, runtime, chargeCost);
   await http.register(registerPages, { runtime });
   registerCalendarRoutes(http, runtime);
-  forwardPublishedEvents(runtime, http.graphql.pubsub);
-  http.get('/healthz', () => ({ status: 'ok' }));
+  registerHealthRoutes(http, runtime.db);
   return http;
 }
 
@@ -52,7 +46,10 @@ export async function createHttpServer(runtime: Runtime): Promise<FastifyInstanc
  * Returns the URL that `http` listens on.
  * @throws SettingsError if the address is in use or is not local.
  */
-export async function startListening(http: FastifyInstance, host: string, port: number): Promise<string> {
+export async function startListening(
+  http: FastifyInstance,
+  { host, port }: { host: string; port: number },
+): Promise<string> {
   await http.ready();
   return http.listen({ host, port }).catch((error: unknown) => {
     throw new SettingsError(`Cannot listen on port ${port}: ${describeError(error)}`);

@@ -1,8 +1,7 @@
 import { withTimeout } from 'es-toolkit';
 import { createTransport } from 'nodemailer';
+import { isLoopbackUrl } from '../network';
 import { renderMailBodies, type MailContent } from './content';
-
-const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '::1'];
 
 export interface MailConfig {
   /** `smtp://` for STARTTLS or `smtps://` for implicit TLS, with optional percent-encoded credentials. */
@@ -24,7 +23,7 @@ interface ConnectionOptions {
 export function getConnectionOptions(smtpUrl: string): ConnectionOptions {
   const { protocol, hostname, port, username, password } = new URL(smtpUrl);
   const host = hostname.replace(/[[\]]/g, '');
-  const isLoopback = LOOPBACK_HOSTS.includes(host);
+  const isLoopback = isLoopbackUrl(smtpUrl);
   return {
     host,
     port: port ? Number(port) : undefined,

@@ -3,6 +3,7 @@ import { decodeBuffer } from 'encoding-sniffer';
 import { mapValues } from 'es-toolkit';
 import { parseDocument } from 'yaml';
 import { array, boolean, lazy, number, object, string, ValidationError, type InferType } from 'yup';
+import { isSecureHttpUrl } from '../network';
 import { SettingsError } from '../settings';
 import { describeError } from './errors';
 import type { Publisher } from './market-feed';
@@ -11,7 +12,6 @@ import { parseWebUrl, TYPE_ERROR } from './records';
 const SOURCE_TYPES = ['egx-filings', 'egx-quotes', 'rss'] as const;
 export type SourceType = (typeof SOURCE_TYPES)[number];
 
-const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 const UNKNOWN_KEY_ERROR = '${path} has an unknown key: ${unknown}';
 const MAPPING_ERROR = '${path} must be a mapping';
 
@@ -112,9 +112,9 @@ function parseYaml(text: string): unknown {
 }
 
 function validateTypeRules({ type, url, official, headers = {} }: Source, path: string): void {
-  const { protocol, hostname, search } = new URL(url);
+  const { search } = new URL(url);
   // Whoever can alter an official source's response can send an alert to every follower.
-  if (official && protocol !== 'https:' && !LOOPBACK_HOSTS.includes(hostname))
+  if (official && !isSecureHttpUrl(url))
     throw new Error(`${path}.url must use https, because the source is official`);
   if (type === 'rss' && Object.keys(headers).length > 0)
     throw new Error(`${path}.headers is not supported for type rss`);

@@ -67,7 +67,7 @@ export async function requestCode(
     { 'x-forwarded-for': ipAddress },
   );
   const challengeId = response.data?.challenge.challengeId;
-  return { ...response, proof: { challengeId, codeVerifier, code: server.mailbox.getLatestCode(email) } };
+  return { ...response, proof: { challengeId, codeVerifier, code: server.mailbox?.getLatestCode(email) } };
 }
 
 export function exchangeCode(server, proof) {

@@ -1,12 +1,17 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
+import { text } from 'node:stream/consumers';
 import { ACCOUNT_SETTINGS } from '../../dev/account-settings';
 import { resolveProjectPath } from '../../dev/paths';
+import { createQueryExecutor } from './query-executor';
 
-/** Runs the production entry point in a child process, with `settings` as its whole environment. */
+/**
+ * Runs the production build in a child process, with `settings` as its whole environment. If it exits before it
+ * listens, the rejection has its `exitCode` and `stderr`.
+ */
 export async function startServerProcess(settings) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], {
+  const child = spawn(process.execPath, ['server/dist/main.js'], {
     cwd: resolveProjectPath(),
     env: {
       PGPASSWORD: process.env.PGPASSWORD,
@@ -16,21 +21,31 @@ export async function startServerProcess(settings) {
       DATABASE_POOL_SIZE: '5',
       ...settings,
     },
-    stdio: ['ignore', 'pipe', 'inherit'],
+    stdio: ['ignore', 'pipe', 'pipe'],
   });
-  const exit = once(child, 'exit');
+  const exit = Promise.all([once(child, 'close'), text(child.stderr)]).then(([[exitCode], stderr]) => ({
+    exitCode,
+    stderr,
+  }));
+  const logEntries = [];
   const url = await new Promise((resolve, reject) => {
-    exit.then(([code]) => reject(new Error(`The server process exited with code ${code}`)), reject);
+    exit.then((result) => {
+      const output = result.stderr || JSON.stringify(logEntries.at(-1));
+      reject(Object.assign(new Error(`The server process exited: ${output}`), result));
+    }, reject);
     createInterface(child.stdout).on('line', (line) => {
-      const match = /Server listening at ([^"]+)/.exec(line);
-      if (match) resolve(match[1]);
+      const entry = JSON.parse(line);
+      logEntries.push(entry);
+      if (entry.msg === 'server listening') resolve(entry.url);
     });
   });
   return {
     url,
-    async stop(signal = 'SIGTERM') {
+    logEntries,
+    executeQuery: createQueryExecutor(url),
+    stop(signal = 'SIGTERM') {
       child.kill(signal);
-      await exit;
+      return exit;
     },
   };
 }

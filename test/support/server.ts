@@ -7,6 +7,7 @@ import { ACCOUNT_SETTINGS } from '../../dev/account-settings';
 import { createScratchDatabase } from '../../dev/databases';
 import { startMailbox } from '../../dev/mailbox';
 import { waitForPipeline } from '../../dev/pipeline';
+import { createQueryExecutor } from './query-executor';
 
 const FEED_NAME = 'EGX';
 
@@ -46,14 +47,7 @@ export async function startTestServer({ time = undefined, settings = {}, service
       await waitForPipeline(server.runtime, 30_000);
     },
 
-    async executeQuery(query, variables = {}, headers = {}) {
-      const response = await fetch(`${server.url}/graphql`, {
-        method: 'POST',
-        headers: { 'content-type': 'application/json', ...headers },
-        body: JSON.stringify({ query, variables }),
-      });
-      return response.json();
-    },
+    executeQuery: createQueryExecutor(server.url),
 
     stop: () => runCleanups([server.stop, () => mailbox.stop(), () => database.drop()]),
   };

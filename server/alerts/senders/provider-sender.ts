@@ -1,5 +1,5 @@
 import type { DevicePlatform } from '@egx/rules/alerts';
-import type { Environment } from '../../settings';
+import { collectSettings, type Environment } from '../../settings';
 import type { PushMessage, PushOutcome, PushSender } from '../push-sender';
 import { createApnsProvider } from './apns';
 import { createFcmProvider } from './fcm';
@@ -8,8 +8,10 @@ import { parseApnsConfig, parseFcmConfig } from './settings';
 
 /** Returns a sender that uses FCM for Android and APNs for iOS, or undefined when neither is configured. */
 export function createProviderSender(environment: Environment): PushSender | undefined {
-  const fcmConfig = parseFcmConfig(environment);
-  const apnsConfig = parseApnsConfig(environment);
+  const { fcmConfig, apnsConfig } = collectSettings({
+    fcmConfig: () => parseFcmConfig(environment),
+    apnsConfig: () => parseApnsConfig(environment),
+  });
   if (!fcmConfig && !apnsConfig) return undefined;
   const providers: Record<DevicePlatform, PushProvider | null> = {
     android: fcmConfig && createFcmProvider(fcmConfig),

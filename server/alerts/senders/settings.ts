@@ -1,9 +1,7 @@
 import { createPrivateKey, type KeyObject, type KeyType } from 'node:crypto';
 import { attempt } from 'es-toolkit';
 import { object, string, type StringSchema } from 'yup';
-import { parseSettings, type Environment } from '../../settings';
-
-const LOOPBACK_URL_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?(\/|$)/;
+import { parseSettings, secureUrlSchema, type Environment } from '../../settings';
 
 export interface FcmConfig {
   url: string;
@@ -21,13 +19,7 @@ export interface ApnsConfig {
   privateKey: KeyObject;
 }
 
-const urlSchema = string()
-  .required()
-  .test(
-    'url',
-    '${path} must be an https:// URL, or an http:// URL on loopback',
-    (url) => !url || (URL.canParse(url) && (url.startsWith('https://') || LOOPBACK_URL_PATTERN.test(url))),
-  );
+const urlSchema = secureUrlSchema.required();
 
 const fcmSettingsSchema = object({
   FCM_URL: urlSchema,
