@@ -1,0 +1,16 @@
+/** A fault in a CSV file that the person who saved it can fix. */
+export class CsvInputError extends Error {}
+
+export interface RowError {
+  /** As a spreadsheet numbers it. */
+  rowNumber: number;
+  message: string;
+}
+
+export function assertNoRowErrors(errors: RowError[]): void {
+  if (errors.length === 0) return;
+  const lines = errors
+    .toSorted((first, second) => first.rowNumber - second.rowNumber)
+    .map(({ rowNumber, message }) => `Row ${rowNumber}: ${message}`);
+  throw new CsvInputError(lines.join('\n'));
+}
