@@ -1,12 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ErrorBoundaryProps } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { useServices } from '../../services';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 
-export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useLingui();
+  const { reportError } = useServices();
+  useEffect(() => void reportError?.(error, 'critical'), [error, reportError]);
   return (
     <Screen>
       <EmptyState

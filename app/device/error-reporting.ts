@@ -1,0 +1,64 @@
+import { redactError } from '@egx/rules/redaction';
+import { once } from 'es-toolkit';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import Rollbar from 'rollbar';
+
+const DEFAULT_ENDPOINT = 'https://api.rollbar.com/api/1/item/';
+const MAX_REPORTS_PER_MINUTE = 10;
+const SEND_TIMEOUT_MS = 2000;
+
+interface RollbarSettings {
+  accessToken?: string;
+  environment?: string;
+  endpoint?: string;
+}
+
+/** Resolves when the report is sent or dropped, or after a timeout. */
+export type ReportError = (error: unknown, level: 'error' | 'critical') => Promise<void>;
+
+/** Reports uncaught errors to Rollbar. Without `accessToken` it does nothing and returns undefined. */
+export function startErrorReporting(settings: RollbarSettings): ReportError | undefined {
+  if (!settings.accessToken) return undefined;
+  const getClient = once(() => createClient(settings));
+  const reportError: ReportError = (error, level) =>
+    new Promise((resolve) => {
+      const timer = setTimeout(resolve, SEND_TIMEOUT_MS);
+      getClient()[level](redactError(error), () => {
+        clearTimeout(timer);
+        resolve();
+      });
+    });
+  if (Platform.OS !== 'web') reportUncaughtErrors(reportError);
+  return reportError;
+}
+
+function createClient({ accessToken, environment, endpoint }: RollbarSettings): Rollbar {
+  return new Rollbar({
+    accessToken,
+    endpoint: endpoint || DEFAULT_ENDPOINT,
+    environment: environment || 'production',
+    itemsPerMinute: MAX_REPORTS_PER_MINUTE,
+    // Telemetry would record requests, taps and console output.
+    autoInstrument: false,
+    captureIp: false,
+    // It holds the current URL, which can name a stock.
+    transform: (data) => void delete data.request,
+    // The SDK's own console output. Its logger accepts this level, but its types omit it.
+    logLevel: 'disable' as Rollbar.Level,
+    payload: {
+      client: {
+        os: `${Platform.OS} ${Platform.Version}`,
+        javascript: { code_version: Constants.expoConfig?.version },
+      },
+    },
+  });
+}
+
+function reportUncaughtErrors(reportError: ReportError): void {
+  const handleByDefault = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((error: unknown, isFatal) => {
+    // The default handler ends the process on a fatal error, so it runs after the report is sent.
+    void reportError(error, isFatal ? 'critical' : 'error').finally(() => handleByDefault(error, isFatal));
+  });
+}
