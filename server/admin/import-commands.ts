@@ -85,7 +85,7 @@ async function readImportFile(filePath: string): Promise<Buffer> {
 }
 
 async function removeHoliday(context: AdminContext, day: string): Promise<void> {
-  if (!calendarDateSchema.isValidSync(day)) throw new AdminError(`${day} is not a date as YYYY-MM-DD`);
+  if (!calendarDateSchema.isValidSync(day)) throw new AdminError('The day must be a date as YYYY-MM-DD');
   const { numDeletedRows } = await runWithDatabase(context, (db) =>
     db.deleteFrom('holidays').where('day', '=', day).executeTakeFirstOrThrow(),
   );
