@@ -66,7 +66,8 @@ export function CardList<Item>({
       onEndReachedThreshold={1}
       viewabilityConfig={onItemsViewed && VIEWABILITY_CONFIG}
       onViewableItemsChanged={
-        onItemsViewed && (({ viewableItems }) => onItemsViewed(viewableItems.map(({ item }) => item)))
+        onItemsViewed &&
+        (({ viewableItems }) => onItemsViewed(viewableItems.map(({ item }: { item: Item }) => item)))
       }
       {...KEYBOARD_PROPS}
       style={styles.list}
