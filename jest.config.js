@@ -12,6 +12,8 @@ const UNTRANSPILED_PACKAGES = [
   '@legendapp',
   '@notifee',
   'lucide-react-native',
+  'rollbar',
+  'error-stack-parser-es',
   'standard-navigation',
 ];
 

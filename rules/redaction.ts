@@ -29,7 +29,7 @@ export function redactError(error: unknown, depth = 0): Error {
     .split('\n')
     .filter((line) => line.trimStart().startsWith('at '));
   redactedError.stack = [String(redactedError), ...frames].join('\n');
-  const cause: unknown = error instanceof AggregateError ? error.errors[0] : error.cause;
+  const cause: unknown = 'errors' in error && Array.isArray(error.errors) ? error.errors[0] : error.cause;
   if (cause && depth < MAX_CAUSE_DEPTH) redactedError.cause = redactError(cause, depth + 1);
   return redactedError;
 }

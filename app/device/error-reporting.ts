@@ -2,7 +2,8 @@ import { redactError } from '@egx/rules/redaction';
 import { once } from 'es-toolkit';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
-import Rollbar from 'rollbar';
+// The main entry adds telemetry, which records requests and taps, and tracing, whose `crypto` Hermes lacks.
+import Rollbar from 'rollbar/src/browser/core';
 
 const DEFAULT_ENDPOINT = 'https://api.rollbar.com/api/1/item/';
 const MAX_REPORTS_PER_MINUTE = 10;
@@ -39,8 +40,6 @@ function createClient({ accessToken, environment, endpoint }: RollbarSettings): 
     endpoint: endpoint || DEFAULT_ENDPOINT,
     environment: environment || 'production',
     itemsPerMinute: MAX_REPORTS_PER_MINUTE,
-    // Telemetry would record requests, taps and console output.
-    autoInstrument: false,
     captureIp: false,
     // It holds the current URL, which can name a stock.
     transform: (data) => void delete data.request,

@@ -5,6 +5,9 @@ import { renderInApp } from '../support/render';
 const SETTINGS = { accessToken: 'test-token', endpoint: 'http://127.0.0.1:80/api/1/item/' };
 const originalHandler = ErrorUtils.getGlobalHandler();
 
+// Node has this global, but Hermes does not.
+Object.defineProperty(globalThis, 'crypto', { value: undefined });
+
 let fetchSpy, defaultHandlerCall;
 beforeEach(() => {
   fetchSpy = jest.spyOn(globalThis, 'fetch').mockResolvedValue(new Response('{"err":0}'));
