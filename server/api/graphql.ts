@@ -53,7 +53,7 @@ function limitSubscriptions({ graphql }: FastifyInstance): void {
 
   // Mercurius does not apply `parseOptions` to a subscription, and validation time is quadratic in tokens.
   graphql.addHook('preSubscriptionParsing', (_schema, source) => {
-    parse(source, { maxTokens: API_LIMITS.documentTokens });
+    parse(source, { maxTokens: API_LIMITS.subscriptionTokens });
   });
   graphql.addHook<SocketContext>('preSubscriptionExecution', (_schema, document, { request }, id) => {
     // This hook does not receive the values of variables, on which a cost can depend.
