@@ -2,6 +2,7 @@ import { containsAdvice } from '@egx/rules/advice';
 import { calendarDateSchema } from '@egx/rules/calendar';
 import { sanitizeLine } from '@egx/rules/sanitize';
 import { object, string, type InferType } from 'yup';
+import { containsInvestmentClaim } from './investment-claims';
 
 const MAX_ADVERTISER_LENGTH = 60;
 const MAX_TEXT_LENGTH = 160;
@@ -17,7 +18,7 @@ const shownTextSchema = lineSchema.test({
   name: 'advice',
   message: '${path} reads as investment advice',
   skipAbsent: true,
-  test: (text) => !containsAdvice(text, 'strict'),
+  test: (text) => !containsAdvice(text, 'strict') && !containsInvestmentClaim(text),
 });
 
 export const campaignIdSchema = lineSchema
@@ -30,14 +31,12 @@ export const campaignSchema = object({
   advertiserEn: shownTextSchema.max(MAX_ADVERTISER_LENGTH),
   textAr: shownTextSchema.max(MAX_TEXT_LENGTH),
   textEn: shownTextSchema.max(MAX_TEXT_LENGTH),
-  url: lineSchema
-    .max(MAX_URL_LENGTH)
-    .test({
-      name: 'url',
-      message: '${path} must be an https:// link',
-      skipAbsent: true,
-      test: (url) => HTTPS_URL_PATTERN.test(url) && URL.canParse(url),
-    }),
+  url: lineSchema.max(MAX_URL_LENGTH).test({
+    name: 'url',
+    message: '${path} must be an https:// link',
+    skipAbsent: true,
+    test: (url) => HTTPS_URL_PATTERN.test(url) && URL.canParse(url),
+  }),
   startDate: calendarDateSchema.required(),
   endDate: calendarDateSchema
     .required()

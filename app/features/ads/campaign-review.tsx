@@ -14,6 +14,7 @@ import { Text } from '../../ui/text';
 import { useToday } from '../../ui/today';
 import { Touchable } from '../../ui/touchable';
 import { useDateFormatter } from '../../ui/use-date-formatter';
+import { QuotedText } from '../review/quoted-text';
 import { ReportGroups } from '../review/report-groups';
 import { useEditorMutation } from '../review/use-editor-mutation';
 import { AdFragment } from './ad';
@@ -73,17 +74,13 @@ export function CampaignReview({ campaign }: { campaign: Campaign }): ReactNode 
     <Card>
       <CampaignStatus campaign={campaign} />
       <Column>
-        <Text variant="bodyStrong" language="ar">
-          {ad.advertiserAr}
-        </Text>
-        <Text language="ar">{ad.textAr}</Text>
+        <QuotedText variant="bodyStrong" text={ad.advertiserAr} />
+        <QuotedText text={ad.textAr} />
       </Column>
       <Divider />
       <Column>
-        <Text variant="bodyStrong" language="en">
-          {ad.advertiserEn}
-        </Text>
-        <Text language="en">{ad.textEn}</Text>
+        <QuotedText variant="bodyStrong" text={ad.advertiserEn} />
+        <QuotedText text={ad.textEn} />
         <Touchable role="link" onPress={() => void openLink(ad.url)}>
           <Text variant="label" color="brand" language="en" numberOfLines={2}>
             {ad.url}

@@ -32,3 +32,21 @@ test.each([
 ])('the link %s is refused', (url) => {
   expect(() => validateCampaign({ url })).toThrow('url must be an https:// link');
 });
+
+test.each([
+  'Guaranteed 30% returns every month',
+  'Risk-free profits',
+  'Daily stock tips on Telegram',
+  'أرباح مضمونة كل شهر',
+  'توصيات يومية للبورصة',
+  'ضاعف أموالك',
+])('the investment claim "%s" is refused', (textEn) => {
+  expect(() => validateCampaign({ textEn })).toThrow('reads as investment advice');
+});
+
+test.each(['Open a brokerage account in minutes', 'Guaranteed delivery in two days', 'جودة مضمونة'])(
+  'the text "%s" is accepted',
+  (textEn) => {
+    expect(validateCampaign({ textEn }).textEn).toBe(textEn);
+  },
+);
