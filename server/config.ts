@@ -15,6 +15,7 @@ const settingsSchema = object({
     .required()
     .matches(/^postgres(ql)?:\/\//, '${path} must start with postgres://'),
   DATABASE_POOL_SIZE: integerSchema.min(2).default(10),
+  DATABASE_TIMEOUT_MS: integerSchema.min(1000).max(3_600_000).default(15_000),
   HOST: string().default('127.0.0.1'),
   PORT: portSchema.default(4000),
   METRICS_HOST: string().default('127.0.0.1'),
@@ -42,6 +43,8 @@ const settingsSchema = object({
 export interface Config {
   databaseUrl: string;
   databasePoolSize: number;
+  /** After this long, a silent connection, a statement or the process that holds a job counts as lost. */
+  databaseTimeoutMs: number;
   host: string;
   port: number;
   /** Undefined if metrics are off. */
@@ -62,6 +65,7 @@ export function parseConfig(environment: Environment): Config {
   return {
     databaseUrl: settings.DATABASE_URL,
     databasePoolSize: settings.DATABASE_POOL_SIZE,
+    databaseTimeoutMs: settings.DATABASE_TIMEOUT_MS,
     host: settings.HOST,
     port: settings.PORT,
     metricsAddress:

@@ -51,20 +51,22 @@ export async function startServer(config: Config, services: Services): Promise<R
   else log.warn('alerts are off: no push sender is configured; set the FCM_* or APNS_* settings');
 
   try {
-    const pool = createPool(config.databaseUrl, config.databasePoolSize, log);
+    const { databaseUrl, databasePoolSize, databaseTimeoutMs } = config;
+    const pool = createPool(databaseUrl, databasePoolSize, log, databaseTimeoutMs);
     cleanups.push(() => pool.end());
-    const releaseStartupLock = await acquireStartupLock(pool);
+    const releaseStartupLock = await acquireStartupLock(pool, databaseTimeoutMs);
     cleanups.push(releaseStartupLock);
+    const migrationPool = createPool(databaseUrl, 1, log);
+    await migrateDatabase(createDatabase(migrationPool)).finally(() => migrationPool.end());
     const db = createDatabase(pool);
-    await migrateDatabase(db);
     await seedBundledCompanies(db);
     await seedBundledEntries(db, services.now());
     await seedBundledHolidays(db);
 
-    const listener = await startNotificationListener(config.databaseUrl, log);
+    const listener = await startNotificationListener(databaseUrl, log, databaseTimeoutMs);
     cleanups.push(() => listener.close());
     const companies = await createCompanyCache(db, listener);
-    const jobs = await startJobQueue(pool, listener, log);
+    const jobs = await startJobQueue(pool, listener, log, databaseTimeoutMs);
     cleanups.push(() => jobs.stop());
 
     const runtime: Runtime = { ...services, config, log, db, jobs, listener, companies };

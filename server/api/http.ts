@@ -14,6 +14,7 @@ import { createRateLimiter, limitRequestRate } from './rate-limit';
 import { registerSockets } from './sockets';
 
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
+const SERVICE_RESTART_CLOSE_CODE = 1012;
 
 export async function createHttpServer(runtime: Runtime): Promise<FastifyInstance> {
   const { config, log } = runtime;
@@ -31,6 +32,10 @@ export async function createHttpServer(runtime: Runtime): Promise<FastifyInstanc
   });
   registerConnectionDraining(http);
   await registerSockets(http, config.maxSocketsPerNetwork, chargeCost);
+  // Events published while the listener was disconnected reached no subscriber. A client refetches on reconnecting.
+  runtime.listener.onReconnect(() => {
+    for (const socket of http.websocketServer.clients) socket.close(SERVICE_RESTART_CLOSE_CODE);
+  });
   // Any origin is allowed: the API uses no cookies, so another site gains nothing from the user's browser.
   await http.register(cors, { maxAge: PREFLIGHT_MAX_AGE_SECONDS });
   await http.register(compress, { encodings: ['gzip'], globalDecompression: false });

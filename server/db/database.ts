@@ -1,24 +1,33 @@
+import { MINUTE_MS } from '@egx/rules/durations';
 import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction as KyselyTransaction } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { SettingsError } from '../settings';
 import { describeError } from '../sources/errors';
+import { createConnectionConfig } from './connection';
 import type { Tables } from './tables';
 
 export type Database = Kysely<Tables>;
 export type Transaction = KyselyTransaction<Tables>;
 
-const CONNECTION_TIMEOUT_MS = 10_000;
+/** For migrations and admin commands, whose statements may rewrite a table. */
+const MAINTENANCE_TIMEOUT_MS = 30 * MINUTE_MS;
+const MAX_IDLE_DURATION_MS = 10_000;
 
-export function createPool(databaseUrl: string, poolSize: number, log: Logger): pg.Pool {
+export function createPool(
+  databaseUrl: string,
+  poolSize: number,
+  log: Logger,
+  timeoutMs = MAINTENANCE_TIMEOUT_MS,
+): pg.Pool {
   const types = new pg.TypeOverrides();
   // By default pg parses `date` as local midnight, which shifts the day in other time zones.
   types.setTypeParser(pg.types.builtins.DATE, (value) => value);
   const pool = new pg.Pool({
-    connectionString: databaseUrl,
+    ...createConnectionConfig(databaseUrl, timeoutMs),
     max: poolSize,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    keepAlive: true,
+    // An idle connection is closed before its silence counts as a failure.
+    idleTimeoutMillis: Math.min(timeoutMs, MAX_IDLE_DURATION_MS),
     types,
   });
   // An `error` event without a listener terminates the process. The pool only listens to idle clients.

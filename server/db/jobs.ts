@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+import { SECOND_MS } from '@egx/rules/durations';
 import { MARKET_TIME_ZONE } from '@egx/rules/market-time';
 import { CompiledQuery } from 'kysely';
 import type pg from 'pg';
@@ -6,12 +7,14 @@ import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import { waitForTimeout } from '../timers';
 import type { Database } from './database';
+import { renewJobLeases, rescheduleFailedJobs } from './job-recovery';
 import { sendNotifications, type NotificationListener } from './notifications';
 
 /** Only delayed and retried jobs depend on polling; a new job wakes the workers through NOTIFY. */
 const POLL_INTERVAL_MS = 1000;
-/** Bounds how long a job of a crashed process stays active past its timeout. */
-const MAINTENANCE_INTERVAL_SECONDS = 5;
+/** Bounds how long a job of a crashed process stays active past its lease. */
+const MAINTENANCE_INTERVAL_SECONDS = 2;
+const RENEWALS_PER_LEASE = 4;
 
 /** Jobs run at least once, so `handleJobs` must be idempotent. */
 export interface Queue<Payload extends object, Context> {
@@ -19,9 +22,9 @@ export interface Queue<Payload extends object, Context> {
   batchSize: number;
   /** Workers per process. */
   concurrency: number;
-  /** An active job older than this is assumed to have lost its process, and is retried. */
+  /** A job that runs longer is assumed to hang: its lease is no longer renewed, so it is retried. */
   timeoutSeconds: number;
-  /** Retries back off exponentially from one second. */
+  /** Retries back off exponentially from one second. Past the limit, a job without a `schedule` is retried hourly. */
   retryLimit: number;
   /** A cron expression in Cairo time that enqueues an empty payload, once across all processes. */
   schedule?: string;
@@ -49,22 +52,36 @@ export interface JobQueue {
   stop(): Promise<void>;
 }
 
+/** A job is retried when its process has not renewed its lease for `leaseMs`. */
 export async function startJobQueue(
   pool: pg.Pool,
   listener: NotificationListener,
   log: Logger,
+  leaseMs: number,
 ): Promise<JobQueue> {
   const boss = new PgBoss({
     db: { executeSql: (text, values) => pool.query(text, values) },
     maintenanceIntervalSeconds: MAINTENANCE_INTERVAL_SECONDS,
   });
-  boss.on('error', (err) => log.warn({ err }, 'job maintenance failed'));
+  const logMaintenanceError = (err: unknown): void => log.warn({ err }, 'job maintenance failed');
+  boss.on('error', logMaintenanceError);
   await boss.start();
 
   const wakeups = new EventEmitter().setMaxListeners(0);
   listener.onNotification('job_queued', (queueName) => wakeups.emit(queueName));
   const workers: Promise<void>[] = [];
   let isStopping = false;
+
+  // A scheduled job is replaced by its next run. Any other job is the only record of its work, and is never dropped.
+  const unscheduledQueueNames: string[] = [];
+  boss.on('maintenance', () => {
+    if (isStopping) return;
+    rescheduleFailedJobs(pool, unscheduledQueueNames).then(
+      (failedJobs) =>
+        failedJobs.forEach((job) => log.error(job, 'job exhausted its retries; retrying hourly')),
+      logMaintenanceError,
+    );
+  });
 
   // Replaces `boss.work`, which sleeps between batches and leaves `complete` unawaited, so that a lost
   // connection is an unhandled rejection.
@@ -78,10 +95,32 @@ export async function startJobQueue(
         await waitForTimeout(POLL_INTERVAL_MS, wakeup.signal);
         continue;
       }
+      const renewalTimer = startLeaseRenewal(queue, jobs);
       await processJobs(queue, context, jobs).catch((err: unknown) =>
-        log.warn({ err, queue: queue.name }, 'job state not saved; the job is retried after its timeout'),
+        log.warn(
+          { err, queue: queue.name },
+          'job state not saved; the job is retried when its lease expires',
+        ),
       );
+      clearInterval(renewalTimer);
     }
+  }
+
+  function startLeaseRenewal(queue: Queue<never, never>, jobs: PgBoss.Job<never>[]): NodeJS.Timeout {
+    const deadlineMs = performance.now() + queue.timeoutSeconds * SECOND_MS;
+    const jobIds = jobs.map((job) => job.id);
+    return setInterval(() => {
+      if (performance.now() > deadlineMs) return;
+      renewJobLeases(pool, queue.name, jobIds).catch((err: unknown) =>
+        log.warn({ err, queue: queue.name }, 'job lease renewal failed'),
+      );
+    }, leaseMs / RENEWALS_PER_LEASE);
+  }
+
+  function getRetryOptions({
+    retryLimit,
+  }: Queue<never, never>): PgBoss.RetryOptions & PgBoss.ExpirationOptions {
+    return { expireInSeconds: Math.ceil(leaseMs / SECOND_MS), retryLimit, retryBackoff: true };
   }
 
   async function processJobs<Context>(
@@ -95,7 +134,7 @@ export async function startJobQueue(
       await queue.handleJobs(context, payloads);
     } catch (err) {
       if (jobs.length === 1) {
-        log.error({ err, queue: queue.name }, 'job failed');
+        log.error({ err, queue: queue.name, jobId: jobIds[0] }, 'job failed');
         await boss.fail(queue.name, jobIds);
       } else {
         // Runs the jobs one by one, so that a failing payload does not block the rest of its batch.
@@ -115,9 +154,7 @@ export async function startJobQueue(
         data,
         priority,
         startAfter: String(delaySeconds),
-        expireInSeconds: queue.timeoutSeconds,
-        retryLimit: queue.retryLimit,
-        retryBackoff: true,
+        ...getRetryOptions(queue),
       }));
       await boss.insert(jobs, {
         db: { executeSql: (text, values) => db.executeQuery(CompiledQuery.raw(text, values)) },
@@ -127,9 +164,12 @@ export async function startJobQueue(
 
     async startWorkers(queues, context) {
       // pg-boss silently drops a job whose queue does not exist, so all queues exist before any worker runs.
-      for (const { name, schedule } of queues) {
+      for (const queue of queues) {
+        const { name, schedule } = queue;
         await boss.createQueue(name);
-        if (schedule) await boss.schedule(name, schedule, {}, { tz: MARKET_TIME_ZONE });
+        if (schedule)
+          await boss.schedule(name, schedule, {}, { ...getRetryOptions(queue), tz: MARKET_TIME_ZONE });
+        else unscheduledQueueNames.push(name);
       }
       for (const queue of queues) {
         workers.push(...Array.from({ length: queue.concurrency }, () => runWorker(queue, context)));

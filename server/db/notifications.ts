@@ -2,6 +2,7 @@ import { EventEmitter } from 'node:events';
 import { sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { createConnectionConfig, sendHeartbeats } from './connection';
 import type { Database } from './database';
 
 const CHANNELS = ['job_queued', 'event_published', 'companies_changed'] as const;
@@ -22,23 +23,31 @@ export async function sendNotifications(db: Database, channel: Channel, payloads
   await sql`select pg_notify(${channel}, payload) from unnest(${payloads}::text[]) as payload`.execute(db);
 }
 
+/** Listens on its own connection, and replaces it when it fails or is silent for `timeoutMs`. */
 export async function startNotificationListener(
   databaseUrl: string,
   log: Logger,
+  timeoutMs: number,
 ): Promise<NotificationListener> {
   const emitter = new EventEmitter({ captureRejections: true });
   emitter.on('error', (err: unknown) => log.error({ err }, 'notification handler failed'));
-  let client: pg.Client | undefined;
+  let currentClient: pg.Client | undefined;
   let reconnectTimer: NodeJS.Timeout | undefined;
   let isClosed = false;
 
   async function openConnection(): Promise<void> {
-    client = new pg.Client({ connectionString: databaseUrl, keepAlive: true });
+    const client = new pg.Client(createConnectionConfig(databaseUrl, timeoutMs));
+    currentClient = client;
     client.on('error', (err) => log.warn({ err }, 'LISTEN connection lost'));
     client.on('notification', ({ channel, payload }) => emitter.emit(channel, payload));
     await client.connect();
     await client.query(CHANNELS.map((channel) => `listen ${channel}`).join(';'));
-    client.once('end', scheduleReconnect);
+    const heartbeat = new AbortController();
+    sendHeartbeats(client, timeoutMs, heartbeat.signal).catch(() => client.end());
+    client.once('end', () => {
+      heartbeat.abort();
+      scheduleReconnect();
+    });
   }
 
   function scheduleReconnect(): void {
@@ -55,7 +64,7 @@ export async function startNotificationListener(
     async close() {
       isClosed = true;
       clearTimeout(reconnectTimer);
-      await client?.end();
+      await currentClient?.end();
     },
   };
 }

@@ -22,6 +22,8 @@ export async function startTestServer({ time = undefined, settings = {}, service
       SMTP_URL: mailbox.url,
       DATABASE_URL: database.url,
       DATABASE_POOL_SIZE: '5',
+      // Seeding a benchmark takes long statements.
+      DATABASE_TIMEOUT_MS: '600000',
       PORT: '0',
       LOG_LEVEL: 'error',
       ...settings,
