@@ -30,5 +30,5 @@ function normalizeRfcDate(text: string): string {
     .replace(/^[a-z]+, */i, '')
     .replace(/^(\d+ [a-z]{3})[a-z]+/i, '$1')
     .replace(/([+-]\d\d):(\d\d)$/, '$1$2')
-    .replace(/[A-Z]+$/, (zone) => ZONE_OFFSETS[zone] ?? zone);
+    .replace(/(?<![A-Z])[A-Z]+$/, (zone) => ZONE_OFFSETS[zone] ?? zone);
 }
