@@ -61,8 +61,14 @@ async function deleteSupersededEntries(db: Database, cutoff: Date): Promise<void
 
 /** The rows of `alerts` stay, so that an old event is never announced again. */
 async function deleteAlertLog(db: Database, cutoff: Date): Promise<void> {
-  const expiredAlerts = db.selectFrom('alerts').select('id').where('expiresAt', '<', cutoff);
-  await db.deleteFrom('alertLog').where('alertId', 'in', expiredAlerts).execute();
+  const expiredAlerts = await db
+    .selectFrom('alerts')
+    .select('id')
+    .where('expiresAt', '<', cutoff)
+    .where('id', '>=', sql<number>`(select min(alert_id) from alert_log)`)
+    .execute();
+  // One statement for each alert stays within the statement timeout at any table size.
+  for (const { id } of expiredAlerts) await db.deleteFrom('alertLog').where('alertId', '=', id).execute();
 }
 
 function subtractDays(time: Date, dayCount: number): Date {

@@ -10,6 +10,9 @@ import { joinItems } from './joining/join-items';
 import { scoreQueue } from './score';
 import { runEventTransaction } from './write-lock';
 
+/** Lets a job overtake a first import's backlog. */
+export const LIVE_ITEM_PRIORITY = 1;
+
 /** Reads stored items and joins each to an event. */
 export const ingestQueue: Queue<{ itemIds: string[] }, Runtime> = {
   name: 'ingest',
@@ -25,7 +28,9 @@ export const ingestQueue: Queue<{ itemIds: string[] }, Runtime> = {
       if (itemIds.length === 1) throw error;
       // One job per item, so that an item that throws does not block the others.
       const singleItemPayloads = itemIds.map((itemId) => ({ itemIds: [itemId] }));
-      await runtime.jobs.enqueueJobs(runtime.db, ingestQueue, singleItemPayloads);
+      await runtime.jobs.enqueueJobs(runtime.db, ingestQueue, singleItemPayloads, {
+        priority: LIVE_ITEM_PRIORITY,
+      });
     }
   },
 };

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@egx/rules/durations';
 import { chunk, uniqBy } from 'es-toolkit';
 import { sql } from 'kysely';
-import { ingestQueue } from '../events/ingest';
+import { ingestQueue, LIVE_ITEM_PRIORITY } from '../events/ingest';
 import { registerCompany } from '../market/companies';
 import type { CompanyDirectory } from '../market/company';
 import { storeQuotes } from '../market/quotes';
@@ -82,8 +82,9 @@ async function storeItems(
       .execute();
     if (changedItems.length === 0) return 0;
     const itemIds = changedItems.map((item) => item.id);
-    // Live items overtake a first import's backlog.
-    await jobs.enqueueJobs(transaction, ingestQueue, [{ itemIds }], { priority: isFirstImport ? 0 : 1 });
+    await jobs.enqueueJobs(transaction, ingestQueue, [{ itemIds }], {
+      priority: isFirstImport ? 0 : LIVE_ITEM_PRIORITY,
+    });
     return itemIds.length;
   });
 }

@@ -1,4 +1,5 @@
 import { createDatabase, createPool } from '@egx/server/db/database';
+import { sendNotifications } from '@egx/server/db/notifications';
 import { acquireStartupLock } from '@egx/server/db/startup-lock';
 import { runEventTransaction } from '@egx/server/events/write-lock';
 import { sql } from 'kysely';
@@ -6,6 +7,7 @@ import { pino } from 'pino';
 import { describe, test, vi } from 'vitest';
 import { createScratchDatabase } from '../../../dev/databases';
 import { getErrorCode } from '../../support/accounts';
+import { createRecordingSender } from '../../support/alerts';
 import { startExchangeServer } from '../../support/exchange-server';
 import { startTestServer } from '../../support/server';
 import { startDatabaseProxy } from '../../support/tcp-proxy';
@@ -21,8 +23,6 @@ import {
   TEST_OPTIONS,
 } from './market';
 import { startSubscriber, waitForSubscription } from './subscriber';
-import { createRecordingSender } from '../../support/alerts';
-import { sendNotifications } from '@egx/server/db/notifications';
 
 const TIMEOUT_MS = Number(RECOVERY_SETTINGS.DATABASE_TIMEOUT_MS);
 const OUTAGES = [

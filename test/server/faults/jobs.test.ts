@@ -3,6 +3,10 @@ import { afterAll, beforeAll, describe, test, vi } from 'vitest';
 import { startTestServer } from '../../support/server';
 import { POLL_OPTIONS, RECOVERY_SETTINGS, TEST_OPTIONS } from './market';
 
+const failingQueue = createQueue('failing', { retryLimit: 0 });
+const hangingQueue = createQueue('hanging', { timeoutSeconds: 1 });
+const slowQueue = createQueue('slow');
+
 const logEntries = [];
 let server;
 beforeAll(async () => {
@@ -11,10 +15,6 @@ beforeAll(async () => {
   await server.runtime.jobs.startWorkers([failingQueue, hangingQueue, slowQueue], null);
 });
 afterAll(() => server.stop());
-
-const failingQueue = createQueue('failing', { retryLimit: 0 });
-const hangingQueue = createQueue('hanging', { timeoutSeconds: 1 });
-const slowQueue = createQueue('slow');
 
 function createQueue(name, overrides = {}) {
   return {
