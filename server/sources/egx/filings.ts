@@ -1,11 +1,11 @@
 import { DAY_MS, MINUTE_MS } from '@egx/rules/durations';
 import { getMarketDay } from '@egx/rules/market-time';
-import { union } from 'es-toolkit';
+import { mapValues, union } from 'es-toolkit';
 import { array, number, object, type InferType } from 'yup';
 import { computeDigest } from '../../digest';
 import type { Endpoint } from '../http';
 import type { FeedBatch, FeedRequest } from '../market-feed';
-import { fetchAllRows, fetchPage, type Page, type Row } from './client';
+import { fetchAllRows, fetchPage, getText, type Page, type Row } from './client';
 import { createFilingRecords } from './filing-records';
 
 const SECTION_IDS = [3, 4, 5, 6, 7, 8, 11, 12, 13, 16];
@@ -122,6 +122,8 @@ function searchNews(
   return fetchPage(endpoint, { path: 'news-search', payload, signal });
 }
 
+/** Covers only text fields, as the records do. Serializing a deeply nested value would overflow the stack. */
 function computeRowDigest(row: Row): string {
-  return computeDigest(JSON.stringify(row)).slice(0, ROW_DIGEST_LENGTH);
+  const textFields = mapValues(row, (_value, field) => getText(row, field));
+  return computeDigest(JSON.stringify(textFields)).slice(0, ROW_DIGEST_LENGTH);
 }

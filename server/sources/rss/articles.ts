@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { truncateText } from '@egx/rules/sanitize';
 import { decodeBuffer } from 'encoding-sniffer';
 import { object, string } from 'yup';
@@ -31,12 +32,14 @@ export async function fetchArticles(
 
   const entries = parseEntries(decodeBody(response));
   const getEntryId = createEntryIdGetter(entries);
+  const items: ItemRecord[] = [];
+  for (const entry of entries) {
+    items.push({ ...attribution, sourceId: getEntryId(entry), ...readEntry(entry, response.url, now) });
+    // Converting a response full of dense HTML takes seconds, during which requests and alerts must keep running.
+    await setImmediate(undefined, { signal });
+  }
   return {
-    items: entries.map((entry) => ({
-      ...attribution,
-      sourceId: getEntryId(entry),
-      ...readEntry(entry, response.url, now),
-    })),
+    items,
     quotes: [],
     checkpoint: {
       url,
