@@ -8,7 +8,6 @@ const UNTRANSPILED_PACKAGES = [
   '@react-native',
   '(jest-)?expo',
   '@expo',
-  '@formatjs',
   '@legendapp',
   '@notifee',
   'lucide-react-native',

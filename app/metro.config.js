@@ -5,5 +5,7 @@ const config = getDefaultConfig(process.cwd());
 
 config.transformer.babelTransformerPath = require.resolve('@lingui/metro-transformer/expo');
 config.resolver.sourceExts.push('po');
+// Without `module`, urql and @hookform/resolvers load as CommonJS, and their dependencies are bundled in both formats.
+config.resolver.resolverMainFields = ['react-native', 'browser', 'module', 'main'];
 
 module.exports = config;

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@egx/rules/durations';
 import { delay } from 'es-toolkit';
-import { createClient } from 'graphql-ws';
+import { createClient } from 'graphql-ws/client';
 import { useEffect, useEffectEvent } from 'react';
 import { subscriptionExchange, type Exchange } from 'urql';
 import { getRetryDelayMs } from './retry-delay';

@@ -1,6 +1,2 @@
-// Hermes has no Intl.Locale or Intl.PluralRules. FormatJS advises the forced variants on React Native,
-// where its feature detection is slow.
-import '@formatjs/intl-locale/polyfill-force.js';
-import '@formatjs/intl-pluralrules/polyfill-force.js';
-import '@formatjs/intl-pluralrules/locale-data/ar.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
+// Hermes has no Intl.PluralRules. FormatJS's polyfill also needs one for Intl.Locale, with all its locale data.
+import 'intl-pluralrules';
