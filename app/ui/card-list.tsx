@@ -2,6 +2,7 @@ import { SECOND_MS } from '@egx/rules/durations';
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useCallback, type ReactElement, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RefreshControl } from './refresh-control';
 import { SPACING } from './theme';
 
@@ -46,6 +47,7 @@ export function CardList<Item>({
   onItemsViewed,
   ref,
 }: CardListProps<Item>): ReactNode {
+  const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg;
   const renderCell = useCallback(
     ({ item }: { item: Item }) => <View style={styles.cell}>{renderItem(item)}</View>,
     [renderItem],
@@ -71,7 +73,7 @@ export function CardList<Item>({
       }
       {...KEYBOARD_PROPS}
       style={styles.list}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={{ paddingBottom }}
       refreshControl={onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}
     />
   );
@@ -79,6 +81,5 @@ export function CardList<Item>({
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  content: { paddingBottom: SPACING.lg },
   cell: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
 });

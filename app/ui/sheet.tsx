@@ -9,6 +9,7 @@ import { Row } from './layout';
 import { ScreenScroll } from './screen';
 import { Text } from './text';
 import { createThemedStyles, MAX_COLUMN_WIDTH, RADIUS, SPACING } from './theme';
+import { useModalQueue } from './use-modal-queue';
 
 const SLIDE_DISTANCE = 120;
 
@@ -22,10 +23,11 @@ interface SheetProps extends PropsWithChildren {
 export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
-  const translateY = useTransitionValue(isOpen ? 0 : SLIDE_DISTANCE, SLIDE_DISTANCE);
+  const isVisible = useModalQueue(isOpen);
+  const translateY = useTransitionValue(isVisible ? 0 : SLIDE_DISTANCE, SLIDE_DISTANCE);
   return (
     <Modal
-      visible={isOpen}
+      visible={isVisible}
       aria-label={title}
       animationType="fade"
       transparent

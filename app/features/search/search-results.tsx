@@ -1,8 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { graphql, type ResultOf } from '../../api/graphql';
 import { NextPageFooter } from '../../api/next-page-footer';
 import { QueryFallback } from '../../api/query-fallback';
@@ -40,7 +39,6 @@ interface SearchResultsProps {
 
 export function SearchResults({ searchText, companies }: SearchResultsProps): ReactNode {
   const { t } = useLingui();
-  const paddingBottom = useSafeAreaInsets().bottom;
   const pages = useEventPages(
     SearchEventsQuery,
     { text: searchText },
@@ -48,7 +46,7 @@ export function SearchResults({ searchText, companies }: SearchResultsProps): Re
   );
   const events = pages.result.data?.searchEvents.events;
 
-  function renderStatus(): ReactNode {
+  function renderStatus(): ReactElement {
     if (events?.length)
       return <NextPageFooter status={pages.nextPageStatus} onRetry={() => void pages.loadNextPage()} />;
     return (
@@ -78,7 +76,7 @@ export function SearchResults({ searchText, companies }: SearchResultsProps): Re
           {!!events?.length && <SectionHeading>{t`Latest events`}</SectionHeading>}
         </Column>
       }
-      footer={<View style={{ paddingBottom }}>{renderStatus()}</View>}
+      footer={renderStatus()}
       onEndReached={() => void pages.loadNextPage()}
     />
   );
