@@ -18,19 +18,24 @@ export interface EventPages<Data> {
   loadNextPage: () => Promise<void>;
 }
 
-/** Pages through a query of one `EventPage` field. The query must take the cursor as `$after`. */
+/**
+ * Pages through a query of one `EventPage` field. The query must take the cursor as `$after`.
+ * With `isPreloaded`, another query puts the first page in the cache.
+ */
 export function useEventPages<Data, Variables extends AnyVariables & { after?: string | null }>(
   query: DocumentInput<Data, Variables>,
   variables: Variables,
   getNextCursor: (data: Data) => string | null,
+  { isPreloaded = false } = {},
 ): EventPages<Data> {
   const client = useClient();
-  const [result, reexecuteQuery] = useQuery<Data>({
+  const [result, executeQuery] = useQuery<Data>({
     query,
     variables,
-    requestPolicy: 'cache-and-network',
+    requestPolicy: isPreloaded ? 'cache-only' : 'cache-and-network',
     context: SKIP_REFETCH_CONTEXT,
   });
+  const reexecuteQuery = (): void => executeQuery({ requestPolicy: 'cache-and-network' });
   const [isRefreshing, setIsRefreshing] = useState(false);
   const [failedCursor, setFailedCursor] = useState<string | null>(null);
   const nextCursor = result.data ? getNextCursor(result.data) : null;

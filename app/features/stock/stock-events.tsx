@@ -3,7 +3,6 @@ import { useLingui } from '@lingui/react/macro';
 import { orderBy } from 'es-toolkit';
 import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { graphql, type ResultOf } from '../../api/graphql';
 import { NextPageFooter } from '../../api/next-page-footer';
 import { useEventPages, type EventPages } from '../../api/use-event-pages';
@@ -56,12 +55,13 @@ interface StockEvents {
 }
 
 /** Loads a stock's events, and marks the stock read up to the time when the server listed them. */
-export function useStockEvents(idOrSymbol: string): StockEvents {
+export function useStockEvents(idOrSymbol: string, isPreloaded: boolean): StockEvents {
   const [filter, setFilter] = useState<EventFilter>('all');
   const pages = useEventPages(
     StockEventsQuery,
     { id: idOrSymbol, kinds: KINDS_BY_FILTER[filter] },
     (data) => data.stock?.events.nextCursor ?? null,
+    { isPreloaded: isPreloaded && filter === 'all' },
   );
   const { id: companyId, fetchedAt } = pages.result.data?.stock ?? {};
   const savedEvents = useSavedStockEvents(idOrSymbol, KINDS_BY_FILTER[filter]);
@@ -99,7 +99,6 @@ export function StockEventList({
   children,
 }: PropsWithChildren<StockEvents & { onRefresh: () => void }>): ReactNode {
   const { t } = useLingui();
-  const paddingBottom = useSafeAreaInsets().bottom;
   const { error, fetching } = pages.result;
 
   async function refreshPage(): Promise<void> {
@@ -148,7 +147,7 @@ export function StockEventList({
         </Column>
       }
       footer={
-        <Column style={[styles.section, { paddingBottom }]}>
+        <Column style={styles.section}>
           {renderStatus()}
           <Disclaimer />
         </Column>

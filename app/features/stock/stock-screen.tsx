@@ -21,6 +21,7 @@ import { StockEventList, useStockEvents } from './stock-events';
 import { StockHeader, StockHeaderFragment } from './stock-header';
 import { StockQuery } from './stock-query';
 import { UnreadEvents } from './unread-events';
+import { INITIAL_RANGE, useStockPreload } from './use-stock-preload';
 
 /** The watchlist or an event has usually cached the header, which then shows at once and offline. */
 const CachedStockHeaderQuery = graphql(
@@ -37,15 +38,20 @@ const CachedStockHeaderQuery = graphql(
 export function StockScreen(): ReactNode {
   const { t } = useLingui();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const [range, setRange] = useState<ChartRange>('month');
-  const [result, refetch] = usePolledQuery(StockQuery, { id, range });
+  const [range, setRange] = useState<ChartRange>(INITIAL_RANGE);
+  const isPreloaded = useStockPreload(id);
+  const [result, refetch] = usePolledQuery(
+    StockQuery,
+    { id, range },
+    { isPreloaded: isPreloaded && range === INITIAL_RANGE },
+  );
   const [cachedHeader] = useQuery({
     query: CachedStockHeaderQuery,
     variables: { id },
     requestPolicy: 'cache-only',
   });
   const [initialWatchItems] = useState(useWatchItems());
-  const stockEvents = useStockEvents(id);
+  const stockEvents = useStockEvents(id, isPreloaded);
   const savedStock = useSavedStock(id, range, result);
   const company = result.data?.company ?? cachedHeader.data?.company ?? savedStock.company;
 
