@@ -4,11 +4,13 @@ import pg from 'pg';
 import { CommandError, getErrorCode } from './errors';
 
 const EXAMPLE_URL = 'postgres://USER:PASSWORD@127.0.0.1:5432/postgres';
+const EMPTY_TEMPLATE_NAME = 'template0';
 const CONNECTION_TIMEOUT_MS = 10_000;
 const INSUFFICIENT_PRIVILEGE_CODE = '42501';
 const OBJECT_IN_USE_CODE = '55006';
 
 export interface ScratchDatabase {
+  name: string;
   url: string;
   drop: () => Promise<void>;
 }
@@ -33,18 +35,26 @@ export function getDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-export async function runAdminQuery<Row extends pg.QueryResultRow>(
-  text: string,
-  values: unknown[] = [],
-): Promise<pg.QueryResult<Row>> {
+export async function connectAdminClient(): Promise<pg.Client> {
   const client = new pg.Client({
     connectionString: getAdminUrl(),
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
   try {
-    await client.connect().catch((error: unknown) => {
-      throw new CommandError(describeConnectionError(client, error));
-    });
+    await client.connect();
+    return client;
+  } catch (error) {
+    await client.end();
+    throw new CommandError(describeConnectionError(client, error));
+  }
+}
+
+export async function runAdminQuery<Row extends pg.QueryResultRow>(
+  text: string,
+  values: unknown[] = [],
+): Promise<pg.QueryResult<Row>> {
+  const client = await connectAdminClient();
+  try {
     return await client.query<Row>(text, values);
   } finally {
     await client.end();
@@ -60,9 +70,15 @@ function describeConnectionError({ host, port, user }: pg.Client, error: unknown
     : `PostgreSQL is not answering at ${host}:${port}. Start it, or set DATABASE_URL=${EXAMPLE_URL}`;
 }
 
-export async function createEmptyDatabase(name: string): Promise<void> {
+export function createEmptyDatabase(name: string): Promise<void> {
+  return copyDatabase(EMPTY_TEMPLATE_NAME, name);
+}
+
+async function copyDatabase(templateName: string, name: string): Promise<void> {
   try {
-    await runAdminQuery(`create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`);
+    await runAdminQuery(
+      `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(templateName)} encoding 'UTF8'`,
+    );
   } catch (error) {
     if (getErrorCode(error) !== INSUFFICIENT_PRIVILEGE_CODE) throw error;
     throw new CommandError(
@@ -82,12 +98,14 @@ export async function dropDatabase(name: string): Promise<void> {
   }
 }
 
+/** A test run sets `SCRATCH_DATABASE_PREFIX`, so that it can find the databases of its child processes. */
 export function createDatabaseName(purpose: string): string {
-  return `egx_${purpose}_${randomBytes(6).toString('hex')}`;
+  const { SCRATCH_DATABASE_PREFIX = 'egx' } = process.env;
+  return `${SCRATCH_DATABASE_PREFIX}_${purpose}_${randomBytes(6).toString('hex')}`;
 }
 
-export async function createScratchDatabase(purpose: string): Promise<ScratchDatabase> {
+export async function createScratchDatabase(purpose: string, templateName = EMPTY_TEMPLATE_NAME): Promise<ScratchDatabase> {
   const name = createDatabaseName(purpose);
-  await createEmptyDatabase(name);
-  return { url: getDatabaseUrl(name), drop: () => dropDatabase(name) };
+  await copyDatabase(templateName, name);
+  return { name, url: getDatabaseUrl(name), drop: () => dropDatabase(name) };
 }

@@ -3,6 +3,8 @@ import which from 'which';
 import { CommandError } from '../errors';
 
 const EXECUTABLES = [
+  // Preferred: it builds no browser window for each context.
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',

@@ -13,7 +13,7 @@ const FEED_NAME = 'EGX';
 
 /** Starts the real server on a scratch database and a free port. `time` fixes the clock; by default it is real. */
 export async function startTestServer({ time = undefined, settings = {}, services = {} } = {}) {
-  const database = await createScratchDatabase('test');
+  const database = await createScratchDatabase('test', process.env.TEMPLATE_DATABASE_NAME);
   const mailbox = await startMailbox();
   let fixedTime = time;
   const server = await startServer(

@@ -36,7 +36,7 @@ export const test = baseTest.extend({
   context: async ({ context, server, expectedConsoleError }, provide) => {
     await injectApiUrl(context, server.url);
     await injectPushPort(context, server.pushPort);
-    const { consoleErrors, externalUrls } = await monitorContext(context);
+    const { consoleErrors, externalUrls } = monitorContext(context);
     await provide(context);
     expect(externalUrls, 'requests to a host other than loopback').toEqual([]);
     expect(

@@ -1,5 +1,8 @@
 import { exportWebApp } from '../../../dev/browser/web-app';
+import { setUpTestDatabases } from '../../support/test-databases';
 
+/** Playwright's global setup. Returns the teardown. */
 export default async function setUpBrowserTests() {
   await exportWebApp();
+  return setUpTestDatabases();
 }

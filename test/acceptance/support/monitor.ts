@@ -1,7 +1,10 @@
-const LOOPBACK_HOSTNAMES = ['127.0.0.1', 'localhost', '[::1]'];
+const LOOPBACK_HOSTNAMES = ['127.0.0.1', 'localhost'];
 
-/** Collects console errors and uncaught exceptions, and blocks and collects requests that would leave this computer. */
-export async function monitorContext(context) {
+/** Makes every other host name and address fail to resolve, without the cost of intercepting each request. */
+export const LOOPBACK_ONLY_FLAG = `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK_HOSTNAMES.join(', EXCLUDE ')}`;
+
+/** Collects console errors, uncaught exceptions and the requests that `LOOPBACK_ONLY_FLAG` blocks. */
+export function monitorContext(context) {
   const consoleErrors = [];
   context.on('console', (message) => {
     if (message.type() === 'error') consoleErrors.push(message.text());
@@ -9,19 +12,10 @@ export async function monitorContext(context) {
   context.on('weberror', (webError) => consoleErrors.push(String(webError.error())));
 
   const externalUrls = [];
-  await context.route(isExternalUrl, (route) => {
-    externalUrls.push(route.request().url());
-    return route.abort();
-  });
-  // `routeWebSocket` would replace the page's WebSocket class, so sockets are observed and not intercepted.
-  context.on('page', (page) =>
-    page.on('websocket', (socket) => {
-      if (isExternalUrl(new URL(socket.url()))) externalUrls.push(socket.url());
-    }),
-  );
+  function recordIfExternal(url) {
+    if (!LOOPBACK_HOSTNAMES.includes(new URL(url).hostname)) externalUrls.push(url);
+  }
+  context.on('requestfailed', (request) => recordIfExternal(request.url()));
+  context.on('page', (page) => page.on('websocket', (socket) => recordIfExternal(socket.url())));
   return { consoleErrors, externalUrls };
-}
-
-function isExternalUrl(url) {
-  return !LOOPBACK_HOSTNAMES.includes(url.hostname);
 }
