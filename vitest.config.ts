@@ -1,8 +1,5 @@
-import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
-
-/** A test file opens up to 20 connections, and PostgreSQL allows 100 by default. */
-const MAX_WORKER_COUNT = 4;
+import { WORKER_COUNT } from './test/support/worker-count';
 
 export default defineConfig({
   // graphql's `main` has no extension. Vite would pick index.mjs, a second copy beside the index.js that Node loads.
@@ -13,7 +10,7 @@ export default defineConfig({
     // A worker imports the server once for all its files, so a test must restore any global that it changes.
     isolate: false,
     restoreMocks: true,
-    maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+    maxWorkers: WORKER_COUNT,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 20_000 } },

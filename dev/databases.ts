@@ -104,7 +104,10 @@ export function createDatabaseName(purpose: string): string {
   return `${SCRATCH_DATABASE_PREFIX}_${purpose}_${randomBytes(6).toString('hex')}`;
 }
 
-export async function createScratchDatabase(purpose: string, templateName = EMPTY_TEMPLATE_NAME): Promise<ScratchDatabase> {
+export async function createScratchDatabase(
+  purpose: string,
+  templateName = EMPTY_TEMPLATE_NAME,
+): Promise<ScratchDatabase> {
   const name = createDatabaseName(purpose);
   await copyDatabase(templateName, name);
   return { name, url: getDatabaseUrl(name), drop: () => dropDatabase(name) };

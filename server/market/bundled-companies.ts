@@ -1,13 +1,14 @@
 import { readFileSync } from 'node:fs';
+import { once } from 'es-toolkit';
 import { assertNoRowErrors } from '../csv/errors';
 import { parseCsvRows } from '../csv/rows';
 import { resolveServerPath } from '../paths';
 import type { Company } from './company';
 import { COMPANY_COLUMNS, createCompanyFromRow, type CompanyRow } from './company-rows';
 
-export function loadBundledCompanies(): Company[] {
+export const loadBundledCompanies = once((): readonly Company[] => {
   const content = readFileSync(resolveServerPath('data/companies.csv'));
   const { rows, errors } = parseCsvRows<CompanyRow>(content, COMPANY_COLUMNS);
   assertNoRowErrors(errors);
   return rows.map(({ row }) => createCompanyFromRow(row));
-}
+});

@@ -8,7 +8,10 @@ import { RefreshControl } from 'react-native';
 import { createEvent } from '../../support/events';
 import { renderInApp } from '../../support/render';
 
-jest.mock('expo-router', () => ({ useScrollToTop: jest.fn() }));
+jest.mock('expo-router', () => ({
+  useScrollToTop: jest.fn(),
+  useNavigation: () => ({ isFocused: () => true }),
+}));
 
 const CRITERIA = { minImportance: 2, companyIds: null, ownedCompanyIds: [] };
 
