@@ -1,6 +1,7 @@
 import { isPlainObject, orderBy, sum, toMerged } from 'es-toolkit';
 import type { ResultsFacts, ResultsFigures } from '../reading/facts';
-import { countSignificantDigits, isNearlyEqual } from './joining/figures';
+import { countSignificantDigits } from '../reading/text/numbers';
+import { isNearlyEqual } from './joining/figures';
 
 /** The figure that a title is built on, whatever the topic. */
 const MAIN_FIGURE_NAMES = new Set([

@@ -1,5 +1,5 @@
-import { isMaterialTopic } from '@egx/rules/events';
-import { maxBy, uniq, uniqBy } from 'es-toolkit';
+import { isMaterialTopic, type Stage } from '@egx/rules/events';
+import { countBy, maxBy, uniq, uniqBy } from 'es-toolkit';
 import type { Reading, TopicFacts } from '../reading/reading';
 import { isOfficialItem } from '../sources/source-item';
 import type { StoredItem } from './event';
@@ -32,8 +32,15 @@ export function mergeReadings(items: StoredItem[]): Reading {
   return {
     ...({ topic, facts } as TopicFacts),
     companyIds: uniq([fullestReading ?? leadReading, ...readings].flatMap((reading) => reading.companyIds)),
-    stage: topicReadings.find((reading) => reading.stage !== 'unstated')?.stage ?? 'unstated',
+    stage: selectStage(topicReadings),
   };
+}
+
+/** Outlets word one step differently, so the stage that most of `readings` state wins, then the first. */
+function selectStage(readings: Reading[]): Stage {
+  const stages = readings.map(({ stage }) => stage).filter((stage) => stage !== 'unstated');
+  const counts = countBy(stages, (stage) => stage);
+  return maxBy(stages, (stage) => counts[stage]) ?? 'unstated';
 }
 
 /** One language of a filing may state the news while the other is vaguer or only names an attachment. */

@@ -4,11 +4,15 @@ import type { DividendFacts, ResultsFigures } from '../reading/facts';
 import type { Reading } from '../reading/reading';
 import { isOfficialItem } from '../sources/source-item';
 import type { EventInputs, StoredItem } from './event';
+import { isNearlyEqual } from './joining/figures';
 
 /** A distressed company can truly lose more than its market value. */
 const MAX_LOSS_TO_MARKET_VALUE = 10;
 /** Lower bounds, far below the market rates, so that the checks need no exchange-rate feed. */
 const MIN_POUND_RATES: Partial<Record<string, number>> = { USD: 25, EUR: 25 };
+/** The share lines that trade in pounds although their company reports in dollars. */
+const DOLLAR_REPORTER_SYMBOLS = ['ORAS.CA', 'VLMRA.CA'];
+const ISO_DATE = /^\d{4}-\d\d-\d\d$/;
 
 /** Returns the reading of `item` without its figures if they are implausible, and null if they are plausible. */
 export function redactImplausibleFigures(item: StoredItem, inputs: EventInputs): Reading | null {
@@ -21,7 +25,26 @@ export function redactImplausibleFigures(item: StoredItem, inputs: EventInputs):
     (exceedsMarketValue(reading.facts, quote) || hasOddCurrency(item, inputs))
   )
     return { ...reading, facts: pick(reading.facts, ['basis', 'period']) };
-  return null;
+  const disputedNames = listDisputedFacts(item, inputs.items);
+  if (disputedNames.length === 0) return null;
+  return { ...reading, facts: omit(reading.facts as Record<string, unknown>, disputedNames) };
+}
+
+/** Returns the names of the figures and dates that the other language of a filing states differently. */
+function listDisputedFacts(item: StoredItem, items: StoredItem[]): string[] {
+  const translation = items.find(
+    (other) =>
+      other.publisher === item.publisher && other.sourceId === item.sourceId && other.lang !== item.lang,
+  );
+  if (!isOfficialItem(item) || translation?.reading.topic !== item.reading.topic) return [];
+  const translatedFacts = new Map<string, unknown>(Object.entries(translation.reading.facts));
+  const disputedNames = Object.entries(item.reading.facts).flatMap(([name, fact]: [string, unknown]) => {
+    const otherFact = translatedFacts.get(name) ?? fact;
+    if (typeof fact === 'number') return isNearlyEqual(fact, Number(otherFact)) ? [] : name;
+    return typeof fact === 'string' && ISO_DATE.test(fact) && fact !== otherFact ? name : [];
+  });
+  // The instalments repeat the amount and the dates.
+  return disputedNames.length > 0 ? [...disputedNames, 'instalments'] : [];
 }
 
 /** Returns a lower bound for one unit of `currency` in the quote's currency, or 0 when none is known. */
@@ -58,7 +81,8 @@ function hasOddCurrency(item: StoredItem, inputs: EventInputs): boolean {
   const largestOtherCount = Math.max(0, ...Object.values(otherCounts));
   const isUnverifiable = currencies.length === 1 && currency !== 'EGP' && !quotes.get(companyId)?.marketValue;
   if (largestOtherCount !== ownCount && !isUnverifiable) return largestOtherCount > ownCount;
-  return currency !== companies.find((company) => company.id === companyId)?.currency;
+  const company = companies.find(({ id }) => id === companyId);
+  return currency !== (DOLLAR_REPORTER_SYMBOLS.includes(company?.symbol ?? '') ? 'USD' : company?.currency);
 }
 
 function getFilingCurrency(item: StoredItem): string | undefined {

@@ -1,3 +1,4 @@
+import type { IsoDate } from '@egx/rules/market-time';
 import { getMonthCount } from '@egx/rules/results';
 import type { FactsByTopic, ResultsFacts } from '../../reading/facts';
 import { isEqualWithinRounding, isNearlyEqual } from './figures';
@@ -63,6 +64,12 @@ function getPeriod({ reading }: Fingerprint): ResultsFacts['period'] {
   return reading.topic === 'results' ? reading.facts.period : undefined;
 }
 
+/** The "first quarter" of a financial year that starts in July is read six months early. */
+function isHalfYearApart(...dates: (IsoDate | undefined)[]): boolean {
+  const [start, end] = dates.toSorted();
+  return getMonthCount({ start, end }) === 6;
+}
+
 export function comparePeriods(first: Fingerprint, second: Fingerprint): Comparison {
   if (!hasSharedTopic(first, second, ['results'])) return 'unknown';
   const firstPeriod = getPeriod(first);
@@ -74,7 +81,7 @@ export function comparePeriods(first: Fingerprint, second: Fingerprint): Compari
 
   // The press names fiscal periods loosely, so an equal amount outweighs its wording.
   if (compareMeasures(first, second).includes('equal')) return 'equal';
-  if (ends !== 'unknown') return ends;
+  if (ends !== 'unknown' && !isHalfYearApart(firstPeriod?.end, secondPeriod?.end)) return ends;
   // Statements are cumulative, and the press also reports their last quarter alone.
   const isPressQuarter = [first, second].some(
     (item) => !item.isOfficial && getMonthCount(getPeriod(item)) === 3,

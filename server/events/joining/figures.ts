@@ -1,5 +1,6 @@
 import { uniq } from 'es-toolkit';
 import { findAmounts } from '../../reading/text/amounts';
+import { countSignificantDigits } from '../../reading/text/numbers';
 import { findPercentages } from '../../reading/text/percentages';
 import type { Sentence } from '../../reading/text/sentences';
 
@@ -11,11 +12,6 @@ const RELATIVE_TOLERANCE = 0.005;
 export function listFigures(sentences: Sentence[]): number[] {
   const mentions = sentences.flatMap((sentence) => [...findAmounts(sentence), ...findPercentages(sentence)]);
   return uniq(mentions.map(({ value }) => value));
-}
-
-export function countSignificantDigits(value: number): number {
-  const [mantissa = ''] = Math.abs(value).toExponential(11).split('e');
-  return String(Number(mantissa)).replace('.', '').length;
 }
 
 /** True when `rounded` is `exact` rounded or truncated to fewer digits. */

@@ -96,6 +96,11 @@ export function isWithinDays(first: Fingerprint, second: Fingerprint, dayCount: 
   return Math.abs(first.publishedAtMs - second.publishedAtMs) <= dayCount * DAY_MS;
 }
 
+/** True for two press items at most 24 hours apart. */
+export function isSameDayCoverage(first: Fingerprint, second: Fingerprint): boolean {
+  return !first.isOfficial && !second.isOfficial && isWithinDays(first, second, 1);
+}
+
 /** True when both items have the same topic, and it is one of `topics`. */
 export function hasSharedTopic(first: Fingerprint, second: Fingerprint, topics: readonly Topic[]): boolean {
   return first.reading.topic === second.reading.topic && topics.includes(first.reading.topic);

@@ -4,6 +4,7 @@ import { compareFact, compareMeasures, comparePeriods } from './compare-facts';
 import {
   countSharedCompanies,
   hasSharedTopic,
+  isSameDayCoverage,
   isWithinDays,
   type Fingerprint,
   type PairRule,
@@ -109,6 +110,7 @@ function isSameStory(first: Fingerprint, second: Fingerprint): boolean {
   if (first.isOfficial && second.isOfficial) return false;
   if (first.reading.topic === 'routine' || second.reading.topic === 'routine') return false;
   if (!hasSameScope(first, second) || hasOtherParty(first, second)) return false;
+  if (isSameDayCoverage(first, second) && hasSameLead(first, second)) return true;
   return hasSameWording(removeBackground(first, second), removeBackground(second, first));
 }
 
@@ -139,11 +141,21 @@ function isSameDenial(first: Fingerprint, second: Fingerprint): boolean {
 function isUncontradictedMatter(first: Fingerprint, second: Fingerprint): boolean {
   const { topic } = first.reading;
   // A filing can follow its report by days, but a share can be halted twice in a week.
-  const hasFullWindow = (first.isOfficial || second.isOfficial) && topic !== 'halt';
+  const hasFullWindow = topic === 'results' || ((first.isOfficial || second.isOfficial) && topic !== 'halt');
   if (!hasFullWindow && !isWithinDays(first, second, WORDING_WINDOW_DAYS)) return false;
-  // Reports of one set of results quote different lines of it.
+  // Reports quote different lines of one set of results, and the instalment or the total of one dividend.
+  const mayDiffer = topic === 'results' || (topic !== 'deal' && isSameDayCoverage(first, second));
+  if (!mayDiffer && compareMeasures(first, second).includes('different')) return false;
+  return isSameMatter(first, second) || isSameDayDeal(first, second);
+}
+
+/** One day's reports of a deal may each describe the counterparty in other words. */
+function isSameDayDeal(first: Fingerprint, second: Fingerprint): boolean {
   return (
-    isSameMatter(first, second) &&
-    (topic === 'results' || !compareMeasures(first, second).includes('different'))
+    hasSharedTopic(first, second, ['deal']) &&
+    isSameDayCoverage(first, second) &&
+    first.publisher !== second.publisher &&
+    countSharedCompanies(first, second) > 0 &&
+    !hasUnrelatedHeadlines(first, second)
   );
 }

@@ -1,6 +1,7 @@
 import { difference, intersection, intersectionBy, sumBy } from 'es-toolkit';
-import { countSignificantDigits, listSharedFigures } from './figures';
-import { countSharedCompanies, type Fingerprint, type PairRule } from './fingerprint';
+import { countSignificantDigits } from '../../reading/text/numbers';
+import { listSharedFigures } from './figures';
+import { countSharedCompanies, isSameDayCoverage, type Fingerprint, type PairRule } from './fingerprint';
 import { getTermWeight, isConceptTerm, isSpecificTerm } from './terms';
 
 /** A figure with this many significant digits rarely recurs by chance. */
@@ -10,6 +11,9 @@ const MIN_SUM = 1_000_000;
 const MIN_COMPANY_STORY_WEIGHT = 2;
 const MIN_MARKET_STORY_WEIGHT = 3;
 const MIN_LEAD_WEIGHT = 8;
+const MIN_TERM_SHARE = 1 / 2;
+/** A company seldom has two stories of one topic in a day. */
+const MIN_SAME_DAY_TERM_SHARE = 1 / 3;
 
 function getWeight(terms: string[]): number {
   return sumBy(terms, getTermWeight);
@@ -45,7 +49,8 @@ export function hasSameName(first: Fingerprint, second: Fingerprint): boolean {
 /** True when each item names a listed company, or quotes a name, that the other does not. */
 export function hasOtherParty(first: Fingerprint, second: Fingerprint): boolean {
   // Each outlet may name another party of one transaction.
-  if (listSharedSums(first, second).some(isDistinctive)) return false;
+  if (listSharedSums(first, second).some(isDistinctive) || countSharedCompanies(first, second) > 1)
+    return false;
   const hasOwnCompany: PairRule = (item, other) =>
     difference(item.reading.companyIds, other.reading.companyIds).length > 0;
   const hasOwnName: PairRule = (item, other) =>
@@ -94,15 +99,28 @@ export function hasSameFigure(first: Fingerprint, second: Fingerprint): boolean 
     getWeight(sharedTerms) > 0,
     getWeight(sharedTerms) > 1,
     figures.some(isDistinctive),
-    listSharedSums(first, second).some((sum) => countSignificantDigits(sum) > 1),
+    listSharedSums(first, second).some((sum) => countSignificantDigits(sum) > 1 || first.day === second.day),
   ];
   return signs.filter(Boolean).length >= 2;
 }
 
-/** True when `otherTerms` has more than half of the weight of `terms`, and at least `minWeight`. */
-function isCoveredBy(terms: string[], otherTerms: string[], minWeight: number): boolean {
-  const sharedWeight = getWeight(intersection(terms, otherTerms));
-  return sharedWeight >= minWeight && sharedWeight * 2 > getWeight(terms);
+/** True when one item repeats enough of the other's `listTerms`, by weight and by share. */
+function hasCoveredTerms(
+  first: Fingerprint,
+  second: Fingerprint,
+  listTerms: (item: Fingerprint) => string[],
+  minWeight: number,
+): boolean {
+  const isLikelyRepeat =
+    first.reading.topic === second.reading.topic &&
+    countSharedCompanies(first, second) > 0 &&
+    isSameDayCoverage(first, second);
+  const minShare = isLikelyRepeat ? MIN_SAME_DAY_TERM_SHARE : MIN_TERM_SHARE;
+  const isCoveredBy: PairRule = (item, other) => {
+    const sharedWeight = getWeight(intersection(listTerms(item), other.terms));
+    return sharedWeight >= minWeight && sharedWeight > minShare * getWeight(listTerms(item));
+  };
+  return (isCoveredBy(first, second) || isCoveredBy(second, first)) && hasMutualHeadlines(first, second);
 }
 
 /** Most of what one headline says is in the other item's headline or lead. */
@@ -115,19 +133,15 @@ export function hasSameTerms(
 ): boolean {
   const listComparableTerms = ({ headlineTerms }: Fingerprint): string[] =>
     first.lang === second.lang ? headlineTerms : headlineTerms.filter(isConceptTerm);
-  const isCovered =
-    isCoveredBy(listComparableTerms(first), second.terms, minWeight) ||
-    isCoveredBy(listComparableTerms(second), first.terms, minWeight);
-  return isCovered && hasMutualHeadlines(first, second);
+  return hasCoveredTerms(first, second, listComparableTerms, minWeight);
 }
 
 /** Two publishers ran one press release under their own headlines. One publisher's leads share boilerplate. */
 export function hasSameLead(first: Fingerprint, second: Fingerprint): boolean {
-  if (first.publisher === second.publisher) return false;
-  const isCovered =
-    isCoveredBy(first.terms, second.terms, MIN_LEAD_WEIGHT) ||
-    isCoveredBy(second.terms, first.terms, MIN_LEAD_WEIGHT);
-  return isCovered && hasMutualHeadlines(first, second);
+  return (
+    first.publisher !== second.publisher &&
+    hasCoveredTerms(first, second, ({ terms }) => terms, MIN_LEAD_WEIGHT)
+  );
 }
 
 /** Both items name the same company and the same second party or project. */

@@ -1,7 +1,13 @@
 import { isMaterialTopic, type Stage, type Topic } from '@egx/rules/events';
 import { isEqual, isSubset, xor } from 'es-toolkit';
 import { compareFact, compareMeasures, comparePeriods, getFact, hasOtherAction } from './compare-facts';
-import { hasSharedTopic, isWithinDays, type Fingerprint, type PairRule } from './fingerprint';
+import {
+  hasSharedTopic,
+  isSameDayCoverage,
+  isWithinDays,
+  type Fingerprint,
+  type PairRule,
+} from './fingerprint';
 import { hasOtherParty } from './stories';
 import { toConceptTerm } from './terms';
 import { EVENT_WINDOW_DAYS, WORDING_WINDOW_DAYS } from './windows';
@@ -61,6 +67,8 @@ function hasOtherMaterialTopic({ reading: first }: Fingerprint, { reading: secon
 function hasOtherStage(first: Fingerprint, second: Fingerprint): boolean {
   if (first.reading.stage === second.reading.stage) return false;
   if (isAnswer(first) || isAnswer(second)) return true;
+  // Outlets choose different verbs for one step, and a matter rarely takes two steps in a day.
+  if (isSameDayCoverage(first, second)) return false;
   if (isLooseWording(first, second) || isLooseWording(second, first)) return false;
   // Results and rate decisions happen once, whichever verb reports them.
   return [first, second].every(
@@ -71,7 +79,6 @@ function hasOtherStage(first: Fingerprint, second: Fingerprint): boolean {
 function isLooseWording(report: Fingerprint, other: Fingerprint): boolean {
   if (report.isOfficial || !STAGES_BY_PRESS_STAGE[report.reading.stage]?.includes(other.reading.stage))
     return false;
-  if (!other.isOfficial && report.day === other.day) return true;
   return isWithinDays(report, other, WORDING_WINDOW_DAYS) && compareMeasures(report, other).includes('equal');
 }
 

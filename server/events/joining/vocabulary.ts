@@ -25,6 +25,7 @@ export const STOP_WORDS = `
   قال قالت تعلن يعلن أعلن أعلنت تؤكد يؤكد أكد أكدت تكشف كشف كشفت تقرر قرر قررت أوضح أوضحت مصادر وفق حسب
   توقع توقيع وقعت اتفاق اتفاقية بروتوكول عقد عقود تعاون تتعاون شراكة استراتيجية تطلق إطلاق تعزيز تعزز دعم تستهدف
   اسم كود ترقيم دولي رويترز مضمون إعلان بيان إفصاح ورد خبر أخبار أنباء نشر منشور جريدة موقع صحة رد تعقيب تردد
+  تفوز يفوز تحصد يحصد تمنح يمنح يطلق تطلقان يطلقان يوقع توقعان يوقعان يفتتح يبدأ يتعاون يعزز يستهدف تواصل يواصل يشهد
   تنفي ينفي نفت نفى استدراك تصحيح تأجيل تؤجل يؤجل تلغي يلغي
   a an the of in on at to for from by with and or as is are was were be been has have had it its this that than not no
   will would may after before over into about any up out new first more egypt egyptian egx company co sae group firm
@@ -69,7 +70,7 @@ export const CONCEPTS = {
   marketValue: ['رأس مال سوقي', 'قيمة سوقية', 'market cap|capitalization|value'],
   treasuryShares: ['أسهم خزينة', 'treasury shares|stocks', 'buyback'],
   review: ['مراجعة', 'review'],
-  creditRating: ['تصنيف ائتماني|', 'credit| rating'],
+  creditRating: ['تصنيف ائتماني|', 'credit| rating', 'upgrades|downgrades|affirms'],
   fitch: ['فيتش', 'fitch'],
   moodys: ['موديز', 'moody'],
   standardAndPoors: ['ستاندرد آند| بورز', 'إس آند بي', 's-p'],

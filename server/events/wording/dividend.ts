@@ -63,7 +63,9 @@ function composeTitle(facts: DividendFacts, subject: EventSubject): OptionalPhra
   const [company] = subject.companies;
   const { stage } = subject.reading;
   const amount = describeMoney(facts.perShare, facts.currency);
-  if (!company || !(amount || facts.cutOffDate || subject.hasWithheldFigures)) return null;
+  const isOfficiallyWithdrawn = subject.standing === 'official' && isWithdrawn(stage);
+  if (!company || !(amount || facts.cutOffDate || subject.hasWithheldFigures || isOfficiallyWithdrawn))
+    return null;
 
   const action = fillTemplate(amount, 'توزيع {} للسهم', 'dividend of {} a share');
   const stageTitle = composeStageTitle(

@@ -25,8 +25,8 @@ const BASIS_MEANINGS = {
     en: 'Standalone figures leave out subsidiaries, and the consolidated ones may differ.',
   },
   unstated: {
-    ar: 'لم يحدد المصدر إن كانت الأرقام تشمل شركات تابعة.',
-    en: 'The source does not say whether the figures include any subsidiaries.',
+    ar: 'لا يوضح النص المتاح إن كانت الأرقام تشمل شركات تابعة.',
+    en: 'The available text does not say whether the figures include any subsidiaries.',
   },
 };
 const UNEQUAL_PERIODS_NOTE = {

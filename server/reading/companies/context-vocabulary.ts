@@ -1,17 +1,13 @@
+import { conjugateVerbs } from '../text/verbs';
+
 // Vocabulary about the words around a name, in the syntax of `createPhraseMatcher`.
 
-/** Each verb is written without its subject prefix: حقق stands for تحقق and يحقق. */
 const BUSINESS_VERB_STEMS = `
   حقق سجل ربح خسر تكبد تحول علن كشف وقع برم طلق فتتح دشن ستحوذ شتري بيع تخارج ستثمر ضخ رصد خصص ستهدف
   خطط عتزم درس بحث ناقش سعى تفاوض تعاقد تعاون تفق قر قرر وافق عتمد وزع رفع خفض زيد ضاعف قلص قترض حصل مول
   منح سدد صدر طرح ؤسس نشئ نفذ طور توسع وسع نفي وضح ؤكد توقع عين بدأ نتهي نهي ستكمل فوز قدم تيح تلقى
   تقدم قترب ستعد دخل ؤجل رفض جدد دعو نضم قفز تراجع عزز نافس ترقب تجه ستأنف عدل رد واصل شارك دير ختار
   درج قيد جمع حول سلم نتج شغل لغي طعن قاضي سوي`;
-
-function conjugateVerbs(stems: string, suffix: string): string {
-  const stemList = stems.trim().split(/\s+/);
-  return stemList.flatMap((stem) => [`ت${stem}${suffix}`, `ي${stem}${suffix}`]).join('|');
-}
 
 export const CONTEXT_VOCABULARY = {
   /** Before a name: something that only a company has. */
@@ -42,7 +38,7 @@ export const CONTEXT_VOCABULARY = {
   ],
   /** After an ambiguous name that opens a clause: marks it as a company's. */
   businessVerb: [
-    conjugateVerbs(BUSINESS_VERB_STEMS, ''),
+    conjugateVerbs(BUSINESS_VERB_STEMS),
     'posts|reports|records|logs|sees|achieves|generates|registers|turns|swings|shifts|incurs|narrows|widens',
     'signs|inks|pens|seals|launches|unveils|announces|approves|secures|obtains|wins|appoints|denies|opens',
     'acquires|buys|sells|raises|cuts|invests|expands|partners|plans|eyes|mulls|targets|completes|lines-up',

@@ -1,5 +1,6 @@
 import { compileVocabulary } from '@egx/rules/phrases';
 import type { CompanyDirectory } from '../../market/company';
+import { CLAUSE_BREAK } from '../text/sentences';
 import { matchNames, type NameMatch } from './name-index';
 import { SHARED_BRANDS } from './name-vocabulary';
 import type { Passage } from './passage';
@@ -18,7 +19,6 @@ export interface Mention {
 }
 
 const QUOTE = /["'«»“”„‘’()]/;
-const CLAUSE_BREAK = /[:،,؛;؟?!|]|\.\./;
 const sharedBrandMatcher = compileVocabulary({ brand: SHARED_BRANDS });
 
 /** The article turns a name into an ordinary word: الفوري, الطاقة العربية. */

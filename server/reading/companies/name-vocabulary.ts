@@ -54,6 +54,10 @@ export const NAMESAKES = [
   'الأهلي للتنمية العقارية',
   'الإسكندرية للزيوت والصابون',
   'السعودية المصرية للتعمير',
+  // The Saudi sovereign fund's arm has the short name of a small listed company, and is in the news for deals.
+  'السعودية المصرية للاستثمار| تستحوذ|تتخارج|تبيع|تشتري|تتفاوض|تدرس|تعتزم|ترفع-حصتها|تخفض-حصتها|المملوكة|التابعة|ذراع|الذراع',
+  'حصة|استحواذ|تخارج الشركة| السعودية المصرية للاستثمار|',
+  'Saudi Egyptian Investment SEIC|acquires|exits|sells|buys|eyes|to-acquire|to-sell|to-buy',
   'لافارج|تيتان مصر للأسمنت',
   'EFG International',
   'United Bank Africa|Limited',

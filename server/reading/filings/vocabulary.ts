@@ -1,4 +1,5 @@
 import { compileVocabulary } from '@egx/rules/phrases';
+import { STAGE_PHRASES } from '../stage-vocabulary';
 import { ASSEMBLY_PHRASES } from '../topics/assembly';
 import { CAPITAL_PHRASES } from '../topics/capital';
 import { DEAL_PHRASES } from '../topics/deal';
@@ -25,7 +26,6 @@ const SUBJECT_PHRASES = {
     'توزيع|توزيعا|توزيعات|توزع|صرف نقدي|نقديا|نقدية|أرباح|أرباحا',
     'كوبون|كوبونا',
     'dividend|dividends|cash-distribution|profit-distribution',
-    'per share dividend|dividends',
   ],
   results: [
     'نتائج أعمال|مالية',
@@ -56,14 +56,7 @@ const SUBJECT_PHRASES = {
     'postpone|postpones|postponed|postponement|postponing|rescheduled|moved-to|changed-to|cancellation|cancels',
   ],
   minutes: ['محضر|قرارات|قرار|قرارت', 'minutes|resolutions|resolution|decisions|decision'],
-  denial: [
-    'تنفي|ينفي|نفي|نفت',
-    'لا|عدم صحة',
-    'لا أساس',
-    'غير صحيح|صحيحة',
-    'عار|عارية تماما| من|عن الصحة',
-    'deny|denies|denied|denial|untrue|unfounded|baseless|no-truth|not-true',
-  ],
+  denial: STAGE_PHRASES.denial,
   /** Forms that name a material topic without announcing anything about it. */
   form: [
     'نموذج إفصاح',
@@ -131,32 +124,17 @@ export const TRADED_OBJECTS = compileVocabulary({
 });
 
 export const STAGE_CUES = compileVocabulary({
-  correction: ['استدراك|تصحيح|تصويب', 'correction|corrigendum|erratum|rectification'],
-  cancelled: [
-    'عدم توزيع|إجراء-توزيعات أرباح|كوبون|نقدية|',
-    'no|not-to-distribute|not-to-pay|not-distributing cash| dividend|dividends',
-    'إلغاء|تلغي|عدول|رفض|ترفض|رفضت|سحب|عدم-الموافقة',
-    'cancel|cancels|cancelled|canceled|cancellation|withdraws|withdrawal|rejects|rejected|rejection|refusal',
-  ],
+  correction: [...STAGE_PHRASES.correction, 'تصحيح|تصويب', 'rectification'],
+  cancelled: [...STAGE_PHRASES.cancelled, 'سحب'],
   postponed: [
-    'تأجيل|تؤجل|إرجاء|تعديل-موعد|تغيير-موعد',
-    'postpone|postpones|postponed|postponement|postponing|adjourned|rescheduled',
+    ...STAGE_PHRASES.postponed,
     'amending|amendment|changing|change of|to| the| AGM|OGM|EGM|assembly|dividend date',
   ],
-  intended: [
-    'دراسة|تدرس|نية|تعتزم|اعتزام|مفاوضات|غير-ملزم|الفحص-النافي|مبدئي|مبدئية',
-    'study|studies|studying|intention|intends|talks|negotiations|non-binding|due-diligence|preliminary',
-  ],
-  proposed: [
-    'اقتراح|مقترح|يقترح|تقترح|اقترح|توصية|يوصي|أوصى',
-    'propose|proposes|proposed|proposal|proposing|recommend|recommends|recommended',
-  ],
-  approved: [
-    'موافقة|وافق|وافقت|يوافق|توافق|تقر|يقر|أقرت|إقرار|اعتماد|اعتمدت|تعتمد',
-    'approve|approves|approved|approval|approving|ratifies|ratified',
-  ],
-  declared: ['تعلن|يعلن عن| توزيع|تجزئة', 'declare|declares|declared'],
-  completed: ['إتمام|أتمت|تم-تنفيذ|نتيجة-عرض|تغطية', 'completes|completed|completion|executed|coverage'],
+  intended: [...STAGE_PHRASES.intended, 'مبدئي|مبدئية', 'study|preliminary'],
+  proposed: [...STAGE_PHRASES.proposed, 'توصية'],
+  approved: STAGE_PHRASES.approved,
+  declared: STAGE_PHRASES.declared,
+  completed: [...STAGE_PHRASES.completed, 'تم-تنفيذ|نتيجة-عرض', 'executed|coverage'],
   other: [
     'إلغاء|إعدام أسهم',
     'دراسة القيمة',

@@ -5,7 +5,7 @@ import { MARKET_VOCABULARY } from './vocabulary/market';
 import { OFF_TOPIC_VOCABULARY } from './vocabulary/off-topic';
 import { PLACE_VOCABULARY } from './vocabulary/places';
 import { RATE_VOCABULARY } from './vocabulary/rates';
-import { RESULTS_VOCABULARY } from './vocabulary/results';
+import { FIGURE_VOCABULARY, RESULTS_VOCABULARY } from './vocabulary/results';
 import { STAGE_VOCABULARY } from './vocabulary/stages';
 import { TIP_VOCABULARY } from './vocabulary/tips';
 
@@ -14,6 +14,7 @@ import { TIP_VOCABULARY } from './vocabulary/tips';
 // contains, which is the only purpose of those under `unrelated`.
 const VOCABULARIES = [
   CORPORATE_ACTION_VOCABULARY,
+  FIGURE_VOCABULARY,
   MARKET_VOCABULARY,
   OFF_TOPIC_VOCABULARY,
   PLACE_VOCABULARY,
@@ -44,6 +45,8 @@ export interface Article {
 
 export interface CuePattern {
   cue: Cue;
+  /** This must also occur. */
+  and?: Cue;
   /** At least one of these must also occur. */
   withAny?: readonly Cue[];
   /** None of these may occur. */
@@ -52,7 +55,7 @@ export interface CuePattern {
   notAfter?: readonly Cue[];
 }
 
-const OPENING_TOKEN_COUNT = 16;
+const OPENING_TOKEN_COUNT = 24;
 /** لـ«البورصة» credits the newspaper of that name and does not refer to the exchange. */
 const NEWSPAPER_CREDIT = /(?<!\p{L})ل ?["«»“”]البورصه["«»“”]/gu;
 const MATCHERS = VOCABULARIES.map((vocabulary) => compileVocabulary<Cue>(vocabulary));
@@ -73,7 +76,8 @@ function readPassage(source: string): Passage {
 }
 
 export function readArticle(title: string, body: string): Article {
-  const lead = readPassage(body);
+  // Some feeds repeat the headline at the start of the lead.
+  const lead = readPassage(body.replace(title, ''));
   const openingCues = new Map([...lead.cues].filter(([, match]) => match.start < OPENING_TOKEN_COUNT));
   return { headline: readPassage(title), lead, opening: { ...lead, cues: openingCues } };
 }
@@ -88,11 +92,12 @@ export function findCueIndex(passage: Passage, cues: readonly Cue[]): number {
 }
 
 export function matchesPattern(passage: Passage, pattern: CuePattern): boolean {
-  const { cue, withAny, without = [], notAfter = [] } = pattern;
+  const { cue, and, withAny, without = [], notAfter = [] } = pattern;
   const match = passage.cues.get(cue);
   return (
     match !== undefined &&
     (!withAny || hasAnyCue(passage, withAny)) &&
+    (!and || passage.cues.has(and)) &&
     !hasAnyCue(passage, without) &&
     match.start < findCueIndex(passage, notAfter)
   );

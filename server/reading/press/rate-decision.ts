@@ -1,6 +1,7 @@
 import { tokenizeText } from '@egx/rules/folding';
 import type { PhraseMatch } from '@egx/rules/phrases';
-import { findCueIndex, type Cue, type Passage } from './cues';
+import { CLAUSE_BREAK, getPunctuation, parseSentence } from '../text/sentences';
+import { findCueIndex, hasAnyCue, type Cue, type Passage } from './cues';
 import { findDomesticInstitution } from './location';
 
 /** The most tokens between subject, verb and object, as in "المركزي يخالف التوقعات ويخفض". */
@@ -15,12 +16,16 @@ function isWithinGap(gap: number, maxGap: number): boolean {
   return gap >= 0 && gap <= maxGap;
 }
 
+function opensClause({ text }: Passage, { start }: PhraseMatch<Cue>): boolean {
+  return start === 0 || CLAUSE_BREAK.test(getPunctuation(parseSentence(text), start));
+}
+
 function findSubject(headline: Passage): PhraseMatch<Cue> | undefined {
   const state = headline.cues.get('state');
   return (
     headline.cues.get('egyptianCentralBank') ??
     findDomesticInstitution(headline, 'centralBank') ??
-    (state?.start === 0 ? state : undefined)
+    (state && opensClause(headline, state) ? state : undefined)
   );
 }
 
@@ -40,8 +45,10 @@ function isVerbalNounDecision(headline: Passage, subject: PhraseMatch<Cue>): boo
 
 /** True when a domestic `headline` states a decision that the Central Bank of Egypt has taken on its policy rates. */
 export function isRateDecision(headline: Passage): boolean {
+  if (/[?؟]/.test(headline.text)) return false;
+  if (headline.cues.has('rateAnnouncement')) return !hasAnyCue(headline, [...OTHER_SUBJECTS, ...SPECULATION]);
   const subject = findSubject(headline);
-  if (!subject || /[?؟]/.test(headline.text) || hasSpeakerBefore(headline, subject)) return false;
+  if (!subject || hasSpeakerBefore(headline, subject)) return false;
   const verb = headline.cues.get(isVerbalNounDecision(headline, subject) ? 'rateAction' : 'rateDecision');
   const object = headline.cues.get('interestRate') ?? headline.cues.get('rates');
   if (!verb || !object) return false;

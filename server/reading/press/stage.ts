@@ -54,7 +54,8 @@ function findStage(passage: Passage, topic: Topic): Stage {
   return classifyApproval(passage, topic);
 }
 
-export function classifyStage({ headline, opening }: Article, topic: Topic): Stage {
+export function classifyStage({ headline, lead, opening }: Article, topic: Topic): Stage {
+  if (headline.cues.has('response') && findStage(lead, topic) === 'denial') return 'denial';
   const stage = findStage(headline, topic);
   if (stage !== 'unstated') return stage;
   // A cancellation or postponement of the story's own matter would be in its headline.

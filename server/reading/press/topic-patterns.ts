@@ -15,7 +15,7 @@ export const TIP_PATTERNS: readonly CuePattern[] = [
 
 /** A tip when the subject is a share, an index or the exchange. */
 export const PRICE_FORECAST_PATTERNS: readonly CuePattern[] = [
-  { cue: 'chartTerm' },
+  { cue: 'chartTerm', without: ['listing'] },
   { cue: 'forecast', withAny: ['priceMove'] },
 ];
 
@@ -30,6 +30,14 @@ export const CONSUMER_PATTERNS: readonly CuePattern[] = [
   { cue: 'lifestyle', without: ['exchange', 'share', 'profit', 'ipo', 'dividend', 'acquisition', 'macro'] },
 ];
 
+const DEAL_STAGES: readonly Cue[] = [
+  'intended',
+  'proposed',
+  'approved',
+  'completed',
+  'postponed',
+  'cancelled',
+];
 const OTHER_DISTRIBUTIONS: readonly Cue[] = ['bond', 'capitalChange', 'treasuryShares', 'acquisition'];
 
 /** For an item about a listed company. The pattern whose cue comes first in the headline wins. */
@@ -37,7 +45,7 @@ export const COMPANY_PATTERNS: readonly TopicPattern[] = [
   { topic: 'assembly', cue: 'assembly', withAny: ['assemblyCall'], without: ['assemblyResolution'] },
   { topic: 'halt', cue: 'halt', without: ['bond', 'priceLimitPause'] },
   { topic: 'capital', cue: 'capitalChange' },
-  { topic: 'debt', cue: 'bond', withAny: ['dividend', 'halt', 'completed'] },
+  { topic: 'debt', cue: 'bond', withAny: ['dividend', 'halt'] },
   { topic: 'dividend', cue: 'dividend', without: ['bond'] },
   {
     topic: 'dividend',
@@ -50,7 +58,7 @@ export const COMPANY_PATTERNS: readonly TopicPattern[] = [
   {
     topic: 'deal',
     cue: 'stake',
-    withAny: ['trade'],
+    withAny: ['trade', 'resize'],
     without: ['marketShare', 'treasuryShares', 'ipo', 'localOffering', 'profit'],
   },
   {
@@ -67,7 +75,12 @@ export const COMPANY_PATTERNS: readonly TopicPattern[] = [
     without: ['futurePeriod'],
     notAfter: ['guidance'],
   },
-  { topic: 'results', cue: 'statedFigure', without: ['projectedFigure'], notAfter: ['guidance'] },
+  {
+    topic: 'results',
+    cue: 'statedFigure',
+    without: ['projectedFigure', 'futurePeriod'],
+    notAfter: ['guidance'],
+  },
   { topic: 'results', cue: 'earns', notAfter: ['share'] },
   {
     topic: 'results',
@@ -77,16 +90,57 @@ export const COMPANY_PATTERNS: readonly TopicPattern[] = [
   },
 ];
 
-/** One line of the results, when the headline also has a figure. */
-export const RESULTS_DETAIL_PATTERNS: readonly CuePattern[] = [
-  { cue: 'balance', withAny: ['period'] },
-  { cue: 'revenue', withAny: ['change'] },
+/** A headline with one of these is about results only when a pattern above says so. */
+export const NON_RESULTS_CUES: readonly Cue[] = [
+  'guidance',
+  'projectedFigure',
+  'futurePeriod',
+  'announcedDate',
+  'share',
+  'activity',
+];
+
+const NON_DEAL_CUES: readonly Cue[] = [
+  'marketShare',
+  'treasuryShares',
+  'bond',
+  'activity',
+  'profit',
+  'revenue',
+  'balance',
+];
+
+/** For a headline that no pattern above matches: a topic's noun with little support. The first match wins. */
+export const WEAK_COMPANY_PATTERNS: readonly TopicPattern[] = [
+  { topic: 'dividend', cue: 'shareholders', and: 'dividendTerms', without: ['statements', 'trade'] },
+  { topic: 'results', cue: 'profit', and: 'figure', without: NON_RESULTS_CUES },
+  {
+    topic: 'capital',
+    cue: 'capital',
+    withAny: ['resize', 'change'],
+    without: ['share', 'activity', 'profit'],
+  },
+  { topic: 'deal', cue: 'stake', withAny: [...DEAL_STAGES, 'change'], without: NON_DEAL_CUES },
+  { topic: 'deal', cue: 'transaction', withAny: DEAL_STAGES, without: [...NON_DEAL_CUES, 'share'] },
+  { topic: 'deal', cue: 'trade', and: 'subsidiary', without: NON_DEAL_CUES, notAfter: ['subsidiary'] },
+  { topic: 'results', cue: 'period', and: 'balance', without: NON_RESULTS_CUES },
+  { topic: 'results', cue: 'period', and: 'sum', withAny: ['report'], without: NON_RESULTS_CUES },
+  {
+    topic: 'results',
+    cue: 'interimPeriod',
+    withAny: ['change', 'report'],
+    without: [...NON_RESULTS_CUES, 'intended'],
+  },
+  { topic: 'results', cue: 'revenue', and: 'figure', withAny: ['change'], without: NON_RESULTS_CUES },
+  { topic: 'results', cue: 'balance', and: 'sum', withAny: ['change', 'report'], without: NON_RESULTS_CUES },
 ];
 
 /** A lead that draws on a results report. */
-export const RESULTS_LEAD_PATTERNS: readonly CuePattern[] = (
-  ['statements', 'profit', 'statedFigure'] as const
-).map((cue) => ({ cue, withAny: ['period'], notAfter: ['guidance'] }));
+export const RESULTS_LEAD_PATTERNS: readonly CuePattern[] = [
+  { cue: 'statements', notAfter: ['guidance'] },
+  { cue: 'profit', withAny: ['period'], notAfter: ['guidance'] },
+  { cue: 'statedFigure', withAny: ['period'], notAfter: ['guidance'] },
+];
 
 const OTHER_OFFERINGS: readonly Cue[] = ['ipoProgram', 'bond', 'bankProduct', 'capitalChange', 'halt'];
 

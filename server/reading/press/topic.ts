@@ -15,21 +15,15 @@ import {
   CONSUMER_PATTERNS,
   DOMESTIC_PATTERNS,
   IPO_PATTERNS,
+  NON_RESULTS_CUES,
   PRICE_FORECAST_PATTERNS,
-  RESULTS_DETAIL_PATTERNS,
   RESULTS_LEAD_PATTERNS,
   TIP_PATTERNS,
+  WEAK_COMPANY_PATTERNS,
 } from './topic-patterns';
 
 /** The topics that a lead can supply for a vague headline. Leads mention profits too often in passing. */
 const LEAD_TOPICS: readonly Topic[] = ['dividend', 'capital', 'deal', 'halt'];
-const NON_RESULTS_CUES: readonly Cue[] = [
-  'guidance',
-  'projectedFigure',
-  'futurePeriod',
-  'announcedDate',
-  'share',
-];
 const EGYPTIAN_OFFERING_CUES: readonly Cue[] = ['egypt', 'government', 'exchange', 'localOffering'];
 
 function matchesAnyPattern(passage: Passage, patterns: readonly CuePattern[]): boolean {
@@ -44,20 +38,22 @@ function isTip(passage: Passage): boolean {
   );
 }
 
-/** True for a headline on one line of the results, such as deposits or subscribers. */
-function isResultsDetail({ headline, lead }: Article): boolean {
+/** True for a quotation or a single figure from a results report, which only the lead identifies as such. */
+function hasResultsLead({ headline, lead, opening }: Article): boolean {
   if (hasAnyCue(headline, NON_RESULTS_CUES)) return false;
-  const hasFigure = headline.tokens.includes('num');
-  if (hasFigure && matchesAnyPattern(headline, RESULTS_DETAIL_PATTERNS)) return true;
-  const isReport = hasAnyCue(headline, ['change', 'report', 'revenue', 'balance']);
-  return isReport && matchesAnyPattern(lead, RESULTS_LEAD_PATTERNS);
+  if (hasAnyCue(headline, ['change', 'report', 'profit', 'revenue', 'balance', 'period']))
+    return matchesAnyPattern(lead, RESULTS_LEAD_PATTERNS);
+  const isExcerpt = hasAnyCue(headline, ['figure', 'assembly']) || headline.text.includes(':');
+  return isExcerpt && matchesAnyPattern(opening, RESULTS_LEAD_PATTERNS);
 }
 
 function findCompanyTopic(passage: Passage): Topic | undefined {
-  const [earliest] = COMPANY_PATTERNS.filter((pattern) => matchesPattern(passage, pattern)).sort(
-    (first, second) => findCueIndex(passage, [first.cue]) - findCueIndex(passage, [second.cue]),
-  );
-  return earliest?.topic;
+  const topics = COMPANY_PATTERNS.filter((pattern) => matchesPattern(passage, pattern))
+    .sort((first, second) => findCueIndex(passage, [first.cue]) - findCueIndex(passage, [second.cue]))
+    .map(({ topic }) => topic);
+  // An assembly adopts results that are weeks old, so what else it decides is the news.
+  const isAssemblyNews = hasAnyCue(passage, ['assembly', 'shareholders']);
+  return (isAssemblyNews ? topics.find((topic) => topic !== 'results') : undefined) ?? topics[0];
 }
 
 function classifyCompanyItem(article: Article, isForeign: boolean): Topic {
@@ -66,9 +62,11 @@ function classifyCompanyItem(article: Article, isForeign: boolean): Topic {
   if (headlineTopic) return headlineTopic;
   if (!isForeign && matchesAnyPattern(headline, IPO_PATTERNS)) return 'ipo';
   if (headline.cues.has('sessionSummary')) return 'market';
-  if (isResultsDetail(article)) return 'results';
+  const weakPattern = WEAK_COMPANY_PATTERNS.find((pattern) => matchesPattern(headline, pattern));
+  if (weakPattern) return weakPattern.topic;
   const openingTopic = findCompanyTopic(opening);
-  return openingTopic && LEAD_TOPICS.includes(openingTopic) ? openingTopic : 'company';
+  if (openingTopic && LEAD_TOPICS.includes(openingTopic)) return openingTopic;
+  return hasResultsLead(article) ? 'results' : 'company';
 }
 
 function classifyDomesticItem({ headline, lead }: Article): Topic {

@@ -19,24 +19,28 @@ export interface DayRange {
 /** A date without a year takes the year that puts it in this range. */
 const YEARLESS_DATE_RANGE: DayRange = { min: -90, max: 275 };
 
+const MONTH_PHRASES = [
+  'يناير|January|Jan',
+  'فبراير|February|Feb',
+  'مارس|March|Mar',
+  'أبريل|April|Apr',
+  'مايو|May',
+  'يونيو|يونية|June|Jun',
+  'يوليو|يولية|July|Jul',
+  'أغسطس|August|Aug',
+  'سبتمبر|September|Sept|Sep',
+  'أكتوبر|October|Oct',
+  'نوفمبر|November|Nov',
+  'ديسمبر|December|Dec',
+];
+/** The alternatives for any month's name, for use in a phrase. */
+export const ANY_MONTH = MONTH_PHRASES.join('|');
 const MONTHS = createPhraseMatcher(
-  [
-    'يناير|January|Jan',
-    'فبراير|February|Feb',
-    'مارس|March|Mar',
-    'أبريل|April|Apr',
-    'مايو|May',
-    'يونيو|يونية|June|Jun',
-    'يوليو|يولية|July|Jul',
-    'أغسطس|August|Aug',
-    'سبتمبر|September|Sept|Sep',
-    'أكتوبر|October|Oct',
-    'نوفمبر|November|Nov',
-    'ديسمبر|December|Dec',
-  ].map((names, index) => [names, index + 1] as const),
+  MONTH_PHRASES.map((names, index) => [names, index + 1] as const),
   { matchSuffixes: false },
 );
 const RANGE_WORDS = new Set(['to', 'until', 'الي', 'حتي', 'وحتي']);
+const CURRENT_MONTH_WORDS = new Set(['الجاري', 'الحالي']);
 const DAY_SUFFIXES = new Set(['st', 'nd', 'rd', 'th', 'of', 'من', 'شهر']);
 
 /** Finds dates in digits (24/01/2027, 2027-01-24) and with a month's name (24 يناير, January 24th, 2027). */
@@ -115,7 +119,10 @@ function readNamedDate(
   const year = parseYear(tokens[yearIndex]);
   if (year) return { start, end: yearIndex + 1, date: buildDate(year, month.value, day) };
 
-  const publicationYear = Number(publicationDay.slice(0, 4));
+  const { year: publicationYear, month: publicationMonth } = DateTime.fromISO(publicationDay);
+  // "24 أبريل الجاري" in January is an old article under a new date, so its year is unknown.
+  if (CURRENT_MONTH_WORDS.has(tokens[end] ?? '') && month.value !== publicationMonth)
+    return { start, end, date: undefined };
   const date = [0, 1, -1]
     .map((yearOffset) => buildDate(publicationYear + yearOffset, month.value, day))
     .find((candidate) => isInDayRange(candidate, publicationDay, YEARLESS_DATE_RANGE));

@@ -13,6 +13,8 @@ const NUMBER_FORMATS = [
   { pattern: /^\d+,\d+$/, groupSeparator: '.' },
 ];
 const MAX_NUMBER_LENGTH = 24;
+/** The end of the text before the digits of "EGP .75". */
+const BARE_DECIMAL_POINT = /[ :$(]\.$/;
 
 const NUMBER_WORDS = createPhraseMatcher(
   [
@@ -71,7 +73,8 @@ export function findNumbers(sentence: Sentence): NumberMention[] {
   const digitNumbers = tokens.flatMap((token, start) => {
     if (!/^\d/.test(token)) return [];
     const isBound = startsRange(sentence, start) || startsRange(sentence, start - 1);
-    return [{ start, end: start + 1, value: isBound ? NaN : (parseNumber(token) ?? NaN) }];
+    const digits = BARE_DECIMAL_POINT.test(sentence.separators[start] ?? '') ? `0.${token}` : token;
+    return [{ start, end: start + 1, value: isBound ? NaN : (parseNumber(digits) ?? NaN) }];
   });
   return [...wordNumbers, ...digitNumbers].sort((first, second) => first.start - second.start);
 }
@@ -86,4 +89,9 @@ function startsRange({ tokens, separators }: Sentence, index: number): boolean {
 /** Removes floating-point error, ours or the source's: 1.8999999998 becomes 1.9. */
 export function roundFigure(value: number): number {
   return Number(Number(value.toPrecision(15)).toFixed(8));
+}
+
+export function countSignificantDigits(value: number): number {
+  const [mantissa = ''] = Math.abs(value).toExponential(11).split('e');
+  return String(Number(mantissa)).replace('.', '').length;
 }

@@ -16,7 +16,7 @@ type CapitalAction = NonNullable<CapitalFacts['action']>;
 export const CAPITAL_PHRASES: Record<CapitalAction, string[]> = {
   bonus: [
     'أسهم|أسهما|سهم|سهما|سهمين|زيادة|توزيعات واحد| مجانية|مجاني|مجانيا|مجانيين',
-    'stock|share dividend|dividends',
+    'stock dividend|dividends',
     'bonus|free share|shares|issue|stocks',
   ],
   rights: [
@@ -34,14 +34,14 @@ export const CAPITAL_PHRASES: Record<CapitalAction, string[]> = {
     'split|splits|splitting the|its| par|nominal|stock|shares',
   ],
   decrease: [
-    'تخفيض|خفض|تخفض|يخفض رأسمال|رأس-مال',
+    'تخفيض|خفض|تخفض|يخفض|تقليص|تقلص|يقلص رأسمال|رأس-مال',
     'capital decrease|reduction|cut',
-    'decrease|decreasing|reduce|reduces|reducing|reduction|cut|cuts of|in| the|its| company-s| issued| capital',
+    'decrease|decreasing|reduce|reduces|reducing|reduction|cut|cuts|cutting of|in| the|its| company-s| issued| capital',
   ],
   increase: [
-    'زيادة|رفع|ترفع|يرفع|تزيد|مضاعفة|تضاعف رأسمال|رأس-مال',
+    'زيادة|رفع|ترفع|يرفع|تزيد|يزيد|مضاعفة|تضاعف|يضاعف رأسمال|رأس-مال',
     'capital increase|hike|raise',
-    'increase|increases|increasing|raise|raises|raising|hikes of|in| the|its| company-s| issued| capital',
+    'increase|increases|increasing|raise|raises|raising|hike|hikes|lift|lifts|double|doubles|ups of|in| the|its| company-s| issued|paid-in| capital',
   ],
 };
 const ACTIONS_BY_PRIORITY = Object.keys(CAPITAL_PHRASES) as CapitalAction[];
@@ -89,7 +89,8 @@ function findChange(sentences: Sentence[], measure: 'capital' | 'parValue'): { f
 
 function findSplitRatio(sentences: Sentence[]): number | undefined {
   const { from, to } = findChange(sentences, 'parValue');
-  return from && to
-    ? roundFigure(from.value / to.value)
-    : (findShareRatio(sentences) ?? findSplitCount(sentences));
+  if (from && to) return roundFigure(from.value / to.value);
+  // "1-for-10" may be a reverse split, or a split written backwards.
+  const ratio = findShareRatio(sentences) ?? findSplitCount(sentences) ?? 0;
+  return ratio > 1 ? ratio : undefined;
 }

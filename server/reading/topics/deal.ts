@@ -16,7 +16,7 @@ export const DEAL_PHRASES = {
     'tender|purchase|takeover|mandatory offer|bid',
     'MTO',
   ],
-  merger: ['اندماج|دمج|تندمج|تدمج', 'merger|merge|merges|merging'],
+  merger: ['اندماج|دمج|تندمج|يندمج|تدمج|يدمج', 'merger|merge|merges|merging'],
   acquisition: [
     'استحواذ|يستحوذ|تستحوذ|استحوذ|استحوذت',
     'شراء|تشتري|يشتري|يرفع|ترفع|رفع|رفعت|زيادة حصة|حصص',
@@ -26,6 +26,7 @@ export const DEAL_PHRASES = {
   stake_sale: [
     'بيع|تبيع|يبيع|باعت|باع|يخفض|تخفض|خفض|خفضت|يقلص|تقلص كامل| حصة|حصص',
     'تخارج|تتخارج|يتخارج',
+    'بيع جزء من حصة',
     'sell|sells|sold|selling|sale-of|cuts|reduces|trims a|its| entire| stake|stakes',
     'sells|exits|divests|divestment',
   ],

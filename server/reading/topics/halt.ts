@@ -20,14 +20,15 @@ interface HaltStatement {
 const POSSIBLE_DAYS = { min: -30, max: 180 };
 const MAX_VERB_GAP = 4;
 
-const HALT_ACTIONS = compileVocabulary({
+export const HALT_PHRASES = {
   suspension: [
-    'إيقاف|وقف|توقف|أوقفت|تعليق|تعلق تعامل|تداول|التعاملات|الورقة|سهم|أسهم',
+    'إيقاف|وقف|توقف|أوقفت|تعليق|تعلق|تجميد|تجمد تعامل|تداول|التعاملات|الورقة|سهم|أسهم',
     'suspension|suspend|suspends|suspended|suspending|halt|halts|halted of| the| trading',
     'trading suspension|halt|suspended|halted',
   ],
   resumption: [
     'إعادة|تعيد|يعاد|أعادت|استئناف|تستأنف|عودة تعامل|تداول',
+    'تعود|يعود للتداول|إلى-التداول',
     'resume|resumes|resumed|resuming|resumption of| the| trading',
     'trading resumption|resumes|resumed',
   ],
@@ -36,8 +37,13 @@ const HALT_ACTIONS = compileVocabulary({
     'قيد وشطب|والشطب|و-شطب',
     'listing and| delisting|de-listing',
     'إيقاف|وقف|تعليق|إعادة|استئناف تعامل مع',
-    'شطب دعوى|قضية|ديون|رهن|أسهم-الخزينة',
+    'شطب|تشطب قيد| دعوى|قضية|ديون|ديونا|قروض|رهن|وسيط|وسطاء|أسهم-الخزينة',
   ],
+};
+const HALT_ACTIONS = compileVocabulary(HALT_PHRASES);
+const SECURITIES = compileVocabulary({
+  share: ['سهم|أسهم', 'share|shares|stock'],
+  other: ['سندات|صكوك|حق-اكتتاب|حقوق-اكتتاب', 'bond|bonds|sukuk|subscription-right|subscription-rights'],
 });
 const VERBS = compileVocabulary({
   decision: ['قررت|تقرر|قرر|تم', 'decided|decides'],
@@ -80,6 +86,7 @@ function findStatements(sentence: Sentence): HaltStatement[] {
     const verb = findCueBefore(verbs, action);
     if (action.value === 'other' || verb?.value === 'condition') return [];
     const clause = sliceSentence(sentence, action.end, actions[index + 1]?.start);
+    if (listCueValues(SECURITIES, [truncateAtCue(clause, CLAUSE_ENDS)])[0] === 'other') return [];
     const isDecision = findCueBefore(verbs, action, MAX_VERB_GAP) !== undefined;
     return [{ action: action.value, isDecision, clause }];
   });

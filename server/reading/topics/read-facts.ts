@@ -1,8 +1,9 @@
 import { isMaterialTopic, type MaterialTopic, type Stage } from '@egx/rules/events';
-import { isUndefined, omitBy } from 'es-toolkit';
+import { omitBy } from 'es-toolkit';
 import type { FactsByTopic } from '../facts';
 import type { ItemText } from '../item-text';
 import type { Classification, DateCheck, TopicFacts } from '../reading';
+import { listApproximateFigures } from '../text/approximations';
 import { readAssemblyFacts } from './assembly';
 import { readCapitalFacts } from './capital';
 import { readDealFacts } from './deal';
@@ -31,7 +32,13 @@ const FACT_READERS: FactReaders = {
 export function readFacts(text: ItemText, { topic, stage }: Classification): TopicFacts & DateCheck {
   if (!isMaterialTopic(topic)) return { topic, facts: {} };
   const { hasImpossibleDate, ...facts } = FACT_READERS[topic](text, stage);
+  // Composed text states a fact as exact. Without the fact, the source's own words are shown.
+  const approximateFigures = listApproximateFigures(text.sentences);
+  const exactFacts = omitBy(
+    facts as Record<string, unknown>,
+    (fact) => fact === undefined || (typeof fact === 'number' && approximateFigures.includes(Math.abs(fact))),
+  );
   // TypeScript cannot correlate `topic` with the return type of the reader that it selects.
-  const topicFacts = { topic, facts: omitBy(facts, isUndefined) } as TopicFacts;
+  const topicFacts = { topic, facts: exactFacts } as TopicFacts;
   return hasImpossibleDate ? { ...topicFacts, hasImpossibleDate } : topicFacts;
 }

@@ -18,6 +18,8 @@ interface SentenceCues {
 /** What may stand between a figure and the measure after it: "EGP 13m in 9M-25 consolidated net profits". */
 const LINKING_WORD = /^(in|of|في|consolidated|standalone|unaudited|yoy|fy|[hqm]|\d+)$/;
 const MAX_LINK_LENGTH = 8;
+/** A figure after a second verb is that verb's: "تودع الخسائر وتحقق 410 ملايين جنيه". */
+const COORDINATED_VERB = /^و[تي].+[^ه]$/;
 const OPENING_QUOTE = /["«“]/;
 
 /** Reads the figures of one sentence of prose. Each figure belongs to the measure named next to it. */
@@ -79,7 +81,9 @@ function findRole(
     findCueBefore(roles, findCueBefore(cues.measures, amount, 1) ?? amount, 1);
   if (adjacentRole?.value === 'origin') return 'prior';
   const approximation = adjacentRole?.value === 'approximation' ? adjacentRole : undefined;
-  const followsDirection = findCueBefore(cues.directions, approximation ?? amount, 0);
+  // The verb may have its object before the amount: "تقلص خسائرها 40 مليون جنيه".
+  const object = findCueBefore(cues.measures, approximation ?? amount, 0);
+  const followsDirection = findCueBefore(cues.directions, object ?? approximation ?? amount, 0);
   if (adjacentRole?.value === 'difference' || followsDirection) return 'difference';
   const role = findCueBefore(
     roles.filter(({ value }) => value === 'current' || value === 'prior'),
@@ -90,11 +94,16 @@ function findRole(
 
 /** Returns the measure directly after `span` ("5 مليارات جنيه أرباحًا"), or else the nearest before it. */
 function findMeasure(cues: SentenceCues, span: Span): Measure {
-  const { measures, qualifiers } = cues;
+  const { sentence, measures, qualifiers } = cues;
   const measure = findMeasureAfter(cues, span) ?? findCueBefore(measures, span);
   if (!measure) return 'other';
+  if (sentence.tokens.slice(measure.end, span.start).some((token) => COORDINATED_VERB.test(token)))
+    return 'other';
+  // A qualifier may also trail: "3 مليارات جنيه أرباح البنك في 2026 قبل الضرائب".
   const lastEnd = Math.max(span.end, measure.end);
-  const qualifier = qualifiers.findLast(({ start }) => start >= measure.end && start <= lastEnd);
+  const nextMeasureStart = measures.find(({ start }) => start >= lastEnd)?.start ?? Infinity;
+  const ownQualifiers = qualifiers.filter(({ start }) => start >= measure.end && start < nextMeasureStart);
+  const qualifier = ownQualifiers.findLast(({ start }) => start <= lastEnd) ?? ownQualifiers[0];
   return qualifier?.value === 'other' ? 'other' : measure.value;
 }
 

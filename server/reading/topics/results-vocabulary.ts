@@ -1,4 +1,5 @@
 import { compileVocabulary } from '@egx/rules/phrases';
+import { conjugateVerbs } from '../text/verbs';
 
 const PROFIT = 'ربح|ربحا|أرباح|أرباحا';
 const LOSS = 'خسارة|خسائر';
@@ -47,20 +48,22 @@ export const AMOUNT_ROLES = compileVocabulary({
   difference: ['بمقدار|بفارق', 'زيادة|ارتفاع|تراجع|انخفاض|نمو قدره|قدرها|بلغت|بلغ', 'بزيادة', 'by'],
 });
 
-export const DIRECTIONS = compileVocabulary({
+export const DIRECTION_PHRASES = {
   up: [
-    'ارتفاع|ارتفاعا|ارتفع|ارتفعت|يرتفع|ترتفع|زيادة|زاد|زادت|تزيد|يزيد|نمو|نموا|نما|نمت|ينمو|تنمو',
-    'قفزة|قفز|قفزت|يقفز|تقفز|صعود|صعودا|صعد|صعدت|يصعد|تصعد|تضاعف|تضاعفت|تتضاعف|يتضاعف|ترفع|يرفع',
+    conjugateVerbs('رتفع زيد زداد نمو قفز صعد ضاعف تضاعف رفع تحسن'),
+    'ارتفاع|ارتفاعا|ارتفع|ارتفعت|زيادة|زاد|زادت|نمو|نموا|نما|نمت',
+    'قفزة|قفز|قفزت|صعود|صعودا|صعد|صعدت|تضاعفت',
     'up|higher|rise|rises|rose|jump|jumps|jumped|leap|leaps|hike|hikes|surge|surges|surged|soar|soars|soared',
     'grow|grows|grew|growth|climb|climbs|climbed|increase|increases|increased|double|doubles|doubled',
   ],
   down: [
-    'تراجع|تراجعا|تراجعت|يتراجع|تتراجع|انخفاض|انخفاضا|انخفض|انخفضت|ينخفض|تنخفض',
-    'هبوط|هبوطا|هبط|هبطت|يهبط|تهبط|تهوي|يهوي|هوت|انكماش|تنكمش|تتقلص',
+    conjugateVerbs('تراجع نخفض هبط هوي نكمش تقلص قلص خفض فقد'),
+    'تراجع|تراجعا|تراجعت|انخفاض|انخفاضا|انخفض|انخفضت|هبوط|هبوطا|هبط|هبطت|هوت|انكماش',
     'down|lower|fall|falls|fell|drop|drops|dropped|decline|declines|declined|plunge|plunges|plunged',
     'retreat|retreats|slide|slides|slid|slip|slips|dip|dips|shrink|shrinks|shrank|decrease|decreases|decreased|tumble|tumbles',
   ],
-});
+};
+export const DIRECTIONS = compileVocabulary(DIRECTION_PHRASES);
 
 export const SWINGS = compileVocabulary({
   swing: ['تتحول|يتحول|تحولت|تعود|يعود', 'turns|turned|swings|swung', 'turn|returns|shifts|moves to|into'],

@@ -70,8 +70,8 @@ const DATE_CUES = compileVocabulary({
 });
 /** Together these mark a payment date that has no cue of its own: "توزيع الكوبون ... اعتبارًا من". */
 const PAYMENT_HINTS = compileVocabulary({
-  distribution: ['توزيع|توزع|قسط|دفعة', 'distribute|distribution|pay|instalment|installment'],
-  starting: ['اعتبارا|بدءا|ابتداء من', 'starting|as-of|as-from'],
+  distribution: ['توزيع|توزع|قسط|دفعة|تجزئة', 'distribute|distribution|pay|instalment|installment|split'],
+  starting: ['اعتبارا|بدءا|ابتداء من', 'starting|as-of|as-from|effective'],
 });
 const SUBSCRIPTION_BOUNDS = compileVocabulary({
   subscriptionStart: ['من|فتح|يفتح|بداية|بدء|يبدأ|تبدأ', 'from|start|starts|starting|opens|opening|begins'],

@@ -37,7 +37,10 @@ const STAKE_WORDS = compileVocabulary({
     'حصة|تمثل|استحواذ|يستحوذ|تستحوذ|استحوذ|استحوذت|شراء|تشتري|يشتري|بيع|تبيع|يبيع|طرح|تطرح',
     'stake|representing|acquisition|acquire|acquires|acquired|buy|buys|sell|sells|sold|float|offer|offers|offering',
   ],
-  other: ['أرباح|إيرادات|نمو|عائد|علاوة|خصم|سعر', 'profit|revenue|growth|premium|discount|price|IRR|return'],
+  other: [
+    'أرباح|إيرادات|نمو|عائد|علاوة|خصم|سعر|تملك|يملك|تمتلك|يمتلك|المالكة|المالك',
+    'profit|revenue|growth|premium|discount|price|IRR|return|owns|owning|holds',
+  ],
 });
 const STAKE_OBJECTS = compileVocabulary({
   stake: ['من إجمالي| أسهم|رأسمال|رأس-مال', 'stake', 'of the| total| shares|capital|share-capital'],
@@ -86,7 +89,9 @@ export function findStakes(sentences: readonly Sentence[]): Stakes {
     for (const percentage of findPercentages(sentence)) {
       const role = findCueBefore(roles, percentage, 1)?.value;
       const word =
-        findCueAfter(stakeWords, percentage, 0) ?? findCueBefore(stakeWords, percentage, MAX_CUE_GAP);
+        findCueBefore(stakeWords, percentage, 1) ??
+        findCueAfter(stakeWords, percentage, 0) ??
+        findCueBefore(stakeWords, percentage, MAX_CUE_GAP);
       if (percentage.value > 100 || role === 'other' || word?.value === 'other') continue;
       if (role === 'result' && findCueBefore(holdingChanges, percentage)) {
         stakes.resultingStakePercent ??= percentage.value;

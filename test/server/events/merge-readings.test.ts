@@ -11,6 +11,13 @@ describe('mergeReadings', () => {
     expect(mergeReadings(items).facts).toEqual({ perShare: 1.9 });
   });
 
+  it('takes the stage that most reports state', () => {
+    const items = ['approved', 'approved', 'proposed'].map((stage) =>
+      createArticle('dividend', {}, { stage }),
+    );
+    expect(mergeReadings(items).stage).toBe('approved');
+  });
+
   it('prefers the later filing', () => {
     const items = ['2027-02-01', '2027-02-08'].map((date) => createFiling('assembly', { date }));
     expect(mergeReadings(items).facts).toEqual({ date: '2027-02-08' });

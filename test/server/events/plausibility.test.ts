@@ -1,5 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { createFiling, createQuotes, deriveFromItems, HALF_YEAR } from '../../support/derived-events';
+import {
+  createCompany,
+  createFiling,
+  createQuotes,
+  deriveFromItems,
+  HALF_YEAR,
+} from '../../support/derived-events';
 
 const RESULTS = { ...HALF_YEAR, basis: 'standalone', netProfit: 777e6, priorNetProfit: 111e6 };
 const DOLLAR_RESULTS = { ...RESULTS, currency: 'USD' };
@@ -45,6 +51,11 @@ describe('results in dollars', () => {
     expect(event.flagReasons).toEqual(expected);
   });
 
+  it('are kept, without a quote, for a company that is known to report in them', () => {
+    const companies = [createCompany('SNBL', { symbol: 'ORAS.CA' })];
+    expect(deriveFromItems([createFiling('results', DOLLAR_RESULTS)], { companies }).flagReasons).toEqual([]);
+  });
+
   it("are dropped when the event's other filing is in pounds", () => {
     const consolidated = { ...RESULTS, basis: 'consolidated' };
     const items = [createFiling('results', DOLLAR_RESULTS), createFiling('results', consolidated)];
@@ -53,6 +64,15 @@ describe('results in dollars', () => {
 });
 
 describe('other checks', () => {
+  it('drops a date on which the two languages of a filing disagree', () => {
+    const amount = { perShare: 2, currency: 'EGP' };
+    const items = [
+      createFiling('dividend', { ...amount, cutOffDate: '2027-02-01' }, { sourceId: '1', lang: 'ar' }),
+      createFiling('dividend', { ...amount, cutOffDate: '2027-01-02' }, { sourceId: '1', lang: 'en' }),
+    ];
+    expect(deriveFromItems(items).reading.facts).toEqual(amount);
+  });
+
   it('accepts a loss somewhat above the market value', () => {
     const filing = createFiling('results', { ...RESULTS, netProfit: -777e6 });
     expect(deriveFromItems([filing], { quotes: createQuotes({ marketValue: 500e6 }) }).flagReasons).toEqual(

@@ -1,3 +1,5 @@
+import { ANY_MONTH } from '../../text/dates';
+
 export const MARKET_VOCABULARY = {
   exchange: [
     'البورصة|بورصة-مصر|بورصة-النيل|الأسهم-المصرية|أسهم-مصر',
@@ -30,6 +32,8 @@ export const MARKET_VOCABULARY = {
     'listing rules',
     'listed companies|firms|banks',
   ],
+  /** A decision stated without a verb or the bank's name. */
+  rateAnnouncement: ['رسميا رفع|خفض|تخفيض|تثبيت سعر|أسعار| الفائدة NUM| في مصر'],
   licensing: ['تمنح|رخصة|ترخيصا|مزاولة', 'grants|licenses'],
   sessionSummary: [
     'مؤشرات|تداولات البورصة',
@@ -39,7 +43,10 @@ export const MARKET_VOCABULARY = {
     'most active|traded',
   ],
   macro: [
-    'تضخم|البطالة|مديري-المشتريات|الناتج-المحلي|القطاع-الخاص-غير-النفطي|أداء-القطاع-الخاص',
+    // Without its article, تضخم is also the enlargement of an organ.
+    `تضخم مصر|المدن|الحضر|أسعار|سنوي|شهري|أساسي|${ANY_MONTH}`,
+    'معدل|معدلات تضخم',
+    'التضخم|البطالة|مديري-المشتريات|الناتج-المحلي|القطاع-الخاص-غير-النفطي|أداء-القطاع-الخاص',
     'احتياطي|احتياطيات مصر| نقدي|أجنبي|دولية|أجنبية|النقد|من-النقد',
     'الأصول الأجنبية',
     'دين|ديون مصر| خارجي|خارجية|محلي|حكومي',

@@ -38,5 +38,10 @@ export const RATE_VOCABULARY = {
     'tomorrow|next-week|next-meeting|upcoming|poll',
   ],
   retrospective: ['حصاد', 'NUM مرات', 'NUM خلال|في|منذ YYYY|عام', 'year in review'],
-  unrelated: ['exchange|inflation|growth|unemployment|tax rate|rates', 'الجهاز المركزي'],
+  unrelated: [
+    'exchange|inflation|growth|unemployment|tax rate|rates',
+    'الجهاز المركزي',
+    'ما|تعم|تعظيم|تحقيق الفائدة',
+    'الفائدة الصحية|الغذائية|الطبية|المرجوة|القصوى',
+  ],
 } as const;

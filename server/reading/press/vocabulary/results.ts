@@ -1,4 +1,19 @@
-import { ARABIC_MONTHS } from './months';
+import { ANY_MONTH } from '../../text/dates';
+import { conjugateVerbs } from '../../text/verbs';
+import { DIRECTION_PHRASES } from '../../topics/results-vocabulary';
+
+const SCALES = 'مليون|مليونا|ملايين|مليار|مليارا|ملياري|مليارات|تريليون';
+const AMOUNT_END = `جنيه|دولار|${SCALES}`;
+const INTERIM_PERIODS = [
+  'الربع|النصف الأول|الثاني|الثالث|الرابع|الأخير',
+  'NUM|ثلاثة|أربعة|خمسة|ستة|سبعة|ثمانية|تسعة|عشرة أشهر|شهور|شهرا',
+  'q|h NUM',
+  'NUM q|h|months',
+  'quarter|quarterly|first-half|half-year|nine-months|six-months',
+];
+
+/** A vocabulary of its own, so that no longer phrase hides these. */
+export const FIGURE_VOCABULARY = { figure: ['NUM'], sum: [SCALES] } as const;
 
 export const RESULTS_VOCABULARY = {
   profit: [
@@ -7,9 +22,8 @@ export const RESULTS_VOCABULARY = {
     'فائضا',
     'صافي دخل|عائد|عوائد|فوائد',
     'دخل من| العائد|الفوائد|الأتعاب|التشغيل',
-    'ربح تشغيلي|مجمع|صافي|قياسي|بقيمة',
-    'هامش|هوامش ربح|الفائدة|العائد',
-    'الربح',
+    'هامش ربح|الفائدة|العائد',
+    'ربح|هوامش',
     'profit|profits|profitable|profitability|loss|losses|earnings|ebitda',
     'net|operating income',
     'bottom line',
@@ -20,11 +34,11 @@ export const RESULTS_VOCABULARY = {
     'أتعاب وعمولات|والعمولات',
     'revenue|revenues|sales|turnover|top-line|topline',
   ],
-  statedFigure: ['جنيه|دولار|مليون|ملايين|مليار|مليارات صافي|إجمالي|حجم| أرباح|أرباحا|ربح|إيرادات|مبيعات'],
+  statedFigure: [`${AMOUNT_END} صافي|إجمالي|حجم| أرباح|أرباحا|ربح|إيرادات|مبيعات`],
   projectedFigure: [
-    'صافي| أرباح|أرباحا|ربح|إيرادات|مبيعات|عائدات|خسائر متوقعة|متوقع|مستهدفة|مستهدف|تقديرية|مرتقبة',
+    'صافي| أرباح|أرباحا|ربح|إيرادات|مبيعات|عائدات|خسائر متوقعة|متوقع|مستهدفة|مستهدف|تقديرية|مرتقبة|منتظرة|محتملة',
   ],
-  announcedDate: [`يوم NUM ${ARABIC_MONTHS}`],
+  announcedDate: [`يوم NUM ${ANY_MONTH}`],
   earns: ['تربح|يربح|ربحت|تخسر|يخسر|خسرت'],
   statements: [
     'نتائج أعمال|مالية|قياسية|قوية|فصلية|سنوية|مجمعة|الربع|النصف',
@@ -32,7 +46,7 @@ export const RESULTS_VOCABULARY = {
     'أداء مالي|ماليا',
     'نتائج بنك|شركة|مجموعة|عام|السنة|YYYY|NUM|إيجابية|استثنائية|تاريخية|تشغيلية|أولية',
     'تعلن|يعلن|تكشف|يكشف عن| أرباح|أرباحا',
-    'الحسابات-الختامية|الحساب-الختامي',
+    'الحسابات-الختامية|الحساب-الختامي|الميزانية|نتائجه|نتائجها|إعلان-النتائج',
     'financials|financial-statements|financial-indicators',
     'financial|quarterly|annual|interim|unaudited|record|strong|NUM|YYYY|q|h|m results',
   ],
@@ -43,57 +57,67 @@ export const RESULTS_VOCABULARY = {
     'loans|provisions|subscribers|margin|margins',
   ],
   period: [
-    'الربع|النصف الأول|الثاني|الثالث|الرابع|الأخير',
-    'NUM|ثلاثة|أربعة|خمسة|ستة|سبعة|ثمانية|تسعة|عشرة أشهر|شهور|شهرا',
+    ...INTERIM_PERIODS,
     'خلال|في|عن|بنهاية|لعام عام| YYYY',
     'خلال|في عام|شهرين|سنة',
-    'العام|السنة المالي|المالية|الماضي|الماضية',
+    `من ${ANY_MONTH} إلى|حتى`,
+    'عام|سنة مالي|مالية|الماضي|الماضية',
     'بنهاية|فصلية|فصلي|سنوية|أساس-سنوي',
-    'نهاية|حتى يونيو|سبتمبر|مارس|ديسمبر|YYYY',
+    `نهاية|حتى ${ANY_MONTH}|YYYY`,
     'نصف|ربع سنوية|سنوي|عام',
-    'q|h|fy NUM|YYYY',
-    'NUM q|h|months',
+    'fy NUM|YYYY',
     'in NUM m',
     'NUM m NUM|YYYY',
     'in|for|during YYYY',
-    'quarter|quarterly|annual|first-half|half-year|full-year|nine-months|six-months|yoy|y-o-y',
+    'annual|full-year|yoy|y-o-y',
     'NUM|YYYY YYYY',
   ],
-  futurePeriod: ['العام|الربع المقبل|القادم', 'بحلول', 'next year|quarter', 'by YYYY'],
+  interimPeriod: INTERIM_PERIODS,
+  futurePeriod: [
+    'المقبل|المقبلة|القادم|القادمة|بحلول|قد|سوف|ستحقق|سيحقق|سنحقق|سترتفع|ستنمو',
+    'خلال NUM سنوات|أعوام',
+    'next year|quarter',
+    'by YYYY',
+  ],
   change: [
-    'ارتفاع|نمو|نموا|زيادة|قفزة|صعود|طفرة|تراجع|تراجعا|انخفاض|هبوط|تضاعف|تفاقم|تقلص|تحسن|تحول',
-    'ترتفع|تنمو|تقفز|تصعد|تزيد|تتضاعف|تتراجع|تنخفض|تهبط|تهوي|تتقلص|تتفاقم|تتحول|تعمق',
-    'يرتفع|ينمو|يقفز|يصعد|يتضاعف|يضاعف|يتراجع|ينخفض|يهبط|يقلص|يتحول|يقفزان|تقفزان',
-    'ترفع|يرفع|تدعم|يدعم|تدفع|يدفع|تضغط|يضغط|تلتهم|تعود|تفوق',
+    ...Object.values(DIRECTION_PHRASES).flat(),
+    conjugateVerbs('تفاقم تحول عمق تعمق تباطأ تسارع تعافى ستقر تسع تهاوى نتعش قترب دعم دفع ضغط لتهم عود فوق'),
+    'طفرة|تفاقم|تحسن|تحول|استقرار|يقفزان|تقفزان',
     'تتجاوز|يتجاوز|تفوق|يفوق|تخالف|يخالف|تتخطى|خلافا|متجاوزة التوقعات|للتوقعات',
-    'تتعمق|تنكمش|انكماش|تتباطأ|تتسارع|تتحسن|تتعافى|تستقر|استقرار|تتسع|تتهاوى|تنتعش|تزداد|تفقد|تقترب',
     'أعلى|أفضل|أقل من التوقعات',
-    'rise|rises|rose|jump|jumps|leap|leaps|soar|soars|surge|surges|climb|climbs|grow|grows|grew|hikes',
-    'fall|falls|fell|drop|drops|decline|declines|plunge|plunges|retreat|retreats|dip|dips|slip|slips',
-    'double|doubles|triple|triples|widen|widens|narrow|narrows|shrink|shrinks|swings|turns|shifts',
-    'up|down|higher|lower',
+    'triple|triples|halves|widen|widens|narrow|narrows|swings|turns|shifts',
     'beat|beats|miss|misses|tops forecast|forecasts|estimates|expectations',
   ],
   report: [
-    'تحقق|يحقق|حققت|حققنا|تحقيق|تسجل|يسجل|سجلت|تتكبد|يتكبد|تجني|تحصد|تجمع',
-    'تبلغ|بلغت|تتجاوز|يتجاوز|تتخطى|يتخطى|تلامس|تصل',
-    'يجني|يحصد|تكسب|يكسب|تختتم|يختتم',
-    'posts|logs|records|reports|registers|achieves|generates|incurs|books|delivers|suffers',
+    conjugateVerbs('حقق سجل تكبد جني حصد جمع بلغ تجاوز تخطى لامس صل كسب ختتم'),
+    'حقق|حققت|تحقيق|سجلت|بلغ|بلغت|تجاوزت|تخطت|حصاد|مكاسب|أداء',
+    'posts|logs|records|reports|registers|achieves|generates|incurs|books|delivers|suffers|performance',
     'hit|hits|reach|reaches|cross|crosses|exceed|exceeds',
   ],
   guidance: [
-    'تستهدف|يستهدف|نستهدف|تتوقع|يتوقع|نتوقع|توقعات|ترجح|يرجح|تخطط|يخطط|تسعى|تتطلع|تطمح|موازنة|مستهدفات',
+    conjugateVerbs('ستهدف توقع رجح خطط سعى تطلع طمح أمل قدر عتزم راهن'),
+    'توقعات|موازنة|مستهدفات|خطة|لزيادة|لرفع|لمضاعفة|لتعظيم|لتعزيز',
     'موعد إعلان',
     'targets|targeting|eyes|expects|expected|forecasts|forecast|plans|aims|budget|guidance|estimated|projected',
     'profit|revenue|sales target|guidance|forecast',
     'targeted',
   ],
+  /** Company news that also comes with figures and periods. */
+  activity: [
+    conjugateVerbs('وقع طلق فتتح ضخ ستثمر رصد سدد قترض مول فوز تصدر'),
+    'توقيع|إطلاق|افتتاح|مشروع|مشروعا|اتفاقية|بروتوكول|شراكة|قرض|قرضا|تمويلا|سندات|صكوك',
+    'حريق|أفضل-بنك|أفضل-شركة|جائزة|جوائز|تصنيف|قائمة|قيمة-سوقية|مال-سوقي',
+    'signs|launches|opens|invests|project|contract|agreement|loan|bond|bonds|award|awards|ranking|market-cap',
+  ],
   unrelated: [
     'جني أرباح',
+    'ربح NUM',
+    'أرباح العاملين|للعاملين',
     'أرباح|خسائر رأسمالية|مرحلة|محتجزة',
     'توزيع|توزيعات أرباح',
     'إدارة الأصول',
     'خسائر بشرية|مادية|في-الأرواح',
+    `${AMOUNT_END}| أرباح|أرباحا نقدية|للمساهمين|لمساهمي|على-المساهمين|على-مساهمي`,
     'profit taking',
     'retained earnings',
   ],

@@ -52,6 +52,22 @@ const REPEATS = {
     createArticle(2, 'أرباح لوتسيا للزجاج تقفز إلى 120 مليون جنيه في الربع الثاني'),
     createResultsFiling(5),
   ],
+  'reports that name one quarter by the financial year and by the calendar year': [
+    createArticle(0, 'لوتسيا للزجاج تربح 410 ملايين جنيه في الربع الرابع من 2025'),
+    createArticle(2, 'أرباح لوتسيا للزجاج ترتفع إلى 8.5 مليون دولار في الربع الثاني'),
+  ],
+  "one day's reports of a dividend, one of which quotes an instalment": [
+    createArticle(0, 'لوتسيا للزجاج تصرف 4 جنيهات للسهم'),
+    createArticle(2, 'موعد صرف كوبون لوتسيا للزجاج بواقع 8 جنيهات للسهم'),
+  ],
+  "one day's reports of a deal, with different verbs and no figure": [
+    createArticle(0, 'المركزي يوافق على فحص لوتسيا للزجاج شركة تمويل تمهيدًا للاستحواذ'),
+    createArticle(2, 'Lotusia Glass eyes acquisition of a lender'),
+  ],
+  "one day's reports that share only a round sum": [
+    createArticle(0, 'لوتسيا للزجاج توقع اتفاقية مع «نجمة الدلتا» بـ900 مليون دولار'),
+    createArticle(2, '900 مليون دولار لمضاعفة إنتاج لوتسيا للزجاج'),
+  ],
   'differently worded reports of a project': [
     createArticle(0, 'لوتسيا للزجاج تنشئ مصنعًا للألواح الشمسية في العين السخنة'),
     createArticle(20, 'مصنع ألواح شمسية جديد لـ«لوتسيا للزجاج» بالسخنة'),

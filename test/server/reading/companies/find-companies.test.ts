@@ -74,6 +74,7 @@ describe('text that links no company', () => {
     ['an adjective', 'مطالب بصرف فوري لمستحقات المصدرين'],
     ['a name with the article', '«الطاقة» تعلن مناقصة جديدة'],
     ['a common noun after a designator', 'شركة طاقة صينية تدرس دخول السوق'],
+    ['a foreign fund with the same short name', '«السعودية المصرية للاستثمار» تتخارج من شركة ملاحة'],
     ['a place', 'افتتاح محور مروري في مصر الجديدة'],
     ['a town with a distinctive name', 'رصف طرق مركز جهينة'],
     ['a port', 'ميناء أبو قير يحقق رقمًا قياسيًا'],

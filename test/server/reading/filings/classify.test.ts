@@ -238,3 +238,7 @@ test("does not take a subject from the issuer's name", () => {
     'unstated',
   ]);
 });
+
+test('an assembly with only its date is a call', () => {
+  expect(classify('General assembly of GLAS.CA on 7 February')).toEqual(['assembly', 'unstated']);
+});

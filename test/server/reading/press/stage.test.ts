@@ -32,6 +32,7 @@ describe('the stage of a press item', () => {
     'الشركة: لم نتلقَّ أي عروض استحواذ',
     'الشركة: لا صحة لأنباء زيادة رأس المال',
     'الشركة: لا توجد خطط للشطب من البورصة',
+    'الشركة: لا علم لنا بمفاوضات لبيع حصة',
     'Acme denies merger talks',
     'Acme says it has not received a takeover offer',
   ])('is a denial, as company news, for "%s"', (title) => {

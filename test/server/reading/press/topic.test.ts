@@ -10,6 +10,17 @@ describe('the topic of an item about a listed company', () => {
     ['results', 'رغم تراجع أسعار الأسمنت.. إيرادات الشركة ترتفع 10%'],
     ['results', 'ودائع البنك تقفز إلى 90 مليار جنيه بنهاية سبتمبر'],
     ['results', 'Acme swings to the red in 1H'],
+    ['results', 'الشركة تحصد 1.5 مليار جنيه حتى سبتمبر'],
+    ['results', 'الشركة تنهي 2026 بأرباح 2.4 مليار جنيه'],
+    ['results', 'قروض الأفراد بالبنك تتجاوز 40 مليار جنيه'],
+    ['dividend', '500 مليون جنيه أرباحًا نقدية لمساهمي الشركة'],
+    ['dividend', 'عمومية الشركة تعتمد نتائج الأعمال وتقر توزيع 3 جنيهات للسهم'],
+    ['dividend', 'Acme approves EGP 6 per share dividend'],
+    ['capital', 'الشركة تقترح توزيع سهمين مجانيين لكل سهم'],
+    ['capital', 'رأسمال البنك يقفز إلى 15 مليار جنيه'],
+    ['deal', 'الشركة تغلق صفقة دلتا'],
+    ['deal', 'Acme to sell its logistics arm'],
+    ['halt', 'الشركة تعود للتداول'],
     ['dividend', 'الشركة توصي بتوزيع 50 قرشًا'],
     ['dividend', 'عمومية الشركة تعتمد توزيع أرباح نقدية'],
     ['dividend', 'الشركة تصرف القسط الثاني من الأرباح'],
@@ -36,6 +47,13 @@ describe('the topic of an item about a listed company', () => {
 
   it.each([
     ['a profit target', 'الشركة تستهدف أرباحًا 500 مليون جنيه في 2027'],
+    ['a target in the first person', 'رئيس الشركة: نخطط للوصول بالمبيعات إلى 12 مليار جنيه في 2027'],
+    ['a yearly figure that is not financial', 'الشركة تخفض الانبعاثات 20% في 2026'],
+    ['a possible rise in profit', 'أرباح الشركة قد تنمو 30% في 2027'],
+    ["the employees' share of profit", 'الشركة تصرف أرباح العاملين'],
+    ['an award', 'البنك يحصد 3 جوائز في 2026'],
+    ['damage from a fire', 'الشركة: 90 مليون جنيه خسائر حريق المخزن'],
+    ["the company's own bond issue", 'الشركة تغلق إصدار سندات توريق'],
     ['a profit outlook', 'خفض الفائدة يدعم أرباح الشركة العام المقبل'],
     ['a sales target', 'Acme launches a project with EGP 10 bn in targeted sales in 2027'],
     ['the date of results', 'الشركة تعلن نتائج أعمالها يوم 12 مايو'],
@@ -65,6 +83,11 @@ describe('the topic of an item about a listed company', () => {
   it('is the first of two topics in a headline', () => {
     expect(classifyWithCompany('Acme profit up 9%; dividend proposed').topic).toBe('results');
     expect(classifyWithCompany('Acme proposes dividend as profit rises 9%').topic).toBe('dividend');
+  });
+
+  it('is results for a quotation whose lead cites them', () => {
+    const lead = 'أظهرت نتائج أعمال البنك نموًا في كل الأنشطة.';
+    expect(classifyWithCompany('رئيس البنك: استراتيجيتنا تؤتي ثمارها', lead).topic).toBe('results');
   });
 
   it('comes from the lead when the headline is vague', () => {
@@ -112,6 +135,8 @@ describe('the topic of an item about no listed company', () => {
     'سوق الأسهم السعودية تتراجع',
     'التضخم في المجر يتباطأ',
     'موديز تخفض تصنيف فرنسا',
+    'طبيب يحذر من تضخم عضلة القلب',
+    'ما الفائدة من المشي يوميًا؟',
     'وزير الإسكان: طرح 5 آلاف وحدة',
     'رئيس الشعبة لـ«البورصة»: وفرة في محصول البصل',
   ])('is off_topic for "%s"', (title) => {

@@ -11,6 +11,7 @@ function listAmounts(text) {
 
 test.each([
   ['EGP 16.000', 16, 'EGP'],
+  ['EGP .75', 0.75, 'EGP'],
   ['1.500 LE', 1.5, 'EGP'],
   ['L.E. 2.25', 2.25, 'EGP'],
   ['1.8999999998 جم', 1.9, 'EGP'],

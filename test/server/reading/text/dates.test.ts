@@ -39,9 +39,12 @@ test.each([
   expect(listDates(text)).toEqual([expected]);
 });
 
-test.each(['31/02/2027', '14/13/2027', '30 فبراير 2027'])('keeps %s as a mention without a date', (text) => {
-  expect(listDates(text)).toEqual([undefined]);
-});
+test.each(['31/02/2027', '14/13/2027', '30 فبراير 2027', '24 أبريل الجاري'])(
+  'keeps %s as a mention without a date',
+  (text) => {
+    expect(listDates(text)).toEqual([undefined]);
+  },
+);
 
 test.each(['2026/2027', 'ديسمبر 2026', '500.000.000', 'Q1-25/26'])('finds no date in %s', (text) => {
   expect(listDates(text)).toEqual([]);

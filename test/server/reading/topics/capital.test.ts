@@ -15,10 +15,20 @@ test.each([
   ['0.1 bonus share for each 1 original share', 0.1],
   ['three free shares for every four shares held', 0.75],
   ['a 1-for-8 bonus issue', 0.125],
-  ['1/3 سهم مجاني لكل سهم', undefined],
+  ['1/3 سهم مجاني لكل سهم', 1 / 3],
+  ['Bonus shares 1 for 10', 0.1],
+  ['Bonus shares 10:1', undefined],
   ['EGP 2bn bonus shares for 2026', undefined],
 ])('reads the bonus ratio of "%s"', (title, shareRatio) => {
   expect(readCapital(title)).toEqual({ action: 'bonus', shareRatio });
+});
+
+test.each([
+  ['تجزئة السهم بنسبة 10:1', 10],
+  ['Stock split 1:5', 5],
+  ['A 1-for-10 stock split', undefined],
+])('reads the split ratio of "%s"', (title, shareRatio) => {
+  expect(readCapital(title)).toEqual({ action: 'split', shareRatio });
 });
 
 test('reads the three dates of a bonus issue', () => {

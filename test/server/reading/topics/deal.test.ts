@@ -18,6 +18,10 @@ test.each([
     'Papyrus sells 15% stake in Oasis in $40m deal',
     { action: 'stake_sale', stakePercent: 15, value: 4e7, currency: 'USD' },
   ],
+  [
+    'Tender offer by Papyrus, which owns 30% of the shares, to buy 10%',
+    { action: 'tender_offer', stakePercent: 10 },
+  ],
   ['مساهم يخفض حصته في الواحة من 12% إلى 9.5%', { action: 'stake_sale', resultingStakePercent: 9.5 }],
   ['Papyrus to acquire Oasis at a 30% premium, valuing it at EGP 9bn', { action: 'acquisition' }],
   ['Papyrus raises its tender offer price from EGP 40 to EGP 44 per share', { action: 'tender_offer' }],

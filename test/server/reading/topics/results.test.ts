@@ -66,7 +66,7 @@ describe('a headline', () => {
       { netProfit: 6e7, priorNetProfit: 9e7, direction: 'down' },
     ],
     ['أرباح الواحة ترتفع بنحو 20 مليون جنيه لتسجل 80 مليون جنيه', { netProfit: 8e7, direction: 'up' }],
-    ['أرباح الواحة تقفز لأكثر من 80 مليون جنيه', { netProfit: 8e7, direction: 'up' }],
+    ['أرباح الواحة تقفز إلى نحو 80.4 مليون جنيه', { netProfit: 80.4e6, direction: 'up' }],
     ['خسائر الواحة تتراجع 30% إلى 7 ملايين جنيه', { netProfit: -7e6 }],
     [
       'الواحة تتحول للربحية بـ800 ألف جنيه مقابل خسائر 46 مليون جنيه',
@@ -77,6 +77,20 @@ describe('a headline', () => {
     ['أرباح الواحة 90 مليون جنيه قبل الضرائب و70 مليون جنيه بعد الضرائب', { netProfit: 7e7 }],
   ])('"%s" gives its amounts', (title, expected) => {
     expect(readResults(title)).toEqual({ currency: 'EGP', ...expected });
+  });
+
+  test.each([
+    ['a lower bound', 'أرباح الواحة تقفز لأكثر من 80 مليون جنيه'],
+    ['an estimate', 'Oasis posts nearly EGP 2bn net profit'],
+    ['the size of a change', 'الواحة تقلص خسائرها 40 مليون جنيه'],
+    ['a figure with a trailing qualifier', '3 مليارات جنيه أرباح الواحة قبل الضرائب'],
+    ["another verb's figure", 'الواحة تودع الخسائر وتحقق 410 ملايين جنيه'],
+  ])('gives no net profit for %s', (_description, title) => {
+    expect(readResults(title).netProfit).toBeUndefined();
+  });
+
+  test('keeps a figure that only its lead qualifies', () => {
+    expect(readResults('الواحة تربح 17 مليار جنيه', 'بلغ صافي الربح نحو 17 مليار جنيه').netProfit).toBe(17e9);
   });
 
   test.each([
