@@ -8,20 +8,17 @@ function OpenSheet({ title }) {
   return <Sheet title={title} isOpen={isOpen} onClose={() => setIsOpen(false)} />;
 }
 
+jest.useFakeTimers();
+
 beforeEach(() => {
-  jest.useFakeTimers();
+  // Ends the dismissal of the previous test's sheet.
+  jest.runOnlyPendingTimers();
   renderInApp(
     <>
       <OpenSheet title="First" />
       <OpenSheet title="Second" />
     </>,
   );
-});
-
-afterEach(() => {
-  screen.unmount();
-  jest.runOnlyPendingTimers();
-  jest.useRealTimers();
 });
 
 test('only the first of two open sheets is presented', () => {
