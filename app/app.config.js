@@ -68,6 +68,9 @@ module.exports = {
       // Notifee declares these for scheduled notifications and foreground services, which the app does not use.
       'android.permission.SCHEDULE_EXACT_ALARM',
       'android.permission.FOREGROUND_SERVICE',
+      // androidx.biometric, a dependency of expo-secure-store, declares these.
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
     ],
   },
   web: { output: 'single', favicon: require.resolve('./assets/icon.png') },
