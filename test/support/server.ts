@@ -3,6 +3,7 @@ import { parseConfig } from '@egx/server/config';
 import { composeExplanation } from '@egx/server/events/wording/explanation';
 import { startServer } from '@egx/server/server';
 import { storeBatch } from '@egx/server/sources/intake';
+import { sql } from 'kysely';
 import { ACCOUNT_SETTINGS } from '../../dev/account-settings';
 import { createScratchDatabase } from '../../dev/databases';
 import { startMailbox } from '../../dev/mailbox';
@@ -30,6 +31,7 @@ export async function startTestServer({ time = undefined, settings = {}, service
     }),
     { feeds: [], explain: composeExplanation, now: () => new Date(fixedTime ?? Date.now()), ...services },
   );
+  await deleteSchedules(server.runtime.db);
   // An empty first import, so that the items of a test count as live.
   await storeBatch(server.runtime, FEED_NAME, { items: [], quotes: [] });
 
@@ -53,4 +55,9 @@ export async function startTestServer({ time = undefined, settings = {}, service
 
     stop: () => runCleanups([server.stop, () => mailbox.stop(), () => database.drop()]),
   };
+}
+
+/** A schedule follows the real clock, so its job would run in whichever test is active at that minute. */
+export async function deleteSchedules(db) {
+  await sql`delete from pgboss.schedule`.execute(db);
 }

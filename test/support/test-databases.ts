@@ -2,8 +2,10 @@ import { randomBytes } from 'node:crypto';
 import { parseConfig } from '@egx/server/config';
 import { composeExplanation } from '@egx/server/events/wording/explanation';
 import { startServer } from '@egx/server/server';
+import { sql } from 'kysely';
 import { ACCOUNT_SETTINGS } from '../../dev/account-settings';
 import { connectAdminClient, createScratchDatabase, dropDatabase, runAdminQuery } from '../../dev/databases';
+import { deleteSchedules } from './server';
 
 /**
  * Prepares the databases of one test run, and returns its teardown. The worker processes inherit the two
@@ -55,8 +57,12 @@ async function createTemplateDatabase() {
     parseConfig({ ...ACCOUNT_SETTINGS, DATABASE_URL: database.url, PORT: '0', LOG_LEVEL: 'error' }),
     { feeds: [], explain: composeExplanation, now: () => new Date() },
   );
+  const { db } = server.runtime;
   // The bundled entries have a timestamp, so each test server inserts them with its own clock.
-  await server.runtime.db.deleteFrom('calendarEntries').execute();
+  await db.deleteFrom('calendarEntries').execute();
+  await server.runtime.jobs.stop();
+  await deleteSchedules(db);
+  await sql`delete from pgboss.job`.execute(db);
   await server.stop();
   return database.name;
 }

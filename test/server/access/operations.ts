@@ -9,6 +9,10 @@ import { declarations } from './fixture';
 // schema.test.ts checks that this file matches the server.
 const schema = buildSchema(readFileSync(resolveServerPath('schema.graphql'), 'utf8'));
 
+const unionMembers = Object.values(schema.getTypeMap())
+  .filter(isAbstractType)
+  .flatMap((type) => schema.getPossibleTypes(type));
+
 export const rootFields = ['query', 'mutation', 'subscription'].flatMap((operationType) => {
   const parentType = schema.getRootType(operationType);
   return Object.values(parentType.getFields()).map((field) => ({
@@ -32,8 +36,9 @@ async function buildOperation({ operationType, parentType, field }, fixture) {
       definitions.push(`$${variableName}: ${field.args.find((argument) => argument.name === name).type}`);
       return `${name}: $${variableName}`;
     });
-    // The alias keeps equally named fields of a union's members from conflicting.
-    return `${parentType.name}_${field.name}: ${field.name}${formatArgumentList(assignments)} ${await selectType(getNamedType(field.type), ancestorTypes)}`;
+    // Equally named fields of a union's members would conflict. An alias on every field exceeds the token limit.
+    const alias = unionMembers.includes(parentType) ? `${parentType.name}_${field.name}: ` : '';
+    return `${alias}${field.name}${formatArgumentList(assignments)} ${await selectType(getNamedType(field.type), ancestorTypes)}`;
   }
 
   async function selectType(type, ancestorTypes) {
