@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { resolveServerPath } from '@egx/server/paths';
+import { difference, without } from 'es-toolkit';
 import { buildSchema, getNamedType, isAbstractType, isLeafType } from 'graphql';
 import { createClient } from 'graphql-ws';
 import { vi } from 'vitest';
@@ -23,8 +24,11 @@ export const rootFields = ['query', 'mutation', 'subscription'].flatMap((operati
   }));
 });
 
-/** Builds an operation that selects every field reachable from a root field. A cycle ends with `__typename`. */
-async function buildOperation({ operationType, parentType, field }, fixture) {
+/**
+ * Builds an operation that selects every field reachable from a root field, except `omittedFields`.
+ * A cycle ends with `__typename`.
+ */
+async function buildOperation({ operationType, parentType, field }, fixture, omittedFields = []) {
   const variables = {};
   const definitions = [];
 
@@ -48,7 +52,9 @@ async function buildOperation({ operationType, parentType, field }, fixture) {
       ? schema
           .getPossibleTypes(type)
           .map(async (member) => `... on ${member.name} ${await selectType(member, ancestorTypes)}`)
-      : Object.values(type.getFields()).map((child) => selectField(type, child, [...ancestorTypes, type]));
+      : difference(Object.values(type.getFields()), omittedFields).map((child) =>
+          selectField(type, child, [...ancestorTypes, type]),
+        );
     return `{ ${(await Promise.all(selections)).join(' ')} }`;
   }
 
@@ -60,13 +66,30 @@ function formatArgumentList(items) {
   return items.length > 0 ? `(${items.join(', ')})` : '';
 }
 
-/** Requests `rootField` as `user`, or as a guest without one. For a subscription, returns its first result. */
+/** Requests `rootField` as `user`, or as a guest without one. */
 export async function requestField(rootField, fixture, user) {
-  const operation = await buildOperation(rootField, fixture);
   const headers = user ? { authorization: `Bearer ${user.accessToken}` } : {};
-  if (rootField.operationType !== 'subscription')
-    return fixture.server.executeQuery(operation.query, operation.variables, headers);
+  if (rootField.operationType !== 'subscription') {
+    const { query, variables } = await buildOperation(rootField, fixture);
+    return fixture.server.executeQuery(query, variables, headers);
+  }
 
+  const results = [];
+  for (const operation of await buildSubscriptions(rootField, fixture))
+    results.push(await getFirstResult(rootField, fixture, operation, headers));
+  return { data: results.map(({ data }) => data), errors: results.find(({ errors }) => errors)?.errors };
+}
+
+/** A subscription has a lower token limit, so each field of its result that is not a leaf gets its own operation. */
+async function buildSubscriptions(rootField, fixture) {
+  const resultType = getNamedType(rootField.field.type);
+  const resultFields = isLeafType(resultType) ? [] : Object.values(resultType.getFields());
+  const compositeFields = resultFields.filter((field) => !isLeafType(getNamedType(field.type)));
+  const omissions = [compositeFields, ...compositeFields.map((field) => without(compositeFields, field))];
+  return Promise.all(omissions.map((omittedFields) => buildOperation(rootField, fixture, omittedFields)));
+}
+
+async function getFirstResult(rootField, fixture, operation, headers) {
   const url = `${fixture.server.url.replace('http', 'ws')}/graphql`;
   const client = createClient({ url, webSocketImpl: WebSocket, connectionParams: headers });
   const results = [];
