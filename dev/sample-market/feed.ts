@@ -3,11 +3,12 @@ import { QUOTE_DELAY_MINUTES } from '@egx/rules/limits';
 import { toMarketTime } from '@egx/rules/market-time';
 import { loadBundledCompanies } from '@egx/server/market/bundled-companies';
 import type { ItemRecord, MarketFeed, QuoteRecord } from '@egx/server/sources/market-feed';
-import { partition, range } from 'es-toolkit';
+import { partition, range, uniqBy } from 'es-toolkit';
+import type { DateTime } from 'luxon';
 import { listStoryFactories } from './generated-stories';
 import { loadRealIssuers } from './issuers';
 import { createPastWeekItems } from './past-week';
-import { BASE_PRICES, createQuotes, getClosingTime } from './quotes';
+import { BASE_PRICES, createQuotes, getClosingTime, getLatestTradingTime } from './quotes';
 import { getSessionTime } from './sessions';
 import { createTodayItems } from './today';
 
@@ -24,8 +25,8 @@ interface SampleBatch {
 }
 
 /**
- * An invented market that never closes. The first poll returns the week that ends at `createdAt`; each later
- * minute adds a story and a quote for every company. Equal `createdAt` values give equal records.
+ * An invented market. The first poll returns the week that ends at `createdAt`. Each later minute adds a story
+ * and, during a session, a new quote for every company. Equal `createdAt` values give equal records.
  */
 export function createSampleFeed(createdAt: Date, now: () => Date): MarketFeed {
   const startTime = toMarketTime(createdAt);
@@ -36,8 +37,12 @@ export function createSampleFeed(createdAt: Date, now: () => Date): MarketFeed {
   const pastStoryFactories = storyFactories.slice(0, egx30Issuers.length);
   const liveStoryFactories = storyFactories.slice(egx30Issuers.length);
 
-  function createDelayedQuotes(minuteIndex: number): QuoteRecord[] {
-    return createQuotes(symbols, startTime.plus({ minutes: minuteIndex - QUOTE_DELAY_MINUTES }));
+  function getQuoteTime(minuteIndex: number): DateTime {
+    return getLatestTradingTime(startTime.plus({ minutes: minuteIndex - QUOTE_DELAY_MINUTES }));
+  }
+
+  function createQuotesAt(times: DateTime[]): QuoteRecord[] {
+    return uniqBy(times, (time) => time.toMillis()).flatMap((time) => createQuotes(symbols, time));
   }
 
   function createHistoryBatch(minuteIndex: number): SampleBatch {
@@ -48,13 +53,16 @@ export function createSampleFeed(createdAt: Date, now: () => Date): MarketFeed {
         }),
       ),
     );
-    const closingQuotes = range(-HISTORY_SESSION_COUNT, 0).flatMap((sessionCount) =>
-      createQuotes(symbols, getClosingTime(startTime, sessionCount)),
+    const closingTimes = range(-HISTORY_SESSION_COUNT, 0).map((sessionCount) =>
+      getClosingTime(startTime, sessionCount),
     );
-    const intradayQuotes = range(-INTRADAY_MINUTES, 0, INTRADAY_STEP_MINUTES).flatMap(createDelayedQuotes);
+    const latestTime = getQuoteTime(minuteIndex);
+    const intradayTimes = range(-INTRADAY_MINUTES, 0, INTRADAY_STEP_MINUTES).map((minutes) =>
+      getLatestTradingTime(latestTime.plus({ minutes })),
+    );
     return {
       items: [...createPastWeekItems(startTime), ...generatedItems, ...createTodayItems(startTime)],
-      quotes: [...closingQuotes, ...intradayQuotes, ...createDelayedQuotes(minuteIndex)],
+      quotes: createQuotesAt([...closingTimes, ...intradayTimes, latestTime]),
     };
   }
 
@@ -64,7 +72,7 @@ export function createSampleFeed(createdAt: Date, now: () => Date): MarketFeed {
         const createStory = liveStoryFactories[minuteIndex % liveStoryFactories.length];
         return createStory?.(startTime.plus({ minutes: minuteIndex })) ?? [];
       }),
-      quotes: minuteIndexes.flatMap(createDelayedQuotes),
+      quotes: createQuotesAt(minuteIndexes.map(getQuoteTime)),
     };
   }
 

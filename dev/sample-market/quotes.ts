@@ -1,10 +1,10 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@egx/rules/durations';
+import { DAY_MS, MINUTE_MS } from '@egx/rules/durations';
 import type { QuoteRecord } from '@egx/server/sources/market-feed';
 import { round, sumBy } from 'es-toolkit';
-import type { DateTime } from 'luxon';
+import { DateTime } from 'luxon';
 import { LOTUS, MANARA, MARSA, MASHRABIYA, NAWL, QANDIL, SANABEL, WAHA } from './issuers';
 import { getSeededNumber } from './random';
-import { getSessionTime } from './sessions';
+import { getSessionTime, isSessionDay } from './sessions';
 
 /** Prices that the sample's dividends and offers are sized for. Other shares get a seeded price. */
 export const BASE_PRICES = new Map([
@@ -22,12 +22,20 @@ export const BASE_PRICES = new Map([
 const NOISE_OCTAVES = [
   { periodMs: 40 * DAY_MS, amplitude: 0.11 },
   { periodMs: 7 * DAY_MS, amplitude: 0.04 },
-  { periodMs: 20 * HOUR_MS, amplitude: 0.016 },
-  { periodMs: 3 * MINUTE_MS, amplitude: 0.003 },
+  { periodMs: 90 * MINUTE_MS, amplitude: 0.012 },
+  { periodMs: 3 * MINUTE_MS, amplitude: 0.002 },
 ];
+
+const OPENING_HOUR = 10;
 
 export function getClosingTime(time: DateTime, sessionCount: number): DateTime {
   return getSessionTime(time, sessionCount, 14, 30);
+}
+
+/** Returns `time` during a session, and otherwise the latest closing time before it. */
+export function getLatestTradingTime(time: DateTime): DateTime {
+  const hasOpened = isSessionDay(time) && time.hour >= OPENING_HOUR;
+  return hasOpened ? DateTime.min(time, getClosingTime(time, 0)) : getClosingTime(time, -1);
 }
 
 export function createQuotes(symbols: string[], time: DateTime): QuoteRecord[] {

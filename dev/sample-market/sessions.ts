@@ -3,12 +3,16 @@ import type { DateTime } from 'luxon';
 /** Friday and Saturday, in Luxon's numbering. */
 const WEEKEND_DAYS = [5, 6];
 
+export function isSessionDay(time: DateTime): boolean {
+  return !WEEKEND_DAYS.includes(time.weekday);
+}
+
 /** Moves `time` by `sessionCount` trading days, backwards if negative. The sample market has no holidays. */
 export function addSessions(time: DateTime, sessionCount: number): DateTime {
   let result = time;
   for (let remainingCount = Math.abs(sessionCount); remainingCount > 0;) {
     result = result.plus({ days: Math.sign(sessionCount) });
-    if (!WEEKEND_DAYS.includes(result.weekday)) remainingCount -= 1;
+    if (isSessionDay(result)) remainingCount -= 1;
   }
   return result;
 }

@@ -45,6 +45,11 @@ test('each minute adds a story and quotes, also after every story has been used'
   expect(quotes.length).toBeGreaterThan(loadBundledCompanies().length);
 });
 
+test("on a Friday the newest quote is Thursday's close", () => {
+  const newestTime = Math.max(...firstBatch.quotes.map(({ asOf }) => Date.parse(asOf)));
+  expect(new Date(newestTime)).toEqual(new Date('2027-01-07T14:30:00+02:00'));
+});
+
 test('every link is on an example domain', () => {
   expect(firstBatch.items.filter(({ url }) => !new URL(url).hostname.endsWith('.example'))).toEqual([]);
 });
