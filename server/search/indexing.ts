@@ -1,9 +1,19 @@
+import type { Topic } from '@egx/rules/events';
 import { differenceBy } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import type { Transaction } from '../db/database';
 import type { EventRow } from '../events/tables';
 import type { SearchDocument, SearchPosting } from './tables';
 import { getCompanyTerm, listTextTerms } from './terms';
+
+/** The words that readers type for a topic. A title may have a verb instead: توزع, "pays". */
+const TOPIC_NAMES: Partial<Record<Topic, string>> = {
+  results: 'نتائج أعمال results earnings',
+  dividend: 'توزيعات كوبون dividends',
+  assembly: 'جمعية عمومية assembly',
+  ipo: 'طرح طروحات IPO',
+  rate: 'فائدة interest rates',
+};
 
 /** Indexes the published ones of `events` and removes the others. It writes only the postings that changed. */
 export async function updateSearchIndex(transaction: Transaction, events: EventRow[]): Promise<void> {
@@ -28,14 +38,15 @@ export async function updateSearchIndex(transaction: Transaction, events: EventR
   `.execute(transaction);
 }
 
+/** Leaves out the explanation, whose general sentences name other topics: each result's mentions dividends. */
 function createDocument(event: EventRow): SearchDocument {
-  const { titleAr, titleEn, summaryAr, summaryEn, whyAr, whyEn } = event;
+  const { titleAr, titleEn, summaryAr, summaryEn, reading } = event;
   return {
     eventId: event.id,
     rankedAt: event.rankedAt,
     terms: [
-      ...event.reading.companyIds.map(getCompanyTerm),
-      ...listTextTerms([titleAr, titleEn, summaryAr, summaryEn, whyAr, whyEn]),
+      ...reading.companyIds.map(getCompanyTerm),
+      ...listTextTerms([titleAr, titleEn, summaryAr, summaryEn, TOPIC_NAMES[reading.topic]]),
     ],
   };
 }

@@ -118,9 +118,20 @@ it.each(['profit', 'profit merger'])('reads only a few of many postings for "%s"
   expect(readCount).toBeLessThan(50);
 });
 
+it('finds an event by the name of its topic', async () => {
+  const reading = JSON.stringify({ topic: 'dividend', stage: 'declared', companyIds: [], facts: {} });
+  const [event] = await insertPublishedEvents(server, [{ titleAr: 'الشركة توزع جنيهًا للسهم', reading }]);
+  expect(await searchIds('توزيعات')).toEqual([event.id]);
+});
+
+it('ignores the general words of an explanation', async () => {
+  await insertPublishedEvents(server, [{ whyEn: 'Dividends come out of net profit.' }]);
+  expect(await searchIds('dividends')).toEqual([]);
+});
+
 it('replaces the words of an edited text', async () => {
-  const [event] = await insertPublishedEvents(server, [{ whyEn: 'Original wording' }]);
-  await updatePublishedEvent(server, event, { whyEn: 'Corrected wording' });
+  const [event] = await insertPublishedEvents(server, [{ summaryEn: 'Original wording' }]);
+  await updatePublishedEvent(server, event, { summaryEn: 'Corrected wording' });
   expect(await searchIds('corrected wording')).toEqual([event.id]);
   expect(await searchIds('original')).toEqual([]);
 });
