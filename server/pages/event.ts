@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { formatBidiLine } from '@egx/rules/bidi';
 import { formatMarketDateTime } from '@egx/rules/format-date';
-import { APP_NAME, DISCLAIMER, getStandingLabel } from '@egx/rules/labels';
+import { DISCLAIMER, getStandingLabel } from '@egx/rules/labels';
 import { selectText, type Language, type Localized, type TaggedText } from '@egx/rules/language';
 import { getEventUrl } from '@egx/rules/share';
 import { selectReports } from '@egx/rules/sources';
@@ -43,11 +43,11 @@ const TEMPLATE = `<p><b class="standing {{standing}}">{{standingLabel}}</b> <sma
 {{#why}}<p lang="{{language}}" dir="auto">{{text}}</p>{{/why}}
 <h2>{{texts.sources}}</h2>
 {{#sources}}
-<p>{{#link}}<a href="{{link}}">{{name}}</a>{{/link}}{{^link}}{{name}}{{/link}}<br><small>{{time}}</small></p>
+<p class="source">{{#link}}<a href="{{link}}">{{name}}</a>{{/link}}{{^link}}{{name}}{{/link}}<small>{{time}}</small></p>
 {{/sources}}
 <a class="button" href="egxnews://event/{{id}}">{{texts.openApp}}</a>
 <p class="stores">{{#stores}}<a href="{{url}}">{{name}}</a>{{/stores}}</p>
-<p><small>{{appName}} · {{disclaimer}}</small></p>`;
+<p><small>{{disclaimer}}</small></p>`;
 
 /** The page behind a shared link. */
 export function addEventRoutes(http: FastifyInstance, runtime: Runtime): void {
@@ -75,7 +75,6 @@ export function addEventRoutes(http: FastifyInstance, runtime: Runtime): void {
         origin,
         url: getEventUrl(origin, event.id, lang),
         stores: runtime.config.appLinks.stores,
-        appName: APP_NAME[lang],
         disclaimer: DISCLAIMER[lang],
       },
     });

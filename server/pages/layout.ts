@@ -1,3 +1,4 @@
+import { APP_NAME } from '@egx/rules/labels';
 import { LANGUAGES, type Language } from '@egx/rules/language';
 import { LEGAL_NOTICE } from '@egx/rules/legal-notice';
 import type { FastifyReply, FastifyRequest } from 'fastify';
@@ -15,13 +16,14 @@ const LAYOUT_TEMPLATE = `<!doctype html>
 </head>
 <body>
 <nav>
-<a href="/privacy?lang={{lang}}">{{noticeTitle}}</a>
+<b>{{appName}}</b>
 <a href="?lang={{otherLang}}" lang="{{otherLang}}">{{otherLanguageName}}</a>
 </nav>
 <main>
 <h1 dir="auto">{{title}}</h1>
 {{> content}}
 </main>
+<footer><a href="/privacy?lang={{lang}}">{{noticeTitle}}</a></footer>
 </body>
 </html>`;
 
@@ -44,7 +46,14 @@ export function sendPage(
   reply: FastifyReply,
   { lang, title, template, headTemplate = '', values }: Page,
 ): FastifyReply {
-  const view = { ...values, ...LAYOUT_VALUES[lang], lang, title, noticeTitle: LEGAL_NOTICE[lang].title };
+  const view = {
+    ...values,
+    ...LAYOUT_VALUES[lang],
+    lang,
+    title,
+    appName: APP_NAME[lang],
+    noticeTitle: LEGAL_NOTICE[lang].title,
+  };
   return reply
     .type('text/html; charset=utf-8')
     .send(Mustache.render(LAYOUT_TEMPLATE, view, { head: headTemplate, content: template }));

@@ -9,8 +9,10 @@ body {
   max-width: 42rem; margin: 0 auto; padding: 0.5rem 1rem 2rem; background: var(--ground); color: var(--ink);
   font: 1rem/1.7 'IBM Plex Sans Arabic', system-ui, sans-serif; overflow-wrap: anywhere;
 }
-nav { display: flex; justify-content: space-between; gap: 1rem; }
-nav a { padding: 0.6rem 0.25rem; }
+nav { display: flex; align-items: center; justify-content: space-between; gap: 1rem; }
+nav b { font-size: 1.25rem; color: var(--brand); }
+nav a, footer a, .source a { display: inline-block; padding-block: 0.6rem; }
+footer { text-align: center; }
 main { margin-top: 0.5rem; padding: 1.25rem; border-radius: 1rem; background: var(--card); }
 h1 { margin: 0; font-size: 1.5rem; line-height: 1.4; }
 h2 { margin: 1.75rem 0 0; font-size: 1.125rem; color: var(--brand); }
@@ -27,6 +29,7 @@ small { color: var(--muted); }
 .official { color: var(--brand); }
 .reported { border-style: dashed; color: var(--muted); }
 .denied { background: var(--ink); color: var(--card); }
+.source { display: flex; flex-wrap: wrap; align-items: baseline; justify-content: space-between; column-gap: 1rem; margin: 0; }
 .stores { display: flex; justify-content: center; gap: 2rem; line-height: 2.75rem; }
 [role='alert'] { padding-inline-start: 0.75rem; border-inline-start: 4px solid var(--brand); font-weight: 600; }
 `;
