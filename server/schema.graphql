@@ -223,6 +223,7 @@ scalar DateTime
 type DealFacts {
   currency: String
   pricePerShare: Float
+  stakePercent: Float
 }
 
 enum DevicePlatform {

@@ -15,9 +15,14 @@ export function EventText({ ar, en, ...props }: Translations & TextProps): React
   if (!selected) return null;
   return (
     <Text language={selected.language} align={selected.language === language ? 'start' : 'end'} {...props}>
-      {selected.language === 'ar' ? isolateLtrRuns(selected.text) : selected.text}
+      {selected.language === 'ar' ? isolateLtrRuns(selected.text) : bindCurrencyCodes(selected.text)}
     </Text>
   );
+}
+
+/** Puts a no-break space between a currency code and its amount. */
+function bindCurrencyCodes(text: string): string {
+  return text.replaceAll(/\b(EGP|USD) (?=\d)/g, '$1\u00a0');
 }
 
 /** Names the language of a text that does not exist in the user's. */

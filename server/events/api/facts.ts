@@ -92,6 +92,7 @@ const DealFactsType = builder.objectRef<DealFacts>('DealFacts').implement({
   fields: (t) => ({
     pricePerShare: t.exposeFloat('pricePerShare', NULLABLE),
     currency: t.exposeString('currency', NULLABLE),
+    stakePercent: t.exposeFloat('stakePercent', NULLABLE),
   }),
 });
 

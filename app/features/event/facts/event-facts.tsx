@@ -6,10 +6,12 @@ import { DividendFacts, DividendFactsFragment } from './dividend-facts';
 import { IpoFacts, IpoFactsFragment } from './ipo-facts';
 import { RateFacts, RateFactsFragment } from './rate-facts';
 import { ResultsFacts, ResultsFactsFragment } from './results-facts';
+import { TenderOfferFacts, TenderOfferFactsFragment } from './tender-offer-facts';
 
 export const EventFactsFragment = graphql(
   `
     fragment EventFacts on Event {
+      action
       stage
       standing
       facts {
@@ -20,6 +22,7 @@ export const EventFactsFragment = graphql(
         ...IpoFacts
         ...RateFacts
         ...ResultsFacts
+        ...TenderOfferFacts
       }
     }
   `,
@@ -30,11 +33,12 @@ export const EventFactsFragment = graphql(
     IpoFactsFragment,
     RateFactsFragment,
     ResultsFactsFragment,
+    TenderOfferFactsFragment,
   ],
 );
 
 export function EventFacts({ event }: { event: ResultOf<typeof EventFactsFragment> }): ReactNode {
-  const { facts, stage, standing } = event;
+  const { action, facts, stage, standing } = event;
   // A picture would present as settled the figures and dates that no longer hold.
   if (standing === 'denied' || stage === 'denial' || stage === 'cancelled' || stage === 'postponed')
     return null;
@@ -44,6 +48,8 @@ export function EventFacts({ event }: { event: ResultOf<typeof EventFactsFragmen
       return <AssemblyFacts facts={facts} />;
     case 'CapitalFacts':
       return <CapitalFacts facts={facts} />;
+    case 'DealFacts':
+      return action === 'tender_offer' && <TenderOfferFacts facts={facts} />;
     case 'DividendFacts':
       return <DividendFacts facts={facts} />;
     case 'IpoFacts':

@@ -1,5 +1,5 @@
-import { formatNumber, formatPercent } from '@egx/rules/format';
-import { msg } from '@lingui/core/macro';
+import { formatPercent } from '@egx/rules/format';
+import { msg, plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { graphql, type ResultOf } from '../../../api/graphql';
@@ -21,13 +21,12 @@ export function RateFacts({ facts }: { facts: ResultOf<typeof RateFactsFragment>
   const { t } = useLingui();
   const { decision, changeBasisPoints, depositRatePercent, lendingRatePercent } = facts;
   const decisionLabel = decision && t(DECISION_LABELS[decision]);
-  const points =
-    changeBasisPoints && formatNumber(Math.abs(changeBasisPoints) / BASIS_POINTS_PER_PERCENTAGE_POINT, 2, 2);
+  const points = changeBasisPoints && Math.abs(changeBasisPoints) / BASIS_POINTS_PER_PERCENTAGE_POINT;
   return (
     <FactsCard
       figures={[
         decisionLabel && points
-          ? { label: decisionLabel, value: t`${points} points` }
+          ? { label: decisionLabel, value: t`${plural(points, { one: '# point', other: '# points' })}` }
           : { label: t`Decision`, value: decisionLabel },
         { label: t`Deposit rate`, value: depositRatePercent ? formatPercent(depositRatePercent, 2) : null },
         { label: t`Lending rate`, value: lendingRatePercent ? formatPercent(lendingRatePercent, 2) : null },
