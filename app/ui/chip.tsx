@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 import { Row } from './layout';
 import { Text } from './text';
 import { createThemedStyles, RADIUS, SPACING } from './theme';
@@ -59,7 +59,25 @@ export function ChipGroup<const Value>({
   );
 }
 
+/** Holds the filter chips above a list. It scrolls sideways, because wrapped chips would cover the list. */
+export function ChipBar({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.bar}
+      contentContainerStyle={styles.barContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 const useStyles = createThemedStyles((colors) => ({
+  bar: { flexGrow: 0, flexShrink: 0 },
+  // Without `flexGrow`, chips that fit would sit on the left of a right-to-left layout.
+  barContent: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
   chip: {
     paddingHorizontal: SPACING.lg,
     paddingVertical: 6,

@@ -41,6 +41,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.lg,
+    paddingTop: SPACING.xl,
     paddingHorizontal: SPACING.xxl,
   },
   iconCircle: { padding: SPACING.xl, borderRadius: RADIUS.full, backgroundColor: colors.brandSoft },

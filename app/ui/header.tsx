@@ -6,20 +6,16 @@ import { StyleSheet } from 'react-native';
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
 import { Text } from './text';
-import { SPACING } from './theme';
-
-const MAX_TITLE_FONT_SCALE = 1.4;
+import { MAX_TITLE_FONT_SCALE, SPACING } from './theme';
 
 /** The large title of a top-level screen. `children` are its actions. */
 export function TitleHeader({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
   return (
-    <Row style={[styles.header, styles.titleHeader]}>
-      <Column grows>
-        <Text role="heading" variant="display" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
-          {title}
-        </Text>
-      </Column>
-      {children}
+    <Row justify="space-between" wraps style={[styles.header, styles.titleHeader]}>
+      <Text role="heading" variant="display" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+        {title}
+      </Text>
+      <Row>{children}</Row>
     </Row>
   );
 }
@@ -36,12 +32,7 @@ export function BackHeader({
       <IconButton icon={ChevronLeft} size={26} isDirectional label={t`Back`} onPress={onBack} />
       <Column grows>
         {title !== undefined && (
-          <Text
-            role="heading"
-            variant="headline"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-          >
+          <Text role="heading" variant="headline" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
             {title}
           </Text>
         )}

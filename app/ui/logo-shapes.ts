@@ -1,6 +1,7 @@
 /** The logo on a 100 by 100 grid: lines of text stacked as a pyramid, under the one item that matters. */
 export const LOGO = {
   backgroundColor: '#0B5D55',
+  textColor: '#F5F4EF',
   cornerStrokeWidth: 4,
   shapes: [
     { path: 'M50 23 59 38H41Z', color: '#F2B33D' },

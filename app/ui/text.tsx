@@ -7,6 +7,7 @@ import {
   type TextStyle,
 } from 'react-native';
 import { DIRECTIONS, useLanguage, type Direction } from '../i18n/language';
+import { getFontScale } from './font-scale';
 import { MAX_FONT_SCALE, TYPOGRAPHY, useColors, type ColorName } from './theme';
 
 const RIGHT_TO_LEFT_MARK = '\u200f';
@@ -20,6 +21,7 @@ export interface TextProps extends NativeTextProps {
   align?: Alignment;
   /** The language of the content, when it may differ from the interface's. Sets the writing direction. */
   language?: Language;
+  maxFontSizeMultiplier?: number;
 }
 
 export function Text({
@@ -27,6 +29,8 @@ export function Text({
   color = 'text',
   align = 'start',
   language,
+  numberOfLines,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   style,
   children,
   ...props
@@ -45,7 +49,9 @@ export function Text({
     <NativeText
       lang={language}
       accessibilityLanguage={contentLanguage}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      // Larger text gets more lines, so that it is not truncated earlier.
+      numberOfLines={numberOfLines && Math.round(numberOfLines * getFontScale(maxFontSizeMultiplier))}
       style={[TYPOGRAPHY[variant], textStyle, style]}
       {...props}
     >

@@ -67,6 +67,8 @@ export const RADIUS = { sm: 8, md: 12, lg: 16, xl: 24, full: 999 } as const;
 export const MIN_TARGET_SIZE = 44;
 export const MAX_COLUMN_WIDTH = 480;
 export const MAX_FONT_SCALE = 2;
+/** For titles that do not scroll, which would otherwise leave little room for the content. */
+export const MAX_TITLE_FONT_SCALE = 1.4;
 
 /** Line heights are at least 1.5 times the size: Arabic marks and descenders clip below that. */
 export const TYPOGRAPHY = {

@@ -1,4 +1,3 @@
-import { isolateLtr } from '@egx/rules/format';
 import { MAX_USER_STOCKS } from '@egx/rules/limits';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
@@ -24,7 +23,7 @@ export function AccountCard(): ReactNode {
   if (session) {
     return (
       <IdentityCard
-        title={isolateLtr(session.viewer.email)}
+        email={session.viewer.email}
         subtitle={
           hasQueuedEdits
             ? t`Your latest changes are waiting to sync`
@@ -35,14 +34,13 @@ export function AccountCard(): ReactNode {
   }
   if (expiredUser) {
     return (
-      <IdentityCard title={isolateLtr(expiredUser.email)} subtitle={t`Alerts and syncing are paused`}>
+      <IdentityCard email={expiredUser.email} subtitle={t`Alerts and syncing are paused`}>
         <Button label={t`Sign in again`} onPress={openSignIn} />
       </IdentityCard>
     );
   }
   return (
     <IdentityCard
-      title={t`You are not signed in`}
       subtitle={t`An account adds alerts, and up to ${MAX_USER_STOCKS} stocks on all your phones`}
     >
       <Row gap="sm" wraps>
@@ -59,18 +57,29 @@ export function AccountCard(): ReactNode {
 }
 
 function IdentityCard({
-  title,
+  email,
   subtitle,
   children,
-}: PropsWithChildren<{ title: string; subtitle: string }>): ReactNode {
+}: PropsWithChildren<{ email?: string; subtitle: string }>): ReactNode {
+  const { t } = useLingui();
   return (
     <Card style={styles.card}>
       <Row gap="md">
         <IconBadge icon={UserRound} />
         <Column grows>
-          <Text variant="bodyStrong" numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.8}>
-            {title}
-          </Text>
+          {email ? (
+            <Text
+              variant="bodyStrong"
+              language="en"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              minimumFontScale={0.8}
+            >
+              {email}
+            </Text>
+          ) : (
+            <Text variant="bodyStrong">{t`You are not signed in`}</Text>
+          )}
           <Text variant="label" color="muted">
             {subtitle}
           </Text>

@@ -37,7 +37,7 @@ interface TypeChipsProps {
 export function TypeChips({ selectedTypes, onChange }: TypeChipsProps): ReactNode {
   const { t } = useLingui();
   return (
-    <Row role="group" aria-label={t`Filter the calendar`} gap="xs" wraps>
+    <Row role="group" aria-label={t`Filter the calendar`} gap="sm">
       {TYPE_CHIPS.map(({ label, types }) => (
         <Chip
           key={label.id}

@@ -3,6 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import CalendarSyncIcon from 'lucide-react-native/icons/calendar-sync';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ChipBar } from '../../ui/chip';
 import { TitleHeader } from '../../ui/header';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
@@ -29,7 +30,12 @@ export function CalendarScreen(): ReactNode {
     <Screen>
       <TitleHeader title={t`Calendar`}>
         <View style={styles.toggle}>
-          <Switch label={t`My stocks only`} isOn={isWatchlistOnly} onChange={setIsWatchlistOnly} />
+          <Switch
+            label={t({ message: 'My stocks', context: 'calendar filter' })}
+            accessibleName={t`My stocks only`}
+            isOn={isWatchlistOnly}
+            onChange={setIsWatchlistOnly}
+          />
         </View>
         <IconButton
           icon={CalendarSyncIcon}
@@ -37,9 +43,9 @@ export function CalendarScreen(): ReactNode {
           onPress={() => setIsSubscribing(true)}
         />
       </TitleHeader>
-      <View style={styles.chips}>
+      <ChipBar>
         <TypeChips selectedTypes={types} onChange={setTypes} />
-      </View>
+      </ChipBar>
       <CalendarList
         filter={{ types, companyIds: isWatchlistOnly ? followedIds : null }}
         onClearFilter={clearFilter}
@@ -50,6 +56,5 @@ export function CalendarScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  toggle: { maxWidth: '45%', marginEnd: SPACING.xs },
-  chips: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+  toggle: { marginEnd: SPACING.xs },
 });

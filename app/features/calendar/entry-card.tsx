@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ListCard } from '../../ui/card';
+import { useHasLargeText } from '../../ui/font-scale';
 import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
@@ -11,8 +12,11 @@ import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
 import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { SymbolTag } from '../company/symbol-tag';
+import { useWatchItems } from '../watchlist/watchlist-store';
 import { useIsAdded } from './added-events';
 import type { CalendarEntry } from './calendar-query';
+import { EntryTypeIcon } from './entry-type-icon';
 import { openEntrySheet } from './sheet-store';
 import { useAddToCalendar } from './use-add-to-calendar';
 import { useEntryText } from './use-entry-text';
@@ -20,22 +24,35 @@ import { useEntryText } from './use-entry-text';
 export function EntryCard({ entry }: { entry: CalendarEntry }): ReactNode {
   const { t } = useLingui();
   const { title, subtitle, statusLabel } = useEntryText(entry);
+  const hasLargeText = useHasLargeText();
+  const followedIds = useWatchItems().map(({ companyId }) => companyId);
+  const followedCompanies = entry.companies.filter(({ id }) => followedIds.includes(id));
   return (
     <ListCard>
       <Row style={styles.row}>
         <Touchable onPress={() => openEntrySheet(entry)} style={styles.content}>
-          <Text variant="bodyStrong" color={statusLabel ? 'muted' : 'text'}>
-            {title}
-          </Text>
-          <Row>
-            {statusLabel ? (
-              <Tag variant="warning" label={statusLabel} />
-            ) : (
-              <Text variant="label" color="muted" numberOfLines={3}>
-                {subtitle || t`All day`}
-              </Text>
+          {!hasLargeText && <EntryTypeIcon type={entry.type} />}
+          <Column gap="xxs" grows>
+            <Text variant="bodyStrong" color={statusLabel ? 'muted' : 'text'}>
+              {title}
+            </Text>
+            <Row>
+              {statusLabel ? (
+                <Tag variant="warning" label={statusLabel} />
+              ) : (
+                <Text variant="label" color="muted" numberOfLines={3}>
+                  {subtitle || t`All day`}
+                </Text>
+              )}
+            </Row>
+            {followedCompanies.length > 0 && (
+              <Row gap="xs" wraps>
+                {followedCompanies.map((company) => (
+                  <SymbolTag key={company.id} company={company} />
+                ))}
+              </Row>
             )}
-          </Row>
+          </Column>
         </Touchable>
         {!statusLabel && <QuickAdd entry={entry} title={title} />}
       </Row>
@@ -61,7 +78,14 @@ function QuickAdd({ entry, title }: { entry: CalendarEntry; title: string }): Re
 
 const styles = StyleSheet.create({
   row: { paddingEnd: SPACING.sm },
-  content: { flex: 1, gap: SPACING.xxs, paddingVertical: SPACING.md, paddingStart: SPACING.lg },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+    paddingStart: SPACING.md,
+  },
   // As wide as the button that it replaces, so that the title does not rewrap.
   addedLabel: { minWidth: MIN_TARGET_SIZE },
 });

@@ -63,19 +63,19 @@ function EntrySchedule({ entry }: { entry: CalendarEntry }): ReactNode {
   const time = entry.time && formatTime(entry.time, language);
   const lastDay = formatDayHeading(entry.endDate);
   return (
-    <Row gap="sm" justify="space-between" wraps>
-      <Column>
+    <Row gap="sm" align="flex-start">
+      <Column grows>
         <Text variant="bodyStrong" color={entry.status === 'scheduled' ? 'brand' : 'muted'}>
           {formatDayHeading(entry.date)}
         </Text>
         {time && <Text variant="label" color="muted">{t`${time} Cairo time`}</Text>}
         {entry.endDate !== entry.date && <Text variant="label" color="muted">{t`Until ${lastDay}`}</Text>}
       </Column>
-      <Row gap="xs">
+      <Column gap="xs">
         {entry.companies.map((company) => (
           <SymbolTag key={company.id} company={company} />
         ))}
-      </Row>
+      </Column>
     </Row>
   );
 }

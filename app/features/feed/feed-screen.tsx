@@ -3,13 +3,11 @@ import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import Star from 'lucide-react-native/icons/star';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ChipGroup } from '../../ui/chip';
+import { ChipBar, ChipGroup } from '../../ui/chip';
 import { EmptyState } from '../../ui/empty-state';
 import { TitleHeader } from '../../ui/header';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
-import { SPACING } from '../../ui/theme';
 import { InboxButton } from '../alerts/inbox/inbox-button';
 import { useFeedCriteria, type FeedFilter } from './feed-criteria';
 import { FeedList } from './feed-list';
@@ -24,7 +22,7 @@ export function FeedScreen(): ReactNode {
         <IconButton icon={Search} label={t`Search`} onPress={() => router.navigate('/search')} />
         <InboxButton />
       </TitleHeader>
-      <View style={styles.filters}>
+      <ChipBar>
         <ChipGroup
           label={t`Filter the feed`}
           options={[
@@ -35,7 +33,7 @@ export function FeedScreen(): ReactNode {
           value={filter}
           onChange={setFilter}
         />
-      </View>
+      </ChipBar>
       {criteria.companyIds?.length === 0 ? (
         <EmptyState
           icon={Star}
@@ -49,7 +47,3 @@ export function FeedScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  filters: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
-});

@@ -4,6 +4,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useLanguage } from '../../i18n/language';
+import { useHasLargeText } from '../../ui/font-scale';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useDateFormatter } from '../../ui/use-date-formatter';
@@ -12,8 +13,6 @@ import { Sparkline } from '../company/sparkline';
 import { isInactive, TradingStateLabel } from '../company/trading-state';
 import type { WatchedStock } from './watchlist-query';
 
-/** Larger text needs the sparkline's space. */
-const MAX_SPARKLINE_FONT_SCALE = 1.3;
 const NARROW_WINDOW_WIDTH = 360;
 
 interface RowPriceProps {
@@ -26,7 +25,8 @@ export function RowPrice({ stock, newestQuoteTime }: RowPriceProps): ReactNode {
   const { t } = useLingui();
   const language = useLanguage();
   const { formatDay } = useDateFormatter();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const { quote, tradingState } = stock.company;
   const isActive = !isInactive(tradingState);
   if (!quote) {
@@ -41,7 +41,7 @@ export function RowPrice({ stock, newestQuoteTime }: RowPriceProps): ReactNode {
   const isOlderDay = quoteDay < getMarketDay(new Date(newestQuoteTime ?? quote.asOf));
   return (
     <>
-      {isActive && fontScale <= MAX_SPARKLINE_FONT_SCALE && (
+      {isActive && !hasLargeText && (
         <Sparkline quote={quote} prices={stock.sparkline} width={width < NARROW_WINDOW_WIDTH ? 44 : 64} />
       )}
       <Column align="flex-end" style={styles.price}>

@@ -6,9 +6,9 @@ import Activity from 'lucide-react-native/icons/activity';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Callout } from '../../../ui/callout';
-import { ChipGroup } from '../../../ui/chip';
+import { ChipBar, ChipGroup } from '../../../ui/chip';
 import { BackHeader } from '../../../ui/header';
 import { IconButton } from '../../../ui/icon-button';
 import { Screen } from '../../../ui/screen';
@@ -34,7 +34,7 @@ export function QueueScreen(): ReactNode {
         <AddMenu />
       </BackHeader>
       {unhealthyCount > 0 && (
-        <Touchable style={styles.controls} onPress={openSourceHealth}>
+        <Touchable style={styles.warning} onPress={openSourceHealth}>
           <Callout
             tone="warning"
             icon={TriangleAlert}
@@ -43,7 +43,7 @@ export function QueueScreen(): ReactNode {
         </Touchable>
       )}
       {reportedAdCount > 0 && (
-        <Touchable style={styles.controls} onPress={openCampaigns}>
+        <Touchable style={styles.warning} onPress={openCampaigns}>
           <Callout
             tone="warning"
             icon={TriangleAlert}
@@ -51,12 +51,7 @@ export function QueueScreen(): ReactNode {
           />
         </Touchable>
       )}
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.filters}
-        contentContainerStyle={styles.controls}
-      >
+      <ChipBar>
         <ChipGroup
           label={t`Filter the queue`}
           options={[
@@ -68,7 +63,7 @@ export function QueueScreen(): ReactNode {
           value={list}
           onChange={setList}
         />
-      </ScrollView>
+      </ChipBar>
       <QueueList key={list} list={list} onRefresh={reloadSummary} />
     </Screen>
   );
@@ -87,6 +82,5 @@ function appendCount(label: string, count: number | undefined): string {
 }
 
 const styles = StyleSheet.create({
-  filters: { flexGrow: 0, flexShrink: 0 },
-  controls: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+  warning: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
 });
