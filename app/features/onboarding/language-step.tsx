@@ -6,11 +6,11 @@ import { Button } from '../../ui/button';
 import { PressableCard } from '../../ui/card';
 import { CheckMark } from '../../ui/check-mark';
 import { Column, Row } from '../../ui/layout';
-import { Logo } from '../../ui/logo';
-import { Screen, ScreenFooter, ScreenScroll, SectionHeading } from '../../ui/screen';
+import { Screen, ScreenFooter, ScreenScroll } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { createThemedStyles, SPACING } from '../../ui/theme';
+import { createThemedStyles } from '../../ui/theme';
 import { updatePreferences } from '../settings/preferences';
+import { WelcomePicture } from './welcome-picture';
 
 export function LanguageStep({ onNext }: { onNext: () => void }): ReactNode {
   const { t } = useLingui();
@@ -18,25 +18,26 @@ export function LanguageStep({ onNext }: { onNext: () => void }): ReactNode {
   const selectedLanguage = useLanguage();
   return (
     <Screen>
-      <ScreenScroll>
-        <Column gap="lg" justify="center" style={styles.introduction}>
-          <Logo size={76} />
-          <Text role="heading" variant="display">{t`Know what happened to your stocks`}</Text>
+      <ScreenScroll tabIndex={0}>
+        <WelcomePicture />
+        <Column gap="xs">
+          <Text role="heading" variant="title">{t`Know what happened to your stocks`}</Text>
           <Text color="muted">
             {t`Egyptian Exchange filings and market news: each event once, ranked by importance and explained in plain words.`}
           </Text>
         </Column>
-        <SectionHeading>{t`Choose your language`}</SectionHeading>
-        <Column role="radiogroup" aria-label={t`Language`} gap="sm">
+      </ScreenScroll>
+      <ScreenFooter>
+        <Row role="radiogroup" aria-label={t`Language`} gap="sm" wraps>
           {LANGUAGES.map((language) => (
             <PressableCard
               key={language}
               role="radio"
               aria-checked={language === selectedLanguage}
-              style={language === selectedLanguage && styles.selectedOption}
+              style={[styles.option, language === selectedLanguage && styles.selectedOption]}
               onPress={() => updatePreferences({ language })}
             >
-              <Row justify="space-between">
+              <Row gap="sm" justify="space-between">
                 <Text variant="headline" language={language}>
                   {LANGUAGE_NAMES[language]}
                 </Text>
@@ -44,9 +45,7 @@ export function LanguageStep({ onNext }: { onNext: () => void }): ReactNode {
               </Row>
             </PressableCard>
           ))}
-        </Column>
-      </ScreenScroll>
-      <ScreenFooter>
+        </Row>
         <Button label={t`Continue`} onPress={onNext} />
       </ScreenFooter>
     </Screen>
@@ -54,6 +53,6 @@ export function LanguageStep({ onNext }: { onNext: () => void }): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  introduction: { flexGrow: 1, paddingVertical: SPACING.xl },
+  option: { flexGrow: 1, minWidth: '45%' },
   selectedOption: { borderColor: colors.brand },
 }));

@@ -10,6 +10,7 @@ import { BackHeader } from '../../ui/header';
 import { ListRow } from '../../ui/list-row';
 import { Screen, ScreenFooter, ScreenScroll } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { ImportanceLegend } from './importance-legend';
 
 export function NoticeStep({ onBack, onNext }: { onBack: () => void; onNext: () => void }): ReactNode {
   const { t } = useLingui();
@@ -45,6 +46,7 @@ export function NoticeStep({ onBack, onNext }: { onBack: () => void; onNext: () 
             subtitle={t`You always see whether it is official or an unconfirmed press report.`}
           />
         </ListCard>
+        <ImportanceLegend />
       </ScreenScroll>
       <ScreenFooter>
         <Button label={t`I understand`} onPress={onNext} />
