@@ -3,14 +3,8 @@ import type { Browser, Page, ViewportSize } from '@playwright/test';
 import { PHONE_OPTIONS } from '../browser/chromium';
 import { seedStores, skipOnboarding, type StoreStates } from '../browser/storage-state';
 import { injectApiUrl } from '../browser/web-app';
-import { MANARA, SANABEL } from '../sample-market/issuers';
 import { waitUntil } from '../wait-until';
-
-const DEFAULT_WATCHLIST = {
-  items: [SANABEL, MANARA].map(({ isin }) => ({ companyId: isin, isOwned: true })),
-};
-
-export type ColorScheme = 'light' | 'dark';
+import { DEFAULT_WATCHLIST, type ColorScheme } from './scenes';
 
 interface Screenshot {
   url: string;

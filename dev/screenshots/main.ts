@@ -10,11 +10,12 @@ import { createDatabaseName, dropDatabase } from '../databases';
 import { startDevServer } from '../dev-server';
 import { createSampleMarket, loadFileMarket } from '../markets';
 import { resolveArgumentPath, resolveProjectPath } from '../paths';
-import { captureScreenshot, type ColorScheme } from './capture';
+import { captureScreenshot } from './capture';
 import { getRouteName, resolveRoute } from './routes';
+import { README_SCENES, SAMPLE_TIME, type ColorScheme, type Scene } from './scenes';
 
 interface Options {
-  route: string[];
+  route?: string[];
   language: Language[];
   scheme: ColorScheme[];
   width: number;
@@ -27,11 +28,8 @@ interface Options {
 const COLOR_SCHEMES = ['light', 'dark'];
 
 const options = new Command('npm run screenshots --')
-  .description('Saves a screenshot for each route, language and colour scheme.')
-  .option('--route <routes...>', ':TOPIC stands for the id of the top event of that topic', [
-    '/',
-    '/event/:dividend',
-  ])
+  .description("Saves the README's screenshots, or one for each --route, language and colour scheme.")
+  .option('--route <routes...>', ':TOPIC stands for the id of the top event of that topic')
   .addOption(new Option('--language <languages...>').choices(LANGUAGES).default(LANGUAGES))
   .addOption(new Option('--scheme <schemes...>').choices(COLOR_SCHEMES).default(COLOR_SCHEMES))
   .option('--width <points>', 'viewport width', Number, PHONE_OPTIONS.viewport.width)
@@ -54,7 +52,7 @@ const options = new Command('npm run screenshots --')
 
 await runCommand(async ({ signal, addCleanup }) => {
   const executablePath = findChromiumPath();
-  const market = options.feed ? await loadFileMarket(options.feed) : createSampleMarket();
+  const market = options.feed ? await loadFileMarket(options.feed) : createSampleMarket(() => SAMPLE_TIME);
   await exportWebApp(signal);
 
   const databaseName = createDatabaseName('screenshots');
@@ -67,23 +65,24 @@ await runCommand(async ({ signal, addCleanup }) => {
   const browser = await chromium.launch({ executablePath, handleSIGINT: false });
   addCleanup(() => browser.close());
 
-  for (const route of options.route) {
-    const url = new URL(await resolveRoute(server.runtime.db, route), webApp.url).href;
-    for (const language of options.language) {
-      for (const colorScheme of options.scheme) {
-        const outputPath = path.join(options.output, `${getRouteName(route)}-${language}-${colorScheme}.png`);
-        await captureScreenshot(browser, {
-          url,
-          apiUrl: server.url,
-          time: market.now(),
-          language,
-          colorScheme,
-          viewport: { width: options.width, height: options.height },
-          stores: options.stores,
-          outputPath,
-        });
-        console.log(outputPath);
-      }
-    }
+  for (const { name, route, language, colorScheme } of options.route?.flatMap(listScenes) ?? README_SCENES) {
+    const outputPath = path.join(options.output, `${name}-${language}-${colorScheme}.png`);
+    await captureScreenshot(browser, {
+      url: new URL(await resolveRoute(server.runtime.db, route), webApp.url).href,
+      apiUrl: server.url,
+      time: market.now(),
+      language,
+      colorScheme,
+      viewport: { width: options.width, height: options.height },
+      stores: options.stores,
+      outputPath,
+    });
+    console.log(outputPath);
   }
 });
+
+function listScenes(route: string): Scene[] {
+  return options.language.flatMap((language) =>
+    options.scheme.map((colorScheme) => ({ name: getRouteName(route), route, language, colorScheme })),
+  );
+}
