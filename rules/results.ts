@@ -2,6 +2,7 @@ import { DAY_MS } from './durations';
 import type { IsoDate } from './market-time';
 
 const AVERAGE_MONTH_MS = (365.25 / 12) * DAY_MS;
+const WHOLE_PERCENT_THRESHOLD = 20;
 
 // Fields are nullable so that both the server's facts and GraphQL results fit.
 interface ResultsPeriod {
@@ -48,4 +49,10 @@ export function compareProfit(figures: ProfitFigures): ProfitChange | null {
   const percent = Math.abs(growthPercent);
   if (netProfit > 0) return { kind: growthPercent > 0 ? 'profit_rose' : 'profit_fell', percent };
   return { kind: growthPercent > 0 ? 'loss_widened' : 'loss_narrowed', percent };
+}
+
+/** The decimals with which a title and a figure card both show a change of `percent`. */
+export function getChangeFractionDigits(percent: number): number {
+  // A fall that rounds to 100% would say that nothing is left.
+  return percent < WHOLE_PERCENT_THRESHOLD || (percent < 100 && Math.round(percent) === 100) ? 1 : 0;
 }

@@ -1,4 +1,4 @@
-import { compareProfit, getMonthCount } from '@egx/rules/results';
+import { compareProfit, getChangeFractionDigits, getMonthCount } from '@egx/rules/results';
 import { describe, expect, it } from 'vitest';
 
 describe('compareProfit', () => {
@@ -29,5 +29,16 @@ describe('getMonthCount', () => {
 
   it('returns null for a period that ends before it starts', () => {
     expect(getMonthCount({ start: '2026-07-01', end: '2026-03-31' })).toBeNull();
+  });
+});
+
+describe('getChangeFractionDigits', () => {
+  it.each([
+    [19.8, 1],
+    [34.5, 0],
+    [99.6, 1],
+    [103.1, 0],
+  ])('shows a change of %d percent with %i decimals', (percent, expectedDigits) => {
+    expect(getChangeFractionDigits(percent)).toBe(expectedDigits);
   });
 });

@@ -1,7 +1,12 @@
 import { formatCount } from '@egx/rules/format';
 import { formatDate } from '@egx/rules/format-date';
 import type { Localized } from '@egx/rules/language';
-import { getMonthCount, hasUnequalPeriods, type ProfitChange } from '@egx/rules/results';
+import {
+  getChangeFractionDigits,
+  getMonthCount,
+  hasUnequalPeriods,
+  type ProfitChange,
+} from '@egx/rules/results';
 import { isSubset } from 'es-toolkit';
 import type { Company } from '../../market/company';
 import { groupShareLines } from '../../reading/companies/share-lines';
@@ -25,7 +30,6 @@ import {
 import { explainResults } from './results-explanation';
 import { isWithdrawn } from './stage';
 
-const WHOLE_PERCENT_THRESHOLD = 20;
 const BASIS_NAMES = {
   consolidated: { ar: 'المجمعة', en: 'consolidated' },
   standalone: { ar: 'المستقلة', en: 'standalone' },
@@ -111,7 +115,7 @@ function describeChangePercent(
   // A fall that rounds to 100% would say that nothing is left.
   const isFall = kind === 'profit_fell' || kind === 'loss_narrowed';
   if (isFall && Math.round(percent) >= 100) return null;
-  return describePercent(percent, statedChangePercent || percent < WHOLE_PERCENT_THRESHOLD ? 1 : 0);
+  return describePercent(percent, statedChangePercent ? 1 : getChangeFractionDigits(percent));
 }
 
 function describeDuration(period: Period | undefined): Localized | null {

@@ -1,6 +1,12 @@
 import { formatAmount, formatCount, formatPercent } from '@egx/rules/format';
 import { formatDate } from '@egx/rules/format-date';
-import { compareProfit, getMonthCount, hasUnequalPeriods, type ProfitChange } from '@egx/rules/results';
+import {
+  compareProfit,
+  getChangeFractionDigits,
+  getMonthCount,
+  hasUnequalPeriods,
+  type ProfitChange,
+} from '@egx/rules/results';
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
@@ -147,7 +153,8 @@ function PeriodResult({
 }
 
 function describeChange(change: ProfitChange): MessageDescriptor {
-  const percent = formatPercent(change.percent ?? 0);
+  const magnitude = change.percent ?? 0;
+  const percent = formatPercent(magnitude, getChangeFractionDigits(magnitude));
   const descriptions = {
     profit_rose: msg`Profit up ${percent}`,
     profit_fell: msg`Profit down ${percent}`,
