@@ -8,7 +8,7 @@ import { IconButton } from './icon-button';
 import { Row } from './layout';
 import { ScreenScroll } from './screen';
 import { Text } from './text';
-import { createThemedStyles, MAX_COLUMN_WIDTH, RADIUS, SPACING } from './theme';
+import { createThemedStyles, MAX_COLUMN_WIDTH, MAX_TITLE_FONT_SCALE, RADIUS, SPACING } from './theme';
 import { useModalQueue } from './use-modal-queue';
 
 const SLIDE_DISTANCE = 120;
@@ -43,7 +43,7 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactNo
             style={[styles.panel, { transform: [{ translateY }] }]}
           >
             <Row justify="space-between" style={styles.header}>
-              <Text role="heading" variant="headline">
+              <Text role="heading" variant="headline" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
                 {title}
               </Text>
               <IconButton icon={X} color="muted" label={t`Close`} onPress={onClose} />
