@@ -2,10 +2,16 @@ const path = require('node:path');
 
 const BRAND_COLOR = '#0B5D55';
 const NOTIFEE_DIRECTORY = path.dirname(require.resolve('@notifee/react-native/package.json'));
+const RELEASE_PROFILES = ['preview', 'production'];
+const API_URL = process.env.EXPO_PUBLIC_API_URL;
+if (
+  (API_URL || RELEASE_PROFILES.includes(process.env.EAS_BUILD_PROFILE)) &&
+  !API_URL?.startsWith('https://')
+) {
+  throw new Error(`EXPO_PUBLIC_API_URL must be an https:// URL, received ${JSON.stringify(API_URL)}`);
+}
 // Shared links are on the API's host. A development build has no fixed host, and claims no links.
-const LINK_HOSTS = process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')
-  ? [new URL(process.env.EXPO_PUBLIC_API_URL).hostname]
-  : [];
+const LINK_HOSTS = API_URL ? [new URL(API_URL).hostname] : [];
 const CALENDAR_USAGE = {
   ar: 'لإضافة مواعيد البورصة التي تختارها إلى تقويمك، وتحديثها إذا تغيّرت.',
   en: 'To add the market dates that you choose to your calendar, and to update them when they change.',
