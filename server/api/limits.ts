@@ -18,6 +18,9 @@ export const API_LIMITS = {
 export const ACTION_COSTS = {
   request: 1000,
   socketMessage: 1000,
+  sharePage: 5000,
+  /** It serializes up to 3,000 entries. */
+  calendarFeed: API_LIMITS.documentCost,
   /** Parsing, validating and compiling a document that is not in the cache. */
   uncachedDocument: 50_000,
 };

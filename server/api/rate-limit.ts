@@ -7,6 +7,13 @@ import { ACTION_COSTS } from './limits';
 
 const WINDOW_SECONDS = 60;
 
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** The cost of one request to the route. Defaults to `ACTION_COSTS.request`. */
+    cost?: number;
+  }
+}
+
 /** Charges `cost` to the network of `ipAddress`. Resolves with the seconds to wait, or 0 while within the limit. */
 export type ChargeCost = (ipAddress: string, cost: number) => Promise<number>;
 
@@ -24,7 +31,8 @@ export function limitRequestRate(http: FastifyInstance, chargeCost: ChargeCost):
   http.addHook('onRequest', async (request, reply) => {
     // A refused liveness probe would restart the process.
     if (request.url === '/healthz') return;
-    const retryAfterSeconds = await chargeCost(request.ip, ACTION_COSTS.request);
+    const { cost = ACTION_COSTS.request } = request.routeOptions.config;
+    const retryAfterSeconds = await chargeCost(request.ip, cost);
     if (retryAfterSeconds === 0) return;
     const error = new ApiError('RATE_LIMITED', `Too many requests; retry in ${retryAfterSeconds} s`, {
       retryAfterSeconds,

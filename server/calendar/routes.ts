@@ -3,6 +3,7 @@ import { MAX_USER_STOCKS } from '@egx/rules/limits';
 import { addDays, getMarketDay } from '@egx/rules/market-time';
 import { compact } from 'es-toolkit';
 import type { FastifyInstance } from 'fastify';
+import { ACTION_COSTS } from '../api/limits';
 import type { Runtime } from '../runtime';
 import { findEntry, listEntries, MAX_RANGE_DAYS } from './entries';
 import { serializeCalendar, serializeFeed } from './icalendar';
@@ -24,7 +25,7 @@ const params = {
 export function registerCalendarRoutes(http: FastifyInstance, { db, companies, now }: Runtime): void {
   http.get<{ Querystring: { lang: Language; symbols?: string } }>(
     '/calendar.ics',
-    { schema: { querystring } },
+    { schema: { querystring }, config: { cost: ACTION_COSTS.calendarFeed } },
     async ({ query }, reply) => {
       const symbols = compact((query.symbols ?? '').split(/[\s,]+/));
       if (symbols.length > MAX_USER_STOCKS)

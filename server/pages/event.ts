@@ -6,6 +6,7 @@ import { selectText, type Language, type Localized, type TaggedText } from '@egx
 import { getEventUrl } from '@egx/rules/share';
 import { selectReports } from '@egx/rules/sources';
 import type { FastifyInstance } from 'fastify';
+import { ACTION_COSTS } from '../api/limits';
 import { findPublishedEvent } from '../events/lookup';
 import { listEventSources, type PublicSource } from '../events/sources';
 import type { EventRow } from '../events/tables';
@@ -51,7 +52,8 @@ const TEMPLATE = `<p><b class="standing {{standing}}">{{standingLabel}}</b> <sma
 
 /** The page behind a shared link. */
 export function addEventRoutes(http: FastifyInstance, runtime: Runtime): void {
-  http.get<{ Params: { id: string } }>('/event/:id', async (request, reply) => {
+  const config = { cost: ACTION_COSTS.sharePage };
+  http.get<{ Params: { id: string } }>('/event/:id', { config }, async (request, reply) => {
     const lang = getPageLanguage(request);
     const texts = TEXTS[lang];
     // A cached copy would outlive a denial or a withdrawal.

@@ -159,3 +159,11 @@ describe('a WebSocket', () => {
     expect(await closeCode).toBe(1006);
   });
 });
+
+test('the iCalendar feed is charged as the most expensive document is', async () => {
+  const client = createClient();
+  await Promise.all(
+    range(MAX_COST_PER_MINUTE / API_LIMITS.documentCost).map(() => client.fetchPath('/calendar.ics')),
+  );
+  expect((await client.fetchPath('/calendar.ics')).status).toBe(429);
+});
