@@ -36,7 +36,7 @@ export const LEGAL_NOTICE: Localized<LegalNotice> = {
       {
         heading: 'حماية بياناتك',
         paragraphs: [
-          'تنتقل البيانات مشفّرة. عند طلب رمز تحقق نحفظ البريد الإلكتروني مؤقتًا، ونحصي المحاولات ببصمة للبريد ولعنوان الإنترنت (IP) لمنع إساءة الاستخدام. تُحذف هذه السجلات خلال ساعتين.',
+          'تنتقل البيانات مشفّرة. عند طلب رمز تحقق نحفظ البريد الإلكتروني مؤقتًا، ونحصي المحاولات ببصمة للبريد ولعنوان الإنترنت (IP) لمنع إساءة الاستخدام. وللغرض نفسه نحصي مشاهدات الإعلانات والنقر عليها ببصمة لعنوان الإنترنت، حتى دون حساب، ولا نربطها بإعلان بعينه. تُحذف هذه السجلات خلال ساعتين.',
         ],
       },
       {
@@ -85,7 +85,7 @@ export const LEGAL_NOTICE: Localized<LegalNotice> = {
       {
         heading: 'Protecting your data',
         paragraphs: [
-          'Data is encrypted in transit. When a code is requested we keep the e-mail address temporarily, and to prevent abuse we count attempts under a fingerprint of that address and of the internet (IP) address. These records are deleted within two hours.',
+          'Data is encrypted in transit. When a code is requested we keep the e-mail address temporarily, and to prevent abuse we count attempts under a fingerprint of that address and of the internet (IP) address. For the same purpose we count ad views and taps under a fingerprint of the internet address, even without an account, and do not link them to any one ad. These records are deleted within two hours.',
         ],
       },
       {
