@@ -6,6 +6,7 @@ import { loadCompanyDirectory } from '../market/company-cache';
 import { findDelayedQuotes } from '../market/quotes';
 import type { Runtime } from '../runtime';
 import type { EventInputs, StoredItem } from './event';
+import { findEvent } from './lookup';
 import type { EventRow } from './tables';
 
 const PRIOR_FILING_COUNT = 8;
@@ -47,7 +48,7 @@ export async function loadEventInputs(
       companies: listCompanies(directory, listCompanyIds([event], items)),
       quotes,
       priorFilingCurrencies: await listPriorFilingCurrencies(transaction, event.id, items),
-      isDenied: event.deniedBy !== null,
+      isDenied: await hasDenial(transaction, event),
       overrides: event.overrides,
     });
   }
@@ -59,6 +60,11 @@ function listCompanyIds(events: EventRow[], items: StoredItem[]): string[] {
     ...items.flatMap((item) => item.reading.companyIds),
     ...events.flatMap((event) => event.overrides.companyIds ?? []),
   ]);
+}
+
+/** A hidden denial does not count, so an editor can undo one that was linked to the wrong report. */
+async function hasDenial(transaction: Transaction, { deniedBy }: EventRow): Promise<boolean> {
+  return deniedBy !== null && (await findEvent(transaction, deniedBy))?.status !== 'hidden';
 }
 
 async function listPriorFilingCurrencies(

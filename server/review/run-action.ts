@@ -53,6 +53,7 @@ export function runEventAction(
     // A restored event qualified for its alerts when it was first published, so it is not news again.
     const editedAt = type === 'restore' && previous.publishedAt ? undefined : createdAt;
     await refreshEvents(transaction, runtime, [id, ...changedEventIds], { editedAt, isHidden });
+    if (isHidden !== undefined) await refreshDeniedEvents(transaction, runtime, id);
     const current = await getEvent(transaction, id);
     await logAction(transaction, {
       editorId,
@@ -66,6 +67,20 @@ export function runEventAction(
     });
     return current;
   });
+}
+
+async function refreshDeniedEvents(
+  transaction: Transaction,
+  runtime: Runtime,
+  denialId: string,
+): Promise<void> {
+  const events = await transaction
+    .selectFrom('events')
+    .select('id')
+    .where('deniedBy', '=', denialId)
+    .execute();
+  const eventIds = events.map(({ id }) => id);
+  if (eventIds.length > 0) await refreshEvents(transaction, runtime, eventIds);
 }
 
 export async function getEvent(transaction: Transaction, eventId: string): Promise<EventRow> {
