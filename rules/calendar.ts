@@ -3,6 +3,7 @@ import { object, string, type InferType, type StringSchema } from 'yup';
 import { containsAdvice } from './advice';
 import { addDays, type IsoDate, type IsoTime } from './market-time';
 import { sanitizeLine, sanitizeText } from './sanitize';
+import { createTypedTextSchema } from './typed-input';
 
 export const CUT_OFF_TYPES = ['dividend_cutoff', 'bonus_cutoff', 'rights_cutoff'] as const;
 export const CALENDAR_ENTRY_TYPES = [...CUT_OFF_TYPES, 'agm', 'ipo', 'rate_decision'] as const;
@@ -32,15 +33,16 @@ export const calendarDateSchema = string().test(
   (date) => date == null || (/^20\d\d-\d\d-\d\d$/.test(date) && DateTime.fromISO(date).isValid),
 );
 
-function createTextSchema(maxLength: number, sanitize: (text: string) => string): StringSchema {
-  return string()
-    .transform((text: unknown) => (typeof text === 'string' ? sanitize(text) : text))
+type OptionalStringSchema = StringSchema<string | null, object, null, 'd'>;
+
+function createTextSchema(maxLength: number, sanitize: (text: string) => string): OptionalStringSchema {
+  return createTypedTextSchema(sanitize)
     .max(maxLength)
     .test('advice', '${path} must not contain advice', (text) => !text || !containsAdvice(text, 'strict'));
 }
 
 /** Reads an empty form field or CSV cell as null. */
-function makeOptional(schema: StringSchema): StringSchema<string | null, object, null, 'd'> {
+function createOptionalSchema(schema: StringSchema): OptionalStringSchema {
   return schema
     .transform((text: unknown) => (text === '' ? null : text))
     .nullable()
@@ -49,11 +51,8 @@ function makeOptional(schema: StringSchema): StringSchema<string | null, object,
 }
 
 /** An optional date from 0 to `maxDayCount` days after the one in the field `startField`. */
-export function createEndDateSchema(
-  startField: string,
-  maxDayCount: number,
-): ReturnType<typeof makeOptional> {
-  return makeOptional(calendarDateSchema).test(
+export function createEndDateSchema(startField: string, maxDayCount: number): OptionalStringSchema {
+  return createOptionalSchema(calendarDateSchema).test(
     'range',
     `\${path} must be from 0 to ${maxDayCount} days after ${startField}`,
     (endDate, { parent }) => {
@@ -67,7 +66,7 @@ export function createEndDateSchema(
 export const calendarEntrySchema = object({
   type: string().oneOf(CALENDAR_ENTRY_TYPES).required(),
   status: string().oneOf(CALENDAR_ENTRY_STATUSES).default('scheduled'),
-  companyId: makeOptional(string().max(64)).test(
+  companyId: createOptionalSchema(string().max(64)).test(
     'required',
     '${path} is required, except for a rate decision and for an IPO with a title',
     (companyId, { parent }) => {
@@ -79,19 +78,16 @@ export const calendarEntrySchema = object({
   ),
   date: calendarDateSchema.required(),
   endDate: createEndDateSchema('date', MAX_ENTRY_SPAN_DAYS),
-  time: makeOptional(string().matches(/^([01]\d|2[0-3]):[0-5]\d$/, '${path} must be a time as HH:mm')).test(
-    'single-day',
-    '${path} must be empty for an entry of several days',
-    (time, { parent }) => {
-      const { date, endDate } = parent as SiblingFields;
-      return time === null || (endDate ?? date) === date;
-    },
-  ),
-  titleAr: makeOptional(createTextSchema(MAX_TITLE_LENGTH, sanitizeLine)),
-  titleEn: makeOptional(createTextSchema(MAX_TITLE_LENGTH, sanitizeLine)),
-  detailsAr: makeOptional(createTextSchema(MAX_DETAILS_LENGTH, sanitizeText)),
-  detailsEn: makeOptional(createTextSchema(MAX_DETAILS_LENGTH, sanitizeText)),
-  eventId: makeOptional(string().uuid()),
+  time: createOptionalSchema(
+    string().matches(/^([01]\d|2[0-3]):[0-5]\d$/, '${path} must be a time as HH:mm'),
+  ).test('single-day', '${path} must be empty for an entry of several days', (time, { parent }) => {
+    const { date, endDate } = parent as SiblingFields;
+    return time === null || (endDate ?? date) === date;
+  }),
+  titleAr: createTextSchema(MAX_TITLE_LENGTH, sanitizeLine),
+  titleEn: createTextSchema(MAX_TITLE_LENGTH, sanitizeLine),
+  detailsAr: createTextSchema(MAX_DETAILS_LENGTH, sanitizeText),
+  detailsEn: createTextSchema(MAX_DETAILS_LENGTH, sanitizeText),
 });
 
 export type CalendarEntryInput = InferType<typeof calendarEntrySchema>;

@@ -1,9 +1,8 @@
-import { calendarEntrySchema, type CalendarEntryInput } from '@egx/rules/calendar';
+import { calendarEntrySchema } from '@egx/rules/calendar';
 import { isEqual, pick } from 'es-toolkit';
 import { ApiError } from '../api/errors';
 import { parseInput } from '../api/validation';
 import type { Transaction } from '../db/database';
-import { findEvent } from '../events/lookup';
 import type { CompanyDirectory } from '../market/company';
 import { findShareLines } from '../reading/companies/share-lines';
 import { ENTRY_COMPANY_ID } from './entries';
@@ -11,50 +10,73 @@ import type { CalendarWriteContext } from './reconcile';
 import type { CalendarEntryRow, EntryContent } from './tables';
 import { composeEntryTitle, RATE_MEETING_TEXT } from './wording';
 
-export interface SavedEntry {
+/** The optional fields of `calendarEntrySchema` that are stored under the same name. */
+const OPTIONAL_FIELDS = [
+  'status',
+  'endDate',
+  'time',
+  'titleAr',
+  'titleEn',
+  'detailsAr',
+  'detailsEn',
+] as const;
+const SUMMARIZED_FIELDS = ['type', 'status', 'detailsAr', 'detailsEn'] as const;
+
+interface SavedEntry {
   /** Undefined for a new entry. */
   previous: CalendarEntryRow | undefined;
   current: CalendarEntryRow;
 }
 
 /**
- * Creates, updates or cancels an entry. `input` is validated with `calendarEntrySchema`. Without `entryId`, an entry
- * of the same type, company and date is updated, so a repeated import adds nothing. Call it in `runEventTransaction`.
+ * Creates an entry, or replaces the content of `entryId`. `input` is validated with `calendarEntrySchema`. Without
+ * `entryId`, an entry of the same type, company and date is updated, and keeps the fields that `input` lacks.
+ * Call it in `runEventTransaction`.
  */
 export async function saveManualEntry(
-  { transaction, directory, now }: CalendarWriteContext,
-  input: unknown,
+  context: CalendarWriteContext,
+  input: object,
   entryId?: string,
 ): Promise<SavedEntry> {
-  const fields = parseInput(calendarEntrySchema, input);
-  const content = composeManualContent(fields, directory);
+  const { transaction, directory, now } = context;
+  const content = composeManualContent(input, directory);
   const previous = await findStoredEntry(transaction, content, entryId);
-  if (entryId && !previous) throw createUnknownIdError('entryId', entryId);
-  const event = fields.eventId ? await findEvent(transaction, fields.eventId) : null;
-  if (fields.eventId && !event) throw createUnknownIdError('eventId', fields.eventId);
-
-  const links = { eventId: event?.id ?? previous?.eventId };
-  const revision = { ...content, ...links, updatedAt: now };
   if (!previous) {
-    const insert = transaction.insertInto('calendarEntries').values(revision);
+    if (entryId) throw createUnknownIdError('entryId', entryId);
+    const insert = transaction.insertInto('calendarEntries').values({ ...content, updatedAt: now });
     return { previous, current: await insert.returningAll().executeTakeFirstOrThrow() };
   }
-  const hasChanged = !isEqual(pick(previous, Object.keys(content) as (keyof EntryContent)[]), content);
-  const current = await transaction
+  const newContent = entryId
+    ? content
+    : composeManualContent({ ...pick(previous, OPTIONAL_FIELDS), ...input }, directory);
+  return { previous, current: await updateEntry(context, previous, keepSummary(previous, newContent)) };
+}
+
+async function updateEntry(
+  { transaction, now }: CalendarWriteContext,
+  previous: CalendarEntryRow,
+  content: EntryContent,
+): Promise<CalendarEntryRow> {
+  if (isEqual(previous, { ...previous, ...content })) return previous;
+  return transaction
     .updateTable('calendarEntries')
-    .set(
-      hasChanged
-        ? { ...revision, sequence: previous.sequence + 1 }
-        : { ...links, sequence: previous.sequence },
-    )
+    .set({ ...content, updatedAt: now, sequence: previous.sequence + 1 })
     .where('id', '=', previous.id)
     .returningAll()
     .executeTakeFirstOrThrow();
-  return { previous, current };
 }
 
-function composeManualContent(fields: CalendarEntryInput, directory: CompanyDirectory): EntryContent {
-  const { type, status, companyId, date, endDate, time, titleAr, titleEn, detailsAr, detailsEn } = fields;
+/** The summary of a filing's entry says more than the first line of its details, which would replace it. */
+function keepSummary(previous: CalendarEntryRow, content: EntryContent): EntryContent {
+  const isSummaryCurrent = SUMMARIZED_FIELDS.every((field) => previous[field] === content[field]);
+  return isSummaryCurrent ? { ...content, ...pick(previous, ['summaryAr', 'summaryEn']) } : content;
+}
+
+function composeManualContent(input: object, directory: CompanyDirectory): EntryContent {
+  const { type, status, companyId, date, endDate, time, titleAr, titleEn, detailsAr, detailsEn } = parseInput(
+    calendarEntrySchema,
+    input,
+  );
   const company = companyId
     ? (directory.findById(companyId) ?? directory.findBySymbol(companyId))
     : undefined;

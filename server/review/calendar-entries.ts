@@ -29,7 +29,7 @@ interface EntryVersion {
 export function saveCalendarEntry(
   runtime: Runtime,
   editorId: number,
-  input: unknown,
+  input: object,
   entry: EntryVersion | undefined,
 ): Promise<string> {
   const directory = runtime.companies.getDirectory();

@@ -56,11 +56,16 @@ export function saveEntry({ db, runtime }, input, entryId = undefined) {
   );
 }
 
+export async function saveEntryOfEvent(server, eventId, input) {
+  const { current } = await saveEntry(server, input);
+  await server.db.updateTable('calendarEntries').set({ eventId }).where('id', '=', current.id).execute();
+}
+
 export async function queryEntries(server, symbol) {
   const { data } = await server.executeQuery(
     `query ($companyIds: [ID!]) {
       calendarEntries(companyIds: $companyIds) {
-        id sequence type status date endDate time titleAr titleEn summaryAr summaryEn detailsEn eventId
+        id sequence type status date endDate time titleAr titleEn summaryAr summaryEn detailsAr detailsEn eventId
       }
     }`,
     { companyIds: [server.runtime.companies.getDirectory().findBySymbol(symbol).id] },

@@ -5,7 +5,7 @@ import { parseChoiceCell, parseDateCell, parseTextCell, parseTimeCell } from '..
 import { normalizeSymbol } from '../../market/company';
 import type { Importer } from './import-rows';
 
-export const calendarEntryImporter: Importer<Partial<Omit<CalendarEntryInput, 'eventId'>>> = {
+export const calendarEntryImporter: Importer<Partial<CalendarEntryInput>> = {
   columns: {
     type: {
       header: 'type',

@@ -1,6 +1,12 @@
 import { seedBundledEntries } from '@egx/server/calendar/bundled-entries';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { CALENDAR_TIME, queryEntries, saveEntry } from '../../support/calendar';
+import {
+  CALENDAR_TIME,
+  createDividendCancellation,
+  createDividendFiling,
+  queryEntries,
+  saveEntry,
+} from '../../support/calendar';
 import { startTestServer } from '../../support/server';
 
 let server;
@@ -42,6 +48,24 @@ describe('saveManualEntry', () => {
     const { current } = await saveEntry(server, input);
     await saveEntry(server, { ...input, status: 'cancelled' }, current.id);
     expect(await queryEntries(server, 'ETEL')).toMatchObject([{ sequence: 1, status: 'cancelled' }]);
+  });
+
+  test("an edit that keeps the details of a filing's entry keeps its summary", async () => {
+    await server.ingestRecords({ items: [createDividendFiling('ABUK')] });
+    const [entry] = await queryEntries(server, 'ABUK');
+    await saveEntry(
+      server,
+      { ...entry, companyId: 'ABUK', titleEn: 'Last session with the coupon' },
+      entry.id,
+    );
+    expect(await queryEntries(server, 'ABUK')).toMatchObject([{ sequence: 1, summaryEn: entry.summaryEn }]);
+  });
+
+  test("an imported row with empty cells keeps the details and status of a filing's entry", async () => {
+    await server.ingestRecords({ items: [createDividendFiling('AMOC'), createDividendCancellation('AMOC')] });
+    const expectedEntries = await queryEntries(server, 'AMOC');
+    await saveEntry(server, { type: 'dividend_cutoff', companyId: 'AMOC', date: '2027-01-19' });
+    expect(await queryEntries(server, 'AMOC')).toEqual(expectedEntries);
   });
 
   test('an unknown company is rejected by field name', async () => {

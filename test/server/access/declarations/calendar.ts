@@ -1,17 +1,16 @@
-import { saveEntry } from '../../../support/calendar';
+import { saveEntryOfEvent } from '../../../support/calendar';
 import { createEvents } from './events';
 
 const HIDDEN_TITLE = 'Entry of a hidden event';
 
 export async function seedFixture({ server, companyId, editorSecrets }) {
   const { eventId, hiddenEventId } = await createEvents(server);
-  await saveEntry(server, { type: 'dividend_cutoff', companyId, date: '2026-07-01', eventId });
-  await saveEntry(server, {
+  await saveEntryOfEvent(server, eventId, { type: 'dividend_cutoff', companyId, date: '2026-07-01' });
+  await saveEntryOfEvent(server, hiddenEventId, {
     type: 'agm',
     companyId,
     date: '2026-07-05',
     titleEn: HIDDEN_TITLE,
-    eventId: hiddenEventId,
   });
   editorSecrets.push(HIDDEN_TITLE);
 }
