@@ -36,8 +36,13 @@ type AdReport {
 
 """An alert that the user qualified for, whether or not it was sent."""
 type Alert {
-  """After a merge, the surviving event."""
-  event: Event!
+  """The entry of a reminder."""
+  calendarEntry: CalendarEntry
+
+  """
+  After a merge, the surviving event. Null for the reminder of a manual calendar entry.
+  """
+  event: Event
   id: ID!
   isRead: Boolean!
   kind: AlertKind!
@@ -499,12 +504,24 @@ type Mutation {
 
     """Makes the event an IPO."""
     ipoTerms: IpoTermsInput
+
+    """
+    Replaces another editor's entry. It is `currentEvent.version` of the `VERSION_CONFLICT` error.
+    """
+    replacedVersion: Int
   ): Event!
 
   """
   Publishes the central bank's decision. A second entry on the same day corrects the first.
   """
-  addRateDecision(input: RateDecisionInput!): Event!
+  addRateDecision(
+    input: RateDecisionInput!
+
+    """
+    Replaces another editor's entry. It is `currentEvent.version` of the `VERSION_CONFLICT` error.
+    """
+    replacedVersion: Int
+  ): Event!
 
   """
   Clears the flags and resolves the reports. Fails while the text has advice.
@@ -1045,7 +1062,7 @@ type User {
   email: String!
   id: ID!
 
-  """Alerts of published events, newest first."""
+  """Alerts of published events and calendar entries, newest first."""
   inbox(after: String, first: Int! = 20): AlertPage!
   lang: Language!
 

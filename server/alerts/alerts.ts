@@ -1,8 +1,9 @@
+import { sql, type Insertable } from 'kysely';
 import type { Database, Transaction } from '../db/database';
-import type { AlertRow } from './tables';
+import type { AlertTables } from './tables';
 
 /** Inserts `alert`, or extends the expiry of the one with its kind and notification id. Returns its id. */
-export async function saveAlert(db: Database, alert: Omit<AlertRow, 'id'>): Promise<number> {
+export async function saveAlert(db: Database, alert: Insertable<AlertTables['alerts']>): Promise<number> {
   const { id } = await db
     .insertInto('alerts')
     .values(alert)
@@ -27,4 +28,18 @@ export async function moveAlerts(
     .set({ eventId: survivorId })
     .where('eventId', '=', mergedId)
     .execute();
+}
+
+/** After a split, moves the alerts that were worded from the items of `newEventId`, so that they are not repeated. */
+export async function splitAlerts(
+  transaction: Transaction,
+  previousEventId: string,
+  newEventId: string,
+): Promise<void> {
+  // `saveAlert` identifies an event's own alert by `notification_id`, so that id must not stay with a moved alert.
+  await sql`
+    update alerts
+    set event_id = ${newEventId}, notification_id = replace(notification_id, ${previousEventId}, ${newEventId})
+    where event_id = ${previousEventId} and item_id in (select id from source_items where event_id = ${newEventId})
+  `.execute(transaction);
 }

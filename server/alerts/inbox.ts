@@ -1,8 +1,8 @@
 import type { AlertKind, AlertResult } from '@egx/rules/alerts';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { selectVisibleEntries } from '../calendar/entries';
 import type { Database } from '../db/database';
 import type { Tables } from '../db/tables';
-import type { EventRow } from '../events/tables';
 
 export interface InboxEntry {
   /** Unique within one user's inbox, and higher for a later alert. */
@@ -11,7 +11,9 @@ export interface InboxEntry {
   result: AlertResult;
   qualifiedAt: Date;
   isRead: boolean;
-  event: EventRow;
+  /** Null for the reminder of a manual calendar entry. */
+  eventId: string | null;
+  calendarEntryId: string | null;
 }
 
 export interface InboxPage {
@@ -29,19 +31,11 @@ export async function getInboxPage(
   let query = selectInbox(db, userId);
   if (beforeBatchId) query = query.where('batchId', '<', beforeBatchId);
   const rows = await query
-    .selectAll('events')
-    .select(['batchId', 'alerts.kind', 'result', 'qualifiedAt', 'isRead'])
+    .select(['batchId', 'alerts.kind', 'result', 'qualifiedAt', 'isRead', 'eventId', 'calendarEntryId'])
     .orderBy('batchId', 'desc')
     .limit(pageSize + 1)
     .execute();
-  const entries = rows.slice(0, pageSize).map(({ batchId, kind, result, qualifiedAt, isRead, ...event }) => ({
-    batchId,
-    kind,
-    result,
-    qualifiedAt,
-    isRead,
-    event,
-  }));
+  const entries = rows.slice(0, pageSize);
   return { entries, nextCursor: rows.length > pageSize ? String(entries.at(-1)?.batchId) : null };
 }
 
@@ -67,12 +61,16 @@ export async function markAlertsRead(db: Database, userId: number, lastBatchId: 
 function selectInbox(
   db: Database,
   userId: number,
-): SelectQueryBuilder<Tables, 'alertLog' | 'alerts' | 'events', object> {
+): SelectQueryBuilder<Tables, 'alertLog' | 'alerts', object> {
+  const visibleEntry = selectVisibleEntries(db).where('id', '=', sql<string>`alerts.calendar_entry_id`);
+  const hasVisibleSubject = sql<boolean>`case
+    when alerts.event_id is null then exists ${visibleEntry}
+    else (select status = 'published' from events where id = alerts.event_id)
+  end`;
   return db
     .selectFrom('alertLog')
     .innerJoin('alerts', 'alerts.id', 'alertLog.alertId')
-    .innerJoin('events', 'events.id', 'alerts.eventId')
     .where('userId', '=', userId)
     .where('alerts.kind', '<>', 'held_event')
-    .where('events.status', '=', 'published');
+    .where(hasVisibleSubject);
 }

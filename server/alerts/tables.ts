@@ -17,6 +17,8 @@ interface AlertTable {
   /** At most 64 bytes, the limit of `apns-collapse-id`. With `kind`, it identifies the alert. */
   notificationId: string;
   eventId: string | null;
+  itemId: string | null;
+  calendarEntryId: string | null;
   /** Nothing is sent after this time, and the provider discards what it has not delivered. */
   expiresAt: Date;
 }

@@ -4,6 +4,7 @@ import { EXPLAINED_IMPORTANCE } from '@egx/rules/events';
 import type { Transaction } from '../db/database';
 import type { StoredItem } from '../events/event';
 import type { EventChange } from '../events/publish';
+import { selectAuthoritativeItems } from '../events/sourcing';
 import type { Runtime } from '../runtime';
 import { saveAlert } from './alerts';
 import { getAlertCriteria, hasReversedResults, hasWiderAudience } from './criteria';
@@ -35,7 +36,8 @@ async function createFanOut(transaction: Transaction, change: EventChange, now: 
     const qualifiedAt = editedAt ?? (cause?.isBackfill ? undefined : cause?.publishedAt);
     const expiresAt = qualifiedAt && new Date(qualifiedAt.getTime() + ALERT_LIFETIME_MS);
     if (!expiresAt || expiresAt < now) return undefined;
-    return saveAlert(transaction, { kind, notificationId: eventId, eventId, expiresAt });
+    const itemId = selectAuthoritativeItems(items)[0]?.id;
+    return saveAlert(transaction, { kind, notificationId: eventId, eventId, itemId, expiresAt });
   }
 
   const fanOut: FanOutJob = { eventId };

@@ -60,7 +60,9 @@ export function findEntry(db: Database, entryId: string): Promise<VisibleEntry |
 }
 
 /** An entry is hidden with its event, except a rate meeting, whose date does not come from the event. */
-function selectVisibleEntries(db: Database): SelectQueryBuilder<Tables, 'calendarEntries', VisibleEntry> {
+export function selectVisibleEntries(
+  db: Database,
+): SelectQueryBuilder<Tables, 'calendarEntries', VisibleEntry> {
   const publishedEventId = sql<string | null>`(
     select id from events where events.id = event_id and events.status = 'published'
   )`;

@@ -19,10 +19,9 @@ export function getReminderId({ id, date }: VisibleEntry): string {
 /** Returns null when the entry has been moved, cancelled or hidden since the reminder was claimed. */
 export async function loadReminderText(
   { db, companies }: Runtime,
-  { notificationId }: AlertRow,
+  { notificationId, calendarEntryId }: AlertRow,
 ): Promise<Localized<PushText> | null> {
-  const [entryId = ''] = notificationId.split(':');
-  const entry = await findEntry(db, entryId);
+  const entry = calendarEntryId ? await findEntry(db, calendarEntryId) : undefined;
   if (entry?.status !== 'scheduled' || getReminderId(entry) !== notificationId) return null;
 
   const tickers = listCompanies(companies.getDirectory(), entry.companyIds).map(({ symbol }) =>

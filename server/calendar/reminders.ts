@@ -41,6 +41,7 @@ async function claimDueReminders(runtime: Runtime): Promise<void> {
       kind: 'cut_off_reminder',
       notificationId: getReminderId(entry),
       eventId: entry.publishedEventId,
+      calendarEntryId: entry.id,
       expiresAt,
     });
     const owners = selectWaitingOwners(alertId, entry.companyIds, runtime.now());

@@ -1,5 +1,7 @@
 import { LANGUAGES } from '@egx/rules/language';
 import { getMarketDay } from '@egx/rules/market-time';
+import { pick } from 'es-toolkit';
+import { ApiError } from '../api/errors';
 import type { Transaction } from '../db/database';
 import { computeDigest } from '../digest';
 import type { StoredItem } from '../events/event';
@@ -10,21 +12,30 @@ import { runEventTransaction } from '../events/write-lock';
 import type { Runtime } from '../runtime';
 import { parseItemRecord } from '../sources/records';
 import type { SourceItem } from '../sources/source-item';
-import { listChanges, logAction } from './action-log';
+import { listChanges, listHistory, logAction } from './action-log';
 import { getEvent } from './run-action';
 import type { Statement } from './statements';
+
+interface StatementRequest {
+  runtime: Runtime;
+  editorId: number;
+  /** The version of the event whose earlier entry the editor has chosen to replace. */
+  replacedVersion: number | null | undefined;
+}
 
 /**
  * Stores `statement` as source items, then joins, scores and publishes them like a feed's. Returns their event,
  * which is an existing one when the press has reported the statement already.
  */
-export function addManualEvent(runtime: Runtime, editorId: number, statement: Statement): Promise<EventRow> {
+export function addManualEvent(request: StatementRequest, statement: Statement): Promise<EventRow> {
+  const { runtime, editorId } = request;
   const editedAt = runtime.now();
   const directory = runtime.companies.getDirectory();
   return runEventTransaction(runtime.db, async (transaction) => {
     const items: StoredItem[] = [];
     for (const sourceItem of createItems(statement, editedAt)) {
       const item = await storeItem(transaction, sourceItem, editedAt);
+      if (item.eventId) await assertReplaceable(transaction, request, item.eventId);
       items.push({ ...item, reading: statement.createReading(item, directory) });
     }
     // The items' own event is the first of the list.
@@ -42,6 +53,24 @@ export function addManualEvent(runtime: Runtime, editorId: number, statement: St
     });
     return event;
   });
+}
+
+/** Throws `VERSION_CONFLICT` if the event's last action is another editor's and `replacedVersion` is not current. */
+async function assertReplaceable(
+  transaction: Transaction,
+  { editorId, replacedVersion }: StatementRequest,
+  eventId: string,
+): Promise<void> {
+  const event = await getEvent(transaction, eventId);
+  const [lastAction] = await listHistory(transaction, 'eventId', event.id);
+  if (lastAction?.editorId === editorId || event.version === replacedVersion) return;
+  throw new ApiError(
+    'VERSION_CONFLICT',
+    `replacedVersion must be ${event.version} to replace event ${event.id}`,
+    {
+      currentEvent: pick(event, ['version', 'titleAr', 'titleEn']),
+    },
+  );
 }
 
 /** The source id covers the day and the title, so entering a statement again corrects it instead of repeating it. */

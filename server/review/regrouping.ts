@@ -1,3 +1,4 @@
+import { splitAlerts } from '../alerts/alerts';
 import { ApiError } from '../api/errors';
 import { mergeEvents, moveItem } from '../events/joining/regroup';
 import type { EventRow } from '../events/tables';
@@ -35,7 +36,8 @@ export function splitSource(request: EditRequest, itemId: string): Promise<Event
 
     const createdAt = request.runtime.now();
     const changedEventIds = await moveItem(transaction, itemId, null, createdAt);
-    const [newEventId = null] = changedEventIds;
+    const [newEventId = ''] = changedEventIds;
+    await splitAlerts(transaction, event.id, newEventId);
     await logAction(transaction, {
       editorId: request.editorId,
       eventId: newEventId,

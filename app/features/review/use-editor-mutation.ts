@@ -2,7 +2,7 @@ import type { ErrorCode } from '@egx/rules/errors';
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { useMutation, type AnyVariables, type DocumentInput } from 'urql';
+import { useMutation, type AnyVariables, type CombinedError, type DocumentInput } from 'urql';
 import { getErrorCode } from '../../api/errors';
 
 const SAVE_ERRORS: Partial<Record<ErrorCode, MessageDescriptor>> = {
@@ -22,6 +22,7 @@ export interface SaveState<Data = unknown> {
 }
 
 interface EditorMutation<Data, Variables> extends SaveState<Data> {
+  error: CombinedError | undefined;
   /** Resolves to whether it succeeded. */
   save: (variables: Variables) => Promise<boolean>;
 }
@@ -41,5 +42,5 @@ export function useEditorMutation<Data, Variables extends AnyVariables>(
   }
 
   const errorMessage = error && t(SAVE_ERRORS[getErrorCode(error) ?? 'INTERNAL'] ?? DEFAULT_SAVE_ERROR);
-  return { data: data ?? undefined, isSaving: fetching, errorMessage, save };
+  return { data: data ?? undefined, isSaving: fetching, error, errorMessage, save };
 }

@@ -5,8 +5,12 @@ import { number, object } from 'yup';
 import { UserType } from '../../accounts/api/user';
 import { requireUser } from '../../accounts/viewer';
 import { builder } from '../../api/builder';
+import { createBatchLoader } from '../../api/loader';
 import { parseInput } from '../../api/validation';
+import { CalendarEntryObject } from '../../calendar/api';
+import { selectVisibleEntries } from '../../calendar/entries';
 import { EventType } from '../../events/api/event';
+import { listPublishedEvents } from '../../events/lookup';
 import { countUnreadAlerts, getInboxPage, markAlertsRead, type InboxEntry, type InboxPage } from '../inbox';
 
 const alertIdSchema = number().typeError('${path} must be an alert id').integer().min(1).max(GRAPHQL_MAX_INT);
@@ -15,6 +19,15 @@ const pageArgumentsSchema = object({
   after: alertIdSchema.nullable(),
 });
 const markReadArgumentsSchema = object({ upTo: alertIdSchema.required() });
+
+const loadEvent = createBatchLoader(async ({ runtime }, eventIds) => {
+  const events = await listPublishedEvents(runtime.db, [...eventIds]);
+  return new Map(events.map((event) => [event.id, event]));
+});
+const loadCalendarEntry = createBatchLoader(async ({ runtime }, entryIds) => {
+  const entries = await selectVisibleEntries(runtime.db).where('id', 'in', entryIds).execute();
+  return new Map(entries.map((entry) => [entry.id, entry]));
+});
 
 export const AlertResultEnum = builder.enumType('AlertResult', {
   description:
@@ -31,7 +44,19 @@ const AlertType = builder.objectRef<InboxEntry>('Alert').implement({
     result: t.expose('result', { type: AlertResultEnum }),
     qualifiedAt: t.expose('qualifiedAt', { type: 'DateTime' }),
     isRead: t.exposeBoolean('isRead'),
-    event: t.expose('event', { type: EventType, description: 'After a merge, the surviving event.' }),
+    event: t.field({
+      type: EventType,
+      nullable: true,
+      description: 'After a merge, the surviving event. Null for the reminder of a manual calendar entry.',
+      resolve: ({ eventId }, _args, context) => (eventId ? loadEvent(context, eventId) : null),
+    }),
+    calendarEntry: t.field({
+      type: CalendarEntryObject,
+      nullable: true,
+      description: 'The entry of a reminder.',
+      resolve: ({ calendarEntryId }, _args, context) =>
+        calendarEntryId ? loadCalendarEntry(context, calendarEntryId) : null,
+    }),
   }),
 });
 
@@ -45,7 +70,7 @@ const AlertPageType = builder.objectRef<InboxPage>('AlertPage').implement({
 builder.objectFields(UserType, (t) => ({
   inbox: t.field({
     type: AlertPageType,
-    description: 'Alerts of published events, newest first.',
+    description: 'Alerts of published events and calendar entries, newest first.',
     args: { first: t.arg.int({ required: true, defaultValue: DEFAULT_PAGE_SIZE }), after: t.arg.string() },
     resolve: (user, args, { runtime }) => {
       const { first, after } = parseInput(pageArgumentsSchema, args);

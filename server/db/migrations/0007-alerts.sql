@@ -16,6 +16,10 @@ create table alerts (
   notification_id text not null,
   -- Follows a merge to the surviving event.
   event_id uuid references events,
+  -- The source that an event's alert was worded from. The alert follows it through a split.
+  item_id uuid references source_items,
+  -- The entry of a reminder. Its foreign key is added with that table.
+  calendar_entry_id uuid,
   expires_at timestamptz not null,
   unique (kind, notification_id)
 );

@@ -34,3 +34,5 @@ create index on calendar_entries (end_date);
 create index on calendar_entries (event_id);
 create index on calendar_entries using gin (notice_ids);
 create index calendar_entries_by_company on calendar_entries ((coalesce(company_ids[1], '')), last_filed_at);
+
+alter table alerts add foreign key (calendar_entry_id) references calendar_entries;

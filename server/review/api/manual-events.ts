@@ -46,16 +46,23 @@ const IpoTermsInput = builder.inputType('IpoTermsInput', {
   }),
 });
 
+const REPLACED_VERSION_OPTIONS = {
+  description:
+    "Replaces another editor's entry. It is `currentEvent.version` of the `VERSION_CONFLICT` error.",
+};
+
 builder.mutationFields((t) => ({
   addRateDecision: t.field({
     type: EventType,
     description: "Publishes the central bank's decision. A second entry on the same day corrects the first.",
-    args: { input: t.arg({ type: RateDecisionInput, required: true }) },
-    resolve: async (_root, { input }, context) => {
+    args: {
+      input: t.arg({ type: RateDecisionInput, required: true }),
+      replacedVersion: t.arg.int(REPLACED_VERSION_OPTIONS),
+    },
+    resolve: async (_root, { input, replacedVersion }, context) => {
       const editor = await requireEditor(context);
       return addManualEvent(
-        context.runtime,
-        editor.id,
+        { runtime: context.runtime, editorId: editor.id, replacedVersion },
         createRateStatement(parseInput(rateDecisionSchema, input)),
       );
     },
@@ -67,8 +74,9 @@ builder.mutationFields((t) => ({
     args: {
       input: t.arg({ type: ManualEventInput, required: true }),
       ipoTerms: t.arg({ type: IpoTermsInput, description: 'Makes the event an IPO.' }),
+      replacedVersion: t.arg.int(REPLACED_VERSION_OPTIONS),
     },
-    resolve: async (_root, { input, ipoTerms }, context) => {
+    resolve: async (_root, { input, ipoTerms, replacedVersion }, context) => {
       const editor = await requireEditor(context);
       const fields = {
         ...parseInput(manualEventSchema, input),
@@ -77,7 +85,7 @@ builder.mutationFields((t) => ({
       const statement = ipoTerms
         ? createIpoStatement(fields, parseInput(ipoTermsSchema, ipoTerms))
         : createTextStatement(fields);
-      return addManualEvent(context.runtime, editor.id, statement);
+      return addManualEvent({ runtime: context.runtime, editorId: editor.id, replacedVersion }, statement);
     },
   }),
 }));

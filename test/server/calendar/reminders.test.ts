@@ -3,7 +3,7 @@ import { getInboxPage } from '@egx/server/alerts/inbox';
 import { reminderQueue } from '@egx/server/calendar/reminders';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { createRecordingSender, createWatcher, waitForAlerts } from '../../support/alerts';
-import { CALENDAR_TIME, createDividendFiling, saveEntry } from '../../support/calendar';
+import { CALENDAR_TIME, createDividendFiling, saveEntry, saveEntryOfEvent } from '../../support/calendar';
 import { startTestServer } from '../../support/server';
 
 /** ETEL's cut-off is on Tuesday 19 January. */
@@ -97,10 +97,26 @@ test('the inbox lists the reminder apart from the alert of its event', async () 
   ]);
 });
 
+test('the inbox lists the reminder of a manual entry with that entry', async () => {
+  const { current } = await saveEntry(server, {
+    type: 'bonus_cutoff',
+    companyId: 'FWRY',
+    date: '2027-01-19',
+  });
+  const owner = await createOwner({ tickers: ['FWRY'] });
+  await runReminders(MONDAY_MORNING, owner);
+  // The access token was issued at CALENDAR_TIME.
+  server.setTime(CALENDAR_TIME);
+  const { data } = await owner.executeQuery(
+    '{ viewer { inbox { alerts { event { id } calendarEntry { id } } } } }',
+  );
+  expect(data.viewer.inbox.alerts).toEqual([{ event: null, calendarEntry: { id: current.id } }]);
+});
+
 test('two cut-offs of one event each get a reminder', async () => {
   const { id: eventId } = await server.db.selectFrom('events').select('id').executeTakeFirstOrThrow();
   for (const date of ['2027-02-02', '2027-03-02'])
-    await saveEntry(server, { type: 'dividend_cutoff', companyId: 'ABUK', date, eventId });
+    await saveEntryOfEvent(server, eventId, { type: 'dividend_cutoff', companyId: 'ABUK', date });
   const owner = await createOwner({ tickers: ['ABUK'] });
   await runReminders('2027-02-01T08:00:00+02:00', owner);
   expect(await runReminders('2027-03-01T08:00:00+02:00', owner)).toHaveLength(2);

@@ -2,7 +2,13 @@ import { HOUR_MS } from '@egx/rules/durations';
 import { countUnreadAlerts } from '@egx/server/alerts/inbox';
 import { describe, expect, test } from 'vitest';
 import { createRecordingSender, createWatcher, waitForAlerts } from '../../support/alerts';
-import { editText, generateSymbol, mutateEvent, SUSPENSION_TITLE } from '../../support/review';
+import {
+  editText,
+  generateSymbol,
+  getEventVersion,
+  mutateEvent,
+  SUSPENSION_TITLE,
+} from '../../support/review';
 import { NOW, startReviewServer } from './setup';
 
 const EXPIRED_TIME = new Date(Date.parse(NOW) - 13 * HOUR_MS).toISOString();
@@ -109,5 +115,33 @@ describe('readers', () => {
       }) { id }
     }`);
     expect(await listPushKinds(subscriber)).toEqual(['event']);
+  });
+});
+
+describe('after a split', () => {
+  const FILING_TITLES = [SUSPENSION_TITLE, 'Board proposes cash dividend 9.50 EGP'];
+
+  function splitSource(event, title) {
+    const { source } = event.review.sourceTexts.find((text) => text.source.title === title);
+    return mutateEvent(editor, 'splitSource', event, { sourceId: source.id });
+  }
+
+  async function createMergedEvent(symbol, duplicateFields = {}) {
+    const target = await createEvent({ symbol, title: FILING_TITLES[0] });
+    const duplicate = await createEvent({ symbol, title: FILING_TITLES[1], ...duplicateFields });
+    await waitForAlerts(server);
+    return (await mutateEvent(editor, 'mergeEvent', duplicate, { target: getEventVersion(target) })).event;
+  }
+
+  test.each(FILING_TITLES)('readers get no second push for "%s"', async (title) => {
+    const { symbol, watcher } = await createFollowedStock();
+    await splitSource(await createMergedEvent(symbol), title);
+    expect(await listPushKinds(watcher)).toEqual(['event', 'event']);
+  });
+
+  test('readers get a push for a source that had none of its own', async () => {
+    const { symbol, watcher } = await createFollowedStock();
+    await splitSource(await createMergedEvent(symbol, { publishedAt: EXPIRED_TIME }), FILING_TITLES[1]);
+    expect(await listPushKinds(watcher)).toEqual(['event', 'event']);
   });
 });

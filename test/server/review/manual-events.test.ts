@@ -37,10 +37,12 @@ async function ingestRateReport() {
   return fetchReviewEvent(editor, await ingestItem(server, RATE_REPORT));
 }
 
-async function addRateDecision(changes = {}) {
-  const response = await editor.executeQuery(
-    `mutation ($input: RateDecisionInput!) { event: addRateDecision(input: $input) { ${EVENT_FIELDS} } }`,
-    { input: { ...RATE_CUT, ...changes } },
+async function addRateDecision(changes = {}, { author = editor, replacedVersion = null } = {}) {
+  const response = await author.executeQuery(
+    `mutation ($input: RateDecisionInput!, $replacedVersion: Int) {
+      event: addRateDecision(input: $input, replacedVersion: $replacedVersion) { ${EVENT_FIELDS} }
+    }`,
+    { input: { ...RATE_CUT, ...changes }, replacedVersion },
   );
   return { ...response, event: response.data?.event };
 }
@@ -91,6 +93,22 @@ describe('a rate decision', () => {
     const { event: mistyped } = await addRateDecision({ depositRatePercent: 18 });
     const { event } = await addRateDecision();
     expect(event).toMatchObject({ id: mistyped.id, sourceCount: 1, titleEn: expect.stringContaining('19%') });
+  });
+
+  test("another editor's entry fails with the current version and title", async () => {
+    const { event } = await addRateDecision({ depositRatePercent: 18 });
+    const { errors } = await addRateDecision({}, { author: await createUser(server, { role: 'editor' }) });
+    expect(errors[0].extensions).toEqual({
+      code: 'VERSION_CONFLICT',
+      currentEvent: { version: event.review.version, titleAr: event.titleAr, titleEn: event.titleEn },
+    });
+  });
+
+  test('another editor corrects it by naming the current version', async () => {
+    const { event: mistyped } = await addRateDecision({ depositRatePercent: 18 });
+    const author = await createUser(server, { role: 'editor' });
+    const { event } = await addRateDecision({}, { author, replacedVersion: mistyped.review.version });
+    expect(event).toMatchObject({ id: mistyped.id, titleEn: expect.stringContaining('19%') });
   });
 
   test('a lending rate below the deposit rate is refused', async () => {

@@ -9,6 +9,8 @@ import { Row } from '../../../ui/layout';
 import { Tag } from '../../../ui/tag';
 import { Text } from '../../../ui/text';
 import { useDateFormatter } from '../../../ui/use-date-formatter';
+import { CalendarEntryFragment } from '../../calendar/calendar-query';
+import { openEntrySheet } from '../../calendar/sheet-store';
 import { EventByline, EventBylineFragment } from '../../event/event-byline';
 import { EventText } from '../../event/event-text';
 import { openEvent } from '../../event/open-event';
@@ -30,9 +32,12 @@ export const AlertCardFragment = graphql(
         titleEn
         ...EventByline
       }
+      calendarEntry {
+        ...CalendarEntry
+      }
     }
   `,
-  [EventBylineFragment],
+  [EventBylineFragment, CalendarEntryFragment],
 );
 
 export type InboxAlert = ResultOf<typeof AlertCardFragment>;
@@ -40,12 +45,25 @@ export type InboxAlert = ResultOf<typeof AlertCardFragment>;
 export function AlertCard({ alert }: { alert: InboxAlert }): ReactNode {
   const { t } = useLingui();
   const { formatTimestamp } = useDateFormatter();
-  const { event } = alert;
+  const { event, calendarEntry } = alert;
+  const subject = event ?? calendarEntry;
   const kindLabel = KIND_LABELS[alert.kind];
+
+  function openSubject(): void {
+    if (event) openEvent(event.id);
+    else if (calendarEntry) openEntrySheet(calendarEntry);
+  }
+
+  if (!subject) return null;
   return (
-    <PressableCard onPress={() => openEvent(event.id)}>
-      <EventByline event={event} />
-      <EventText variant="headline" numberOfLines={MAX_TITLE_LINES} ar={event.titleAr} en={event.titleEn} />
+    <PressableCard onPress={openSubject}>
+      {event && <EventByline event={event} />}
+      <EventText
+        variant="headline"
+        numberOfLines={MAX_TITLE_LINES}
+        ar={subject.titleAr}
+        en={subject.titleEn}
+      />
       <Row gap="sm" wraps>
         {!alert.isRead && <Tag variant="brand" label={t({ message: 'New', context: 'alert' })} />}
         {kindLabel && <Tag variant="outlined" label={t(kindLabel)} />}

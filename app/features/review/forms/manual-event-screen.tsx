@@ -25,10 +25,11 @@ import { useEditorMutation } from '../use-editor-mutation';
 import { EventTextField } from './event-text-field';
 import { FormScreen } from './form-screen';
 import { SourceLinkField } from './source-link-field';
+import { getConflictingEvent, StatementConflict } from './statement-conflict';
 
 const AddEventMutation = graphql(`
-  mutation AddEvent($input: ManualEventInput!, $ipoTerms: IpoTermsInput) {
-    addEvent(input: $input, ipoTerms: $ipoTerms) {
+  mutation AddEvent($input: ManualEventInput!, $ipoTerms: IpoTermsInput, $replacedVersion: Int) {
+    addEvent(input: $input, ipoTerms: $ipoTerms, replacedVersion: $replacedVersion) {
       id
     }
   }
@@ -58,12 +59,14 @@ function ManualEventForm({ isIpo }: { isIpo: boolean }): ReactNode {
   const form = useSchemaForm<FormValues>(formSchema, INPUT_ERRORS, { defaultValues: { companyIds: [] } });
   const { control } = form;
   const companies = useController({ control, name: 'companyIds' });
-  const { save, ...saveState } = useEditorMutation(AddEventMutation);
+  const { save, error, ...saveState } = useEditorMutation(AddEventMutation);
+  const conflictingEvent = getConflictingEvent(error);
 
   function publishEvent(values: FormValues): Promise<boolean> {
     return save({
       input: manualEventSchema.cast(values, { stripUnknown: true }),
       ipoTerms: isIpo ? ipoTermsSchema.cast(values, { stripUnknown: true }) : null,
+      replacedVersion: conflictingEvent?.version,
     });
   }
 
@@ -73,6 +76,7 @@ function ManualEventForm({ isIpo }: { isIpo: boolean }): ReactNode {
       submitLabel={t`Publish`}
       form={form}
       saveState={saveState}
+      pinnedContent={conflictingEvent && <StatementConflict event={conflictingEvent} />}
       onSubmit={publishEvent}
       onSaved={(data) => router.replace(getReviewEventPath(data.addEvent.id))}
     >

@@ -18,10 +18,11 @@ import { getReviewEventPath } from '../review-routes';
 import { useEditorMutation } from '../use-editor-mutation';
 import { FormScreen } from './form-screen';
 import { SourceLinkField } from './source-link-field';
+import { getConflictingEvent, StatementConflict } from './statement-conflict';
 
 const AddRateDecisionMutation = graphql(`
-  mutation AddRateDecision($input: RateDecisionInput!) {
-    addRateDecision(input: $input) {
+  mutation AddRateDecision($input: RateDecisionInput!, $replacedVersion: Int) {
+    addRateDecision(input: $input, replacedVersion: $replacedVersion) {
       id
     }
   }
@@ -41,11 +42,12 @@ export function RateDecisionScreen(): ReactNode {
   const { control } = form;
   const isUnchanged = useWatch({ control, name: 'decision' }) === 'unchanged';
   const [unconfirmedInput, setUnconfirmedInput] = useState<RateDecisionInput | null>(null);
-  const { save, ...saveState } = useEditorMutation(AddRateDecisionMutation);
+  const { save, error, ...saveState } = useEditorMutation(AddRateDecisionMutation);
+  const conflictingEvent = getConflictingEvent(error);
 
   function publishDecision(input: RateDecisionInput): void {
     setUnconfirmedInput(null);
-    void save({ input });
+    void save({ input, replacedVersion: conflictingEvent?.version });
   }
 
   return (
@@ -54,6 +56,7 @@ export function RateDecisionScreen(): ReactNode {
       submitLabel={t`Publish`}
       form={form}
       saveState={saveState}
+      pinnedContent={conflictingEvent && <StatementConflict event={conflictingEvent} />}
       onSubmit={(input) => setUnconfirmedInput(input)}
       onSaved={(data) => router.replace(getReviewEventPath(data.addRateDecision.id))}
     >
