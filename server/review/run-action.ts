@@ -11,6 +11,9 @@ import type { Runtime } from '../runtime';
 import { formatCompanies, listChanges, logAction, type LoggedValues } from './action-log';
 import type { FieldChange } from './tables';
 
+/** The actions that change neither the importance nor the companies of an event. */
+const UNRANKED_ACTION_TYPES: EditorActionType[] = ['approve', 'edit_text', 'reset_text'];
+
 /** An event as an editor saw it. */
 export interface EventVersion {
   id: string;
@@ -50,8 +53,7 @@ export function runEventAction(
       .execute();
 
     const createdAt = runtime.now();
-    // A restored event qualified for its alerts when it was first published, so it is not news again.
-    const editedAt = type === 'restore' && previous.publishedAt ? undefined : createdAt;
+    const editedAt = canQualifyForAlerts(type, previous) ? createdAt : undefined;
     await refreshEvents(transaction, runtime, [id, ...changedEventIds], { editedAt, isHidden });
     if (isHidden !== undefined) await refreshDeniedEvents(transaction, runtime, id);
     const current = await getEvent(transaction, id);
@@ -67,6 +69,12 @@ export function runEventAction(
     });
     return current;
   });
+}
+
+/** False when only rescoring, such as a dividend's yield at today's price, could widen the event's audience. */
+function canQualifyForAlerts(type: EditorActionType, event: EventRow): boolean {
+  if (type === 'restore') return event.publishedAt === null;
+  return event.status !== 'published' || !UNRANKED_ACTION_TYPES.includes(type);
 }
 
 async function refreshDeniedEvents(

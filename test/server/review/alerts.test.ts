@@ -99,6 +99,14 @@ describe('readers', () => {
     expect(await listPushKinds(watcher)).toEqual(['event']);
   });
 
+  test('get no push when an edit rescores an old dividend at a lower price', async () => {
+    const { symbol, watcher } = await createFollowedStock();
+    const oldEvent = await createEvent({ symbol, publishedAt: EXPIRED_TIME });
+    await server.ingestRecords({ quotes: [{ symbol, last: 5, changePct: 0, asOf: '2026-06-17T08:00:00Z' }] });
+    await editText(editor, oldEvent, { whyEn: 'The board has proposed a cash dividend.' });
+    expect(await listPushKinds(watcher)).toEqual([]);
+  });
+
   test('get no push when an old event is hidden and restored', async () => {
     const { symbol, watcher } = await createFollowedStock();
     const oldEvent = await createEvent({ symbol, title: SUSPENSION_TITLE, publishedAt: EXPIRED_TIME });
