@@ -3,6 +3,7 @@ import { MARKET_TIME_ZONE } from '@egx/rules/market-time';
 import { sql } from 'kysely';
 import type { Database } from './db/database';
 import type { Queue } from './db/jobs';
+import { STAGE_WINDOW_DAYS } from './events/joining/windows';
 import type { Quote } from './market/quote';
 import { findDelayedQuotes } from './market/quotes';
 import type { Runtime } from './runtime';
@@ -13,7 +14,8 @@ const RETENTION_DAYS = {
   closingQuotes: 730,
   supersededFeedEntries: 7,
   rejectedRecords: 30,
-  alertLog: 90,
+  /** A follow-up, such as a resumption, goes to the recipients that the log lists for its thread. */
+  alertLog: STAGE_WINDOW_DAYS,
 };
 
 /** Expired codes, sessions and attempt counters are deleted by `accountCleanupQueue`. */

@@ -82,8 +82,8 @@ test('deletes a feed entry only if it was superseded over a week ago', async () 
   expect(await listColumn('feedEntries', 'id')).toEqual([2, 3]);
 });
 
-test('deletes the log of an alert after 90 days', async () => {
-  for (const age of [91, 89]) {
+test('keeps the log of an alert for the 180 days in which a follow-up can join its thread', async () => {
+  for (const age of [181, 179]) {
     const { id: alertId } = await server.db
       .insertInto('alerts')
       .values({ kind: 'event', notificationId: `${age}`, expiresAt: getPastTime(age) })
@@ -95,7 +95,7 @@ test('deletes the log of an alert after 90 days', async () => {
       .execute();
   }
   await applyRetention();
-  expect(await listColumn('alertLog', 'qualifiedAt')).toEqual([getPastTime(89)]);
+  expect(await listColumn('alertLog', 'qualifiedAt')).toEqual([getPastTime(179)]);
 });
 
 test('deletes a rejected record after 30 days', async () => {
