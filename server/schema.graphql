@@ -385,7 +385,7 @@ type EventReview {
   mergeCandidates: [Event!]!
   openReportCount: Int!
 
-  """Newest first."""
+  """The 50 newest, newest first."""
   openReports: [Report!]!
   sourceTexts: [SourceText!]!
   status: EventStatus!

@@ -6,12 +6,10 @@ import type { Viewer } from '../accounts/sessions';
 import { lockUser } from '../accounts/users';
 import { ApiError } from '../api/errors';
 import type { Database } from '../db/database';
-import { REPORT_LIMIT } from '../review/reports';
+import { MAX_LISTED_REPORT_COUNT, REPORT_LIMIT } from '../review/reports';
 import type { Runtime } from '../runtime';
 import { getCampaign } from './campaigns';
 import type { AdReportRow } from './tables';
-
-const MAX_LISTED_REPORT_COUNT = 50;
 
 /** Stores a report on a campaign. It replaces the user's open report with the same reason. */
 export async function reportAd(

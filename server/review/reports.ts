@@ -1,5 +1,5 @@
 import type { ReportInput } from '@egx/rules/reports';
-import { uniqBy } from 'es-toolkit';
+import { sql } from 'kysely';
 import { consumeUserAttempt } from '../accounts/attempt-limits';
 import type { Viewer } from '../accounts/sessions';
 import { lockUser } from '../accounts/users';
@@ -14,6 +14,12 @@ import type { ReportRow } from './tables';
 export const ADVICE_REPORTER_THRESHOLD = 3;
 
 export const REPORT_LIMIT = { action: 'report', maxCount: 10, windowSeconds: 3600 };
+export const MAX_LISTED_REPORT_COUNT = 50;
+
+interface ReportCounts {
+  reportCount: number;
+  adviceReporterCount: number;
+}
 
 /** Stores a report on a published event. It replaces the user's open report with the same reason. */
 export async function reportEvent(
@@ -41,20 +47,31 @@ export async function reportEvent(
   });
 }
 
-/** Returns the open reports of `eventIds`, newest first. */
-export function listOpenReports(db: Database, eventIds: readonly string[]): Promise<ReportRow[]> {
+/** Returns the newest open reports of an event, newest first. */
+export function listOpenReports(db: Database, eventId: string): Promise<ReportRow[]> {
   return db
     .selectFrom('reports')
     .selectAll()
-    .where('eventId', 'in', eventIds)
+    .where('eventId', '=', eventId)
     .where('resolvedAt', 'is', null)
     .orderBy('id', 'desc')
+    .limit(MAX_LISTED_REPORT_COUNT)
     .execute();
 }
 
-export function hasEnoughAdviceReports(openReports: ReportRow[]): boolean {
-  const adviceReports = openReports.filter((report) => report.reason === 'advice');
-  return uniqBy(adviceReports, (report) => report.userId).length >= ADVICE_REPORTER_THRESHOLD;
+/** An event without open reports has no entry. */
+export async function countOpenReports(
+  db: Database,
+  eventIds: readonly string[],
+): Promise<Map<string, ReportCounts>> {
+  const { rows } = await sql<ReportCounts & { eventId: string }>`
+    select event_id, count(*)::integer as report_count,
+      (count(distinct user_id) filter (where reason = 'advice'))::integer as advice_reporter_count
+    from reports
+    where event_id = any(${eventIds}::uuid[]) and resolved_at is null
+    group by event_id
+  `.execute(db);
+  return new Map(rows.map((row) => [row.eventId, row]));
 }
 
 export async function resolveReports(

@@ -1,8 +1,7 @@
 import { EVENT_STATUSES } from '@egx/rules/events';
 import { EDITOR_ACTION_TYPES, FLAG_REASONS, TEXT_FIELDS } from '@egx/rules/review';
-import { groupBy } from 'es-toolkit';
 import { findViewer } from '../../accounts/viewer';
-import { builder, type RequestContext } from '../../api/builder';
+import { builder } from '../../api/builder';
 import { createBatchLoader } from '../../api/loader';
 import { EventType, SourceType } from '../../events/api/event';
 import type { StoredItem } from '../../events/event';
@@ -13,8 +12,13 @@ import { isOfficialItem } from '../../sources/source-item';
 import { listHistory, type HistoryEntry } from '../action-log';
 import { listEventItems } from '../event-items';
 import { listMergeCandidates } from '../lists';
-import { hasEnoughAdviceReports, listOpenReports } from '../reports';
-import type { FieldChange, ReportRow } from '../tables';
+import {
+  ADVICE_REPORTER_THRESHOLD,
+  countOpenReports,
+  listOpenReports,
+  MAX_LISTED_REPORT_COUNT,
+} from '../reports';
+import type { FieldChange } from '../tables';
 import { ReportType } from './reports';
 
 const EventStatusEnum = builder.enumType('EventStatus', { values: EVENT_STATUSES });
@@ -22,14 +26,7 @@ const FlagReasonEnum = builder.enumType('FlagReason', { values: FLAG_REASONS });
 const TextFieldEnum = builder.enumType('TextField', { values: TEXT_FIELDS });
 const EditorActionTypeEnum = builder.enumType('EditorActionType', { values: EDITOR_ACTION_TYPES });
 
-const loadReportBatch = createBatchLoader<ReportRow[]>(async ({ runtime }, eventIds) => {
-  const reports = await listOpenReports(runtime.db, eventIds);
-  return new Map(Object.entries(groupBy(reports, (report) => report.eventId)));
-});
-
-async function loadOpenReports(context: RequestContext, event: EventRow): Promise<ReportRow[]> {
-  return (await loadReportBatch(context, event.id)) ?? [];
-}
+const loadReportCounts = createBatchLoader(({ runtime }, eventIds) => countOpenReports(runtime.db, eventIds));
 
 const SourceTextType = builder.objectRef<StoredItem>('SourceText').implement({
   fields: (t) => ({
@@ -73,7 +70,8 @@ const EventReviewType = builder.objectRef<EventRow>('EventReview').implement({
       type: [FlagReasonEnum],
       resolve: async (event, _args, context) => {
         const reasons = new Set(event.flags.map((flag) => flag.reason));
-        if (hasEnoughAdviceReports(await loadOpenReports(context, event))) reasons.add('advice_reports');
+        const { adviceReporterCount = 0 } = (await loadReportCounts(context, event.id)) ?? {};
+        if (adviceReporterCount >= ADVICE_REPORTER_THRESHOLD) reasons.add('advice_reports');
         return FLAG_REASONS.filter((reason) => reasons.has(reason));
       },
     }),
@@ -84,12 +82,12 @@ const EventReviewType = builder.objectRef<EventRow>('EventReview').implement({
     hasEditedImportance: t.boolean({ resolve: ({ overrides }) => overrides.importance !== undefined }),
     hasEditedCompanies: t.boolean({ resolve: ({ overrides }) => overrides.companyIds !== undefined }),
     openReportCount: t.int({
-      resolve: async (event, _args, context) => (await loadOpenReports(context, event)).length,
+      resolve: async (event, _args, context) => (await loadReportCounts(context, event.id))?.reportCount ?? 0,
     }),
     openReports: t.field({
       type: [ReportType],
-      description: 'Newest first.',
-      resolve: (event, _args, context) => loadOpenReports(context, event),
+      description: `The ${MAX_LISTED_REPORT_COUNT} newest, newest first.`,
+      resolve: (event, _args, { runtime }) => listOpenReports(runtime.db, event.id),
     }),
     sourceTexts: t.field({
       type: [SourceTextType],

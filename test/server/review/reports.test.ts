@@ -1,3 +1,4 @@
+import { MAX_LISTED_REPORT_COUNT } from '@egx/server/review/reports';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { createUser, getErrorCode, PASSWORD } from '../../support/accounts';
@@ -90,4 +91,14 @@ test("deleting an account deletes the user's reports", async () => {
   await reportEvent(user, id);
   await user.executeQuery(`mutation { deleteAccount(password: "${PASSWORD}") }`);
   expect((await fetchReviewEvent(editor, id)).review.openReports).toEqual([]);
+});
+
+test('an event lists a bounded number of its open reports', async () => {
+  const { id: eventId } = await createEvent();
+  const report = { userId: editor.id, eventId, reason: 'wrong', createdAt: server.runtime.now() };
+  await server.db
+    .insertInto('reports')
+    .values(Array(MAX_LISTED_REPORT_COUNT + 1).fill(report))
+    .execute();
+  expect((await fetchReviewEvent(editor, eventId)).review.openReports).toHaveLength(MAX_LISTED_REPORT_COUNT);
 });
