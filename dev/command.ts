@@ -1,4 +1,5 @@
 import { constants } from 'node:os';
+import { runCleanups } from '@egx/server/cleanups';
 import { SettingsError } from '@egx/server/settings';
 import { CommandError, getErrorCode } from './errors';
 
@@ -36,17 +37,12 @@ export async function runCommand(main: (context: CommandContext) => Promise<void
   });
 
   const cleanups: (() => Promise<unknown>)[] = [];
-  const errors: unknown[] = [];
-  const recordError = (error: unknown): void => void errors.push(error);
-  await main({ signal: controller.signal, addCleanup: (cleanUp) => cleanups.unshift(cleanUp) }).catch(
-    recordError,
-  );
-  for (const cleanUp of cleanups) await cleanUp().catch(recordError);
-  if (errors.length === 0) return;
-
-  process.exitCode = failureExitCode;
-  if (controller.signal.aborted) return;
-  // Later errors are usually consequences of the first.
-  const [error] = errors;
-  console.error(error instanceof CommandError || error instanceof SettingsError ? error.message : error);
+  const addCleanup: CommandContext['addCleanup'] = (cleanUp) => cleanups.unshift(cleanUp);
+  try {
+    await runCleanups([() => main({ signal: controller.signal, addCleanup }), () => runCleanups(cleanups)]);
+  } catch (error) {
+    process.exitCode = failureExitCode;
+    if (controller.signal.aborted) return;
+    console.error(error instanceof CommandError || error instanceof SettingsError ? error.message : error);
+  }
 }

@@ -13,7 +13,7 @@ import { waitForFirstImport } from './pipeline';
 import { seedSampleAccounts } from './sample-accounts';
 import { startSocketSender } from './socket-sender';
 
-export interface DevServerOptions {
+interface DevServerOptions {
   databaseName: string;
   market: DevMarket;
   settings: Environment;

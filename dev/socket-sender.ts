@@ -3,7 +3,7 @@ import type { AddressInfo } from 'node:net';
 import type { PushMessage, PushOutcome, PushSender } from '@egx/server/alerts/push-sender';
 import { WebSocket, WebSocketServer } from 'ws';
 
-export interface SocketSender extends PushSender {
+interface SocketSender extends PushSender {
   port: number;
 }
 

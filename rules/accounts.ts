@@ -1,4 +1,5 @@
 import { boolean, number, object, string, type InferType, type StringSchema } from 'yup';
+import { ISO_TIME_PATTERN } from './calendar';
 import { HIGH_IMPORTANCE, MAX_IMPORTANCE } from './events';
 import { normalizeDigits } from './folding';
 import { LANGUAGES } from './language';
@@ -6,7 +7,7 @@ import { LANGUAGES } from './language';
 export const ROLES = ['user', 'editor'] as const;
 export type Role = (typeof ROLES)[number];
 
-export const ALERT_THRESHOLDS = [HIGH_IMPORTANCE, MAX_IMPORTANCE];
+const ALERT_THRESHOLDS = [HIGH_IMPORTANCE, MAX_IMPORTANCE];
 export const MIN_PASSWORD_LENGTH = 12;
 export const MAX_PASSWORD_LENGTH = 128;
 export const CODE_LIFETIME_MINUTES = 10;
@@ -79,7 +80,7 @@ export const codeSchema: StringSchema<string> = string()
 
 const timeSchema = string()
   .transform(normalizeTypedText)
-  .matches(/^([01]\d|2[0-3]):[0-5]\d$/, 'time_invalid')
+  .matches(ISO_TIME_PATTERN, 'time_invalid')
   .nullable()
   .defined();
 

@@ -6,7 +6,7 @@ import { compileVocabulary } from './phrases';
  * `strict` is for composed text and editors' text: every trade verb counts as advice.
  * `source` is for a kept headline or lead, where a trade verb usually reports a company's own trade.
  */
-export type AdviceCheckMode = 'strict' | 'source';
+type AdviceCheckMode = 'strict' | 'source';
 
 const CLAUSE_BOUNDARY = /[:;!?؟؛|—\n]|\.(?!\d)| - /;
 const ENGLISH_IMPERATIVES = new Set(['buy', 'sell', 'hold', 'accumulate']);

@@ -14,6 +14,7 @@ export const CALENDAR_ENTRY_STATUSES = ['scheduled', 'postponed', 'cancelled'] a
 export type CalendarEntryStatus = (typeof CALENDAR_ENTRY_STATUSES)[number];
 
 export const MAX_ENTRY_SPAN_DAYS = 366;
+export const ISO_TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
 const MAX_TITLE_LENGTH = 160;
 const MAX_DETAILS_LENGTH = 1000;
 
@@ -78,12 +79,14 @@ export const calendarEntrySchema = object({
   ),
   date: calendarDateSchema.required(),
   endDate: createEndDateSchema('date', MAX_ENTRY_SPAN_DAYS),
-  time: createOptionalSchema(
-    string().matches(/^([01]\d|2[0-3]):[0-5]\d$/, '${path} must be a time as HH:mm'),
-  ).test('single-day', '${path} must be empty for an entry of several days', (time, { parent }) => {
-    const { date, endDate } = parent as SiblingFields;
-    return time === null || (endDate ?? date) === date;
-  }),
+  time: createOptionalSchema(string().matches(ISO_TIME_PATTERN, '${path} must be a time as HH:mm')).test(
+    'single-day',
+    '${path} must be empty for an entry of several days',
+    (time, { parent }) => {
+      const { date, endDate } = parent as SiblingFields;
+      return time === null || (endDate ?? date) === date;
+    },
+  ),
   titleAr: createTextSchema(MAX_TITLE_LENGTH, sanitizeLine),
   titleEn: createTextSchema(MAX_TITLE_LENGTH, sanitizeLine),
   detailsAr: createTextSchema(MAX_DETAILS_LENGTH, sanitizeText),

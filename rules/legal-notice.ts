@@ -1,6 +1,6 @@
 import type { Localized } from './language';
 
-export interface LegalNotice {
+interface LegalNotice {
   title: string;
   sections: { heading: string; paragraphs: string[] }[];
 }

@@ -18,7 +18,7 @@ export interface PhraseMatcher<Value> {
   findLongest(tokens: readonly string[]): PhraseMatch<Value>[];
 }
 
-export interface PhraseOptions {
+interface PhraseOptions {
   /** Default true. Disable it for proper names: ة folds to the pronoun ه, so فوري would match فورية. */
   matchSuffixes?: boolean;
 }

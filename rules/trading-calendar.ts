@@ -34,11 +34,6 @@ export function getNextTradingDay(day: IsoDate, calendar: TradingCalendar): IsoD
   return isTradingDay(nextDay, calendar) ? nextDay : getNextTradingDay(nextDay, calendar);
 }
 
-export function getPreviousTradingDay(day: IsoDate, calendar: TradingCalendar): IsoDate {
-  const previousDay = addDays(day, -1);
-  return isTradingDay(previousDay, calendar) ? previousDay : getPreviousTradingDay(previousDay, calendar);
-}
-
 export function isMarketOpen(instant: Date, calendar: TradingCalendar): boolean {
   const hours = getTradingHours(getMarketDay(instant), calendar);
   return hours !== null && instant >= hours.opensAt && instant < hours.closesAt;

@@ -12,7 +12,7 @@ import { computePrice } from './quotes';
 import { getSeededNumber } from './random';
 import { createArticle, OUTLETS } from './records';
 
-export type StoryFactory = (time: DateTime) => ItemRecord[];
+type StoryFactory = (time: DateTime) => ItemRecord[];
 
 /** Real companies get these stories, so none of them may be damaging. */
 const TEMPLATES: ((time: DateTime, issuer: Issuer) => ItemRecord[])[] = [

@@ -8,7 +8,7 @@ export function isSessionDay(time: DateTime): boolean {
 }
 
 /** Moves `time` by `sessionCount` trading days, backwards if negative. The sample market has no holidays. */
-export function addSessions(time: DateTime, sessionCount: number): DateTime {
+function addSessions(time: DateTime, sessionCount: number): DateTime {
   let result = time;
   for (let remainingCount = Math.abs(sessionCount); remainingCount > 0;) {
     result = result.plus({ days: Math.sign(sessionCount) });

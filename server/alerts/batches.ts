@@ -9,7 +9,7 @@ export interface BatchKey {
   batchId: number;
 }
 
-export interface Recipient {
+interface Recipient {
   userId: number;
   lang: Language;
   deviceId: number;

@@ -12,7 +12,7 @@ const MAX_ENTRY_COUNT = 3000;
 /** The id of an entry's company, or '' without one. It matches the index `calendar_entries_by_company`. */
 export const ENTRY_COMPANY_ID = sql<string>`coalesce(company_ids[1], '')`;
 
-export interface EntryFilter {
+interface EntryFilter {
   from: IsoDate;
   /** Inclusive. Defaults to `MAX_RANGE_DAYS` after `from`. */
   to?: IsoDate | null;

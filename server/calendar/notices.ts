@@ -20,7 +20,7 @@ export interface Notice {
   eventTitle: Localized<string | null>;
 }
 
-export type NoticeEvent = Pick<EventRow, 'id' | 'threadId' | 'reading' | 'titleAr' | 'titleEn'>;
+type NoticeEvent = Pick<EventRow, 'id' | 'threadId' | 'reading' | 'titleAr' | 'titleEn'>;
 
 /** The dates of these stages are not final. */
 const UNSCHEDULED_STAGES: Stage[] = ['intended', 'proposed', 'denial'];

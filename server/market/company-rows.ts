@@ -3,7 +3,7 @@ import { sanitizeLine } from '@egx/rules/sanitize';
 import { parseBooleanCell, parseListCell } from '../csv/cells';
 import { CsvInputError } from '../csv/errors';
 import type { Columns } from '../csv/rows';
-import { normalizeSymbol, type Company } from './company';
+import { ISIN_PATTERN, normalizeSymbol, type Company } from './company';
 
 export type CompanyRow = Partial<Omit<Company, 'id'>> & { symbol: string; isin: string };
 
@@ -13,7 +13,7 @@ export const COMPANY_COLUMNS: Columns<CompanyRow> = {
   isin: {
     header: 'isin',
     isRequired: true,
-    parseCell: (text) => parseCode(text, /^[A-Z]{2}[A-Z\d]{9}\d$/, 'EGS60121C018'),
+    parseCell: (text) => parseCode(text, ISIN_PATTERN, 'EGS60121C018'),
   },
   nameAr: { header: 'name_ar', parseCell: sanitizeLine },
   nameEn: { header: 'name_en', parseCell: sanitizeLine },

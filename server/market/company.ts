@@ -1,5 +1,7 @@
 import { getTicker } from '@egx/rules/format';
 
+export const ISIN_PATTERN = /^[A-Z]{2}[A-Z\d]{9}\d$/;
+
 export interface Company {
   /** The ISIN, or the first known symbol of a company that was first seen without one. It never changes. */
   id: string;

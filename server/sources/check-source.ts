@@ -17,7 +17,7 @@ export interface SourceCheckRequest {
   now: Date;
 }
 
-export interface SourceCheck {
+interface SourceCheck {
   records: (ParsedItem | ParsedQuote)[];
   /** The reason for each record that failed validation. */
   rejections: string[];

@@ -4,7 +4,7 @@ import { sanitizeLine, sanitizeText, truncateText } from '@egx/rules/sanitize';
 import { DateTime } from 'luxon';
 import { boolean, date, number, object, string, type InferType, type StringSchema } from 'yup';
 import { computeDigest } from '../digest';
-import { normalizeSymbol } from '../market/company';
+import { ISIN_PATTERN, normalizeSymbol } from '../market/company';
 import { ITEM_KINDS, type CompanyRecord } from './market-feed';
 import type { SourceItem } from './source-item';
 
@@ -68,9 +68,7 @@ const quoteSchema = object({
   .typeError('record must be a JSON object');
 
 const companySchema = object({
-  isin: createTextSchema(20, sanitizeLine)
-    .matches(/^[A-Z]{2}[0-9A-Z]{9}\d$/, '${path} must be an ISIN')
-    .required(),
+  isin: createTextSchema(20, sanitizeLine).matches(ISIN_PATTERN, '${path} must be an ISIN').required(),
   symbol: symbolSchema.required(),
   nameAr: nameSchema,
   nameEn: nameSchema,

@@ -16,7 +16,7 @@ export interface Http2Response {
   body: string;
 }
 
-export interface Http2Client {
+interface Http2Client {
   /** Rejects when the connection fails or no complete response arrives in time. */
   postRequest(headers: OutgoingHttpHeaders, body: string): Promise<Http2Response>;
   close(): void;

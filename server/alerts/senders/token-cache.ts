@@ -3,7 +3,7 @@ export interface IssuedToken {
   lifetimeMs: number;
 }
 
-export interface TokenCache {
+interface TokenCache {
   /** Concurrent calls share one call of `issueToken`. A failure is not cached. */
   getToken(): Promise<string>;
   /** Has no effect when `token` has been replaced already, so many refusals of one token cause one renewal. */

@@ -1,3 +1,4 @@
+import { GRAPHQL_MAX_INT } from 'graphql';
 import { number, object } from 'yup';
 import { requireEditor } from '../../accounts/viewer';
 import { builder, type RequestContext } from '../../api/builder';
@@ -14,9 +15,7 @@ import {
 import { mergeDuplicate, splitSource } from '../regrouping';
 import type { EditRequest, EventVersion } from '../run-action';
 
-const MAX_REPORT_ID = 2 ** 31 - 1;
-
-const approvalSchema = object({ lastReportId: number().integer().min(0).max(MAX_REPORT_ID).nullable() });
+const approvalSchema = object({ lastReportId: number().integer().min(0).max(GRAPHQL_MAX_INT).nullable() });
 
 const EventVersionInput = builder.inputType('EventVersionInput', {
   description: 'An event as the editor saw it. An outdated version fails with `VERSION_CONFLICT`.',

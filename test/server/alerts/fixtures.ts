@@ -7,7 +7,7 @@ import { createRelease, formatIssuer } from '../../../dev/sample-market/records'
 import { createRecordingSender, getIssuer, getServerTime, waitForAlerts } from '../../support/alerts';
 import { startTestServer } from '../../support/server';
 
-export const START_TIME = '2026-06-17T12:00:00+03:00';
+const START_TIME = '2026-06-17T12:00:00+03:00';
 
 export let server;
 export let sender;
@@ -70,7 +70,7 @@ export async function publishItems(items) {
   return findEventId(items);
 }
 
-export async function findEventId([{ sourceId }]) {
+async function findEventId([{ sourceId }]) {
   const query = server.db.selectFrom('sourceItems').select('eventId').where('sourceId', '=', sourceId);
   return (await query.executeTakeFirstOrThrow()).eventId;
 }
