@@ -4,7 +4,7 @@ import { getCatalogs } from '@lingui/cli/api';
 import { getConfig } from '@lingui/conf';
 
 const config = getConfig();
-const problems: string[] = [];
+const errors: string[] = [];
 // The catalogs are merged at run time, so a message must have the same translation in all of them.
 const translationByKey = new Map<string, string>();
 
@@ -15,17 +15,17 @@ for (const catalog of await getCatalogs(config)) {
   for (const locale of config.locales) {
     const entries = (await catalog.read(locale)) ?? {};
     for (const [id, { message }] of Object.entries({ ...entries, ...sourceMessages })) {
-      const problem =
+      const error =
         id in sourceMessages
           ? checkTranslation(`${locale}:${id}`, entries[id]?.translation)
           : 'is unused; run `npm run i18n:extract`';
-      if (problem) problems.push(`${relative('.', catalog.getFilename(locale))}: "${message}" ${problem}`);
+      if (error) errors.push(`${relative('.', catalog.getFilename(locale))}: "${message}" ${error}`);
     }
   }
 }
 
-if (problems.length > 0) {
-  console.error(problems.join('\n'));
+if (errors.length > 0) {
+  console.error(errors.join('\n'));
   process.exitCode = 1;
 }
 

@@ -5,7 +5,7 @@ import { createEditorTextSchema, eventCompanyIdsSchema } from './review';
 import { sanitizeLine } from './sanitize';
 import { createTypedNumberSchema, createTypedTextSchema } from './typed-input';
 
-// The inputs of an event that an editor adds by hand. Their messages are `ReviewInputError` keys.
+// The inputs of a manual event. Their messages are `ReviewInputError` keys.
 
 /** Who published the statement. Every origin except `press` makes the event official. */
 export const SOURCE_ORIGINS = ['egx', 'fra', 'cbe', 'press'] as const;

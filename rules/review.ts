@@ -92,10 +92,10 @@ export function createEditorTextSchema(
   field: TextField,
   keptText: string | null = null,
 ): StringSchema<string | null, object, null, 'd'> {
-  const isWritten = (text: string | null): text is string => text !== null && text !== keptText;
+  const isEditorText = (text: string | null): text is string => text !== null && text !== keptText;
   return createTypedTextSchema(getSanitizer(field))
-    .test('max', 'too_long', (text) => !isWritten(text) || text.length <= MAX_TEXT_LENGTHS[field])
-    .test('advice', 'contains_advice', (text) => !isWritten(text) || !containsAdvice(text));
+    .test('max', 'too_long', (text) => !isEditorText(text) || text.length <= MAX_TEXT_LENGTHS[field])
+    .test('advice', 'contains_advice', (text) => !isEditorText(text) || !containsAdvice(text));
 }
 
 /** The schema of a text edit of `event`. A source's headline that reports a company's own trade may stay as it is. */

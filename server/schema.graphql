@@ -287,7 +287,7 @@ interface EntitlementDates {
 }
 
 """
-One happening, however many items report it. A text that exists in one language is null in the other.
+One market event, however many items report it. A text that exists in one language is null in the other.
 """
 type Event {
   """

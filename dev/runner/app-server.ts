@@ -53,7 +53,7 @@ export async function runAppServer({
   try {
     // Expo prints its address before it answers, so its start-up output is discarded.
     child.stdout?.resume();
-    await waitUntil(async () => hasExited() || isAnswering(pageUrl, signal), {
+    await waitUntil(async () => hasExited() || isReachable(pageUrl, signal), {
       description: 'the Expo server',
       intervalMs: 200,
       signal,
@@ -73,7 +73,7 @@ export async function runAppServer({
   }
 }
 
-function isAnswering(url: string, signal: AbortSignal): Promise<boolean> {
+function isReachable(url: string, signal: AbortSignal): Promise<boolean> {
   return fetch(url, { method: 'HEAD', signal }).then(
     (response) => response.ok,
     () => false,

@@ -17,11 +17,11 @@ export async function resolveFreePort(port: number, optionName: string): Promise
     // macOS lets a wildcard and a loopback listener share a port, so both are probed.
     return await probePort(await probePort(port), '127.0.0.1');
   } catch (error) {
-    const advice =
+    const explanation =
       getErrorCode(error) === 'EADDRINUSE'
         ? 'is in use. Stop the program that uses it, or'
         : `is not available (${getErrorCode(error)}):`;
-    throw new CommandError(`Port ${port} ${advice} run npm run dev -- ${optionName} PORT`);
+    throw new CommandError(`Port ${port} ${explanation} run npm run dev -- ${optionName} PORT`);
   }
 }
 

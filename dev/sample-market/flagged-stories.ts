@@ -4,7 +4,7 @@ import { createDividendFiling } from './filings';
 import { MASHRABIYA, NAWL } from './issuers';
 import { createRelease, formatIssuer } from './records';
 
-/** Returns work for the sample editor: a dividend without its decimal point, and a title with a target price. */
+/** Returns items that get flagged for review: a dividend without its decimal point, and a title with a target price. */
 export function createFlaggedStories(time: DateTime): ItemRecord[] {
   const name = formatIssuer(MASHRABIYA);
   return [

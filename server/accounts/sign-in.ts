@@ -45,7 +45,7 @@ export async function exchangeCode(runtime: Runtime, proof: CodeProof): Promise<
       return { tokens: await createSession(runtime, transaction, user), challenge };
     },
   );
-  // Not awaited: the code is spent, and a slow SMTP server must not delay the tokens.
+  // Not awaited: the code is already redeemed, and a slow SMTP server must not delay the tokens.
   if (challenge.purpose === 'password_reset')
     void trySendMail(runtime, challenge.email, composePasswordChangedMail(challenge.lang));
   return tokens;
@@ -54,7 +54,7 @@ export async function exchangeCode(runtime: Runtime, proof: CodeProof): Promise<
 async function resolvePasswordHash(runtime: Runtime, request: CodeRequest): Promise<string> {
   if (request.purpose === 'sign_in')
     return (await verifyCredentials(runtime, 'password', request)).passwordHash;
-  // Only the network is charged, so that refused passwords do not use up the address's few mails.
+  // Only the network is charged, so that rejected passwords do not exhaust the mail limit of `request.email`.
   await consumeNetworkAttempt(runtime, request.ipAddress);
   return hashNewPassword(request.password, request.email);
 }

@@ -35,7 +35,7 @@ export async function enqueueDeliveries(
 ): Promise<void> {
   const [firstBatches, laterBatches] = partition(deliveries, ({ batchIndex }) => batchIndex === 0);
   await jobs.enqueueJobs(transaction, firstBatchQueue, firstBatches, { delaySeconds });
-  // The early batches of a new alert overtake the remainder of a broadcast.
+  // A lower `batchIndex` has a higher priority, so a new alert runs before the remainder of a broadcast.
   const priority = -(laterBatches[0]?.batchIndex ?? 0);
   await jobs.enqueueJobs(transaction, laterBatchQueue, laterBatches, { priority, delaySeconds });
 }

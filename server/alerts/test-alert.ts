@@ -13,7 +13,7 @@ import { findActiveSender } from './pause';
 const TEST_ALERT_LIMIT = { action: 'test_alert', maxCount: 5, windowSeconds: 600 };
 const TEST_ALERT_LIFETIME_MS = 10 * MINUTE_MS;
 
-/** Sends a test alert to the viewer's devices the way a real alert goes. Returns `pending` when it is on its way. */
+/** Enqueues a test alert for the devices of `viewer` on the delivery queue. Returns `pending` if it was enqueued. */
 export async function sendTestAlert(
   runtime: Runtime,
   viewer: Viewer,

@@ -32,7 +32,10 @@ async function createFanOut(transaction: Transaction, change: EventChange, now: 
   const eventId = current.id;
 
   /** Returns undefined when the cause is a first import or is too old. */
-  async function saveFreshAlert(kind: AlertKind, cause: StoredItem | undefined): Promise<number | undefined> {
+  async function saveUnexpiredAlert(
+    kind: AlertKind,
+    cause: StoredItem | undefined,
+  ): Promise<number | undefined> {
     const qualifiedAt = editedAt ?? (cause?.isBackfill ? undefined : cause?.publishedAt);
     const expiresAt = qualifiedAt && new Date(qualifiedAt.getTime() + ALERT_LIFETIME_MS);
     if (!expiresAt || expiresAt < now) return undefined;
@@ -41,18 +44,21 @@ async function createFanOut(transaction: Transaction, change: EventChange, now: 
   }
 
   const fanOut: FanOutJob = { eventId };
-  // After an editor's action, that editor is already looking at the event.
+  // With `editedAt` set, an editor already has the event open.
   if (current.status === 'pending' && current.importance >= EXPLAINED_IMPORTANCE && !editedAt)
-    fanOut.heldAlertId = await saveFreshAlert('held_event', items.at(-1));
+    fanOut.heldAlertId = await saveUnexpiredAlert('held_event', items.at(-1));
   if (current.status !== 'published') return fanOut;
 
   if (previous.publishedAt && hasReversedResults(previous, current))
-    fanOut.reversalAlertId = await saveFreshAlert('results_reversal', items.findLast(isConsolidatedResults));
+    fanOut.reversalAlertId = await saveUnexpiredAlert(
+      'results_reversal',
+      items.findLast(isConsolidatedResults),
+    );
 
   const criteria = getAlertCriteria(current);
   const previousCriteria = getAlertCriteria(previous);
   if (criteria && hasWiderAudience(criteria, previousCriteria)) {
-    const alertId = await saveFreshAlert('event', findQualifyingItem(change));
+    const alertId = await saveUnexpiredAlert('event', findQualifyingItem(change));
     if (alertId) fanOut.qualification = { alertId, criteria, previousCriteria };
   }
   return fanOut;

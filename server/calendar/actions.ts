@@ -3,7 +3,7 @@ import { addDays, getMarketDay, type IsoDate } from '@egx/rules/market-time';
 import { omit } from 'es-toolkit';
 import type { Notice, ScheduleFacts } from './notices';
 
-/** One dividend, share issue, assembly or IPO, as its notices so far leave it. */
+/** One dividend, share issue, assembly or IPO, in the state after all of `notices`. */
 export interface CorporateAction {
   type: CalendarEntryType;
   status: CalendarEntryStatus;
@@ -64,11 +64,11 @@ function findTarget(actions: CorporateAction[], notice: Notice): CorporateAction
   const candidates = actions.filter(
     (action) => hasSameType(action, notice) && (notice.companyIds.length > 0 || isInThread(action)),
   );
-  const openCandidates = candidates.filter((action) => isOpenTo(action, notice));
+  const amendableCandidates = candidates.filter((action) => isAmendableBy(action, notice));
   return (
     candidates.findLast((action) => action.date === getMainDate(action.type, notice.facts)) ??
-    openCandidates.findLast(isInThread) ??
-    openCandidates.at(-1)
+    amendableCandidates.findLast(isInThread) ??
+    amendableCandidates.at(-1)
   );
 }
 
@@ -79,7 +79,7 @@ function hasSameType(action: CorporateAction, notice: Notice): boolean {
 }
 
 /** True when `notice` can change the date of `action`. */
-function isOpenTo(action: CorporateAction, notice: Notice): boolean {
+function isAmendableBy(action: CorporateAction, notice: Notice): boolean {
   if (action.status === 'cancelled') return false;
   const filingDay = getMarketDay(notice.filedAt);
   const lastDay = action.facts.subscriptionEnd ?? action.date;

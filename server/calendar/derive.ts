@@ -8,7 +8,7 @@ export interface DerivedEntry extends CorporateAction {
   isInstalment: boolean;
 }
 
-/** Returns the entries that one company's notices, oldest first, add up to. */
+/** Derives calendar entries from one company's `notices`, oldest first. */
 export function deriveEntries(notices: Notice[]): DerivedEntry[] {
   const entries = deriveActions(notices).flatMap(splitByCutOff);
   // The exchange announces a later instalment again, on its own, shortly before its cut-off.

@@ -23,7 +23,7 @@ export async function updateCalendar(
   changes: EventChange[],
 ): Promise<void> {
   for (const change of changes) {
-    await followMerge(transaction, change);
+    await relinkMergedEntries(transaction, change);
     await linkRateMeeting(transaction, change);
   }
   const changedNotices = await replaceNotices(
@@ -57,7 +57,7 @@ async function replaceNotices(transaction: Transaction, changes: EventChange[]):
   return [...deletedRows, ...rows];
 }
 
-async function followMerge(transaction: Transaction, { current }: EventChange): Promise<void> {
+async function relinkMergedEntries(transaction: Transaction, { current }: EventChange): Promise<void> {
   if (!current.mergedInto) return;
   await transaction
     .updateTable('calendarEntries')

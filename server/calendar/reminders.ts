@@ -44,7 +44,7 @@ async function claimDueReminders(runtime: Runtime): Promise<void> {
       calendarEntryId: entry.id,
       expiresAt,
     });
-    const owners = selectWaitingOwners(alertId, entry.companyIds, runtime.now());
+    const owners = selectPendingRecipients(alertId, entry.companyIds, runtime.now());
     // A second check could log as suppressed an owner whose quiet hours start in between.
     await claimAlert(runtime, alertId, owners, { ignoresQuietHours: true });
   }
@@ -60,7 +60,7 @@ function getReminderWindow(now: Date): { day: IsoDate; expiresAt: Date } {
   return { day: getMarketDay(start.toJSDate()), expiresAt: start.plus({ days: 1 }).toJSDate() };
 }
 
-function selectWaitingOwners(alertId: number, companyIds: string[], now: Date): Audience {
+function selectPendingRecipients(alertId: number, companyIds: string[], now: Date): Audience {
   return sql`
     select users.id from watch_items join users on users.id = user_id
     where company_id = any(${companyIds}) and is_owned and alert_level <> 'none' and cut_off_reminders

@@ -1,4 +1,4 @@
-/** A fault in a CSV file that the person who saved it can fix. */
+/** Invalid CSV input. The message tells the operator what to correct. */
 export class CsvInputError extends Error {}
 
 export interface RowError {

@@ -6,7 +6,7 @@ import { normalizeName, parseTable } from './table';
 
 const NOTE_HEADERS = ['note', 'notes', 'comment', 'comments'];
 /** Arabic that a spreadsheet saved in a Western code page (`???`), or opened in one (`Ø§Ù„`). */
-const DAMAGED_TEXT_PATTERN = /\?{3}|[ØÙ][^ -~]?[ØÙ]|â€|Ã[\u00a0-\u00bf]/;
+const MISENCODED_TEXT_PATTERN = /\?{3}|[ØÙ][^ -~]?[ØÙ]|â€|Ã[\u00a0-\u00bf]/;
 
 interface Column<Value> {
   header: string;
@@ -63,10 +63,10 @@ export function parseCsvRows<Row>(
     const rowNumber = index + 1;
     const { row, messages } = parseRow(cells, locatedColumns, options);
     // An unquoted delimiter shifts the rest of its row into columns that have no header.
-    const isUnnamed = (cellIndex: number): boolean =>
+    const isUnnamedColumn = (cellIndex: number): boolean =>
       options.ignoreUnknownColumns ? cellIndex >= headers.length : !headers[cellIndex];
-    const strayIndex = cells.findIndex((cell, cellIndex) => cell && isUnnamed(cellIndex));
-    if (strayIndex >= 0) messages.push(`column ${strayIndex + 1} has a value but no header`);
+    const unnamedColumnIndex = cells.findIndex((cell, cellIndex) => cell && isUnnamedColumn(cellIndex));
+    if (unnamedColumnIndex >= 0) messages.push(`column ${unnamedColumnIndex + 1} has a value but no header`);
     if (messages.length === 0) rows.push({ rowNumber, row: row as Row });
     errors.push(...messages.map((message) => ({ rowNumber, message })));
   }
@@ -99,7 +99,7 @@ function parseRow(
       continue;
     }
     try {
-      if (DAMAGED_TEXT_PATTERN.test(text)) {
+      if (MISENCODED_TEXT_PATTERN.test(text)) {
         throw new CsvInputError('was damaged by a wrong encoding. Type it again and save as "CSV UTF-8"');
       }
       row[field] = parseCell(text, options);

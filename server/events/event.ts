@@ -39,7 +39,7 @@ export interface ImportanceReason {
   points: number;
 }
 
-/** What scoring and wording know of an event. */
+/** The input of scoring and wording. */
 export interface EventSubject {
   /** The merged reading of `items`, without any figure that failed the plausibility check. */
   reading: Reading;
@@ -54,7 +54,7 @@ export interface EventSubject {
   hasWithheldFigures: boolean;
 }
 
-/** Writes "why it matters". `startServer` takes one, so a different writer can replace the default. */
+/** Writes "why it matters". `startServer` takes one, so another implementation can replace the default. */
 export type Explainer = (subject: EventSubject) => Localized<string | null>;
 
 /** A text that exists in one language only is null in the other. */

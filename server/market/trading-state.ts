@@ -8,7 +8,7 @@ export type TradingState = (typeof TRADING_STATES)[number];
 
 /** Trading time without a quote for any share, after which the quotes count as interrupted. */
 const OUTAGE_THRESHOLD_MS = 10 * MINUTE_MS;
-/** Longer than any closure of the exchange. It bounds the walk through the calendar. */
+/** Longer than any closure of the exchange. It bounds the loop in `getOpenDurationMs`. */
 const MAX_GAP_MS = 30 * DAY_MS;
 
 export interface MarketStatus {
@@ -17,7 +17,7 @@ export interface MarketStatus {
   quotedDay: IsoDate | null;
 }
 
-interface Share {
+interface ShareStatus {
   isListed: boolean;
   isSuspended: boolean;
   quotedAt: Date | null;
@@ -36,7 +36,7 @@ export function getMarketStatus(
 }
 
 export function getTradingState(
-  { isListed, isSuspended, quotedAt }: Share,
+  { isListed, isSuspended, quotedAt }: ShareStatus,
   market: MarketStatus,
 ): TradingState {
   if (!isListed) return 'delisted';

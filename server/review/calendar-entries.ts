@@ -19,7 +19,7 @@ const LOGGED_COLUMNS = [
   'detailsEn',
 ] as const;
 
-/** An entry as an editor saw it. */
+/** An entry id, with the sequence that the editor loaded. */
 interface EntryVersion {
   id: string;
   sequence: number;

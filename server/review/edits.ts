@@ -7,7 +7,7 @@ import { parseInput } from '../api/validation';
 import { createFactsFlag } from '../events/flags';
 import type { EventRow } from '../events/tables';
 import { parseCompanyIds } from './company-ids';
-import { approveFlags, uniteFlags } from './overrides';
+import { approveFlags, mergeFlags } from './overrides';
 import { resolveReports } from './reports';
 import { runEventAction, type EditRequest } from './run-action';
 
@@ -34,7 +34,7 @@ export function approveEvent(
         throw new ApiError('INVALID_INPUT', 'contains_advice', { field: 'event' });
       await resolveReports(transaction, id, lastReportId, request.runtime.now());
       const figuresFlags = flags.filter((flag) => confirmsFigures && flag.reason === 'implausible_figures');
-      const confirmedFlags = uniteFlags(overrides.confirmedFlags, figuresFlags);
+      const confirmedFlags = mergeFlags(overrides.confirmedFlags, figuresFlags);
       return { overrides: approveFlags({ ...overrides, confirmedFlags }, flags) };
     },
   );

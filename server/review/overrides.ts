@@ -24,7 +24,7 @@ export function approveFlags(overrides: EventOverrides, flags: Flag[]): EventOve
   const keptFlags = flags.some(isFactsFlag)
     ? previousFlags.filter((flag) => !isFactsFlag(flag))
     : previousFlags;
-  return { ...overrides, approvedFlags: uniteFlags(keptFlags, flags) };
+  return { ...overrides, approvedFlags: mergeFlags(keptFlags, flags) };
 }
 
 /**
@@ -39,11 +39,11 @@ export function mergeOverrides(survivor: OverriddenEvent, merged: OverriddenEven
     importance: kept.importance ?? inheritedImportance,
     companyIds: kept.companyIds ?? inherited.companyIds,
     text: (kept.text ?? inherited.text) && { ...inherited.text, ...kept.text },
-    approvedFlags: uniteFlags(kept.approvedFlags, inherited.approvedFlags),
-    confirmedFlags: uniteFlags(kept.confirmedFlags, inherited.confirmedFlags),
+    approvedFlags: mergeFlags(kept.approvedFlags, inherited.approvedFlags),
+    confirmedFlags: mergeFlags(kept.confirmedFlags, inherited.confirmedFlags),
   };
 }
 
-export function uniteFlags(firstFlags: Flag[] = [], secondFlags: Flag[] = []): Flag[] {
+export function mergeFlags(firstFlags: Flag[] = [], secondFlags: Flag[] = []): Flag[] {
   return uniqWith([...firstFlags, ...secondFlags], isEqual);
 }

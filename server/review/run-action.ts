@@ -14,7 +14,7 @@ import type { FieldChange } from './tables';
 /** The actions that change neither the importance nor the companies of an event. */
 const UNRANKED_ACTION_TYPES: EditorActionType[] = ['approve', 'edit_text', 'reset_text'];
 
-/** An event as an editor saw it. */
+/** An event id, with the version that the editor loaded. */
 export interface EventVersion {
   id: string;
   version: number;

@@ -22,7 +22,7 @@ export async function refreshCompanies(
     const changedRecords = await storeCompanies(transaction, uniqueRecords);
     if (changedRecords.length === 0) return false;
     // After all updates, since a symbol's previous holder may have a new symbol in the same list.
-    for (const record of changedRecords) await delistPreviousHolder(transaction, record);
+    for (const record of changedRecords) await delistPreviousSymbolOwner(transaction, record);
     await sendNotifications(transaction, 'companies_changed', ['']);
     return true;
   });
@@ -48,8 +48,8 @@ async function storeCompanies(db: Database, records: CompanyRecord[]): Promise<C
 
 /** A company that was first seen by its symbol alone has no ISIN to match on. */
 function findCompany(directory: CompanyDirectory, { isin, symbol }: CompanyRecord): Company | undefined {
-  const symbolHolder = directory.findBySymbol(symbol);
-  return directory.findByIsin(isin) ?? (symbolHolder?.isin === null ? symbolHolder : undefined);
+  const symbolOwner = directory.findBySymbol(symbol);
+  return directory.findByIsin(isin) ?? (symbolOwner?.isin === null ? symbolOwner : undefined);
 }
 
 function insertCompany(db: Database, { isin, symbol }: CompanyRecord): Promise<Company> {
@@ -95,7 +95,7 @@ async function replaceListedNames(db: Database, records: CompanyRecord[]): Promi
 }
 
 /** The exchange can reassign the symbol of a delisted company. */
-async function delistPreviousHolder(db: Database, { isin, symbol }: CompanyRecord): Promise<void> {
+async function delistPreviousSymbolOwner(db: Database, { isin, symbol }: CompanyRecord): Promise<void> {
   await db
     .updateTable('companies')
     .set({ isListed: false })

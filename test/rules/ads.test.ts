@@ -13,7 +13,7 @@ function createEvents(eventCount, criticalIndexes = []) {
   return range(eventCount).map((index) => ({ importance: criticalIndexes.includes(index) ? 5 : 3 }));
 }
 
-function touchesImportance5(events, adIndex) {
+function isAdjacentToImportance5(events, adIndex) {
   return events.slice(adIndex, adIndex + 2).some(({ importance }) => importance === 5);
 }
 
@@ -32,7 +32,7 @@ test.each([
 test('no ad is next to an event of importance 5', () => {
   fc.assert(
     fc.property(eventsArbitrary, fc.boolean(), (events, hasNextPage) =>
-      findAdIndexes(events, hasNextPage).every((index) => !touchesImportance5(events, index)),
+      findAdIndexes(events, hasNextPage).every((index) => !isAdjacentToImportance5(events, index)),
     ),
     PROPERTY_OPTIONS,
   );
@@ -41,7 +41,7 @@ test('no ad is next to an event of importance 5', () => {
 test('the ads are the first allowed gaps from each 8th event', () => {
   fc.assert(
     fc.property(eventsArbitrary, (events) => {
-      const allowedIndexes = range(events.length).filter((index) => !touchesImportance5(events, index));
+      const allowedIndexes = range(events.length).filter((index) => !isAdjacentToImportance5(events, index));
       const expectedIndexes = range(7, events.length, 8).flatMap(
         (dueIndex) => allowedIndexes.find((index) => index >= dueIndex) ?? [],
       );

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 /** Shows the right-to-left mark as `^` and an isolate as brackets. */
-function showControls(text) {
+function formatBidiControls(text) {
   return text.replaceAll('\u200f', '^').replaceAll('\u2066', '[').replaceAll('\u2069', ']');
 }
 
@@ -14,7 +14,7 @@ test.each([
   ['سهم \u2066COMI\u2069 \u2066+1.20%\u2069', '^سهم [COMI] [+1.20%]'],
   ['ABCD falls (-1.2%)', 'ABCD falls (-1.2%)'],
 ])('%s becomes %s', (line, expected) => {
-  expect(showControls(formatBidiLine(line))).toBe(expected);
+  expect(formatBidiControls(formatBidiLine(line))).toBe(expected);
 });
 
 test('only bidi controls are added', () => {

@@ -51,7 +51,7 @@ const ImportanceReasonType = builder.objectRef<ImportanceReason>('ImportanceReas
 
 export const EventType = builder.objectRef<EventRow>('Event').implement({
   description:
-    'One happening, however many items report it. A text that exists in one language is null in the other.',
+    'One market event, however many items report it. A text that exists in one language is null in the other.',
   fields: (t) => ({
     id: t.exposeID('id'),
     kind: t.field({

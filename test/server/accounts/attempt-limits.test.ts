@@ -22,7 +22,7 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 /** Sends concurrent sign-ins with a wrong password, and counts the replies by error code. */
-async function guessPasswords(email, count, getIpAddress, target = server) {
+async function submitWrongPasswords(email, count, getIpAddress, target = server) {
   const responses = await Promise.all(
     range(count).map((index) =>
       requestCode(target, 'startSignIn', { email, password: 'wrong', ipAddress: getIpAddress(index) }),
@@ -35,21 +35,21 @@ const getSameAddress = () => '198.51.100.1';
 const getDistinctAddress = (index) => `203.0.113.${index}`;
 
 test('allows one network eight guesses, also for an address without an account', async () => {
-  expect(await guessPasswords(generateEmail(), 10, getSameAddress)).toEqual({
+  expect(await submitWrongPasswords(generateEmail(), 10, getSameAddress)).toEqual({
     INVALID_CREDENTIALS: 8,
     RATE_LIMITED: 2,
   });
 });
 
 test('counts an IPv6 /64 as one network', async () => {
-  expect(await guessPasswords(generateEmail(), 9, (index) => `2001:db8::${index}`)).toMatchObject({
+  expect(await submitWrongPasswords(generateEmail(), 9, (index) => `2001:db8::${index}`)).toMatchObject({
     RATE_LIMITED: 1,
   });
 });
 
 test('allows all networks together twenty guesses', async () => {
   const { email } = await createUser(server);
-  expect(await guessPasswords(email, 22, getDistinctAddress)).toEqual({
+  expect(await submitWrongPasswords(email, 22, getDistinctAddress)).toEqual({
     INVALID_CREDENTIALS: 20,
     RATE_LIMITED: 2,
   });
@@ -57,34 +57,34 @@ test('allows all networks together twenty guesses', async () => {
 
 test('lets the owner sign in while another network is guessing', async () => {
   const { email } = await createUser(server);
-  await guessPasswords(email, 30, getSameAddress);
+  await submitWrongPasswords(email, 30, getSameAddress);
   expect(getErrorCode(await requestCode(server, 'startSignIn', { email }))).toBeUndefined();
 });
 
 test('lets the owner reset the password while sign-in is limited', async () => {
   const { email } = await createUser(server);
-  await guessPasswords(email, 21, getDistinctAddress);
+  await submitWrongPasswords(email, 21, getDistinctAddress);
   const session = await completeFlow(server, 'startPasswordReset', { email, password: NEW_PASSWORD });
   expect(session.user.email).toBe(email);
 });
 
 test('lets a signed-in owner confirm the password while sign-in is limited', async () => {
   const user = await createUser(server);
-  await guessPasswords(user.email, 21, getDistinctAddress);
+  await submitWrongPasswords(user.email, 21, getDistinctAddress);
   const response = await user.executeQuery(`mutation { signOutOtherSessions(password: "${PASSWORD}") }`);
   expect(getErrorCode(response)).toBeUndefined();
 });
 
 test('lifts the limit after 15 minutes', async () => {
   const email = generateEmail();
-  await guessPasswords(email, 9, getSameAddress);
+  await submitWrongPasswords(email, 9, getSameAddress);
   await sql`update attempt_counters set expire = expire - ${15 * MINUTE_MS}`.execute(server.db);
-  expect(await guessPasswords(email, 1, getSameAddress)).toEqual({ INVALID_CREDENTIALS: 1 });
+  expect(await submitWrongPasswords(email, 1, getSameAddress)).toEqual({ INVALID_CREDENTIALS: 1 });
 });
 
 test('shares the counters between servers', async () => {
   const email = generateEmail();
-  await guessPasswords(email, 8, getSameAddress);
+  await submitWrongPasswords(email, 8, getSameAddress);
   const secondServer = await startServer(server.runtime.config, server.runtime);
   onTestFinished(secondServer.stop);
   await expect(
@@ -118,7 +118,7 @@ test('does not count refused passwords against the mail limit', async () => {
 test('ignores X-Forwarded-For from a peer that is not a trusted proxy', async () => {
   const directServer = await startTestServer({ settings: { TRUSTED_PROXIES: '192.0.2.0/24' } });
   onTestFinished(directServer.stop);
-  expect(await guessPasswords(generateEmail(), 9, getDistinctAddress, directServer)).toMatchObject({
+  expect(await submitWrongPasswords(generateEmail(), 9, getDistinctAddress, directServer)).toMatchObject({
     RATE_LIMITED: 1,
   });
 });

@@ -40,7 +40,7 @@ async function startSmtpServer(options) {
 }
 
 /** Sends to the loopback `port` with the connection options of a remote host. */
-function sendAsToRemoteHost(port, tls = {}) {
+function sendMailWithRemoteOptions(port, tls = {}) {
   const options = getConnectionOptions('smtp://sender:secret@mail.example.com');
   return createTransport({ ...options, host: '127.0.0.1', port, tls }).sendMail({
     from: generateEmail(),
@@ -65,16 +65,16 @@ test('the production build sends a code over smtps:// with a trusted certificate
 
 test('mail to a remote host is upgraded with STARTTLS', async () => {
   const { port, sessions } = await startSmtpServer({});
-  await sendAsToRemoteHost(port, { ca: cert });
+  await sendMailWithRemoteOptions(port, { ca: cert });
   expect(sessions).toEqual([{ secure: true, user: 'sender' }]);
 });
 
 test('mail is not sent to a remote host without STARTTLS', async () => {
   const { port } = await startSmtpServer({ disabledCommands: ['STARTTLS'] });
-  await expect(sendAsToRemoteHost(port)).rejects.toMatchObject({ code: 'ETLS' });
+  await expect(sendMailWithRemoteOptions(port)).rejects.toMatchObject({ code: 'ETLS' });
 });
 
 test('mail is not sent to a remote host with an untrusted certificate', async () => {
   const { port } = await startSmtpServer({});
-  await expect(sendAsToRemoteHost(port)).rejects.toThrow(/self.signed certificate/);
+  await expect(sendMailWithRemoteOptions(port)).rejects.toThrow(/self.signed certificate/);
 });

@@ -5,7 +5,7 @@ import { startReviewServer } from './setup';
 const { server, editor, createEvent, createHeldEvent, addPressReport } = await startReviewServer();
 
 /** Ingests, or edits, the one dividend filing of `symbol`. */
-function fileDividend(symbol, perShare) {
+function ingestDividendFiling(symbol, perShare) {
   return createEvent({ symbol, sourceId: symbol, title: `Board proposes cash dividend ${perShare} EGP` });
 }
 
@@ -15,7 +15,7 @@ async function createImplausibleEvent() {
   await server.ingestRecords({
     quotes: [{ symbol, last: 10, changePct: 0, asOf: '2026-06-17T10:30:00+03:00' }],
   });
-  return fileDividend(symbol, 75);
+  return ingestDividendFiling(symbol, 75);
 }
 
 async function approveEvent(event, args = {}) {
@@ -51,7 +51,7 @@ test('an approval covers a later report of the same figures', async () => {
 
 test('a confirmation does not cover other figures', async () => {
   const confirmed = await approveEvent(await createImplausibleEvent(), { confirmsFigures: true });
-  expect(await fileDividend(confirmed.companies[0].symbol, 750)).toMatchObject({
+  expect(await ingestDividendFiling(confirmed.companies[0].symbol, 750)).toMatchObject({
     id: confirmed.id,
     titleEn: expect.not.stringContaining('750'),
     review: { flagReasons: ['implausible_figures'] },
@@ -60,8 +60,10 @@ test('a confirmation does not cover other figures', async () => {
 
 test('an edited event is flagged when its facts change', async () => {
   const symbol = generateSymbol();
-  await editText(editor, await fileDividend(symbol, 0.5), { titleEn: 'Dividend of EGP 0.50 proposed' });
-  expect((await fileDividend(symbol, 0.6)).review.flagReasons).toEqual(['facts_changed']);
+  await editText(editor, await ingestDividendFiling(symbol, 0.5), {
+    titleEn: 'Dividend of EGP 0.50 proposed',
+  });
+  expect((await ingestDividendFiling(symbol, 0.6)).review.flagReasons).toEqual(['facts_changed']);
 });
 
 test('a demoted press report is flagged when a filing confirms it', async () => {
@@ -75,8 +77,8 @@ test('a demoted press report is flagged when a filing confirms it', async () => 
 
 test('an approval of changed facts does not cover the next change', async () => {
   const symbol = generateSymbol();
-  await editText(editor, await fileDividend(symbol, 0.5), { titleEn: 'Dividend proposed' });
-  const approved = await approveEvent(await fileDividend(symbol, 0.6));
-  const changed = await fileDividend(symbol, 0.5);
+  await editText(editor, await ingestDividendFiling(symbol, 0.5), { titleEn: 'Dividend proposed' });
+  const approved = await approveEvent(await ingestDividendFiling(symbol, 0.6));
+  const changed = await ingestDividendFiling(symbol, 0.5);
   expect([approved.review.flagReasons, changed.review.flagReasons]).toEqual([[], ['facts_changed']]);
 });

@@ -30,7 +30,7 @@ function createRows(startCode, endCode) {
   return range(startCode, endCode).map((code) => createFilingRow(code));
 }
 
-function changeBeforeSecondPage(changeRows) {
+function changeRowsBeforeSecondPage(changeRows) {
   exchange.beforeReply = (request) => {
     if (JSON.parse(request.body).pageNumber !== 2) return;
     exchange.beforeReply = undefined;
@@ -105,14 +105,14 @@ test('reads every page', async () => {
 
 test('misses no row when an insertion shifts the pages', async () => {
   exchange.filings = createRows(1, 251);
-  changeBeforeSecondPage(() => exchange.filings.push(createFilingRow(251)));
+  changeRowsBeforeSecondPage(() => exchange.filings.push(createFilingRow(251)));
   expect(await pollCodes()).toEqual(new Set(range(1, 251)));
   expect(await pollCodes()).toEqual(new Set([251]));
 });
 
 test('misses no row when a deletion shifts the pages', async () => {
   exchange.filings = createRows(1, 251);
-  changeBeforeSecondPage(() => exchange.filings.pop());
+  changeRowsBeforeSecondPage(() => exchange.filings.pop());
   expect(await pollCodes()).toEqual(new Set(range(1, 250)));
 });
 

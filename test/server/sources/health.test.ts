@@ -39,7 +39,7 @@ async function failPolls(pollCount) {
   outlet.override = undefined;
 }
 
-async function pollAt(time) {
+async function pollFeedAt(time) {
   server.setTime(time);
   await poller.pollNow();
   return poller.getStatus();
@@ -62,12 +62,12 @@ test('after three failed polls a source is behind since its last success', async
 
 test('a long Retry-After is an incident at once', async () => {
   outlet.override = { status: 429, headers: { 'retry-after': '3600' } };
-  expect((await pollAt(NOW)).health).toBe('failing');
+  expect((await pollFeedAt(NOW)).health).toBe('failing');
 });
 
 test('one successful poll ends a failure', async () => {
   await failPolls(3);
-  expect(await pollAt(NOW)).toMatchObject({
+  expect(await pollFeedAt(NOW)).toMatchObject({
     health: 'healthy',
     behindSince: null,
     failureCount: 0,
@@ -84,27 +84,27 @@ test('each incident is logged once at error level', async () => {
 });
 
 test('hours in which the market is closed do not count as silence', async () => {
-  expect((await pollAt(SIXTY_MARKET_MINUTES_LATER)).health).toBe('healthy');
+  expect((await pollFeedAt(SIXTY_MARKET_MINUTES_LATER)).health).toBe('healthy');
 });
 
 test('a silent source is behind since its last new record', async () => {
-  expect(await pollAt(SIXTY_ONE_MARKET_MINUTES_LATER)).toMatchObject({
+  expect(await pollFeedAt(SIXTY_ONE_MARKET_MINUTES_LATER)).toMatchObject({
     health: 'silent',
     behindSince: new Date(NOW),
   });
 });
 
 test('a silence that lasts overnight is logged once', async () => {
-  await pollAt(SIXTY_ONE_MARKET_MINUTES_LATER);
-  await pollAt('2026-07-26T23:00:00+03:00');
-  await pollAt('2026-07-27T12:00:00+03:00');
+  await pollFeedAt(SIXTY_ONE_MARKET_MINUTES_LATER);
+  await pollFeedAt('2026-07-26T23:00:00+03:00');
+  await pollFeedAt('2026-07-27T12:00:00+03:00');
   expect(errorLogs).toMatchObject([{ msg: `source ${poller.feed.name} is silent` }]);
 });
 
 test('a new record ends a silence', async () => {
-  await pollAt(SIXTY_ONE_MARKET_MINUTES_LATER);
+  await pollFeedAt(SIXTY_ONE_MARKET_MINUTES_LATER);
   outlet.items.push(createRssItem(2));
-  expect((await pollAt(SIXTY_ONE_MARKET_MINUTES_LATER)).health).toBe('healthy');
+  expect((await pollFeedAt(SIXTY_ONE_MARKET_MINUTES_LATER)).health).toBe('healthy');
 });
 
 test('a source that no process polls is reported as failing', async () => {
