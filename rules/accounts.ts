@@ -1,8 +1,8 @@
 import { boolean, number, object, string, type InferType, type StringSchema } from 'yup';
-import { ISO_TIME_PATTERN } from './calendar';
 import { HIGH_IMPORTANCE, MAX_IMPORTANCE } from './events';
 import { normalizeDigits } from './folding';
 import { LANGUAGES } from './language';
+import { ISO_TIME_PATTERN } from './typed-input';
 
 export const ROLES = ['user', 'editor'] as const;
 export type Role = (typeof ROLES)[number];

@@ -3,7 +3,7 @@ import { object, string, type InferType, type StringSchema } from 'yup';
 import { containsAdvice } from './advice';
 import { addDays, type IsoDate, type IsoTime } from './market-time';
 import { sanitizeLine, sanitizeText } from './sanitize';
-import { createTypedTextSchema } from './typed-input';
+import { createTypedTextSchema, ISO_TIME_PATTERN } from './typed-input';
 
 export const CUT_OFF_TYPES = ['dividend_cutoff', 'bonus_cutoff', 'rights_cutoff'] as const;
 export const CALENDAR_ENTRY_TYPES = [...CUT_OFF_TYPES, 'agm', 'ipo', 'rate_decision'] as const;
@@ -14,7 +14,6 @@ export const CALENDAR_ENTRY_STATUSES = ['scheduled', 'postponed', 'cancelled'] a
 export type CalendarEntryStatus = (typeof CALENDAR_ENTRY_STATUSES)[number];
 
 export const MAX_ENTRY_SPAN_DAYS = 366;
-export const ISO_TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
 const MAX_TITLE_LENGTH = 160;
 const MAX_DETAILS_LENGTH = 1000;
 

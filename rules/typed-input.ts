@@ -1,6 +1,8 @@
 import { number, string, type NumberSchema, type StringSchema } from 'yup';
 import { normalizeDigits } from './folding';
 
+export const ISO_TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
+
 /** Sanitizes typed text. Empty text becomes null. */
 export function createTypedTextSchema(
   sanitize: (text: string) => string,
