@@ -43,10 +43,8 @@ const SaveCalendarEntryMutation = graphql(`
 `);
 
 type EditableEntry = ResultOf<typeof EditableEntryFragment>;
-type FormValues = Omit<CalendarEntryInput, 'eventId'>;
 
 const TEXT_FIELDS = ['titleAr', 'detailsAr', 'titleEn', 'detailsEn'] as const;
-const formSchema = calendarEntrySchema.omit(['eventId']);
 
 /** By the names of the tests of `calendarEntrySchema`. */
 const ERROR_MESSAGES = {
@@ -69,7 +67,7 @@ interface CalendarEntryFormProps {
 export function CalendarEntryForm({ entry, reloadEntry }: CalendarEntryFormProps): ReactNode {
   const { t } = useLingui();
   const { base, acceptNextVersion } = useEditBase(entry, (subject) => subject?.sequence ?? 0);
-  const form = useSchemaForm<FormValues>(formSchema, ERROR_MESSAGES, {
+  const form = useSchemaForm<CalendarEntryInput>(calendarEntrySchema, ERROR_MESSAGES, {
     defaultValues: { status: 'scheduled' },
     values: base ? toFormValues(base) : undefined,
     resetOptions: { keepDirtyValues: true },
@@ -138,7 +136,7 @@ export function CalendarEntryForm({ entry, reloadEntry }: CalendarEntryFormProps
   );
 }
 
-function toFormValues(entry: EditableEntry): FormValues {
+function toFormValues(entry: EditableEntry): CalendarEntryInput {
   return {
     ...pick(entry, ['type', 'status', 'date', 'time', ...TEXT_FIELDS]),
     companyId: entry.companies[0]?.id ?? null,
