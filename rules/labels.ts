@@ -11,8 +11,9 @@ export const DISCLAIMER: Localized = {
 };
 
 export function getStandingLabel(standing: Standing, topic: Topic): Localized {
-  if (standing === 'reported') return { ar: 'تقرير صحفي غير مؤكد', en: 'Unconfirmed report' };
   if (standing === 'denied') return { ar: 'نفته الشركة', en: 'Denied by the company' };
+  // An installed app must not label a newer server's standing as official.
+  if (standing !== 'official') return { ar: 'تقرير صحفي غير مؤكد', en: 'Unconfirmed report' };
   // The central bank and the regulator issue decisions, not filings.
   return topic === 'rate' || topic === 'market'
     ? { ar: 'مصدر رسمي', en: 'Official source' }

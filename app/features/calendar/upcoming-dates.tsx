@@ -55,14 +55,14 @@ export function DatedEntryList({
 
 function DatedEntryCard({ entry }: { entry: CalendarEntry }): ReactNode {
   const { t } = useLingui();
-  const { subtitle, statusLabel } = useEntryText(entry);
+  const { title, subtitle, statusLabel } = useEntryText(entry);
   const symbols = entry.companies.map(({ symbol }) => isolateLtr(getTicker(symbol)));
   return (
     <PressableCard onPress={() => openEntrySheet(entry)}>
       <Row gap="md">
         <DateBadge date={entry.date} />
         <Column grows align="flex-start">
-          <Text variant="bodyStrong">{t(TYPE_LABELS[entry.type])}</Text>
+          <Text variant="bodyStrong">{entry.type in TYPE_LABELS ? t(TYPE_LABELS[entry.type]) : title}</Text>
           <Text variant="label" color="muted">
             {compact([...symbols, subtitle]).join(' · ')}
           </Text>

@@ -12,6 +12,9 @@ const STATUS_LABELS = {
   cancelled: msg({ message: 'Cancelled', context: 'calendar entry' }),
 };
 
+/** For a status that only a newer server knows. */
+const UNKNOWN_STATUS_LABEL = msg`Date not confirmed`;
+
 interface EntryText {
   title: string;
   /** The time or the last day, and the main terms. Empty when the entry has none of them. */
@@ -31,6 +34,6 @@ export function useEntryText(entry: CalendarEntry): EntryText {
       entry.endDate !== entry.date && t`Until ${lastDay}`,
       selectText({ ar: entry.summaryAr, en: entry.summaryEn }, language)?.text,
     ]).join(' · '),
-    statusLabel: entry.status === 'scheduled' ? null : t(STATUS_LABELS[entry.status]),
+    statusLabel: entry.status === 'scheduled' ? null : t(STATUS_LABELS[entry.status] ?? UNKNOWN_STATUS_LABEL),
   };
 }

@@ -11,8 +11,8 @@ import { Text } from '../../ui/text';
 export function StandingLabel({ standing, topic }: { standing: Standing; topic: Topic }): ReactNode {
   const language = useLanguage();
   const label = getStandingLabel(standing, topic)[language];
-  if (standing === 'reported') return <Tag variant="dashed" label={label} />;
   if (standing === 'denied') return <Tag variant="warning" label={label} />;
+  if (standing !== 'official') return <Tag variant="dashed" label={label} />;
   return (
     <Row gap="xs">
       <Icon source={Check} size={14} color="brand" />

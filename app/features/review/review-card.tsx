@@ -12,7 +12,7 @@ import { useDateFormatter } from '../../ui/use-date-formatter';
 import { SymbolTag } from '../company/symbol-tag';
 import { EventByline, EventBylineFragment } from '../event/event-byline';
 import { EventText } from '../event/event-text';
-import { FLAG_LABELS, STATUS_LABELS } from './review-labels';
+import { getFlagLabel, STATUS_LABELS } from './review-labels';
 
 export const ReviewCardFragment = graphql(
   `
@@ -62,7 +62,7 @@ export function ReviewCard({ event, onPress }: { event: ReviewCardEvent; onPress
         </Text>
       </Row>
       {review?.flagReasons.map((reason) => (
-        <Callout key={reason} tone="warning" icon={Flag} text={t(FLAG_LABELS[reason].title)} />
+        <Callout key={reason} tone="warning" icon={Flag} text={t(getFlagLabel(reason).title)} />
       ))}
     </PressableCard>
   );

@@ -11,7 +11,12 @@ export const STATUS_LABELS: Record<EventStatus, MessageDescriptor> = {
   hidden: msg`Hidden from readers`,
 };
 
-export const FLAG_LABELS: Record<FlagReason, { title: MessageDescriptor; guidance: MessageDescriptor }> = {
+interface FlagLabel {
+  title: MessageDescriptor;
+  guidance: MessageDescriptor;
+}
+
+const FLAG_LABELS: Record<FlagReason, FlagLabel> = {
   advice: {
     title: msg`The text contains advice`,
     guidance: msg`Rewrite the marked text with facts only. The event is published when you save it.`,
@@ -33,6 +38,13 @@ export const FLAG_LABELS: Record<FlagReason, { title: MessageDescriptor; guidanc
     guidance: msg`Check that the edited text and importance still match the sources, then approve.`,
   },
 };
+
+/** For a reason that only a newer server knows. */
+const UNKNOWN_FLAG_LABEL = { title: msg`Flagged for review`, guidance: msg`Update the app to see why.` };
+
+export function getFlagLabel(reason: FlagReason): FlagLabel {
+  return FLAG_LABELS[reason] ?? UNKNOWN_FLAG_LABEL;
+}
 
 export const TEXT_FIELD_LABELS: Record<TextField, MessageDescriptor> = {
   titleAr: msg`Title in Arabic`,

@@ -6,7 +6,7 @@ import { Card } from '../../../ui/card';
 import { SectionHeading } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { ReportGroups } from '../report-groups';
-import { FLAG_LABELS } from '../review-labels';
+import { getFlagLabel } from '../review-labels';
 import type { ReviewEvent } from './review-event';
 
 /** Why the event needs an editor: its flags, and readers' reports by reason. */
@@ -16,8 +16,8 @@ export function Concerns({ review }: { review: ReviewEvent['review'] }): ReactNo
     <>
       {review.flagReasons.map((reason) => (
         <Card key={reason}>
-          <Callout tone="warning" icon={Flag} text={t(FLAG_LABELS[reason].title)} />
-          <Text variant="label">{t(FLAG_LABELS[reason].guidance)}</Text>
+          <Callout tone="warning" icon={Flag} text={t(getFlagLabel(reason).title)} />
+          <Text variant="label">{t(getFlagLabel(reason).guidance)}</Text>
         </Card>
       ))}
       {review.openReports.length > 0 && <SectionHeading>{t`Readers’ reports`}</SectionHeading>}

@@ -136,3 +136,10 @@ describe('with a chosen calendar', () => {
     expect(calendarState.events).toMatchObject([{ title: 'Dentist' }, { title: ENTRY.titleEn }]);
   });
 });
+
+test('an entry with a status that this release does not know cannot be added', () => {
+  openEntrySheet(createCalendarEntry({ status: 'tentative' }));
+  renderInApp(<EntrySheetHost />, { services: { deviceCalendar } });
+  expect(screen.getByText('Date not confirmed')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Add to calendar' })).toBeNull();
+});

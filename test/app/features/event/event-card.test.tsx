@@ -55,3 +55,8 @@ it('renders a topic that this release does not know', () => {
   renderInApp(<EventCard event={createEvent({ topic: 'future_topic' })} />);
   expect(screen.getByText('Other')).toBeOnTheScreen();
 });
+
+it('labels a standing that this release does not know as unconfirmed', () => {
+  renderInApp(<EventCard event={createEvent({ standing: 'retracted' })} />);
+  expect(screen.getByText('Unconfirmed report')).toBeOnTheScreen();
+});
