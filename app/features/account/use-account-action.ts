@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
+import { describeRequestError } from '../../api/errors';
 import { showToast } from '../../ui/toast';
-import { describeRequestError } from './error-messages';
+import { API_ERROR_MESSAGES } from './error-messages';
 
 /** Runs a request that has no form, one at a time, and reports its failure in a toast. */
 export function useAccountAction(
@@ -15,7 +16,7 @@ export function useAccountAction(
     Keyboard.dismiss();
     setIsPending(true);
     void sendRequest()
-      .catch((error: unknown) => showToast({ message: describeRequestError(error) }))
+      .catch((error: unknown) => showToast({ message: describeRequestError(error, API_ERROR_MESSAGES) }))
       .finally(() => setIsPending(false));
   }
 

@@ -1,9 +1,9 @@
 import type { ErrorCode } from '@egx/rules/errors';
 import type { DefaultValues, FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import type { AnyObjectSchema, ISchema } from 'yup';
-import { getErrorCode } from '../../api/errors';
+import { describeRequestError, getErrorCode } from '../../api/errors';
 import { useSchemaForm } from '../../ui/use-schema-form';
-import { describeRequestError, INPUT_ERROR_MESSAGES } from './error-messages';
+import { API_ERROR_MESSAGES, INPUT_ERROR_MESSAGES } from './error-messages';
 
 interface AccountFormOptions<Values extends FieldValues> {
   schema: AnyObjectSchema & ISchema<Values>;
@@ -35,7 +35,9 @@ export function useAccountForm<Values extends FieldValues>({
       await sendRequest(values);
     } catch (error) {
       const code = getErrorCode(error);
-      form.setError((code && fieldsByErrorCode[code]) ?? 'root', { message: describeRequestError(error) });
+      form.setError((code && fieldsByErrorCode[code]) ?? 'root', {
+        message: describeRequestError(error, API_ERROR_MESSAGES),
+      });
     }
   }
 

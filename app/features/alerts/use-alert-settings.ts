@@ -3,8 +3,8 @@ import { useLingui } from '@lingui/react/macro';
 import { Mutex } from 'es-toolkit';
 import { useState } from 'react';
 import { useClient } from 'urql';
+import { describeRequestError } from '../../api/errors';
 import { showToast } from '../../ui/toast';
-import { describeRequestError } from '../account/error-messages';
 import { updateSettings } from '../account/viewer';
 
 type SettingsChange = Partial<UserSettings>;

@@ -1,4 +1,3 @@
-import type { ErrorCode } from '@egx/rules/errors';
 import {
   MAX_REPORT_NOTE_LENGTH,
   reportSchema,
@@ -12,7 +11,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import type { CombinedError } from 'urql';
-import { getErrorCode } from '../../api/errors';
+import { describeRequestError, type ApiErrorMessages } from '../../api/errors';
 import { Button } from '../../ui/button';
 import { CheckMark } from '../../ui/check-mark';
 import { ErrorText } from '../../ui/field-frame';
@@ -33,11 +32,7 @@ const INPUT_ERRORS: Record<ReportInputError, MessageDescriptor> = {
   note_too_long: msg`The limit is ${MAX_REPORT_NOTE_LENGTH} characters.`,
 };
 
-const SEND_ERRORS: Partial<Record<ErrorCode, MessageDescriptor>> = {
-  RATE_LIMITED: msg`You have sent many reports. Try again in an hour.`,
-  NOT_FOUND: msg`This has already been withdrawn.`,
-};
-const DEFAULT_SEND_ERROR = msg`The report was not sent. Check your connection and try again.`;
+const API_ERROR_MESSAGES: ApiErrorMessages = { NOT_FOUND: msg`This has already been withdrawn.` };
 
 interface ReportSheetProps {
   reasons: readonly ReportReason[];
@@ -59,7 +54,8 @@ export function ReportSheet({ reasons, isOpen, sendReport, onClose }: ReportShee
   const submitReport = handleSubmit(async (report) => {
     const { error } = await sendReport(report);
     if (error) {
-      setError('root', { message: t(SEND_ERRORS[getErrorCode(error) ?? 'INTERNAL'] ?? DEFAULT_SEND_ERROR) });
+      const reason = describeRequestError(error, API_ERROR_MESSAGES);
+      setError('root', { message: t`The report was not sent. ${reason}` });
       return;
     }
     onClose();

@@ -1,18 +1,14 @@
-import type { ErrorCode } from '@egx/rules/errors';
-import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
-import { useLingui } from '@lingui/react/macro';
 import { useMutation, type AnyVariables, type CombinedError, type DocumentInput } from 'urql';
-import { getErrorCode } from '../../api/errors';
+import { describeRequestError, getErrorCode, type ApiErrorMessages } from '../../api/errors';
 
-const SAVE_ERRORS: Partial<Record<ErrorCode, MessageDescriptor>> = {
+const API_ERROR_MESSAGES: ApiErrorMessages = {
   VERSION_CONFLICT: msg`Not saved: another editor or a source changed this meanwhile. Check the latest version, then try again.`,
   ALREADY_EXISTS: msg`Not saved: this entry already exists. Open it in the calendar to change it.`,
   FORBIDDEN: msg`Not saved: your account is no longer an editor’s.`,
   NOT_FOUND: msg`Not saved: this no longer exists.`,
   INVALID_INPUT: msg`Not saved: the server refused these values.`,
 };
-const DEFAULT_SAVE_ERROR = msg`Not saved. Check your connection and try again.`;
 
 export interface SaveState<Data = unknown> {
   /** Defined once the mutation has succeeded. */
@@ -32,7 +28,6 @@ export function useEditorMutation<Data, Variables extends AnyVariables>(
   document: DocumentInput<Data, Variables>,
   onConflict?: () => void,
 ): EditorMutation<Data, Variables> {
-  const { t } = useLingui();
   const [{ data, error, fetching }, executeMutation] = useMutation(document);
 
   async function save(variables: Variables): Promise<boolean> {
@@ -41,6 +36,6 @@ export function useEditorMutation<Data, Variables extends AnyVariables>(
     return !result.error;
   }
 
-  const errorMessage = error && t(SAVE_ERRORS[getErrorCode(error) ?? 'INTERNAL'] ?? DEFAULT_SAVE_ERROR);
+  const errorMessage = error && describeRequestError(error, API_ERROR_MESSAGES);
   return { data: data ?? undefined, isSaving: fetching, error, errorMessage, save };
 }

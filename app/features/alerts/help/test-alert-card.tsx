@@ -5,6 +5,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useMutation } from 'urql';
+import { describeRequestError } from '../../../api/errors';
 import { graphql } from '../../../api/graphql';
 import { useServices } from '../../../services';
 import { Button } from '../../../ui/button';
@@ -12,7 +13,6 @@ import { Callout } from '../../../ui/callout';
 import { Card } from '../../../ui/card';
 import { ErrorText } from '../../../ui/field-frame';
 import { Text } from '../../../ui/text';
-import { describeRequestError } from '../../account/error-messages';
 import { useDeviceStatus } from '../device-status';
 
 /** Long enough to close the app. The button's label states this number. */

@@ -5,6 +5,7 @@ import { useLingui } from '@lingui/react/macro';
 import Moon from 'lucide-react-native/icons/moon';
 import { useState, type ReactNode } from 'react';
 import { useClient } from 'urql';
+import { describeRequestError } from '../../../api/errors';
 import { useLanguage } from '../../../i18n/language';
 import { Button } from '../../../ui/button';
 import { ErrorText } from '../../../ui/field-frame';
@@ -13,7 +14,6 @@ import { ListRow } from '../../../ui/list-row';
 import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
 import { useSchemaForm } from '../../../ui/use-schema-form';
-import { describeRequestError } from '../../account/error-messages';
 import { updateSettings } from '../../account/viewer';
 
 type QuietHours = Pick<UserSettings, 'quietStart' | 'quietEnd'>;
