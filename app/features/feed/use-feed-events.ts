@@ -1,5 +1,5 @@
-import { orderBy, uniqBy } from 'es-toolkit';
-import { useMemo, useState } from 'react';
+import { intersectionBy, orderBy, uniqBy } from 'es-toolkit';
+import { useMemo } from 'react';
 import { useIsOffline } from '../../device/connectivity';
 import { useRetainedValue } from '../../ui/use-retained-value';
 import { useEventStore } from '../offline/event-store';
@@ -12,19 +12,22 @@ export function useFeedEvents(
   loadedEvents: FeedEvent[] | undefined,
 ): FeedEvent[] | undefined {
   const savedEvents = useEventStore((state) => state.events);
-  const isOffline = useIsOffline();
-  // Stays true after reconnecting, so that the list does not shrink under the reader.
-  const [wasOffline, setWasOffline] = useState(isOffline);
-  if (isOffline && !wasOffline) setWasOffline(true);
+  // They stay listed after reconnecting, so that the list keeps its length and scroll position.
+  const offlineEvents = useRetainedValue(useIsOffline() ? savedEvents : null);
   // A watchlist edit changes `criteria`, for which nothing is loaded yet.
   const lastLoadedEvents = useRetainedValue(loadedEvents);
 
   return useMemo(() => {
-    if (loadedEvents && !wasOffline) return loadedEvents;
-    const knownEvents = [...(lastLoadedEvents ?? []), ...savedEvents.map(({ card }) => card)];
+    if (loadedEvents && !offlineEvents) return loadedEvents;
+    // An event that was saved after reconnecting is counted in the "new events" pill instead.
+    const listedSavedEvents =
+      loadedEvents && offlineEvents
+        ? intersectionBy(savedEvents, offlineEvents, ({ card }) => card.id)
+        : savedEvents;
+    const knownEvents = [...(lastLoadedEvents ?? []), ...listedSavedEvents.map(({ card }) => card)];
     const events = uniqBy(knownEvents, ({ id }) => id).filter((event) => matchesCriteria(event, criteria));
     return events.length > 0 ? rankEvents(events, criteria) : loadedEvents;
-  }, [criteria, loadedEvents, lastLoadedEvents, savedEvents, wasOffline]);
+  }, [criteria, loadedEvents, lastLoadedEvents, savedEvents, offlineEvents]);
 }
 
 /** The order of the server's `feed` field. */

@@ -18,6 +18,7 @@ const CRITERIA = { minImportance: 2, companyIds: null, ownedCompanyIds: [] };
 function createPage(ids, nextCursor = null) {
   return {
     filingsBehindSince: null,
+    ads: [],
     feed: { __typename: 'EventPage', events: ids.map((id) => createEvent({ id })), nextCursor },
   };
 }
@@ -151,4 +152,15 @@ it('pages past the saved events after reconnecting', async () => {
 it('says since when filings may be missing', async () => {
   await renderFeed({ ...createPage(['a']), filingsBehindSince: '2026-06-18T06:30:00Z' });
   expect(screen.getByText(/Exchange filings since .*9:30.* may be missing/)).toBeOnTheScreen();
+});
+
+it('counts an event that is saved after reconnecting in the pill, without listing it', async () => {
+  const { emitSubscriptionData } = await renderFeed(createPage(['a']));
+  await reconnect();
+  await act(async () => {
+    emitSubscriptionData({ eventPublished: createEvent({ id: 'new' }) });
+    saveEvents([{ id: 'a' }, { id: 'new' }]);
+  });
+  expect(getListedIds()).toEqual(['a']);
+  expect(screen.getByRole('button', { name: '1 new event' })).toBeOnTheScreen();
 });
