@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import { onResume } from '../device/connectivity';
 import { getRetryDelayMs } from './retry-delay';
 
@@ -9,7 +10,7 @@ export interface SyncTask {
 
 /**
  * Runs `sync` now, on reconnection and on return to the foreground, and with backoff after it rejects.
- * Runs never overlap.
+ * Runs never overlap, and none is retried in the background.
  */
 export function startSyncTask(sync: () => Promise<void>): SyncTask {
   let isRunning = false;
@@ -23,6 +24,10 @@ export function startSyncTask(sync: () => Promise<void>): SyncTask {
     if (!isRunning) void runWhileRequested();
   }
 
+  function retryInForeground(): void {
+    if (AppState.currentState !== 'background') requestRun();
+  }
+
   async function runWhileRequested(): Promise<void> {
     isRunning = true;
     while (isRunRequested && !isStopped) {
@@ -32,7 +37,7 @@ export function startSyncTask(sync: () => Promise<void>): SyncTask {
         await sync();
         failureCount = 0;
       } catch {
-        retryTimer = setTimeout(requestRun, getRetryDelayMs(failureCount));
+        retryTimer = setTimeout(retryInForeground, getRetryDelayMs(failureCount));
         failureCount += 1;
       }
     }

@@ -1,11 +1,13 @@
 import { startSyncTask } from '@egx/app/api/sync-task';
 import { reportReachability } from '@egx/app/device/connectivity';
+import { AppState } from 'react-native';
 
 let sync;
 let task;
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: 0 });
+  AppState.currentState = 'active';
   // Makes the jitter factor 1.
   jest.spyOn(Math, 'random').mockReturnValue(0.5);
   sync = jest.fn().mockRejectedValue(new Error('Network request failed'));
@@ -42,6 +44,12 @@ it('runs at once on reconnection', () => {
 
 it('does not retry after stop', async () => {
   task.stop();
+  await jest.advanceTimersByTimeAsync(8000);
+  expect(sync).toHaveBeenCalledTimes(1);
+});
+
+it('does not retry while the app is in the background', async () => {
+  AppState.currentState = 'background';
   await jest.advanceTimersByTimeAsync(8000);
   expect(sync).toHaveBeenCalledTimes(1);
 });
