@@ -64,6 +64,8 @@ export async function syncEvents(fetchData: QueryFetcher, scope: SyncScope): Pro
   for (const entries of chunk(changedEntries, BATCH_SIZE))
     await downloadEvents(fetchData, entries, updatedAt);
   useEventStore.setState({ manifestDigest: eventManifest.digest, updatedAt });
+  // An edited event whose new detail exceeds the limits still has its previous row.
+  await removeUnusedDetails();
 }
 
 export async function removePersonalEvents(): Promise<void> {

@@ -85,3 +85,9 @@ it("saves no detail above Android's row limit", async () => {
   await syncEntries(createEntries(1), { summaryAr: 'س'.repeat(1_100_000) });
   expect(await AsyncStorage.getAllKeys()).toEqual(['cache/events']);
 });
+
+it('erases the old detail of an edited event whose new detail is too large to save', async () => {
+  await syncEntries([createEntry('edited')]);
+  await syncEntries([createEntry('edited', { revision: 'second' })], { summaryAr: 'س'.repeat(1_100_000) });
+  expect(await AsyncStorage.getAllKeys()).toEqual(['cache/events']);
+});
