@@ -1,5 +1,5 @@
 import { redactError } from '@egx/rules/redaction';
-import { once } from 'es-toolkit';
+import { noop, once } from 'es-toolkit';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 // The main entry adds telemetry, which records requests and taps, and tracing, whose `crypto` Hermes lacks.
@@ -15,10 +15,19 @@ interface RollbarSettings {
   endpoint?: string;
 }
 
+/** React Native's types declare `HermesInternal` without its members. */
+interface HermesRuntime {
+  enablePromiseRejectionTracker?: (options: {
+    allRejections: boolean;
+    onUnhandled: (rejectionId: number, reason: unknown) => void;
+    onHandled: () => void;
+  }) => void;
+}
+
 /** Resolves when the report is sent or dropped, or after a timeout. */
 export type ReportError = (error: unknown, level: 'error' | 'critical') => Promise<void>;
 
-/** Reports uncaught errors to Rollbar. Without `accessToken` it does nothing and returns undefined. */
+/** Reports uncaught errors and rejections to Rollbar. Without `accessToken` it does nothing and returns undefined. */
 export function startErrorReporting(settings: RollbarSettings): ReportError | undefined {
   if (!settings.accessToken) return undefined;
   const getClient = once(() => createClient(settings));
@@ -30,7 +39,10 @@ export function startErrorReporting(settings: RollbarSettings): ReportError | un
         resolve();
       });
     });
-  if (Platform.OS !== 'web') reportUncaughtErrors(reportError);
+  if (Platform.OS !== 'web') {
+    reportUncaughtErrors(reportError);
+    reportUnhandledRejections(reportError);
+  }
   return reportError;
 }
 
@@ -59,5 +71,14 @@ function reportUncaughtErrors(reportError: ReportError): void {
   ErrorUtils.setGlobalHandler((error: unknown, isFatal) => {
     // The default handler ends the process on a fatal error, so it runs after the report is sent.
     void reportError(error, isFatal ? 'critical' : 'error').finally(() => handleByDefault(error, isFatal));
+  });
+}
+
+/** React Native enables this tracker in development builds only. */
+function reportUnhandledRejections(reportError: ReportError): void {
+  (HermesInternal as HermesRuntime).enablePromiseRejectionTracker?.({
+    allRejections: true,
+    onUnhandled: (_rejectionId, reason) => void reportError(reason, 'error'),
+    onHandled: noop,
   });
 }

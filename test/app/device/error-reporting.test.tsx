@@ -1,5 +1,6 @@
 import { startErrorReporting } from '@egx/app/device/error-reporting';
 import { CrashScreen } from '@egx/app/features/shell/crash-screen';
+import { waitFor } from '@testing-library/react-native';
 import { renderInApp } from '../support/render';
 
 const SETTINGS = { accessToken: 'test-token', endpoint: 'http://127.0.0.1:80/api/1/item/' };
@@ -10,6 +11,7 @@ Object.defineProperty(globalThis, 'crypto', { value: undefined });
 
 let fetchSpy, defaultHandlerCall;
 beforeEach(() => {
+  globalThis.HermesInternal = { enablePromiseRejectionTracker: jest.fn() };
   fetchSpy = jest.spyOn(globalThis, 'fetch').mockResolvedValue(new Response('{"err":0}'));
   defaultHandlerCall = new Promise((resolve) => ErrorUtils.setGlobalHandler(resolve));
 });
@@ -53,6 +55,17 @@ test('is silent and still calls the default handler if Rollbar is unreachable', 
   const error = new Error('failed');
   expect(await throwFatalError(error)).toBe(error);
   expect(consoleError).not.toHaveBeenCalled();
+});
+
+test('reports an unhandled promise rejection', async () => {
+  startErrorReporting(SETTINGS);
+  const [{ onUnhandled }] = globalThis.HermesInternal.enablePromiseRejectionTracker.mock.lastCall;
+  onUnhandled(0, new Error('rejected'));
+  await waitFor(() => expect(fetchSpy).toHaveBeenCalled());
+  expect(JSON.parse(fetchSpy.mock.calls[0][1].body).data).toMatchObject({
+    level: 'error',
+    body: { trace: { exception: { message: 'rejected' } } },
+  });
 });
 
 test('the crash screen reports its error', () => {
