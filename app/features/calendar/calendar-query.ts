@@ -34,8 +34,8 @@ export type CalendarEntry = ResultOf<typeof CalendarEntryFragment>;
 /** Every screen filters this one result on the phone, so one cached response serves all of them offline. */
 export const CalendarQuery = graphql(
   `
-    query Calendar($from: Date) {
-      calendarEntries(from: $from) {
+    query Calendar {
+      calendarEntries {
         ...CalendarEntry
       }
     }
@@ -47,8 +47,7 @@ export const savedCalendar = createSavedResult('calendar', CalendarQuery);
 
 /** Reloads the cached entries. On failure it resolves to false, and they stay. */
 export async function refreshCalendar(client: Client): Promise<boolean> {
-  // `from: null` makes this another operation on the same cache field, so that its error cannot blank a screen.
-  const { error } = await client.query(CalendarQuery, { from: null }, { requestPolicy: 'network-only' });
+  const { error } = await client.query(CalendarQuery, {}, { requestPolicy: 'network-only' });
   return !error;
 }
 
@@ -63,7 +62,7 @@ interface UpcomingEntries {
 export function useUpcomingEntries(): UpcomingEntries {
   const client = useClient();
   const today = useToday();
-  const [result, retry] = useQuery({ query: CalendarQuery, variables: {} });
+  const [result, retry] = useQuery({ query: CalendarQuery });
   useFocusEffect(useCallback(() => void refreshCalendar(client), [client]));
   const loadedEntries = useSavedData(savedCalendar, result)?.calendarEntries;
   const entries = useMemo(

@@ -3,25 +3,15 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { useQuery } from 'urql';
-import { graphql } from '../../api/graphql';
 import { useLanguage } from '../../i18n/language';
 import { useServices } from '../../services';
 import { Card, ListCard } from '../../ui/card';
 import { ChipGroup } from '../../ui/chip';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
+import { useCompanies } from '../company/companies-query';
 import { useWatchItems } from '../watchlist/watchlist-store';
 import { LinkRow } from './link-row';
-
-const CompanySymbolsQuery = graphql(`
-  query CompanySymbols {
-    companies {
-      id
-      symbol
-    }
-  }
-`);
 
 export function SubscriptionSheet(props: { isOpen: boolean; onClose: () => void }): ReactNode {
   const { t } = useLingui();
@@ -81,8 +71,8 @@ function SubscriptionOptions(): ReactNode {
 }
 
 function useFollowedSymbols(): string[] {
-  const [{ data }] = useQuery({ query: CompanySymbolsQuery });
+  const { companies } = useCompanies();
   return useWatchItems().flatMap(
-    ({ companyId }) => data?.companies.find(({ id }) => id === companyId)?.symbol ?? [],
+    ({ companyId }) => companies?.find(({ id }) => id === companyId)?.symbol ?? [],
   );
 }
