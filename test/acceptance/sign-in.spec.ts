@@ -96,6 +96,27 @@ test.describe('after onboarding', () => {
     await expect(page.getByText('You are signed in')).toBeVisible();
   });
 
+  test.describe('when the app restarts before the code is entered', () => {
+    let user, code;
+    test.beforeEach(async ({ page, server }) => {
+      user = await createUser(server);
+      await page.goto('/sign-in');
+      await submitCredentials(page, user.email);
+      code = await waitForCode(page, server, user.email);
+      await page.goto('/');
+    });
+
+    test('the code still signs in', async ({ page }) => {
+      await getCodeField(page).fill(code);
+      await expect(page.getByText('You are signed in')).toBeVisible();
+    });
+
+    test('a resend asks only for the password', async ({ page }) => {
+      await page.getByRole('button', { name: 'Send a new code', exact: true }).click();
+      await expect(page.getByLabel('E-mail address')).toHaveValue(user.email);
+    });
+  });
+
   test('a reset sets the new password', async ({ page, server }) => {
     const { email } = await createUser(server);
     await page.goto('/sign-in');

@@ -1,4 +1,5 @@
-import type { CodePurpose } from '@egx/rules/accounts';
+import { CODE_LIFETIME_MINUTES, type CodePurpose } from '@egx/rules/accounts';
+import { MINUTE_MS } from '@egx/rules/durations';
 import type { Client } from 'urql';
 import { graphql } from '../../api/graphql';
 import { runMutation } from '../../api/requests';
@@ -63,11 +64,14 @@ interface CodeRequest {
   password: string;
 }
 
-/** A mailed code that awaits entry. It holds the password for a resend, so it must stay in memory. */
-export interface Challenge extends CodeRequest {
+/** A mailed code that awaits entry. */
+export interface Challenge extends Omit<CodeRequest, 'password'> {
+  /** For a resend. It is never stored, so it is undefined after a restart. */
+  password?: string;
   challengeId: string;
   codeLength: number;
   codeVerifier: string;
+  expiresAtMs: number;
 }
 
 export async function requestCode(
@@ -82,7 +86,8 @@ export async function requestCode(
     codeChallenge,
     lang,
   });
-  return { ...challenge, flow, email, password, codeVerifier };
+  const expiresAtMs = Date.now() + CODE_LIFETIME_MINUTES * MINUTE_MS;
+  return { ...challenge, flow, email, password, codeVerifier, expiresAtMs };
 }
 
 export async function signInWithCode(

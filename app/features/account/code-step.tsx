@@ -70,7 +70,7 @@ export function CodeStep({ challenge, onResend, onBack }: CodeStepProps): ReactN
         isLoading={form.isSubmitting}
         onPress={form.submit}
       />
-      <ResendButton challenge={challenge} onResend={onResend} />
+      <ResendButton challenge={challenge} onResend={onResend} onPasswordRequired={onBack} />
       <Column grows />
       <Button variant="secondary" label={t`Change the address`} onPress={onBack} />
     </>

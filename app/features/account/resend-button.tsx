@@ -7,20 +7,23 @@ import { showToast } from '../../ui/toast';
 import { requestCode, type Challenge } from './challenge';
 import { useAccountAction } from './use-account-action';
 
-/** A slow mail must not tempt the user into spending the hourly limit of mails. */
+/** Keeps resends during a delayed delivery below the server's hourly mail limit. */
 const COOLDOWN_SECONDS = 30;
 
 interface ResendButtonProps {
   challenge: Challenge;
   onResend: (challenge: Challenge) => void;
+  onPasswordRequired: () => void;
 }
 
-export function ResendButton({ challenge, onResend }: ResendButtonProps): ReactNode {
+export function ResendButton({ challenge, onResend, onPasswordRequired }: ResendButtonProps): ReactNode {
   const { t } = useLingui();
   const client = useClient();
-  const remainingSeconds = useCountdown(COOLDOWN_SECONDS);
+  const { password } = challenge;
+  const remainingSeconds = useCountdown(password === undefined ? 0 : COOLDOWN_SECONDS);
   const [isResending, resendCode] = useAccountAction(async () => {
-    onResend(await requestCode(client, challenge));
+    if (password === undefined) return onPasswordRequired();
+    onResend(await requestCode(client, { ...challenge, password }));
     showToast({ message: t`We sent a new message. Use its code.` });
   });
   return (

@@ -4,9 +4,10 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useClient } from 'urql';
 import { BackHeader, navigateBack } from '../../ui/header';
 import { Screen, ScreenScroll } from '../../ui/screen';
-import { requestCode, type Challenge, type SignInFlow } from './challenge';
+import { requestCode, type SignInFlow } from './challenge';
 import { CodeStep } from './code-step';
 import { CredentialsStep } from './credentials-step';
+import { getSavedChallenge, saveChallenge } from './saved-challenge';
 import { useSession, useViewer } from './session-store';
 import { useAccountForm } from './use-account-form';
 
@@ -19,11 +20,11 @@ export function SignInScreen({ initialFlow = 'sign_in' }: { initialFlow?: SignIn
   const client = useClient();
   const isSignedIn = useViewer() !== null;
   const expiredUser = useSession((state) => state.expiredUser);
-  const [flow, setFlow] = useState(initialFlow);
-  const [challenge, setChallenge] = useState<Challenge | null>(null);
+  const [challenge, setChallenge] = useState(getSavedChallenge);
+  const [flow, setFlow] = useState(challenge?.flow ?? initialFlow);
   const form = useAccountForm({
     schema: flow === 'sign_in' ? credentialsSchema : newCredentialsSchema,
-    defaultValues: { email: expiredUser?.email ?? '', password: '' },
+    defaultValues: { email: challenge?.email ?? expiredUser?.email ?? '', password: '' },
     fieldsByErrorCode: { INVALID_CREDENTIALS: 'password', PASSWORD_TOO_COMMON: 'password' },
     sendRequest: async (credentials) => setChallenge(await requestCode(client, { flow, ...credentials })),
   });
@@ -37,6 +38,7 @@ export function SignInScreen({ initialFlow = 'sign_in' }: { initialFlow?: SignIn
   const leaveCodeStep = (): void => setChallenge(null);
   usePreventRemove(challenge !== null && !isSignedIn, leaveCodeStep);
 
+  useEffect(() => saveChallenge(isSignedIn ? null : challenge), [challenge, isSignedIn]);
   useEffect(() => {
     if (isSignedIn) navigateBack();
   }, [isSignedIn]);

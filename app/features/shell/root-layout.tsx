@@ -6,10 +6,11 @@ import { useColors } from '../../ui/theme';
 import { ToastHost } from '../../ui/toast';
 import { startAccountSync } from '../account/account-sync';
 import { ExpiredSessionSheet } from '../account/expired-session-sheet';
+import { SignInRecovery } from '../account/sign-in-recovery';
+import { AlertsHost } from '../alerts/alerts-host';
 import { CalendarSync } from '../calendar/calendar-sync';
 import { EntrySheetHost } from '../calendar/entry-sheet';
 import { OfflineProvider } from '../offline/offline-provider';
-import { AlertsHost } from '../alerts/alerts-host';
 import { OnboardingGate } from '../onboarding/onboarding-gate';
 import { StockLimitSheet } from '../watchlist/stock-limit-sheet';
 
@@ -26,6 +27,7 @@ export function RootLayout(): ReactNode {
             screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
           />
           <AlertsHost />
+          <SignInRecovery />
         </OnboardingGate>
       </OfflineProvider>
       <StockLimitSheet />

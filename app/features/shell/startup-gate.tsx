@@ -4,9 +4,10 @@ import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'rea
 import { waitForPersistedStores } from '../../device/persisted-store';
 import { FONT_SOURCES } from '../../ui/fonts';
 // Routes load lazily, so their stores are imported here to be restored before the first screen.
+import '../account/saved-challenge';
+import '../alerts/opt-in-store';
 import '../calendar/calendar-query';
 import '../offline/sync';
-import '../alerts/opt-in-store';
 import '../onboarding/onboarding-store';
 import '../settings/preferences';
 import '../watchlist/watchlist-store';
