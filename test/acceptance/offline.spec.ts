@@ -191,3 +191,12 @@ test('signing out erases the saved stocks and keeps the saved feed', async ({ co
   await expect.poll(() => readStoredText(page)).not.toContain('84.67');
   expect(await readStoredText(page)).toContain(event.id);
 });
+
+test('opening a hidden event removes its card from the feed', async ({ page, server }) => {
+  const [hiddenEvent] = await insertPublishedEvents(server, [{ titleEn: 'Withdrawn title' }, {}]);
+  await startOnline(page);
+  await updatePublishedEvent(server, hiddenEvent, { status: 'hidden' });
+  await getEventCards(page).filter({ hasText: 'Withdrawn title' }).click();
+  await page.getByRole('button', { name: 'Go to the feed' }).click();
+  await expect(getEventCards(page)).toHaveCount(1);
+});

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useQuery } from 'urql';
 import { graphql } from '../../api/graphql';
 import { QueryFallback } from '../../api/query-fallback';
@@ -9,6 +9,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { BackHeader } from '../../ui/header';
 import { Screen } from '../../ui/screen';
 import { useSavedEventDetail } from '../offline/event-store';
+import { requestOfflineSync } from '../offline/sync';
 import { EditEventButton } from '../review/entry-points';
 import { ShareButton } from '../share/share-button';
 import { EventDetail, EventDetailFragment } from './event-detail';
@@ -36,6 +37,12 @@ export function EventScreen(): ReactNode {
   // A resolver error also makes `event` null.
   const isMissing = result.data?.event === null && !result.error;
   const event = isMissing ? null : (result.data?.event ?? savedEvent);
+
+  // The sync evicts a withdrawn event from the lists below this screen.
+  useEffect(() => {
+    if (isMissing) requestOfflineSync();
+  }, [isMissing]);
+
   return (
     <Screen>
       <BackHeader>
