@@ -1,8 +1,7 @@
 import { MINUTE_MS } from '@egx/rules/durations';
-import { useIsFocused } from 'expo-router';
-import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useCallback, useState } from 'react';
 import { useQuery, type AnyVariables, type DocumentInput, type UseQueryResponse } from 'urql';
+import { useIsScreenVisible, usePolling } from './polling';
 
 /** Quotes change once a minute. */
 const POLL_INTERVAL_MS = MINUTE_MS;
@@ -16,12 +15,7 @@ export function usePolledQuery<Data, Variables extends AnyVariables>(
   variables: Variables,
   { isPreloaded = false } = {},
 ): UseQueryResponse<Data> {
-  const isFocused = useIsFocused();
-  const isInBackground = useSyncExternalStore(
-    subscribeToAppState,
-    () => AppState.currentState === 'background',
-  );
-  const isVisible = isFocused && !isInBackground;
+  const isVisible = useIsScreenVisible();
   const [wasHidden, setWasHidden] = useState(false);
   if (!isVisible && !wasHidden) setWasHidden(true);
   const [result, executeQuery] = useQuery<Data>({
@@ -31,17 +25,6 @@ export function usePolledQuery<Data, Variables extends AnyVariables>(
     pause: !isVisible,
   });
   const refetch = useCallback(() => executeQuery({ requestPolicy: 'cache-and-network' }), [executeQuery]);
-
-  useEffect(() => {
-    if (!isVisible) return;
-    const timer = setInterval(() => refetch(), POLL_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [isVisible, refetch]);
-
+  usePolling(refetch, POLL_INTERVAL_MS);
   return [result, refetch];
-}
-
-function subscribeToAppState(onChange: () => void): () => void {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
 }

@@ -3,11 +3,11 @@ import type { ReviewList } from '@egx/rules/review';
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { useIsFocused } from 'expo-router';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { graphql } from '../../../api/graphql';
 import { NextPageFooter } from '../../../api/next-page-footer';
+import { usePolling } from '../../../api/polling';
 import { QueryFallback } from '../../../api/query-fallback';
 import { useEventPages } from '../../../api/use-event-pages';
 import { CardList } from '../../../ui/card-list';
@@ -45,16 +45,10 @@ export function QueueList({ list, onRefresh }: { list: ReviewList; onRefresh: ()
   const pages = useEventPages(ReviewEventsQuery, { list }, (data) => data.reviewEvents.nextCursor);
   const events = pages.result.data?.reviewEvents.events;
 
-  const isFocused = useIsFocused();
-  const pollQueue = useEffectEvent(() => {
+  usePolling(() => {
     pages.retry();
     onRefresh();
-  });
-  useEffect(() => {
-    if (!isFocused) return;
-    const timer = setInterval(() => pollQueue(), POLL_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [isFocused]);
+  }, POLL_INTERVAL_MS);
 
   async function refreshQueue(): Promise<void> {
     onRefresh();
