@@ -558,6 +558,9 @@ type Mutation {
   """Marks the alert with the id `upTo`, and every older one, as read."""
   markAlertsRead(upTo: ID!): User!
 
+  """Marks the alerts of one event as read."""
+  markEventAlertsRead(eventId: ID!): User!
+
   """Merges `event` into `target`, and returns `target`."""
   mergeEvent(event: EventVersionInput!, target: EventVersionInput!): Event!
 

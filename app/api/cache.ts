@@ -64,6 +64,14 @@ const evictWithdrawnEvents: UpdateResolver = (_result, args, cache) => {
   for (const eventKey of difference(requestedKeys, returnedKeys)) cache.invalidate(eventKey);
 };
 
+/** A reloaded first page can keep its cursor, which would lead to later pages with an outdated `isRead`. */
+const evictLaterInboxPages: UpdateResolver = (_parent, args, cache, { parentKey }) => {
+  if (args.after) return;
+  for (const field of cache.inspectFields(parentKey)) {
+    if (field.fieldName === 'inbox' && field.arguments?.after) cache.invalidate(parentKey, field.fieldKey);
+  }
+};
+
 /**
  * Without a schema, graphcache writes the fragments of all members of a union, and in development warns about
  * each field of the other members. Remove the filter once its writes consult `possibleTypes`.
@@ -89,7 +97,11 @@ export function createCacheExchange(): Exchange {
       User: { inbox: concatenateAlertPages },
       Stock: { events: concatenatePublishedPages },
     },
-    updates: { Query: { events: evictWithdrawnEvents }, Mutation: editorUpdates },
+    updates: {
+      Query: { events: evictWithdrawnEvents },
+      User: { inbox: evictLaterInboxPages },
+      Mutation: editorUpdates,
+    },
   });
   return composeExchanges([revalidationExchange, graphcacheExchange, reachabilityExchange]);
 }

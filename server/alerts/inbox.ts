@@ -47,6 +47,19 @@ export async function countUnreadAlerts(db: Database, userId: number): Promise<n
   return Number(unreadCount);
 }
 
+/** `eventId` is from a push, so it can be that of an event that has since been merged. */
+export async function markEventAlertsRead(db: Database, userId: number, eventId: string): Promise<void> {
+  await db
+    .updateTable('alertLog')
+    .from('alerts')
+    .set({ isRead: true })
+    .whereRef('alerts.id', '=', 'alertLog.alertId')
+    .where('userId', '=', userId)
+    .where('isRead', '=', false)
+    .where((eb) => eb.or({ eventId, notificationId: eventId }))
+    .execute();
+}
+
 /** Alerts that are newer than `lastBatchId` stay unread: the user has not seen them. */
 export async function markAlertsRead(db: Database, userId: number, lastBatchId: number): Promise<void> {
   await db

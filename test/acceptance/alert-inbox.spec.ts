@@ -2,7 +2,13 @@ import { DEFAULT_PAGE_SIZE } from '@egx/rules/limits';
 import { getTicker } from '@egx/rules/format';
 import { loadRealIssuers } from '../../dev/sample-market/issuers';
 import { waitForAlerts } from '../support/alerts';
-import { createSuspension, publishSuspension, signInWatcher, waitForDeviceCount } from './support/alerts';
+import {
+  createSuspension,
+  getBanners,
+  publishSuspension,
+  signInWatcher,
+  waitForDeviceCount,
+} from './support/alerts';
 import { expectNoSeriousAxeViolation, getEventCards } from './support/app';
 import { expect, test } from './support/fixtures';
 import { interceptOperation } from './support/operations';
@@ -21,6 +27,21 @@ test('the bell counts a pushed alert until the inbox is opened', async ({ contex
   await expect(getEventCards(page).getByText('New', { exact: true })).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('button', { name: 'Alerts', exact: true })).toBeVisible();
+});
+
+test('tapping a push marks only its alert as read', async ({ context, page, server }) => {
+  await signInWatcher(context, server, { tickers: ['COMI', 'JUFO'] });
+  const olderEvent = await publishSuspension(server, 'JUFO');
+  await page.goto('/');
+  await waitForDeviceCount(server, 1);
+  const tappedEvent = await publishSuspension(server, 'COMI');
+  await expect(page.getByRole('button', { name: 'Alerts, 2 unread' })).toBeVisible();
+  await getBanners(page).getByText(tappedEvent.titleEn).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await page.getByRole('button', { name: 'Alerts, 1 unread' }).click();
+  const unreadCards = getEventCards(page).filter({ has: page.getByText('New', { exact: true }) });
+  await expect(unreadCards).toContainText(olderEvent.titleEn);
 });
 
 test('the feed does not wait for the unread count', async ({ context, page, server }) => {

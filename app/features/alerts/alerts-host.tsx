@@ -12,6 +12,6 @@ export function AlertsHost(): ReactNode {
   const { notifications } = useServices();
   const viewer = useViewer();
   useEffect(() => startDeviceSync(client, notifications), [client, notifications]);
-  useEffect(() => notifications.onTap(openAlert), [notifications]);
+  useEffect(() => notifications.onTap((data) => openAlert(client, data)), [client, notifications]);
   return viewer && <OptInSheet viewer={viewer} />;
 }

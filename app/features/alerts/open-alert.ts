@@ -1,13 +1,27 @@
 import type { PushData } from '@egx/rules/alerts';
 import { router } from 'expo-router';
+import type { Client } from 'urql';
+import { graphql } from '../../api/graphql';
+import { getViewer } from '../account/session-store';
 import { openEvent } from '../event/open-event';
 import { openReviewEvent } from '../review/review-routes';
 
+const MarkEventAlertsReadMutation = graphql(`
+  mutation MarkEventAlertsRead($eventId: ID!) {
+    markEventAlertsRead(eventId: $eventId) {
+      id
+      unreadAlertCount
+    }
+  }
+`);
+
 /** Opens the event of a tapped notification on top of the feed. A push without an event only opens the app. */
-export function openAlert({ kind, eventId }: PushData): void {
+export function openAlert(client: Client, { kind, eventId }: PushData): void {
   if (!eventId) return;
   if (router.canDismiss()) router.dismissAll();
   router.navigate('/');
   if (kind === 'held_event') openReviewEvent(eventId);
   else openEvent(eventId);
+  // After a failure the alert stays unread until the inbox is opened.
+  if (getViewer()) void client.mutation(MarkEventAlertsReadMutation, { eventId }).toPromise();
 }

@@ -1,7 +1,7 @@
 import { ALERT_KINDS, ALERT_RESULTS } from '@egx/rules/alerts';
 import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE } from '@egx/rules/limits';
 import { GRAPHQL_MAX_INT } from 'graphql';
-import { number, object } from 'yup';
+import { number, object, string } from 'yup';
 import { UserType } from '../../accounts/api/user';
 import { requireUser } from '../../accounts/viewer';
 import { builder } from '../../api/builder';
@@ -11,7 +11,14 @@ import { CalendarEntryObject } from '../../calendar/api';
 import { selectVisibleEntries } from '../../calendar/entries';
 import { EventType } from '../../events/api/event';
 import { listPublishedEvents } from '../../events/lookup';
-import { countUnreadAlerts, getInboxPage, markAlertsRead, type InboxEntry, type InboxPage } from '../inbox';
+import {
+  countUnreadAlerts,
+  getInboxPage,
+  markAlertsRead,
+  markEventAlertsRead,
+  type InboxEntry,
+  type InboxPage,
+} from '../inbox';
 
 const alertIdSchema = number().typeError('${path} must be an alert id').integer().min(1).max(GRAPHQL_MAX_INT);
 const pageArgumentsSchema = object({
@@ -19,6 +26,7 @@ const pageArgumentsSchema = object({
   after: alertIdSchema.nullable(),
 });
 const markReadArgumentsSchema = object({ upTo: alertIdSchema.required() });
+const eventArgumentsSchema = object({ eventId: string().required().uuid() });
 
 const loadEvent = createBatchLoader(async ({ runtime }, eventIds) => {
   const events = await listPublishedEvents(runtime.db, [...eventIds]);
@@ -88,6 +96,20 @@ builder.mutationField('markAlertsRead', (t) =>
     resolve: async (_root, args, context) => {
       const viewer = await requireUser(context);
       await markAlertsRead(context.runtime.db, viewer.id, parseInput(markReadArgumentsSchema, args).upTo);
+      return viewer;
+    },
+  }),
+);
+
+builder.mutationField('markEventAlertsRead', (t) =>
+  t.field({
+    type: UserType,
+    description: 'Marks the alerts of one event as read.',
+    args: { eventId: t.arg.id({ required: true }) },
+    resolve: async (_root, args, context) => {
+      const viewer = await requireUser(context);
+      const { eventId } = parseInput(eventArgumentsSchema, args);
+      await markEventAlertsRead(context.runtime.db, viewer.id, eventId);
       return viewer;
     },
   }),

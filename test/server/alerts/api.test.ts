@@ -136,6 +136,16 @@ describe('the inbox', () => {
     });
   });
 
+  test('markEventAlertsRead leaves the alerts of other events unread', async () => {
+    const user = await createWatcher(server, { tickers: TICKERS });
+    const eventIds = await publishResultsOfTickers();
+    await user.executeQuery(`mutation { markEventAlertsRead(eventId: "${eventIds[1]}") { id } }`);
+    expect(await fetchInbox(user)).toMatchObject({
+      unreadAlertCount: 2,
+      alerts: [{ isRead: false }, { isRead: true }, { isRead: false }],
+    });
+  });
+
   test.each(['hidden', 'pending'])('neither lists nor counts a %s event', async (status) => {
     const user = await createWatcher(server);
     await setEventStatus(await publishItems(createResults()), status);

@@ -11,6 +11,7 @@ const InboxQuery = graphql(
     query Inbox($after: String) {
       viewer {
         id
+        unreadAlertCount
         inbox(after: $after) {
           alerts {
             ...AlertCard
@@ -44,26 +45,19 @@ export function useInbox(): Inbox {
   const { notifications } = useServices();
   const isFocused = useIsFocused();
   const pages = useEventPages(InboxQuery, {}, (data) => data.viewer?.inbox.nextCursor ?? null);
-  const alerts = pages.result.data?.viewer?.inbox.alerts;
-  const newestUnreadId = alerts?.[0]?.isRead === false ? alerts[0].id : null;
+  const viewer = pages.result.data?.viewer;
+  const alerts = viewer?.inbox.alerts;
+  const newestAlertId = alerts?.[0]?.id;
+  const hasUnreadAlerts = Boolean(viewer?.unreadAlertCount);
 
   const refreshInbox = useEffectEvent(pages.refresh);
   useEffect(() => notifications.onReceive(() => void refreshInbox()), [notifications]);
 
   useEffect(() => {
-    if (!isFocused || newestUnreadId === null) return;
+    if (!isFocused || !hasUnreadAlerts || !newestAlertId) return;
     // After a failure the alerts stay unread, and the next visit marks them.
-    void client.mutation(MarkAlertsReadMutation, { upTo: newestUnreadId }).toPromise();
-  }, [client, isFocused, newestUnreadId]);
+    void client.mutation(MarkAlertsReadMutation, { upTo: newestAlertId }).toPromise();
+  }, [client, isFocused, hasUnreadAlerts, newestAlertId]);
 
-  return { ...pages, alerts: alerts && propagateReadState(alerts) };
-}
-
-/** Every alert older than a read one is read too. Later pages come from the cache, where `isRead` may be stale. */
-function propagateReadState(alerts: InboxAlert[]): InboxAlert[] {
-  const firstReadIndex = alerts.findIndex((alert) => alert.isRead);
-  if (firstReadIndex === -1) return alerts;
-  return alerts.map((alert, index) =>
-    index > firstReadIndex && !alert.isRead ? { ...alert, isRead: true } : alert,
-  );
+  return { ...pages, alerts };
 }

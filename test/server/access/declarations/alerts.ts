@@ -29,4 +29,5 @@ export const fields = {
   'Mutation.unregisterDevice': { access: 'user' },
   'Mutation.sendTestAlert': { access: 'user' },
   'Mutation.markAlertsRead': { access: 'user', getArguments: getMarkReadArguments },
+  'Mutation.markEventAlertsRead': { access: 'user', getArguments: ({ eventId }) => ({ eventId }) },
 };
