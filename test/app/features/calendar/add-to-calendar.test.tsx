@@ -137,9 +137,9 @@ describe('with a chosen calendar', () => {
   });
 });
 
-test('an entry with a status that this release does not know cannot be added', () => {
+test('an entry with a status that this release does not know cannot be added', async () => {
   openEntrySheet(createCalendarEntry({ status: 'tentative' }));
   renderInApp(<EntrySheetHost />, { services: { deviceCalendar } });
-  expect(screen.getByText('Date not confirmed')).toBeOnTheScreen();
+  expect(await screen.findByText('Date not confirmed')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Add to calendar' })).toBeNull();
 });

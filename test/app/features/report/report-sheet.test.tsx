@@ -14,7 +14,7 @@ it.each([
   const error = new CombinedError({ graphQLErrors: [{ message: 'Refused', extensions }] });
   startSession(createSession());
   renderInApp(<ReportSheet isOpen reasons={['wrong']} sendReport={async () => ({ error })} />);
-  fireEvent.press(screen.getByRole('radio'));
+  fireEvent.press(await screen.findByRole('radio'));
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Send report' })));
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
