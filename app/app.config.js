@@ -54,6 +54,8 @@ module.exports = {
   },
   android: {
     package: 'com.egxnews.app',
+    // Auto Backup would upload the share counts, which must not leave the phone.
+    allowBackup: false,
     // The path of Firebase's google-services.json. A build without it gets no push token.
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     intentFilters: LINK_HOSTS.map((host) => ({

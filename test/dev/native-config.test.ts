@@ -55,3 +55,7 @@ test("Android claims the event links of the API's host", () => {
     { $: { 'android:scheme': 'https', 'android:host': 'api.example', 'android:pathPrefix': '/event/' } },
   ]);
 });
+
+test('Android keeps the stored data out of cloud backups', () => {
+  expect(manifest.application[0].$['android:allowBackup']).toBe('false');
+});
