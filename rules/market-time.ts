@@ -1,4 +1,5 @@
 import { DateTime } from 'luxon';
+import { DAY_MS } from './durations';
 
 export const MARKET_TIME_ZONE = 'Africa/Cairo';
 
@@ -24,4 +25,9 @@ export function addDays(day: IsoDate, dayCount: number): IsoDate {
 /** The fixed locale keeps formatted digits ASCII on a phone that is set to Arabic. */
 export function parseDay(day: IsoDate): DateTime {
   return DateTime.fromISO(day, { zone: 'utc', locale: 'en-US' });
+}
+
+/** Negative when `endDay` is before `startDay`. */
+export function countDaysBetween(startDay: IsoDate, endDay: IsoDate): number {
+  return (Date.parse(endDay) - Date.parse(startDay)) / DAY_MS;
 }

@@ -1,6 +1,6 @@
 import { CryptoDigestAlgorithm, CryptoEncoding, digestStringAsync, randomUUID } from 'expo-crypto';
 
-export interface PkcePair {
+interface PkcePair {
   codeVerifier: string;
   codeChallenge: string;
 }

@@ -32,7 +32,7 @@ const lightColors = {
   scrim: '#0E151480',
 };
 
-export type Colors = typeof lightColors;
+type Colors = typeof lightColors;
 export type ColorName = keyof Colors;
 
 const darkColors: Colors = {

@@ -1,6 +1,5 @@
-import { DAY_MS } from '@egx/rules/durations';
 import { formatDate, formatMarketTime } from '@egx/rules/format-date';
-import { getMarketDay, type IsoDate } from '@egx/rules/market-time';
+import { countDaysBetween, getMarketDay, type IsoDate } from '@egx/rules/market-time';
 import { useLingui } from '@lingui/react/macro';
 import { useLanguage } from '../i18n/language';
 import { useToday } from './today';
@@ -25,7 +24,7 @@ export function useDateFormatter(): DateFormatter {
   }
 
   function formatRelativeDay(day: IsoDate): string | null {
-    const dayOffset = (Date.parse(day) - Date.parse(today)) / DAY_MS;
+    const dayOffset = countDaysBetween(today, day);
     if (dayOffset === 0) return t`Today`;
     if (dayOffset === -1) return t`Yesterday`;
     return dayOffset === 1 ? t`Tomorrow` : null;

@@ -8,7 +8,7 @@ export interface PushDevice {
   platform: DevicePlatform;
 }
 
-export type Unsubscribe = () => void;
+type Unsubscribe = () => void;
 
 /** Push notifications on this phone. An implementation displays each push once, whether or not anyone listens. */
 export interface Notifications {

@@ -40,6 +40,10 @@ export function useViewer(): Viewer | null {
   return useSession(({ session }) => session?.viewer ?? null);
 }
 
+export function useIsEditor(): boolean {
+  return useViewer()?.role === 'editor';
+}
+
 export function getViewer(): Viewer | null {
   return getSession()?.viewer ?? null;
 }
@@ -72,7 +76,7 @@ export function expireSession(): void {
   if (viewer) useSession.setState({ session: null, expiredUser: { id: viewer.id, email: viewer.email } });
 }
 
-/** Erases the user's data at once, also offline. `useAccountSync` then ends the session on the server. */
+/** Erases the user's data at once, also offline. `startAccountSync` then ends the session on the server. */
 export function signOut(): void {
   const { session, pendingRevocations } = useSession.getState();
   const families = session

@@ -1,5 +1,4 @@
-import { DAY_MS } from '@egx/rules/durations';
-import type { IsoDate } from '@egx/rules/market-time';
+import { countDaysBetween, type IsoDate } from '@egx/rules/market-time';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { groupBy } from 'es-toolkit';
@@ -34,7 +33,7 @@ export function renderCalendarRow(row: CalendarRow): ReactNode {
 function CountdownHeading({ day }: { day: IsoDate }): ReactNode {
   const { t } = useLingui();
   const date = useDateFormatter().formatDayHeading(day);
-  const dayCount = (Date.parse(day) - Date.parse(useToday())) / DAY_MS;
+  const dayCount = countDaysBetween(useToday(), day);
   const hasCountdown = dayCount > 1 && dayCount <= MAX_COUNTDOWN_DAYS;
   return (
     <SectionHeading>

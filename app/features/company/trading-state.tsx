@@ -10,7 +10,7 @@ import { Text } from '../../ui/text';
 import { RADIUS, useColors, type ColorName } from '../../ui/theme';
 import { useDateFormatter } from '../../ui/use-date-formatter';
 
-export type TradingState = ReturnType<typeof graphql.scalar<'TradingState'>>;
+type TradingState = ReturnType<typeof graphql.scalar<'TradingState'>>;
 
 // Partial, because a newer server may send a state that this release does not know.
 const APPEARANCES: Partial<Record<TradingState, { label: MessageDescriptor; color: ColorName }>> = {

@@ -9,6 +9,7 @@ import { TitleHeader } from '../../ui/header';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
 import { InboxButton } from '../alerts/inbox/inbox-button';
+import { openStockPicker } from '../pick-stocks/open-stock-picker';
 import { useFeedCriteria, type FeedFilter } from './feed-criteria';
 import { FeedList } from './feed-list';
 
@@ -39,7 +40,7 @@ export function FeedScreen(): ReactNode {
           icon={Star}
           title={t`You follow no stocks yet`}
           message={t`Pick the stocks that you care about, and their events appear here.`}
-          action={{ label: t`Pick your stocks`, onPress: () => router.navigate('/pick-stocks') }}
+          action={{ label: t`Pick your stocks`, onPress: openStockPicker }}
         />
       ) : (
         <FeedList key={filter} criteria={criteria} />

@@ -24,10 +24,10 @@ export const OfflineEventsQuery = graphql(
   [EventCardFragment, EventDetailFragment],
 );
 
-export type SavedCard = ResultOf<typeof OfflineEventsQuery>['cards'][number] & { day: IsoDate };
+type SavedCard = ResultOf<typeof OfflineEventsQuery>['cards'][number] & { day: IsoDate };
 type EventDetail = ResultOf<typeof EventDetailFragment>;
 
-export interface SavedEvent {
+interface SavedEvent {
   card: SavedCard;
   revision: string;
   /** True for an event that is saved only because the user follows its company. */

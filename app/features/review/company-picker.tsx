@@ -1,5 +1,6 @@
 import { createCompanySearch } from '@egx/rules/company-search';
 import { useLingui } from '@lingui/react/macro';
+import { union, xor } from 'es-toolkit';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useQuery } from 'urql';
 import { Button } from '../../ui/button';
@@ -35,11 +36,7 @@ export function CompanyPicker({ companyIds, onChange }: CompanyPickerProps): Rea
 
   function toggleCompany(companyId: string): void {
     setSearchText('');
-    onChange(
-      companyIds.includes(companyId)
-        ? companyIds.filter((id) => id !== companyId)
-        : [...companyIds, companyId],
-    );
+    onChange(xor(companyIds, [companyId]));
   }
 
   return (
@@ -54,7 +51,7 @@ export function CompanyPicker({ companyIds, onChange }: CompanyPickerProps): Rea
       {data && isSearching && matches.length === 0 && (
         <Text variant="label" color="muted">{t`No matching company`}</Text>
       )}
-      {[...new Set([...matches, ...chosenCompanies])].map((company) => (
+      {union(matches, chosenCompanies).map((company) => (
         <Touchable
           key={company.id}
           role="checkbox"

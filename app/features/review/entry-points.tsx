@@ -9,14 +9,14 @@ import { ListCard } from '../../ui/card';
 import { IconButton } from '../../ui/icon-button';
 import { ListRow } from '../../ui/list-row';
 import { SectionHeading } from '../../ui/screen';
-import { useViewer } from '../account/session-store';
+import { useIsEditor } from '../account/session-store';
 import { openReviewEvent } from './review-routes';
 import { useQueueSummary } from './queue/use-queue-summary';
 
 /** The editors' section of Settings. */
 export function EditorSection(): ReactNode {
   const { t } = useLingui();
-  if (useViewer()?.role !== 'editor') return null;
+  if (!useIsEditor()) return null;
   return (
     <>
       <SectionHeading>{t`For editors`}</SectionHeading>
@@ -46,13 +46,13 @@ function QueueRow(): ReactNode {
 
 export function EditEventButton({ eventId }: { eventId: string }): ReactNode {
   const { t } = useLingui();
-  if (useViewer()?.role !== 'editor') return null;
+  if (!useIsEditor()) return null;
   return <IconButton icon={Pencil} size={22} label={t`Edit`} onPress={() => openReviewEvent(eventId)} />;
 }
 
 export function EditEntryButton({ entryId, onPress }: { entryId: string; onPress: () => void }): ReactNode {
   const { t } = useLingui();
-  if (useViewer()?.role !== 'editor') return null;
+  if (!useIsEditor()) return null;
 
   function openForm(): void {
     onPress();

@@ -7,7 +7,7 @@ import { useClient } from 'urql';
 import { EmptyState } from '../../ui/empty-state';
 import { BackHeader } from '../../ui/header';
 import { Screen } from '../../ui/screen';
-import { useViewer } from '../account/session-store';
+import { useIsEditor } from '../account/session-store';
 import { reloadViewer } from '../account/viewer';
 
 /** The navigator of the editors' screens. The server checks the role again on every request. */
@@ -17,7 +17,7 @@ export function ReviewLayout(): ReactNode {
   // The stored role may have been revoked. Each screen reports its own connection errors.
   useEffect(() => void reloadViewer(client).catch(noop), [client]);
 
-  if (useViewer()?.role === 'editor') return <Stack screenOptions={{ headerShown: false }} />;
+  if (useIsEditor()) return <Stack screenOptions={{ headerShown: false }} />;
   return (
     <Screen>
       <BackHeader />

@@ -2,37 +2,30 @@ import { createCompanySearch } from '@egx/rules/company-search';
 import { tokenizeText } from '@egx/rules/folding';
 import { MAX_SEARCH_LENGTH } from '@egx/rules/limits';
 import { useLingui } from '@lingui/react/macro';
-import { debounce, orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit';
 import Search from 'lucide-react-native/icons/search';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../ui/empty-state';
 import { BackHeader } from '../../ui/header';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/text-field';
 import { SPACING } from '../../ui/theme';
+import { useSearchText } from '../../ui/use-search-text';
 import { useCompanies } from '../company/companies-query';
 import { SearchResults } from './search-results';
 
-const DEBOUNCE_MS = 300;
 const MIN_SEARCH_LENGTH = 2;
 const MAX_STOCK_COUNT = 3;
 
 export function SearchScreen(): ReactNode {
   const { t } = useLingui();
-  const [typedText, setTypedText] = useState('');
-  const [searchText, setSearchText] = useState('');
-  const [scheduleSearch] = useState(() => debounce(setSearchText, DEBOUNCE_MS));
+  const { searchText, fieldProps } = useSearchText();
   const { companies } = useCompanies();
   const searchCompanies = useMemo(
     () => createCompanySearch(orderBy(companies ?? [], ['isListed', 'isEgx30'], ['desc', 'desc'])),
     [companies],
   );
-
-  function changeText(text: string): void {
-    setTypedText(text);
-    scheduleSearch(text.trim());
-  }
 
   return (
     <Screen>
@@ -43,9 +36,7 @@ export function SearchScreen(): ReactNode {
           label={t`Search events and stocks`}
           placeholder={t`Company, symbol or topic`}
           maxLength={MAX_SEARCH_LENGTH}
-          value={typedText}
-          onChangeText={changeText}
-          onSubmitEditing={scheduleSearch.flush}
+          {...fieldProps}
         />
       </View>
       {tokenizeText(searchText).join('').length < MIN_SEARCH_LENGTH ? (

@@ -1,6 +1,5 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
@@ -8,6 +7,7 @@ import { ListCard } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { SectionHeading } from '../../ui/screen';
 import { SwitchRow } from '../../ui/switch';
+import { openStockPicker } from '../pick-stocks/open-stock-picker';
 import { useWatchItems } from '../watchlist/watchlist-store';
 import { updatePreferences, usePreferences } from './preferences';
 
@@ -23,7 +23,7 @@ export function FeedSection(): ReactNode {
           icon={Star}
           title={t`Pick your stocks`}
           subtitle={t`${plural(stockCount, { 0: 'You follow no stocks yet', one: 'You follow # stock', other: 'You follow # stocks' })}`}
-          onPress={() => router.navigate('/pick-stocks')}
+          onPress={openStockPicker}
         />
         <SwitchRow
           icon={ListFilter}

@@ -3,7 +3,7 @@ import { i18n } from '@lingui/core';
 import { createPersistedStore } from '../../device/persisted-store';
 import type { ColorScheme } from '../../ui/theme';
 
-export interface Preferences {
+interface Preferences {
   language: Language;
   appearance: ColorScheme | 'system';
   showsRoutineEvents: boolean;

@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -9,6 +8,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { TitleHeader } from '../../ui/header';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
+import { openStockPicker } from '../pick-stocks/open-stock-picker';
 import { WatchlistBody } from './watchlist-body';
 import { useWatchItems } from './watchlist-store';
 
@@ -43,8 +43,4 @@ export function WatchlistScreen(): ReactNode {
       )}
     </Screen>
   );
-}
-
-function openStockPicker(): void {
-  router.navigate('/pick-stocks');
 }

@@ -20,7 +20,7 @@ export interface Outbox {
 }
 
 /** By company id. */
-export type ShareCounts = Partial<Record<string, number>>;
+type ShareCounts = Partial<Record<string, number>>;
 
 interface WatchlistState {
   /** The list as the user sees it, with the queued edits applied. */

@@ -1,7 +1,7 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 
-export interface PhoneGuide {
+interface PhoneGuide {
   name: MessageDescriptor;
   /** Lower-case prefixes of Android's `Build.MANUFACTURER`. */
   manufacturers: string[];

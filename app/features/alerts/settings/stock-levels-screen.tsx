@@ -2,7 +2,6 @@ import { getTicker, isolateLtr } from '@egx/rules/format';
 import { selectText } from '@egx/rules/language';
 import type { WatchItem } from '@egx/rules/watchlist';
 import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { QueryFallback } from '../../../api/query-fallback';
@@ -13,6 +12,7 @@ import { EmptyState } from '../../../ui/empty-state';
 import { BackHeader } from '../../../ui/header';
 import { Screen } from '../../../ui/screen';
 import { useCompanies } from '../../company/companies-query';
+import { openStockPicker } from '../../pick-stocks/open-stock-picker';
 import { AlertLevelRow } from '../../stock/alert-level-row';
 import { useWatchItems } from '../../watchlist/watchlist-store';
 
@@ -36,7 +36,7 @@ export function StockLevelsScreen(): ReactNode {
           icon={Star}
           title={t`You follow no stocks yet`}
           message={t`Follow a stock to be alerted to its important events.`}
-          action={{ label: t`Pick your stocks`, onPress: () => router.navigate('/pick-stocks') }}
+          action={{ label: t`Pick your stocks`, onPress: openStockPicker }}
         />
       )}
     </Screen>

@@ -6,7 +6,11 @@ import { graphql, type ResultOf } from '../../../api/graphql';
 import { FactsCard } from './facts-card';
 
 const BASIS_POINTS_PER_PERCENTAGE_POINT = 100;
-const DECISION_LABELS = { raised: msg`Rates raised`, cut: msg`Rates cut`, unchanged: msg`Rates unchanged` };
+export const DECISION_LABELS = {
+  raised: msg`Rates raised`,
+  cut: msg`Rates cut`,
+  unchanged: msg`Rates unchanged`,
+};
 
 export const RateFactsFragment = graphql(`
   fragment RateFacts on RateFacts {

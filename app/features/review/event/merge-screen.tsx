@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import { debounce } from 'es-toolkit';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -16,14 +15,13 @@ import { Text } from '../../../ui/text';
 import { SearchField } from '../../../ui/text-field';
 import { SPACING } from '../../../ui/theme';
 import { showToast } from '../../../ui/toast';
+import { useSearchText } from '../../../ui/use-search-text';
 import { EventText } from '../../event/event-text';
 import { ReviewCard, type ReviewCardEvent } from '../review-card';
 import { useEditorMutation } from '../use-editor-mutation';
 import { MergeEventMutation } from './mutations';
 import { getEventVersion, VersionedEventFragment, type ReviewEventProps } from './review-event';
 import { ReviewEventLoader } from './review-event-loader';
-
-const DEBOUNCE_MS = 300;
 
 const MergeCandidatesQuery = graphql(
   `
@@ -53,13 +51,11 @@ export function MergeScreen(): ReactNode {
 
 function MergeTargets({ event, reloadEvent }: ReviewEventProps): ReactNode {
   const { t } = useLingui();
-  const [typedText, setTypedText] = useState('');
-  const [text, setText] = useState('');
-  const [scheduleSearch] = useState(() => debounce(setText, DEBOUNCE_MS));
+  const { searchText, fieldProps } = useSearchText();
   const [targetId, setTargetId] = useState<string | null>(null);
   const [result, reloadCandidates] = useQuery({
     query: MergeCandidatesQuery,
-    variables: { id: event.id, text, isSearching: text !== '' },
+    variables: { id: event.id, text: searchText, isSearching: searchText !== '' },
     requestPolicy: 'network-only',
   });
   const { save, isSaving, errorMessage } = useEditorMutation(MergeEventMutation, () => {
@@ -78,13 +74,11 @@ function MergeTargets({ event, reloadEvent }: ReviewEventProps): ReactNode {
 
   async function mergeEvent(): Promise<void> {
     if (!target?.review) return;
-    if (
-      !(await save({
-        event: getEventVersion(event),
-        target: { id: target.id, version: target.review.version },
-      }))
-    )
-      return;
+    const isSaved = await save({
+      event: getEventVersion(event),
+      target: { id: target.id, version: target.review.version },
+    });
+    if (!isSaved) return;
     navigateBack();
     showToast({ message: t`The events are merged.` });
   }
@@ -94,15 +88,7 @@ function MergeTargets({ event, reloadEvent }: ReviewEventProps): ReactNode {
       <BackHeader title={t`Merge into another event`} />
       <Column gap="sm" style={styles.controls}>
         <EventText variant="label" color="muted" numberOfLines={2} ar={event.titleAr} en={event.titleEn} />
-        <SearchField
-          label={t`Search all events`}
-          placeholder={t`Search all events`}
-          value={typedText}
-          onChangeText={(newText) => {
-            setTypedText(newText);
-            scheduleSearch(newText.trim());
-          }}
-        />
+        <SearchField label={t`Search all events`} placeholder={t`Search all events`} {...fieldProps} />
       </Column>
       {!candidates && <QueryFallback result={result} onRetry={reloadCandidates} />}
       {candidates?.length === 0 && (

@@ -1,7 +1,5 @@
 import { formatPercent } from '@egx/rules/format';
 import { RATE_DECISIONS, rateDecisionSchema, type RateDecisionInput } from '@egx/rules/manual-events';
-import type { MessageDescriptor } from '@lingui/core';
-import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import BellRing from 'lucide-react-native/icons/bell-ring';
@@ -13,6 +11,7 @@ import { ConfirmSheet } from '../../../ui/confirm-sheet';
 import { FormChipGroup, FormNumberField } from '../../../ui/form-fields';
 import { Text } from '../../../ui/text';
 import { useSchemaForm } from '../../../ui/use-schema-form';
+import { DECISION_LABELS } from '../../event/facts/rate-facts';
 import { INPUT_ERRORS } from '../review-labels';
 import { getReviewEventPath } from '../review-routes';
 import { useEditorMutation } from '../use-editor-mutation';
@@ -27,12 +26,6 @@ const AddRateDecisionMutation = graphql(`
     }
   }
 `);
-
-const DECISION_LABELS: Record<RateDecisionInput['decision'], MessageDescriptor> = {
-  raised: msg`Rates raised`,
-  cut: msg`Rates cut`,
-  unchanged: msg`Rates unchanged`,
-};
 
 export function RateDecisionScreen(): ReactNode {
   const { t } = useLingui();
