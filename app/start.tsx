@@ -21,7 +21,7 @@ export function start(services: Services, Wrapper: ComponentType<PropsWithChildr
   // A new client is urql's way to drop its cache.
   onSignOut(() => useApiClient.setState({ apiClient: createApiClient(services.apiUrl) }));
   onSignOut(deleteSharedFiles);
-  onSignOut(() => void services.notifications.dismissAll());
+  onSignOut(() => void services.notifications.dismissNotifications());
 
   // Separate from `App`, because a second render of `Router` would reset the navigation history.
   function Providers({ children }: PropsWithChildren): ReactNode {

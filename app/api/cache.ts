@@ -40,7 +40,7 @@ function createPageResolver(
   };
 }
 
-/** An evicted event would make its whole list a cache miss and lose the reader's position. */
+/** An evicted event would make its whole list a cache miss and lose the scroll position. */
 function isEventCached(cache: Cache, eventKey: string): boolean {
   return Boolean(cache.resolve(eventKey, 'id'));
 }

@@ -9,7 +9,7 @@ import {
 import { reportReachability } from '../device/connectivity';
 import { getErrorCode } from './errors';
 
-/** The context of a query that decides for itself whether to refetch on resume. */
+/** The context of a query that handles its own refetch on resume. */
 export const SKIP_REFETCH_CONTEXT = { skipsRefetch: true };
 
 interface TrackedQuery {
@@ -20,14 +20,14 @@ interface TrackedQuery {
 
 const queriesByClient = new WeakMap<Client, Map<number, TrackedQuery>>();
 
-/** Goes after the cache. urql reports any response that is not GraphQL, such as a 502 page, as a network error. */
+/** Must follow the cache exchange. urql reports any response that is not GraphQL, such as a 502 page, as a network error. */
 export const reachabilityExchange = mapExchange({
   onResult({ operation, error }) {
     if (operation.kind !== 'subscription') reportReachability(!error?.networkError);
   },
 });
 
-/** Goes before the cache. It adds a query's last data to its error, and tracks it for `refetchActiveQueries`. */
+/** Must precede the cache exchange. It adds a query's last data to its error, and tracks it for `refetchActiveQueries`. */
 export const revalidationExchange: Exchange = (input) => {
   const queries = new Map<number, TrackedQuery>();
   queriesByClient.set(input.client, queries);

@@ -9,10 +9,10 @@ export interface SyncTask {
 }
 
 /**
- * Runs `sync` now, on reconnection and on return to the foreground, and with backoff after it rejects.
+ * Runs `runSync` now, on reconnection and on return to the foreground, and with backoff after it rejects.
  * Runs never overlap, and none is retried in the background.
  */
-export function startSyncTask(sync: () => Promise<void>): SyncTask {
+export function startSyncTask(runSync: () => Promise<void>): SyncTask {
   let isRunning = false;
   let isRunRequested = false;
   let isStopped = false;
@@ -21,23 +21,23 @@ export function startSyncTask(sync: () => Promise<void>): SyncTask {
 
   function requestRun(): void {
     isRunRequested = true;
-    if (!isRunning) void runWhileRequested();
+    if (!isRunning) void processRunRequests();
   }
 
-  function retryInForeground(): void {
+  function retryRun(): void {
     if (AppState.currentState !== 'background') requestRun();
   }
 
-  async function runWhileRequested(): Promise<void> {
+  async function processRunRequests(): Promise<void> {
     isRunning = true;
     while (isRunRequested && !isStopped) {
       isRunRequested = false;
       clearTimeout(retryTimer);
       try {
-        await sync();
+        await runSync();
         failureCount = 0;
       } catch {
-        retryTimer = setTimeout(retryInForeground, getRetryDelayMs(failureCount));
+        retryTimer = setTimeout(retryRun, getRetryDelayMs(failureCount));
         failureCount += 1;
       }
     }

@@ -12,9 +12,9 @@ export interface EventPages<Data> {
   nextPageStatus: NextPageStatus;
   isRefreshing: boolean;
   /** Repeats the first request after an error. */
-  retry: () => void;
+  retryQuery: () => void;
   /** Reloads the first page. On failure it resolves to false, and the loaded pages stay. */
-  refresh: () => Promise<boolean>;
+  refreshPages: () => Promise<boolean>;
   loadNextPage: () => Promise<void>;
 }
 
@@ -43,12 +43,12 @@ export function useEventPages<Data, Variables extends AnyVariables & { after?: s
   const pagedOperationKey = useRef<number>(undefined);
 
   useResumeEffect(() => {
-    // A new first page drops the later pages, and with them the reader's position.
+    // A new first page drops the later pages, and with them the scroll position.
     if (!result.data || pagedOperationKey.current !== result.operation?.key) reexecuteQuery();
     else if (getNextPageStatus() === 'failed') void loadNextPage();
   });
 
-  async function refresh(): Promise<boolean> {
+  async function refreshPages(): Promise<boolean> {
     setIsRefreshing(true);
     const { error } = await client.query(query, variables, {
       ...SKIP_REFETCH_CONTEXT,
@@ -80,8 +80,8 @@ export function useEventPages<Data, Variables extends AnyVariables & { after?: s
     result,
     nextPageStatus: getNextPageStatus(),
     isRefreshing,
-    retry: reexecuteQuery,
-    refresh,
+    retryQuery: reexecuteQuery,
+    refreshPages,
     loadNextPage,
   };
 }

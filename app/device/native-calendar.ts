@@ -17,7 +17,7 @@ import { PALETTES } from '../ui/theme';
 import type { DeviceCalendar, DeviceEvent, WritableCalendar } from './device-calendar';
 
 const LOCAL_CALENDAR_NAME = 'EGX News';
-/** Stands for the app's own Android calendar, which is created with its first event. */
+/** A placeholder id for the app's own Android calendar, which is created with its first event. */
 const LOCAL_CALENDAR_ID = 'app-local';
 const IOS_SEARCH_RADIUS_DAYS = 31;
 

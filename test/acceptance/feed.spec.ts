@@ -59,7 +59,7 @@ test('scrolling loads every page', async ({ page, server }) => {
   await expect(getEventCards(page).filter({ hasText: 'AB10' })).toBeVisible();
 });
 
-test('a new event waits behind the pill', async ({ page, server }) => {
+test('a new event is counted in the pill until it is pressed', async ({ page, server }) => {
   await server.ingestRecords({ items: [createItem('JUFO')] });
   const subscribed = page
     .waitForEvent('websocket')

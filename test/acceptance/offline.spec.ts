@@ -57,7 +57,7 @@ test('acceptance 11: the feed loads offline with the banner, and a removal syncs
   await startOnline(page);
   await expect.poll(() => fetchAccountStocks(user)).toHaveLength(2);
 
-  const reconnect = await restartOffline(page);
+  const restoreConnection = await restartOffline(page);
   await expect(getEventCards(page)).toHaveText([/JUFO/]);
   await expect(getBanner(page)).toHaveText(/^Offline, updated 12:0\d\sPM$/);
   await expectNoSeriousAxeViolation(page);
@@ -67,7 +67,7 @@ test('acceptance 11: the feed loads offline with the banner, and a removal syncs
   await page.getByRole('button', { name: 'Remove COMI' }).click();
   expect(await fetchAccountStocks(user)).toHaveLength(2);
 
-  await reconnect();
+  await restoreConnection();
   await expect.poll(() => fetchAccountStocks(user), BACKGROUND_TIMEOUT).toEqual([COMPANY_IDS.JUFO]);
   await expect(getBanner(page)).toBeHidden();
 });
@@ -148,12 +148,12 @@ test('a 502 page counts as offline', async ({ page, server }) => {
 test('reconnecting removes a hidden event and updates an edited one', async ({ page, server }) => {
   const [hiddenEvent, editedEvent] = await insertPublishedEvents(server, [{}, {}]);
   await startOnline(page);
-  const reconnect = await restartOffline(page);
+  const restoreConnection = await restartOffline(page);
   await updatePublishedEvent(server, hiddenEvent, { status: 'hidden' });
   await updatePublishedEvent(server, editedEvent, { titleEn: 'Corrected title' });
   await expect(getEventCards(page)).toHaveCount(2);
 
-  await reconnect();
+  await restoreConnection();
   await expect(getEventCards(page)).toHaveText([/Corrected title/], BACKGROUND_TIMEOUT);
   await expect.poll(() => readStoredText(page)).toContain('Corrected title');
   expect(await readStoredText(page)).not.toContain(hiddenEvent.id);

@@ -56,7 +56,10 @@ test.describe('after onboarding', () => {
     await expect.poll(() => fetchAccountStocks(user)).toHaveLength(11);
   });
 
-  test('sign-up accepts a sloppy address and a code in Arabic-Indic digits', async ({ page, server }) => {
+  test('sign-up accepts an unnormalised address and a code in Arabic-Indic digits', async ({
+    page,
+    server,
+  }) => {
     await page.goto('/settings');
     await page.getByRole('button', { name: 'Sign up' }).click();
     await submitCredentials(page, ' Mona@Example.COM ');

@@ -82,7 +82,7 @@ for (const { language, swipeDistance, undoLabel } of [
     await openWatchlist(page, language);
     const touch = await startTouch(getWatchlistRow(page, 'JUFO'));
     await touch.moveBy({ x: swipeDistance });
-    await touch.release();
+    await touch.endTouch();
     await expect(getWatchlistRow(page, 'JUFO')).toHaveCount(0);
     await page.getByRole('button', { name: undoLabel }).click();
     await expect.poll(() => getDisplayedOrder(page)).toEqual(TICKERS);
@@ -97,7 +97,7 @@ for (const { language, swipeDistance, undoLabel } of [
     // The row grows once the drag is active.
     await expect.poll(async () => (await row.boundingBox()).width).toBeGreaterThan(width + 4);
     await touch.moveBy({ y: height * 2.3 });
-    await touch.release();
+    await touch.endTouch();
     await expect.poll(() => getDisplayedOrder(page)).toEqual(['JUFO', 'SWDY', 'COMI']);
     await expect.poll(async () => (await row.boundingBox()).width).toBeLessThan(width + 1);
     await page.reload();

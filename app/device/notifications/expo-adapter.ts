@@ -45,7 +45,7 @@ export function createExpoAdapter(tapBuffer: TapBuffer): Notifications {
       currentToken = data;
       return { pushToken: data, platform: type };
     },
-    dismissAll: dismissAllNotificationsAsync,
+    dismissNotifications: dismissAllNotificationsAsync,
     onTokenChange(listener) {
       // Every `getDevicePushTokenAsync` call also emits this event, so an unfiltered listener would loop.
       const subscription = addPushTokenListener(({ data }) => {

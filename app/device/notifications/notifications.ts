@@ -21,7 +21,7 @@ export interface Notifications {
   openAppSettings: () => Promise<void>;
   /** Rejects when the platform's push service is missing or unreachable. */
   getDevice: () => Promise<PushDevice>;
-  dismissAll: () => Promise<void>;
+  dismissNotifications: () => Promise<void>;
   onTokenChange: (listener: () => void) => Unsubscribe;
   /** Reports the pushes that arrive while the app is in the foreground. */
   onReceive: (listener: (data: PushData) => void) => Unsubscribe;

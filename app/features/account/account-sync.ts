@@ -16,7 +16,7 @@ const SignOutMutation = graphql(`
   }
 `);
 
-/** Keeps the phone and the account in step until the returned function is called. */
+/** Synchronises the watchlist, viewer and revocations until the returned function is called. */
 export function startAccountSync(client: Client): () => void {
   const watchlistTask = startSyncTask(() => syncWatchlist(client));
   const viewerTask = startSyncTask(() => syncViewer(client));
@@ -54,7 +54,7 @@ async function syncViewer(client: Client): Promise<void> {
   try {
     await updateSettings(client, { timeZone });
   } catch (error) {
-    // A retry cannot help with a time zone that the server does not know.
+    // A time zone that the server rejects is not retried.
     if (getErrorCode(error) !== 'INVALID_INPUT') throw error;
   }
 }

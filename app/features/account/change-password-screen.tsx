@@ -60,10 +60,10 @@ export function ChangePasswordScreen(): ReactNode {
           name="newPassword"
           label={t`New password`}
           isNew
-          onSubmitEditing={form.submit}
+          onSubmitEditing={form.submitForm}
         />
         <ErrorText message={form.errorMessage} />
-        <Button label={t`Save the new password`} isLoading={form.isSubmitting} onPress={form.submit} />
+        <Button label={t`Save the new password`} isLoading={form.isSubmitting} onPress={form.submitForm} />
       </ScreenScroll>
     </Screen>
   );

@@ -41,7 +41,7 @@ export function CodeStep({ challenge, onResend, onBack }: CodeStepProps): ReactN
   function changeCode(text: string): void {
     form.setValue('code', text);
     form.clearErrors();
-    if (codeSchema.cast(text).length === codeLength) form.submit();
+    if (codeSchema.cast(text).length === codeLength) form.submitForm();
   }
 
   return (
@@ -62,13 +62,13 @@ export function CodeStep({ challenge, onResend, onBack }: CodeStepProps): ReactN
         autoComplete="one-time-code"
         autoFocus
         onChangeText={changeCode}
-        onSubmitEditing={form.submit}
+        onSubmitEditing={form.submitForm}
       />
       <ErrorText message={form.errorMessage} />
       <Button
         label={form.errorMessage ? t`Try again` : t`Confirm the code`}
         isLoading={form.isSubmitting}
-        onPress={form.submit}
+        onPress={form.submitForm}
       />
       <ResendButton challenge={challenge} onResend={onResend} onPasswordRequired={onBack} />
       <Column grows />

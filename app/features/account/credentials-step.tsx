@@ -66,13 +66,13 @@ export function CredentialsStep({ flow, form, onChangeFlow }: CredentialsStepPro
         name="password"
         label={flow === 'password_reset' ? t`New password` : t`Password`}
         isNew={flow !== 'sign_in'}
-        onSubmitEditing={form.submit}
+        onSubmitEditing={form.submitForm}
       />
       <ErrorText message={form.errorMessage} />
       <Button
         label={form.errorMessage ? t`Try again` : t`Send the code`}
         isLoading={form.isSubmitting}
-        onPress={form.submit}
+        onPress={form.submitForm}
       />
       {flow === 'sign_in' && (
         <Button

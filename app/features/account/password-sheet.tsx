@@ -45,7 +45,7 @@ export function PasswordSheet({
     <ConfirmSheet
       isLoading={form.isSubmitting}
       errorMessage={form.errorMessage}
-      onConfirm={form.submit}
+      onConfirm={form.submitForm}
       onClose={closeSheet}
       {...sheetProps}
     >

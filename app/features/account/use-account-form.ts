@@ -14,7 +14,7 @@ interface AccountFormOptions<Values extends FieldValues> {
 }
 
 export interface AccountForm<Values extends FieldValues> extends UseFormReturn<Values> {
-  submit: () => void;
+  submitForm: () => void;
   isSubmitting: boolean;
   errorMessage: string | undefined;
 }
@@ -41,9 +41,9 @@ export function useAccountForm<Values extends FieldValues>({
     }
   }
 
-  function submit(): void {
+  function submitForm(): void {
     if (!isSubmitting) void form.handleSubmit(sendValues)();
   }
 
-  return { ...form, submit, isSubmitting, errorMessage: errors.root?.message };
+  return { ...form, submitForm, isSubmitting, errorMessage: errors.root?.message };
 }

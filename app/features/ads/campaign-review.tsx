@@ -93,7 +93,7 @@ export function CampaignReview({ campaign }: { campaign: Campaign }): ReactNode 
         icon={isPaused ? Play : Pause}
         label={isPaused ? t`Resume the ad` : t`Pause the ad`}
         isLoading={pauseMutation.isSaving}
-        onPress={() => void pauseMutation.save({ id, isPaused: !isPaused })}
+        onPress={() => void pauseMutation.saveChanges({ id, isPaused: !isPaused })}
       />
       {lastReport && (
         <Button
@@ -101,7 +101,7 @@ export function CampaignReview({ campaign }: { campaign: Campaign }): ReactNode 
           icon={Check}
           label={t`Close the reports`}
           isLoading={resolveMutation.isSaving}
-          onPress={() => void resolveMutation.save({ id, lastReportId: lastReport.id })}
+          onPress={() => void resolveMutation.saveChanges({ id, lastReportId: lastReport.id })}
         />
       )}
       <ErrorText message={pauseMutation.errorMessage ?? resolveMutation.errorMessage} />

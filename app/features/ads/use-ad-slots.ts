@@ -12,7 +12,7 @@ export interface AdSlot {
   ad: Ad;
 }
 
-/** Returns the slots of a list by the id of the event that each follows. The campaigns take turns. */
+/** Returns the slots of a list by the id of the event that each follows. Campaigns rotate round-robin. */
 export function useAdSlots(
   loadedAds: Ad[] | undefined,
   events: readonly { id: string; importance: number }[] | undefined,

@@ -31,7 +31,7 @@ interface AddOptionsProps {
   attempt: AddAttempt | null;
 }
 
-/** The part of the entry sheet that leads the user from the last attempt to the next step. */
+/** The entry sheet's controls for the outcome of `attempt`. */
 export function AddOptions({ entry, attempt }: AddOptionsProps): ReactNode {
   const { t } = useLingui();
   const addToCalendar = useAddToCalendar();
@@ -65,7 +65,7 @@ function AddButton({ entry, attempt }: AddOptionsProps): ReactNode {
   const calendarTitle = useAddedEvents(({ calendar }) => calendar?.title);
   const successMessage = isAdded && SUCCESS_MESSAGES[attempt?.outcome ?? 'unchanged'];
 
-  function chooseOtherCalendar(): void {
+  function selectOtherCalendar(): void {
     selectCalendar(null);
     addToCalendar(entry);
   }
@@ -88,7 +88,7 @@ function AddButton({ entry, attempt }: AddOptionsProps): ReactNode {
           <ListRow
             title={t`Use another calendar`}
             subtitle={t`Now: ${calendarTitle}`}
-            onPress={chooseOtherCalendar}
+            onPress={selectOtherCalendar}
           />
         </ListCard>
       )}
@@ -132,7 +132,7 @@ function CalendarChoice({
   const { t } = useLingui();
   const addToCalendar = useAddToCalendar();
 
-  function addToChosenCalendar(calendar: WritableCalendar): void {
+  function addToSelectedCalendar(calendar: WritableCalendar): void {
     selectCalendar(calendar);
     addToCalendar(entry);
   }
@@ -147,7 +147,7 @@ function CalendarChoice({
             icon={calendar.isGoogle ? Cloud : Smartphone}
             title={calendar.isGoogle ? t`Google account calendar` : t`Device calendar`}
             subtitle={uniq(compact([calendar.title, calendar.accountName])).join(' · ')}
-            onPress={() => addToChosenCalendar(calendar)}
+            onPress={() => addToSelectedCalendar(calendar)}
           />
         ))}
       </ListCard>

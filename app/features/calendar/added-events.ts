@@ -32,12 +32,12 @@ export type AddResult =
   | { outcome: 'needs_choice'; calendars: WritableCalendar[] };
 
 /** Serialises access to the phone's calendar, so the second tap of a double tap finds the first one's event. */
-const mutex = new Mutex();
+const calendarMutex = new Mutex();
 
-async function runExclusively<Result>(task: () => Promise<Result>): Promise<Result> {
+async function runWithLock<Result>(task: () => Promise<Result>): Promise<Result> {
   await waitForPersistedStores();
-  await mutex.acquire();
-  return task().finally(() => mutex.release());
+  await calendarMutex.acquire();
+  return task().finally(() => calendarMutex.release());
 }
 
 export function useIsAdded(entryId: string): boolean {
@@ -50,65 +50,69 @@ export function selectCalendar(calendar: WritableCalendar | null): void {
 
 /** Writes `entry` to the selected calendar, unless its event exists already. */
 export function addEntry(
-  device: DeviceCalendar,
+  deviceCalendar: DeviceCalendar,
   entry: CalendarEntry,
   language: Language,
 ): Promise<AddResult> {
-  return runExclusively(async (): Promise<AddResult> => {
-    if (!(await device.requestPermission())) return { outcome: 'denied' };
-    const outcome = await syncEvent(device, entry, language);
+  return runWithLock(async (): Promise<AddResult> => {
+    if (!(await deviceCalendar.requestPermission())) return { outcome: 'denied' };
+    const outcome = await syncEvent(deviceCalendar, entry, language);
     if (outcome !== 'missing') return { outcome };
 
-    const calendars = await device.listCalendars();
+    const calendars = await deviceCalendar.listCalendars();
     const calendar = calendars.find(({ id }) => id === useAddedEvents.getState().calendar?.id);
     if (!calendar) return { outcome: 'needs_choice', calendars };
     const savedEntry = exportEntry(entry, language);
-    const deviceEventId = await device.createEvent(calendar.id, savedEntry);
+    const deviceEventId = await deviceCalendar.createEvent(calendar.id, savedEntry);
     storeEvent(entry.id, { deviceEventId, sequence: entry.sequence, savedEntry });
     return { outcome: 'added' };
   });
 }
 
-/** Updates the added events of `entries` that have changed, and forgets deleted and old ones. It never prompts. */
+/** Updates the added events of `entries` that have changed, and removes deleted and expired ones. It never prompts. */
 export function syncAddedEvents(
-  device: DeviceCalendar,
+  deviceCalendar: DeviceCalendar,
   entries: CalendarEntry[],
   language: Language,
   today: IsoDate,
 ): Promise<void> {
-  return runExclusively(async () => {
-    for (const [entryId, added] of Object.entries(useAddedEvents.getState().eventsByEntryId)) {
-      if (added && addDays(added.savedEntry.endDate, RETENTION_DAYS) < today) removeStoredEvent(entryId);
+  return runWithLock(async () => {
+    for (const [entryId, addedEvent] of Object.entries(useAddedEvents.getState().eventsByEntryId)) {
+      if (addedEvent && addDays(addedEvent.savedEntry.endDate, RETENTION_DAYS) < today)
+        removeStoredEvent(entryId);
     }
-    if (!(await device.hasPermission())) return;
+    if (!(await deviceCalendar.hasPermission())) return;
     // A failed update keeps its stored sequence, so the next sync retries it.
-    await Promise.allSettled(entries.map((entry) => syncEvent(device, entry, language)));
+    await Promise.allSettled(entries.map((entry) => syncEvent(deviceCalendar, entry, language)));
   });
 }
 
 async function syncEvent(
-  device: DeviceCalendar,
+  deviceCalendar: DeviceCalendar,
   entry: CalendarEntry,
   language: Language,
 ): Promise<'missing' | 'updated' | 'unchanged'> {
-  const added = useAddedEvents.getState().eventsByEntryId[entry.id];
-  if (!added) return 'missing';
-  const event = await device.findEvent(added.deviceEventId, added.savedEntry);
+  const addedEvent = useAddedEvents.getState().eventsByEntryId[entry.id];
+  if (!addedEvent) return 'missing';
+  const event = await deviceCalendar.findEvent(addedEvent.deviceEventId, addedEvent.savedEntry);
   // After a restore from a backup, the stored id can belong to an unrelated event.
-  if (!event || (event.title !== added.savedEntry.title && event.notes !== added.savedEntry.notes)) {
+  if (
+    !event ||
+    (event.title !== addedEvent.savedEntry.title && event.notes !== addedEvent.savedEntry.notes)
+  ) {
     removeStoredEvent(entry.id);
     return 'missing';
   }
-  if (entry.sequence <= added.sequence) return 'unchanged';
+  if (entry.sequence <= addedEvent.sequence) return 'unchanged';
   const savedEntry = exportEntry(entry, language);
   await event.update(savedEntry);
-  storeEvent(entry.id, { ...added, sequence: entry.sequence, savedEntry });
+  storeEvent(entry.id, { ...addedEvent, sequence: entry.sequence, savedEntry });
   return 'updated';
 }
 
-function storeEvent(entryId: string, added: AddedEvent): void {
+function storeEvent(entryId: string, addedEvent: AddedEvent): void {
   useAddedEvents.setState(({ eventsByEntryId }) => ({
-    eventsByEntryId: { ...eventsByEntryId, [entryId]: added },
+    eventsByEntryId: { ...eventsByEntryId, [entryId]: addedEvent },
   }));
 }
 

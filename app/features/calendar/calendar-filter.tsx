@@ -6,7 +6,7 @@ import { isSubset, xor } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Chip } from '../../ui/chip';
 import { Row } from '../../ui/layout';
-import { concernsCompanies, type CalendarEntry } from './calendar-query';
+import { hasAnyCompany, type CalendarEntry } from './calendar-query';
 
 const TYPE_CHIPS: { label: MessageDescriptor; types: readonly CalendarEntryType[] }[] = [
   { label: msg({ message: 'Cut-off', context: 'calendar filter' }), types: CUT_OFF_TYPES },
@@ -24,8 +24,7 @@ export interface CalendarFilter {
 
 export function matchesFilter(entry: CalendarEntry, { types, companyIds }: CalendarFilter): boolean {
   return (
-    (types.length === 0 || types.includes(entry.type)) &&
-    (!companyIds || concernsCompanies(entry, companyIds))
+    (types.length === 0 || types.includes(entry.type)) && (!companyIds || hasAnyCompany(entry, companyIds))
   );
 }
 

@@ -24,7 +24,7 @@ export function CalendarList({ filter, onClearFilter }: CalendarListProps): Reac
   const today = useToday();
   const listRef = useRef<LegendListRef>(null);
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const { entries, result, retry } = useUpcomingEntries();
+  const { entries, result, retryQuery } = useUpcomingEntries();
   useScrollToTop(listRef);
 
   async function refreshEntries(): Promise<void> {
@@ -34,7 +34,7 @@ export function CalendarList({ filter, onClearFilter }: CalendarListProps): Reac
     setIsRefreshing(false);
   }
 
-  if (!entries) return <QueryFallback result={result} onRetry={retry} />;
+  if (!entries) return <QueryFallback result={result} onRetry={retryQuery} />;
   const matchingEntries = entries.filter((entry) => matchesFilter(entry, filter));
   if (matchingEntries.length === 0) {
     return (

@@ -55,14 +55,14 @@ interface UpcomingEntries {
   /** Undefined until the first response, from the server or from the cache. */
   entries: CalendarEntry[] | undefined;
   result: UseQueryState;
-  retry: () => void;
+  retryQuery: () => void;
 }
 
 /** Returns the entries that have not ended, and reloads them whenever the screen gains focus. */
 export function useUpcomingEntries(): UpcomingEntries {
   const client = useClient();
   const today = useToday();
-  const [result, retry] = useQuery({ query: CalendarQuery });
+  const [result, retryQuery] = useQuery({ query: CalendarQuery });
   useFocusEffect(useCallback(() => void refreshCalendar(client), [client]));
   const loadedEntries = useSavedData(savedCalendar, result)?.calendarEntries;
   const entries = useMemo(
@@ -70,9 +70,9 @@ export function useUpcomingEntries(): UpcomingEntries {
     () => loadedEntries && sortBy(loadedEntries, ['date']).filter(({ endDate }) => endDate >= today),
     [loadedEntries, today],
   );
-  return { entries, result, retry };
+  return { entries, result, retryQuery };
 }
 
-export function concernsCompanies(entry: CalendarEntry, companyIds: readonly string[]): boolean {
+export function hasAnyCompany(entry: CalendarEntry, companyIds: readonly string[]): boolean {
   return entry.companies.some(({ id }) => companyIds.includes(id));
 }

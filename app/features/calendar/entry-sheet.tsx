@@ -30,7 +30,7 @@ function EntrySheet({ entry }: { entry: CalendarEntry }): ReactNode {
   const { isOpen, attempt } = useEntrySheet();
   const { title, statusLabel } = useEntryText(entry);
   const { eventId } = entry;
-  // A question or an error takes the place of the details, so that it is visible without scrolling.
+  // A question or an error replaces the details, so that it is visible without scrolling.
   const showsDetails = !attempt || attempt.outcome in SUCCESS_MESSAGES;
   return (
     <Sheet title={title} isOpen={isOpen} onClose={closeEntrySheet}>

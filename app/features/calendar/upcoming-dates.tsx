@@ -12,7 +12,7 @@ import { SectionHeading } from '../../ui/screen';
 import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
 import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
-import { concernsCompanies, useUpcomingEntries, type CalendarEntry } from './calendar-query';
+import { hasAnyCompany, useUpcomingEntries, type CalendarEntry } from './calendar-query';
 import { openEntrySheet } from './sheet-store';
 import { useEntryText } from './use-entry-text';
 
@@ -32,7 +32,7 @@ interface UpcomingDatesProps {
 
 /** A section with the upcoming entries of `companyIds`. It renders nothing when there are none. */
 export function UpcomingDates({ heading, companyIds }: UpcomingDatesProps): ReactNode {
-  const entries = useUpcomingEntries().entries?.filter((entry) => concernsCompanies(entry, companyIds));
+  const entries = useUpcomingEntries().entries?.filter((entry) => hasAnyCompany(entry, companyIds));
   return entries?.length ? <DatedEntryList heading={heading} entries={entries} /> : null;
 }
 

@@ -28,12 +28,12 @@ interface Companies {
   /** Undefined until there is a response or a saved list. */
   companies: Company[] | undefined;
   result: UseQueryState;
-  retry: () => void;
+  retryQuery: () => void;
 }
 
 export function useCompanies(): Companies {
-  const [result, retry] = useQuery({ query: CompaniesQuery });
-  return { companies: useSavedData(savedCompanies, result)?.companies, result, retry };
+  const [result, retryQuery] = useQuery({ query: CompaniesQuery });
+  return { companies: useSavedData(savedCompanies, result)?.companies, result, retryQuery };
 }
 
 /** The list as the background sync saved it. It sends no request. */

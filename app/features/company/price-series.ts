@@ -34,13 +34,14 @@ export function plotPrices(
   baseline: number,
   { width, height, padding }: PlotArea,
 ): { positions: Position[]; baselineY: number } {
-  const high = Math.max(baseline, ...prices);
-  const low = Math.min(baseline, ...prices);
-  const step = (width - 2 * padding) / Math.max(prices.length - 1, 1);
+  const maxPrice = Math.max(baseline, ...prices);
+  const minPrice = Math.min(baseline, ...prices);
+  const pointSpacing = (width - 2 * padding) / Math.max(prices.length - 1, 1);
   const getY = (price: number): number =>
-    padding + (height - 2 * padding) * (high === low ? 0.5 : (high - price) / (high - low));
+    padding +
+    (height - 2 * padding) * (maxPrice === minPrice ? 0.5 : (maxPrice - price) / (maxPrice - minPrice));
   return {
-    positions: prices.map((price, index) => ({ x: padding + index * step, y: getY(price) })),
+    positions: prices.map((price, index) => ({ x: padding + index * pointSpacing, y: getY(price) })),
     baselineY: getY(baseline),
   };
 }

@@ -53,7 +53,7 @@ export function FeedList({ criteria }: { criteria: FeedCriteria }): ReactNode {
   useEffect(() => continueLoading(), [feed?.nextCursor]);
 
   async function refreshFeed(): Promise<void> {
-    if (await pages.refresh()) {
+    if (await pages.refreshPages()) {
       dismissNewEvents();
       requestOfflineSync();
     } else {
@@ -66,7 +66,7 @@ export function FeedList({ criteria }: { criteria: FeedCriteria }): ReactNode {
     void refreshFeed();
   }
 
-  if (!events) return <QueryFallback result={pages.result} onRetry={pages.retry} />;
+  if (!events) return <QueryFallback result={pages.result} onRetry={pages.retryQuery} />;
   return (
     <Column grows>
       {filingsBehindSince && <FilingsNotice behindSince={filingsBehindSince} />}

@@ -7,7 +7,7 @@ import { SPACING } from '../../ui/theme';
 import { useToday } from '../../ui/today';
 import { useDateFormatter } from '../../ui/use-date-formatter';
 
-/** Keeps a quiet feed from reading as "nothing happened" while the exchange cannot be polled. */
+/** Warns that the feed may be incomplete while the exchange cannot be polled. */
 export function FilingsNotice({ behindSince }: { behindSince: string }): ReactNode {
   const { t } = useLingui();
   const time = useDateFormatter().formatTimestamp(behindSince, useToday());

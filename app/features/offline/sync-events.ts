@@ -119,6 +119,6 @@ async function downloadEvents(
   await writeDetails(jsonByEventId);
   // Saving now would restore the events that a sign-out has just erased.
   if (useEventStore.getState().events !== previousEvents)
-    throw new Error('The saved events changed during a write');
+    throw new Error('useEventStore.events changed during writeDetails');
   useEventStore.setState({ events, updatedAt });
 }

@@ -14,7 +14,7 @@ const ProbeQuery = graphql(`
   }
 `);
 
-/** Finds out when the server answers again. The phone's network state cannot tell, as after a server outage. */
+/** Probes the server while it is unreachable. The network state does not change when a server outage ends. */
 export function useServerProbe(): void {
   const client = useClient();
   const isOffline = useIsOffline();

@@ -18,7 +18,7 @@ export function StockPicker(): ReactNode {
   const { t } = useLingui();
   const [searchText, setSearchText] = useState('');
   const deferredSearchText = useDeferredValue(searchText);
-  const { companies, result, retry } = useCompanies();
+  const { companies, result, retryQuery } = useCompanies();
   return (
     <>
       <View style={styles.searchField}>
@@ -32,7 +32,7 @@ export function StockPicker(): ReactNode {
       {companies ? (
         <SearchResults companies={companies} searchText={deferredSearchText} />
       ) : (
-        <QueryFallback result={result} onRetry={retry} cardCount={10} lineWidths={['60%', '35%']} />
+        <QueryFallback result={result} onRetry={retryQuery} cardCount={10} lineWidths={['60%', '35%']} />
       )}
     </>
   );
@@ -42,11 +42,11 @@ function SearchResults({ companies, searchText }: { companies: Company[]; search
   const { t } = useLingui();
   // Read once, so that a row does not move when it is pressed.
   const [followedIds] = useState(() => new Set(useWatchlist.getState().items.map((item) => item.companyId)));
-  const search = useMemo(
+  const searchCompanies = useMemo(
     () => createCompanySearch(listOptions(companies, followedIds)),
     [companies, followedIds],
   );
-  const matches = useMemo(() => search(searchText), [search, searchText]);
+  const matches = useMemo(() => searchCompanies(searchText), [searchCompanies, searchText]);
 
   if (matches.length === 0) {
     return (

@@ -26,7 +26,7 @@ import { openSignIn } from '../account/open-sign-in';
 import { useViewer } from '../account/session-store';
 import { REPORT_REASON_LABELS } from './report-reasons';
 
-const INPUT_ERRORS: Record<ReportInputError, MessageDescriptor> = {
+const INPUT_ERROR_MESSAGES: Record<ReportInputError, MessageDescriptor> = {
   reason_required: msg`Choose what the problem is.`,
   note_required: msg`Describe the problem in a few words.`,
   note_too_long: msg`The limit is ${MAX_REPORT_NOTE_LENGTH} characters.`,
@@ -47,7 +47,7 @@ export function ReportSheet({ reasons, isOpen, sendReport, onClose }: ReportShee
   const viewer = useViewer();
   const { control, formState, handleSubmit, reset, setError } = useSchemaForm<ReportInput>(
     reportSchema,
-    INPUT_ERRORS,
+    INPUT_ERROR_MESSAGES,
     { defaultValues: { note: '' } },
   );
 

@@ -30,7 +30,7 @@ export function CompanyPicker({ companyIds, onChange }: CompanyPickerProps): Rea
   const searchCompanies = useMemo(() => createCompanySearch(data?.companies ?? []), [data]);
   const isSearching = searchText.trim() !== '';
   const matches = isSearching ? searchCompanies(searchText).slice(0, MAX_MATCH_COUNT) : [];
-  const chosenCompanies = companyIds.flatMap(
+  const selectedCompanies = companyIds.flatMap(
     (companyId) => data?.companies.find(({ id }) => id === companyId) ?? [],
   );
 
@@ -51,7 +51,7 @@ export function CompanyPicker({ companyIds, onChange }: CompanyPickerProps): Rea
       {data && isSearching && matches.length === 0 && (
         <Text variant="label" color="muted">{t`No matching company`}</Text>
       )}
-      {union(matches, chosenCompanies).map((company) => (
+      {union(matches, selectedCompanies).map((company) => (
         <Touchable
           key={company.id}
           role="checkbox"

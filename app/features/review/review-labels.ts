@@ -74,7 +74,7 @@ export const CALENDAR_VALUE_LABELS: Record<CalendarEntryType | CalendarEntryStat
   cancelled: msg`Cancelled`,
 };
 
-export const INPUT_ERRORS: Record<ReviewInputError, MessageDescriptor> = {
+export const INPUT_ERROR_MESSAGES: Record<ReviewInputError, MessageDescriptor> = {
   required: msg`This field is required.`,
   too_long: msg`This text is too long.`,
   contains_advice: msg`This reads as advice. State the facts without words such as buy, sell, hold or target price.`,

@@ -20,7 +20,7 @@ export interface SaveState<Data = unknown> {
 interface EditorMutation<Data, Variables> extends SaveState<Data> {
   error: CombinedError | undefined;
   /** Resolves to whether it succeeded. */
-  save: (variables: Variables) => Promise<boolean>;
+  saveChanges: (variables: Variables) => Promise<boolean>;
 }
 
 /** `onConflict` must load the latest version, which the next attempt then names. */
@@ -30,12 +30,12 @@ export function useEditorMutation<Data, Variables extends AnyVariables>(
 ): EditorMutation<Data, Variables> {
   const [{ data, error, fetching }, executeMutation] = useMutation(document);
 
-  async function save(variables: Variables): Promise<boolean> {
+  async function saveChanges(variables: Variables): Promise<boolean> {
     const result = await executeMutation(variables);
     if (getErrorCode(result.error) === 'VERSION_CONFLICT') onConflict?.();
     return !result.error;
   }
 
   const errorMessage = error && describeRequestError(error, API_ERROR_MESSAGES);
-  return { data: data ?? undefined, isSaving: fetching, error, errorMessage, save };
+  return { data: data ?? undefined, isSaving: fetching, error, errorMessage, saveChanges };
 }

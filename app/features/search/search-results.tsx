@@ -58,7 +58,7 @@ export function SearchResults({ searchText, companies }: SearchResultsProps): Re
             message={t`Try fewer words, another spelling, or the company's symbol.`}
           />
         ) : (
-          <QueryFallback result={pages.result} onRetry={pages.retry} cardCount={3} />
+          <QueryFallback result={pages.result} onRetry={pages.retryQuery} cardCount={3} />
         )}
       </View>
     );

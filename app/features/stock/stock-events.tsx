@@ -103,7 +103,7 @@ export function StockEventList({
 
   async function refreshPage(): Promise<void> {
     onRefresh();
-    if (!(await pages.refresh())) showToast({ message: t`The events could not be loaded` });
+    if (!(await pages.refreshPages())) showToast({ message: t`The events could not be loaded` });
   }
 
   function renderStatus(): ReactNode {
@@ -116,7 +116,7 @@ export function StockEventList({
         />
       );
     if (error && !fetching)
-      return <SectionPlaceholder message={t`The events could not be loaded`} onRetry={pages.retry} />;
+      return <SectionPlaceholder message={t`The events could not be loaded`} onRetry={pages.retryQuery} />;
     return <SectionPlaceholder />;
   }
 

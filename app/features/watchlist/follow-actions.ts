@@ -25,10 +25,10 @@ export function unfollowStock(company: CompanyReference): void {
   const symbol = getTicker(company.symbol);
   showToast({
     message: t`Removed ${symbol} from your stocks`,
-    action: { label: t`Undo`, onPress: () => restoreOrShowLimit(item, items.indexOf(item)) },
+    action: { label: t`Undo`, onPress: () => restoreStock(item, items.indexOf(item)) },
   });
 }
 
-function restoreOrShowLimit(item: WatchItem, index: number): void {
+function restoreStock(item: WatchItem, index: number): void {
   if (!restoreWatchItem(item, index)) showStockLimitSheet();
 }

@@ -27,7 +27,7 @@ export function createSocketNotifications(): Notifications {
     openNotificationSettings: openSettings,
     openAppSettings: openSettings,
     getDevice: createSocketDeviceGetter(showBanner),
-    dismissAll: () => Promise.resolve(useBanners.setState({ banners: [] })),
+    dismissNotifications: () => Promise.resolve(useBanners.setState({ banners: [] })),
     // The socket's token never changes.
     onTokenChange: () => noop,
     onReceive(listener) {

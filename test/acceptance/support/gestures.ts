@@ -1,6 +1,6 @@
 const MOVE_COUNT = 10;
 
-/** Puts a finger on the centre of `locator`. Playwright's own touchscreen can only tap. */
+/** Starts a touch at the centre of `locator`. Playwright's own touchscreen can only tap. */
 export async function startTouch(locator) {
   const page = locator.page();
   await locator.tap({ trial: true });
@@ -18,6 +18,6 @@ export async function startTouch(locator) {
         await page.evaluate(() => new Promise(requestAnimationFrame));
       }
     },
-    release: () => dispatchTouch('touchEnd', []),
+    endTouch: () => dispatchTouch('touchEnd', []),
   };
 }

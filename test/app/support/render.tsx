@@ -8,15 +8,15 @@ const API_URL = 'http://127.0.0.1';
 
 /**
  * Renders `element` inside the app's providers, with the real cache over a stub API.
- * `respond({ operationName, variables })` returns a request's `data`, or throws for a network error.
+ * `handleRequest({ operationName, variables })` returns a request's `data`, or throws for a network error.
  */
-export function renderInApp(element, { language = 'en', respond = () => ({}), services = {} } = {}) {
+export function renderInApp(element, { language = 'en', handleRequest = () => ({}), services = {} } = {}) {
   updatePreferences({ language });
   const subscribers = new Set();
   const client = new Client({
     url: API_URL,
     preferGetMethod: false,
-    fetch: async (_url, { body }) => createResponse(await respond(JSON.parse(body))),
+    fetch: async (_url, { body }) => createResponse(await handleRequest(JSON.parse(body))),
     exchanges: [createCacheExchange(), createStubSubscriptionExchange(subscribers), fetchExchange],
   });
   render(

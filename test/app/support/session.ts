@@ -14,15 +14,15 @@ export function createErrorBody(code) {
   return { errors: [{ message: code, extensions: { code } }] };
 }
 
-/** `respond({ operationName, variables, accessToken })` returns a response body, or throws for a network error. */
-export function createAuthenticatedClient(respond) {
+/** `handleRequest({ operationName, variables, accessToken })` returns a response body, or throws for a network error. */
+export function createAuthenticatedClient(handleRequest) {
   return new Client({
     url: 'http://127.0.0.1',
     preferGetMethod: false,
     exchanges: [createAuthExchange(), fetchExchange],
     fetch: async (_url, { body, headers }) => {
       const accessToken = headers.authorization?.replace('Bearer ', '');
-      const responseBody = await respond({ ...JSON.parse(body), accessToken });
+      const responseBody = await handleRequest({ ...JSON.parse(body), accessToken });
       return new Response(JSON.stringify(responseBody), { headers: { 'content-type': 'application/json' } });
     },
   });

@@ -41,13 +41,13 @@ export function InboxScreen(): ReactNode {
 
 function InboxList(): ReactNode {
   const { t } = useLingui();
-  const { alerts, result, nextPageStatus, isRefreshing, retry, refresh, loadNextPage } = useInbox();
+  const { alerts, result, nextPageStatus, isRefreshing, retryQuery, refreshPages, loadNextPage } = useInbox();
 
   async function refreshInbox(): Promise<void> {
-    if (!(await refresh())) showToast({ message: t`Your alerts could not be refreshed` });
+    if (!(await refreshPages())) showToast({ message: t`Your alerts could not be refreshed` });
   }
 
-  if (!alerts) return <QueryFallback result={result} onRetry={retry} />;
+  if (!alerts) return <QueryFallback result={result} onRetry={retryQuery} />;
 
   const notice = <DeviceNotice style={styles.notice} />;
   if (alerts.length === 0) {

@@ -50,7 +50,7 @@ export function useInbox(): Inbox {
   const newestAlertId = alerts?.[0]?.id;
   const hasUnreadAlerts = Boolean(viewer?.unreadAlertCount);
 
-  const refreshInbox = useEffectEvent(pages.refresh);
+  const refreshInbox = useEffectEvent(pages.refreshPages);
   useEffect(() => notifications.onReceive(() => void refreshInbox()), [notifications]);
 
   useEffect(() => {

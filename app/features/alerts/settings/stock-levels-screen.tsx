@@ -45,8 +45,8 @@ export function StockLevelsScreen(): ReactNode {
 
 function StockLevelList({ items }: { items: readonly WatchItem[] }): ReactNode {
   const language = useLanguage();
-  const { companies, result, retry } = useCompanies();
-  if (!companies) return <QueryFallback result={result} onRetry={retry} />;
+  const { companies, result, retryQuery } = useCompanies();
+  if (!companies) return <QueryFallback result={result} onRetry={retryQuery} />;
 
   const levels = items.flatMap((item): StockLevel[] => {
     const company = companies.find(({ id }) => id === item.companyId);

@@ -12,12 +12,12 @@ import { getEventVersion, type ReviewEventProps } from './review-event';
 /** The step that takes the event out of the queue. Renders nothing for an event that is not in it. */
 export function ApprovalFooter({ event, reloadEvent }: ReviewEventProps): ReactNode {
   const { t } = useLingui();
-  const { save, isSaving, errorMessage } = useEditorMutation(ApproveEventMutation, reloadEvent);
+  const { saveChanges, isSaving, errorMessage } = useEditorMutation(ApproveEventMutation, reloadEvent);
   const { status, flagReasons, openReports } = event.review;
   const hasWithheldFigures = flagReasons.includes('implausible_figures');
 
   async function approveEvent(confirmsFigures: boolean): Promise<void> {
-    const isSaved = await save({
+    const isSaved = await saveChanges({
       event: getEventVersion(event),
       lastReportId: openReports[0]?.id,
       confirmsFigures,

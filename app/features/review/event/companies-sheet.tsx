@@ -14,11 +14,11 @@ export function CompaniesSheet({
   onClose,
 }: ReviewEventProps & { onClose: () => void }): ReactNode {
   const { t } = useLingui();
-  const [chosenIds, setChosenIds] = useState(event.companies.map(({ id }) => id));
-  const { save, isSaving, errorMessage } = useEditorMutation(SetEventCompaniesMutation, reloadEvent);
+  const [selectedIds, setSelectedIds] = useState(event.companies.map(({ id }) => id));
+  const { saveChanges, isSaving, errorMessage } = useEditorMutation(SetEventCompaniesMutation, reloadEvent);
 
   async function saveCompanies(companyIds: string[] | null): Promise<void> {
-    if (await save({ event: getEventVersion(event), companyIds })) onClose();
+    if (await saveChanges({ event: getEventVersion(event), companyIds })) onClose();
   }
 
   return (
@@ -28,11 +28,11 @@ export function CompaniesSheet({
       isOpen
       isLoading={isSaving}
       errorMessage={errorMessage}
-      onConfirm={() => void saveCompanies(chosenIds)}
+      onConfirm={() => void saveCompanies(selectedIds)}
       onClose={onClose}
     >
       <Text color="muted">{t`The first company is the subject of the news. The followers of an added one may be alerted.`}</Text>
-      <CompanyPicker companyIds={chosenIds} onChange={setChosenIds} />
+      <CompanyPicker companyIds={selectedIds} onChange={setSelectedIds} />
       {event.review.hasEditedCompanies && (
         <Button
           variant="secondary"

@@ -22,7 +22,7 @@ export function Corrections(props: ReviewEventProps): ReactNode {
   const { t } = useLingui();
   const { event, reloadEvent } = props;
   const [openSheet, setOpenSheet] = useState<'importance' | 'companies' | null>(null);
-  const { save, isSaving, errorMessage } = useEditorMutation(SetEventHiddenMutation, reloadEvent);
+  const { saveChanges, isSaving, errorMessage } = useEditorMutation(SetEventHiddenMutation, reloadEvent);
   const isHidden = event.review.status === 'hidden';
   const tickers = event.companies.map(({ symbol }) => isolateLtr(getTicker(symbol))).join(' ');
 
@@ -31,7 +31,7 @@ export function Corrections(props: ReviewEventProps): ReactNode {
   }
 
   async function toggleHidden(): Promise<void> {
-    if (isSaving || !(await save({ event: getEventVersion(event), isHidden: !isHidden }))) return;
+    if (isSaving || !(await saveChanges({ event: getEventVersion(event), isHidden: !isHidden }))) return;
     showToast({ message: isHidden ? t`The event is restored.` : t`The event is hidden from readers.` });
   }
 

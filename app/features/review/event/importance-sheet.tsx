@@ -23,13 +23,13 @@ export function ImportanceSheet({
 }: ReviewEventProps & { onClose: () => void }): ReactNode {
   const { t } = useLingui();
   const [importance, setImportance] = useState(event.review.hasEditedImportance ? event.importance : null);
-  const { save, isSaving, errorMessage } = useEditorMutation(SetEventImportanceMutation, reloadEvent);
+  const { saveChanges, isSaving, errorMessage } = useEditorMutation(SetEventImportanceMutation, reloadEvent);
   const currentImportance = event.importance;
   const mayAlert =
     importance !== null && importance > currentImportance && importance >= EXPLAINED_IMPORTANCE;
 
   async function saveImportance(): Promise<void> {
-    if (await save({ event: getEventVersion(event), importance })) onClose();
+    if (await saveChanges({ event: getEventVersion(event), importance })) onClose();
   }
 
   return (

@@ -58,7 +58,7 @@ function MergeTargets({ event, reloadEvent }: ReviewEventProps): ReactNode {
     variables: { id: event.id, text: searchText, isSearching: searchText !== '' },
     requestPolicy: 'network-only',
   });
-  const { save, isSaving, errorMessage } = useEditorMutation(MergeEventMutation, () => {
+  const { saveChanges, isSaving, errorMessage } = useEditorMutation(MergeEventMutation, () => {
     reloadEvent();
     reloadCandidates();
   });
@@ -74,7 +74,7 @@ function MergeTargets({ event, reloadEvent }: ReviewEventProps): ReactNode {
 
   async function mergeEvent(): Promise<void> {
     if (!target?.review) return;
-    const isSaved = await save({
+    const isSaved = await saveChanges({
       event: getEventVersion(event),
       target: { id: target.id, version: target.review.version },
     });

@@ -11,7 +11,7 @@ import { openEvent } from '../../event/open-event';
 import { History } from '../history';
 import { STATUS_LABELS } from '../review-labels';
 import { ApprovalFooter } from './approval-footer';
-import { Concerns } from './concerns';
+import { ReviewReasons } from './review-reasons';
 import { Corrections } from './corrections';
 import type { ReviewEventProps } from './review-event';
 import { ReviewEventLoader } from './review-event-loader';
@@ -37,7 +37,7 @@ function ReviewEventContent(props: ReviewEventProps): ReactNode {
           <EventByline event={event} />
           <Tag variant={isPublished ? 'brand' : 'warning'} label={t(STATUS_LABELS[event.review.status])} />
         </Row>
-        <Concerns review={event.review} />
+        <ReviewReasons review={event.review} />
         <TextComparison {...props} />
         <Corrections {...props} />
         <History actions={event.review.history} />

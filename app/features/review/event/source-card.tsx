@@ -34,11 +34,11 @@ export function SourceCard({
   const { formatTimestamp } = useDateFormatter();
   const publisherName = useLanguage() === 'ar' ? source.publisherNameAr : source.publisherNameEn;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { save, isSaving, errorMessage } = useEditorMutation(SplitSourceMutation, reloadEvent);
+  const { saveChanges, isSaving, errorMessage } = useEditorMutation(SplitSourceMutation, reloadEvent);
   const { url } = source;
 
   async function splitSource(): Promise<void> {
-    if (!(await save({ event: getEventVersion(event), sourceId: source.id }))) return;
+    if (!(await saveChanges({ event: getEventVersion(event), sourceId: source.id }))) return;
     setIsSheetOpen(false);
     showToast({ message: t`The source is now an event of its own.` });
   }

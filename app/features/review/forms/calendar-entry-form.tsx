@@ -19,7 +19,11 @@ import { useSchemaForm } from '../../../ui/use-schema-form';
 import { CalendarEntryFragment } from '../../calendar/calendar-query';
 import { CompanyPicker } from '../company-picker';
 import { EditorActionFragment, History } from '../history';
-import { CALENDAR_FIELD_LABELS as LABELS, CALENDAR_VALUE_LABELS, INPUT_ERRORS } from '../review-labels';
+import {
+  CALENDAR_FIELD_LABELS as LABELS,
+  CALENDAR_VALUE_LABELS,
+  INPUT_ERROR_MESSAGES,
+} from '../review-labels';
 import { useEditorMutation } from '../use-editor-mutation';
 import { FormScreen } from './form-screen';
 import { useEditBase } from './use-edit-base';
@@ -48,12 +52,12 @@ const TEXT_FIELDS = ['titleAr', 'detailsAr', 'titleEn', 'detailsEn'] as const;
 
 /** By the names of the tests of `calendarEntrySchema`. */
 const ERROR_MESSAGES = {
-  required: INPUT_ERRORS.required,
-  optionality: INPUT_ERRORS.required,
-  nullable: INPUT_ERRORS.required,
-  date: INPUT_ERRORS.date_invalid,
-  max: INPUT_ERRORS.too_long,
-  advice: INPUT_ERRORS.contains_advice,
+  required: INPUT_ERROR_MESSAGES.required,
+  optionality: INPUT_ERROR_MESSAGES.required,
+  nullable: INPUT_ERROR_MESSAGES.required,
+  date: INPUT_ERROR_MESSAGES.date_invalid,
+  max: INPUT_ERROR_MESSAGES.too_long,
+  advice: INPUT_ERROR_MESSAGES.contains_advice,
   range: msg`Choose a day within a year after the first.`,
   'single-day': msg`An entry of several days has no time.`,
 };
@@ -74,7 +78,7 @@ export function CalendarEntryForm({ entry, reloadEntry }: CalendarEntryFormProps
   });
   const { control } = form;
   const company = useController({ control, name: 'companyId' });
-  const { save, ...saveState } = useEditorMutation(SaveCalendarEntryMutation, () => {
+  const { saveChanges, ...saveState } = useEditorMutation(SaveCalendarEntryMutation, () => {
     acceptNextVersion();
     reloadEntry?.();
   });
@@ -85,7 +89,7 @@ export function CalendarEntryForm({ entry, reloadEntry }: CalendarEntryFormProps
       submitLabel={t`Save`}
       form={form}
       saveState={saveState}
-      onSubmit={(input) => save({ input, entry: base && pick(base, ['id', 'sequence']) })}
+      onSubmit={(input) => saveChanges({ input, entry: base && pick(base, ['id', 'sequence']) })}
       onSaved={() => {
         navigateBack();
         showToast({ message: t`The calendar is updated.` });

@@ -19,7 +19,7 @@ import { SectionHeading } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { useSchemaForm } from '../../../ui/use-schema-form';
 import { CompanyPicker } from '../company-picker';
-import { INPUT_ERRORS } from '../review-labels';
+import { INPUT_ERROR_MESSAGES } from '../review-labels';
 import { getReviewEventPath } from '../review-routes';
 import { useEditorMutation } from '../use-editor-mutation';
 import { EventTextField } from './event-text-field';
@@ -56,14 +56,16 @@ export function OtherEventScreen(): ReactNode {
 
 function ManualEventForm({ isIpo }: { isIpo: boolean }): ReactNode {
   const { t } = useLingui();
-  const form = useSchemaForm<FormValues>(formSchema, INPUT_ERRORS, { defaultValues: { companyIds: [] } });
+  const form = useSchemaForm<FormValues>(formSchema, INPUT_ERROR_MESSAGES, {
+    defaultValues: { companyIds: [] },
+  });
   const { control } = form;
   const companies = useController({ control, name: 'companyIds' });
-  const { save, error, ...saveState } = useEditorMutation(AddEventMutation);
+  const { saveChanges, error, ...saveState } = useEditorMutation(AddEventMutation);
   const conflictingEvent = getConflictingEvent(error);
 
   function publishEvent(values: FormValues): Promise<boolean> {
-    return save({
+    return saveChanges({
       input: manualEventSchema.cast(values, { stripUnknown: true }),
       ipoTerms: isIpo ? ipoTermsSchema.cast(values, { stripUnknown: true }) : null,
       replacedVersion: conflictingEvent?.version,

@@ -12,7 +12,7 @@ import { FormChipGroup, FormNumberField } from '../../../ui/form-fields';
 import { Text } from '../../../ui/text';
 import { useSchemaForm } from '../../../ui/use-schema-form';
 import { DECISION_LABELS } from '../../event/facts/rate-facts';
-import { INPUT_ERRORS } from '../review-labels';
+import { INPUT_ERROR_MESSAGES } from '../review-labels';
 import { getReviewEventPath } from '../review-routes';
 import { useEditorMutation } from '../use-editor-mutation';
 import { FormScreen } from './form-screen';
@@ -29,18 +29,18 @@ const AddRateDecisionMutation = graphql(`
 
 export function RateDecisionScreen(): ReactNode {
   const { t } = useLingui();
-  const form = useSchemaForm<RateDecisionInput>(rateDecisionSchema, INPUT_ERRORS, {
+  const form = useSchemaForm<RateDecisionInput>(rateDecisionSchema, INPUT_ERROR_MESSAGES, {
     defaultValues: { url: '' },
   });
   const { control } = form;
   const isUnchanged = useWatch({ control, name: 'decision' }) === 'unchanged';
   const [unconfirmedInput, setUnconfirmedInput] = useState<RateDecisionInput | null>(null);
-  const { save, error, ...saveState } = useEditorMutation(AddRateDecisionMutation);
+  const { saveChanges, error, ...saveState } = useEditorMutation(AddRateDecisionMutation);
   const conflictingEvent = getConflictingEvent(error);
 
   function publishDecision(input: RateDecisionInput): void {
     setUnconfirmedInput(null);
-    void save({ input, replacedVersion: conflictingEvent?.version });
+    void saveChanges({ input, replacedVersion: conflictingEvent?.version });
   }
 
   return (

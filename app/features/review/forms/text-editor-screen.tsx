@@ -25,13 +25,13 @@ import { getEventVersion, type ReviewEvent, type ReviewEventProps } from '../eve
 import { ReviewEventLoader } from '../event/review-event-loader';
 import { selectSourceTexts, SourceText } from '../event/source-text';
 import { QuotedText } from '../quoted-text';
-import { INPUT_ERRORS } from '../review-labels';
+import { INPUT_ERROR_MESSAGES } from '../review-labels';
 import { useEditorMutation } from '../use-editor-mutation';
 import { EventTextField } from './event-text-field';
 import { FormScreen } from './form-screen';
 import { useEditBase } from './use-edit-base';
 
-/** Leaves room for a field above the keyboard on a small phone. */
+/** Leaves space for a field above the keyboard on a small phone. */
 const SOURCE_PANE_HEIGHT_RATIO = 0.17;
 
 export function TextEditorScreen(): ReactNode {
@@ -46,12 +46,12 @@ function TextEditor({ event, reloadEvent }: ReviewEventProps): ReactNode {
     ({ id, review }) => `${id}:${review.version}`,
   );
   const schema = useMemo(() => createTextEditSchema(base), [base]);
-  const form = useSchemaForm<TextValues>(schema, INPUT_ERRORS, {
+  const form = useSchemaForm<TextValues>(schema, INPUT_ERROR_MESSAGES, {
     mode: 'onChange',
     values: pick(base, TEXT_FIELDS),
     resetOptions: { keepDirtyValues: true },
   });
-  const { save, ...saveState } = useEditorMutation(EditEventTextMutation, () => {
+  const { saveChanges, ...saveState } = useEditorMutation(EditEventTextMutation, () => {
     acceptNextVersion();
     reloadEvent();
   });
@@ -59,7 +59,7 @@ function TextEditor({ event, reloadEvent }: ReviewEventProps): ReactNode {
     trigger,
     formState: { dirtyFields },
   } = form;
-  // Marks and focuses the text that holds the event.
+  // Marks and focuses the field whose advice keeps the event pending.
   useEffect(() => void trigger(TEXT_FIELDS, { shouldFocus: true }), [trigger]);
 
   const fields = TEXT_FIELDS.filter(
@@ -72,7 +72,7 @@ function TextEditor({ event, reloadEvent }: ReviewEventProps): ReactNode {
       form={form}
       saveState={saveState}
       pinnedContent={<SourcePane event={event} language={sourceLanguage} />}
-      onSubmit={(text) => save({ event: getEventVersion(base), text })}
+      onSubmit={(text) => saveChanges({ event: getEventVersion(base), text })}
       onSaved={() => {
         navigateBack();
         showToast({ message: t`The text is saved.` });
@@ -101,7 +101,7 @@ function TextEditor({ event, reloadEvent }: ReviewEventProps): ReactNode {
           variant="plain"
           label={t`Restore the automatic text`}
           disabled={saveState.isSaving}
-          onPress={() => void save({ event: getEventVersion(base), text: null })}
+          onPress={() => void saveChanges({ event: getEventVersion(base), text: null })}
         />
       )}
     </FormScreen>

@@ -14,11 +14,11 @@ interface EditBase<Subject> {
  * overwrite a change that its editor never saw.
  */
 export function useEditBase<Subject>(
-  latest: Subject,
+  latestSubject: Subject,
   getVersion: (subject: Subject) => string | number,
 ): EditBase<Subject> {
-  const [base, setBase] = useState(latest);
+  const [base, setBase] = useState(latestSubject);
   const [previousBase, setPreviousBase] = useState<Subject | null>(null);
-  if (previousBase === base && getVersion(latest) !== getVersion(base)) setBase(latest);
+  if (previousBase === base && getVersion(latestSubject) !== getVersion(base)) setBase(latestSubject);
   return { base, previousBase, acceptNextVersion: () => setPreviousBase(base) };
 }

@@ -46,17 +46,17 @@ export function QueueList({ list, onRefresh }: { list: ReviewList; onRefresh: ()
   const events = pages.result.data?.reviewEvents.events;
 
   usePolling(() => {
-    pages.retry();
+    pages.retryQuery();
     onRefresh();
   }, POLL_INTERVAL_MS);
 
   async function refreshQueue(): Promise<void> {
     onRefresh();
-    if (!(await pages.refresh()))
+    if (!(await pages.refreshPages()))
       showToast({ message: t`The queue could not be updated. Check your connection.` });
   }
 
-  if (!events) return <QueryFallback result={pages.result} onRetry={pages.retry} />;
+  if (!events) return <QueryFallback result={pages.result} onRetry={pages.retryQuery} />;
   if (events.length === 0) {
     const action = { label: t`Refresh`, onPress: () => void refreshQueue() };
     return (

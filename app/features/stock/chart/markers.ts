@@ -13,10 +13,10 @@ export interface Marker {
 }
 
 /**
- * Places each event at the first price from its time on, or at the last price.
+ * Positions each event at the first price from its time on, or at the last price.
  * An event whose button would overlap another's joins that marker. Markers are returned oldest first.
  */
-export function placeMarkers(
+export function computeMarkers(
   { points, events }: Pick<Chart, 'points' | 'events'>,
   positions: readonly Position[],
   chartWidth: number,

@@ -16,7 +16,7 @@ import { EventRow } from '../event-row';
 import type { Chart, ChartQuote } from './chart-data';
 import { ChartPlot, PLOT_HEIGHT, PLOT_PADDING } from './chart-plot';
 import { MarkerButtons } from './marker-buttons';
-import { placeMarkers } from './markers';
+import { computeMarkers } from './markers';
 
 const SCRUB_ACTIVATION_DISTANCE = 6;
 const PRICE_ADJUSTING_ACTIONS = ['bonus', 'split', 'rights'];
@@ -45,7 +45,7 @@ export function PriceChart({
   const baseline = range === 'day' ? getPreviousClose(quote) : firstPoint.last;
   const changePercent = (lastPoint.last / baseline - 1) * 100;
   const plot = plotPrices(prices, baseline, { width, height: PLOT_HEIGHT, padding: PLOT_PADDING });
-  const markers = placeMarkers(chart, plot.positions, width);
+  const markers = computeMarkers(chart, plot.positions, width);
   const selectedMarker = markers.find(({ events }) => events[0].id === selectedEventId);
   const cursorPoint = points[cursorIndex];
 

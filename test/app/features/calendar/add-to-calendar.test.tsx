@@ -103,7 +103,7 @@ describe('with a chosen calendar', () => {
     const [{ id }] = calendarState.events;
     renderInApp(<CalendarSync />, {
       services: { deviceCalendar },
-      respond: () => ({ calendarEntries: [MOVED_ENTRY] }),
+      handleRequest: () => ({ calendarEntries: [MOVED_ENTRY] }),
     });
 
     await waitFor(() =>

@@ -24,16 +24,16 @@ function createPage(ids, nextCursor = null) {
 }
 
 async function renderFeed(firstPage) {
-  const respond = jest.fn().mockResolvedValue(firstPage);
+  const handleRequest = jest.fn().mockResolvedValue(firstPage);
   const app = renderInApp(
     <>
       <FeedList criteria={CRITERIA} />
       <ToastHost />
     </>,
-    { respond },
+    { handleRequest },
   );
   await waitFor(getListedIds);
-  return { ...app, respond };
+  return { ...app, handleRequest };
 }
 
 // Jest computes no layout, so the virtualised list mounts no rows; its input is inspected instead.
@@ -53,7 +53,7 @@ function saveEvents(overridesList) {
   useEventStore.setState({ events: overridesList.map((overrides) => ({ card: createEvent(overrides) })) });
 }
 
-async function reconnect() {
+async function restoreConnection() {
   await act(async () => reportReachability(false));
   await act(async () => reportReachability(true));
 }
@@ -61,35 +61,37 @@ async function reconnect() {
 beforeEach(() => saveEvents([]));
 
 it('appends the next page at the end of the list', async () => {
-  const { respond } = await renderFeed(createPage(['a'], 'cursor-1'));
-  respond.mockResolvedValue(createPage(['b']));
+  const { handleRequest } = await renderFeed(createPage(['a'], 'cursor-1'));
+  handleRequest.mockResolvedValue(createPage(['b']));
   scrollToEnd();
   await waitFor(() => expect(getListedIds()).toEqual(['a', 'b']));
-  expect(respond.mock.lastCall[0].variables.after).toBe('cursor-1');
+  expect(handleRequest.mock.lastCall[0].variables.after).toBe('cursor-1');
 });
 
 it('replaces the pages of the older ranking on pull to refresh', async () => {
-  const { respond } = await renderFeed(createPage(['a'], 'cursor-1'));
-  respond.mockResolvedValue(createPage(['b']));
+  const { handleRequest } = await renderFeed(createPage(['a'], 'cursor-1'));
+  handleRequest.mockResolvedValue(createPage(['b']));
   scrollToEnd();
   await waitFor(() => expect(getListedIds()).toHaveLength(2));
 
-  respond.mockResolvedValue(createPage(['c'], 'cursor-2'));
+  handleRequest.mockResolvedValue(createPage(['c'], 'cursor-2'));
   pullToRefresh();
   await waitFor(() => expect(getListedIds()).toEqual(['c']));
 });
 
 it('keeps the list when a refresh fails', async () => {
-  const { respond } = await renderFeed(createPage(['a']));
-  respond.mockRejectedValue(new Error('Network request failed'));
+  const { handleRequest } = await renderFeed(createPage(['a']));
+  handleRequest.mockRejectedValue(new Error('Network request failed'));
   pullToRefresh();
   await screen.findByText(/could not be updated/);
   expect(getListedIds()).toEqual(['a']);
 });
 
 it('offers a retry when the next page fails', async () => {
-  const { respond } = await renderFeed(createPage(['a'], 'cursor-1'));
-  respond.mockRejectedValueOnce(new Error('Network request failed')).mockResolvedValue(createPage(['b']));
+  const { handleRequest } = await renderFeed(createPage(['a'], 'cursor-1'));
+  handleRequest
+    .mockRejectedValueOnce(new Error('Network request failed'))
+    .mockResolvedValue(createPage(['b']));
   scrollToEnd();
   fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
   await waitFor(() => expect(getListedIds()).toEqual(['a', 'b']));
@@ -117,34 +119,34 @@ it('ranks the saved events while the first request is pending', async () => {
     { id: 'important', importance: 4 },
   ]);
   renderInApp(<FeedList criteria={{ ...CRITERIA, ownedCompanyIds: ['owned-company'] }} />, {
-    respond: () => new Promise(() => {}),
+    handleRequest: () => new Promise(() => {}),
   });
   expect(await waitFor(getListedIds)).toEqual(['important', 'owned', 'later', 'earlier', 'yesterday']);
 });
 
 it('reloads the first page on reconnecting', async () => {
-  const { respond } = await renderFeed(createPage(['a']));
-  respond.mockResolvedValue(createPage(['b']));
-  await reconnect();
+  const { handleRequest } = await renderFeed(createPage(['a']));
+  handleRequest.mockResolvedValue(createPage(['b']));
+  await restoreConnection();
   await waitFor(() => expect(getListedIds()).toEqual(['b']));
 });
 
 it('keeps the later pages on reconnecting', async () => {
-  const { respond } = await renderFeed(createPage(['a'], 'cursor-1'));
-  respond.mockResolvedValue(createPage(['b']));
+  const { handleRequest } = await renderFeed(createPage(['a'], 'cursor-1'));
+  handleRequest.mockResolvedValue(createPage(['b']));
   scrollToEnd();
   await waitFor(() => expect(getListedIds()).toHaveLength(2));
-  await reconnect();
-  expect(respond).toHaveBeenCalledTimes(2);
+  await restoreConnection();
+  expect(handleRequest).toHaveBeenCalledTimes(2);
 });
 
 it('pages past the saved events after reconnecting', async () => {
   saveEvents([{ id: 'a' }, { id: 'b' }]);
-  const { respond } = await renderFeed(createPage(['a'], 'cursor-1'));
+  const { handleRequest } = await renderFeed(createPage(['a'], 'cursor-1'));
   await waitFor(() => expect(getListedIds()).toEqual(['a']));
-  await reconnect();
-  await waitFor(() => expect(respond).toHaveBeenCalledTimes(2));
-  respond.mockResolvedValueOnce(createPage(['b'], 'cursor-2')).mockResolvedValueOnce(createPage(['c']));
+  await restoreConnection();
+  await waitFor(() => expect(handleRequest).toHaveBeenCalledTimes(2));
+  handleRequest.mockResolvedValueOnce(createPage(['b'], 'cursor-2')).mockResolvedValueOnce(createPage(['c']));
   scrollToEnd();
   await waitFor(() => expect(getListedIds()).toEqual(['a', 'b', 'c']));
 });
@@ -156,7 +158,7 @@ it('says since when filings may be missing', async () => {
 
 it('counts an event that is saved after reconnecting in the pill, without listing it', async () => {
   const { emitSubscriptionData } = await renderFeed(createPage(['a']));
-  await reconnect();
+  await restoreConnection();
   await act(async () => {
     emitSubscriptionData({ eventPublished: createEvent({ id: 'new' }) });
     saveEvents([{ id: 'a' }, { id: 'new' }]);

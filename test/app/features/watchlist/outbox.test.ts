@@ -20,9 +20,9 @@ function createSyncBody(lastSequence) {
 
 /** Runs one sync and returns the variables of its request. */
 async function runSync(createBody) {
-  const respond = jest.fn(createBody);
-  await syncWatchlist(createAuthenticatedClient(respond));
-  return respond.mock.lastCall[0].variables;
+  const handleRequest = jest.fn(createBody);
+  await syncWatchlist(createAuthenticatedClient(handleRequest));
+  return handleRequest.mock.lastCall[0].variables;
 }
 
 beforeEach(() => {

@@ -40,9 +40,9 @@ async function findRow(ticker) {
   for (const id of Object.keys(TRADING_STATES)) addWatchItem(id);
   const watchedStocks = Object.entries(TRADING_STATES).map(createWatchedStock);
   // Other requests, such as the calendar's, stay pending.
-  const respond = ({ operationName }) =>
+  const handleRequest = ({ operationName }) =>
     operationName === 'Watchlist' ? { marketState: 'open', watchedStocks } : new Promise(() => {});
-  renderInApp(<WatchlistScreen />, { respond });
+  renderInApp(<WatchlistScreen />, { handleRequest });
   await screen.findByText('Market open');
   return screen.getByRole('button', { name: ticker });
 }

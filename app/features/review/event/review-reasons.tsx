@@ -10,7 +10,7 @@ import { getFlagLabel } from '../review-labels';
 import type { ReviewEvent } from './review-event';
 
 /** Why the event needs an editor: its flags, and readers' reports by reason. */
-export function Concerns({ review }: { review: ReviewEvent['review'] }): ReactNode {
+export function ReviewReasons({ review }: { review: ReviewEvent['review'] }): ReactNode {
   const { t } = useLingui();
   return (
     <>
