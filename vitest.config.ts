@@ -1,5 +1,5 @@
 import { defineConfig } from 'vitest/config';
-import { WORKER_COUNT } from './test/support/worker-count.ts';
+import { MAX_WORKER_COUNT } from './test/support/worker-count.ts';
 
 export default defineConfig({
   // graphql's `main` has no extension. Vite would pick index.mjs, a second copy beside the index.js that Node loads.
@@ -10,7 +10,8 @@ export default defineConfig({
     // A worker imports the server once for all its files, so a test must restore any global that it changes.
     isolate: false,
     restoreMocks: true,
-    maxWorkers: WORKER_COUNT,
+    // Independent of the core count, because most server tests wait for the database or a timer.
+    maxWorkers: MAX_WORKER_COUNT,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 20_000 } },

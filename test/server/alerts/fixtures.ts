@@ -5,6 +5,7 @@ import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { createResultsFiling } from '../../../dev/sample-market/filings';
 import { createRelease, formatIssuer } from '../../../dev/sample-market/records';
 import { createRecordingSender, getIssuer, getServerTime, waitForAlerts } from '../../support/alerts';
+import { clearTables } from '../../support/clear-tables';
 import { startTestServer } from '../../support/server';
 
 const START_TIME = '2026-06-17T12:00:00+03:00';
@@ -24,7 +25,7 @@ export function setUpAlertServer() {
   });
   beforeEach(async () => {
     await sql`delete from pgboss.job`.execute(server.db);
-    await sql`truncate users, events, alert_log, alert_pause cascade`.execute(server.db);
+    await clearTables(server.db, ['users', 'events', 'alert_log', 'alert_pause']);
     server.setTime(START_TIME);
     sender = createRecordingSender();
   });

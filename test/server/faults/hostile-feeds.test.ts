@@ -1,8 +1,8 @@
 import { createFeed } from '@egx/server/sources/feeds';
-import { sql } from 'kysely';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { createFilingRow } from '../../support/exchange-server';
 import { createRssItem, renderRss } from '../../support/rss-server';
+import { clearTables } from '../../support/clear-tables';
 import { startTestServer } from '../../support/server';
 import { startSourceServer } from '../../support/source-server';
 import {
@@ -40,7 +40,7 @@ beforeAll(async () => {
   server = await startTestServer({ time: TIME });
   source = await startSourceServer();
 });
-beforeEach(() => sql`truncate events, rejected_records cascade`.execute(server.db));
+beforeEach(() => clearTables(server.db, ['events', 'rejected_records']));
 afterAll(() => Promise.all([server.stop(), source.stop()]));
 
 /** Serves `body` to the adapter of `type`, and waits until no job of the pipeline is left. */

@@ -1,6 +1,6 @@
 import { registerCompany } from '@egx/server/market/companies';
-import { sql } from 'kysely';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { clearTables } from '../../../support/clear-tables';
 import { startTestServer } from '../../../support/server';
 import { COMPANIES } from './records';
 
@@ -12,7 +12,7 @@ export function setUpJoiningHarness() {
     server: undefined,
 
     async clearEvents() {
-      await sql`truncate events cascade`.execute(harness.server.db);
+      await clearTables(harness.server.db, ['events']);
     },
 
     /** Ingests each record in a poll of its own, so that they arrive in the given order. */
