@@ -1,11 +1,13 @@
+import { readdirSync } from 'node:fs';
+import { resolveProjectPath } from '../../dev/paths';
+import { signInWatcher } from './support/alerts';
 import { expectNoSeriousAxeViolation, getEventCards } from './support/app';
 import { expect, test } from './support/fixtures';
 import { createItem, createQuote, SERVER_TIME } from './support/records';
 
 test.use({ serverOptions: { time: SERVER_TIME }, viewport: { width: 320, height: 568 } });
 
-test("axe finds nothing serious on a guest's screens", async ({ page, server }) => {
-  await server.ingestRecords({ items: [createItem('ABUK')], quotes: [createQuote('ABUK', '11:00', 50)] });
+test('axe finds nothing serious in onboarding', async ({ page }) => {
   await page.goto('/');
   await expect(page.getByRole('radio', { name: 'العربية' })).toBeChecked();
   await expectNoSeriousAxeViolation(page);
@@ -17,17 +19,37 @@ test("axe finds nothing serious on a guest's screens", async ({ page, server }) 
   await page.getByRole('checkbox', { name: 'ABUK' }).click();
   await page.getByRole('switch').click();
   await expectNoSeriousAxeViolation(page);
-
-  await page.getByRole('button', { name: 'ابدأ بسهم واحد' }).click();
-  await expect(getEventCards(page)).toBeVisible();
-  await expectNoSeriousAxeViolation(page);
-
-  await getEventCards(page).click();
-  await expect(page.getByText('لماذا يهمك؟')).toBeVisible();
-  await expectNoSeriousAxeViolation(page);
-
-  await page.getByRole('button', { name: 'رجوع' }).click();
-  await page.getByRole('tab', { name: 'الإعدادات' }).click();
-  await expect(page.getByRole('heading', { name: 'الإعدادات' })).toBeVisible();
-  await expectNoSeriousAxeViolation(page);
 });
+
+test.describe('in dark mode', () => {
+  test.use({ colorScheme: 'dark' });
+
+  test('axe finds nothing serious on any route', async ({ context, page, server }) => {
+    test.slow();
+    await server.ingestRecords({ items: [createItem('ABUK')], quotes: [createQuote('ABUK', '11:00', 50)] });
+    const selectId = async (table) =>
+      (await server.db.selectFrom(table).select('id').executeTakeFirstOrThrow()).id;
+    const ids = {
+      event: await selectId('events'),
+      calendar: await selectId('calendarEntries'),
+      stock: server.runtime.companies.getDirectory().findBySymbol('ABUK').id,
+    };
+    await signInWatcher(context, server, { role: 'editor', lang: 'ar' });
+
+    for (const route of listRoutes()) {
+      await test.step(route, async () => {
+        await page.goto(route.replace(/(\w+)\/\[id]/, (_match, subject) => `${subject}/${ids[subject]}`));
+        await expect(page.getByRole('heading').first()).toBeVisible();
+        await expect(page.getByRole('progressbar')).toHaveCount(0);
+        await expectNoSeriousAxeViolation(page);
+      });
+    }
+  });
+});
+
+/** Reads the routes from expo-router's files, so that a new screen is checked too. */
+function listRoutes() {
+  return readdirSync(resolveProjectPath('app/routes'), { recursive: true })
+    .filter((filePath) => filePath.endsWith('.tsx') && !filePath.endsWith('_layout.tsx'))
+    .map((filePath) => `/${filePath.replace('(tabs)/', '').replace(/(index)?\.tsx$/, '')}`);
+}

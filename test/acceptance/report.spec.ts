@@ -2,6 +2,7 @@ import { skipOnboarding } from '../../dev/browser/storage-state';
 import { createUser } from '../support/accounts';
 import { ingestItem } from '../support/review';
 import { signInContext } from './support/account';
+import { expectNoSeriousAxeViolation } from './support/app';
 import { expect, test } from './support/fixtures';
 
 test.beforeEach(({ context }) => skipOnboarding(context, 'en'));
@@ -25,6 +26,11 @@ test.describe('a signed-in user', () => {
     await page.getByRole('radio', { name: 'Wrong information' }).click();
     await page.getByRole('textbox', { name: 'Details' }).fill('The amount looks low');
   }
+
+  test('gets a sheet with no serious accessibility violation', async ({ page, server }) => {
+    await fillReport(page, server);
+    await expectNoSeriousAxeViolation(page);
+  });
 
   test('sends a report with a note', async ({ page, server }) => {
     await fillReport(page, server);

@@ -68,3 +68,12 @@ it('shows no dates for a cancelled dividend', () => {
   renderFacts(DIVIDEND, 'cancelled');
   expect(screen.queryByText('Cut-off')).toBeNull();
 });
+
+it("shows a tender offer's price and stake", () => {
+  const facts = { __typename: 'DealFacts', currency: 'EGP', pricePerShare: 48, stakePercent: 90 };
+  renderInApp(
+    <EventFacts event={{ action: 'tender_offer', facts, stage: 'approved', standing: 'official' }} />,
+  );
+  expect(screen.getByText('EGP 48')).toBeOnTheScreen();
+  expect(screen.getByText('90%')).toBeOnTheScreen();
+});
