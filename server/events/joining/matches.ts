@@ -110,7 +110,6 @@ function isSameStory(first: Fingerprint, second: Fingerprint): boolean {
   if (first.isOfficial && second.isOfficial) return false;
   if (first.reading.topic === 'routine' || second.reading.topic === 'routine') return false;
   if (!hasSameScope(first, second) || hasOtherParty(first, second)) return false;
-  if (isSameDayCoverage(first, second) && hasSameLead(first, second)) return true;
   return hasSameWording(removeBackground(first, second), removeBackground(second, first));
 }
 
@@ -141,11 +140,11 @@ function isSameDenial(first: Fingerprint, second: Fingerprint): boolean {
 function isUncontradictedMatter(first: Fingerprint, second: Fingerprint): boolean {
   const { topic } = first.reading;
   // A filing can follow its report by days, but a share can be halted twice in a week.
-  const hasFullWindow = topic === 'results' || ((first.isOfficial || second.isOfficial) && topic !== 'halt');
-  if (!hasFullWindow && !isWithinDays(first, second, WORDING_WINDOW_DAYS)) return false;
-  // Reports quote different lines of one set of results, and the instalment or the total of one dividend.
-  const mayDiffer = topic === 'results' || (topic !== 'deal' && isSameDayCoverage(first, second));
-  if (!mayDiffer && compareMeasures(first, second).includes('different')) return false;
+  const hasFullWindow = (first.isOfficial || second.isOfficial) && topic !== 'halt';
+  const isClose = hasFullWindow || isWithinDays(first, second, WORDING_WINDOW_DAYS);
+  const hasNoOtherAmount = !compareMeasures(first, second).includes('different');
+  // Reports of one set of results quote different lines of it, and analyses follow for days.
+  if (!(topic === 'results' ? isClose || hasNoOtherAmount : isClose && hasNoOtherAmount)) return false;
   return isSameMatter(first, second) || isSameDayDeal(first, second);
 }
 

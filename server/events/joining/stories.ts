@@ -1,7 +1,7 @@
 import { difference, intersection, intersectionBy, sumBy } from 'es-toolkit';
 import { countSignificantDigits } from '../../reading/text/numbers';
 import { listSharedFigures } from './figures';
-import { countSharedCompanies, isSameDayCoverage, type Fingerprint, type PairRule } from './fingerprint';
+import { countSharedCompanies, type Fingerprint, type PairRule } from './fingerprint';
 import { getTermWeight, isConceptTerm, isSpecificTerm } from './terms';
 
 /** A figure with this many significant digits rarely recurs by chance. */
@@ -11,9 +11,6 @@ const MIN_SUM = 1_000_000;
 const MIN_COMPANY_STORY_WEIGHT = 2;
 const MIN_MARKET_STORY_WEIGHT = 3;
 const MIN_LEAD_WEIGHT = 8;
-const MIN_TERM_SHARE = 1 / 2;
-/** A company seldom has two stories of one topic in a day. */
-const MIN_SAME_DAY_TERM_SHARE = 1 / 3;
 
 function getWeight(terms: string[]): number {
   return sumBy(terms, getTermWeight);
@@ -104,21 +101,16 @@ export function hasSameFigure(first: Fingerprint, second: Fingerprint): boolean 
   return signs.filter(Boolean).length >= 2;
 }
 
-/** True when one item repeats enough of the other's `listTerms`, by weight and by share. */
+/** True when one item has more than half of the weight of the other's `listTerms`, and at least `minWeight`. */
 function hasCoveredTerms(
   first: Fingerprint,
   second: Fingerprint,
   listTerms: (item: Fingerprint) => string[],
   minWeight: number,
 ): boolean {
-  const isLikelyRepeat =
-    first.reading.topic === second.reading.topic &&
-    countSharedCompanies(first, second) > 0 &&
-    isSameDayCoverage(first, second);
-  const minShare = isLikelyRepeat ? MIN_SAME_DAY_TERM_SHARE : MIN_TERM_SHARE;
   const isCoveredBy: PairRule = (item, other) => {
     const sharedWeight = getWeight(intersection(listTerms(item), other.terms));
-    return sharedWeight >= minWeight && sharedWeight > minShare * getWeight(listTerms(item));
+    return sharedWeight >= minWeight && sharedWeight * 2 > getWeight(listTerms(item));
   };
   return (isCoveredBy(first, second) || isCoveredBy(second, first)) && hasMutualHeadlines(first, second);
 }

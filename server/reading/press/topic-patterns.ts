@@ -54,12 +54,12 @@ export const COMPANY_PATTERNS: readonly TopicPattern[] = [
     without: OTHER_DISTRIBUTIONS,
   },
   { topic: 'dividend', cue: 'cashDistribution', without: OTHER_DISTRIBUTIONS },
-  { topic: 'deal', cue: 'acquisition', without: ['marketShare', 'treasuryShares', 'adviser'] },
+  { topic: 'deal', cue: 'acquisition', without: ['marketShare', 'treasuryShares', 'adviser', 'flotation'] },
   {
     topic: 'deal',
     cue: 'stake',
     withAny: ['trade', 'resize'],
-    without: ['marketShare', 'treasuryShares', 'ipo', 'localOffering', 'profit'],
+    without: ['marketShare', 'treasuryShares', 'ipo', 'localOffering', 'flotation', 'profit'],
   },
   {
     topic: 'results',
@@ -80,6 +80,14 @@ export const COMPANY_PATTERNS: readonly TopicPattern[] = [
     cue: 'statedFigure',
     without: ['projectedFigure', 'futurePeriod'],
     notAfter: ['guidance'],
+  },
+  // A result, and then a target: "تحقق أرباحًا قياسية وتستهدف مضاعفتها العام المقبل".
+  {
+    topic: 'results',
+    cue: 'report',
+    and: 'guidance',
+    withAny: ['profit', 'statedFigure'],
+    notAfter: ['guidance', 'futurePeriod', 'share'],
   },
   { topic: 'results', cue: 'earns', notAfter: ['share'] },
   {
@@ -113,6 +121,7 @@ const NON_DEAL_CUES: readonly Cue[] = [
 /** For a headline that no pattern above matches: a topic's noun with little support. The first match wins. */
 export const WEAK_COMPANY_PATTERNS: readonly TopicPattern[] = [
   { topic: 'dividend', cue: 'shareholders', and: 'dividendTerms', without: ['statements', 'trade'] },
+  { topic: 'ipo', cue: 'offering', without: ['activity', 'adviser', 'foreign', 'profit', 'revenue'] },
   { topic: 'results', cue: 'profit', and: 'figure', without: NON_RESULTS_CUES },
   {
     topic: 'capital',
@@ -146,6 +155,7 @@ const OTHER_OFFERINGS: readonly Cue[] = ['ipoProgram', 'bond', 'bankProduct', 'c
 
 /** An offering or a new listing, whose company is usually not listed yet. */
 export const IPO_PATTERNS: readonly CuePattern[] = [
+  { cue: 'flotation', without: ['ipoProgram', 'bond'] },
   { cue: 'ipo', without: OTHER_OFFERINGS },
   { cue: 'localOffering', without: OTHER_OFFERINGS },
   { cue: 'listing', withAny: ['exchange'], without: [...OTHER_OFFERINGS, 'marketStructure', 'index'] },
@@ -158,6 +168,13 @@ export const DOMESTIC_PATTERNS: readonly TopicPattern[] = [
     cue: 'bond',
     withAny: ['egypt', 'government', 'centralBank', 'exchange'],
     notAfter: ['marketStructure', 'international', 'macro'],
+  },
+  {
+    topic: 'halt',
+    cue: 'halt',
+    and: 'exchange',
+    withAny: ['approved'],
+    without: ['marketStructure', 'index', 'figure', 'bond'],
   },
   { topic: 'market', cue: 'exchange', notAfter: ['commodity'] },
   { topic: 'market', cue: 'index' },

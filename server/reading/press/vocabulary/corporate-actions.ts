@@ -123,6 +123,14 @@ export const CORPORATE_ACTION_VOCABULARY = {
     'النطاق السعري',
     'temporary listing',
   ],
+  /** An offering as the purpose of a sale or a capital increase, or a step that only an offering has. */
+  flotation: [
+    'طرحها|قيدها|إدراجها|للطرح|عبر-الطرح في-البورصة|بالبورصة',
+    `${conjugateVerbs('خطط ستعد سعى عتزم درس')} لدخول|دخول البورصة`,
+    'جولة ترويجية للطرح|لطرح',
+    'مدير|مديري|مستشار|مستشاري|إدارة الطرح',
+  ],
+  offering: ['الطرح', 'اكتتاب بنك|شركة', 'listing|roadshow'],
   listing: ['طرح|تطرح|يطرح|قيد|إدراج|اكتتاب', 'list|lists|listing|float|offering|debut|debuts'],
   ipoProgram: [
     'طروحات|اكتتابات|أطروحات',

@@ -2,7 +2,7 @@ import { ANY_MONTH } from '../../text/dates';
 
 export const MARKET_VOCABULARY = {
   exchange: [
-    'البورصة|بورصة-مصر|بورصة-النيل|الأسهم-المصرية|أسهم-مصر',
+    'البورصة|لجنة-القيد|بورصة-مصر|بورصة-النيل|الأسهم-المصرية|أسهم-مصر',
     'سوق|أسواق المال|الأسهم|رأس-المال|الأوراق-المالية',
     'egx|nilex|bourse|stock-market|stock-exchange|egyptian-exchange|capital-market|capital-markets',
     'egyptian|egypt|egypt-s|local stocks|equities|shares',

@@ -9,6 +9,8 @@ describe('the topic of an item about a listed company', () => {
     ['results', 'الشركة تتجاوز التوقعات وتحقق أرباحًا قياسية'],
     ['results', 'رغم تراجع أسعار الأسمنت.. إيرادات الشركة ترتفع 10%'],
     ['results', 'ودائع البنك تقفز إلى 90 مليار جنيه بنهاية سبتمبر'],
+    ['results', 'الشركة تحقق أرباحًا قياسية وتستهدف مضاعفتها العام المقبل'],
+    ['results', 'سهم الشركة يقفز بعد أرباح فاقت توقعات المحللين'],
     ['results', 'Acme swings to the red in 1H'],
     ['results', 'الشركة تحصد 1.5 مليار جنيه حتى سبتمبر'],
     ['results', 'الشركة تنهي 2026 بأرباح 2.4 مليار جنيه'],
@@ -36,6 +38,8 @@ describe('the topic of an item about a listed company', () => {
     ['deal', 'الحكومة تطرح حصة إضافية من الشركة'],
     ['deal', 'Acme to buy 60% of Delta'],
     ['halt', 'البورصة توقف التداول على سهم الشركة'],
+    ['ipo', 'الحكومة تستهدف بيع 20% من الشركة عبر الطرح في البورصة'],
+    ['ipo', 'Acme listing pushed to November'],
     ['halt', 'Acme to delist voluntarily'],
     ['assembly', 'الشركة تدعو لعمومية غير عادية للموافقة على زيادة رأس المال'],
     ['assembly', 'عمومية الشركة 20 أبريل لاعتماد القوائم المالية'],
@@ -103,6 +107,7 @@ describe('the topic of an item about no listed company', () => {
     'تغطية الطرح العام لـ«دلتا» 12 مرة',
     'تحديد سعر طرح «دلتا» عند 3 جنيهات للسهم',
     'Delta to list 47% on EGX',
+    '«دلتا» تزيد رأسمالها استعدادًا للطرح في البورصة',
   ])('is ipo for "%s"', (title) => {
     expect(classifyWithoutCompany(title).topic).toBe('ipo');
   });
@@ -141,6 +146,10 @@ describe('the topic of an item about no listed company', () => {
     'رئيس الشعبة لـ«البورصة»: وفرة في محصول البصل',
   ])('is off_topic for "%s"', (title) => {
     expect(classifyWithoutCompany(title).topic).toBe('off_topic');
+  });
+
+  it('is halt for a decided delisting', () => {
+    expect(classifyWithoutCompany('البورصة تقرر الشطب النهائي لأسهم «دلتا»').topic).toBe('halt');
   });
 
   it('is off_topic when only the lead names another country', () => {
