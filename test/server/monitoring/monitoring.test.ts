@@ -48,14 +48,12 @@ describe('Rollbar', () => {
     await sql`alter table feed_entries rename to missing`.execute(server.db);
     onTestFinished(() => sql`alter table missing rename to feed_entries`.execute(server.db));
     expect(getErrorCode(await server.executeQuery('{ feed { nextCursor } }'))).toBe('INTERNAL');
-    await expect
-      .poll(rollbar.listItems)
-      .toMatchObject([
-        {
-          level: 'error',
-          body: { trace_chain: [{ exception: { message: 'relation "feed_entries" does not exist' } }] },
-        },
-      ]);
+    await expect.poll(rollbar.listItems).toMatchObject([
+      {
+        level: 'error',
+        body: { trace_chain: [{ exception: { message: 'relation "feed_entries" does not exist' } }] },
+      },
+    ]);
   });
 
   test('and the log receive no address from the fields of a PostgreSQL error', async () => {
