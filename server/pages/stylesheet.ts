@@ -24,12 +24,13 @@ input { border: 1px solid var(--muted); background: var(--ground); color: inheri
 button, .button { margin-top: 1rem; border: 0; background: var(--brand); color: var(--card); font-weight: 600; cursor: pointer; }
 button:active, .button:active { opacity: 0.8; }
 .button { display: grid; place-items: center; text-decoration: none; }
-small { color: var(--muted); }
+small { display: inline-block; color: var(--muted); }
 .standing { display: inline-block; margin-inline-end: 0.5rem; padding: 0 0.5rem; border: 1px solid; border-radius: 0.5rem; }
 .official { color: var(--brand); }
 .reported { border-style: dashed; color: var(--muted); }
 .denied { background: var(--ink); color: var(--card); }
-.source { display: flex; flex-wrap: wrap; align-items: baseline; justify-content: space-between; column-gap: 1rem; margin: 0; }
+.source { margin: 0.25rem 0 0; }
+.source small { display: block; margin-top: -0.5rem; }
 .stores { display: flex; justify-content: center; gap: 2rem; line-height: 2.75rem; }
 [role='alert'] { padding-inline-start: 0.75rem; border-inline-start: 4px solid var(--brand); font-weight: 600; }
 `;

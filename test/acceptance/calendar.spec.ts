@@ -114,9 +114,10 @@ test('a cancelled entry says so', async ({ page, server }) => {
   await expect(getDividendCard(page)).toContainText('Cancelled');
 });
 
-test('the tab has no serious accessibility violation', async ({ page }) => {
+test("an entry's sheet has no serious accessibility violation", async ({ page }) => {
   await page.goto('/calendar');
-  await expect(getDividendCard(page)).toBeVisible();
+  await getDividendCard(page).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
 
   await expectNoSeriousAxeViolation(page);
 });

@@ -35,12 +35,12 @@ function EntrySheet({ entry }: { entry: CalendarEntry }): ReactNode {
   return (
     <Sheet title={title} isOpen={isOpen} onClose={closeEntrySheet}>
       <EntrySchedule entry={entry} />
-      {showsDetails && <EventText selectable ar={entry.detailsAr} en={entry.detailsEn} />}
       {statusLabel ? (
         <Callout tone="warning" icon={CalendarOff} text={statusLabel} />
       ) : (
         <AddOptions entry={entry} attempt={attempt} />
       )}
+      {showsDetails && <EventText selectable ar={entry.detailsAr} en={entry.detailsEn} />}
       {showsDetails && eventId && (
         <Button
           variant="plain"

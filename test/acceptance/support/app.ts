@@ -7,7 +7,8 @@ export function getEventCards(page) {
 }
 
 export async function expectNoSeriousAxeViolation(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // Other result types cost time: axe computes a selector for each of their nodes.
+  const { violations } = await new AxeBuilder({ page }).options({ resultTypes: ['violations'] }).analyze();
   const seriousViolations = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
