@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { resolveProjectPath } from '../../dev/paths';
 import { signInWatcher } from './support/alerts';
-import { expectNoSeriousAxeViolation, getEventCards } from './support/app';
+import { expectNoSeriousAxeViolation } from './support/app';
 import { expect, test } from './support/fixtures';
 import { createItem, createQuote, SERVER_TIME } from './support/records';
 

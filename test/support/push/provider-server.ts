@@ -41,7 +41,7 @@ export async function startHttp2Server(handleRequest, { maxConcurrentStreams = 1
     dropConnections,
     async stop() {
       dropConnections();
-      await once(server.close(), 'close');
+      await new Promise((resolve) => server.close(resolve));
     },
   };
 }

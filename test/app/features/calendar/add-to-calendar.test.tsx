@@ -8,7 +8,7 @@ import { CalendarSync } from '@egx/app/features/calendar/calendar-sync';
 import { EntrySheetHost } from '@egx/app/features/calendar/entry-sheet';
 import { openEntrySheet } from '@egx/app/features/calendar/sheet-store';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { createCalendarEntry, deviceCalendar } from '../../support/calendar';
 import {
   calendarModule,
@@ -106,11 +106,10 @@ describe('with a chosen calendar', () => {
       handleRequest: () => ({ calendarEntries: [MOVED_ENTRY] }),
     });
 
-    await waitFor(() =>
-      expect(calendarState.events).toMatchObject([
-        { id, startDate: expect.stringContaining(MOVED_ENTRY.date) },
-      ]),
-    );
+    // An all-day event starts at local midnight on iOS, and at UTC midnight on Android.
+    const midnight = Platform.select({ ios: 'T00:00', android: 'T00:00Z' });
+    const startDate = new Date(MOVED_ENTRY.date + midnight).toISOString();
+    await waitFor(() => expect(calendarState.events).toMatchObject([{ id, startDate }]));
   });
 
   test('a cancellation is written to the title', async () => {
