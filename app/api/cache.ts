@@ -45,11 +45,15 @@ function isEventCached(cache: Cache, eventKey: string): boolean {
   return Boolean(cache.resolve(eventKey, 'id'));
 }
 
+/** The reminder of a manual calendar entry has no event. */
+function isAlertListed(cache: Cache, alertKey: string): boolean {
+  const eventKey = cache.resolve(alertKey, 'event') as string | null;
+  return eventKey === null || isEventCached(cache, eventKey);
+}
+
 const concatenateEventPages = createPageResolver('EventPage', 'events');
 const concatenatePublishedPages = createPageResolver('EventPage', 'events', isEventCached);
-const concatenateAlertPages = createPageResolver('AlertPage', 'alerts', (cache, alertKey) =>
-  isEventCached(cache, cache.resolve(alertKey, 'event') as string),
-);
+const concatenateAlertPages = createPageResolver('AlertPage', 'alerts', isAlertListed);
 
 /** Reads a company that any earlier query cached. A symbol resolves only through the server's own response. */
 const resolveCompany: Resolver = (_parent, args, cache) => {

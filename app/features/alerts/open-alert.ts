@@ -15,8 +15,10 @@ const MarkEventAlertsReadMutation = graphql(`
   }
 `);
 
-/** Opens the event of a tapped notification on top of the feed. A push without an event only opens the app. */
+/** Opens the event of a tapped notification on top of the feed. */
 export function openAlert(client: Client, { kind, eventId }: PushData): void {
+  // The reminder of a manual calendar entry has no event. The inbox links to the entry.
+  if (!eventId && kind === 'cut_off_reminder') router.navigate('/alerts');
   if (!eventId) return;
   if (router.canDismiss()) router.dismissAll();
   router.navigate('/');
