@@ -1,5 +1,6 @@
-import { DateTime } from 'luxon';
-import { DAY_MS } from './durations';
+import { memoize } from 'es-toolkit';
+import { DateTime, IANAZone } from 'luxon';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations';
 
 export const MARKET_TIME_ZONE = 'Africa/Cairo';
 
@@ -9,13 +10,27 @@ export type IsoDate = string;
 /** A wall-clock time as `HH:mm`. */
 export type IsoTime = string;
 
+/** Luxon asks `Intl` for every offset, which is slow. Cairo's offset changes only on a whole UTC hour. */
+const getHourOffset = memoize((hourIndex: number) =>
+  IANAZone.create(MARKET_TIME_ZONE).offset(hourIndex * HOUR_MS),
+);
+
+class MarketZone extends IANAZone {
+  override offset(timeMs: number): number {
+    return getHourOffset(Math.floor(timeMs / HOUR_MS));
+  }
+}
+
+const marketZone = new MarketZone(MARKET_TIME_ZONE);
+
 export function toMarketTime(instant: Date): DateTime {
-  return DateTime.fromJSDate(instant, { zone: MARKET_TIME_ZONE }).setLocale('en-US');
+  return DateTime.fromJSDate(instant, { zone: marketZone }).setLocale('en-US');
 }
 
 /** Returns the Cairo calendar day that contains `instant`. */
 export function getMarketDay(instant: Date): IsoDate {
-  return toMarketTime(instant).toFormat('yyyy-MM-dd');
+  const timeMs = instant.getTime();
+  return new Date(timeMs + marketZone.offset(timeMs) * MINUTE_MS).toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
 
 export function addDays(day: IsoDate, dayCount: number): IsoDate {

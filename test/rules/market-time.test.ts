@@ -1,4 +1,6 @@
-import { getMarketDay } from '@egx/rules/market-time';
+import { getMarketDay, toMarketTime } from '@egx/rules/market-time';
+import fc from 'fast-check';
+import { DateTime } from 'luxon';
 import { expect, test } from 'vitest';
 
 test.each([
@@ -7,3 +9,16 @@ test.each([
 ])('getMarketDay applies the %s offset of Cairo', (_season, instant, expected) => {
   expect(getMarketDay(new Date(instant))).toBe(expected);
 });
+
+test.each(['2026-04-23T22:00:00Z', '2026-10-29T21:00:00Z'])(
+  'the cached offset is exact around the clock change at %s',
+  (change) => {
+    const property = fc.property(fc.integer({ min: -7_200_000, max: 7_200_000 }), (distanceMs) => {
+      const instant = new Date(Date.parse(change) + distanceMs);
+      expect(toMarketTime(instant).toISO()).toBe(
+        DateTime.fromJSDate(instant, { zone: 'Africa/Cairo' }).toISO(),
+      );
+    });
+    fc.assert(property, { seed: 1 });
+  },
+);
