@@ -1,14 +1,15 @@
-import { minBy, orderBy, sumBy } from 'es-toolkit';
+import { SECOND_MS } from '@egx/rules/durations';
+import { orderBy, sortBy, without } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import { ApiError } from '../api/errors';
 import type { EventPage } from '../events/feed';
 import type { EventRow } from '../events/tables';
 import type { Runtime } from '../runtime';
+import { expandWord, type WordExpansion } from './expansion';
 import { parseQuery, type QueryWord } from './terms';
 
-const MAX_PREFIX_TERMS = 200;
-const MAX_ESTIMATED_WORDS = 4;
-const ESTIMATE_SAMPLE_SIZE = 16;
+const MAX_EXPANDED_WORDS = 4;
+const MAX_FILTERED_POSTINGS = 500;
 const CURSOR_PATTERN = /^(\d{1,13})\.([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})$/;
 
 interface SearchRequest {
@@ -17,97 +18,116 @@ interface SearchRequest {
   cursor: string | null;
 }
 
+interface SearchCursor {
+  rankedAt: Date;
+  eventId: string;
+}
+
+interface SearchPlan {
+  rarestWord: WordExpansion;
+  /** For each of the other words, a condition on a row of `search_documents`. */
+  conditions: RawBuilder<unknown>[];
+  cursor: SearchCursor | null;
+  limit: number;
+}
+
 /** Finds the published events that match every word of `text`, newest first. */
 export async function searchEvents(runtime: Runtime, request: SearchRequest): Promise<EventPage> {
-  const { text, pageSize, cursor } = request;
-  const isAfterCursor = cursor === null ? sql`true` : buildCursorCondition(cursor);
-  const words = parseQuery(text, runtime.companies.getDirectory());
-  const rarestWord = await findRarestWord(runtime, words);
-  if (!rarestWord) return { events: [], nextCursor: null };
+  const { pageSize } = request;
+  const plan = await planSearch(runtime, request);
+  if (!plan) return { events: [], nextCursor: null };
 
-  // Each term of the rarest word is read newest first, and only until it has filled a page.
-  const otherWords = words.filter((word) => word !== rarestWord);
-  const matchIds = sql<string[]>`array(
-    select event_id from (${selectTerms(rarestWord)}) as word
-    cross join lateral (
-      select ranked_at, event_id from search_postings as posting
-      where term = word.term and ${isAfterCursor} and ${buildDocumentCondition(otherWords)}
-      order by ranked_at desc, event_id desc limit ${pageSize + 1}
-    ) as newest
-    group by ranked_at, event_id order by ranked_at desc, event_id desc limit ${pageSize + 1}
-  )`;
-  const events = await runtime.db
-    .selectFrom('events')
-    .selectAll()
-    .where(sql<boolean>`id = any(${matchIds})`)
-    .where('status', '=', 'published')
-    .orderBy('rankedAt', 'desc')
-    .orderBy('id', 'desc')
-    .execute();
+  let events = await loadMatches(runtime, selectNewestPostings(plan, runtime.now()));
+  if (events.length < plan.limit && plan.conditions.length > 0)
+    events = await loadMatches(runtime, selectIntersection(plan));
   const lastEvent = events.length > pageSize ? events[pageSize - 1] : undefined;
   return { events: events.slice(0, pageSize), nextCursor: lastEvent ? encodeCursor(lastEvent) : null };
 }
 
-async function findRarestWord(runtime: Runtime, words: QueryWord[]): Promise<QueryWord | undefined> {
-  if (words.length <= 1) return words[0];
-  const longestWords = orderBy(words, [({ prefix }) => prefix.length], ['desc']).slice(
-    0,
-    MAX_ESTIMATED_WORDS,
-  );
-  const estimates = await Promise.all(
-    longestWords.map(async (word) => ({ word, frequency: await estimateFrequency(runtime, word) })),
-  );
-  return minBy(estimates, ({ frequency }) => frequency)?.word;
-}
-
-/** Estimates the matches per second from the age of each term's newest postings, without counting them all. */
-async function estimateFrequency({ db, now }: Runtime, word: QueryWord): Promise<number> {
-  const { rows } = await sql<{ frequency: number }>`
-    select (
-      select count(*) / greatest(extract(epoch from ${now()} - min(ranked_at)), 1)::float8
-      from (
-        select ranked_at from search_postings where term = word.term
-        order by ranked_at desc limit ${ESTIMATE_SAMPLE_SIZE}
-      ) as sample
-    ) as frequency
-    from (${selectTerms(word)}) as word
-  `.execute(db);
+/** Returns null when no event can match. */
+async function planSearch(runtime: Runtime, request: SearchRequest): Promise<SearchPlan | null> {
+  const cursor = request.cursor === null ? null : decodeCursor(request.cursor);
+  const words = parseQuery(request.text, runtime.companies.getDirectory());
+  const longestWords = orderBy(words, [({ prefix }) => prefix.length], ['desc']).slice(0, MAX_EXPANDED_WORDS);
+  const expansions = await Promise.all(longestWords.map((word) => expandWord(runtime, word)));
   // A word whose terms were cut off would miss events, so any other word is preferred.
-  return rows.length >= MAX_PREFIX_TERMS ? Number.MAX_VALUE : sumBy(rows, ({ frequency }) => frequency);
+  const [rarestWord] = sortBy(expansions, ['isTruncated', 'postingsPerSecond']);
+  if (!rarestWord?.terms.length) return null;
+  const conditions = without(words, rarestWord.word).map((word) => {
+    const expansion = expansions.find((candidate) => candidate.word === word && !candidate.isTruncated);
+    return expansion ? buildTermsCondition(expansion) : buildPrefixCondition(word);
+  });
+  return { rarestWord, conditions, cursor, limit: request.pageSize + 1 };
 }
 
-/** Builds a `select` of the terms that match `word`. The recursion skips from one distinct term to the next. */
-function selectTerms({ prefix, exactTerms }: QueryWord): RawBuilder<unknown> {
+/**
+ * Reads each term of the rarest word newest first, until it has filled a page.
+ * If other words must match too, it reads only about `MAX_FILTERED_POSTINGS`.
+ */
+function selectNewestPostings(
+  { rarestWord, conditions, cursor, limit }: SearchPlan,
+  now: Date,
+): RawBuilder<unknown> {
+  const windowMs = (MAX_FILTERED_POSTINGS / rarestWord.postingsPerSecond) * SECOND_MS;
+  const windowStart = new Date(Math.max(0, (cursor?.rankedAt ?? now).getTime() - windowMs));
+  const isMatch =
+    conditions.length === 0
+      ? sql`true`
+      : sql`ranked_at >= ${windowStart}
+          and (select ${sql.join(conditions, sql` and `)} from search_documents where event_id = posting.event_id)`;
   return sql`
-    with recursive following (term) as (
-      select min(term) from search_postings where term >= ${prefix}
-      union all
-      select (select min(term) from search_postings where term > following.term)
-      from following where starts_with(following.term, ${prefix})
-    )
-    (select term from following where starts_with(term, ${prefix}) limit ${MAX_PREFIX_TERMS})
-    union select unnest(${exactTerms}::text[])
+    select event_id from unnest(${rarestWord.terms}::text[]) as word (term)
+    cross join lateral (
+      select ranked_at, event_id from search_postings as posting
+      where term = word.term and ${buildCursorCondition(cursor)} and ${isMatch}
+      order by ranked_at desc, event_id desc limit ${limit}
+    ) as newest
+    group by ranked_at, event_id order by ranked_at desc, event_id desc limit ${limit}
   `;
 }
 
-/** Builds the condition that the event of `posting` matches all `words`. */
-function buildDocumentCondition(words: QueryWord[]): RawBuilder<unknown> {
-  if (words.length === 0) return sql`true`;
-  const conditions = words.map(
-    ({ prefix, exactTerms }) => sql`exists (
-      select from unnest(terms) as document_term
-      where starts_with(document_term, ${prefix}) or document_term = any(${exactTerms}::text[])
-    )`,
-  );
-  return sql`(select ${sql.join(conditions, sql` and `)} from search_documents where event_id = posting.event_id)`;
+/** Intersects the words in the GIN index and sorts all matches, which is fast when there are few. */
+function selectIntersection({ rarestWord, conditions, cursor, limit }: SearchPlan): RawBuilder<unknown> {
+  return sql`
+    select event_id from search_documents
+    where ${sql.join([buildTermsCondition(rarestWord), ...conditions, buildCursorCondition(cursor)], sql` and `)}
+    order by ranked_at desc, event_id desc limit ${limit}
+  `;
+}
+
+function loadMatches({ db }: Runtime, matchIds: RawBuilder<unknown>): Promise<EventRow[]> {
+  return db
+    .selectFrom('events')
+    .selectAll()
+    .where(sql<boolean>`id = any(array(${matchIds}))`)
+    .where('status', '=', 'published')
+    .orderBy('rankedAt', 'desc')
+    .orderBy('id', 'desc')
+    .execute();
+}
+
+/** The subquery hides the terms from the planner, which would scan the table for two common words. */
+function buildTermsCondition({ terms }: WordExpansion): RawBuilder<unknown> {
+  return sql`terms && (select ${terms}::text[])`;
+}
+
+function buildPrefixCondition({ prefix, exactTerms }: QueryWord): RawBuilder<unknown> {
+  return sql`exists (
+    select from unnest(terms) as document_term
+    where starts_with(document_term, ${prefix}) or document_term = any(${exactTerms}::text[])
+  )`;
+}
+
+function buildCursorCondition(cursor: SearchCursor | null): RawBuilder<unknown> {
+  return cursor ? sql`(ranked_at, event_id) < (${cursor.rankedAt}, ${cursor.eventId}::uuid)` : sql`true`;
 }
 
 function encodeCursor({ rankedAt, id }: EventRow): string {
   return `${rankedAt.getTime()}.${id}`;
 }
 
-function buildCursorCondition(cursor: string): RawBuilder<unknown> {
+function decodeCursor(cursor: string): SearchCursor {
   const match = CURSOR_PATTERN.exec(cursor);
   if (!match) throw new ApiError('INVALID_INPUT', '`after` must be the `nextCursor` of a search page');
-  return sql`(ranked_at, event_id) < (${new Date(Number(match[1]))}, ${match[2]}::uuid)`;
+  return { rankedAt: new Date(Number(match[1])), eventId: String(match[2]) };
 }

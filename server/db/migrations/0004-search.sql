@@ -4,6 +4,8 @@ create table search_documents (
   ranked_at timestamptz not null,
   terms text[] collate "C" not null
 );
+-- For words that seldom occur together. Every search would read the pending list of `fastupdate` in full.
+create index search_documents_by_term on search_documents using gin (terms) with (fastupdate = off);
 
 -- An inverted index that keeps each term's events in time order. GIN has no order, so it would sort every match.
 -- There is no foreign key, which would be checked once for each term of an event.

@@ -18,7 +18,7 @@ beforeAll(async () => {
   server = await startTestServer({ time: '2026-06-18T12:00:00+03:00' });
 });
 afterAll(() => server.stop());
-beforeEach(() => sql`truncate search_postings`.execute(server.db));
+beforeEach(() => sql`truncate search_postings, search_documents`.execute(server.db));
 
 async function searchIds(text) {
   const { data, errors } = await server.executeQuery(SEARCH_QUERY, { text });
@@ -77,6 +77,17 @@ it.each([
     { symbol: 'JUFO', titleAr: 'توزيعات نقدية' },
   ]);
   expect(await searchIds(text)).toEqual([event.id]);
+});
+
+it('finds two common words that occur together only in an old event', async () => {
+  const [event] = await insertPublishedEvents(server, [
+    { titleEn: 'Profit after merger', minutesAgo: 100_000 },
+    ...Array.from({ length: 40 }, (_value, index) => ({
+      titleEn: index % 2 ? 'Profit' : 'Merger',
+      minutesAgo: index,
+    })),
+  ]);
+  expect(await searchIds('profit merger')).toEqual([event.id]);
 });
 
 it('orders the matches of several terms newest first, each once', async () => {
