@@ -1,3 +1,4 @@
+import type { Pool } from 'pg';
 import type { DestinationStream, Logger } from 'pino';
 import type { PushSender } from './alerts/push-sender';
 import type { Config } from './config';
@@ -27,6 +28,7 @@ export interface Services {
 export interface Runtime extends Services {
   config: Config;
   log: Logger;
+  pool: Pool;
   db: Database;
   jobs: JobQueue;
   listener: NotificationListener;

@@ -69,7 +69,7 @@ export async function startServer(config: Config, services: Services): Promise<R
     const jobs = await startJobQueue(pool, listener, log, databaseTimeoutMs);
     cleanups.push(() => jobs.stop());
 
-    const runtime: Runtime = { ...services, config, log, db, jobs, listener, companies };
+    const runtime: Runtime = { ...services, config, log, pool, db, jobs, listener, companies };
     await jobs.startWorkers(QUEUES, runtime);
     releaseStartupLock();
 

@@ -23,16 +23,14 @@ export async function listRecipients(
   { alertId, batchId }: BatchKey,
   deviceIds?: number[],
 ): Promise<Recipient[]> {
-  return db
-    .selectFrom('alertLog')
-    .innerJoin('devices', 'devices.userId', 'alertLog.userId')
-    .select(['devices.userId', 'lang', 'devices.id as deviceId', 'pushToken as token', 'platform'])
-    .where('alertId', '=', alertId)
-    .where('batchId', '=', batchId)
-    .where((row) =>
-      deviceIds ? row('devices.id', '=', row.fn.any(row.val(deviceIds))) : row('result', '=', 'pending'),
-    )
-    .execute();
+  // The aliases are quoted because `CamelCasePlugin` would copy every row.
+  const { rows } = await sql<Recipient>`
+    select user_id as "userId", lang, devices.id as "deviceId", push_token as token, platform
+    from alert_log join devices using (user_id)
+    where alert_id = ${alertId} and batch_id = ${batchId}
+      and ${deviceIds ? sql`devices.id = any(${deviceIds})` : sql`result = 'pending'`}
+  `.execute(db.withoutPlugins());
+  return rows;
 }
 
 /** Sets the result of the batch's pending rows: the first result that lists the user, or else `defaultResult`. */

@@ -2,7 +2,6 @@ import { LANGUAGES } from '@egx/rules/language';
 import type { IsoDate } from '@egx/rules/market-time';
 import SchemaBuilder from '@pothos/core';
 import { DateTime } from 'luxon';
-import type { PubSub } from 'mercurius';
 import type { Runtime } from '../runtime';
 import { ApiError } from './errors';
 
@@ -11,8 +10,6 @@ export interface RequestContext {
   /** The `Authorization` header. A WebSocket has none, because it would outlive a sign-out. */
   authorization?: string;
   ipAddress: string;
-  /** Added by Mercurius. */
-  pubsub: PubSub;
 }
 
 export const builder = new SchemaBuilder<{

@@ -2,6 +2,7 @@ import { MAX_PAGE_SIZE, MAX_USER_STOCKS } from '@egx/rules/limits';
 import { clamp } from 'es-toolkit';
 import { getNamedType, getNullableType, isListType, Kind, type DocumentNode } from 'graphql';
 import { getComplexity, type ComplexityEstimatorArgs } from 'graphql-query-complexity';
+import { ApiError } from './errors';
 import { schema } from './schema';
 
 /** The unit of cost is one field of the response. */
@@ -38,6 +39,15 @@ export function getDocumentCost(document: DocumentNode, variables: Variables): n
     getComplexity({ schema, query: document, variables, estimators: [estimateFieldCost] });
   costs.set(cacheKey, cost);
   return cost;
+}
+
+export function assertCostWithinLimit(cost: number, maxCost: number): void {
+  if (cost > maxCost) {
+    throw new ApiError('INVALID_INPUT', `Document cost ${cost} exceeds the limit of ${maxCost}`, {
+      cost,
+      maxCost,
+    });
+  }
 }
 
 export function listVariableNames({ definitions }: DocumentNode): string[] {

@@ -15,6 +15,8 @@ import { registerSockets } from './sockets';
 
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 const SERVICE_RESTART_CLOSE_CODE = 1012;
+/** Up to this size, a stream and the thread pool cost more than the compression itself. */
+const MAX_SYNCHRONOUS_GZIP_BYTES = 32 * 1024;
 
 export async function createHttpServer(runtime: Runtime): Promise<FastifyInstance> {
   const { config, log } = runtime;
@@ -31,14 +33,18 @@ export async function createHttpServer(runtime: Runtime): Promise<FastifyInstanc
     return reply.code(500).send({ message: 'Internal server error' });
   });
   registerConnectionDraining(http);
-  await registerSockets(http, config.maxSocketsPerNetwork, chargeCost);
+  await registerSockets(http, runtime, chargeCost);
   // Events published while the listener was disconnected reached no subscriber. A client refetches on reconnecting.
   runtime.listener.onReconnect(() => {
     for (const socket of http.websocketServer.clients) socket.close(SERVICE_RESTART_CLOSE_CODE);
   });
   // Any origin is allowed: the API uses no cookies, so another site gains nothing from the user's browser.
   await http.register(cors, { maxAge: PREFLIGHT_MAX_AGE_SECONDS });
-  await http.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await http.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    syncThreshold: MAX_SYNCHRONOUS_GZIP_BYTES,
+  });
   limitRequestRate(http, chargeCost);
   await registerGraphql(http, runtime, chargeCost);
   await http.register(registerPages, { runtime });

@@ -1,9 +1,12 @@
 import websocket, { type WebSocket } from '@fastify/websocket';
 import type { FastifyInstance } from 'fastify';
+import { handleProtocols } from 'graphql-ws';
 import type { IncomingMessage } from 'node:http';
 import { getNetwork } from '../network';
+import type { Runtime } from '../runtime';
 import { ACTION_COSTS, API_LIMITS } from './limits';
 import type { ChargeCost } from './rate-limit';
+import { createSubscriptionHandler } from './subscriptions';
 
 /** graphql-ws clients reconnect after this code, unlike after 4429. */
 const TRY_AGAIN_LATER_CLOSE_CODE = 1013;
@@ -13,11 +16,15 @@ const PING_INTERVAL_MS = 30_000;
 /** Accepts WebSockets, and limits their number, message size and message rate. */
 export async function registerSockets(
   http: FastifyInstance,
-  maxSocketsPerNetwork: number,
+  runtime: Runtime,
   chargeCost: ChargeCost,
 ): Promise<void> {
-  // Mercurius would register it in a child scope, where `http.websocketServer` is not visible.
-  await http.register(websocket, { options: { maxPayload: API_LIMITS.socketMessageBytes } });
+  // Mercurius declares the route. This hook must precede that of the plugin, which reads `wsHandler`.
+  http.addHook('onRoute', (route) => {
+    if (route.method === 'GET' && route.url === '/graphql')
+      route.wsHandler = createSubscriptionHandler(runtime);
+  });
+  await http.register(websocket, { options: { maxPayload: API_LIMITS.socketMessageBytes, handleProtocols } });
 
   // ws sees only the raw request, which lacks the address that Fastify resolves through trusted proxies.
   const ipAddresses = new WeakMap<IncomingMessage, string>();
@@ -36,7 +43,8 @@ export async function registerSockets(
       sockets.delete(socket);
       if (sockets.size === 0) socketsByNetwork.delete(network);
     });
-    if (sockets.size > maxSocketsPerNetwork) return refuseSocket(socket, 'Too many connections');
+    if (sockets.size > runtime.config.maxSocketsPerNetwork)
+      return refuseSocket(socket, 'Too many connections');
 
     terminateWhenUnresponsive(socket);
     socket.on('message', () => {

@@ -1,7 +1,11 @@
 import type { EventKind } from '@egx/rules/events';
-import { sql } from 'kysely';
+import { DEFAULT_PAGE_SIZE } from '@egx/rules/limits';
+import { sql, type RawBuilder } from 'kysely';
 import { ApiError } from '../api/errors';
-import type { Database } from '../db/database';
+import { executePrepared } from '../db/prepared';
+import type { Runtime } from '../runtime';
+import { loadEventRows, type EventVersion } from './event-cache';
+import { loadFeedHead } from './feed-head';
 import type { EventRow } from './tables';
 
 export interface FeedRequest {
@@ -28,42 +32,72 @@ interface FeedCursor {
   isOwned: boolean;
 }
 
+type FeedRow = EventVersion & FeedCursor;
+
 /** Orders by Cairo day, importance, ownership and time, all descending. */
-export async function getFeedPage(db: Database, request: FeedRequest): Promise<EventPage> {
+export async function getFeedPage(runtime: Runtime, request: FeedRequest): Promise<EventPage> {
+  const { pageSize } = request;
+  const rows = await listFeedRows(runtime, request);
+  const lastRow = rows.length > pageSize ? rows[pageSize - 1] : undefined;
+  return {
+    events: await loadEventRows(runtime.db, rows.slice(0, pageSize)),
+    nextCursor: lastRow ? encodeCursor(lastRow) : null,
+  };
+}
+
+async function listFeedRows(runtime: Runtime, request: FeedRequest): Promise<FeedRow[]> {
+  const { minImportance, companyIds, kinds, ownedCompanyIds, pageSize, cursor } = request;
+  // Not prepared: the best plan for a filter depends on its values, and the page size is part of the text.
+  if (companyIds || kinds || pageSize !== DEFAULT_PAGE_SIZE)
+    return (await selectFeedRows(request).execute(runtime.db)).rows;
+  if (cursor !== null) return (await executePrepared(runtime, selectFeedRows(request))).rows;
+
+  // The most requested page. Only ownership differs between users, so concurrent requests share one query.
+  const entries = (await loadFeedHead(runtime, minImportance)) ?? [];
+  return entries
+    .map((entry) => ({ isOwned: entry.companyIds.some((id) => ownedCompanyIds.includes(id)), ...entry }))
+    .sort(
+      (first, second) => first.groupRank - second.groupRank || Number(second.isOwned) - Number(first.isOwned),
+    );
+}
+
+function selectFeedRows(request: FeedRequest): RawBuilder<FeedRow> {
   const { minImportance, companyIds, kinds, ownedCompanyIds, pageSize } = request;
   const cursor = request.cursor === null ? null : decodeCursor(request.cursor);
-  const snapshotId = cursor
-    ? sql<number>`${cursor.snapshotId}::integer`
-    : sql<number>`(select max(id) from feed_entries)`;
-  const isOwned = sql<boolean>`entry.company_ids && ${ownedCompanyIds}::text[]`;
+  const snapshotId = cursor ? sql`${cursor.snapshotId}::integer` : sql`(select max(id) from feed_entries)`;
+  const isOwned = sql`company_ids && ${ownedCompanyIds}::text[]`;
 
-  let query = db
-    .selectFrom('feedEntries as entry')
-    .innerJoin('events', 'events.id', 'entry.eventId')
-    .selectAll('events')
-    .select(['entry.id as entryId', snapshotId.as('snapshotId'), isOwned.as('isOwned')])
-    .where('events.status', '=', 'published')
-    .where('entry.importance', '>=', minImportance)
-    .orderBy(sql`entry.day desc, entry.importance desc, is_owned desc, entry.ranked_at desc, entry.id desc`)
-    .limit(pageSize + 1);
-  if (companyIds) query = query.where(sql<boolean>`entry.company_ids && ${companyIds}::text[]`);
-  if (kinds) query = query.where(sql<boolean>`entry.kind = any(${kinds}::text[])`);
+  const conditions = [sql`importance >= ${minImportance}`];
+  if (companyIds) conditions.push(sql`company_ids && ${companyIds}::text[]`);
+  if (kinds) conditions.push(sql`kind = any(${kinds}::text[])`);
   if (cursor) {
     const lastEntry = sql`feed_entries where id = ${cursor.entryId}`;
-    // The first comparison is implied by the second, but only it can use the index.
-    query = query.where(sql<boolean>`
-      entry.id <= ${snapshotId} and coalesce(entry.superseded_by > ${snapshotId}, true)
-      and entry.day <= (select day from ${lastEntry})
-      and (entry.day, entry.importance, ${isOwned}, entry.ranked_at, entry.id)
+    // The comparison of `day` is implied by that of the rows, but only it can use the index.
+    conditions.push(sql`
+      id <= ${snapshotId} and coalesce(superseded_by > ${snapshotId}, true)
+      and day <= (select day from ${lastEntry})
+      and (day, importance, ${isOwned}, ranked_at, id)
         < (select day, importance, ${cursor.isOwned}::boolean, ranked_at, id from ${lastEntry})
     `);
   } else {
-    query = query.where('entry.supersededBy', 'is', null);
+    conditions.push(sql`superseded_by is null`);
   }
 
-  const rows = await query.execute();
-  const lastRow = rows.length > pageSize ? rows[pageSize - 1] : undefined;
-  return { events: rows.slice(0, pageSize), nextCursor: lastRow ? encodeCursor(lastRow) : null };
+  // A join would read `events` before the sort, for a stock's whole history. `offset 0` keeps the lookup after it.
+  return sql`
+    select * from (
+      select id as "entryId", event_id as "eventId", is_owned as "isOwned", ${snapshotId} as "snapshotId",
+        (select xmin from events where events.id = event_id and status = 'published') as "rowVersion"
+      from (
+        select id, event_id, ${isOwned} as is_owned from feed_entries
+        where ${sql.join(conditions, sql` and `)}
+        order by day desc, importance desc, is_owned desc, ranked_at desc, id desc
+      ) as ranked_entries
+      offset 0
+    ) as entries
+    where "rowVersion" is not null
+    limit ${sql.lit(pageSize + 1)}
+  `;
 }
 
 function encodeCursor({ snapshotId, entryId, isOwned }: FeedCursor): string {

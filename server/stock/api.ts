@@ -63,7 +63,7 @@ const StockType = builder.objectRef<Company>('Stock').implement({
       description: 'Events of any importance, in the order of the feed.',
       args: { kinds: t.arg({ type: [EventKindEnum] }), after: t.arg.string() },
       resolve: ({ id }, { kinds, after }, { runtime }) =>
-        getFeedPage(runtime.db, {
+        getFeedPage(runtime, {
           minImportance: MIN_IMPORTANCE,
           companyIds: [id],
           kinds: kinds ?? null,

@@ -146,5 +146,5 @@ type EventFacts = typeof EventFactsType.$inferType & { __typename: string };
 /** Returns null for a topic whose facts are only shown as text. */
 export function toEventFacts({ topic, facts }: Reading): EventFacts | null {
   const typeName = TYPE_NAME_BY_TOPIC[topic];
-  return typeName ? { ...facts, __typename: typeName } : null;
+  return typeName ? { __typename: typeName, ...facts } : null;
 }

@@ -37,7 +37,7 @@ builder.queryField('feed', (t) =>
     },
     resolve: (_root, args, { runtime }) => {
       parseInput(feedArgumentsSchema, args);
-      return getFeedPage(runtime.db, {
+      return getFeedPage(runtime, {
         minImportance: args.minImportance,
         companyIds: args.companyIds ?? null,
         kinds: args.kinds ?? null,

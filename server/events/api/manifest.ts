@@ -5,7 +5,7 @@ import { array, object } from 'yup';
 import { builder, type RequestContext } from '../../api/builder';
 import { parseInput } from '../../api/validation';
 import { loadEventEntries } from '../../calendar/api';
-import type { Database } from '../../db/database';
+import type { Runtime } from '../../runtime';
 import { computeDigest } from '../../digest';
 import { getFeedPage, type FeedRequest } from '../feed';
 import { listPublishedEvents } from '../lookup';
@@ -78,12 +78,16 @@ async function listManifestEntries(
   minImportance: number,
   companyIds: string[],
 ): Promise<ManifestEntry[]> {
-  const { db } = context.runtime;
+  const { runtime } = context;
   const [latestEvents, highEvents, followedEvents] = await Promise.all([
-    listFeedEvents(db, { minImportance, companyIds: null, pageSize: OFFLINE_EVENT_COUNT }),
-    listFeedEvents(db, { minImportance: HIGH_IMPORTANCE, companyIds: null, pageSize: DEFAULT_PAGE_SIZE }),
+    listFeedEvents(runtime, { minImportance, companyIds: null, pageSize: OFFLINE_EVENT_COUNT }),
+    listFeedEvents(runtime, {
+      minImportance: HIGH_IMPORTANCE,
+      companyIds: null,
+      pageSize: DEFAULT_PAGE_SIZE,
+    }),
     companyIds.length > 0
-      ? listFeedEvents(db, { minImportance, companyIds, pageSize: DEFAULT_PAGE_SIZE })
+      ? listFeedEvents(runtime, { minImportance, companyIds, pageSize: DEFAULT_PAGE_SIZE })
       : [],
   ]);
   const sharedEvents = uniqBy([...latestEvents, ...highEvents], ({ id }) => id);
@@ -98,10 +102,10 @@ async function listManifestEntries(
 }
 
 async function listFeedEvents(
-  db: Database,
+  runtime: Runtime,
   request: Pick<FeedRequest, 'minImportance' | 'companyIds' | 'pageSize'>,
 ): Promise<EventRow[]> {
-  const page = await getFeedPage(db, { ...request, kinds: null, ownedCompanyIds: [], cursor: null });
+  const page = await getFeedPage(runtime, { ...request, kinds: null, ownedCompanyIds: [], cursor: null });
   return page.events;
 }
 

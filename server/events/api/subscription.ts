@@ -1,25 +1,29 @@
-import type { PubSub } from 'mercurius';
+import { EventEmitter, on } from 'node:events';
 import { builder } from '../../api/builder';
 import type { Runtime } from '../../runtime';
 import { findPublishedEvent } from '../lookup';
 import type { EventRow } from '../tables';
 import { EventType } from './event';
 
-const TOPIC = 'eventPublished';
+const emitters = new WeakMap<Runtime, EventEmitter>();
 
 builder.subscriptionField('eventPublished', (t) =>
   t.field({
     type: EventType,
     description: 'Emits an event when it is published, and again each time it is updated.',
-    subscribe: (_root, _args, { pubsub }) => pubsub.subscribe(TOPIC),
-    resolve: (event: EventRow) => event,
+    subscribe: (_root, _args, { runtime }) =>
+      on(emitters.get(runtime) ?? createEventEmitter(runtime), 'event') as AsyncIterable<[EventRow]>,
+    resolve: ([event]) => event,
   }),
 );
 
-/** Loads each published event once per process and passes it to this process's subscribers. */
-export function forwardPublishedEvents({ db, listener }: Runtime, pubsub: PubSub): void {
-  listener.onNotification('event_published', async (eventId) => {
-    const event = await findPublishedEvent(db, eventId);
-    if (event) pubsub.publish({ topic: TOPIC, payload: event });
+/** Loads each published event once per process. */
+function createEventEmitter(runtime: Runtime): EventEmitter {
+  const emitter = new EventEmitter().setMaxListeners(0);
+  emitters.set(runtime, emitter);
+  runtime.listener.onNotification('event_published', async (eventId) => {
+    const event = await findPublishedEvent(runtime.db, eventId);
+    if (event) emitter.emit('event', event);
   });
+  return emitter;
 }

@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
 import { builder } from '../../api/builder';
-import { createBatchLoader } from '../../api/loader';
+import { createSharedLoader } from '../../api/loader';
+import { executePrepared } from '../../db/prepared';
 import { EventType } from './event';
 
-const loadIsWithdrawn = createBatchLoader(async ({ runtime }, eventIds) => {
-  const { rows } = await sql<{ id: string }>`
+const loadIsWithdrawn = createSharedLoader(async (runtime, eventIds: readonly string[]) => {
+  const query = sql<{ id: string }>`
     select earlier.id from events as earlier
     join events as later on later.thread_id = earlier.thread_id
     where earlier.id = any(${eventIds}::uuid[])
@@ -13,7 +14,8 @@ const loadIsWithdrawn = createBatchLoader(async ({ runtime }, eventIds) => {
       and later.reading ->> 'stage' in ('cancelled', 'postponed', 'correction')
       and (select min(published_at) from source_items where event_id = later.id)
         > (select min(published_at) from source_items where event_id = earlier.id)
-  `.execute(runtime.db);
+  `;
+  const { rows } = await executePrepared(runtime, query);
   return new Map(rows.map(({ id }) => [id, true]));
 });
 
@@ -22,9 +24,9 @@ const ENTITLEMENT_TOPICS = ['dividend', 'capital', 'deal'];
 builder.objectField(EventType, 'hasWithdrawnTerms', (t) =>
   t.boolean({
     description: 'A later filing cancelled, postponed or corrected this dividend, capital change or deal.',
-    resolve: ({ id, threadId, reading }, _args, context) =>
+    resolve: ({ id, threadId, reading }, _args, { runtime }) =>
       threadId && ENTITLEMENT_TOPICS.includes(reading.topic)
-        ? loadIsWithdrawn(context, id).then(Boolean)
+        ? loadIsWithdrawn(runtime, id).then(Boolean)
         : false,
   }),
 );
