@@ -1,25 +1,25 @@
 import type { ItemRecord } from '@egx/server/sources/market-feed';
 import type { DateTime } from 'luxon';
-import { MARSA, MASHRABIYA, NAKHIL, NAWL, QANDIL } from './issuers';
+import { MARSA, MASHRABIYA, NAKHIL, QANDIL, type Issuer } from './issuers';
 import { createArticle, createRelease, formatIssuer, OUTLETS } from './records';
 import { formatFilingDate, formatSessionDate, getSessionTime } from './sessions';
 
 const { daftar, jaras, mizan, ledger } = OUTLETS;
 
 /** A suspension at `time`, and the resumption in the next session. */
-export function createSuspensionStory(time: DateTime): ItemRecord[] {
-  const name = formatIssuer(NAWL);
+export function createSuspensionStory(time: DateTime, issuer: Issuer): ItemRecord[] {
+  const name = formatIssuer(issuer);
   const resumptionTime = getSessionTime(time, 1, 10, 48);
   return [
-    ...createRelease(time, NAWL, {
+    ...createRelease(time, issuer, {
       title: { ar: `إيقاف التعامل على ${name.ar}`, en: `Suspension of Trading on ${name.en}` },
       body: {
         ar: `تقرر إيقاف التعامل على أسهم الشركة اعتبارًا من جلسة ${formatFilingDate(time)} لحين ردها على استفسارات البورصة.`,
         en: `Trading on the shares is suspended effective the ${formatFilingDate(time)} session, until the company answers the exchange's inquiries.`,
       },
     }),
-    createArticle(time.plus({ minutes: 20 }), jaras, 'البورصة توقف التداول على سهم «النول الذهبي»'),
-    ...createRelease(resumptionTime, NAWL, {
+    createArticle(time.plus({ minutes: 20 }), jaras, `البورصة توقف التداول على سهم «${issuer.shortNameAr}»`),
+    ...createRelease(resumptionTime, issuer, {
       title: { ar: `إعادة التعامل على ${name.ar}`, en: `Resume of Trading on ${name.en}` },
       body: {
         ar: `تقرر إعادة التعامل على أسهم الشركة اعتبارًا من جلسة ${formatFilingDate(resumptionTime)} الساعة 11:00 بعد ورود ردها.`,

@@ -32,7 +32,7 @@ export function createPastWeekItems(now: DateTime): ItemRecord[] {
       priorNetProfit: 538_190_462,
     }),
 
-    createSuspensionStory(getSessionTime(now, -4, 9, 55)),
+    createSuspensionStory(getSessionTime(now, -4, 9, 55), NAWL),
     createAssemblyFiling(getSessionTime(now, -4, 12, 20), WAHA, 'ordinary'),
     createBondCouponNotice(getSessionTime(now, -4, 13, 5)),
 

@@ -1,43 +1,12 @@
-import { readdirSync, readFileSync } from 'node:fs';
 import { MAX_USER_STOCKS } from '@egx/rules/limits';
 import { getDocumentCost } from '@egx/server/api/cost';
 import { API_LIMITS } from '@egx/server/api/limits';
 import { schema } from '@egx/server/api/schema';
-import { formatDocument } from 'urql';
-import {
-  getNullableType,
-  getOperationAST,
-  isEnumType,
-  isListType,
-  parse,
-  print,
-  separateOperations,
-  typeFromAST,
-} from 'graphql';
+import { getNullableType, isEnumType, isListType, parse, print, typeFromAST } from 'graphql';
 import { expect, test } from 'vitest';
-import { resolveProjectPath } from '../../../dev/paths';
+import { listAppDocuments } from '../../support/app-documents';
 
 const SCALAR_VALUES = { Int: 50, Boolean: true, Date: '2026-08-16', DateTime: '2026-08-16T10:00:00Z' };
-
-/** Returns the app's queries and subscriptions as urql sends them: with their fragments and `__typename`. */
-function listAppDocuments() {
-  const definitions = ['app/api', 'app/features']
-    .flatMap((directory) =>
-      readdirSync(resolveProjectPath(directory), { recursive: true }).map((name) =>
-        resolveProjectPath(directory, name),
-      ),
-    )
-    .filter((filePath) => /\.tsx?$/.test(filePath))
-    .flatMap((filePath) => [...readFileSync(filePath, 'utf8').matchAll(/graphql\(\s*`([^`]+)`/g)])
-    .map(([, source]) => source.replaceAll('@_unmask', ''));
-  return Object.entries(separateOperations(parse(definitions.join('\n'))))
-    .map(([name, document]) => ({
-      name,
-      document: formatDocument(document),
-      operation: getOperationAST(document),
-    }))
-    .filter(({ operation }) => operation.operation !== 'mutation');
-}
 
 function createLargeValue(declaredType) {
   const type = getNullableType(declaredType);
