@@ -4,8 +4,6 @@ export const API_LIMITS = {
   uploadTimeoutMs: 30_000,
   socketMessageBytes: 16 * 1024,
   documentTokens: 1500,
-  /** Lower, because a subscription is validated each time, for the cost of one socket message. */
-  subscriptionTokens: 300,
   /** The standard introspection query needs 15. */
   documentDepth: 16,
   documentCost: 100_000,

@@ -22,7 +22,7 @@ export async function registerSockets(
   // Mercurius declares the route. This hook must precede that of the plugin, which reads `wsHandler`.
   http.addHook('onRoute', (route) => {
     if (route.method === 'GET' && route.url === '/graphql')
-      route.wsHandler = createSubscriptionHandler(runtime);
+      route.wsHandler = createSubscriptionHandler(runtime, chargeCost);
   });
   await http.register(websocket, { options: { maxPayload: API_LIMITS.socketMessageBytes, handleProtocols } });
 

@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@egx/rules/durations';
 import type { WebSocket } from '@fastify/websocket';
+import type { FastifyRequest } from 'fastify';
 import {
   getOperationAST,
   GraphQLError,
@@ -14,7 +15,8 @@ import type { Runtime } from '../runtime';
 import type { RequestContext } from './builder';
 import { assertCostWithinLimit, getDocumentCost, listVariableNames } from './cost';
 import { ApiError } from './errors';
-import { API_LIMITS } from './limits';
+import { ACTION_COSTS, API_LIMITS } from './limits';
+import type { ChargeCost } from './rate-limit';
 import { schema } from './schema';
 import { createSharedSubscriber } from './shared-subscriptions';
 
@@ -22,7 +24,10 @@ const MAX_CACHED_DOCUMENTS = 100;
 const INITIALIZATION_TIMEOUT_MS = 30 * SECOND_MS;
 
 /** Serves the graphql-ws protocol. Mercurius's own transport would execute each event once for every subscriber. */
-export function createSubscriptionHandler(runtime: Runtime): (socket: WebSocket) => void {
+export function createSubscriptionHandler(
+  runtime: Runtime,
+  chargeCost: ChargeCost,
+): (socket: WebSocket, request: FastifyRequest) => void {
   // Subscribers share results, so the context holds nothing about a client.
   const contextValue: RequestContext = { runtime, ipAddress: '' };
   const documents = new LRUCache<string, DocumentNode>({
@@ -30,12 +35,13 @@ export function createSubscriptionHandler(runtime: Runtime): (socket: WebSocket)
     memoMethod: parseSubscription,
   });
 
-  const server = makeServer({
+  const server = makeServer<undefined, { ipAddress: string }>({
     connectionInitWaitTimeout: INITIALIZATION_TIMEOUT_MS,
     subscribe: createSharedSubscriber(runtime.log),
-    onSubscribe({ subscriptions }, _id, { query }) {
+    onSubscribe({ subscriptions, extra }, _id, { query }) {
       try {
         assertSubscriptionCount(Object.keys(subscriptions).length);
+        if (!documents.has(query)) void chargeCost(extra.ipAddress, ACTION_COSTS.uncachedDocument);
         return { schema, document: documents.memo(query), contextValue };
       } catch (error) {
         if (error instanceof GraphQLError) return [error];
@@ -44,7 +50,7 @@ export function createSubscriptionHandler(runtime: Runtime): (socket: WebSocket)
     },
   });
 
-  return (socket) => {
+  return (socket, request) => {
     function closeOnError(err: unknown): void {
       runtime.log.error({ err }, 'socket message failed');
       socket.close(CloseCode.InternalServerError);
@@ -58,7 +64,7 @@ export function createSubscriptionHandler(runtime: Runtime): (socket: WebSocket)
         onMessage: (handleMessage) =>
           socket.on('message', (data: Buffer) => void handleMessage(data.toString()).catch(closeOnError)),
       },
-      undefined,
+      { ipAddress: request.ip },
     );
     socket.once('close', () => void handleClose());
   };
@@ -75,7 +81,7 @@ function assertSubscriptionCount(count: number): void {
 
 function parseSubscription(query: string): DocumentNode {
   // Validation time is quadratic in tokens.
-  const document = parse(query, { maxTokens: API_LIMITS.subscriptionTokens });
+  const document = parse(query, { maxTokens: API_LIMITS.documentTokens });
   const [validationError] = validate(schema, document);
   if (validationError) throw validationError;
   if (getOperationAST(document)?.operation !== OperationTypeNode.SUBSCRIPTION)

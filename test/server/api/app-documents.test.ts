@@ -25,10 +25,7 @@ test.each(listAppDocuments())("the app's $name is within the limits", ({ documen
       createLargeValue(typeFromAST(schema, type)),
     ]),
   );
-  const [maxTokens, maxCost] =
-    operation.operation === 'query'
-      ? [API_LIMITS.documentTokens, API_LIMITS.documentCost]
-      : [API_LIMITS.subscriptionTokens, API_LIMITS.subscriptionCost];
-  const receivedDocument = parse(print(document), { maxTokens });
+  const maxCost = operation.operation === 'query' ? API_LIMITS.documentCost : API_LIMITS.subscriptionCost;
+  const receivedDocument = parse(print(document), { maxTokens: API_LIMITS.documentTokens });
   expect(getDocumentCost(receivedDocument, variables)).toBeLessThan(maxCost);
 });

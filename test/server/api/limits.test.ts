@@ -110,7 +110,7 @@ describe('the rate limit', () => {
 describe('a WebSocket', () => {
   test.each([
     ['cost', `subscription { eventPublished { ${NESTED_THREADS} } }`],
-    ['tokens', `subscription { eventPublished { ${'id '.repeat(API_LIMITS.subscriptionTokens)} } }`],
+    ['tokens', `subscription { eventPublished { ${'id '.repeat(API_LIMITS.documentTokens)} } }`],
     ['variables', 'subscription ($isFull: Boolean = false) { eventPublished { id @include(if: $isFull) } }'],
   ])('refuses a subscription for its %s', async (reason, query) => {
     const { subscribe, messages } = await createClient().openSocket();
