@@ -106,9 +106,9 @@ describe('with a chosen calendar', () => {
       handleRequest: () => ({ calendarEntries: [MOVED_ENTRY] }),
     });
 
-    // An all-day event starts at local midnight on iOS, and at UTC midnight on Android.
-    const midnight = Platform.select({ ios: 'T00:00', android: 'T00:00Z' });
-    const startDate = new Date(MOVED_ENTRY.date + midnight).toISOString();
+    // An all-day event starts at local noon on iOS, and at UTC midnight on Android.
+    const startTime = Platform.select({ ios: 'T12:00', android: 'T00:00Z' });
+    const startDate = new Date(MOVED_ENTRY.date + startTime).toISOString();
     await waitFor(() => expect(calendarState.events).toMatchObject([{ id, startDate }]));
   });
 
