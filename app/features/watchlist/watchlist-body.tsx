@@ -15,6 +15,7 @@ import { SPACING } from '../../ui/theme';
 import { UpcomingDates } from '../calendar/upcoming-dates';
 import { PriceStatus } from '../company/trading-state';
 import { useSavedData } from '../offline/saved-result';
+import { useMountedRowCount } from './use-mounted-row-count';
 import { getWatchlistVariables, savedWatchlist, WatchlistQuery } from './watchlist-query';
 import { WatchlistRow } from './watchlist-row';
 import { moveWatchItem } from './watchlist-store';
@@ -33,6 +34,8 @@ export function WatchlistBody({
   const [result, refetch] = usePolledQuery(WatchlistQuery, getWatchlistVariables(items));
   const { error, fetching, stale } = result;
   const data = useSavedData(savedWatchlist, result);
+  const isLoading = !data && !error;
+  const mountedRowCount = useMountedRowCount(isLoading ? 0 : items.length);
   const isOffline = useIsOffline();
   const [isRefreshing, setIsRefreshing] = useState(false);
   if (isRefreshing && !fetching && !stale) setIsRefreshing(false);
@@ -43,8 +46,7 @@ export function WatchlistBody({
     setIsRefreshing(true);
   }
 
-  if (!data && !error)
-    return <SkeletonList cardCount={Math.min(items.length, 8)} lineWidths={['30%', '55%']} />;
+  if (isLoading) return <SkeletonList cardCount={Math.min(items.length, 8)} lineWidths={['30%', '55%']} />;
 
   const stocks = data?.watchedStocks ?? [];
   const stocksById = keyBy(stocks, (stock) => stock.id);
@@ -67,7 +69,7 @@ export function WatchlistBody({
         >{t`Prices could not be updated. Pull down to try again.`}</Text>
       )}
       <Sortable.Grid
-        data={[...items]}
+        data={items.slice(0, mountedRowCount)}
         keyExtractor={getItemKey}
         renderItem={({ item, index }) => (
           <WatchlistRow

@@ -5,7 +5,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { Card } from '../../ui/card';
@@ -32,7 +32,7 @@ interface WatchlistRowProps {
   isEditing: boolean;
 }
 
-export function WatchlistRow({
+export const WatchlistRow = memo(function WatchlistRow({
   item,
   stock,
   index,
@@ -95,7 +95,7 @@ export function WatchlistRow({
       </SwipeableCard>
     </Sortable.Handle>
   );
-}
+});
 
 const styles = StyleSheet.create({
   editCard: { paddingHorizontal: 0 },
