@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@egx/rules/durations';
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Animated } from 'react-native';
+import { AccessibilityInfo, Animated, KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { useTransitionValue } from './animation';
@@ -32,6 +32,7 @@ function hideToast(): void {
 
 export function ToastHost(): ReactNode {
   const { toast } = useToastStore();
+  const styles = useStyles();
 
   useEffect(() => {
     if (!toast) return;
@@ -39,12 +40,17 @@ export function ToastHost(): ReactNode {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  return toast && <ToastView {...toast} />;
+  return (
+    // Always mounted, because it learns the keyboard's height only when the keyboard opens.
+    <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+      {toast && <ToastView {...toast} />}
+    </KeyboardAvoidingView>
+  );
 }
 
 function ToastView({ message, action }: Toast): ReactNode {
   const styles = useStyles();
-  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const marginBottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
   const opacity = useTransitionValue(1, 0);
 
   function runAction(): void {
@@ -53,7 +59,7 @@ function ToastView({ message, action }: Toast): ReactNode {
   }
 
   return (
-    <Animated.View role="status" style={[styles.toast, { bottom, opacity }]}>
+    <Animated.View role="status" style={[styles.toast, { marginBottom, opacity }]}>
       <Text variant="label" color="onInverse" style={styles.message}>
         {message}
       </Text>
@@ -69,10 +75,9 @@ function ToastView({ message, action }: Toast): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  overlay: { position: 'absolute', inset: 0, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   toast: {
-    position: 'absolute',
-    start: SPACING.lg,
-    end: SPACING.lg,
+    marginHorizontal: SPACING.lg,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
