@@ -16,6 +16,9 @@ const FORBIDDEN_IMPORTS = {
 /** These directories are bundled into the phone app, where Node's modules do not exist. */
 const PHONE_DIRECTORIES = ['rules', 'app'];
 
+/** TypeScript's DOM library declares these, but they are absent or incomplete on Hermes. */
+const BROWSER_GLOBALS = ['crypto', 'document', 'localStorage', 'location', 'navigator', 'window'];
+
 const LUCIDE_INDEX_RESTRICTION = {
   name: 'lucide-react-native',
   allowTypeImports: true,
@@ -63,5 +66,10 @@ export default defineConfig(
     },
   },
   { files: ['{app,dev/app}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
+  {
+    files: PHONE_DIRECTORIES.map((directory) => `${directory}/**/*.{ts,tsx}`),
+    ignores: ['**/*.web.*'],
+    rules: { 'no-restricted-globals': ['error', ...BROWSER_GLOBALS] },
+  },
   Object.entries(FORBIDDEN_IMPORTS).map(createImportRule),
 );
