@@ -65,7 +65,9 @@ function composeTitle(facts: DealFacts, { companies, reading }: EventSubject): O
     'at {} a share',
   );
   if (facts.action === 'tender_offer') {
-    const scope = fillTemplate(stake, 'حتى {} من أسهم', 'for up to {} of') ?? { ar: 'لأسهم', en: 'for' };
+    // A completed offer's stake may be the one acquired, and not the ceiling.
+    const ceiling = reading.stage !== 'completed' && stake;
+    const scope = fillTemplate(ceiling, 'حتى {} من أسهم', 'for up to {} of') ?? { ar: 'لأسهم', en: 'for' };
     return describeStage(reading.stage, joinPhrases([dealName, scope, getCompanyName(company), price]));
   }
 

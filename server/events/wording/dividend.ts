@@ -102,7 +102,10 @@ function explainYield(facts: DividendFacts, quote: Quote | null): OptionalPhrase
   const percent = describePercent(getDividendYield(facts, quote), 1);
   if (!quote || !percent) return null;
   return composeSentence(
-    fillTemplate(percent, 'يعادل التوزيع كاملًا {} من', 'The full dividend is {} of'),
+    // A single payment may be one instalment of a larger dividend.
+    facts.instalments?.length
+      ? fillTemplate(percent, 'يعادل التوزيع كاملًا {} من', 'The full dividend is {} of')
+      : fillTemplate(percent, 'يعادل هذا التوزيع {} من', 'This dividend is {} of'),
     describeQuote(quote),
   );
 }

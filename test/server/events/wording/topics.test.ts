@@ -96,3 +96,8 @@ describe('tender offer wording', () => {
     expect(composeText('deal', TENDER_OFFER).why.en).toContain('54.1% above the share price of EGP 31.15');
   });
 });
+
+it('states no ceiling for a completed tender offer', () => {
+  const { title } = composeText('deal', { ...TENDER_OFFER, stakePercent: 35 }, { stage: 'completed' });
+  expect(title.en).toBe('Tender offer for Delta Sanabel at EGP 48 a share completed');
+});
