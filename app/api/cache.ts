@@ -81,7 +81,7 @@ const evictLaterInboxPages: UpdateResolver = (_parent, args, cache, { parentKey 
  * each field of the other members. Remove the filter once its writes consult `possibleTypes`.
  */
 const logCacheMessage: Logger = (severity, message) => {
-  const isUnionWarning = message.startsWith('Invalid undefined') && message.includes('"EventFacts" Fragment');
+  const isUnionWarning = message.startsWith('Invalid undefined') && /"\w+Facts"/.test(message);
   if (severity !== 'debug' && !isUnionWarning) console[severity](message);
 };
 
