@@ -48,6 +48,8 @@ export interface DividendFacts extends EntitlementDates {
   totalAmount?: number;
   currency?: string;
   instalments?: DividendInstalment[];
+  /** New shares per share held, when the same item also announces bonus shares. */
+  bonusShareRatio?: number;
 }
 
 export interface OfferTerms {

@@ -4,6 +4,7 @@ import type { Quote } from '../../market/quote';
 import type { DividendFacts } from '../../reading/facts';
 import type { EventSubject } from '../event';
 import { getDividendYield } from '../size-cues';
+import { describeRatio } from './capital';
 import { composeCompanyClause } from './company-name';
 import {
   composeSentence,
@@ -54,6 +55,11 @@ export function composeDividendWording(facts: DividendFacts, subject: EventSubje
         ),
       describeInstalments(facts),
       ...describeSchedule(instalments.length > 1 ? { ...facts, paymentDate: undefined } : facts),
+      fillTemplate(
+        describeRatio(facts.bonusShareRatio),
+        'ويتضمن الخبر أيضًا توزيع أسهم مجانية {}.',
+        'The news also includes a bonus issue {}.',
+      ),
     ],
     why: [explainEntitlement(entitlement, facts), explainYield(facts, subject.quote), MEANING],
   };

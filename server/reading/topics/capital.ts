@@ -94,3 +94,9 @@ function findSplitRatio(sentences: Sentence[]): number | undefined {
   const ratio = findShareRatio(sentences) ?? findSplitCount(sentences) ?? 0;
   return ratio > 1 ? ratio : undefined;
 }
+
+export function findBonusShareRatio(sentences: readonly Sentence[]): number | undefined {
+  return findShareRatio(
+    sentences.filter((sentence) => listCueValues(CAPITAL_ACTIONS, [sentence]).includes('bonus')),
+  );
+}

@@ -7,6 +7,7 @@ import { findAmounts, findCurrency, isPerShareSize } from '../text/amounts';
 import { findCueAfter, findCueBefore, listCueValues } from '../text/cues';
 import { parseNumber, roundFigure } from '../text/numbers';
 import { splitField, type Sentence } from '../text/sentences';
+import { findBonusShareRatio } from './capital';
 import { buildSchedule, ENTITLEMENT_ROLES, findScheduledDates, type ScheduledDate } from './schedule';
 import { PAR_VALUE_PHRASES, PER_SHARE } from './terms';
 
@@ -67,7 +68,13 @@ export function readDividendFacts(text: ItemText): DividendFacts & DateCheck {
   const buildInstalmentSchedule = (index: number): DividendFacts & DateCheck =>
     buildSchedule(selectInstalmentDates(dates, index), ENTITLEMENT_ROLES, text.publicationDay);
 
-  const facts = { perShare: statedPerShare?.value, totalAmount, currency, ...buildInstalmentSchedule(0) };
+  const facts = {
+    perShare: statedPerShare?.value,
+    totalAmount,
+    currency,
+    bonusShareRatio: findBonusShareRatio(text.sentences),
+    ...buildInstalmentSchedule(0),
+  };
   // The first payment date of an unknown plan would read as the day on which the whole amount is paid.
   if (parts.length === 0) return planCues.includes('instalments') ? omit(facts, ['paymentDate']) : facts;
 

@@ -37,6 +37,7 @@ const FIELDS_BY_TOPIC = {
     ...entitlementDates,
     perShare: decimal,
     totalAmount: amount,
+    bonusShareRatio: decimal,
     currency,
     instalments: fc.array(createFactsArbitrary({ perShare: decimal, ...entitlementDates }, ['perShare']), {
       maxLength: 4,
@@ -81,7 +82,8 @@ function findNumerals(text) {
 
 /** Every figure that a text may show: the facts, the quote and each documented computation. */
 function listAllowedFigures(facts) {
-  const { netProfit, priorNetProfit, perShare, shareRatio, changeBasisPoints, instalments } = facts;
+  const { netProfit, priorNetProfit, perShare, changeBasisPoints, instalments } = facts;
+  const shareRatio = facts.shareRatio ?? facts.bonusShareRatio;
   const wholeRatios = Array.from({ length: 20 }, (_, index) => [index + 1, (index + 1) * shareRatio]).filter(
     ([, newShareCount]) => Number.isInteger(Number(newShareCount.toFixed(6))),
   );

@@ -101,3 +101,8 @@ it('states no ceiling for a completed tender offer', () => {
   const { title } = composeText('deal', { ...TENDER_OFFER, stakePercent: 35 }, { stage: 'completed' });
   expect(title.en).toBe('Tender offer for Delta Sanabel at EGP 48 a share completed');
 });
+
+it('states the bonus shares that come with a cash dividend', () => {
+  const { summary } = composeText('dividend', { ...DIVIDEND, bonusShareRatio: 0.25 });
+  expect(summary.ar).toContain('توزيع أسهم مجانية بواقع سهم واحد لكل 4 أسهم');
+});

@@ -167,3 +167,8 @@ test('omits both dates when the payment precedes the cut-off', () => {
     hasImpossibleDate: true,
   });
 });
+
+test('keeps the ratio of bonus shares that come with a cash dividend', () => {
+  const { facts } = readDividend('توزيع كوبون بواقع 1.5 جنيه للسهم، وسهم مجاني لكل 4 أسهم أصلية');
+  expect(facts).toEqual({ perShare: 1.5, currency: 'EGP', bonusShareRatio: 0.25 });
+});
