@@ -1,7 +1,10 @@
 import { DEFAULT_PAGE_SIZE } from '@egx/rules/limits';
 import { getTicker } from '@egx/rules/format';
+import { addDays, getMarketDay } from '@egx/rules/market-time';
+import { reminderQueue } from '@egx/server/calendar/reminders';
 import { loadRealIssuers } from '../../dev/sample-market/issuers';
 import { waitForAlerts } from '../support/alerts';
+import { saveEntry } from '../support/calendar';
 import {
   createSuspension,
   getBanners,
@@ -122,4 +125,17 @@ test('a failed load can be retried', async ({ context, page, server }) => {
   await page.goto('/alerts');
   await page.getByRole('button', { name: 'Try again' }).click();
   await expect(getEventCards(page)).toHaveCount(1);
+});
+
+test('the reminder of a manual calendar entry opens that entry', async ({ context, page, server }) => {
+  await signInWatcher(context, server);
+  await server.db.updateTable('watchItems').set({ isOwned: true }).execute();
+  // `SERVER_TIME` is on a bundled holiday, when no reminder is sent.
+  await server.db.deleteFrom('holidays').execute();
+  const date = addDays(getMarketDay(server.runtime.now()), 1);
+  await saveEntry(server, { type: 'bonus_cutoff', companyId: 'COMI', date });
+  await reminderQueue.handleJobs(server.runtime, [{}]);
+  await page.goto('/alerts');
+  await page.getByText(/bonus share cut-off/).click();
+  await expect(page.getByRole('dialog')).toContainText('bonus share cut-off');
 });

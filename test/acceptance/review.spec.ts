@@ -185,15 +185,37 @@ test("approving resolves a reader's report", async ({ page, server }) => {
   await expect(page.getByText('The amount looks low')).toBeHidden();
 });
 
-test("the central bank's decision is published from its figures", async ({ page }) => {
-  await page.goto('/review');
-  await pressButton(page, 'Add by hand');
-  await pressButton(page, 'Central bank decision');
+async function publishRateCut(page) {
   await page.getByRole('radio', { name: 'Rates cut' }).click();
   await page.getByRole('textbox', { name: 'Change in basis points' }).fill('100');
   await page.getByRole('textbox', { name: 'Overnight deposit rate' }).fill('١٩٫٢٥');
   await page.getByRole('textbox', { name: 'Overnight lending rate' }).fill('20.25');
   await page.getByRole('textbox', { name: 'Link to the source' }).fill('https://cbe.example/statement');
+  await pressButton(page, 'Publish');
+  await pressButton(page, 'Publish the decision');
+}
+
+test("the central bank's decision is published from its figures", async ({ page }) => {
+  await page.goto('/review');
+  await pressButton(page, 'Add by hand');
+  await pressButton(page, 'Central bank decision');
+  await publishRateCut(page);
+
+  await expect(page.getByText(/^Central bank cuts .*19\.25%/).filter({ visible: true })).toBeVisible();
+});
+
+test("another editor's decision is shown before it is replaced", async ({ page, server }) => {
+  const otherEditor = await createUser(server, { role: 'editor' });
+  await otherEditor.executeQuery(`mutation {
+    addRateDecision(input: {
+      decision: cut, changeBasisPoints: 100, depositRatePercent: 18, lendingRatePercent: 19, url: "https://cbe.example/1"
+    }) { id }
+  }`);
+  await page.goto('/review');
+  await pressButton(page, 'Add by hand');
+  await pressButton(page, 'Central bank decision');
+  await publishRateCut(page);
+  await expect(page.getByText(/^Central bank cuts .*18%/)).toBeVisible();
   await pressButton(page, 'Publish');
   await pressButton(page, 'Publish the decision');
 
