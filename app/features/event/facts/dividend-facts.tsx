@@ -1,9 +1,8 @@
-import { formatMoney } from '@egx/rules/format';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { graphql, type ResultOf } from '../../../api/graphql';
-import { useLanguage } from '../../../i18n/language';
 import { FactsCard } from './facts-card';
+import { useMoneyFigure } from './use-money-figure';
 
 export const DividendFactsFragment = graphql(`
   fragment DividendFacts on DividendFacts {
@@ -48,15 +47,10 @@ function PaymentCard({
   ...dates
 }: Omit<Dividend, 'instalments'> & { label: string }): ReactNode {
   const { t } = useLingui();
-  const language = useLanguage();
+  const value = useMoneyFigure(perShare, currency);
   return (
     <FactsCard
-      figures={[
-        {
-          label,
-          value: perShare && currency ? formatMoney(perShare, currency, language, 'nominative') : null,
-        },
-      ]}
+      figures={[{ label, value }]}
       dates={[
         { label: t`Cut-off`, date: dates.cutOffDate },
         { label: t`Ex-date`, date: dates.exDate },

@@ -1,9 +1,9 @@
-import { formatMoney, formatPercent } from '@egx/rules/format';
+import { formatPercent } from '@egx/rules/format';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { graphql, type ResultOf } from '../../../api/graphql';
-import { useLanguage } from '../../../i18n/language';
 import { FactsCard } from './facts-card';
+import { useMoneyFigure } from './use-money-figure';
 
 export const IpoFactsFragment = graphql(`
   fragment IpoFacts on IpoFacts {
@@ -17,16 +17,12 @@ export const IpoFactsFragment = graphql(`
 
 export function IpoFacts({ facts }: { facts: ResultOf<typeof IpoFactsFragment> }): ReactNode {
   const { t } = useLingui();
-  const language = useLanguage();
   const { pricePerShare, currency, stakePercent } = facts;
+  const price = useMoneyFigure(pricePerShare, currency);
   return (
     <FactsCard
       figures={[
-        {
-          label: t`Price per share`,
-          value:
-            pricePerShare && currency ? formatMoney(pricePerShare, currency, language, 'nominative') : null,
-        },
+        { label: t`Price per share`, value: price },
         { label: t`Stake offered`, value: stakePercent ? formatPercent(stakePercent, 2) : null },
       ]}
       dates={[

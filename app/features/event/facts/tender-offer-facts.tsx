@@ -1,9 +1,9 @@
-import { formatMoney, formatPercent } from '@egx/rules/format';
+import { formatPercent } from '@egx/rules/format';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { graphql, type ResultOf } from '../../../api/graphql';
-import { useLanguage } from '../../../i18n/language';
 import { FactsCard } from './facts-card';
+import { useMoneyFigure } from './use-money-figure';
 
 export const TenderOfferFactsFragment = graphql(`
   fragment TenderOfferFacts on DealFacts {
@@ -15,16 +15,12 @@ export const TenderOfferFactsFragment = graphql(`
 
 export function TenderOfferFacts({ facts }: { facts: ResultOf<typeof TenderOfferFactsFragment> }): ReactNode {
   const { t } = useLingui();
-  const language = useLanguage();
   const { pricePerShare, currency, stakePercent } = facts;
+  const price = useMoneyFigure(pricePerShare, currency);
   return (
     <FactsCard
       figures={[
-        {
-          label: t`Offer per share`,
-          value:
-            pricePerShare && currency ? formatMoney(pricePerShare, currency, language, 'nominative') : null,
-        },
+        { label: t`Offer per share`, value: price },
         { label: t`Largest stake sought`, value: stakePercent ? formatPercent(stakePercent, 2) : null },
       ]}
     />
