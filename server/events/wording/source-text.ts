@@ -18,7 +18,7 @@ const SECURITY_CODES = /^\(+ ?(?:(?:\w{2,20}[.=]CA|EG[BT][A-Z0-9]{8,12})\b[ ,.-]
 export function selectSourceTitle(subject: EventSubject): Localized<string | null> {
   return localize((language) => {
     const titles = listCandidates(subject, language).map(
-      (item) => removeSecurityCodes(item.title) || item.title,
+      (item) => removeSecurityCodes(item.title).replace(/^: ?/, '') || item.title,
     );
     return titles.find((title) => !containsAdvice(title, 'source')) ?? titles[0] ?? null;
   });

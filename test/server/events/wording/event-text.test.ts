@@ -78,3 +78,8 @@ describe('the explanation', () => {
     expect(deriveFromItems([createFiling('results')], { explain }).text.why.en).toHaveLength(400);
   });
 });
+
+it('removes a leading colon from a kept title', () => {
+  const filing = createFiling('company', {}, { title: ': Delta - Release on a Contract' });
+  expect(deriveFromItems([filing]).text.title.en).toBe('Delta - Release on a Contract');
+});
