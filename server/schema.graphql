@@ -312,6 +312,11 @@ type Event {
   importanceReasons: [ImportanceReason!]!
   kind: EventKind!
 
+  """
+  When readers could first see the event. Later than `rankedAt` if its source was late.
+  """
+  publishedAt: DateTime
+
   """The time of the item that last raised the importance."""
   rankedAt: DateTime!
 

@@ -74,6 +74,18 @@ test('opening a stock shows its unread event and clears the count', async ({ pag
   await expect(getWatchlistRow(page, 'SWDY')).toBeInViewport({ ratio: 0.9 });
 });
 
+test('an event that arrives after the last visit is new, although its source is older', async ({
+  page,
+  server,
+}) => {
+  await server.ingestRecords({
+    items: [createItem('JUFO', '09:02', { publishedAt: '2026-05-25T09:02:00+03:00' })],
+  });
+  await openWatchlist(page);
+  await getWatchlistRow(page, 'JUFO').tap();
+  await expect(getEventCards(page.getByRole('region', { name: 'New since your last visit' }))).toHaveCount(1);
+});
+
 for (const { language, swipeDistance, undoLabel } of [
   { language: 'en', swipeDistance: -160, undoLabel: 'Undo' },
   { language: 'ar', swipeDistance: 160, undoLabel: 'تراجع' },

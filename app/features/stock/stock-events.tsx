@@ -26,6 +26,7 @@ const StockEventsQuery = graphql(
         fetchedAt
         events(kinds: $kinds, after: $after) {
           events {
+            publishedAt
             ...EventCard
           }
           nextCursor
@@ -36,7 +37,8 @@ const StockEventsQuery = graphql(
   [EventCardFragment],
 );
 
-type StockEvent = ResultOf<typeof EventCardFragment>;
+/** An event from the offline store has no `publishedAt`. */
+export type StockEvent = ResultOf<typeof EventCardFragment> & { publishedAt?: string | null };
 type EventFilter = 'all' | 'results' | 'dividends' | 'filings' | 'news';
 
 const KINDS_BY_FILTER: Record<EventFilter, EventKind[] | null> = {

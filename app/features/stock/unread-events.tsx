@@ -2,16 +2,16 @@ import { DEFAULT_FEED_IMPORTANCE } from '@egx/rules/events';
 import { useLingui } from '@lingui/react/macro';
 import { orderBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
-import type { ResultOf } from '../../api/graphql';
 import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
-import { EventRow, type EventRowFragment } from './event-row';
+import { EventRow } from './event-row';
+import type { StockEvent } from './stock-events';
 
 const MAX_ROW_COUNT = 3;
 
 interface UnreadEventsProps {
   /** The unfiltered list. Undefined while it loads or a filter is active. */
-  events: ResultOf<typeof EventRowFragment>[] | undefined;
+  events: StockEvent[] | undefined;
   /** The value from before the page marked the stock read. */
   lastReadAt: string;
 }
@@ -23,8 +23,9 @@ export function UnreadEvents({ events, lastReadAt }: UnreadEventsProps): ReactNo
   if (events && events !== latestEvents) setLatestEvents(events);
 
   const unreadEvents = (latestEvents ?? []).filter(
-    ({ importance, rankedAt }) =>
-      importance >= DEFAULT_FEED_IMPORTANCE && Date.parse(rankedAt) > Date.parse(lastReadAt),
+    ({ importance, rankedAt, publishedAt }) =>
+      importance >= DEFAULT_FEED_IMPORTANCE &&
+      Math.max(Date.parse(rankedAt), Date.parse(publishedAt ?? rankedAt)) > Date.parse(lastReadAt),
   );
   if (unreadEvents.length === 0) return null;
   return (

@@ -22,6 +22,7 @@ const StockPageQuery = graphql(
         }
         events {
           events {
+            publishedAt
             ...EventCard
           }
           nextCursor

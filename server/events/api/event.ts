@@ -75,6 +75,11 @@ export const EventType = builder.objectRef<EventRow>('Event').implement({
     whyAr: t.exposeString('whyAr', { nullable: true }),
     whyEn: t.exposeString('whyEn', { nullable: true }),
     facts: t.field({ type: EventFactsType, nullable: true, resolve: (event) => toEventFacts(event.reading) }),
+    publishedAt: t.expose('publishedAt', {
+      type: 'DateTime',
+      nullable: true,
+      description: 'When readers could first see the event. Later than `rankedAt` if its source was late.',
+    }),
     rankedAt: t.expose('rankedAt', {
       type: 'DateTime',
       description: 'The time of the item that last raised the importance.',
