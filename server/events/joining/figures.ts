@@ -16,6 +16,8 @@ export function listFigures(sentences: Sentence[]): number[] {
 
 /** True when `rounded` is `exact` rounded or truncated to fewer digits. */
 function isRoundingOf(rounded: number, exact: number): boolean {
+  // Rounding to two digits changes a figure by at most a tenth. This skips the slow digit count for most pairs.
+  if (Math.abs(exact - rounded) > Math.abs(rounded) / 10) return false;
   const digitCount = Math.max(countSignificantDigits(rounded), MIN_SIGNIFICANT_DIGITS);
   const lastDigitUnit = 10 ** (Math.floor(Math.log10(Math.abs(rounded))) - digitCount + 1);
   const excessUnits = Number(((Math.abs(exact) - Math.abs(rounded)) / lastDigitUnit).toFixed(6));
