@@ -5,6 +5,8 @@ import { getQuoteCutoff } from './quotes';
 
 /** The last trade before a suspension can first appear in the next poll's quote. */
 const QUOTE_LAG = '2 minutes';
+/** The notice in force is among a company's newest, so older ones are not read. */
+const MAX_NOTICES_PER_COMPANY = 6;
 
 /** Returns those of `companyIds` whose latest official halt notice is a suspension with no later trade. */
 export async function findSuspendedCompanyIds(
@@ -12,8 +14,23 @@ export async function findSuspendedCompanyIds(
   companyIds: readonly string[],
   now: Date,
 ): Promise<Set<string>> {
+  const isHaltNotice = sql`
+    reading #>> '{facts,action}' in ('suspension', 'resumption')
+    and reading ->> 'stage' not in ('intended', 'proposed', 'postponed', 'cancelled', 'denial')
+    and status = 'published' and standing = 'official'
+  `;
   const { rows } = await sql<{ companyId: string }>`
-    with notice as (
+    with recent_events as (
+      select newest.* from unnest(${companyIds}::text[]) as company_id, lateral (
+        select id, reading from events where ${isHaltNotice} and reading #>> '{companyIds,0}' = company_id
+        order by ranked_at desc limit ${MAX_NOTICES_PER_COMPANY}
+      ) as newest
+      union all
+      select id, reading from events
+      where ${isHaltNotice} and jsonb_typeof(reading #> '{companyIds,1}') = 'string'
+        and reading -> 'companyIds' ?| ${companyIds}::text[]
+    ),
+    notice as (
       select
         jsonb_array_elements_text(reading -> 'companyIds') as company_id,
         reading #>> '{facts,action}' = 'suspension' as is_suspension,
@@ -21,11 +38,7 @@ export async function findSuspendedCompanyIds(
         (reading #>> '{facts,time}')::time as stated_time,
         (select min(published_at) from source_items where event_id = events.id and kind <> 'news')
           at time zone ${MARKET_TIME_ZONE} as filed_at
-      from events
-      where reading #>> '{facts,action}' in ('suspension', 'resumption')
-        and reading -> 'companyIds' ?| ${companyIds}::text[]
-        and reading ->> 'stage' not in ('intended', 'proposed', 'postponed', 'cancelled', 'denial')
-        and status = 'published' and standing = 'official'
+      from recent_events as events
     ),
     -- A notice can be filed before or after it takes effect, so its stated time decides.
     halt as (
