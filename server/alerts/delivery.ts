@@ -64,13 +64,13 @@ async function deliverBatch(runtime: Runtime, job: DeliveryJob): Promise<void> {
   // Checked first, so that a batch whose later steps always throw still gets a result.
   const ttlSeconds = Math.floor((alert.expiresAt.getTime() - now().getTime()) / SECOND_MS);
   if (ttlSeconds < 0) return saveResults(db, job, 'failed');
-  const [sender, notifications] = await Promise.all([
+  const [sender, notifications, recipients] = await Promise.all([
     findActiveSender(runtime),
     composeNotifications(runtime, alert),
+    listRecipients(db, job, job.retry?.deviceIds),
   ]);
   if (!sender || !notifications) return saveResults(db, job, 'skipped');
 
-  const recipients = await listRecipients(db, job, job.retry?.deviceIds);
   const messages = recipients.map(({ token, platform, lang }) => ({
     token,
     platform,

@@ -1,12 +1,13 @@
 import { connect, type ClientHttp2Session, type OutgoingHttpHeaders } from 'node:http2';
 import { MINUTE_MS, SECOND_MS } from '@egx/rules/durations';
-import { minBy } from 'es-toolkit';
+import { minBy, Semaphore } from 'es-toolkit';
 
 /** FCM asks for at least 10 seconds, the timeout of its own internal calls. */
 export const PROVIDER_TIMEOUT_MS = 10 * SECOND_MS;
 /** FCM's limit. A session queues the streams that exceed the limit of its peer. */
 const STREAMS_PER_SESSION = 100;
-const MAX_SESSION_COUNT = 20;
+/** At 100 ms a request, 10 full sessions send 10,000 messages a second. */
+const MAX_SESSION_COUNT = 10;
 /** Keeps a NAT gateway from dropping an idle connection, which would delay the next alert by a timeout. */
 const PING_INTERVAL_MS = 4 * MINUTE_MS;
 
@@ -30,6 +31,8 @@ interface Connection {
 /** Multiplexes requests over long-lived sessions: APNs treats frequent reconnection as an attack. */
 export function createHttp2Client(origin: string): Http2Client {
   let connections: Connection[] = [];
+  // A request that waits here takes far less memory than a stream that waits in its session.
+  const streamSlots = new Semaphore(MAX_SESSION_COUNT * STREAMS_PER_SESSION);
 
   function selectConnection(): Connection {
     // A GOAWAY frame closes a session; its open streams still complete.
@@ -44,12 +47,15 @@ export function createHttp2Client(origin: string): Http2Client {
 
   return {
     async postRequest(headers, body) {
+      const deadlineMs = performance.now() + PROVIDER_TIMEOUT_MS;
+      await streamSlots.acquire();
       const connection = selectConnection();
       connection.streamCount += 1;
       try {
-        return await sendRequest(connection.session, headers, body);
+        return await sendRequest(connection.session, headers, body, deadlineMs);
       } finally {
         connection.streamCount -= 1;
+        streamSlots.release();
       }
     },
     close() {
@@ -71,13 +77,14 @@ function sendRequest(
   session: ClientHttp2Session,
   headers: OutgoingHttpHeaders,
   body: string,
+  deadlineMs: number,
 ): Promise<Http2Response> {
   return new Promise((resolve, reject) => {
     const stream = session.request({ ':method': 'POST', ...headers });
     // Ends the whole session: a dead connection would otherwise time out every later request too.
     const timer = setTimeout(
       () => session.destroy(new Error(`No response within ${PROVIDER_TIMEOUT_MS} ms`)),
-      PROVIDER_TIMEOUT_MS,
+      Math.max(0, deadlineMs - performance.now()),
     );
     const response: Http2Response = { status: 0, retryAfter: undefined, body: '' };
     stream.on('response', (responseHeaders) => {
