@@ -35,5 +35,10 @@ export function foldText(text: string): string {
 
 /** Splits `text` into folded words and numbers. A decimal number is one token. */
 export function tokenizeText(text: string): string[] {
-  return foldText(text).match(/\d+(?:[.,]\d+)*|\p{L}+/gu) ?? [];
+  return splitFoldedText(foldText(text));
+}
+
+/** `tokenizeText` for the output of `foldText`. */
+export function splitFoldedText(foldedText: string): string[] {
+  return foldedText.match(/\d+(?:[.,]\d+)*|\p{L}+/gu) ?? [];
 }

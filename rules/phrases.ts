@@ -80,6 +80,19 @@ function listWordForms(token: string, matchSuffixes: boolean): WordForm[] {
   return matchSuffixes ? [...forms, ...forms.flatMap(removeSuffix)] : forms;
 }
 
+/** One sentence is matched against many vocabularies, so its word forms are kept as long as its tokens are. */
+const formCaches = {
+  withSuffixes: new WeakMap<readonly string[], WordForm[][]>(),
+  withoutSuffixes: new WeakMap<readonly string[], WordForm[][]>(),
+};
+
+function getFormsByToken(tokens: readonly string[], matchSuffixes: boolean): WordForm[][] {
+  const cache = matchSuffixes ? formCaches.withSuffixes : formCaches.withoutSuffixes;
+  const formsByToken = cache.get(tokens) ?? tokens.map((token) => listWordForms(token, matchSuffixes));
+  cache.set(tokens, formsByToken);
+  return formsByToken;
+}
+
 function createNode<Value>(): TrieNode<Value> {
   return { children: new Map(), values: new Set() };
 }
@@ -153,7 +166,7 @@ export function createPhraseMatcher<Value>(
   for (const [phrase, value] of entries) insertPhrase(root, phrase, value);
 
   function findAll(tokens: readonly string[]): PhraseMatch<Value>[] {
-    const formsByToken = tokens.map((token) => listWordForms(token, matchSuffixes));
+    const formsByToken = getFormsByToken(tokens, matchSuffixes);
     return tokens.flatMap((_, start) => findMatchesAt(root, formsByToken, start));
   }
   return { findAll, findLongest: (tokens) => removeContainedMatches(findAll(tokens)) };

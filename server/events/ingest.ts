@@ -1,4 +1,5 @@
-import { sortBy } from 'es-toolkit';
+import { setImmediate } from 'node:timers/promises';
+import { memoize, sortBy } from 'es-toolkit';
 import type { Queue } from '../db/jobs';
 import { registerCompany } from '../market/companies';
 import type { CompanyDirectory } from '../market/company';
@@ -37,14 +38,23 @@ export const ingestQueue: Queue<{ itemIds: string[] }, Runtime> = {
 
 async function ingestItems(runtime: Runtime, itemIds: string[]): Promise<void> {
   const itemQuery = runtime.db.selectFrom('sourceItems').selectAll().where('id', 'in', itemIds);
-  const directory = await registerIssuers(runtime, await itemQuery.execute());
+  const unlockedItems = await itemQuery.execute();
+  const directory = await registerIssuers(runtime, unlockedItems);
+  const getReading = memoize((item: SourceItem & { id: string }) => readItem(item, directory), {
+    getCacheKey: ({ id, title, body }) => [id, title, body].join('\n'),
+  });
+  // Read before taking the lock, so that scoring can run in the meantime.
+  for (const item of unlockedItems) {
+    getReading(item);
+    await setImmediate();
+  }
 
   await runEventTransaction(runtime.db, async (transaction) => {
     // Selected again under the lock: another worker may have joined an item, or a poll edited it.
     const { rows: items } = await transaction.executeQuery(itemQuery);
     const storedItems = sortBy(items, [({ id }) => itemIds.indexOf(id)]).map((item) => ({
       ...item,
-      reading: readItem(item, directory),
+      reading: getReading(item),
     }));
     const eventIds = await joinItems(transaction, storedItems, directory, runtime.now());
     const payloads = eventIds.map((eventId) => ({ eventId }));

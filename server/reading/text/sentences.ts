@@ -1,4 +1,4 @@
-import { foldText, tokenizeText } from '@egx/rules/folding';
+import { foldText, splitFoldedText } from '@egx/rules/folding';
 
 export interface Sentence {
   /** The output of `tokenizeText`, which phrase matchers take. */
@@ -31,7 +31,7 @@ export function splitSentences(text: string): Sentence[] {
 
 export function parseSentence(text: string): Sentence {
   const foldedText = foldText(text);
-  const tokens = tokenizeText(text);
+  const tokens = splitFoldedText(foldedText);
   const separators: string[] = [];
   let offset = 0;
   for (const token of tokens) {
