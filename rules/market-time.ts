@@ -15,6 +15,10 @@ const getHourOffset = memoize((hourIndex: number) =>
   IANAZone.create(MARKET_TIME_ZONE).offset(hourIndex * HOUR_MS),
 );
 
+const formatDayIndex = memoize((dayIndex: number) =>
+  new Date(dayIndex * DAY_MS).toISOString().slice(0, 'YYYY-MM-DD'.length),
+);
+
 class MarketZone extends IANAZone {
   override offset(timeMs: number): number {
     return getHourOffset(Math.floor(timeMs / HOUR_MS));
@@ -30,7 +34,7 @@ export function toMarketTime(instant: Date): DateTime {
 /** Returns the Cairo calendar day that contains `instant`. */
 export function getMarketDay(instant: Date): IsoDate {
   const timeMs = instant.getTime();
-  return new Date(timeMs + marketZone.offset(timeMs) * MINUTE_MS).toISOString().slice(0, 'YYYY-MM-DD'.length);
+  return formatDayIndex(Math.floor((timeMs + marketZone.offset(timeMs) * MINUTE_MS) / DAY_MS));
 }
 
 export function addDays(day: IsoDate, dayCount: number): IsoDate {

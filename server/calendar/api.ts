@@ -4,12 +4,11 @@ import {
   calendarDateSchema,
   createEndDateSchema,
 } from '@egx/rules/calendar';
-import { MAX_USER_STOCKS } from '@egx/rules/limits';
 import { getMarketDay } from '@egx/rules/market-time';
-import { array, object } from 'yup';
+import { object } from 'yup';
 import { builder } from '../api/builder';
 import { createBatchLoader } from '../api/loader';
-import { companyIdSchema, parseInput } from '../api/validation';
+import { companyIdsSchema, parseInput } from '../api/validation';
 import { EventType } from '../events/api/event';
 import { CompanyType } from '../market/api';
 import { listCompanies } from '../market/company';
@@ -18,7 +17,7 @@ import { findEntriesByEvent, listEntries, MAX_RANGE_DAYS, type VisibleEntry } fr
 const filterSchema = object({
   from: calendarDateSchema.required(),
   to: createEndDateSchema('from', MAX_RANGE_DAYS),
-  companyIds: array(companyIdSchema).max(MAX_USER_STOCKS).nullable(),
+  companyIds: companyIdsSchema,
 });
 
 export const loadEventEntries = createBatchLoader(({ runtime }, eventIds) =>

@@ -36,5 +36,5 @@ export async function loadEventRows(db: Database, versions: EventVersion[]): Pro
       rowsById.set(row.id, row);
     }
   }
-  return versions.flatMap(({ eventId }) => rowsById.get(eventId) ?? []);
+  return versions.map(({ eventId }) => rowsById.get(eventId)).filter((row) => row !== undefined);
 }

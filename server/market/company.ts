@@ -57,5 +57,7 @@ export function normalizeSymbol(symbol: string): string {
 
 /** Looks up `companyIds` in order. */
 export function listCompanies(directory: CompanyDirectory, companyIds: readonly string[]): Company[] {
-  return companyIds.flatMap((companyId) => directory.findById(companyId) ?? []);
+  return companyIds
+    .map((companyId) => directory.findById(companyId))
+    .filter((company) => company !== undefined);
 }

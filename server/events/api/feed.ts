@@ -1,12 +1,10 @@
 import { DEFAULT_FEED_IMPORTANCE, MAX_IMPORTANCE, MIN_IMPORTANCE } from '@egx/rules/events';
-import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, MAX_USER_STOCKS } from '@egx/rules/limits';
-import { array, number, object } from 'yup';
+import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE } from '@egx/rules/limits';
+import { number, object } from 'yup';
 import { builder } from '../../api/builder';
-import { companyIdSchema, parseInput } from '../../api/validation';
+import { companyIdsSchema, parseInput } from '../../api/validation';
 import { getFeedPage, type EventPage } from '../feed';
 import { EventKindEnum, EventType } from './event';
-
-const companyIdsSchema = array(companyIdSchema).max(MAX_USER_STOCKS).nullable();
 
 export const feedArgumentsSchema = object({
   minImportance: number().min(MIN_IMPORTANCE).max(MAX_IMPORTANCE),
