@@ -4,7 +4,7 @@ import type { Localized } from '@egx/rules/language';
 import { compact } from 'es-toolkit';
 import type { PushText } from '../alerts/push-text';
 import type { AlertRow } from '../alerts/tables';
-import { localize } from '../events/wording/phrases';
+import { createLocalized } from '../events/wording/phrases';
 import { listCompanies } from '../market/company';
 import type { Runtime } from '../runtime';
 import { findEntry, type VisibleEntry } from './entries';
@@ -29,7 +29,7 @@ export async function loadReminderText(
   );
   const title = { ar: entry.titleAr, en: entry.titleEn };
   const summary = { ar: entry.summaryAr, en: entry.summaryEn };
-  return localize((language) => {
+  return createLocalized((language) => {
     const date = formatDate(entry.date, language, { hasWeekday: true });
     return {
       title: [REMINDER_LABEL[language], ...tickers].join(' · '),

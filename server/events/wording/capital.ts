@@ -9,7 +9,7 @@ import {
   describeMoney,
   fillTemplate,
   joinPhrases,
-  localize,
+  createLocalized,
   type OptionalPhrase,
   type TopicWording,
 } from './phrases';
@@ -107,7 +107,7 @@ function describeAction(facts: CapitalFacts): Localized | null {
 }
 
 function describeShares(count: number | undefined): Localized | null {
-  return count ? localize((language) => formatCount(count, 'share', language, 'genitive')) : null;
+  return count ? createLocalized((language) => formatCount(count, 'share', language, 'genitive')) : null;
 }
 
 /** Words 0.25 as one share for every four, and a ratio without a small denominator as a decimal. */

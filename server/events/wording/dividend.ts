@@ -15,7 +15,7 @@ import {
   describeQuote,
   fillTemplate,
   joinPhrases,
-  localize,
+  createLocalized,
   type OptionalPhrase,
   type TopicWording,
 } from './phrases';
@@ -89,7 +89,9 @@ function composeTitle(facts: DividendFacts, subject: EventSubject): OptionalPhra
 
 export function describeInstalments({ instalments = [], currency }: DividendFacts): Localized | null {
   if (instalments.length < 2) return null;
-  const count = localize((language) => formatCount(instalments.length, 'instalment', language, 'genitive'));
+  const count = createLocalized((language) =>
+    formatCount(instalments.length, 'instalment', language, 'genitive'),
+  );
   const payments = instalments.map(({ perShare, paymentDate }) =>
     joinPhrases([
       describeMoney(perShare, currency, 'nominative'),

@@ -7,7 +7,7 @@ import { compact, upperFirst } from 'es-toolkit';
 import type { EventSubject, EventText, Explainer } from '../event';
 import { attributeToPress, TITLE_LABELS } from './attribution';
 import { getCompanyName } from './company-name';
-import { joinPhrases, localize, type TopicWording } from './phrases';
+import { joinPhrases, createLocalized, type TopicWording } from './phrases';
 import { selectSourceSummary, selectSourceTitle } from './source-text';
 import { composeTopicWording } from './topics';
 
@@ -31,7 +31,7 @@ export function composeEventText(
   const explanation = explain
     ? applyEdits(explain(subject), edits.whyAr, edits.whyEn)
     : { ar: null, en: null };
-  const why = localize(
+  const why = createLocalized(
     (language) => truncateText(explanation[language] ?? '', MAX_EXPLANATION_LENGTH) || null,
   );
   // The summary needs no check: a source's lead with advice is never selected.

@@ -2,7 +2,7 @@ import { MAX_EXPLANATION_LENGTH } from '@egx/rules/limits';
 import { compact } from 'es-toolkit';
 import type { Explainer } from '../event';
 import { UNCONFIRMED_NOTE } from './attribution';
-import { localize } from './phrases';
+import { createLocalized } from './phrases';
 import { getStageNote } from './stage';
 import { composeTopicWording } from './topics';
 
@@ -13,7 +13,7 @@ export const composeExplanation: Explainer = (subject) => {
     getStageNote(subject.reading.stage),
     ...composeTopicWording(subject).why,
   ]);
-  return localize((language) => joinWithinLimit(sentences.map((sentence) => sentence[language])));
+  return createLocalized((language) => joinWithinLimit(sentences.map((sentence) => sentence[language])));
 };
 
 function joinWithinLimit(sentences: string[]): string {

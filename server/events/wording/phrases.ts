@@ -16,7 +16,7 @@ export interface TopicWording {
   why: OptionalPhrase[];
 }
 
-export function localize<Value>(getValue: (language: Language) => Value): Localized<Value> {
+export function createLocalized<Value>(getValue: (language: Language) => Value): Localized<Value> {
   return { ar: getValue('ar'), en: getValue('en') };
 }
 
@@ -24,7 +24,7 @@ export function joinPhrases(
   phrases: OptionalPhrase[],
   separator: Localized = { ar: ' ', en: ' ' },
 ): Localized {
-  return localize((language) =>
+  return createLocalized((language) =>
     compact(phrases.map((phrase) => phrase && phrase[language])).join(separator[language]),
   );
 }
@@ -45,17 +45,17 @@ export function fillTemplate(
 }
 
 export function describeDate(date: IsoDate | undefined): Localized | null {
-  return date ? localize((language) => formatDate(date, language)) : null;
+  return date ? createLocalized((language) => formatDate(date, language)) : null;
 }
 
 export function describeFullDate(date: IsoDate | undefined): Localized | null {
   return date
-    ? localize((language) => formatDate(date, language, { hasWeekday: true, hasYear: true }))
+    ? createLocalized((language) => formatDate(date, language, { hasWeekday: true, hasYear: true }))
     : null;
 }
 
 export function describeTime(time: IsoTime | undefined): Localized | null {
-  return time ? localize((language) => formatTime(time, language)) : null;
+  return time ? createLocalized((language) => formatTime(time, language)) : null;
 }
 
 /** An exact sum, such as a price per share. */
@@ -65,13 +65,13 @@ export function describeMoney(
   grammaticalCase?: GrammaticalCase,
 ): Localized | null {
   if (!amount || !currency) return null;
-  return localize((language) => formatMoney(amount, currency, language, grammaticalCase));
+  return createLocalized((language) => formatMoney(amount, currency, language, grammaticalCase));
 }
 
 /** The rounded magnitude of a large sum. */
 export function describeAmount(amount: number | undefined, currency: string | undefined): Localized | null {
   if (amount === undefined || !currency) return null;
-  return localize((language) => formatAmount(Math.abs(amount), currency, language));
+  return createLocalized((language) => formatAmount(Math.abs(amount), currency, language));
 }
 
 export function describePercent(percent: number | null | undefined, maxFractionDigits = 3): Localized | null {

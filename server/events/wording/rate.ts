@@ -1,7 +1,7 @@
 import { formatCount } from '@egx/rules/format';
 import type { Localized } from '@egx/rules/language';
 import type { RateFacts } from '../../reading/facts';
-import { describePercent, fillTemplate, joinPhrases, localize, type TopicWording } from './phrases';
+import { describePercent, fillTemplate, joinPhrases, createLocalized, type TopicWording } from './phrases';
 
 const BASIS_POINTS_PER_POINT = 100;
 
@@ -64,5 +64,5 @@ export function composeRateWording(facts: RateFacts): TopicWording {
 function describePoints(basisPoints: number | undefined): Localized | null {
   if (!basisPoints) return null;
   const points = Math.abs(basisPoints) / BASIS_POINTS_PER_POINT;
-  return localize((language) => formatCount(points, 'percentagePoint', language, 'genitive'));
+  return createLocalized((language) => formatCount(points, 'percentagePoint', language, 'genitive'));
 }

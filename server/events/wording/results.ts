@@ -23,7 +23,7 @@ import {
   describePercent,
   fillTemplate,
   joinPhrases,
-  localize,
+  createLocalized,
   type OptionalPhrase,
   type TopicWording,
 } from './phrases';
@@ -120,14 +120,16 @@ function describeChangePercent(
 
 function describeDuration(period: Period | undefined): Localized | null {
   const monthCount = getMonthCount(period);
-  return monthCount ? localize((language) => formatCount(monthCount, 'month', language, 'genitive')) : null;
+  return monthCount
+    ? createLocalized((language) => formatCount(monthCount, 'month', language, 'genitive'))
+    : null;
 }
 
 function describePeriod(period: Period | undefined): Localized | null {
   const end = period?.end;
   const duration = fillTemplate(describeDuration(period), 'في {}', 'in the {}');
   if (!end) return duration;
-  const endDate = localize((language) => formatDate(end, language, { hasYear: true }));
+  const endDate = createLocalized((language) => formatDate(end, language, { hasYear: true }));
   return joinPhrases([
     duration ?? { ar: 'في الفترة', en: 'in the period' },
     fillTemplate(endDate, 'حتى {}', 'to {}'),

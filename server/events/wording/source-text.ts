@@ -8,7 +8,7 @@ import { isOfficialItem } from '../../sources/source-item';
 import type { EventSubject, StoredItem } from '../event';
 import { selectAuthoritativeItems } from '../sourcing';
 import { PRESS_QUOTE_LABEL } from './attribution';
-import { localize } from './phrases';
+import { createLocalized } from './phrases';
 
 const MAX_SUMMARY_LENGTH = 700;
 const PARENTHESIZED_TEXT = /\({1,2}[^()]{1,60}\){0,2}/g;
@@ -16,7 +16,7 @@ const SECURITY_CODES = /^\(+ ?(?:(?:\w{2,20}[.=]CA|EG[BT][A-Z0-9]{8,12})\b[ ,.-]
 
 /** Returns the earliest title in each language, preferring one without advice. */
 export function selectSourceTitle(subject: EventSubject): Localized<string | null> {
-  return localize((language) => {
+  return createLocalized((language) => {
     const titles = listCandidates(subject, language).map(
       (item) => removeSecurityCodes(item.title).replace(/^: ?/, '') || item.title,
     );
@@ -29,7 +29,7 @@ export function selectSourceSummary(
   subject: EventSubject,
   title: Localized<string | null>,
 ): Localized<string | null> {
-  return localize((language) => {
+  return createLocalized((language) => {
     const summary = listCandidates(subject, language)
       .map((item) => (isOfficialItem(item) ? extractFilingContent(item) : extractLead(item)))
       .map((text) => truncateText(text, MAX_SUMMARY_LENGTH))

@@ -5,7 +5,7 @@ const ARABIC_ISSUER = 'الواحة للزجاج (GLAS.CA)';
 const ENGLISH_ISSUER = 'Oasis Glass (GLAS.CA)';
 
 /** `text` is a title with X for the issuer, then an optional body after " | ". */
-function classify(text, issuer = '') {
+function classifyHeadline(text, issuer = '') {
   const [title, body] = text.split(' | ');
   const { topic, stage } = readOfficialItem(title.replace(/\bX\b/, issuer), body);
   return [topic, stage];
@@ -194,8 +194,8 @@ test.each([
     'Release from X Regarding the Purchase of Treasury Stocks',
   ],
 ])('reads %s at stage %s in both languages: %s', (topic, stage, arabic, english) => {
-  expect(classify(arabic, ARABIC_ISSUER)).toEqual([topic, stage]);
-  expect(classify(english, ENGLISH_ISSUER)).toEqual([topic, stage]);
+  expect(classifyHeadline(arabic, ARABIC_ISSUER)).toEqual([topic, stage]);
+  expect(classifyHeadline(english, ENGLISH_ISSUER)).toEqual([topic, stage]);
 });
 
 test.each([
@@ -210,7 +210,7 @@ test.each([
   ['market', 'الرقابة المالية تصدر ضوابط الطرح العام'],
   ['routine', 'Gold price forecast: buy now'],
 ])('reads an official item without a company as %s: %s', (topic, text) => {
-  expect(classify(text)).toEqual([topic, 'unstated']);
+  expect(classifyHeadline(text)).toEqual([topic, 'unstated']);
 });
 
 test.each([
@@ -233,12 +233,12 @@ test("keeps the figures of a fund's results", () => {
 });
 
 test("does not take a subject from the issuer's name", () => {
-  expect(classify('X - BoD Decisions', 'Ibis Stocks & Bonds Projects (BOND.CA)')).toEqual([
+  expect(classifyHeadline('X - BoD Decisions', 'Ibis Stocks & Bonds Projects (BOND.CA)')).toEqual([
     'routine',
     'unstated',
   ]);
 });
 
 test('an assembly with only its date is a call', () => {
-  expect(classify('General assembly of GLAS.CA on 7 February')).toEqual(['assembly', 'unstated']);
+  expect(classifyHeadline('General assembly of GLAS.CA on 7 February')).toEqual(['assembly', 'unstated']);
 });
