@@ -146,16 +146,33 @@ test.each([
   'Sun, 16 Aug 2026 11:30:00',
   '2026-08-16T08:30:00Z',
   '2026-08-16 11:30:00',
+  'الأحد, 16 أغسطس 2026 11:30:00 +0300',
+  'الأحد، 16 أغسطس 2026 11:30 ص',
+  'الاحد ١٦ اغسطس، ٢٠٢٦ - ١١:٣٠ صباحًا',
+  'أحد, 16 آب 2026 08:30:00 GMT',
+  '٢٠٢٦-٠٨-١٦T١١:٣٠:٠٠+٠٣:٠٠',
 ])('reads the date %s', (text) => {
   expect(parseEntryDate(text)).toEqual(new Date('2026-08-16T08:30:00Z'));
 });
 
-test.each(['', 'الأحد، 16 أغسطس 2026 11:30 ص', '01/02/2026', 'Thu, 01 Jan 1970 00:00:00 +0000', 'story 5'])(
-  'does not guess the date %j',
-  (text) => {
-    expect(parseEntryDate(text)).toBeNull();
-  },
-);
+test.each([
+  ['5 يوليه 2026 3:05 م', '2026-07-05T15:05:00+03:00'],
+  ['5 كانون الثاني 2027 12:05:00 ص', '2027-01-05T00:05:00+02:00'],
+  ['5 يناير 2027 03:05 مساءً +0000', '2027-01-05T15:05:00Z'],
+])('reads the 12-hour time in %s', (text, expected) => {
+  expect(parseEntryDate(text)).toEqual(new Date(expected));
+});
+
+test.each([
+  '',
+  '3 ربيع الأول 1448 11:30',
+  'منذ ٥ دقائق',
+  '01/02/2026',
+  'Thu, 01 Jan 1970 00:00:00 +0000',
+  'story 5',
+])('does not guess the date %j', (text) => {
+  expect(parseEntryDate(text)).toBeNull();
+});
 
 test('reads back any HTTP date', () => {
   fc.assert(
