@@ -48,7 +48,7 @@ export interface EventSubject {
   companies: Company[];
   /** Oldest first. */
   items: StoredItem[];
-  /** The latest delayed quote of the first company. */
+  /** The first company's delayed quote as of the event. */
   quote: Quote | null;
   /** True when the plausibility check removed a figure. The items' text still contains it. */
   hasWithheldFigures: boolean;
@@ -70,7 +70,7 @@ export interface EventInputs {
   items: StoredItem[];
   /** Every company that an item or `overrides` names. */
   companies: Company[];
-  /** The latest delayed quotes, by company id. */
+  /** The delayed quotes as of the event, by company id. */
   quotes: ReadonlyMap<string, Quote>;
   /** The currencies of the company's results filings outside this event, newest first. */
   priorFilingCurrencies: string[];

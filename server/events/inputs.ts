@@ -3,9 +3,9 @@ import { sql, type NotNull } from 'kysely';
 import type { Transaction } from '../db/database';
 import { listCompanies } from '../market/company';
 import { loadCompanyDirectory } from '../market/company-cache';
-import { findDelayedQuotes } from '../market/quotes';
 import type { Runtime } from '../runtime';
 import type { EventInputs, StoredItem } from './event';
+import { findEventQuotes } from './event-quotes';
 import { findEvent } from './lookup';
 import type { EventRow } from './tables';
 
@@ -31,7 +31,6 @@ export async function loadEventInputs(
     .$narrowType<{ eventId: NotNull; reading: NotNull }>()
     .execute();
   const companyIds = listCompanyIds(events, allItems);
-  const quotes = await findDelayedQuotes(transaction, companyIds, runtime.now());
 
   let directory = runtime.companies.getDirectory();
   // Another process may have registered a company before its notification reached this one.
@@ -39,6 +38,11 @@ export async function loadEventInputs(
     directory = await loadCompanyDirectory(transaction);
 
   const itemsByEventId = groupBy(allItems, (item) => item.eventId);
+  const quoteRequests = events.map((event) => {
+    const items = itemsByEventId[event.id] ?? [];
+    return { eventId: event.id, companyIds: listCompanyIds([event], items), items };
+  });
+  const quotesByEventId = await findEventQuotes(transaction, quoteRequests, runtime.now());
   const inputsByEventId = new Map<string, EventInputs>();
   for (const event of events) {
     const items = itemsByEventId[event.id];
@@ -46,7 +50,7 @@ export async function loadEventInputs(
     inputsByEventId.set(event.id, {
       items,
       companies: listCompanies(directory, listCompanyIds([event], items)),
-      quotes,
+      quotes: quotesByEventId[event.id] ?? new Map(),
       priorFilingCurrencies: await listPriorFilingCurrencies(transaction, event.id, items),
       isDenied: await hasDenial(transaction, event),
       overrides: event.overrides,

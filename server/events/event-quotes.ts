@@ -1,0 +1,50 @@
+import { groupBy, mapValues } from 'es-toolkit';
+import { sql } from 'kysely';
+import type { Database } from '../db/database';
+import type { Quote } from '../market/quote';
+import { getQuoteCutoff } from '../market/quotes';
+import type { StoredItem } from './event';
+import { selectAuthoritativeItems } from './sourcing';
+
+interface QuoteRequest {
+  eventId: string;
+  companyIds: string[];
+  /** Oldest first. */
+  items: StoredItem[];
+}
+
+/**
+ * Returns, by event id and company id, the delayed quote as of the event's first authoritative item, so that
+ * rescoring does not follow later prices. An event that is older than a company's quotes gets the first of them.
+ */
+export async function findEventQuotes(
+  db: Database,
+  requests: QuoteRequest[],
+  now: Date,
+): Promise<Record<string, Map<string, Quote>>> {
+  const lookups = requests.flatMap(({ eventId, companyIds, items }) => {
+    const cutoff = getQuoteCutoff(selectAuthoritativeItems(items)[0]?.publishedAt ?? now);
+    return companyIds.map((companyId) => ({ eventId, companyId, cutoff }));
+  });
+  if (lookups.length === 0) return {};
+  const delayedQuotes = sql`
+    select * from quotes where company_id = lookup.company_id and as_of <= ${getQuoteCutoff(now)}
+  `;
+  const { rows } = await sql<Quote & { eventId: string }>`
+    select lookup.event_id, quote.*
+    from unnest(
+      ${lookups.map(({ eventId }) => eventId)}::text[],
+      ${lookups.map(({ companyId }) => companyId)}::text[],
+      ${lookups.map(({ cutoff }) => cutoff)}::timestamptz[]
+    ) as lookup (event_id, company_id, cutoff), lateral (
+      (${delayedQuotes} and as_of <= cutoff order by as_of desc limit 1)
+      union all
+      (${delayedQuotes} order by as_of limit 1)
+      order by as_of desc limit 1
+    ) as quote
+  `.execute(db);
+  return mapValues(
+    groupBy(rows, ({ eventId }) => eventId),
+    (quotes) => new Map(quotes.map((quote) => [quote.companyId, quote])),
+  );
+}
