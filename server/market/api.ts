@@ -1,6 +1,8 @@
 import { builder } from '../api/builder';
 import { createBatchLoader } from '../api/loader';
 import type { Runtime } from '../runtime';
+import { loadObservedCalendar } from '../sources/closures';
+import { hasResponsiveQuoteFeed } from '../sources/status';
 import { listCompanies, type Company } from './company';
 import { loadTradingCalendar } from './holidays';
 import type { Quote } from './quote';
@@ -26,12 +28,16 @@ const loadTradingState = createBatchLoader(async ({ runtime }, companyIds) => {
   );
 });
 
-async function loadMarketStatus({ db, now }: Runtime): Promise<MarketStatus> {
+async function loadMarketStatus(runtime: Runtime): Promise<MarketStatus> {
+  const { db, now } = runtime;
   const [newestQuoteAt, calendar] = await Promise.all([
     findNewestQuoteTime(db, now()),
     loadTradingCalendar(db),
   ]);
-  return getMarketStatus(now(), newestQuoteAt, calendar);
+  const status = getMarketStatus(now(), newestQuoteAt, calendar);
+  if (status.state !== 'outdated' || !(await hasResponsiveQuoteFeed(runtime))) return status;
+  // The polls succeed, so the gap may be a holiday that `calendar` lacks.
+  return getMarketStatus(now(), newestQuoteAt, await loadObservedCalendar(runtime));
 }
 
 export function findCompany(runtime: Runtime, idOrSymbol: string): Company | undefined {

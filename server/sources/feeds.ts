@@ -29,6 +29,7 @@ export function createFeed(source: Source): MarketFeed {
     name: source.name,
     publisher: source.publisher,
     hasFilings: source.type === 'egx-filings',
+    hasQuotes: source.type === 'egx-quotes',
     pollIntervalMs: (source.pollSeconds ?? defaults.pollSeconds) * SECOND_MS,
     maxSilenceMs: (source.maxSilenceMinutes ?? defaults.maxSilenceMinutes) * MINUTE_MS,
     fetchBatch: (request) => fetchSourceBatch(source, request),

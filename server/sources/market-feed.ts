@@ -78,6 +78,8 @@ export interface MarketFeed {
   publisher?: Publisher;
   /** Readers are told that filings are behind while a feed with this flag is unhealthy. */
   hasFilings?: boolean;
+  /** While the polls of a feed with this flag succeed, a day without quotes can be a holiday. */
+  hasQuotes?: boolean;
   /** The market time without a new record after which the feed is unhealthy. Unlimited by default. */
   maxSilenceMs?: number;
   fetchBatch(request: FeedRequest): Promise<FeedBatch>;

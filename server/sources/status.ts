@@ -1,8 +1,10 @@
 import { MINUTE_MS } from '@egx/rules/durations';
+import { getOpenDurationMs } from '@egx/rules/trading-calendar';
 import { minBy } from 'es-toolkit';
 import type { Database } from '../db/database';
 import type { Runtime } from '../runtime';
 import { createCachedLoader } from '../runtime-cache';
+import { loadObservedCalendar } from './closures';
 import type { MarketFeed } from './market-feed';
 import type { FeedRow } from './tables';
 
@@ -43,11 +45,30 @@ export async function listSourceStatuses(
 
 export const getFilingsBehindSince = createCachedLoader(loadFilingsBehindSince);
 
-async function loadFilingsBehindSince({ db, feeds, now }: Runtime): Promise<Date | null> {
-  const filingFeeds = feeds.filter((feed) => feed.hasFilings);
-  const statuses = await listSourceStatuses(db, filingFeeds, now());
-  const times = statuses.flatMap((status) => status.behindSince ?? []);
+async function loadFilingsBehindSince(runtime: Runtime): Promise<Date | null> {
+  const times: Date[] = [];
+  for (const feed of runtime.feeds.filter(({ hasFilings }) => hasFilings)) {
+    const [status] = await listSourceStatuses(runtime.db, [feed], runtime.now());
+    if (!status?.behindSince) continue;
+    if (status.health === 'failing' || (await isSilentInSession(runtime, feed, status.behindSince)))
+      times.push(status.behindSince);
+  }
   return minBy(times, (time) => time.getTime()) ?? null;
+}
+
+/** Operators are told of any silence, and readers only of one on a day with evidence of a session. */
+async function isSilentInSession(
+  runtime: Runtime,
+  { maxSilenceMs = Infinity }: MarketFeed,
+  silenceStart: Date,
+): Promise<boolean> {
+  return getOpenDurationMs(silenceStart, runtime.now(), await loadObservedCalendar(runtime)) > maxSilenceMs;
+}
+
+export async function hasResponsiveQuoteFeed({ db, feeds, now }: Runtime): Promise<boolean> {
+  const quoteFeeds = feeds.filter(({ hasQuotes }) => hasQuotes);
+  if (quoteFeeds.length === 0) return false;
+  return (await listSourceStatuses(db, quoteFeeds, now())).some(({ health }) => health !== 'failing');
 }
 
 function createStatus(feed: MarketFeed, { createdAt, ...state }: FeedState, now: Date): SourceStatus {
