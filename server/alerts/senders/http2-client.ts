@@ -4,6 +4,8 @@ import { minBy, Semaphore } from 'es-toolkit';
 
 /** FCM asks for at least 10 seconds, the timeout of its own internal calls. */
 export const PROVIDER_TIMEOUT_MS = 10 * SECOND_MS;
+/** A request that has waited longer is not sent, so that the timeouts of a stalled provider do not add up. */
+const STREAM_SLOT_TIMEOUT_MS = 4 * SECOND_MS;
 /** FCM's limit. A session queues the streams that exceed the limit of its peer. */
 const STREAMS_PER_SESSION = 100;
 /** At 100 ms a request, 10 full sessions send 10,000 messages a second. */
@@ -47,14 +49,17 @@ export function createHttp2Client(origin: string): Http2Client {
 
   return {
     async postRequest(headers, body) {
-      const deadlineMs = performance.now() + PROVIDER_TIMEOUT_MS;
+      const slotDeadlineMs = performance.now() + STREAM_SLOT_TIMEOUT_MS;
       await streamSlots.acquire();
-      const connection = selectConnection();
-      connection.streamCount += 1;
       try {
-        return await sendRequest(connection.session, headers, body, deadlineMs);
+        if (performance.now() > slotDeadlineMs)
+          throw new Error(`No stream slot within ${STREAM_SLOT_TIMEOUT_MS} ms`);
+        const connection = selectConnection();
+        connection.streamCount += 1;
+        return await sendRequest(connection.session, headers, body).finally(() => {
+          connection.streamCount -= 1;
+        });
       } finally {
-        connection.streamCount -= 1;
         streamSlots.release();
       }
     },
@@ -77,14 +82,13 @@ function sendRequest(
   session: ClientHttp2Session,
   headers: OutgoingHttpHeaders,
   body: string,
-  deadlineMs: number,
 ): Promise<Http2Response> {
   return new Promise((resolve, reject) => {
     const stream = session.request({ ':method': 'POST', ...headers });
     // Ends the whole session: a dead connection would otherwise time out every later request too.
     const timer = setTimeout(
       () => session.destroy(new Error(`No response within ${PROVIDER_TIMEOUT_MS} ms`)),
-      Math.max(0, deadlineMs - performance.now()),
+      PROVIDER_TIMEOUT_MS,
     );
     const response: Http2Response = { status: 0, retryAfter: undefined, body: '' };
     stream.on('response', (responseHeaders) => {

@@ -3,6 +3,13 @@ import { range } from 'es-toolkit';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { startHttp2Server } from '../../support/push/provider-server';
 
+const STREAM_SLOT_COUNT = 1000;
+
+function useFakeTimers() {
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'performance'] });
+  onTestFinished(() => void vi.useRealTimers());
+}
+
 async function startEchoServer(serverOptions = {}) {
   const handleRequest = vi.fn((_headers, body) => ({ status: 200, body }));
   const server = await startHttp2Server(handleRequest, serverOptions);
@@ -37,12 +44,27 @@ test('a GOAWAY frame fails neither the open request nor the next one', async () 
 });
 
 test('a stalled request times out, and the next one succeeds', async () => {
-  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
-  onTestFinished(() => void vi.useRealTimers());
+  useFakeTimers();
   const { handleRequest, postText } = await startEchoServer();
   handleRequest.mockImplementationOnce(() => new Promise(() => vi.advanceTimersByTime(10_000)));
   await expect(postText('first')).rejects.toThrow('No response within 10000 ms');
   expect(await postText('second')).toBe('second');
+});
+
+test('a request that waited for the slot of a stalled request is rejected unsent', async () => {
+  const { handleRequest, postText } = await startEchoServer();
+  handleRequest.mockImplementation(() => new Promise(() => {}));
+  useFakeTimers();
+  const stalledRequests = Promise.allSettled(range(STREAM_SLOT_COUNT).map(() => postText('stalled')));
+  const rejection = expect(postText('waiting')).rejects.toThrow('No stream slot within 4000 ms');
+  await vi.advanceTimersByTimeAsync(10_000);
+  await Promise.all([stalledRequests, rejection]);
+});
+
+test('a connection that cannot be opened releases its stream slot', async () => {
+  const client = createHttp2Client('ftp://127.0.0.1');
+  const requests = range(STREAM_SLOT_COUNT + 1).map(() => client.postRequest({ ':path': '/' }, ''));
+  expect((await Promise.allSettled(requests)).at(-1).reason.code).toBe('ERR_HTTP2_UNSUPPORTED_PROTOCOL');
 });
 
 test('a refused connection rejects the request', async () => {
