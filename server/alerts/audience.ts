@@ -41,10 +41,13 @@ function selectQualifiedUsers(eventId: string, criteria: AlertCriteria): Audienc
 }
 
 function selectWatchers({ companyIds, importance, meetsAllLevel }: AlertCriteria): Audience {
+  // An anti-join hashes only the users who raised their threshold, where a join would hash all the others.
   return sql`
-    select user_id from watch_items join users on users.id = user_id
-    where company_id = any(${companyIds}) and alert_level <> 'none'
-      and (alert_threshold <= ${importance} or (alert_level = 'all' and ${meetsAllLevel}))
+    select user_id from watch_items
+    where company_id = any(${companyIds}) and alert_level <> 'none' and not exists (
+      select from users
+      where id = user_id and alert_threshold > ${importance} and not (alert_level = 'all' and ${meetsAllLevel})
+    )
   `;
 }
 

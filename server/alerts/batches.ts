@@ -1,6 +1,7 @@
 import type { AlertResult, DevicePlatform } from '@egx/rules/alerts';
 import type { Language } from '@egx/rules/language';
 import { sql } from 'kysely';
+import { bindIntegerArray } from '../db/arrays';
 import type { Database } from '../db/database';
 
 /** Names up to a thousand rows of `alert_log`. Jobs carry this key, so no job row holds a user's id or token. */
@@ -41,7 +42,7 @@ export async function saveResults(
   userIdsByResult: [AlertResult, number[]][] = [],
 ): Promise<void> {
   const branches = userIdsByResult.map(
-    ([result, userIds]) => sql`when user_id = any(${userIds}) then ${result}`,
+    ([result, userIds]) => sql`when user_id = any(${bindIntegerArray(userIds)}) then ${result}`,
   );
   await db
     .updateTable('alertLog')

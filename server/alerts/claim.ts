@@ -1,5 +1,6 @@
 import { chunk } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
+import { bindIntegerArray } from '../db/arrays';
 import type { Transaction } from '../db/database';
 import type { Runtime } from '../runtime';
 import type { Audience } from './audience';
@@ -67,12 +68,12 @@ async function insertLogRows(
   const { rows } = await sql<{ batchId: number }>`
     with batches as (
       select nextval('alert_batch_ids') as batch_id, user_ids[start : start + ${USERS_PER_BATCH} - 1] as user_ids
-      from cast(${userIds} as integer[]) as user_ids, generate_series(1, cardinality(user_ids), ${USERS_PER_BATCH}) as start
+      from ${bindIntegerArray(userIds)} as user_ids, generate_series(1, cardinality(user_ids), ${USERS_PER_BATCH}) as start
     ), claimed as (
       insert into alert_log (alert_id, batch_id, user_id, lang, qualified_at, result)
       select ${alertId}, batch_id, id, lang, ${now},
         case when ${!ignoresQuietHours} and ${isInQuietHours(now)} then 'suppressed' else 'pending' end
-      from batches, unnest(user_ids) as user_id join users on id = user_id
+      from batches join users on id = any(user_ids)
       where ${mergedAlertIds.length === 0} or not exists (
         select from alert_log where alert_log.user_id = users.id and alert_id = any(${mergedAlertIds})
       )

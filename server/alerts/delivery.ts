@@ -1,3 +1,4 @@
+import type { AlertResult } from '@egx/rules/alerts';
 import { SECOND_MS } from '@egx/rules/durations';
 import { chunk, countBy, partition, zipWith } from 'es-toolkit';
 import type { Logger } from 'pino';
@@ -45,7 +46,7 @@ function createDeliveryQueue(name: string): Queue<DeliveryJob, Runtime> {
     name,
     batchSize: 1,
     concurrency: 3,
-    // Above two provider timeouts (access token, then send), and low enough to recover from a crash within 60 s.
+    // Above the timeouts of the access token, the stream slot and the send, and low enough to recover from a crash within 60 s.
     timeoutSeconds: 25,
     retryLimit: 12,
     async handleJobs(runtime, payloads) {
@@ -108,14 +109,19 @@ async function saveAttempts(
     attempts.filter(isMatch).map(({ userId }) => userId);
   logFailures(log, job, attempts, plan !== null);
 
-  await db.transaction().execute(async (transaction) => {
-    await saveResults(transaction, job, 'no_device', [
-      ['sent', listUserIds(({ outcome }) => outcome.status === 'accepted')],
-      ['pending', listUserIds(({ deviceId }) => retriedDeviceIds.has(deviceId))],
-      ['failed', listUserIds(({ outcome }) => outcome.status !== 'accepted')],
-    ]);
-    if (plan) await enqueueDeliveries(transaction, jobs, [{ ...job, retry: plan.retry }], plan.delaySeconds);
-  });
+  const userIdsByResult: [AlertResult, number[]][] = [
+    ['sent', listUserIds(({ outcome }) => outcome.status === 'accepted')],
+    ['pending', listUserIds(({ deviceId }) => retriedDeviceIds.has(deviceId))],
+    ['failed', listUserIds(({ outcome }) => outcome.status !== 'accepted')],
+  ];
+  if (plan) {
+    await db.transaction().execute(async (transaction) => {
+      await saveResults(transaction, job, 'no_device', userIdsByResult);
+      await enqueueDeliveries(transaction, jobs, [{ ...job, retry: plan.retry }], plan.delaySeconds);
+    });
+  } else {
+    await saveResults(db, job, 'no_device', userIdsByResult);
+  }
 
   // Outside the transaction: account deletion locks devices before log rows, and the reverse order can deadlock.
   const unregisteredIds = attempts
