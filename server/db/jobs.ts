@@ -8,6 +8,7 @@ import type { Logger } from 'pino';
 import { waitForTimeout } from '../timers';
 import type { Database } from './database';
 import { renewJobLeases, rescheduleFailedJobs } from './job-recovery';
+import { runScheduleWorker } from './job-schedules';
 import { sendNotifications, type NotificationListener } from './notifications';
 
 /** Only delayed and retried jobs depend on polling; a new job wakes the workers through NOTIFY. */
@@ -69,13 +70,13 @@ export async function startJobQueue(
 
   const wakeups = new EventEmitter().setMaxListeners(0);
   listener.onNotification('job_queued', (queueName) => wakeups.emit(queueName));
-  const workers: Promise<void>[] = [];
-  let isStopping = false;
+  const shutdown = new AbortController();
+  const workers = [runScheduleWorker(boss, log, shutdown.signal)];
 
   // A scheduled job is replaced by its next run. Any other job is the only record of its work, and is never dropped.
   const unscheduledQueueNames: string[] = [];
   boss.on('maintenance', () => {
-    if (isStopping) return;
+    if (shutdown.signal.aborted) return;
     rescheduleFailedJobs(pool, unscheduledQueueNames).then(
       (failedJobs) =>
         failedJobs.forEach((job) => log.error(job, 'job exhausted its retries; retrying hourly')),
@@ -88,7 +89,7 @@ export async function startJobQueue(
   async function runWorker<Context>(queue: Queue<never, Context>, context: Context): Promise<void> {
     let wakeup = new AbortController();
     wakeups.on(queue.name, () => wakeup.abort());
-    while (!isStopping) {
+    while (!shutdown.signal.aborted) {
       wakeup = new AbortController();
       const jobs = await boss.fetch<never>(queue.name, { batchSize: queue.batchSize });
       if (jobs.length === 0) {
@@ -179,7 +180,7 @@ export async function startJobQueue(
     countPendingJobs: (queueName) => boss.getQueueSize(queueName, { before: 'completed' }),
 
     async stop() {
-      isStopping = true;
+      shutdown.abort();
       for (const queueName of wakeups.eventNames()) wakeups.emit(queueName);
       await Promise.all(workers);
       await boss.stop({ graceful: false });

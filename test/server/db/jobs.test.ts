@@ -1,3 +1,5 @@
+import { DUE_SCHEDULE_QUEUE_NAME } from '@egx/server/db/job-schedules';
+import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startTestServer } from '../../support/server';
 
@@ -56,4 +58,18 @@ test('retries a failed job', async () => {
   });
   await enqueueValues(server.db, ['value']);
   await expect.poll(() => handledValues).toEqual(['value']);
+});
+
+test('runs a scheduled job although the database fails to save that it was enqueued', async () => {
+  const { handledValues } = await startQueue('scheduled');
+  await sql`
+    create function raise_error() returns trigger language plpgsql as $$ begin raise 'connection lost'; end $$;
+    create trigger fail_relay before update or delete on pgboss.job for each row
+    when (old.name = ${sql.lit(DUE_SCHEDULE_QUEUE_NAME)} and old.state = 'active') execute function raise_error()
+  `.execute(server.db);
+  // Vitest fails the run on an unhandled rejection, which would end a server process.
+  await server.runtime.jobs.enqueueJobs(server.db, { name: DUE_SCHEDULE_QUEUE_NAME, retryLimit: 0 }, [
+    { name: 'scheduled', data: { value: 'due' } },
+  ]);
+  await expect.poll(() => handledValues, { timeout: 10_000 }).toEqual(['due']);
 });
