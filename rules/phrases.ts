@@ -88,7 +88,9 @@ const formCaches = {
 
 function getFormsByToken(tokens: readonly string[], matchSuffixes: boolean): WordForm[][] {
   const cache = matchSuffixes ? formCaches.withSuffixes : formCaches.withoutSuffixes;
-  const formsByToken = cache.get(tokens) ?? tokens.map((token) => listWordForms(token, matchSuffixes));
+  const cachedForms = cache.get(tokens);
+  if (cachedForms) return cachedForms;
+  const formsByToken = tokens.map((token) => listWordForms(token, matchSuffixes));
   cache.set(tokens, formsByToken);
   return formsByToken;
 }
@@ -164,10 +166,16 @@ export function createPhraseMatcher<Value>(
 ): PhraseMatcher<Value> {
   const root = createNode<Value>();
   for (const [phrase, value] of entries) insertPhrase(root, phrase, value);
+  const isFirstWord = ({ word }: WordForm): boolean => root.children.has(word);
 
   function findAll(tokens: readonly string[]): PhraseMatch<Value>[] {
     const formsByToken = getFormsByToken(tokens, matchSuffixes);
-    return tokens.flatMap((_, start) => findMatchesAt(root, formsByToken, start));
+    const matches: PhraseMatch<Value>[] = [];
+    formsByToken.forEach((forms, start) => {
+      // Most tokens start no phrase, and this test allocates nothing.
+      if (forms.some(isFirstWord)) matches.push(...findMatchesAt(root, formsByToken, start));
+    });
+    return matches;
   }
   return { findAll, findLongest: (tokens) => removeContainedMatches(findAll(tokens)) };
 }

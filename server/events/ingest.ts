@@ -7,7 +7,8 @@ import { readUnregisteredIssuer } from '../reading/issuer';
 import { readItem } from '../reading/read-item';
 import type { Runtime } from '../runtime';
 import type { SourceItem } from '../sources/source-item';
-import { joinItems } from './joining/join-items';
+import { createFingerprint } from './joining/fingerprint';
+import { joinItems, type FingerprintedItem } from './joining/join-items';
 import { scoreQueue } from './score';
 import { runEventTransaction } from './write-lock';
 
@@ -40,12 +41,12 @@ async function ingestItems(runtime: Runtime, itemIds: string[]): Promise<void> {
   const itemQuery = runtime.db.selectFrom('sourceItems').selectAll().where('id', 'in', itemIds);
   const unlockedItems = await itemQuery.execute();
   const directory = await registerIssuers(runtime, unlockedItems);
-  const getReading = memoize((item: SourceItem & { id: string }) => readItem(item, directory), {
+  const getAnalysis = memoize((item: SourceItem & { id: string }) => analyzeItem(item, directory), {
     getCacheKey: ({ id, title, body }) => [id, title, body].join('\n'),
   });
-  // Read before taking the lock, so that scoring can run in the meantime.
+  // Analyzed before taking the lock, so that scoring can run in the meantime.
   for (const item of unlockedItems) {
-    getReading(item);
+    getAnalysis(item);
     await setImmediate();
   }
 
@@ -54,12 +55,20 @@ async function ingestItems(runtime: Runtime, itemIds: string[]): Promise<void> {
     const { rows: items } = await transaction.executeQuery(itemQuery);
     const storedItems = sortBy(items, [({ id }) => itemIds.indexOf(id)]).map((item) => ({
       ...item,
-      reading: getReading(item),
+      ...getAnalysis(item),
     }));
-    const eventIds = await joinItems(transaction, storedItems, directory, runtime.now());
+    const eventIds = await joinItems(transaction, storedItems, runtime.now());
     const payloads = eventIds.map((eventId) => ({ eventId }));
     await runtime.jobs.enqueueJobs(transaction, scoreQueue, payloads);
   });
+}
+
+function analyzeItem(
+  item: SourceItem,
+  directory: CompanyDirectory,
+): Pick<FingerprintedItem, 'reading' | 'fingerprint'> {
+  const reading = readItem(item, directory);
+  return { reading, fingerprint: createFingerprint({ ...item, reading }, directory) };
 }
 
 async function registerIssuers({ db, companies }: Runtime, items: SourceItem[]): Promise<CompanyDirectory> {

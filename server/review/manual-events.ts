@@ -5,7 +5,8 @@ import { ApiError } from '../api/errors';
 import type { Transaction } from '../db/database';
 import { computeDigest } from '../digest';
 import type { StoredItem } from '../events/event';
-import { joinItems } from '../events/joining/join-items';
+import { createFingerprint } from '../events/joining/fingerprint';
+import { joinItems, type FingerprintedItem } from '../events/joining/join-items';
 import { refreshEvents } from '../events/refresh';
 import type { EventRow } from '../events/tables';
 import { runEventTransaction } from '../events/write-lock';
@@ -32,14 +33,15 @@ export function addManualEvent(request: StatementRequest, statement: Statement):
   const editedAt = runtime.now();
   const directory = runtime.companies.getDirectory();
   return runEventTransaction(runtime.db, async (transaction) => {
-    const items: StoredItem[] = [];
+    const items: FingerprintedItem[] = [];
     for (const sourceItem of createItems(statement, editedAt)) {
       const item = await storeItem(transaction, sourceItem, editedAt);
       if (item.eventId) await assertReplaceable(transaction, request, item.eventId);
-      items.push({ ...item, reading: statement.createReading(item, directory) });
+      const storedItem = { ...item, reading: statement.createReading(item, directory) };
+      items.push({ ...storedItem, fingerprint: createFingerprint(storedItem, directory) });
     }
     // The items' own event is the first of the list.
-    const changedEventIds = await joinItems(transaction, items, directory, editedAt);
+    const changedEventIds = await joinItems(transaction, items, editedAt);
     await refreshEvents(transaction, runtime, changedEventIds, { editedAt });
 
     const event = await getEvent(transaction, changedEventIds[0] ?? '');

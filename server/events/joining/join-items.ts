@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { uniq } from 'es-toolkit';
 import type { Transaction } from '../../db/database';
-import type { CompanyDirectory } from '../../market/company';
 import type { StoredItem } from '../event';
 import { findReport, listCandidateEvents, type IndexedItem } from './candidates';
 import { absorbEvent, assignItems, createEvents, saveThreadLinks, unlinkEvent } from './event-writes';
-import { createFingerprint } from './fingerprint';
+import type { Fingerprint } from './fingerprint';
 import { loadRelatedItems, saveItems } from './item-index';
 import { isPublishableReport, selectEvents, type Report } from './placement';
 import { findThreadLinks, type ThreadLink } from './threads';
 
+export type FingerprintedItem = StoredItem & { fingerprint: Fingerprint };
 type IncomingItem = StoredItem & IndexedItem;
 
 /** Everything that the arrival of one item changes. */
@@ -30,16 +30,10 @@ interface Decision {
  */
 export async function joinItems(
   transaction: Transaction,
-  storedItems: StoredItem[],
-  directory: CompanyDirectory,
+  fingerprintedItems: FingerprintedItem[],
   now: Date,
 ): Promise<string[]> {
-  const items = storedItems.map((item) => ({
-    ...item,
-    fingerprint: createFingerprint(item, directory),
-    isPinned: false,
-    isHidden: false,
-  }));
+  const items = fingerprintedItems.map((item) => ({ ...item, isPinned: false, isHidden: false }));
   let knownItems = await loadRelatedItems(transaction, items);
   const decisions: Decision[] = [];
   for (const item of items) {
