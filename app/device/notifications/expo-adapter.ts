@@ -10,6 +10,7 @@ import {
   getPermissionsAsync,
   PermissionStatus,
   requestPermissionsAsync,
+  unregisterForNotificationsAsync,
   type NativeDevicePushToken,
   type Notification,
   type NotificationResponse,
@@ -45,6 +46,7 @@ export function createExpoAdapter(tapBuffer: TapBuffer): Notifications {
       currentToken = data;
       return { pushToken: data, platform: type };
     },
+    unregisterDevice: unregisterForNotificationsAsync,
     dismissNotifications: dismissAllNotificationsAsync,
     onTokenChange(listener) {
       // Every `getDevicePushTokenAsync` call also emits this event, so an unfiltered listener would loop.

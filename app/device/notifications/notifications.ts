@@ -21,6 +21,8 @@ export interface Notifications {
   openAppSettings: () => Promise<void>;
   /** Rejects when the platform's push service is missing or unreachable. */
   getDevice: () => Promise<PushDevice>;
+  /** Stops pushes until the next `getDevice`. iOS needs no network. Android rejects if Firebase is unreachable. */
+  unregisterDevice: () => Promise<void>;
   dismissNotifications: () => Promise<void>;
   onTokenChange: (listener: () => void) => Unsubscribe;
   /** Reports the pushes that arrive while the app is in the foreground. */

@@ -4,7 +4,7 @@ import { graphql } from '../../api/graphql';
 import { runMutation } from '../../api/requests';
 import { startSyncTask } from '../../api/sync-task';
 import type { Notifications, PushDevice } from '../../device/notifications/notifications';
-import { getSession, useSession, type Session } from '../account/session-store';
+import { useSession, type Session } from '../account/session-store';
 import { refreshPermission, useDeviceStatus } from './device-status';
 
 const RegisterDeviceMutation = graphql(`
@@ -36,9 +36,11 @@ export function startDeviceSync(client: Client, notifications: Notifications): (
 }
 
 async function syncDevice(client: Client, notifications: Notifications): Promise<void> {
-  // The server deletes the device of a session that has ended.
-  if (!getSession()) return;
-  if ((await refreshPermission(notifications)) === 'granted') {
+  const { session, pendingRevocations } = useSession.getState();
+  if (!session) {
+    // The server deletes a device with its session, and sends alerts to it until the revocation arrives.
+    if (pendingRevocations.length > 0) await notifications.unregisterDevice();
+  } else if ((await refreshPermission(notifications)) === 'granted') {
     await runMutation(client, RegisterDeviceMutation, await getDevice(notifications));
   } else {
     // A provider accepts pushes that the phone will not display, and the inbox would list them as sent.

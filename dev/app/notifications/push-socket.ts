@@ -1,4 +1,4 @@
-import type { PushDevice } from '@egx/app/device/notifications/notifications';
+import type { Notifications, PushDevice } from '@egx/app/device/notifications/notifications';
 import { createPersistedStore } from '@egx/app/device/persisted-store';
 import type { PushNotification } from '@egx/rules/alerts';
 import { SECOND_MS } from '@egx/rules/durations';
@@ -14,17 +14,30 @@ const useTokenStore = createPersistedStore<{ pushToken: string | null }>({
   initialState: { pushToken: null },
 });
 
-/** Returns a `getDevice` whose first call connects to `dev/socket-sender.ts`. */
-export function createSocketDeviceGetter(
+/** The first call of `getDevice` connects to `dev/socket-sender.ts`. */
+export function createSocketDevice(
   onPush: (notification: PushNotification) => void,
-): () => Promise<PushDevice> {
-  return once(() => {
+): Pick<Notifications, 'getDevice' | 'unregisterDevice'> {
+  let isRegistered = false;
+  const connectDevice = once((): PushDevice => {
     // `crypto.randomUUID` is missing on a page that `--lan` serves over plain HTTP.
     const pushToken = useTokenStore.getState().pushToken ?? `dev-${Math.random().toString(36).slice(2)}`;
     useTokenStore.setState({ pushToken });
-    connectSocket(pushToken, onPush);
-    return Promise.resolve<PushDevice>({ pushToken, platform: Platform.OS === 'ios' ? 'ios' : 'android' });
+    connectSocket(pushToken, (notification) => {
+      if (isRegistered) onPush(notification);
+    });
+    return { pushToken, platform: Platform.OS === 'ios' ? 'ios' : 'android' };
   });
+  return {
+    getDevice() {
+      isRegistered = true;
+      return Promise.resolve(connectDevice());
+    },
+    unregisterDevice() {
+      isRegistered = false;
+      return Promise.resolve();
+    },
+  };
 }
 
 function connectSocket(pushToken: string, onPush: (notification: PushNotification) => void): void {

@@ -8,7 +8,7 @@ import {
   usePermissionDialog,
   usePermissionStore,
 } from './browser-stores';
-import { createSocketDeviceGetter } from './push-socket';
+import { createSocketDevice } from './push-socket';
 
 /** For the browser: `NotificationOverlay` draws the pushes from the socket, and the permission dialog. */
 export function createSocketNotifications(): Notifications {
@@ -26,7 +26,7 @@ export function createSocketNotifications(): Notifications {
     requestPermission,
     openNotificationSettings: openSettings,
     openAppSettings: openSettings,
-    getDevice: createSocketDeviceGetter(showBanner),
+    ...createSocketDevice(showBanner),
     dismissNotifications: () => Promise.resolve(useBanners.setState({ banners: [] })),
     // The socket's token never changes.
     onTokenChange: () => noop,

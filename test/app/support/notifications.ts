@@ -17,6 +17,7 @@ export function createExpoNotificationsMock() {
     requestPermissionsAsync: jest.fn(),
     scheduleNotificationAsync: jest.fn(),
     setNotificationHandler: jest.fn(),
+    unregisterForNotificationsAsync: jest.fn(),
   };
 }
 

@@ -1,4 +1,4 @@
-import { useSession } from '@egx/app/features/account/session-store';
+import { signOut, useSession } from '@egx/app/features/account/session-store';
 import { useDeviceStatus } from '@egx/app/features/alerts/device-status';
 import { startDeviceSync } from '@egx/app/features/alerts/device-sync';
 import { waitFor } from '@testing-library/react-native';
@@ -28,6 +28,7 @@ beforeEach(() => {
   notifications = {
     getPermission: async () => 'granted',
     getDevice: jest.fn(async () => DEVICE),
+    unregisterDevice: jest.fn(async () => undefined),
     onTokenChange: jest.fn(() => jest.fn()),
   };
   stopSync = startDeviceSync(client, notifications);
@@ -58,4 +59,27 @@ it('reports a token error until a retry succeeds', async () => {
   notifications.getDevice.mockResolvedValue(DEVICE);
   await waitForRegistrations([DEVICE]);
   expect(useDeviceStatus.getState().hasTokenError).toBe(false);
+});
+
+it('unregisters from the push service while a revocation is pending', async () => {
+  signIn();
+  signOut();
+  await waitFor(() => expect(notifications.unregisterDevice).toHaveBeenCalledTimes(1));
+});
+
+it('retries when the push service is unreachable at sign-out', async () => {
+  notifications.unregisterDevice.mockRejectedValueOnce(new Error('SERVICE_NOT_AVAILABLE'));
+  signIn();
+  signOut();
+  await waitFor(() => expect(notifications.unregisterDevice).toHaveBeenCalledTimes(2));
+});
+
+it('does not call the push service for a guest', () => {
+  expect(notifications.unregisterDevice).not.toHaveBeenCalled();
+});
+
+it("registers the next user's device while a revocation is pending", async () => {
+  useSession.setState({ pendingRevocations: ['previous-family'] });
+  signIn();
+  await waitForRegistrations([DEVICE]);
 });
