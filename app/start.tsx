@@ -14,6 +14,7 @@ import { StartupGate } from './features/shell/startup-gate';
 import { loadCatalogs } from './i18n/catalogs';
 import { Router } from './router';
 import type { Services } from './services';
+import { hideToast } from './ui/toast';
 
 /** Mounts the app. `Wrapper` renders inside the providers and around all routes. */
 export function start(services: Services, Wrapper: ComponentType<PropsWithChildren> = Fragment): void {
@@ -21,6 +22,8 @@ export function start(services: Services, Wrapper: ComponentType<PropsWithChildr
   // A new client is urql's way to drop its cache.
   onSignOut(() => useApiClient.setState({ apiClient: createApiClient(services.apiUrl) }));
   onSignOut(deleteSharedFiles);
+  // A toast's Undo would add the user's stock to the guest's watchlist.
+  onSignOut(hideToast);
   onSignOut(() => void services.notifications.dismissNotifications());
 
   // Separate from `App`, because a second render of `Router` would reset the navigation history.

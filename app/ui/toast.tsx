@@ -26,7 +26,7 @@ export function showToast(toast: Toast): void {
   AccessibilityInfo.announceForAccessibility(toast.message);
 }
 
-function hideToast(): void {
+export function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
 

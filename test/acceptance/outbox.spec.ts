@@ -102,6 +102,11 @@ test.describe('an edit that is queued when the session ends', () => {
     await page.getByRole('button', { name: 'Sign in again' }).click();
   });
 
+  test('is hidden without a sign-in', async ({ page }) => {
+    await page.getByRole('button', { name: 'Back' }).click();
+    await expect(page.getByRole('checkbox', { name: 'JUFO' })).not.toBeChecked();
+  });
+
   test('arrives after the same user signs in', async ({ page, server }) => {
     await completeSignIn(page, server, user.email);
     await expect.poll(() => fetchAccountStocks(user)).toEqual([COMPANY_IDS.JUFO]);

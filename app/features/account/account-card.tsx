@@ -34,7 +34,7 @@ export function AccountCard(): ReactNode {
   }
   if (expiredUser) {
     return (
-      <IdentityCard email={expiredUser.email} subtitle={t`Alerts and syncing are paused`}>
+      <IdentityCard email={expiredUser.email} subtitle={t`Your stocks are hidden until you sign in`}>
         <Button label={t`Sign in again`} onPress={openSignIn} />
       </IdentityCard>
     );

@@ -25,7 +25,7 @@ function SignInPrompt(): ReactNode {
   return (
     <Sheet title={t`Your session has ended`} isOpen={isOpen} onClose={closeSheet}>
       <Text color="muted">
-        {t`Sign in again to get your alerts and sync your stocks. Your list and your changes are safe on this phone.`}
+        {t`Your stocks are hidden on this phone, and alerts are paused. Sign in to the same account to get them back, with your share counts and latest changes.`}
       </Text>
       <Button label={t`Sign in again`} onPress={continueToSignIn} />
       <Button label={t`Not now`} variant="plain" onPress={closeSheet} />

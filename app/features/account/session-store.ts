@@ -20,7 +20,7 @@ export interface Session {
 
 interface SessionState {
   session: Session | null;
-  /** The user whose session the server ended. Their data stays until they sign out or another user signs in. */
+  /** The user whose session the server ended. Their watchlist stays locked until a sign-in or sign-out. */
   expiredUser: Pick<Viewer, 'id' | 'email'> | null;
   /** The token families of sessions that the server has yet to end. A family grants no access. */
   pendingRevocations: string[];
@@ -52,14 +52,19 @@ export function getSession(): Session | null {
   return useSession.getState().session;
 }
 
-/** Registers a function that erases a feature's data of the user. Call it from a module that loads at start. */
+/**
+ * Registers a function that erases a feature's data of the user, at sign-out and when the server ends the session.
+ * Call it from a module that loads at start.
+ */
 export function onSignOut(eraseUserData: () => void): void {
   signOutListeners.add(eraseUserData);
 }
 
 export function startSession(session: Session): void {
   const previousUser = getViewer() ?? useSession.getState().expiredUser;
-  if (previousUser && previousUser.id !== session.viewer.id) signOut();
+  const { id, email } = session.viewer;
+  // A database that was restored from a backup can give a known id to another address.
+  if (previousUser && (previousUser.id !== id || previousUser.email !== email)) signOut();
   useSession.setState({ session, expiredUser: null });
 }
 
@@ -70,10 +75,12 @@ export function saveViewer(viewer: Viewer): void {
   useSession.setState({ session: { ...session, viewer } });
 }
 
-/** Requires a new sign-in, and keeps the user's data and queued edits for it. */
+/** Requires a new sign-in, and erases the user's data except the watchlist that `startWatchlistLock` keeps. */
 export function expireSession(): void {
   const viewer = getViewer();
-  if (viewer) useSession.setState({ session: null, expiredUser: { id: viewer.id, email: viewer.email } });
+  if (!viewer) return;
+  useSession.setState({ session: null, expiredUser: { id: viewer.id, email: viewer.email } });
+  runSignOutListeners();
 }
 
 /** Erases the user's data at once, also offline. `startAccountSync` then ends the session on the server. */
@@ -87,5 +94,9 @@ export function signOut(): void {
     expiredUser: null,
     pendingRevocations: families.slice(-MAX_PENDING_REVOCATIONS),
   });
+  runSignOutListeners();
+}
+
+function runSignOutListeners(): void {
   signOutListeners.forEach((eraseUserData) => eraseUserData());
 }

@@ -8,12 +8,15 @@ import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
 import { useHasQueuedEdits } from '../watchlist/watchlist-store';
+import { useHasLockedEdits } from './locked-watchlist';
 import { signOut } from './session-store';
 
 export function SignOutRow(): ReactNode {
   const { t } = useLingui();
   const [isOpen, setIsOpen] = useState(false);
   const hasQueuedEdits = useHasQueuedEdits();
+  const hasLockedEdits = useHasLockedEdits();
+  const hasUnsentEdits = hasQueuedEdits || hasLockedEdits;
 
   function confirmSignOut(): void {
     signOut();
@@ -26,7 +29,7 @@ export function SignOutRow(): ReactNode {
       <ConfirmSheet
         title={t`Sign out of this phone?`}
         confirmLabel={t`Sign out`}
-        isDestructive={hasQueuedEdits}
+        isDestructive={hasUnsentEdits}
         isOpen={isOpen}
         onConfirm={confirmSignOut}
         onClose={() => setIsOpen(false)}
@@ -34,7 +37,7 @@ export function SignOutRow(): ReactNode {
         <Text color="muted">
           {t`Your stocks stay in your account and are removed from this phone. Share counts are saved only on the phone, so they are erased.`}
         </Text>
-        {hasQueuedEdits && (
+        {hasUnsentEdits && (
           <Callout
             tone="warning"
             icon={CloudOff}

@@ -3,6 +3,7 @@ import { hide } from 'expo-splash-screen';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { waitForPersistedStores } from '../../device/persisted-store';
 import { FONT_SOURCES } from '../../ui/fonts';
+import { startWatchlistLock } from '../account/locked-watchlist';
 // Routes load lazily, so their stores are imported here to be restored before the first screen.
 import '../account/saved-challenge';
 import '../alerts/opt-in-store';
@@ -10,15 +11,16 @@ import '../calendar/calendar-query';
 import '../offline/sync';
 import '../onboarding/onboarding-store';
 import '../settings/preferences';
-import '../watchlist/watchlist-store';
 
 /** Keeps the splash screen up until the fonts and the stored state are loaded. It waits for no API request. */
 export function StartupGate({ children }: PropsWithChildren): ReactNode {
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
+    const lockStart = waitForPersistedStores().then(startWatchlistLock);
     // A font that fails to load falls back to the system font.
-    void Promise.allSettled([loadAsync(FONT_SOURCES), waitForPersistedStores()]).then(() => setIsReady(true));
+    void Promise.allSettled([loadAsync(FONT_SOURCES), lockStart]).then(() => setIsReady(true));
+    return () => void lockStart.then((stopLock) => stopLock());
   }, []);
 
   useEffect(() => {

@@ -20,16 +20,14 @@ it('keeps the session out of AsyncStorage', async () => {
   expect(await AsyncStorage.getAllKeys()).not.toContain('session');
 });
 
-it('keeps the data of an expired session when the same user signs in', () => {
+it("erases the user's data when the server ends the session", () => {
   expireSession();
-  startSession(createSession('mona'));
-  expect(eraseUserData).not.toHaveBeenCalled();
+  expect(eraseUserData).toHaveBeenCalledTimes(1);
 });
 
-it('erases the data of an expired session when another user signs in', () => {
-  expireSession();
-  startSession(createSession('omar'));
-  expect(eraseUserData).toHaveBeenCalledTimes(1);
+it("keeps the user's data when the session is refreshed", () => {
+  startSession(createSession('mona', 2));
+  expect(eraseUserData).not.toHaveBeenCalled();
 });
 
 it("ignores a late response with another user's viewer", () => {
