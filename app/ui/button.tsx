@@ -18,6 +18,8 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
   icon?: IconSource;
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean;
+  /** Limits the label's growth, for a button that does not scroll. */
+  maxFontSizeMultiplier?: number;
 }
 
 export function Button({
@@ -25,6 +27,7 @@ export function Button({
   variant = 'primary',
   icon,
   isLoading,
+  maxFontSizeMultiplier,
   disabled,
   style,
   ...props
@@ -40,7 +43,12 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {icon && !isLoading && <Icon source={icon} size={20} color={foreground} />}
-      <Text variant="bodyStrong" color={foreground} align="center">
+      <Text
+        variant="bodyStrong"
+        color={foreground}
+        align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+      >
         {label}
       </Text>
     </Touchable>
