@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ChipGroupProps } from './chip';
+import { useHasLargeText } from './font-scale';
 import { Row } from './layout';
 import { Text } from './text';
 import { createThemedStyles, RADIUS, SPACING } from './theme';
@@ -14,6 +15,7 @@ export function SegmentedControl<const Value>({
   onChange,
 }: ChipGroupProps<Value>): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <Row role="radiogroup" aria-label={label} wraps>
       {options.map((option) => {
@@ -26,7 +28,7 @@ export function SegmentedControl<const Value>({
             onPress={() => onChange(option.value)}
             style={styles.option}
           >
-            <View style={[styles.segment, isSelected && styles.selected]}>
+            <View style={[styles.segment, hasLargeText && styles.wideSegment, isSelected && styles.selected]}>
               <Text variant="captionStrong" color={isSelected ? 'onBrand' : 'muted'} align="center">
                 {option.label}
               </Text>
@@ -41,5 +43,6 @@ export function SegmentedControl<const Value>({
 const useStyles = createThemedStyles((colors) => ({
   option: { flexGrow: 1 },
   segment: { paddingHorizontal: SPACING.xs, paddingVertical: 5, borderRadius: RADIUS.full },
+  wideSegment: { paddingHorizontal: SPACING.md },
   selected: { backgroundColor: colors.brand },
 }));
