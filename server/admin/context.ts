@@ -15,6 +15,12 @@ export interface AdminContext {
 /** An expected failure of a command. Its message is printed without a stack trace. */
 export class AdminError extends Error {}
 
+/** `emptyMessage` goes to standard error, so that a pipe receives only `lines`. */
+export function printLines({ output }: AdminContext, lines: string[], emptyMessage: string): void {
+  if (lines.length === 0) output.error(emptyMessage);
+  for (const line of lines) output.log(line);
+}
+
 export async function runWithDatabase<Result>(
   { environment }: AdminContext,
   run: (db: Database) => Promise<Result>,

@@ -1,6 +1,6 @@
 import { emailSchema, type Role } from '@egx/rules/accounts';
 import type { Command } from 'commander';
-import { AdminError, runWithDatabase, type AdminContext } from './context';
+import { AdminError, printLines, runWithDatabase, type AdminContext } from './context';
 
 export function addEditorCommands(program: Command, context: AdminContext): void {
   program
@@ -30,5 +30,6 @@ async function printEditors(context: AdminContext): Promise<void> {
   const editors = await runWithDatabase(context, (db) =>
     db.selectFrom('users').select('email').where('role', '=', 'editor').orderBy('email').execute(),
   );
-  for (const { email } of editors) context.output.log(email);
+  const emails = editors.map(({ email }) => email);
+  printLines(context, emails, 'No editors. Add one with grant-editor.');
 }

@@ -1,10 +1,8 @@
 import { createReadStream } from 'node:fs';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
-import { calendarDateSchema } from '@egx/rules/calendar';
 import { Option, type Command } from 'commander';
 import { countBy } from 'es-toolkit';
-import { listCampaigns } from '../ads/campaigns';
 import { DATE_ORDERS } from '../csv/cells';
 import { CsvInputError } from '../csv/errors';
 import { describeError } from '../sources/errors';
@@ -21,15 +19,7 @@ export function addImportCommands(program: Command, context: AdminContext): void
   addImportCommand(program.command('import-companies'), 'companies', companyImporter, context);
   addImportCommand(program.command('import-calendar'), 'calendar entries', calendarEntryImporter, context);
   addImportCommand(program.command('import-holidays'), 'exchange holidays', holidayImporter, context);
-  program
-    .command('remove-holiday <YYYY-MM-DD>')
-    .description('make a holiday an ordinary day again')
-    .action((day: string) => removeHoliday(context, day));
   addImportCommand(program.command('import-campaigns'), 'ad campaigns', campaignImporter, context);
-  program
-    .command('list-campaigns')
-    .description("print each campaign's dates, views and taps")
-    .action(() => printCampaigns(context));
 }
 
 function addImportCommand<Row>(
@@ -82,21 +72,4 @@ async function readImportFile(filePath: string): Promise<Buffer> {
   if (content.length > MAX_FILE_BYTES)
     throw new AdminError(`The file is larger than ${MAX_FILE_BYTES} bytes`);
   return content;
-}
-
-async function removeHoliday(context: AdminContext, day: string): Promise<void> {
-  if (!calendarDateSchema.isValidSync(day)) throw new AdminError('The day must be a date as YYYY-MM-DD');
-  const { numDeletedRows } = await runWithDatabase(context, (db) =>
-    db.deleteFrom('holidays').where('day', '=', day).executeTakeFirstOrThrow(),
-  );
-  if (!numDeletedRows) throw new AdminError(`${day} is not a holiday`);
-  context.output.log(`${day} is no longer a holiday.`);
-}
-
-async function printCampaigns(context: AdminContext): Promise<void> {
-  const campaigns = await runWithDatabase(context, listCampaigns);
-  for (const { id, startDate, endDate, viewCount, tapCount, isPaused } of campaigns) {
-    const label = isPaused ? `${id} (paused)` : id;
-    context.output.log(`${label}: ${startDate} to ${endDate}, ${viewCount} views, ${tapCount} taps`);
-  }
 }

@@ -1,8 +1,10 @@
 import { Command, CommanderError } from 'commander';
 import { SettingsError } from '../settings';
 import { addAlertCommands } from './alert-commands';
+import { addCampaignCommands } from './campaign-commands';
 import { AdminError, type AdminContext } from './context';
 import { addEditorCommands } from './editor-commands';
+import { addHolidayCommands } from './holiday-commands';
 import { addImportCommands } from './import-commands';
 import { addSourceCommands } from './source-commands';
 
@@ -19,6 +21,8 @@ export async function runAdminCommand(commandArguments: string[], context: Admin
     .exitOverride();
   addEditorCommands(program, context);
   addImportCommands(program, context);
+  addHolidayCommands(program, context);
+  addCampaignCommands(program, context);
   addAlertCommands(program, context);
   addSourceCommands(program, context);
 

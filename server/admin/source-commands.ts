@@ -35,7 +35,7 @@ async function printSourceStatuses(context: AdminContext): Promise<void> {
 
 function describeStatus({ health, lastSuccessAt, lastRecordAt, lastError }: SourceStatus): string {
   return [
-    lastError ? `${health} (${lastError})` : health,
+    lastError ? `${health} (last error: ${lastError})` : health,
     `last success ${lastSuccessAt?.toISOString() ?? 'never'}`,
     `last record ${lastRecordAt?.toISOString() ?? 'never'}`,
   ].join(', ');

@@ -18,7 +18,7 @@ export function normalizeName(name: string): string {
 
 /** The header is the first row that has all of `requiredHeaders`. It also identifies the delimiter. */
 export function parseTable(content: Buffer, requiredHeaders: string[]): Table {
-  const text = decodeBuffer(content, { defaultEncoding: 'utf-8' });
+  const text = decodeBuffer(content, { defaultEncoding: 'utf-8' }).normalize('NFC');
   if (text.includes('\ufffd') || text.includes('\0')) {
     throw new CsvInputError('The file is not Unicode text. Save it as "CSV UTF-8".');
   }

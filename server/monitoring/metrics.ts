@@ -3,6 +3,7 @@ import { ERROR_CODES } from '@egx/rules/errors';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type pg from 'pg';
 import { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } from 'prom-client';
+import { findActiveSender } from '../alerts/pause';
 import type { Runtime } from '../runtime';
 import { listSourceStatuses } from '../sources/status';
 import { isDatabaseReachable } from './health';
@@ -68,6 +69,9 @@ async function collectGauges({ runtime, http, pool, queues }: MeasuredComponents
   const isDatabaseUp = await isDatabaseReachable(runtime.db);
   createGauge('egx_database_up', '1 if the database answers.').set(Number(isDatabaseUp));
   if (!isDatabaseUp) return registry;
+
+  const isPushEnabled = (await findActiveSender(runtime)) !== undefined;
+  createGauge('egx_push_enabled', '0 if alerts are paused or no provider is set.').set(Number(isPushEnabled));
 
   const pendingJobs = createGauge('egx_jobs_pending', 'Waiting, retrying and active jobs.', 'queue');
   for (const { name } of queues) pendingJobs.set({ queue: name }, await runtime.jobs.countPendingJobs(name));

@@ -104,3 +104,14 @@ test('remove-holiday deletes a bundled holiday', async () => {
   expect((await runAdmin(['remove-holiday', '2026-01-07'], settings)).exitCode).toBe(0);
   expect(await listRows('holidays', { day: '2026-01-07' })).toEqual([]);
 });
+
+test('list-holidays prints an imported shortened session', async () => {
+  await importFile('holidays', 'day,early_close_time\n2099-02-15,13:30');
+  expect((await runAdmin(['list-holidays'], settings)).stdout).toMatch(/^2099-02-15: closes at 13:30$/m);
+});
+
+test('text in decomposed Unicode is not a change', async () => {
+  const content = 'type,date,title_ar\nipo,2099-03-01,طرح أسهم واحة الزيتون';
+  await importFile('calendar', content);
+  expect((await importFile('calendar', content.normalize('NFD'))).stdout).toContain('1 unchanged');
+});

@@ -103,6 +103,7 @@ describe('metrics', () => {
     /^egx_graphql_errors_total\{code="UNAUTHENTICATED"\} [1-9]/m,
     /^egx_jobs_pending\{queue="retention"\} \d/m,
     /^egx_database_up 1/m,
+    /^egx_push_enabled 0/m,
   ])('match %s', async (expectedLine) => {
     await server.executeQuery('{ dataExport }');
     expect(await fetchMetrics()).toMatch(expectedLine);
