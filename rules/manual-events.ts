@@ -48,7 +48,10 @@ export const rateDecisionSchema = object({
   depositRatePercent: percentSchema.required('required'),
   lendingRatePercent: percentSchema
     .required('required')
-    .min(ref('depositRatePercent'), 'lending_below_deposit'),
+    .when('depositRatePercent', {
+      is: Number.isFinite,
+      then: (schema) => schema.min(ref('depositRatePercent'), 'lending_below_deposit'),
+    }),
   url: urlSchema,
 });
 export type RateDecisionInput = InferType<typeof rateDecisionSchema>;

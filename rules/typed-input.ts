@@ -2,6 +2,8 @@ import { number, string, type NumberSchema, type StringSchema } from 'yup';
 import { normalizeDigits } from './folding';
 
 export const ISO_TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
+/** Some keypads have no decimal point. Before three digits, a comma could also separate thousands. */
+const DECIMAL_COMMA = /,(?=\d{1,2}$)/;
 
 /** Sanitizes typed text. Empty text becomes null. */
 export function createTypedTextSchema(
@@ -19,7 +21,8 @@ export function createTypedNumberSchema(message: string): NumberSchema<number | 
   return number()
     .transform((value: unknown, input: unknown) => {
       if (typeof input !== 'string') return value;
-      return input.trim() === '' ? null : Number(normalizeDigits(input));
+      const text = normalizeDigits(input).trim();
+      return text === '' ? null : Number(text.replace(DECIMAL_COMMA, '.'));
     })
     .typeError(message)
     .nullable()
