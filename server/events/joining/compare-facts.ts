@@ -28,6 +28,8 @@ const MEASURES: FactName[] = [
 /** An official statement may round a total, but gives prices, ratios and rates exactly. */
 const MIN_ROUNDED_OFFICIAL_AMOUNT = 1_000_000;
 const OFFICIAL_DECIMAL_COUNT = 3;
+/** Between one month's share of a half-year and one quarter's share of a year. */
+const MIN_PROFIT_FRACTION = 0.2;
 
 function compareValues(first: unknown, second: unknown): Comparison {
   if (first == null || second == null) return 'unknown';
@@ -81,12 +83,24 @@ export function comparePeriods(first: Fingerprint, second: Fingerprint): Compari
 
   // The press names fiscal periods loosely, so an equal amount outweighs its wording.
   if (compareMeasures(first, second).includes('equal')) return 'equal';
+  if (isSmallFraction(first, second) || isSmallFraction(second, first)) return 'different';
+  if (lengths === 'different' && !isQuarterOf(first, second) && !isQuarterOf(second, first)) return lengths;
   if (ends !== 'unknown' && !isHalfYearApart(firstPeriod?.end, secondPeriod?.end)) return ends;
-  // Statements are cumulative, and the press also reports their last quarter alone.
-  const isPressQuarter = [first, second].some(
-    (item) => !item.isOfficial && getMonthCount(getPeriod(item)) === 3,
+  return lengths === 'different' ? 'unknown' : lengths;
+}
+
+/** Statements are cumulative, and the press also reports their last quarter alone. */
+function isQuarterOf(report: Fingerprint, other: Fingerprint): boolean {
+  return (
+    !report.isOfficial && getMonthCount(getPeriod(report)) === 3 && (getMonthCount(getPeriod(other)) ?? 0) > 3
   );
-  return lengths === 'different' && isPressQuarter ? 'unknown' : lengths;
+}
+
+/** True when `report` names no period or basis, and its profit is too small for the period of `other`. */
+function isSmallFraction(report: Fingerprint, other: Fingerprint): boolean {
+  if (report.isOfficial || getPeriod(report) || getFact(report, 'basis')) return false;
+  const fraction = Number(getFact(report, 'netProfit')) / Number(getFact(other, 'netProfit'));
+  return compareFact(report, other, 'currency') === 'equal' && Math.abs(fraction) < MIN_PROFIT_FRACTION;
 }
 
 /** Pairs of actions of which the first is a general word for the second, or the other side of one trade. */

@@ -28,5 +28,7 @@ export function listCueValues<Value>(matcher: PhraseMatcher<Value>, sentences: r
 
 /** Returns the part of `sentence` before the first match, or all of it without a match. */
 export function truncateAtCue(sentence: Sentence, matcher: PhraseMatcher<unknown>): Sentence {
-  return sliceSentence(sentence, 0, matcher.findAll(sentence.tokens)[0]?.start);
+  const [cue] = matcher.findAll(sentence.tokens);
+  // Matchers cache word forms by token array, so a copy would be analysed again.
+  return cue ? sliceSentence(sentence, 0, cue.start) : sentence;
 }

@@ -6,6 +6,7 @@ import type { Period } from '../facts';
 import { findAmounts } from './amounts';
 import { findCueAfter } from './cues';
 import { findDates, findMonths, isInDayRange, parseYear } from './dates';
+import { findMonthRange, type MonthRange } from './month-ranges';
 import { findNumbers } from './numbers';
 import { getPunctuation, sliceSentence, type Sentence, type Span } from './sentences';
 
@@ -27,6 +28,8 @@ const MAX_YEAR_GAP = 4;
 
 const FULL_YEAR = createYearPart(12, 12);
 const YEAR_PARTS = createPhraseMatcher([
+  ['أول-شهر|الشهر-الأول|شهر-واحد|first-month', createYearPart(1, 1, REPORTING_DAYS)],
+  ['في|خلال|عن|أول شهرين', createYearPart(2, 2, REPORTING_DAYS)],
   ['الربع-الأول|Q1|1Q|first-quarter', createYearPart(3, 3)],
   ['الربع-الثاني|Q2|2Q|second-quarter', createYearPart(3, 6)],
   ['الربع-الثالث|Q3|3Q|third-quarter', createYearPart(3, 9)],
@@ -36,6 +39,7 @@ const YEAR_PARTS = createPhraseMatcher([
 ]);
 const PERIOD_CUES = compileVocabulary({
   months: ['أشهر|شهور|شهرا|شهر', 'months|month'],
+  oneMonth: ['في|خلال|عن شهر', 'الأرباح الشهرية', 'in a month', 'monthly net| profit|profits|loss'],
   during: ['في|خلال|عن|عام', 'in|for|during'],
   annual: [
     'أرباح|خسائر|إيرادات|نتائج السنوية',
@@ -58,13 +62,37 @@ export function findPeriod(sentence: Sentence, publicationDay: IsoDate): Period 
 
   const part = findYearPart(sentence);
   const statedEnd = findStatedEnd(sentence, publicationDay);
-  if (!part) return statedEnd ? { end: statedEnd } : undefined;
+  if (!part) return statedEnd ? { end: statedEnd } : findMonthlyPeriod(sentence, publicationDay);
+  // In "في يوليو من العام المالي", the year only locates the month.
+  const monthlyPeriod =
+    part.value === FULL_YEAR && findMonthlyPeriod(sliceSentence(sentence, 0, part.start), publicationDay);
+  if (monthlyPeriod) return monthlyPeriod;
 
   const { monthCount } = part.value;
   const end = statedEnd ?? inferEnd(sentence, part, publicationDay);
   if (!end) return { monthCount };
   // "In 2026", written during 2026, names no reporting period.
   if (!statedEnd && end > publicationDay) return part.value === FULL_YEAR ? undefined : { monthCount };
+  return buildPeriod(end, monthCount);
+}
+
+function findMonthlyPeriod(sentence: Sentence, publicationDay: IsoDate): Period | undefined {
+  const range = findMonthRange(sentence);
+  if (range) return dateMonthRange(range, publicationDay);
+  const isUnnamedMonth = findPeriodCues(sentence, 'oneMonth').length > 0 && findMonths(sentence).length === 0;
+  return isUnnamedMonth ? { monthCount: 1 } : undefined;
+}
+
+/** A month that has not ended, or that ended long ago, dates something other than the results. */
+function dateMonthRange(
+  { monthCount, lastMonth, year }: MonthRange,
+  publicationDay: IsoDate,
+): Period | undefined {
+  const end = findRecentEnd(lastMonth, REPORTING_DAYS, publicationDay);
+  return end && (!year || year === parseDay(end).year) ? buildPeriod(end, monthCount) : undefined;
+}
+
+function buildPeriod(end: IsoDate, monthCount: number): Period {
   return { start: formatDay(parseDay(end).plus({ days: 1 }).minus({ months: monthCount })), end, monthCount };
 }
 
@@ -126,20 +154,22 @@ function inferEnd(
   const { lastMonth, maxAgeDays } = part.value;
   const context = sliceSentence(sentence, part.start, part.end + MAX_YEAR_GAP + 1);
   const years = listYears(context);
-  const findRecentEnd = (month: number, ageDays: number): IsoDate | undefined =>
-    [0, 1, 2]
-      .map((yearsAgo) => getMonthEnd(parseDay(publicationDay).year - yearsAgo, month))
-      .find((end) => isInDayRange(end, publicationDay, { min: -ageDays, max: 0 }));
-
   const [year, secondYear] = years;
   if (!secondYear && findPeriodCues(context, 'fiscal').length === 0) {
-    return year ? getMonthEnd(year, lastMonth) : findRecentEnd(lastMonth, maxAgeDays);
+    return year ? getMonthEnd(year, lastMonth) : findRecentEnd(lastMonth, maxAgeDays, publicationDay);
   }
   // Most financial years that are not calendar years start on 1 July.
-  const julyYearEnd = findRecentEnd(lastMonth + JULY_YEAR_OFFSET, REPORTING_DAYS);
-  const end = julyYearEnd ?? (secondYear ? undefined : findRecentEnd(lastMonth, REPORTING_DAYS));
+  const julyYearEnd = findRecentEnd(lastMonth + JULY_YEAR_OFFSET, REPORTING_DAYS, publicationDay);
+  const end =
+    julyYearEnd ?? (secondYear ? undefined : findRecentEnd(lastMonth, REPORTING_DAYS, publicationDay));
   const isAfterStatedYear = end && year && parseDay(end).year > Math.max(...years);
   return isAfterStatedYear ? undefined : end;
+}
+
+function findRecentEnd(month: number, maxAgeDays: number, publicationDay: IsoDate): IsoDate | undefined {
+  return [0, 1, 2]
+    .map((yearsAgo) => getMonthEnd(parseDay(publicationDay).year - yearsAgo, month))
+    .find((end) => isInDayRange(end, publicationDay, { min: -maxAgeDays, max: 0 }));
 }
 
 /** Returns the first year (2026, Q1-26, FY26), or the two of a financial year (2025/2026, 25/26). */

@@ -14,6 +14,22 @@ const DISTINCT_PAIRS = {
     createArticle(0, 'ارتفاع صافي أرباح شركة لوتسيا للزجاج المجمعة بعد الضرائب خلال الربع الأول من 2026'),
     createArticle(1, 'ارتفاع صافي أرباح شركة لوتسيا للزجاج المجمعة بعد الضرائب خلال النصف الأول من 2026'),
   ],
+  "a filing and a report of the next month's profit": [
+    createResultsFiling(0),
+    createArticle(24, 'لوتسيا للزجاج تربح 61 مليون جنيه خلال يوليو'),
+  ],
+  "a filing and a report of its last month's profit": [
+    createResultsFiling(0),
+    createArticle(24, 'لوتسيا للزجاج تربح 61 مليون جنيه في شهر يونيو'),
+  ],
+  'press reports of a quarter and of its last month': [
+    createArticle(0, 'لوتسيا للزجاج تربح 150 مليون جنيه في الربع الثاني'),
+    createArticle(24, 'لوتسيا للزجاج تربح 61 مليون جنيه في شهر يونيو'),
+  ],
+  'a filing and a report of a far smaller profit with no period': [
+    createResultsFiling(0),
+    createArticle(24, 'لوتسيا للزجاج تربح 31 مليون جنيه'),
+  ],
   'filings that give one profit different amounts': [
     createResultsFiling(0, { netProfit: 225_812_345 }),
     createResultsFiling(1, { netProfit: 225_312_345 }),
