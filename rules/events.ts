@@ -98,6 +98,11 @@ export function isMaterialTopic(topic: Topic): topic is MaterialTopic {
   return (MATERIAL_TOPICS as readonly Topic[]).includes(topic);
 }
 
+/** True when the figures and dates of a reading at `stage` do not describe what will happen. */
+export function isWithdrawn(stage: Stage): boolean {
+  return stage === 'postponed' || stage === 'cancelled';
+}
+
 export function isPublishableTopic(topic: Topic): boolean {
   return topic !== 'tip' && topic !== 'off_topic';
 }

@@ -1,3 +1,4 @@
+import { tokenizeText } from '@egx/rules/folding';
 import { compileVocabulary } from '@egx/rules/phrases';
 import { difference, omit, union } from 'es-toolkit';
 import type { CompanyDirectory } from '../market/company';
@@ -24,6 +25,16 @@ const ROLES_AFTER_NAME = compileVocabulary({
   ],
 });
 
+/** The first-named company, which for a filing is its issuer, is the bidder without being named again. */
+const OWN_OFFERS = compileVocabulary({
+  ownOffer: [
+    'المجلس|الإدارة|الشركة|البنك على التقدم|تقديم بعرض|عرض',
+    'تقدمت|قدمت|تتقدم الشركة بعرض|عرض|عرضا',
+    'board|directors|company approved|approves submitting|launching|making',
+    'the company|bank submitted|submits|launched|launches a|an',
+  ],
+});
+
 /** Adds the listed companies that a deal's filing names to its issuers. Bidder and target both file an offer. */
 export function addDealParties(reading: Reading, text: string, directory: CompanyDirectory): Reading {
   if (reading.topic !== 'deal') return reading;
@@ -40,15 +51,18 @@ export function addDealParties(reading: Reading, text: string, directory: Compan
 /** Puts the target of a tender offer first. An offer for an unlisted company is its bidder's acquisition. */
 export function orderOfferParties(reading: Reading, text: string, directory: CompanyDirectory): Reading {
   if (reading.topic !== 'deal' || reading.facts.action !== 'tender_offer') return reading;
-  const bidders = findParties(text, directory).filter(({ role }) => role === 'bidder');
-  const targetIds = difference(
-    reading.companyIds,
-    bidders.map(({ id }) => id),
-  );
-  if (targetIds.length > 0 || bidders.length === 0)
+  const bidderIds = findBidderIds(reading, text, directory);
+  const targetIds = difference(reading.companyIds, bidderIds);
+  if (targetIds.length > 0 || bidderIds.length === 0)
     return { ...reading, companyIds: union(targetIds, reading.companyIds) };
   // The offer's stake is an upper bound, and an acquisition's would read as exact.
   return { ...reading, facts: { ...omit(reading.facts, ['stakePercent']), action: 'acquisition' } };
+}
+
+function findBidderIds({ companyIds }: Reading, text: string, directory: CompanyDirectory): string[] {
+  const namedIds = findParties(text, directory).flatMap(({ id, role }) => (role === 'bidder' ? id : []));
+  const isOwnOffer = namedIds.length === 0 && OWN_OFFERS.findAll(tokenizeText(text)).length > 0;
+  return isOwnOffer ? companyIds.slice(0, 1) : namedIds;
 }
 
 function findParties(text: string, directory: CompanyDirectory): { id: string; role: string | undefined }[] {

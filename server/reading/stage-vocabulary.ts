@@ -1,4 +1,8 @@
+import type { Stage } from '@egx/rules/events';
 import { conjugateVerbs } from './text/verbs';
+
+/** "Approved the postponement" is a postponement. */
+export const APPROVABLE_STAGES: readonly Stage[] = ['cancelled', 'postponed', 'intended'];
 
 /** Phrases that state a stage in a filing and in a headline alike. Each classifier adds its own. */
 export const STAGE_PHRASES = {
@@ -15,22 +19,24 @@ export const STAGE_PHRASES = {
   cancelled: [
     conjugateVerbs('لغي رفض'),
     'إلغاء|ألغت|رفض|رفضت|عدول',
-    'عدم توزيع|إجراء-توزيعات|الموافقة|المضي',
+    'عدم توزيع|إجراء-توزيعات|الموافقة|المضي|السير|اعتماد|إتمام|استكمال',
+    `لن|لا|لم توزيعات|${conjugateVerbs('وزع وافق قر عتمد')}`,
+    'تصرف|يصرف|صرف النظر',
+    'تسحب|يسحب|سحب عرض',
     'cancel|cancels|cancelled|canceled|cancellation|withdraws|withdrawal|rejects|rejected|rejection|refusal',
+    'refuses|refused|withdrew|withdrawn|lapsed|non-acceptance|turned-down|turns-down|calls-off|called-off',
+    'declined|declines the|to-approve',
     'no|not-distributing cash| dividend|dividends',
-    'not to| pay|distribute|proceed|approve',
+    'not to| pay|distribute|proceed|approve|approved|accept|accepted',
   ],
   postponed: [
     conjugateVerbs('ؤجل'),
     'تأجيل|أجلت|إرجاء|تعديل-موعد|تغيير-موعد',
-    'postpone|postpones|postponed|postponement|postponing|adjourns|adjourned|rescheduled',
+    'postpone|postpones|postponed|postponement|postponing|adjourns|adjourned|rescheduled|defers|deferred',
   ],
-  intended: [
-    conjugateVerbs('درس عتزم تفاوض'),
-    'دراسة|نية|اعتزام|مفاوضات|محادثات|غير-ملزم',
-    'فحص نافي|ناف',
-    'studies|studying|intention|intends|talks|negotiations|non-binding|due-diligence',
-  ],
+  intended: [conjugateVerbs('درس تفاوض'), 'دراسة|مفاوضات|محادثات', 'studies|studying|talks|negotiations'],
+  planned: [conjugateVerbs('عتزم نوي'), 'نية|اعتزام', 'intention|intends'],
+  tentative: ['غير ملزم', 'فحص نافي|ناف', 'non-binding|due-diligence'],
   proposed: [
     conjugateVerbs('قترح وصي'),
     'اقتراح|اقترح|اقترحت|مقترح|مقترحا|أوصى',
@@ -44,3 +50,21 @@ export const STAGE_PHRASES = {
   declared: ['تعلن|يعلن عن| توزيع|توزيعا|توزيعات|كوبون|صرف|تجزئة', 'declare|declares|declared'],
   completed: ['إتمام|أتمت|تغطية', 'completes|completed|completion'],
 };
+
+/** These deny the plan, talks or offer that follows them. */
+export const NEGATION_PHRASES = [
+  `لا نية|علم|${conjugateVerbs('نوي عتزم خطط درس تفاوض')}`,
+  'لا|لا-توجد|لا-يوجد|لا-وجود|عدم-وجود أي|أية| مفاوضات|لمفاوضات|محادثات|عروض|عرض|خطط|خطة|نية',
+  `لم ${conjugateVerbs('تلق تلقى تقدم تفاوض')}`,
+  'عدم تلقي',
+  'ليس|ليست لدينا|لديها|هناك أي| نية|خطط|خطة|مفاوضات|عروض',
+  'no plan|plans|talks|negotiations|intention|offer|offers',
+  'not in-talks|intend|planning|considering|received|for-sale|aware',
+];
+
+/** A stage after one of these is that of an item on an assembly's agenda, not of the assembly. */
+export const AGENDA_PHRASES = [
+  'للنظر|لمناقشة|تناقش|لبحث|للتصويت|للموافقة|جدول-أعمال',
+  'to consider|discuss|approve|vote',
+  'agenda',
+];

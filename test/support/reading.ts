@@ -42,6 +42,11 @@ export function readOfficialItem(title, body = '', overrides = {}) {
   return readItem(createOfficialItem(title, body, overrides), DIRECTORY);
 }
 
+/** Reads a filing whose title says nothing. */
+export function readRelease(body) {
+  return readOfficialItem('Release from Oasis Glass (GLAS.CA)', body);
+}
+
 /** Reads the facts of a given topic, so that a test does not depend on classification. */
 export function readTopic(topic, title, { body = '', stage = 'unstated', day = PUBLICATION_DAY } = {}) {
   return readFacts(parseItemText({ title, body, publishedAt: new Date(`${day}T09:00Z`) }), { topic, stage });

@@ -4,6 +4,7 @@ import type { ItemText } from '../item-text';
 import type { Classification } from '../reading';
 import { listCueValues } from '../text/cues';
 import { parseSentence, type Sentence } from '../text/sentences';
+import { concernsAffiliate } from '../topics/affiliates';
 import { findHaltAction } from '../topics/halt';
 import { hasRateDecision } from '../topics/rate';
 import { hasResultsTable } from '../topics/results-table';
@@ -23,6 +24,7 @@ const ANNOUNCED_TOPICS = ['dividend', 'capital', 'deal', 'ipo', 'results'] as co
 
 /** A topic named after one of these is not announced: the profit in a budget, the offering that has a deadline. */
 const CONTEXT_SUBJECTS: Subject[] = ['form', 'budget', 'deadline'];
+const DENIABLE_SUBJECTS: Subject[] = ['tenderOffer', 'deal', 'capital', 'dividend', 'ipo'];
 const ROUTINE_SUBJECTS: Subject[] = ['routine', 'minutes', 'form', 'assembly', 'deadline'];
 
 /** Decides the topic and stage of an official item. It is never `off_topic` or `tip`. */
@@ -44,7 +46,7 @@ function findSubjects(text: ItemText): Subjects {
   const objects = listCueValues(TRADED_OBJECTS, text.sentences);
   const isPropertyTrade = objects.includes('property') && !objects.includes('equity');
   const listSubjects = (sentences: Sentence[]): Subject[] =>
-    listCueValues(SUBJECTS, sentences).map((subject) =>
+    resolveNegation(sentences.flatMap(listSentenceSubjects)).map((subject) =>
       isPropertyTrade && (subject === 'deal' || subject === 'tenderOffer') ? 'company' : subject,
     );
   const title = listSubjects(text.title);
@@ -52,8 +54,24 @@ function findSubjects(text: ItemText): Subjects {
   return { title, body, all: [...title, ...body] };
 }
 
+/** An affiliate's dividend or capital change gives the issuer's shareholders nothing. */
+function listSentenceSubjects(sentence: Sentence): Subject[] {
+  const subjects = listCueValues(SUBJECTS, [sentence]);
+  const isEntitlement = (subject: Subject): boolean => subject === 'dividend' || subject === 'capital';
+  if (!subjects.some(isEntitlement) || !concernsAffiliate(sentence)) return subjects;
+  return subjects.map((subject) => (isEntitlement(subject) ? 'company' : subject));
+}
+
+/** A negation is a denial when it precedes every action. After one, it is a term: "and has no plan to merge". */
+function resolveNegation(subjects: Subject[]): Subject[] {
+  const actionIndex = subjects.findIndex((subject) => DENIABLE_SUBJECTS.includes(subject));
+  return subjects.map((subject, index) =>
+    subject === 'negation' && index < actionIndex ? 'denial' : subject,
+  );
+}
+
 function findMarketTopic(text: ItemText, { title, all }: Subjects): Topic {
-  if (hasRateDecision(text.sentences)) return 'rate';
+  if (!title.includes('denial') && hasRateDecision(text)) return 'rate';
   if (title.includes('form')) return 'routine';
   if (title.includes('regulation')) return 'market';
   if (title.includes('ipo')) return 'ipo';
@@ -78,7 +96,7 @@ function findIssuerTopic(text: ItemText, subjects: Subjects): Topic {
   if (haltAction) return 'halt';
 
   if (title.includes('budget')) return 'company';
-  if (title.includes('form') || all.includes('penalty')) return 'routine';
+  if (title.includes('form') || all.includes('penalty') || all.includes('unclaimed')) return 'routine';
   return findAnnouncedTopic(body, subjects) ?? (hasSubstance(text, all) ? 'company' : 'routine');
 }
 

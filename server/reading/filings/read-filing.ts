@@ -4,10 +4,12 @@ import type { SourceItem } from '../../sources/source-item';
 import { findCompanies } from '../companies/find-companies';
 import { addDealParties, orderOfferParties } from '../deal-parties';
 import { findIssuers } from '../issuer';
+import type { ItemText } from '../item-text';
 import { classifyPressItem } from '../press/classify-press-item';
-import type { Classification, Reading } from '../reading';
+import type { Classification, Reading, TopicFacts } from '../reading';
 import { readFacts } from '../topics/read-facts';
 import { readResultsTable } from '../topics/results-table';
+import { isAncillaryNotice } from './ancillary-notices';
 import { classifyFiling, isDebtFiling } from './classify';
 import { hasShareCode, parseFiling } from './filing';
 
@@ -27,12 +29,18 @@ export function readFiling(item: SourceItem, directory: CompanyDirectory): Readi
     ? filingClassification
     : refineProseClassification(filingClassification, item, issuers);
   const reading = {
-    ...readFacts(filing.text, classification),
-    stage: classification.stage,
+    ...readStatement(filing.text, classification),
     companyIds: classification.topic === 'debt' ? [] : issuers.map(({ id }) => id),
   };
   const prose = `${item.title}\n${filing.content}`;
   return orderOfferParties(addDealParties(reading, prose, directory), prose, directory);
+}
+
+function readStatement(text: ItemText, classification: Classification): TopicFacts & Pick<Reading, 'stage'> {
+  const { topic, stage } = classification;
+  if (topic === 'deal' && isAncillaryNotice(text))
+    return { topic, facts: {}, stage: stage === 'correction' ? stage : 'unstated' };
+  return { ...readFacts(text, classification), stage };
 }
 
 /** An official item may be worded as a headline ("Profit up 25%"), which the press vocabulary covers. */
@@ -42,8 +50,10 @@ function refineProseClassification(
   issuers: Company[],
 ): Classification {
   const { topic, stage } = classification;
-  if ((topic !== 'company' && topic !== 'routine') || stage === 'denial') return classification;
+  if (!['company', 'routine', 'market'].includes(topic) || stage === 'denial') return classification;
   if (item.kind === 'earnings' && topic === 'company') return { topic: 'results', stage };
   const pressClassification = classifyPressItem({ ...item, body: '' }, issuers);
-  return isMaterialTopic(pressClassification.topic) ? pressClassification : classification;
+  const isRefinement =
+    topic === 'market' ? pressClassification.topic === 'rate' : isMaterialTopic(pressClassification.topic);
+  return isRefinement ? pressClassification : classification;
 }

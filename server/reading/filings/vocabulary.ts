@@ -1,7 +1,7 @@
 import { compileVocabulary } from '@egx/rules/phrases';
-import { STAGE_PHRASES } from '../stage-vocabulary';
+import { AGENDA_PHRASES, NEGATION_PHRASES, STAGE_PHRASES } from '../stage-vocabulary';
 import { ASSEMBLY_PHRASES } from '../topics/assembly';
-import { CAPITAL_PHRASES } from '../topics/capital';
+import { CAPITAL_PHRASES, REVERSE_SPLIT_PHRASES } from '../topics/capital';
 import { DEAL_PHRASES } from '../topics/deal';
 
 // Only the longest match counts, so a longer phrase under another label excludes a shorter one:
@@ -12,11 +12,12 @@ const SUBJECT_PHRASES = {
     ...DEAL_PHRASES.acquisition,
     ...DEAL_PHRASES.merger,
     ...DEAL_PHRASES.stake_sale,
-    'عرض غير ملزم',
-    'non-binding offer',
+    'عرض-غير-ملزم|عروض-شراء',
+    'non-binding-offer|purchase-offers',
   ],
   capital: [
     ...Object.values(CAPITAL_PHRASES).flat(),
+    ...REVERSE_SPLIT_PHRASES,
     'تغطية الاكتتاب',
     'توزيع|توزيعات أرباح في صورة|شكل أسهم',
     'subscription coverage',
@@ -24,7 +25,7 @@ const SUBJECT_PHRASES = {
   ],
   dividend: [
     'توزيع|توزيعا|توزيعات|توزع|صرف نقدي|نقديا|نقدية|أرباح|أرباحا',
-    'كوبون|كوبونا',
+    'كوبون|كوبونا|إجراء-توزيعات',
     'dividend|dividends|cash-distribution|profit-distribution',
   ],
   results: [
@@ -55,8 +56,14 @@ const SUBJECT_PHRASES = {
     'invitation|invite|invites|inviting|call|calls|convene|convenes|be-held|scheduled|quorum',
     'postpone|postpones|postponed|postponement|postponing|rescheduled|moved-to|changed-to|cancellation|cancels',
   ],
-  minutes: ['محضر|قرارات|قرار|قرارت', 'minutes|resolutions|resolution|decisions|decision'],
+  minutes: [
+    'محضر|قرارات|قرار|قرارت',
+    'وافقت|أقرت|رفضت الجمعية',
+    'minutes|resolutions|resolution|decisions|decision',
+    'AGM|OGM|EGM|assembly approved|ratified|rejected',
+  ],
   denial: STAGE_PHRASES.denial,
+  negation: NEGATION_PHRASES,
   /** Forms that name a material topic without announcing anything about it. */
   form: [
     'نموذج إفصاح',
@@ -69,6 +76,9 @@ const SUBJECT_PHRASES = {
     'use of the| funds|proceeds',
   ],
   penalty: ['التزام مالي', 'penalty'],
+  unclaimed: ['تقادم', 'unclaimed'],
+  /** The regulator clears this report before the general assembly is called. */
+  disclosureReport: ['نشر تقرير إفصاح', 'publish|publishing|publication of| the|a disclosure report'],
   deadline: ['مهلة', 'grace-period|deadline', 'grant|granting the company|companies'],
   budget: ['موازنة', 'budget'],
   regulation: ['قانون|قرار رقم', 'قرار مجلس إدارة الهيئة', 'ضوابط', 'decree|law|regulations'],
@@ -95,8 +105,9 @@ const SUBJECT_PHRASES = {
     'company data',
   ],
   company: [
-    'زيادة|تخفيض رأسمال|رأس-مال إحدى| شركة|شركات تابعة',
-    'capital increase|decrease of|in its|a subsidiary',
+    'حصولها-على|حصوله-على|حصلت-الشركة-على|تلقت-الشركة|تحصيل توزيعات نقدية|أرباح',
+    'received|receives|receiving cash| dividend|dividends',
+    'dividend|dividends received',
     'توقيع|توقع|اتفاقية|اتفاق|تعاقد|مذكرة-تفاهم|بروتوكول|ترسية|إسناد|مزاد|مزايدة|مناقصة|مشروع|مشروعات|مصنع|قطعة-أرض',
     'دعوى|قضية|تحكيم|محكمة|قرض|تسهيل|تسهيلات|تصنيف-ائتماني|تأسيس|ترخيص|رخصة|حريق|استقالة|تعيين',
     'sign|signs|signing|agreement|contract|memorandum|protocol|award|auction|project|projects|factory|plant|piece-of-land',
@@ -123,27 +134,7 @@ export const TRADED_OBJECTS = compileVocabulary({
   property: ['أرض|أراضي|مبنى|عقار|معدات|آلات|خردة', 'land|plot|building|property|equipment|machinery|scrap'],
 });
 
-export const STAGE_CUES = compileVocabulary({
-  correction: [...STAGE_PHRASES.correction, 'تصحيح|تصويب', 'rectification'],
-  cancelled: [...STAGE_PHRASES.cancelled, 'سحب'],
-  postponed: [
-    ...STAGE_PHRASES.postponed,
-    'amending|amendment|changing|change of|to| the| AGM|OGM|EGM|assembly|dividend date',
-  ],
-  intended: [...STAGE_PHRASES.intended, 'مبدئي|مبدئية', 'study|preliminary'],
-  proposed: [...STAGE_PHRASES.proposed, 'توصية'],
-  approved: STAGE_PHRASES.approved,
-  declared: STAGE_PHRASES.declared,
-  completed: [...STAGE_PHRASES.completed, 'تم-تنفيذ|نتيجة-عرض', 'executed|coverage'],
-  other: [
-    'إلغاء|إعدام أسهم',
-    'دراسة القيمة',
-    'قيد|محل الدراسة',
-    'under study',
-    'cancellation|cancel of| treasury',
-    'value study',
-  ],
-});
+export const AGENDA_CUES = compileVocabulary({ agenda: AGENDA_PHRASES });
 
 /** The words of a notice that only points to its attachment. */
 export const BOILERPLATE = compileVocabulary({

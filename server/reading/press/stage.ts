@@ -1,4 +1,5 @@
-import type { Stage, Topic } from '@egx/rules/events';
+import { isWithdrawn, type Stage, type Topic } from '@egx/rules/events';
+import { APPROVABLE_STAGES } from '../stage-vocabulary';
 import { findCueIndex, hasAnyCue, matchesPattern, type Article, type Cue, type Passage } from './cues';
 
 type StatedStage = Exclude<Stage, 'unstated'>;
@@ -40,8 +41,17 @@ function isAssemblyResolution(passage: Passage): boolean {
   });
 }
 
+/** True for the last verb of "تقر توزيع 2 جنيه وتؤجل زيادة رأس المال". */
+function opensSecondDecision(passage: Passage, stage: StatedStage): boolean {
+  const match = passage.cues.get(stage);
+  return match?.prefix === 'و' && findCueIndex(passage, ['figure']) < match.start;
+}
+
 function findStage(passage: Passage, topic: Topic): Stage {
-  const stages = (STAGES_BY_TOPIC[topic] ?? []).filter((stage) => passage.cues.has(stage));
+  const endIndex = topic === 'assembly' ? findCueIndex(passage, ['agenda']) : Infinity;
+  const stages = (STAGES_BY_TOPIC[topic] ?? []).filter(
+    (stage) => (passage.cues.get(stage)?.start ?? Infinity) < endIndex,
+  );
   if (stages.includes('denial')) return 'denial';
   // The first verb governs the rest: "تدرس إلغاء" is a study and "تلغي دراسة" a cancellation.
   const [first = 'unstated', second] = stages.sort(
@@ -50,8 +60,9 @@ function findStage(passage: Passage, topic: Topic): Stage {
   if (first === 'proposed' && isAssemblyResolution(passage)) return 'approved';
   if (first !== 'approved') return first;
   // An approval takes the stage of what was approved: "تقرر تأجيل", "توافق على دراسة".
-  if (second === 'cancelled' || second === 'postponed' || second === 'intended') return second;
-  return classifyApproval(passage, topic);
+  const hasApprovedStage =
+    second && APPROVABLE_STAGES.includes(second) && !opensSecondDecision(passage, second);
+  return hasApprovedStage ? second : classifyApproval(passage, topic);
 }
 
 export function classifyStage({ headline, lead, opening }: Article, topic: Topic): Stage {
@@ -60,5 +71,5 @@ export function classifyStage({ headline, lead, opening }: Article, topic: Topic
   if (stage !== 'unstated') return stage;
   // A cancellation or postponement of the story's own matter would be in its headline.
   const openingStage = findStage(opening, topic);
-  return openingStage === 'cancelled' || openingStage === 'postponed' ? 'unstated' : openingStage;
+  return isWithdrawn(openingStage) ? 'unstated' : openingStage;
 }

@@ -5,11 +5,23 @@ export interface TopicPattern extends CuePattern {
   topic: Topic;
 }
 
+const CORPORATE_NEWS_CUES: readonly Cue[] = [
+  'profit',
+  'dividend',
+  'distribution',
+  'capitalChange',
+  'acquisition',
+  'halt',
+  'listing',
+];
+
 /** A tip whatever the subject. */
 export const TIP_PATTERNS: readonly CuePattern[] = [
   { cue: 'advice' },
   { cue: 'fairValue' },
   { cue: 'ratingChange', withAny: ['stockRating', 'share'] },
+  { cue: 'valuation', withAny: ['stockRating', 'sharePrice'], without: ['sum', ...CORPORATE_NEWS_CUES] },
+  { cue: 'factorList', and: 'share', without: CORPORATE_NEWS_CUES },
   { cue: 'technicalAnalysis' },
 ];
 
@@ -39,6 +51,16 @@ const DEAL_STAGES: readonly Cue[] = [
   'cancelled',
 ];
 const OTHER_DISTRIBUTIONS: readonly Cue[] = ['bond', 'capitalChange', 'treasuryShares', 'acquisition'];
+
+const ENTITLEMENT_CUES: readonly Cue[] = ['dividend', 'distribution', 'cashDistribution', 'capitalChange'];
+
+/** A question, a forecast or a demand, which composed text would state as the company's decision. */
+export const SPECULATION_PATTERN: CuePattern = {
+  cue: 'speculation',
+  withAny: ENTITLEMENT_CUES,
+  without: ['approved', 'proposed', 'declared'],
+  notAfter: [...ENTITLEMENT_CUES, 'profit', 'earns'],
+};
 
 /** For an item about a listed company. The pattern whose cue comes first in the headline wins. */
 export const COMPANY_PATTERNS: readonly TopicPattern[] = [

@@ -18,6 +18,7 @@ import {
   NON_RESULTS_CUES,
   PRICE_FORECAST_PATTERNS,
   RESULTS_LEAD_PATTERNS,
+  SPECULATION_PATTERN,
   TIP_PATTERNS,
   WEAK_COMPANY_PATTERNS,
 } from './topic-patterns';
@@ -58,6 +59,7 @@ function findCompanyTopic(passage: Passage): Topic | undefined {
 
 function classifyCompanyItem(article: Article, isForeign: boolean): Topic {
   const { headline, opening } = article;
+  if (matchesPattern(headline, SPECULATION_PATTERN)) return 'company';
   const headlineTopic = findCompanyTopic(headline);
   if (headlineTopic) return headlineTopic;
   if (!isForeign && matchesAnyPattern(headline, IPO_PATTERNS)) return 'ipo';

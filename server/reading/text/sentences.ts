@@ -14,6 +14,7 @@ export interface Span {
 }
 
 export const CLAUSE_BREAK = /[:،,؛;؟?!|]|\.\./;
+export const OPENING_QUOTE = /["«“]/;
 // A period after one or two letters ends an abbreviation (ج.م. or No.), not a sentence.
 const SENTENCE_BOUNDARY = /[\n!?؟;؛•]|\.{2,}|(?<=[\p{L}\p{M}]{3}|[\d%٪)"»” ]|bn|mn|\dm)\.(?=\s)/u;
 const ARABIC_COMMA_IN_NUMBER = /(?<=\p{Nd})،(?=\p{Nd})/gu;

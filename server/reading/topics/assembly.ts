@@ -3,6 +3,7 @@ import { compileVocabulary } from '@egx/rules/phrases';
 import type { AssemblyFacts } from '../facts';
 import type { ItemText } from '../item-text';
 import type { DateCheck } from '../reading';
+import { removeReferenceClause } from '../text/clauses';
 import { findCueBefore, listCueValues, truncateAtCue } from '../text/cues';
 import { findDates, type DateMention } from '../text/dates';
 import { sliceSentence, type Sentence } from '../text/sentences';
@@ -46,6 +47,8 @@ const DATE_CUES = compileVocabulary({
     ...REFERENCE_DATE_PHRASES,
     'كان|كانت من| المقرر|مقررا انعقاد|عقد|',
     'اجتماع مجلس',
+    'بجلسته|تجميد|أقصاه',
+    'before|deadline|no-later-than',
     'الاجتماع الأول',
     'first|board|directors meeting',
   ],
@@ -58,7 +61,7 @@ const NEW_DATE_CUES = compileVocabulary({
 export function readAssemblyFacts(text: ItemText, stage: Stage): AssemblyFacts & DateCheck {
   const sentences = text.sentences.map((sentence) => truncateAtCue(sentence, CONDITIONS));
   const isSecondMeeting = listCueValues(SECOND_MEETING, sentences).length > 0;
-  const dates = sentences.flatMap((sentence) => findMeetingDates(sentence, text));
+  const dates = sentences.flatMap((sentence) => findMeetingDates(removeReferenceClause(sentence), text));
   const isMoved = stage === 'postponed' || stage === 'correction' || isSecondMeeting;
   const meeting = isMoved ? selectNewDate(dates, stage === 'postponed' && !isSecondMeeting) : dates[0];
   const timeSources = [...(meeting ? [meeting.clause] : []), ...(isMoved ? [] : sentences)];

@@ -46,6 +46,15 @@ export const CAPITAL_PHRASES: Record<CapitalAction, string[]> = {
 };
 const ACTIONS_BY_PRIORITY = Object.keys(CAPITAL_PHRASES) as CapitalAction[];
 const CAPITAL_ACTIONS = compileVocabulary(CAPITAL_PHRASES);
+export const REVERSE_SPLIT_PHRASES = [
+  'دمج الأسهم|القيمة-الاسمية',
+  'تجزئة عكسية',
+  'reverse stock|share| split',
+];
+const QUALIFIERS = compileVocabulary({
+  reverseSplit: REVERSE_SPLIT_PHRASES,
+  employeePlan: ['إثابة|للعاملين', 'ESOP|employee|employees'],
+});
 const MEASURES = compileVocabulary({
   capital: ['رأسمال|رأس-مال|المصدر|المدفوع', 'capital|issued'],
   parValue: PAR_VALUE_PHRASES,
@@ -55,8 +64,10 @@ const BOUNDS = compileVocabulary({ from: ['من', 'from'], to: ['إلى|ليصب
 
 export function readCapitalFacts(text: ItemText): CapitalFacts & DateCheck {
   const { sentences, publicationDay } = text;
-  const statedActions = listCueValues(CAPITAL_ACTIONS, sentences);
-  const action = ACTIONS_BY_PRIORITY.find((candidate) => statedActions.includes(candidate));
+  const qualifiers = listCueValues(QUALIFIERS, sentences);
+  // Its ratio and dates would be worded as those of a split.
+  if (qualifiers.includes('reverseSplit')) return {};
+  const action = findAction(sentences, qualifiers.includes('employeePlan'));
   const capital = findChange(sentences, 'capital');
   const offerTerms = action === 'rights' || action === 'increase' ? readOfferTerms(text) : {};
   const currency = offerTerms.currency ?? capital.to?.currency;
@@ -69,6 +80,13 @@ export function readCapitalFacts(text: ItemText): CapitalFacts & DateCheck {
     currency,
     ...buildSchedule(findScheduledDates(text), ENTITLEMENT_ROLES, publicationDay),
   };
+}
+
+function findAction(sentences: Sentence[], hasEmployeePlan: boolean): CapitalAction | undefined {
+  const statedActions = listCueValues(CAPITAL_ACTIONS, sentences);
+  const action = ACTIONS_BY_PRIORITY.find((candidate) => statedActions.includes(candidate));
+  // Free shares for employees have no ratio, and shareholders get none of them.
+  return action === 'bonus' && hasEmployeePlan && !findShareRatio(sentences) ? 'increase' : action;
 }
 
 /** Reads "from X to Y" for `measure`. */

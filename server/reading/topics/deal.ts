@@ -27,6 +27,8 @@ export const DEAL_PHRASES = {
     'بيع|تبيع|يبيع|باعت|باع|يخفض|تخفض|خفض|خفضت|يقلص|تقلص كامل| حصة|حصص',
     'تخارج|تتخارج|يتخارج',
     'بيع جزء من حصة',
+    'عرض|عرضا شراء|لشراء لكامل|كامل| حصتها|لحصتها',
+    'purchase offer for its entire| stake|subsidiary',
     'sell|sells|sold|selling|sale-of|cuts|reduces|trims a|its| entire| stake|stakes',
     'sells|exits|divests|divestment',
   ],
@@ -48,12 +50,13 @@ export function readDealFacts({ sentences }: ItemText): DealFacts {
   const value = sentences
     .flatMap(findDealValues)
     .find(({ currency }) => !price || currency === price.currency);
+  const isTenderOffer = actions.includes('tender_offer');
   return {
-    action: actions.includes('tender_offer') ? 'tender_offer' : actions[0],
+    action: isTenderOffer ? 'tender_offer' : actions[0],
     pricePerShare: price?.value,
     value: value?.value,
     currency: (price ?? value)?.currency,
-    ...findStakes(sentences),
+    ...findStakes(sentences, { allowsCeiling: isTenderOffer }),
   };
 }
 

@@ -3,10 +3,10 @@ import { omit, sum, uniqBy } from 'es-toolkit';
 import type { DividendFacts } from '../facts';
 import type { ItemText } from '../item-text';
 import type { DateCheck } from '../reading';
-import { findAmounts, findCurrency, isPerShareSize } from '../text/amounts';
+import { findAmounts, findCurrency, isPerShareSize, type Amount } from '../text/amounts';
 import { findCueAfter, findCueBefore, listCueValues } from '../text/cues';
 import { parseNumber, roundFigure } from '../text/numbers';
-import { splitField, type Sentence } from '../text/sentences';
+import { splitField, type Sentence, type Span } from '../text/sentences';
 import { findBonusShareRatio } from './capital';
 import { buildSchedule, ENTITLEMENT_ROLES, findScheduledDates, type ScheduledDate } from './schedule';
 import { PAR_VALUE_PHRASES, PER_SHARE } from './terms';
@@ -38,6 +38,7 @@ const AMOUNT_CUES = compileVocabulary({
     'profit|profits|income|earnings|EPS|revenue|revenues|capital|price|employees|instead-of|versus|compared',
   ],
 });
+const REPLACEMENTS = compileVocabulary({ replacement: ['ليصبح|لتصبح|ليكون الكوبون|التوزيع|', 'إلى|to'] });
 const AMOUNT_LABELS = compileVocabulary({ label: ['قيمة الكوبون', 'dividend|dividends per share'] });
 const PLAN_CUES = compileVocabulary({
   instalments: INSTALMENTS_PHRASES,
@@ -90,11 +91,13 @@ export function readDividendFacts(text: ItemText): DividendFacts & DateCheck {
 function findDividendAmounts(sentence: Sentence): DividendAmount[] {
   const cues = AMOUNT_CUES.findLongest(sentence.tokens);
   const perShareCues = PER_SHARE.findLongest(sentence.tokens);
-  return findAmounts(sentence).flatMap((amount): DividendAmount[] => {
+  return findAmounts(sentence).flatMap((amount, index, amounts): DividendAmount[] => {
     const perShareCue = findCueAfter(perShareCues, amount, 0);
     const nextCue = findCueAfter(cues, perShareCue ?? amount, 1)?.value;
     const cue = findCueBefore(cues, amount)?.value ?? nextCue;
-    const isFormerAmount = ['من', 'from'].includes(sentence.tokens[amount.start - 1] ?? '');
+    const isFormerAmount =
+      ['من', 'from'].includes(sentence.tokens[amount.start - 1] ?? '') ||
+      isReplacedBy(sentence, perShareCue ?? amount, amounts[index + 1]);
     if (isFormerAmount || (cue ? cue === 'other' : !perShareCue)) return [];
 
     if (cue === 'instalment' || cue === 'instalments' || nextCue === 'instalment')
@@ -104,6 +107,13 @@ function findDividendAmounts(sentence: Sentence): DividendAmount[] {
     const isField = amount.start - valueStart <= 1 && nextCue !== 'instalments';
     return [{ ...amount, form: isField ? 'field' : 'prose' }];
   });
+}
+
+/** True when only "to" or "ليصبح" stands between `amount` and `nextAmount`. */
+function isReplacedBy({ tokens }: Sentence, amount: Span, nextAmount: Amount | undefined): boolean {
+  if (!nextAmount || !isPerShareSize(nextAmount)) return false;
+  const link = tokens.slice(amount.end, nextAmount.start);
+  return REPLACEMENTS.findLongest(link).some(({ start, end }) => end - start === link.length);
 }
 
 /** Reads "Dividend per Share : 0.5", whose currency is on another line or not stated. */

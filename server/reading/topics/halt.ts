@@ -2,6 +2,7 @@ import { compileVocabulary } from '@egx/rules/phrases';
 import type { HaltFacts } from '../facts';
 import type { ItemText } from '../item-text';
 import type { DateCheck } from '../reading';
+import { NEGATION_PHRASES } from '../stage-vocabulary';
 import { findCueBefore, listCueValues, truncateAtCue } from '../text/cues';
 import { findDates } from '../text/dates';
 import { sliceSentence, type Sentence } from '../text/sentences';
@@ -22,39 +23,47 @@ const MAX_VERB_GAP = 4;
 
 export const HALT_PHRASES = {
   suspension: [
-    'إيقاف|وقف|توقف|أوقفت|تعليق|تعلق|تجميد|تجمد تعامل|تداول|التعاملات|الورقة|سهم|أسهم',
+    'إيقاف|وقف|توقف|أوقفت|تعليق|تعلق تعامل|تداول|التعاملات|الورقة|سهم|أسهم',
+    // تجميد الأسهم is what a shareholder does in order to attend an assembly.
+    'تجميد|تجمد تعامل|تداول|التعاملات',
     'suspension|suspend|suspends|suspended|suspending|halt|halts|halted of| the| trading',
     'trading suspension|halt|suspended|halted',
   ],
   resumption: [
     'إعادة|تعيد|يعاد|أعادت|استئناف|تستأنف|عودة تعامل|تداول',
     'تعود|يعود للتداول|إلى-التداول',
+    'رفع|ترفع|إلغاء|إنهاء قرار| إيقاف|وقف تعامل|تداول|عن',
     'resume|resumes|resumed|resuming|resumption of| the| trading',
     'trading resumption|resumes|resumed',
+    'lift|lifts|lifted|lifting of| the| trading| suspension|halt of-trading|',
   ],
   delisting: ['شطب|تشطب|شطبت', 'delisting|delist|delists|delisted|de-listing'],
   other: [
     'قيد وشطب|والشطب|و-شطب',
-    'listing and| delisting|de-listing',
-    'إيقاف|وقف|تعليق|إعادة|استئناف تعامل مع',
+    'listing|GDR|GDRs and| delisting|de-listing',
+    'إيقاف|وقف|تعليق|إعادة|استئناف تعامل|تداول مع|بنظام|بآلية|بالهامش|الداخليين',
     'شطب|تشطب قيد| دعوى|قضية|ديون|ديونا|قروض|رهن|وسيط|وسطاء|أسهم-الخزينة',
   ],
 };
 const HALT_ACTIONS = compileVocabulary(HALT_PHRASES);
 const SECURITIES = compileVocabulary({
   share: ['سهم|أسهم', 'share|shares|stock'],
-  other: ['سندات|صكوك|حق-اكتتاب|حقوق-اكتتاب', 'bond|bonds|sukuk|subscription-right|subscription-rights'],
+  other: [
+    'سندات|صكوك|حق-اكتتاب|حقوق-اكتتاب|شهادات-إيداع',
+    'bond|bonds|sukuk|subscription-right|subscription-rights|GDR|GDRs|depositary|depository',
+  ],
 });
 const VERBS = compileVocabulary({
   decision: ['قررت|تقرر|قرر|تم', 'decided|decides'],
   condition: [
-    'النظر-في|لحين|وإلا|تجنبا|احتمال',
-    'consider|considering|until|otherwise|pending|avoid|look-into',
+    'النظر-في|لحين|وإلا|تجنبا|احتمال|تصبح-عرضة|تكون-عرضة|أسهم-عرضة|معرضة|حالة-عدم|حال-عدم',
+    'consider|considering|until|otherwise|pending|avoid|look-into|be-subject-to|failing-which|in-case',
   ],
+  negation: NEGATION_PHRASES,
 });
 const PAUSE_DURATIONS = compileVocabulary({ pause: ['10|عشر|عشرة دقائق', '10|ten minutes|minute|mins'] });
 const CLAUSE_ENDS = compileVocabulary({
-  end: [...REFERENCE_DATE_PHRASES, 'حتى|لحين|حيث', 'until|till|pending'],
+  end: [...REFERENCE_DATE_PHRASES, 'حتى|لحين|حيث|جمعية|عمومية', 'until|till|pending|EGM|assembly'],
 });
 
 export function readHaltFacts({ title, body, sentences, publicationDay }: ItemText): HaltFacts & DateCheck {
@@ -87,7 +96,8 @@ function findStatements(sentence: Sentence): HaltStatement[] {
     if (action.value === 'other' || verb?.value === 'condition') return [];
     const clause = sliceSentence(sentence, action.end, actions[index + 1]?.start);
     if (listCueValues(SECURITIES, [truncateAtCue(clause, CLAUSE_ENDS)])[0] === 'other') return [];
-    const isDecision = findCueBefore(verbs, action, MAX_VERB_GAP) !== undefined;
-    return [{ action: action.value, isDecision, clause }];
+    const nearVerb = findCueBefore(verbs, action, MAX_VERB_GAP)?.value;
+    if (nearVerb === 'negation' && action.value === 'delisting') return [];
+    return [{ action: action.value, isDecision: nearVerb === 'decision', clause }];
   });
 }

@@ -1,7 +1,7 @@
 import { compileVocabulary } from '@egx/rules/phrases';
 import type { RateFacts } from '../facts';
 import type { ItemText } from '../item-text';
-import { findCueAfter, findCueBefore } from '../text/cues';
+import { findCueAfter, findCueBefore, listCueValues, truncateAtCue } from '../text/cues';
 import { findNumbers, roundFigure, type NumberMention } from '../text/numbers';
 import { findPercentages } from '../text/percentages';
 import { sliceSentence, type Sentence } from '../text/sentences';
@@ -29,8 +29,8 @@ const RATE_WORDS = compileVocabulary({
   rate: [
     'الفائدة',
     'سعر|سعري|أسعار عائد',
-    'interest|policy|key|deposit|lending|overnight rate',
-    'rates|rate-cut|rate-hike',
+    'interest|policy|key|deposit|lending|overnight rate cut|hike|hold|',
+    'rates|rate-cut|rate-hike|rate-hold',
   ],
   other: ['inflation|exchange|growth|unemployment|tax rates'],
 });
@@ -42,6 +42,16 @@ const BACKGROUND_CUES = compileVocabulary({
     'بعد|عقب|رغم|منذ|توقعات|إجمالي|تضخم',
     'after|following|despite|since|expectations|cumulative|total|inflation',
   ],
+  other: ['يخالف|تخالف|يواجه|يحارب|يكبح التوقعات|التضخم'],
+});
+/** A publication with one of these in its title reviews decisions that were announced before. */
+const REVIEWS = compileVocabulary({ review: ['تقرير|محضر|نشرة', 'report|minutes|bulletin'] });
+const RECOLLECTIONS = compileVocabulary({
+  recollection: ['وكان|وكانت', 'اجتماع السابق|الماضي|الأخير', 'had', 'previous|last meeting'],
+});
+/** These, or a percentage, tell a decision from a remark on rates. */
+const RESOLUTIONS = compileVocabulary({
+  resolution: ['قرر|قررت|تقرر|يقرر|نقطة|دون-تغيير', 'decided|decides|voted|bps|point|points|unchanged'],
 });
 const RATE_NAMES = compileVocabulary({
   depositRatePercent: ['إيداع', 'deposit|deposits'],
@@ -75,20 +85,32 @@ export function readRateFacts({ sentences }: ItemText): RateFacts {
   };
 }
 
-export function hasRateDecision(sentences: readonly Sentence[]): boolean {
-  return sentences.some((sentence) => findStatements(sentence).length > 0);
+/** True when an official item announces a decision, and does not only recall or discuss one. */
+export function hasRateDecision({ title, sentences }: ItemText): boolean {
+  const candidates = listCueValues(REVIEWS, title).length > 0 ? title : sentences;
+  return candidates
+    .flatMap((sentence) => findStatements(truncateAtCue(sentence, RECOLLECTIONS)))
+    .some(
+      ({ clause }) => RESOLUTIONS.findAll(clause.tokens).length > 0 || findPercentages(clause).length > 0,
+    );
 }
 
 function findStatements(sentence: Sentence): { decision: Decision; clause: Sentence }[] {
   const rateWords = RATE_WORDS.findLongest(sentence.tokens).filter(({ value }) => value === 'rate');
   if (rateWords.length === 0 || PRODUCTS.findAll(sentence.tokens).length > 0) return [];
-  const backgroundCues = BACKGROUND_CUES.findLongest(sentence.tokens);
-  const verb = DECISIONS.findLongest(sentence.tokens).find(
+  const backgroundCues = BACKGROUND_CUES.findLongest(sentence.tokens).filter(
+    ({ value }) => value === 'background',
+  );
+  const verbs = DECISIONS.findLongest(sentence.tokens).filter(
     (candidate) =>
       !findCueBefore(backgroundCues, candidate, 2) &&
       rateWords.some(({ start }) => Math.abs(start - candidate.end) <= MAX_VERB_GAP),
   );
-  if (!verb) return [];
+  const [firstVerb] = verbs;
+  if (!firstVerb) return [];
+  // In "يخفض الاحتياطي ويثبت الفائدة", the rate is the object of the last verb before it.
+  const objectEnd = rateWords.find(({ end }) => end > firstVerb.start)?.end ?? 0;
+  const verb = verbs.findLast(({ start }) => start < objectEnd) ?? firstVerb;
   return [
     { decision: verb.value, clause: sliceSentence(sentence, 0, findCueAfter(backgroundCues, verb)?.start) },
   ];

@@ -4,6 +4,7 @@ import type { FactsByTopic } from '../facts';
 import type { ItemText } from '../item-text';
 import type { Classification, DateCheck, TopicFacts } from '../reading';
 import { listApproximateFigures } from '../text/approximations';
+import { concernsAffiliate } from './affiliates';
 import { readAssemblyFacts } from './assembly';
 import { readCapitalFacts } from './capital';
 import { readDealFacts } from './deal';
@@ -31,6 +32,9 @@ const FACT_READERS: FactReaders = {
 /** Reads the facts of `topic` from a filing or a press item. */
 export function readFacts(text: ItemText, { topic, stage }: Classification): TopicFacts & DateCheck {
   if (!isMaterialTopic(topic)) return { topic, facts: {} };
+  // Composed text would state an affiliate's dividend or capital as the listed company's own.
+  if ((topic === 'dividend' || topic === 'capital') && text.title.some(concernsAffiliate))
+    return { topic, facts: {} };
   const { hasImpossibleDate, ...facts } = FACT_READERS[topic](text, stage);
   // Composed text states a fact as exact. Without the fact, the source's own words are shown.
   const approximateFigures = listApproximateFigures(text.sentences);

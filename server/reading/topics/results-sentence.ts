@@ -3,7 +3,14 @@ import type { ResultsFigures } from '../facts';
 import { findAmounts, isPerShareSize, type Amount } from '../text/amounts';
 import { findCueAfter, findCueBefore } from '../text/cues';
 import { findPercentages } from '../text/percentages';
-import { getPunctuation, sliceSentence, splitField, type Sentence, type Span } from '../text/sentences';
+import {
+  getPunctuation,
+  OPENING_QUOTE,
+  sliceSentence,
+  splitField,
+  type Sentence,
+  type Span,
+} from '../text/sentences';
 import { AMOUNT_ROLES, DIRECTIONS, MEASURES, PROFIT_QUALIFIERS, SWINGS } from './results-vocabulary';
 
 type Measure = 'profit' | 'loss' | 'revenue' | 'sales' | 'other';
@@ -20,7 +27,6 @@ const LINKING_WORD = /^(in|of|في|consolidated|standalone|unaudited|yoy|fy|[hqm
 const MAX_LINK_LENGTH = 8;
 /** A figure after a second verb is that verb's: "تودع الخسائر وتحقق 410 ملايين جنيه". */
 const COORDINATED_VERB = /^و[تي].+[^ه]$/;
-const OPENING_QUOTE = /["«“]/;
 
 /** Reads the figures of one sentence of prose. Each figure belongs to the measure named next to it. */
 export function readSentenceFigures(sentence: Sentence): ResultsFigures {

@@ -54,7 +54,8 @@ const HOLDING_CHANGES = compileVocabulary({
 });
 const PERCENT_ROLES = compileVocabulary({
   result: ['إلى|لتصبح|لتصل-إلى|لتبلغ', 'to'],
-  limit: ['يصل|تصل إلى', 'حتى', 'up to', 'to acquire|buy|sell'],
+  ceiling: ['يصل|تصل إلى', 'حتى', 'up to'],
+  purpose: ['to acquire|buy|sell'],
   other: ['من|مقابل|مقارنة|بين', 'حد أدنى', 'لا تقل|يقل عن', 'from|between|minimum|at-least|versus'],
 });
 
@@ -77,8 +78,11 @@ export function readOfferTerms(text: ItemText): OfferTerms & DateCheck {
   return { pricePerShare: price?.value, currency: price?.currency, ...schedule };
 }
 
-/** Finds the first stake that changes hands, and the first that a shareholder is left with. */
-export function findStakes(sentences: readonly Sentence[]): Stakes {
+/**
+ * Finds the first stake that changes hands, and the first that a shareholder is left with.
+ * "Up to 30%" is a stake only with `allowsCeiling`, since it would be worded as exact.
+ */
+export function findStakes(sentences: readonly Sentence[], { allowsCeiling = false } = {}): Stakes {
   const stakes: Stakes = {};
   for (const sentence of sentences) {
     const { tokens } = sentence;
@@ -93,6 +97,7 @@ export function findStakes(sentences: readonly Sentence[]): Stakes {
         findCueAfter(stakeWords, percentage, 0) ??
         findCueBefore(stakeWords, percentage, MAX_CUE_GAP);
       if (percentage.value > 100 || role === 'other' || word?.value === 'other') continue;
+      if (role === 'ceiling' && !allowsCeiling) continue;
       if (role === 'result' && findCueBefore(holdingChanges, percentage)) {
         stakes.resultingStakePercent ??= percentage.value;
       } else if (word ?? findCueAfter(stakeObjects, percentage, 0)) {

@@ -1,6 +1,7 @@
+import { AGENDA_PHRASES } from '../../stage-vocabulary';
 import { ANY_MONTH } from '../../text/dates';
 import { conjugateVerbs } from '../../text/verbs';
-import { CAPITAL_PHRASES } from '../../topics/capital';
+import { CAPITAL_PHRASES, REVERSE_SPLIT_PHRASES } from '../../topics/capital';
 import { DEAL_PHRASES } from '../../topics/deal';
 import { HALT_PHRASES } from '../../topics/halt';
 
@@ -10,6 +11,7 @@ export const CORPORATE_ACTION_VOCABULARY = {
   dividend: [
     'كوبون|كوبونا|كوبونات|توزيعات',
     'توزيع|توزيعا|توزع|يوزع|صرف|تصرف|يصرف أرباح|أرباحا|نقدي|نقديا',
+    'توزيع|توزع|يوزع NUM جنيه|جنيها|جنيهات|قرش|قرشا|قروش للسهم',
     'ترحيل|ترحل|احتجاز أرباح',
     'أرباح|أرباحا نقدية|للمساهمين|لمساهمي|على-المساهمين|على-مساهمي',
     'القسط|الدفعة الأول|الثاني|الأولى|الثانية|الأخير|الأخيرة من أرباح',
@@ -28,6 +30,7 @@ export const CORPORATE_ACTION_VOCABULARY = {
   ],
   capitalChange: [
     ...Object.values(CAPITAL_PHRASES).flat(),
+    ...REVERSE_SPLIT_PHRASES,
     'توزيع|توزع|يوزع|توزيعات أسهم|أسهما|سهم|سهما|سهمين|مجاني',
     'توزيع|توزع|يوزع أرباح|أرباحا في|على صورة|شكل|هيئة أسهم',
     'سهم|سهما|سهمين|أسهم منحة|لكل|الزيادة',
@@ -151,12 +154,14 @@ export const CORPORATE_ACTION_VOCABULARY = {
     'تقر|أقرت|توافق|وافقت|تعتمد|اعتمدت|تقرر|قررت|تصادق|ترفض|رفضت|تنتخب',
     'approve|approves|approved|oks|nods|greenlights|ratifies|rejects|elects',
   ],
+  agenda: AGENDA_PHRASES,
   assemblyCall: [
     'تدعو|يدعو|دعوة|انعقاد|تنعقد|تعقد|يعقد|تجتمع|موعد|تحدد|يحدد|تأجيل|تؤجل|يؤجل',
     'تناقش|مناقشة|تبحث|لبحث|تنظر|للنظر|تحسم|تصوت|المقبل|الجاري|غدا',
     'تقرر|توافق على| دعوة|عقد|تأجيل',
     `NUM ${ANY_MONTH}`,
-    'calls|invites|convene|convenes|sets|schedules|postpones|discuss|vote|to-hold|to-approve|to-consider|to-review',
+    'calls|invites|convene|convenes|sets|schedules|postpones|discuss|vote',
+    'to hold|approve|consider|review|discuss|vote',
   ],
   unrelated: [
     'زيادة|رفع|ترفع|يرفع| رأسمال|رأس-مال سوقي|عامل|بشري|مخاطر|جريء',

@@ -1,20 +1,14 @@
-import { STAGE_PHRASES } from '../../stage-vocabulary';
+import { NEGATION_PHRASES, STAGE_PHRASES } from '../../stage-vocabulary';
 import { conjugateVerbs } from '../../text/verbs';
 
 export const STAGE_VOCABULARY = {
   denial: [
     ...STAGE_PHRASES.denial,
+    ...NEGATION_PHRASES,
     'تكذب|يكذب',
-    `لا نية|علم|${conjugateVerbs('نوي عتزم خطط درس تفاوض')}`,
-    'لا توجد|يوجد|وجود| مفاوضات|لمفاوضات|محادثات|عروض|عرض|خطط|خطة|نية',
-    `لم ${conjugateVerbs('تلق تلقى تقدم تفاوض')}`,
-    'عدم تلقي|وجود-مفاوضات|وجود-عروض|وجود-نية',
     'لن نبيع|نتخارج|نندمج|نشطب|نطرح',
-    'ليس|ليست لدينا|لديها|هناك أي| نية|خطط|خطة|مفاوضات|عروض',
     'rules out',
     'dismisses report|reports|rumors|rumours',
-    'no plan|plans|talks|intention|offer',
-    'not in-talks|planning|considering|received|for-sale|aware',
   ],
   /** The headline announces an answer, and only the lead tells whether it is a denial. */
   response: [conjugateVerbs('رد وضح'), 'حقيقة|تحسم-الجدل|يحسم-الجدل', 'responds|clarifies'],
@@ -24,23 +18,21 @@ export const STAGE_VOCABULARY = {
     conjugateVerbs('نسحب تخلى'),
     'انسحاب|فشل|انهيار',
     'تتراجع|يتراجع|التراجع|تعدل عن',
-    'تصرف|يصرف|صرف النظر',
-    'تسحب|يسحب|سحب عرض',
-    'عدم إتمام|استكمال',
-    `لن|لا|لم توزيعات|${conjugateVerbs('وزع وافق قر')}`,
     'ترحيل|ترحل|احتجاز أرباح',
-    'scraps|scrapped|abandons|terminates|skips|calls-off|called-off|pulls-out|walks-away|falls-through',
+    'scraps|scrapped|abandons|terminates|skips|pulls-out|walks-away|falls-through',
     'drops bid|plan|plans|offer',
   ],
   postponed: [
     ...STAGE_PHRASES.postponed,
     conjugateVerbs('رجئ جمد'),
     'تجميد',
-    'delays|delayed|defers|deferred|shelves|pushes-back|on-hold',
+    'delays|delayed|shelves|pushes-back|on-hold',
   ],
   intended: [
     ...STAGE_PHRASES.intended,
-    conjugateVerbs('بحث فاوض نوي خطط سعى تجه ستعد جهز تطلع ستهدف تنافس نافس رغب'),
+    ...STAGE_PHRASES.planned,
+    ...STAGE_PHRASES.tentative,
+    conjugateVerbs('بحث فاوض خطط سعى تجه ستعد جهز تطلع ستهدف تنافس نافس رغب'),
     'مباحثات|تتنافسان|مرتقب|مرتقبة|محتمل|محتملة|اهتمام|رغبة',
     'تقترب|يقترب من',
     'negotiates|negotiating|mull|mulls|mulling|weighs|weighing|considers|consider|considering',
@@ -74,6 +66,10 @@ export const STAGE_VOCABULARY = {
     'تتم|اكتمال|تنتهي-من|استحوذت',
     `${conjugateVerbs('رفع خفض قلص')} حصة`,
     'finalizes|finalises|closes|concludes|wraps-up|acquires|acquired|buys|sells|exits|subscribed|oversubscribed',
+  ],
+  speculation: [
+    `هل|توقعات|تكهنات|مطالب|مطالبات|يطالبون|يتوقعون|${conjugateVerbs('طالب رجح')}`,
+    'urge|urges|urged|demands|likely-to',
   ],
   shareholders: ['مساهمو|المساهمون', 's shareholders'],
   board: ['مجلس إدارة', 'board'],

@@ -44,3 +44,14 @@ describe('the stage of a press item', () => {
     expect(classifyWithCompany('الشركة ترد على أنباء متداولة', lead).stage).toBe('denial');
   });
 });
+
+it("does not take an assembly's stage from its agenda", () => {
+  expect(classifyWithCompany('الشركة تدعو العمومية لمناقشة إلغاء عقد شراكة').stage).toBe('unstated');
+});
+
+it("does not take a dividend's stage from a second decision", () => {
+  expect(classifyWithCompany('عمومية الشركة تقر توزيع 2 جنيه للسهم وتؤجل زيادة رأس المال')).toEqual({
+    topic: 'dividend',
+    stage: 'approved',
+  });
+});

@@ -165,6 +165,16 @@ describe('tips', () => {
     '«دلتا» تحدد 40 جنيهًا قيمة عادلة للشركة',
     'هل حان وقت شراء سهم الشركة؟',
     'أرباح الشركة تقفز 30% ورفع السعر المستهدف',
+    'محلل: الشركة تقود قطاعها في البورصة',
+    'بدعم 4 عوامل.. سهم الشركة يقفز 9%',
+    '«دلتا» ترفع تقييمها للشركة إلى 41 جنيهًا',
+    '«دلتا» ترفع توصيتها للشركة إلى شراء',
+    '«دلتا» تبدأ تغطية سهم الشركة',
+    'سهم الشركة مقوم بأقل من قيمته',
+    'سهم الشركة قد يصل إلى 90 جنيهًا',
+    'سهم الشركة يتماسك أعلى المتوسط المتحرك',
+    'سهم الشركة.. شراء أم بيع؟',
+    'Delta sees 40% upside for Acme',
     'Delta upgrades Acme to buy',
     'Acme shares could double, says broker',
     'Acme stock slips below its support zone',
@@ -176,9 +186,20 @@ describe('tips', () => {
     'توقعات بصعود البورصة إلى 60 ألف نقطة',
     '5 أسهم يرشحها الخبراء للشراء',
     'ماذا ينتظر البورصة المصرية الأسبوع المقبل؟',
+    'أين تضع أموالك في البورصة؟',
+    'البورصة على موعد مع قمة جديدة',
     'EGX30 seen reaching 60,000 by year-end',
   ])('detects the market tip "%s"', (title) => {
     expect(classifyWithoutCompany(title).topic).toBe('tip');
+  });
+
+  it.each([
+    'سهم الشركة يقود ارتفاعات البورصة',
+    '«فيتش» ترفع تقييمها للشركة إلى B',
+    '3 عوامل ترفع أرباح الشركة 40%',
+    'Acme raises sales target to EGP 30bn',
+  ])('does not take "%s" for a tip', (title) => {
+    expect(classifyWithCompany(title).topic).not.toBe('tip');
   });
 
   it('detects a recommendation in the lead of a results headline', () => {
@@ -190,4 +211,12 @@ describe('tips', () => {
     const lead = 'جاء النمو من فروق القيمة العادلة للاستثمارات.';
     expect(classifyWithCompany('أرباح الشركة تقفز 30%', lead).topic).toBe('results');
   });
+});
+
+it.each([
+  'هل توزع الشركة 6 جنيهات للسهم؟',
+  'توقعات بتوزيع الشركة 90 قرشًا للسهم',
+  'مساهمون يطالبون الشركة برفع الكوبون إلى جنيهين للسهم',
+])('does not take the speculation "%s" for a dividend', (title) => {
+  expect(classifyWithCompany(title).topic).toBe('company');
 });

@@ -51,3 +51,11 @@ test('omits and marks a date in the previous year', () => {
     hasImpossibleDate: true,
   });
 });
+
+test.each([
+  'بناء على قرار مجلس الإدارة بتاريخ 09/01/2027 تدعو الشركة الجمعية للانعقاد يوم 13/02/2027',
+  'على المساهمين تجميد أسهمهم قبل 10/02/2027 لحضور الجمعية يوم 13/02/2027',
+  'Pursuant to the board decision on 09/01/2027, the AGM will convene on 13/02/2027',
+])('skips the earlier date in "%s"', (body) => {
+  expect(readTopic('assembly', 'Notice', { body }).facts.date).toBe('2027-02-13');
+});

@@ -93,3 +93,22 @@ test('takes the issued capital, not the authorized capital', () => {
 test('does not take the size of a change for the new capital', () => {
   expect(readCapital('Oasis approves EGP 60m capital cut')).toEqual({ action: 'decrease' });
 });
+
+test.each([
+  ["a subsidiary's increase", 'تابعة للواحة ترفع رأسمالها إلى 1.2 مليار جنيه'],
+  ["another company's increase", 'الواحة ترفع رأسمال «النورس» إلى 1.2 مليار جنيه'],
+  ['a reverse split', 'Reverse stock split, changing the par value from EGP 0.20 to EGP 1'],
+])('reads no facts from %s', (_, title) => {
+  expect(readTopic('capital', title).facts).toEqual({});
+});
+
+test('free shares for employees are no bonus issue', () => {
+  expect(readTopic('capital', 'زيادة رأس المال بأسهم مجانية لنظام إثابة العاملين').facts.action).toBe(
+    'increase',
+  );
+});
+
+test('reads a capital increase that funds subsidiaries', () => {
+  const { facts } = readTopic('capital', 'الواحة ترفع رأسمالها لتمويل شركاتها التابعة إلى 1.2 مليار جنيه');
+  expect(facts.newCapital).toBe(1.2e9);
+});

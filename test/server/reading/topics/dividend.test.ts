@@ -172,3 +172,14 @@ test('keeps the ratio of bonus shares that come with a cash dividend', () => {
   const { facts } = readDividend('توزيع كوبون بواقع 1.5 جنيه للسهم، وسهم مجاني لكل 4 أسهم أصلية');
   expect(facts).toEqual({ perShare: 1.5, currency: 'EGP', bonusShareRatio: 0.25 });
 });
+
+test.each([
+  'تعديل مقترح توزيع 1.25 جنيه للسهم ليصبح الكوبون 1.50 جنيه للسهم',
+  'The AGM amended the proposed dividend of EGP 1.25 per share to EGP 1.50 per share',
+])('takes the amended amount of "%s"', (title) => {
+  expect(readTopic('dividend', title).facts.perShare).toBe(1.5);
+});
+
+test("reads no facts from a subsidiary's dividend", () => {
+  expect(readTopic('dividend', 'تابعة لـ«الواحة» توزع 3 جنيهات للسهم').facts).toEqual({});
+});

@@ -18,6 +18,7 @@ test.each([
   ['a price range', 'طرح النورس بسعر يتراوح بين 6 و7 جنيهات للسهم'],
   ['a price range with a hyphen', 'Gull Foods prices IPO at EGP 6-7 per share'],
   ['a stake range', 'Gull Foods to float 20-30% stake'],
+  ['a ceiling', 'Gull Foods to float up to 30% of its shares'],
   ['a fair value', 'القيمة العادلة لطرح النورس 9 جنيهات للسهم'],
   ['a par value', 'قيد أسهم النورس بقيمة اسمية 50 قرشًا للسهم'],
 ])('reads no terms from %s', (_, title) => {

@@ -28,3 +28,12 @@ test.each([
 ])('takes no figure from %s', (_, title) => {
   expect(readTopic('rate', title).facts).toEqual({ decision: 'raised' });
 });
+
+test.each([
+  ['المركزي ينهي دورة التثبيت بخفض الفائدة', 'cut'],
+  ['المركزي يقرر خفض نسبة الاحتياطي ويثبت أسعار الفائدة', 'unchanged'],
+  ['المركزي يقرر الإبقاء على أسعار الفائدة وخفض نسبة الاحتياطي', 'unchanged'],
+  ['CBE ends its hold with an interest rate cut', 'cut'],
+])('takes the verb whose object is the rate in "%s"', (title, expected) => {
+  expect(readTopic('rate', title).facts.decision).toBe(expected);
+});

@@ -1,0 +1,39 @@
+import { compileVocabulary } from '@egx/rules/phrases';
+import type { ItemText } from '../item-text';
+import { removeReferenceClause } from '../text/clauses';
+import { listCueValues } from '../text/cues';
+import { DEAL_PHRASES } from '../topics/deal';
+
+const CUES = compileVocabulary({
+  ...DEAL_PHRASES,
+  ancillary: [
+    'مستشار|مستشارا مالي|ماليا|قانوني|قانونيا',
+    'دراسة|تقرير القيمة العادلة',
+    'مد|تمديد فترة|مدة|مهلة|سريان|أجل|عرض',
+    'استثناء|إعفاء|تظلم',
+    'رأي مجلس',
+    'financial|legal advisor|adviser|advisors|advisers',
+    'fair value study|report',
+    'extend|extends|extended|extending|extension|exempt|exempts|exempted|exempting|exemption|appeal|grievance',
+    'board|board-s|directors|BoD opinion',
+    'opinion of the board',
+  ],
+  boardRefusal: [
+    'رفض|يرفض مجلس',
+    'مجلس إدارة| الشركة| رفض|يرفض|عدم',
+    'board of-directors| rejects|rejected|refuses|refused',
+  ],
+  other: ['رفض|يرفض مجلس إدارة الهيئة', 'FRA|FRA-s board rejects|rejected|refuses|refused'],
+});
+
+/**
+ * True when a deal's filing is about an adviser, a valuation, an extension, an exemption or an opinion.
+ * Its "approved" or "rejected" is then not said of the deal.
+ */
+export function isAncillaryNotice({ title, body }: ItemText): boolean {
+  return [title, body.map(removeReferenceClause)].some((sentences) => {
+    const [first, ...rest] = listCueValues(CUES, sentences);
+    // A tender offer goes to the shareholders, so the target's board cannot end it.
+    return first === 'ancillary' || (first === 'boardRefusal' && rest.includes('tender_offer'));
+  });
+}
