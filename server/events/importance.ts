@@ -1,6 +1,7 @@
 import {
   DEFAULT_FEED_IMPORTANCE,
   isMaterialTopic,
+  isWithdrawn,
   MAX_IMPORTANCE,
   type ImportanceReasonCode,
 } from '@egx/rules/events';
@@ -73,6 +74,8 @@ function getWeightCode(subject: EventSubject): WeightCode {
 
 function getOfficialWeightCode(reading: Reading): WeightCode {
   if (reading.stage === 'denial') return 'substantive_filing';
+  // The weights that alert are for an action that is under way. Its withdrawal goes to the thread's recipients.
+  const isUnderWay = reading.stage !== 'intended' && !isWithdrawn(reading.stage);
   switch (reading.topic) {
     case 'results':
     case 'dividend':
@@ -82,13 +85,11 @@ function getOfficialWeightCode(reading: Reading): WeightCode {
     case 'rate':
       return 'rate_decision';
     case 'halt':
-      return reading.facts.action ?? 'substantive_filing';
+      return isUnderWay && reading.facts.action ? reading.facts.action : 'substantive_filing';
     case 'deal':
-      return reading.facts.action === 'tender_offer' && reading.stage !== 'intended'
-        ? 'tender_offer'
-        : 'deal';
+      return isUnderWay && reading.facts.action === 'tender_offer' ? 'tender_offer' : 'deal';
     case 'capital':
-      return isDatedCapitalChange(reading.facts) ? 'dated_capital_change' : 'capital_change';
+      return isUnderWay && isDatedCapitalChange(reading.facts) ? 'dated_capital_change' : 'capital_change';
     case 'company':
     case 'market':
       return 'substantive_filing';

@@ -1,6 +1,7 @@
 import { isMaterialTopic, type Stage } from '@egx/rules/events';
 import { countBy, maxBy, uniq, uniqBy } from 'es-toolkit';
 import type { Reading, TopicFacts } from '../reading/reading';
+import { APPROVABLE_STAGES } from '../reading/stage-vocabulary';
 import { isOfficialItem } from '../sources/source-item';
 import type { StoredItem } from './event';
 import { mergeFacts, mergeResultsFacts } from './merge-facts';
@@ -25,22 +26,25 @@ export function mergeReadings(items: StoredItem[]): Reading {
     topicReadings.map((reading): object => reading.facts),
     (facts) => JSON.stringify(facts),
   );
-  const preference = items.some(isOfficialItem) ? 'recency' : 'precision';
+  const isOfficial = items.some(isOfficialItem);
+  const preference = isOfficial ? 'recency' : 'precision';
   const facts = (topic === 'results' ? mergeResultsFacts : mergeFacts)(candidates, preference);
   // The reading that names the most parties is the one that knows which of them is the subject.
   const fullestReading = maxBy(topicReadings.toReversed(), (reading) => reading.companyIds.length);
   return {
     ...({ topic, facts } as TopicFacts),
     companyIds: uniq([fullestReading ?? leadReading, ...readings].flatMap((reading) => reading.companyIds)),
-    stage: selectStage(topicReadings),
+    stage: selectStage(topicReadings, isOfficial),
   };
 }
 
 /** Outlets word one step differently, so the stage that most of `readings` state wins, then the first. */
-function selectStage(readings: Reading[]): Stage {
+function selectStage(readings: Reading[], isOfficial: boolean): Stage {
   const stages = readings.map(({ stage }) => stage).filter((stage) => stage !== 'unstated');
   const counts = countBy(stages, (stage) => stage);
-  return maxBy(stages, (stage) => counts[stage]) ?? 'unstated';
+  // One language of a filing may read as an approval only because its word for the refusal is unknown.
+  const winsTie = (stage: Stage): boolean => isOfficial && APPROVABLE_STAGES.includes(stage);
+  return maxBy([...stages.filter(winsTie), ...stages], (stage) => counts[stage]) ?? 'unstated';
 }
 
 /** One language of a filing may state the news while the other is vaguer or only names an attachment. */

@@ -1,4 +1,4 @@
-import type { ImportanceReasonCode } from '@egx/rules/events';
+import { isWithdrawn, type ImportanceReasonCode } from '@egx/rules/events';
 import { compareProfit, hasUnequalPeriods, type ProfitChange } from '@egx/rules/results';
 import type { Quote } from '../market/quote';
 import type { DividendFacts, ResultsFigures } from '../reading/facts';
@@ -29,7 +29,7 @@ export function getDividendYield({ perShare, currency }: DividendFacts, quote: Q
 }
 
 export function findSizeCue({ reading, quote }: EventSubject): ImportanceReasonCode | null {
-  if (reading.stage === 'denial') return null;
+  if (reading.stage === 'denial' || isWithdrawn(reading.stage)) return null;
   switch (reading.topic) {
     case 'results': {
       const change = getProfitChange(reading.facts);

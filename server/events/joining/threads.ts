@@ -1,6 +1,6 @@
-import type { Topic } from '@egx/rules/events';
+import { isWithdrawn, type Topic } from '@egx/rules/events';
 import { maxBy } from 'es-toolkit';
-import { getFact } from './compare-facts';
+import { compareFact, getFact } from './compare-facts';
 import { hasPair, type Fingerprint } from './fingerprint';
 import { isDeniedBy, isFollowedBy } from './follow-ups';
 
@@ -34,14 +34,22 @@ function findLinksTo(later: ThreadEvent, allEvents: ThreadEvent[]): ThreadLink[]
   const predecessors = events.filter(
     (event) => hasPair(event.items, later.items, isFollowedBy) && !isLiftedBefore(event, later, events),
   );
-  const latest = maxBy(predecessors, getStartMs);
+  // A withdrawal alerts only its thread's recipients, so it must also follow the filing that alerted them.
+  const withdrawnFilings = predecessors.filter(({ items }) => hasPair(items, later.items, isWithdrawnBy));
+  const followedIds = [predecessors, withdrawnFilings].map((candidates) => maxBy(candidates, getStartMs)?.id);
   return predecessors
     .map(({ id, items }) => ({
       earlierId: id,
       laterId: later.id,
       isDenial: items.every((item) => !item.isOfficial) && hasPair(items, later.items, isDeniedBy),
     }))
-    .filter((link) => link.isDenial || link.earlierId === latest?.id);
+    .filter((link) => link.isDenial || followedIds.includes(link.earlierId));
+}
+
+function isWithdrawnBy(filing: Fingerprint, later: Fingerprint): boolean {
+  return (
+    filing.isOfficial && isWithdrawn(later.reading.stage) && compareFact(filing, later, 'action') === 'equal'
+  );
 }
 
 /** True when `later` is a resumption, and another one had already lifted `halt`. */

@@ -1,3 +1,4 @@
+import { isWithdrawn } from '@egx/rules/events';
 import type { Localized } from '@egx/rules/language';
 import type { AssemblyFacts } from '../../reading/facts';
 import type { EventSubject } from '../event';
@@ -11,7 +12,7 @@ import {
   joinPhrases,
   type TopicWording,
 } from './phrases';
-import { composeStageTitle, isWithdrawn } from './stage';
+import { composeStageTitle } from './stage';
 
 const TYPES: Record<
   NonNullable<AssemblyFacts['type']> | 'unstated',

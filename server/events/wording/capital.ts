@@ -1,3 +1,4 @@
+import { isWithdrawn } from '@egx/rules/events';
 import { formatCount } from '@egx/rules/format';
 import type { Localized } from '@egx/rules/language';
 import { range } from 'es-toolkit';
@@ -14,7 +15,7 @@ import {
   type TopicWording,
 } from './phrases';
 import { appendCutOff, describeSchedule, explainEntitlement } from './schedule';
-import { composeStageTitle, isWithdrawn } from './stage';
+import { composeStageTitle } from './stage';
 
 type CapitalAction = NonNullable<CapitalFacts['action']>;
 

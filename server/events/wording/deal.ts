@@ -1,3 +1,4 @@
+import { isWithdrawn } from '@egx/rules/events';
 import type { Localized } from '@egx/rules/language';
 import type { DealFacts } from '../../reading/facts';
 import type { EventSubject } from '../event';
@@ -13,7 +14,7 @@ import {
   type OptionalPhrase,
   type TopicWording,
 } from './phrases';
-import { describeStage, isWithdrawn } from './stage';
+import { describeMention, describeStage } from './stage';
 
 type DealAction = NonNullable<DealFacts['action']> | 'unstated';
 
@@ -68,7 +69,8 @@ function composeTitle(facts: DealFacts, { companies, reading }: EventSubject): O
     // A completed offer's stake may be the one acquired, and not the ceiling.
     const ceiling = reading.stage !== 'completed' && stake;
     const scope = fillTemplate(ceiling, 'حتى {} من أسهم', 'for up to {} of') ?? { ar: 'لأسهم', en: 'for' };
-    return describeStage(reading.stage, joinPhrases([dealName, scope, getCompanyName(company), price]));
+    const offer = joinPhrases([dealName, scope, getCompanyName(company), price]);
+    return reading.stage === 'unstated' ? describeMention(offer) : describeStage(reading.stage, offer);
   }
 
   const terms = [

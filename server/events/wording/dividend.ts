@@ -1,3 +1,4 @@
+import { isWithdrawn } from '@egx/rules/events';
 import { formatCount } from '@egx/rules/format';
 import type { Localized } from '@egx/rules/language';
 import type { Quote } from '../../market/quote';
@@ -20,7 +21,7 @@ import {
   type TopicWording,
 } from './phrases';
 import { appendCutOff, describeSchedule, explainEntitlement } from './schedule';
-import { composeStageTitle, isTentative, isWithdrawn } from './stage';
+import { composeStageTitle, isTentative } from './stage';
 
 const EXAMPLE_SHARE_COUNT = 100;
 const MEANING = {
@@ -69,8 +70,9 @@ function composeTitle(facts: DividendFacts, subject: EventSubject): OptionalPhra
   const [company] = subject.companies;
   const { stage } = subject.reading;
   const amount = describeMoney(facts.perShare, facts.currency);
-  const isOfficiallyWithdrawn = subject.standing === 'official' && isWithdrawn(stage);
-  if (!company || !(amount || facts.cutOffDate || subject.hasWithheldFigures || isOfficiallyWithdrawn))
+  // A headline says who withdrew the dividend, and which instalment.
+  if (isWithdrawn(stage) && subject.standing !== 'official') return null;
+  if (!company || !(amount || facts.cutOffDate || subject.hasWithheldFigures || isWithdrawn(stage)))
     return null;
 
   const action = fillTemplate(amount, 'توزيع {} للسهم', 'dividend of {} a share');

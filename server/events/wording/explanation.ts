@@ -8,10 +8,12 @@ import { composeTopicWording } from './topics';
 
 /** The default explainer. Caveats come first, so that the length limit never drops one. */
 export const composeExplanation: Explainer = (subject) => {
+  const { stage } = subject.reading;
   const sentences = compact([
     subject.standing !== 'official' && UNCONFIRMED_NOTE,
-    getStageNote(subject.reading.stage),
-    ...composeTopicWording(subject).why,
+    getStageNote(stage),
+    // A topic's sentences describe the action as taking place.
+    ...(stage === 'cancelled' ? [] : composeTopicWording(subject).why),
   ]);
   return createLocalized((language) => joinWithinLimit(sentences.map((sentence) => sentence[language])));
 };

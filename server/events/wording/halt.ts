@@ -1,9 +1,10 @@
+import { isWithdrawn } from '@egx/rules/events';
 import type { Localized } from '@egx/rules/language';
 import type { HaltFacts } from '../../reading/facts';
 import type { EventSubject } from '../event';
 import { getCompanyName } from './company-name';
 import { describeDate, describeTime, fillTemplate, joinPhrases, type TopicWording } from './phrases';
-import { describeStage, isTentative, isWithdrawn } from './stage';
+import { describeMention, describeStage, isTentative } from './stage';
 
 // A notice may arrive after trading has resumed, so no text here states the share's present state.
 const ACTIONS: Record<NonNullable<HaltFacts['action']>, { title: Localized; meaning: Localized }> = {
@@ -57,8 +58,10 @@ export function composeHaltWording(
       ? fillTemplate(describeDate(facts.date), 'يوم {}', 'on {}')
       : fillTemplate(describeDate(facts.date), 'اعتبارًا من {}', 'from {}'),
   ]);
-  // Only a delisting passes through approvals; the exchange's other decisions are final when announced.
   const { stage } = reading;
+  if (facts.action === 'delisting' && stage === 'unstated' && !facts.date)
+    return { title: describeMention(action), why: [meaning] };
+  // Only a delisting passes through approvals; the exchange's other decisions are final when announced.
   const hasStage = facts.action === 'delisting' || isTentative(stage) || isWithdrawn(stage);
   return { title: hasStage ? describeStage(stage, action) : action, why: [meaning] };
 }

@@ -1,3 +1,4 @@
+import { isWithdrawn } from '@egx/rules/events';
 import type { IpoFacts } from '../../reading/facts';
 import type { EventSubject } from '../event';
 import { prefixCompanyName } from './company-name';
@@ -11,7 +12,7 @@ import {
   type TopicWording,
 } from './phrases';
 import { describeSchedule } from './schedule';
-import { describeStage, isWithdrawn } from './stage';
+import { describeStage } from './stage';
 
 const MEANING = {
   ar: 'القيد يسجّل أسهم الشركة في البورصة، والطرح يتيح للمستثمرين الاكتتاب فيها قبل بدء تداولها. إذا زادت الطلبات على المعروض حصل المكتتب على جزء مما طلبه.',

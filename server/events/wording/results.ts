@@ -1,3 +1,4 @@
+import { isWithdrawn } from '@egx/rules/events';
 import { formatCount } from '@egx/rules/format';
 import { formatDate } from '@egx/rules/format-date';
 import type { Localized } from '@egx/rules/language';
@@ -28,7 +29,6 @@ import {
   type TopicWording,
 } from './phrases';
 import { explainResults } from './results-explanation';
-import { isWithdrawn } from './stage';
 
 const BASIS_NAMES = {
   consolidated: { ar: 'المجمعة', en: 'consolidated' },

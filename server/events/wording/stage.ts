@@ -24,17 +24,12 @@ const STAGE_NOTES: Partial<Record<Stage, Localized>> = {
     en: 'This was postponed, so any dates announced earlier no longer apply.',
   },
   cancelled: {
-    ar: 'رُفض هذا الإجراء أو تقرر عدم تنفيذه.',
-    en: 'This step was refused or decided against.',
+    ar: 'رُفض هذا الإجراء أو تقرر عدم تنفيذه، فلا تسري أي شروط أو مواعيد أُعلنت له.',
+    en: 'This step was refused or decided against, so any terms and dates announced for it do not apply.',
   },
   denial: { ar: 'هذا نفي لخبر نُشر من قبل.', en: 'This denies an earlier report.' },
   correction: { ar: 'هذا تصحيح لإعلان سابق.', en: 'This corrects an earlier announcement.' },
 };
-
-/** True when the figures and dates of a reading at `stage` do not describe what will happen. */
-export function isWithdrawn(stage: Stage): boolean {
-  return stage === 'postponed' || stage === 'cancelled';
-}
 
 export function isTentative(stage: Stage): boolean {
   return stage === 'intended' || stage === 'proposed';
@@ -44,13 +39,16 @@ export function getStageNote(stage: Stage): Localized | undefined {
   return STAGE_NOTES[stage];
 }
 
-/** Words the noun phrase `action` at `stage`. It names no actor: a board, an assembly or a regulator may approve. */
+/**
+ * Words the noun phrase `action` at `stage`. It names no actor: a board, an assembly or a regulator may approve.
+ * A stage at which the action may not happen comes first, because a push can truncate the title.
+ */
 export function describeStage(stage: Stage, action: Localized): Localized {
   switch (stage) {
     case 'intended':
-      return { ar: `بحث ${action.ar}`, en: `${action.en} under consideration` };
+      return { ar: `بحث ${action.ar}`, en: `possible ${action.en}` };
     case 'proposed':
-      return { ar: `مقترح ${action.ar}`, en: `${action.en} proposed` };
+      return { ar: `مقترح ${action.ar}`, en: `proposed ${action.en}` };
     case 'approved':
       return { ar: `الموافقة على ${action.ar}`, en: `${action.en} approved` };
     case 'completed':
@@ -58,10 +56,15 @@ export function describeStage(stage: Stage, action: Localized): Localized {
     case 'postponed':
       return { ar: `تأجيل ${action.ar}`, en: `${action.en} postponed` };
     case 'cancelled':
-      return { ar: `عدم المضي في ${action.ar}`, en: `${action.en} not going ahead` };
+      return { ar: `عدم المضي في ${action.ar}`, en: `not going ahead: ${action.en}` };
     default:
       return action;
   }
+}
+
+/** For a filing that names `action` with no stage that was read. It may as well be ending the action. */
+export function describeMention(action: Localized): Localized {
+  return { ar: `بيان بشأن ${action.ar}`, en: `notice on ${action.en}` };
 }
 
 /** Words the noun phrase `action` as the company's own step at `stage`. */

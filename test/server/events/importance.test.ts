@@ -40,6 +40,20 @@ describe('the importance of an official event', () => {
     expect(deriveFromItems([createFiling(topic, facts)]).importance).toBe(expected);
   });
 
+  it.each([
+    ['intended', 'halt', { action: 'delisting' }, 2],
+    ['proposed', 'halt', { action: 'delisting' }, 5],
+    ['cancelled', 'halt', { action: 'delisting' }, 2],
+    ['intended', 'deal', { action: 'tender_offer' }, 3],
+    ['proposed', 'deal', { action: 'tender_offer' }, 5],
+    ['cancelled', 'deal', { action: 'tender_offer' }, 3],
+    ['postponed', 'capital', { action: 'bonus', cutOffDate: '2027-01-19' }, 3],
+    ['cancelled', 'dividend', { perShare: 3, currency: 'EGP' }, 3],
+  ])('scores the stage %s of %s %j as %d', (stage, topic, facts, expected) => {
+    const filing = createFiling(topic, facts, { stage });
+    expect(deriveFromItems([filing], { quotes: createQuotes() }).importance).toBe(expected);
+  });
+
   it('adds a point for a yield of 5%', () => {
     const filing = createFiling('dividend', { perShare: 0.57, currency: 'EGP' });
     expect(deriveFromItems([filing], { quotes: createQuotes({ last: 11.4 }) }).importanceReasons).toEqual([

@@ -81,3 +81,11 @@ describe('mergeReadings', () => {
     expect(mergeReadings(items).companyIds).toEqual(['SNBL', 'MNRA']);
   });
 });
+
+it('takes a cancellation that only one language of a filing states', () => {
+  const items = [
+    createFiling('deal', {}, { sourceId: 'notice', lang: 'ar', stage: 'cancelled' }),
+    createFiling('deal', {}, { sourceId: 'notice', lang: 'en', stage: 'approved' }),
+  ];
+  expect(deriveFromItems(items).reading.stage).toBe('cancelled');
+});

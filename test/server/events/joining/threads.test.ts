@@ -132,3 +132,13 @@ it('restores a report when its denial is edited into other news', async () => {
   ]);
   expect(await harness.getEvent(talksReport)).toMatchObject({ standing: 'reported', thread: [] });
 });
+
+it("links a refusal to its offer when a later notice is outside the offer's thread", async () => {
+  const records = [
+    createFiling(0, 'Lotusia Glass (LOTS.CA) - Mandatory Tender Offer'),
+    createFiling(240, 'Lotusia Glass (LOTS.CA) - Financial Advisor on the «Nordica» Acquisition'),
+    createFiling(480, 'Lotusia Glass (LOTS.CA) - FRA Refused the «Nordica» Tender Offer'),
+  ];
+  await harness.ingestInOrder(records);
+  expect(await listThreadIds(records[2])).toEqual(await listEventIds(records));
+});

@@ -43,6 +43,16 @@ describe('composed titles', () => {
     expect(composeText(topic, facts, { stage }).title.ar).toBe(expected);
   });
 
+  it.each([
+    ['halt', 'intended', { action: 'delisting' }, 'Possible delisting of Delta Sanabel'],
+    ['halt', 'unstated', { action: 'delisting' }, 'Notice on delisting of Delta Sanabel'],
+    ['deal', 'unstated', { action: 'tender_offer' }, 'Notice on tender offer for Delta Sanabel'],
+    ['halt', 'proposed', { action: 'delisting' }, 'Proposed delisting of Delta Sanabel'],
+    ['deal', 'cancelled', TENDER_OFFER, 'Not going ahead: tender offer for Delta Sanabel at EGP 48 a share'],
+  ])('starts the English title of a %s with the stage %s', (topic, stage, facts, expected) => {
+    expect(composeText(topic, facts, { stage }).title.en).toBe(expected);
+  });
+
   it('gives a bank a masculine verb', () => {
     expect(composeText('dividend', DIVIDEND, { companyIds: ['MNRA'] }).title.ar).toContain(
       '«بنك المنارة» يوزع',
@@ -94,6 +104,12 @@ describe('dividend wording', () => {
 describe('tender offer wording', () => {
   it('compares the offer with the share price', () => {
     expect(composeText('deal', TENDER_OFFER).why.en).toContain('54.1% above the share price of EGP 31.15');
+  });
+
+  it('does not explain how to take part in a refused offer', () => {
+    expect(composeText('deal', TENDER_OFFER, { stage: 'cancelled' }).why.en).toBe(
+      'This step was refused or decided against, so any terms and dates announced for it do not apply.',
+    );
   });
 });
 
