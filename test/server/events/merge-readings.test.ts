@@ -87,5 +87,5 @@ it('takes a cancellation that only one language of a filing states', () => {
     createFiling('deal', {}, { sourceId: 'notice', lang: 'ar', stage: 'cancelled' }),
     createFiling('deal', {}, { sourceId: 'notice', lang: 'en', stage: 'approved' }),
   ];
-  expect(deriveFromItems(items).reading.stage).toBe('cancelled');
+  expect(mergeReadings(items).stage).toBe('cancelled');
 });

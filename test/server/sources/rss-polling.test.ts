@@ -90,7 +90,7 @@ test('a changed tracking parameter gives no new item', async () => {
 
 test.each([
   ['missing', undefined],
-  ['in Arabic', 'الأحد، ١٦ أغسطس ٢٠٢٦ ١١:٥٩ ص'],
+  ['unreadable', 'منذ 5 دقائق'],
   ['years ahead', 'Sat, 16 Aug 2036 08:30:00 +0000'],
 ])('an item whose date is %s is kept as backfill at the time of the poll', async (_name, pubDate) => {
   expect(await pollItems([createRssItem(1, { pubDate })])).toMatchObject([
