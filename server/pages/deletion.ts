@@ -14,13 +14,14 @@ import type { Runtime } from '../runtime';
 import { DELETION_TEXTS, type DeletionTextKey } from './deletion-texts';
 import { getPageLanguage, sendPage } from './layout';
 
-const ERROR_TEMPLATE = '{{#error}}<p role="alert">{{error}}</p>{{/error}}';
+const ERROR_TEMPLATE = '{{#error}}<p id="error" role="alert">{{error}}</p>{{/error}}';
+const ERROR_ATTRIBUTES = '{{#error}} aria-invalid="true" aria-describedby="error"{{/error}}';
 
 const TEMPLATES = {
   email: `<p>{{texts.introduction}}</p>
 <form method="post">
 <label for="email">{{texts.emailLabel}}</label>
-<input id="email" name="email" value="{{form.email}}" inputmode="email" autocomplete="email" autocapitalize="none" dir="ltr" required>
+<input id="email" name="email" value="{{form.email}}" inputmode="email" autocomplete="email" autocapitalize="none" dir="ltr" required${ERROR_ATTRIBUTES}>
 ${ERROR_TEMPLATE}
 <button>{{texts.sendCode}}</button>
 </form>`,
@@ -31,11 +32,11 @@ ${ERROR_TEMPLATE}
 <input type="hidden" name="challengeId" value="{{form.challengeId}}">
 <input type="hidden" name="codeVerifier" value="{{form.codeVerifier}}">
 <label for="code">{{texts.codeLabel}}</label>
-<input id="code" name="code" inputmode="numeric" autocomplete="one-time-code" dir="ltr" required>
+<input id="code" name="code" inputmode="numeric" autocomplete="one-time-code" dir="ltr" required${ERROR_ATTRIBUTES}>
 ${ERROR_TEMPLATE}
-<button>{{texts.confirm}}</button>
+<button class="destructive">{{texts.confirm}}</button>
 </form>
-<p><a href="?lang={{lang}}">{{texts.requestNewCode}}</a></p>`,
+<p class="centered"><a href="?lang={{lang}}">{{texts.requestNewCode}}</a></p>`,
   deleted: '<p role="status">{{texts.deleted}}</p>',
 };
 

@@ -17,6 +17,7 @@ import { getPageLanguage, sendPage } from './layout';
 const TEXTS = {
   ar: {
     why: 'لماذا يهمك؟',
+    summary: 'الملخص',
     sources: 'المصادر',
     openApp: 'افتح في التطبيق',
     missingTitle: 'هذا الخبر غير متاح',
@@ -24,6 +25,7 @@ const TEXTS = {
   },
   en: {
     why: 'Why it matters',
+    summary: 'Summary',
     sources: 'Sources',
     openApp: 'Open in the app',
     missingTitle: 'This event is not available',
@@ -38,17 +40,22 @@ const HEAD_TEMPLATE = `<meta property="og:type" content="article">
 <meta property="og:url" content="{{url}}">
 <meta property="og:image" content="{{origin}}/share-image.png">`;
 
-const TEMPLATE = `<p><b class="standing {{standing}}">{{standingLabel}}</b> <small>{{time}}</small></p>
-{{#summary}}<p lang="{{language}}" dir="auto">{{text}}</p>{{/summary}}
-{{#why.length}}<h2>{{texts.why}}</h2>{{/why.length}}
-{{#why}}<p lang="{{language}}" dir="auto">{{text}}</p>{{/why}}
+const TEMPLATE = `<p class="row"><b class="standing {{standing}}">{{standingLabel}}</b> <small>{{time}}</small></p>
+{{#sections}}
+<section>
+<h2>{{heading}}</h2>
+{{#paragraphs}}<p lang="{{language}}" dir="auto">{{text}}</p>{{/paragraphs}}
+</section>
+{{/sections}}
+<a class="button" href="egxnews://event/{{id}}">{{texts.openApp}}</a>
+<p class="row stores">{{#stores}}<a href="{{url}}">{{name}}</a>{{/stores}}</p>
+<section>
 <h2>{{texts.sources}}</h2>
 {{#sources}}
-<p class="source">{{#link}}<a href="{{link}}">{{name}}</a>{{/link}}{{^link}}{{name}}{{/link}}<small>{{time}}</small></p>
+<p class="row source">{{#link}}<a href="{{link}}">{{name}}</a>{{/link}}{{^link}}{{name}}{{/link}} <small>{{time}}</small></p>
 {{/sources}}
-<a class="button" href="egxnews://event/{{id}}">{{texts.openApp}}</a>
-<p class="stores">{{#stores}}<a href="{{url}}">{{name}}</a>{{/stores}}</p>
-<p><small>{{disclaimer}}</small></p>`;
+</section>
+<p class="centered"><small>{{disclaimer}}</small></p>`;
 
 /** The page behind a shared link. */
 export function addEventRoutes(http: FastifyInstance, runtime: Runtime): void {
@@ -94,8 +101,13 @@ function toEventValues(event: EventRow, sources: PublicSource[], lang: Language)
     standing: event.standing,
     standingLabel: getStandingLabel(event.standing, event.reading.topic)[lang],
     time: formatMarketDateTime(event.rankedAt, lang),
-    summary: toParagraphs({ ar: event.summaryAr, en: event.summaryEn }, lang),
-    why: toParagraphs({ ar: event.whyAr, en: event.whyEn }, lang),
+    sections: [
+      { heading: TEXTS[lang].why, paragraphs: toParagraphs({ ar: event.whyAr, en: event.whyEn }, lang) },
+      {
+        heading: TEXTS[lang].summary,
+        paragraphs: toParagraphs({ ar: event.summaryAr, en: event.summaryEn }, lang),
+      },
+    ].filter(({ paragraphs }) => paragraphs.length > 0),
     sources: selectReports(sources, lang).map((source) => ({
       name: source.publisherName[lang],
       link: source.url,

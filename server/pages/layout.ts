@@ -11,12 +11,13 @@ const LAYOUT_TEMPLATE = `<!doctype html>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>{{title}}</title>
+<link rel="icon" href="/share-image.png">
 {{> head}}
 <style>${STYLESHEET}</style>
 </head>
 <body>
 <nav>
-<b>{{appName}}</b>
+<b><img src="/share-image.png" alt="" width="32" height="32">{{appName}}</b>
 <a href="?lang={{otherLang}}" lang="{{otherLang}}">{{otherLanguageName}}</a>
 </nav>
 <main>

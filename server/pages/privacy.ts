@@ -4,10 +4,12 @@ import { DELETION_TEXTS } from './deletion-texts';
 import { getPageLanguage, sendPage } from './layout';
 
 const TEMPLATE = `{{#sections}}
+<section>
 <h2>{{heading}}</h2>
 {{#paragraphs}}<p>{{.}}</p>{{/paragraphs}}
+</section>
 {{/sections}}
-<p><a href="/delete-account?lang={{lang}}">{{deletionTitle}}</a></p>`;
+<p class="centered"><a href="/delete-account?lang={{lang}}">{{deletionTitle}}</a></p>`;
 
 export function addPrivacyRoute(http: FastifyInstance): void {
   http.get('/privacy', (request, reply) => {

@@ -18,6 +18,7 @@ export async function registerPages(http: FastifyInstance, { runtime }: { runtim
       directives: {
         defaultSrc: ["'none'"],
         styleSrc: [`'sha256-${createHash('sha256').update(STYLESHEET).digest('base64')}'`],
+        imgSrc: ["'self'"],
         formAction: ["'self'"],
         baseUri: ["'none'"],
         frameAncestors: ["'none'"],
