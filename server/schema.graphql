@@ -981,6 +981,11 @@ type SourceStatus {
 type SourceText {
   """The text of a filing without its header, or the lead of a press item."""
   body: String!
+
+  """
+  True while an `implausible_figures` flag of the event refers to this source.
+  """
+  hasWithheldFigures: Boolean!
   source: Source!
 }
 

@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
@@ -45,6 +46,12 @@ export function FieldFrame({
 
 /** Renders nothing without a message. */
 export function ErrorText({ message }: { message: string | undefined }): ReactNode {
+  useEffect(() => {
+    // iOS has no live regions.
+    if (message && Platform.OS === 'ios')
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+  }, [message]);
+
   if (!message) return null;
   return (
     <Row role="alert" aria-live="polite" gap="xs">

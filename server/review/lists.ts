@@ -71,7 +71,7 @@ export async function countReviewEvents(db: Database, list: ReviewList): Promise
 /** Lists what `event` may duplicate: events of its companies, then of its topic, then the nearest in time. */
 export function listMergeCandidates(
   db: Database,
-  { id, reading, firstSeenAt }: EventRow,
+  { id, reading, firstSeenAt, rankedAt }: EventRow,
 ): Promise<EventRow[]> {
   const windowMs = EVENT_WINDOW_DAYS * DAY_MS;
   return db
@@ -85,7 +85,7 @@ export function listMergeCandidates(
     .where('firstSeenAt', '<=', new Date(firstSeenAt.getTime() + windowMs))
     .orderBy(sql`reading -> 'companyIds' ?| ${reading.companyIds}::text[]`, 'desc')
     .orderBy(sql`reading ->> 'topic' = ${reading.topic}`, 'desc')
-    .orderBy(sql`abs(extract(epoch from first_seen_at - ${firstSeenAt}))`)
+    .orderBy(sql`abs(extract(epoch from ranked_at - ${rankedAt}))`)
     .limit(MAX_MERGE_CANDIDATE_COUNT)
     .execute();
 }

@@ -141,7 +141,7 @@ test('the companies can be replaced', async ({ page, server }) => {
   await page.getByRole('checkbox', { name: /FWRY/ }).click();
   await pressButton(page, 'Save');
 
-  await expect(page.getByText(/^Fawry proposes/)).toBeVisible();
+  await expect(page.getByRole('heading', { name: /^Fawry proposes/ })).toBeVisible();
 });
 
 test('a search finds a merge target of another week', async ({ page, server }) => {
@@ -201,7 +201,7 @@ test("the central bank's decision is published from its figures", async ({ page 
   await pressButton(page, 'Central bank decision');
   await publishRateCut(page);
 
-  await expect(page.getByText(/^Central bank cuts .*19\.25%/).filter({ visible: true })).toBeVisible();
+  await expect(page.getByRole('heading', { name: /^Central bank cuts .*19\.25%/ })).toBeVisible();
 });
 
 test("another editor's decision is shown before it is replaced", async ({ page, server }) => {
@@ -219,7 +219,7 @@ test("another editor's decision is shown before it is replaced", async ({ page, 
   await pressButton(page, 'Publish');
   await pressButton(page, 'Publish the decision');
 
-  await expect(page.getByText(/^Central bank cuts .*19\.25%/).filter({ visible: true })).toBeVisible();
+  await expect(page.getByRole('heading', { name: /^Central bank cuts .*19\.25%/ })).toBeVisible();
 });
 
 test('an IPO that is added by hand reaches the calendar', async ({ page }) => {

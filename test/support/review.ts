@@ -12,7 +12,7 @@ export const EVENT_FIELDS = `
   review {
     version status flagReasons editedFields
     openReports { id reason note }
-    sourceTexts { body source { id title url publisherNameEn } }
+    sourceTexts { body hasWithheldFigures source { id title url publisherNameEn } }
     history { type editorEmail createdAt changes { field oldValue newValue } }
   }`;
 

@@ -10,15 +10,18 @@ import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import type { CombinedError } from 'urql';
 import { describeRequestError, type ApiErrorMessages } from '../../api/errors';
 import { Button } from '../../ui/button';
+import { ListCard } from '../../ui/card';
 import { CheckMark } from '../../ui/check-mark';
 import { ErrorText } from '../../ui/field-frame';
 import { FormTextField } from '../../ui/form-fields';
 import { Column, Row } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
 import { Touchable } from '../../ui/touchable';
 import { useSchemaForm } from '../../ui/use-schema-form';
@@ -106,21 +109,27 @@ function ReasonOptions({
   return (
     <>
       <Column role="radiogroup" aria-label={t`The problem`}>
-        {reasons.map((reason) => (
-          <Touchable
-            key={reason}
-            role="radio"
-            aria-checked={field.value === reason}
-            onPress={() => field.onChange(reason)}
-          >
-            <Row gap="md">
-              <CheckMark isChecked={field.value === reason} />
-              <Text>{t(REPORT_REASON_LABELS[reason])}</Text>
-            </Row>
-          </Touchable>
-        ))}
+        <ListCard>
+          {reasons.map((reason) => (
+            <Touchable
+              key={reason}
+              role="radio"
+              aria-checked={field.value === reason}
+              onPress={() => field.onChange(reason)}
+            >
+              <Row gap="md" style={styles.option}>
+                <CheckMark isChecked={field.value === reason} />
+                <Text>{t(REPORT_REASON_LABELS[reason])}</Text>
+              </Row>
+            </Touchable>
+          ))}
+        </ListCard>
       </Column>
       <ErrorText message={fieldState.error?.message} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  option: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+});

@@ -9,12 +9,15 @@ import { Touchable } from '../../ui/touchable';
 interface CollapsibleProps extends PropsWithChildren {
   title: string;
   subtitle?: string;
+  /** Stays visible below the title while the content is closed. */
+  preview?: ReactNode;
   isInitiallyOpen?: boolean;
 }
 
 export function Collapsible({
   title,
   subtitle,
+  preview,
   isInitiallyOpen = false,
   children,
 }: CollapsibleProps): ReactNode {
@@ -33,6 +36,7 @@ export function Collapsible({
           </Column>
           <Icon source={isOpen ? ChevronUp : ChevronDown} size={20} color="muted" />
         </Row>
+        {preview}
       </Touchable>
       {isOpen && children}
     </>

@@ -43,7 +43,7 @@ export function CompanyPicker({ companyIds, onChange }: CompanyPickerProps): Rea
     <Column gap="sm">
       <SearchField
         label={t`Search for a stock`}
-        placeholder={t`Company name or symbol`}
+        placeholder={t`Name or symbol`}
         value={searchText}
         onChangeText={setSearchText}
       />

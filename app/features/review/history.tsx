@@ -5,7 +5,7 @@ import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { graphql, type ResultOf } from '../../api/graphql';
-import { Card } from '../../ui/card';
+import { Card, Divider } from '../../ui/card';
 import { Column } from '../../ui/layout';
 import { SectionHeading } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -61,6 +61,8 @@ const LABELS = new Map(
   }),
 );
 
+const DATE_FIELDS = ['date', 'endDate'];
+
 export function History({ actions }: { actions: EditorAction[] }): ReactNode {
   const { t } = useLingui();
   const { formatTimestamp } = useDateFormatter();
@@ -68,12 +70,16 @@ export function History({ actions }: { actions: EditorAction[] }): ReactNode {
   return (
     <>
       <SectionHeading>{t`Edit history`}</SectionHeading>
-      <Card>
-        {actions.map(({ id, type, editorEmail, createdAt, changes }) => (
+      {actions.map(({ id, type, editorEmail, createdAt, changes }) => (
+        <Card key={id}>
           <Collapsible
-            key={id}
             title={t(ACTION_LABELS[type])}
-            subtitle={`${formatTimestamp(createdAt)} · ${editorEmail ? isolateLtr(editorEmail) : t`a deleted account`}`}
+            subtitle={formatTimestamp(createdAt)}
+            preview={
+              <Text variant="caption" color="muted">
+                {editorEmail ? isolateLtr(editorEmail) : t`A deleted account`}
+              </Text>
+            }
           >
             {changes.map((change) => (
               <Change key={change.field} change={change} />
@@ -82,27 +88,37 @@ export function History({ actions }: { actions: EditorAction[] }): ReactNode {
               <Text variant="caption" color="muted">{t`No text or value changed.`}</Text>
             )}
           </Collapsible>
-        ))}
-      </Card>
+        </Card>
+      ))}
     </>
   );
 }
 
-function Change({ change }: { change: EditorAction['changes'][number] }): ReactNode {
+function Change({
+  change: { field, oldValue, newValue },
+}: {
+  change: EditorAction['changes'][number];
+}): ReactNode {
   const { t } = useLingui();
+  const { formatDay } = useDateFormatter();
 
   function translateCode(code: string): string {
     const message = LABELS.get(code);
     return message ? t(message) : code;
   }
 
-  const label = translateCode(change.field);
+  function formatValue(value: string): string {
+    return DATE_FIELDS.includes(field) ? formatDay(value) : translateCode(value);
+  }
+
+  const label = translateCode(field);
   return (
-    <Column>
-      {change.oldValue !== null && <Text variant="caption" color="muted">{t`${label}, before`}</Text>}
-      <QuotedText variant="label" color="muted" text={change.oldValue && translateCode(change.oldValue)} />
+    <Column gap="xs">
+      <Divider />
+      {oldValue !== null && <Text variant="caption" color="muted">{t`${label}, before`}</Text>}
+      <QuotedText variant="label" text={oldValue && formatValue(oldValue)} />
       <Text variant="caption" color="muted">{t`${label}, after`}</Text>
-      <QuotedText variant="label" text={change.newValue ? translateCode(change.newValue) : t`Removed`} />
+      <QuotedText variant="labelStrong" text={newValue ? formatValue(newValue) : t`Removed`} />
     </Column>
   );
 }

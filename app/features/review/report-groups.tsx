@@ -4,11 +4,11 @@ import { groupBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Card } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
-import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
 import { useDateFormatter } from '../../ui/use-date-formatter';
 import { REPORT_REASON_LABELS } from '../report/report-reasons';
 import { QuotedText } from './quoted-text';
+import { ReportCountTag } from './report-count-tag';
 
 interface Report extends ReportInput {
   id: string | number;
@@ -28,9 +28,9 @@ function ReportGroup({ title, reports }: { title: string; reports: Report[] }): 
   const { formatTimestamp } = useDateFormatter();
   return (
     <Card>
-      <Row gap="sm" justify="space-between">
+      <Row gap="sm" justify="space-between" wraps>
         <Text variant="bodyStrong">{title}</Text>
-        <Tag variant="brand" label={String(reports.length)} />
+        <ReportCountTag reportCount={reports.length} />
       </Row>
       {reports
         .filter((report) => report.note)

@@ -1,4 +1,3 @@
-import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
@@ -12,6 +11,7 @@ import { useDateFormatter } from '../../ui/use-date-formatter';
 import { SymbolTag } from '../company/symbol-tag';
 import { EventByline, EventBylineFragment } from '../event/event-byline';
 import { EventText } from '../event/event-text';
+import { ReportCountTag } from './report-count-tag';
 import { getFlagLabel, STATUS_LABELS } from './review-labels';
 
 export const ReviewCardFragment = graphql(
@@ -42,18 +42,15 @@ export function ReviewCard({ event, onPress }: { event: ReviewCardEvent; onPress
   const { t } = useLingui();
   const { formatTimestamp } = useDateFormatter();
   const { review } = event;
-  const reportCount = review?.openReportCount ?? 0;
   return (
     <PressableCard onPress={onPress}>
       <EventByline event={event} />
       <EventText variant="bodyStrong" numberOfLines={3} ar={event.titleAr} en={event.titleEn} />
-      <Row gap="xs" wraps>
+      <Row gap="sm" wraps>
         {review && review.status !== 'published' && (
           <Tag variant="warning" label={t(STATUS_LABELS[review.status])} />
         )}
-        {reportCount > 0 && (
-          <Tag variant="brand" label={t`${plural(reportCount, { one: '# report', other: '# reports' })}`} />
-        )}
+        <ReportCountTag reportCount={review?.openReportCount ?? 0} />
         {event.companies.map((company) => (
           <SymbolTag key={company.id} company={company} />
         ))}

@@ -27,7 +27,7 @@ const FLAG_LABELS: Record<FlagReason, FlagLabel> = {
   },
   implausible_figures: {
     title: msg`Implausible figures`,
-    guidance: msg`A figure does not fit the share’s price, market value or usual currency, so readers do not see it. Check it against the original.`,
+    guidance: msg`A figure does not fit the share’s price, market value or usual currency, or the filing’s two languages disagree. Readers do not see it until you confirm it.`,
   },
   impossible_date: {
     title: msg`Impossible date`,
@@ -74,12 +74,18 @@ export const CALENDAR_VALUE_LABELS: Record<CalendarEntryType | CalendarEntryStat
   cancelled: msg`Cancelled`,
 };
 
-export const INPUT_ERROR_MESSAGES: Record<ReviewInputError, MessageDescriptor> = {
+/** `number_invalid` is worded by the name of the test that failed. */
+type InputErrorKey = Exclude<ReviewInputError, 'number_invalid'> | 'typeError' | 'integer' | 'min' | 'max';
+
+export const INPUT_ERROR_MESSAGES: Record<InputErrorKey, MessageDescriptor> = {
   required: msg`This field is required.`,
   too_long: msg`This text is too long.`,
   contains_advice: msg`This reads as advice. State the facts without words such as buy, sell, hold or target price.`,
   too_many_companies: msg`There are too many companies.`,
-  number_invalid: msg`Check this number.`,
+  typeError: msg`Enter digits only, with a point before any decimals.`,
+  integer: msg`Enter a whole number.`,
+  min: msg`This number is too small. Check its unit.`,
+  max: msg`This number is too large. Check its unit.`,
   url_invalid: msg`Paste the full link, starting with https.`,
   date_invalid: msg`Check this date.`,
   end_before_start: msg`The last day cannot come before the first.`,

@@ -15,3 +15,11 @@ export function openTextEditor(eventId: string): void {
 export function openMergeTargets(eventId: string): void {
   router.navigate(`${getReviewEventPath(eventId)}/merge`);
 }
+
+export function openSourceHealth(): void {
+  router.navigate('/review/sources');
+}
+
+export function openCampaigns(): void {
+  router.navigate('/review/ads');
+}

@@ -8,17 +8,17 @@ import type { ReactNode } from 'react';
 import { useQuery } from 'urql';
 import { graphql, type ResultOf } from '../../api/graphql';
 import { QueryFallback } from '../../api/query-fallback';
-import { Card } from '../../ui/card';
+import { Card, Divider } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { BackHeader } from '../../ui/header';
 import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
 import { Screen, ScreenScroll } from '../../ui/screen';
 import { Tag } from '../../ui/tag';
-import { Text } from '../../ui/text';
+import { Text, type TextProps } from '../../ui/text';
 import { useDateFormatter } from '../../ui/use-date-formatter';
+import { EventText } from '../event/event-text';
 import { Collapsible } from './collapsible';
-import { QuotedText } from './quoted-text';
 
 const SourceStatusesQuery = graphql(`
   query SourceStatuses {
@@ -105,23 +105,30 @@ function StatusCard({ status }: { status: SourceStatus }): ReactNode {
           label={t(HEALTH_LABELS[status.health])}
         />
       </Row>
+      {status.health === 'failing' && <DiagnosticText color="warning" text={status.lastError} />}
       <TimeRow label={t`Behind since`} timestamp={status.behindSince} />
       <TimeRow label={t`Last successful check`} timestamp={status.lastSuccessAt} />
       <TimeRow label={t`Last new item`} timestamp={status.lastRecordAt} />
       <TimeRow label={t`Next check`} timestamp={status.nextPollAt} />
-      {status.health === 'failing' && <QuotedText variant="label" color="warning" text={status.lastError} />}
       {rejectedCount > 0 && (
         <Collapsible title={t`Latest rejected records: ${rejectedCount}`}>
           {status.rejectedRecords.map((record) => (
-            <Column key={record.id}>
-              <TimeRow label={record.reason} timestamp={record.receivedAt} />
-              <QuotedText variant="caption" numberOfLines={4} text={record.excerpt} />
+            <Column key={record.id} gap="xs">
+              <Divider />
+              <TimeRow label={t`Received`} timestamp={record.receivedAt} />
+              <DiagnosticText color="warning" text={record.reason} />
+              <DiagnosticText numberOfLines={4} text={record.excerpt} />
             </Column>
           ))}
         </Collapsible>
       )}
     </Card>
   );
+}
+
+/** An error message or JSON. It runs left to right even when most of its words are Arabic. */
+function DiagnosticText({ text, ...props }: TextProps & { text: string | null }): ReactNode {
+  return <EventText selectable variant="caption" ar={null} en={text} {...props} />;
 }
 
 function TimeRow({ label, timestamp }: { label: string; timestamp: string | null }): ReactNode {

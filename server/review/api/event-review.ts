@@ -5,6 +5,7 @@ import { builder } from '../../api/builder';
 import { createBatchLoader } from '../../api/loader';
 import { EventType, SourceType } from '../../events/api/event';
 import type { StoredItem } from '../../events/event';
+import { createFiguresFlag, includesFlag } from '../../events/flags';
 import { toPublicSource } from '../../events/sources';
 import type { EventRow } from '../../events/tables';
 import { parseFiling } from '../../reading/filings/filing';
@@ -28,7 +29,9 @@ const EditorActionTypeEnum = builder.enumType('EditorActionType', { values: EDIT
 
 const loadReportCounts = createBatchLoader(({ runtime }, eventIds) => countOpenReports(runtime.db, eventIds));
 
-const SourceTextType = builder.objectRef<StoredItem>('SourceText').implement({
+type SourceText = StoredItem & { hasWithheldFigures: boolean };
+
+const SourceTextType = builder.objectRef<SourceText>('SourceText').implement({
   fields: (t) => ({
     source: t.field({
       type: SourceType,
@@ -36,7 +39,10 @@ const SourceTextType = builder.objectRef<StoredItem>('SourceText').implement({
     }),
     body: t.string({
       description: 'The text of a filing without its header, or the lead of a press item.',
-      resolve: (item) => (isOfficialItem(item) ? parseFiling(item).content : item.body),
+      resolve: (item) => (isOfficialItem(item) ? parseFiling(item).content.trim() : item.body),
+    }),
+    hasWithheldFigures: t.exposeBoolean('hasWithheldFigures', {
+      description: 'True while an `implausible_figures` flag of the event refers to this source.',
     }),
   }),
 });
@@ -91,7 +97,13 @@ const EventReviewType = builder.objectRef<EventRow>('EventReview').implement({
     }),
     sourceTexts: t.field({
       type: [SourceTextType],
-      resolve: (event, _args, { runtime }) => listEventItems(runtime.db, event.id),
+      resolve: async ({ id, flags }, _args, { runtime }) => {
+        const items = await listEventItems(runtime.db, id);
+        return items.map((item) => ({
+          ...item,
+          hasWithheldFigures: includesFlag(flags, createFiguresFlag(item)),
+        }));
+      },
     }),
     history: t.field({
       type: [EditorActionType],

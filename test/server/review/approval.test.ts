@@ -34,6 +34,11 @@ test('an approval takes the event off the flagged list', async () => {
   expect(await fetchListIds(editor, 'flagged')).not.toContain(event.id);
 });
 
+test('only a source with implausible figures is marked as withheld', async () => {
+  expect((await createImplausibleEvent()).review.sourceTexts).toMatchObject([{ hasWithheldFigures: true }]);
+  expect((await createEvent()).review.sourceTexts).toMatchObject([{ hasWithheldFigures: false }]);
+});
+
 test('a plain approval keeps implausible figures withheld', async () => {
   const event = await approveEvent(await createImplausibleEvent());
   expect(event.titleEn).not.toContain('75');

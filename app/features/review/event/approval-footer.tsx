@@ -1,11 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button } from '../../../ui/button';
 import { ErrorText } from '../../../ui/field-frame';
 import { ScreenFooter } from '../../../ui/screen';
 import { showToast } from '../../../ui/toast';
 import { openTextEditor } from '../review-routes';
 import { useEditorMutation } from '../use-editor-mutation';
+import { FiguresSheet } from './figures-sheet';
 import { ApproveEventMutation } from './mutations';
 import { getEventVersion, type ReviewEventProps } from './review-event';
 
@@ -14,7 +15,7 @@ export function ApprovalFooter({ event, reloadEvent }: ReviewEventProps): ReactN
   const { t } = useLingui();
   const { saveChanges, isSaving, errorMessage } = useEditorMutation(ApproveEventMutation, reloadEvent);
   const { status, flagReasons, openReports } = event.review;
-  const hasWithheldFigures = flagReasons.includes('implausible_figures');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   async function approveEvent(confirmsFigures: boolean): Promise<void> {
     const isSaved = await saveChanges({
@@ -22,7 +23,9 @@ export function ApprovalFooter({ event, reloadEvent }: ReviewEventProps): ReactN
       lastReportId: openReports[0]?.id,
       confirmsFigures,
     });
-    if (isSaved) showToast({ message: t`The event is approved.` });
+    if (!isSaved) return;
+    setIsSheetOpen(false);
+    showToast({ message: t`The event is approved.` });
   }
 
   if (status === 'hidden' || flagReasons.length + openReports.length === 0) return null;
@@ -33,22 +36,25 @@ export function ApprovalFooter({ event, reloadEvent }: ReviewEventProps): ReactN
       </ScreenFooter>
     );
   }
+  if (flagReasons.includes('implausible_figures')) {
+    return (
+      <ScreenFooter>
+        <Button label={t`Check the figures`} onPress={() => setIsSheetOpen(true)} />
+        <FiguresSheet
+          event={event}
+          isOpen={isSheetOpen}
+          isSaving={isSaving}
+          errorMessage={errorMessage}
+          onApprove={(confirmsFigures) => void approveEvent(confirmsFigures)}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      </ScreenFooter>
+    );
+  }
   return (
     <ScreenFooter>
       <ErrorText message={errorMessage} />
-      <Button
-        label={hasWithheldFigures ? t`Approve without the figures` : t`Approve`}
-        isLoading={isSaving}
-        onPress={() => void approveEvent(false)}
-      />
-      {hasWithheldFigures && (
-        <Button
-          variant="secondary"
-          label={t`The figures are right: show them`}
-          disabled={isSaving}
-          onPress={() => void approveEvent(true)}
-        />
-      )}
+      <Button label={t`Approve`} isLoading={isSaving} onPress={() => void approveEvent(false)} />
     </ScreenFooter>
   );
 }

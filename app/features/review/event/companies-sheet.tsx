@@ -31,8 +31,11 @@ export function CompaniesSheet({
       onConfirm={() => void saveCompanies(selectedIds)}
       onClose={onClose}
     >
-      <Text color="muted">{t`The first company is the subject of the news. The followers of an added one may be alerted.`}</Text>
       <CompanyPicker companyIds={selectedIds} onChange={setSelectedIds} />
+      <Text
+        variant="label"
+        color="muted"
+      >{t`The first company is the subject of the news. The followers of an added one may be alerted.`}</Text>
       {event.review.hasEditedCompanies && (
         <Button
           variant="secondary"

@@ -42,15 +42,15 @@ export function ImportanceSheet({
       onConfirm={() => void saveImportance()}
       onClose={onClose}
     >
-      <Text color="muted">
-        {t`It is now ${currentImportance}. The feed shows an event from 2, and explains why it matters from 3.`}
-      </Text>
       <ChipGroup
         label={t`Set the importance`}
         options={[...IMPORTANCE_OPTIONS, { value: null, label: t`By the formula` }]}
         value={importance}
         onChange={setImportance}
       />
+      <Text variant="label" color="muted">
+        {t`It is now ${currentImportance}. The feed shows an event from 2, and explains why it matters from 3.`}
+      </Text>
       {mayAlert && (
         <Callout tone="warning" icon={BellRing} text={t`Readers who now qualify are alerted at once.`} />
       )}

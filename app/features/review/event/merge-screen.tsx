@@ -1,10 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useQuery } from 'urql';
 import { graphql } from '../../../api/graphql';
 import { QueryFallback } from '../../../api/query-fallback';
+import { Callout } from '../../../ui/callout';
 import { CardList } from '../../../ui/card-list';
 import { ConfirmSheet } from '../../../ui/confirm-sheet';
 import { EmptyState } from '../../../ui/empty-state';
@@ -86,9 +88,8 @@ function MergeTargets({ event, reloadEvent }: ReviewEventProps): ReactNode {
   return (
     <Screen>
       <BackHeader title={t`Merge into another event`} />
-      <Column gap="sm" style={styles.controls}>
-        <EventText variant="label" color="muted" numberOfLines={2} ar={event.titleAr} en={event.titleEn} />
-        <SearchField label={t`Search all events`} placeholder={t`Search all events`} {...fieldProps} />
+      <Column style={styles.controls}>
+        <SearchField label={t`Search all events`} placeholder={t`Search`} {...fieldProps} />
       </Column>
       {!candidates && <QueryFallback result={result} onRetry={reloadCandidates} />}
       {candidates?.length === 0 && (
@@ -104,10 +105,15 @@ function MergeTargets({ event, reloadEvent }: ReviewEventProps): ReactNode {
           getKey={({ id }) => id}
           renderItem={renderCandidate}
           estimatedItemHeight={140}
+          header={
+            <Column style={styles.controls}>
+              <LabelledTitle label={t`The duplicate`} event={event} />
+            </Column>
+          }
         />
       )}
       <ConfirmSheet
-        title={t`Merge into this event?`}
+        title={t`Merge these events?`}
         confirmLabel={t`Merge`}
         isOpen={target !== undefined}
         isLoading={isSaving}
@@ -115,10 +121,32 @@ function MergeTargets({ event, reloadEvent }: ReviewEventProps): ReactNode {
         onConfirm={() => void mergeEvent()}
         onClose={() => setTargetId(null)}
       >
-        {target && <EventText variant="bodyStrong" ar={target.titleAr} en={target.titleEn} />}
-        <Text color="muted">{t`Readers will see one card with the sources of both. Links to either event lead to it.`}</Text>
+        <LabelledTitle label={t`The duplicate`} event={event} />
+        {target && <LabelledTitle label={t`The event that stays`} event={target} />}
+        <Text
+          variant="label"
+          color="muted"
+        >{t`Readers will see one card with the sources of both. Links to either event lead to it.`}</Text>
+        {target?.review?.status === 'pending' && (
+          <Callout
+            tone="warning"
+            icon={EyeOff}
+            text={t`The event that stays is held. Readers may see neither until its text is rewritten.`}
+          />
+        )}
       </ConfirmSheet>
     </Screen>
+  );
+}
+
+function LabelledTitle({ label, event }: { label: string; event: ReviewCardEvent }): ReactNode {
+  return (
+    <Column>
+      <Text variant="caption" color="muted">
+        {label}
+      </Text>
+      <EventText variant="labelStrong" ar={event.titleAr} en={event.titleEn} />
+    </Column>
   );
 }
 

@@ -7,6 +7,7 @@ import { Row } from '../../../ui/layout';
 import { Screen, ScreenScroll } from '../../../ui/screen';
 import { Tag } from '../../../ui/tag';
 import { EventByline } from '../../event/event-byline';
+import { EventText } from '../../event/event-text';
 import { openEvent } from '../../event/open-event';
 import { History } from '../history';
 import { STATUS_LABELS } from '../review-labels';
@@ -37,6 +38,7 @@ function ReviewEventContent(props: ReviewEventProps): ReactNode {
           <EventByline event={event} />
           <Tag variant={isPublished ? 'brand' : 'warning'} label={t(STATUS_LABELS[event.review.status])} />
         </Row>
+        <EventText role="heading" aria-level={2} variant="headline" ar={event.titleAr} en={event.titleEn} />
         <ReviewReasons review={event.review} />
         <TextComparison {...props} />
         <Corrections {...props} />

@@ -36,6 +36,7 @@ export const ReviewEventFragment = graphql(
         }
         sourceTexts {
           body
+          hasWithheldFigures
           source {
             ...Source
           }

@@ -15,7 +15,7 @@ import { QuotedText } from '../quoted-text';
 import { useEditorMutation } from '../use-editor-mutation';
 import { SplitSourceMutation } from './mutations';
 import { getEventVersion, type ReviewEventProps } from './review-event';
-import { SourceText, type SourceWithBody } from './source-text';
+import type { SourceWithBody } from './source-text';
 
 interface SourceCardProps extends ReviewEventProps {
   source: SourceWithBody;
@@ -48,9 +48,10 @@ export function SourceCard({
       <Collapsible
         title={publisherName}
         subtitle={formatTimestamp(source.publishedAt)}
+        preview={<QuotedText variant="labelStrong" selectable={false} text={source.title} />}
         isInitiallyOpen={isInitiallyOpen}
       >
-        <SourceText source={source} />
+        <QuotedText variant="label" text={source.body} />
         {url !== null && (
           <Button
             role="link"

@@ -28,6 +28,7 @@ export function TextComparison(props: ReviewEventProps): ReactNode {
   const sources = selectSourceTexts(event, language);
   return (
     <>
+      <SectionHeading>{t`Text for readers`}</SectionHeading>
       <ChipGroup
         label={t`Language of the text`}
         options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}

@@ -13,10 +13,10 @@ import { graphql, type ResultOf } from '../../../api/graphql';
 import { FieldFrame } from '../../../ui/field-frame';
 import { FormChipGroup, FormDateTimeField, FormTextField } from '../../../ui/form-fields';
 import { navigateBack } from '../../../ui/header';
-import { SectionHeading } from '../../../ui/screen';
 import { showToast } from '../../../ui/toast';
 import { useSchemaForm } from '../../../ui/use-schema-form';
 import { CalendarEntryFragment } from '../../calendar/calendar-query';
+import { EventText } from '../../event/event-text';
 import { CompanyPicker } from '../company-picker';
 import { EditorActionFragment, History } from '../history';
 import {
@@ -26,6 +26,7 @@ import {
 } from '../review-labels';
 import { useEditorMutation } from '../use-editor-mutation';
 import { FormScreen } from './form-screen';
+import { OptionalHeading } from './optional-heading';
 import { useEditBase } from './use-edit-base';
 
 export const EditableEntryFragment = graphql(
@@ -95,6 +96,7 @@ export function CalendarEntryForm({ entry, reloadEntry }: CalendarEntryFormProps
         showToast({ message: t`The calendar is updated.` });
       }}
     >
+      {base && <EventText variant="headline" ar={base.titleAr} en={base.titleEn} />}
       {base ? (
         <FormChipGroup
           control={control}
@@ -113,7 +115,11 @@ export function CalendarEntryForm({ entry, reloadEntry }: CalendarEntryFormProps
             label={t(LABELS.type)}
             options={CALENDAR_ENTRY_TYPES.map((value) => ({ value, label: t(CALENDAR_VALUE_LABELS[value]) }))}
           />
-          <FieldFrame label={t`The company`} error={company.fieldState.error?.message}>
+          <FieldFrame
+            label={t`The company`}
+            hint={t`Not needed for a rate decision, or for an IPO with a title.`}
+            error={company.fieldState.error?.message}
+          >
             <CompanyPicker
               companyIds={company.field.value ? [company.field.value] : []}
               onChange={(companyIds) => company.field.onChange(companyIds.at(-1) ?? null)}
@@ -122,7 +128,7 @@ export function CalendarEntryForm({ entry, reloadEntry }: CalendarEntryFormProps
         </>
       )}
       <FormDateTimeField control={control} name="date" mode="date" label={t(LABELS.date)} />
-      <SectionHeading>{t`Optional`}</SectionHeading>
+      <OptionalHeading />
       <FormDateTimeField control={control} name="time" mode="time" label={t(LABELS.time)} />
       <FormDateTimeField control={control} name="endDate" mode="date" label={t(LABELS.endDate)} />
       {TEXT_FIELDS.map((name) => (

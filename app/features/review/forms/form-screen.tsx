@@ -1,14 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
 import { useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../../ui/button';
 import { DiscardGuard } from '../../../ui/discard-guard';
 import { ErrorText } from '../../../ui/field-frame';
 import { BackHeader } from '../../../ui/header';
 import { Column } from '../../../ui/layout';
 import { Screen, ScreenScroll } from '../../../ui/screen';
-import { MIN_TARGET_SIZE, SPACING } from '../../../ui/theme';
+import { MAX_TITLE_FONT_SCALE, MIN_TARGET_SIZE, SPACING } from '../../../ui/theme';
+import { showToast } from '../../../ui/toast';
 import type { SaveState } from '../use-editor-mutation';
 
 interface FormScreenProps<Values extends FieldValues, Data> extends PropsWithChildren {
@@ -18,6 +19,8 @@ interface FormScreenProps<Values extends FieldValues, Data> extends PropsWithChi
   saveState: SaveState<Data>;
   /** Stays above the fields while they scroll. */
   pinnedContent?: ReactNode;
+  /** Follows the message of a failed save. */
+  errorDetails?: ReactNode;
   onSubmit: (values: Values) => unknown;
   /** Leaves the screen. It runs once the discard guard is off. */
   onSaved: (data: Data) => void;
@@ -30,13 +33,14 @@ export function FormScreen<Values extends FieldValues, Data>({
   form,
   saveState: { data, isSaving, errorMessage },
   pinnedContent,
+  errorDetails,
   onSubmit,
   onSaved,
   children,
 }: FormScreenProps<Values, Data>): ReactNode {
   const { t } = useLingui();
-  const { errors, isDirty, isSubmitted } = form.formState;
-  const hasInvalidFields = isSubmitted && Object.keys(errors).length > 0;
+  const { isDirty } = form.formState;
+  const submitForm = form.handleSubmit(onSubmit, () => showToast({ message: t`Correct the marked fields.` }));
 
   const handleSaved = useEffectEvent(onSaved);
   useEffect(() => {
@@ -49,15 +53,23 @@ export function FormScreen<Values extends FieldValues, Data>({
         <Button
           label={submitLabel}
           isLoading={isSaving}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           style={styles.submitButton}
-          onPress={() => void form.handleSubmit(onSubmit)()}
+          onPress={() => void submitForm()}
         />
       </BackHeader>
-      <Column gap="sm" style={styles.pinned}>
-        <ErrorText message={hasInvalidFields ? t`Correct the marked fields.` : errorMessage} />
-        {pinnedContent}
+      <Column grows>
+        <Column gap="sm" style={styles.pinned}>
+          {errorMessage !== undefined && (
+            <ScrollView tabIndex={0} persistentScrollbar contentContainerStyle={styles.saveError}>
+              <ErrorText message={errorMessage} />
+              {errorDetails}
+            </ScrollView>
+          )}
+          {pinnedContent}
+        </Column>
+        <ScreenScroll>{children}</ScreenScroll>
       </Column>
-      <ScreenScroll>{children}</ScreenScroll>
       <DiscardGuard hasUnsavedChanges={isDirty && !data} />
     </Screen>
   );
@@ -65,5 +77,7 @@ export function FormScreen<Values extends FieldValues, Data>({
 
 const styles = StyleSheet.create({
   submitButton: { minHeight: MIN_TARGET_SIZE, marginHorizontal: SPACING.md, paddingHorizontal: SPACING.lg },
-  pinned: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  // A percentage of the space above the keyboard, so that the focused field always has the rest.
+  pinned: { maxHeight: '40%', paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  saveError: { gap: SPACING.sm },
 });

@@ -15,7 +15,6 @@ import { useController, type Control } from 'react-hook-form';
 import { graphql } from '../../../api/graphql';
 import { FieldFrame } from '../../../ui/field-frame';
 import { FormChipGroup, FormDateTimeField, FormNumberField } from '../../../ui/form-fields';
-import { SectionHeading } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { useSchemaForm } from '../../../ui/use-schema-form';
 import { CompanyPicker } from '../company-picker';
@@ -24,6 +23,7 @@ import { getReviewEventPath } from '../review-routes';
 import { useEditorMutation } from '../use-editor-mutation';
 import { EventTextField } from './event-text-field';
 import { FormScreen } from './form-screen';
+import { OptionalHeading } from './optional-heading';
 import { SourceLinkField } from './source-link-field';
 import { getConflictingEvent, StatementConflict } from './statement-conflict';
 
@@ -78,11 +78,14 @@ function ManualEventForm({ isIpo }: { isIpo: boolean }): ReactNode {
       submitLabel={t`Publish`}
       form={form}
       saveState={saveState}
-      pinnedContent={conflictingEvent && <StatementConflict event={conflictingEvent} />}
+      errorDetails={conflictingEvent && <StatementConflict event={conflictingEvent} />}
       onSubmit={publishEvent}
       onSaved={(data) => router.replace(getReviewEventPath(data.addEvent.id))}
     >
-      <Text color="muted">{t`It is ranked, explained and alerted like any other event, and later reports join it.`}</Text>
+      <Text
+        variant="label"
+        color="muted"
+      >{t`It is ranked, explained and alerted like any other event, and later reports join it.`}</Text>
       <EventTextField control={control} name="titleAr" />
       <FormChipGroup
         control={control}
@@ -91,7 +94,7 @@ function ManualEventForm({ isIpo }: { isIpo: boolean }): ReactNode {
         options={SOURCE_ORIGINS.map((value) => ({ value, label: t(ORIGIN_LABELS[value]) }))}
       />
       <SourceLinkField control={control} name="url" />
-      <SectionHeading>{t`Optional`}</SectionHeading>
+      <OptionalHeading />
       <FieldFrame label={t`Companies`} error={companies.fieldState.error?.message}>
         <CompanyPicker companyIds={companies.field.value} onChange={companies.field.onChange} />
       </FieldFrame>

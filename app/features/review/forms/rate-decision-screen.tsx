@@ -1,4 +1,3 @@
-import { formatPercent } from '@egx/rules/format';
 import { RATE_DECISIONS, rateDecisionSchema, type RateDecisionInput } from '@egx/rules/manual-events';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
@@ -11,7 +10,7 @@ import { ConfirmSheet } from '../../../ui/confirm-sheet';
 import { FormChipGroup, FormNumberField } from '../../../ui/form-fields';
 import { Text } from '../../../ui/text';
 import { useSchemaForm } from '../../../ui/use-schema-form';
-import { DECISION_LABELS } from '../../event/facts/rate-facts';
+import { DECISION_LABELS, RateFacts } from '../../event/facts/rate-facts';
 import { INPUT_ERROR_MESSAGES } from '../review-labels';
 import { getReviewEventPath } from '../review-routes';
 import { useEditorMutation } from '../use-editor-mutation';
@@ -49,11 +48,14 @@ export function RateDecisionScreen(): ReactNode {
       submitLabel={t`Publish`}
       form={form}
       saveState={saveState}
-      pinnedContent={conflictingEvent && <StatementConflict event={conflictingEvent} />}
+      errorDetails={conflictingEvent && <StatementConflict event={conflictingEvent} />}
       onSubmit={(input) => setUnconfirmedInput(input)}
       onSaved={(data) => router.replace(getReviewEventPath(data.addRateDecision.id))}
     >
-      <Text color="muted">{t`The text is composed from these figures in both languages. Entering today’s decision again corrects it.`}</Text>
+      <Text
+        variant="label"
+        color="muted"
+      >{t`The text is composed from these figures in both languages. Entering today’s decision again corrects it.`}</Text>
       <FormChipGroup
         control={control}
         name="decision"
@@ -90,15 +92,10 @@ interface DecisionConfirmationProps {
 
 function DecisionConfirmation({ input, ...handlers }: DecisionConfirmationProps): ReactNode {
   const { t } = useLingui();
-  const { decision, changeBasisPoints } = input;
-  const depositRate = formatPercent(input.depositRatePercent, 2);
-  const lendingRate = formatPercent(input.lendingRatePercent, 2);
   return (
     <ConfirmSheet title={t`Check the figures`} confirmLabel={t`Publish the decision`} isOpen {...handlers}>
-      <Text variant="title">{t(DECISION_LABELS[decision])}</Text>
-      {changeBasisPoints !== null && <Text>{t`Change in basis points: ${changeBasisPoints}`}</Text>}
-      <Text>{t`Deposit rate ${depositRate}, lending rate ${lendingRate}`}</Text>
-      {decision !== 'unchanged' && (
+      <RateFacts facts={input} />
+      {input.decision !== 'unchanged' && (
         <Callout tone="warning" icon={BellRing} text={t`Everyone with rate alerts on is alerted at once.`} />
       )}
     </ConfirmSheet>

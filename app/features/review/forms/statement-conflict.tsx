@@ -1,9 +1,7 @@
-import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import type { CombinedError } from 'urql';
-import { Card } from '../../../ui/card';
-import { Text } from '../../../ui/text';
 import { EventText } from '../../event/event-text';
+import { ReplacedText } from './replaced-text';
 
 /** The event of a statement that another editor has already entered. */
 interface ConflictingEvent {
@@ -17,14 +15,9 @@ export function getConflictingEvent(error: CombinedError | undefined): Conflicti
 }
 
 export function StatementConflict({ event }: { event: ConflictingEvent }): ReactNode {
-  const { t } = useLingui();
   return (
-    <Card>
-      <Text
-        variant="captionStrong"
-        color="warning"
-      >{t`Changed meanwhile. Saving replaces this text with yours:`}</Text>
+    <ReplacedText>
       <EventText variant="label" ar={event.titleAr} en={event.titleEn} />
-    </Card>
+    </ReplacedText>
   );
 }

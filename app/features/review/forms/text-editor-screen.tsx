@@ -10,13 +10,13 @@ import {
 import { useLingui } from '@lingui/react/macro';
 import { pick } from 'es-toolkit';
 import { Fragment, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useLanguage } from '../../../i18n/language';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
+import { useHasLargeText } from '../../../ui/font-scale';
 import { navigateBack } from '../../../ui/header';
-import { Text } from '../../../ui/text';
-import { SPACING } from '../../../ui/theme';
+import { MIN_TARGET_SIZE, SPACING } from '../../../ui/theme';
 import { showToast } from '../../../ui/toast';
 import { useSchemaForm } from '../../../ui/use-schema-form';
 import { Collapsible } from '../collapsible';
@@ -29,10 +29,8 @@ import { INPUT_ERROR_MESSAGES } from '../review-labels';
 import { useEditorMutation } from '../use-editor-mutation';
 import { EventTextField } from './event-text-field';
 import { FormScreen } from './form-screen';
+import { ReplacedText } from './replaced-text';
 import { useEditBase } from './use-edit-base';
-
-/** Leaves space for a field above the keyboard on a small phone. */
-const SOURCE_PANE_HEIGHT_RATIO = 0.17;
 
 export function TextEditorScreen(): ReactNode {
   return <ReviewEventLoader content={TextEditor} />;
@@ -86,13 +84,9 @@ function TextEditor({ event, reloadEvent }: ReviewEventProps): ReactNode {
             onFocus={() => setSourceLanguage(getFieldLanguage(field))}
           />
           {previousBase && dirtyFields[field] && previousBase[field] !== base[field] && (
-            <Card>
-              <Text
-                variant="captionStrong"
-                color="warning"
-              >{t`Changed meanwhile. Saving replaces this text with yours:`}</Text>
+            <ReplacedText>
               <QuotedText variant="label" text={base[field] ?? t`Removed`} />
-            </Card>
+            </ReplacedText>
           )}
         </Fragment>
       ))}
@@ -110,16 +104,11 @@ function TextEditor({ event, reloadEvent }: ReviewEventProps): ReactNode {
 
 function SourcePane({ event, language }: { event: ReviewEvent; language: Language }): ReactNode {
   const { t } = useLingui();
-  const maxHeight = useWindowDimensions().height * SOURCE_PANE_HEIGHT_RATIO;
+  const hasLargeText = useHasLargeText();
   return (
     <Card style={styles.sourcePane}>
-      <Collapsible title={t`Sources`} isInitiallyOpen>
-        <ScrollView
-          tabIndex={0}
-          persistentScrollbar
-          style={{ maxHeight }}
-          contentContainerStyle={styles.sources}
-        >
+      <Collapsible title={t`Sources`} isInitiallyOpen={!hasLargeText}>
+        <ScrollView tabIndex={0} persistentScrollbar contentContainerStyle={styles.sources}>
           {selectSourceTexts(event, language).map((source) => (
             <SourceText key={source.id} source={source} />
           ))}
@@ -130,6 +119,6 @@ function SourcePane({ event, language }: { event: ReviewEvent; language: Languag
 }
 
 const styles = StyleSheet.create({
-  sourcePane: { gap: 0, paddingVertical: 0 },
+  sourcePane: { flexShrink: 1, minHeight: MIN_TARGET_SIZE, gap: 0, paddingVertical: 0 },
   sources: { gap: SPACING.xs, paddingBottom: SPACING.md },
 });

@@ -1,9 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
 import FileText from 'lucide-react-native/icons/file-text';
 import Landmark from 'lucide-react-native/icons/landmark';
-import Megaphone from 'lucide-react-native/icons/megaphone';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { ListCard } from '../../../ui/card';
@@ -31,7 +31,7 @@ export function AddMenu(): ReactNode {
             onPress={() => openForm('/review/add/rate')}
           />
           <ListRow
-            icon={Megaphone}
+            icon={ChartPie}
             title={t`New share offering`}
             onPress={() => openForm('/review/add/ipo')}
           />

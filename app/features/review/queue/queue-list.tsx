@@ -1,10 +1,11 @@
 import { SECOND_MS } from '@egx/rules/durations';
+import { DEFAULT_PAGE_SIZE } from '@egx/rules/limits';
 import type { ReviewList } from '@egx/rules/review';
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import { type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { graphql } from '../../../api/graphql';
 import { NextPageFooter } from '../../../api/next-page-footer';
 import { usePolling } from '../../../api/polling';
@@ -40,13 +41,21 @@ const EMPTY_MESSAGES: Record<ReviewList, MessageDescriptor> = {
   hidden: msg`An event that an editor hides appears here, and can be restored.`,
 };
 
-export function QueueList({ list, onRefresh }: { list: ReviewList; onRefresh: () => void }): ReactNode {
+interface QueueListProps {
+  list: ReviewList;
+  /** Scrolls with the events. */
+  header: ReactElement | undefined;
+  onRefresh: () => void;
+}
+
+export function QueueList({ list, header, onRefresh }: QueueListProps): ReactNode {
   const { t } = useLingui();
   const pages = useEventPages(ReviewEventsQuery, { list }, (data) => data.reviewEvents.nextCursor);
   const events = pages.result.data?.reviewEvents.events;
 
   usePolling(() => {
-    pages.retryQuery();
+    // A new first page would drop the later pages, and with them the scroll position.
+    if (!events || events.length <= DEFAULT_PAGE_SIZE) pages.retryQuery();
     onRefresh();
   }, POLL_INTERVAL_MS);
 
@@ -60,12 +69,15 @@ export function QueueList({ list, onRefresh }: { list: ReviewList; onRefresh: ()
   if (events.length === 0) {
     const action = { label: t`Refresh`, onPress: () => void refreshQueue() };
     return (
-      <EmptyState
-        icon={ClipboardCheck}
-        title={t`Nothing here now`}
-        message={t(EMPTY_MESSAGES[list])}
-        action={action}
-      />
+      <>
+        {header}
+        <EmptyState
+          icon={ClipboardCheck}
+          title={t`Nothing here now`}
+          message={t(EMPTY_MESSAGES[list])}
+          action={action}
+        />
+      </>
     );
   }
   return (
@@ -74,6 +86,7 @@ export function QueueList({ list, onRefresh }: { list: ReviewList; onRefresh: ()
       getKey={(event) => event.id}
       renderItem={renderCard}
       estimatedItemHeight={160}
+      header={header}
       footer={<NextPageFooter status={pages.nextPageStatus} onRetry={() => void pages.loadNextPage()} />}
       isRefreshing={pages.isRefreshing}
       onRefresh={() => void refreshQueue()}

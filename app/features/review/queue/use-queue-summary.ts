@@ -21,7 +21,7 @@ const QueueSummaryQuery = graphql(`
   }
 `);
 
-type QueueSummary = ResultOf<typeof QueueSummaryQuery>;
+export type QueueSummary = ResultOf<typeof QueueSummaryQuery>;
 
 /** Loads the counts of the queue, and again whenever the screen gains focus. */
 export function useQueueSummary(): { summary: QueueSummary | undefined; reloadSummary: () => void } {
