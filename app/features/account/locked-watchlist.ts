@@ -34,9 +34,14 @@ export function startWatchlistLock(): () => void {
   else if (outbox) lockWatchlist(outbox.userId);
 
   return useSession.subscribe(({ session, expiredUser }, previous) => {
-    if (session) unlockWatchlist(session.viewer.id);
-    else if (expiredUser && !previous.expiredUser) lockWatchlist(expiredUser.id);
-    else if (!expiredUser && previous.expiredUser) eraseLockedWatchlist();
+    if (expiredUser) {
+      if (!previous.expiredUser) lockWatchlist(expiredUser.id);
+    } else if (previous.expiredUser && previous.expiredUser.email !== session?.viewer.email) {
+      // A sign-out, or another address. After a database restore, that address can have the same user id.
+      eraseLockedWatchlist();
+    } else if (session) {
+      unlockWatchlist(session.viewer.id);
+    }
   });
 }
 

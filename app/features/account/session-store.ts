@@ -61,10 +61,8 @@ export function onSignOut(eraseUserData: () => void): void {
 }
 
 export function startSession(session: Session): void {
-  const previousUser = getViewer() ?? useSession.getState().expiredUser;
-  const { id, email } = session.viewer;
-  // A database that was restored from a backup can give a known id to another address.
-  if (previousUser && (previousUser.id !== id || previousUser.email !== email)) signOut();
+  const previousViewer = getViewer();
+  if (previousViewer && previousViewer.id !== session.viewer.id) signOut();
   useSession.setState({ session, expiredUser: null });
 }
 

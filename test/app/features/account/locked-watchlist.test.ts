@@ -73,6 +73,12 @@ it('keeps the holding of a stock that a guest followed again', () => {
   });
 });
 
+it("keeps only the guest's stocks when another user signs in", () => {
+  addWatchItem('ETEL');
+  startSession(createSession('omar'));
+  expect(useWatchlist.getState().items).toMatchObject([{ companyId: 'ETEL' }]);
+});
+
 describe.each([
   ['a sign-out', signOut],
   ['the sign-in of another user', () => startSession(createSession('omar'))],
