@@ -9,15 +9,16 @@ interface CalloutProps {
   icon: IconSource;
   text: string;
   tone?: 'brand' | 'warning';
+  maxFontSizeMultiplier?: number;
 }
 
 /** One emphasised line on a tinted background. */
-export function Callout({ icon, text, tone = 'brand' }: CalloutProps): ReactNode {
+export function Callout({ icon, text, tone = 'brand', maxFontSizeMultiplier }: CalloutProps): ReactNode {
   const backgroundColor = useColors()[`${tone}Soft`];
   return (
     <Row gap="sm" style={[styles.callout, { backgroundColor }]}>
       <Icon source={icon} size={16} color={tone} />
-      <Text variant="labelStrong" color={tone}>
+      <Text variant="labelStrong" color={tone} maxFontSizeMultiplier={maxFontSizeMultiplier}>
         {text}
       </Text>
     </Row>

@@ -6,6 +6,7 @@ import { Sheet } from './sheet';
 
 interface ConfirmSheetProps extends ComponentProps<typeof Sheet> {
   confirmLabel: string;
+  cancelLabel?: string;
   isDestructive?: boolean;
   isLoading?: boolean;
   errorMessage?: string;
@@ -15,6 +16,7 @@ interface ConfirmSheetProps extends ComponentProps<typeof Sheet> {
 /** A sheet that ends in one action and Cancel. */
 export function ConfirmSheet({
   confirmLabel,
+  cancelLabel,
   isDestructive,
   isLoading,
   errorMessage,
@@ -33,7 +35,7 @@ export function ConfirmSheet({
         isLoading={isLoading}
         onPress={onConfirm}
       />
-      <Button label={t`Cancel`} variant="plain" onPress={sheetProps.onClose} />
+      <Button label={cancelLabel ?? t`Cancel`} variant="plain" onPress={sheetProps.onClose} />
     </Sheet>
   );
 }

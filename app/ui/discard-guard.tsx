@@ -25,6 +25,7 @@ export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean
     <ConfirmSheet
       title={t`Discard your changes?`}
       confirmLabel={t`Discard`}
+      cancelLabel={t`Keep editing`}
       isDestructive
       isOpen={blockedAction !== null}
       onConfirm={discardChanges}

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useHasLargeText } from './font-scale';
 import { Icon, type IconSource } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
@@ -11,29 +12,46 @@ export interface ListRowProps {
   title: string;
   subtitle?: string;
   icon?: IconSource;
+  /** Mirrors `icon` in a right-to-left layout. */
+  isIconDirectional?: boolean;
   color?: ColorName;
   /** Defaults to a chevron when the row has `onPress`. */
   trailing?: ReactNode;
   onPress?: () => void;
 }
 
-/** A row of a `ListCard`. */
-export function ListRow({ title, subtitle, icon, color, trailing, onPress }: ListRowProps): ReactNode {
+/** A row of a `ListCard`. With large text it has no icon, and its subtitle takes the full width. */
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  isIconDirectional,
+  color,
+  trailing,
+  onPress,
+}: ListRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
+  const subtitleText = subtitle !== undefined && (
+    <Text variant="label" color="muted">
+      {subtitle}
+    </Text>
+  );
   const content = (
-    <Row gap="md" style={styles.row}>
-      {icon && <Icon source={icon} color={color ?? 'brand'} />}
-      <Column grows>
-        <Text variant="bodyStrong" color={color}>
-          {title}
-        </Text>
-        {subtitle !== undefined && (
-          <Text variant="label" color="muted">
-            {subtitle}
-          </Text>
+    <Column style={styles.row}>
+      <Row gap="md">
+        {icon && !hasLargeText && (
+          <Icon source={icon} color={color ?? 'brand'} isDirectional={isIconDirectional} />
         )}
-      </Column>
-      {trailing ?? (onPress && <Icon source={ChevronRight} size={20} color="muted" isDirectional />)}
-    </Row>
+        <Column grows>
+          <Text variant="bodyStrong" color={color}>
+            {title}
+          </Text>
+          {!hasLargeText && subtitleText}
+        </Column>
+        {trailing ?? (onPress && <Icon source={ChevronRight} size={20} color="muted" isDirectional />)}
+      </Row>
+      {hasLargeText && subtitleText}
+    </Column>
   );
   return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
 }

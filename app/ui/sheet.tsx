@@ -1,14 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useTransitionValue } from './animation';
 import { DirectionView } from './direction-view';
+import { useHasLargeText } from './font-scale';
 import { IconButton } from './icon-button';
 import { Row } from './layout';
 import { ScreenScroll } from './screen';
 import { Text } from './text';
-import { createThemedStyles, MAX_COLUMN_WIDTH, MAX_TITLE_FONT_SCALE, RADIUS, SPACING } from './theme';
+import { createThemedStyles, MAX_COLUMN_WIDTH, RADIUS, SPACING } from './theme';
 import { useModalQueue } from './use-modal-queue';
 
 const SLIDE_DISTANCE = 120;
@@ -25,6 +26,16 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactNo
   const styles = useStyles();
   const isVisible = useModalQueue(isOpen);
   const translateY = useTransitionValue(isVisible ? 0 : SLIDE_DISTANCE, SLIDE_DISTANCE);
+  // With large text the header scrolls, because a fixed one would leave little space for the content.
+  const hasLargeText = useHasLargeText();
+  const header = (
+    <Row justify="space-between" style={styles.header}>
+      <Text role="heading" variant="headline">
+        {title}
+      </Text>
+      <IconButton icon={X} color="muted" label={t`Close`} onPress={onClose} />
+    </Row>
+  );
   return (
     <Modal
       visible={isVisible}
@@ -42,13 +53,11 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactNo
             onAccessibilityEscape={onClose}
             style={[styles.panel, { transform: [{ translateY }] }]}
           >
-            <Row justify="space-between" style={styles.header}>
-              <Text role="heading" variant="headline" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
-                {title}
-              </Text>
-              <IconButton icon={X} color="muted" label={t`Close`} onPress={onClose} />
-            </Row>
-            <ScreenScroll>{children}</ScreenScroll>
+            {!hasLargeText && <View style={styles.fixedHeader}>{header}</View>}
+            <ScreenScroll>
+              {hasLargeText && header}
+              {children}
+            </ScreenScroll>
           </Animated.View>
         </KeyboardAvoidingView>
       </DirectionView>
@@ -67,5 +76,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: RADIUS.xl,
     backgroundColor: colors.card,
   },
-  header: { paddingVertical: SPACING.sm, paddingStart: SPACING.lg, paddingEnd: SPACING.sm },
+  // The negative margin cancels the padding inside the close button.
+  header: { marginEnd: -SPACING.sm, paddingTop: SPACING.sm },
+  fixedHeader: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
 }));

@@ -5,7 +5,7 @@ import { useTransitionValue } from './animation';
 import { Row } from './layout';
 import { ListRow, type ListRowProps } from './list-row';
 import { Text } from './text';
-import { createThemedStyles, RADIUS } from './theme';
+import { createThemedStyles, RADIUS, SPACING } from './theme';
 import { Touchable } from './touchable';
 
 // The platform's Switch follows I18nManager's direction, which changes only with a restart.
@@ -28,7 +28,7 @@ export function Switch({
 }: SwitchProps & { label: string; accessibleName?: string }): ReactNode {
   return (
     <Touchable role="switch" aria-label={accessibleName} aria-checked={isOn} onPress={() => onChange(!isOn)}>
-      <Row gap="md" justify="space-between">
+      <Row gap="md" justify="space-between" style={useStyles().labelledRow}>
         <Text variant="label" color={isOn ? 'text' : 'muted'}>
           {label}
         </Text>
@@ -63,6 +63,7 @@ function SwitchTrack({ isOn }: { isOn: boolean }): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  labelledRow: { paddingVertical: SPACING.xs },
   track: {
     width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
     padding: TRACK_PADDING,

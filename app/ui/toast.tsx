@@ -4,12 +4,14 @@ import { AccessibilityInfo, Animated, KeyboardAvoidingView } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { useTransitionValue } from './animation';
+import { useHasLargeText } from './font-scale';
 import { Text } from './text';
 import { createThemedStyles, RADIUS, SPACING } from './theme';
 import { Touchable } from './touchable';
 
-const DURATION_MS = 4 * SECOND_MS;
-const DURATION_WITH_ACTION_MS = 8 * SECOND_MS;
+const MIN_DURATION_MS = 4 * SECOND_MS;
+const MIN_DURATION_WITH_ACTION_MS = 8 * SECOND_MS;
+const DURATION_PER_CHARACTER_MS = 80;
 /** Clears the tab bar and a screen's footer. */
 const BOTTOM_OFFSET = 84;
 
@@ -30,13 +32,18 @@ export function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
 
+function getDurationMs({ message, action }: Toast): number {
+  const minDurationMs = action ? MIN_DURATION_WITH_ACTION_MS : MIN_DURATION_MS;
+  return Math.max(minDurationMs, message.length * DURATION_PER_CHARACTER_MS);
+}
+
 export function ToastHost(): ReactNode {
   const { toast } = useToastStore();
   const styles = useStyles();
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(hideToast, toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS);
+    const timer = setTimeout(hideToast, getDurationMs(toast));
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -51,6 +58,7 @@ export function ToastHost(): ReactNode {
 function ToastView({ message, action }: Toast): ReactNode {
   const styles = useStyles();
   const marginBottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const hasLargeText = useHasLargeText();
   const opacity = useTransitionValue(1, 0);
 
   function runAction(): void {
@@ -60,7 +68,7 @@ function ToastView({ message, action }: Toast): ReactNode {
 
   return (
     <Animated.View role="status" style={[styles.toast, { marginBottom, opacity }]}>
-      <Text variant="label" color="onInverse" style={styles.message}>
+      <Text variant="label" color="onInverse" style={[styles.message, hasLargeText && styles.fullWidth]}>
         {message}
       </Text>
       {action && (
@@ -79,11 +87,14 @@ const useStyles = createThemedStyles((colors) => ({
   toast: {
     marginHorizontal: SPACING.lg,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.md,
+    justifyContent: 'flex-end',
+    columnGap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.md,
     backgroundColor: colors.inverse,
   },
-  message: { flex: 1, paddingVertical: SPACING.md },
+  message: { flexGrow: 1, flexBasis: 0, paddingVertical: SPACING.md },
+  fullWidth: { flexBasis: '100%' },
 }));

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsOffline } from '../../device/connectivity';
 import { Callout } from '../../ui/callout';
-import { SPACING } from '../../ui/theme';
+import { MAX_TITLE_FONT_SCALE, SPACING } from '../../ui/theme';
 import { useToday } from '../../ui/today';
 import { useDateFormatter } from '../../ui/use-date-formatter';
 import { useEventStore } from './event-store';
@@ -20,7 +20,12 @@ export function OfflineBanner(): ReactNode {
   const time = updatedAt && formatTimestamp(updatedAt, today);
   return (
     <View aria-live="polite" style={styles.banner}>
-      <Callout icon={WifiOff} tone="warning" text={time ? t`Offline, updated ${time}` : t`Offline`} />
+      <Callout
+        icon={WifiOff}
+        tone="warning"
+        text={time ? t`Offline, updated ${time}` : t`Offline`}
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+      />
     </View>
   );
 }
