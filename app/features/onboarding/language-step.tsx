@@ -8,7 +8,7 @@ import { CheckMark } from '../../ui/check-mark';
 import { Column, Row } from '../../ui/layout';
 import { Screen, ScreenFooter, ScreenScroll } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { createThemedStyles } from '../../ui/theme';
+import { createThemedStyles, MAX_TITLE_FONT_SCALE, SPACING } from '../../ui/theme';
 import { updatePreferences } from '../settings/preferences';
 import { WelcomePicture } from './welcome-picture';
 
@@ -37,8 +37,8 @@ export function LanguageStep({ onNext }: { onNext: () => void }): ReactNode {
               style={[styles.option, language === selectedLanguage && styles.selectedOption]}
               onPress={() => updatePreferences({ language })}
             >
-              <Row gap="sm" justify="space-between">
-                <Text variant="headline" language={language}>
+              <Row gap="xs" justify="space-between">
+                <Text variant="bodyStrong" language={language} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
                   {LANGUAGE_NAMES[language]}
                 </Text>
                 <CheckMark isChecked={language === selectedLanguage} />
@@ -46,13 +46,13 @@ export function LanguageStep({ onNext }: { onNext: () => void }): ReactNode {
             </PressableCard>
           ))}
         </Row>
-        <Button label={t`Continue`} onPress={onNext} />
+        <Button label={t`Continue`} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE} onPress={onNext} />
       </ScreenFooter>
     </Screen>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  option: { flexGrow: 1, minWidth: '45%' },
+  option: { flexGrow: 1, minWidth: '45%', paddingHorizontal: SPACING.md },
   selectedOption: { borderColor: colors.brand },
 }));

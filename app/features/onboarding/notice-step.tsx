@@ -10,6 +10,7 @@ import { BackHeader } from '../../ui/header';
 import { ListRow } from '../../ui/list-row';
 import { Screen, ScreenFooter, ScreenScroll } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { MAX_TITLE_FONT_SCALE } from '../../ui/theme';
 import { ImportanceLegend } from './importance-legend';
 
 export function NoticeStep({ onBack, onNext }: { onBack: () => void; onNext: () => void }): ReactNode {
@@ -28,7 +29,11 @@ export function NoticeStep({ onBack, onNext }: { onBack: () => void; onNext: () 
     <Screen>
       <BackHeader onBack={onBack} />
       <ScreenScroll tabIndex={0}>
-        <Text role="heading" variant="display">{t`Before you start`}</Text>
+        <Text
+          role="heading"
+          variant="display"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        >{t`Before you start`}</Text>
         <ListCard>
           <ListRow
             icon={Info}
@@ -49,7 +54,7 @@ export function NoticeStep({ onBack, onNext }: { onBack: () => void; onNext: () 
         <ImportanceLegend />
       </ScreenScroll>
       <ScreenFooter>
-        <Button label={t`I understand`} onPress={onNext} />
+        <Button label={t`I understand`} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE} onPress={onNext} />
       </ScreenFooter>
     </Screen>
   );

@@ -3,10 +3,18 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { Button } from '../../ui/button';
 import { TitleHeader } from '../../ui/header';
-import { Screen, ScreenFooter } from '../../ui/screen';
+import { Row } from '../../ui/layout';
+import { Screen } from '../../ui/screen';
+import { MAX_TITLE_FONT_SCALE, SPACING } from '../../ui/theme';
 import { openSignIn } from '../account/open-sign-in';
 import { StockPicker } from '../pick-stocks/stock-picker';
 import { useWatchItems } from '../watchlist/watchlist-store';
+
+/** Two buttons fit in one row at a width of 320, at any text size. */
+const BUTTON_PROPS = {
+  maxFontSizeMultiplier: MAX_TITLE_FONT_SCALE,
+  style: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+};
 
 export function StocksStep({ onNext }: { onNext: () => void }): ReactNode {
   const { t } = useLingui();
@@ -14,20 +22,20 @@ export function StocksStep({ onNext }: { onNext: () => void }): ReactNode {
   return (
     <Screen>
       <TitleHeader title={t`Pick your stocks`} />
-      <StockPicker />
-      <ScreenFooter>
+      <StockPicker>
         {stockCount === 0 ? (
-          <>
-            <Button variant="secondary" label={t`Skip for now`} onPress={onNext} />
-            <Button variant="plain" label={t`I have an account`} onPress={openSignIn} />
-          </>
+          <Row gap="sm" wraps>
+            <Button {...BUTTON_PROPS} variant="plain" label={t`Sign in`} onPress={openSignIn} />
+            <Button {...BUTTON_PROPS} variant="secondary" label={t`Skip for now`} onPress={onNext} />
+          </Row>
         ) : (
           <Button
+            {...BUTTON_PROPS}
             label={t`${plural(stockCount, { one: 'Start with # stock', other: 'Start with # stocks' })}`}
             onPress={onNext}
           />
         )}
-      </ScreenFooter>
+      </StockPicker>
     </Screen>
   );
 }

@@ -2,7 +2,8 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { Button } from '../../ui/button';
 import { BackHeader, navigateBack } from '../../ui/header';
-import { Screen, ScreenFooter } from '../../ui/screen';
+import { Screen } from '../../ui/screen';
+import { MAX_TITLE_FONT_SCALE } from '../../ui/theme';
 import { StockPicker } from './stock-picker';
 
 export function PickStocksScreen(): ReactNode {
@@ -10,10 +11,9 @@ export function PickStocksScreen(): ReactNode {
   return (
     <Screen>
       <BackHeader title={t`Pick your stocks`} />
-      <StockPicker />
-      <ScreenFooter>
-        <Button label={t`Done`} onPress={navigateBack} />
-      </ScreenFooter>
+      <StockPicker>
+        <Button label={t`Done`} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE} onPress={navigateBack} />
+      </StockPicker>
     </Screen>
   );
 }

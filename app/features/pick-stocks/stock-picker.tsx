@@ -2,20 +2,23 @@ import { createCompanySearch } from '@egx/rules/company-search';
 import { useLingui } from '@lingui/react/macro';
 import { orderBy } from 'es-toolkit';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { QueryFallback } from '../../api/query-fallback';
+import { useIsKeyboardVisible } from '../../device/keyboard';
 import { CardList } from '../../ui/card-list';
 import { EmptyState } from '../../ui/empty-state';
+import { ScreenFooter } from '../../ui/screen';
 import { SearchField } from '../../ui/text-field';
-import { SPACING } from '../../ui/theme';
+import { MAX_TITLE_FONT_SCALE, SPACING } from '../../ui/theme';
 import { useCompanies, type Company } from '../company/companies-query';
 import { useWatchlist } from '../watchlist/watchlist-store';
 import { StockOption } from './stock-option';
 
-/** A searchable list of companies that edits the watchlist directly. */
-export function StockPicker(): ReactNode {
+/** A searchable list of companies that edits the watchlist directly. `children` are its footer. */
+export function StockPicker({ children }: PropsWithChildren): ReactNode {
   const { t } = useLingui();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [searchText, setSearchText] = useState('');
   const deferredSearchText = useDeferredValue(searchText);
   const { companies, result, retryQuery } = useCompanies();
@@ -24,7 +27,8 @@ export function StockPicker(): ReactNode {
       <View style={styles.searchField}>
         <SearchField
           label={t`Search for a stock`}
-          placeholder={t`Company name or symbol`}
+          placeholder={t`Name or symbol`}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           value={searchText}
           onChangeText={setSearchText}
         />
@@ -34,6 +38,8 @@ export function StockPicker(): ReactNode {
       ) : (
         <QueryFallback result={result} onRetry={retryQuery} cardCount={10} lineWidths={['60%', '35%']} />
       )}
+      {/* On a small phone, the keyboard and the footer would leave no space for the results. */}
+      {!isKeyboardVisible && <ScreenFooter>{children}</ScreenFooter>}
     </>
   );
 }
