@@ -5,8 +5,6 @@ import { msg } from '@lingui/core/macro';
 /** Android shows it in the app's notification settings. */
 export const ALERT_CHANNEL_NAME = msg`Alerts`;
 
-export const GUEST_MESSAGE = msg`With a free account, your phone tells you when something important happens to a stock that you follow, even when the app is closed.`;
-
 /** The inbox's tag for each kind. Null shows no tag. */
 export const KIND_LABELS: Record<AlertKind, MessageDescriptor | null> = {
   event: null,

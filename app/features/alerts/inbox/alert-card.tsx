@@ -1,16 +1,20 @@
 import { useLingui } from '@lingui/react/macro';
 import BellOff from 'lucide-react-native/icons/bell-off';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactNode } from 'react';
 import { graphql, type ResultOf } from '../../../api/graphql';
+import { Callout } from '../../../ui/callout';
 import { PressableCard } from '../../../ui/card';
 import { Icon } from '../../../ui/icon';
 import { Row } from '../../../ui/layout';
 import { Tag } from '../../../ui/tag';
 import { Text } from '../../../ui/text';
 import { useDateFormatter } from '../../../ui/use-date-formatter';
-import { CalendarEntryFragment } from '../../calendar/calendar-query';
+import { CalendarEntryFragment, type CalendarEntry } from '../../calendar/calendar-query';
 import { openEntrySheet } from '../../calendar/sheet-store';
+import { useEntryText } from '../../calendar/use-entry-text';
 import { EventByline, EventBylineFragment } from '../../event/event-byline';
 import { EventText } from '../../event/event-text';
 import { openEvent } from '../../event/open-event';
@@ -46,7 +50,8 @@ export function AlertCard({ alert }: { alert: InboxAlert }): ReactNode {
   const { t } = useLingui();
   const { formatTimestamp } = useDateFormatter();
   const { event, calendarEntry } = alert;
-  const subject = event ?? calendarEntry;
+  // A reminder shows its entry, because the event's title can name a date that has since changed.
+  const subject = calendarEntry ?? event;
   const kindLabel = KIND_LABELS[alert.kind];
 
   function openSubject(): void {
@@ -64,6 +69,7 @@ export function AlertCard({ alert }: { alert: InboxAlert }): ReactNode {
         ar={subject.titleAr}
         en={subject.titleEn}
       />
+      {calendarEntry && <CutOffDate entry={calendarEntry} />}
       <Row gap="sm" wraps>
         {!alert.isRead && <Tag variant="brand" label={t({ message: 'New', context: 'alert' })} />}
         {kindLabel && <Tag variant="outlined" label={t(kindLabel)} />}
@@ -74,6 +80,13 @@ export function AlertCard({ alert }: { alert: InboxAlert }): ReactNode {
       <ResultLine result={alert.result} />
     </PressableCard>
   );
+}
+
+function CutOffDate({ entry }: { entry: CalendarEntry }): ReactNode {
+  const { formatDayHeading } = useDateFormatter();
+  const { statusLabel } = useEntryText(entry);
+  if (statusLabel) return <Callout tone="warning" icon={CalendarOff} text={statusLabel} />;
+  return <Callout icon={CalendarClock} text={formatDayHeading(entry.date)} />;
 }
 
 function ResultLine({ result }: Pick<InboxAlert, 'result'>): ReactNode {

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { NextPageFooter } from '../../../api/next-page-footer';
 import { QueryFallback } from '../../../api/query-fallback';
 import { CardList } from '../../../ui/card-list';
@@ -12,7 +12,6 @@ import { SPACING } from '../../../ui/theme';
 import { showToast } from '../../../ui/toast';
 import { openSignIn } from '../../account/open-sign-in';
 import { useViewer } from '../../account/session-store';
-import { GUEST_MESSAGE } from '../alert-labels';
 import { DeviceNotice } from '../device-notice';
 import { AlertCard, type InboxAlert } from './alert-card';
 import { useInbox } from './use-inbox';
@@ -31,8 +30,8 @@ export function InboxScreen(): ReactNode {
         <EmptyState
           icon={Bell}
           title={t`Alerts need an account`}
-          message={t(GUEST_MESSAGE)}
-          action={{ label: t`Sign in`, onPress: () => openSignIn() }}
+          message={t`With a free account, your phone tells you when something important happens to a stock that you follow, even when the app is closed.`}
+          action={{ label: t`Sign in`, onPress: openSignIn }}
         />
       )}
     </Screen>
@@ -51,15 +50,16 @@ function InboxList(): ReactNode {
 
   const notice = <DeviceNotice style={styles.notice} />;
   if (alerts.length === 0) {
+    // With large text, the notice alone can exceed the screen's height.
     return (
-      <>
+      <ScrollView contentContainerStyle={styles.emptyContent}>
         {notice}
         <EmptyState
           icon={Bell}
           title={t`No alerts yet`}
           message={t`Important events of the stocks that you follow appear here, including those in your quiet hours.`}
         />
-      </>
+      </ScrollView>
     );
   }
   return (
@@ -82,5 +82,6 @@ function renderAlert(alert: InboxAlert): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  emptyContent: { flexGrow: 1 },
   notice: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
 });

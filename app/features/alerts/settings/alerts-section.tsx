@@ -10,8 +10,8 @@ import { ChoiceRow } from '../../../ui/choice-row';
 import { ListRow } from '../../../ui/list-row';
 import { SectionHeading } from '../../../ui/screen';
 import { SwitchRow } from '../../../ui/switch';
+import { openSignIn } from '../../account/open-sign-in';
 import { useViewer, type Viewer } from '../../account/session-store';
-import { GUEST_MESSAGE } from '../alert-labels';
 import { DeviceNotice } from '../device-notice';
 import { RateAlertsRow } from '../rate-alerts-row';
 import { useAlertSettings } from '../use-alert-settings';
@@ -30,7 +30,12 @@ export function AlertsSection(): ReactNode {
         </>
       ) : (
         <ListCard>
-          <ListRow icon={Bell} title={t`Alerts need an account`} subtitle={t(GUEST_MESSAGE)} />
+          <ListRow
+            icon={Bell}
+            title={t`Alerts need an account`}
+            subtitle={t`Hear of important events even when the app is closed`}
+            onPress={openSignIn}
+          />
         </ListCard>
       )}
     </>
@@ -51,7 +56,7 @@ function AlertSettingsCard({ viewer }: { viewer: Viewer }): ReactNode {
             : t`Important events, such as a trading halt, bonus shares or a tender offer`
         }
         options={[
-          { value: 4, label: t`4 and up` },
+          { value: 4, label: t`Importance 4 and up` },
           { value: 5, label: t`5 only` },
         ]}
         value={settings.alertThreshold}
@@ -68,6 +73,7 @@ function AlertSettingsCard({ viewer }: { viewer: Viewer }): ReactNode {
       />
       <ListRow
         icon={ListChecks}
+        isIconDirectional
         title={t`Alerts for each stock`}
         onPress={() => router.navigate('/alerts/stocks')}
       />
