@@ -10,6 +10,7 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { useHasQueuedEdits } from '../watchlist/watchlist-store';
+import { EmailText } from './email-text';
 import { IconBadge } from './icon-badge';
 import { openSignIn } from './open-sign-in';
 import { useSession } from './session-store';
@@ -67,19 +68,7 @@ function IdentityCard({
       <Row gap="md">
         <IconBadge icon={UserRound} />
         <Column grows>
-          {email ? (
-            <Text
-              variant="bodyStrong"
-              language="en"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              minimumFontScale={0.8}
-            >
-              {email}
-            </Text>
-          ) : (
-            <Text variant="bodyStrong">{t`You are not signed in`}</Text>
-          )}
+          {email ? <EmailText email={email} /> : <Text variant="bodyStrong">{t`You are not signed in`}</Text>}
           <Text variant="label" color="muted">
             {subtitle}
           </Text>
@@ -92,5 +81,5 @@ function IdentityCard({
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md, paddingVertical: SPACING.lg },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, paddingHorizontal: SPACING.md },
 });

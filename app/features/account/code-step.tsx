@@ -1,5 +1,4 @@
 import { CODE_LIFETIME_MINUTES, codeSchema } from '@egx/rules/accounts';
-import { isolateLtr } from '@egx/rules/format';
 import { useLingui } from '@lingui/react/macro';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import type { ReactNode } from 'react';
@@ -12,6 +11,7 @@ import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
 import { signInWithCode, type Challenge } from './challenge';
+import { EmailText } from './email-text';
 import { FormHeading } from './form-heading';
 import { ResendButton } from './resend-button';
 import { useAccountForm } from './use-account-form';
@@ -46,12 +46,8 @@ export function CodeStep({ challenge, onResend, onBack }: CodeStepProps): ReactN
 
   return (
     <>
-      <FormHeading
-        icon={MailCheck}
-        title={t`Check your e-mail`}
-        message={t`We sent a message to this address. If it is not in your inbox, look in the spam folder.`}
-      />
-      <Text variant="bodyStrong">{isolateLtr(email)}</Text>
+      <FormHeading icon={MailCheck} title={t`Check your inbox`} message={t`We sent a message to:`} />
+      <EmailText email={email} />
       <FormTextField
         control={form.control}
         name="code"
@@ -70,6 +66,7 @@ export function CodeStep({ challenge, onResend, onBack }: CodeStepProps): ReactN
         isLoading={form.isSubmitting}
         onPress={form.submitForm}
       />
+      <Text variant="label" color="muted" align="center">{t`No message? Look in the spam folder.`}</Text>
       <ResendButton challenge={challenge} onResend={onResend} onPasswordRequired={onBack} />
       <Column grows />
       <Button variant="secondary" label={t`Change the address`} onPress={onBack} />

@@ -14,7 +14,7 @@ export const INPUT_ERROR_MESSAGES: Partial<Record<AccountInputError, MessageDesc
 export const API_ERROR_MESSAGES: ApiErrorMessages = {
   INVALID_CREDENTIALS: msg`This password does not match the e-mail address.`,
   PASSWORD_TOO_COMMON: msg`This password is easy to guess. Try a few unrelated words.`,
-  INVALID_CODE: msg`This code is wrong. Check our latest e-mail.`,
+  INVALID_CODE: msg`This code is wrong. Check our latest message.`,
   CODE_EXPIRED: msg`This code no longer works. Ask for a new one.`,
   MAIL_FAILED: msg`We could not send the e-mail. Check the address, then try again.`,
 };

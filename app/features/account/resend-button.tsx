@@ -1,8 +1,10 @@
 import { SECOND_MS } from '@egx/rules/durations';
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useClient } from 'urql';
 import { Button } from '../../ui/button';
+import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
 import { requestCode, type Challenge } from './challenge';
 import { useAccountAction } from './use-account-action';
@@ -26,15 +28,14 @@ export function ResendButton({ challenge, onResend, onPasswordRequired }: Resend
     onResend(await requestCode(client, { ...challenge, password }));
     showToast({ message: t`We sent a new message. Use its code.` });
   });
-  return (
-    <Button
-      variant="plain"
-      label={remainingSeconds > 0 ? t`Send a new code (${remainingSeconds})` : t`Send a new code`}
-      disabled={remainingSeconds > 0}
-      isLoading={isResending}
-      onPress={resendCode}
-    />
-  );
+  if (remainingSeconds > 0) {
+    return (
+      <Text variant="label" color="muted" align="center">
+        {t`You can ask for a new code in ${plural(remainingSeconds, { one: '# second', other: '# seconds' })}.`}
+      </Text>
+    );
+  }
+  return <Button variant="plain" label={t`Send a new code`} isLoading={isResending} onPress={resendCode} />;
 }
 
 /** Reads the clock on each tick, because timers pause while the user is in the mail app. */

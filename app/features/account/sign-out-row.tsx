@@ -25,7 +25,7 @@ export function SignOutRow(): ReactNode {
 
   return (
     <>
-      <ListRow icon={LogOut} title={t`Sign out`} onPress={() => setIsOpen(true)} />
+      <ListRow icon={LogOut} isIconDirectional title={t`Sign out`} onPress={() => setIsOpen(true)} />
       <ConfirmSheet
         title={t`Sign out of this phone?`}
         confirmLabel={t`Sign out`}

@@ -15,7 +15,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
       <EmptyState
         icon={CircleAlert}
         title={t`Something went wrong`}
-        message={t`Your stocks and settings are safe.`}
+        message={t`Your stocks and settings are safe. If it happens again, close the app and reopen it.`}
         action={{ label: t`Try again`, onPress: () => void retry() }}
       />
     </Screen>
