@@ -76,6 +76,10 @@ module.exports = {
       // Notifee declares these for scheduled notifications and foreground services, which the app does not use.
       'android.permission.SCHEDULE_EXACT_ALARM',
       'android.permission.FOREGROUND_SERVICE',
+      // expo-notifications declares it to restore scheduled notifications.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      // NetInfo declares it, and omits the Wi-Fi details without it.
+      'android.permission.ACCESS_WIFI_STATE',
       // androidx.biometric, a dependency of expo-secure-store, declares these.
       'android.permission.USE_BIOMETRIC',
       'android.permission.USE_FINGERPRINT',
