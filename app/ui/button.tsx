@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useHasLargeText } from './font-scale';
 import { Icon, type IconSource } from './icon';
 import { Text } from './text';
 import { RADIUS, SPACING, useColors } from './theme';
@@ -33,6 +34,7 @@ export function Button({
   ...props
 }: ButtonProps): ReactNode {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const { background, foreground } = VARIANTS[variant];
   return (
     <Touchable
@@ -42,7 +44,7 @@ export function Button({
       {...props}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {icon && !isLoading && <Icon source={icon} size={20} color={foreground} />}
+      {icon && !isLoading && !hasLargeText && <Icon source={icon} size={20} color={foreground} />}
       <Text
         variant="bodyStrong"
         color={foreground}

@@ -72,7 +72,7 @@ function ToastView({ message, action }: Toast): ReactNode {
         {message}
       </Text>
       {action && (
-        <Touchable onPress={runAction}>
+        <Touchable style={styles.action} onPress={runAction}>
           <Text variant="labelStrong" color="brandOnInverse" align="center">
             {action.label}
           </Text>
@@ -97,4 +97,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   message: { flexGrow: 1, flexBasis: 0, paddingVertical: SPACING.md },
   fullWidth: { flexBasis: '100%' },
+  action: { paddingVertical: SPACING.sm },
 }));

@@ -18,7 +18,7 @@ test('acceptance 1: Arabic is right-to-left, and the notice comes before the fee
   await expect(getEventCards(page)).toHaveCount(0);
 
   await page.getByRole('button', { name: 'فهمت' }).click();
-  await page.getByRole('button', { name: 'ليس الآن' }).click();
+  await page.getByRole('button', { name: 'أختار لاحقًا' }).click();
   await expect(getEventCards(page)).toHaveCount(1);
   const firstTab = await page.getByRole('tab').first().boundingBox();
   const lastTab = await page.getByRole('tab').last().boundingBox();

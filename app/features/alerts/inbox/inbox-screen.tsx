@@ -30,7 +30,7 @@ export function InboxScreen(): ReactNode {
         <EmptyState
           icon={Bell}
           title={t`Alerts need an account`}
-          message={t`With a free account, your phone tells you when something important happens to a stock that you follow, even when the app is closed.`}
+          message={t`With a free account, you hear of your stocks even when the app is closed.`}
           action={{ label: t`Sign in`, onPress: openSignIn }}
         />
       )}
@@ -69,7 +69,11 @@ function InboxList(): ReactNode {
       renderItem={renderAlert}
       estimatedItemHeight={ESTIMATED_CARD_HEIGHT}
       header={notice}
-      footer={<NextPageFooter status={nextPageStatus} onRetry={() => void loadNextPage()} />}
+      footer={
+        nextPageStatus === 'none' ? undefined : (
+          <NextPageFooter status={nextPageStatus} onRetry={() => void loadNextPage()} />
+        )
+      }
       isRefreshing={isRefreshing}
       onRefresh={() => void refreshInbox()}
       onEndReached={() => void loadNextPage()}

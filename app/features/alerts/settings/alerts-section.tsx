@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import ListChecks from 'lucide-react-native/icons/list-checks';
+import List from 'lucide-react-native/icons/list';
 import type { ReactNode } from 'react';
 import { ListCard } from '../../../ui/card';
 import { ChoiceRow } from '../../../ui/choice-row';
@@ -56,7 +56,7 @@ function AlertSettingsCard({ viewer }: { viewer: Viewer }): ReactNode {
             : t`Important events, such as a trading halt, bonus shares or a tender offer`
         }
         options={[
-          { value: 4, label: t`Importance 4 and up` },
+          { value: 4, label: t`Importance 4+` },
           { value: 5, label: t`5 only` },
         ]}
         value={settings.alertThreshold}
@@ -72,7 +72,7 @@ function AlertSettingsCard({ viewer }: { viewer: Viewer }): ReactNode {
         onChange={(cutOffReminders) => saveSettings({ cutOffReminders })}
       />
       <ListRow
-        icon={ListChecks}
+        icon={List}
         isIconDirectional
         title={t`Alerts for each stock`}
         onPress={() => router.navigate('/alerts/stocks')}
