@@ -112,7 +112,10 @@ function amendAction(action: CorporateAction, notice: Notice): CorporateAction {
   if (notice.stage === 'cancelled' || (notice.stage === 'postponed' && !hasNewDate))
     return { ...action, notices, status: notice.stage };
 
-  const facts = { ...omitOutdatedFacts(action, notice.facts), ...notice.facts };
+  const facts = moveInstalment(action, notice.facts) ?? {
+    ...omitOutdatedFacts(action, notice.facts),
+    ...notice.facts,
+  };
   return {
     ...action,
     notices,
@@ -120,6 +123,27 @@ function amendAction(action: CorporateAction, notice: Notice): CorporateAction {
     status: getMainDate(action.type, notice.facts) ? 'scheduled' : action.status,
     date: getMainDate(action.type, facts) ?? action.date,
   };
+}
+
+/**
+ * Applies a new payment date that is not that of the whole dividend, and returns undefined for any other notice.
+ * Unless the notice's amount identifies one instalment, no instalment's payment date is known any longer.
+ */
+function moveInstalment(
+  { date, facts }: CorporateAction,
+  { paymentDate, perShare = facts.perShare, cutOffDate = date, instalments: newPlan }: ScheduleFacts,
+): ScheduleFacts | undefined {
+  const plan = facts.instalments;
+  if (!plan || newPlan || cutOffDate !== date || !paymentDate) return undefined;
+  const matches = plan.filter((instalment) => instalment.perShare === perShare);
+  if (matches.length === 0 && perShare !== facts.perShare) return undefined;
+  if (plan.some((instalment) => instalment.paymentDate === paymentDate)) return undefined;
+
+  const instalments = plan.map((instalment) => {
+    if (matches.length !== 1) return { ...instalment, paymentDate: undefined };
+    return instalment === matches[0] ? { ...instalment, paymentDate } : instalment;
+  });
+  return { ...facts, instalments, paymentDate: instalments[0]?.paymentDate };
 }
 
 /** The time and the other dates of a moved action, and the instalments of a changed amount, no longer hold. */

@@ -25,8 +25,8 @@ const DIVIDEND = createNotice('dividend_cutoff', {
 const DIVIDEND_IN_INSTALMENTS = createNotice('dividend_cutoff', {
   ...DIVIDEND.facts,
   instalments: [
-    { perShare: 1, cutOffDate: '2027-01-19' },
-    { perShare: 2, cutOffDate: '2027-04-19' },
+    { perShare: 1, cutOffDate: '2027-01-19', paymentDate: '2027-01-24' },
+    { perShare: 2, cutOffDate: '2027-04-19', paymentDate: '2027-04-22' },
   ],
 });
 
@@ -102,6 +102,19 @@ test('each instalment with a cut-off of its own is an entry', () => {
 test('an instalment that is announced again is listed once', () => {
   const announcement = createNotice('dividend_cutoff', { perShare: 2, cutOffDate: '2027-04-19' });
   expect(deriveEntries([DIVIDEND_IN_INSTALMENTS, announcement])).toHaveLength(2);
+});
+
+test.each([
+  ['moves the instalment of that amount', { perShare: 1 }, ['2027-01-31', '2027-04-22']],
+  ['that identifies no instalment clears every payment date', {}, [undefined, undefined]],
+])('a new payment date %s', (_, facts, expected) => {
+  const notice = createNotice(
+    'dividend_cutoff',
+    { ...facts, paymentDate: '2027-01-31' },
+    { stage: 'correction' },
+  );
+  const entries = deriveEntries([DIVIDEND_IN_INSTALMENTS, notice]);
+  expect(entries.map((entry) => entry.facts.paymentDate)).toEqual(expected);
 });
 
 test('two IPOs without a company stay apart unless they share a thread', () => {
