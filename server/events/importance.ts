@@ -75,6 +75,7 @@ function getWeightCode(subject: EventSubject): WeightCode {
 function getOfficialWeightCode(reading: Reading): WeightCode {
   if (reading.stage === 'denial') return 'substantive_filing';
   // The weights that alert are for an action that is under way. Its withdrawal goes to the thread's recipients.
+  // An unstated stage counts: its title asserts nothing, and a missed offer or delisting is worse than a repeat.
   const isUnderWay = reading.stage !== 'intended' && !isWithdrawn(reading.stage);
   switch (reading.topic) {
     case 'results':

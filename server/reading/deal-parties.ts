@@ -1,11 +1,18 @@
-import { tokenizeText } from '@egx/rules/folding';
 import { compileVocabulary } from '@egx/rules/phrases';
-import { difference, omit, union } from 'es-toolkit';
+import { omit, union } from 'es-toolkit';
 import type { CompanyDirectory } from '../market/company';
 import { findMentions } from './companies/mentions';
-import { parsePassage } from './companies/passage';
+import { parsePassage, type Passage } from './companies/passage';
 import type { Reading } from './reading';
 import { findCueAfter, findCueBefore } from './text/cues';
+
+type DealReading = Extract<Reading, { topic: 'deal' }>;
+
+interface Party {
+  /** One for each of the issuer's share lines. */
+  companyIds: string[];
+  role: 'bidder' | 'target' | 'adviser' | undefined;
+}
 
 /** Allows for "شركة" or "the" before the name. */
 const MAX_ROLE_GAP = 1;
@@ -15,6 +22,12 @@ const ROLES_BEFORE_NAME = compileVocabulary({
     'مقدم|مقدما|إجباري|اختياري|عرض-شراء من',
     'تقدمت|تقدم به',
     'submitted|made|presented|launched|filed|offer by|from',
+  ],
+  target: [
+    'على|شراء|لشراء كامل|باقي| أسهم',
+    'إجباري|اختياري|استحواذ على|لأسهم',
+    'offer|bid for|on the-shares-of|shares-of|',
+    'acquire',
   ],
   adviser: ['مستشار مالي مستقل|', 'عن طريق', 'adviser|advisor|broker|through'],
 });
@@ -30,49 +43,71 @@ const OWN_OFFERS = compileVocabulary({
   ownOffer: [
     'المجلس|الإدارة|الشركة|البنك على التقدم|تقديم بعرض|عرض',
     'تقدمت|قدمت|تتقدم الشركة بعرض|عرض|عرضا',
+    'الشركة|البنك بشأن|بخصوص|عن| تقدمها|تقدمه|تقديمها|تقديمه بعرض|عرض|عرضا',
+    'مقدم من الشركة|البنك لشراء|للاستحواذ|على',
     'board|directors|company approved|approves submitting|launching|making',
     'the company|bank submitted|submits|launched|launches a|an',
+    'submitted by the company|bank to|for|on',
   ],
 });
 
 /** Adds the listed companies that a deal's filing names to its issuers. Bidder and target both file an offer. */
-export function addDealParties(reading: Reading, text: string, directory: CompanyDirectory): Reading {
+export function resolveFilingParties(reading: Reading, text: string, directory: CompanyDirectory): Reading {
   if (reading.topic !== 'deal') return reading;
-  const parties = findParties(text, directory).filter(({ role }) => role !== 'adviser');
-  return {
-    ...reading,
-    companyIds: union(
-      reading.companyIds,
-      parties.map(({ id }) => id),
-    ),
-  };
+  const passage = parsePassage(text);
+  const parties = findParties(passage, directory);
+  const companyIds = union(
+    reading.companyIds,
+    parties.flatMap((party) => party.companyIds),
+  );
+  const deal = { ...reading, companyIds };
+  return deal.facts.action === 'tender_offer' ? orderOfferParties(deal, passage, parties) : deal;
+}
+
+export function resolvePressParties(reading: Reading, text: string, directory: CompanyDirectory): Reading {
+  if (reading.topic !== 'deal' || reading.facts.action !== 'tender_offer') return reading;
+  const passage = parsePassage(text);
+  return orderOfferParties(reading, passage, findParties(passage, directory));
 }
 
 /** Puts the target of a tender offer first. An offer for an unlisted company is its bidder's acquisition. */
-export function orderOfferParties(reading: Reading, text: string, directory: CompanyDirectory): Reading {
-  if (reading.topic !== 'deal' || reading.facts.action !== 'tender_offer') return reading;
-  const bidderIds = findBidderIds(reading, text, directory);
-  const targetIds = difference(reading.companyIds, bidderIds);
-  if (targetIds.length > 0 || bidderIds.length === 0)
-    return { ...reading, companyIds: union(targetIds, reading.companyIds) };
+function orderOfferParties(offer: DealReading, passage: Passage, parties: Party[]): DealReading {
+  const { companyIds, facts } = offer;
+  const bidderIds = findBidderIds(offer, passage, parties);
+  const candidateIds = bidderIds.length > 0 ? companyIds : listRoleIds(parties, 'target');
+  const targetIds = companyIds.filter((id) => candidateIds.includes(id) && !bidderIds.includes(id));
+  if (targetIds.length > 0) return { ...offer, companyIds: union(targetIds, companyIds) };
   // The offer's stake is an upper bound, and an acquisition's would read as exact.
-  return { ...reading, facts: { ...omit(reading.facts, ['stakePercent']), action: 'acquisition' } };
+  if (bidderIds.length > 0)
+    return { ...offer, facts: { ...omit(facts, ['stakePercent']), action: 'acquisition' } };
+
+  const hasSecondIssuer = parties.some((party) => !isFirstCompany(party, offer));
+  return hasSecondIssuer ? { ...offer, facts: { ...facts, hasUnknownTarget: true } } : offer;
 }
 
-function findBidderIds({ companyIds }: Reading, text: string, directory: CompanyDirectory): string[] {
-  const namedIds = findParties(text, directory).flatMap(({ id, role }) => (role === 'bidder' ? id : []));
-  const isOwnOffer = namedIds.length === 0 && OWN_OFFERS.findAll(tokenizeText(text)).length > 0;
-  return isOwnOffer ? companyIds.slice(0, 1) : namedIds;
+function findBidderIds(offer: DealReading, { tokens }: Passage, parties: Party[]): string[] {
+  const namedIds = listRoleIds(parties, 'bidder');
+  if (namedIds.length > 0 || OWN_OFFERS.findAll(tokens).length === 0) return namedIds;
+  return parties.find((party) => isFirstCompany(party, offer))?.companyIds ?? offer.companyIds.slice(0, 1);
 }
 
-function findParties(text: string, directory: CompanyDirectory): { id: string; role: string | undefined }[] {
-  const passage = parsePassage(text);
+function isFirstCompany({ companyIds }: Party, offer: DealReading): boolean {
+  return companyIds.some((id) => id === offer.companyIds[0]);
+}
+
+function listRoleIds(parties: Party[], role: Party['role']): string[] {
+  return parties.flatMap((party) => (party.role === role ? party.companyIds : []));
+}
+
+/** Returns the listed companies that `passage` names, except advisers. */
+function findParties(passage: Passage, directory: CompanyDirectory): Party[] {
   const rolesBefore = ROLES_BEFORE_NAME.findLongest(passage.tokens);
   const rolesAfter = ROLES_AFTER_NAME.findLongest(passage.tokens);
   return findMentions(passage, directory)
     .filter(({ isCertain }) => isCertain)
-    .flatMap((mention) => {
+    .map((mention) => {
       const role = findCueBefore(rolesBefore, mention, MAX_ROLE_GAP) ?? findCueAfter(rolesAfter, mention, 0);
-      return mention.lines.map(({ id }) => ({ id, role: role?.value }));
-    });
+      return { companyIds: mention.lines.map(({ id }) => id), role: role?.value };
+    })
+    .filter(({ role }) => role !== 'adviser');
 }

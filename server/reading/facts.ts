@@ -76,6 +76,8 @@ export interface DealFacts {
   stakePercent?: number;
   /** The stake that the shareholder has after the trade. */
   resultingStakePercent?: number;
+  /** A tender offer names two listed companies, and the text does not show which of them is the target. */
+  hasUnknownTarget?: boolean;
 }
 
 export interface HaltFacts {

@@ -1,7 +1,7 @@
 import type { CompanyDirectory } from '../market/company';
 import { isOfficialItem, type SourceItem } from '../sources/source-item';
 import { findCompanies } from './companies/find-companies';
-import { orderOfferParties } from './deal-parties';
+import { resolvePressParties } from './deal-parties';
 import { readFiling } from './filings/read-filing';
 import { parseItemText } from './item-text';
 import { classifyPressItem } from './press/classify-press-item';
@@ -20,5 +20,5 @@ function readPressItem(item: SourceItem, directory: CompanyDirectory): Reading {
   const topicFacts = readFacts(parseItemText(item), { topic, stage });
   // Outlets republish old articles under a new date, which is nothing for an editor to review.
   delete topicFacts.hasImpossibleDate;
-  return orderOfferParties({ ...topicFacts, stage, companyIds }, `${item.title}\n${item.body}`, directory);
+  return resolvePressParties({ ...topicFacts, stage, companyIds }, `${item.title}\n${item.body}`, directory);
 }

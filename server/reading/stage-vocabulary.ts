@@ -19,7 +19,7 @@ export const STAGE_PHRASES = {
   cancelled: [
     conjugateVerbs('لغي رفض'),
     'إلغاء|ألغت|رفض|رفضت|عدول',
-    'عدم توزيع|إجراء-توزيعات|الموافقة|المضي|السير|اعتماد|إتمام|استكمال',
+    'عدم توزيع|إجراء-توزيعات|الموافقة|المضي|السير|اعتماد|إتمام|استكمال|شطب',
     `لن|لا|لم توزيعات|${conjugateVerbs('وزع وافق قر عتمد')}`,
     'تصرف|يصرف|صرف النظر',
     'تسحب|يسحب|سحب عرض',
@@ -27,7 +27,7 @@ export const STAGE_PHRASES = {
     'refuses|refused|withdrew|withdrawn|lapsed|non-acceptance|turned-down|turns-down|calls-off|called-off',
     'declined|declines the|to-approve',
     'no|not-distributing cash| dividend|dividends',
-    'not to| pay|distribute|proceed|approve|approved|accept|accepted',
+    'not to| pay|distribute|proceed|approve|approved|accept|accepted|delist',
   ],
   postponed: [
     conjugateVerbs('ؤجل'),
@@ -50,6 +50,8 @@ export const STAGE_PHRASES = {
   declared: ['تعلن|يعلن عن| توزيع|توزيعا|توزيعات|كوبون|صرف|تجزئة', 'declare|declares|declared'],
   completed: ['إتمام|أتمت|تغطية', 'completes|completed|completion'],
 };
+
+export const AMENDING_WORDS = 'amend|amends|amended|amending|amendment|change|changes|changed|changing';
 
 /** These deny the plan, talks or offer that follows them. */
 export const NEGATION_PHRASES = [

@@ -143,8 +143,10 @@ export const EventFactsType = builder.unionType('EventFacts', {
 
 type EventFacts = typeof EventFactsType.$inferType & { __typename: string };
 
-/** Returns null for a topic whose facts are only shown as text. */
+/** Returns null for facts that are only shown as text. */
 export function toEventFacts({ topic, facts }: Reading): EventFacts | null {
+  // The app would value the first company's shares at the offer price.
+  if (topic === 'deal' && facts.hasUnknownTarget) return null;
   const typeName = TYPE_NAME_BY_TOPIC[topic];
   return typeName ? { __typename: typeName, ...facts } : null;
 }

@@ -66,11 +66,15 @@ function composeTitle(facts: DealFacts, { companies, reading }: EventSubject): O
     'at {} a share',
   );
   if (facts.action === 'tender_offer') {
+    const describeOffer = (terms: OptionalPhrase[]): Localized => {
+      const offer = joinPhrases([dealName, ...terms]);
+      return reading.stage === 'unstated' ? describeMention(offer) : describeStage(reading.stage, offer);
+    };
+    if (facts.hasUnknownTarget) return prefixCompanyName(company, describeOffer([price]));
     // A completed offer's stake may be the one acquired, and not the ceiling.
     const ceiling = reading.stage !== 'completed' && stake;
     const scope = fillTemplate(ceiling, 'حتى {} من أسهم', 'for up to {} of') ?? { ar: 'لأسهم', en: 'for' };
-    const offer = joinPhrases([dealName, scope, getCompanyName(company), price]);
-    return reading.stage === 'unstated' ? describeMention(offer) : describeStage(reading.stage, offer);
+    return describeOffer([scope, getCompanyName(company), price]);
   }
 
   const terms = [
@@ -82,12 +86,13 @@ function composeTitle(facts: DealFacts, { companies, reading }: EventSubject): O
 }
 
 function explainOfferPrice(
-  { action, pricePerShare, currency }: DealFacts,
+  { action, pricePerShare, currency, hasUnknownTarget }: DealFacts,
   { quote, reading }: EventSubject,
 ): OptionalPhrase {
   const isOpenOffer =
     action === 'tender_offer' && reading.stage !== 'completed' && !isWithdrawn(reading.stage);
-  if (!isOpenOffer || !pricePerShare || !quote?.last || currency !== quote.currency) return null;
+  if (!isOpenOffer || hasUnknownTarget) return null;
+  if (!pricePerShare || !quote?.last || currency !== quote.currency) return null;
   const gap = describePercent((pricePerShare / quote.last - 1) * 100, 1);
   const comparison =
     pricePerShare > quote.last

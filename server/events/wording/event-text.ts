@@ -11,7 +11,7 @@ import { joinPhrases, createLocalized, type TopicWording } from './phrases';
 import { selectSourceSummary, selectSourceTitle } from './source-text';
 import { composeTopicWording } from './topics';
 
-const CORRECTION_LABEL = { ar: 'تصحيح:', en: 'Correction:' };
+const CORRECTION_LABEL = { ar: 'تعديل:', en: 'Revised:' };
 const WITHHELD_FIGURES_NOTE = {
   ar: 'في المصدر أرقام لا تتسق مع البيانات الأخرى، فلا نعرضها قبل التحقق منها.',
   en: 'The source has figures that do not fit other data, so they are not shown until confirmed.',

@@ -28,7 +28,10 @@ const STAGE_NOTES: Partial<Record<Stage, Localized>> = {
     en: 'This step was refused or decided against, so any terms and dates announced for it do not apply.',
   },
   denial: { ar: 'هذا نفي لخبر نُشر من قبل.', en: 'This denies an earlier report.' },
-  correction: { ar: 'هذا تصحيح لإعلان سابق.', en: 'This corrects an earlier announcement.' },
+  correction: {
+    ar: 'هذا تصحيح أو تعديل لإعلان سابق.',
+    en: 'This corrects or changes an earlier announcement.',
+  },
 };
 
 export function isTentative(stage: Stage): boolean {

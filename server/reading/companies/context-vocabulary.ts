@@ -92,6 +92,12 @@ export const CONTEXT_VOCABULARY = {
   ],
   /** Before a name in the lead: the name is the employer of a commentator. */
   commentator: ['محلل|محللة|محللو|خبير|خبيرة|بحوث|التحليل-الفني', 'analyst|analysts|economist|research'],
+  /** Anywhere in the lead: an investment bank that the headline omits arranges another company's transaction. */
+  arranger: [
+    'مدير|مديرا|منسق|منسقا|إدارة|تدير|ترويج الطرح|للطرح',
+    'global coordinator|coordinators',
+    'bookrunner|bookrunners',
+  ],
 
   /** Next to a financial firm's name: it is giving a view. */
   opinion: [

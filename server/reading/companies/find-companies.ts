@@ -8,7 +8,8 @@ import { findShareLines, type ShareLines } from './share-lines';
 const LEAD_OPENING_TOKEN_COUNT = 30;
 /** How far into the lead a full name can confirm an ambiguous one in the headline. */
 const LEAD_WORD_COUNT = 80;
-const FINANCIAL_SECTORS = new Set(['Banks', 'Non-bank financial services']);
+const INVESTMENT_BANK_SECTOR = 'Non-bank financial services';
+const FINANCIAL_SECTORS = new Set(['Banks', INVESTMENT_BANK_SECTOR]);
 
 /** Tells whether `mention` is a financial firm giving its view of the economy or of another company. */
 function isResearchHouse({ lines, start, end }: Mention, passage: Passage, issuerCount: number): boolean {
@@ -16,6 +17,11 @@ function isResearchHouse({ lines, start, end }: Mention, passage: Passage, issue
   const givesOpinion = passage.hasCueEndingAt('opinion', start) || passage.hasCueStartingAt('opinion', end);
   const isSpeaker = passage.getSeparator(end).includes(':');
   return passage.hasCue('researchSubject') ? givesOpinion || isSpeaker : givesOpinion && issuerCount > 1;
+}
+
+/** Tells whether `mention` is an investment bank in a passage that names a transaction's arranger. */
+function isArranger({ lines }: Mention, passage: Passage): boolean {
+  return passage.hasCue('arranger') && lines.some(({ sectorEn }) => sectorEn === INVESTMENT_BANK_SECTOR);
 }
 
 function collectIssuers(mentions: readonly Mention[]): Set<ShareLines> {
@@ -56,6 +62,7 @@ function findParties(headline: Passage, lead: Passage, directory: CompanyDirecto
   const openingEnd = Math.min(LEAD_OPENING_TOKEN_COUNT, lead.findCue('commentator'));
   const leadParties = removePassingMentions(leadMentions, lead)
     .filter(({ lines, start }) => start < openingEnd && !headlineIssuers.has(lines))
+    .filter((mention) => !isArranger(mention, lead))
     // In a story about another company, an ambiguous name is usually one of its projects or subsidiaries.
     .filter(({ isAmbiguous }) => !isAmbiguous || headlineParties.length === 0);
   return [...moveSubjectFirst(headlineParties, headline), ...leadParties];

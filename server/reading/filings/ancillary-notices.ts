@@ -12,6 +12,8 @@ const CUES = compileVocabulary({
     'مد|تمديد فترة|مدة|مهلة|سريان|أجل|عرض',
     'استثناء|إعفاء|تظلم',
     'رأي مجلس',
+    'رفض|رفضت الهيئة| طلب| تعديل',
+    'rejects|rejected|refuses|refused the| amendment|amending',
     'financial|legal advisor|adviser|advisors|advisers',
     'fair value study|report',
     'extend|extends|extended|extending|extension|exempt|exempts|exempted|exempting|exemption|appeal|grievance',
@@ -27,8 +29,8 @@ const CUES = compileVocabulary({
 });
 
 /**
- * True when a deal's filing is about an adviser, a valuation, an extension, an exemption or an opinion.
- * Its "approved" or "rejected" is then not said of the deal.
+ * True when a deal's filing is about an adviser, a valuation, an extension, an exemption, a refused amendment
+ * or an opinion. Its "approved" or "rejected" is then not said of the deal.
  */
 export function isAncillaryNotice({ title, body }: ItemText): boolean {
   return [title, body.map(removeReferenceClause)].some((sentences) => {

@@ -2,7 +2,7 @@ import { isMaterialTopic } from '@egx/rules/events';
 import type { Company, CompanyDirectory } from '../../market/company';
 import type { SourceItem } from '../../sources/source-item';
 import { findCompanies } from '../companies/find-companies';
-import { addDealParties, orderOfferParties } from '../deal-parties';
+import { resolveFilingParties } from '../deal-parties';
 import { findIssuers } from '../issuer';
 import type { ItemText } from '../item-text';
 import { classifyPressItem } from '../press/classify-press-item';
@@ -32,8 +32,7 @@ export function readFiling(item: SourceItem, directory: CompanyDirectory): Readi
     ...readStatement(filing.text, classification),
     companyIds: classification.topic === 'debt' ? [] : issuers.map(({ id }) => id),
   };
-  const prose = `${item.title}\n${filing.content}`;
-  return orderOfferParties(addDealParties(reading, prose, directory), prose, directory);
+  return resolveFilingParties(reading, `${item.title}\n${filing.content}`, directory);
 }
 
 function readStatement(text: ItemText, classification: Classification): TopicFacts & Pick<Reading, 'stage'> {

@@ -1,11 +1,14 @@
 import type { Stage, Topic } from '@egx/rules/events';
-import { compileVocabulary } from '@egx/rules/phrases';
-import { STAGE_PHRASES } from '../stage-vocabulary';
+import { compileVocabulary, type PhraseMatch } from '@egx/rules/phrases';
+import { AMENDING_WORDS, STAGE_PHRASES } from '../stage-vocabulary';
+import { findCommaIndex } from '../text/clauses';
 import { findCueBefore } from '../text/cues';
-import type { Sentence, Span } from '../text/sentences';
+import { sliceSentence, type Sentence } from '../text/sentences';
 
-/** The last four take their stage from their context. */
-export type StageCue = Stage | 'planned' | 'tentative' | 'submitted' | 'underStudy';
+/** The last five take their stage from their context. */
+export type StageCue = Stage | 'amended' | 'planned' | 'tentative' | 'submitted' | 'underStudy';
+
+type Cue = PhraseMatch<string>;
 
 /** Allows for "the FRA" in "subject to the FRA approval". */
 const MAX_SUBORDINATOR_GAP = 2;
@@ -14,9 +17,20 @@ const MAX_OBJECT_GAP = 8;
 /** A filing lists several decisions, so these count only when their object is the filing's own action. */
 const TRANSITIVE_CUES: StageCue[] = ['cancelled', 'postponed', 'intended'];
 const AUXILIARY_VERBS = ['is', 'are', 'was', 'were', 'been'];
+const CONNECTIVES = ['و', 'ب', 'مع', 'and', 'with', 'by'];
+const REPRICING_WORDS = `${AMENDING_WORDS}|raise|raises|raised|raising|increase|increased|increasing`;
 
 const STAGE_CUES = compileVocabulary({
   correction: [...STAGE_PHRASES.correction, 'تصحيح|تصويب', 'rectification'],
+  amended: [
+    'تعديل|رفع|زيادة سعر|شروط عرض|الشراء',
+    'تعديل عرض',
+    'تعديل|تغيير موعد|تاريخ صرف|توزيع|نهاية-الحق',
+    `${REPRICING_WORDS} of|to| the| mandatory| tender| offer price`,
+    `${REPRICING_WORDS} of|to| the price of the mandatory| tender| offer`,
+    `${AMENDING_WORDS} of|to| the| mandatory|voluntary| tender|purchase| offer`,
+    `${AMENDING_WORDS} of|to| the| dividend|coupon| payment|distribution date`,
+  ],
   cancelled: [
     ...STAGE_PHRASES.cancelled,
     'سحب|سحبت|انسحاب|عدم-قبول',
@@ -28,7 +42,7 @@ const STAGE_CUES = compileVocabulary({
     ...STAGE_PHRASES.postponed,
     'وقف|إيقاف|تعليق سريان|إجراءات',
     'suspend|suspended the mandatory|voluntary| tender|purchase| offer',
-    'amending|amendment|changing|change of|to| the| AGM|OGM|EGM|assembly|dividend date',
+    `${AMENDING_WORDS} of|to| the| AGM|OGM|EGM|assembly|dividend date`,
   ],
   intended: [
     ...STAGE_PHRASES.intended,
@@ -76,7 +90,7 @@ const STAGE_CUES = compileVocabulary({
 const ACTION_NOUNS = compileVocabulary<Topic | 'any'>({
   dividend: ['توزيع|توزيعات|توزع|كوبون|صرف|قسط', 'dividend|dividends|distribute|distribution|pay|payment'],
   capital: [
-    'رأسمال|رأس-مال|زيادة|تخفيض|اكتتاب|تجزئة|مجانية',
+    'رأسمال|رأس-مال|زيادة|تخفيض|اكتتاب|تجزئة|توزيع-أسهم|مجانية',
     'capital|increase|split|subscription|bonus|rights|stock',
   ],
   deal: [
@@ -99,15 +113,44 @@ export function listStageCues(sentence: Sentence, topic: Topic): StageCue[] {
   return cues.flatMap((cue) => {
     const previous = findCueBefore(cues, cue, MAX_SUBORDINATOR_GAP)?.value;
     if (cue.value === 'other' || cue.value === 'subordinator' || previous === 'subordinator') return [];
-    if (TRANSITIVE_CUES.includes(cue.value) && !governsAction(sentence, cue, nouns)) return [];
+    if (cue.value === 'amended' && findApproval(sentence, cue, cues)) return 'correction';
+    if (TRANSITIVE_CUES.includes(cue.value) && !governsAction(sentence, cue, nouns, cues)) return [];
     return cue.value === 'planned' && previous === 'approved' ? 'intended' : cue.value;
   });
 }
 
-function governsAction({ tokens }: Sentence, cue: Span, nouns: Span[]): boolean {
-  if (nouns.some(({ start, end }) => end > cue.start && start - cue.end <= MAX_OBJECT_GAP)) return true;
-  // The action comes first in "AGM Postponement", "the offer was withdrawn" and "العرض وتقرر رفضه".
+function governsAction(sentence: Sentence, cue: Cue, nouns: Cue[], cues: Cue[]): boolean {
+  const { tokens } = sentence;
+  // The action comes first in "the offer was withdrawn" and "العرض وتقرر رفضه".
   const refersBack =
     AUXILIARY_VERBS.includes(tokens[cue.start - 1] ?? '') || /ها?$/.test(tokens[cue.end - 1] ?? '');
-  return cue.end === tokens.length || findCueBefore(nouns, cue, refersBack ? Infinity : 1) !== undefined;
+  if (cue.end === tokens.length || (refersBack && findCueBefore(nouns, cue))) return true;
+  const object = findObject(sentence, cue, nouns);
+  if (object && object.value !== 'any' && object.start - cue.end <= 1) return true;
+  if (accompaniesApproval(sentence, cue, nouns, cues)) return false;
+  // The noun is directly before the cue in "AGM Postponement".
+  return (object ?? findCueBefore(nouns, cue, 1)) !== undefined;
+}
+
+/** A noun after a conjunction opens the next decision: "تأجيل الانتخاب وتوزيع كوبون". */
+function findObject({ tokens }: Sentence, cue: Cue, nouns: Cue[]): Cue | undefined {
+  const noun = nouns.find(({ end }) => end > cue.start);
+  if (!noun || noun.start - cue.end > MAX_OBJECT_GAP) return undefined;
+  return noun.prefix === 'و' || tokens.slice(cue.end + 1, noun.start).includes('and') ? undefined : noun;
+}
+
+/** True for "approved the increase with the cancellation of...", where the action already has its stage. */
+function accompaniesApproval(sentence: Sentence, cue: Cue, nouns: Cue[], cues: Cue[]): boolean {
+  const { tokens } = sentence;
+  const previousWord = tokens[cue.start - (tokens[cue.start - 1] === 'the' ? 2 : 1)] ?? '';
+  const approval = findApproval(sentence, cue, cues);
+  if (!approval || !CONNECTIVES.includes(cue.prefix || previousWord)) return false;
+  return nouns.some(({ value, start, end }) => value !== 'any' && start >= approval.end && end <= cue.start);
+}
+
+/** Returns the cue before `cue` when it is an approval and no comma separates them. */
+function findApproval(sentence: Sentence, cue: Cue, cues: Cue[]): Cue | undefined {
+  const previous = findCueBefore(cues, cue);
+  if (previous?.value !== 'approved') return undefined;
+  return findCommaIndex(sliceSentence(sentence, previous.end, cue.start)) < 0 ? previous : undefined;
 }

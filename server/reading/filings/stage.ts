@@ -12,7 +12,8 @@ const STAGED_TOPICS: Topic[] = ['dividend', 'capital', 'deal', 'ipo'];
 
 export function findFilingStage(text: ItemText, topic: Topic, subjects: Subject[]): Stage {
   const cues = listMainCues(text, topic);
-  if (cues.includes('correction')) return 'correction';
+  // Changed terms replace the announced ones, as corrected terms do. After another stage, a change is only an option.
+  if (cues.includes('correction') || cues[0] === 'amended') return 'correction';
   if (subjects.includes('denial') && (topic === 'company' || topic === 'market')) return 'denial';
 
   const stage = selectStage(resolveCues(cues, subjects.includes('tenderOffer')));
@@ -40,6 +41,7 @@ function listMainCues(text: ItemText, topic: Topic): StageCue[] {
 
 function resolveCues(cues: StageCue[], isTenderOffer: boolean): Stage[] {
   const stages = cues.flatMap((cue, index): Stage | [] => {
+    if (cue === 'amended') return [];
     // After another stage, a plan is for what follows the action: "The bidder intends to keep the listing".
     if (cue === 'planned') return index === 0 ? 'intended' : [];
     if (cue === 'submitted' || (cue === 'underStudy' && isTenderOffer)) return 'proposed';

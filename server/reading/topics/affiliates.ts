@@ -19,12 +19,18 @@ const CUES = compileVocabulary({
     'to finance|fund|support|acquire|repay',
     'after|backed|driven',
   ],
+  /** Other items in a list of the issuer's decisions. */
+  unrelated: [
+    'وشركاتها|وشركاته|والشركات التابعة',
+    'تأسيس|إنشاء|تؤسس|يؤسس شركة|شركات جديدة| تابعة',
+    'establish|establishes|establishing|establishment-of a new| subsidiary',
+  ],
 });
 
 /** True when `sentence` names an affiliate before its first amount, which is then not the issuer's own. */
 export function concernsAffiliate(sentence: Sentence): boolean {
-  const cue = CUES.findLongest(sentence.tokens).find(
-    ({ value, end }) => value !== 'capitalOf' || OPENING_QUOTE.test(getPunctuation(sentence, end)),
+  const cue = CUES.findLongest(sentence.tokens).find(({ value, end }) =>
+    value === 'capitalOf' ? OPENING_QUOTE.test(getPunctuation(sentence, end)) : value !== 'unrelated',
   );
   return cue !== undefined && cue.value !== 'other' && !findCueBefore(findAmounts(sentence), cue);
 }

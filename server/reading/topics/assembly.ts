@@ -8,7 +8,7 @@ import { findCueBefore, listCueValues, truncateAtCue } from '../text/cues';
 import { findDates, type DateMention } from '../text/dates';
 import { sliceSentence, type Sentence } from '../text/sentences';
 import { findTime } from '../text/times';
-import { checkDate, MAX_WEEKDAY_GAP, REFERENCE_DATE_PHRASES } from './schedule';
+import { checkDate, isNewDate, REFERENCE_DATE_PHRASES } from './schedule';
 
 interface MeetingDate extends DateMention {
   isNewDate: boolean;
@@ -53,10 +53,6 @@ const DATE_CUES = compileVocabulary({
     'first|board|directors meeting',
   ],
 });
-const NEW_DATE_CUES = compileVocabulary({
-  newDate: ['إلى|ليصبح|لتصبح|ليكون|لتكون|لتنعقد|لتعقد|ليوم|الجديد|الصحيح', 'to|until|new-date|correct-date'],
-  other: ['scheduled|due|was to', 'to be'],
-});
 
 export function readAssemblyFacts(text: ItemText, stage: Stage): AssemblyFacts & DateCheck {
   const sentences = text.sentences.map((sentence) => truncateAtCue(sentence, CONDITIONS));
@@ -80,11 +76,10 @@ function findAssemblyType(sentences: Sentence[]): AssemblyFacts['type'] {
 
 function findMeetingDates(sentence: Sentence, { publicationDay }: ItemText): MeetingDate[] {
   const cues = DATE_CUES.findLongest(sentence.tokens);
-  const newDateCues = NEW_DATE_CUES.findLongest(sentence.tokens);
   return findDates(sentence, publicationDay)
     .map((mention, index, mentions) => ({
       ...mention,
-      isNewDate: findCueBefore(newDateCues, mention, MAX_WEEKDAY_GAP)?.value === 'newDate',
+      isNewDate: isNewDate(sentence, mention),
       clause: sliceSentence(sentence, mention.end, mentions[index + 1]?.start),
     }))
     .filter((mention) => findCueBefore(cues, mention)?.value !== 'other');

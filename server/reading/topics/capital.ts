@@ -54,6 +54,7 @@ export const REVERSE_SPLIT_PHRASES = [
 const QUALIFIERS = compileVocabulary({
   reverseSplit: REVERSE_SPLIT_PHRASES,
   employeePlan: ['إثابة|للعاملين', 'ESOP|employee|employees'],
+  waivedRights: ['دون|عدم|إلغاء إعمال| حق|حقوق أولوية', 'without|waiving pre-emptive|preemptive'],
 });
 const MEASURES = compileVocabulary({
   capital: ['رأسمال|رأس-مال|المصدر|المدفوع', 'capital|issued'],
@@ -67,7 +68,7 @@ export function readCapitalFacts(text: ItemText): CapitalFacts & DateCheck {
   const qualifiers = listCueValues(QUALIFIERS, sentences);
   // Its ratio and dates would be worded as those of a split.
   if (qualifiers.includes('reverseSplit')) return {};
-  const action = findAction(sentences, qualifiers.includes('employeePlan'));
+  const action = findAction(sentences, qualifiers);
   const capital = findChange(sentences, 'capital');
   const offerTerms = action === 'rights' || action === 'increase' ? readOfferTerms(text) : {};
   const currency = offerTerms.currency ?? capital.to?.currency;
@@ -82,11 +83,14 @@ export function readCapitalFacts(text: ItemText): CapitalFacts & DateCheck {
   };
 }
 
-function findAction(sentences: Sentence[], hasEmployeePlan: boolean): CapitalAction | undefined {
+function findAction(sentences: Sentence[], qualifiers: string[]): CapitalAction | undefined {
   const statedActions = listCueValues(CAPITAL_ACTIONS, sentences);
   const action = ACTIONS_BY_PRIORITY.find((candidate) => statedActions.includes(candidate));
+  if (action === 'rights' && qualifiers.includes('waivedRights')) return 'increase';
   // Free shares for employees have no ratio, and shareholders get none of them.
-  return action === 'bonus' && hasEmployeePlan && !findShareRatio(sentences) ? 'increase' : action;
+  return action === 'bonus' && qualifiers.includes('employeePlan') && !findShareRatio(sentences)
+    ? 'increase'
+    : action;
 }
 
 /** Reads "from X to Y" for `measure`. */

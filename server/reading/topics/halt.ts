@@ -3,6 +3,7 @@ import type { HaltFacts } from '../facts';
 import type { ItemText } from '../item-text';
 import type { DateCheck } from '../reading';
 import { NEGATION_PHRASES } from '../stage-vocabulary';
+import { findCommaIndex } from '../text/clauses';
 import { findCueBefore, listCueValues, truncateAtCue } from '../text/cues';
 import { findDates } from '../text/dates';
 import { sliceSentence, type Sentence } from '../text/sentences';
@@ -28,6 +29,7 @@ export const HALT_PHRASES = {
     'تجميد|تجمد تعامل|تداول|التعاملات',
     'suspension|suspend|suspends|suspended|suspending|halt|halts|halted of| the| trading',
     'trading suspension|halt|suspended|halted',
+    'trading on|in the share|shares|stock is|was|has-been suspended|halted',
   ],
   resumption: [
     'إعادة|تعيد|يعاد|أعادت|استئناف|تستأنف|عودة تعامل|تداول',
@@ -54,7 +56,7 @@ const SECURITIES = compileVocabulary({
   ],
 });
 const VERBS = compileVocabulary({
-  decision: ['قررت|تقرر|قرر|تم', 'decided|decides'],
+  decision: ['قررت|تقرر|قرر|تم|وافق|وافقت', 'decided|decides|approved'],
   condition: [
     'النظر-في|لحين|وإلا|تجنبا|احتمال|تصبح-عرضة|تكون-عرضة|أسهم-عرضة|معرضة|حالة-عدم|حال-عدم',
     'consider|considering|until|otherwise|pending|avoid|look-into|be-subject-to|failing-which|in-case',
@@ -63,7 +65,14 @@ const VERBS = compileVocabulary({
 });
 const PAUSE_DURATIONS = compileVocabulary({ pause: ['10|عشر|عشرة دقائق', '10|ten minutes|minute|mins'] });
 const CLAUSE_ENDS = compileVocabulary({
-  end: [...REFERENCE_DATE_PHRASES, 'حتى|لحين|حيث|جمعية|عمومية', 'until|till|pending|EGM|assembly'],
+  end: [
+    ...REFERENCE_DATE_PHRASES,
+    'حتى|لحين|ينتهي|تنتهي|انتهاء|حيث|جمعية|عمومية',
+    'until|till|pending|ends|ending|EGM|assembly',
+  ],
+});
+const START_CUES = compileVocabulary({
+  start: ['اعتبارا|بدءا|ابتداء', 'من الساعة|جلسة|بداية|يوم', 'from|effective|starting|as-of'],
 });
 
 export function readHaltFacts({ title, body, sentences, publicationDay }: ItemText): HaltFacts & DateCheck {
@@ -71,7 +80,7 @@ export function readHaltFacts({ title, body, sentences, publicationDay }: ItemTe
   const clauses = sentences
     .flatMap(findStatements)
     .filter((statement) => statement.action === action)
-    .map(({ clause }) => truncateAtCue(clause, CLAUSE_ENDS));
+    .map(({ clause }) => selectStartClause(clause));
   const [mention] = clauses.flatMap((clause) => findDates(clause, publicationDay));
   const isPause = action === 'suspension' && listCueValues(PAUSE_DURATIONS, sentences).length > 0;
   return {
@@ -85,6 +94,14 @@ export function readHaltFacts({ title, body, sentences, publicationDay }: ItemTe
 export function findHaltAction(sentences: readonly Sentence[]): HaltAction | undefined {
   const statements = sentences.flatMap(findStatements);
   return (statements.find(({ isDecision }) => isDecision) ?? statements[0])?.action;
+}
+
+/** Returns the words that can say when the action starts. After a comma, only a start cue shows that they do. */
+function selectStartClause(statementClause: Sentence): Sentence {
+  const clause = truncateAtCue(statementClause, CLAUSE_ENDS);
+  const commaIndex = findCommaIndex(clause);
+  const hasStartCue = START_CUES.findAll(clause.tokens).length > 0;
+  return commaIndex < 0 || hasStartCue ? clause : sliceSentence(clause, 0, commaIndex);
 }
 
 function findStatements(sentence: Sentence): HaltStatement[] {

@@ -1,7 +1,7 @@
 import { compileVocabulary } from '@egx/rules/phrases';
 import type { RateFacts } from '../facts';
 import type { ItemText } from '../item-text';
-import { findCueAfter, findCueBefore, listCueValues, truncateAtCue } from '../text/cues';
+import { findCueAfter, findCueBefore, listCueValues } from '../text/cues';
 import { findNumbers, roundFigure, type NumberMention } from '../text/numbers';
 import { findPercentages } from '../text/percentages';
 import { sliceSentence, type Sentence } from '../text/sentences';
@@ -48,6 +48,7 @@ const BACKGROUND_CUES = compileVocabulary({
 const REVIEWS = compileVocabulary({ review: ['تقرير|محضر|نشرة', 'report|minutes|bulletin'] });
 const RECOLLECTIONS = compileVocabulary({
   recollection: ['وكان|وكانت', 'اجتماع السابق|الماضي|الأخير', 'had', 'previous|last meeting'],
+  other: ['اجتماع الأخير لعام|للعام|هذا-العام', 'its last meeting of'],
 });
 /** These, or a percentage, tell a decision from a remark on rates. */
 const RESOLUTIONS = compileVocabulary({
@@ -89,10 +90,15 @@ export function readRateFacts({ sentences }: ItemText): RateFacts {
 export function hasRateDecision({ title, sentences }: ItemText): boolean {
   const candidates = listCueValues(REVIEWS, title).length > 0 ? title : sentences;
   return candidates
-    .flatMap((sentence) => findStatements(truncateAtCue(sentence, RECOLLECTIONS)))
+    .flatMap((sentence) => findStatements(removeRecollection(sentence)))
     .some(
       ({ clause }) => RESOLUTIONS.findAll(clause.tokens).length > 0 || findPercentages(clause).length > 0,
     );
+}
+
+function removeRecollection(sentence: Sentence): Sentence {
+  const cue = RECOLLECTIONS.findLongest(sentence.tokens).find(({ value }) => value === 'recollection');
+  return cue ? sliceSentence(sentence, 0, cue.start) : sentence;
 }
 
 function findStatements(sentence: Sentence): { decision: Decision; clause: Sentence }[] {

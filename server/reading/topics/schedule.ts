@@ -2,9 +2,10 @@ import type { IsoDate } from '@egx/rules/market-time';
 import { compileVocabulary } from '@egx/rules/phrases';
 import type { ItemText } from '../item-text';
 import type { DateCheck } from '../reading';
+import { AMENDING_WORDS, STAGE_PHRASES } from '../stage-vocabulary';
 import { findCueBefore } from '../text/cues';
 import { findDates, isInDayRange, type DateMention, type DayRange } from '../text/dates';
-import type { Sentence } from '../text/sentences';
+import type { Sentence, Span } from '../text/sentences';
 
 /** In the order in which they occur. */
 export const ENTITLEMENT_ROLES = ['cutOffDate', 'exDate', 'paymentDate'] as const;
@@ -17,7 +18,8 @@ export interface ScheduledDate {
 }
 
 /** Allows for a weekday between a cue and its date: "يوم الأحد الموافق". */
-export const MAX_WEEKDAY_GAP = 3;
+const MAX_WEEKDAY_GAP = 3;
+const MAX_NEW_DATE_CUE_LENGTH = 2;
 
 /** Narrower than a year each way, so that a date with the wrong year is outside its range. */
 const POSSIBLE_DAYS: Record<DateRole, DayRange> = {
@@ -36,6 +38,17 @@ export const REFERENCE_DATE_PHRASES = [
   'period|year ending',
 ];
 
+const MOVE_CUES = compileVocabulary({
+  move: [
+    ...STAGE_PHRASES.postponed,
+    'تعديل|تغيير|تصحيح|مد|تمديد',
+    `${AMENDING_WORDS}|correcting|moved|moving|extended|extending|extension`,
+  ],
+});
+const NEW_DATE_CUES = compileVocabulary({
+  newDate: ['إلى|ليصبح|لتصبح|ليكون|لتكون|لتنعقد|لتعقد|ليوم|الجديد|الصحيح', 'to|until|new-date|correct-date'],
+  other: ['scheduled|due|was to', 'to be'],
+});
 const DATE_CUES = compileVocabulary({
   cutOffDate: [
     'نهاية|ينتهي|انتهاء|سينتهي حق|انتقاله|انتقال-الحق في| توزيع|اكتتاب|',
@@ -117,14 +130,27 @@ export function checkDate(
     : { hasImpossibleDate: true };
 }
 
+/** True when `mention` follows a phrase such as "to" or "ليصبح". */
+export function isNewDate({ tokens }: Sentence, mention: Span): boolean {
+  const start = Math.max(0, mention.start - MAX_WEEKDAY_GAP - MAX_NEW_DATE_CUE_LENGTH);
+  const context = tokens.slice(start, mention.start);
+  const cue = NEW_DATE_CUES.findLongest(context).at(-1);
+  return cue?.value === 'newDate' && context.length - cue.end <= MAX_WEEKDAY_GAP;
+}
+
 function findSentenceDates(sentence: Sentence, publicationDay: IsoDate): ScheduledDate[] {
   const mentions = findDates(sentence, publicationDay);
   if (mentions.length === 0) return [];
   const cues = DATE_CUES.findLongest(sentence.tokens);
   const bounds = SUBSCRIPTION_BOUNDS.findLongest(sentence.tokens);
   const paymentHints = PAYMENT_HINTS.findLongest(sentence.tokens);
+  const isMove = mentions.length > 1 && MOVE_CUES.findAll(sentence.tokens).length > 0;
   return mentions.flatMap((mention, index): ScheduledDate[] => {
     const nearestCue = findCueBefore(cues, mention);
+    const next = mentions[index + 1];
+    // The first date of "postponed from 21 March to 18 April" no longer holds.
+    if (isMove && next && findCueBefore(cues, next) === nearestCue && isNewDate(sentence, next)) return [];
+
     const hasOwnCue = nearestCue && nearestCue.start >= (mentions[index - 1]?.end ?? 0);
     const startsDistribution =
       findCueBefore(paymentHints, mention, MAX_WEEKDAY_GAP)?.value === 'starting' &&

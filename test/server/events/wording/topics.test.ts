@@ -3,6 +3,7 @@ import { createCompany, createFiling, createQuotes, deriveFromItems } from '../.
 
 const DIVIDEND = { perShare: 1.9, currency: 'EGP', cutOffDate: '2027-01-19' };
 const TENDER_OFFER = { action: 'tender_offer', pricePerShare: 48, currency: 'EGP' };
+const OFFER_WITHOUT_TARGET = { ...TENDER_OFFER, hasUnknownTarget: true };
 
 function composeText(topic, facts, overrides = {}) {
   return deriveFromItems([createFiling(topic, facts, overrides)], { quotes: createQuotes() }).text;
@@ -47,6 +48,7 @@ describe('composed titles', () => {
     ['halt', 'intended', { action: 'delisting' }, 'Possible delisting of Delta Sanabel'],
     ['halt', 'unstated', { action: 'delisting' }, 'Notice on delisting of Delta Sanabel'],
     ['deal', 'unstated', { action: 'tender_offer' }, 'Notice on tender offer for Delta Sanabel'],
+    ['deal', 'proposed', OFFER_WITHOUT_TARGET, 'Delta Sanabel – proposed tender offer at EGP 48 a share'],
     ['halt', 'proposed', { action: 'delisting' }, 'Proposed delisting of Delta Sanabel'],
     ['deal', 'cancelled', TENDER_OFFER, 'Not going ahead: tender offer for Delta Sanabel at EGP 48 a share'],
   ])('starts the English title of a %s with the stage %s', (topic, stage, facts, expected) => {
@@ -60,7 +62,7 @@ describe('composed titles', () => {
   });
 
   it('labels a correction', () => {
-    expect(composeText('dividend', DIVIDEND, { stage: 'correction' }).title.en).toMatch(/^Correction: /);
+    expect(composeText('dividend', DIVIDEND, { stage: 'correction' }).title.en).toMatch(/^Revised: /);
   });
 
   it('falls back to the ticker for a company without a name', () => {
@@ -121,4 +123,8 @@ it('states no ceiling for a completed tender offer', () => {
 it('states the bonus shares that come with a cash dividend', () => {
   const { summary } = composeText('dividend', { ...DIVIDEND, bonusShareRatio: 0.25 });
   expect(summary.ar).toContain('توزيع أسهم مجانية بواقع سهم واحد لكل 4 أسهم');
+});
+
+it('states no premium for an offer whose target is unknown', () => {
+  expect(composeText('deal', OFFER_WITHOUT_TARGET).why.en).not.toContain('%');
 });

@@ -125,6 +125,11 @@ describe('parties', () => {
 });
 
 describe('the lead', () => {
+  test("does not link the arranger of another company's offering", () => {
+    const body = 'Gull Foods will offer 25% of its shares, with EFG Hermes as sole global coordinator.';
+    expect(findTickers('Gull Foods sets IPO price range', { body })).toEqual([]);
+  });
+
   test('adds a party from its opening', () => {
     const body = 'وقعت سوديك عقد التمويل مع بنك قناة السويس أمس.';
     expect(findTickers('سوديك تحصل على تمويل', { body })).toEqual(['OCDI', 'CANA']);

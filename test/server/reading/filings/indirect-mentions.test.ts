@@ -7,6 +7,7 @@ test.each([
   'وافقت الهيئة على مد فترة سريان عرض الشراء الإجباري',
   'وافقت الهيئة على استثناء شركة النورس من تقديم عرض شراء إجباري',
   'The board approved appointing a financial advisor for the acquisition of 60% of Gull Foods',
+  'رفضت الهيئة تعديل سعر عرض الشراء الإجباري',
   'The board rejected the mandatory tender offer at EGP 41 per share',
   'FRA approved extending the validity of the mandatory tender offer',
   'FRA approved exempting Gull Foods from submitting a mandatory tender offer',
@@ -69,6 +70,8 @@ test('an official headline without a figure is a rate decision', () => {
 
 test.each([
   ['وافق المجلس على التقدم بعرض شراء لأسهم شركة النورس', 'acquisition'],
+  ['بيان من الشركة بشأن تقدمها بعرض شراء إجباري لأسهم شركة النورس', 'acquisition'],
+  ['عرض الشراء الإجباري المقدم من الشركة لشراء أسهم شركة النورس', 'acquisition'],
   ['The board approved submitting a purchase offer for the shares of Gull Foods', 'acquisition'],
   ['The company received a purchase offer for its stake in Gull Foods', 'stake_sale'],
 ])('"%s" is no offer for the issuer', (body, expected) => {
@@ -77,4 +80,26 @@ test.each([
 
 test('a reminder of an unclaimed coupon is routine', () => {
   expect(readRelease('على المساهمين صرف الكوبون رقم 18 قبل سقوطه بالتقادم').topic).toBe('routine');
+});
+
+test.each([
+  'وافقت الجمعية على القوائم المالية للشركة وشركاتها التابعة وتوزيع كوبون نقدي 2 جنيه للسهم',
+  'The board approved establishing a new subsidiary and proposed a dividend of EGP 2 per share',
+])('the dividend in "%s" is the issuer\'s own', (body) => {
+  expect(readRelease(body).facts.perShare).toBe(2);
+});
+
+test("a decision at the year's last meeting is no recollection", () => {
+  const body = 'In its last meeting of 2026, the Committee decided to cut interest rates by 100 bps.';
+  expect(readOfficialItem('MPC press release', body).topic).toBe('rate');
+});
+
+test('bonus shares in place of a cash dividend are a capital change', () => {
+  expect(
+    readRelease('وافقت الجمعية على عدم توزيع أرباح نقدية وتوزيع أسهم مجانية بواقع سهم لكل 4 أسهم'),
+  ).toMatchObject({
+    topic: 'capital',
+    stage: 'approved',
+    facts: { shareRatio: 0.25 },
+  });
 });

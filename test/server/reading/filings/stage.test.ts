@@ -8,8 +8,13 @@ test.each([
   'بالإشارة إلى موافقة الهيئة على عرض الشراء الإجباري واعتماد مذكرته، قررت الهيئة إلغاء العرض',
   'وافق المجلس على القوائم المالية واقترح عدم إجراء توزيعات نقدية',
   'أخطرت النورس الشركة بتراجعها عن عرض الشراء الإجباري',
+  'وافقت الجمعية على حساب توزيع الأرباح وعدم إجراء توزيعات نقدية',
+  'وافقت اللجنة على الالتماس من قرار الشطب وإلغاء قرار الشطب',
+  'قررت لجنة القيد الإبقاء على أسهم الشركة وعدم شطبها',
   'The board revoked its decision on the voluntary delisting',
   'FRA refused the mandatory tender offer',
+  'FRA rejected and returned the mandatory tender offer',
+  'The board cancelled the dividend and the bonus issue of 1 bonus share for every 4 shares',
   'FRA declined to approve the mandatory tender offer',
   'The mandatory tender offer was withdrawn',
 ])('"%s" is cancelled', (body) => {
@@ -60,4 +65,24 @@ test.each([
 
 test("an assembly's decision on a proposal is an approval", () => {
   expect(readRelease('قرارات الجمعية العامة: تعديل مقترح توزيع الأرباح').stage).toBe('approved');
+});
+
+test.each([
+  'وافقت الجمعية على إلغاء نظام الإثابة وتوزيع كوبون نقدي',
+  'وافقت الجمعية على توزيع كوبون نقدي ورفض مقترح أحد المساهمين',
+  'وافقت الجمعية على تخفيض رأس المال بإلغاء 5 ملايين سهم خزينة',
+  'The AGM approved postponing the board election and distributing a dividend',
+  'The EGM approved a capital increase with the cancellation of pre-emptive rights',
+  'FRA approved the mandatory tender offer. The bidder may amend the offer price.',
+])('another decision leaves the action of "%s" approved', (body) => {
+  expect(readRelease(body).stage).toBe('approved');
+});
+
+test.each([
+  'موافقة الهيئة العامة للرقابة المالية على تعديل سعر عرض الشراء الإجباري',
+  'تعديل موعد صرف الكوبون ليصبح 20/01/2027 بدلًا من 24/01/2027',
+  'FRA approval to amend the price of the mandatory tender offer',
+  'Gull Foods raised the tender offer price',
+])('the changed terms of "%s" are a correction', (body) => {
+  expect(readRelease(body).stage).toBe('correction');
 });

@@ -112,3 +112,9 @@ test('reads a capital increase that funds subsidiaries', () => {
   const { facts } = readTopic('capital', 'الواحة ترفع رأسمالها لتمويل شركاتها التابعة إلى 1.2 مليار جنيه');
   expect(facts.newCapital).toBe(1.2e9);
 });
+
+test('an increase without pre-emptive rights is no rights issue', () => {
+  expect(readTopic('capital', 'زيادة رأس المال دون إعمال حق الأولوية في الاكتتاب').facts.action).toBe(
+    'increase',
+  );
+});

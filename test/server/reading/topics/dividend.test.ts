@@ -183,3 +183,11 @@ test.each([
 test("reads no facts from a subsidiary's dividend", () => {
   expect(readTopic('dividend', 'تابعة لـ«الواحة» توزع 3 جنيهات للسهم').facts).toEqual({});
 });
+
+test.each([
+  ['Postponing the dividend payment from 24/01/2027 to 31/01/2027', '2027-01-31'],
+  ['تعديل تاريخ صرف الكوبون من 24/01/2027 إلى يوم الأربعاء 20/01/2027', '2027-01-20'],
+  ['The dividend is payable from 24/01/2027 to 31/01/2027', '2027-01-24'],
+])('"%s" has the payment date %s', (title, expected) => {
+  expect(readTopic('dividend', title).facts.paymentDate).toBe(expected);
+});

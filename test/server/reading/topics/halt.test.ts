@@ -20,6 +20,10 @@ test.each([
   ['قررت اللجنة شطب قيد سندات الإصدار الأول', {}],
   ["The committee decided the delisting of the company's subscription rights", {}],
   ['تم إيقاف الورقة المالية لمدة 10 دقائق لتجاوزها الحد', { action: 'price_limit_pause' }],
+  ['تم إيقاف الورقة المالية لمدة 10 دقائق وينتهي الإيقاف الساعة 11:42', { action: 'price_limit_pause' }],
+  ['Trading on the share was halted for 10 minutes, and reopens at 11:42', { action: 'price_limit_pause' }],
+  ['تقرر إيقاف التعامل على الأسهم، وذلك اعتبارًا من الساعة 10:20', { action: 'suspension', time: '10:20' }],
+  ['بعد النظر في الطلب وافقت لجنة القيد على شطب أسهم الشركة', { action: 'delisting' }],
   [
     'قررت اللجنة المنعقدة في 06/01/2027 شطب قيد أسهم الشركة اعتبارًا من 14/01/2027',
     { action: 'delisting', date: '2027-01-14' },
