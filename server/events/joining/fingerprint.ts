@@ -10,9 +10,10 @@ import { parseFiling } from '../../reading/filings/filing';
 import { parseItemText } from '../../reading/item-text';
 import type { Reading } from '../../reading/reading';
 import { isOfficialItem, type SourceItem } from '../../sources/source-item';
+import { listDeniedTerms } from './denied-claims';
 import { listFigures } from './figures';
 import { findSeries, isForecast, isSessionReport, type Series } from './series';
-import { createNameFilter, isNameTerm, listQuotedNames, listTerms } from './terms';
+import { createNameFilter, isMatterTerm, isNameTerm, listQuotedNames, listTerms } from './terms';
 
 /** How much of a body is compared. A filing states its subject within this length. */
 const MAX_LEAD_LENGTH = 800;
@@ -33,7 +34,7 @@ export interface Fingerprint {
   numberTokens: string[];
   /** The terms of each name that the title quotes, other than its listed companies. */
   names: string[][];
-  /** The terms of the title, or of a filing's first sentence when its title says nothing. */
+  /** The terms of the title. A filing whose title says nothing has those of its denied claim or first sentence. */
   headlineTerms: string[];
   /** The figures of the title, or all those of a filing, which has no background. */
   headlineFigures: number[];
@@ -66,6 +67,8 @@ export function createFingerprint(
   const titleTokens = tokenizeText(item.title);
   const titleTerms = uniq(title.flatMap(({ tokens }) => listTerms(tokens, isOutsideName)));
   const termsBySentence = body.map(({ tokens }) => listTerms(tokens, isOutsideName));
+  const hasClaimInBody = isOfficial && reading.stage === 'denial' && !titleTerms.some(isMatterTerm);
+  const subjectTerms = hasClaimInBody ? union(titleTerms, listDeniedTerms(body, isOutsideName)) : titleTerms;
   const figures = listFigures(sentences);
   return {
     reading,
@@ -82,7 +85,7 @@ export function createFingerprint(
       ...listQuotedNames(item.title, isOutsideName),
       ...titleTerms.filter(isNameTerm).map((term) => [term]),
     ],
-    headlineTerms: isOfficial && titleTerms.length === 0 ? (termsBySentence[0] ?? []) : titleTerms,
+    headlineTerms: isOfficial && subjectTerms.length === 0 ? (termsBySentence[0] ?? []) : subjectTerms,
     headlineFigures: isOfficial ? figures : listFigures(title),
     terms: union(titleTerms, termsBySentence.flat()),
     figures,

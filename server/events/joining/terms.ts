@@ -77,6 +77,11 @@ export function listQuotedNames(title: string, isOutsideName: (token: string) =>
   );
 }
 
+/** Returns the index of the first token that names a kind of matter, such as a deal or a dividend. */
+export function findMatterIndex(tokens: string[]): number | undefined {
+  return conceptMatcher.findLongest(tokens).find(({ value }) => MATTER_CONCEPTS.includes(value))?.start;
+}
+
 export function isNameTerm(term: string): boolean {
   return nameTerms.has(term);
 }

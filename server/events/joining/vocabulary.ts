@@ -12,6 +12,7 @@ export const STOP_WORDS = `
   وفي ومن وهو وهي وقد بما يبلغ مرة نمو زيادة تابعة قابضة بنك مالية أعمال تحصل يحصل تبدأ بدء تتم إتمام تنفيذ تنفذ
   توافق يوافق موافقة تقر يقر تعتمد يعتمد تقترح يقترح شائعات متداول وافق وافقت إدارة تفتتح افتتاح إنشاء تنشئ
   تلقي تتلق عرض عروض مواقع صحف وسائل إعلام إلكترونية التزام التزامها تلتزم قواعد أحداث جوهرية معلومات رسمي أساس
+  عدم ردا تعقيبا inquiry inquiries
   إشارة عنوان استفسار تود تفيد أفادت توضح توضيح نحيط علما سيادتكم صحيح حاليا الآن الشأن الصدد جهة طرف دخول دخولها
   approve approval propose complete secure subsidiary holding bank board director offer receive media press
   state confirm clarify clarification inform reference response reply newspaper website titled dated true truth there
@@ -43,6 +44,7 @@ export const CONCEPTS = {
   deal: [
     'استحواذ|تستحوذ|يستحوذ|اندماج|دمج|صفقة|شراء|بيع|تبيع|يبيع|حصة|حصص',
     'acquire|acquires|acquiring|acquisition|merger|merge|takeover|buy|buys|sell|sells|sale|stake',
+    'tender|purchase offer|offers',
   ],
   offering: ['طرح|تطرح|اكتتاب|قيد', 'ipo|listing|list|float'],
   capital: ['رأس مال', 'رأسمال', 'capital'],

@@ -42,7 +42,15 @@ const THREADS = {
   'a report of talks and its denial': [talksReport, talksDenial],
 };
 
+const REPLY_TITLE = 'بيان من لوتسيا للزجاج (LOTS.CA) ردًا على استفسارات البورصة';
+
 const DENIALS = {
+  'a filed denial with further assurances': createFiling(24, REPLY_TITLE, {
+    body: 'تؤكد الشركة عدم وجود مفاوضات استحواذ، وأنه لا توجد أحداث جوهرية غير معلنة.',
+  }),
+  'a filed denial that cites an outlet': createFiling(24, REPLY_TITLE, {
+    body: 'بالإشارة إلى الخبر المنشور بجريدة الصباح تحت عنوان «لوتسيا تدرس صفقة استحواذ»، تنفي الشركة صحته.',
+  }),
   'a denial in the press': talksDenial,
   'a denial that names no counterparty': createArticle(24, 'لوتسيا للزجاج تنفي وجود أي مفاوضات للاستحواذ'),
   'a denial that names no subject': createArticle(24, 'لوتسيا للزجاج تنفي'),
@@ -52,6 +60,9 @@ const DENIALS = {
 };
 
 const UNRELATED_DENIALS = {
+  'a filed denial of another deal': createFiling(24, REPLY_TITLE, {
+    body: 'تنفي الشركة أي اتفاق مع مرايا الشرق بشأن الاستحواذ.',
+  }),
   'a denial of another matter': createArticle(24, 'لوتسيا للزجاج تنفي توقف الإنتاج في مصنعها'),
   'a denial of another deal': createArticle(24, 'لوتسيا للزجاج تنفي التفاوض للاستحواذ على «مرايا الشرق»'),
   'a denial of another kind of plan': createArticle(24, 'لوتسيا للزجاج تنفي دراسة زيادة رأس المال'),
@@ -96,6 +107,15 @@ describe.each([
 it('marks a report as denied when its denial arrives in the same poll', async () => {
   await harness.server.ingestRecords({ items: [talksReport, talksDenial] });
   expect((await harness.getEvent(talksReport)).standing).toBe('denied');
+});
+
+it('denies an English report of a tender offer with an Arabic filing', async () => {
+  const report = createArticle(0, 'Gulf fund mulls tender offer for Lotusia Glass');
+  await harness.ingestInOrder([
+    report,
+    createFiling(24, REPLY_TITLE, { body: 'لم تتلق الشركة أي عروض شراء.' }),
+  ]);
+  expect((await harness.getEvent(report)).standing).toBe('denied');
 });
 
 it('does not deny reported results with a denial that names no subject', async () => {
