@@ -12,6 +12,7 @@ const CUES = compileVocabulary({
     'مد|تمديد فترة|مدة|مهلة|سريان|أجل|عرض',
     'استثناء|إعفاء|تظلم',
     'رأي مجلس',
+    'أسهم|كمية|كميات معروضة|مستجيبة',
     'رفض|رفضت الهيئة| طلب| تعديل',
     'rejects|rejected|refuses|refused the| amendment|amending',
     'financial|legal advisor|adviser|advisors|advisers',
@@ -19,6 +20,8 @@ const CUES = compileVocabulary({
     'extend|extends|extended|extending|extension|exempt|exempts|exempted|exempting|exemption|appeal|grievance',
     'board|board-s|directors|BoD opinion',
     'opinion of the board',
+    'shares|quantity|quantities tendered',
+    'tendered shares|quantity|quantities',
   ],
   boardRefusal: [
     'رفض|يرفض مجلس',
@@ -29,8 +32,8 @@ const CUES = compileVocabulary({
 });
 
 /**
- * True when a deal's filing is about an adviser, a valuation, an extension, an exemption, a refused amendment
- * or an opinion. Its "approved" or "rejected" is then not said of the deal.
+ * True when a deal's filing is about an adviser, a valuation, an extension, an exemption, a refused amendment,
+ * an opinion or a count of tendered shares. Its "approved" or "rejected" is then not said of the deal.
  */
 export function isAncillaryNotice({ title, body }: ItemText): boolean {
   return [title, body.map(removeReferenceClause)].some((sentences) => {

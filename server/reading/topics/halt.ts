@@ -58,9 +58,10 @@ const SECURITIES = compileVocabulary({
 const VERBS = compileVocabulary({
   decision: ['قررت|تقرر|قرر|تم|وافق|وافقت', 'decided|decides|approved'],
   condition: [
-    'النظر-في|لحين|وإلا|تجنبا|احتمال|تصبح-عرضة|تكون-عرضة|أسهم-عرضة|معرضة|حالة-عدم|حال-عدم',
-    'consider|considering|until|otherwise|pending|avoid|look-into|be-subject-to|failing-which|in-case',
+    'النظر-في|وإلا|تجنبا|احتمال|تصبح-عرضة|تكون-عرضة|أسهم-عرضة|معرضة|حالة-عدم|حال-عدم',
+    'consider|considering|otherwise|avoid|look-into|be-subject-to|failing-which|in-case',
   ],
+  until: ['لحين', 'until|pending'],
   negation: NEGATION_PHRASES,
 });
 const PAUSE_DURATIONS = compileVocabulary({ pause: ['10|عشر|عشرة دقائق', '10|ten minutes|minute|mins'] });
@@ -111,6 +112,9 @@ function findStatements(sentence: Sentence): HaltStatement[] {
   return actions.flatMap((action, index) => {
     const verb = findCueBefore(verbs, action);
     if (action.value === 'other' || verb?.value === 'condition') return [];
+    // "Until the resumption" announces nothing, but a comma ends that clause: "Pending a reply, EGX suspended".
+    if (verb?.value === 'until' && findCommaIndex(sliceSentence(sentence, verb.end, action.start)) < 0)
+      return [];
     const clause = sliceSentence(sentence, action.end, actions[index + 1]?.start);
     if (listCueValues(SECURITIES, [truncateAtCue(clause, CLAUSE_ENDS)])[0] === 'other') return [];
     const nearVerb = findCueBefore(verbs, action, MAX_VERB_GAP)?.value;

@@ -7,6 +7,8 @@ test.each([
   'وافقت الهيئة على مد فترة سريان عرض الشراء الإجباري',
   'وافقت الهيئة على استثناء شركة النورس من تقديم عرض شراء إجباري',
   'The board approved appointing a financial advisor for the acquisition of 60% of Gull Foods',
+  'بلغ إجمالي الأسهم المعروضة استجابة لعرض الشراء الإجباري 1,200,000 سهم حتى نهاية جلسة اليوم',
+  'The shares tendered in response to the mandatory tender offer reached 1,200,000 by the end of the session',
   'رفضت الهيئة تعديل سعر عرض الشراء الإجباري',
   'The board rejected the mandatory tender offer at EGP 41 per share',
   'FRA approved extending the validity of the mandatory tender offer',
