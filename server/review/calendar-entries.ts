@@ -11,7 +11,6 @@ const LOGGED_COLUMNS = [
   'type',
   'status',
   'date',
-  'endDate',
   'time',
   'titleAr',
   'titleEn',
@@ -60,6 +59,7 @@ export function saveCalendarEntry(
 function getLoggedValues(entry: CalendarEntryRow, directory: CompanyDirectory): LoggedValues {
   return {
     ...pick(entry, LOGGED_COLUMNS),
+    endDate: entry.endDate === entry.date ? null : entry.endDate,
     companies: formatCompanies(directory, entry.companyIds),
   };
 }

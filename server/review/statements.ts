@@ -44,18 +44,28 @@ export function createIpoStatement(input: ManualEventInput, terms: IpoTermsInput
   };
 }
 
-/** Its topic and facts are read from its text, as for any item. It never counts as routine or off topic. */
-export function createTextStatement({ origin, url, companyIds, ...text }: ManualEventInput): Statement {
+/**
+ * Its topic and facts are read from its text, as for any item, and so are its companies if the editor chose none.
+ * It never counts as routine or off topic.
+ */
+export function createTextStatement({
+  origin,
+  url,
+  companyIds: selectedIds,
+  ...text
+}: ManualEventInput): Statement {
   return {
     origin,
     url,
     title: { ar: text.titleAr, en: text.titleEn },
     body: { ar: text.summaryAr, en: text.summaryEn },
     createReading: (item, directory) => {
-      const symbol = directory.findById(companyIds[0] ?? '')?.symbol ?? null;
+      const symbol = directory.findById(selectedIds[0] ?? '')?.symbol ?? null;
       const reading = readItem({ ...item, symbol }, directory);
+      const companyIds = selectedIds.length > 0 ? selectedIds : reading.companyIds;
       if (isMaterialTopic(reading.topic)) return { ...reading, companyIds };
-      return { topic: symbol ? 'company' : 'market', facts: {}, stage: reading.stage, companyIds };
+      const topic = companyIds.length > 0 ? 'company' : 'market';
+      return { topic, facts: {}, stage: reading.stage, companyIds };
     },
   };
 }

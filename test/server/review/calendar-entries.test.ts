@@ -44,7 +44,7 @@ test('a move keeps the id, and is logged', async () => {
     {
       type: 'edit_calendar_entry',
       editorEmail: editor.email,
-      changes: [{ field: 'date', newValue: '2026-07-12' }, { field: 'endDate' }],
+      changes: [{ field: 'date', newValue: '2026-07-12' }],
     },
     { type: 'add_calendar_entry' },
   ]);

@@ -136,6 +136,11 @@ describe('any other statement', () => {
     expect(event).toMatchObject({ topic: 'halt', importance: 4, companies: [{ symbol: 'FWRY.CA' }] });
   });
 
+  test('its companies are read from its text when the editor chose none', async () => {
+    const { event } = await addEvent({ titleAr: '«جهينة» تفتتح مصنعًا في أسوان', origin: 'press' });
+    expect(event.companies).toEqual([{ symbol: 'JUFO.CA' }]);
+  });
+
   test('a press statement is reported, and its link names the publisher', async () => {
     const { event } = await addEvent({ origin: 'press', url: 'https://www.almalnews.com/story' });
     expect(event).toMatchObject({
