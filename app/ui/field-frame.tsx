@@ -1,9 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
+import { getFontScale } from './font-scale';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
+import { TYPOGRAPHY } from './theme';
 
 export interface FieldFrameProps {
   label: string;
@@ -54,8 +56,10 @@ export function ErrorText({ message }: { message: string | undefined }): ReactNo
 
   if (!message) return null;
   return (
-    <Row role="alert" aria-live="polite" gap="xs">
-      <Icon source={CircleAlert} size={16} color="critical" />
+    <Row role="alert" aria-live="polite" gap="xs" align="flex-start">
+      <Column justify="center" style={{ height: TYPOGRAPHY.label.lineHeight * getFontScale() }}>
+        <Icon source={CircleAlert} size={16} color="critical" />
+      </Column>
       <Text variant="label" color="critical">
         {message}
       </Text>

@@ -6,6 +6,7 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { useDirection, type Direction } from '../i18n/language';
 import { FieldFrame } from './field-frame';
+import { useHasLargeText } from './font-scale';
 import { Icon, type IconSource } from './icon';
 import { IconButton } from './icon-button';
 import { Row } from './layout';
@@ -41,6 +42,7 @@ export function SearchField(
   props: InputProps & { value: string; onChangeText: (text: string) => void },
 ): ReactNode {
   const { t } = useLingui();
+  const hasLargeText = useHasLargeText();
   const clearButton = (
     <IconButton
       icon={X}
@@ -53,7 +55,7 @@ export function SearchField(
   return (
     <Input
       role="searchbox"
-      icon={Search}
+      icon={hasLargeText ? undefined : Search}
       trailing={props.value !== '' && clearButton}
       autoCapitalize="none"
       autoCorrect={false}

@@ -52,7 +52,7 @@ const TEMPLATE = `<p class="row"><b class="standing {{standing}}">{{standingLabe
 <section>
 <h2>{{texts.sources}}</h2>
 {{#sources}}
-<p class="row source">{{#link}}<a href="{{link}}">{{name}}</a>{{/link}}{{^link}}{{name}}{{/link}} <small>{{time}}</small></p>
+<p class="source">{{#link}}<a href="{{link}}">{{name}}</a>{{/link}}{{^link}}{{name}}{{/link}} <small>{{time}}</small></p>
 {{/sources}}
 </section>
 <p class="centered"><small>{{disclaimer}}</small></p>`;

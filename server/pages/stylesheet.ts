@@ -21,7 +21,7 @@ body {
 main, section, form { display: grid; gap: 12px; }
 main { margin-block: 16px; }
 section, form { gap: 8px; padding: 16px; border: 1px solid var(--border); border-radius: 16px; background: var(--card); }
-h1 { font-size: calc(12px + 0.625rem); line-height: 1.55; }
+h1 { font-size: calc(8px + 0.875rem); line-height: 1.55; }
 h2 { font-size: 1rem; color: var(--brand); }
 a { display: inline-flex; align-items: center; min-width: 44px; min-height: 44px; color: var(--brand); }
 small { color: var(--muted); }
@@ -42,6 +42,6 @@ button:active, .button:active { opacity: 0.8; }
 .official { color: var(--brand); }
 .reported { border-style: dashed; color: var(--muted); }
 .denied { border-color: var(--warning); background: var(--warning); color: var(--card); }
-.source { padding-top: 8px; border-top: 1px solid var(--border); }
+.source { display: grid; padding-top: 8px; border-top: 1px solid var(--border); }
 .stores { justify-content: space-evenly; }
 `;

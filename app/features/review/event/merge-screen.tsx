@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import Pencil from 'lucide-react-native/icons/pencil';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -22,7 +23,7 @@ import { EventText } from '../../event/event-text';
 import { ReviewCard, type ReviewCardEvent } from '../review-card';
 import { useEditorMutation } from '../use-editor-mutation';
 import { MergeEventMutation } from './mutations';
-import { getEventVersion, VersionedEventFragment, type ReviewEventProps } from './review-event';
+import { getEventVersion, hasEdits, VersionedEventFragment, type ReviewEventProps } from './review-event';
 import { ReviewEventLoader } from './review-event-loader';
 
 const MergeCandidatesQuery = graphql(
@@ -127,6 +128,13 @@ function MergeTargets({ event, reloadEvent }: ReviewEventProps): ReactNode {
           variant="label"
           color="muted"
         >{t`Readers will see one card with the sources of both. Links to either event lead to it.`}</Text>
+        {hasEdits(event) && (
+          <Callout
+            tone="warning"
+            icon={Pencil}
+            text={t`The duplicate’s edits move with it, and can replace the other’s title. Check the result.`}
+          />
+        )}
         {target?.review?.status === 'pending' && (
           <Callout
             tone="warning"

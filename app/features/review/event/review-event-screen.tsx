@@ -1,6 +1,9 @@
+import { DEFAULT_FEED_IMPORTANCE } from '@egx/rules/events';
 import { useLingui } from '@lingui/react/macro';
 import Eye from 'lucide-react-native/icons/eye';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
+import { Callout } from '../../../ui/callout';
 import { BackHeader } from '../../../ui/header';
 import { IconButton } from '../../../ui/icon-button';
 import { Row } from '../../../ui/layout';
@@ -39,6 +42,12 @@ function ReviewEventContent(props: ReviewEventProps): ReactNode {
           <Tag variant={isPublished ? 'brand' : 'warning'} label={t(STATUS_LABELS[event.review.status])} />
         </Row>
         <EventText role="heading" aria-level={2} variant="headline" ar={event.titleAr} en={event.titleEn} />
+        {isPublished && event.importance < DEFAULT_FEED_IMPORTANCE && (
+          <Callout
+            icon={Info}
+            text={t`At this importance, the feed shows it only with routine items turned on.`}
+          />
+        )}
         <ReviewReasons review={event.review} />
         <TextComparison {...props} />
         <Corrections {...props} />

@@ -79,3 +79,7 @@ export function getEventVersion({ id, review }: { id: string; review: { version:
 } {
   return { id, version: review.version };
 }
+
+export function hasEdits({ review }: ReviewEvent): boolean {
+  return review.editedFields.length > 0 || review.hasEditedImportance || review.hasEditedCompanies;
+}

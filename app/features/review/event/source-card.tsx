@@ -1,9 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import ExternalLink from 'lucide-react-native/icons/external-link';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Split from 'lucide-react-native/icons/split';
 import { useState, type ReactNode } from 'react';
 import { useLanguage } from '../../../i18n/language';
 import { Button } from '../../../ui/button';
+import { Callout } from '../../../ui/callout';
 import { Card } from '../../../ui/card';
 import { ConfirmSheet } from '../../../ui/confirm-sheet';
 import { openLink } from '../../../ui/open-link';
@@ -14,7 +16,7 @@ import { Collapsible } from '../collapsible';
 import { QuotedText } from '../quoted-text';
 import { useEditorMutation } from '../use-editor-mutation';
 import { SplitSourceMutation } from './mutations';
-import { getEventVersion, type ReviewEventProps } from './review-event';
+import { getEventVersion, hasEdits, type ReviewEventProps } from './review-event';
 import type { SourceWithBody } from './source-text';
 
 interface SourceCardProps extends ReviewEventProps {
@@ -81,6 +83,13 @@ export function SourceCard({
       >
         <QuotedText variant="bodyStrong" text={source.title} />
         <Text color="muted">{t`It is published as an event of its own, which alerts readers if it is important enough.`}</Text>
+        {hasEdits(event) && (
+          <Callout
+            tone="warning"
+            icon={Pencil}
+            text={t`All edits stay with this event. Check that they still fit it.`}
+          />
+        )}
       </ConfirmSheet>
     </Card>
   );

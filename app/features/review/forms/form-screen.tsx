@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../../ui/button';
 import { DiscardGuard } from '../../../ui/discard-guard';
 import { ErrorText } from '../../../ui/field-frame';
@@ -59,15 +59,15 @@ export function FormScreen<Values extends FieldValues, Data>({
         />
       </BackHeader>
       <Column grows>
-        <Column gap="sm" style={styles.pinned}>
-          {errorMessage !== undefined && (
+        {errorMessage !== undefined && (
+          <View style={styles.pinned}>
             <ScrollView tabIndex={0} persistentScrollbar contentContainerStyle={styles.saveError}>
               <ErrorText message={errorMessage} />
               {errorDetails}
             </ScrollView>
-          )}
-          {pinnedContent}
-        </Column>
+          </View>
+        )}
+        {pinnedContent !== undefined && <View style={styles.pinned}>{pinnedContent}</View>}
         <ScreenScroll>{children}</ScreenScroll>
       </Column>
       <DiscardGuard hasUnsavedChanges={isDirty && !data} />
@@ -78,6 +78,6 @@ export function FormScreen<Values extends FieldValues, Data>({
 const styles = StyleSheet.create({
   submitButton: { minHeight: MIN_TARGET_SIZE, marginHorizontal: SPACING.md, paddingHorizontal: SPACING.lg },
   // A percentage of the space above the keyboard, so that the focused field always has the rest.
-  pinned: { maxHeight: '40%', paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  pinned: { maxHeight: '35%', paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   saveError: { gap: SPACING.sm },
 });

@@ -95,7 +95,11 @@ function ManualEventForm({ isIpo }: { isIpo: boolean }): ReactNode {
       />
       <SourceLinkField control={control} name="url" />
       <OptionalHeading />
-      <FieldFrame label={t`Companies`} error={companies.fieldState.error?.message}>
+      <FieldFrame
+        label={t`Companies`}
+        hint={isIpo ? undefined : t`If you choose none, they are read from the text.`}
+        error={companies.fieldState.error?.message}
+      >
         <CompanyPicker companyIds={companies.field.value} onChange={companies.field.onChange} />
       </FieldFrame>
       {isIpo && <IpoTermFields control={control} />}

@@ -44,7 +44,7 @@ export function RateDecisionScreen(): ReactNode {
 
   return (
     <FormScreen
-      title={t`Central bank decision`}
+      title={t`Rate decision`}
       submitLabel={t`Publish`}
       form={form}
       saveState={saveState}

@@ -1,10 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import ChartPie from 'lucide-react-native/icons/chart-pie';
 import FileText from 'lucide-react-native/icons/file-text';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Plus from 'lucide-react-native/icons/plus';
+import Tag from 'lucide-react-native/icons/tag';
 import { useState, type ReactNode } from 'react';
 import { ListCard } from '../../../ui/card';
 import { IconButton } from '../../../ui/icon-button';
@@ -30,11 +30,7 @@ export function AddMenu(): ReactNode {
             title={t`Central bank decision`}
             onPress={() => openForm('/review/add/rate')}
           />
-          <ListRow
-            icon={ChartPie}
-            title={t`New share offering`}
-            onPress={() => openForm('/review/add/ipo')}
-          />
+          <ListRow icon={Tag} title={t`New share offering`} onPress={() => openForm('/review/add/ipo')} />
           <ListRow icon={FileText} title={t`Other event`} onPress={() => openForm('/review/add/event')} />
           <ListRow
             icon={CalendarPlus}
