@@ -26,9 +26,9 @@ export function SegmentedControl<const Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.option}
+            style={[styles.option, hasLargeText && styles.wideOption]}
           >
-            <View style={[styles.segment, hasLargeText && styles.wideSegment, isSelected && styles.selected]}>
+            <View style={[styles.segment, isSelected && styles.selected]}>
               <Text variant="captionStrong" color={isSelected ? 'onBrand' : 'muted'} align="center">
                 {option.label}
               </Text>
@@ -42,7 +42,8 @@ export function SegmentedControl<const Value>({
 
 const useStyles = createThemedStyles((colors) => ({
   option: { flexGrow: 1 },
+  // At most three options in a row.
+  wideOption: { minWidth: '30%' },
   segment: { paddingHorizontal: SPACING.xs, paddingVertical: 5, borderRadius: RADIUS.full },
-  wideSegment: { paddingHorizontal: SPACING.md },
   selected: { backgroundColor: colors.brand },
 }));
