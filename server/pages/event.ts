@@ -73,9 +73,11 @@ export function addEventRoutes(http: FastifyInstance, runtime: Runtime): void {
 
     const sources = (await listEventSources(runtime, [event.id])).get(event.id) ?? [];
     const origin = `${request.protocol}://${request.host}`;
+    const title = selectText({ ar: event.titleAr, en: event.titleEn }, lang);
     return sendPage(reply, {
       lang,
-      title: formatBidiLine(selectText({ ar: event.titleAr, en: event.titleEn }, lang)?.text ?? ''),
+      title: formatBidiLine(title?.text ?? ''),
+      titleLang: title?.language,
       headTemplate: HEAD_TEMPLATE,
       template: TEMPLATE,
       values: {

@@ -21,7 +21,7 @@ const LAYOUT_TEMPLATE = `<!doctype html>
 <a href="?lang={{otherLang}}" lang="{{otherLang}}">{{otherLanguageName}}</a>
 </nav>
 <main>
-<h1 dir="auto">{{title}}</h1>
+<h1 lang="{{titleLang}}" dir="auto">{{title}}</h1>
 {{> content}}
 </main>
 <footer><a href="/privacy?lang={{lang}}">{{noticeTitle}}</a></footer>
@@ -36,6 +36,8 @@ const LAYOUT_VALUES = {
 interface Page {
   lang: Language;
   title: string;
+  /** Defaults to `lang`. */
+  titleLang?: Language;
   /** A constant Mustache template. Variable text goes in `values`, which `{{name}}` escapes. */
   template: string;
   /** Like `template`, for the document's head. */
@@ -45,13 +47,14 @@ interface Page {
 
 export function sendPage(
   reply: FastifyReply,
-  { lang, title, template, headTemplate = '', values }: Page,
+  { lang, title, titleLang = lang, template, headTemplate = '', values }: Page,
 ): FastifyReply {
   const view = {
     ...values,
     ...LAYOUT_VALUES[lang],
     lang,
     title,
+    titleLang,
     appName: APP_NAME[lang],
     noticeTitle: LEGAL_NOTICE[lang].title,
   };

@@ -37,6 +37,11 @@ test('the page is Arabic and right-to-left by default', async () => {
   expect(body).toContain('<html lang="ar" dir="rtl">');
 });
 
+test('an Arabic title on the English page is marked as Arabic', async () => {
+  const { body } = await fetchPage(`/event/${await publishEvent('SWDY.CA', 'بيان بشأن فرع جديد')}?lang=en`);
+  expect(body).toContain('<h1 lang="ar"');
+});
+
 test('the link preview states the standing and the time', async () => {
   const { body } = await fetchPage(`/event/${await publishEvent('JUFO.CA')}?lang=en`);
   expect(body).toContain(
