@@ -7,7 +7,7 @@ import { SKIP_REFETCH_CONTEXT } from './offline-exchanges';
 export type NextPageStatus = 'none' | 'available' | 'failed';
 
 export interface EventPages<Data> {
-  /** Its page field holds every page loaded so far: see `concatenateEventPages` in cache.ts. */
+  /** Its page field holds every page loaded so far: see `createPageResolver` in cache.ts. */
   result: UseQueryState<Data>;
   nextPageStatus: NextPageStatus;
   isRefreshing: boolean;

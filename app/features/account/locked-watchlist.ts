@@ -27,7 +27,7 @@ export function useHasLockedEdits(): boolean {
  * returned function is called. Call it after the stores are restored and before the first screen.
  */
 export function startWatchlistLock(): () => void {
-  // The session and the watchlist are stored apart, so a backup or a killed process can leave them out of step.
+  // The session and the watchlist are stored apart, so a backup or a killed process can leave them inconsistent.
   const viewer = getViewer();
   const { outbox } = useWatchlist.getState();
   if (viewer) unlockWatchlist(viewer.id);

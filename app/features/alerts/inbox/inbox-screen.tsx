@@ -30,7 +30,7 @@ export function InboxScreen(): ReactNode {
         <EmptyState
           icon={Bell}
           title={t`Alerts need an account`}
-          message={t`With a free account, you hear of your stocks even when the app is closed.`}
+          message={t`With a free account, you get your stocks' news even when the app is closed.`}
           action={{ label: t`Sign in`, onPress: openSignIn }}
         />
       )}

@@ -53,7 +53,7 @@ function StockLevelList({ items }: { items: readonly WatchItem[] }): ReactNode {
     if (!company) return [];
     const ticker = getTicker(company.symbol);
     const name = selectText({ ar: company.shortNameAr, en: company.shortNameEn }, language);
-    return [{ item, label: name ? `${name.text} · ${isolateLtr(ticker)}` : ticker }];
+    return [{ item, label: name ? `${name.text} (${isolateLtr(ticker)})` : ticker }];
   });
   return (
     <CardList
