@@ -7,7 +7,7 @@ const ZERO_WIDTH_SPACE = '\u200b';
 export function EmailText({ email }: { email: string }): ReactNode {
   return (
     <Text variant="bodyStrong" language="en">
-      {email.replace(/\.(?=.*@)|@/g, `${ZERO_WIDTH_SPACE}$&`)}
+      {email.replace(/[.@]/g, `${ZERO_WIDTH_SPACE}$&`)}
     </Text>
   );
 }
