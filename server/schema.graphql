@@ -1020,6 +1020,12 @@ type Stock {
 
   """The company id."""
   id: ID!
+
+  """The events of `WatchedStock.unreadEventIds`."""
+  unreadEvents(
+    """Without it, no event is unread."""
+    lastReadAt: DateTime
+  ): [Event!]!
 }
 
 type Subscription {
@@ -1120,6 +1126,9 @@ type WatchedStock {
   The default-feed events of the last 30 days that are newer than `lastReadAt`.
   """
   unreadCount: Int!
+
+  """The 3 most important of the events that `unreadCount` counts."""
+  unreadEventIds: [ID!]!
 }
 
 input WatchlistEditInput {

@@ -1,10 +1,12 @@
 import { MIN_IMPORTANCE } from '@egx/rules/events';
 import { DEFAULT_PAGE_SIZE } from '@egx/rules/limits';
 import { getMarketDay } from '@egx/rules/market-time';
+import { sortBy } from 'es-toolkit';
 import { builder } from '../api/builder';
 import { EventKindEnum, EventType } from '../events/api/event';
 import { EventPageType } from '../events/api/feed';
 import { getFeedPage } from '../events/feed';
+import { listPublishedEvents } from '../events/lookup';
 import { findCompany, loadDelayedQuote } from '../market/api';
 import type { Company } from '../market/company';
 import {
@@ -14,6 +16,7 @@ import {
   type ChartRange,
   type PricePoint,
 } from '../market/price-history';
+import { summarizeUnreadEvents } from '../watchlist/unread';
 import { findChartEvents, MAX_CHART_EVENTS } from './chart-events';
 
 const ChartRangeEnum = builder.enumType('ChartRange', { values: CHART_RANGES });
@@ -56,6 +59,18 @@ const StockType = builder.objectRef<Company>('Stock').implement({
         const quote = await loadDelayedQuote(context, id);
         const series = quote && (await findPriceSeries(context.runtime.db, [quote], CHART_SAMPLINGS[range]));
         return { range, points: series?.get(id) ?? [] };
+      },
+    }),
+    unreadEvents: t.field({
+      type: [EventType],
+      description: 'The events of `WatchedStock.unreadEventIds`.',
+      args: { lastReadAt: t.arg({ type: 'DateTime', description: 'Without it, no event is unread.' }) },
+      resolve: async ({ id }, { lastReadAt }, { runtime: { db, now } }) => {
+        if (!lastReadAt) return [];
+        const [summary] = (await summarizeUnreadEvents(db, [{ companyId: id, lastReadAt }], now())).values();
+        if (!summary) return [];
+        const events = await listPublishedEvents(db, summary.unreadEventIds);
+        return sortBy(events, [(event) => summary.unreadEventIds.indexOf(event.id)]);
       },
     }),
     events: t.field({

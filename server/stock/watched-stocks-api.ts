@@ -1,5 +1,4 @@
 import { MAX_USER_STOCKS } from '@egx/rules/limits';
-import { UNREAD_WINDOW_DAYS } from '@egx/rules/watchlist';
 import { compact } from 'es-toolkit';
 import { array, date, object } from 'yup';
 import { builder } from '../api/builder';
@@ -8,12 +7,16 @@ import { companyIdSchema, parseInput } from '../api/validation';
 import { CompanyType, loadDelayedQuote } from '../market/api';
 import type { Company } from '../market/company';
 import { findPriceSeries, SPARKLINE_SAMPLING } from '../market/price-history';
-import { countUnreadEvents } from '../watchlist/unread';
+import {
+  MAX_LISTED_UNREAD_EVENTS,
+  summarizeUnreadEvents,
+  UNREAD_WINDOW_DAYS,
+  type UnreadSummary,
+} from '../watchlist/unread';
 
-interface WatchedStock {
+interface WatchedStock extends UnreadSummary {
   company: Company;
   lastReadAt: Date;
-  unreadCount: number;
 }
 
 const markersSchema = object({
@@ -42,6 +45,9 @@ const WatchedStockType = builder.objectRef<WatchedStock>('WatchedStock').impleme
     unreadCount: t.exposeInt('unreadCount', {
       description: `The default-feed events of the last ${UNREAD_WINDOW_DAYS} days that are newer than \`lastReadAt\`.`,
     }),
+    unreadEventIds: t.exposeIDList('unreadEventIds', {
+      description: `The ${MAX_LISTED_UNREAD_EVENTS} most important of the events that \`unreadCount\` counts.`,
+    }),
     sparkline: t.floatList({
       description: "The delayed prices of the latest quote's session, one for each 15 minutes.",
       resolve: async ({ company }, _args, context) =>
@@ -59,10 +65,11 @@ builder.queryField('watchedStocks', (t) =>
     resolve: async (_root, { markers }, { runtime }) => {
       parseInput(markersSchema, { markers });
       const directory = runtime.companies.getDirectory();
-      const unreadCounts = await countUnreadEvents(runtime.db, markers, runtime.now());
+      const summaries = await summarizeUnreadEvents(runtime.db, markers, runtime.now());
       return markers.flatMap(({ companyId, lastReadAt }, index) => {
         const company = directory.findById(companyId);
-        return company ? { company, lastReadAt, unreadCount: unreadCounts[index] ?? 0 } : [];
+        const summary = summaries.get(index) ?? { unreadCount: 0, unreadEventIds: [] };
+        return company ? { company, lastReadAt, ...summary } : [];
       });
     },
   }),

@@ -1,28 +1,46 @@
 import { DAY_MS } from '@egx/rules/durations';
 import { DEFAULT_FEED_IMPORTANCE } from '@egx/rules/events';
 import { getMarketDay } from '@egx/rules/market-time';
-import { UNREAD_WINDOW_DAYS } from '@egx/rules/watchlist';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
+
+/** Older events never count as unread, which bounds the cost of counting. */
+export const UNREAD_WINDOW_DAYS = 30;
+export const MAX_LISTED_UNREAD_EVENTS = 3;
 
 interface ReadMarker {
   companyId: string;
   lastReadAt: Date;
 }
 
-/** Counts the default-feed events that were published, or rose in importance, after each marker's `lastReadAt`. */
-export async function countUnreadEvents(db: Database, markers: ReadMarker[], now: Date): Promise<number[]> {
+export interface UnreadSummary {
+  unreadCount: number;
+  /** At most `MAX_LISTED_UNREAD_EVENTS`, the most important first. */
+  unreadEventIds: string[];
+}
+
+/**
+ * Summarizes the default-feed events that were published, or rose in importance, after each marker's `lastReadAt`.
+ * The result is keyed by the index in `markers`, and has no entry for a marker without such events.
+ */
+export async function summarizeUnreadEvents(
+  db: Database,
+  markers: ReadMarker[],
+  now: Date,
+): Promise<Map<number, UnreadSummary>> {
   const firstDay = getMarketDay(new Date(now.getTime() - UNREAD_WINDOW_DAYS * DAY_MS));
   const companyIds = markers.map((marker) => marker.companyId);
   const readTimes = markers.map((marker) => marker.lastReadAt);
   // Starts from the day index: the company index and a join on `events` would read rows of every year.
-  const { rows } = await sql<{ markerIndex: number; count: number }>`
+  const { rows } = await sql<UnreadSummary & { markerIndex: number }>`
     with recent as materialized (
-      select event_id, ranked_at, unnest(company_ids) as company_id
+      select event_id, importance, ranked_at, unnest(company_ids) as company_id
       from feed_entries
       where day >= ${firstDay} and importance >= ${DEFAULT_FEED_IMPORTANCE} and superseded_by is null
     )
-    select marker.ordinal::integer - 1 as marker_index, count(*)::integer as count
+    select marker.ordinal::integer - 1 as marker_index, count(*)::integer as unread_count,
+      (array_agg(event_id::text order by importance desc, ranked_at desc))[:${sql.lit(MAX_LISTED_UNREAD_EVENTS)}]
+        as unread_event_ids
     from unnest(${companyIds}::text[], ${readTimes}::timestamptz[])
       with ordinality as marker (company_id, last_read_at, ordinal)
     join recent using (company_id)
@@ -32,6 +50,5 @@ export async function countUnreadEvents(db: Database, markers: ReadMarker[], now
     )
     group by marker.ordinal
   `.execute(db);
-  const counts = new Map(rows.map((row) => [row.markerIndex, row.count]));
-  return markers.map((_marker, index) => counts.get(index) ?? 0);
+  return new Map(rows.map(({ markerIndex, ...summary }) => [markerIndex, summary]));
 }

@@ -7,8 +7,9 @@ import { useSavedCompanies } from '../company/companies-query';
 import { createCacheStore } from '../offline/cache-store';
 import { useEventStore } from '../offline/event-store';
 import { getFreshData } from '../offline/saved-result';
-import { savedWatchlist } from '../watchlist/watchlist-query';
-import type { Chart, ChartRange } from './chart/chart-data';
+import { hasCurrentUnreadEvents, savedWatchlist } from '../watchlist/watchlist-query';
+import { useWatchItem } from '../watchlist/watchlist-store';
+import type { Chart, ChartEvent, ChartRange } from './chart/chart-data';
 import type { StockHeaderFragment } from './stock-header';
 import { StockQuery } from './stock-query';
 
@@ -30,7 +31,7 @@ export function useSavedStock(
   companyId: string,
   range: ChartRange,
   result: UseQueryState<ResultOf<typeof StockQuery>>,
-): { company: Company | undefined; chart: Chart | undefined } {
+): { company: Company | undefined; chart: Chart | undefined; unreadEvents: ChartEvent[] } {
   const freshData = getFreshData(result);
   useEffect(() => {
     if (freshData?.company && freshData.stock) saveChart(freshData.company, freshData.stock.chart);
@@ -47,14 +48,17 @@ export function useSavedStock(
     namedCompany && { ...namedCompany, quote: null, tradingState: null };
 
   const cards = useEventStore((state) => state.events).map(({ card }) => card);
+  const findEvents = (eventIds: string[]): ChartEvent[] =>
+    eventIds.flatMap((eventId) => cards.find(({ id }) => id === eventId) ?? []);
+  const item = useWatchItem(companyId);
   const chart = charts.find((candidate) => candidate.range === range);
   return {
     company: quotedCompany ?? unquotedCompany,
-    chart: chart && {
-      range,
-      points: chart.points,
-      events: chart.eventIds.flatMap((eventId) => cards.find(({ id }) => id === eventId) ?? []),
-    },
+    chart: chart && { range, points: chart.points, events: findEvents(chart.eventIds) },
+    unreadEvents:
+      watchedStock && item && hasCurrentUnreadEvents(watchedStock, item)
+        ? findEvents(watchedStock.unreadEventIds)
+        : [],
   };
 }
 

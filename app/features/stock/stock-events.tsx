@@ -7,10 +7,10 @@ import { graphql, type ResultOf } from '../../api/graphql';
 import { NextPageFooter } from '../../api/next-page-footer';
 import { useEventPages, type EventPages } from '../../api/use-event-pages';
 import { CardList } from '../../ui/card-list';
+import { ChipBar, ChipGroup } from '../../ui/chip';
 import { Disclaimer } from '../../ui/disclaimer';
 import { Column } from '../../ui/layout';
 import { SectionHeading } from '../../ui/screen';
-import { SegmentedControl } from '../../ui/segmented-control';
 import { SPACING } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
 import { EventCard, EventCardFragment } from '../event/event-card';
@@ -26,7 +26,6 @@ const StockEventsQuery = graphql(
         fetchedAt
         events(kinds: $kinds, after: $after) {
           events {
-            publishedAt
             ...EventCard
           }
           nextCursor
@@ -37,8 +36,7 @@ const StockEventsQuery = graphql(
   [EventCardFragment],
 );
 
-/** An event from the offline store has no `publishedAt`. */
-export type StockEvent = ResultOf<typeof EventCardFragment> & { publishedAt?: string | null };
+type StockEvent = ResultOf<typeof EventCardFragment>;
 type EventFilter = 'all' | 'results' | 'dividends' | 'filings' | 'news';
 
 const KINDS_BY_FILTER: Record<EventFilter, EventKind[] | null> = {
@@ -129,11 +127,13 @@ export function StockEventList({
       renderItem={renderEvent}
       estimatedItemHeight={110}
       header={
-        <Column gap="md" style={styles.section}>
-          {children}
-          <Column>
+        <Column style={styles.header}>
+          <Column gap="md" style={styles.section}>
+            {children}
             <SectionHeading>{t`Events`}</SectionHeading>
-            <SegmentedControl
+          </Column>
+          <ChipBar>
+            <ChipGroup
               label={t`Filter the events`}
               options={[
                 { value: 'all', label: t`All` },
@@ -145,7 +145,7 @@ export function StockEventList({
               value={filter}
               onChange={onFilterChange}
             />
-          </Column>
+          </ChipBar>
         </Column>
       }
       footer={
@@ -170,5 +170,6 @@ function renderEvent(event: StockEvent): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  section: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  header: { paddingBottom: SPACING.xs },
+  section: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
 });

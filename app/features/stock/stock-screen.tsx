@@ -12,7 +12,6 @@ import { BackHeader } from '../../ui/header';
 import { Screen } from '../../ui/screen';
 import { UpcomingDates } from '../calendar/upcoming-dates';
 import { FollowButton } from '../watchlist/follow-button';
-import { useWatchItems } from '../watchlist/watchlist-store';
 import { ChartCard } from './chart/chart-card';
 import type { ChartRange } from './chart/chart-data';
 import { HoldingCard } from './holding-card';
@@ -39,7 +38,7 @@ export function StockScreen(): ReactNode {
   const { t } = useLingui();
   const { id } = useLocalSearchParams<{ id: string }>();
   const [range, setRange] = useState<ChartRange>(INITIAL_RANGE);
-  const isPreloaded = useStockPreload(id);
+  const { isPreloaded, unreadEvents } = useStockPreload(id);
   const [result, refetch] = usePolledQuery(
     StockQuery,
     { id, range },
@@ -50,7 +49,6 @@ export function StockScreen(): ReactNode {
     variables: { id },
     requestPolicy: 'cache-only',
   });
-  const [initialWatchItems] = useState(useWatchItems());
   const stockEvents = useStockEvents(id, isPreloaded);
   const savedStock = useSavedStock(id, range, result);
   const company = result.data?.company ?? cachedHeader.data?.company ?? savedStock.company;
@@ -66,7 +64,7 @@ export function StockScreen(): ReactNode {
             icon={SearchX}
             title={t`This stock was not found`}
             message={t`The link may be incomplete. Search by the company's name or symbol.`}
-            action={{ label: t`Search for a stock`, onPress: () => router.replace('/pick-stocks') }}
+            action={{ label: t`Search for a stock`, onPress: () => router.replace('/search') }}
           />
         ) : (
           <QueryFallback result={result} onRetry={refetch} cardCount={3} />
@@ -75,7 +73,6 @@ export function StockScreen(): ReactNode {
     );
   }
 
-  const lastReadAt = initialWatchItems.find((item) => item.companyId === company.id)?.lastReadAt;
   return (
     <Screen>
       <BackHeader title={getTicker(company.symbol)}>
@@ -83,12 +80,7 @@ export function StockScreen(): ReactNode {
       </BackHeader>
       <StockEventList {...stockEvents} onRefresh={refetch}>
         <StockHeader company={company} />
-        {lastReadAt !== undefined && (
-          <UnreadEvents
-            events={stockEvents.filter === 'all' ? stockEvents.events : undefined}
-            lastReadAt={lastReadAt}
-          />
-        )}
+        <UnreadEvents events={unreadEvents ?? savedStock.unreadEvents} />
         {company.quote && (
           <ChartCard
             chart={result.data?.stock?.chart ?? savedStock.chart}

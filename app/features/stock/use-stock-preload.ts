@@ -1,8 +1,11 @@
+import { useState } from 'react';
 import { useQuery } from 'urql';
-import { graphql } from '../../api/graphql';
+import { graphql, type ResultOf } from '../../api/graphql';
 import { SKIP_REFETCH_CONTEXT } from '../../api/offline-exchanges';
 import { EventCardFragment } from '../event/event-card';
+import { useWatchItem } from '../watchlist/watchlist-store';
 import { PriceChartFragment, type ChartRange } from './chart/chart-data';
+import { EventRowFragment } from './event-row';
 import { StockHeaderFragment } from './stock-header';
 
 export const INITIAL_RANGE: ChartRange = 'month';
@@ -10,7 +13,7 @@ export const INITIAL_RANGE: ChartRange = 'month';
 /** Must select every field of `StockQuery` and of the unfiltered `StockEventsQuery`, with the same arguments. */
 const StockPageQuery = graphql(
   `
-    query StockPage($id: ID!, $range: ChartRange!) {
+    query StockPage($id: ID!, $range: ChartRange!, $lastReadAt: DateTime) {
       company(id: $id) {
         ...StockHeader
       }
@@ -20,9 +23,11 @@ const StockPageQuery = graphql(
         chart(range: $range) {
           ...PriceChart
         }
+        unreadEvents(lastReadAt: $lastReadAt) {
+          ...EventRow
+        }
         events {
           events {
-            publishedAt
             ...EventCard
           }
           nextCursor
@@ -30,19 +35,24 @@ const StockPageQuery = graphql(
       }
     }
   `,
-  [StockHeaderFragment, PriceChartFragment, EventCardFragment],
+  [StockHeaderFragment, PriceChartFragment, EventRowFragment, EventCardFragment],
 );
 
-/**
- * Caches the prices and the events with one request. Afterwards they are fetched separately, because only prices
- * are polled. Returns false if the request failed, so that each part sends its own and reports its own error.
- */
-export function useStockPreload(id: string): boolean {
-  const [{ error }] = useQuery({
+interface StockPreload {
+  /** False if the request failed, so that each part sends its own and reports its own error. */
+  isPreloaded: boolean;
+  unreadEvents: ResultOf<typeof EventRowFragment>[] | undefined;
+}
+
+/** Caches the prices and the events with one request. Later they are fetched separately, as only prices are polled. */
+export function useStockPreload(id: string): StockPreload {
+  // The value from before the page marks the stock read.
+  const [lastReadAt] = useState(useWatchItem(id)?.lastReadAt);
+  const [{ data, error }] = useQuery({
     query: StockPageQuery,
-    variables: { id, range: INITIAL_RANGE },
+    variables: { id, range: INITIAL_RANGE, lastReadAt },
     requestPolicy: 'cache-and-network',
     context: SKIP_REFETCH_CONTEXT,
   });
-  return !error;
+  return { isPreloaded: !error, unreadEvents: data?.stock?.unreadEvents };
 }

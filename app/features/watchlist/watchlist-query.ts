@@ -13,6 +13,7 @@ export const WatchlistQuery = graphql(
         id
         lastReadAt
         unreadCount
+        unreadEventIds
         sparkline
         company {
           ...CompanyName
@@ -33,4 +34,9 @@ export function getWatchlistVariables(items: readonly WatchItem[]): VariablesOf<
   return {
     markers: sortBy(items, ['companyId']).map(({ companyId, lastReadAt }) => ({ companyId, lastReadAt })),
   };
+}
+
+/** False when the user has read the stock since its unread events were fetched. */
+export function hasCurrentUnreadEvents(stock: WatchedStock, item: WatchItem): boolean {
+  return Date.parse(stock.lastReadAt) >= Date.parse(item.lastReadAt);
 }

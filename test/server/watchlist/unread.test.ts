@@ -32,6 +32,14 @@ async function fetchUnreadCount(symbol, readTime = NOW - HOUR_MS) {
   return data.watchedStocks[0].unreadCount;
 }
 
+async function fetchUnreadTopics(symbol, lastReadAt) {
+  const { data } = await server.executeQuery(
+    'query ($id: ID!, $lastReadAt: DateTime) { stock(id: $id) { unreadEvents(lastReadAt: $lastReadAt) { topic } } }',
+    { id: symbol, lastReadAt },
+  );
+  return data.stock.unreadEvents.map(({ topic }) => topic);
+}
+
 test('counts an event until it is read', async () => {
   await ingestItem('COMI.CA');
   expect(await fetchUnreadCount('COMI.CA')).toBe(1);
@@ -60,4 +68,18 @@ test('ignores an event older than 30 days', async () => {
   await ingestItem('EAST.CA');
   server.setTime(NOW + 31 * DAY_MS);
   expect(await fetchUnreadCount('EAST.CA')).toBe(0);
+});
+
+test('lists the unread events of a stock, the most important first', async () => {
+  await ingestItem('JUFO.CA', { title: 'AGM Invitation' });
+  await ingestItem('JUFO.CA', { publishedAt: new Date(NOW - 2 * HOUR_MS).toISOString() });
+  expect(await fetchUnreadTopics('JUFO.CA', new Date(NOW - HOUR_MS))).toEqual(['dividend', 'assembly']);
+});
+
+test.each([
+  ['is not before it', new Date(NOW)],
+  ['is null', null],
+])('does not list an event when lastReadAt %s', async (_description, lastReadAt) => {
+  await ingestItem('ABUK.CA');
+  expect(await fetchUnreadTopics('ABUK.CA', lastReadAt)).toEqual([]);
 });
