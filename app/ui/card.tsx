@@ -1,5 +1,6 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { Text } from './text';
 import { createThemedStyles, RADIUS, SPACING } from './theme';
 import { Touchable, type TouchableProps } from './touchable';
 
@@ -11,6 +12,14 @@ export function Card({ style, ...props }: ViewProps): ReactNode {
 export function PressableCard({ style, ...props }: TouchableProps): ReactNode {
   const styles = useStyles();
   return <Touchable style={[styles.surface, styles.padded, style]} {...props} />;
+}
+
+export function CardHeading({ children }: PropsWithChildren): ReactNode {
+  return (
+    <Text role="heading" aria-level={2} variant="label" color="muted">
+      {children}
+    </Text>
+  );
 }
 
 /** A card of rows with a divider between them. */

@@ -15,7 +15,7 @@ interface ChipProps {
 export function Chip({ label, role, isSelected, onPress }: ChipProps): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable role={role} aria-checked={isSelected} onPress={onPress}>
+    <Touchable role={role} aria-checked={isSelected} onPress={onPress} style={styles.target}>
       <View style={[styles.chip, isSelected && styles.selected]}>
         <Text
           variant={isSelected ? 'labelStrong' : 'label'}
@@ -78,6 +78,7 @@ const useStyles = createThemedStyles((colors) => ({
   bar: { flexGrow: 0, flexShrink: 0 },
   // Without `flexGrow`, chips that fit would sit on the left of a right-to-left layout.
   barContent: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+  target: { maxWidth: '100%' },
   chip: {
     paddingHorizontal: SPACING.lg,
     paddingVertical: 6,

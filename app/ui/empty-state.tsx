@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from './button';
+import { useHasLargeText } from './font-scale';
 import { Icon, type IconSource } from './icon';
 import { Column } from './layout';
 import { ScreenScroll } from './screen';
@@ -18,11 +19,14 @@ interface EmptyStateProps {
 /** Fills a screen that has no content, because there is none or because loading failed. */
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
-    <ScreenScroll contentContainerStyle={styles.content}>
-      <View style={styles.iconCircle}>
-        <Icon source={icon} size={32} color="brand" />
-      </View>
+    <ScreenScroll contentContainerStyle={[styles.content, !hasLargeText && styles.inset]}>
+      {!hasLargeText && (
+        <View style={styles.iconCircle}>
+          <Icon source={icon} size={32} color="brand" />
+        </View>
+      )}
       <Column gap="xs">
         <Text role="heading" aria-level={2} variant="headline" align="center">
           {title}
@@ -42,7 +46,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     gap: SPACING.lg,
     paddingTop: SPACING.xl,
-    paddingHorizontal: SPACING.xxl,
   },
+  inset: { paddingHorizontal: SPACING.xxl },
   iconCircle: { padding: SPACING.xl, borderRadius: RADIUS.full, backgroundColor: colors.brandSoft },
 }));

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDirection } from '../i18n/language';
@@ -36,6 +37,11 @@ export function Icon({
       <Glyph size={scaledSize} color={colors[color]} fill={fill ? colors[fill] : 'none'} strokeWidth={1.9} />
     </View>
   );
+}
+
+/** Marks a row that opens another screen. */
+export function ForwardChevron(): ReactNode {
+  return <Icon source={ChevronRight} size={20} color="muted" isDirectional />;
 }
 
 const styles = StyleSheet.create({

@@ -12,6 +12,13 @@ import { MAX_FONT_SCALE, TYPOGRAPHY, useColors, type ColorName } from './theme';
 
 const RIGHT_TO_LEFT_MARK = '\u200f';
 
+/** Large variants grow less, as they do on iOS and Android, so that a long word still fits a width of 320. */
+const MAX_VARIANT_FONT_SCALES: Partial<Record<keyof typeof TYPOGRAPHY, number>> = {
+  display: 1.5,
+  title: 1.65,
+  headline: 1.9,
+};
+
 type Alignment = 'start' | 'center' | 'end';
 
 export interface TextProps extends NativeTextProps {
@@ -30,7 +37,7 @@ export function Text({
   align = 'start',
   language,
   numberOfLines,
-  maxFontSizeMultiplier = MAX_FONT_SCALE,
+  maxFontSizeMultiplier = MAX_VARIANT_FONT_SCALES[variant] ?? MAX_FONT_SCALE,
   style,
   children,
   ...props

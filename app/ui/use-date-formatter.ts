@@ -2,6 +2,7 @@ import { formatDate, formatMarketTime } from '@egx/rules/format-date';
 import { countDaysBetween, getMarketDay, type IsoDate } from '@egx/rules/market-time';
 import { useLingui } from '@lingui/react/macro';
 import { useLanguage } from '../i18n/language';
+import { bindFigures } from './bind-figures';
 import { useToday } from './today';
 
 /** All values are in Cairo time. The year appears only when it is not the current one. */
@@ -37,7 +38,7 @@ export function useDateFormatter(): DateFormatter {
     formatTimestamp: (timestamp, impliedDay) => {
       const instant = new Date(timestamp);
       const day = getMarketDay(instant);
-      const time = formatMarketTime(instant, language);
+      const time = bindFigures(formatMarketTime(instant, language));
       if (day === impliedDay) return time;
       const date = formatRelativeDay(day) ?? formatAbsoluteDay(day);
       return t`${date}, ${time}`;

@@ -29,7 +29,7 @@ test('acceptance 8: the price is the latest one at least 15 minutes old, with it
   await openTopEvent(page);
 
   await expect(page.getByText('EGP 31.15', { exact: true })).toBeVisible();
-  await expect(page.getByText(/Delayed 15 min.*11:45 AM/)).toBeVisible();
+  await expect(page.getByText(/Delayed 15 min.*11:45\sAM/)).toBeVisible();
   await expect(page.getByText('32.20')).toHaveCount(0);
 });
 

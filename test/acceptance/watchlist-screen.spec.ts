@@ -43,7 +43,7 @@ test('a row shows the delayed price, change, owned flag and unread count', async
   await expect(getWatchlistRow(page, 'COMI')).toHaveAccessibleName(
     /1 unread event You own this stock .*EGP 80\.00 .−1\.20%/,
   );
-  await expect(page.getByText(/^Delayed 15 min · .*11:45 AM$/)).toBeVisible();
+  await expect(page.getByText(/^Delayed 15 min · .*11:45\sAM$/)).toBeVisible();
   await expectNoSeriousAxeViolation(page);
 });
 
@@ -156,6 +156,16 @@ test.describe('without a connection', () => {
     await page.getByRole('button', { name: 'Done' }).click();
     await expect(getWatchlistRow(page, 'ABUK')).toBeInViewport({ ratio: 0.9 });
     await expect(getWatchlistRow(page, 'COMI')).toContainText('80.00');
+  });
+
+  test("a stock's page shows the saved unread event", async ({ context, page }) => {
+    await openWatchlist(page);
+    await page.waitForFunction(() => localStorage['cache/events']?.includes('COMI'));
+    await context.setOffline(true);
+    await getWatchlistRow(page, 'COMI').click();
+    await expect(getEventCards(page.getByRole('region', { name: 'New since your last visit' }))).toHaveCount(
+      1,
+    );
   });
 
   test("a stock's page shows the cached price", async ({ context, page }) => {

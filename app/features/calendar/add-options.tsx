@@ -6,7 +6,7 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Cloud from 'lucide-react-native/icons/cloud';
 import Download from 'lucide-react-native/icons/download';
-import ExternalLink from 'lucide-react-native/icons/external-link';
+import Globe from 'lucide-react-native/icons/globe';
 import Settings from 'lucide-react-native/icons/settings';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
@@ -167,7 +167,7 @@ function ExportLinks({ entry, heading }: { entry: CalendarEntry; heading: string
       <SectionHeading>{heading}</SectionHeading>
       <ListCard>
         <LinkRow
-          icon={ExternalLink}
+          icon={Globe}
           title={t`Open in Google Calendar`}
           url={buildGoogleEventUrl(exportEntry(entry, language))}
         />

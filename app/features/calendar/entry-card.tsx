@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ListCard } from '../../ui/card';
-import { useHasLargeText } from '../../ui/font-scale';
+import { useHasLargeText, useIsNarrowWindow } from '../../ui/font-scale';
 import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
@@ -21,17 +21,21 @@ import { openEntrySheet } from './sheet-store';
 import { useAddToCalendar } from './use-add-to-calendar';
 import { useEntryText } from './use-entry-text';
 
+/** A larger label would leave the title too little width for a word. */
+const MAX_ADDED_LABEL_FONT_SCALE = 1.25;
+
 export function EntryCard({ entry }: { entry: CalendarEntry }): ReactNode {
   const { t } = useLingui();
   const { title, subtitle, statusLabel } = useEntryText(entry);
   const hasLargeText = useHasLargeText();
+  const isNarrowWindow = useIsNarrowWindow();
   const followedIds = useWatchItems().map(({ companyId }) => companyId);
   const followedCompanies = entry.companies.filter(({ id }) => followedIds.includes(id));
   return (
     <ListCard>
-      <Row style={styles.row}>
+      <Row gap="xs" style={styles.row}>
         <Touchable onPress={() => openEntrySheet(entry)} style={styles.content}>
-          {!hasLargeText && <EntryTypeIcon type={entry.type} />}
+          {!hasLargeText && !isNarrowWindow && <EntryTypeIcon type={entry.type} />}
           <Column gap="xxs" grows>
             <Text variant="bodyStrong" color={statusLabel ? 'muted' : 'text'}>
               {title}
@@ -71,7 +75,11 @@ function QuickAdd({ entry, title }: { entry: CalendarEntry; title: string }): Re
   return (
     <Column align="center" style={styles.addedLabel}>
       <Icon source={Check} size={18} color="brand" />
-      <Text variant="caption" color="brand">{t`Added`}</Text>
+      <Text
+        variant="caption"
+        color="brand"
+        maxFontSizeMultiplier={MAX_ADDED_LABEL_FONT_SCALE}
+      >{t`Added`}</Text>
     </Column>
   );
 }

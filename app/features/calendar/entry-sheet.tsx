@@ -2,6 +2,7 @@ import { formatTime } from '@egx/rules/format-date';
 import { useLingui } from '@lingui/react/macro';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useLanguage } from '../../i18n/language';
 import { Button } from '../../ui/button';
 import { Callout } from '../../ui/callout';
@@ -10,11 +11,11 @@ import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { useDateFormatter } from '../../ui/use-date-formatter';
 import { SymbolTag } from '../company/symbol-tag';
-import { EventText } from '../event/event-text';
 import { openEvent } from '../event/open-event';
 import { EditEntryButton } from '../review/entry-points';
 import { AddOptions } from './add-options';
 import type { CalendarEntry } from './calendar-query';
+import { EntryDetails } from './entry-details';
 import { closeEntrySheet, useEntrySheet } from './sheet-store';
 import { SUCCESS_MESSAGES } from './use-add-to-calendar';
 import { useEntryText } from './use-entry-text';
@@ -40,7 +41,7 @@ function EntrySheet({ entry }: { entry: CalendarEntry }): ReactNode {
       ) : (
         <AddOptions entry={entry} attempt={attempt} />
       )}
-      {showsDetails && <EventText selectable ar={entry.detailsAr} en={entry.detailsEn} />}
+      {showsDetails && <EntryDetails entry={entry} />}
       {showsDetails && eventId && (
         <Button
           variant="plain"
@@ -63,8 +64,8 @@ function EntrySchedule({ entry }: { entry: CalendarEntry }): ReactNode {
   const time = entry.time && formatTime(entry.time, language);
   const lastDay = formatDayHeading(entry.endDate);
   return (
-    <Row gap="sm" align="flex-start">
-      <Column grows>
+    <Row gap="sm" align="flex-start" justify="space-between" wraps>
+      <Column style={styles.dates}>
         <Text variant="bodyStrong" color={entry.status === 'scheduled' ? 'brand' : 'muted'}>
           {formatDayHeading(entry.date)}
         </Text>
@@ -79,3 +80,7 @@ function EntrySchedule({ entry }: { entry: CalendarEntry }): ReactNode {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  dates: { flexShrink: 1 },
+});

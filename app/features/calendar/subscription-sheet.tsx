@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import Calendar from 'lucide-react-native/icons/calendar';
-import ExternalLink from 'lucide-react-native/icons/external-link';
+import Globe from 'lucide-react-native/icons/globe';
 import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useLanguage } from '../../i18n/language';
@@ -52,7 +52,7 @@ function SubscriptionOptions(): ReactNode {
       )}
       <ListCard>
         <LinkRow
-          icon={ExternalLink}
+          icon={Globe}
           title={t`Google Calendar`}
           url={`https://calendar.google.com/calendar/render?cid=${encodeURIComponent(webcalUrl)}`}
         />
@@ -62,7 +62,7 @@ function SubscriptionOptions(): ReactNode {
       </ListCard>
       <Card>
         <Text variant="caption" color="muted">{t`Or copy this link into any calendar app`}</Text>
-        <Text variant="label" language="en" selectable>
+        <Text variant="label" language="en" align={language === 'en' ? 'start' : 'end'} selectable>
           {feedUrl}
         </Text>
       </Card>

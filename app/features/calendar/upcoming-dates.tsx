@@ -7,11 +7,13 @@ import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useLanguage } from '../../i18n/language';
 import { PressableCard } from '../../ui/card';
+import { useHasLargeText } from '../../ui/font-scale';
 import { Column, Row } from '../../ui/layout';
 import { SectionHeading } from '../../ui/screen';
 import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
 import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
+import { useDateFormatter } from '../../ui/use-date-formatter';
 import { hasAnyCompany, useUpcomingEntries, type CalendarEntry } from './calendar-query';
 import { openEntrySheet } from './sheet-store';
 import { useEntryText } from './use-entry-text';
@@ -56,12 +58,15 @@ export function DatedEntryList({
 function DatedEntryCard({ entry }: { entry: CalendarEntry }): ReactNode {
   const { t } = useLingui();
   const { title, subtitle, statusLabel } = useEntryText(entry);
+  const { formatDay } = useDateFormatter();
+  const hasLargeText = useHasLargeText();
   const symbols = entry.companies.map(({ symbol }) => isolateLtr(getTicker(symbol)));
   return (
     <PressableCard onPress={() => openEntrySheet(entry)}>
       <Row gap="md">
-        <DateBadge date={entry.date} />
-        <Column grows align="flex-start">
+        {!hasLargeText && <DateBadge date={entry.date} />}
+        <Column grows gap="xxs" align="flex-start">
+          {hasLargeText && <Tag variant="brand" label={formatDay(entry.date)} />}
           <Text variant="bodyStrong">{entry.type in TYPE_LABELS ? t(TYPE_LABELS[entry.type]) : title}</Text>
           <Text variant="label" color="muted">
             {compact([...symbols, subtitle]).join(' · ')}

@@ -4,6 +4,7 @@ import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { compact } from 'es-toolkit';
 import { useLanguage } from '../../i18n/language';
+import { bindFigures } from '../../ui/bind-figures';
 import { useDateFormatter } from '../../ui/use-date-formatter';
 import type { CalendarEntry } from './calendar-query';
 
@@ -27,13 +28,14 @@ export function useEntryText(entry: CalendarEntry): EntryText {
   const { t } = useLingui();
   const language = useLanguage();
   const lastDay = useDateFormatter().formatDay(entry.endDate);
+  const details = compact([
+    entry.time && formatTime(entry.time, language),
+    entry.endDate !== entry.date && t`Until ${lastDay}`,
+    selectText({ ar: entry.summaryAr, en: entry.summaryEn }, language)?.text,
+  ]);
   return {
     title: language === 'ar' ? entry.titleAr : entry.titleEn,
-    subtitle: compact([
-      entry.time && formatTime(entry.time, language),
-      entry.endDate !== entry.date && t`Until ${lastDay}`,
-      selectText({ ar: entry.summaryAr, en: entry.summaryEn }, language)?.text,
-    ]).join(' · '),
+    subtitle: bindFigures(details.join(' · ')),
     statusLabel: entry.status === 'scheduled' ? null : t(STATUS_LABELS[entry.status] ?? UNKNOWN_STATUS_LABEL),
   };
 }

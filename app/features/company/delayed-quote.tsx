@@ -4,12 +4,14 @@ import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { graphql, type ResultOf } from '../../api/graphql';
 import { useLanguage } from '../../i18n/language';
+import { getFontScale } from '../../ui/font-scale';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
 import { getChangeColor } from './price-series';
 import { isInactive, PriceStatus } from './trading-state';
 
+const TRIANGLE_SIZE = 10;
 const RISE_TRIANGLE = 'M5 1 10 9H0Z';
 const FALL_TRIANGLE = 'M5 9 0 1H10Z';
 
@@ -56,10 +58,11 @@ export function DelayedQuote({
 export function PriceChange({ percent }: { percent: number }): ReactNode {
   const colors = useColors();
   const color = getChangeColor(percent);
+  const size = TRIANGLE_SIZE * getFontScale();
   return (
     <Row gap="xs">
       {color !== 'muted' && (
-        <Svg aria-hidden width={10} height={10}>
+        <Svg aria-hidden width={size} height={size} viewBox="0 0 10 10">
           <Path d={percent > 0 ? RISE_TRIANGLE : FALL_TRIANGLE} fill={colors[color]} />
         </Svg>
       )}

@@ -1,9 +1,8 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { graphql, type ResultOf } from '../../api/graphql';
 import { Divider, PressableCard } from '../../ui/card';
-import { Icon } from '../../ui/icon';
+import { ForwardChevron } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme';
 import { CompanyName, CompanyNameFragment } from '../company/company-name';
@@ -33,7 +32,7 @@ export function AffectedStock({ company }: { company: ResultOf<typeof AffectedSt
           <Column grows>
             <DelayedQuote company={company} />
           </Column>
-          <Icon source={ChevronRight} size={20} color="muted" isDirectional />
+          <ForwardChevron />
         </Row>
       </PressableCard>
       {/* A screen reader cannot reach a button inside another button. */}

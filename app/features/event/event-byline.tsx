@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { graphql, type ResultOf } from '../../api/graphql';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -21,9 +22,15 @@ export function EventByline({ event }: { event: ResultOf<typeof EventBylineFragm
   const { t } = useLingui();
   return (
     <Row gap="sm" wraps>
-      <ImportanceBadge importance={event.importance} />
-      <Text variant="captionStrong">{t(getSubjectLabel(event))}</Text>
+      <Row gap="sm" style={styles.subject}>
+        <ImportanceBadge importance={event.importance} />
+        <Text variant="captionStrong">{t(getSubjectLabel(event))}</Text>
+      </Row>
       <StandingLabel standing={event.standing} topic={event.topic} />
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  subject: { flexShrink: 1 },
+});

@@ -67,12 +67,12 @@ export function EventDetail({ event }: { event: ResultOf<typeof EventDetailFragm
       <Explanation event={event} />
       <EventFacts event={event} />
       <EventDates event={event} />
+      <Thread event={event} />
       <Summary event={event} />
       {event.companies.map((company) => (
         <AffectedStock key={company.id} company={company} />
       ))}
       <ImportanceReasons event={event} />
-      <Thread event={event} />
       <SourceList event={event} />
       <ReportEventButton eventId={event.id} />
       <Disclaimer />

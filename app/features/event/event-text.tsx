@@ -1,28 +1,33 @@
 import { isolateLtrRuns } from '@egx/rules/bidi';
-import { selectText, type Localized } from '@egx/rules/language';
+import { selectText, type Language, type Localized } from '@egx/rules/language';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { useLanguage } from '../../i18n/language';
+import { bindFigures } from '../../ui/bind-figures';
 import { Tag } from '../../ui/tag';
 import { Text, type TextProps } from '../../ui/text';
 
 type Translations = Localized<string | null>;
 
-/** A paragraph from the server, in the user's language if it exists, else in the other one's direction. */
+/** A paragraph from the server, in the user's language if it exists, else in the other one. */
 export function EventText({ ar, en, ...props }: Translations & TextProps): ReactNode {
-  const language = useLanguage();
-  const selected = selectText({ ar, en }, language);
-  if (!selected) return null;
-  return (
-    <Text language={selected.language} align={selected.language === language ? 'start' : 'end'} {...props}>
-      {selected.language === 'ar' ? isolateLtrRuns(selected.text) : bindCurrencyCodes(selected.text)}
-    </Text>
-  );
+  const selected = selectText({ ar, en }, useLanguage());
+  return selected && <Paragraph {...selected} {...props} />;
 }
 
-/** Puts a no-break space between a currency code and its amount. */
-function bindCurrencyCodes(text: string): string {
-  return text.replaceAll(/\b(EGP|USD) (?=\d)/g, '$1\u00a0');
+/** Lays out `text` in the direction of `language`, whichever the interface has. */
+export function Paragraph({
+  text,
+  language,
+  ...props
+}: { text: string; language: Language } & TextProps): ReactNode {
+  const align = language === useLanguage() ? 'start' : 'end';
+  const boundText = bindFigures(text);
+  return (
+    <Text language={language} align={align} {...props}>
+      {language === 'ar' ? isolateLtrRuns(boundText) : boundText}
+    </Text>
+  );
 }
 
 /** Names the language of a text that does not exist in the user's. */

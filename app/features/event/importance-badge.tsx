@@ -2,8 +2,13 @@ import { EXPLAINED_IMPORTANCE, HIGH_IMPORTANCE, MAX_IMPORTANCE } from '@egx/rule
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getFontScale } from '../../ui/font-scale';
 import { Text } from '../../ui/text';
-import { RADIUS, SPACING, useColors, type ColorName } from '../../ui/theme';
+import { RADIUS, useColors, type ColorName } from '../../ui/theme';
+
+const SIZE = 24;
+/** Keeps the badge inside a chart marker's button. */
+const MAX_WIDTH_SCALE = 1.65;
 
 export function ImportanceBadge({ importance }: { importance: number }): ReactNode {
   const { t } = useLingui();
@@ -14,7 +19,10 @@ export function ImportanceBadge({ importance }: { importance: number }): ReactNo
       accessible
       role="img"
       aria-label={t`Importance ${importance} of 5`}
-      style={[styles.badge, { backgroundColor: colors[background] }]}
+      style={[
+        styles.badge,
+        { width: SIZE * getFontScale(MAX_WIDTH_SCALE), backgroundColor: colors[background] },
+      ]}
     >
       <Text variant="labelStrong" color={foreground} align="center">
         {importance}
@@ -31,5 +39,5 @@ function getBadgeColors(importance: number): { background: ColorName; foreground
 }
 
 const styles = StyleSheet.create({
-  badge: { paddingHorizontal: SPACING.sm, paddingVertical: 1, borderRadius: RADIUS.sm },
+  badge: { paddingVertical: 1, borderRadius: RADIUS.sm },
 });

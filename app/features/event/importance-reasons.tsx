@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { graphql, type ResultOf } from '../../api/graphql';
-import { Card } from '../../ui/card';
+import { Card, CardHeading } from '../../ui/card';
 import { Text } from '../../ui/text';
 import { getImportanceReasonLabel } from './event-labels';
 
@@ -27,12 +27,7 @@ export function ImportanceReasons({
   );
   return (
     <Card>
-      <Text
-        role="heading"
-        aria-level={2}
-        variant="label"
-        color="muted"
-      >{t`Why importance ${importance}?`}</Text>
+      <CardHeading>{t`Why importance ${importance}?`}</CardHeading>
       <Text>{terms.join(' + ')}</Text>
     </Card>
   );

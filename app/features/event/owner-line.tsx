@@ -5,6 +5,7 @@ import Briefcase from 'lucide-react-native/icons/briefcase-business';
 import type { ReactNode } from 'react';
 import { graphql, type ResultOf } from '../../api/graphql';
 import { useLanguage } from '../../i18n/language';
+import { bindFigures } from '../../ui/bind-figures';
 import { Callout } from '../../ui/callout';
 import { useToday } from '../../ui/today';
 import { useSavedCompanies } from '../company/companies-query';
@@ -77,7 +78,7 @@ export function OwnerLine({ event }: { event: ResultOf<typeof OwnerLineFragment>
         <Callout
           key={line.id}
           icon={Briefcase}
-          text={describeHolding(holdingEvent, holding, language, today)}
+          text={bindFigures(describeHolding(holdingEvent, holding, language, today))}
         />
       );
     });

@@ -14,6 +14,7 @@ import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useDateFormatter } from '../../ui/use-date-formatter';
+import { Paragraph } from './event-text';
 
 export const SourceFragment = graphql(`
   fragment Source on Source {
@@ -74,9 +75,7 @@ function SourceRow({ source }: { source: Source }): ReactNode {
             {formatTimestamp(source.publishedAt)}
           </Text>
         </Row>
-        <Text variant="label" color="muted" language={source.lang} numberOfLines={2}>
-          {source.title}
-        </Text>
+        <Paragraph variant="label" color="muted" text={source.title} language={source.lang} />
       </Column>
       {url !== null && <Icon source={ExternalLink} size={18} color="brand" isDirectional />}
     </Row>

@@ -1,9 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { graphql, type ResultOf } from '../../api/graphql';
-import { Card } from '../../ui/card';
+import { Card, CardHeading } from '../../ui/card';
 import { Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
 import { EventText, LanguageTag } from './event-text';
 
 export const SummaryFragment = graphql(`
@@ -19,8 +18,8 @@ export function Summary({ event }: { event: ResultOf<typeof SummaryFragment> }):
   if (!summaryAr && !summaryEn) return null;
   return (
     <Card>
-      <Row gap="sm" justify="space-between">
-        <Text role="heading" aria-level={2} variant="label" color="muted">{t`Summary`}</Text>
+      <Row gap="sm" justify="space-between" wraps>
+        <CardHeading>{t`Summary`}</CardHeading>
         <LanguageTag ar={summaryAr} en={summaryEn} />
       </Row>
       <EventText selectable ar={summaryAr} en={summaryEn} />

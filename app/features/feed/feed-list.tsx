@@ -68,31 +68,33 @@ export function FeedList({ criteria }: { criteria: FeedCriteria }): ReactNode {
 
   if (!events) return <QueryFallback result={pages.result} onRetry={pages.retryQuery} />;
   return (
-    <Column grows>
+    <>
       {filingsBehindSince && <FilingsNotice behindSince={filingsBehindSince} />}
-      {events.length === 0 ? (
-        <EmptyState
-          icon={Inbox}
-          title={t`No events here yet`}
-          message={t`Events that match this filter will appear as they are published.`}
-          action={{ label: t`Refresh`, onPress: () => void refreshFeed() }}
-        />
-      ) : (
-        <CardList
-          ref={listRef}
-          items={rows}
-          getKey={getFeedRowKey}
-          getType={getFeedRowType}
-          renderItem={renderFeedRow}
-          estimatedItemHeight={110}
-          footer={<NextPageFooter status={pages.nextPageStatus} onRetry={loadOlderEvents} />}
-          isRefreshing={pages.isRefreshing}
-          onRefresh={() => void refreshFeed()}
-          onEndReached={loadOlderEvents}
-          onItemsViewed={(viewedRows) => countAdViews(listAdSlots(viewedRows))}
-        />
-      )}
-      {newEventCount > 0 && <NewEventsPill eventCount={newEventCount} onPress={showNewEvents} />}
-    </Column>
+      <Column grows>
+        {events.length === 0 ? (
+          <EmptyState
+            icon={Inbox}
+            title={t`No events here yet`}
+            message={t`Events that match this filter will appear as they are published.`}
+            action={{ label: t`Refresh`, onPress: () => void refreshFeed() }}
+          />
+        ) : (
+          <CardList
+            ref={listRef}
+            items={rows}
+            getKey={getFeedRowKey}
+            getType={getFeedRowType}
+            renderItem={renderFeedRow}
+            estimatedItemHeight={110}
+            footer={<NextPageFooter status={pages.nextPageStatus} onRetry={loadOlderEvents} />}
+            isRefreshing={pages.isRefreshing}
+            onRefresh={() => void refreshFeed()}
+            onEndReached={loadOlderEvents}
+            onItemsViewed={(viewedRows) => countAdViews(listAdSlots(viewedRows))}
+          />
+        )}
+        {newEventCount > 0 && <NewEventsPill eventCount={newEventCount} onPress={showNewEvents} />}
+      </Column>
+    </>
   );
 }

@@ -1,8 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { PressableCard } from '../../ui/card';
-import { Icon } from '../../ui/icon';
+import { ForwardChevron } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { SectionHeading } from '../../ui/screen';
 import type { Company } from '../company/companies-query';
@@ -18,7 +17,7 @@ export function MatchingStocks({ companies }: { companies: Company[] }): ReactNo
         <PressableCard key={company.id} onPress={() => openStock(company.id)}>
           <Row gap="sm">
             <CompanyName company={company} />
-            <Icon source={ChevronRight} size={20} color="muted" isDirectional />
+            <ForwardChevron />
           </Row>
         </PressableCard>
       ))}

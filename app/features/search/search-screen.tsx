@@ -34,7 +34,7 @@ export function SearchScreen(): ReactNode {
         <SearchField
           autoFocus
           label={t`Search events and stocks`}
-          placeholder={t`Company, symbol or topic`}
+          placeholder={t`Stock or topic`}
           maxLength={MAX_SEARCH_LENGTH}
           {...fieldProps}
         />

@@ -1,7 +1,6 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { graphql, type ResultOf } from '../../api/graphql';
-import { Icon } from '../../ui/icon';
+import { ForwardChevron } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { createThemedStyles, SPACING } from '../../ui/theme';
@@ -38,7 +37,7 @@ export function EventRow({ event }: { event: ResultOf<typeof EventRowFragment> }
             {formatTimestamp(event.rankedAt)}
           </Text>
         </Column>
-        <Icon source={ChevronRight} size={20} color="muted" isDirectional />
+        <ForwardChevron />
       </Row>
     </Touchable>
   );

@@ -4,7 +4,7 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import Briefcase from 'lucide-react-native/icons/briefcase-business';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../i18n/language';
 import { CountBadge } from '../../ui/count-badge';
 import { Icon } from '../../ui/icon';
@@ -15,13 +15,14 @@ interface RowTitleProps {
   company: { symbol: string; shortNameAr?: string | null; shortNameEn?: string | null };
   isOwned: boolean;
   unreadCount: number;
+  showsName?: boolean;
 }
 
-export function RowTitle({ company, isOwned, unreadCount }: RowTitleProps): ReactNode {
+export function RowTitle({ company, isOwned, unreadCount, showsName = true }: RowTitleProps): ReactNode {
   const { t } = useLingui();
   const name = selectText({ ar: company.shortNameAr, en: company.shortNameEn }, useLanguage());
   return (
-    <Column grows>
+    <Column style={styles.title}>
       <Row gap="xs" wraps>
         <Text variant="bodyStrong">{getTicker(company.symbol)}</Text>
         {unreadCount > 0 && (
@@ -38,7 +39,7 @@ export function RowTitle({ company, isOwned, unreadCount }: RowTitleProps): Reac
           </View>
         )}
       </Row>
-      {name && (
+      {showsName && name && (
         <Text variant="caption" color="muted" language={name.language} numberOfLines={1}>
           {name.text}
         </Text>
@@ -46,3 +47,8 @@ export function RowTitle({ company, isOwned, unreadCount }: RowTitleProps): Reac
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // Not `flex: 1`, whose basis of 0 would leave no height above a stacked price.
+  title: { flexGrow: 1, flexShrink: 1 },
+});

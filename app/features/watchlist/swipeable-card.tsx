@@ -55,7 +55,7 @@ export function SwipeableCard({ onPress, onRemove, ...cardProps }: SwipeableCard
         onSwipeableOpen={onRemove}
         containerStyle={styles.container}
       >
-        <DirectionView>
+        <DirectionView style={styles.backing}>
           <PressableCard
             {...cardProps}
             onPointerDown={handlePointerDown}
@@ -84,6 +84,8 @@ function RemoveAction(): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   container: { borderRadius: RADIUS.lg },
+  // A pressed card is translucent, and would show the action through it.
+  backing: { borderRadius: RADIUS.lg, backgroundColor: colors.card },
   action: {
     flex: 1,
     flexDirection: 'row',

@@ -2,17 +2,19 @@ import type { WatchItem } from '@egx/rules/watchlist';
 import { useLingui } from '@lingui/react/macro';
 import { keyBy, maxBy } from 'es-toolkit';
 import { useScrollToTop } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
+import { QueryFallback } from '../../api/query-fallback';
 import { usePolledQuery } from '../../api/use-polled-query';
 import { useIsOffline } from '../../device/connectivity';
+import { Callout } from '../../ui/callout';
 import { RefreshControl } from '../../ui/refresh-control';
-import { SkeletonList } from '../../ui/skeleton';
-import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { UpcomingDates } from '../calendar/upcoming-dates';
+import { useSavedCompanies } from '../company/companies-query';
 import { PriceStatus } from '../company/trading-state';
 import { useSavedData } from '../offline/saved-result';
 import { useMountedRowCount } from './use-mounted-row-count';
@@ -34,8 +36,10 @@ export function WatchlistBody({
   const [result, refetch] = usePolledQuery(WatchlistQuery, getWatchlistVariables(items));
   const { error, fetching, stale } = result;
   const data = useSavedData(savedWatchlist, result);
-  const isLoading = !data && !error;
-  const mountedRowCount = useMountedRowCount(isLoading ? 0 : items.length);
+  const hasSavedCompanies = useSavedCompanies().length > 0;
+  // After a failure, the saved companies can still name the rows.
+  const showsRows = Boolean(data ?? (error && hasSavedCompanies));
+  const mountedRowCount = useMountedRowCount(showsRows ? items.length : 0);
   const isOffline = useIsOffline();
   const [isRefreshing, setIsRefreshing] = useState(false);
   if (isRefreshing && !fetching && !stale) setIsRefreshing(false);
@@ -46,7 +50,15 @@ export function WatchlistBody({
     setIsRefreshing(true);
   }
 
-  if (isLoading) return <SkeletonList cardCount={Math.min(items.length, 8)} lineWidths={['30%', '55%']} />;
+  if (!showsRows)
+    return (
+      <QueryFallback
+        result={result}
+        onRetry={refetch}
+        cardCount={Math.min(items.length, 8)}
+        lineWidths={['30%', '55%']}
+      />
+    );
 
   const stocks = data?.watchedStocks ?? [];
   const stocksById = keyBy(stocks, (stock) => stock.id);
@@ -61,12 +73,15 @@ export function WatchlistBody({
       refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshPrices} />}
     >
       {/* A cached "Market open" may no longer be true. */}
-      <PriceStatus state={result.data && !error ? result.data.marketState : null} asOf={newestQuoteTime} />
+      {!isEditing && (
+        <PriceStatus state={result.data && !error ? result.data.marketState : null} asOf={newestQuoteTime} />
+      )}
       {error && !isOffline && (
-        <Text
-          variant="caption"
-          color="warning"
-        >{t`Prices could not be updated. Pull down to try again.`}</Text>
+        <Callout
+          icon={CircleAlert}
+          tone="warning"
+          text={t`Prices could not be updated. Pull down to try again.`}
+        />
       )}
       <Sortable.Grid
         data={items.slice(0, mountedRowCount)}

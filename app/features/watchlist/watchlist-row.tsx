@@ -9,9 +9,10 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { Card } from '../../ui/card';
+import { useHasLargeText } from '../../ui/font-scale';
 import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
-import { Row } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { MIN_TARGET_SIZE } from '../../ui/theme';
 import { useSavedCompanies } from '../company/companies-query';
 import { openStock } from '../stock/open-stock';
@@ -19,7 +20,7 @@ import { unfollowStock } from './follow-actions';
 import { RowPrice } from './row-price';
 import { RowTitle } from './row-title';
 import { SwipeableCard } from './swipeable-card';
-import type { WatchedStock } from './watchlist-query';
+import { hasCurrentUnreadEvents, type WatchedStock } from './watchlist-query';
 import { moveWatchItem } from './watchlist-store';
 
 interface WatchlistRowProps {
@@ -41,13 +42,12 @@ export const WatchlistRow = memo(function WatchlistRow({
   isEditing,
 }: WatchlistRowProps): ReactNode {
   const { t } = useLingui();
+  const hasLargeText = useHasLargeText();
   const id = item.companyId;
   const savedCompany = useSavedCompanies().find((candidate) => candidate.id === id);
   const company = stock?.company ?? savedCompany ?? { id, symbol: id };
   const symbol = getTicker(company.symbol);
-  // A count that was fetched before the stock was last read is obsolete.
-  const unreadCount =
-    stock && Date.parse(stock.lastReadAt) >= Date.parse(item.lastReadAt) ? stock.unreadCount : 0;
+  const unreadCount = stock && hasCurrentUnreadEvents(stock, item) ? stock.unreadCount : 0;
 
   const remove = { label: t`Remove ${symbol}`, disabled: false, onPress: () => unfollowStock(company) };
   const moveUp = {
@@ -66,7 +66,7 @@ export const WatchlistRow = memo(function WatchlistRow({
       <Card style={styles.editCard}>
         <Row>
           <IconButton icon={CircleMinus} size={22} color="critical" {...remove} />
-          <RowTitle company={company} isOwned={item.isOwned} unreadCount={0} />
+          <RowTitle company={company} isOwned={item.isOwned} unreadCount={0} showsName={!hasLargeText} />
           <IconButton icon={ChevronUp} size={22} {...moveUp} />
           <IconButton icon={ChevronDown} size={22} {...moveDown} />
           <Sortable.Handle style={styles.handle}>
@@ -78,6 +78,7 @@ export const WatchlistRow = memo(function WatchlistRow({
   }
 
   const actions = [moveUp, moveDown, remove].filter((action) => !action.disabled);
+  const Layout = hasLargeText ? Column : Row;
   return (
     <Sortable.Handle>
       <SwipeableCard
@@ -88,10 +89,10 @@ export const WatchlistRow = memo(function WatchlistRow({
           actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
         }
       >
-        <Row gap="sm">
+        <Layout gap={hasLargeText ? 'xxs' : 'sm'}>
           <RowTitle company={company} isOwned={item.isOwned} unreadCount={unreadCount} />
           {stock && <RowPrice stock={stock} newestQuoteTime={newestQuoteTime} />}
-        </Row>
+        </Layout>
       </SwipeableCard>
     </Sortable.Handle>
   );

@@ -1,9 +1,9 @@
-import { formatMoney, formatNumber } from '@egx/rules/format';
+import { formatNumber } from '@egx/rules/format';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { graphql, type ResultOf } from '../../../api/graphql';
-import { useLanguage } from '../../../i18n/language';
 import { FactsCard } from './facts-card';
+import { useMoneyFigure } from './use-money-figure';
 
 const RATIO_FRACTION_DIGITS = 6;
 
@@ -23,8 +23,8 @@ export const CapitalFactsFragment = graphql(`
 
 export function CapitalFacts({ facts }: { facts: ResultOf<typeof CapitalFactsFragment> }): ReactNode {
   const { t } = useLingui();
-  const language = useLanguage();
   const { shareRatio, pricePerShare, currency } = facts;
+  const price = useMoneyFigure(pricePerShare, currency);
   return (
     <FactsCard
       figures={[
@@ -35,11 +35,7 @@ export function CapitalFacts({ facts }: { facts: ResultOf<typeof CapitalFactsFra
               : t`New shares per share held`,
           value: shareRatio ? formatNumber(shareRatio, RATIO_FRACTION_DIGITS) : null,
         },
-        {
-          label: t`Price per share`,
-          value:
-            pricePerShare && currency ? formatMoney(pricePerShare, currency, language, 'nominative') : null,
-        },
+        { label: t`Price per share`, value: price },
       ]}
       dates={[
         { label: t`Cut-off`, date: facts.cutOffDate },

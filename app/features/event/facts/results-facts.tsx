@@ -14,6 +14,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { graphql, type ResultOf } from '../../../api/graphql';
 import { useLanguage } from '../../../i18n/language';
+import { bindFigures } from '../../../ui/bind-figures';
 import { Callout } from '../../../ui/callout';
 import { Card } from '../../../ui/card';
 import { Column, Row } from '../../../ui/layout';
@@ -123,7 +124,7 @@ function PeriodResult({
 }: PeriodResultProps): ReactNode {
   const { t } = useLingui();
   const language = useLanguage();
-  const amount = formatAmount(Math.abs(netProfit), currency, language);
+  const amount = bindFigures(formatAmount(Math.abs(netProfit), currency, language));
 
   function describePeriod(): string {
     const monthCount = getMonthCount(period);

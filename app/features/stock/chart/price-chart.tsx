@@ -3,7 +3,7 @@ import { getMarketDay } from '@egx/rules/market-time';
 import { useLingui } from '@lingui/react/macro';
 import { clamp } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useLanguage } from '../../../i18n/language';
 import { DirectionView } from '../../../ui/direction-view';
@@ -99,11 +99,11 @@ export function PriceChart({
             setSelectedEventId(marker === selectedMarker ? undefined : marker.events[0].id)
           }
         />
-        <Row gap="sm" justify="space-between">
+        <Row gap="sm" wraps>
           <Text variant="caption" color="muted">
             {startTime}
           </Text>
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" style={styles.endTime}>
             {endTime}
           </Text>
         </Row>
@@ -117,3 +117,7 @@ export function PriceChart({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  endTime: { marginStart: 'auto' },
+});

@@ -31,6 +31,7 @@ function createWatchedStock([id, tradingState]) {
     id,
     lastReadAt: '2026-06-01T00:00:00Z',
     unreadCount: 0,
+    unreadEventIds: [],
     sparkline: [12.4, 12.5],
     company: { __typename: 'Company', id, symbol: `${id}.CA`, tradingState, quote, ...names },
   };
@@ -63,4 +64,12 @@ it('offers no move up on the first row', async () => {
 
 it('shows a suspension in place of the change', async () => {
   expect(await findRow('CCCC')).toHaveTextContent('CCCCEGP 12.50Suspended');
+});
+
+it('offers a retry when the request fails and no company is saved', async () => {
+  addWatchItem('AAAA');
+  renderInApp(<WatchlistScreen />, {
+    handleRequest: () => Promise.reject(new Error('Network request failed')),
+  });
+  expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
 });
