@@ -3,6 +3,7 @@ import { DEFAULT_PAGE_SIZE } from '@egx/rules/limits';
 import { getMarketDay } from '@egx/rules/market-time';
 import { sortBy } from 'es-toolkit';
 import { builder } from '../api/builder';
+import { parseInput } from '../api/validation';
 import { EventKindEnum, EventType } from '../events/api/event';
 import { EventPageType } from '../events/api/feed';
 import { getFeedPage } from '../events/feed';
@@ -16,7 +17,7 @@ import {
   type ChartRange,
   type PricePoint,
 } from '../market/price-history';
-import { summarizeUnreadEvents } from '../watchlist/unread';
+import { readMarkerSchema, summarizeUnreadEvents } from '../watchlist/unread';
 import { findChartEvents, MAX_CHART_EVENTS } from './chart-events';
 
 const ChartRangeEnum = builder.enumType('ChartRange', { values: CHART_RANGES });
@@ -67,7 +68,9 @@ const StockType = builder.objectRef<Company>('Stock').implement({
       args: { lastReadAt: t.arg({ type: 'DateTime', description: 'Without it, no event is unread.' }) },
       resolve: async ({ id }, { lastReadAt }, { runtime: { db, now } }) => {
         if (!lastReadAt) return [];
-        const [summary] = (await summarizeUnreadEvents(db, [{ companyId: id, lastReadAt }], now())).values();
+        const marker = { companyId: id, lastReadAt };
+        parseInput(readMarkerSchema, marker);
+        const [summary] = (await summarizeUnreadEvents(db, [marker], now())).values();
         if (!summary) return [];
         const events = await listPublishedEvents(db, summary.unreadEventIds);
         return sortBy(events, [(event) => summary.unreadEventIds.indexOf(event.id)]);

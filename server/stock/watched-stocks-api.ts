@@ -1,14 +1,15 @@
 import { MAX_USER_STOCKS } from '@egx/rules/limits';
 import { compact } from 'es-toolkit';
-import { array, date, object } from 'yup';
+import { array, object } from 'yup';
 import { builder } from '../api/builder';
 import { createBatchLoader } from '../api/loader';
-import { companyIdSchema, parseInput } from '../api/validation';
+import { parseInput } from '../api/validation';
 import { CompanyType, loadDelayedQuote } from '../market/api';
 import type { Company } from '../market/company';
 import { findPriceSeries, SPARKLINE_SAMPLING } from '../market/price-history';
 import {
   MAX_LISTED_UNREAD_EVENTS,
+  readMarkerSchema,
   summarizeUnreadEvents,
   UNREAD_WINDOW_DAYS,
   type UnreadSummary,
@@ -19,11 +20,7 @@ interface WatchedStock extends UnreadSummary {
   lastReadAt: Date;
 }
 
-const markersSchema = object({
-  markers: array(object({ companyId: companyIdSchema, lastReadAt: date().min(new Date(0)) })).max(
-    MAX_USER_STOCKS,
-  ),
-});
+const markersSchema = object({ markers: array(readMarkerSchema).max(MAX_USER_STOCKS) });
 
 const loadSparkline = createBatchLoader(async (context, companyIds) => {
   const quotes = await Promise.all(companyIds.map((companyId) => loadDelayedQuote(context, companyId)));

@@ -2,11 +2,15 @@ import { DAY_MS } from '@egx/rules/durations';
 import { DEFAULT_FEED_IMPORTANCE } from '@egx/rules/events';
 import { getMarketDay } from '@egx/rules/market-time';
 import { sql } from 'kysely';
+import { date, object } from 'yup';
+import { companyIdSchema } from '../api/validation';
 import type { Database } from '../db/database';
 
 /** Older events never count as unread, which bounds the cost of counting. */
 export const UNREAD_WINDOW_DAYS = 30;
 export const MAX_LISTED_UNREAD_EVENTS = 3;
+
+export const readMarkerSchema = object({ companyId: companyIdSchema, lastReadAt: date().min(new Date(0)) });
 
 interface ReadMarker {
   companyId: string;
