@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Callout } from '../../ui/callout';
-import { SPACING } from '../../ui/theme';
+import { MAX_TITLE_FONT_SCALE, SPACING } from '../../ui/theme';
 import { useToday } from '../../ui/today';
 import { useDateFormatter } from '../../ui/use-date-formatter';
 
@@ -13,7 +13,12 @@ export function FilingsNotice({ behindSince }: { behindSince: string }): ReactNo
   const time = useDateFormatter().formatTimestamp(behindSince, useToday());
   return (
     <View style={styles.notice}>
-      <Callout icon={CircleAlert} tone="warning" text={t`Exchange filings since ${time} may be missing`} />
+      <Callout
+        icon={CircleAlert}
+        tone="warning"
+        text={t`Exchange filings since ${time} may be missing`}
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+      />
     </View>
   );
 }

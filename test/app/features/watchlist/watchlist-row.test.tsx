@@ -1,3 +1,5 @@
+import { clearCacheStore } from '@egx/app/features/offline/cache-store';
+import { savedWatchlist } from '@egx/app/features/watchlist/watchlist-query';
 import { WatchlistScreen } from '@egx/app/features/watchlist/watchlist-screen';
 import { addWatchItem, useWatchlist } from '@egx/app/features/watchlist/watchlist-store';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -16,6 +18,8 @@ jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
 );
 
 const TRADING_STATES = { AAAA: 'open', BBBB: 'open', CCCC: 'suspended' };
+
+beforeEach(() => clearCacheStore(savedWatchlist.store));
 
 function createWatchedStock([id, tradingState]) {
   const quote = {
