@@ -18,6 +18,7 @@ const MAX_OBJECT_GAP = 8;
 const TRANSITIVE_CUES: StageCue[] = ['cancelled', 'postponed', 'intended'];
 const AUXILIARY_VERBS = ['is', 'are', 'was', 'were', 'been'];
 const CONNECTIVES = ['و', 'ب', 'مع', 'and', 'with', 'by'];
+const NEXT_DECISION_WORDS = ['وقرر', 'وقررت', 'وتقرر', 'والسير', 'والمضي', 'والبدء', 'and'];
 const REPRICING_WORDS = `${AMENDING_WORDS}|raise|raises|raised|raising|increase|increased|increasing`;
 
 const STAGE_CUES = compileVocabulary({
@@ -81,6 +82,10 @@ const STAGE_CUES = compileVocabulary({
     'دراسة القيمة',
     'بعد دراسة',
     'cancellation|cancel of| treasury',
+    // The refusal of an appeal, of more time or of not paying lets the action stand.
+    'رفض|رفضت الجمعية| مقترح|اقتراح مجلس| الإدارة| بعدم|عدم توزيع|إجراء-توزيعات',
+    'رفض|رفضت اللجنة|الهيئة| طلب| الشركة| تظلم|التماس|إعادة-النظر|منح-مهلة|مد-مهلة|مهلة',
+    'rejects|rejected|refuses|refused the| company-s| appeal|grievance|request-for-a-grace|request-for-an-extension',
     'value study',
     'after studying',
   ],
@@ -127,6 +132,7 @@ function governsAction(sentence: Sentence, cue: Cue, nouns: Cue[], cues: Cue[]):
   if (cue.end === tokens.length || (refersBack && findCueBefore(nouns, cue))) return true;
   const object = findObject(sentence, cue, nouns);
   if (object && object.value !== 'any' && object.start - cue.end <= 1) return true;
+  if (object?.value === 'any' && precedesActionDecision(sentence, object, nouns)) return false;
   if (accompaniesApproval(sentence, cue, nouns, cues)) return false;
   // The noun is directly before the cue in "AGM Postponement".
   return (object ?? findCueBefore(nouns, cue, 1)) !== undefined;
@@ -137,6 +143,16 @@ function findObject({ tokens }: Sentence, cue: Cue, nouns: Cue[]): Cue | undefin
   const noun = nouns.find(({ end }) => end > cue.start);
   if (!noun || noun.start - cue.end > MAX_OBJECT_GAP) return undefined;
   return noun.prefix === 'و' || tokens.slice(cue.end + 1, noun.start).includes('and') ? undefined : noun;
+}
+
+/** True for "rejected the request and decided to delist", where a conjunction precedes the action's first mention. */
+function precedesActionDecision({ tokens }: Sentence, request: Cue, nouns: Cue[]): boolean {
+  const action = nouns.find(({ value }) => value !== 'any');
+  if (!action || action.start < request.end) return false;
+  return (
+    action.prefix === 'و' ||
+    tokens.slice(request.end, action.start).some((token) => NEXT_DECISION_WORDS.includes(token))
+  );
 }
 
 /** True for "approved the increase with the cancellation of...", where the action already has its stage. */

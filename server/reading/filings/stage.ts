@@ -1,12 +1,14 @@
 import { isWithdrawn, type Stage, type Topic } from '@egx/rules/events';
+import { isEqual, uniq, without } from 'es-toolkit';
 import type { ItemText } from '../item-text';
 import { APPROVABLE_STAGES } from '../stage-vocabulary';
 import { removeReferenceClause } from '../text/clauses';
 import { listCueValues, truncateAtCue } from '../text/cues';
+import type { Sentence } from '../text/sentences';
 import { findHaltAction } from '../topics/halt';
 import { findScheduledDates } from '../topics/schedule';
 import { listStageCues, type StageCue } from './stage-cues';
-import { AGENDA_CUES, DECISION_MAKERS, type Subject } from './vocabulary';
+import { AGENDA_CUES, DECISION_MAKERS, SUBJECTS, type Subject } from './vocabulary';
 
 const STAGED_TOPICS: Topic[] = ['dividend', 'capital', 'deal', 'ipo'];
 
@@ -16,7 +18,10 @@ export function findFilingStage(text: ItemText, topic: Topic, subjects: Subject[
   if (cues.includes('correction') || cues[0] === 'amended') return 'correction';
   if (subjects.includes('denial') && (topic === 'company' || topic === 'market')) return 'denial';
 
-  const stage = selectStage(resolveCues(cues, subjects.includes('tenderOffer')));
+  const isTenderOffer = subjects.includes('tenderOffer');
+  // Beside an approved offer, a study is of what the bidder does afterwards.
+  const actionCues = isTenderOffer && text.body.some(approvesTenderOffer) ? without(cues, 'intended') : cues;
+  const stage = selectStage(resolveCues(actionCues, isTenderOffer));
   if (topic === 'assembly') return isWithdrawn(stage) ? stage : 'unstated';
   const isDelisting = topic === 'halt' && findHaltAction(text.sentences) === 'delisting';
   if (!STAGED_TOPICS.includes(topic) && !isDelisting) return 'unstated';
@@ -37,6 +42,11 @@ function listMainCues(text: ItemText, topic: Topic): StageCue[] {
   if (cues.length < 2) return cues;
   const mainCues = sentences.flatMap((sentence) => listStageCues(removeReferenceClause(sentence), topic));
   return mainCues.length > 0 ? mainCues : cues;
+}
+
+function approvesTenderOffer(sentence: Sentence): boolean {
+  const cues = uniq(listStageCues(sentence, 'deal'));
+  return isEqual(cues, ['approved']) && listCueValues(SUBJECTS, [sentence]).includes('tenderOffer');
 }
 
 function resolveCues(cues: StageCue[], isTenderOffer: boolean): Stage[] {

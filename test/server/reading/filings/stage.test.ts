@@ -70,6 +70,7 @@ test("an assembly's decision on a proposal is an approval", () => {
 test.each([
   'وافقت الجمعية على إلغاء نظام الإثابة وتوزيع كوبون نقدي',
   'وافقت الجمعية على توزيع كوبون نقدي ورفض مقترح أحد المساهمين',
+  'قررت الجمعية رفض مقترح مجلس الإدارة بعدم إجراء توزيعات والموافقة على توزيع كوبون نقدي',
   'وافقت الجمعية على تخفيض رأس المال بإلغاء 5 ملايين سهم خزينة',
   'The AGM approved postponing the board election and distributing a dividend',
   'The EGM approved a capital increase with the cancellation of pre-emptive rights',
@@ -85,4 +86,32 @@ test.each([
   'Gull Foods raised the tender offer price',
 ])('the changed terms of "%s" are a correction', (body) => {
   expect(readRelease(body).stage).toBe('correction');
+});
+
+test.each([
+  'قررت اللجنة رفض طلب الشركة وشطب قيد أسهمها إجباريا',
+  'قررت اللجنة رفض طلب الشركة والسير في إجراءات الشطب الإجباري',
+  'قررت اللجنة رفض طلب الشركة منحها مهلة إضافية. كما قررت شطب قيد أسهمها',
+  'قررت اللجنة رفض التظلم من قرار شطب أسهم الشركة',
+  'قرر المجلس رفض طلب إعادة النظر في قرار شطب أسهم الشركة',
+  "The committee rejected the company's request and decided to delist its shares",
+  'The committee rejected the request for a grace period. It decided to delist the shares.',
+  "The committee rejected the company's appeal against the delisting",
+])('the refusal in "%s" does not cancel the delisting', (body) => {
+  expect(readRelease(body).stage).not.toBe('cancelled');
+});
+
+test.each([
+  'قررت اللجنة رفض طلب الشركة شطب أسهمها اختياريا',
+  'قررت اللجنة رفض طلب الشركة والخاص بالشطب الاختياري لأسهمها',
+  "The committee rejected the company's request to delist its shares",
+])('the refusal in "%s" cancels the delisting', (body) => {
+  expect(readRelease(body).stage).toBe('cancelled');
+});
+
+test.each([
+  'وافقت الهيئة على عرض الشراء الإجباري. ويعتزم مقدم العرض دراسة شطب الأسهم',
+  'FRA approved the mandatory tender offer. The bidder is studying a merger afterwards.',
+])('what the bidder studies in "%s" leaves the offer approved', (body) => {
+  expect(readRelease(body).stage).toBe('approved');
 });
