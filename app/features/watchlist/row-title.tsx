@@ -4,7 +4,7 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import Briefcase from 'lucide-react-native/icons/briefcase-business';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useLanguage } from '../../i18n/language';
 import { CountBadge } from '../../ui/count-badge';
 import { Icon } from '../../ui/icon';
@@ -16,13 +16,20 @@ interface RowTitleProps {
   isOwned: boolean;
   unreadCount: number;
   showsName?: boolean;
+  grows?: boolean;
 }
 
-export function RowTitle({ company, isOwned, unreadCount, showsName = true }: RowTitleProps): ReactNode {
+export function RowTitle({
+  company,
+  isOwned,
+  unreadCount,
+  showsName = true,
+  grows = true,
+}: RowTitleProps): ReactNode {
   const { t } = useLingui();
   const name = selectText({ ar: company.shortNameAr, en: company.shortNameEn }, useLanguage());
   return (
-    <Column style={styles.title}>
+    <Column grows={grows}>
       <Row gap="xs" wraps>
         <Text variant="bodyStrong">{getTicker(company.symbol)}</Text>
         {unreadCount > 0 && (
@@ -47,8 +54,3 @@ export function RowTitle({ company, isOwned, unreadCount, showsName = true }: Ro
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  // Not `flex: 1`, whose basis of 0 would leave no height above a stacked price.
-  title: { flexGrow: 1, flexShrink: 1 },
-});

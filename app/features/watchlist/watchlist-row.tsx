@@ -90,7 +90,12 @@ export const WatchlistRow = memo(function WatchlistRow({
         }
       >
         <Layout gap={hasLargeText ? 'xxs' : 'sm'}>
-          <RowTitle company={company} isOwned={item.isOwned} unreadCount={unreadCount} />
+          <RowTitle
+            company={company}
+            isOwned={item.isOwned}
+            unreadCount={unreadCount}
+            grows={!hasLargeText}
+          />
           {stock && <RowPrice stock={stock} newestQuoteTime={newestQuoteTime} />}
         </Layout>
       </SwipeableCard>
