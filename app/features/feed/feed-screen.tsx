@@ -1,15 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
-import Star from 'lucide-react-native/icons/star';
 import { useState, type ReactNode } from 'react';
 import { ChipBar, ChipGroup } from '../../ui/chip';
-import { EmptyState } from '../../ui/empty-state';
 import { TitleHeader } from '../../ui/header';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
 import { InboxButton } from '../alerts/inbox/inbox-button';
-import { openStockPicker } from '../pick-stocks/open-stock-picker';
+import { EmptyWatchlist } from '../watchlist/empty-watchlist';
 import { useFeedCriteria, type FeedFilter } from './feed-criteria';
 import { FeedList } from './feed-list';
 
@@ -36,11 +34,9 @@ export function FeedScreen(): ReactNode {
         />
       </ChipBar>
       {criteria.companyIds?.length === 0 ? (
-        <EmptyState
-          icon={Star}
+        <EmptyWatchlist
           title={t`You follow no stocks yet`}
           message={t`Pick the stocks that you care about, and their events appear here.`}
-          action={{ label: t`Pick your stocks`, onPress: openStockPicker }}
         />
       ) : (
         <FeedList key={filter} criteria={criteria} />

@@ -2,13 +2,12 @@ import { useLingui } from '@lingui/react/macro';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import Star from 'lucide-react-native/icons/star';
 import { useState, type ReactNode } from 'react';
-import { EmptyState } from '../../ui/empty-state';
 import { TitleHeader } from '../../ui/header';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
 import { openStockPicker } from '../pick-stocks/open-stock-picker';
+import { EmptyWatchlist } from './empty-watchlist';
 import { WatchlistBody } from './watchlist-body';
 import { useWatchItems } from './watchlist-store';
 
@@ -32,11 +31,9 @@ export function WatchlistScreen(): ReactNode {
         <IconButton icon={Plus} label={t`Add a stock`} onPress={openStockPicker} />
       </TitleHeader>
       {isEmpty ? (
-        <EmptyState
-          icon={Star}
+        <EmptyWatchlist
           title={t`Your watchlist is empty`}
           message={t`Add the stocks that you own or follow, to see their prices and what happened to them.`}
-          action={{ label: t`Pick your stocks`, onPress: openStockPicker }}
         />
       ) : (
         <WatchlistBody items={items} isEditing={isEditing} />

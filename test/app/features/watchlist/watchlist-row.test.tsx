@@ -1,3 +1,4 @@
+import { useSession } from '@egx/app/features/account/session-store';
 import { clearCacheStore } from '@egx/app/features/offline/cache-store';
 import { savedWatchlist } from '@egx/app/features/watchlist/watchlist-query';
 import { WatchlistScreen } from '@egx/app/features/watchlist/watchlist-screen';
@@ -76,4 +77,10 @@ it('offers a retry when the request fails and no company is saved', async () => 
     handleRequest: () => Promise.reject(new Error('Network request failed')),
   });
   expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});
+
+it('offers sign-in while the watchlist is locked', () => {
+  useSession.setState({ expiredUser: { id: '1', email: 'investor@example.com' } });
+  renderInApp(<WatchlistScreen />);
+  expect(screen.getByRole('button', { name: 'Sign in again' })).toBeOnTheScreen();
 });
