@@ -29,7 +29,7 @@ export function foldText(text: string): string {
     .replace(/[\p{M}\p{Cf}ـ]/gu, '')
     .replace(/[ٱىیةکڤچپ]/g, (letter) => LETTER_VARIANTS[letter] ?? letter)
     .toLowerCase()
-    .replace(/\s+/g, ' ')
+    .replace(/\s{2,}|[^\S ]/g, ' ')
     .trim();
 }
 

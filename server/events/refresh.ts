@@ -1,6 +1,6 @@
 import type { EventStatus } from '@egx/rules/events';
 import { TEXT_FIELDS } from '@egx/rules/review';
-import { isEqual, pick } from 'es-toolkit';
+import { isEqual, pick, sortBy, zipWith } from 'es-toolkit';
 import type { Transaction } from '../db/database';
 import type { Runtime } from '../runtime';
 import { deriveEvent } from './derive';
@@ -11,6 +11,15 @@ import type { EventRow } from './tables';
 
 /** What an editor decides on. A change to one of them makes the editor's copy of the event outdated. */
 const REVIEWED_COLUMNS = ['status', 'standing', 'reading', 'importance', 'flags', ...TEXT_FIELDS] as const;
+const SAVED_COLUMNS = [
+  ...REVIEWED_COLUMNS,
+  'importanceReasons',
+  'sourceCount',
+  'rankedAt',
+  'version',
+  'scoredAt',
+  'publishedAt',
+] as const;
 
 interface RefreshOptions extends Pick<EventChange, 'editedAt'> {
   /** Hides or restores the events. By default, a hidden event stays hidden. */
@@ -26,24 +35,28 @@ export async function refreshEvents(
 ): Promise<void> {
   const events = await transaction.selectFrom('events').selectAll().where('id', 'in', eventIds).execute();
   const inputsByEventId = await loadEventInputs(transaction, runtime, events);
-  const changes: EventChange[] = [];
-  for (const previous of events) {
-    const inputs = inputsByEventId.get(previous.id);
-    const current = inputs
-      ? await saveEvent(transaction, previous, deriveEvent(inputs, runtime.explain), runtime.now(), isHidden)
-      : await hideEmptyEvent(transaction, previous, runtime.now());
-    changes.push({ previous, current, items: inputs?.items ?? [], editedAt });
-  }
+  const refreshedEvents = events.map((event) => {
+    const inputs = inputsByEventId.get(event.id);
+    return inputs
+      ? applyDerivedEvent(event, deriveEvent(inputs, runtime.explain), runtime.now(), isHidden)
+      : hideEmptyEvent(event, runtime.now());
+  });
+  const savedEvents = await saveEvents(transaction, refreshedEvents);
+  const changes = zipWith(events, savedEvents, (previous, current) => ({
+    previous,
+    current,
+    items: inputsByEventId.get(previous.id)?.items ?? [],
+    editedAt,
+  }));
   await publishChanges(transaction, runtime, changes);
 }
 
-function saveEvent(
-  transaction: Transaction,
+function applyDerivedEvent(
   event: EventRow,
   derived: DerivedEvent,
   now: Date,
   isHidden = event.status === 'hidden',
-): Promise<EventRow> {
+): EventRow {
   const { text, ...derivedColumns } = derived;
   const status = getStatus(derived, isHidden);
   const columns = {
@@ -57,29 +70,41 @@ function saveEvent(
     whyEn: text.why.en,
   };
   const isUnchanged = isEqual(pick(columns, REVIEWED_COLUMNS), pick(event, REVIEWED_COLUMNS));
-  return transaction
-    .updateTable('events')
-    .set({
-      ...columns,
-      reading: JSON.stringify(columns.reading),
-      importanceReasons: JSON.stringify(columns.importanceReasons),
-      flags: JSON.stringify(columns.flags),
-      version: isUnchanged ? event.version : event.version + 1,
-      scoredAt: now,
-      publishedAt: event.publishedAt ?? (status === 'published' ? now : null),
-    })
-    .where('id', '=', event.id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  return {
+    ...event,
+    ...columns,
+    version: isUnchanged ? event.version : event.version + 1,
+    scoredAt: now,
+    publishedAt: event.publishedAt ?? (status === 'published' ? now : null),
+  };
 }
 
-function hideEmptyEvent(transaction: Transaction, event: EventRow, now: Date): Promise<EventRow> {
-  return transaction
-    .updateTable('events')
-    .set({ status: 'hidden', flags: '[]', version: event.version + 1, scoredAt: now })
-    .where('id', '=', event.id)
+function hideEmptyEvent(event: EventRow, now: Date): EventRow {
+  return { ...event, status: 'hidden', flags: [], version: event.version + 1, scoredAt: now };
+}
+
+/** Returns the rows as stored, in the order of `events`. */
+async function saveEvents(transaction: Transaction, events: EventRow[]): Promise<EventRow[]> {
+  const rows = events.map((event) => ({
+    ...pick(event, ['id', 'firstSeenAt', ...SAVED_COLUMNS]),
+    reading: JSON.stringify(event.reading),
+    importanceReasons: JSON.stringify(event.importanceReasons),
+    flags: JSON.stringify(event.flags),
+  }));
+  // Every event exists already. An upsert is the one statement that gives each row its own values.
+  const savedEvents = await transaction
+    .insertInto('events')
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict
+        .column('id')
+        .doUpdateSet((row) =>
+          Object.fromEntries(SAVED_COLUMNS.map((column) => [column, row.ref(`excluded.${column}`)])),
+        ),
+    )
     .returningAll()
-    .executeTakeFirstOrThrow();
+    .execute();
+  return sortBy(savedEvents, [({ id }) => events.findIndex((event) => event.id === id)]);
 }
 
 function getStatus({ flags }: DerivedEvent, isHidden: boolean): EventStatus {

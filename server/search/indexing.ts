@@ -1,5 +1,4 @@
 import type { Topic } from '@egx/rules/events';
-import { differenceBy } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import type { Transaction } from '../db/database';
 import type { EventRow } from '../events/tables';
@@ -27,14 +26,14 @@ export async function updateSearchIndex(transaction: Transaction, events: EventR
   const documents = events.filter(({ status }) => status === 'published').map(createDocument);
   if (documents.length > 0) await transaction.insertInto('searchDocuments').values(documents).execute();
 
-  const previousPostings = previousDocuments.flatMap(listPostings);
-  const postings = documents.flatMap(listPostings);
+  const previousPostings = selectPostings(previousDocuments);
+  const postings = selectPostings(documents);
   await sql`
     with deleted as (
       delete from search_postings
-      where (term, ranked_at, event_id) in (${selectDifference(previousPostings, postings)})
+      where (term, ranked_at, event_id) in (${previousPostings} except ${postings})
     )
-    insert into search_postings (term, ranked_at, event_id) ${selectDifference(postings, previousPostings)}
+    insert into search_postings (term, ranked_at, event_id) ${postings} except ${previousPostings}
   `.execute(transaction);
 }
 
@@ -51,22 +50,14 @@ function createDocument(event: EventRow): SearchDocument {
   };
 }
 
-function listPostings({ eventId, rankedAt, terms }: SearchDocument): SearchPosting[] {
-  return terms.map((term) => ({ term, rankedAt, eventId }));
-}
-
-/** Builds a `select` of the `postings` that are not among `excludedPostings`. */
-function selectDifference(postings: SearchPosting[], excludedPostings: SearchPosting[]): RawBuilder<unknown> {
-  const rows = differenceBy(postings, excludedPostings, getPostingKey);
+function selectPostings(documents: SearchDocument[]): RawBuilder<SearchPosting> {
+  const rows = documents.map(({ terms, rankedAt, eventId }) => ({
+    terms,
+    ranked_at: rankedAt,
+    event_id: eventId,
+  }));
   return sql`
-    select distinct * from unnest(
-      ${rows.map(({ term }) => term)}::text[],
-      ${rows.map(({ rankedAt }) => rankedAt)}::timestamptz[],
-      ${rows.map(({ eventId }) => eventId)}::uuid[]
-    )
+    select unnest(terms), ranked_at, event_id
+    from json_to_recordset(${JSON.stringify(rows)}) as document (terms text[], ranked_at timestamptz, event_id uuid)
   `;
-}
-
-function getPostingKey({ term, rankedAt, eventId }: SearchPosting): string {
-  return `${term} ${rankedAt.getTime()} ${eventId}`;
 }

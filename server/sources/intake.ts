@@ -19,7 +19,7 @@ import {
 import { parseOrRejectRecords } from './rejections';
 import { getItemKey } from './source-item';
 
-const ITEMS_PER_JOB = 50;
+const ITEMS_PER_JOB = 100;
 /** A `publishedAt` further ahead of the server's clock than this is wrong, not skewed. */
 const MAX_CLOCK_SKEW_MS = HOUR_MS;
 

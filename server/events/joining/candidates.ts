@@ -1,38 +1,14 @@
-import { isPublishableTopic } from '@egx/rules/events';
 import { groupBy } from 'es-toolkit';
 import { isWithinDays, type Fingerprint } from './fingerprint';
+import { getLookupWindowDays, listLookupKeys, type IndexedItem } from './indexed-item';
+import type { KnownItems } from './known-items';
 import type { CandidateEvent, Report } from './placement';
-import { STAGED_TOPICS } from './threads';
-import { ANSWER_WINDOW_DAYS, EVENT_WINDOW_DAYS, STAGE_WINDOW_DAYS } from './windows';
-
-/** An item as joining sees it. */
-export interface IndexedItem {
-  id: string;
-  sourceId: string;
-  eventId: string | null;
-  fingerprint: Fingerprint;
-  isPinned: boolean;
-  /** The status of the item's event when the batch was loaded. */
-  isHidden: boolean;
-}
-
-/** An item is indexed under its companies, or under its topic when it names none. */
-export function listLookupKeys({ reading }: Fingerprint): string[] {
-  if (!isPublishableTopic(reading.topic)) return [];
-  return reading.companyIds.length > 0 ? reading.companyIds : [reading.topic];
-}
-
-export function getLookupWindowDays({ reading }: Fingerprint): number {
-  if (STAGED_TOPICS.includes(reading.topic)) return STAGE_WINDOW_DAYS;
-  return reading.companyIds.length > 0 ? ANSWER_WINDOW_DAYS : EVENT_WINDOW_DAYS;
-}
 
 /** Returns the report of `item`. `knownItems` holds its translations, and its version before an edit. */
-export function findReport(item: IndexedItem, knownItems: IndexedItem[]): Report {
-  const knownVersions = knownItems.filter(
-    ({ sourceId, fingerprint }) =>
-      sourceId === item.sourceId && fingerprint.publisher === item.fingerprint.publisher,
-  );
+export function findReport(item: IndexedItem, knownItems: KnownItems): Report {
+  const knownVersions = knownItems
+    .listBySourceId(item.sourceId)
+    .filter(({ fingerprint }) => fingerprint.publisher === item.fingerprint.publisher);
   const versions = [item, ...knownVersions.filter(({ id }) => id !== item.id)];
   return {
     itemIds: versions.map(({ id }) => id),
@@ -47,16 +23,14 @@ export function findReport(item: IndexedItem, knownItems: IndexedItem[]): Report
 export function listCandidateEvents(
   fingerprint: Fingerprint,
   report: Report,
-  knownItems: IndexedItem[],
+  knownItems: KnownItems,
 ): CandidateEvent[] {
-  const keys = listLookupKeys(fingerprint);
   const windowDays = getLookupWindowDays(fingerprint);
-  const neighbours = knownItems.filter(
-    ({ fingerprint: other }) =>
-      isWithinDays(fingerprint, other, windowDays) && listLookupKeys(other).some((key) => keys.includes(key)),
-  );
-  const eventIds = new Set([report, ...neighbours].map(({ eventId }) => eventId));
-  const members = knownItems.filter(({ eventId }) => eventId !== null && eventIds.has(eventId));
+  const neighbours = knownItems
+    .listByLookupKeys(listLookupKeys(fingerprint))
+    .filter((other) => isWithinDays(fingerprint, other.fingerprint, windowDays));
+  const eventIds = [report, ...neighbours].map(({ eventId }) => eventId).filter((id) => id !== null);
+  const members = knownItems.listByEventIds(eventIds);
   return Object.entries(groupBy(members, ({ eventId }) => String(eventId))).map(([id, items]) => ({
     id,
     items: items.filter((item) => !report.itemIds.includes(item.id)).map((item) => item.fingerprint),

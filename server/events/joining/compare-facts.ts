@@ -54,12 +54,15 @@ function isSameOfficialAmount(first: number, second: number): boolean {
 export function compareMeasures(first: Fingerprint, second: Fingerprint): Comparison[] {
   const isSameAmount = first.isOfficial && second.isOfficial ? isSameOfficialAmount : isNearlyEqual;
   const isOtherCurrency = compareFact(first, second, 'currency') === 'different';
-  return MEASURES.flatMap((name) => {
+  const comparisons: Comparison[] = [];
+  for (const name of MEASURES) {
     const firstAmount = getFact(first, name);
+    if (typeof firstAmount !== 'number') continue;
     const secondAmount = getFact(second, name);
-    if (typeof firstAmount !== 'number' || typeof secondAmount !== 'number') return [];
-    return !isOtherCurrency && isSameAmount(firstAmount, secondAmount) ? 'equal' : 'different';
-  });
+    if (typeof secondAmount !== 'number') continue;
+    comparisons.push(!isOtherCurrency && isSameAmount(firstAmount, secondAmount) ? 'equal' : 'different');
+  }
+  return comparisons;
 }
 
 function getPeriod({ reading }: Fingerprint): ResultsFacts['period'] {

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Transaction } from '../../db/database';
-import { getLookupWindowDays, listLookupKeys, type IndexedItem } from './candidates';
+import { getLookupWindowDays, listLookupKeys, type IndexedItem } from './indexed-item';
 
 /** Bounds the work for one item when a source floods a key. A busy week has a few hundred. */
 const MAX_CANDIDATE_COUNT = 500;

@@ -2,10 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { uniq } from 'es-toolkit';
 import type { Transaction } from '../../db/database';
 import type { StoredItem } from '../event';
-import { findReport, listCandidateEvents, type IndexedItem } from './candidates';
+import { findReport, listCandidateEvents } from './candidates';
 import { absorbEvent, assignItems, createEvents, saveThreadLinks, unlinkEvent } from './event-writes';
 import type { Fingerprint } from './fingerprint';
+import type { IndexedItem } from './indexed-item';
 import { loadRelatedItems, saveItems } from './item-index';
+import { createKnownItems, type KnownItems } from './known-items';
 import { isPublishableReport, selectEvents, type Report } from './placement';
 import { findThreadLinks, type ThreadLink } from './threads';
 
@@ -34,11 +36,11 @@ export async function joinItems(
   now: Date,
 ): Promise<string[]> {
   const items = fingerprintedItems.map((item) => ({ ...item, isPinned: false, isHidden: false }));
-  let knownItems = await loadRelatedItems(transaction, items);
+  const knownItems = createKnownItems(await loadRelatedItems(transaction, items));
   const decisions: Decision[] = [];
   for (const item of items) {
     const decision = decideItem(item, knownItems);
-    knownItems = updateKnownItems(knownItems, decision);
+    updateKnownItems(knownItems, decision);
     decisions.push(decision);
   }
 
@@ -58,7 +60,7 @@ export async function joinItems(
   return uniq(changedIds);
 }
 
-function decideItem(item: IncomingItem, knownItems: IndexedItem[]): Decision {
+function decideItem(item: IncomingItem, knownItems: KnownItems): Decision {
   const report = findReport(item, knownItems);
   const candidates = listCandidateEvents(item.fingerprint, report, knownItems);
   const unlinkedId = candidates.find(({ id, items }) => id === item.eventId && items.length === 0)?.id;
@@ -89,15 +91,15 @@ function decideItem(item: IncomingItem, knownItems: IndexedItem[]): Decision {
 }
 
 /** Applies `decision` in memory, so that the next item of the batch sees it. */
-function updateKnownItems(knownItems: IndexedItem[], { item, report, mergedIds }: Decision): IndexedItem[] {
-  const { eventId } = item;
-  const isHidden = knownItems.some((known) => known.eventId === eventId && known.isHidden);
-  const isMoved = (known: IndexedItem): boolean =>
-    report.itemIds.includes(known.id) || mergedIds.some((id) => id === known.eventId);
-  const items = knownItems.some(({ id }) => id === item.id)
-    ? knownItems.map((known) => (known.id === item.id ? { ...known, fingerprint: item.fingerprint } : known))
-    : [...knownItems, item];
-  return items.map((known) => (isMoved(known) ? { ...known, eventId, isHidden } : known));
+function updateKnownItems(knownItems: KnownItems, { item, report, mergedIds }: Decision): void {
+  const { eventId, sourceId, fingerprint } = item;
+  const isHidden = eventId !== null && knownItems.listByEventIds([eventId]).some((known) => known.isHidden);
+  const previousVersion = knownItems.listBySourceId(sourceId).find(({ id }) => id === item.id);
+  knownItems.saveItem(previousVersion ? { ...previousVersion, fingerprint } : item);
+
+  const versions = knownItems.listBySourceId(sourceId).filter(({ id }) => report.itemIds.includes(id));
+  for (const movedItem of [...versions, ...knownItems.listByEventIds(mergedIds)])
+    knownItems.saveItem({ ...movedItem, eventId, isHidden });
 }
 
 /** Most items need none of these statements. Returns the ids of the events that changed. */

@@ -2,7 +2,7 @@ import { isPublishableTopic } from '@egx/rules/events';
 import { sortBy } from 'es-toolkit';
 import { hasPair, type Fingerprint } from './fingerprint';
 import { MATCH_RULES } from './matches';
-import { isVetoed } from './vetoes';
+import { isOutsideEventWindow, isVetoed } from './vetoes';
 
 /** The language versions of one publisher's item. They always move together. */
 export interface Report {
@@ -59,6 +59,8 @@ function isEditorManaged(event: CandidateEvent): boolean {
 function listMatchingEvents({ versions }: Report, candidates: CandidateEvent[]): CandidateEvent[] {
   const isFiling = versions.some((version) => version.isOfficial);
   const matches = candidates
+    // The cheapest veto comes before the rules: most candidates are old events that a thread could follow.
+    .filter((event) => !hasPair(versions, event.items, isOutsideEventWindow))
     // A hidden press report must not hide the filing that confirms it.
     .filter((event) => !(isFiling && event.isHidden && event.items.every((item) => !item.isOfficial)))
     .map((event) => ({ event, rank: MATCH_RULES.findIndex((rule) => hasPair(versions, event.items, rule)) }))

@@ -56,7 +56,7 @@ export function isAnswer({ reading }: Fingerprint): boolean {
   return ANSWER_STAGES.includes(reading.stage);
 }
 
-function isOutsideEventWindow(first: Fingerprint, second: Fingerprint): boolean {
+export function isOutsideEventWindow(first: Fingerprint, second: Fingerprint): boolean {
   return !isWithinDays(first, second, EVENT_WINDOW_DAYS);
 }
 

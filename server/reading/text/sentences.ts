@@ -1,4 +1,5 @@
 import { foldText, splitFoldedText } from '@egx/rules/folding';
+import { LRUCache } from 'lru-cache';
 
 export interface Sentence {
   /** The output of `tokenizeText`, which phrase matchers take. */
@@ -30,7 +31,14 @@ export function splitSentences(text: string): Sentence[] {
     .filter(({ tokens }) => tokens.length > 0);
 }
 
+/** An item's fingerprint reuses the sentences of its reading, and with them the word forms that matchers keep. */
+const recentSentences = new LRUCache<string, Sentence>({ max: 64, memoMethod: createSentence });
+
 export function parseSentence(text: string): Sentence {
+  return recentSentences.memo(text);
+}
+
+function createSentence(text: string): Sentence {
   const foldedText = foldText(text);
   const tokens = splitFoldedText(foldedText);
   const separators: string[] = [];
