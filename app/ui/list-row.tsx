@@ -1,8 +1,7 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useHasLargeText } from './font-scale';
-import { Icon, type IconSource } from './icon';
+import { ForwardChevron, Icon, type IconSource } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { SPACING, type ColorName } from './theme';
@@ -48,7 +47,7 @@ export function ListRow({
           </Text>
           {!hasLargeText && subtitleText}
         </Column>
-        {trailing ?? (onPress && <Icon source={ChevronRight} size={20} color="muted" isDirectional />)}
+        {trailing ?? (onPress && <ForwardChevron />)}
       </Row>
       {hasLargeText && subtitleText}
     </Column>
