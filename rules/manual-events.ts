@@ -46,12 +46,10 @@ export const rateDecisionSchema = object({
         .max(MAX_RATE_CHANGE_BASIS_POINTS, 'number_invalid'),
   }),
   depositRatePercent: percentSchema.required('required'),
-  lendingRatePercent: percentSchema
-    .required('required')
-    .when('depositRatePercent', {
-      is: Number.isFinite,
-      then: (schema) => schema.min(ref('depositRatePercent'), 'lending_below_deposit'),
-    }),
+  lendingRatePercent: percentSchema.required('required').when('depositRatePercent', {
+    is: Number.isFinite,
+    then: (schema) => schema.min(ref('depositRatePercent'), 'lending_below_deposit'),
+  }),
   url: urlSchema,
 });
 export type RateDecisionInput = InferType<typeof rateDecisionSchema>;
