@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { bindIntegerArray } from '../db/arrays';
 import type { Database } from '../db/database';
 
-/** Names up to a thousand rows of `alert_log`. Jobs carry this key, so no job row holds a user's id or token. */
+/** Names one job's rows of `alert_log`. Jobs carry this key, so no job row holds a user's id or token. */
 export interface BatchKey {
   alertId: number;
   batchId: number;
@@ -24,14 +24,16 @@ export async function listRecipients(
   { alertId, batchId }: BatchKey,
   deviceIds?: number[],
 ): Promise<Recipient[]> {
-  // The aliases are quoted because `CamelCasePlugin` would copy every row.
-  const { rows } = await sql<Recipient>`
-    select user_id as "userId", lang, devices.id as "deviceId", push_token as token, platform
-    from alert_log join devices using (user_id)
-    where alert_id = ${alertId} and batch_id = ${batchId}
-      and ${deviceIds ? sql`devices.id = any(${deviceIds})` : sql`result = 'pending'`}
+  // One JSON value parses faster than a row for each device.
+  const { rows } = await sql<{ recipients: Recipient[] | null }>`
+    select json_agg(recipient) as recipients from (
+      select user_id as "userId", lang, devices.id as "deviceId", push_token as token, platform
+      from alert_log join devices using (user_id)
+      where alert_id = ${alertId} and batch_id = ${batchId}
+        and ${deviceIds ? sql`devices.id = any(${deviceIds})` : sql`result = 'pending'`}
+    ) as recipient
   `.execute(db.withoutPlugins());
-  return rows;
+  return rows[0]?.recipients ?? [];
 }
 
 /** Sets the result of the batch's pending rows: the first result that lists the user, or else `defaultResult`. */

@@ -6,8 +6,8 @@ import type { Runtime } from '../runtime';
 import type { Audience } from './audience';
 import { enqueueDeliveries } from './delivery';
 
-const USERS_PER_TRANSACTION = 5000;
-const USERS_PER_BATCH = 1000;
+const USERS_PER_TRANSACTION = 10_000;
+const USERS_PER_BATCH = 2500;
 
 interface ClaimOptions {
   delaySeconds?: number;

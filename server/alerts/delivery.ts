@@ -1,6 +1,6 @@
 import type { AlertResult } from '@egx/rules/alerts';
 import { SECOND_MS } from '@egx/rules/durations';
-import { chunk, countBy, partition, zipWith } from 'es-toolkit';
+import { chunk, countBy, flatMapAsync, partition, zipWith } from 'es-toolkit';
 import type { Logger } from 'pino';
 import type { Transaction } from '../db/database';
 import type { JobQueue, Queue } from '../db/jobs';
@@ -22,6 +22,9 @@ interface Attempt {
   deviceId: number;
   outcome: PushOutcome;
 }
+
+/** Bounds the memory of the requests that wait for a provider. */
+const CONCURRENT_SENDS_PER_JOB = 10;
 
 /** Takes the first batch of every alert, so that a broadcast cannot occupy the workers that the next alert needs. */
 const firstBatchQueue = createDeliveryQueue('alert-delivery');
@@ -46,8 +49,8 @@ function createDeliveryQueue(name: string): Queue<DeliveryJob, Runtime> {
     name,
     batchSize: 1,
     concurrency: 3,
-    // Above the timeouts of the access token, the stream slot and the send, and low enough to recover from a crash within 60 s.
-    timeoutSeconds: 25,
+    // A job has three rounds of sends, each with the timeouts of the access token, the stream slot and the request.
+    timeoutSeconds: 75,
     retryLimit: 12,
     async handleJobs(runtime, payloads) {
       for (const payload of payloads) await deliverBatch(runtime, payload);
@@ -87,15 +90,17 @@ async function deliverBatch(runtime: Runtime, job: DeliveryJob): Promise<void> {
   await saveAttempts(runtime, job, attempts);
 }
 
-async function sendMessages(sender: PushSender, messages: PushMessage[]): Promise<PushOutcome[]> {
-  const outcomeBatches = chunk(messages, MAX_PUSH_BATCH_SIZE).map((batch) =>
-    sender
-      .sendBatch(batch)
-      .catch((error: unknown) =>
-        batch.map((): PushOutcome => ({ status: 'retryable', reason: String(error) })),
-      ),
+function sendMessages(sender: PushSender, messages: PushMessage[]): Promise<PushOutcome[]> {
+  return flatMapAsync(
+    chunk(messages, MAX_PUSH_BATCH_SIZE),
+    (batch) =>
+      sender
+        .sendBatch(batch)
+        .catch((error: unknown) =>
+          batch.map((): PushOutcome => ({ status: 'retryable', reason: String(error) })),
+        ),
+    { concurrency: CONCURRENT_SENDS_PER_JOB },
   );
-  return (await Promise.all(outcomeBatches)).flat();
 }
 
 async function saveAttempts(

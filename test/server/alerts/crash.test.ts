@@ -5,7 +5,7 @@ import { startFcmServer } from '../../support/push/fcm-server';
 import { startTestServer } from '../../support/server';
 import { startServerProcess } from '../../support/server-process';
 
-const WATCHER_COUNT = 5000;
+const WATCHER_COUNT = 12_500;
 const ACCEPTED_BEFORE_STALL = 500;
 
 async function startProcessWithProvider(databaseUrl, interceptMessage = undefined) {

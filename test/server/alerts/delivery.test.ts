@@ -75,14 +75,14 @@ test('a large audience is sent once each, in batches of at most 100', async () =
 });
 
 test("a stalled broadcast does not delay another event's alert", async () => {
-  await insertWatchers(server, ['COMI'], 8000);
+  await insertWatchers(server, ['COMI'], 20_000);
   const user = await createWatcher(server, { tickers: ['ETEL'] });
   let resumeBroadcast;
   const stalledOutcome = new Promise((resolve) => (resumeBroadcast = () => resolve(ACCEPTED)));
   sender.getOutcome = ({ token }) => (token === user.pushToken ? ACCEPTED : stalledOutcome);
   try {
     await server.ingestRecords({ items: createResults() });
-    await expect.poll(() => countAlertResults(server)).toEqual({ pending: 8000 });
+    await expect.poll(() => countAlertResults(server)).toEqual({ pending: 20_000 });
     await server.ingestRecords({ items: createResults({ ticker: 'ETEL' }) });
     await expect.poll(() => listResults(user)).toEqual(['sent']);
   } finally {
