@@ -4,6 +4,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { ApiError } from '../api/errors';
 import { executePrepared } from '../db/prepared';
 import type { Runtime } from '../runtime';
+import { selectCompanyEntries } from './company-entries';
 import { loadEventRows, type EventVersion } from './event-cache';
 import { loadFeedHead } from './feed-head';
 import type { EventRow } from './tables';
@@ -67,8 +68,10 @@ function selectFeedRows(request: FeedRequest): RawBuilder<FeedRow> {
   const snapshotId = cursor ? sql`${cursor.snapshotId}::integer` : sql`(select max(id) from feed_entries)`;
   const isOwned = sql`company_ids && ${ownedCompanyIds}::text[]`;
 
+  const singleCompanyId = companyIds?.length === 1 ? companyIds[0] : undefined;
+  const source = singleCompanyId ? selectCompanyEntries(singleCompanyId) : sql`feed_entries`;
   const conditions = [sql`importance >= ${minImportance}`];
-  if (companyIds) conditions.push(sql`company_ids && ${companyIds}::text[]`);
+  if (companyIds && !singleCompanyId) conditions.push(sql`company_ids && ${companyIds}::text[]`);
   if (kinds) conditions.push(sql`kind = any(${kinds}::text[])`);
   if (cursor) {
     const lastEntry = sql`feed_entries where id = ${cursor.entryId}`;
@@ -89,7 +92,7 @@ function selectFeedRows(request: FeedRequest): RawBuilder<FeedRow> {
       select id as "entryId", event_id as "eventId", is_owned as "isOwned", ${snapshotId} as "snapshotId",
         (select xmin from events where events.id = event_id and status = 'published') as "rowVersion"
       from (
-        select id, event_id, ${isOwned} as is_owned from feed_entries
+        select id, event_id, ${isOwned} as is_owned from ${source} as entry
         where ${sql.join(conditions, sql` and `)}
         order by day desc, importance desc, is_owned desc, ranked_at desc, id desc
       ) as ranked_entries

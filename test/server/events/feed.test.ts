@@ -1,6 +1,8 @@
 import { createClient } from 'graphql-ws';
+import { sql } from 'kysely';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import WebSocket from 'ws';
+import { getCompanyId } from '../../support/alerts';
 import { startTestServer } from '../../support/server';
 
 const TITLE_BY_IMPORTANCE = {
@@ -125,4 +127,20 @@ test('a subscriber receives a published event', async () => {
     sources: [{ title: TITLE_BY_IMPORTANCE[3] }],
   });
   await client.dispose();
+});
+
+test("one company's pages include the events that name it second, in order", async () => {
+  await server.ingestRecords({
+    items: [
+      createFiling('COMI.CA', 3, '15T10:00'),
+      createFiling('SWDY.CA', 3, '16T10:00'),
+      createFiling('JUFO.CA', 3, '16T11:00'),
+      createFiling('COMI.CA', 2, '17T10:00'),
+    ],
+  });
+  const [firstId, secondId] = ['SWDY', 'COMI'].map((ticker) => getCompanyId(server, ticker));
+  await sql`update feed_entries set company_ids = ${[firstId, secondId]} where company_ids[1] = ${firstId}`.execute(
+    server.db,
+  );
+  expect(await fetchRemainingTickers({ companyIds: [secondId], first: 1 })).toEqual(['COMI', 'SWDY', 'COMI']);
 });
