@@ -1,9 +1,11 @@
 import js from '@eslint/js';
+import { createNodeResolver, importX } from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import regexp from 'eslint-plugin-regexp';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+import { LAYER_RESTRICTIONS } from './eslint.layers.js';
 
 /** Imports run `test -> dev -> server, app -> rules` and never back. */
 const FORBIDDEN_IMPORTS = {
@@ -23,6 +25,11 @@ const LUCIDE_INDEX_RESTRICTION = {
   name: 'lucide-react-native',
   allowTypeImports: true,
   message: 'The index adds every icon to the bundle. Import lucide-react-native/icons/NAME.',
+};
+
+const IMPORT_ORDER = {
+  groups: ['builtin', ['external', 'internal', 'unknown'], 'parent', 'sibling'],
+  alphabetize: { order: 'asc' },
 };
 
 function createImportRule([directory, forbiddenDirectories]) {
@@ -49,7 +56,11 @@ export default defineConfig(
   {
     files: ['**/*.{ts,tsx}'],
     extends: [typescript.configs.recommended],
+    plugins: { 'import-x': importX },
+    settings: { 'import-x/resolver-next': [createNodeResolver({ extensions: ['.ts', '.tsx', '.js'] })] },
     rules: {
+      'import-x/no-restricted-paths': ['error', LAYER_RESTRICTIONS],
+      'import-x/order': ['error', IMPORT_ORDER],
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
     },
   },

@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
-import { findChromiumPath, PHONE_OPTIONS } from './dev/browser/chromium';
+import { findChromiumPath, PHONE_OPTIONS } from './dev/tooling/browser/chromium';
 import { LOOPBACK_ONLY_FLAG } from './test/acceptance/support/monitor';
 import { MAX_WORKER_COUNT } from './test/support/worker-count';
 

@@ -1,8 +1,8 @@
-import { start } from './start';
 import { parseApiUrl } from './api/api-url';
 import { startErrorReporting } from './device/error-reporting';
 import { createNativeCalendar } from './device/native-calendar';
 import { createNativeNotifications } from './device/notifications/native-notifications';
+import { start } from './start';
 
 const reportError = startErrorReporting({
   accessToken: process.env.EXPO_PUBLIC_ROLLBAR_ACCESS_TOKEN,

@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import type { DeviceCalendar } from './device/device-calendar';
-import type { Notifications } from './device/notifications/notifications';
 import type { ReportError } from './device/error-reporting';
+import type { Notifications } from './device/notifications/notifications';
 
 /** What an entry point supplies to `start`: settings and the adapters that differ between entries. */
 export interface Services {

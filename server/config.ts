@@ -1,9 +1,9 @@
 import { createSecretKey, type KeyObject } from 'node:crypto';
 import ipaddr from 'ipaddr.js';
 import { number, object, string } from 'yup';
-import type { MailConfig } from './mail/smtp';
-import { appLinkSettingsSchema, toAppLinkConfig, type AppLinkConfig } from './pages/app-links';
-import { parseSettings, type Environment } from './settings';
+import { parseSettings, type Environment } from './platform/environment';
+import { appLinkSettingsSchema, toAppLinkConfig, type AppLinkConfig } from './platform/http/app-links';
+import type { MailConfig } from './platform/mail/smtp';
 
 const PROXY_RANGE_NAMES = ['loopback', 'linklocal', 'uniquelocal'];
 

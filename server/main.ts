@@ -1,10 +1,10 @@
 import { createProviderSender } from './alerts/senders/provider-sender';
 import { parseConfig } from './config';
 import { composeExplanation } from './events/wording/explanation';
-import { createRollbarReporter } from './monitoring/rollbar';
-import { exitOnCrash, exitOnSignal } from './process-exit';
+import { collectSettings, SettingsError } from './platform/environment';
+import { createRollbarReporter } from './platform/monitoring/rollbar';
+import { exitOnCrash, exitOnSignal } from './platform/process-exit';
 import { startServer } from './server';
-import { collectSettings, SettingsError } from './settings';
 import { loadFeeds } from './sources/feeds';
 
 try {

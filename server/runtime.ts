@@ -1,14 +1,14 @@
 import type { Pool } from 'pg';
 import type { DestinationStream, Logger } from 'pino';
-import type { PushSender } from './alerts/push-sender';
 import type { Config } from './config';
-import type { Database } from './db/database';
-import type { JobQueue } from './db/jobs';
-import type { NotificationListener } from './db/notifications';
-import type { Explainer } from './events/event';
-import type { CompanyCache } from './market/company-cache';
-import type { ErrorReporter } from './monitoring/error-reporter';
-import type { MarketFeed } from './sources/market-feed';
+import type { CompanyCache } from './model/company';
+import type { Explainer } from './model/event';
+import type { MarketFeed } from './model/market-feed';
+import type { PushSender } from './model/push-sender';
+import type { Database } from './platform/db/database';
+import type { NotificationListener } from './platform/db/notifications';
+import type { JobQueue } from './platform/jobs/queue';
+import type { ErrorReporter } from './platform/monitoring/error-reporter';
 
 /** What an entry point passes to `startServer`. */
 export interface Services {

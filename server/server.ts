@@ -1,26 +1,27 @@
+import { MARKET_TIME_ZONE } from '@egx/rules/market-time';
 import { accountCleanupQueue } from './accounts/cleanup';
 import { DELIVERY_QUEUES } from './alerts/delivery';
 import { fanOutQueue } from './alerts/fan-out';
-import { createHttpServer, startListening } from './api/http';
+import { reminderQueue } from './alerts/reminders';
+import { createHttpServer, startListening } from './api/transport/http';
+import { createMetricsServer } from './api/transport/metrics';
 import { seedBundledEntries } from './calendar/bundled-entries';
-import { reminderQueue } from './calendar/reminders';
-import { runCleanups } from './cleanups';
 import type { Config } from './config';
-import { createDatabase, createPool } from './db/database';
-import { startJobQueue } from './db/jobs';
-import { migrateDatabase } from './db/migrate';
-import { startNotificationListener } from './db/notifications';
-import { acquireStartupLock } from './db/startup-lock';
-import { ingestQueue } from './events/ingest';
-import { scoreQueue } from './events/score';
 import { seedBundledCompanies } from './market/companies';
 import { createCompanyCache } from './market/company-cache';
 import { seedBundledHolidays } from './market/holidays';
-import { createLogger } from './monitoring/logger';
-import { createMetricsServer } from './monitoring/metrics';
-import { retentionQueue } from './retention';
+import { ingestQueue } from './pipeline/ingest';
+import { startPolling } from './pipeline/polling';
+import { retentionQueue } from './pipeline/retention';
+import { scoreQueue } from './pipeline/score';
+import { runCleanups } from './platform/cleanups';
+import { createDatabase, createPool } from './platform/db/database';
+import { migrateDatabase } from './platform/db/migrate';
+import { startNotificationListener } from './platform/db/notifications';
+import { acquireStartupLock } from './platform/db/startup-lock';
+import { startJobQueue } from './platform/jobs/queue';
+import { createLogger } from './platform/monitoring/logger';
 import type { Runtime, Services } from './runtime';
-import { startPolling } from './sources/polling';
 
 const QUEUES = [
   ingestQueue,
@@ -70,7 +71,7 @@ export async function startServer(config: Config, services: Services): Promise<R
     cleanups.push(() => jobs.stop());
 
     const runtime: Runtime = { ...services, config, log, pool, db, jobs, listener, companies };
-    await jobs.startWorkers(QUEUES, runtime);
+    await jobs.startWorkers(QUEUES, runtime, MARKET_TIME_ZONE);
     releaseStartupLock();
 
     const http = await createHttpServer(runtime);

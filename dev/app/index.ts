@@ -1,5 +1,5 @@
-import { start } from '@egx/app/start';
 import { createNativeCalendar } from '@egx/app/device/native-calendar';
+import { start } from '@egx/app/start';
 import { getApiUrl } from './api-url';
 import { createCalendarStandIn } from './calendar-stand-in';
 import { DevFrame } from './dev-frame';

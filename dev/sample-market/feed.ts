@@ -2,7 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '@egx/rules/durations';
 import { QUOTE_DELAY_MINUTES } from '@egx/rules/limits';
 import { toMarketTime } from '@egx/rules/market-time';
 import { loadBundledCompanies } from '@egx/server/market/bundled-companies';
-import type { ItemRecord, MarketFeed, QuoteRecord } from '@egx/server/sources/market-feed';
+import type { ItemRecord, MarketFeed, QuoteRecord } from '@egx/server/model/market-feed';
 import { partition, range, uniqBy } from 'es-toolkit';
 import type { DateTime } from 'luxon';
 import { listStoryFactories } from './generated-stories';

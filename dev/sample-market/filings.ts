@@ -1,5 +1,5 @@
 import type { Localized } from '@egx/rules/language';
-import type { ItemRecord } from '@egx/server/sources/market-feed';
+import type { ItemRecord } from '@egx/server/model/market-feed';
 import type { DateTime } from 'luxon';
 import type { Issuer } from './issuers';
 import { createFiling, createRelease, formatIssuer } from './records';

@@ -1,4 +1,4 @@
-import type { ItemRecord } from '@egx/server/sources/market-feed';
+import type { ItemRecord } from '@egx/server/model/market-feed';
 import type { DateTime } from 'luxon';
 import {
   createContractStory,

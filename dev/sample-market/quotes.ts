@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@egx/rules/durations';
-import type { QuoteRecord } from '@egx/server/sources/market-feed';
+import type { QuoteRecord } from '@egx/server/model/market-feed';
 import { round, sumBy } from 'es-toolkit';
 import { DateTime } from 'luxon';
 import { LOTUS, MANARA, MARSA, MASHRABIYA, NAWL, QANDIL, SANABEL, WAHA } from './issuers';

@@ -1,5 +1,5 @@
 import { LANGUAGES, type Language, type Localized } from '@egx/rules/language';
-import type { ItemKind, ItemRecord } from '@egx/server/sources/market-feed';
+import type { ItemKind, ItemRecord } from '@egx/server/model/market-feed';
 import type { DateTime } from 'luxon';
 import type { Issuer } from './issuers';
 import { getSeededNumber } from './random';

@@ -1,7 +1,7 @@
 import type { Role } from '@egx/rules/accounts';
 import { SECOND_MS } from '@egx/rules/durations';
 import jwt from 'jsonwebtoken';
-import { ApiError } from '../api/errors';
+import { ApiError } from '../platform/errors';
 import type { Runtime } from '../runtime';
 
 export const ACCESS_TOKEN_LIFETIME_SECONDS = 900;

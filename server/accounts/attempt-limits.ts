@@ -1,10 +1,10 @@
 import { SECOND_MS } from '@egx/rules/durations';
 import { CompiledQuery } from 'kysely';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
-import { ApiError } from '../api/errors';
 import type { Config } from '../config';
-import type { Database } from '../db/database';
-import { getNetwork } from '../network';
+import type { Database } from '../platform/db/database';
+import { ApiError } from '../platform/errors';
+import { getNetwork } from '../platform/http/network';
 import type { Runtime } from '../runtime';
 import { computeKeyedDigest } from './secrets';
 

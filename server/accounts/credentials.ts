@@ -1,4 +1,4 @@
-import { ApiError } from '../api/errors';
+import { ApiError } from '../platform/errors';
 import type { Runtime } from '../runtime';
 import { consumeAttempt } from './attempt-limits';
 import { composePasswordChangedMail } from './mail-texts';

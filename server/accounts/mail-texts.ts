@@ -1,6 +1,6 @@
 import { CODE_LIFETIME_MINUTES, type CodePurpose } from '@egx/rules/accounts';
 import type { Language, Localized } from '@egx/rules/language';
-import type { MailContent } from '../mail/content';
+import type { MailContent } from '../platform/mail/content';
 
 type MailText = Pick<MailContent, 'subject' | 'introduction'>;
 

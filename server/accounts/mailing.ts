@@ -1,5 +1,5 @@
-import type { MailContent } from '../mail/content';
-import { sendMail } from '../mail/smtp';
+import type { MailContent } from '../platform/mail/content';
+import { sendMail } from '../platform/mail/smtp';
 import type { Runtime } from '../runtime';
 
 type SmtpError = Error & { code?: string; command?: string; responseCode?: number };

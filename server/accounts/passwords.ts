@@ -2,7 +2,7 @@ import { hash, verify } from '@node-rs/argon2';
 import { ZxcvbnFactory } from '@zxcvbn-ts/core';
 import { adjacencyGraphs, dictionary } from '@zxcvbn-ts/language-common';
 import { once } from 'es-toolkit';
-import { ApiError } from '../api/errors';
+import { ApiError } from '../platform/errors';
 
 /** The library's default algorithm is argon2id. `memoryCost` is in KiB. */
 const HASH_OPTIONS = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };

@@ -1,8 +1,8 @@
 import { getTokenFamily } from '@egx/rules/accounts';
 import { DAY_MS } from '@egx/rules/durations';
-import { ApiError } from '../api/errors';
-import type { Database } from '../db/database';
-import { computeDigest } from '../digest';
+import type { Database } from '../platform/db/database';
+import { computeDigest } from '../platform/digest';
+import { ApiError } from '../platform/errors';
 import type { Runtime } from '../runtime';
 import { signAccessToken } from './access-tokens';
 import { computeKeyedDigest, generateSecret } from './secrets';

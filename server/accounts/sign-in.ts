@@ -1,5 +1,5 @@
 import type { Language } from '@egx/rules/language';
-import type { Transaction } from '../db/database';
+import type { Transaction } from '../platform/db/database';
 import type { Runtime } from '../runtime';
 import { consumeAttempt, consumeNetworkAttempt, deleteAttemptCounters } from './attempt-limits';
 import {

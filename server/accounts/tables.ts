@@ -50,9 +50,11 @@ interface AttemptCounterTable {
 export type UserRow = Selectable<UserTable>;
 export type ChallengeRow = Selectable<ChallengeTable>;
 
-export interface AccountTables {
-  users: UserTable;
-  sessions: SessionTable;
-  challenges: ChallengeTable;
-  attemptCounters: AttemptCounterTable;
+declare module '../platform/db/tables' {
+  interface Tables {
+    users: UserTable;
+    sessions: SessionTable;
+    challenges: ChallengeTable;
+    attemptCounters: AttemptCounterTable;
+  }
 }

@@ -1,9 +1,9 @@
 import { userSettingsSchema, type UserSettings } from '@egx/rules/accounts';
 import { isUndefined, omitBy } from 'es-toolkit';
 import { sql } from 'kysely';
-import { ApiError } from '../api/errors';
-import { parseInput } from '../api/validation';
-import type { Database, Transaction } from '../db/database';
+import type { Database, Transaction } from '../platform/db/database';
+import { ApiError } from '../platform/errors';
+import { parseInput } from '../platform/validation';
 import { createSessionEndedError } from './sessions';
 import type { UserRow } from './tables';
 

@@ -1,8 +1,8 @@
 import pg from 'pg';
 import { parseDatabaseUrl } from '../config';
-import { connectClient, createDatabase, createPool, type Database } from '../db/database';
-import { createLogger } from '../monitoring/logger';
-import type { Environment } from '../settings';
+import { connectClient, createDatabase, createPool, type Database } from '../platform/db/database';
+import type { Environment } from '../platform/environment';
+import { createLogger } from '../platform/monitoring/logger';
 
 const UNDEFINED_TABLE_CODE = '42P01';
 

@@ -1,5 +1,5 @@
 import { Command, CommanderError } from 'commander';
-import { SettingsError } from '../settings';
+import { SettingsError } from '../platform/environment';
 import { addAlertCommands } from './alert-commands';
 import { addCampaignCommands } from './campaign-commands';
 import { AdminError, type AdminContext } from './context';

@@ -1,9 +1,10 @@
 import { getMarketDay } from '@egx/rules/market-time';
 import { sql } from 'kysely';
-import { ApiError } from '../api/errors';
-import { parseInput } from '../api/validation';
-import type { Database } from '../db/database';
-import { createCachedLoader } from '../runtime-cache';
+import { createCachedLoader } from '../platform/cached-loader';
+import type { Database } from '../platform/db/database';
+import { ApiError } from '../platform/errors';
+import { parseInput } from '../platform/validation';
+import type { Runtime } from '../runtime';
 import { campaignIdSchema, campaignSchema, type CampaignInput } from './campaign-schema';
 import type { CampaignRow } from './tables';
 
@@ -49,7 +50,7 @@ export function getCampaign(db: Database, id: string): Promise<CampaignRow> {
 }
 
 /** Returns the campaigns that run today and are not paused. */
-export const listActiveCampaigns = createCachedLoader(({ db, now }): Promise<CampaignRow[]> => {
+export const listActiveCampaigns = createCachedLoader(({ db, now }: Runtime): Promise<CampaignRow[]> => {
   const today = getMarketDay(now());
   // Stable within a day. Above the limit, each day serves another subset.
   const dailyOrder = sql`md5(id || ${today})`;

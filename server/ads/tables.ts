@@ -1,5 +1,5 @@
 import type { Generated, Selectable } from 'kysely';
-import type { ReviewTables } from '../review/tables';
+import type { ReportTable } from '../review/tables';
 import type { CampaignInput } from './campaign-schema';
 
 interface CampaignTable extends CampaignInput {
@@ -8,14 +8,16 @@ interface CampaignTable extends CampaignInput {
   tapCount: Generated<number>;
 }
 
-interface AdReportTable extends Omit<ReviewTables['reports'], 'eventId'> {
+interface AdReportTable extends Omit<ReportTable, 'eventId'> {
   campaignId: string;
 }
 
 export type CampaignRow = Selectable<CampaignTable>;
 export type AdReportRow = Selectable<AdReportTable>;
 
-export interface AdTables {
-  adCampaigns: CampaignTable;
-  adReports: AdReportTable;
+declare module '../platform/db/tables' {
+  interface Tables {
+    adCampaigns: CampaignTable;
+    adReports: AdReportTable;
+  }
 }

@@ -1,9 +1,9 @@
 import { sql, type Insertable } from 'kysely';
-import type { Database, Transaction } from '../db/database';
-import type { AlertTables } from './tables';
+import type { Database, Transaction } from '../platform/db/database';
+import type { Tables } from '../platform/db/tables';
 
 /** Inserts `alert`, or extends the expiry of the one with its kind and notification id. Returns its id. */
-export async function saveAlert(db: Database, alert: Insertable<AlertTables['alerts']>): Promise<number> {
+export async function saveAlert(db: Database, alert: Insertable<Tables['alerts']>): Promise<number> {
   const { id } = await db
     .insertInto('alerts')
     .values(alert)

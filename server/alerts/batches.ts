@@ -1,8 +1,8 @@
 import type { AlertResult, DevicePlatform } from '@egx/rules/alerts';
 import type { Language } from '@egx/rules/language';
 import { sql } from 'kysely';
-import { bindIntegerArray } from '../db/arrays';
-import type { Database } from '../db/database';
+import { bindIntegerArray } from '../platform/db/arrays';
+import type { Database } from '../platform/db/database';
 
 /** Names one job's rows of `alert_log`. Jobs carry this key, so no job row holds a user's id or token. */
 export interface BatchKey {

@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
-import { bindIntegerArray } from '../db/arrays';
-import type { Transaction } from '../db/database';
+import { bindIntegerArray } from '../platform/db/arrays';
+import type { Transaction } from '../platform/db/database';
 import type { Runtime } from '../runtime';
 import type { Audience } from './audience';
 import { enqueueDeliveries } from './delivery';

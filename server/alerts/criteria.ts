@@ -3,7 +3,7 @@ import { compareProfit, type ProfitChange } from '@egx/rules/results';
 import { isSubset } from 'es-toolkit';
 import { ANSWER_STAGES } from '../events/joining/vetoes';
 import type { EventRow } from '../events/tables';
-import type { ResultsFigures } from '../reading/facts';
+import type { ResultsFigures } from '../model/facts';
 
 /** Alert level `all` takes a stock's official events from this importance. */
 const ALL_LEVEL_IMPORTANCE = 3;

@@ -2,13 +2,18 @@ import type { AlertResult } from '@egx/rules/alerts';
 import { SECOND_MS } from '@egx/rules/durations';
 import { chunk, countBy, flatMapAsync, partition, zipWith } from 'es-toolkit';
 import type { Logger } from 'pino';
-import type { Transaction } from '../db/database';
-import type { JobQueue, Queue } from '../db/jobs';
+import {
+  MAX_PUSH_BATCH_SIZE,
+  type PushMessage,
+  type PushOutcome,
+  type PushSender,
+} from '../model/push-sender';
+import type { Transaction } from '../platform/db/database';
+import type { JobQueue, Queue } from '../platform/jobs/queue';
 import type { Runtime } from '../runtime';
 import { listRecipients, saveResults, type BatchKey } from './batches';
 import { composeNotifications } from './notifications';
 import { findActiveSender } from './pause';
-import { MAX_PUSH_BATCH_SIZE, type PushMessage, type PushOutcome, type PushSender } from './push-sender';
 import { planRetry, type RetryState } from './retries';
 
 interface DeliveryJob extends BatchKey {

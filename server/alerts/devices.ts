@@ -1,7 +1,7 @@
 import type { DevicePlatform } from '@egx/rules/alerts';
 import { sql } from 'kysely';
 import { createSessionEndedError, type Viewer } from '../accounts/sessions';
-import type { Database } from '../db/database';
+import type { Database } from '../platform/db/database';
 import type { Runtime } from '../runtime';
 
 /** Binds `pushToken` to the viewer's session, in place of the session's previous token and the token's previous session. */

@@ -1,4 +1,4 @@
-import type { Queue } from '../db/jobs';
+import type { Queue } from '../platform/jobs/queue';
 import type { Runtime } from '../runtime';
 import {
   selectEditors,

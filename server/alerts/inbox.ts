@@ -1,8 +1,8 @@
 import type { AlertKind, AlertResult } from '@egx/rules/alerts';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { selectVisibleEntries } from '../calendar/entries';
-import type { Database } from '../db/database';
-import type { Tables } from '../db/tables';
+import type { Database } from '../platform/db/database';
+import type { Tables } from '../platform/db/tables';
 
 export interface InboxEntry {
   /** Unique within one user's inbox, and higher for a later alert. */

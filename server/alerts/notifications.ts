@@ -1,8 +1,7 @@
 import type { AlertKind, PushNotification } from '@egx/rules/alerts';
 import type { Language, Localized } from '@egx/rules/language';
 import { findEvent, findPublishedEvent } from '../events/lookup';
-import { loadReminderText } from '../calendar/reminder-text';
-import { listCompanies } from '../market/company';
+import { listCompanies } from '../model/company';
 import type { Runtime } from '../runtime';
 import {
   composeEventPushText,
@@ -12,6 +11,7 @@ import {
   TEST_ALERT_TEXT,
   type PushText,
 } from './push-text';
+import { loadReminderText } from './reminder-text';
 import type { AlertRow } from './tables';
 
 /** Returns null when the alert must no longer be sent. */

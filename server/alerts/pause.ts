@@ -1,6 +1,6 @@
-import type { Database } from '../db/database';
+import type { PushSender } from '../model/push-sender';
+import type { Database } from '../platform/db/database';
 import type { Runtime } from '../runtime';
-import type { PushSender } from './push-sender';
 
 /** Applies to every server process from its next delivery job. Alerts of a pause are never sent later. */
 export async function setAlertsPaused(db: Database, isPaused: boolean): Promise<void> {

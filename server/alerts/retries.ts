@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@egx/rules/durations';
 import { random } from 'es-toolkit';
-import type { PushOutcome } from './push-sender';
+import type { PushOutcome } from '../model/push-sender';
 
 /** Counted from the first failure. */
 const RETRY_WINDOW_MS = 60 * SECOND_MS;

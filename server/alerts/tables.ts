@@ -35,9 +35,11 @@ interface AlertLogTable {
 
 export type AlertRow = Selectable<AlertTable>;
 
-export interface AlertTables {
-  devices: DeviceTable;
-  alerts: AlertTable;
-  alertLog: AlertLogTable;
-  alertPause: { isPaused: true };
+declare module '../platform/db/tables' {
+  interface Tables {
+    devices: DeviceTable;
+    alerts: AlertTable;
+    alertLog: AlertLogTable;
+    alertPause: { isPaused: true };
+  }
 }

@@ -1,10 +1,10 @@
 import type { AlertKind } from '@egx/rules/alerts';
 import { HOUR_MS } from '@egx/rules/durations';
 import { EXPLAINED_IMPORTANCE } from '@egx/rules/events';
-import type { Transaction } from '../db/database';
-import type { StoredItem } from '../events/event';
-import type { EventChange } from '../events/publish';
+import type { EventChange } from '../events/change';
 import { selectAuthoritativeItems } from '../events/sourcing';
+import type { StoredItem } from '../model/event';
+import type { Transaction } from '../platform/db/database';
 import type { Runtime } from '../runtime';
 import { saveAlert } from './alerts';
 import { getAlertCriteria, hasReversedResults, hasWiderAudience } from './criteria';

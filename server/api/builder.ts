@@ -2,8 +2,8 @@ import { LANGUAGES } from '@egx/rules/language';
 import type { IsoDate } from '@egx/rules/market-time';
 import SchemaBuilder from '@pothos/core';
 import { DateTime } from 'luxon';
+import { ApiError } from '../platform/errors';
 import type { Runtime } from '../runtime';
-import { ApiError } from './errors';
 
 export interface RequestContext {
   runtime: Runtime;

@@ -1,45 +1,9 @@
-import DataLoader from 'dataloader';
-import type { Runtime } from '../runtime';
+import { createScopedLoader, type LoadBatch, type LoadValue } from '../platform/loader';
 import type { RequestContext } from './builder';
-
-type LoadBatch<Scope, Key, Value> = (scope: Scope, keys: readonly Key[]) => Promise<ReadonlyMap<Key, Value>>;
-type LoadValue<Scope, Key, Value> = (scope: Scope, key: Key) => Promise<Value | undefined>;
 
 /** Returns a function that batches the lookups of one request into one call of `loadBatch`. */
 export function createBatchLoader<Value>(
   loadBatch: LoadBatch<RequestContext, string, Value>,
 ): LoadValue<RequestContext, string, Value> {
   return createScopedLoader(loadBatch);
-}
-
-/**
- * For public data: batches the lookups of all requests in one turn of the event loop.
- * `loadBatch` starts after each of them arrived, so none gets a stale value.
- */
-export function createSharedLoader<Key, Value>(
-  loadBatch: LoadBatch<Runtime, Key, Value>,
-): LoadValue<Runtime, Key, Value> {
-  return createScopedLoader(loadBatch, (dispatchBatch) => void setImmediate(dispatchBatch));
-}
-
-function createScopedLoader<Scope extends object, Key, Value>(
-  loadBatch: LoadBatch<Scope, Key, Value>,
-  batchScheduleFn?: (dispatchBatch: () => void) => void,
-): LoadValue<Scope, Key, Value> {
-  const loaders = new WeakMap<Scope, DataLoader<Key, Value | undefined>>();
-  return (scope, key) => {
-    let loader = loaders.get(scope);
-    if (!loader) {
-      loader = new DataLoader(
-        async (keys) => {
-          const values = await loadBatch(scope, [...new Set(keys)]);
-          return keys.map((batchKey) => values.get(batchKey));
-        },
-        // The runtime and a subscription's context outlive a request, so cached values would go stale.
-        { cache: false, batchScheduleFn },
-      );
-      loaders.set(scope, loader);
-    }
-    return loader.load(key);
-  };
 }

@@ -2,8 +2,8 @@ import { readFile } from 'node:fs/promises';
 import type { IsoDate } from '@egx/rules/market-time';
 import { parse } from 'csv-parse/sync';
 import { sql } from 'kysely';
-import type { Database } from '../db/database';
-import { resolveServerPath } from '../paths';
+import type { Database } from '../platform/db/database';
+import { resolveServerPath } from '../platform/paths';
 import { RATE_MEETING_TEXT } from './wording';
 
 /** Adds the bundled rate meetings. An id follows from the bundled date, so a meeting that was moved is not added again. */

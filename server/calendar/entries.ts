@@ -1,8 +1,8 @@
 import { MAX_ENTRY_SPAN_DAYS, type CalendarEntryType } from '@egx/rules/calendar';
 import { addDays, type IsoDate } from '@egx/rules/market-time';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import type { Database } from '../db/database';
-import type { Tables } from '../db/tables';
+import type { Database } from '../platform/db/database';
+import type { Tables } from '../platform/db/tables';
 import type { CalendarEntryRow } from './tables';
 
 export const MAX_RANGE_DAYS = 400;

@@ -1,9 +1,9 @@
 import { calendarEntrySchema } from '@egx/rules/calendar';
 import { isEqual, pick } from 'es-toolkit';
-import { ApiError } from '../api/errors';
-import { parseInput } from '../api/validation';
-import type { Transaction } from '../db/database';
-import type { CompanyDirectory } from '../market/company';
+import type { CompanyDirectory } from '../model/company';
+import type { Transaction } from '../platform/db/database';
+import { ApiError } from '../platform/errors';
+import { parseInput } from '../platform/validation';
 import { findShareLines } from '../reading/companies/share-lines';
 import { ENTRY_COMPANY_ID } from './entries';
 import type { CalendarWriteContext } from './reconcile';

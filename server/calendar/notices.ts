@@ -2,8 +2,8 @@ import type { CalendarEntryType } from '@egx/rules/calendar';
 import type { Stage } from '@egx/rules/events';
 import type { Localized } from '@egx/rules/language';
 import type { EventRow } from '../events/tables';
-import type { AssemblyFacts, CapitalFacts, DividendFacts, IpoFacts } from '../reading/facts';
-import type { Reading } from '../reading/reading';
+import type { AssemblyFacts, CapitalFacts, DividendFacts, IpoFacts } from '../model/facts';
+import type { Reading } from '../model/reading';
 
 export type ScheduleFacts = DividendFacts & CapitalFacts & AssemblyFacts & IpoFacts;
 

@@ -2,16 +2,16 @@ import { HIGH_IMPORTANCE } from '@egx/rules/events';
 import { addDays, getMarketDay } from '@egx/rules/market-time';
 import { sortBy, uniqBy } from 'es-toolkit';
 import { sql } from 'kysely';
-import type { Transaction } from '../db/database';
-import type { EventChange } from '../events/publish';
+import type { EventChange } from '../events/change';
 import { loadCompanyDirectory } from '../market/company-cache';
+import { isOfficialItem } from '../model/source-item';
+import type { Transaction } from '../platform/db/database';
+import type { Tables } from '../platform/db/tables';
 import type { Runtime } from '../runtime';
-import { isOfficialItem } from '../sources/source-item';
 import { isNoticeEvent } from './notices';
 import { reconcileEntries } from './reconcile';
-import type { CalendarTables } from './tables';
 
-type NoticeRow = CalendarTables['calendarNotices'];
+type NoticeRow = Tables['calendarNotices'];
 
 /** A decision of Thursday evening can be first reported after the weekend. */
 const RATE_REPORT_DELAY_DAYS = 3;

@@ -1,9 +1,9 @@
 import { DAY_MS } from '@egx/rules/durations';
 import { sql } from 'kysely';
-import type { Transaction } from '../db/database';
-import { computeDigest } from '../digest';
 import { STAGE_WINDOW_DAYS } from '../events/joining/windows';
-import { listCompanies, type Company, type CompanyDirectory } from '../market/company';
+import { listCompanies, type Company, type CompanyDirectory } from '../model/company';
+import type { Transaction } from '../platform/db/database';
+import { computeDigest } from '../platform/digest';
 import { findShareLines } from '../reading/companies/share-lines';
 import { deriveEntries, type DerivedEntry } from './derive';
 import { ENTRY_COMPANY_ID } from './entries';

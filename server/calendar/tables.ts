@@ -29,7 +29,9 @@ interface CalendarEntryTable extends EntryContent {
 
 export type CalendarEntryRow = Selectable<CalendarEntryTable>;
 
-export interface CalendarTables {
-  calendarEntries: CalendarEntryTable;
-  calendarNotices: { eventId: string; companyId: string; filedAt: Date };
+declare module '../platform/db/tables' {
+  interface Tables {
+    calendarEntries: CalendarEntryTable;
+    calendarNotices: { eventId: string; companyId: string; filedAt: Date };
+  }
 }

@@ -11,7 +11,7 @@ import {
   type OptionalPhrase,
 } from '../events/wording/phrases';
 import { describeSchedule, explainEntitlement } from '../events/wording/schedule';
-import type { Company } from '../market/company';
+import type { Company } from '../model/company';
 import type { DerivedEntry } from './derive';
 import type { ScheduleFacts } from './notices';
 import type { EntryContent } from './tables';

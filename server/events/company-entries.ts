@@ -1,11 +1,11 @@
 import { sql, type RawBuilder, type Selectable } from 'kysely';
-import type { EventTables } from './tables';
+import type { Tables } from '../platform/db/tables';
 
 /**
  * Selects the feed entries that name `companyId`. With `company_ids && ...`, a page would either sort the company's
  * whole history or scan the entries of all companies.
  */
-export function selectCompanyEntries(companyId: string): RawBuilder<Selectable<EventTables['feedEntries']>> {
+export function selectCompanyEntries(companyId: string): RawBuilder<Selectable<Tables['feedEntries']>> {
   // The first branch has no `where`: only then does PostgreSQL read it in the order of the outer query.
   return sql`(
     select * from (

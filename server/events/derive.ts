@@ -8,7 +8,7 @@ import type {
   Flag,
   ImportanceReason,
   StoredItem,
-} from './event';
+} from '../model/event';
 import { createDateFlag, createFactsFlag, createFiguresFlag, dependsOnFacts, includesFlag } from './flags';
 import { listImportanceReasons, sumImportance } from './importance';
 import { mergeReadings } from './merge-readings';

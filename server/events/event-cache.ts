@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import type { Database } from '../db/database';
+import type { Database } from '../platform/db/database';
 import type { EventRow } from './tables';
 
 /** About three months of events. */

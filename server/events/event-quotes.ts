@@ -1,9 +1,9 @@
 import { groupBy, mapValues } from 'es-toolkit';
 import { sql } from 'kysely';
-import type { Database } from '../db/database';
-import type { Quote } from '../market/quote';
 import { getQuoteCutoff } from '../market/quotes';
-import type { StoredItem } from './event';
+import type { StoredItem } from '../model/event';
+import type { Quote } from '../model/quote';
+import type { Database } from '../platform/db/database';
 import { selectAuthoritativeItems } from './sourcing';
 
 interface QuoteRequest {

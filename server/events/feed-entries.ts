@@ -2,9 +2,10 @@ import { getEventKind } from '@egx/rules/events';
 import { getMarketDay } from '@egx/rules/market-time';
 import { isEqual } from 'es-toolkit';
 import type { Insertable } from 'kysely';
-import type { Transaction } from '../db/database';
-import type { EventChange } from './publish';
-import type { EventRow, EventTables } from './tables';
+import type { Transaction } from '../platform/db/database';
+import type { Tables } from '../platform/db/tables';
+import type { EventChange } from './change';
+import type { EventRow } from './tables';
 
 /** Appends an entry for each event that is newly published or ranks differently, and supersedes its previous one. */
 export async function updateFeedEntries(
@@ -29,7 +30,7 @@ export async function updateFeedEntries(
     .execute();
 }
 
-function toFeedEntry(event: EventRow): Insertable<EventTables['feedEntries']> {
+function toFeedEntry(event: EventRow): Insertable<Tables['feedEntries']> {
   return {
     eventId: event.id,
     day: getMarketDay(event.rankedAt),

@@ -1,7 +1,7 @@
 import { DEFAULT_PAGE_SIZE } from '@egx/rules/limits';
 import { sql } from 'kysely';
-import { createSharedLoader } from '../api/loader';
-import { executePrepared } from '../db/prepared';
+import { executePrepared } from '../platform/db/prepared';
+import { createSharedLoader } from '../platform/loader';
 import type { Runtime } from '../runtime';
 import type { EventVersion } from './event-cache';
 
@@ -14,7 +14,7 @@ interface HeadEntry extends EventVersion {
 }
 
 /** Loads every entry that can be on some user's first page, by minimum importance. */
-export const loadFeedHead = createSharedLoader(async (runtime, importances: readonly number[]) => {
+export const loadFeedHead = createSharedLoader(async (runtime: Runtime, importances: readonly number[]) => {
   const heads = importances.map(
     async (importance) => [importance, await listHeadEntries(runtime, importance)] as const,
   );

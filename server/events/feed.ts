@@ -1,8 +1,8 @@
 import type { EventKind } from '@egx/rules/events';
 import { DEFAULT_PAGE_SIZE } from '@egx/rules/limits';
 import { sql, type RawBuilder } from 'kysely';
-import { ApiError } from '../api/errors';
-import { executePrepared } from '../db/prepared';
+import { executePrepared } from '../platform/db/prepared';
+import { ApiError } from '../platform/errors';
 import type { Runtime } from '../runtime';
 import { selectCompanyEntries } from './company-entries';
 import { loadEventRows, type EventVersion } from './event-cache';

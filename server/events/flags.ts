@@ -1,5 +1,5 @@
 import { isEqual } from 'es-toolkit';
-import type { EventOverrides, EventSubject, Flag, StoredItem } from './event';
+import type { EventOverrides, EventSubject, Flag, StoredItem } from '../model/event';
 
 export function createFiguresFlag({ reading }: StoredItem): Flag {
   return { reason: 'implausible_figures', evidence: reading.facts };

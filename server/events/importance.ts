@@ -6,9 +6,9 @@ import {
   type ImportanceReasonCode,
 } from '@egx/rules/events';
 import { compact, sumBy } from 'es-toolkit';
-import type { CapitalFacts } from '../reading/facts';
-import type { Reading } from '../reading/reading';
-import type { EventSubject, ImportanceReason } from './event';
+import type { EventSubject, ImportanceReason } from '../model/event';
+import type { CapitalFacts } from '../model/facts';
+import type { Reading } from '../model/reading';
 import { findSizeCue } from './size-cues';
 import { countPublishers } from './sourcing';
 

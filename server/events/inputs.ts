@@ -1,10 +1,10 @@
 import { groupBy, uniq } from 'es-toolkit';
 import { sql, type NotNull } from 'kysely';
-import type { Transaction } from '../db/database';
-import { listCompanies } from '../market/company';
 import { loadCompanyDirectory } from '../market/company-cache';
+import { listCompanies } from '../model/company';
+import type { EventInputs, StoredItem } from '../model/event';
+import type { Transaction } from '../platform/db/database';
 import type { Runtime } from '../runtime';
-import type { EventInputs, StoredItem } from './event';
 import { findEventQuotes } from './event-quotes';
 import { findEvent } from './lookup';
 import type { EventRow } from './tables';

@@ -1,5 +1,5 @@
 import { isPlainObject, orderBy, sum, toMerged } from 'es-toolkit';
-import type { ResultsFacts, ResultsFigures } from '../reading/facts';
+import type { ResultsFacts, ResultsFigures } from '../model/facts';
 import { countSignificantDigits } from '../reading/text/numbers';
 import { isNearlyEqual } from './joining/figures';
 

@@ -1,9 +1,9 @@
 import { isMaterialTopic, type Stage } from '@egx/rules/events';
 import { countBy, maxBy, uniq, uniqBy } from 'es-toolkit';
-import type { Reading, TopicFacts } from '../reading/reading';
+import type { StoredItem } from '../model/event';
+import type { Reading, TopicFacts } from '../model/reading';
+import { isOfficialItem } from '../model/source-item';
 import { APPROVABLE_STAGES } from '../reading/stage-vocabulary';
-import { isOfficialItem } from '../sources/source-item';
-import type { StoredItem } from './event';
 import { mergeFacts, mergeResultsFacts } from './merge-facts';
 import { selectAuthoritativeItems } from './sourcing';
 

@@ -1,9 +1,9 @@
 import { countBy, omit, pick, uniqBy } from 'es-toolkit';
-import type { Quote } from '../market/quote';
-import type { DividendFacts, ResultsFigures } from '../reading/facts';
-import type { Reading } from '../reading/reading';
-import { isOfficialItem } from '../sources/source-item';
-import type { EventInputs, StoredItem } from './event';
+import type { EventInputs, StoredItem } from '../model/event';
+import type { DividendFacts, ResultsFigures } from '../model/facts';
+import type { Quote } from '../model/quote';
+import type { Reading } from '../model/reading';
+import { isOfficialItem } from '../model/source-item';
 import { isNearlyEqual } from './joining/figures';
 
 /** A distressed company can truly lose more than its market value. */

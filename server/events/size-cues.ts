@@ -1,8 +1,8 @@
 import { isWithdrawn, type ImportanceReasonCode } from '@egx/rules/events';
 import { compareProfit, hasUnequalPeriods, type ProfitChange } from '@egx/rules/results';
-import type { Quote } from '../market/quote';
-import type { DividendFacts, ResultsFigures } from '../reading/facts';
-import type { EventSubject } from './event';
+import type { EventSubject } from '../model/event';
+import type { DividendFacts, ResultsFigures } from '../model/facts';
+import type { Quote } from '../model/quote';
 
 const LARGE_PROFIT_CHANGE_PERCENT = 20;
 const HIGH_YIELD_PERCENT = 5;

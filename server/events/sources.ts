@@ -1,9 +1,9 @@
 import type { Localized } from '@egx/rules/language';
 import { groupBy } from 'es-toolkit';
+import type { MarketFeed } from '../model/market-feed';
+import { isOfficialItem, type SourceItem } from '../model/source-item';
 import type { Runtime } from '../runtime';
-import type { MarketFeed } from '../sources/market-feed';
 import { getPublisherName } from '../sources/publishers';
-import { isOfficialItem, type SourceItem } from '../sources/source-item';
 
 /** What readers see of a source item. */
 export interface PublicSource extends Pick<SourceItem, 'lang' | 'title' | 'url' | 'publishedAt'> {

@@ -1,7 +1,7 @@
 import type { Standing } from '@egx/rules/events';
 import { foldText } from '@egx/rules/folding';
 import { groupBy, partition, sumBy, uniqBy } from 'es-toolkit';
-import { isOfficialItem, type SourceItem } from '../sources/source-item';
+import { isOfficialItem, type SourceItem } from '../model/source-item';
 
 /** A filing is a fact on record, so only a press report can become denied. */
 export function getStanding(items: SourceItem[], isDenied: boolean): Standing {

@@ -1,8 +1,8 @@
 import type { EventKind, EventStatus, Standing } from '@egx/rules/events';
 import type { IsoDate } from '@egx/rules/market-time';
 import type { Generated, JSONColumnType, Selectable } from 'kysely';
-import type { Reading } from '../reading/reading';
-import type { EventOverrides, Flag, ImportanceReason } from './event';
+import type { EventOverrides, Flag, ImportanceReason } from '../model/event';
+import type { Reading } from '../model/reading';
 
 interface EventTable {
   id: Generated<string>;
@@ -45,7 +45,9 @@ interface FeedEntryTable {
 
 export type EventRow = Selectable<EventTable>;
 
-export interface EventTables {
-  events: EventTable;
-  feedEntries: FeedEntryTable;
+declare module '../platform/db/tables' {
+  interface Tables {
+    events: EventTable;
+    feedEntries: FeedEntryTable;
+  }
 }

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Database, Transaction } from '../db/database';
+import type { Database, Transaction } from '../platform/db/database';
 
 /**
  * Runs `write` in a transaction that holds the lock on all event writes, across processes. Two workers with the

@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { once } from 'es-toolkit';
-import { assertNoRowErrors } from '../csv/errors';
-import { parseCsvRows } from '../csv/rows';
-import { resolveServerPath } from '../paths';
-import type { Company } from './company';
+import type { Company } from '../model/company';
+import { assertNoRowErrors } from '../platform/csv/errors';
+import { parseCsvRows } from '../platform/csv/rows';
+import { resolveServerPath } from '../platform/paths';
 import { COMPANY_COLUMNS, createCompanyFromRow, type CompanyRow } from './company-rows';
 
 export const loadBundledCompanies = once((): readonly Company[] => {

@@ -1,10 +1,10 @@
 import { sql, type Insertable, type RawBuilder } from 'kysely';
-import type { Database } from '../db/database';
-import { sendNotifications } from '../db/notifications';
+import type { Database } from '../platform/db/database';
+import { sendNotifications } from '../platform/db/notifications';
+import type { Tables } from '../platform/db/tables';
 import { loadBundledCompanies } from './bundled-companies';
-import type { MarketTables } from './tables';
 
-export type NewCompany = Insertable<MarketTables['companies']>;
+export type NewCompany = Insertable<Tables['companies']>;
 
 /** Adds the bundle's companies, aliases and short names. Values that a feed or an operator set are kept. */
 export async function seedBundledCompanies(db: Database): Promise<void> {

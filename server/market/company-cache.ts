@@ -1,12 +1,6 @@
-import type { Database } from '../db/database';
-import type { NotificationListener } from '../db/notifications';
-import { createCompanyDirectory, type CompanyDirectory } from './company';
-
-/** The company table in memory: it has a few hundred rows, and every item and feed page reads it. */
-export interface CompanyCache {
-  getDirectory(): CompanyDirectory;
-  reloadDirectory(): Promise<CompanyDirectory>;
-}
+import { createCompanyDirectory, type CompanyCache, type CompanyDirectory } from '../model/company';
+import type { Database } from '../platform/db/database';
+import type { NotificationListener } from '../platform/db/notifications';
 
 export async function loadCompanyDirectory(db: Database): Promise<CompanyDirectory> {
   return createCompanyDirectory(

@@ -1,9 +1,9 @@
 import { normalizeDigits } from '@egx/rules/folding';
 import { sanitizeLine } from '@egx/rules/sanitize';
-import { parseBooleanCell, parseListCell } from '../csv/cells';
-import { CsvInputError } from '../csv/errors';
-import type { Columns } from '../csv/rows';
-import { ISIN_PATTERN, normalizeSymbol, type Company } from './company';
+import { ISIN_PATTERN, normalizeSymbol, type Company } from '../model/company';
+import { parseBooleanCell, parseListCell } from '../platform/csv/cells';
+import { CsvInputError } from '../platform/csv/errors';
+import type { Columns } from '../platform/csv/rows';
 
 export type CompanyRow = Partial<Omit<Company, 'id'>> & { symbol: string; isin: string };
 

@@ -2,8 +2,8 @@ import { readFile } from 'node:fs/promises';
 import type { IsoDate } from '@egx/rules/market-time';
 import { createTradingCalendar, type TradingCalendar } from '@egx/rules/trading-calendar';
 import { parse } from 'csv-parse/sync';
-import type { Database } from '../db/database';
-import { resolveServerPath } from '../paths';
+import type { Database } from '../platform/db/database';
+import { resolveServerPath } from '../platform/paths';
 
 /** Adds each bundled holiday once, so an operator's later edit or deletion is kept. */
 export async function seedBundledHolidays(db: Database): Promise<void> {

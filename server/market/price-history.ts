@@ -2,8 +2,8 @@ import { toMarketTime } from '@egx/rules/market-time';
 import { groupBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { DurationLike } from 'luxon';
-import type { Database } from '../db/database';
-import type { Quote } from './quote';
+import type { Quote } from '../model/quote';
+import type { Database } from '../platform/db/database';
 
 export type PricePoint = Pick<Quote, 'companyId' | 'asOf' | 'last'>;
 

@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@egx/rules/durations';
 import { QUOTE_DELAY_MINUTES } from '@egx/rules/limits';
 import { chunk } from 'es-toolkit';
-import type { Database } from '../db/database';
-import type { Quote } from './quote';
+import type { Quote } from '../model/quote';
+import type { Database } from '../platform/db/database';
 
 /** Keeps one statement below PostgreSQL's limit of 65,535 parameters. */
 const INSERT_BATCH_SIZE = 2000;

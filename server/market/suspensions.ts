@@ -1,6 +1,6 @@
 import { MARKET_TIME_ZONE } from '@egx/rules/market-time';
 import { sql } from 'kysely';
-import type { Database } from '../db/database';
+import type { Database } from '../platform/db/database';
 import { getQuoteCutoff } from './quotes';
 
 /** The last trade before a suspension can first appear in the next poll's quote. */

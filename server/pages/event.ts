@@ -6,11 +6,11 @@ import { selectText, type Language, type Localized, type TaggedText } from '@egx
 import { getEventUrl } from '@egx/rules/share';
 import { selectReports } from '@egx/rules/sources';
 import type { FastifyInstance } from 'fastify';
-import { ACTION_COSTS } from '../api/limits';
 import { findPublishedEvent } from '../events/lookup';
 import { listEventSources, type PublicSource } from '../events/sources';
 import type { EventRow } from '../events/tables';
-import { resolveServerPath } from '../paths';
+import { ACTION_COSTS } from '../platform/http/limits';
+import { resolveServerPath } from '../platform/paths';
 import type { Runtime } from '../runtime';
 import { getPageLanguage, sendPage } from './layout';
 

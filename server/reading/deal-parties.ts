@@ -1,9 +1,9 @@
 import { compileVocabulary } from '@egx/rules/phrases';
 import { omit, union } from 'es-toolkit';
-import type { CompanyDirectory } from '../market/company';
+import type { CompanyDirectory } from '../model/company';
+import type { Reading } from '../model/reading';
 import { findMentions } from './companies/mentions';
 import { parsePassage, type Passage } from './companies/passage';
-import type { Reading } from './reading';
 import { findCueAfter, findCueBefore } from './text/cues';
 
 type DealReading = Extract<Reading, { topic: 'deal' }>;

@@ -1,6 +1,6 @@
 import { sortBy, uniq } from 'es-toolkit';
-import type { Company, CompanyDirectory } from '../market/company';
-import { isOfficialItem, type SourceItem } from '../sources/source-item';
+import type { Company, CompanyDirectory } from '../model/company';
+import { isOfficialItem, type SourceItem } from '../model/source-item';
 import { isDebtFiling } from './filings/classify';
 import { parseFiling, type Filing } from './filings/filing';
 

@@ -1,5 +1,5 @@
 import { getMarketDay, type IsoDate } from '@egx/rules/market-time';
-import type { SourceItem } from '../sources/source-item';
+import type { SourceItem } from '../model/source-item';
 import { splitSentences, type Sentence } from './text/sentences';
 
 /** The input of every topic's reader. */

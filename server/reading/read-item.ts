@@ -1,11 +1,11 @@
-import type { CompanyDirectory } from '../market/company';
-import { isOfficialItem, type SourceItem } from '../sources/source-item';
+import type { CompanyDirectory } from '../model/company';
+import type { Reading } from '../model/reading';
+import { isOfficialItem, type SourceItem } from '../model/source-item';
 import { findCompanies } from './companies/find-companies';
 import { resolvePressParties } from './deal-parties';
 import { readFiling } from './filings/read-filing';
 import { parseItemText } from './item-text';
 import { classifyPressItem } from './press/classify-press-item';
-import type { Reading } from './reading';
 import { readFacts } from './topics/read-facts';
 
 /** Reads an item into its companies, topic, stage and facts. Pure. */

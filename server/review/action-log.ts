@@ -1,5 +1,5 @@
-import type { Database, Transaction } from '../db/database';
-import { listCompanies, type CompanyDirectory } from '../market/company';
+import { listCompanies, type CompanyDirectory } from '../model/company';
+import type { Database, Transaction } from '../platform/db/database';
 import type { EditorActionRow, FieldChange } from './tables';
 
 const MAX_HISTORY_LENGTH = 100;

@@ -1,6 +1,6 @@
 import type { NotNull } from 'kysely';
-import type { Database } from '../db/database';
-import type { StoredItem } from '../events/event';
+import type { StoredItem } from '../model/event';
+import type { Database } from '../platform/db/database';
 
 /** Returns the items of an event with their full text, oldest first. */
 export function listEventItems(db: Database, eventId: string): Promise<StoredItem[]> {

@@ -1,10 +1,10 @@
 import { DAY_MS } from '@egx/rules/durations';
 import type { ReviewList } from '@egx/rules/review';
 import { sql, type RawBuilder } from 'kysely';
-import type { Database } from '../db/database';
 import type { EventPage } from '../events/feed';
 import { EVENT_WINDOW_DAYS } from '../events/joining/windows';
 import type { EventRow } from '../events/tables';
+import type { Database } from '../platform/db/database';
 import { ADVICE_REPORTER_THRESHOLD } from './reports';
 
 const MAX_MERGE_CANDIDATE_COUNT = 30;

@@ -1,4 +1,4 @@
-import type { Transaction } from '../db/database';
+import type { Transaction } from '../platform/db/database';
 import { mergeOverrides, saveOverrides, type OverriddenEvent } from './overrides';
 
 /** Moves the overrides, open reports and history of a merged event to the survivor. */

@@ -1,7 +1,7 @@
 import { isEqual, uniqWith } from 'es-toolkit';
-import type { Transaction } from '../db/database';
-import type { EventOverrides, Flag } from '../events/event';
 import type { EventRow } from '../events/tables';
+import type { EventOverrides, Flag } from '../model/event';
+import type { Transaction } from '../platform/db/database';
 
 export type OverriddenEvent = Pick<EventRow, 'overrides' | 'importance'>;
 

@@ -3,10 +3,10 @@ import { sql } from 'kysely';
 import { consumeUserAttempt } from '../accounts/attempt-limits';
 import type { Viewer } from '../accounts/sessions';
 import { lockUser } from '../accounts/users';
-import { ApiError } from '../api/errors';
-import type { Database, Transaction } from '../db/database';
 import { findPublishedEvent } from '../events/lookup';
 import { runEventTransaction } from '../events/write-lock';
+import type { Database, Transaction } from '../platform/db/database';
+import { ApiError } from '../platform/errors';
 import type { Runtime } from '../runtime';
 import type { ReportRow } from './tables';
 

@@ -9,7 +9,7 @@ export interface FieldChange {
   newValue: string | null;
 }
 
-interface ReportTable {
+export interface ReportTable {
   id: Generated<number>;
   userId: number;
   eventId: string;
@@ -34,7 +34,9 @@ interface EditorActionTable {
 export type ReportRow = Selectable<ReportTable>;
 export type EditorActionRow = Selectable<EditorActionTable>;
 
-export interface ReviewTables {
-  reports: ReportTable;
-  editorActions: EditorActionTable;
+declare module '../platform/db/tables' {
+  interface Tables {
+    reports: ReportTable;
+    editorActions: EditorActionTable;
+  }
 }

@@ -1,7 +1,7 @@
 import type { Topic } from '@egx/rules/events';
 import { sql, type RawBuilder } from 'kysely';
-import type { Transaction } from '../db/database';
 import type { EventRow } from '../events/tables';
+import type { Transaction } from '../platform/db/database';
 import type { SearchDocument, SearchPosting } from './tables';
 import { getCompanyTerm, listTextTerms } from './terms';
 

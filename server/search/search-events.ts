@@ -1,9 +1,9 @@
 import { SECOND_MS } from '@egx/rules/durations';
 import { orderBy, sortBy, without } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
-import { ApiError } from '../api/errors';
 import type { EventPage } from '../events/feed';
 import type { EventRow } from '../events/tables';
+import { ApiError } from '../platform/errors';
 import type { Runtime } from '../runtime';
 import { expandWord, type WordExpansion } from './expansion';
 import { parseQuery, type QueryWord } from './terms';

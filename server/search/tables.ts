@@ -10,7 +10,9 @@ export interface SearchPosting {
   eventId: string;
 }
 
-export interface SearchTables {
-  searchDocuments: SearchDocument;
-  searchPostings: SearchPosting;
+declare module '../platform/db/tables' {
+  interface Tables {
+    searchDocuments: SearchDocument;
+    searchPostings: SearchPosting;
+  }
 }

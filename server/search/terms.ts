@@ -1,7 +1,7 @@
 import { tokenizeText } from '@egx/rules/folding';
 import { hasArticle, removePrefixes } from '@egx/rules/phrases';
 import { compact, uniq } from 'es-toolkit';
-import type { Company, CompanyDirectory } from '../market/company';
+import type { Company, CompanyDirectory } from '../model/company';
 
 const MAX_TERM_LENGTH = 40;
 /** In a query, a shorter remainder is mostly an accident of spelling: فوري is not ف + وري. */

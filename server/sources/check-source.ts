@@ -1,6 +1,6 @@
-import { describeError } from './errors';
+import type { FeedBatch } from '../model/market-feed';
+import { describeError } from '../platform/errors';
 import { createFeed } from './feeds';
-import type { FeedBatch } from './market-feed';
 import { parseItemRecord, parseQuoteRecord, type ParsedItem, type ParsedQuote } from './records';
 import { isSourceUrl, type SourceType } from './sources-file';
 

@@ -1,7 +1,7 @@
 import { tokenizeText } from '@egx/rules/folding';
 import { compact, difference, isSubset, union, without } from 'es-toolkit';
-import type { Company } from '../market/company';
-import type { CompanyRecord } from './market-feed';
+import type { Company } from '../model/company';
+import type { CompanyRecord } from '../model/market-feed';
 import type { ListedNames } from './tables';
 
 const NAME_FIELDS = [

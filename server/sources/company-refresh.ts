@@ -1,11 +1,11 @@
 import { isEqual, uniqBy } from 'es-toolkit';
-import type { Database } from '../db/database';
-import { sendNotifications } from '../db/notifications';
-import type { Company, CompanyDirectory } from '../market/company';
 import { loadCompanyDirectory } from '../market/company-cache';
+import type { Company, CompanyDirectory } from '../model/company';
+import type { CompanyRecord } from '../model/market-feed';
+import type { Database } from '../platform/db/database';
+import { sendNotifications } from '../platform/db/notifications';
 import type { Runtime } from '../runtime';
 import { applyCompanyRecord, isSameName } from './company-changes';
-import type { CompanyRecord } from './market-feed';
 import type { ListedNames } from './tables';
 
 /**

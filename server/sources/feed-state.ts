@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { SECOND_MS } from '@egx/rules/durations';
 import { sql, type RawBuilder, type Updateable } from 'kysely';
-import type { Database } from '../db/database';
-import type { FeedRow, SourceTables } from './tables';
+import type { Database } from '../platform/db/database';
+import type { Tables } from '../platform/db/tables';
+import type { FeedRow } from './tables';
 
 /** Another process takes over a feed this long after its poller crashes. */
 export const LEASE_DURATION_MS = 10 * SECOND_MS;
 
 export interface PollOutcome {
-  changes: Updateable<SourceTables['feeds']>;
+  changes: Updateable<Tables['feeds']>;
   /** The delay before the next poll. */
   delayMs: number;
 }

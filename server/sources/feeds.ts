@@ -1,11 +1,11 @@
 import { MINUTE_MS, SECOND_MS } from '@egx/rules/durations';
 import { mapKeys } from 'es-toolkit';
 import { object, string } from 'yup';
-import { parseSettings, type Environment } from '../settings';
+import type { FeedBatch, FeedRequest, MarketFeed } from '../model/market-feed';
+import { parseSettings, type Environment } from '../platform/environment';
 import { fetchFilings } from './egx/filings';
 import { fetchQuotes } from './egx/quotes';
 import type { Endpoint } from './http';
-import type { FeedBatch, FeedRequest, MarketFeed } from './market-feed';
 import { fetchArticles } from './rss/articles';
 import { readSourcesFile, type Source, type SourceType } from './sources-file';
 

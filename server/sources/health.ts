@@ -1,10 +1,11 @@
 import { MINUTE_MS } from '@egx/rules/durations';
 import { getOpenDurationMs } from '@egx/rules/trading-calendar';
 import { loadTradingCalendar } from '../market/holidays';
+import type { MarketFeed } from '../model/market-feed';
+import { describeError } from '../platform/errors';
 import type { Runtime } from '../runtime';
-import { describeError, SourceError } from './errors';
+import { SourceError } from './errors';
 import type { PollOutcome } from './feed-state';
-import type { MarketFeed } from './market-feed';
 import type { FeedRow } from './tables';
 
 export const SOURCE_HEALTH_VALUES = ['healthy', 'failing', 'silent'] as const;

@@ -1,7 +1,8 @@
 import { DAY_MS, SECOND_MS } from '@egx/rules/durations';
 import { fetch, Headers, type RequestInit, type Response } from 'undici';
-import { parseRetryAfter } from '../retry-after';
-import { describeError, SourceError } from './errors';
+import { describeError } from '../platform/errors';
+import { parseRetryAfter } from '../platform/http/retry-after';
+import { SourceError } from './errors';
 
 const USER_AGENT = 'egx-news/1.0 (market news aggregator)';
 const MAX_RESPONSE_BYTES = 5_000_000;

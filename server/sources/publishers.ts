@@ -1,6 +1,6 @@
 import type { Localized } from '@egx/rules/language';
-import type { MarketFeed } from './market-feed';
-import type { SourceItem } from './source-item';
+import type { MarketFeed } from '../model/market-feed';
+import type { SourceItem } from '../model/source-item';
 
 const PUBLISHER_NAMES = new Map<string, Localized>([
   ['egx', { ar: 'البورصة المصرية', en: 'Egyptian Exchange' }],

@@ -3,10 +3,10 @@ import { MARKET_TIME_ZONE } from '@egx/rules/market-time';
 import { sanitizeLine, sanitizeText, truncateText } from '@egx/rules/sanitize';
 import { DateTime } from 'luxon';
 import { boolean, date, number, object, string, type InferType, type StringSchema } from 'yup';
-import { computeDigest } from '../digest';
-import { ISIN_PATTERN, normalizeSymbol } from '../market/company';
-import { ITEM_KINDS, type CompanyRecord } from './market-feed';
-import type { SourceItem } from './source-item';
+import { ISIN_PATTERN, normalizeSymbol } from '../model/company';
+import { ITEM_KINDS, type CompanyRecord } from '../model/market-feed';
+import type { SourceItem } from '../model/source-item';
+import { computeDigest } from '../platform/digest';
 
 const MAX_TITLE_LENGTH = 1000;
 const MAX_BODY_LENGTH = 100_000;

@@ -1,9 +1,9 @@
 import { inspect } from 'node:util';
 import { sanitizeLine } from '@egx/rules/sanitize';
-import { computeDigest } from '../digest';
-import type { Database } from '../db/database';
+import type { Database } from '../platform/db/database';
+import { computeDigest } from '../platform/digest';
+import { describeError } from '../platform/errors';
 import type { Runtime } from '../runtime';
-import { describeError } from './errors';
 import type { RejectedRecord } from './tables';
 
 const MAX_EXCERPT_LENGTH = 2000;

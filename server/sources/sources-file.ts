@@ -3,10 +3,10 @@ import { decodeBuffer } from 'encoding-sniffer';
 import { mapValues } from 'es-toolkit';
 import { parseDocument } from 'yaml';
 import { array, boolean, lazy, number, object, string, ValidationError, type InferType } from 'yup';
-import { isSecureHttpUrl } from '../network';
-import { SettingsError } from '../settings';
-import { describeError } from './errors';
-import type { Publisher } from './market-feed';
+import type { Publisher } from '../model/market-feed';
+import { SettingsError } from '../platform/environment';
+import { describeError } from '../platform/errors';
+import { isSecureHttpUrl } from '../platform/http/network';
 import { parseWebUrl, TYPE_ERROR } from './records';
 
 const SOURCE_TYPES = ['egx-filings', 'egx-quotes', 'rss'] as const;

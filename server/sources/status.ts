@@ -1,11 +1,11 @@
 import { MINUTE_MS } from '@egx/rules/durations';
 import { getOpenDurationMs } from '@egx/rules/trading-calendar';
 import { minBy } from 'es-toolkit';
-import type { Database } from '../db/database';
+import type { MarketFeed } from '../model/market-feed';
+import { createCachedLoader } from '../platform/cached-loader';
+import type { Database } from '../platform/db/database';
 import type { Runtime } from '../runtime';
-import { createCachedLoader } from '../runtime-cache';
 import { loadObservedCalendar } from './closures';
-import type { MarketFeed } from './market-feed';
 import type { FeedRow } from './tables';
 
 /** Longer than the backoff and timeouts that precede a `failing` state. */

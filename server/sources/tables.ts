@@ -1,7 +1,7 @@
 import type { ColumnType, Generated, Selectable } from 'kysely';
-import type { Reading } from '../reading/reading';
+import type { Reading } from '../model/reading';
+import type { SourceItem } from '../model/source-item';
 import type { SourceHealth } from './health';
-import type { SourceItem } from './source-item';
 
 interface SourceItemTable extends SourceItem {
   id: Generated<string>;
@@ -45,9 +45,11 @@ export interface ListedNames {
   nameEn: string | null;
 }
 
-export interface SourceTables {
-  feeds: FeedTable;
-  listedNames: ListedNames;
-  rejectedRecords: RejectedRecord;
-  sourceItems: SourceItemTable;
+declare module '../platform/db/tables' {
+  interface Tables {
+    feeds: FeedTable;
+    listedNames: ListedNames;
+    rejectedRecords: RejectedRecord;
+    sourceItems: SourceItemTable;
+  }
 }

@@ -7,8 +7,9 @@ import {
 } from '@egx/rules/watchlist';
 import { clamp } from 'es-toolkit';
 import { array, number, object } from 'yup';
-import { ApiError } from '../api/errors';
-import { companyIdSchema, parseInput } from '../api/validation';
+import { companyIdSchema } from '../market/company-id-schemas';
+import { ApiError } from '../platform/errors';
+import { parseInput } from '../platform/validation';
 
 /** The flat GraphQL form of `SequencedEdit`. */
 interface EditInput {

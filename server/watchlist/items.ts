@@ -1,6 +1,6 @@
 import type { WatchItem } from '@egx/rules/watchlist';
 import { difference, isEqual } from 'es-toolkit';
-import type { Database, Transaction } from '../db/database';
+import type { Database, Transaction } from '../platform/db/database';
 
 export async function listWatchItems(db: Database, userId: number): Promise<WatchItem[]> {
   const rows = await db

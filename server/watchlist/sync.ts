@@ -2,8 +2,8 @@ import { MAX_USER_STOCKS } from '@egx/rules/limits';
 import { applyEdits, type RefusedEdit, type SequencedEdit, type WatchItem } from '@egx/rules/watchlist';
 import { partition } from 'es-toolkit';
 import { lockUser } from '../accounts/users';
-import { ApiError } from '../api/errors';
-import type { Transaction } from '../db/database';
+import type { Transaction } from '../platform/db/database';
+import { ApiError } from '../platform/errors';
 import type { Runtime } from '../runtime';
 import { listWatchItems, saveWatchItems } from './items';
 

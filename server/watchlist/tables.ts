@@ -18,7 +18,9 @@ interface WatchlistClientTable {
   updatedAt: Date;
 }
 
-export interface WatchlistTables {
-  watchItems: WatchItemTable;
-  watchlistClients: WatchlistClientTable;
+declare module '../platform/db/tables' {
+  interface Tables {
+    watchItems: WatchItemTable;
+    watchlistClients: WatchlistClientTable;
+  }
 }

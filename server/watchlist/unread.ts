@@ -3,8 +3,8 @@ import { DEFAULT_FEED_IMPORTANCE } from '@egx/rules/events';
 import { getMarketDay } from '@egx/rules/market-time';
 import { sql } from 'kysely';
 import { date, object } from 'yup';
-import { companyIdSchema } from '../api/validation';
-import type { Database } from '../db/database';
+import { companyIdSchema } from '../market/company-id-schemas';
+import type { Database } from '../platform/db/database';
 
 /** Older events never count as unread, which bounds the cost of counting. */
 export const UNREAD_WINDOW_DAYS = 30;

@@ -1,5 +1,5 @@
 import { readdirSync } from 'node:fs';
-import { resolveProjectPath } from '../../dev/paths';
+import { resolveProjectPath } from '../../dev/tooling/paths';
 import { signInWatcher } from './support/alerts';
 import { expectNoSeriousAxeViolation } from './support/app';
 import { expect, test } from './support/fixtures';

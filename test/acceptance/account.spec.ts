@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { skipOnboarding } from '../../dev/browser/storage-state';
+import { skipOnboarding } from '../../dev/tooling/browser/storage-state';
 import {
   addSession,
   createUser,

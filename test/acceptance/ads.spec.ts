@@ -1,6 +1,6 @@
 import { getCampaign } from '@egx/server/ads/campaigns';
 import { range, sortBy } from 'es-toolkit';
-import { skipOnboarding } from '../../dev/browser/storage-state';
+import { skipOnboarding } from '../../dev/tooling/browser/storage-state';
 import { createUser } from '../support/accounts';
 import { createCampaign, reportAd } from '../support/ads';
 import { insertPublishedEvents } from '../support/published-events';

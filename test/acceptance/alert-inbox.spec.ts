@@ -1,7 +1,7 @@
-import { DEFAULT_PAGE_SIZE } from '@egx/rules/limits';
 import { getTicker } from '@egx/rules/format';
+import { DEFAULT_PAGE_SIZE } from '@egx/rules/limits';
 import { addDays, getMarketDay } from '@egx/rules/market-time';
-import { reminderQueue } from '@egx/server/calendar/reminders';
+import { reminderQueue } from '@egx/server/alerts/reminders';
 import { loadRealIssuers } from '../../dev/sample-market/issuers';
 import { waitForAlerts } from '../support/alerts';
 import { saveEntry } from '../support/calendar';

@@ -1,6 +1,6 @@
-import { skipOnboarding } from '../../dev/browser/storage-state';
-import { getBanners, publishSuspension, signInWatcher, waitForDeviceCount } from './support/alerts';
+import { skipOnboarding } from '../../dev/tooling/browser/storage-state';
 import { toggleStock } from './support/account-watchlist';
+import { getBanners, publishSuspension, signInWatcher, waitForDeviceCount } from './support/alerts';
 import { expect, test } from './support/fixtures';
 import { SERVER_TIME } from './support/records';
 

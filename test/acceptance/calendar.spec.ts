@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import ICAL from 'ical.js';
-import { seedStores, skipOnboarding } from '../../dev/browser/storage-state';
+import { seedStores, skipOnboarding } from '../../dev/tooling/browser/storage-state';
 import {
   CALENDAR_TIME,
   createAssemblyCall,

@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { skipOnboarding } from '../../dev/browser/storage-state';
+import { skipOnboarding } from '../../dev/tooling/browser/storage-state';
 import { getEventCards } from './support/app';
 import { expect, test } from './support/fixtures';
 import { createItem, SERVER_TIME } from './support/records';

@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { skipOnboarding } from '../../dev/browser/storage-state';
+import { skipOnboarding } from '../../dev/tooling/browser/storage-state';
 import { createUser } from '../support/accounts';
 import { insertPublishedEvents, updatePublishedEvent } from '../support/published-events';
 import { readStoredText, signInContext } from './support/account';

@@ -1,5 +1,5 @@
 import { endSession } from '@egx/server/accounts/sessions';
-import { skipOnboarding } from '../../dev/browser/storage-state';
+import { skipOnboarding } from '../../dev/tooling/browser/storage-state';
 import { addSession, createUser } from '../support/accounts';
 import { completeSignIn, signInContext } from './support/account';
 import {

@@ -1,4 +1,4 @@
-import { skipOnboarding } from '../../dev/browser/storage-state';
+import { skipOnboarding } from '../../dev/tooling/browser/storage-state';
 import { toggleStock } from './support/account-watchlist';
 import { getEventCards } from './support/app';
 import { expect, test } from './support/fixtures';

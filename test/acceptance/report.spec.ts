@@ -1,4 +1,4 @@
-import { skipOnboarding } from '../../dev/browser/storage-state';
+import { skipOnboarding } from '../../dev/tooling/browser/storage-state';
 import { createUser } from '../support/accounts';
 import { ingestItem } from '../support/review';
 import { signInContext } from './support/account';

@@ -1,4 +1,4 @@
-import { skipOnboarding } from '../../dev/browser/storage-state';
+import { skipOnboarding } from '../../dev/tooling/browser/storage-state';
 import { publishSuspension, signInWatcher } from './support/alerts';
 import { getEventCards } from './support/app';
 import { expect, test } from './support/fixtures';

@@ -1,4 +1,4 @@
-import { skipOnboarding } from '../../dev/browser/storage-state';
+import { skipOnboarding } from '../../dev/tooling/browser/storage-state';
 import { createUser } from '../support/accounts';
 import {
   ADVICE_EXPLANATION,

@@ -1,4 +1,4 @@
-import { seedStores, skipOnboarding } from '../../dev/browser/storage-state';
+import { seedStores, skipOnboarding } from '../../dev/tooling/browser/storage-state';
 import { createUser, NEW_PASSWORD, requestCode } from '../support/accounts';
 import { completeSignIn, getCodeField, submitCredentials, waitForCode } from './support/account';
 import { addAccountStocks, fetchAccountStocks, toggleStock } from './support/account-watchlist';

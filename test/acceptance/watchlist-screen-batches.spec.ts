@@ -1,5 +1,5 @@
 import { getTicker } from '@egx/rules/format';
-import { skipOnboarding } from '../../dev/browser/storage-state';
+import { skipOnboarding } from '../../dev/tooling/browser/storage-state';
 import { expect, test } from './support/fixtures';
 import { getWatchlistRow, seedWatchlist } from './support/stocks';
 

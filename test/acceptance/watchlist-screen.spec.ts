@@ -1,5 +1,5 @@
 import { sortBy } from 'es-toolkit';
-import { skipOnboarding } from '../../dev/browser/storage-state';
+import { skipOnboarding } from '../../dev/tooling/browser/storage-state';
 import { expectNoSeriousAxeViolation, getEventCards } from './support/app';
 import { expect, test } from './support/fixtures';
 import { startTouch } from './support/gestures';

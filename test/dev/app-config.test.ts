@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { expect, test } from 'vitest';
-import { resolveProjectPath } from '../../dev/paths';
+import { resolveProjectPath } from '../../dev/tooling/paths';
 
 function loadAppConfig(env) {
   return spawnSync(process.execPath, [resolveProjectPath('app/app.config.js')], { env, encoding: 'utf8' });

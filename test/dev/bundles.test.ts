@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { findViolations } from '../../dev/bundles/violations';
+import { findViolations } from '../../dev/commands/bundles/violations';
 
 const BUNDLE = { platform: 'ios', byteCount: 6_000_000, sources: ['/app/index.ts'] };
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { createBaseline, findRegressions } from '../../dev/corpus/report';
-import { selectHeldOutIds } from '../../dev/corpus/split';
+import { createBaseline, findRegressions } from '../../dev/commands/corpus/report';
+import { selectHeldOutIds } from '../../dev/commands/corpus/split';
 
 // The first byte of each key's SHA-256, modulo 3, is 2 for the held-out keys only.
 const HELD_OUT_TICKER = 'BBBB';

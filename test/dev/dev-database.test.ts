@@ -1,8 +1,8 @@
 import pg from 'pg';
 import { afterEach, beforeEach, expect, test } from 'vitest';
-import { createDatabaseName, dropDatabase, getDatabaseUrl, runAdminQuery } from '../../dev/databases';
-import { prepareDevDatabase } from '../../dev/dev-database';
-import { createSampleMarket } from '../../dev/markets';
+import { prepareDevDatabase } from '../../dev/stand-ins/dev-database';
+import { createSampleMarket } from '../../dev/stand-ins/markets';
+import { createDatabaseName, dropDatabase, getDatabaseUrl, runAdminQuery } from '../../dev/tooling/databases';
 
 const FIRST_RUN_TIME = new Date('2027-01-08T09:00:00+02:00');
 const SAME_DAY_TIME = new Date('2027-01-08T23:00:00+02:00');

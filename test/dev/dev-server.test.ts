@@ -1,10 +1,10 @@
 import { TOPICS } from '@egx/rules/events';
 import { getReviewPage } from '@egx/server/review/lists';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { createDatabaseName, dropDatabase } from '../../dev/databases';
-import { startDevServer } from '../../dev/dev-server';
-import { createSampleMarket } from '../../dev/markets';
 import { INVENTED_ISSUERS, MARSA, SANABEL, WAHA } from '../../dev/sample-market/issuers';
+import { startDevServer } from '../../dev/stand-ins/dev-server';
+import { createSampleMarket } from '../../dev/stand-ins/markets';
+import { createDatabaseName, dropDatabase } from '../../dev/tooling/databases';
 
 const databaseName = createDatabaseName('test');
 let server, items, events;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { parseFeedLines } from '../../dev/feed-file';
+import { parseFeedLines } from '../../dev/stand-ins/feed-file';
 import { DIVIDEND_RECORD, QUOTE_RECORD } from './support';
 
 const LINES = [JSON.stringify(DIVIDEND_RECORD), JSON.stringify(QUOTE_RECORD)];

@@ -1,6 +1,6 @@
 import { appendFile } from 'node:fs/promises';
 import { afterEach, expect, test, vi } from 'vitest';
-import { loadFileMarket } from '../../dev/markets';
+import { loadFileMarket } from '../../dev/stand-ins/markets';
 import { DIVIDEND_RECORD, QUOTE_RECORD, writeFeedFile } from './support';
 
 afterEach(() => vi.useRealTimers());

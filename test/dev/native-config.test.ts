@@ -1,7 +1,7 @@
 import { json } from 'node:stream/consumers';
 import { detectLanguage, LANGUAGES } from '@egx/rules/language';
 import { beforeAll, expect, test } from 'vitest';
-import { spawnExpo } from '../../dev/expo';
+import { spawnExpo } from '../../dev/tooling/expo';
 
 /** expo-dev-client adds it, with a build phase that removes it from a release. */
 const DEVELOPMENT_USAGE_KEY = 'NSLocalNetworkUsageDescription';

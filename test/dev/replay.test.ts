@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { expect, test } from 'vitest';
-import { replayFile } from '../../dev/replay/replay-file';
+import { replayFile } from '../../dev/commands/replay/replay-file';
 import { DIVIDEND_RECORD, QUOTE_RECORD, runScript, writeFeedFile } from './support';
 
 function parseResults(output) {

@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { expect, onTestFinished, test } from 'vitest';
-import { getAdminUrl, runAdminQuery } from '../../dev/databases';
-import { resolveFreePort } from '../../dev/runner/network';
+import { resolveFreePort } from '../../dev/commands/dev/network';
+import { getAdminUrl, runAdminQuery } from '../../dev/tooling/databases';
 import { DIVIDEND_RECORD, runScript, startScript, writeFeedFile } from './support';
 
 const ISOLATION_ARGS = ['--temporary', '--api-port', '0', '--app-port', '0'];

@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { SAMPLE_ACCOUNTS, SAMPLE_PASSWORD, seedSampleAccounts } from '../../dev/sample-accounts';
+import { SAMPLE_ACCOUNTS, SAMPLE_PASSWORD, seedSampleAccounts } from '../../dev/stand-ins/sample-accounts';
 import { completeFlow, fetchViewer } from '../support/accounts';
 import { startTestServer } from '../support/server';
 

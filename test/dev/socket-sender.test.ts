@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import WebSocket from 'ws';
-import { startSocketSender } from '../../dev/socket-sender';
+import { startSocketSender } from '../../dev/stand-ins/socket-sender';
 
 const NOTIFICATION = { id: 'id', title: 'Test alert', body: 'Body', data: { kind: 'test' } };
 

@@ -1,5 +1,5 @@
 import { expect, onTestFinished, test } from 'vitest';
-import { createEmptyDatabase, dropDatabase, runAdminQuery } from '../../dev/databases';
+import { createEmptyDatabase, dropDatabase, runAdminQuery } from '../../dev/tooling/databases';
 import { acquirePrefixLease, dropStaleDatabases } from '../support/test-databases';
 
 async function createLeasedDatabase() {

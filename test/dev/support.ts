@@ -4,7 +4,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { onTestFinished } from 'vitest';
-import { resolveProjectPath } from '../../dev/paths';
+import { resolveProjectPath } from '../../dev/tooling/paths';
 
 export const DIVIDEND_RECORD = {
   kind: 'disclosure',

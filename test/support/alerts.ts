@@ -5,7 +5,7 @@ import { registerDevice } from '@egx/server/alerts/devices';
 import { fanOutQueue } from '@egx/server/alerts/fan-out';
 import { sql } from 'kysely';
 import { loadRealIssuers } from '../../dev/sample-market/issuers';
-import { waitUntil } from '../../dev/wait-until';
+import { waitUntil } from '../../dev/tooling/wait-until';
 import { createUser } from './accounts';
 
 export function getIssuer(ticker) {

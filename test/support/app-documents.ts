@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { getOperationAST, parse, separateOperations } from 'graphql';
 import { formatDocument } from 'urql';
-import { resolveProjectPath } from '../../dev/paths';
+import { resolveProjectPath } from '../../dev/tooling/paths';
 
 /** Returns the app's queries and subscriptions as urql sends them: with their fragments and `__typename`. */
 export function listAppDocuments() {

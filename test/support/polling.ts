@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { pollFeedIfDue } from '@egx/server/pipeline/polling';
 import { registerFeed } from '@egx/server/sources/feed-state';
 import { createFeed } from '@egx/server/sources/feeds';
-import { pollFeedIfDue } from '@egx/server/sources/polling';
 import { listSourceStatuses } from '@egx/server/sources/status';
 import { sql } from 'kysely';
 

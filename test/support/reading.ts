@@ -1,4 +1,4 @@
-import { createCompanyDirectory } from '@egx/server/market/company';
+import { createCompanyDirectory } from '@egx/server/model/company';
 import { parseItemText } from '@egx/server/reading/item-text';
 import { readItem } from '@egx/server/reading/read-item';
 import { readFacts } from '@egx/server/reading/topics/read-facts';

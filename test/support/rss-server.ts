@@ -1,4 +1,4 @@
-import { computeDigest } from '@egx/server/digest';
+import { computeDigest } from '@egx/server/platform/digest';
 import { startSourceServer } from './source-server';
 
 /** Serves `items` as RSS at any path, with an ETag. A test edits `items`. */

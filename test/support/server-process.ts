@@ -2,8 +2,8 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
-import { ACCOUNT_SETTINGS } from '../../dev/account-settings';
-import { resolveProjectPath } from '../../dev/paths';
+import { ACCOUNT_SETTINGS } from '../../dev/stand-ins/account-settings';
+import { resolveProjectPath } from '../../dev/tooling/paths';
 import { createQueryExecutor } from './query-executor';
 
 /**

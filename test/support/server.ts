@@ -1,13 +1,13 @@
-import { runCleanups } from '@egx/server/cleanups';
 import { parseConfig } from '@egx/server/config';
 import { composeExplanation } from '@egx/server/events/wording/explanation';
+import { storeBatch } from '@egx/server/pipeline/intake';
+import { runCleanups } from '@egx/server/platform/cleanups';
 import { startServer } from '@egx/server/server';
-import { storeBatch } from '@egx/server/sources/intake';
 import { sql } from 'kysely';
-import { ACCOUNT_SETTINGS } from '../../dev/account-settings';
-import { createScratchDatabase } from '../../dev/databases';
-import { startMailbox } from '../../dev/mailbox';
-import { waitForPipeline } from '../../dev/pipeline';
+import { ACCOUNT_SETTINGS } from '../../dev/stand-ins/account-settings';
+import { startMailbox } from '../../dev/stand-ins/mailbox';
+import { createScratchDatabase } from '../../dev/tooling/databases';
+import { waitForPipeline } from '../../dev/tooling/pipeline';
 import { createQueryExecutor } from './query-executor';
 
 const FEED_NAME = 'EGX';

@@ -3,8 +3,13 @@ import { parseConfig } from '@egx/server/config';
 import { composeExplanation } from '@egx/server/events/wording/explanation';
 import { startServer } from '@egx/server/server';
 import { sql } from 'kysely';
-import { ACCOUNT_SETTINGS } from '../../dev/account-settings';
-import { connectAdminClient, createScratchDatabase, dropDatabase, runAdminQuery } from '../../dev/databases';
+import { ACCOUNT_SETTINGS } from '../../dev/stand-ins/account-settings';
+import {
+  connectAdminClient,
+  createScratchDatabase,
+  dropDatabase,
+  runAdminQuery,
+} from '../../dev/tooling/databases';
 import { deleteSchedules } from './server';
 
 /**

@@ -1,5 +1,5 @@
-import type { IsoDate } from '@egx/rules/market-time';
 import { isolateLtr } from '@egx/rules/format';
+import type { IsoDate } from '@egx/rules/market-time';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { memo, type ReactNode } from 'react';

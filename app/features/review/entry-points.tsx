@@ -10,8 +10,8 @@ import { IconButton } from '../../ui/icon-button';
 import { ListRow } from '../../ui/list-row';
 import { SectionHeading } from '../../ui/screen';
 import { useIsEditor } from '../account/session-store';
-import { openReviewEvent } from './review-routes';
 import { useQueueSummary } from './queue/use-queue-summary';
+import { openReviewEvent } from './review-routes';
 
 /** The editors' section of Settings. */
 export function EditorSection(): ReactNode {

@@ -14,7 +14,7 @@ const useTokenStore = createPersistedStore<{ pushToken: string | null }>({
   initialState: { pushToken: null },
 });
 
-/** The first call of `getDevice` connects to `dev/socket-sender.ts`. */
+/** The first call of `getDevice` connects to `dev/stand-ins/socket-sender.ts`. */
 export function createSocketDevice(
   onPush: (notification: PushNotification) => void,
 ): Pick<Notifications, 'getDevice' | 'unregisterDevice'> {

@@ -1,8 +1,8 @@
 import { CALENDAR_ENTRY_STATUSES, CALENDAR_ENTRY_TYPES, type CalendarEntryInput } from '@egx/rules/calendar';
 import { normalizeDigits } from '@egx/rules/folding';
 import { saveManualEntry } from '../../calendar/manual';
-import { parseChoiceCell, parseDateCell, parseTextCell, parseTimeCell } from '../../csv/cells';
-import { normalizeSymbol } from '../../market/company';
+import { normalizeSymbol } from '../../model/company';
+import { parseChoiceCell, parseDateCell, parseTextCell, parseTimeCell } from '../../platform/csv/cells';
 import type { Importer } from './import-rows';
 
 export const calendarEntryImporter: Importer<Partial<CalendarEntryInput>> = {

@@ -1,6 +1,6 @@
 import type { CampaignInput } from '../../ads/campaign-schema';
 import { saveCampaign } from '../../ads/campaigns';
-import { parseDateCell, parseTextCell } from '../../csv/cells';
+import { parseDateCell, parseTextCell } from '../../platform/csv/cells';
 import type { Importer } from './import-rows';
 
 export const campaignImporter: Importer<CampaignInput> = {

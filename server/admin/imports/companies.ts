@@ -1,8 +1,8 @@
 import { union, without, xor } from 'es-toolkit';
-import { CsvInputError } from '../../csv/errors';
-import { sendNotifications } from '../../db/notifications';
-import type { Company } from '../../market/company';
 import { COMPANY_COLUMNS, createCompanyFromRow, type CompanyRow } from '../../market/company-rows';
+import type { Company } from '../../model/company';
+import { CsvInputError } from '../../platform/csv/errors';
+import { sendNotifications } from '../../platform/db/notifications';
 import type { Importer } from './import-rows';
 
 export const companyImporter: Importer<CompanyRow> = {

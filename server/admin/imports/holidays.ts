@@ -1,5 +1,5 @@
 import type { IsoDate, IsoTime } from '@egx/rules/market-time';
-import { parseDateCell, parseTimeCell } from '../../csv/cells';
+import { parseDateCell, parseTimeCell } from '../../platform/csv/cells';
 import type { Importer } from './import-rows';
 
 export const holidayImporter: Importer<{ day: IsoDate; earlyCloseTime?: IsoTime }> = {

@@ -1,12 +1,12 @@
 import { isEqual } from 'es-toolkit';
 import { sql } from 'kysely';
-import { ApiError } from '../../api/errors';
-import { assertNoRowErrors, CsvInputError } from '../../csv/errors';
-import { parseCsvRows, type Columns, type CsvOptions, type NumberedRow } from '../../csv/rows';
-import type { Database, Transaction } from '../../db/database';
 import { runEventTransaction } from '../../events/write-lock';
-import type { CompanyDirectory } from '../../market/company';
 import { loadCompanyDirectory } from '../../market/company-cache';
+import type { CompanyDirectory } from '../../model/company';
+import { assertNoRowErrors, CsvInputError } from '../../platform/csv/errors';
+import { parseCsvRows, type Columns, type CsvOptions, type NumberedRow } from '../../platform/csv/rows';
+import type { Database, Transaction } from '../../platform/db/database';
+import { ApiError } from '../../platform/errors';
 
 /** An import holds the lock on event writes, so its size bounds how long news is delayed. */
 const MAX_ROW_COUNT = 5000;

@@ -1,8 +1,8 @@
 import { MINUTE_MS, SECOND_MS } from '@egx/rules/durations';
 import { attempt } from 'es-toolkit';
 import jwt from 'jsonwebtoken';
-import { parseRetryAfter } from '../../retry-after';
-import type { PushMessage, PushOutcome } from '../push-sender';
+import type { PushMessage, PushOutcome } from '../../model/push-sender';
+import { parseRetryAfter } from '../../platform/http/retry-after';
 import { createHttp2Client, type Http2Response } from './http2-client';
 import type { PushProvider } from './provider';
 import type { ApnsConfig } from './settings';

@@ -1,7 +1,7 @@
 import { ALERT_CHANNEL_ID } from '@egx/rules/alerts';
 import { attempt } from 'es-toolkit';
-import { parseRetryAfter } from '../../retry-after';
-import type { PushMessage, PushOutcome } from '../push-sender';
+import type { PushMessage, PushOutcome } from '../../model/push-sender';
+import { parseRetryAfter } from '../../platform/http/retry-after';
 import { fetchGoogleToken } from './google-token';
 import { createHttp2Client, type Http2Response } from './http2-client';
 import type { PushProvider } from './provider';

@@ -1,6 +1,6 @@
 import type { DevicePlatform } from '@egx/rules/alerts';
-import { collectSettings, type Environment } from '../../settings';
-import type { PushMessage, PushOutcome, PushSender } from '../push-sender';
+import type { PushMessage, PushOutcome, PushSender } from '../../model/push-sender';
+import { collectSettings, type Environment } from '../../platform/environment';
 import { createApnsProvider } from './apns';
 import { createFcmProvider } from './fcm';
 import type { PushProvider } from './provider';

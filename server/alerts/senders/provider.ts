@@ -1,4 +1,4 @@
-import type { PushMessage, PushOutcome } from '../push-sender';
+import type { PushMessage, PushOutcome } from '../../model/push-sender';
 
 /** The push service of one platform. Both take one request per message. */
 export interface PushProvider {

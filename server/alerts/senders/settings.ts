@@ -1,7 +1,7 @@
 import { createPrivateKey, type KeyObject, type KeyType } from 'node:crypto';
 import { attempt } from 'es-toolkit';
 import { object, string, type StringSchema } from 'yup';
-import { parseSettings, secureUrlSchema, type Environment } from '../../settings';
+import { parseSettings, secureUrlSchema, type Environment } from '../../platform/environment';
 
 export interface FcmConfig {
   url: string;

@@ -1,6 +1,6 @@
 import type { IsoDate } from '@egx/rules/market-time';
 import { getMonthCount } from '@egx/rules/results';
-import type { FactsByTopic, ResultsFacts } from '../../reading/facts';
+import type { FactsByTopic, ResultsFacts } from '../../model/facts';
 import { isEqualWithinRounding, isNearlyEqual } from './figures';
 import { hasSharedTopic, type Fingerprint } from './fingerprint';
 

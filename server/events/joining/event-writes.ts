@@ -1,11 +1,14 @@
 import { uniq } from 'es-toolkit';
 import { sql } from 'kysely';
-import { moveAlerts } from '../../alerts/alerts';
-import type { Transaction } from '../../db/database';
-import { moveReviewState } from '../../review/merged-state';
-import { isOfficialItem } from '../../sources/source-item';
-import type { StoredItem } from '../event';
+import type { StoredItem } from '../../model/event';
+import { isOfficialItem } from '../../model/source-item';
+import type { Transaction } from '../../platform/db/database';
 import type { ThreadLink } from './threads';
+
+export interface EventMerge {
+  survivorId: string;
+  mergedId: string;
+}
 
 /** Inserts pending events, each from its first item. Scoring fills in the rest. */
 export async function createEvents(
@@ -32,27 +35,24 @@ export async function assignItems(
   await transaction.updateTable('sourceItems').set({ eventId }).where('id', 'in', itemIds).execute();
 }
 
-/** Moves the items, alerts, thread and denials of `mergedId` to `survivorId`, and redirects its links there. */
-export async function absorbEvent(
+/** Moves the items, thread and denials of `mergedId` to `survivorId`, and redirects its links there. */
+export async function saveEventMerge(
   transaction: Transaction,
-  survivorId: string,
-  mergedId: string,
+  { survivorId, mergedId }: EventMerge,
 ): Promise<void> {
   await transaction
     .updateTable('sourceItems')
     .set({ eventId: survivorId })
     .where('eventId', '=', mergedId)
     .execute();
-  await moveReviewState(transaction, survivorId, mergedId);
   const { threadId, deniedBy } = await transaction
     .updateTable('events')
     .set({ mergedInto: survivorId })
     .where('id', '=', mergedId)
     .returning(['threadId', 'deniedBy'])
     .executeTakeFirstOrThrow();
-  await moveAlerts(transaction, survivorId, mergedId);
   if (!threadId) return;
-  await uniteThreads(transaction, [survivorId, mergedId]);
+  await mergeThreads(transaction, [survivorId, mergedId]);
   if (deniedBy) await denyEvent(transaction, survivorId, deniedBy);
   await transaction
     .updateTable('events')
@@ -64,7 +64,7 @@ export async function absorbEvent(
 /** Saves `links`. Returns the ids of the events that became denied. */
 export async function saveThreadLinks(transaction: Transaction, links: ThreadLink[]): Promise<string[]> {
   if (links.length === 0) return [];
-  await uniteThreads(transaction, uniq(links.flatMap((link) => [link.earlierId, link.laterId])));
+  await mergeThreads(transaction, uniq(links.flatMap((link) => [link.earlierId, link.laterId])));
   const deniedIds: string[] = [];
   for (const { earlierId, laterId, isDenial } of links) {
     if (isDenial && (await denyEvent(transaction, earlierId, laterId))) deniedIds.push(earlierId);
@@ -94,7 +94,7 @@ async function denyEvent(transaction: Transaction, eventId: string, denialId: st
 }
 
 /** Puts the events, and every event of their threads, in one thread. */
-async function uniteThreads(transaction: Transaction, eventIds: string[]): Promise<void> {
+async function mergeThreads(transaction: Transaction, eventIds: string[]): Promise<void> {
   await sql`
     with threads as (select thread_id from events where id = any(${eventIds}::uuid[]) and thread_id is not null)
     update events set thread_id = (select coalesce((select thread_id from threads limit 1), gen_random_uuid()))

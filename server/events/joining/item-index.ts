@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Transaction } from '../../db/database';
+import type { Transaction } from '../../platform/db/database';
 import { getLookupWindowDays, listLookupKeys, type IndexedItem } from './indexed-item';
 
 /** Bounds the work for one item when a source floods a key. A busy week has a few hundred. */

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { uniq } from 'es-toolkit';
-import type { Transaction } from '../../db/database';
-import type { StoredItem } from '../event';
+import type { StoredItem } from '../../model/event';
+import type { Transaction } from '../../platform/db/database';
 import { findReport, listCandidateEvents } from './candidates';
-import { absorbEvent, assignItems, createEvents, saveThreadLinks, unlinkEvent } from './event-writes';
+import { assignItems, createEvents, saveThreadLinks, unlinkEvent, type EventMerge } from './event-writes';
 import type { Fingerprint } from './fingerprint';
 import type { IndexedItem } from './indexed-item';
 import { loadRelatedItems, saveItems } from './item-index';
@@ -12,6 +12,7 @@ import { isPublishableReport, selectEvents, type Report } from './placement';
 import { findThreadLinks, type ThreadLink } from './threads';
 
 export type FingerprintedItem = StoredItem & { fingerprint: Fingerprint };
+type MergeEvents = (transaction: Transaction, merge: EventMerge) => Promise<void>;
 type IncomingItem = StoredItem & IndexedItem;
 
 /** Everything that the arrival of one item changes. */
@@ -34,6 +35,7 @@ export async function joinItems(
   transaction: Transaction,
   fingerprintedItems: FingerprintedItem[],
   now: Date,
+  mergeEvents: MergeEvents,
 ): Promise<string[]> {
   const items = fingerprintedItems.map((item) => ({ ...item, isPinned: false, isHidden: false }));
   const knownItems = createKnownItems(await loadRelatedItems(transaction, items));
@@ -56,7 +58,8 @@ export async function joinItems(
     decisions.map(({ item }) => item),
   );
   const changedIds: string[] = [];
-  for (const decision of decisions) changedIds.push(...(await saveEventChanges(transaction, decision)));
+  for (const decision of decisions)
+    changedIds.push(...(await saveEventChanges(transaction, decision, mergeEvents)));
   return uniq(changedIds);
 }
 
@@ -103,13 +106,18 @@ function updateKnownItems(knownItems: KnownItems, { item, report, mergedIds }: D
 }
 
 /** Most items need none of these statements. Returns the ids of the events that changed. */
-async function saveEventChanges(transaction: Transaction, decision: Decision): Promise<string[]> {
+async function saveEventChanges(
+  transaction: Transaction,
+  decision: Decision,
+  mergeEvents: MergeEvents,
+): Promise<string[]> {
   const { item, report, mergedIds, unlinkedId, links } = decision;
   const { eventId } = item;
   if (eventId !== report.eventId && report.itemIds.length > 1)
     await assignItems(transaction, report.itemIds, eventId);
   const unlinkedIds = unlinkedId ? await unlinkEvent(transaction, unlinkedId) : [];
-  if (eventId) for (const mergedId of mergedIds) await absorbEvent(transaction, eventId, mergedId);
+  if (eventId)
+    for (const mergedId of mergedIds) await mergeEvents(transaction, { survivorId: eventId, mergedId });
   const deniedIds = await saveThreadLinks(transaction, links);
   return [eventId, report.eventId, ...mergedIds, ...unlinkedIds, ...deniedIds].filter((id) => id !== null);
 }

@@ -1,7 +1,7 @@
 import { tokenizeText } from '@egx/rules/folding';
 import { compileVocabulary } from '@egx/rules/phrases';
 import { uniq } from 'es-toolkit';
-import type { Company } from '../../market/company';
+import type { Company } from '../../model/company';
 import {
   CONCEPTS,
   INSTITUTION_CONCEPTS,

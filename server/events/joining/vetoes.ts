@@ -69,14 +69,14 @@ function hasOtherStage(first: Fingerprint, second: Fingerprint): boolean {
   if (isAnswer(first) || isAnswer(second)) return true;
   // Outlets choose different verbs for one step, and a matter rarely takes two steps in a day.
   if (isSameDayCoverage(first, second)) return false;
-  if (isLooseWording(first, second) || isLooseWording(second, first)) return false;
+  if (isPressVariantOfStage(first, second) || isPressVariantOfStage(second, first)) return false;
   // Results and rate decisions happen once, whichever verb reports them.
   return [first, second].every(
     ({ reading }) => reading.stage !== 'unstated' && reading.topic !== 'results' && reading.topic !== 'rate',
   );
 }
 
-function isLooseWording(report: Fingerprint, other: Fingerprint): boolean {
+function isPressVariantOfStage(report: Fingerprint, other: Fingerprint): boolean {
   if (report.isOfficial || !STAGES_BY_PRESS_STAGE[report.reading.stage]?.includes(other.reading.stage))
     return false;
   return isWithinDays(report, other, WORDING_WINDOW_DAYS) && compareMeasures(report, other).includes('equal');

@@ -1,7 +1,7 @@
 import { isWithdrawn } from '@egx/rules/events';
 import type { Localized } from '@egx/rules/language';
-import type { AssemblyFacts } from '../../reading/facts';
-import type { EventSubject } from '../event';
+import type { EventSubject } from '../../model/event';
+import type { AssemblyFacts } from '../../model/facts';
 import { composeCompanyClause } from './company-name';
 import {
   composeSentence,

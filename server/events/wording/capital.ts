@@ -2,8 +2,8 @@ import { isWithdrawn } from '@egx/rules/events';
 import { formatCount } from '@egx/rules/format';
 import type { Localized } from '@egx/rules/language';
 import { range } from 'es-toolkit';
-import type { CapitalFacts } from '../../reading/facts';
-import type { EventSubject } from '../event';
+import type { EventSubject } from '../../model/event';
+import type { CapitalFacts } from '../../model/facts';
 import {
   describeAmount,
   describeFullDate,

@@ -1,6 +1,6 @@
 import { getTicker, isolateLtr } from '@egx/rules/format';
 import type { Localized } from '@egx/rules/language';
-import type { Company } from '../../market/company';
+import type { Company } from '../../model/company';
 import { joinPhrases } from './phrases';
 
 /** A company is feminine (شركة) unless its name makes it a bank or a fund. */

@@ -1,9 +1,9 @@
 import { isWithdrawn } from '@egx/rules/events';
 import { formatCount } from '@egx/rules/format';
 import type { Localized } from '@egx/rules/language';
-import type { Quote } from '../../market/quote';
-import type { DividendFacts } from '../../reading/facts';
-import type { EventSubject } from '../event';
+import type { EventSubject } from '../../model/event';
+import type { DividendFacts } from '../../model/facts';
+import type { Quote } from '../../model/quote';
 import { getDividendYield } from '../size-cues';
 import { describeRatio } from './capital';
 import { composeCompanyClause } from './company-name';

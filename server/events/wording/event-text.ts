@@ -4,7 +4,7 @@ import { MAX_EXPLANATION_LENGTH } from '@egx/rules/limits';
 import type { TextValues } from '@egx/rules/review';
 import { truncateText } from '@egx/rules/sanitize';
 import { compact, upperFirst } from 'es-toolkit';
-import type { EventSubject, EventText, Explainer } from '../event';
+import type { EventSubject, EventText, Explainer } from '../../model/event';
 import { attributeToPress, TITLE_LABELS } from './attribution';
 import { getCompanyName } from './company-name';
 import { joinPhrases, createLocalized, type TopicWording } from './phrases';

@@ -1,6 +1,6 @@
 import { MAX_EXPLANATION_LENGTH } from '@egx/rules/limits';
 import { compact } from 'es-toolkit';
-import type { Explainer } from '../event';
+import type { Explainer } from '../../model/event';
 import { UNCONFIRMED_NOTE } from './attribution';
 import { createLocalized } from './phrases';
 import { getStageNote } from './stage';

@@ -1,7 +1,7 @@
 import { isWithdrawn } from '@egx/rules/events';
 import type { Localized } from '@egx/rules/language';
-import type { HaltFacts } from '../../reading/facts';
-import type { EventSubject } from '../event';
+import type { EventSubject } from '../../model/event';
+import type { HaltFacts } from '../../model/facts';
 import { getCompanyName } from './company-name';
 import { describeDate, describeTime, fillTemplate, joinPhrases, type TopicWording } from './phrases';
 import { describeMention, describeStage, isTentative } from './stage';

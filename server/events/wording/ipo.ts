@@ -1,6 +1,6 @@
 import { isWithdrawn } from '@egx/rules/events';
-import type { IpoFacts } from '../../reading/facts';
-import type { EventSubject } from '../event';
+import type { EventSubject } from '../../model/event';
+import type { IpoFacts } from '../../model/facts';
 import { prefixCompanyName } from './company-name';
 import {
   describeDate,

@@ -3,7 +3,7 @@ import { formatDate, formatTime } from '@egx/rules/format-date';
 import type { Language, Localized } from '@egx/rules/language';
 import { getMarketDay, type IsoDate, type IsoTime } from '@egx/rules/market-time';
 import { compact } from 'es-toolkit';
-import type { Quote } from '../../market/quote';
+import type { Quote } from '../../model/quote';
 
 /** A phrase in both languages, or a falsy value when a fact that it needs is absent. */
 export type OptionalPhrase = Localized | null | undefined | false;

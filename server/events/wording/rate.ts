@@ -1,6 +1,6 @@
 import { formatCount } from '@egx/rules/format';
 import type { Localized } from '@egx/rules/language';
-import type { RateFacts } from '../../reading/facts';
+import type { RateFacts } from '../../model/facts';
 import { describePercent, fillTemplate, joinPhrases, createLocalized, type TopicWording } from './phrases';
 
 const BASIS_POINTS_PER_POINT = 100;

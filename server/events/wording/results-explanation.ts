@@ -1,5 +1,5 @@
 import { hasUnequalPeriods } from '@egx/rules/results';
-import type { ResultsFacts, ResultsFigures } from '../../reading/facts';
+import type { ResultsFacts, ResultsFigures } from '../../model/facts';
 import { getProfitChange } from '../size-cues';
 import { describeAmount, fillTemplate, type OptionalPhrase } from './phrases';
 

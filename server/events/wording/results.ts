@@ -9,11 +9,11 @@ import {
   type ProfitChange,
 } from '@egx/rules/results';
 import { isSubset } from 'es-toolkit';
-import type { Company } from '../../market/company';
+import type { Company } from '../../model/company';
+import type { EventSubject } from '../../model/event';
+import type { Period, ResultsFacts, ResultsFigures } from '../../model/facts';
+import { isOfficialItem } from '../../model/source-item';
 import { groupShareLines } from '../../reading/companies/share-lines';
-import type { Period, ResultsFacts, ResultsFigures } from '../../reading/facts';
-import { isOfficialItem } from '../../sources/source-item';
-import type { EventSubject } from '../event';
 import { mergeReadings } from '../merge-readings';
 import { getProfitChange } from '../size-cues';
 import { attributeToPress } from './attribution';

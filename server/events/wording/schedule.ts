@@ -1,5 +1,5 @@
 import type { Localized } from '@egx/rules/language';
-import type { EntitlementDates, OfferTerms } from '../../reading/facts';
+import type { EntitlementDates, OfferTerms } from '../../model/facts';
 import { describeDate, describeFullDate, fillTemplate, joinPhrases, type OptionalPhrase } from './phrases';
 
 export function appendCutOff(title: Localized, { cutOffDate }: EntitlementDates): Localized {

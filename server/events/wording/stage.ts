@@ -1,6 +1,6 @@
 import type { Stage } from '@egx/rules/events';
 import type { Localized } from '@egx/rules/language';
-import type { Company } from '../../market/company';
+import type { Company } from '../../model/company';
 import { composeCompanyClause, prefixCompanyName } from './company-name';
 import { joinPhrases } from './phrases';
 

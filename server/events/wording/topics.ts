@@ -1,4 +1,4 @@
-import type { EventSubject } from '../event';
+import type { EventSubject } from '../../model/event';
 import { composeAssemblyWording } from './assembly';
 import { composeCapitalWording } from './capital';
 import { composeDealWording } from './deal';

@@ -1,5 +1,5 @@
-import type { Company, CompanyDirectory } from '../../market/company';
-import type { SourceItem } from '../../sources/source-item';
+import type { Company, CompanyDirectory } from '../../model/company';
+import type { SourceItem } from '../../model/source-item';
 import { findMentions, type Mention } from './mentions';
 import { parsePassage, type Passage } from './passage';
 import { findShareLines, type ShareLines } from './share-lines';

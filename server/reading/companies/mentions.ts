@@ -1,5 +1,5 @@
 import { compileVocabulary } from '@egx/rules/phrases';
-import type { CompanyDirectory } from '../../market/company';
+import type { CompanyDirectory } from '../../model/company';
 import { CLAUSE_BREAK } from '../text/sentences';
 import { matchNames, type NameMatch } from './name-index';
 import { SHARED_BRANDS } from './name-vocabulary';

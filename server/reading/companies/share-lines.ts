@@ -1,5 +1,5 @@
 import { getIssuerKey } from '@egx/rules/issuers';
-import type { Company, CompanyDirectory } from '../../market/company';
+import type { Company, CompanyDirectory } from '../../model/company';
 
 /** The share lines of one issuer, with its EGP ordinary line first. */
 export type ShareLines = readonly Company[];

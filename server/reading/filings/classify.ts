@@ -1,7 +1,7 @@
 import type { Topic } from '@egx/rules/events';
 import { takeWhile } from 'es-toolkit';
+import type { Classification } from '../../model/reading';
 import type { ItemText } from '../item-text';
-import type { Classification } from '../reading';
 import { listCueValues } from '../text/cues';
 import { parseSentence, type Sentence } from '../text/sentences';
 import { concernsAffiliate } from '../topics/affiliates';

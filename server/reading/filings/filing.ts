@@ -1,6 +1,6 @@
 import { truncateText } from '@egx/rules/sanitize';
 import { uniq } from 'es-toolkit';
-import type { SourceItem } from '../../sources/source-item';
+import type { SourceItem } from '../../model/source-item';
 import { parseItemText, type ItemText } from '../item-text';
 
 /** An official item, with the exchange's header fields apart from what it announces. */

@@ -1,12 +1,12 @@
 import { isMaterialTopic } from '@egx/rules/events';
-import type { Company, CompanyDirectory } from '../../market/company';
-import type { SourceItem } from '../../sources/source-item';
+import type { Company, CompanyDirectory } from '../../model/company';
+import type { Classification, Reading, TopicFacts } from '../../model/reading';
+import type { SourceItem } from '../../model/source-item';
 import { findCompanies } from '../companies/find-companies';
 import { resolveFilingParties } from '../deal-parties';
 import { findIssuers } from '../issuer';
 import type { ItemText } from '../item-text';
 import { classifyPressItem } from '../press/classify-press-item';
-import type { Classification, Reading, TopicFacts } from '../reading';
 import { readFacts } from '../topics/read-facts';
 import { readResultsTable } from '../topics/results-table';
 import { isAncillaryNotice } from './ancillary-notices';

@@ -1,7 +1,7 @@
 import { isMaterialTopic } from '@egx/rules/events';
-import type { Company } from '../../market/company';
-import type { SourceItem } from '../../sources/source-item';
-import type { Classification } from '../reading';
+import type { Company } from '../../model/company';
+import type { Classification } from '../../model/reading';
+import type { SourceItem } from '../../model/source-item';
 import { readArticle } from './cues';
 import { classifyStage } from './stage';
 import { classifyTopic } from './topic';

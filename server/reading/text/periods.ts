@@ -2,7 +2,7 @@ import type { IsoDate } from '@egx/rules/market-time';
 import { compileVocabulary, createPhraseMatcher } from '@egx/rules/phrases';
 import { getMonthCount } from '@egx/rules/results';
 import { DateTime } from 'luxon';
-import type { Period } from '../facts';
+import type { Period } from '../../model/facts';
 import { findAmounts } from './amounts';
 import { findCueAfter } from './cues';
 import { findDates, findMonths, isInDayRange, parseYear } from './dates';

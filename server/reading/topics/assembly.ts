@@ -1,8 +1,8 @@
 import type { Stage } from '@egx/rules/events';
 import { compileVocabulary } from '@egx/rules/phrases';
-import type { AssemblyFacts } from '../facts';
+import type { AssemblyFacts } from '../../model/facts';
+import type { DateCheck } from '../../model/reading';
 import type { ItemText } from '../item-text';
-import type { DateCheck } from '../reading';
 import { removeReferenceClause } from '../text/clauses';
 import { findCueBefore, listCueValues, truncateAtCue } from '../text/cues';
 import { findDates, type DateMention } from '../text/dates';

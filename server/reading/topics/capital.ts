@@ -1,7 +1,7 @@
 import { compileVocabulary } from '@egx/rules/phrases';
-import type { CapitalFacts } from '../facts';
+import type { CapitalFacts } from '../../model/facts';
+import type { DateCheck } from '../../model/reading';
 import type { ItemText } from '../item-text';
-import type { DateCheck } from '../reading';
 import { findAmounts, isPerShareSize, type Amount } from '../text/amounts';
 import { findCueBefore, listCueValues } from '../text/cues';
 import { roundFigure } from '../text/numbers';

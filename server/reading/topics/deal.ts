@@ -1,5 +1,5 @@
 import { compileVocabulary } from '@egx/rules/phrases';
-import type { DealFacts } from '../facts';
+import type { DealFacts } from '../../model/facts';
 import type { ItemText } from '../item-text';
 import { findAmounts, isPerShareSize, type Amount } from '../text/amounts';
 import { findCueAfter, findCueBefore, listCueValues } from '../text/cues';

@@ -1,8 +1,8 @@
 import { compileVocabulary } from '@egx/rules/phrases';
 import { omit, sum, uniqBy } from 'es-toolkit';
-import type { DividendFacts } from '../facts';
+import type { DividendFacts } from '../../model/facts';
+import type { DateCheck } from '../../model/reading';
 import type { ItemText } from '../item-text';
-import type { DateCheck } from '../reading';
 import { findAmounts, findCurrency, isPerShareSize, type Amount } from '../text/amounts';
 import { findCueAfter, findCueBefore, listCueValues } from '../text/cues';
 import { parseNumber, roundFigure } from '../text/numbers';

@@ -1,7 +1,7 @@
 import { compileVocabulary } from '@egx/rules/phrases';
-import type { HaltFacts } from '../facts';
+import type { HaltFacts } from '../../model/facts';
+import type { DateCheck } from '../../model/reading';
 import type { ItemText } from '../item-text';
-import type { DateCheck } from '../reading';
 import { NEGATION_PHRASES } from '../stage-vocabulary';
 import { findCommaIndex } from '../text/clauses';
 import { findCueBefore, listCueValues, truncateAtCue } from '../text/cues';

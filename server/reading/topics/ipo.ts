@@ -1,6 +1,6 @@
-import type { IpoFacts } from '../facts';
+import type { IpoFacts } from '../../model/facts';
+import type { DateCheck } from '../../model/reading';
 import type { ItemText } from '../item-text';
-import type { DateCheck } from '../reading';
 import { findStakes, readOfferTerms } from './terms';
 
 export function readIpoFacts(text: ItemText): IpoFacts & DateCheck {

@@ -1,5 +1,5 @@
 import { compileVocabulary } from '@egx/rules/phrases';
-import type { RateFacts } from '../facts';
+import type { RateFacts } from '../../model/facts';
 import type { ItemText } from '../item-text';
 import { findCueAfter, findCueBefore, listCueValues } from '../text/cues';
 import { findNumbers, roundFigure, type NumberMention } from '../text/numbers';

@@ -1,8 +1,8 @@
 import { isMaterialTopic, type MaterialTopic, type Stage } from '@egx/rules/events';
 import { omitBy } from 'es-toolkit';
-import type { FactsByTopic } from '../facts';
+import type { FactsByTopic } from '../../model/facts';
+import type { Classification, DateCheck, TopicFacts } from '../../model/reading';
 import type { ItemText } from '../item-text';
-import type { Classification, DateCheck, TopicFacts } from '../reading';
 import { listApproximateFigures } from '../text/approximations';
 import { concernsAffiliate } from './affiliates';
 import { readAssemblyFacts } from './assembly';

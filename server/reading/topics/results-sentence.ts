@@ -1,5 +1,5 @@
 import type { PhraseMatch } from '@egx/rules/phrases';
-import type { ResultsFigures } from '../facts';
+import type { ResultsFigures } from '../../model/facts';
 import { findAmounts, isPerShareSize, type Amount } from '../text/amounts';
 import { findCueAfter, findCueBefore } from '../text/cues';
 import { findPercentages } from '../text/percentages';

@@ -1,6 +1,6 @@
 import type { IsoDate } from '@egx/rules/market-time';
 import { compileVocabulary } from '@egx/rules/phrases';
-import type { ResultsFigures } from '../facts';
+import type { ResultsFigures } from '../../model/facts';
 import { findCurrency, findScale } from '../text/amounts';
 import { listCueValues } from '../text/cues';
 import { parseNumber, roundFigure } from '../text/numbers';

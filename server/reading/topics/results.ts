@@ -1,8 +1,8 @@
 import type { IsoDate } from '@egx/rules/market-time';
 import { isUndefined, omitBy, pick } from 'es-toolkit';
-import type { Period, ResultsFigures } from '../facts';
+import type { Period, ResultsFigures } from '../../model/facts';
+import type { DateCheck } from '../../model/reading';
 import type { ItemText } from '../item-text';
-import type { DateCheck } from '../reading';
 import { listCueValues, truncateAtCue } from '../text/cues';
 import { isInDayRange } from '../text/dates';
 import { findPeriod } from '../text/periods';

@@ -1,7 +1,7 @@
 import type { IsoDate } from '@egx/rules/market-time';
 import { compileVocabulary } from '@egx/rules/phrases';
+import type { DateCheck } from '../../model/reading';
 import type { ItemText } from '../item-text';
-import type { DateCheck } from '../reading';
 import { AMENDING_WORDS, STAGE_PHRASES } from '../stage-vocabulary';
 import { findCueBefore } from '../text/cues';
 import { findDates, isInDayRange, type DateMention, type DayRange } from '../text/dates';

@@ -1,7 +1,7 @@
 import { compileVocabulary } from '@egx/rules/phrases';
-import type { DealFacts, OfferTerms } from '../facts';
+import type { DealFacts, OfferTerms } from '../../model/facts';
+import type { DateCheck } from '../../model/reading';
 import type { ItemText } from '../item-text';
-import type { DateCheck } from '../reading';
 import { findAmounts, isPerShareSize, type Amount } from '../text/amounts';
 import { findCueAfter, findCueBefore } from '../text/cues';
 import { findPercentages } from '../text/percentages';

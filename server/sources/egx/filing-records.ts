@@ -1,6 +1,6 @@
 import { LANGUAGES, type Language, type Localized } from '@egx/rules/language';
+import type { ItemRecord } from '../../model/market-feed';
 import { convertHtmlToText } from '../html';
-import type { ItemRecord } from '../market-feed';
 import { getText, type Row } from './client';
 
 const RESULTS_SECTION_ID = '6';

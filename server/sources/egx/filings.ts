@@ -2,9 +2,9 @@ import { DAY_MS, MINUTE_MS } from '@egx/rules/durations';
 import { getMarketDay } from '@egx/rules/market-time';
 import { mapValues, union } from 'es-toolkit';
 import { array, number, object, type InferType } from 'yup';
-import { computeDigest } from '../../digest';
+import type { FeedBatch, FeedRequest } from '../../model/market-feed';
+import { computeDigest } from '../../platform/digest';
 import type { Endpoint } from '../http';
-import type { FeedBatch, FeedRequest } from '../market-feed';
 import { fetchAllRows, fetchPage, getText, type Page, type Row } from './client';
 import { createFilingRecords } from './filing-records';
 

@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit';
-import { computeDigest } from '../../digest';
+import type { CompanyRecord, FeedBatch, FeedRequest, QuoteRecord } from '../../model/market-feed';
+import { computeDigest } from '../../platform/digest';
 import type { Endpoint } from '../http';
-import type { CompanyRecord, FeedBatch, FeedRequest, QuoteRecord } from '../market-feed';
 import { fetchAllRows, fetchPage, getText, type Row } from './client';
 
 const PAGE_SIZE = 500;

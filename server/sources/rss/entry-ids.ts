@@ -1,5 +1,5 @@
 import { countBy } from 'es-toolkit';
-import { computeDigest } from '../../digest';
+import { computeDigest } from '../../platform/digest';
 import type { Entry } from './entries';
 
 const WORDPRESS_GUID = /[?&]p=\d+$/;

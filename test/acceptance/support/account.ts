@@ -1,7 +1,7 @@
 import { userSettingsSchema } from '@egx/rules/accounts';
 import { expect } from '@playwright/test';
 import { pick } from 'es-toolkit';
-import { seedStores } from '../../../dev/browser/storage-state';
+import { seedStores } from '../../../dev/tooling/browser/storage-state';
 import { PASSWORD } from '../../support/accounts';
 
 const VIEWER_FIELDS = ['email', 'role', ...Object.keys(userSettingsSchema.fields)];

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { seedStores, skipOnboarding } from '../../../dev/browser/storage-state';
+import { seedStores, skipOnboarding } from '../../../dev/tooling/browser/storage-state';
 import { createWatcher, waitForAlerts } from '../../support/alerts';
 import { signInContext } from './account';
 import { createItem } from './records';

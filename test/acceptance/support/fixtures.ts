@@ -1,6 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
-import { injectApiUrl, injectPushPort, serveWebApp } from '../../../dev/browser/web-app';
-import { startSocketSender } from '../../../dev/socket-sender';
+import { startSocketSender } from '../../../dev/stand-ins/socket-sender';
+import { injectApiUrl, injectPushPort, serveWebApp } from '../../../dev/tooling/browser/web-app';
 import { startTestServer } from '../../support/server';
 import { monitorContext } from './monitor';
 

@@ -1,4 +1,4 @@
-import { exportWebApp } from '../../../dev/browser/web-app';
+import { exportWebApp } from '../../../dev/tooling/browser/web-app';
 import { setUpTestDatabases } from '../../support/test-databases';
 
 /** Playwright's global setup. Returns the teardown. */

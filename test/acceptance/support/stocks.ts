@@ -1,4 +1,4 @@
-import { seedStores } from '../../../dev/browser/storage-state';
+import { seedStores } from '../../../dev/tooling/browser/storage-state';
 
 /** Starts the app with a guest's watchlist. `shareCounts`, by ticker, also marks those stocks as owned. */
 export function seedWatchlist(context, server, tickers, shareCounts = {}) {

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { resolveServerPath } from '@egx/server/paths';
+import { resolveServerPath } from '@egx/server/platform/paths';
 import { difference, without } from 'es-toolkit';
 import { buildSchema, getNamedType, isAbstractType, isLeafType } from 'graphql';
 import { createClient } from 'graphql-ws';

@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@egx/rules/durations';
 import { accountCleanupQueue } from '@egx/server/accounts/cleanup';
-import { requireEditor } from '@egx/server/accounts/viewer';
+import { requireEditor } from '@egx/server/api/viewer';
 import jwt from 'jsonwebtoken';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import {

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { resolveServerPath } from '@egx/server/paths';
+import { resolveServerPath } from '@egx/server/platform/paths';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { runAdmin } from '../../support/admin';
 import { startTestServer } from '../../support/server';

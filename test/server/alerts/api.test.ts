@@ -1,5 +1,5 @@
 import { setAlertsPaused } from '@egx/server/alerts/pause';
-import { mergeEvents } from '@egx/server/events/joining/regroup';
+import { mergeEvents } from '@egx/server/pipeline/regroup';
 import { describe, expect, test } from 'vitest';
 import { addSession, completeFlow, createUser, getErrorCode, NEW_PASSWORD } from '../../support/accounts';
 import { addDevice, createWatcher, waitForAlerts } from '../../support/alerts';

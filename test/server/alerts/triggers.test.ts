@@ -1,7 +1,7 @@
-import { mergeEvents } from '@egx/server/events/joining/regroup';
-import { refreshEvents } from '@egx/server/events/refresh';
 import { runEventTransaction } from '@egx/server/events/write-lock';
-import { storeBatch } from '@egx/server/sources/intake';
+import { storeBatch } from '@egx/server/pipeline/intake';
+import { refreshEvents } from '@egx/server/pipeline/refresh';
+import { mergeEvents } from '@egx/server/pipeline/regroup';
 import { describe, expect, test } from 'vitest';
 import { createWatcher, waitForAlerts } from '../../support/alerts';
 import {

@@ -1,7 +1,7 @@
 import { MAX_USER_STOCKS } from '@egx/rules/limits';
-import { getDocumentCost } from '@egx/server/api/cost';
-import { API_LIMITS } from '@egx/server/api/limits';
 import { schema } from '@egx/server/api/schema';
+import { getDocumentCost } from '@egx/server/api/transport/cost';
+import { API_LIMITS } from '@egx/server/platform/http/limits';
 import { getNullableType, isEnumType, isListType, parse, print, typeFromAST } from 'graphql';
 import { expect, test } from 'vitest';
 import { listAppDocuments } from '../../support/app-documents';

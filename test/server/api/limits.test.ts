@@ -1,6 +1,6 @@
 import { once } from 'node:events';
-import { getDocumentCost } from '@egx/server/api/cost';
-import { API_LIMITS } from '@egx/server/api/limits';
+import { getDocumentCost } from '@egx/server/api/transport/cost';
+import { API_LIMITS } from '@egx/server/platform/http/limits';
 import { range } from 'es-toolkit';
 import { getIntrospectionQuery, parse } from 'graphql';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';

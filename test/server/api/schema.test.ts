@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { resolveServerPath } from '@egx/server/paths';
+import { resolveServerPath } from '@egx/server/platform/paths';
 import { buildClientSchema, getIntrospectionQuery, printSchema } from 'graphql';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, test } from 'vitest';

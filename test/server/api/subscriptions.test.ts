@@ -1,4 +1,4 @@
-import { sendNotifications } from '@egx/server/db/notifications';
+import { sendNotifications } from '@egx/server/platform/db/notifications';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { insertPublishedEvents } from '../../support/published-events';
 import { startTestServer } from '../../support/server';

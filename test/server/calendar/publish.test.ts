@@ -1,7 +1,7 @@
-import { mergeEvents } from '@egx/server/events/joining/regroup';
-import { refreshEvents } from '@egx/server/events/refresh';
 import { composeExplanation } from '@egx/server/events/wording/explanation';
 import { runEventTransaction } from '@egx/server/events/write-lock';
+import { refreshEvents } from '@egx/server/pipeline/refresh';
+import { mergeEvents } from '@egx/server/pipeline/regroup';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import {
   CALENDAR_TIME,

@@ -1,11 +1,11 @@
-import { createDatabase, createPool } from '@egx/server/db/database';
-import { sendNotifications } from '@egx/server/db/notifications';
-import { acquireStartupLock } from '@egx/server/db/startup-lock';
 import { runEventTransaction } from '@egx/server/events/write-lock';
+import { createDatabase, createPool } from '@egx/server/platform/db/database';
+import { sendNotifications } from '@egx/server/platform/db/notifications';
+import { acquireStartupLock } from '@egx/server/platform/db/startup-lock';
 import { sql } from 'kysely';
 import { pino } from 'pino';
 import { describe, test, vi } from 'vitest';
-import { createScratchDatabase } from '../../../dev/databases';
+import { createScratchDatabase } from '../../../dev/tooling/databases';
 import { getErrorCode } from '../../support/accounts';
 import { createRecordingSender } from '../../support/alerts';
 import { startExchangeServer } from '../../support/exchange-server';

@@ -1,8 +1,8 @@
 import { createFeed } from '@egx/server/sources/feeds';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { clearTables } from '../../support/clear-tables';
 import { createFilingRow } from '../../support/exchange-server';
 import { createRssItem, renderRss } from '../../support/rss-server';
-import { clearTables } from '../../support/clear-tables';
 import { startTestServer } from '../../support/server';
 import { startSourceServer } from '../../support/source-server';
 import {

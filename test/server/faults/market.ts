@@ -1,5 +1,5 @@
-import { createFeed } from '@egx/server/sources/feeds';
 import { hasFirstImport } from '@egx/server/sources/feed-state';
+import { createFeed } from '@egx/server/sources/feeds';
 import { sql } from 'kysely';
 import { vi } from 'vitest';
 import {

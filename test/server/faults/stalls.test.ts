@@ -1,7 +1,7 @@
 import { getInboxPage } from '@egx/server/alerts/inbox';
 import { createProviderSender } from '@egx/server/alerts/senders/provider-sender';
 import { describe, test, vi } from 'vitest';
-import { startMailbox } from '../../../dev/mailbox';
+import { startMailbox } from '../../../dev/stand-ins/mailbox';
 import { generateEmail, getErrorCode, requestCode } from '../../support/accounts';
 import { createRecordingSender, getServerTime } from '../../support/alerts';
 import { startExchangeServer } from '../../support/exchange-server';

@@ -1,4 +1,4 @@
-import { sendNotifications } from '@egx/server/db/notifications';
+import { sendNotifications } from '@egx/server/platform/db/notifications';
 import { createClient } from 'graphql-ws';
 import { vi } from 'vitest';
 import WebSocket from 'ws';

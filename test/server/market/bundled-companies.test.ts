@@ -1,6 +1,6 @@
 import { tokenizeText } from '@egx/rules/folding';
 import { loadBundledCompanies } from '@egx/server/market/bundled-companies';
-import { createCompanyDirectory } from '@egx/server/market/company';
+import { createCompanyDirectory } from '@egx/server/model/company';
 import { findCompanies } from '@egx/server/reading/companies/find-companies';
 import { findShareLines, groupShareLines } from '@egx/server/reading/companies/share-lines';
 import { expect, test } from 'vitest';

@@ -1,5 +1,5 @@
-import { getMarketStatus, getTradingState } from '@egx/server/market/trading-state';
 import { createTradingCalendar } from '@egx/rules/trading-calendar';
+import { getMarketStatus, getTradingState } from '@egx/server/market/trading-state';
 import { expect, test } from 'vitest';
 
 // 2026-06-16 is a Tuesday.

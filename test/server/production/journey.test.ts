@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { toMarketTime } from '@egx/rules/market-time';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { createScratchDatabase } from '../../../dev/databases';
-import { startMailbox } from '../../../dev/mailbox';
 import { createDividendFiling } from '../../../dev/sample-market/filings';
-import { waitUntil } from '../../../dev/wait-until';
+import { startMailbox } from '../../../dev/stand-ins/mailbox';
+import { createScratchDatabase } from '../../../dev/tooling/databases';
+import { waitUntil } from '../../../dev/tooling/wait-until';
 import { completeFlow, generateEmail } from '../../support/accounts';
 import { runAdmin } from '../../support/admin';
 import { generatePushToken, getIssuer } from '../../support/alerts';

@@ -3,7 +3,7 @@ import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import pg from 'pg';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
-import { createScratchDatabase, getDatabaseUrl } from '../../../dev/databases';
+import { createScratchDatabase, getDatabaseUrl } from '../../../dev/tooling/databases';
 import { startRollbarServer } from '../../support/rollbar-server';
 import { startServerProcess } from '../../support/server-process';
 import { openSocket } from '../../support/socket';

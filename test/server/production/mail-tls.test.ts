@@ -1,10 +1,10 @@
 import { once } from 'node:events';
-import { getConnectionOptions } from '@egx/server/mail/smtp';
+import { getConnectionOptions } from '@egx/server/platform/mail/smtp';
 import { createTransport } from 'nodemailer';
 import { generate } from 'selfsigned';
 import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
-import { createScratchDatabase } from '../../../dev/databases';
+import { createScratchDatabase } from '../../../dev/tooling/databases';
 import { generateEmail, requestCode } from '../../support/accounts';
 import { startServerProcess } from '../../support/server-process';
 import { createTemporaryDirectory } from '../../support/temporary-directory';

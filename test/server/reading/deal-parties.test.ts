@@ -1,4 +1,4 @@
-import { toEventFacts } from '@egx/server/events/api/facts';
+import { toEventFacts } from '@egx/server/api/events/facts';
 import { expect, test } from 'vitest';
 import { readOfficialItem, readRelease } from '../../support/reading';
 

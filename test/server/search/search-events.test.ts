@@ -1,6 +1,6 @@
-import { mergeEvents } from '@egx/server/events/joining/regroup';
-import { refreshEvents } from '@egx/server/events/refresh';
 import { runEventTransaction } from '@egx/server/events/write-lock';
+import { refreshEvents } from '@egx/server/pipeline/refresh';
+import { mergeEvents } from '@egx/server/pipeline/regroup';
 import { searchEvents } from '@egx/server/search/search-events';
 import { range } from 'es-toolkit';
 import fc from 'fast-check';

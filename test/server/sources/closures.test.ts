@@ -1,6 +1,6 @@
 import { getFilingsBehindSince } from '@egx/server/sources/status';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { waitForPipeline } from '../../../dev/pipeline';
+import { waitForPipeline } from '../../../dev/tooling/pipeline';
 import { clearTables } from '../../support/clear-tables';
 import { createFilingRow, createQuoteRow, startExchangeServer } from '../../support/exchange-server';
 import { createPoller, createTestFeed } from '../../support/polling';

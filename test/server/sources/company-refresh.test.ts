@@ -1,6 +1,6 @@
 import { seedBundledCompanies } from '@egx/server/market/companies';
 import { loadCompanyDirectory } from '@egx/server/market/company-cache';
-import { storeBatch } from '@egx/server/sources/intake';
+import { storeBatch } from '@egx/server/pipeline/intake';
 import { beforeAll, expect, test, vi } from 'vitest';
 import { createQuoteRow, startExchangeServer } from '../../support/exchange-server';
 import { createPoller, createTestFeed } from '../../support/polling';

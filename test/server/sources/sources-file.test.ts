@@ -1,8 +1,8 @@
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { resolveServerPath } from '@egx/server/paths';
-import { SettingsError } from '@egx/server/settings';
+import { SettingsError } from '@egx/server/platform/environment';
+import { resolveServerPath } from '@egx/server/platform/paths';
 import { loadFeeds } from '@egx/server/sources/feeds';
 import { beforeAll, expect, test } from 'vitest';
 

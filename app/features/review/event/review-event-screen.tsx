@@ -15,10 +15,10 @@ import { openEvent } from '../../event/open-event';
 import { History } from '../history';
 import { STATUS_LABELS } from '../review-labels';
 import { ApprovalFooter } from './approval-footer';
-import { ReviewReasons } from './review-reasons';
 import { Corrections } from './corrections';
 import type { ReviewEventProps } from './review-event';
 import { ReviewEventLoader } from './review-event-loader';
+import { ReviewReasons } from './review-reasons';
 import { TextComparison } from './text-comparison';
 
 export function ReviewEventScreen(): ReactNode {

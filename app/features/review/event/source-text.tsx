@@ -1,5 +1,5 @@
-import { selectReports } from '@egx/rules/sources';
 import type { Language } from '@egx/rules/language';
+import { selectReports } from '@egx/rules/sources';
 import type { ReactNode } from 'react';
 import { QuotedText } from '../quoted-text';
 import type { ReviewEvent } from './review-event';

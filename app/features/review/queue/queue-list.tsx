@@ -14,8 +14,8 @@ import { useEventPages } from '../../../api/use-event-pages';
 import { CardList } from '../../../ui/card-list';
 import { EmptyState } from '../../../ui/empty-state';
 import { showToast } from '../../../ui/toast';
-import { openReviewEvent } from '../review-routes';
 import { ReviewCard, ReviewCardFragment, type ReviewCardEvent } from '../review-card';
+import { openReviewEvent } from '../review-routes';
 
 /** A subscription cannot carry held events, because a WebSocket is always a guest. */
 const POLL_INTERVAL_MS = 20 * SECOND_MS;

@@ -1,4 +1,4 @@
-import { sendNotifications } from '@egx/server/db/notifications';
+import { sendNotifications } from '@egx/server/platform/db/notifications';
 import { memoize } from 'es-toolkit';
 
 async function ingestFiling(server, title) {

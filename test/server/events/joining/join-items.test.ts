@@ -1,9 +1,9 @@
+import { storeBatch } from '@egx/server/pipeline/intake';
 import { startServer } from '@egx/server/server';
-import { storeBatch } from '@egx/server/sources/intake';
 import { chunk } from 'es-toolkit';
 import fc from 'fast-check';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { waitForPipeline } from '../../../../dev/pipeline';
+import { waitForPipeline } from '../../../../dev/tooling/pipeline';
 import { setUpJoiningHarness } from './harness';
 import { createArticle, createFiling, createResultsFiling } from './records';
 

@@ -1,6 +1,6 @@
-import { mergeEvents, moveItem } from '@egx/server/events/joining/regroup';
-import { refreshEvents } from '@egx/server/events/refresh';
 import { runEventTransaction } from '@egx/server/events/write-lock';
+import { refreshEvents } from '@egx/server/pipeline/refresh';
+import { mergeEvents, moveItem } from '@egx/server/pipeline/regroup';
 import { describe, expect, it } from 'vitest';
 import { setUpJoiningHarness } from './harness';
 import { createArticle, createFiling } from './records';

@@ -1,5 +1,5 @@
 import { loadBundledCompanies } from '@egx/server/market/bundled-companies';
-import { createCompanyDirectory } from '@egx/server/market/company';
+import { createCompanyDirectory } from '@egx/server/model/company';
 import { findCompanies } from '@egx/server/reading/companies/find-companies';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';

@@ -1,6 +1,6 @@
 import { STAGES, TOPICS } from '@egx/rules/events';
 import { loadBundledCompanies } from '@egx/server/market/bundled-companies';
-import { createCompanyDirectory } from '@egx/server/market/company';
+import { createCompanyDirectory } from '@egx/server/model/company';
 import { readItem } from '@egx/server/reading/read-item';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';

@@ -1,0 +1,78 @@
+import { Command } from 'commander';
+import { startDevServer } from '../../stand-ins/dev-server';
+import { printMail } from '../../stand-ins/mailbox';
+import { createSampleMarket, loadFileMarket } from '../../stand-ins/markets';
+import { SAMPLE_ACCOUNTS, SAMPLE_PASSWORD } from '../../stand-ins/sample-accounts';
+import { runCommand } from '../../tooling/command';
+import { createDatabaseName, dropDatabase } from '../../tooling/databases';
+import { CommandError } from '../../tooling/errors';
+import { computePathId, resolveArgumentPath, resolveProjectPath } from '../../tooling/paths';
+import { runAppServer } from './app-server';
+import { findLanAddress, parsePort, resolveFreePort } from './network';
+
+interface Options {
+  feed?: string;
+  apiPort: number;
+  appPort: number;
+  lan?: string | true;
+  reset?: boolean;
+  temporary?: boolean;
+}
+
+const options = new Command('npm run dev --')
+  .description('Starts the API and the app on an invented market.')
+  .option('--feed <file>', 'serve a JSON Lines file instead', resolveArgumentPath)
+  .option('--api-port <port>', 'port of the API; 0 takes a free one', parsePort, 4000)
+  .option('--app-port <port>', 'port of the app; 0 takes a free one', parsePort, 8081)
+  .option('--lan [address]', 'accept phones on the local network')
+  .option('--reset', 'start from an empty database')
+  .option('--temporary', 'use a new database, and drop it on exit')
+  .parse()
+  .opts<Options>();
+
+await runCommand(async ({ signal, addCleanup }) => {
+  const market = options.feed ? await loadFileMarket(options.feed) : createSampleMarket();
+  const apiPort = await resolveFreePort(options.apiPort, '--api-port');
+  const appPort = await resolveFreePort(options.appPort, '--app-port');
+  if (apiPort === appPort)
+    throw new CommandError(`--api-port and --app-port are both ${apiPort}. Change one.`);
+  const lanAddress = options.lan === true ? findLanAddress() : options.lan;
+  const host = lanAddress ?? 'localhost';
+  const apiUrl = `http://${host}:${apiPort}`;
+
+  const databaseName = options.temporary
+    ? createDatabaseName('dev')
+    : getPersistentDatabaseName(options.feed);
+  if (options.reset) await dropDatabase(databaseName);
+  if (options.temporary) addCleanup(() => dropDatabase(databaseName));
+
+  const settings = { ...process.env, HOST: lanAddress ? '0.0.0.0' : '127.0.0.1', PORT: String(apiPort) };
+  const server = await startDevServer({ databaseName, market, settings, onMail: printMail });
+  addCleanup(server.stop);
+
+  function printAddresses(): void {
+    console.log(
+      [
+        `App       http://${host}:${appPort} (browser or development build)`,
+        `API       ${apiUrl}/graphql (health: ${apiUrl}/healthz)`,
+        `Data      ${options.feed ?? 'invented sample market'}`,
+        `Database  ${databaseName}`,
+        `Accounts  ${SAMPLE_ACCOUNTS.map((account) => account.email).join(', ')}`,
+        `Password  ${SAMPLE_PASSWORD} (mailed codes are printed here)`,
+        'Press Ctrl-C to stop.',
+      ].join('\n'),
+    );
+  }
+  const appSettings = {
+    EXPO_PUBLIC_API_PORT: String(apiPort),
+    EXPO_PUBLIC_PUSH_PORT: String(server.pushPort),
+    EXPO_PUBLIC_DATA_SOURCE: options.feed ? 'file' : 'sample',
+  };
+  console.log('Building the app. The first build takes about a minute.');
+  await runAppServer({ port: appPort, appSettings, lanAddress, signal, onReady: printAddresses });
+});
+
+/** Each checkout, and each feed file in it, has its own database. */
+function getPersistentDatabaseName(feedPath = ''): string {
+  return `egx_${feedPath ? 'feed' : 'dev'}_${computePathId(resolveProjectPath(), feedPath)}`;
+}

@@ -1,0 +1,88 @@
+import path from 'node:path';
+import { LANGUAGES, type Language } from '@egx/rules/language';
+import { chromium } from '@playwright/test';
+import { Command, Option } from 'commander';
+import { startDevServer } from '../../stand-ins/dev-server';
+import { createSampleMarket, loadFileMarket } from '../../stand-ins/markets';
+import { findChromiumPath, PHONE_OPTIONS } from '../../tooling/browser/chromium';
+import type { StoreStates } from '../../tooling/browser/storage-state';
+import { exportWebApp, serveWebApp } from '../../tooling/browser/web-app';
+import { runCommand } from '../../tooling/command';
+import { createDatabaseName, dropDatabase } from '../../tooling/databases';
+import { resolveArgumentPath, resolveProjectPath } from '../../tooling/paths';
+import { captureScreenshot } from './capture';
+import { getRouteName, resolveRoute } from './routes';
+import { README_SCENES, SAMPLE_TIME, type ColorScheme, type Scene } from './scenes';
+
+interface Options {
+  route?: string[];
+  language: Language[];
+  scheme: ColorScheme[];
+  width: number;
+  height: number;
+  stores: StoreStates;
+  feed?: string;
+  output: string;
+}
+
+const COLOR_SCHEMES = ['light', 'dark'];
+
+const options = new Command('npm run screenshots --')
+  .description("Saves the README's screenshots, or one for each --route, language and colour scheme.")
+  .option('--route <routes...>', ':TOPIC stands for the id of the top event of that topic')
+  .addOption(new Option('--language <languages...>').choices(LANGUAGES).default(LANGUAGES))
+  .addOption(new Option('--scheme <schemes...>').choices(COLOR_SCHEMES).default(COLOR_SCHEMES))
+  .option('--width <points>', 'viewport width', Number, PHONE_OPTIONS.viewport.width)
+  .option('--height <points>', 'viewport height', Number, PHONE_OPTIONS.viewport.height)
+  .option(
+    '--stores <json>',
+    "the state of the app's stores, by name",
+    (json) => JSON.parse(json) as StoreStates,
+    {},
+  )
+  .option('--feed <file>', 'serve a JSON Lines file instead of the sample market', resolveArgumentPath)
+  .option(
+    '--output <directory>',
+    'output directory',
+    resolveArgumentPath,
+    resolveProjectPath('docs/screenshots'),
+  )
+  .parse()
+  .opts<Options>();
+
+await runCommand(async ({ signal, addCleanup }) => {
+  const executablePath = findChromiumPath();
+  const market = options.feed ? await loadFileMarket(options.feed) : createSampleMarket(() => SAMPLE_TIME);
+  await exportWebApp(signal);
+
+  const databaseName = createDatabaseName('screenshots');
+  addCleanup(() => dropDatabase(databaseName));
+  const server = await startDevServer({ databaseName, market, settings: { PORT: '0' } });
+  addCleanup(server.stop);
+  const webApp = await serveWebApp();
+  addCleanup(webApp.stop);
+  // Playwright's own SIGINT handler would exit before the database is dropped.
+  const browser = await chromium.launch({ executablePath, handleSIGINT: false });
+  addCleanup(() => browser.close());
+
+  for (const { name, route, language, colorScheme } of options.route?.flatMap(listScenes) ?? README_SCENES) {
+    const outputPath = path.join(options.output, `${name}-${language}-${colorScheme}.png`);
+    await captureScreenshot(browser, {
+      url: new URL(await resolveRoute(server.runtime.db, route), webApp.url).href,
+      apiUrl: server.url,
+      time: market.now(),
+      language,
+      colorScheme,
+      viewport: { width: options.width, height: options.height },
+      stores: options.stores,
+      outputPath,
+    });
+    console.log(outputPath);
+  }
+});
+
+function listScenes(route: string): Scene[] {
+  return options.language.flatMap((language) =>
+    options.scheme.map((colorScheme) => ({ name: getRouteName(route), route, language, colorScheme })),
+  );
+}

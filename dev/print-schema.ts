@@ -1,6 +1,0 @@
-import { writeFile } from 'node:fs/promises';
-import { schema } from '@egx/server/api/schema';
-import { resolveServerPath } from '@egx/server/paths';
-import { printSchema } from 'graphql';
-
-await writeFile(resolveServerPath('schema.graphql'), `${printSchema(schema)}\n`);

@@ -1,0 +1,30 @@
+import { ingestQueue } from '@egx/server/pipeline/ingest';
+import { scoreQueue } from '@egx/server/pipeline/score';
+import type { Runtime } from '@egx/server/runtime';
+import { waitUntil } from './wait-until';
+
+/** A feed file may hold years of records. */
+const FIRST_IMPORT_TIMEOUT_MS = 900_000;
+
+/** Resolves when every stored item has been read, joined and scored. */
+export async function waitForPipeline({ jobs }: Runtime, timeoutMs?: number): Promise<void> {
+  // In pipeline order: an ingest job enqueues its score jobs before it is removed.
+  for (const { name } of [ingestQueue, scoreQueue]) {
+    await waitUntil(async () => (await jobs.countPendingJobs(name)) === 0, {
+      description: `the jobs of queue "${name}"`,
+      intervalMs: 5,
+      timeoutMs,
+    });
+  }
+}
+
+/** Resolves when a feed's first batch has been stored and has passed through the pipeline. */
+export async function waitForFirstImport(runtime: Runtime): Promise<void> {
+  const feedQuery = runtime.db.selectFrom('feeds').select('name').where('firstImportedAt', 'is not', null);
+  await waitUntil(async () => (await feedQuery.execute()).length > 0, {
+    description: 'the first import',
+    intervalMs: 50,
+    timeoutMs: FIRST_IMPORT_TIMEOUT_MS,
+  });
+  await waitForPipeline(runtime, FIRST_IMPORT_TIMEOUT_MS);
+}

@@ -1,0 +1,118 @@
+import { passwordChangeSchema, passwordSchema, ROLES } from '@egx/rules/accounts';
+import { object } from 'yup';
+import { changePassword, verifyCredentials } from '../../accounts/credentials';
+import { endOtherSessions, type Viewer } from '../../accounts/sessions';
+import type { UserRow } from '../../accounts/tables';
+import { getUserSettings, updateUserSettings } from '../../accounts/users';
+import { parseInput } from '../../platform/validation';
+import { deleteUserData, exportUserData } from '../../privacy/user-data';
+import { builder, LanguageEnum, type RequestContext } from '../builder';
+import { findViewer, requireUser } from '../viewer';
+
+const reauthenticationSchema = object({ password: passwordSchema });
+
+const RoleEnum = builder.enumType('Role', { values: ROLES });
+
+export const UserType = builder.objectRef<UserRow>('User').implement({
+  description: 'The signed-in user. No field returns another user.',
+  fields: (t) => ({
+    id: t.id({ resolve: (user) => String(user.id) }),
+    email: t.exposeString('email'),
+    role: t.expose('role', { type: RoleEnum }),
+    lang: t.expose('lang', { type: LanguageEnum }),
+    alertThreshold: t.exposeInt('alertThreshold', {
+      description: 'The lowest importance that alerts: 4 or 5.',
+    }),
+    quietStart: t.string({
+      nullable: true,
+      description: 'HH:mm in `timeZone`.',
+      resolve: (user) => getUserSettings(user).quietStart,
+    }),
+    quietEnd: t.string({
+      nullable: true,
+      description: 'HH:mm in `timeZone`. Earlier than `quietStart` if the range crosses midnight.',
+      resolve: (user) => getUserSettings(user).quietEnd,
+    }),
+    timeZone: t.exposeString('timeZone', { description: 'An IANA name.' }),
+    rateAlerts: t.exposeBoolean('rateAlerts'),
+    cutOffReminders: t.exposeBoolean('cutOffReminders'),
+  }),
+});
+
+const SettingsInput = builder.inputType('SettingsInput', {
+  description:
+    'An omitted field keeps its value. Null for both `quietStart` and `quietEnd` turns quiet hours off.',
+  fields: (t) => ({
+    lang: t.field({ type: LanguageEnum }),
+    alertThreshold: t.int(),
+    quietStart: t.string(),
+    quietEnd: t.string(),
+    timeZone: t.string(),
+    rateAlerts: t.boolean(),
+    cutOffReminders: t.boolean(),
+  }),
+});
+
+async function reauthenticateUser(context: RequestContext, password: string): Promise<Viewer> {
+  const viewer = await requireUser(context);
+  parseInput(reauthenticationSchema, { password });
+  await verifyCredentials(context.runtime, 'reauthentication', {
+    email: viewer.email,
+    password,
+    ipAddress: context.ipAddress,
+  });
+  return viewer;
+}
+
+builder.queryFields((t) => ({
+  viewer: t.field({
+    type: UserType,
+    nullable: true,
+    description: 'Null for a request without an access token.',
+    resolve: (_root, _args, context) => findViewer(context),
+  }),
+  dataExport: t.string({
+    description: 'All that is stored about the signed-in user, as a JSON document.',
+    resolve: async (_root, _args, context) => exportUserData(context.runtime.db, await requireUser(context)),
+  }),
+}));
+
+builder.mutationFields((t) => ({
+  updateSettings: t.field({
+    type: UserType,
+    args: { settings: t.arg({ type: SettingsInput, required: true }) },
+    resolve: async (_root, { settings }, context) => {
+      const viewer = await requireUser(context);
+      return updateUserSettings(context.runtime.db, viewer.id, settings);
+    },
+  }),
+  changePassword: t.boolean({
+    description: 'Also ends every other session of the user.',
+    args: {
+      currentPassword: t.arg.string({ required: true }),
+      newPassword: t.arg.string({ required: true }),
+    },
+    resolve: async (_root, args, context) => {
+      const { currentPassword, newPassword } = parseInput(passwordChangeSchema, args);
+      await changePassword(context.runtime, await reauthenticateUser(context, currentPassword), newPassword);
+      return true;
+    },
+  }),
+  signOutOtherSessions: t.boolean({
+    args: { password: t.arg.string({ required: true }) },
+    resolve: async (_root, { password }, context) => {
+      await endOtherSessions(context.runtime.db, await reauthenticateUser(context, password));
+      return true;
+    },
+  }),
+  deleteAccount: t.boolean({
+    description: 'Deletes the account and all its data at once.',
+    args: { password: t.arg.string({ required: true }) },
+    resolve: async (_root, { password }, context) => {
+      const { email } = await reauthenticateUser(context, password);
+      const { db, config } = context.runtime;
+      await db.transaction().execute((transaction) => deleteUserData(transaction, config, email));
+      return true;
+    },
+  }),
+}));

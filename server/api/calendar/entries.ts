@@ -1,0 +1,85 @@
+import {
+  CALENDAR_ENTRY_STATUSES,
+  CALENDAR_ENTRY_TYPES,
+  calendarDateSchema,
+  createEndDateSchema,
+} from '@egx/rules/calendar';
+import { getMarketDay } from '@egx/rules/market-time';
+import { object } from 'yup';
+import { findEntriesByEvent, listEntries, MAX_RANGE_DAYS, type VisibleEntry } from '../../calendar/entries';
+import { companyIdsSchema } from '../../market/company-id-schemas';
+import { listCompanies } from '../../model/company';
+import { parseInput } from '../../platform/validation';
+import { builder } from '../builder';
+import { EventType } from '../events/event';
+import { createBatchLoader } from '../loader';
+import { CompanyType } from '../market/companies';
+
+const filterSchema = object({
+  from: calendarDateSchema.required(),
+  to: createEndDateSchema('from', MAX_RANGE_DAYS),
+  companyIds: companyIdsSchema,
+});
+
+export const loadEventEntries = createBatchLoader(({ runtime }, eventIds) =>
+  findEntriesByEvent(runtime.db, eventIds),
+);
+
+export const EntryTypeEnum = builder.enumType('CalendarEntryType', { values: CALENDAR_ENTRY_TYPES });
+export const EntryStatusEnum = builder.enumType('CalendarEntryStatus', { values: CALENDAR_ENTRY_STATUSES });
+
+export const CalendarEntryObject = builder.objectRef<VisibleEntry>('CalendarEntry').implement({
+  fields: (t) => ({
+    id: t.exposeID('id', { description: 'Stays the same when the entry moves.' }),
+    sequence: t.exposeInt('sequence', { description: 'Rises with each change of the entry.' }),
+    type: t.expose('type', { type: EntryTypeEnum }),
+    status: t.expose('status', { type: EntryStatusEnum }),
+    date: t.expose('date', { type: 'Date' }),
+    endDate: t.expose('endDate', { type: 'Date', description: 'The last day, inclusive.' }),
+    time: t.exposeString('time', { nullable: true, description: 'Cairo time as HH:mm. Null for all day.' }),
+    titleAr: t.exposeString('titleAr'),
+    titleEn: t.exposeString('titleEn'),
+    summaryAr: t.exposeString('summaryAr', { nullable: true }),
+    summaryEn: t.exposeString('summaryEn', { nullable: true }),
+    detailsAr: t.exposeString('detailsAr', { nullable: true }),
+    detailsEn: t.exposeString('detailsEn', { nullable: true }),
+    eventId: t.exposeID('publishedEventId', {
+      nullable: true,
+      description: 'The latest event about the entry.',
+    }),
+    companies: t.field({
+      type: [CompanyType],
+      resolve: (entry, _args, { runtime }) =>
+        listCompanies(runtime.companies.getDirectory(), entry.companyIds),
+    }),
+  }),
+});
+
+builder.queryField('calendarEntries', (t) =>
+  t.field({
+    type: [CalendarEntryObject],
+    description: 'The entries that overlap a range of days, by date and time.',
+    args: {
+      from: t.arg({ type: 'Date', description: 'Defaults to today in Cairo.' }),
+      to: t.arg({
+        type: 'Date',
+        description: `At most, and by default, ${MAX_RANGE_DAYS} days after \`from\`.`,
+      }),
+      types: t.arg({ type: [EntryTypeEnum] }),
+      companyIds: t.arg.idList(),
+    },
+    resolve: (_root, args, { runtime }) => {
+      const filter = { ...args, from: args.from ?? getMarketDay(runtime.now()) };
+      parseInput(filterSchema, filter);
+      return listEntries(runtime.db, filter);
+    },
+  }),
+);
+
+builder.objectField(EventType, 'calendarEntries', (t) =>
+  t.field({
+    type: [CalendarEntryObject],
+    description: 'The entries that this event announced or amended, as they stand now.',
+    resolve: async (event, _args, context) => (await loadEventEntries(context, event.id)) ?? [],
+  }),
+);

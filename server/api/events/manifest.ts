@@ -1,0 +1,118 @@
+import { HIGH_IMPORTANCE } from '@egx/rules/events';
+import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE } from '@egx/rules/limits';
+import { differenceBy, uniqBy } from 'es-toolkit';
+import { array, object } from 'yup';
+import { getFeedPage, type FeedRequest } from '../../events/feed';
+import { listPublishedEvents } from '../../events/lookup';
+import type { EventRow } from '../../events/tables';
+import { computeDigest } from '../../platform/digest';
+import { parseInput } from '../../platform/validation';
+import type { Runtime } from '../../runtime';
+import { builder, type RequestContext } from '../builder';
+import { loadEventEntries } from '../calendar/entries';
+import { EventType } from './event';
+import { feedArgumentsSchema } from './feed';
+import { loadThread } from './thread';
+
+const OFFLINE_EVENT_COUNT = 200;
+const REVISION_LENGTH = 8;
+
+interface ManifestEntry {
+  eventId: string;
+  revision: string;
+  isPersonal: boolean;
+}
+
+interface Manifest {
+  digest: string;
+  entries: ManifestEntry[];
+}
+
+const eventsArgumentsSchema = object({ ids: array().max(MAX_PAGE_SIZE) });
+
+const ManifestEntryType = builder.objectRef<ManifestEntry>('EventManifestEntry').implement({
+  fields: (t) => ({
+    eventId: t.exposeID('eventId'),
+    revision: t.exposeString('revision', { description: 'Changes with the event, its thread or its dates.' }),
+    isPersonal: t.exposeBoolean('isPersonal', { description: 'Listed only because of `companyIds`.' }),
+  }),
+});
+
+const ManifestType = builder.objectRef<Manifest>('EventManifest').implement({
+  fields: (t) => ({
+    digest: t.exposeString('digest'),
+    entries: t.expose('entries', { type: [ManifestEntryType] }),
+  }),
+});
+
+builder.queryFields((t) => ({
+  eventManifest: t.field({
+    type: ManifestType,
+    nullable: true,
+    description: `The events to keep offline: the first ${OFFLINE_EVENT_COUNT} of the feed, and the first page for high importance and for \`companyIds\`. Null when its digest is \`knownDigest\`.`,
+    args: {
+      minImportance: t.arg.int({ required: true }),
+      companyIds: t.arg.idList({ required: true }),
+      knownDigest: t.arg.string(),
+    },
+    resolve: async (_root, { minImportance, companyIds, knownDigest }, context) => {
+      parseInput(feedArgumentsSchema, { minImportance, companyIds });
+      const entries = await listManifestEntries(context, minImportance, companyIds);
+      const digest = computeDigest(JSON.stringify(entries));
+      return digest === knownDigest ? null : { digest, entries };
+    },
+  }),
+  events: t.field({
+    type: [EventType],
+    description: 'The published events among `ids`, in no order. Hidden and merged events are left out.',
+    args: { ids: t.arg.idList({ required: true }) },
+    resolve: (_root, args, { runtime }) => {
+      parseInput(eventsArgumentsSchema, args);
+      return listPublishedEvents(runtime.db, args.ids);
+    },
+  }),
+}));
+
+async function listManifestEntries(
+  context: RequestContext,
+  minImportance: number,
+  companyIds: string[],
+): Promise<ManifestEntry[]> {
+  const { runtime } = context;
+  const [latestEvents, highEvents, followedEvents] = await Promise.all([
+    listFeedEvents(runtime, { minImportance, companyIds: null, pageSize: OFFLINE_EVENT_COUNT }),
+    listFeedEvents(runtime, {
+      minImportance: HIGH_IMPORTANCE,
+      companyIds: null,
+      pageSize: DEFAULT_PAGE_SIZE,
+    }),
+    companyIds.length > 0
+      ? listFeedEvents(runtime, { minImportance, companyIds, pageSize: DEFAULT_PAGE_SIZE })
+      : [],
+  ]);
+  const sharedEvents = uniqBy([...latestEvents, ...highEvents], ({ id }) => id);
+  const personalEvents = differenceBy(followedEvents, sharedEvents, ({ id }) => id);
+  return Promise.all(
+    [...sharedEvents, ...personalEvents].map(async (event) => ({
+      eventId: event.id,
+      revision: await computeRevision(context, event),
+      isPersonal: personalEvents.includes(event),
+    })),
+  );
+}
+
+async function listFeedEvents(
+  runtime: Runtime,
+  request: Pick<FeedRequest, 'minImportance' | 'companyIds' | 'pageSize'>,
+): Promise<EventRow[]> {
+  const page = await getFeedPage(runtime, { ...request, kinds: null, ownedCompanyIds: [], cursor: null });
+  return page.events;
+}
+
+async function computeRevision(context: RequestContext, event: EventRow): Promise<string> {
+  const [thread, calendarEntries] = await Promise.all([
+    event.threadId ? loadThread(context, event.threadId) : null,
+    loadEventEntries(context, event.id),
+  ]);
+  return computeDigest(JSON.stringify([event, thread, calendarEntries])).slice(0, REVISION_LENGTH);
+}

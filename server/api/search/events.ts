@@ -1,0 +1,28 @@
+import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, MAX_SEARCH_LENGTH } from '@egx/rules/limits';
+import { number, object, string } from 'yup';
+import { parseInput } from '../../platform/validation';
+import { searchEvents } from '../../search/search-events';
+import { builder } from '../builder';
+import { EventPageType } from '../events/feed';
+
+const searchArgumentsSchema = object({
+  text: string().max(MAX_SEARCH_LENGTH),
+  first: number().min(1).max(MAX_PAGE_SIZE),
+});
+
+builder.queryField('searchEvents', (t) =>
+  t.field({
+    type: EventPageType,
+    description:
+      'Published events, newest first, whose text or company has a word that starts with each word of `text`.',
+    args: {
+      text: t.arg.string({ required: true }),
+      first: t.arg.int({ required: true, defaultValue: DEFAULT_PAGE_SIZE }),
+      after: t.arg.string(),
+    },
+    resolve: (_root, args, { runtime }) => {
+      parseInput(searchArgumentsSchema, args);
+      return searchEvents(runtime, { text: args.text, pageSize: args.first, cursor: args.after ?? null });
+    },
+  }),
+);

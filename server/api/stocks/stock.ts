@@ -1,0 +1,103 @@
+import { MIN_IMPORTANCE } from '@egx/rules/events';
+import { DEFAULT_PAGE_SIZE } from '@egx/rules/limits';
+import { getMarketDay } from '@egx/rules/market-time';
+import { sortBy } from 'es-toolkit';
+import { findChartEvents, MAX_CHART_EVENTS } from '../../events/chart-events';
+import { getFeedPage } from '../../events/feed';
+import { listPublishedEvents } from '../../events/lookup';
+import {
+  CHART_RANGES,
+  CHART_SAMPLINGS,
+  findPriceSeries,
+  type ChartRange,
+  type PricePoint,
+} from '../../market/price-history';
+import type { Company } from '../../model/company';
+import { parseInput } from '../../platform/validation';
+import { readMarkerSchema, summarizeUnreadEvents } from '../../watchlist/unread';
+import { builder } from '../builder';
+import { EventKindEnum, EventType } from '../events/event';
+import { EventPageType } from '../events/feed';
+import { findCompany, loadDelayedQuote } from '../market/companies';
+
+const ChartRangeEnum = builder.enumType('ChartRange', { values: CHART_RANGES });
+
+const PricePointType = builder.objectRef<PricePoint>('PricePoint').implement({
+  fields: (t) => ({ asOf: t.expose('asOf', { type: 'DateTime' }), last: t.exposeFloat('last') }),
+});
+
+const PriceChartType = builder
+  .objectRef<{ range: ChartRange; points: PricePoint[] }>('PriceChart')
+  .implement({
+    description:
+      'Delayed prices that end at the latest quote. They are not adjusted for splits or dividends.',
+    fields: (t) => ({
+      range: t.expose('range', { type: ChartRangeEnum }),
+      points: t.expose('points', { type: [PricePointType], description: 'Oldest first.' }),
+      events: t.field({
+        type: [EventType],
+        description: `Up to ${MAX_CHART_EVENTS} events since the day of the first point, the most important first.`,
+        resolve: ({ points: [firstPoint] }, _args, { runtime }) =>
+          firstPoint ? findChartEvents(runtime.db, firstPoint.companyId, getMarketDay(firstPoint.asOf)) : [],
+      }),
+    }),
+  });
+
+// These fields are not on `Company`, where a list of companies or events would multiply their cost.
+const StockType = builder.objectRef<Company>('Stock').implement({
+  description: 'The history of one company.',
+  fields: (t) => ({
+    id: t.exposeID('id', { description: 'The company id.' }),
+    fetchedAt: t.field({
+      type: 'DateTime',
+      description: "The server's time, to use as `lastReadAt`.",
+      resolve: (_company, _args, { runtime }) => runtime.now(),
+    }),
+    chart: t.field({
+      type: PriceChartType,
+      args: { range: t.arg({ type: ChartRangeEnum, required: true, defaultValue: 'month' }) },
+      resolve: async ({ id }, { range }, context) => {
+        const quote = await loadDelayedQuote(context, id);
+        const series = quote && (await findPriceSeries(context.runtime.db, [quote], CHART_SAMPLINGS[range]));
+        return { range, points: series?.get(id) ?? [] };
+      },
+    }),
+    unreadEvents: t.field({
+      type: [EventType],
+      description: 'The events of `WatchedStock.unreadEventIds`.',
+      args: { lastReadAt: t.arg({ type: 'DateTime', description: 'Without it, no event is unread.' }) },
+      resolve: async ({ id }, { lastReadAt }, { runtime: { db, now } }) => {
+        if (!lastReadAt) return [];
+        const marker = { companyId: id, lastReadAt };
+        parseInput(readMarkerSchema, marker);
+        const [summary] = (await summarizeUnreadEvents(db, [marker], now())).values();
+        if (!summary) return [];
+        const events = await listPublishedEvents(db, summary.unreadEventIds);
+        return sortBy(events, [(event) => summary.unreadEventIds.indexOf(event.id)]);
+      },
+    }),
+    events: t.field({
+      type: EventPageType,
+      description: 'Events of any importance, in the order of the feed.',
+      args: { kinds: t.arg({ type: [EventKindEnum] }), after: t.arg.string() },
+      resolve: ({ id }, { kinds, after }, { runtime }) =>
+        getFeedPage(runtime, {
+          minImportance: MIN_IMPORTANCE,
+          companyIds: [id],
+          kinds: kinds ?? null,
+          ownedCompanyIds: [],
+          pageSize: DEFAULT_PAGE_SIZE,
+          cursor: after ?? null,
+        }),
+    }),
+  }),
+});
+
+builder.queryField('stock', (t) =>
+  t.field({
+    type: StockType,
+    nullable: true,
+    args: { id: t.arg.id({ required: true, description: 'As for `company`.' }) },
+    resolve: (_root, { id }, { runtime }) => findCompany(runtime, id),
+  }),
+);

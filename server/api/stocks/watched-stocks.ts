@@ -1,0 +1,73 @@
+import { MAX_USER_STOCKS } from '@egx/rules/limits';
+import { compact } from 'es-toolkit';
+import { array, object } from 'yup';
+import { findPriceSeries, SPARKLINE_SAMPLING } from '../../market/price-history';
+import type { Company } from '../../model/company';
+import { parseInput } from '../../platform/validation';
+import {
+  MAX_LISTED_UNREAD_EVENTS,
+  readMarkerSchema,
+  summarizeUnreadEvents,
+  UNREAD_WINDOW_DAYS,
+  type UnreadSummary,
+} from '../../watchlist/unread';
+import { builder } from '../builder';
+import { createBatchLoader } from '../loader';
+import { CompanyType, loadDelayedQuote } from '../market/companies';
+
+interface WatchedStock extends UnreadSummary {
+  company: Company;
+  lastReadAt: Date;
+}
+
+const markersSchema = object({ markers: array(readMarkerSchema).max(MAX_USER_STOCKS) });
+
+const loadSparkline = createBatchLoader(async (context, companyIds) => {
+  const quotes = await Promise.all(companyIds.map((companyId) => loadDelayedQuote(context, companyId)));
+  return findPriceSeries(context.runtime.db, compact(quotes), SPARKLINE_SAMPLING);
+});
+
+const ReadMarkerInput = builder.inputType('ReadMarkerInput', {
+  fields: (t) => ({
+    companyId: t.id({ required: true }),
+    lastReadAt: t.field({ type: 'DateTime', required: true }),
+  }),
+});
+
+const WatchedStockType = builder.objectRef<WatchedStock>('WatchedStock').implement({
+  fields: (t) => ({
+    id: t.id({ description: 'The company id.', resolve: ({ company }) => company.id }),
+    company: t.expose('company', { type: CompanyType }),
+    lastReadAt: t.expose('lastReadAt', { type: 'DateTime', description: "The marker's value." }),
+    unreadCount: t.exposeInt('unreadCount', {
+      description: `The default-feed events of the last ${UNREAD_WINDOW_DAYS} days that are newer than \`lastReadAt\`.`,
+    }),
+    unreadEventIds: t.exposeIDList('unreadEventIds', {
+      description: `The ${MAX_LISTED_UNREAD_EVENTS} most important of the events that \`unreadCount\` counts.`,
+    }),
+    sparkline: t.floatList({
+      description: "The delayed prices of the latest quote's session, one for each 15 minutes.",
+      resolve: async ({ company }, _args, context) =>
+        (await loadSparkline(context, company.id))?.map((point) => point.last) ?? [],
+    }),
+  }),
+});
+
+builder.queryField('watchedStocks', (t) =>
+  t.field({
+    type: [WatchedStockType],
+    description:
+      'A row for each marker of a known company. The caller supplies the list, so a guest can use it.',
+    args: { markers: t.arg({ type: [ReadMarkerInput], required: true }) },
+    resolve: async (_root, { markers }, { runtime }) => {
+      parseInput(markersSchema, { markers });
+      const directory = runtime.companies.getDirectory();
+      const summaries = await summarizeUnreadEvents(runtime.db, markers, runtime.now());
+      return markers.flatMap(({ companyId, lastReadAt }, index) => {
+        const company = directory.findById(companyId);
+        const summary = summaries.get(index) ?? { unreadCount: 0, unreadEventIds: [] };
+        return company ? { company, lastReadAt, ...summary } : [];
+      });
+    },
+  }),
+);

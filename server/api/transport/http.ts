@@ -1,0 +1,68 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
+import { registerCalendarRoutes } from '../../pages/calendar-feed';
+import { registerPages } from '../../pages/routes';
+import { SettingsError } from '../../platform/environment';
+import { describeError } from '../../platform/errors';
+import { registerConnectionDraining } from '../../platform/http/draining';
+import { API_LIMITS } from '../../platform/http/limits';
+import { createRateLimiter, limitRequestRate } from '../../platform/http/rate-limit';
+import type { Runtime } from '../../runtime';
+import { registerGraphql } from './graphql';
+import { registerHealthRoutes } from './health';
+import { registerSockets } from './sockets';
+
+const PREFLIGHT_MAX_AGE_SECONDS = 7200;
+const SERVICE_RESTART_CLOSE_CODE = 1012;
+/** Up to this size, a stream and the thread pool cost more than the compression itself. */
+const MAX_SYNCHRONOUS_GZIP_BYTES = 32 * 1024;
+
+export async function createHttpServer(runtime: Runtime): Promise<FastifyInstance> {
+  const { config, log } = runtime;
+  const chargeCost = createRateLimiter(config.maxCostPerMinute);
+  // Fastify gets no logger: Mercurius would log the values of invalid variables, and a disconnection as an error.
+  const http = Fastify({
+    bodyLimit: API_LIMITS.requestBytes,
+    requestTimeout: API_LIMITS.uploadTimeoutMs,
+    trustProxy: config.trustedProxies,
+  });
+  http.setErrorHandler<FastifyError>((err, request, reply) => {
+    if (err.statusCode && err.statusCode < 500) return reply.send(err);
+    log.error({ err, route: request.routeOptions.url }, 'request failed');
+    return reply.code(500).send({ message: 'Internal server error' });
+  });
+  registerConnectionDraining(http);
+  await registerSockets(http, runtime, chargeCost);
+  // Events published while the listener was disconnected reached no subscriber. A client refetches on reconnecting.
+  runtime.listener.onReconnect(() => {
+    for (const socket of http.websocketServer.clients) socket.close(SERVICE_RESTART_CLOSE_CODE);
+  });
+  // Any origin is allowed: the API uses no cookies, so another site gains nothing from the user's browser.
+  await http.register(cors, { maxAge: PREFLIGHT_MAX_AGE_SECONDS });
+  await http.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    syncThreshold: MAX_SYNCHRONOUS_GZIP_BYTES,
+  });
+  limitRequestRate(http, chargeCost);
+  await registerGraphql(http, runtime, chargeCost);
+  await http.register(registerPages, { runtime });
+  registerCalendarRoutes(http, runtime);
+  registerHealthRoutes(http, runtime.db);
+  return http;
+}
+
+/**
+ * Returns the URL that `http` listens on.
+ * @throws SettingsError if the address is in use or is not local.
+ */
+export async function startListening(
+  http: FastifyInstance,
+  { host, port }: { host: string; port: number },
+): Promise<string> {
+  await http.ready();
+  return http.listen({ host, port }).catch((error: unknown) => {
+    throw new SettingsError(`Cannot listen on port ${port}: ${describeError(error)}`);
+  });
+}

@@ -1,0 +1,84 @@
+import { SECOND_MS } from '@egx/rules/durations';
+import { ERROR_CODES } from '@egx/rules/errors';
+import Fastify, { type FastifyInstance } from 'fastify';
+import type pg from 'pg';
+import { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } from 'prom-client';
+import { findActiveSender } from '../../alerts/pause';
+import type { Runtime } from '../../runtime';
+import { listSourceStatuses } from '../../sources/status';
+import { isDatabaseReachable } from './health';
+
+interface MeasuredComponents {
+  runtime: Runtime;
+  /** Must not be listening yet, because hooks are added to it. */
+  http: FastifyInstance;
+  pool: pg.Pool;
+  queues: { name: string }[];
+}
+
+/** Returns a separate server for `/metrics`, so that the API's public proxy cannot expose it. */
+export function createMetricsServer(components: MeasuredComponents): FastifyInstance {
+  const processRegistry = new Registry();
+  collectDefaultMetrics({ register: processRegistry });
+  measureRequests(components.http, processRegistry);
+
+  return Fastify({ forceCloseConnections: true }).get('/metrics', async (_request, reply) => {
+    const registry = Registry.merge([processRegistry, await collectGauges(components)]);
+    return reply.type(registry.contentType).send(await registry.metrics());
+  });
+}
+
+function measureRequests(http: FastifyInstance, registry: Registry): void {
+  const requestDuration = new Histogram({
+    name: 'egx_http_request_duration_seconds',
+    help: 'Duration of HTTP requests.',
+    labelNames: ['route', 'status'],
+    registers: [registry],
+  });
+  http.addHook('onResponse', ({ routeOptions }, { statusCode, elapsedTime }, done) => {
+    // The route's pattern, because a path can hold a token and has unbounded values.
+    requestDuration.observe(
+      { route: routeOptions.url ?? 'unknown', status: statusCode },
+      elapsedTime / SECOND_MS,
+    );
+    done();
+  });
+
+  const errorCount = new Counter({
+    name: 'egx_graphql_errors_total',
+    help: 'Errors of GraphQL resolvers, which are sent with status 200.',
+    labelNames: ['code'],
+    registers: [registry],
+  });
+  http.graphql.addHook('onResolution', ({ errors = [] }) => {
+    for (const error of errors) {
+      errorCount.inc({
+        code: ERROR_CODES.find((code) => code === error.extensions?.code) ?? 'INVALID_INPUT',
+      });
+    }
+  });
+}
+
+async function collectGauges({ runtime, http, pool, queues }: MeasuredComponents): Promise<Registry> {
+  const registry = new Registry();
+  const createGauge = (name: string, help: string, ...labelNames: string[]): Gauge =>
+    new Gauge({ name, help, labelNames, registers: [registry] });
+
+  createGauge('egx_websocket_connections', 'Open WebSockets.').set(http.websocketServer.clients.size);
+  createGauge('egx_database_pool_waiting', 'Queries that wait for a connection.').set(pool.waitingCount);
+  const isDatabaseUp = await isDatabaseReachable(runtime.db);
+  createGauge('egx_database_up', '1 if the database answers.').set(Number(isDatabaseUp));
+  if (!isDatabaseUp) return registry;
+
+  const isPushEnabled = (await findActiveSender(runtime)) !== undefined;
+  createGauge('egx_push_enabled', '0 if alerts are paused or no provider is set.').set(Number(isPushEnabled));
+
+  const pendingJobs = createGauge('egx_jobs_pending', 'Waiting, retrying and active jobs.', 'queue');
+  for (const { name } of queues) pendingJobs.set({ queue: name }, await runtime.jobs.countPendingJobs(name));
+
+  const sourceHealth = createGauge('egx_source_healthy', '0 if the source is failing or silent.', 'source');
+  for (const { name, health } of await listSourceStatuses(runtime.db, runtime.feeds, runtime.now())) {
+    sourceHealth.set({ source: name }, Number(health === 'healthy'));
+  }
+  return registry;
+}

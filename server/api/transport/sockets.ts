@@ -1,0 +1,74 @@
+import type { IncomingMessage } from 'node:http';
+import websocket, { type WebSocket } from '@fastify/websocket';
+import type { FastifyInstance } from 'fastify';
+import { handleProtocols } from 'graphql-ws';
+import { ACTION_COSTS, API_LIMITS } from '../../platform/http/limits';
+import { getNetwork } from '../../platform/http/network';
+import type { ChargeCost } from '../../platform/http/rate-limit';
+import type { Runtime } from '../../runtime';
+import { createSubscriptionHandler } from './subscriptions';
+
+/** graphql-ws clients reconnect after this code, unlike after 4429. */
+const TRY_AGAIN_LATER_CLOSE_CODE = 1013;
+/** Below the 60 seconds after which common proxies close an idle connection. */
+const PING_INTERVAL_MS = 30_000;
+
+/** Accepts WebSockets, and limits their number, message size and message rate. */
+export async function registerSockets(
+  http: FastifyInstance,
+  runtime: Runtime,
+  chargeCost: ChargeCost,
+): Promise<void> {
+  // Mercurius declares the route. This hook must precede that of the plugin, which reads `wsHandler`.
+  http.addHook('onRoute', (route) => {
+    if (route.method === 'GET' && route.url === '/graphql')
+      route.wsHandler = createSubscriptionHandler(runtime, chargeCost);
+  });
+  await http.register(websocket, { options: { maxPayload: API_LIMITS.socketMessageBytes, handleProtocols } });
+
+  // ws sees only the raw request, which lacks the address that Fastify resolves through trusted proxies.
+  const ipAddresses = new WeakMap<IncomingMessage, string>();
+  http.addHook('onRequest', (request, _reply, done) => {
+    if (request.ws) ipAddresses.set(request.raw, request.ip);
+    done();
+  });
+
+  const socketsByNetwork = new Map<string, Set<WebSocket>>();
+  http.websocketServer.on('connection', (socket, request) => {
+    const ipAddress = ipAddresses.get(request) ?? '';
+    const network = getNetwork(ipAddress);
+    const sockets = socketsByNetwork.get(network) ?? new Set();
+    socketsByNetwork.set(network, sockets.add(socket));
+    socket.on('close', () => {
+      sockets.delete(socket);
+      if (sockets.size === 0) socketsByNetwork.delete(network);
+    });
+    if (sockets.size > runtime.config.maxSocketsPerNetwork)
+      return refuseSocket(socket, 'Too many connections');
+
+    terminateWhenUnresponsive(socket);
+    socket.on('message', () => {
+      void chargeCost(ipAddress, ACTION_COSTS.socketMessage).then((retryAfterSeconds) => {
+        if (retryAfterSeconds > 0) refuseSocket(socket, 'Too many requests');
+      });
+    });
+  });
+}
+
+function refuseSocket(socket: WebSocket, reason: string): void {
+  socket.close(TRY_AGAIN_LATER_CLOSE_CODE, reason);
+  // ws keeps delivering messages until the client answers the close frame.
+  socket.terminate();
+}
+
+/** A phone that loses its signal never closes its socket. */
+function terminateWhenUnresponsive(socket: WebSocket): void {
+  let isAwaitingPong = false;
+  const timer = setInterval(() => {
+    if (isAwaitingPong) return socket.terminate();
+    isAwaitingPong = true;
+    socket.ping();
+  }, PING_INTERVAL_MS);
+  socket.on('pong', () => (isAwaitingPong = false));
+  socket.on('close', () => clearInterval(timer));
+}

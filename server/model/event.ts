@@ -1,0 +1,93 @@
+import type { ImportanceReasonCode, Standing } from '@egx/rules/events';
+import type { Localized } from '@egx/rules/language';
+import type { FlagReason, TextValues } from '@egx/rules/review';
+import type { Company } from './company';
+import type { Quote } from './quote';
+import type { Reading } from './reading';
+import type { SourceItem } from './source-item';
+
+/** A stored source item with its reading. */
+export interface StoredItem extends SourceItem {
+  id: string;
+  reading: Reading;
+  /** Null for a tip or an off-topic item, and until the item is joined. */
+  eventId: string | null;
+  /** True for an item that must not trigger an alert. */
+  isBackfill: boolean;
+}
+
+export interface Flag {
+  reason: FlagReason;
+  /** The JSON values that caused the flag. An approval covers equal evidence only. */
+  evidence: object;
+}
+
+/** Editors' decisions on an event. Every derivation applies them, so they survive rescoring. */
+export interface EventOverrides {
+  importance?: number;
+  companyIds?: string[];
+  /** An absent field keeps its composed text, and null removes it. */
+  text?: Partial<TextValues>;
+  approvedFlags?: Flag[];
+  /** The `implausible_figures` flags whose figures are right, and are therefore shown. */
+  confirmedFlags?: Flag[];
+}
+
+/** One term of the importance score, as the detail screen lists it. */
+export interface ImportanceReason {
+  code: ImportanceReasonCode;
+  points: number;
+}
+
+/** The input of scoring and wording. */
+export interface EventSubject {
+  /** The merged reading of `items`, without any figure that failed the plausibility check. */
+  reading: Reading;
+  standing: Standing;
+  /** The companies of `reading.companyIds`, in the same order. */
+  companies: Company[];
+  /** Oldest first. */
+  items: StoredItem[];
+  /** The first company's delayed quote as of the event. */
+  quote: Quote | null;
+  /** True when the plausibility check removed a figure. The items' text still contains it. */
+  hasWithheldFigures: boolean;
+}
+
+/** Writes "why it matters". `startServer` takes one, so another implementation can replace the default. */
+export type Explainer = (subject: EventSubject) => Localized<string | null>;
+
+/** A text that exists in one language only is null in the other. */
+export interface EventText {
+  title: Localized<string | null>;
+  summary: Localized<string | null>;
+  why: Localized<string | null>;
+}
+
+/** The input of `deriveEvent`. */
+export interface EventInputs {
+  /** Oldest first, and never empty. */
+  items: StoredItem[];
+  /** Every company that an item or `overrides` names. */
+  companies: Company[];
+  /** The delayed quotes as of the event, by company id. */
+  quotes: ReadonlyMap<string, Quote>;
+  /** The currencies of the company's results filings outside this event, newest first. */
+  priorFilingCurrencies: string[];
+  /** True when a denial in the event's thread answers it. */
+  isDenied: boolean;
+  overrides: EventOverrides;
+}
+
+/** The output of `deriveEvent`: every column of an event that follows from its items. */
+export interface DerivedEvent {
+  reading: Reading;
+  standing: Standing;
+  importance: number;
+  importanceReasons: ImportanceReason[];
+  /** The `publishedAt` of the item that last raised `importance`. */
+  rankedAt: Date;
+  sourceCount: number;
+  text: EventText;
+  flags: Flag[];
+}

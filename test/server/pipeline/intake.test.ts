@@ -1,0 +1,76 @@
+import { storeBatch } from '@egx/server/pipeline/intake';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { startTestServer } from '../../support/server';
+
+const NOW = '2026-06-17T12:00:00+03:00';
+let server;
+beforeAll(async () => {
+  server = await startTestServer({ time: NOW });
+});
+afterAll(() => server.stop());
+
+function createFiling(sourceId, overrides = {}) {
+  return {
+    kind: 'disclosure',
+    symbol: 'COMI.CA',
+    sourceId,
+    title: `Notice ${sourceId}`,
+    publishedAt: NOW,
+    ...overrides,
+  };
+}
+
+function listItems(sourceId) {
+  return server.db.selectFrom('sourceItems').selectAll().where('sourceId', '=', sourceId).execute();
+}
+
+function dumpTables() {
+  const tableNames = ['sourceItems', 'events', 'feedEntries', 'quotes', 'rejectedRecords'];
+  return Promise.all(tableNames.map((tableName) => server.db.selectFrom(tableName).selectAll().execute()));
+}
+
+test('stores the reason for a malformed record', async () => {
+  await server.ingestRecords({ items: [createFiling('undated', { publishedAt: undefined })] });
+  expect(
+    await server.db.selectFrom('rejectedRecords').select(['reason', 'excerpt']).execute(),
+  ).toContainEqual({
+    reason: 'publishedAt is a required field',
+    excerpt: expect.stringContaining('Notice undated'),
+  });
+});
+
+test('ingests the records that follow a malformed one', async () => {
+  await server.ingestRecords({ items: [null, 'text', { kind: 'x\u0000' }, createFiling('valid')] });
+  expect(await listItems('valid')).toMatchObject([{ eventId: expect.any(String) }]);
+});
+
+test('changes nothing when a batch is stored twice', async () => {
+  const batch = {
+    items: [createFiling('repeated'), createFiling(undefined), { kind: 'news' }],
+    quotes: [{ symbol: 'COMI.CA', last: 80, changePct: 0, asOf: NOW }],
+  };
+  await server.ingestRecords(batch);
+  const expectedRows = await dumpTables();
+  await server.ingestRecords(batch);
+  expect(await dumpTables()).toEqual(expectedRows);
+});
+
+test('updates an item that its source edited', async () => {
+  await server.ingestRecords({ items: [createFiling('edited')] });
+  await server.ingestRecords({ items: [createFiling('edited', { title: 'Amended notice' })] });
+  expect(await listItems('edited')).toMatchObject([{ title: 'Amended notice' }]);
+});
+
+test('replaces a future date with the time of receipt and marks the item as backfill', async () => {
+  await server.ingestRecords({ items: [createFiling('future', { publishedAt: '2031-01-01T00:00:00Z' })] });
+  expect(await listItems('future')).toMatchObject([{ publishedAt: new Date(NOW), isBackfill: true }]);
+});
+
+test('marks only the first import of a feed as backfill', async () => {
+  await storeBatch(server.runtime, 'second feed', { items: [createFiling('imported')], quotes: [] });
+  await storeBatch(server.runtime, 'second feed', { items: [createFiling('live')], quotes: [] });
+  expect([...(await listItems('imported')), ...(await listItems('live'))]).toMatchObject([
+    { isBackfill: true },
+    { isBackfill: false },
+  ]);
+});
