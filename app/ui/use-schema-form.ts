@@ -19,12 +19,12 @@ const FALLBACK_MESSAGE = msg`Check this value.`;
 
 /** A form of flat fields that `schema` validates. Its errors carry the translated text of `errorMessages`. */
 export function useSchemaForm<Values extends FieldValues>(
-  schema: AnyObjectSchema & ISchema<Values>,
+  schema: ISchema<Values>,
   errorMessages: ErrorMessages,
   options: UseFormProps<Values>,
 ): UseFormReturn<Values> {
   const { t } = useLingui();
-  const validateValues = yupResolver(schema) as Resolver<Values>;
+  const validateValues = yupResolver(schema as AnyObjectSchema) as Resolver<Values>;
   const resolver: Resolver<Values> = async (...resolverArguments) => {
     const result = await validateValues(...resolverArguments);
     for (const error of Object.values(result.errors) as FieldError[]) {

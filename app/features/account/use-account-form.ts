@@ -1,12 +1,12 @@
 import type { ErrorCode } from '@egx/rules/errors';
 import type { DefaultValues, FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
-import type { AnyObjectSchema, ISchema } from 'yup';
+import type { ISchema } from 'yup';
 import { describeRequestError, getErrorCode } from '../../api/errors';
 import { useSchemaForm } from '../../ui/use-schema-form';
 import { API_ERROR_MESSAGES, INPUT_ERROR_MESSAGES } from './error-messages';
 
 interface AccountFormOptions<Values extends FieldValues> {
-  schema: AnyObjectSchema & ISchema<Values>;
+  schema: ISchema<Values>;
   defaultValues: DefaultValues<NoInfer<Values>>;
   /** The field beside which an API error is shown. Any other error becomes `errorMessage`. */
   fieldsByErrorCode: Partial<Record<ErrorCode, FieldPath<NoInfer<Values>>>>;
