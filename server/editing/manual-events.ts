@@ -105,7 +105,7 @@ function storeItem(
   const { title, body, url } = item;
   return transaction
     .insertInto('sourceItems')
-    .values({ ...item, receivedAt, isBackfill: false })
+    .values({ ...item, attachments: JSON.stringify(item.attachments), receivedAt, isBackfill: false })
     .onConflict((conflict) =>
       conflict.columns(['publisher', 'sourceId', 'lang']).doUpdateSet({ title, body, url }),
     )

@@ -33,7 +33,7 @@ export async function listEventSources(
 }
 
 export function toPublicSource(
-  item: Omit<SourceItem, 'body' | 'symbol'> & { id: string },
+  item: Omit<SourceItem, 'body' | 'attachments' | 'symbol'> & { id: string },
   feeds: readonly MarketFeed[],
 ): PublicSource {
   return {

@@ -3,6 +3,15 @@ import type { Language, Localized } from '@egx/rules/language';
 export const ITEM_KINDS = ['disclosure', 'earnings', 'news'] as const;
 export type ItemKind = (typeof ITEM_KINDS)[number];
 
+/** A file that a filing links to. */
+export interface Attachment {
+  name: string;
+  /** Always http or https. */
+  url: string;
+  /** As the source states it. */
+  sizeBytes?: number;
+}
+
 /** A filing or press item as a feed returns it. Every kind except `news` is official. */
 export interface ItemRecord {
   kind: ItemKind;
@@ -14,6 +23,7 @@ export interface ItemRecord {
   url?: string;
   symbol?: string;
   body?: string;
+  attachments?: Attachment[];
   lang?: Language;
   /** Defaults to `MarketFeed.name`. */
   sourceName?: string;

@@ -1,5 +1,5 @@
 import type { Language } from '@egx/rules/language';
-import type { ItemKind } from './market-feed';
+import type { Attachment, ItemKind } from './market-feed';
 
 /** An `ItemRecord` after validation, with defaults applied and text sanitized. */
 export interface SourceItem {
@@ -12,6 +12,7 @@ export interface SourceItem {
   title: string;
   /** The full text of a filing, or the lead of a press item. May be empty. */
   body: string;
+  attachments: Attachment[];
   /** Always http or https. */
   url: string | null;
   /** The symbol that the feed attached to the record. */

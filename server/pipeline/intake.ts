@@ -7,6 +7,7 @@ import type { CompanyDirectory } from '../model/company';
 import type { FeedBatch } from '../model/market-feed';
 import { getItemKey } from '../model/source-item';
 import type { Runtime } from '../runtime';
+import { updateAttachments } from '../sources/attachments';
 import { refreshCompanies } from '../sources/company-refresh';
 import { hasFirstImport, recordFirstImport } from '../sources/feed-state';
 import {
@@ -62,6 +63,7 @@ async function storeItems(
     const skewMs = item.publishedAt.getTime() - receivedAt.getTime();
     return {
       ...item,
+      attachments: JSON.stringify(item.attachments),
       // A future date would pin the event to the top of the feed.
       publishedAt: skewMs > 0 ? receivedAt : item.publishedAt,
       receivedAt,
@@ -80,6 +82,7 @@ async function storeItems(
       )
       .returning('id')
       .execute();
+    await updateAttachments(transaction, items);
     if (changedItems.length === 0) return 0;
     const itemIds = changedItems.map((item) => item.id);
     await jobs.enqueueJobs(transaction, ingestQueue, [{ itemIds }], {

@@ -1,10 +1,11 @@
 import { detectLanguage, LANGUAGES } from '@egx/rules/language';
 import { MARKET_TIME_ZONE } from '@egx/rules/market-time';
 import { sanitizeLine, sanitizeText, truncateText } from '@egx/rules/sanitize';
+import { uniqBy } from 'es-toolkit';
 import { DateTime } from 'luxon';
-import { boolean, date, number, object, string, type InferType, type StringSchema } from 'yup';
+import { array, boolean, date, number, object, string, type InferType, type StringSchema } from 'yup';
 import { ISIN_PATTERN, normalizeSymbol } from '../model/company';
-import { ITEM_KINDS, type CompanyRecord } from '../model/market-feed';
+import { ITEM_KINDS, type Attachment, type CompanyRecord } from '../model/market-feed';
 import type { SourceItem } from '../model/source-item';
 import { computeDigest } from '../platform/digest';
 
@@ -12,6 +13,7 @@ const MAX_TITLE_LENGTH = 1000;
 const MAX_BODY_LENGTH = 100_000;
 const MAX_URL_LENGTH = 4000;
 const MAX_IDENTIFIER_LENGTH = 300;
+export const MAX_ATTACHMENTS_PER_ITEM = 30;
 /** A press article belongs to its publisher, so only its lead is stored. */
 const MAX_LEAD_LENGTH = 400;
 
@@ -40,12 +42,19 @@ const currencySchema = string()
 
 const nameSchema = createTextSchema(MAX_IDENTIFIER_LENGTH, sanitizeLine).nullable();
 
+const attachmentSchema = object({
+  name: createTextSchema(MAX_BODY_LENGTH, sanitizeLine).nullable(),
+  url: createTextSchema(MAX_URL_LENGTH, sanitizeLine).required(),
+  sizeBytes: finiteNumberSchema.min(0).nullable(),
+}).typeError(TYPE_ERROR);
+
 const itemSchema = object({
   kind: string().typeError(TYPE_ERROR).trim().lowercase().oneOf(ITEM_KINDS).required(),
   title: createTextSchema(MAX_TITLE_LENGTH, sanitizeLine).required(),
   publishedAt: timestampSchema,
   isUndated: boolean().typeError(TYPE_ERROR),
   body: createTextSchema(MAX_BODY_LENGTH, sanitizeText).nullable(),
+  attachments: array(attachmentSchema).typeError(TYPE_ERROR).nullable(),
   url: createTextSchema(MAX_URL_LENGTH, sanitizeLine).nullable(),
   symbol: symbolSchema.nullable(),
   lang: string().typeError(TYPE_ERROR).trim().lowercase().oneOf(LANGUAGES).nullable(),
@@ -98,11 +107,27 @@ export function parseItemRecord(input: unknown, feedName: string): ParsedItem {
     lang: record.lang ?? detectLanguage(title),
     title,
     body: kind === 'news' ? truncateText(body, MAX_LEAD_LENGTH) : body,
+    attachments: normalizeAttachments(record.attachments ?? []),
     url,
     symbol,
     publishedAt,
     ...(record.isUndated && { isUndated: true }),
   };
+}
+
+/** Drops unusable and repeated links. An attachment without a name is named after its file. */
+function normalizeAttachments(records: InferType<typeof attachmentSchema>[]): Attachment[] {
+  const attachments = records.flatMap((record) => {
+    const url = parseWebUrl(record.url);
+    if (!url) return [];
+    const { pathname } = new URL(url);
+    const name = truncateText(
+      record.name || pathname.slice(pathname.lastIndexOf('/') + 1),
+      MAX_IDENTIFIER_LENGTH,
+    );
+    return { name, url, ...(record.sizeBytes ? { sizeBytes: Math.round(record.sizeBytes) } : {}) };
+  });
+  return uniqBy(attachments, ({ url }) => url).slice(0, MAX_ATTACHMENTS_PER_ITEM);
 }
 
 /** @throws ValidationError naming the invalid field. */

@@ -1,10 +1,11 @@
-import type { ColumnType, Generated, Selectable } from 'kysely';
+import type { ColumnType, Generated, JSONColumnType, Selectable } from 'kysely';
 import type { Reading } from '../model/reading';
 import type { SourceItem } from '../model/source-item';
 import type { SourceHealth } from './health';
 
-interface SourceItemTable extends SourceItem {
+interface SourceItemTable extends Omit<SourceItem, 'attachments'> {
   id: Generated<string>;
+  attachments: JSONColumnType<SourceItem['attachments']>;
   eventId: string | null;
   receivedAt: Date;
   /** True for an item of a feed's first import or with an unreliable date. It never triggers an alert. */

@@ -1,6 +1,7 @@
 import { LANGUAGES, type Language, type Localized } from '@egx/rules/language';
 import type { ItemRecord } from '../../model/market-feed';
 import { convertHtmlToText } from '../html';
+import { readAttachments } from './attachments';
 import { getText, type Row } from './client';
 
 const RESULTS_SECTION_ID = '6';
@@ -27,6 +28,7 @@ function createFilingRecord(row: Row, lang: Language, publisher: string): ItemRe
     lang,
     title: convertHtmlToText(getText(row, TITLE_FIELDS[lang])),
     body: convertHtmlToText(getText(row, BODY_FIELDS[lang])),
+    attachments: readAttachments(row, getText(row, BODY_FIELDS[lang]), PUBLIC_SITE_URL),
     publishedAt: getText(row, 'dateStamp'),
     url: code && `${PUBLIC_SITE_URL}/${lang}/NewsDetails.aspx?NewsID=${code}`,
   };

@@ -74,3 +74,11 @@ test('marks only the first import of a feed as backfill', async () => {
     { isBackfill: false },
   ]);
 });
+
+test('adds attachments to a stored item without counting an edit', async () => {
+  const attachments = [{ name: 'Release', url: 'https://exchange.example/1.pdf', sizeBytes: 1024 }];
+  await server.ingestRecords({ items: [createFiling('linked', { publisher: 'egx' })] });
+  const batch = { items: [createFiling('linked', { publisher: 'egx', attachments })], quotes: [] };
+  expect(await storeBatch(server.runtime, 'test', batch)).toBe(0);
+  expect(await listItems('linked')).toMatchObject([{ attachments }]);
+});

@@ -1,0 +1,1 @@
+alter table source_items add column attachments jsonb not null default '[]';
