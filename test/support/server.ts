@@ -12,9 +12,18 @@ import { createQueryExecutor } from './query-executor';
 
 const FEED_NAME = 'EGX';
 
+function copyTemplateDatabase() {
+  return createScratchDatabase('test', process.env.TEMPLATE_DATABASE_NAME);
+}
+
 /** Starts the real server on a scratch database and a free port. `time` fixes the clock; by default it is real. */
-export async function startTestServer({ time = undefined, settings = {}, services = {} } = {}) {
-  const database = await createScratchDatabase('test', process.env.TEMPLATE_DATABASE_NAME);
+export async function startTestServer({
+  time = undefined,
+  settings = {},
+  services = {},
+  createDatabase = copyTemplateDatabase,
+} = {}) {
+  const database = await createDatabase();
   const mailbox = await startMailbox();
   let fixedTime = time;
   const server = await startServer(
