@@ -13,7 +13,7 @@ const LAYERS_BY_DIRECTORY = {
     ['pipeline'],
     ['privacy', 'briefing', 'alerts', 'search', 'calendar', 'history', 'ads', 'review', 'watchlist'],
     ['events'],
-    ['topics', 'reading'],
+    ['reading', 'topics', 'wording', 'text'],
     ['documents', 'sources', 'market', 'accounts'],
     ['runtime.ts', 'config.ts'],
     ['model'],

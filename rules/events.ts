@@ -39,6 +39,32 @@ export const STAGES = [
 ] as const;
 export type Stage = (typeof STAGES)[number];
 
+/** What a filing is, apart from the actions that it announces. */
+export const FILING_KINDS = [
+  'board_meeting',
+  'board_decisions',
+  'assembly_decisions',
+  'minutes',
+  'treasury_shares',
+  'treasury_trade',
+  'holder_trade',
+  'management_change',
+  'fine',
+  'lawsuit',
+  'contract',
+  'press_response',
+  'price_move_statement',
+  'listing_decision',
+  'regulator_statement',
+  'periodic_form',
+  'auditor_report',
+  'financial_statements',
+  'budget',
+  'holiday',
+  'statement',
+] as const;
+export type FilingKind = (typeof FILING_KINDS)[number];
+
 export const EVENT_STATUSES = ['pending', 'published', 'hidden'] as const;
 export type EventStatus = (typeof EVENT_STATUSES)[number];
 

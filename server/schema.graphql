@@ -168,6 +168,7 @@ enum CapitalAction {
   bonus
   decrease
   increase
+  reverse_split
   rights
   split
 }

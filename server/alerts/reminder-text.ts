@@ -3,9 +3,9 @@ import { formatDate } from '@egx/rules/format-date';
 import type { Localized } from '@egx/rules/language';
 import { compact } from 'es-toolkit';
 import { findEntry, type VisibleEntry } from '../calendar/entries';
-import { createLocalized } from '../events/wording/phrases';
 import { listCompanies } from '../model/company';
 import type { Runtime } from '../runtime';
+import { createLocalized } from '../wording/phrases';
 import type { PushText } from './push-text';
 import type { AlertRow } from './tables';
 

@@ -1,10 +1,10 @@
 import { calendarEntrySchema } from '@egx/rules/calendar';
 import { isEqual, pick } from 'es-toolkit';
 import type { CompanyDirectory } from '../model/company';
+import { findShareLines } from '../model/share-lines';
 import type { Transaction } from '../platform/db/database';
 import { ApiError } from '../platform/errors';
 import { parseInput } from '../platform/validation';
-import { findShareLines } from '../reading/companies/share-lines';
 import { ENTRY_COMPANY_ID } from './entries';
 import type { CalendarWriteContext } from './reconcile';
 import type { CalendarEntryRow, EntryContent } from './tables';

@@ -1,17 +1,17 @@
 import type { CalendarEntryType } from '@egx/rules/calendar';
 import type { Localized } from '@egx/rules/language';
-import { describeRatio } from '../events/wording/capital';
-import { getCompanyName } from '../events/wording/company-name';
-import { describeInstalments } from '../events/wording/dividend';
+import type { Company } from '../model/company';
+import { describeRatio } from '../topics/capital/wording';
+import { describeInstalments } from '../topics/dividend/wording';
+import { getCompanyName } from '../wording/company-name';
 import {
   describeDate,
   describeMoney,
   fillTemplate,
   joinPhrases,
   type OptionalPhrase,
-} from '../events/wording/phrases';
-import { describeSchedule, explainEntitlement } from '../events/wording/schedule';
-import type { Company } from '../model/company';
+} from '../wording/phrases';
+import { describeSchedule, explainEntitlement } from '../wording/schedule';
 import type { DerivedEntry } from './derive';
 import type { ScheduleFacts } from './notices';
 import type { EntryContent } from './tables';

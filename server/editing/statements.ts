@@ -11,7 +11,7 @@ import type { CompanyDirectory } from '../model/company';
 import type { IpoFacts } from '../model/facts';
 import type { Reading } from '../model/reading';
 import type { SourceItem } from '../model/source-item';
-import { readItem } from '../reading/read-item';
+import { readItem } from '../reading/read-report';
 
 const RATE_STATEMENT_TITLE = { ar: 'قرار لجنة السياسة النقدية', en: 'Monetary Policy Committee decision' };
 

@@ -1,5 +1,5 @@
 import { EXPLAINED_IMPORTANCE } from '@egx/rules/events';
-import { compact, sortBy } from 'es-toolkit';
+import { compact, isSubset, sortBy } from 'es-toolkit';
 import type {
   DerivedEvent,
   EventInputs,
@@ -9,6 +9,7 @@ import type {
   ImportanceReason,
   StoredItem,
 } from '../model/event';
+import { isOfficialItem } from '../model/source-item';
 import { createDateFlag, createFactsFlag, createFiguresFlag, dependsOnFacts, includesFlag } from './flags';
 import { listImportanceReasons, sumImportance } from './importance';
 import { mergeReadings } from './merge-readings';
@@ -68,9 +69,14 @@ function checkItem(storedItem: StoredItem, inputs: EventInputs): CheckedItem {
 
 function createSubject(items: CheckedItem[], { companies, quotes, isDenied }: EventInputs): EventSubject {
   const reading = mergeReadings(items);
+  const standing = getStanding(items, isDenied);
+  const articles = items.filter(
+    (item) => !isOfficialItem(item) && isSubset(reading.companyIds, item.reading.companyIds),
+  );
   return {
     reading,
-    standing: getStanding(items, isDenied),
+    pressReading: standing === 'official' && articles.length > 0 ? mergeReadings(articles) : undefined,
+    standing,
     companies: reading.companyIds.flatMap((id) => companies.find((company) => company.id === id) ?? []),
     items,
     quote: quotes.get(reading.companyIds[0] ?? '') ?? null,

@@ -1,6 +1,6 @@
 import { isPlainObject, orderBy, sum, toMerged } from 'es-toolkit';
 import type { ResultsFacts, ResultsFigures } from '../model/facts';
-import { countSignificantDigits } from '../reading/text/numbers';
+import { countSignificantDigits } from '../text/numbers';
 import { isNearlyEqual } from './joining/figures';
 
 /** The figure that a title is built on, whatever the topic. */

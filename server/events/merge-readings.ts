@@ -3,7 +3,7 @@ import { countBy, maxBy, uniq, uniqBy } from 'es-toolkit';
 import type { StoredItem } from '../model/event';
 import type { Reading, TopicFacts } from '../model/reading';
 import { isOfficialItem } from '../model/source-item';
-import { APPROVABLE_STAGES } from '../reading/stage-vocabulary';
+import { APPROVABLE_STAGES } from '../topics/stage-vocabulary';
 import { mergeFacts, mergeResultsFacts } from './merge-facts';
 import { selectAuthoritativeItems } from './sourcing';
 

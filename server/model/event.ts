@@ -43,6 +43,8 @@ export interface ImportanceReason {
 export interface EventSubject {
   /** The merged reading of `items`, without any figure that failed the plausibility check. */
   reading: Reading;
+  /** What the press items of an official event say of its companies. */
+  pressReading?: Reading;
   standing: Standing;
   /** The companies of `reading.companyIds`, in the same order. */
   companies: Company[];

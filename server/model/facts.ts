@@ -1,3 +1,4 @@
+import type { Localized } from '@egx/rules/language';
 import type { IsoDate, IsoTime } from '@egx/rules/market-time';
 
 // Every field is optional: an absent field means that the source did not state it.
@@ -37,11 +38,19 @@ export interface EntitlementDates {
   paymentDate?: IsoDate;
 }
 
+/** The old dates of "changed to X instead of Y", under the names of the facts that hold the new ones. */
+export interface DateChange {
+  formerDates?: EntitlementDates &
+    Pick<OfferTerms, 'subscriptionStart' | 'subscriptionEnd'> & { date?: IsoDate };
+}
+
 export interface DividendInstalment extends EntitlementDates {
   perShare: number;
 }
 
-export interface DividendFacts extends EntitlementDates {
+export interface DividendFacts extends EntitlementDates, DateChange {
+  /** The company's serial number of the dividend. Its instalments share it. */
+  couponNumber?: number;
   /** The total of all instalments. */
   perShare?: number;
   /** What the company pays to all shareholders together. */
@@ -59,9 +68,9 @@ export interface OfferTerms {
   subscriptionEnd?: IsoDate;
 }
 
-export interface CapitalFacts extends EntitlementDates, OfferTerms {
-  action?: 'bonus' | 'rights' | 'split' | 'increase' | 'decrease';
-  /** Bonus and rights: new shares per share held. Split: shares after per share before. */
+export interface CapitalFacts extends EntitlementDates, OfferTerms, DateChange {
+  action?: 'bonus' | 'rights' | 'split' | 'reverse_split' | 'increase' | 'decrease';
+  /** Bonus and rights: new shares per share held. Splits: shares after per share before. */
   shareRatio?: number;
   oldCapital?: number;
   newCapital?: number;
@@ -76,21 +85,35 @@ export interface DealFacts {
   stakePercent?: number;
   /** The stake that the shareholder has after the trade. */
   resultingStakePercent?: number;
+  /** A tender offer's bidder, as each language names it. */
+  bidder?: Partial<Localized>;
+  /** The first and the last session in which a tender offer can be accepted. */
+  offerStart?: IsoDate;
+  offerEnd?: IsoDate;
   /** A tender offer names two listed companies, and the text does not show which of them is the target. */
   hasUnknownTarget?: boolean;
 }
 
+export type HaltReason =
+  | 'pending_reply'
+  | 'pending_disclosure'
+  | 'late_statements'
+  | 'tender_offer'
+  | 'capital_change'
+  | 'regulator_decision';
+
 export interface HaltFacts {
   action?: 'suspension' | 'resumption' | 'delisting' | 'price_limit_pause';
+  reason?: HaltReason;
   date?: IsoDate;
   time?: IsoTime;
 }
 
-export interface IpoFacts extends OfferTerms {
+export interface IpoFacts extends OfferTerms, DateChange {
   stakePercent?: number;
 }
 
-export interface AssemblyFacts {
+export interface AssemblyFacts extends DateChange {
   type?: 'ordinary' | 'extraordinary' | 'both';
   date?: IsoDate;
   time?: IsoTime;

@@ -1,4 +1,4 @@
-import type { MaterialTopic, Stage, Topic } from '@egx/rules/events';
+import type { FilingKind, MaterialTopic, Stage, Topic } from '@egx/rules/events';
 import type { FactsByTopic, ResultsFigures } from './facts';
 
 /** A topic with its facts; checking `topic` narrows `facts`. */
@@ -13,13 +13,39 @@ export interface DateCheck {
   hasImpossibleDate?: boolean;
 }
 
-/** What an item, or an event as a whole, says. Later steps use this and not the raw text. */
-export type Reading = TopicFacts &
+/** Character offsets, the second exclusive. For an item, they are into the text of `getSourceText`. */
+export type SourceSpan = [start: number, end: number];
+
+/** One thing that a report announces. */
+export type Action = TopicFacts & {
+  stage: Stage;
+  /** Where this item states each fact, by the fact's name. A fact from the other language has no entry. */
+  spans?: Record<string, SourceSpan>;
+  /** The facts that the other language or the arithmetic contradicts. `facts` keep them, and events omit them. */
+  disputedFacts?: string[];
+};
+
+/**
+ * What an item, or an event as a whole, says: its main action, and the others beside it.
+ * Later steps use this and not the raw text.
+ */
+export type Reading = Action &
   DateCheck & {
     /** `Company.id` values, with the subject of the news first: for a tender offer, its target. */
     companyIds: string[];
-    stage: Stage;
+    otherActions?: Action[];
+    /** Absent for a press item. */
+    kind?: FilingKind;
   };
+
+/** Returns the main action first. */
+export function listActions(reading: Reading): Action[] {
+  return [reading, ...(reading.otherActions ?? [])];
+}
+
+export function getSourceText({ title, body }: { title: string; body: string }): string {
+  return `${title}\n${body}`;
+}
 
 export interface Classification {
   topic: Topic;

@@ -8,7 +8,7 @@ import type { CompanyDirectory } from '../model/company';
 import type { SourceItem } from '../model/source-item';
 import type { Queue } from '../platform/jobs/queue';
 import { readUnregisteredIssuer } from '../reading/issuer';
-import { readItem } from '../reading/read-item';
+import { readItem } from '../reading/read-report';
 import type { Runtime } from '../runtime';
 import { applyEventMerge } from './merge';
 import { scoreQueue } from './score';
@@ -42,9 +42,12 @@ async function ingestItems(runtime: Runtime, itemIds: string[]): Promise<void> {
   const itemQuery = runtime.db.selectFrom('sourceItems').selectAll().where('id', 'in', itemIds);
   const unlockedItems = await itemQuery.execute();
   const directory = await registerIssuers(runtime, unlockedItems);
-  const getAnalysis = memoize((item: SourceItem & { id: string }) => analyzeItem(item, directory), {
-    getCacheKey: ({ id, title, body }) => [id, title, body].join('\n'),
-  });
+  const getAnalysis = memoize(
+    (item: SourceItem & { id: string }) => analyzeItem(item, directory, unlockedItems),
+    {
+      getCacheKey: ({ id, title, body }) => [id, title, body].join('\n'),
+    },
+  );
   // Analyzed before taking the lock, so that scoring can run in the meantime.
   for (const item of unlockedItems) {
     getAnalysis(item);
@@ -67,8 +70,9 @@ async function ingestItems(runtime: Runtime, itemIds: string[]): Promise<void> {
 function analyzeItem(
   item: SourceItem,
   directory: CompanyDirectory,
+  relatedItems: SourceItem[],
 ): Pick<FingerprintedItem, 'reading' | 'fingerprint'> {
-  const reading = readItem(item, directory);
+  const reading = readItem(item, directory, relatedItems);
   return { reading, fingerprint: createFingerprint({ ...item, reading }, directory) };
 }
 

@@ -2,9 +2,9 @@ import { compileVocabulary } from '@egx/rules/phrases';
 import { omit, union } from 'es-toolkit';
 import type { CompanyDirectory } from '../model/company';
 import type { Reading } from '../model/reading';
+import { findCueAfter, findCueBefore } from '../text/cues';
 import { findMentions } from './companies/mentions';
 import { parsePassage, type Passage } from './companies/passage';
-import { findCueAfter, findCueBefore } from './text/cues';
 
 type DealReading = Extract<Reading, { topic: 'deal' }>;
 

@@ -1,8 +1,8 @@
 import { createCompanyDirectory } from '@egx/server/model/company';
-import { parseItemText } from '@egx/server/reading/item-text';
-import { readItem } from '@egx/server/reading/read-item';
-import { readFacts } from '@egx/server/reading/topics/read-facts';
+import { readItem } from '@egx/server/reading/read-report';
 import { parseItemRecord } from '@egx/server/sources/records';
+import { parseItemText } from '@egx/server/text/item-text';
+import { readFacts } from '@egx/server/topics/read-facts';
 import { createCompany } from './derived-events';
 
 export const PUBLICATION_DAY = '2027-01-10';

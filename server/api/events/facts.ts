@@ -21,7 +21,7 @@ const NULLABLE_DATE = { type: 'Date', nullable: true } as const;
 
 const BasisEnum = builder.enumType('ResultsBasis', { values: ['consolidated', 'standalone'] as const });
 const CapitalActionEnum = builder.enumType('CapitalAction', {
-  values: ['bonus', 'rights', 'split', 'increase', 'decrease'] as const,
+  values: ['bonus', 'rights', 'split', 'reverse_split', 'increase', 'decrease'] as const,
 });
 const AssemblyTypeEnum = builder.enumType('AssemblyType', {
   values: ['ordinary', 'extraordinary', 'both'] as const,

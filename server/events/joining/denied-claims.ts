@@ -1,6 +1,6 @@
 import { compileVocabulary } from '@egx/rules/phrases';
-import { findCommaIndex } from '../../reading/text/clauses';
-import { sliceSentence, type Sentence } from '../../reading/text/sentences';
+import { findCommaIndex } from '../../text/clauses';
+import { sliceSentence, type Sentence } from '../../text/sentences';
 import { findMatterIndex, listTerms } from './terms';
 
 const CITATION_CUES = compileVocabulary({

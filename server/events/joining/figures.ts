@@ -1,8 +1,8 @@
 import { uniq } from 'es-toolkit';
-import { findAmounts } from '../../reading/text/amounts';
-import { countSignificantDigits } from '../../reading/text/numbers';
-import { findPercentages } from '../../reading/text/percentages';
-import type { Sentence } from '../../reading/text/sentences';
+import { findAmounts } from '../../text/amounts';
+import { countSignificantDigits } from '../../text/numbers';
+import { findPercentages } from '../../text/percentages';
+import type { Sentence } from '../../text/sentences';
 
 const MIN_SIGNIFICANT_DIGITS = 2;
 /** Two roundings of one figure, such as 22.5 and 22.6 for 22.58, are this close. */

@@ -9,7 +9,7 @@ import type { Reading } from '../../model/reading';
 import { isOfficialItem, type SourceItem } from '../../model/source-item';
 import { computeDigest } from '../../platform/digest';
 import { parseFiling } from '../../reading/filings/filing';
-import { parseItemText } from '../../reading/item-text';
+import { parseItemText } from '../../text/item-text';
 import { listDeniedTerms } from './denied-claims';
 import { listFigures } from './figures';
 import { findSeries, isForecast, isSessionReport, type Series } from './series';

@@ -1,7 +1,7 @@
 import { compileVocabulary } from '@egx/rules/phrases';
-import { listCueValues } from '../../reading/text/cues';
-import { findMonths } from '../../reading/text/dates';
-import type { Sentence } from '../../reading/text/sentences';
+import { listCueValues } from '../../text/cues';
+import { findMonths } from '../../text/dates';
+import type { Sentence } from '../../text/sentences';
 import { listFigures } from './figures';
 import { INDICATORS, SERIES_CUES, WEEKDAY_PHRASES, WRAP_PERIODS } from './vocabulary';
 

@@ -1,5 +1,5 @@
 import { difference, intersection, intersectionBy, sumBy } from 'es-toolkit';
-import { countSignificantDigits } from '../../reading/text/numbers';
+import { countSignificantDigits } from '../../text/numbers';
 import { listSharedFigures } from './figures';
 import { countSharedCompanies, type Fingerprint, type PairRule } from './fingerprint';
 import { getTermWeight, isConceptTerm, isSpecificTerm } from './terms';

@@ -5,9 +5,9 @@ import type { TextValues } from '@egx/rules/review';
 import { truncateText } from '@egx/rules/sanitize';
 import { compact, upperFirst } from 'es-toolkit';
 import type { EventSubject, EventText, Explainer } from '../../model/event';
-import { attributeToPress, TITLE_LABELS } from './attribution';
-import { getCompanyName } from './company-name';
-import { joinPhrases, createLocalized, type TopicWording } from './phrases';
+import { attributeToPress, TITLE_LABELS } from '../../wording/attribution';
+import { getCompanyName } from '../../wording/company-name';
+import { joinPhrases, createLocalized, type TopicWording } from '../../wording/phrases';
 import { selectSourceSummary, selectSourceTitle } from './source-text';
 import { composeTopicWording } from './topics';
 

@@ -6,9 +6,9 @@ import { sortBy } from 'es-toolkit';
 import type { EventSubject, StoredItem } from '../../model/event';
 import { isOfficialItem } from '../../model/source-item';
 import { parseFiling } from '../../reading/filings/filing';
+import { PRESS_QUOTE_LABEL } from '../../wording/attribution';
+import { createLocalized } from '../../wording/phrases';
 import { selectAuthoritativeItems } from '../sourcing';
-import { PRESS_QUOTE_LABEL } from './attribution';
-import { createLocalized } from './phrases';
 
 const MAX_SUMMARY_LENGTH = 700;
 const PARENTHESIZED_TEXT = /\({1,2}[^()]{1,60}\){0,2}/g;

@@ -1,13 +1,13 @@
 import type { EventSubject } from '../../model/event';
-import { composeAssemblyWording } from './assembly';
-import { composeCapitalWording } from './capital';
-import { composeDealWording } from './deal';
-import { composeDividendWording } from './dividend';
-import { composeHaltWording } from './halt';
-import { composeIpoWording } from './ipo';
-import type { TopicWording } from './phrases';
-import { composeRateWording } from './rate';
-import { composeResultsWording } from './results';
+import { composeAssemblyWording } from '../../topics/assembly/wording';
+import { composeCapitalWording } from '../../topics/capital/wording';
+import { composeDealWording } from '../../topics/deal/wording';
+import { composeDividendWording } from '../../topics/dividend/wording';
+import { composeHaltWording } from '../../topics/halt/wording';
+import { composeIpoWording } from '../../topics/ipo/wording';
+import { composeRateWording } from '../../topics/rate/wording';
+import { composeResultsWording } from '../../topics/results/wording';
+import type { TopicWording } from '../../wording/phrases';
 
 const COMPANY_NEWS_MEANING = {
   ar: 'تلتزم الشركات المقيدة بالإفصاح عن التطورات التي قد تؤثر في نشاطها، لتصل إلى كل المستثمرين في وقت واحد.',

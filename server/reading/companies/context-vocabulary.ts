@@ -1,4 +1,4 @@
-import { conjugateVerbs } from '../text/verbs';
+import { conjugateVerbs } from '../../text/verbs';
 
 // Vocabulary about the words around a name, in the syntax of `createPhraseMatcher`.
 

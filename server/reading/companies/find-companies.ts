@@ -1,8 +1,8 @@
 import type { Company, CompanyDirectory } from '../../model/company';
+import { findShareLines, type ShareLines } from '../../model/share-lines';
 import type { SourceItem } from '../../model/source-item';
 import { findMentions, type Mention } from './mentions';
 import { parsePassage, type Passage } from './passage';
-import { findShareLines, type ShareLines } from './share-lines';
 
 /** A lead names the parties at its start; later names are background. */
 const LEAD_OPENING_TOKEN_COUNT = 30;

@@ -1,10 +1,10 @@
 import { compileVocabulary } from '@egx/rules/phrases';
 import type { CompanyDirectory } from '../../model/company';
-import { CLAUSE_BREAK } from '../text/sentences';
+import type { ShareLines } from '../../model/share-lines';
+import { CLAUSE_BREAK } from '../../text/sentences';
 import { matchNames, type NameMatch } from './name-index';
 import { SHARED_BRANDS } from './name-vocabulary';
 import type { Passage } from './passage';
-import type { ShareLines } from './share-lines';
 
 export interface Mention {
   lines: ShareLines;

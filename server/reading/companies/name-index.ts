@@ -2,8 +2,8 @@ import { tokenizeText } from '@egx/rules/folding';
 import { getTicker } from '@egx/rules/format';
 import { createPhraseMatcher, type PhraseMatch, type PhraseMatcher } from '@egx/rules/phrases';
 import type { Company, CompanyDirectory } from '../../model/company';
+import { groupShareLines, type ShareLines } from '../../model/share-lines';
 import { AMBIGUOUS_TICKERS, FILLER_WORDS, LEGAL_FORM, NAMESAKES, WORD_VARIANTS } from './name-vocabulary';
-import { groupShareLines, type ShareLines } from './share-lines';
 
 interface Name {
   spelling: string;

@@ -1,5 +1,5 @@
 import { compileVocabulary } from '@egx/rules/phrases';
-import { parseSentence } from '../text/sentences';
+import { parseSentence } from '../../text/sentences';
 import { CONTEXT_VOCABULARY } from './context-vocabulary';
 
 type Cue = keyof typeof CONTEXT_VOCABULARY;

@@ -1,8 +1,8 @@
 import { compileVocabulary } from '@egx/rules/phrases';
-import type { ItemText } from '../item-text';
-import { removeReferenceClause } from '../text/clauses';
-import { listCueValues } from '../text/cues';
-import { DEAL_PHRASES } from '../topics/deal';
+import { removeReferenceClause } from '../../text/clauses';
+import { listCueValues } from '../../text/cues';
+import type { ItemText } from '../../text/item-text';
+import { DEAL_PHRASES } from '../../topics/deal/read';
 
 const CUES = compileVocabulary({
   ...DEAL_PHRASES,

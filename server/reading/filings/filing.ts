@@ -1,7 +1,7 @@
 import { truncateText } from '@egx/rules/sanitize';
 import { uniq } from 'es-toolkit';
 import type { SourceItem } from '../../model/source-item';
-import { parseItemText, type ItemText } from '../item-text';
+import { parseItemText, type ItemText } from '../../text/item-text';
 
 /** An official item, with the exchange's header fields apart from what it announces. */
 export interface Filing {

@@ -1,9 +1,9 @@
 import type { Stage, Topic } from '@egx/rules/events';
 import { compileVocabulary, type PhraseMatch } from '@egx/rules/phrases';
-import { AMENDING_WORDS, STAGE_PHRASES } from '../stage-vocabulary';
-import { findCommaIndex } from '../text/clauses';
-import { findCueBefore } from '../text/cues';
-import { sliceSentence, type Sentence } from '../text/sentences';
+import { findCommaIndex } from '../../text/clauses';
+import { findCueBefore } from '../../text/cues';
+import { sliceSentence, type Sentence } from '../../text/sentences';
+import { AMENDING_WORDS, STAGE_PHRASES } from '../../topics/stage-vocabulary';
 
 /** The last five take their stage from their context. */
 export type StageCue = Stage | 'amended' | 'planned' | 'tentative' | 'submitted' | 'underStudy';

@@ -1,12 +1,12 @@
 import { isWithdrawn, type Stage, type Topic } from '@egx/rules/events';
 import { isEqual, uniq, without } from 'es-toolkit';
-import type { ItemText } from '../item-text';
-import { APPROVABLE_STAGES } from '../stage-vocabulary';
-import { removeReferenceClause } from '../text/clauses';
-import { listCueValues, truncateAtCue } from '../text/cues';
-import type { Sentence } from '../text/sentences';
-import { findHaltAction } from '../topics/halt';
-import { findScheduledDates } from '../topics/schedule';
+import { removeReferenceClause } from '../../text/clauses';
+import { listCueValues, truncateAtCue } from '../../text/cues';
+import type { ItemText } from '../../text/item-text';
+import type { Sentence } from '../../text/sentences';
+import { findHaltAction } from '../../topics/halt/read';
+import { findScheduledDates } from '../../topics/schedule';
+import { APPROVABLE_STAGES } from '../../topics/stage-vocabulary';
 import { listStageCues, type StageCue } from './stage-cues';
 import { AGENDA_CUES, DECISION_MAKERS, SUBJECTS, type Subject } from './vocabulary';
 

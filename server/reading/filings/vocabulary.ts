@@ -1,8 +1,8 @@
 import { compileVocabulary } from '@egx/rules/phrases';
-import { AGENDA_PHRASES, NEGATION_PHRASES, STAGE_PHRASES } from '../stage-vocabulary';
-import { ASSEMBLY_PHRASES } from '../topics/assembly';
-import { CAPITAL_PHRASES, REVERSE_SPLIT_PHRASES } from '../topics/capital';
-import { DEAL_PHRASES } from '../topics/deal';
+import { ASSEMBLY_PHRASES } from '../../topics/assembly/read';
+import { CAPITAL_PHRASES, REVERSE_SPLIT_PHRASES } from '../../topics/capital/read';
+import { DEAL_PHRASES } from '../../topics/deal/read';
+import { AGENDA_PHRASES, NEGATION_PHRASES, STAGE_PHRASES } from '../../topics/stage-vocabulary';
 
 // Only the longest match counts, so a longer phrase under another label excludes a shorter one:
 // "stock dividends" is `capital`, although "dividends" is `dividend`.

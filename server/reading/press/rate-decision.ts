@@ -1,6 +1,6 @@
 import { tokenizeText } from '@egx/rules/folding';
 import { compileVocabulary, type PhraseMatch } from '@egx/rules/phrases';
-import { CLAUSE_BREAK, getPunctuation, parseSentence, type Span } from '../text/sentences';
+import { CLAUSE_BREAK, getPunctuation, parseSentence, type Span } from '../../text/sentences';
 import { findCueIndex, hasAnyCue, type Cue, type Passage } from './cues';
 import { findDomesticInstitution } from './location';
 import { FRAME_WORDS } from './vocabulary/rates';

@@ -1,5 +1,5 @@
 import { isWithdrawn, type Stage, type Topic } from '@egx/rules/events';
-import { APPROVABLE_STAGES } from '../stage-vocabulary';
+import { APPROVABLE_STAGES } from '../../topics/stage-vocabulary';
 import { findCueIndex, hasAnyCue, matchesPattern, type Article, type Cue, type Passage } from './cues';
 
 type StatedStage = Exclude<Stage, 'unstated'>;

@@ -1,8 +1,8 @@
 import { tokenizeText } from '@egx/rules/folding';
 import { loadBundledCompanies } from '@egx/server/market/bundled-companies';
 import { createCompanyDirectory } from '@egx/server/model/company';
+import { findShareLines, groupShareLines } from '@egx/server/model/share-lines';
 import { findCompanies } from '@egx/server/reading/companies/find-companies';
-import { findShareLines, groupShareLines } from '@egx/server/reading/companies/share-lines';
 import { expect, test } from 'vitest';
 
 const companies = loadBundledCompanies();

@@ -1,9 +1,9 @@
-import { AGENDA_PHRASES } from '../../stage-vocabulary';
-import { ANY_MONTH } from '../../text/dates';
-import { conjugateVerbs } from '../../text/verbs';
-import { CAPITAL_PHRASES, REVERSE_SPLIT_PHRASES } from '../../topics/capital';
-import { DEAL_PHRASES } from '../../topics/deal';
-import { HALT_PHRASES } from '../../topics/halt';
+import { ANY_MONTH } from '../../../text/dates';
+import { conjugateVerbs } from '../../../text/verbs';
+import { CAPITAL_PHRASES, REVERSE_SPLIT_PHRASES } from '../../../topics/capital/read';
+import { DEAL_PHRASES } from '../../../topics/deal/read';
+import { HALT_PHRASES } from '../../../topics/halt/read';
+import { AGENDA_PHRASES } from '../../../topics/stage-vocabulary';
 
 const TRADE_WORDS = `بيع|شراء|باع|باعت|اشترى|اشترت|${conjugateVerbs('بيع شتري قتنص')}`;
 

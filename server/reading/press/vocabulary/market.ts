@@ -1,4 +1,4 @@
-import { ANY_MONTH } from '../../text/dates';
+import { ANY_MONTH } from '../../../text/dates';
 
 export const MARKET_VOCABULARY = {
   exchange: [

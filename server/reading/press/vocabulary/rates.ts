@@ -1,4 +1,4 @@
-import { conjugateVerbs } from '../../text/verbs';
+import { conjugateVerbs } from '../../../text/verbs';
 
 /** The only words between a framing verb and its action. Others can govern the action: "وسط مطالب بخفض". */
 export const FRAME_WORDS = [

@@ -1,6 +1,6 @@
-import { ANY_MONTH } from '../../text/dates';
-import { conjugateVerbs } from '../../text/verbs';
-import { DIRECTION_PHRASES } from '../../topics/results-vocabulary';
+import { ANY_MONTH } from '../../../text/dates';
+import { conjugateVerbs } from '../../../text/verbs';
+import { DIRECTION_PHRASES } from '../../../topics/results/phrases';
 
 const SCALES = 'مليون|مليونا|ملايين|مليار|مليارا|ملياري|مليارات|تريليون';
 const AMOUNT_END = `جنيه|دولار|${SCALES}`;

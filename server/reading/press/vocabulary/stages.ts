@@ -1,5 +1,5 @@
-import { NEGATION_PHRASES, STAGE_PHRASES } from '../../stage-vocabulary';
-import { conjugateVerbs } from '../../text/verbs';
+import { conjugateVerbs } from '../../../text/verbs';
+import { NEGATION_PHRASES, STAGE_PHRASES } from '../../../topics/stage-vocabulary';
 
 export const STAGE_VOCABULARY = {
   denial: [

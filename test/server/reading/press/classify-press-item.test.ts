@@ -1,7 +1,7 @@
 import { STAGES, TOPICS } from '@egx/rules/events';
 import { loadBundledCompanies } from '@egx/server/market/bundled-companies';
 import { createCompanyDirectory } from '@egx/server/model/company';
-import { readItem } from '@egx/server/reading/read-item';
+import { readItem } from '@egx/server/reading/read-report';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { classifyWithCompany, classifyWithoutCompany } from './classify';
