@@ -19,17 +19,40 @@ const LAYERS_BY_DIRECTORY = {
     ['model'],
     ['platform'],
   ],
+  app: [
+    ['index.ts', 'start.tsx', 'router.tsx'],
+    ['routes'],
+    ['features'],
+    ['components'],
+    ['navigation'],
+    ['stores'],
+    ['api'],
+    ['ui'],
+    ['services.ts'],
+    ['device'],
+    ['i18n', 'brand.ts'],
+  ],
+  'app/features': [
+    ['shell'],
+    ['settings', 'onboarding', 'feed'],
+    ['review', 'account', 'offline'],
+    ['search', 'alerts', 'watchlist', 'stock', 'calendar', 'pick-stocks', 'ads'],
+    ['event'],
+  ],
+  'app/components': [['editing', 'report', 'calendar'], ['event'], ['watchlist'], ['company']],
   dev: [['commands'], ['app', 'stand-ins'], ['sample-market'], ['tooling']],
 };
 
 /** `model/` is above `platform/` only so that the platform cannot know the market. It has no dependency itself. */
 const MODEL_ZONE = { target: 'server/model', from: 'server/platform', message: 'model/ has no dependency.' };
 
-const NON_SOURCE_DIRECTORIES = ['assets', 'data', 'dist', 'node_modules'];
+const NON_SOURCE_DIRECTORIES = ['android', 'assets', 'data', 'dist', 'ios', 'node_modules'];
 
 function assertAllEntriesListed(directory, listedNames) {
   const unlistedNames = readdirSync(path.join(import.meta.dirname, directory), { withFileTypes: true })
-    .filter((entry) => (entry.isDirectory() && !entry.name.startsWith('.')) || /\.tsx?$/.test(entry.name))
+    .filter(
+      (entry) => (entry.isDirectory() && !entry.name.startsWith('.')) || /(?<!\.d)\.tsx?$/.test(entry.name),
+    )
     .map((entry) => entry.name)
     .filter((name) => !listedNames.includes(name) && !NON_SOURCE_DIRECTORIES.includes(name));
   if (unlistedNames.length > 0)

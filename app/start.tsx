@@ -4,23 +4,26 @@ import './i18n/polyfills';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { Fragment, type ComponentType, type PropsWithChildren, type ReactNode } from 'react';
+import type { Client } from 'urql';
 import { create } from 'zustand';
 import { createApiClient } from './api/client';
 import { deleteSharedFiles } from './device/share-file';
-import { onSignOut } from './features/account/session-store';
-import { syncActiveLanguage } from './features/settings/preferences';
 import { AppProviders } from './features/shell/app-providers';
 import { StartupGate } from './features/shell/startup-gate';
 import { loadCatalogs } from './i18n/catalogs';
 import { Router } from './router';
 import type { Services } from './services';
+import { createAuthExchange } from './stores/auth-exchange';
+import { syncActiveLanguage } from './stores/preferences';
+import { onSignOut } from './stores/session-store';
 import { hideToast } from './ui/toast';
 
 /** Mounts the app. `Wrapper` renders inside the providers and around all routes. */
 export function start(services: Services, Wrapper: ComponentType<PropsWithChildren> = Fragment): void {
-  const useApiClient = create(() => ({ apiClient: createApiClient(services.apiUrl) }));
+  const createSessionClient = (): Client => createApiClient(services.apiUrl, createAuthExchange());
+  const useApiClient = create(() => ({ apiClient: createSessionClient() }));
   // A new client is urql's way to drop its cache.
-  onSignOut(() => useApiClient.setState({ apiClient: createApiClient(services.apiUrl) }));
+  onSignOut(() => useApiClient.setState({ apiClient: createSessionClient() }));
   onSignOut(deleteSharedFiles);
   // A toast's Undo would add the user's stock to the guest's watchlist.
   onSignOut(hideToast);

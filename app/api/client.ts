@@ -1,20 +1,19 @@
 import { SECOND_MS } from '@egx/rules/durations';
 import { compact } from 'es-toolkit';
-import { Client, fetchExchange } from 'urql';
-import { createAuthExchange } from '../features/account/auth-exchange';
+import { Client, fetchExchange, type Exchange } from 'urql';
 import { createCacheExchange } from './cache';
 import { createSubscriptionExchange } from './subscriptions';
 
 const REQUEST_TIMEOUT_MS = 20 * SECOND_MS;
 
-export function createApiClient(apiUrl: string): Client {
+export function createApiClient(apiUrl: string, authExchange: Exchange): Client {
   const url = `${apiUrl}/graphql`;
   return new Client({
     url,
     // POST keeps the user's company ids out of URLs, which proxies log.
     preferGetMethod: false,
     fetch: fetchWithTimeout,
-    exchanges: [createCacheExchange(), createSubscriptionExchange(url), createAuthExchange(), fetchExchange],
+    exchanges: [createCacheExchange(), createSubscriptionExchange(url), authExchange, fetchExchange],
   });
 }
 

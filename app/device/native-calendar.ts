@@ -13,7 +13,7 @@ import {
 } from 'expo-calendar';
 import { DateTime } from 'luxon';
 import { Linking, Platform } from 'react-native';
-import { PALETTES } from '../ui/theme';
+import { BRAND_COLOR } from '../brand';
 import type { DeviceCalendar, DeviceEvent, WritableCalendar } from './device-calendar';
 
 const LOCAL_CALENDAR_NAME = 'EGX News';
@@ -74,7 +74,7 @@ async function getOrCreateAppCalendar(): Promise<ExpoCalendar> {
       title: LOCAL_CALENDAR_NAME,
       name: LOCAL_CALENDAR_NAME,
       ownerAccount: LOCAL_CALENDAR_NAME,
-      color: PALETTES.light.brand,
+      color: BRAND_COLOR,
       accessLevel: CalendarAccessLevel.OWNER,
       source: { isLocalAccount: true, name: LOCAL_CALENDAR_NAME, type: 'LOCAL' },
     })

@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
+import { BRAND_COLOR } from '../brand';
 import { FONT_FAMILIES } from './fonts';
 
 export type ColorScheme = 'light' | 'dark';
@@ -14,7 +15,7 @@ const lightColors = {
   outline: '#7F8B87',
   text: '#14211E',
   muted: '#5A6763',
-  brand: '#0B5D55',
+  brand: BRAND_COLOR,
   onBrand: '#FFFFFF',
   brandSoft: '#E2F0ED',
   accent: '#F2B33D',
@@ -56,7 +57,7 @@ const darkColors: Colors = {
   priceDown: '#FF8A7E',
   inverse: '#ECF1EF',
   onInverse: '#14211E',
-  brandOnInverse: '#0B5D55',
+  brandOnInverse: BRAND_COLOR,
   scrim: '#000000A6',
 };
 

@@ -5,7 +5,7 @@ import { resolveProjectPath } from '../../dev/tooling/paths';
 
 /** Returns the app's queries and subscriptions as urql sends them: with their fragments and `__typename`. */
 export function listAppDocuments() {
-  const definitions = ['app/api', 'app/features']
+  const definitions = ['app/api', 'app/stores', 'app/components', 'app/features']
     .flatMap((directory) =>
       readdirSync(resolveProjectPath(directory), { recursive: true }).map((name) =>
         resolveProjectPath(directory, name),

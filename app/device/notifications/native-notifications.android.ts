@@ -1,11 +1,10 @@
 // The only file that imports Notifee, which is not linked on iOS.
 import { ALERT_CHANNEL_ID, parsePushData } from '@egx/rules/alerts';
-import { i18n } from '@lingui/core';
+import { t } from '@lingui/core/macro';
 import notifee, { AndroidImportance, AndroidStyle, EventType, type Event } from '@notifee/react-native';
 import { escape } from 'es-toolkit';
 import { setNotificationHandler, type Notification, type NotificationBehavior } from 'expo-notifications';
-import { ALERT_CHANNEL_NAME } from '../../features/alerts/alert-labels';
-import { PALETTES } from '../../ui/theme';
+import { BRAND_COLOR } from '../../brand';
 import { createExpoAdapter, getDeliveryId } from './expo-adapter';
 import type { Notifications } from './notifications';
 import { createTapBuffer, type TapBuffer } from './tap-buffer';
@@ -40,7 +39,7 @@ export function createNativeNotifications(): Notifications {
 async function createAlertChannel(): Promise<void> {
   await notifee.createChannel({
     id: ALERT_CHANNEL_ID,
-    name: i18n._(ALERT_CHANNEL_NAME),
+    name: t`Alerts`,
     importance: AndroidImportance.HIGH,
     sound: 'default',
   });
@@ -62,7 +61,7 @@ async function handleForegroundPush(notification: Notification): Promise<Notific
       sound: 'default',
       // The drawable that the expo-notifications config plugin generates.
       smallIcon: 'notification_icon',
-      color: PALETTES.light.brand,
+      color: BRAND_COLOR,
       style: { type: AndroidStyle.BIGTEXT, text: body },
       showTimestamp: true,
       pressAction: { id: 'default' },

@@ -4,16 +4,16 @@ import { router } from 'expo-router';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { openSignIn } from '../../navigation/open-sign-in';
+import { useSession } from '../../stores/session-store';
+import { useHasQueuedEdits } from '../../stores/watchlist-store';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
-import { useHasQueuedEdits } from '../watchlist/watchlist-store';
 import { EmailText } from './email-text';
 import { IconBadge } from './icon-badge';
-import { openSignIn } from './open-sign-in';
-import { useSession } from './session-store';
 
 /** The top of Settings: who is signed in, or the way to sign in. */
 export function AccountCard(): ReactNode {

@@ -10,13 +10,13 @@ import { useClient } from 'urql';
 import { graphql } from '../../api/graphql';
 import { fetchQuery, runMutation } from '../../api/requests';
 import { shareJsonFile } from '../../device/share-file';
+import { signOut, useSession } from '../../stores/session-store';
 import { ListCard } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { SectionHeading } from '../../ui/screen';
 import { useColors } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
 import { PasswordSheet } from './password-sheet';
-import { signOut, useSession } from './session-store';
 import { SignOutRow } from './sign-out-row';
 import { useAccountAction } from './use-account-action';
 

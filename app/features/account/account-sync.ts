@@ -4,11 +4,11 @@ import { getErrorCode } from '../../api/errors';
 import { graphql } from '../../api/graphql';
 import { runMutation } from '../../api/requests';
 import { startSyncTask } from '../../api/sync-task';
-import { usePreferences } from '../settings/preferences';
+import { usePreferences } from '../../stores/preferences';
+import { getViewer, useSession } from '../../stores/session-store';
+import { reloadViewer, updateSettings } from '../../stores/viewer';
+import { useWatchlist } from '../../stores/watchlist-store';
 import { syncWatchlist } from '../watchlist/outbox';
-import { useWatchlist } from '../watchlist/watchlist-store';
-import { getViewer, useSession } from './session-store';
-import { reloadViewer, updateSettings } from './viewer';
 
 const SignOutMutation = graphql(`
   mutation SignOut($refreshToken: String!) {

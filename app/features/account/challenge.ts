@@ -4,9 +4,9 @@ import type { Client } from 'urql';
 import { graphql } from '../../api/graphql';
 import { runMutation } from '../../api/requests';
 import { createPkcePair } from '../../device/pkce';
-import { usePreferences } from '../settings/preferences';
-import { startSession } from './session-store';
-import { SessionFragment } from './viewer';
+import { usePreferences } from '../../stores/preferences';
+import { startSession } from '../../stores/session-store';
+import { SessionFragment } from '../../stores/viewer';
 
 const START_MUTATIONS = {
   sign_in: graphql(`

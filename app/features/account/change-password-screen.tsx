@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useClient } from 'urql';
 import { graphql } from '../../api/graphql';
 import { runMutation } from '../../api/requests';
+import { useViewer } from '../../stores/session-store';
 import { Button } from '../../ui/button';
 import { ErrorText } from '../../ui/field-frame';
 import { BackHeader, navigateBack } from '../../ui/header';
@@ -13,7 +14,6 @@ import { Screen, ScreenScroll } from '../../ui/screen';
 import { showToast } from '../../ui/toast';
 import { FormHeading } from './form-heading';
 import { PasswordField } from './password-field';
-import { useViewer } from './session-store';
 import { useAccountForm } from './use-account-form';
 
 const ChangePasswordMutation = graphql(`

@@ -1,10 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
+import { openSignIn } from '../../navigation/open-sign-in';
+import { useSession } from '../../stores/session-store';
 import { Button } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { openSignIn } from './open-sign-in';
-import { useSession } from './session-store';
 
 /** Opens when the server ends the session, and at each start until the user signs in or out. */
 export function ExpiredSessionSheet(): ReactNode {

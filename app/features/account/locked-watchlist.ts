@@ -3,8 +3,8 @@ import { applyEdits, type WatchlistEdit } from '@egx/rules/watchlist';
 import { isUndefined, omitBy } from 'es-toolkit';
 import type { ExtractState } from 'zustand';
 import { createPersistedStore } from '../../device/persisted-store';
-import { clearWatchlist, useWatchlist } from '../watchlist/watchlist-store';
-import { getViewer, useSession } from './session-store';
+import { getViewer, useSession } from '../../stores/session-store';
+import { clearWatchlist, useWatchlist } from '../../stores/watchlist-store';
 
 /** The items, share counts and outbox of a user who has no session. No screen shows them. */
 interface LockedWatchlist {

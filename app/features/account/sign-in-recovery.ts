@@ -1,6 +1,6 @@
 import { usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { openSignIn } from './open-sign-in';
+import { openSignIn } from '../../navigation/open-sign-in';
 import { getSavedChallenge } from './saved-challenge';
 
 /** Reopens the code step after a restart, unless a link started the app. It must mount with the root navigator. */

@@ -2,13 +2,13 @@ import { credentialsSchema, newCredentialsSchema } from '@egx/rules/accounts';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useClient } from 'urql';
+import { useSession, useViewer } from '../../stores/session-store';
 import { BackHeader, navigateBack } from '../../ui/header';
 import { Screen, ScreenScroll } from '../../ui/screen';
 import { requestCode, type SignInFlow } from './challenge';
 import { CodeStep } from './code-step';
 import { CredentialsStep } from './credentials-step';
 import { getSavedChallenge, saveChallenge } from './saved-challenge';
-import { useSession, useViewer } from './session-store';
 import { useAccountForm } from './use-account-form';
 
 export function SignUpScreen(): ReactNode {

@@ -2,14 +2,14 @@ import { useLingui } from '@lingui/react/macro';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactNode } from 'react';
+import { signOut } from '../../stores/session-store';
+import { useHasQueuedEdits } from '../../stores/watchlist-store';
 import { Callout } from '../../ui/callout';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
-import { useHasQueuedEdits } from '../watchlist/watchlist-store';
 import { useHasLockedEdits } from './locked-watchlist';
-import { signOut } from './session-store';
 
 export function SignOutRow(): ReactNode {
   const { t } = useLingui();

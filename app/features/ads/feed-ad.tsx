@@ -2,7 +2,7 @@ import { AD_REPORT_REASONS } from '@egx/rules/ads';
 import { useState, type ReactNode } from 'react';
 import { useClient } from 'urql';
 import { graphql } from '../../api/graphql';
-import { ReportSheet } from '../report/report-sheet';
+import { ReportSheet } from '../../components/report/report-sheet';
 import { AdCard } from './ad-card';
 import { countInteraction } from './interactions';
 import type { AdSlot } from './use-ad-slots';

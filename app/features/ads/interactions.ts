@@ -4,7 +4,7 @@ import { useNavigation } from 'expo-router';
 import { AppState } from 'react-native';
 import { useClient, type Client } from 'urql';
 import { graphql } from '../../api/graphql';
-import { ANONYMOUS_CONTEXT } from '../account/auth-exchange';
+import { ANONYMOUS_CONTEXT } from '../../stores/auth-exchange';
 import type { AdSlot } from './use-ad-slots';
 
 const CountAdInteractionMutation = graphql(`

@@ -2,9 +2,6 @@ import type { AlertKind, AlertResult } from '@egx/rules/alerts';
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 
-/** Android shows it in the app's notification settings. */
-export const ALERT_CHANNEL_NAME = msg`Alerts`;
-
 /** The inbox's tag for each kind. Null shows no tag. */
 export const KIND_LABELS: Record<AlertKind, MessageDescriptor | null> = {
   event: null,

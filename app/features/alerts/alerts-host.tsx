@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { useClient } from 'urql';
 import { useServices } from '../../services';
-import { useViewer } from '../account/session-store';
+import { useViewer } from '../../stores/session-store';
 import { startDeviceSync } from './device-sync';
 import { openAlert } from './open-alert';
 import { OptInSheet } from './opt-in-sheet';

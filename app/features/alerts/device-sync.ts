@@ -4,7 +4,7 @@ import { graphql } from '../../api/graphql';
 import { runMutation } from '../../api/requests';
 import { startSyncTask } from '../../api/sync-task';
 import type { Notifications, PushDevice } from '../../device/notifications/notifications';
-import { useSession, type Session } from '../account/session-store';
+import { useSession, type Session } from '../../stores/session-store';
 import { refreshPermission, useDeviceStatus } from './device-status';
 
 const RegisterDeviceMutation = graphql(`

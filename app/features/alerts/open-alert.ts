@@ -2,9 +2,9 @@ import type { PushData } from '@egx/rules/alerts';
 import { router } from 'expo-router';
 import type { Client } from 'urql';
 import { graphql } from '../../api/graphql';
-import { getViewer } from '../account/session-store';
-import { openEvent } from '../event/open-event';
-import { openReviewEvent } from '../review/review-routes';
+import { openEvent } from '../../navigation/open-event';
+import { openReviewEvent } from '../../navigation/review-routes';
+import { getViewer } from '../../stores/session-store';
 
 const MarkEventAlertsReadMutation = graphql(`
   mutation MarkEventAlertsRead($eventId: ID!) {

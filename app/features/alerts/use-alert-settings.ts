@@ -4,8 +4,8 @@ import { Mutex } from 'es-toolkit';
 import { useState } from 'react';
 import { useClient } from 'urql';
 import { describeRequestError } from '../../api/errors';
+import { updateSettings } from '../../stores/viewer';
 import { showToast } from '../../ui/toast';
-import { updateSettings } from '../account/viewer';
 
 type SettingsChange = Partial<UserSettings>;
 

@@ -11,6 +11,10 @@ import Settings from 'lucide-react-native/icons/settings';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { selectCalendar, useAddedEvents, useIsAdded } from '../../components/calendar/added-events';
+import type { CalendarEntry } from '../../components/calendar/calendar-query';
+import type { AddAttempt } from '../../components/calendar/sheet-store';
+import { SUCCESS_MESSAGES, useAddToCalendar } from '../../components/calendar/use-add-to-calendar';
 import type { WritableCalendar } from '../../device/device-calendar';
 import { useLanguage } from '../../i18n/language';
 import { useServices } from '../../services';
@@ -20,11 +24,7 @@ import { ListCard } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { SectionHeading } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { selectCalendar, useAddedEvents, useIsAdded } from './added-events';
-import type { CalendarEntry } from './calendar-query';
 import { LinkRow } from './link-row';
-import type { AddAttempt } from './sheet-store';
-import { SUCCESS_MESSAGES, useAddToCalendar } from './use-add-to-calendar';
 
 interface AddOptionsProps {
   entry: CalendarEntry;

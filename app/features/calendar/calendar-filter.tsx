@@ -4,9 +4,9 @@ import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { isSubset, xor } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import { hasAnyCompany, type CalendarEntry } from '../../components/calendar/calendar-query';
 import { Chip } from '../../ui/chip';
 import { Row } from '../../ui/layout';
-import { hasAnyCompany, type CalendarEntry } from './calendar-query';
 
 const TYPE_CHIPS: { label: MessageDescriptor; types: readonly CalendarEntryType[] }[] = [
   { label: msg({ message: 'Cut-off', context: 'calendar filter' }), types: CUT_OFF_TYPES },

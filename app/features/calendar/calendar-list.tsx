@@ -5,12 +5,12 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { useRef, useState, type ReactNode } from 'react';
 import { useClient } from 'urql';
 import { QueryFallback } from '../../api/query-fallback';
+import { refreshCalendar, useUpcomingEntries } from '../../components/calendar/calendar-query';
 import { CardList } from '../../ui/card-list';
 import { EmptyState } from '../../ui/empty-state';
 import { showToast } from '../../ui/toast';
 import { useToday } from '../../ui/today';
 import { matchesFilter, type CalendarFilter } from './calendar-filter';
-import { refreshCalendar, useUpcomingEntries } from './calendar-query';
 import { buildCalendarRows, getCalendarRowKey, renderCalendarRow } from './calendar-rows';
 
 interface CalendarListProps {

@@ -3,10 +3,10 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { groupBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import type { CalendarEntry } from '../../components/calendar/calendar-query';
 import { SectionHeading } from '../../ui/screen';
 import { useToday } from '../../ui/today';
 import { useDateFormatter } from '../../ui/use-date-formatter';
-import type { CalendarEntry } from './calendar-query';
 import { EntryCard } from './entry-card';
 
 const MAX_COUNTDOWN_DAYS = 7;

@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 import { useQuery } from 'urql';
+import { syncAddedEvents } from '../../components/calendar/added-events';
+import { CalendarQuery, savedCalendar } from '../../components/calendar/calendar-query';
 import { onResume } from '../../device/connectivity';
 import { useLanguage } from '../../i18n/language';
 import { useServices } from '../../services';
+import { useSavedData } from '../../stores/saved-result';
 import { useToday } from '../../ui/today';
-import { useSavedData } from '../offline/saved-result';
-import { syncAddedEvents } from './added-events';
-import { CalendarQuery, savedCalendar } from './calendar-query';
 
 /** Keeps the cached entries, and the events that the user added, current on whichever screen the app is. */
 export function CalendarSync(): null {

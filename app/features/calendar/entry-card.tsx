@@ -3,6 +3,13 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsAdded } from '../../components/calendar/added-events';
+import type { CalendarEntry } from '../../components/calendar/calendar-query';
+import { openEntrySheet } from '../../components/calendar/sheet-store';
+import { useAddToCalendar } from '../../components/calendar/use-add-to-calendar';
+import { useEntryText } from '../../components/calendar/use-entry-text';
+import { SymbolTag } from '../../components/company/symbol-tag';
+import { useWatchItems } from '../../stores/watchlist-store';
 import { ListCard } from '../../ui/card';
 import { useHasLargeText, useIsNarrowWindow } from '../../ui/font-scale';
 import { Icon } from '../../ui/icon';
@@ -12,14 +19,7 @@ import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
 import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { SymbolTag } from '../company/symbol-tag';
-import { useWatchItems } from '../watchlist/watchlist-store';
-import { useIsAdded } from './added-events';
-import type { CalendarEntry } from './calendar-query';
 import { EntryTypeIcon } from './entry-type-icon';
-import { openEntrySheet } from './sheet-store';
-import { useAddToCalendar } from './use-add-to-calendar';
-import { useEntryText } from './use-entry-text';
 
 /** A larger label would leave the title too little width for a word. */
 const MAX_ADDED_LABEL_FONT_SCALE = 1.25;

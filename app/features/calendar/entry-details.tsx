@@ -2,11 +2,11 @@ import { selectText } from '@egx/rules/language';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import type { CalendarEntry } from '../../components/calendar/calendar-query';
+import { Paragraph } from '../../components/event/event-text';
 import { useLanguage } from '../../i18n/language';
 import { ListCard } from '../../ui/card';
 import { SPACING } from '../../ui/theme';
-import { Paragraph } from '../event/event-text';
-import type { CalendarEntry } from './calendar-query';
 
 /** Shows each line of an entry's details as a row. */
 export function EntryDetails({ entry }: { entry: CalendarEntry }): ReactNode {

@@ -3,22 +3,22 @@ import { useLingui } from '@lingui/react/macro';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import type { CalendarEntry } from '../../components/calendar/calendar-query';
+import { closeEntrySheet, useEntrySheet } from '../../components/calendar/sheet-store';
+import { SUCCESS_MESSAGES } from '../../components/calendar/use-add-to-calendar';
+import { useEntryText } from '../../components/calendar/use-entry-text';
+import { SymbolTag } from '../../components/company/symbol-tag';
+import { EditEntryButton } from '../../components/editing/edit-buttons';
 import { useLanguage } from '../../i18n/language';
+import { openEvent } from '../../navigation/open-event';
 import { Button } from '../../ui/button';
 import { Callout } from '../../ui/callout';
 import { Column, Row } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { useDateFormatter } from '../../ui/use-date-formatter';
-import { SymbolTag } from '../company/symbol-tag';
-import { openEvent } from '../event/open-event';
-import { EditEntryButton } from '../review/entry-points';
 import { AddOptions } from './add-options';
-import type { CalendarEntry } from './calendar-query';
 import { EntryDetails } from './entry-details';
-import { closeEntrySheet, useEntrySheet } from './sheet-store';
-import { SUCCESS_MESSAGES } from './use-add-to-calendar';
-import { useEntryText } from './use-entry-text';
 
 /** Renders the entry that `openEntrySheet` was last called with. */
 export function EntrySheetHost(): ReactNode {

@@ -3,14 +3,14 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Globe from 'lucide-react-native/icons/globe';
 import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
+import { useCompanies } from '../../components/company/companies-query';
 import { useLanguage } from '../../i18n/language';
 import { useServices } from '../../services';
+import { useWatchItems } from '../../stores/watchlist-store';
 import { Card, ListCard } from '../../ui/card';
 import { ChipGroup } from '../../ui/chip';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { useCompanies } from '../company/companies-query';
-import { useWatchItems } from '../watchlist/watchlist-store';
 import { LinkRow } from './link-row';
 
 export function SubscriptionSheet(props: { isOpen: boolean; onClose: () => void }): ReactNode {

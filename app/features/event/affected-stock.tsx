@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { graphql, type ResultOf } from '../../api/graphql';
+import { CompanyName, CompanyNameFragment } from '../../components/company/company-name';
+import { DelayedQuote, DelayedQuoteFragment } from '../../components/company/delayed-quote';
+import { FollowButton } from '../../components/watchlist/follow-button';
+import { openStock } from '../../navigation/open-stock';
 import { Divider, PressableCard } from '../../ui/card';
 import { ForwardChevron } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme';
-import { CompanyName, CompanyNameFragment } from '../company/company-name';
-import { DelayedQuote, DelayedQuoteFragment } from '../company/delayed-quote';
-import { openStock } from '../stock/open-stock';
-import { FollowButton } from '../watchlist/follow-button';
 
 export const AffectedStockFragment = graphql(
   `

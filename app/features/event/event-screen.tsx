@@ -5,14 +5,14 @@ import { useEffect, type ReactNode } from 'react';
 import { useQuery } from 'urql';
 import { graphql } from '../../api/graphql';
 import { QueryFallback } from '../../api/query-fallback';
+import { EditEventButton } from '../../components/editing/edit-buttons';
+import { requestOfflineSync } from '../../stores/offline-sync-requests';
 import { EmptyState } from '../../ui/empty-state';
 import { BackHeader } from '../../ui/header';
 import { Screen } from '../../ui/screen';
-import { useSavedEventDetail } from '../offline/event-store';
-import { requestOfflineSync } from '../offline/sync';
-import { EditEventButton } from '../review/entry-points';
-import { ShareButton } from '../share/share-button';
 import { EventDetail, EventDetailFragment } from './event-detail';
+import { useSavedEventDetail } from './event-store';
+import { ShareButton } from './share-button';
 
 const EventQuery = graphql(
   `

@@ -1,10 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { graphql, type ResultOf } from '../../api/graphql';
+import { EventText } from '../../components/event/event-text';
+import { OwnerLine, OwnerLineFragment } from '../../components/event/owner-line';
 import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
-import { EventText } from './event-text';
-import { OwnerLine, OwnerLineFragment } from './owner-line';
 
 export const ExplanationFragment = graphql(
   `

@@ -1,9 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { graphql, type ResultOf } from '../../api/graphql';
+import { getImportanceReasonLabel } from '../../components/event/event-labels';
 import { Card, CardHeading } from '../../ui/card';
 import { Text } from '../../ui/text';
-import { getImportanceReasonLabel } from './event-labels';
 
 export const ImportanceReasonsFragment = graphql(`
   fragment ImportanceReasons on Event {

@@ -4,6 +4,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { graphql, type ResultOf } from '../../api/graphql';
+import { Paragraph } from '../../components/event/event-text';
 import { useLanguage } from '../../i18n/language';
 import { ListCard } from '../../ui/card';
 import { Icon } from '../../ui/icon';
@@ -14,7 +15,6 @@ import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useDateFormatter } from '../../ui/use-date-formatter';
-import { Paragraph } from './event-text';
 
 export const SourceFragment = graphql(`
   fragment Source on Source {

@@ -1,9 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { graphql, type ResultOf } from '../../api/graphql';
+import { EventText, LanguageTag } from '../../components/event/event-text';
 import { Card, CardHeading } from '../../ui/card';
 import { Row } from '../../ui/layout';
-import { EventText, LanguageTag } from './event-text';
 
 export const SummaryFragment = graphql(`
   fragment Summary on Event {

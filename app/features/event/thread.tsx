@@ -1,6 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { graphql, type ResultOf } from '../../api/graphql';
+import { EventText } from '../../components/event/event-text';
+import { StandingLabel } from '../../components/event/standing-label';
+import { openEvent } from '../../navigation/open-event';
 import { Card, CardHeading } from '../../ui/card';
 import { ForwardChevron } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
@@ -8,9 +11,6 @@ import { Text } from '../../ui/text';
 import { getStepState, VerticalStep } from '../../ui/timeline';
 import { Touchable } from '../../ui/touchable';
 import { useDateFormatter } from '../../ui/use-date-formatter';
-import { EventText } from './event-text';
-import { openEvent } from './open-event';
-import { StandingLabel } from './standing-label';
 
 export const ThreadFragment = graphql(`
   fragment Thread on Event {

@@ -6,14 +6,14 @@ import { useEffect, useEffectEvent, useMemo, useRef, type ReactNode } from 'reac
 import { NextPageFooter } from '../../api/next-page-footer';
 import { QueryFallback } from '../../api/query-fallback';
 import { useEventPages } from '../../api/use-event-pages';
+import type { FeedCriteria } from '../../stores/feed-criteria';
+import { requestOfflineSync } from '../../stores/offline-sync-requests';
 import { CardList } from '../../ui/card-list';
 import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
 import { showToast } from '../../ui/toast';
 import { useAdViewCounter } from '../ads/interactions';
 import { useAdSlots } from '../ads/use-ad-slots';
-import { requestOfflineSync } from '../offline/sync';
-import type { FeedCriteria } from './feed-criteria';
 import { FeedQuery } from './feed-query';
 import { buildFeedRows, getFeedRowKey, getFeedRowType, listAdSlots, renderFeedRow } from './feed-rows';
 import { FilingsNotice } from './filings-notice';

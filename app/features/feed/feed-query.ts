@@ -1,6 +1,6 @@
 import { graphql, type ResultOf } from '../../api/graphql';
+import { EventCardFragment } from '../../components/event/event-card';
 import { AdFragment } from '../ads/ad';
-import { EventCardFragment } from '../event/event-card';
 
 export const FeedQuery = graphql(
   `

@@ -1,10 +1,10 @@
 import type { IsoDate } from '@egx/rules/market-time';
 import { groupBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import { EventCard } from '../../components/event/event-card';
 import { DayHeading } from '../../ui/day-heading';
 import { FeedAd } from '../ads/feed-ad';
 import type { AdSlot } from '../ads/use-ad-slots';
-import { EventCard } from '../event/event-card';
 import type { FeedEvent } from './feed-query';
 
 type FeedRow =

@@ -2,13 +2,13 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
+import { EmptyWatchlist } from '../../components/watchlist/empty-watchlist';
+import { useFeedCriteria, type FeedFilter } from '../../stores/feed-criteria';
 import { ChipBar, ChipGroup } from '../../ui/chip';
 import { TitleHeader } from '../../ui/header';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
 import { InboxButton } from '../alerts/inbox/inbox-button';
-import { EmptyWatchlist } from '../watchlist/empty-watchlist';
-import { useFeedCriteria, type FeedFilter } from './feed-criteria';
 import { FeedList } from './feed-list';
 
 export function FeedScreen(): ReactNode {

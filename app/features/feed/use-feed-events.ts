@@ -1,9 +1,9 @@
 import { intersectionBy, orderBy, uniqBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useIsOffline } from '../../device/connectivity';
+import { matchesCriteria, type FeedCriteria } from '../../stores/feed-criteria';
 import { useRetainedValue } from '../../ui/use-retained-value';
-import { useEventStore } from '../offline/event-store';
-import { matchesCriteria, type FeedCriteria } from './feed-criteria';
+import { useEventStore } from '../event/event-store';
 import type { FeedEvent } from './feed-query';
 
 /** Returns the server's `loadedEvents`. Until they arrive, and offline, it ranks the saved events on the phone. */

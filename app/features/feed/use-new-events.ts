@@ -4,8 +4,8 @@ import { useEffect, useState } from 'react';
 import { useClient } from 'urql';
 import { graphql, type ResultOf } from '../../api/graphql';
 import { useReconnectEffect } from '../../api/subscriptions';
-import { EventCardFragment } from '../event/event-card';
-import { matchesCriteria, type FeedCriteria } from './feed-criteria';
+import { EventCardFragment } from '../../components/event/event-card';
+import { matchesCriteria, type FeedCriteria } from '../../stores/feed-criteria';
 import type { FeedEvent } from './feed-query';
 
 const MAX_ANNOUNCED_EVENTS = 200;

@@ -7,7 +7,7 @@ import { Callout } from '../../ui/callout';
 import { MAX_TITLE_FONT_SCALE, SPACING } from '../../ui/theme';
 import { useToday } from '../../ui/today';
 import { useDateFormatter } from '../../ui/use-date-formatter';
-import { useEventStore } from './event-store';
+import { useEventStore } from '../event/event-store';
 
 export function OfflineBanner(): ReactNode {
   const { t } = useLingui();

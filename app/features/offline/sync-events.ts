@@ -3,8 +3,8 @@ import { getMarketDay } from '@egx/rules/market-time';
 import { chunk, keyBy, sumBy } from 'es-toolkit';
 import type { AnyVariables, DocumentInput } from 'urql';
 import { graphql, type ResultOf } from '../../api/graphql';
-import { countBytes } from './cache-store';
-import { OfflineEventsQuery, removeUnusedDetails, useEventStore, writeDetails } from './event-store';
+import { countBytes } from '../../stores/cache-store';
+import { OfflineEventsQuery, removeUnusedDetails, useEventStore, writeDetails } from '../event/event-store';
 
 /** Small enough to finish on a weak connection. Each batch is saved, so an interrupted download resumes. */
 const BATCH_SIZE = 20;

@@ -2,25 +2,26 @@ import { DAY_MS, HOUR_MS, SECOND_MS } from '@egx/rules/durations';
 import { debounce, isEqual } from 'es-toolkit';
 import { CombinedError, type AnyVariables, type Client } from 'urql';
 import { fetchQuery } from '../../api/requests';
-import { startSyncTask, type SyncTask } from '../../api/sync-task';
-import { onSignOut } from '../account/session-store';
-import { savedCompanies } from '../company/companies-query';
-import { getFeedCriteria } from '../feed/feed-criteria';
-import { usePreferences } from '../settings/preferences';
+import { startSyncTask } from '../../api/sync-task';
+import { savedCompanies } from '../../components/company/companies-query';
+import { getWatchlistVariables, savedWatchlist } from '../../components/watchlist/watchlist-query';
+import { clearCacheStore } from '../../stores/cache-store';
+import { getFeedCriteria } from '../../stores/feed-criteria';
+import { onOfflineSyncRequest } from '../../stores/offline-sync-requests';
+import { usePreferences } from '../../stores/preferences';
+import { saveResult, type SavedResult } from '../../stores/saved-result';
+import { onSignOut } from '../../stores/session-store';
+import { useWatchlist } from '../../stores/watchlist-store';
 import { useChartStore } from '../stock/saved-stock';
-import { getWatchlistVariables, savedWatchlist } from '../watchlist/watchlist-query';
-import { useWatchlist } from '../watchlist/watchlist-store';
-import { clearCacheStore } from './cache-store';
-import { saveResult, type SavedResult } from './saved-result';
 import { removePersonalEvents, syncEvents, type QueryFetcher, type SyncScope } from './sync-events';
 
 /** Merges a series of watchlist edits into one run. */
 const EDIT_DEBOUNCE_MS = 2 * SECOND_MS;
 
-let activeSync: SyncTask | undefined;
+let stopActiveSync: (() => void) | undefined;
 
 onSignOut(() => {
-  activeSync?.stop();
+  stopActiveSync?.();
   clearCacheStore(savedWatchlist.store);
   clearCacheStore(useChartStore);
   void removePersonalEvents();
@@ -46,18 +47,19 @@ export function startOfflineSync(client: Client): () => void {
   const checkScope = debounce(() => {
     if (!isEqual(scope, getSyncScope())) task.requestRun();
   }, EDIT_DEBOUNCE_MS);
-  const cleanups = [task.stop, useWatchlist.subscribe(checkScope), usePreferences.subscribe(checkScope)];
+  const cleanups = [
+    task.stop,
+    onOfflineSyncRequest(task.requestRun),
+    useWatchlist.subscribe(checkScope),
+    usePreferences.subscribe(checkScope),
+  ];
 
   function stopSync(): void {
     isStopped = true;
     cleanups.forEach((cleanup) => cleanup());
   }
-  activeSync = { requestRun: task.requestRun, stop: stopSync };
+  stopActiveSync = stopSync;
   return stopSync;
-}
-
-export function requestOfflineSync(): void {
-  activeSync?.requestRun();
 }
 
 function getSyncScope(): SyncScope {

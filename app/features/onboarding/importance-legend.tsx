@@ -2,10 +2,10 @@ import { MAX_IMPORTANCE, MIN_IMPORTANCE } from '@egx/rules/events';
 import { useLingui } from '@lingui/react/macro';
 import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import { ImportanceBadge } from '../../components/event/importance-badge';
 import { Card } from '../../ui/card';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { ImportanceBadge } from '../event/importance-badge';
 
 /** Explains the number that starts every event card. */
 export function ImportanceLegend(): ReactNode {

@@ -2,6 +2,7 @@ import { LANGUAGES } from '@egx/rules/language';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { LANGUAGE_NAMES, useLanguage } from '../../i18n/language';
+import { updatePreferences } from '../../stores/preferences';
 import { Button } from '../../ui/button';
 import { PressableCard } from '../../ui/card';
 import { CheckMark } from '../../ui/check-mark';
@@ -9,7 +10,6 @@ import { Column, Row } from '../../ui/layout';
 import { Screen, ScreenFooter, ScreenScroll } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { createThemedStyles, MAX_TITLE_FONT_SCALE, SPACING } from '../../ui/theme';
-import { updatePreferences } from '../settings/preferences';
 import { WelcomePicture } from './welcome-picture';
 
 export function LanguageStep({ onNext }: { onNext: () => void }): ReactNode {

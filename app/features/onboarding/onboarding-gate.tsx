@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import { setOnboardingStep, useOnboarding } from '../../stores/onboarding-store';
 import { LanguageStep } from './language-step';
 import { NoticeStep } from './notice-step';
-import { setOnboardingStep, useOnboarding } from './onboarding-store';
 import { StocksStep } from './stocks-step';
 
 /**

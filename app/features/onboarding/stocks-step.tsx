@@ -1,14 +1,14 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
+import { openSignIn } from '../../navigation/open-sign-in';
+import { useWatchItems } from '../../stores/watchlist-store';
 import { Button } from '../../ui/button';
 import { TitleHeader } from '../../ui/header';
 import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { MAX_TITLE_FONT_SCALE, SPACING } from '../../ui/theme';
-import { openSignIn } from '../account/open-sign-in';
 import { StockPicker } from '../pick-stocks/stock-picker';
-import { useWatchItems } from '../watchlist/watchlist-store';
 
 /** Two buttons fit in one row at a width of 320, at any text size. */
 const BUTTON_PROPS = {

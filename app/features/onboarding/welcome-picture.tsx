@@ -1,6 +1,7 @@
 import { APP_NAME } from '@egx/rules/labels';
 import type { ComponentProps, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { EventByline } from '../../components/event/event-byline';
 import { useLanguage } from '../../i18n/language';
 import { Card } from '../../ui/card';
 import { useHasLargeText } from '../../ui/font-scale';
@@ -9,7 +10,6 @@ import { Logo } from '../../ui/logo';
 import { LOGO } from '../../ui/logo-shapes';
 import { Text } from '../../ui/text';
 import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
-import { EventByline } from '../event/event-byline';
 
 /** In a shorter window, the cards would push the choice of language off the screen. */
 const MIN_WINDOW_HEIGHT = 720;

@@ -2,14 +2,14 @@ import { getTicker } from '@egx/rules/format';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import type { ResultOf } from '../../api/graphql';
+import { CompanyName, type CompanyNameFragment } from '../../components/company/company-name';
+import { followStock, unfollowStock } from '../../components/watchlist/follow-actions';
+import { setOwned, useWatchItem } from '../../stores/watchlist-store';
 import { Card, Divider } from '../../ui/card';
 import { CheckMark } from '../../ui/check-mark';
 import { Switch } from '../../ui/switch';
 import { createThemedStyles, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { CompanyName, type CompanyNameFragment } from '../company/company-name';
-import { followStock, unfollowStock } from '../watchlist/follow-actions';
-import { setOwned, useWatchItem } from '../watchlist/watchlist-store';
 
 export function StockOption({ company }: { company: ResultOf<typeof CompanyNameFragment> }): ReactNode {
   const { t } = useLingui();

@@ -5,14 +5,14 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { QueryFallback } from '../../api/query-fallback';
+import { useCompanies, type Company } from '../../components/company/companies-query';
 import { useIsKeyboardVisible } from '../../device/keyboard';
+import { useWatchlist } from '../../stores/watchlist-store';
 import { CardList } from '../../ui/card-list';
 import { EmptyState } from '../../ui/empty-state';
 import { ScreenFooter } from '../../ui/screen';
 import { SearchField } from '../../ui/text-field';
 import { MAX_TITLE_FONT_SCALE, SPACING } from '../../ui/theme';
-import { useCompanies, type Company } from '../company/companies-query';
-import { useWatchlist } from '../watchlist/watchlist-store';
 import { StockOption } from './stock-option';
 
 /** A searchable list of companies that edits the watchlist directly. `children` are its footer. */

@@ -3,14 +3,14 @@ import { useLingui } from '@lingui/react/macro';
 import { union, xor } from 'es-toolkit';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useQuery } from 'urql';
+import { CompaniesQuery } from '../../components/company/companies-query';
+import { CompanyName } from '../../components/company/company-name';
 import { Button } from '../../ui/button';
 import { CheckMark } from '../../ui/check-mark';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SearchField } from '../../ui/text-field';
 import { Touchable } from '../../ui/touchable';
-import { CompaniesQuery } from '../company/companies-query';
-import { CompanyName } from '../company/company-name';
 
 const MAX_MATCH_COUNT = 4;
 

@@ -1,8 +1,8 @@
 import { detectLanguage } from '@egx/rules/language';
 import type { ReactNode } from 'react';
+import { EventText } from '../../components/event/event-text';
 import { useLanguage } from '../../i18n/language';
 import type { TextProps } from '../../ui/text';
-import { EventText } from '../event/event-text';
 
 /** Selectable text from a source, a reader or an editor, in the direction of its own language. */
 export function QuotedText({ text, ...props }: TextProps & { text: string | null }): ReactNode {

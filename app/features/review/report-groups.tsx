@@ -2,11 +2,11 @@ import { REPORT_REASONS, type ReportInput } from '@egx/rules/reports';
 import { useLingui } from '@lingui/react/macro';
 import { groupBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import { REPORT_REASON_LABELS } from '../../components/report/report-reasons';
 import { Card } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useDateFormatter } from '../../ui/use-date-formatter';
-import { REPORT_REASON_LABELS } from '../report/report-reasons';
 import { QuotedText } from './quoted-text';
 import { ReportCountTag } from './report-count-tag';
 

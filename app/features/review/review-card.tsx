@@ -2,15 +2,15 @@ import { useLingui } from '@lingui/react/macro';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { graphql, type ResultOf } from '../../api/graphql';
+import { SymbolTag } from '../../components/company/symbol-tag';
+import { EventByline, EventBylineFragment } from '../../components/event/event-byline';
+import { EventText } from '../../components/event/event-text';
 import { Callout } from '../../ui/callout';
 import { PressableCard } from '../../ui/card';
 import { Row } from '../../ui/layout';
 import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
 import { useDateFormatter } from '../../ui/use-date-formatter';
-import { SymbolTag } from '../company/symbol-tag';
-import { EventByline, EventBylineFragment } from '../event/event-byline';
-import { EventText } from '../event/event-text';
 import { ReportCountTag } from './report-count-tag';
 import { getFlagLabel, STATUS_LABELS } from './review-labels';
 

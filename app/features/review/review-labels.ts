@@ -3,7 +3,7 @@ import type { EventStatus } from '@egx/rules/events';
 import type { FlagReason, ReviewInputError, TextField } from '@egx/rules/review';
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
-import { TYPE_LABELS } from '../calendar/upcoming-dates';
+import { TYPE_LABELS } from '../../components/calendar/upcoming-dates';
 
 export const STATUS_LABELS: Record<EventStatus, MessageDescriptor> = {
   pending: msg`Held from readers`,

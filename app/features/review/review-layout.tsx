@@ -4,11 +4,11 @@ import { router, Stack } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, type ReactNode } from 'react';
 import { useClient } from 'urql';
+import { useIsEditor } from '../../stores/session-store';
+import { reloadViewer } from '../../stores/viewer';
 import { EmptyState } from '../../ui/empty-state';
 import { BackHeader } from '../../ui/header';
 import { Screen } from '../../ui/screen';
-import { useIsEditor } from '../account/session-store';
-import { reloadViewer } from '../account/viewer';
 
 /** The navigator of the editors' screens. The server checks the role again on every request. */
 export function ReviewLayout(): ReactNode {

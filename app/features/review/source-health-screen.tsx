@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { useQuery } from 'urql';
 import { graphql, type ResultOf } from '../../api/graphql';
 import { QueryFallback } from '../../api/query-fallback';
+import { EventText } from '../../components/event/event-text';
 import { Card, Divider } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { BackHeader } from '../../ui/header';
@@ -17,7 +18,6 @@ import { Screen, ScreenScroll } from '../../ui/screen';
 import { Tag } from '../../ui/tag';
 import { Text, type TextProps } from '../../ui/text';
 import { useDateFormatter } from '../../ui/use-date-formatter';
-import { EventText } from '../event/event-text';
 import { Collapsible } from './collapsible';
 
 const SourceStatusesQuery = graphql(`

@@ -1,12 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
+import type { Company } from '../../components/company/companies-query';
+import { CompanyName } from '../../components/company/company-name';
+import { openStock } from '../../navigation/open-stock';
 import { PressableCard } from '../../ui/card';
 import { ForwardChevron } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { SectionHeading } from '../../ui/screen';
-import type { Company } from '../company/companies-query';
-import { CompanyName } from '../company/company-name';
-import { openStock } from '../stock/open-stock';
 
 export function MatchingStocks({ companies }: { companies: Company[] }): ReactNode {
   const { t } = useLingui();

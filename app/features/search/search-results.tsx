@@ -6,13 +6,13 @@ import { graphql, type ResultOf } from '../../api/graphql';
 import { NextPageFooter } from '../../api/next-page-footer';
 import { QueryFallback } from '../../api/query-fallback';
 import { useEventPages } from '../../api/use-event-pages';
+import type { Company } from '../../components/company/companies-query';
+import { EventCard, EventCardFragment } from '../../components/event/event-card';
 import { CardList } from '../../ui/card-list';
 import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
 import { SectionHeading } from '../../ui/screen';
 import { SPACING } from '../../ui/theme';
-import type { Company } from '../company/companies-query';
-import { EventCard, EventCardFragment } from '../event/event-card';
 import { MatchingStocks } from './matching-stocks';
 
 const SearchEventsQuery = graphql(

@@ -6,13 +6,13 @@ import { orderBy } from 'es-toolkit';
 import Search from 'lucide-react-native/icons/search';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useCompanies } from '../../components/company/companies-query';
 import { EmptyState } from '../../ui/empty-state';
 import { BackHeader } from '../../ui/header';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/text-field';
 import { SPACING } from '../../ui/theme';
 import { useSearchText } from '../../ui/use-search-text';
-import { useCompanies } from '../company/companies-query';
 import { SearchResults } from './search-results';
 
 const MIN_SEARCH_LENGTH = 2;

@@ -4,10 +4,10 @@ import Languages from 'lucide-react-native/icons/languages';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactNode } from 'react';
 import { LANGUAGE_NAMES } from '../../i18n/language';
+import { updatePreferences, usePreferences } from '../../stores/preferences';
 import { ListCard } from '../../ui/card';
 import { ChoiceRow } from '../../ui/choice-row';
 import { SectionHeading } from '../../ui/screen';
-import { updatePreferences, usePreferences } from './preferences';
 
 export function DisplaySection(): ReactNode {
   const { t } = useLingui();

@@ -3,13 +3,13 @@ import { useLingui } from '@lingui/react/macro';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
+import { openStockPicker } from '../../navigation/open-stock-picker';
+import { updatePreferences, usePreferences } from '../../stores/preferences';
+import { useWatchItems } from '../../stores/watchlist-store';
 import { ListCard } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { SectionHeading } from '../../ui/screen';
 import { SwitchRow } from '../../ui/switch';
-import { openStockPicker } from '../pick-stocks/open-stock-picker';
-import { useWatchItems } from '../watchlist/watchlist-store';
-import { updatePreferences, usePreferences } from './preferences';
 
 export function FeedSection(): ReactNode {
   const { t } = useLingui();

@@ -6,7 +6,7 @@ import { Screen, ScreenScroll } from '../../ui/screen';
 import { AccountCard } from '../account/account-card';
 import { AccountSection } from '../account/account-section';
 import { AlertsSection } from '../alerts/settings/alerts-section';
-import { EditorSection } from '../review/entry-points';
+import { EditorSection } from '../review/editor-section';
 import { AboutSection } from './about-section';
 import { DisplaySection } from './display-section';
 import { FeedSection } from './feed-section';

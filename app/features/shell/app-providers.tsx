@@ -3,10 +3,10 @@ import { I18nProvider } from '@lingui/react';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Provider as UrqlProvider, type Client } from 'urql';
 import { ServicesContext, type Services } from '../../services';
+import { usePreferences } from '../../stores/preferences';
 import { AppFrame } from '../../ui/app-frame';
 import { ThemeProvider } from '../../ui/theme-provider';
 import { TodayProvider } from '../../ui/today';
-import { usePreferences } from '../settings/preferences';
 
 interface AppProvidersProps extends PropsWithChildren {
   services: Services;

@@ -1,6 +1,7 @@
 import { LocaleProvider, Stack } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useClient } from 'urql';
+import { StockLimitSheet } from '../../components/watchlist/stock-limit-sheet';
 import { useDirection } from '../../i18n/language';
 import { useColors } from '../../ui/theme';
 import { ToastHost } from '../../ui/toast';
@@ -12,7 +13,6 @@ import { CalendarSync } from '../calendar/calendar-sync';
 import { EntrySheetHost } from '../calendar/entry-sheet';
 import { OfflineProvider } from '../offline/offline-provider';
 import { OnboardingGate } from '../onboarding/onboarding-gate';
-import { StockLimitSheet } from '../watchlist/stock-limit-sheet';
 
 export function RootLayout(): ReactNode {
   const direction = useDirection();

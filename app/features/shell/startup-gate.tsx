@@ -7,10 +7,10 @@ import { startWatchlistLock } from '../account/locked-watchlist';
 // Routes load lazily, so their stores are imported here to be restored before the first screen.
 import '../account/saved-challenge';
 import '../alerts/opt-in-store';
-import '../calendar/calendar-query';
+import '../../components/calendar/calendar-query';
 import '../offline/sync';
-import '../onboarding/onboarding-store';
-import '../settings/preferences';
+import '../../stores/onboarding-store';
+import '../../stores/preferences';
 
 /** Keeps the splash screen up until the fonts and the stored state are loaded. It waits for no API request. */
 export function StartupGate({ children }: PropsWithChildren): ReactNode {

@@ -5,17 +5,17 @@ import Briefcase from 'lucide-react-native/icons/briefcase-business';
 import Hash from 'lucide-react-native/icons/hash';
 import Star from 'lucide-react-native/icons/star';
 import { useState, type ReactNode } from 'react';
+import { AlertLevelRow } from '../../components/watchlist/alert-level-row';
+import { followStock, type CompanyReference } from '../../components/watchlist/follow-actions';
 import { useLanguage } from '../../i18n/language';
+import { openSignIn } from '../../navigation/open-sign-in';
+import { useViewer } from '../../stores/session-store';
+import { setOwned, useShareCount, useWatchItem } from '../../stores/watchlist-store';
 import { Button } from '../../ui/button';
 import { ListCard } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { SwitchRow } from '../../ui/switch';
-import { openSignIn } from '../account/open-sign-in';
-import { useViewer } from '../account/session-store';
-import { followStock, type CompanyReference } from '../watchlist/follow-actions';
-import { setOwned, useShareCount, useWatchItem } from '../watchlist/watchlist-store';
-import { AlertLevelRow } from './alert-level-row';
 import { ShareCountForm } from './share-count-form';
 
 /** The user's settings for a followed stock, or the button that follows it. */

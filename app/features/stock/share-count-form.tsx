@@ -1,9 +1,9 @@
 import { parseShareCount } from '@egx/rules/share-count';
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
+import { setShareCount, useShareCount } from '../../stores/watchlist-store';
 import { Button } from '../../ui/button';
 import { TextField } from '../../ui/text-field';
-import { setShareCount, useShareCount } from '../watchlist/watchlist-store';
 
 export function ShareCountForm({
   companyId,

@@ -6,6 +6,8 @@ import { StyleSheet } from 'react-native';
 import { graphql, type ResultOf } from '../../api/graphql';
 import { NextPageFooter } from '../../api/next-page-footer';
 import { useEventPages, type EventPages } from '../../api/use-event-pages';
+import { EventCard, EventCardFragment } from '../../components/event/event-card';
+import { markRead } from '../../stores/watchlist-store';
 import { CardList } from '../../ui/card-list';
 import { ChipBar, ChipGroup } from '../../ui/chip';
 import { Disclaimer } from '../../ui/disclaimer';
@@ -13,9 +15,7 @@ import { Column } from '../../ui/layout';
 import { SectionHeading } from '../../ui/screen';
 import { SPACING } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
-import { EventCard, EventCardFragment } from '../event/event-card';
-import { useEventStore } from '../offline/event-store';
-import { markRead } from '../watchlist/watchlist-store';
+import { useEventStore } from '../event/event-store';
 import { SectionPlaceholder } from './section-placeholder';
 
 const StockEventsQuery = graphql(

@@ -1,11 +1,11 @@
 import { selectText } from '@egx/rules/language';
 import type { ReactNode } from 'react';
 import { graphql, type ResultOf } from '../../api/graphql';
+import { CompanyNameFragment } from '../../components/company/company-name';
+import { DelayedQuote, DelayedQuoteFragment } from '../../components/company/delayed-quote';
 import { useLanguage } from '../../i18n/language';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { CompanyNameFragment } from '../company/company-name';
-import { DelayedQuote, DelayedQuoteFragment } from '../company/delayed-quote';
 
 export const StockHeaderFragment = graphql(
   `

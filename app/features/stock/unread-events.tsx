@@ -1,9 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import type { ResultOf } from '../../api/graphql';
+import { EventRow, type EventRowFragment } from '../../components/event/event-row';
 import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
-import { EventRow, type EventRowFragment } from './event-row';
 
 /** Puts the most important new events on the first screen, since the full list is below the chart and settings. */
 export function UnreadEvents({ events }: { events: ResultOf<typeof EventRowFragment>[] }): ReactNode {

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useQuery } from 'urql';
 import { graphql, type ResultOf } from '../../api/graphql';
 import { SKIP_REFETCH_CONTEXT } from '../../api/offline-exchanges';
-import { EventCardFragment } from '../event/event-card';
-import { useWatchItem } from '../watchlist/watchlist-store';
+import { EventCardFragment } from '../../components/event/event-card';
+import { EventRowFragment } from '../../components/event/event-row';
+import { useWatchItem } from '../../stores/watchlist-store';
 import { PriceChartFragment, type ChartRange } from './chart/chart-data';
-import { EventRowFragment } from './event-row';
 import { StockHeaderFragment } from './stock-header';
 
 export const INITIAL_RANGE: ChartRange = 'month';

@@ -6,9 +6,9 @@ import type { Client } from 'urql';
 import { getErrorCode } from '../../api/errors';
 import { graphql, type ResultOf } from '../../api/graphql';
 import { getResultData } from '../../api/requests';
-import { getViewer } from '../account/session-store';
-import { showStockLimitSheet } from './stock-limit-sheet';
-import { clearWatchlist, useWatchlist, type Outbox } from './watchlist-store';
+import { showStockLimitSheet } from '../../components/watchlist/stock-limit-sheet';
+import { getViewer } from '../../stores/session-store';
+import { clearWatchlist, useWatchlist, type Outbox } from '../../stores/watchlist-store';
 
 const SyncWatchlistMutation = graphql(`
   mutation SyncWatchlist($clientId: ID!, $edits: [WatchlistEditInput!]!) {

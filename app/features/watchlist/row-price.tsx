@@ -3,15 +3,15 @@ import { getMarketDay } from '@egx/rules/market-time';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { PriceChange } from '../../components/company/delayed-quote';
+import { Sparkline } from '../../components/company/sparkline';
+import { isInactive, TradingStateLabel } from '../../components/company/trading-state';
+import type { WatchedStock } from '../../components/watchlist/watchlist-query';
 import { useLanguage } from '../../i18n/language';
 import { useHasLargeText, useIsNarrowWindow } from '../../ui/font-scale';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useDateFormatter } from '../../ui/use-date-formatter';
-import { PriceChange } from '../company/delayed-quote';
-import { Sparkline } from '../company/sparkline';
-import { isInactive, TradingStateLabel } from '../company/trading-state';
-import type { WatchedStock } from './watchlist-query';
 
 interface RowPriceProps {
   stock: WatchedStock;

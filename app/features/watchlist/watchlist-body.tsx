@@ -9,18 +9,22 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { QueryFallback } from '../../api/query-fallback';
 import { usePolledQuery } from '../../api/use-polled-query';
+import { UpcomingDates } from '../../components/calendar/upcoming-dates';
+import { useSavedCompanies } from '../../components/company/companies-query';
+import { PriceStatus } from '../../components/company/trading-state';
+import {
+  getWatchlistVariables,
+  savedWatchlist,
+  WatchlistQuery,
+} from '../../components/watchlist/watchlist-query';
 import { useIsOffline } from '../../device/connectivity';
+import { useSavedData } from '../../stores/saved-result';
+import { moveWatchItem } from '../../stores/watchlist-store';
 import { Callout } from '../../ui/callout';
 import { RefreshControl } from '../../ui/refresh-control';
 import { SPACING } from '../../ui/theme';
-import { UpcomingDates } from '../calendar/upcoming-dates';
-import { useSavedCompanies } from '../company/companies-query';
-import { PriceStatus } from '../company/trading-state';
-import { useSavedData } from '../offline/saved-result';
 import { useMountedRowCount } from './use-mounted-row-count';
-import { getWatchlistVariables, savedWatchlist, WatchlistQuery } from './watchlist-query';
 import { WatchlistRow } from './watchlist-row';
-import { moveWatchItem } from './watchlist-store';
 
 const LONG_PRESS_MS = 350;
 

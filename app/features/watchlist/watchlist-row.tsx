@@ -8,20 +8,20 @@ import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Sortable from 'react-native-sortables';
+import { useSavedCompanies } from '../../components/company/companies-query';
+import { unfollowStock } from '../../components/watchlist/follow-actions';
+import { hasCurrentUnreadEvents, type WatchedStock } from '../../components/watchlist/watchlist-query';
+import { openStock } from '../../navigation/open-stock';
+import { moveWatchItem } from '../../stores/watchlist-store';
 import { Card } from '../../ui/card';
 import { useHasLargeText } from '../../ui/font-scale';
 import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
 import { MIN_TARGET_SIZE } from '../../ui/theme';
-import { useSavedCompanies } from '../company/companies-query';
-import { openStock } from '../stock/open-stock';
-import { unfollowStock } from './follow-actions';
 import { RowPrice } from './row-price';
 import { RowTitle } from './row-title';
 import { SwipeableCard } from './swipeable-card';
-import { hasCurrentUnreadEvents, type WatchedStock } from './watchlist-query';
-import { moveWatchItem } from './watchlist-store';
 
 interface WatchlistRowProps {
   item: WatchItem;

@@ -3,13 +3,13 @@ import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
+import { EmptyWatchlist } from '../../components/watchlist/empty-watchlist';
+import { openStockPicker } from '../../navigation/open-stock-picker';
+import { useWatchItems } from '../../stores/watchlist-store';
 import { TitleHeader } from '../../ui/header';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
-import { openStockPicker } from '../pick-stocks/open-stock-picker';
-import { EmptyWatchlist } from './empty-watchlist';
 import { WatchlistBody } from './watchlist-body';
-import { useWatchItems } from './watchlist-store';
 
 export function WatchlistScreen(): ReactNode {
   const { t } = useLingui();

@@ -1,1 +1,1 @@
-export { CampaignsScreen as default } from '../../features/ads/campaigns-screen';
+export { CampaignsScreen as default } from '../../features/review/ads/campaigns-screen';

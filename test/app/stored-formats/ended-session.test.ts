@@ -17,7 +17,7 @@ async function restartApp(statesByKey) {
 }
 
 function getWatchlist() {
-  return jest.requireActual('@egx/app/features/watchlist/watchlist-store').useWatchlist.getState();
+  return jest.requireActual('@egx/app/stores/watchlist-store').useWatchlist.getState();
 }
 
 describe.each([
@@ -32,7 +32,7 @@ describe.each([
   });
 
   it('restores the whole watchlist at sign-in', () => {
-    jest.requireActual('@egx/app/features/account/session-store').startSession(session);
+    jest.requireActual('@egx/app/stores/session-store').startSession(session);
     expect(getWatchlist()).toEqual(WATCHLIST);
   });
 });

@@ -10,16 +10,20 @@ function restartApp() {
 }
 
 it.each([
-  ['preferences', 'settings/preferences', ({ usePreferences }) => usePreferences.getState()],
-  ['onboarding', 'onboarding/onboarding-store', ({ useOnboarding }) => useOnboarding.getState()],
-  ['alert-opt-in', 'alerts/opt-in-store', ({ useOptInHistory }) => useOptInHistory.getState()],
-  ['watchlist', 'watchlist/watchlist-store', ({ useWatchlist }) => useWatchlist.getState()],
-  ['calendar', 'calendar/added-events', ({ useAddedEvents }) => useAddedEvents.getState()],
-  ['session', 'account/session-store', ({ useSession }) => useSession.getState()],
-  ['challenge', 'account/saved-challenge', ({ getSavedChallenge }) => ({ challenge: getSavedChallenge() })],
+  ['preferences', 'stores/preferences', ({ usePreferences }) => usePreferences.getState()],
+  ['onboarding', 'stores/onboarding-store', ({ useOnboarding }) => useOnboarding.getState()],
+  ['alert-opt-in', 'features/alerts/opt-in-store', ({ useOptInHistory }) => useOptInHistory.getState()],
+  ['watchlist', 'stores/watchlist-store', ({ useWatchlist }) => useWatchlist.getState()],
+  ['calendar', 'components/calendar/added-events', ({ useAddedEvents }) => useAddedEvents.getState()],
+  ['session', 'stores/session-store', ({ useSession }) => useSession.getState()],
+  [
+    'challenge',
+    'features/account/saved-challenge',
+    ({ getSavedChallenge }) => ({ challenge: getSavedChallenge() }),
+  ],
 ])('restores the %s store', async (key, modulePath, readState) => {
   restartApp();
-  const storeModule = jest.requireActual(`@egx/app/features/${modulePath}`);
+  const storeModule = jest.requireActual(`@egx/app/${modulePath}`);
   await jest.requireActual('@egx/app/device/persisted-store').waitForPersistedStores();
   expect(readState(storeModule)).toMatchObject(STORED_VALUES[key].state);
 });

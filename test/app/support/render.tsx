@@ -1,6 +1,6 @@
 import { createCacheExchange } from '@egx/app/api/cache';
-import { updatePreferences } from '@egx/app/features/settings/preferences';
 import { AppProviders } from '@egx/app/features/shell/app-providers';
+import { updatePreferences } from '@egx/app/stores/preferences';
 import { render } from '@testing-library/react-native';
 import { Client, fetchExchange, subscriptionExchange } from 'urql';
 

@@ -1,4 +1,4 @@
-import { createAuthExchange } from '@egx/app/features/account/auth-exchange';
+import { createAuthExchange } from '@egx/app/stores/auth-exchange';
 import { Client, fetchExchange } from 'urql';
 
 /** `generation` counts the refreshes. */

@@ -1,9 +1,9 @@
 import '@egx/app/i18n/polyfills';
 import { readdirSync, readFileSync } from 'node:fs';
 import { useConnectivity } from '@egx/app/device/connectivity';
-import { useSession } from '@egx/app/features/account/session-store';
-import { syncActiveLanguage, usePreferences } from '@egx/app/features/settings/preferences';
-import { useWatchlist } from '@egx/app/features/watchlist/watchlist-store';
+import { syncActiveLanguage, usePreferences } from '@egx/app/stores/preferences';
+import { useSession } from '@egx/app/stores/session-store';
+import { useWatchlist } from '@egx/app/stores/watchlist-store';
 import { LANGUAGES } from '@egx/rules/language';
 import { i18n } from '@lingui/core';
 import { formatter } from '@lingui/format-po';
@@ -32,8 +32,10 @@ jest.mock('@react-native-community/datetimepicker', () =>
 configure({ asyncUtilTimeout: 15_000 });
 
 // Jest has no `require.context`, which the app's own catalog loader uses.
-const featureDirectories = readdirSync('app/features').map((name) => `app/features/${name}`);
-for (const directory of ['app/api', 'app/ui', ...featureDirectories]) {
+const subjectDirectories = ['app/components', 'app/features'].flatMap((parent) =>
+  readdirSync(parent).map((name) => `${parent}/${name}`),
+);
+for (const directory of ['app/api', 'app/device', 'app/ui', ...subjectDirectories]) {
   for (const language of LANGUAGES) {
     const entries = formatter().parse(readFileSync(`${directory}/locales/${language}.po`, 'utf8'));
     i18n.load(

@@ -1,4 +1,4 @@
-import { updatePreferences } from '@egx/app/features/settings/preferences';
+import { updatePreferences } from '@egx/app/stores/preferences';
 import { DirectionView } from '@egx/app/ui/direction-view';
 import { act, screen } from '@testing-library/react-native';
 import { renderInApp } from '../support/render';

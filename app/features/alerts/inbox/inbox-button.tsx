@@ -7,9 +7,9 @@ import { StyleSheet, View } from 'react-native';
 import { useQuery } from 'urql';
 import { graphql } from '../../../api/graphql';
 import { useServices } from '../../../services';
+import { useViewer } from '../../../stores/session-store';
 import { CountBadge } from '../../../ui/count-badge';
 import { IconButton } from '../../../ui/icon-button';
-import { useViewer } from '../../account/session-store';
 
 const UnreadAlertCountQuery = graphql(`
   query UnreadAlertCount {

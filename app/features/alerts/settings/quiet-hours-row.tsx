@@ -7,6 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { useClient } from 'urql';
 import { describeRequestError } from '../../../api/errors';
 import { useLanguage } from '../../../i18n/language';
+import { updateSettings } from '../../../stores/viewer';
 import { Button } from '../../../ui/button';
 import { ErrorText } from '../../../ui/field-frame';
 import { FormDateTimeField } from '../../../ui/form-fields';
@@ -14,7 +15,6 @@ import { ListRow } from '../../../ui/list-row';
 import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
 import { useSchemaForm } from '../../../ui/use-schema-form';
-import { updateSettings } from '../../account/viewer';
 
 type QuietHours = Pick<UserSettings, 'quietStart' | 'quietEnd'>;
 

@@ -5,16 +5,16 @@ import { useLingui } from '@lingui/react/macro';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { QueryFallback } from '../../../api/query-fallback';
+import { useCompanies } from '../../../components/company/companies-query';
+import { AlertLevelRow } from '../../../components/watchlist/alert-level-row';
 import { useLanguage } from '../../../i18n/language';
+import { openStockPicker } from '../../../navigation/open-stock-picker';
+import { useWatchItems } from '../../../stores/watchlist-store';
 import { ListCard } from '../../../ui/card';
 import { CardList } from '../../../ui/card-list';
 import { EmptyState } from '../../../ui/empty-state';
 import { BackHeader } from '../../../ui/header';
 import { Screen } from '../../../ui/screen';
-import { useCompanies } from '../../company/companies-query';
-import { openStockPicker } from '../../pick-stocks/open-stock-picker';
-import { AlertLevelRow } from '../../stock/alert-level-row';
-import { useWatchItems } from '../../watchlist/watchlist-store';
 
 const ESTIMATED_CARD_HEIGHT = 120;
 

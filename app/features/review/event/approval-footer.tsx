@@ -1,10 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
+import { openTextEditor } from '../../../navigation/review-routes';
 import { Button } from '../../../ui/button';
 import { ErrorText } from '../../../ui/field-frame';
 import { ScreenFooter } from '../../../ui/screen';
 import { showToast } from '../../../ui/toast';
-import { openTextEditor } from '../review-routes';
 import { useEditorMutation } from '../use-editor-mutation';
 import { FiguresSheet } from './figures-sheet';
 import { ApproveEventMutation } from './mutations';

@@ -10,13 +10,13 @@ import { pick } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { graphql, type ResultOf } from '../../../api/graphql';
+import { CalendarEntryFragment } from '../../../components/calendar/calendar-query';
+import { EventText } from '../../../components/event/event-text';
 import { FieldFrame } from '../../../ui/field-frame';
 import { FormChipGroup, FormDateTimeField, FormTextField } from '../../../ui/form-fields';
 import { navigateBack } from '../../../ui/header';
 import { showToast } from '../../../ui/toast';
 import { useSchemaForm } from '../../../ui/use-schema-form';
-import { CalendarEntryFragment } from '../../calendar/calendar-query';
-import { EventText } from '../../event/event-text';
 import { CompanyPicker } from '../company-picker';
 import { EditorActionFragment, History } from '../history';
 import {

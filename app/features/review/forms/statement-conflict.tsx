@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { CombinedError } from 'urql';
-import { EventText } from '../../event/event-text';
+import { EventText } from '../../../components/event/event-text';
 import { ReplacedText } from './replaced-text';
 
 /** The event of a statement that another editor has already entered. */

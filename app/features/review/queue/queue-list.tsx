@@ -11,11 +11,11 @@ import { NextPageFooter } from '../../../api/next-page-footer';
 import { usePolling } from '../../../api/polling';
 import { QueryFallback } from '../../../api/query-fallback';
 import { useEventPages } from '../../../api/use-event-pages';
+import { openReviewEvent } from '../../../navigation/review-routes';
 import { CardList } from '../../../ui/card-list';
 import { EmptyState } from '../../../ui/empty-state';
 import { showToast } from '../../../ui/toast';
 import { ReviewCard, ReviewCardFragment, type ReviewCardEvent } from '../review-card';
-import { openReviewEvent } from '../review-routes';
 
 /** A subscription cannot carry held events, because a WebSocket is always a guest. */
 const POLL_INTERVAL_MS = 20 * SECOND_MS;

@@ -3,10 +3,10 @@ import { useLingui } from '@lingui/react/macro';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { openCampaigns, openSourceHealth } from '../../../navigation/review-routes';
 import { ListCard } from '../../../ui/card';
 import { ListRow } from '../../../ui/list-row';
 import { SPACING } from '../../../ui/theme';
-import { openCampaigns, openSourceHealth } from '../review-routes';
 import type { QueueSummary } from './use-queue-summary';
 
 /** Links to the sources that are behind and to the reported ads. Renders nothing when there are none. */

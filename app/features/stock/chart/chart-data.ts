@@ -1,5 +1,5 @@
 import { graphql, type ResultOf } from '../../../api/graphql';
-import { EventRowFragment } from '../event-row';
+import { EventRowFragment } from '../../../components/event/event-row';
 
 export const PriceChartFragment = graphql(
   `

@@ -1,7 +1,7 @@
 import { useId, type ReactNode } from 'react';
 import Svg, { Circle, Defs, G, Line, LinearGradient, Path, Stop } from 'react-native-svg';
+import { formatLinePath, type Position } from '../../../components/company/price-series';
 import { useColors, type ColorName } from '../../../ui/theme';
-import { formatLinePath, type Position } from '../../company/price-series';
 import type { Marker } from './markers';
 
 export const PLOT_HEIGHT = 150;

@@ -2,12 +2,12 @@ import { isolateLtr } from '@egx/rules/format';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { getSubjectLabel } from '../../../components/event/event-labels';
+import { ImportanceBadge } from '../../../components/event/importance-badge';
 import { Text } from '../../../ui/text';
 import { createThemedStyles, MAX_FONT_SCALE, MIN_TARGET_SIZE, RADIUS } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { useDateFormatter } from '../../../ui/use-date-formatter';
-import { getSubjectLabel } from '../../event/event-labels';
-import { ImportanceBadge } from '../../event/importance-badge';
 import type { Marker } from './markers';
 
 interface MarkerButtonsProps {

@@ -1,6 +1,6 @@
 import { clamp, minBy, sortBy } from 'es-toolkit';
+import type { Position } from '../../../components/company/price-series';
 import { MIN_TARGET_SIZE } from '../../../ui/theme';
-import type { Position } from '../../company/price-series';
 import type { Chart, ChartEvent } from './chart-data';
 
 export interface Marker {

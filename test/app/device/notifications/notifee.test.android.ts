@@ -1,5 +1,5 @@
 import { createNativeNotifications } from '@egx/app/device/notifications/native-notifications';
-import { updatePreferences } from '@egx/app/features/settings/preferences';
+import { updatePreferences } from '@egx/app/stores/preferences';
 import notifee, { AndroidImportance, EventType } from '@notifee/react-native';
 import * as expo from 'expo-notifications';
 import { createNotification, emitEvent, EVENT_ID, PUSH_DATA } from '../../support/notifications';

@@ -1,4 +1,4 @@
-import { getSession, signOut, startSession, useSession } from '@egx/app/features/account/session-store';
+import { getSession, signOut, startSession, useSession } from '@egx/app/stores/session-store';
 import { range } from 'es-toolkit';
 import { createAuthenticatedClient, createErrorBody, createSession } from '../../support/session';
 

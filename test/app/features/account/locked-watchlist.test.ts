@@ -1,6 +1,6 @@
 import { startWatchlistLock } from '@egx/app/features/account/locked-watchlist';
-import { expireSession, signOut, startSession } from '@egx/app/features/account/session-store';
-import { addWatchItem, setShareCount, useWatchlist } from '@egx/app/features/watchlist/watchlist-store';
+import { expireSession, signOut, startSession } from '@egx/app/stores/session-store';
+import { addWatchItem, setShareCount, useWatchlist } from '@egx/app/stores/watchlist-store';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createSession } from '../../support/session';
 

@@ -1,10 +1,4 @@
-import {
-  expireSession,
-  getViewer,
-  onSignOut,
-  saveViewer,
-  startSession,
-} from '@egx/app/features/account/session-store';
+import { expireSession, getViewer, onSignOut, saveViewer, startSession } from '@egx/app/stores/session-store';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createSession } from '../../support/session';
 

@@ -1,6 +1,6 @@
-import { signOut, useSession } from '@egx/app/features/account/session-store';
 import { useDeviceStatus } from '@egx/app/features/alerts/device-status';
 import { startDeviceSync } from '@egx/app/features/alerts/device-sync';
+import { signOut, useSession } from '@egx/app/stores/session-store';
 import { waitFor } from '@testing-library/react-native';
 import { emitEvent } from '../../support/notifications';
 

@@ -3,10 +3,10 @@ import {
   selectCalendar,
   syncAddedEvents,
   useAddedEvents,
-} from '@egx/app/features/calendar/added-events';
+} from '@egx/app/components/calendar/added-events';
+import { openEntrySheet } from '@egx/app/components/calendar/sheet-store';
 import { CalendarSync } from '@egx/app/features/calendar/calendar-sync';
 import { EntrySheetHost } from '@egx/app/features/calendar/entry-sheet';
-import { openEntrySheet } from '@egx/app/features/calendar/sheet-store';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { createCalendarEntry, deviceCalendar } from '../../support/calendar';

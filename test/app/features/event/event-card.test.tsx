@@ -1,5 +1,5 @@
-import { EventCard } from '@egx/app/features/event/event-card';
-import { addWatchItem, setOwned } from '@egx/app/features/watchlist/watchlist-store';
+import { EventCard } from '@egx/app/components/event/event-card';
+import { addWatchItem, setOwned } from '@egx/app/stores/watchlist-store';
 import { screen } from '@testing-library/react-native';
 import { COMPANY, createEvent } from '../../support/events';
 import { renderInApp } from '../../support/render';

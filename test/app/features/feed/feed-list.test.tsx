@@ -1,6 +1,6 @@
 import { reportReachability } from '@egx/app/device/connectivity';
+import { useEventStore } from '@egx/app/features/event/event-store';
 import { FeedList } from '@egx/app/features/feed/feed-list';
-import { useEventStore } from '@egx/app/features/offline/event-store';
 import { CardList } from '@egx/app/ui/card-list';
 import { ToastHost } from '@egx/app/ui/toast';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';

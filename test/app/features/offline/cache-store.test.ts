@@ -1,5 +1,5 @@
 import { waitForPersistedStores } from '@egx/app/device/persisted-store';
-import { createCacheStore } from '@egx/app/features/offline/cache-store';
+import { createCacheStore } from '@egx/app/stores/cache-store';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 const QUERY = '{ companies { ...Name } } fragment Name on Company { id }';

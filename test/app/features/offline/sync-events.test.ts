@@ -1,6 +1,6 @@
-import { clearCacheStore } from '@egx/app/features/offline/cache-store';
-import { useEventStore } from '@egx/app/features/offline/event-store';
+import { useEventStore } from '@egx/app/features/event/event-store';
 import { removePersonalEvents, syncEvents } from '@egx/app/features/offline/sync-events';
+import { clearCacheStore } from '@egx/app/stores/cache-store';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { range, sumBy } from 'es-toolkit';
 import { createEvent } from '../../support/events';

@@ -1,5 +1,5 @@
-import { startSession } from '@egx/app/features/account/session-store';
-import { ReportSheet } from '@egx/app/features/report/report-sheet';
+import { ReportSheet } from '@egx/app/components/report/report-sheet';
+import { startSession } from '@egx/app/stores/session-store';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { CombinedError } from 'urql';
 import { renderInApp } from '../../support/render';

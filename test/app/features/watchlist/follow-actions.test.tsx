@@ -1,6 +1,6 @@
-import { followStock, unfollowStock } from '@egx/app/features/watchlist/follow-actions';
-import { StockLimitSheet } from '@egx/app/features/watchlist/stock-limit-sheet';
-import { useWatchlist } from '@egx/app/features/watchlist/watchlist-store';
+import { followStock, unfollowStock } from '@egx/app/components/watchlist/follow-actions';
+import { StockLimitSheet } from '@egx/app/components/watchlist/stock-limit-sheet';
+import { useWatchlist } from '@egx/app/stores/watchlist-store';
 import { ToastHost } from '@egx/app/ui/toast';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';

@@ -1,11 +1,6 @@
-import { signOut, startSession } from '@egx/app/features/account/session-store';
 import { syncWatchlist } from '@egx/app/features/watchlist/outbox';
-import {
-  addWatchItem,
-  setOwned,
-  setShareCount,
-  useWatchlist,
-} from '@egx/app/features/watchlist/watchlist-store';
+import { signOut, startSession } from '@egx/app/stores/session-store';
+import { addWatchItem, setOwned, setShareCount, useWatchlist } from '@egx/app/stores/watchlist-store';
 import { range } from 'es-toolkit';
 import { createAuthenticatedClient, createErrorBody, createSession } from '../../support/session';
 

@@ -1,8 +1,8 @@
-import { useSession } from '@egx/app/features/account/session-store';
-import { clearCacheStore } from '@egx/app/features/offline/cache-store';
-import { savedWatchlist } from '@egx/app/features/watchlist/watchlist-query';
+import { savedWatchlist } from '@egx/app/components/watchlist/watchlist-query';
 import { WatchlistScreen } from '@egx/app/features/watchlist/watchlist-screen';
-import { addWatchItem, useWatchlist } from '@egx/app/features/watchlist/watchlist-store';
+import { clearCacheStore } from '@egx/app/stores/cache-store';
+import { useSession } from '@egx/app/stores/session-store';
+import { addWatchItem, useWatchlist } from '@egx/app/stores/watchlist-store';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderInApp } from '../../support/render';
 

@@ -5,7 +5,7 @@ import {
   restoreWatchItem,
   setShareCount,
   useWatchlist,
-} from '@egx/app/features/watchlist/watchlist-store';
+} from '@egx/app/stores/watchlist-store';
 
 beforeEach(() => ['A', 'B', 'C'].forEach(addWatchItem));
 

@@ -1,0 +1,26 @@
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { openReviewEvent } from '../../navigation/review-routes';
+import { useIsEditor } from '../../stores/session-store';
+import { Button } from '../../ui/button';
+import { IconButton } from '../../ui/icon-button';
+
+export function EditEventButton({ eventId }: { eventId: string }): ReactNode {
+  const { t } = useLingui();
+  if (!useIsEditor()) return null;
+  return <IconButton icon={Pencil} size={22} label={t`Edit`} onPress={() => openReviewEvent(eventId)} />;
+}
+
+export function EditEntryButton({ entryId, onPress }: { entryId: string; onPress: () => void }): ReactNode {
+  const { t } = useLingui();
+  if (!useIsEditor()) return null;
+
+  function openForm(): void {
+    onPress();
+    router.navigate(`/review/calendar/${entryId}`);
+  }
+
+  return <Button variant="plain" icon={Pencil} label={t`Move or cancel`} onPress={openForm} />;
+}

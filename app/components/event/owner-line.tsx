@@ -1,0 +1,96 @@
+import { getTicker } from '@egx/rules/format';
+import { describeHolding } from '@egx/rules/personal-line/holding-line';
+import { describeRateHoldings } from '@egx/rules/personal-line/rate-line';
+import Briefcase from 'lucide-react-native/icons/briefcase-business';
+import type { ReactNode } from 'react';
+import { graphql, type ResultOf } from '../../api/graphql';
+import { useLanguage } from '../../i18n/language';
+import { useShareCounts, useWatchItems } from '../../stores/watchlist-store';
+import { bindFigures } from '../../ui/bind-figures';
+import { Callout } from '../../ui/callout';
+import { useToday } from '../../ui/today';
+import { useSavedCompanies } from '../company/companies-query';
+
+export const OwnerLineFragment = graphql(`
+  fragment OwnerLine on Event {
+    topic
+    action
+    stage
+    standing
+    hasWithdrawnTerms
+    companies {
+      id
+      isin
+      symbol
+      currency
+    }
+    facts {
+      __typename
+      ... on DividendFacts {
+        currency
+        perShare
+        cutOffDate
+        exDate
+        paymentDate
+        instalments {
+          perShare
+          paymentDate
+        }
+      }
+      ... on CapitalFacts {
+        currency
+        shareRatio
+        pricePerShare
+        cutOffDate
+        exDate
+        paymentDate
+      }
+      ... on DealFacts {
+        currency
+        pricePerShare
+      }
+      ... on RateFacts {
+        decision
+      }
+    }
+  }
+`);
+
+/** Relates an event to the user's holdings. Renders nothing when it concerns none of them. */
+export function OwnerLine({ event }: { event: ResultOf<typeof OwnerLineFragment> }): ReactNode {
+  const language = useLanguage();
+  const today = useToday();
+  const shareCounts = useShareCounts();
+  const ownedIds = useWatchItems().flatMap((item) => (item.isOwned ? item.companyId : []));
+  const { facts, stage, standing } = event;
+  if (ownedIds.length === 0) return null;
+
+  const isDenied = standing === 'denied' || stage === 'denial';
+  if (facts?.__typename === 'RateFacts' && facts.decision && !isDenied)
+    return <RateLine ownedIds={ownedIds} />;
+
+  const holdingEvent = { ...event, facts: facts && 'currency' in facts ? facts : null };
+  return event.companies
+    .filter((line) => ownedIds.includes(line.id))
+    .map((line) => {
+      const holding = { line, ticker: getTicker(line.symbol), shareCount: shareCounts[line.id] };
+      return (
+        <Callout
+          key={line.id}
+          icon={Briefcase}
+          text={bindFigures(describeHolding(holdingEvent, holding, language, today))}
+        />
+      );
+    });
+}
+
+function RateLine({ ownedIds }: { ownedIds: string[] }): ReactNode {
+  const language = useLanguage();
+  const ownedCompanies = useSavedCompanies().filter(({ id }) => ownedIds.includes(id));
+  const holdings = ownedCompanies.map(({ symbol, sectorEn }) => ({
+    ticker: getTicker(symbol),
+    sectorEn,
+  }));
+  const text = describeRateHoldings(holdings, language);
+  return text !== null && <Callout icon={Briefcase} text={text} />;
+}

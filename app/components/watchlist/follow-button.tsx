@@ -1,0 +1,24 @@
+import { getTicker } from '@egx/rules/format';
+import { useLingui } from '@lingui/react/macro';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
+import { useWatchItem } from '../../stores/watchlist-store';
+import { IconButton } from '../../ui/icon-button';
+import { followStock, unfollowStock, type CompanyReference } from './follow-actions';
+
+export function FollowButton({ company }: { company: CompanyReference }): ReactNode {
+  const { t } = useLingui();
+  const isFollowed = useWatchItem(company.id) !== undefined;
+  const symbol = getTicker(company.symbol);
+  return isFollowed ? (
+    <IconButton
+      icon={Star}
+      color="warning"
+      fill="accent"
+      label={t`Unfollow ${symbol}`}
+      onPress={() => unfollowStock(company)}
+    />
+  ) : (
+    <IconButton icon={Star} color="muted" label={t`Follow ${symbol}`} onPress={() => followStock(company)} />
+  );
+}

@@ -1,0 +1,123 @@
+import { MAX_GUEST_STOCKS, MAX_USER_STOCKS } from '@egx/rules/limits';
+import {
+  applyEdits,
+  DEFAULT_ALERT_LEVEL,
+  type AlertLevel,
+  type WatchItem,
+  type WatchlistEdit,
+} from '@egx/rules/watchlist';
+import { isEqual } from 'es-toolkit';
+import { createPersistedStore } from '../device/persisted-store';
+import { onSignOut } from './session-store';
+
+/** The edits that the server has not acknowledged, oldest first. */
+export interface Outbox {
+  userId: string;
+  clientId: string;
+  /** `edits[0]` has the next sequence number. */
+  acknowledgedSequence: number;
+  edits: WatchlistEdit[];
+}
+
+/** By company id. */
+type ShareCounts = Partial<Record<string, number>>;
+
+interface WatchlistState {
+  /** The list as the user sees it, with the queued edits applied. */
+  items: readonly WatchItem[];
+  /** Kept apart from `items`, so that no edit can send one to the server. */
+  shareCounts: ShareCounts;
+  /** Null for a guest's list. */
+  outbox: Outbox | null;
+}
+
+const INITIAL_STATE: WatchlistState = { items: [], shareCounts: {}, outbox: null };
+
+export const useWatchlist = createPersistedStore({
+  name: 'watchlist',
+  version: 1,
+  initialState: INITIAL_STATE,
+});
+
+onSignOut(clearWatchlist);
+
+export function clearWatchlist(): void {
+  useWatchlist.setState(INITIAL_STATE);
+}
+
+/** The followed stocks, in the user's order. */
+export function useWatchItems(): readonly WatchItem[] {
+  return useWatchlist(({ items }) => items);
+}
+
+export function useWatchItem(companyId: string): WatchItem | undefined {
+  return useWatchlist(({ items }) => items.find((item) => item.companyId === companyId));
+}
+
+export function useHasQueuedEdits(): boolean {
+  return useWatchlist(({ outbox }) => outbox !== null && outbox.edits.length > 0);
+}
+
+export function useShareCounts(): ShareCounts {
+  return useWatchlist(({ shareCounts }) => shareCounts);
+}
+
+/** A count outlives its item's removal, for Undo. Show it only for an owned item. */
+export function useShareCount(companyId: string): number | undefined {
+  return useWatchlist(({ shareCounts }) => shareCounts[companyId]);
+}
+
+export function setShareCount(companyId: string, shareCount: number | undefined): void {
+  useWatchlist.setState(({ shareCounts }) => ({ shareCounts: { ...shareCounts, [companyId]: shareCount } }));
+}
+
+/** Appends a stock with the default settings. Returns false when the watchlist is full. */
+export function addWatchItem(companyId: string): boolean {
+  if (useWatchlist.getState().items.some((item) => item.companyId === companyId)) return true;
+  setShareCount(companyId, undefined);
+  const lastReadAt = new Date().toISOString();
+  return commitEdit({ type: 'add', companyId, isOwned: false, alertLevel: DEFAULT_ALERT_LEVEL, lastReadAt });
+}
+
+/** Undoes the removal of `item` from `index`. Returns false when the watchlist is full. */
+export function restoreWatchItem(item: WatchItem, index: number): boolean {
+  const isAdded = commitEdit({ type: 'add', ...item });
+  moveWatchItem(item.companyId, index);
+  return isAdded;
+}
+
+export function removeWatchItem(companyId: string): void {
+  commitEdit({ type: 'remove', companyId });
+}
+
+/** `toIndex` is the stock's index after the move. */
+export function moveWatchItem(companyId: string, toIndex: number): void {
+  const otherItems = useWatchlist.getState().items.filter((item) => item.companyId !== companyId);
+  const previousItem = otherItems[Math.min(toIndex, otherItems.length) - 1];
+  commitEdit({ type: 'move', companyId, afterCompanyId: previousItem?.companyId ?? null });
+}
+
+export function setOwned(companyId: string, isOwned: boolean): void {
+  commitEdit({ type: 'set_owned', companyId, isOwned });
+}
+
+export function setAlertLevel(companyId: string, alertLevel: AlertLevel): void {
+  commitEdit({ type: 'set_alert_level', companyId, alertLevel });
+}
+
+export function markRead(companyId: string, lastReadAt = new Date().toISOString()): void {
+  commitEdit({ type: 'mark_read', companyId, lastReadAt });
+}
+
+/** Applies and queues `edit` in one write. Returns false if the limit refuses it. */
+function commitEdit(edit: WatchlistEdit): boolean {
+  const { items, outbox } = useWatchlist.getState();
+  const outcome = applyEdits(items, [edit], outbox ? MAX_USER_STOCKS : MAX_GUEST_STOCKS);
+  if (!isEqual(outcome.items, items)) {
+    useWatchlist.setState({
+      items: outcome.items,
+      outbox: outbox && { ...outbox, edits: [...outbox.edits, edit] },
+    });
+  }
+  return outcome.refusedEdits.length === 0;
+}
