@@ -53,6 +53,11 @@ export function getOpenDurationMs(start: Date, end: Date, calendar: TradingCalen
   return durationMs;
 }
 
+/** The regular end of the session on `day`, at which a daily close is dated. */
+export function getRegularCloseTime(day: IsoDate): Date {
+  return toInstant(day, CLOSE_TIME);
+}
+
 function getTradingHours(day: IsoDate, calendar: TradingCalendar): TradingHours | null {
   if (!isTradingDay(day, calendar)) return null;
   const closeTime = calendar.get(day)?.earlyCloseTime ?? CLOSE_TIME;

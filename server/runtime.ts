@@ -34,3 +34,6 @@ export interface Runtime extends Services {
   listener: NotificationListener;
   companies: CompanyCache;
 }
+
+/** What an item needs on its way to an event. An admin command has these without a server's settings. */
+export type PipelineRuntime = Pick<Runtime, 'db' | 'jobs' | 'companies' | 'log' | 'explain' | 'now'>;

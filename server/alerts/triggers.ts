@@ -5,7 +5,7 @@ import type { EventChange } from '../events/change';
 import { selectAuthoritativeItems } from '../events/sourcing';
 import type { StoredItem } from '../model/event';
 import type { Transaction } from '../platform/db/database';
-import type { Runtime } from '../runtime';
+import type { PipelineRuntime } from '../runtime';
 import { saveAlert } from './alerts';
 import { getAlertCriteria, hasReversedResults, hasWiderAudience } from './criteria';
 import { fanOutQueue, type FanOutJob } from './fan-out';
@@ -16,7 +16,7 @@ const ALERT_LIFETIME_MS = 12 * HOUR_MS;
 /** Enqueues a fan-out for each change that is due an alert, in the transaction that saves it. */
 export async function enqueueEventAlerts(
   transaction: Transaction,
-  { jobs, now }: Runtime,
+  { jobs, now }: PipelineRuntime,
   changes: EventChange[],
 ): Promise<void> {
   const fanOuts: FanOutJob[] = [];

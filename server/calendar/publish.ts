@@ -7,7 +7,7 @@ import { loadCompanyDirectory } from '../market/company-cache';
 import { isOfficialItem } from '../model/source-item';
 import type { Transaction } from '../platform/db/database';
 import type { Tables } from '../platform/db/tables';
-import type { Runtime } from '../runtime';
+import type { PipelineRuntime } from '../runtime';
 import { isNoticeEvent } from './notices';
 import { reconcileEntries } from './reconcile';
 
@@ -19,7 +19,7 @@ const RATE_REPORT_DELAY_DAYS = 3;
 /** Makes the calendar follow saved events, in the transaction that saved them. */
 export async function updateCalendar(
   transaction: Transaction,
-  runtime: Runtime,
+  runtime: PipelineRuntime,
   changes: EventChange[],
 ): Promise<void> {
   for (const change of changes) {

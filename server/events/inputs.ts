@@ -4,7 +4,7 @@ import { loadCompanyDirectory } from '../market/company-cache';
 import { listCompanies } from '../model/company';
 import type { EventInputs, StoredItem } from '../model/event';
 import type { Transaction } from '../platform/db/database';
-import type { Runtime } from '../runtime';
+import type { PipelineRuntime } from '../runtime';
 import { findEventQuotes } from './event-quotes';
 import { findEvent } from './lookup';
 import type { EventRow } from './tables';
@@ -14,7 +14,7 @@ const PRIOR_FILING_COUNT = 8;
 /** Loads what `deriveEvent` needs, by event id. An event without items (a merged one) has no entry. */
 export async function loadEventInputs(
   transaction: Transaction,
-  runtime: Runtime,
+  runtime: PipelineRuntime,
   events: EventRow[],
 ): Promise<Map<string, EventInputs>> {
   const allItems = await transaction

@@ -3,7 +3,7 @@ import { sanitizeLine } from '@egx/rules/sanitize';
 import type { Database } from '../platform/db/database';
 import { computeDigest } from '../platform/digest';
 import { describeError } from '../platform/errors';
-import type { Runtime } from '../runtime';
+import type { PipelineRuntime } from '../runtime';
 import type { RejectedRecord } from './tables';
 
 const MAX_EXCERPT_LENGTH = 2000;
@@ -11,7 +11,7 @@ const RECENT_REJECTION_COUNT = 20;
 
 /** Parses each record. One that fails validation is stored in `rejected_records` and left out of the result. */
 export async function parseOrRejectRecords<Parsed>(
-  runtime: Runtime,
+  runtime: PipelineRuntime,
   feedName: string,
   records: readonly unknown[],
   parseRecord: (record: unknown, feedName: string) => Parsed,
@@ -37,8 +37,8 @@ export function listRecentRejections(db: Database, feedName: string): Promise<Re
     .execute();
 }
 
-async function storeRejection(
-  { db, log, now }: Runtime,
+export async function storeRejection(
+  { db, log, now }: PipelineRuntime,
   feedName: string,
   record: unknown,
   reason: string,
