@@ -1,7 +1,7 @@
 // The phrase syntax is that of `createPhraseMatcher`.
 
 /** Advice in any text. */
-export const ADVICE_PHRASES = [
+const ADVICE_PHRASES = [
   'target price|prices',
   'price target|targets',
   'stop loss|losses',
@@ -36,22 +36,38 @@ export const ADVICE_PHRASES = [
   'احتفظ|احتفظوا بسهم|بالسهم|بسهمك|بأسهمك|بأسهمكم',
   'بيع أسهمك|أسهمكم|سهمك',
   'هل|متى تشتري|تبيع|نشتري|نبيع|أشتري|أبيع سهم|الآن|أم',
+  'يفضل|الأفضل|يجب|ينبغي|عليك|عليكم|حان-وقت شراء|بيع|احتفاظ|تجميع|بشراء|بالشراء|ببيع|بالبيع|بالاحتفاظ',
+  'الوقت مناسب|المناسب لشراء|للشراء|لبيع|للبيع',
+  'توصية|يوصي|توصي بالتخفيف|بالاكتتاب|بزيادة-الوزن|بخفض-الوزن',
+  'مستوى|مستويات|منطقة|اختبار|اختراق مقاومة',
+  'اختبار|كسر دعم|لدعم|مستوى-الدعم',
+  'support|resistance level|levels',
 ];
 
-/** Advice in our own text; in a source's text, usually a reported trade. */
-export const TRADE_VERBS = [
+/** These address the reader or state an obligation, which makes advice of a trade verb that follows. */
+const DIRECTIVES = [
+  'you|should|must|ought|better|best|wise|recommend|recommends|suggest|suggests|advise|advises|please',
+  'moment|chance|opportunity|reason|reasons|share|one to',
+  'investor|investors|holders|shareholders|traders can|could|may|might|need',
+  'عليك|عليكم|يمكنك|يمكنكم|بإمكانك|لك|ينبغي|يجب|يستحسن|ينصح|تنصح',
+  'يفضل|الأفضل|الأنسب|الحكمة|فرصة|الوقت أن|ألا|لأن|كي|لكي',
+  'على|يمكن المستثمر|المستثمرين|المساهم|المساهمين|للمستثمر|للمستثمرين أن|ألا',
+];
+
+const TRADE_VERBS = [
   'buy|sell|hold|accumulate',
   'consider|keep|start|avoid buying|selling|holding|accumulating',
   'اشتري|اشتروا|يشتري|تشتري|نشتري|يشترون|تشترون|يشتروا|تشتروا|سيشتري|ستشتري|سنشتري',
   'يبيع|تبيع|نبيع|أبيع|يبيعون|تبيعون|يبيعوا|تبيعوا|سيبيع|ستبيع|سنبيع',
   'احتفظ|احتفظي|احتفظوا|يحتفظ|تحتفظ|نحتفظ|يحتفظون|تحتفظون|يحتفظوا|تحتفظوا|سيحتفظ|ستحتفظ',
-  'يفضل|الأفضل|يجب|ينبغي|عليك|عليكم|وقت شراء|بيع|احتفاظ|تجميع|بشراء|بالشراء|ببيع|بالبيع|بالاحتفاظ',
 ];
 
 /** Phrases that contain a trade verb and state a fact. */
-export const FACTUAL_PHRASES = [
-  'buy back|backs|out',
-  'sell off|offs',
-  'buy now pay later',
-  'اشتر|اشتري الآن وادفع',
-];
+const FACTUAL_PHRASES = ['buy back|backs|out', 'sell off|offs', 'buy now pay later', 'اشتر|اشتري الآن وادفع'];
+
+export const ADVICE_VOCABULARY = {
+  advice: ADVICE_PHRASES,
+  directive: DIRECTIVES,
+  tradeVerb: TRADE_VERBS,
+  factual: FACTUAL_PHRASES,
+};

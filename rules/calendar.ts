@@ -38,7 +38,7 @@ type OptionalStringSchema = StringSchema<string | null, object, null, 'd'>;
 function createTextSchema(maxLength: number, sanitize: (text: string) => string): OptionalStringSchema {
   return createTypedTextSchema(sanitize)
     .max(maxLength)
-    .test('advice', '${path} must not contain advice', (text) => !text || !containsAdvice(text, 'strict'));
+    .test('advice', '${path} must not contain advice', (text) => !text || !containsAdvice(text, 'source'));
 }
 
 /** Reads an empty form field or CSV cell as null. */

@@ -82,9 +82,9 @@ export function isExplanationField(field: TextField): boolean {
   return field === 'whyAr' || field === 'whyEn';
 }
 
-/** True when the stored text of `field` holds its event. A title or a summary may be a source's own. */
-export function hasAdvice(event: TextValues, field: TextField): boolean {
-  return containsAdvice(event[field] ?? '', isExplanationField(field) ? 'strict' : 'source');
+/** True when the stored text of `field` holds its event. Only a composed explanation is checked strictly. */
+export function hasAdvice(event: TextValues, field: TextField, isEdited = false): boolean {
+  return containsAdvice(event[field] ?? '', isExplanationField(field) && !isEdited ? 'strict' : 'source');
 }
 
 /** The schema of a text that an editor writes. A value equal to `keptText` is not the editor's, and always passes. */
@@ -95,10 +95,10 @@ export function createEditorTextSchema(
   const isEditorText = (text: string | null): text is string => text !== null && text !== keptText;
   return createTypedTextSchema(getSanitizer(field))
     .test('max', 'too_long', (text) => !isEditorText(text) || text.length <= MAX_TEXT_LENGTHS[field])
-    .test('advice', 'contains_advice', (text) => !isEditorText(text) || !containsAdvice(text));
+    .test('advice', 'contains_advice', (text) => !isEditorText(text) || !containsAdvice(text, 'source'));
 }
 
-/** The schema of a text edit of `event`. A source's headline that reports a company's own trade may stay as it is. */
+/** The schema of a text edit of `event`. A source's text may stay as it is, whatever its length. */
 export function createTextEditSchema(event: TextValues & { importance: number }): ObjectSchema<TextValues> {
   function createFieldSchema(field: TextField): ReturnType<typeof createEditorTextSchema> {
     return createEditorTextSchema(field, hasAdvice(event, field) ? null : normalizeText(field, event[field]));

@@ -21,8 +21,15 @@ test("a kept headline may report the company's own trade", () => {
   expect(validateEdit({}).titleAr).toBe(EVENT.titleAr);
 });
 
-test("an editor's headline may not use a trade verb", () => {
-  expect(() => validateEdit({ titleAr: `${EVENT.titleAr} اليوم` })).toThrow('contains_advice');
+test.each([
+  ['titleAr', 'سنابل الدلتا تبيع حصتها في شركة تابعة'],
+  ['whyEn', 'The company will hold its general meeting on 3 March.'],
+])("an editor's %s may report the company's own act", (field, text) => {
+  expect(validateEdit({ [field]: text })[field]).toBe(text);
+});
+
+test("an editor's headline may not tell the reader to trade", () => {
+  expect(() => validateEdit({ titleAr: 'يمكنك أن تبيع بعد الصفقة' })).toThrow('contains_advice');
 });
 
 test('an explanation with advice fails even when it is unchanged', () => {

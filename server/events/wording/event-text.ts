@@ -34,10 +34,12 @@ export function composeEventText(
   const why = createLocalized(
     (language) => truncateText(explanation[language] ?? '', MAX_EXPLANATION_LENGTH) || null,
   );
+  const editedWhy = { ar: edits.whyAr, en: edits.whyEn };
   // The summary needs no check: a source's lead with advice is never selected.
   const hasAdvice = LANGUAGES.some(
     (language) =>
-      containsAdvice(title[language] ?? '', 'source') || containsAdvice(explanation[language] ?? ''),
+      containsAdvice(title[language] ?? '', 'source') ||
+      containsAdvice(explanation[language] ?? '', editedWhy[language] ? 'source' : 'strict'),
   );
   return { text: { title, summary, why }, hasAdvice };
 }

@@ -63,9 +63,13 @@ export function TextComparison(props: ReviewEventProps): ReactNode {
   );
 }
 
+function hasFieldAdvice(event: ReviewEvent, field: TextField): boolean {
+  return hasAdvice(event, field, event.review.editedFields.includes(field));
+}
+
 function findAdviceLanguage(event: ReviewEvent): Language | undefined {
   return LANGUAGES.find((language) =>
-    TEXT_FIELDS_BY_LANGUAGE[language].some((field) => hasAdvice(event, field)),
+    TEXT_FIELDS_BY_LANGUAGE[language].some((field) => hasFieldAdvice(event, field)),
   );
 }
 
@@ -78,7 +82,7 @@ function FieldText({ event, field }: { event: ReviewEvent; field: TextField }): 
           {t(TEXT_FIELD_LABELS[field])}
         </Text>
         {event.review.editedFields.includes(field) && <Tag variant="neutral" label={t`Edited`} />}
-        {hasAdvice(event, field) && <Tag variant="warning" label={t`Contains advice`} />}
+        {hasFieldAdvice(event, field) && <Tag variant="warning" label={t`Contains advice`} />}
       </Row>
       <QuotedText text={event[field]} />
     </Column>
