@@ -1,4 +1,5 @@
 import type { Language, Localized } from '@egx/rules/language';
+import type { IsoDate } from '@egx/rules/market-time';
 
 export const ITEM_KINDS = ['disclosure', 'earnings', 'news'] as const;
 export type ItemKind = (typeof ITEM_KINDS)[number];
@@ -67,6 +68,10 @@ export interface FeedBatch {
   companies?: readonly unknown[];
   /** JSON for the next request, saved only after the batch is stored. If omitted, the saved one is kept. */
   checkpoint?: object;
+  /** True for a later page of a first import. A feed's first batch always counts as one. */
+  isFirstImport?: boolean;
+  /** True when further pages are pending, so that the next poll follows shortly. */
+  hasMore?: boolean;
 }
 
 export interface FeedRequest {
@@ -74,6 +79,23 @@ export interface FeedRequest {
   now: Date;
   /** Null at the first poll. It can be another adapter's, if the operator reused a source's name. */
   checkpoint: unknown;
+  /** The number of consecutive failures before this request. An adapter may ask for less after each. */
+  failureCount?: number;
+}
+
+export interface HistoryRequest extends Pick<FeedRequest, 'signal' | 'failureCount'> {
+  /** Cairo days, both included. A cursor keeps the range that it started with. */
+  fromDay: IsoDate;
+  toDay: IsoDate;
+  /** Of the previous page, or null for the first. */
+  cursor: unknown;
+}
+
+export interface HistoryPage extends Pick<FeedBatch, 'items'> {
+  /** JSON for the next request, or null after the last page. */
+  cursor: object | null;
+  /** The delay before the next request. It grows with the source's response time. */
+  pauseMs: number;
 }
 
 export interface Publisher {
@@ -85,6 +107,8 @@ export interface Publisher {
 export interface MarketFeed {
   name: string;
   pollIntervalMs: number;
+  /** Replaces `pollIntervalMs` outside the exchange's business hours. */
+  closedPollIntervalMs?: number;
   publisher?: Publisher;
   /** Readers are told that filings are behind while a feed with this flag is unhealthy. */
   hasFilings?: boolean;
@@ -93,4 +117,6 @@ export interface MarketFeed {
   /** The market time without a new record after which the feed is unhealthy. Unlimited by default. */
   maxSilenceMs?: number;
   fetchBatch(request: FeedRequest): Promise<FeedBatch>;
+  /** Returns one page of a past period, newest items first. Pages can overlap. */
+  fetchHistoryPage?: (request: HistoryRequest) => Promise<HistoryPage>;
 }

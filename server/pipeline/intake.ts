@@ -39,7 +39,7 @@ export async function storeBatch(runtime: Runtime, feedName: string, batch: Feed
   const isFirstImport = !(await hasFirstImport(runtime.db, feedName));
   let changedItemCount = 0;
   for (const itemBatch of chunk(selectLatestVersions(items), ITEMS_PER_JOB)) {
-    changedItemCount += await storeItems(runtime, itemBatch, isFirstImport);
+    changedItemCount += await storeItems(runtime, itemBatch, isFirstImport || Boolean(batch.isFirstImport));
   }
   if (isFirstImport) await recordFirstImport(runtime.db, feedName, runtime.now());
   return changedItemCount + quotes.length;

@@ -68,9 +68,17 @@ async function pollFeed(
   signal: AbortSignal,
 ): Promise<PollResult> {
   try {
-    const batch = await feed.fetchBatch({ signal, checkpoint: state.checkpoint, now: runtime.now() });
+    const batch = await feed.fetchBatch({
+      signal,
+      checkpoint: state.checkpoint,
+      failureCount: state.failureCount,
+      now: runtime.now(),
+    });
     const recordCount = await storeBatch(runtime, feed.name, batch);
-    const { changes, delayMs } = await evaluateSuccess(runtime, feed, state, recordCount);
+    const { changes, delayMs } = await evaluateSuccess(runtime, feed, state, {
+      recordCount,
+      hasMore: batch.hasMore,
+    });
     const checkpoint = batch.checkpoint && JSON.stringify(batch.checkpoint);
     return { changes: { ...changes, checkpoint }, delayMs };
   } catch (error) {

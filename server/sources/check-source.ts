@@ -1,6 +1,6 @@
 import type { FeedBatch } from '../model/market-feed';
 import { describeError } from '../platform/errors';
-import { createFeed } from './feeds';
+import { createFeeds } from './feeds';
 import { parseItemRecord, parseQuoteRecord, type ParsedItem, type ParsedQuote } from './records';
 import { isSourceUrl, type SourceType } from './sources-file';
 
@@ -25,20 +25,23 @@ interface SourceCheck {
   errors: string[];
 }
 
-/** Polls a source once, as a first import does, and validates its records. It needs no database. */
+/** Polls a source once and validates its records. It needs no database. */
 export async function checkSource({ protocol, url, headers, now }: SourceCheckRequest): Promise<SourceCheck> {
   if (!isSourceUrl(url)) return createFailure('url must be an http or https URL without credentials');
   const official = protocol === 'egx';
   const name = official ? 'egx' : new URL(url).hostname;
   const publisher = { id: name, name: { ar: name, en: name } };
+  const feeds = TYPES_BY_PROTOCOL[protocol].flatMap((type) =>
+    createFeeds({ name: type, type, url, headers, official, publisher }),
+  );
 
   const checks: SourceCheck[] = [];
-  for (const type of TYPES_BY_PROTOCOL[protocol]) {
-    const check = await createFeed({ name, type, url, headers, official, publisher })
+  for (const feed of feeds) {
+    const check = await feed
       .fetchBatch({ signal: new AbortController().signal, checkpoint: null, now })
       .then((batch) => validateBatch(batch, name))
       .catch((error: unknown) => createFailure(describeError(error)));
-    checks.push({ ...check, errors: check.errors.map((error) => `${type}: ${error}`) });
+    checks.push({ ...check, errors: check.errors.map((error) => `${feed.name}: ${error}`) });
   }
   return {
     records: checks.flatMap((check) => check.records),

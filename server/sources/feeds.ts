@@ -1,55 +1,97 @@
 import { MINUTE_MS, SECOND_MS } from '@egx/rules/durations';
 import { mapKeys } from 'es-toolkit';
 import { object, string } from 'yup';
-import type { FeedBatch, FeedRequest, MarketFeed } from '../model/market-feed';
+import type { MarketFeed } from '../model/market-feed';
 import { parseSettings, type Environment } from '../platform/environment';
-import { fetchFilings } from './egx/filings';
+import { fetchFilingHistoryPage, fetchFilings } from './egx/filings';
 import { fetchQuotes } from './egx/quotes';
 import type { Endpoint } from './http';
 import { fetchArticles } from './rss/articles';
 import { readSourcesFile, type Source, type SourceType } from './sources-file';
 
-const DEFAULT_TIMEOUT_SECONDS = 15;
-const TYPE_DEFAULTS: Record<SourceType, { pollSeconds: number; maxSilenceMinutes: number }> = {
-  'egx-filings': { pollSeconds: 3, maxSilenceMinutes: 90 },
-  'egx-quotes': { pollSeconds: 60, maxSilenceMinutes: 30 },
-  rss: { pollSeconds: 60, maxSilenceMinutes: 300 },
+type SourceDefaults = Record<'pollSeconds' | 'timeoutSeconds' | 'maxSilenceMinutes', number>;
+
+const TYPE_DEFAULTS: Record<SourceType, SourceDefaults> = {
+  'egx-filings': { pollSeconds: 3, timeoutSeconds: 90, maxSilenceMinutes: 90 },
+  'egx-quotes': { pollSeconds: 60, timeoutSeconds: 90, maxSilenceMinutes: 30 },
+  rss: { pollSeconds: 60, timeoutSeconds: 15, maxSilenceMinutes: 300 },
 };
+const CLOSED_EXCHANGE_SLOWDOWN_FACTOR = 10;
+const MAX_SLOWED_POLL_SECONDS = 600;
 
 const settingsSchema = object({ SOURCES_FILE: string().required() });
 
-/** Returns a feed for each source in `SOURCES_FILE`. It sends no request. */
+/** Returns the feeds of the sources in `SOURCES_FILE`. It sends no request. */
 export function loadFeeds(environment: Environment): MarketFeed[] {
-  return readSourcesFile(parseSettings(settingsSchema, environment).SOURCES_FILE).map(createFeed);
+  return readSourcesFile(parseSettings(settingsSchema, environment).SOURCES_FILE).flatMap(createFeeds);
+}
+
+/** The exchange's session list is a feed of its own, so that its failures never delay the other filings. */
+export function createFeeds(source: Source): MarketFeed[] {
+  const feed = createFeed(source);
+  if (source.type !== 'egx-filings') return [feed];
+  const sessionFeed: MarketFeed = {
+    ...feed,
+    ...createNewsFetchers(source, { isSessionList: true }),
+    name: `${source.name}/session`,
+    hasFilings: false,
+    maxSilenceMs: undefined,
+  };
+  return [feed, sessionFeed];
 }
 
 export function createFeed(source: Source): MarketFeed {
   const defaults = TYPE_DEFAULTS[source.type];
+  const pollSeconds = source.pollSeconds ?? defaults.pollSeconds;
   return {
     name: source.name,
     publisher: source.publisher,
     hasFilings: source.type === 'egx-filings',
     hasQuotes: source.type === 'egx-quotes',
-    pollIntervalMs: (source.pollSeconds ?? defaults.pollSeconds) * SECOND_MS,
+    pollIntervalMs: pollSeconds * SECOND_MS,
+    closedPollIntervalMs:
+      (source.closedPollSeconds ?? getClosedPollSeconds(source.type, pollSeconds)) * SECOND_MS,
     maxSilenceMs: (source.maxSilenceMinutes ?? defaults.maxSilenceMinutes) * MINUTE_MS,
-    fetchBatch: (request) => fetchSourceBatch(source, request),
+    ...createFetchers(source),
   };
 }
 
-function fetchSourceBatch(source: Source, request: FeedRequest): Promise<FeedBatch> {
-  const publisher = source.publisher.id;
-  const endpoint: Endpoint = {
-    url: source.url,
-    // In lowercase, so that they replace an adapter's default headers instead of being appended to them.
-    headers: mapKeys(source.headers ?? {}, (_value, name) => name.toLowerCase()),
-    timeoutMs: Math.round((source.timeoutSeconds ?? DEFAULT_TIMEOUT_SECONDS) * SECOND_MS),
-  };
+function getClosedPollSeconds(type: SourceType, pollSeconds: number): number {
+  if (type === 'rss' || pollSeconds > MAX_SLOWED_POLL_SECONDS) return pollSeconds;
+  return Math.min(pollSeconds * CLOSED_EXCHANGE_SLOWDOWN_FACTOR, MAX_SLOWED_POLL_SECONDS);
+}
+
+type Fetchers = Pick<MarketFeed, 'fetchBatch' | 'fetchHistoryPage'>;
+
+function createFetchers(source: Source): Fetchers {
+  const endpoint = createEndpoint(source);
+  const attribution = {
+    kind: source.official ? 'disclosure' : 'news',
+    publisher: source.publisher.id,
+  } as const;
   switch (source.type) {
     case 'egx-filings':
-      return fetchFilings(endpoint, publisher, request);
+      return createNewsFetchers(source, { isSessionList: false });
     case 'egx-quotes':
-      return fetchQuotes(endpoint, request);
+      return { fetchBatch: (request) => fetchQuotes(endpoint, request) };
     case 'rss':
-      return fetchArticles(endpoint, { kind: source.official ? 'disclosure' : 'news', publisher }, request);
+      return { fetchBatch: (request) => fetchArticles(endpoint, attribution, request) };
   }
+}
+
+function createNewsFetchers(source: Source, { isSessionList }: { isSessionList: boolean }): Fetchers {
+  const list = { endpoint: createEndpoint(source), publisher: source.publisher.id, isSessionList };
+  return {
+    fetchBatch: (request) => fetchFilings(list, request),
+    fetchHistoryPage: (request) => fetchFilingHistoryPage(list, request),
+  };
+}
+
+function createEndpoint({ type, url, headers = {}, timeoutSeconds }: Source): Endpoint {
+  return {
+    url,
+    // In lowercase, so that they replace an adapter's default headers instead of being appended to them.
+    headers: mapKeys(headers, (_value, name) => name.toLowerCase()),
+    timeoutMs: Math.round((timeoutSeconds ?? TYPE_DEFAULTS[type].timeoutSeconds) * SECOND_MS),
+  };
 }

@@ -1,9 +1,10 @@
-import { MINUTE_MS } from '@egx/rules/durations';
+import { MINUTE_MS, SECOND_MS } from '@egx/rules/durations';
 import { getOpenDurationMs } from '@egx/rules/trading-calendar';
 import { loadTradingCalendar } from '../market/holidays';
 import type { MarketFeed } from '../model/market-feed';
 import { describeError } from '../platform/errors';
 import type { Runtime } from '../runtime';
+import { isWithinBusinessHours } from './business-hours';
 import { SourceError } from './errors';
 import type { PollOutcome } from './feed-state';
 import type { FeedRow } from './tables';
@@ -15,13 +16,19 @@ export type SourceHealth = (typeof SOURCE_HEALTH_VALUES)[number];
 const INCIDENT_FAILURE_COUNT = 3;
 const INCIDENT_RETRY_AFTER_MS = MINUTE_MS;
 const MAX_BACKOFF_MS = 5 * MINUTE_MS;
+const PAGE_INTERVAL_MS = SECOND_MS;
 
-/** Returns the outcome of a successful poll that stored `recordCount` new or edited records. */
+interface PollSuccess {
+  /** The number of new or edited records that the poll stored. */
+  recordCount: number;
+  hasMore?: boolean;
+}
+
 export async function evaluateSuccess(
   runtime: Runtime,
   feed: MarketFeed,
   state: FeedRow,
-  recordCount: number,
+  { recordCount, hasMore }: PollSuccess,
 ): Promise<PollOutcome> {
   const now = runtime.now();
   return {
@@ -32,7 +39,9 @@ export async function evaluateSuccess(
       failureCount: 0,
       lastError: null,
     },
-    delayMs: feed.pollIntervalMs,
+    delayMs: hasMore
+      ? Math.min(feed.pollIntervalMs, PAGE_INTERVAL_MS)
+      : await getPollIntervalMs(runtime, feed),
   };
 }
 
@@ -45,6 +54,12 @@ export function evaluateFailure(feed: MarketFeed, state: FeedRow, error: unknown
     changes: { health: isIncident ? 'failing' : state.health, failureCount, lastError: describeError(error) },
     delayMs: Math.max(feed.pollIntervalMs, backoffMs, retryAfterMs),
   };
+}
+
+async function getPollIntervalMs({ db, now }: Runtime, feed: MarketFeed): Promise<number> {
+  const { pollIntervalMs, closedPollIntervalMs = pollIntervalMs } = feed;
+  if (closedPollIntervalMs === pollIntervalMs) return pollIntervalMs;
+  return isWithinBusinessHours(now(), await loadTradingCalendar(db)) ? pollIntervalMs : closedPollIntervalMs;
 }
 
 /** Only market hours count, so a night, a weekend or a holiday neither starts nor ends a silence. */

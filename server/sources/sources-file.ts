@@ -39,6 +39,7 @@ const sourceSchema = object({
   official: boolean().typeError('${path} must be true or false').required(),
   headers: headersSchema,
   pollSeconds: numberSchema.min(1).max(86_400),
+  closedPollSeconds: numberSchema.min(1).max(86_400),
   timeoutSeconds: numberSchema.min(1).max(120),
   maxSilenceMinutes: numberSchema.min(1).max(100_000),
 })

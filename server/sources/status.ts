@@ -74,8 +74,8 @@ export async function hasResponsiveQuoteFeed({ db, feeds, now }: Runtime): Promi
 function createStatus(feed: MarketFeed, { createdAt, ...state }: FeedState, now: Date): SourceStatus {
   const upToDateAt = state.lastSuccessAt ?? createdAt;
   // The stored health is stale when no process completes a poll, as after a server outage.
-  const isOverdue =
-    now.getTime() - upToDateAt.getTime() > feed.pollIntervalMs * OVERDUE_INTERVAL_COUNT + OVERDUE_GRACE_MS;
+  const maxDelayMs = Math.max(feed.pollIntervalMs * OVERDUE_INTERVAL_COUNT, feed.closedPollIntervalMs ?? 0);
+  const isOverdue = now.getTime() - upToDateAt.getTime() > maxDelayMs + OVERDUE_GRACE_MS;
   if (state.health === 'failing' || isOverdue) {
     const lastError = state.lastError ?? 'Poll is overdue';
     return { ...state, health: 'failing', lastError, behindSince: upToDateAt };

@@ -6,6 +6,7 @@ const MAX_NEWS_PAGE_SIZE = 200;
 /**
  * Imitates the exchange's JSON service. A test edits `filings`, `sessionFilings` (the list of
  * `marketSessionNews: true`) and `quotes`. A request without `requiredHeaders` gets an empty 404.
+ * `beforeReply(request)` can return a reply to send instead.
  */
 export async function startExchangeServer({ requiredHeaders = {} } = {}) {
   const exchange = await startSourceServer((request) => {
@@ -13,7 +14,8 @@ export async function startExchangeServer({ requiredHeaders = {} } = {}) {
       ([name, value]) => request.headers[name.toLowerCase()] === value,
     );
     if (!isAllowed) return { status: 404 };
-    exchange.beforeReply?.(request);
+    const replacement = exchange.beforeReply?.(request);
+    if (replacement) return replacement;
     const route = `${request.method} ${request.url.pathname}`;
     if (route === 'POST /news-search') return createJsonReply(searchNews(exchange, JSON.parse(request.body)));
     if (route === 'GET /market-watch') return createJsonReply(listQuotes(exchange, request.url.searchParams));
@@ -37,6 +39,21 @@ export function createFilingRow(code, overrides = {}) {
       'مضمون الاعلان : <br />بدأت الشركة تشغيل خط إنتاج جديد.',
     secId: 3,
     isin: 'EGS99991C011',
+    ...overrides,
+  };
+}
+
+/** Returns a row of the session list: no heading or section, and Arabic in `content`. */
+export function createSessionRow(code, overrides = {}) {
+  return {
+    code,
+    dateStamp: '2026-08-16T11:00:00',
+    content:
+      'العنوان : إيقاف التعامل على أسهم مصانع النيل للورق<BR>\nاسم الشركة : مصانع النيل للورق<BR>\n' +
+      'كود الترقيم الدولي : EGS99991C011<BR>\nكود رويترز : NPML.CA<BR>\n' +
+      'مضمون الإعلان : قررت إدارة البورصة إيقاف التعامل على أسهم الشركة لحين الرد على استفساراتها.',
+    contentArabic: null,
+    attachments: [{ attachmentId: 1, fileName: `${code}_1.pdf`, webFlag: 'Y' }],
     ...overrides,
   };
 }
@@ -65,7 +82,7 @@ export function createQuoteRow(overrides = {}) {
 function searchNews(exchange, { marketSessionNews, secIds, dateFrom, dateTo, pageNumber, pageSize }) {
   const rows = (marketSessionNews ? exchange.sessionFilings : exchange.filings).filter((row) => {
     const day = row.dateStamp.slice(0, 10);
-    return secIds.includes(row.secId) && day >= dateFrom && day <= dateTo;
+    return (!secIds || secIds.includes(row.secId)) && day >= dateFrom && day <= dateTo;
   });
   const sortedRows = orderBy(rows, ['dateStamp', 'code'], ['desc', 'desc']);
   return createPage(sortedRows, pageNumber, Math.min(pageSize, MAX_NEWS_PAGE_SIZE));

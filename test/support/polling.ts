@@ -1,15 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { pollFeedIfDue } from '@egx/server/pipeline/polling';
 import { registerFeed } from '@egx/server/sources/feed-state';
-import { createFeed } from '@egx/server/sources/feeds';
+import { createFeeds } from '@egx/server/sources/feeds';
 import { listSourceStatuses } from '@egx/server/sources/status';
 import { sql } from 'kysely';
 
-/** Returns a real adapter with a name and a publisher of its own, so that tests can share a database. */
 export function createTestFeed(source) {
+  return createTestFeeds(source)[0];
+}
+
+/** Returns real adapters with a name and a publisher of their own, so that tests can share a database. */
+export function createTestFeeds(source) {
   const name = randomUUID();
   const publisher = { id: name, name: { ar: 'الناشر', en: 'The Publisher' } };
-  return createFeed({ name, publisher, official: source.type !== 'rss', ...source });
+  return createFeeds({ name, publisher, official: source.type !== 'rss', ...source });
 }
 
 /** Registers `feed` on `server` without a poll loop: the test decides when it is polled. */

@@ -1,125 +1,154 @@
-import { DAY_MS, MINUTE_MS } from '@egx/rules/durations';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@egx/rules/durations';
 import { getMarketDay } from '@egx/rules/market-time';
-import { mapValues, union } from 'es-toolkit';
-import { array, number, object, type InferType } from 'yup';
-import type { FeedBatch, FeedRequest } from '../../model/market-feed';
+import { createTradingCalendar } from '@egx/rules/trading-calendar';
+import { clamp, mapValues, union } from 'es-toolkit';
+import { array, boolean, number, object, type InferType } from 'yup';
+import type {
+  FeedBatch,
+  FeedRequest,
+  HistoryPage,
+  HistoryRequest,
+  ItemRecord,
+} from '../../model/market-feed';
 import { computeDigest } from '../../platform/digest';
-import type { Endpoint } from '../http';
-import { fetchAllRows, fetchPage, getText, type Page, type Row } from './client';
+import { isWithinBusinessHours } from '../business-hours';
+import { getText, type Page, type Row } from './client';
 import { createFilingRecords } from './filing-records';
+import {
+  createCursor,
+  cursorSchema,
+  fetchCursorPage,
+  MIN_PAGE_SIZE,
+  searchNews,
+  type DayRange,
+  type NewsList,
+} from './news-search';
+import { createSessionRecords } from './session-records';
 
-const SECTION_IDS = [3, 4, 5, 6, 7, 8, 11, 12, 13, 16];
-/** The service keeps two lists, and each lacks filings of the other. */
-const MARKET_SESSION_NEWS_VALUES = [false, true];
-
-const NEWEST_PAGE_SIZE = 10;
-const SCAN_PAGE_SIZE = 200;
-const SCAN_INTERVAL_MS = 2 * MINUTE_MS;
-/** A scan starts this long before the previous one ended, to find edited and backdated rows. */
+const FIRST_IMPORT_PERIOD_MS = 30 * DAY_MS;
+/** A scan reaches back this far before the start of the previous one, to find edited and backdated rows. */
 const SCAN_OVERLAP_MS = 4 * DAY_MS;
-/** The period of a first import, and of each step in catching up after a longer outage. */
-const MAX_SCAN_PERIOD_MS = 30 * DAY_MS;
+const MIN_SCAN_INTERVAL_MS = 2 * MINUTE_MS;
+const MAX_SCAN_INTERVAL_MS = 30 * MINUTE_MS;
+/** Scans take at most a fifth of a slow service's time. */
+const SCAN_INTERVAL_TO_DURATION_RATIO = 5;
+const MIN_HISTORY_PAUSE_MS = SECOND_MS;
 const ROW_DIGEST_LENGTH = 16;
+const MAX_ROW_DIGEST_COUNT = 1000;
+const NO_HOLIDAYS = createTradingCalendar([]);
 
 const checkpointSchema = object({
+  /** The start time of the latest scan. */
   scannedUntilMs: number().required(),
-  /** One for each row version that was stored by the last scan or after it. */
+  scanIntervalMs: number(),
+  /** The unfinished scans, latest first. */
+  scans: array(object({ cursor: cursorSchema, isFirstImport: boolean().required() })),
+  /** Of the recent row versions that are stored, latest first. */
   rowDigests: array<object, string>().required(),
 }).required();
 
 type Checkpoint = InferType<typeof checkpointSchema>;
 
-interface Search {
-  endpoint: Endpoint;
-  signal: AbortSignal;
-  startMs: number;
-  endMs: number;
+/**
+ * Returns the list's newest rows if any is new or edited, and otherwise one page of a scan, which reads a whole
+ * period. A new filing therefore overtakes a first import or a catch-up, and a failure loses one page at most.
+ */
+export async function fetchFilings(list: NewsList, request: FeedRequest): Promise<FeedBatch> {
+  const { now, signal } = request;
+  let checkpoint = readCheckpoint(request);
+  const recentDays = createDayRange(now.getTime() - SCAN_OVERLAP_MS, now);
+  const newestPage = await searchNews(
+    list,
+    { ...recentDays, pageNumber: 1, pageSize: MIN_PAGE_SIZE },
+    signal,
+  );
+  if (isScanDue(checkpoint, newestPage, now)) checkpoint = startScan(checkpoint, now);
+
+  const changedRows = selectChangedRows(newestPage.rows, checkpoint);
+  if (changedRows.length > 0) return createBatch(list, changedRows, addRowDigests(checkpoint, changedRows));
+
+  const [scan, ...earlierScans] = checkpoint.scans ?? [];
+  if (!scan) return { items: [], quotes: [] };
+  const { rows, nextCursor } = await fetchCursorPage(list, scan.cursor, request);
+  const recentRows = rows.filter((row) => getText(row, 'dateStamp') >= recentDays.fromDay);
+  const batch = createBatch(list, selectChangedRows(rows, checkpoint), {
+    ...addRowDigests(checkpoint, [...newestPage.rows, ...recentRows]),
+    scans: nextCursor ? [{ ...scan, cursor: nextCursor }, ...earlierScans] : earlierScans,
+    scanIntervalMs: (now.getTime() - checkpoint.scannedUntilMs) * SCAN_INTERVAL_TO_DURATION_RATIO,
+  });
+  return { ...batch, isFirstImport: scan.isFirstImport };
 }
 
-/**
- * Returns the filings that are new or edited since the checkpoint. Most polls read only the newest rows. A scan
- * reads every page of the period; it runs periodically, and whenever the newest rows could leave a gap.
- */
-export async function fetchFilings(
-  endpoint: Endpoint,
-  publisher: string,
-  request: FeedRequest,
-): Promise<FeedBatch> {
-  const nowMs = request.now.getTime();
-  const { scannedUntilMs, rowDigests } = readCheckpoint(request);
-  const storedDigests = new Set(rowDigests);
-  const isChanged = (row: Row): boolean => !storedDigests.has(computeRowDigest(row));
-  const createBatch = (rows: Row[], checkpoint: Checkpoint): FeedBatch => ({
-    items: rows.filter(isChanged).flatMap((row) => createFilingRecords(row, publisher)),
-    quotes: [],
-    checkpoint,
-  });
-  const search: Search = {
-    endpoint,
-    signal: request.signal,
-    startMs: Math.min(scannedUntilMs, nowMs) - SCAN_OVERLAP_MS,
-    endMs: Math.min(scannedUntilMs + MAX_SCAN_PERIOD_MS, nowMs),
+export async function fetchFilingHistoryPage(list: NewsList, request: HistoryRequest): Promise<HistoryPage> {
+  const { cursor: savedCursor } = request;
+  const cursor = cursorSchema.isValidSync(savedCursor, { strict: true })
+    ? savedCursor
+    : createCursor(request);
+  const { rows, nextCursor, durationMs } = await fetchCursorPage(list, cursor, request);
+  return {
+    items: createRecords(list, rows),
+    cursor: nextCursor,
+    pauseMs: Math.max(Math.round(durationMs), MIN_HISTORY_PAUSE_MS),
   };
-
-  // The difference is negative after the server's clock was set back.
-  const isScanDue = Math.abs(nowMs - scannedUntilMs) >= SCAN_INTERVAL_MS;
-  const newestRows = isScanDue ? null : await fetchNewestRows(search, isChanged);
-  if (!newestRows) {
-    const rows = await scanRows(search);
-    return createBatch(rows, { scannedUntilMs: search.endMs, rowDigests: rows.map(computeRowDigest) });
-  }
-  if (!newestRows.some(isChanged)) return { items: [], quotes: [] };
-  return createBatch(newestRows, {
-    scannedUntilMs,
-    rowDigests: union(rowDigests, newestRows.map(computeRowDigest)),
-  });
 }
 
 function readCheckpoint({ checkpoint, now }: FeedRequest): Checkpoint {
-  return checkpointSchema.isValidSync(checkpoint, { strict: true })
-    ? checkpoint
-    : { scannedUntilMs: now.getTime() - MAX_SCAN_PERIOD_MS, rowDigests: [] };
+  if (checkpointSchema.isValidSync(checkpoint, { strict: true })) return checkpoint;
+  const cursor = createCursor(createDayRange(now.getTime() - FIRST_IMPORT_PERIOD_MS, now));
+  return { scannedUntilMs: now.getTime(), scans: [{ cursor, isFirstImport: true }], rowDigests: [] };
 }
 
-/** Returns null when the last row of a first page has changed, since the next page may hold more changes. */
-async function fetchNewestRows(search: Search, isChanged: (row: Row) => boolean): Promise<Row[] | null> {
-  const newestRows: Row[] = [];
-  for (const marketSessionNews of MARKET_SESSION_NEWS_VALUES) {
-    const page = await searchNews(search, { marketSessionNews, pageNumber: 1, pageSize: NEWEST_PAGE_SIZE });
-    const lastRow = page.rows.at(-1);
-    if (page.pageCount > 1 && lastRow && isChanged(lastRow)) return null;
-    newestRows.push(...page.rows);
-  }
-  return newestRows;
+function isScanDue(checkpoint: Checkpoint, newestPage: Page, now: Date): boolean {
+  const { scannedUntilMs, scanIntervalMs = 0, scans: [scan] = [] } = checkpoint;
+  const isScanAtNewestRow = scan?.cursor.offset === 0 && scan.cursor.toDay === getMarketDay(now);
+  // If the last row of the page has changed, the next page may hold more changes.
+  const hasGap =
+    newestPage.pageCount > 1 && selectChangedRows(newestPage.rows.slice(-1), checkpoint).length > 0;
+  if (hasGap) return !isScanAtNewestRow;
+  if (scan) return false;
+  const intervalMs = isWithinBusinessHours(now, NO_HOLIDAYS)
+    ? clamp(scanIntervalMs, MIN_SCAN_INTERVAL_MS, MAX_SCAN_INTERVAL_MS)
+    : MAX_SCAN_INTERVAL_MS;
+  // The difference is negative after the server's clock was set back.
+  return Math.abs(now.getTime() - scannedUntilMs) >= intervalMs;
 }
 
-async function scanRows(search: Search): Promise<Row[]> {
-  const lists: Row[][] = [];
-  for (const marketSessionNews of MARKET_SESSION_NEWS_VALUES) {
-    lists.push(
-      await fetchAllRows((pageNumber) =>
-        searchNews(search, { marketSessionNews, pageNumber, pageSize: SCAN_PAGE_SIZE }),
-      ),
-    );
-  }
-  return lists.flat();
-}
-
-function searchNews(
-  { endpoint, signal, startMs, endMs }: Search,
-  page: { marketSessionNews: boolean; pageNumber: number; pageSize: number },
-): Promise<Page> {
-  const payload = {
-    ...page,
-    secIds: SECTION_IDS,
-    // The meaning of these two is undocumented; the values are those of a request that is known to work.
-    interval: 50,
-    count: 50,
-    dateFrom: getMarketDay(new Date(startMs)),
-    // One day ahead, because it is undocumented whether `dateTo` is inclusive.
-    dateTo: getMarketDay(new Date(endMs + DAY_MS)),
+function startScan(checkpoint: Checkpoint, now: Date): Checkpoint {
+  const { scannedUntilMs, scans = [] } = checkpoint;
+  const cursor = createCursor(createDayRange(Math.min(scannedUntilMs, now.getTime()) - SCAN_OVERLAP_MS, now));
+  return {
+    ...checkpoint,
+    scannedUntilMs: now.getTime(),
+    scans: [{ cursor, isFirstImport: false }, ...scans],
   };
-  return fetchPage(endpoint, { path: 'news-search', payload, signal });
+}
+
+function createDayRange(startMs: number, end: Date): DayRange {
+  return { fromDay: getMarketDay(new Date(startMs)), toDay: getMarketDay(end) };
+}
+
+function createBatch(list: NewsList, rows: Row[], checkpoint: Checkpoint): FeedBatch {
+  return {
+    items: createRecords(list, rows),
+    quotes: [],
+    checkpoint,
+    hasMore: Boolean(checkpoint.scans?.length),
+  };
+}
+
+function createRecords({ isSessionList, publisher }: NewsList, rows: Row[]): ItemRecord[] {
+  const createRowRecords = isSessionList ? createSessionRecords : createFilingRecords;
+  return rows.flatMap((row) => createRowRecords(row, publisher));
+}
+
+function selectChangedRows(rows: Row[], { rowDigests }: Checkpoint): Row[] {
+  const storedDigests = new Set(rowDigests);
+  return rows.filter((row) => !storedDigests.has(computeRowDigest(row)));
+}
+
+function addRowDigests(checkpoint: Checkpoint, rows: Row[]): Checkpoint {
+  const rowDigests = union(rows.map(computeRowDigest), checkpoint.rowDigests);
+  return { ...checkpoint, rowDigests: rowDigests.slice(0, MAX_ROW_DIGEST_COUNT) };
 }
 
 /** Covers only text fields, as the records do. Serializing a deeply nested value would overflow the stack. */

@@ -39,7 +39,14 @@ async function writeSourcesFile(exchange) {
   const directory = await mkdtemp(path.join(tmpdir(), 'egx-sources-'));
   onTestFinished(() => rm(directory, { recursive: true }));
   const filePath = path.join(directory, 'sources.yaml');
-  const source = { name: FEED_NAME, type: 'egx-filings', publisher: 'egx', official: true, pollSeconds: 1 };
+  const source = {
+    name: FEED_NAME,
+    type: 'egx-filings',
+    publisher: 'egx',
+    official: true,
+    pollSeconds: 1,
+    closedPollSeconds: 1,
+  };
   const publishers = { egx: { ar: 'البورصة', en: 'Exchange' } };
   await writeFile(filePath, JSON.stringify({ publishers, sources: [{ ...source, url: exchange.url }] }));
   return filePath;

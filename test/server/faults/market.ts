@@ -53,7 +53,13 @@ export function createFilingRows(server, issuers) {
 
 export function createExchangeFeed(exchange, overrides = {}) {
   const publisher = { id: 'egx', name: { ar: 'البورصة', en: 'Exchange' } };
-  const source = { name: FEED_NAME, type: 'egx-filings', official: true, pollSeconds: 0.5 };
+  const source = {
+    name: FEED_NAME,
+    type: 'egx-filings',
+    official: true,
+    pollSeconds: 0.5,
+    closedPollSeconds: 0.5,
+  };
   return createFeed({ ...source, url: exchange.url, publisher, ...overrides });
 }
 

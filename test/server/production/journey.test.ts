@@ -62,7 +62,7 @@ function writeSourcesFile() {
   egx: { ar: البورصة المصرية, en: EGX }
   paper: { ar: دفتر السوق, en: Market Ledger }
 sources:
-  - { name: filings, type: egx-filings, url: "${exchange.url}", publisher: egx, official: true, pollSeconds: 1 }
+  - { name: filings, type: egx-filings, url: "${exchange.url}", publisher: egx, official: true, pollSeconds: 1, closedPollSeconds: 1 }
   - { name: paper, type: rss, url: "${outlet.url}", publisher: paper, official: false, pollSeconds: 1 }`,
   );
 }

@@ -74,6 +74,7 @@ test('a check names each refused request', async () => {
   exchange.override = { status: 404 };
   expect((await checkQuotes([])).errors).toEqual([
     'egx-filings: HTTP status 404',
+    'egx-filings/session: HTTP status 404',
     'egx-quotes: HTTP status 404',
   ]);
 });

@@ -46,6 +46,7 @@ test('a source takes the defaults of its type', () => {
       maxSilenceMs: 5_400_000,
       publisher: { id: 'paper', name: PUBLISHERS.paper },
     },
+    { name: 'paper-ar/session', hasFilings: false, maxSilenceMs: undefined },
   ]);
 });
 
@@ -55,7 +56,7 @@ test('a source can override the defaults', () => {
 });
 
 test('an official source can use http on loopback', () => {
-  expect(loadFile(renderFile([{ ...EXCHANGE_SOURCE, url: 'http://127.0.0.1:8000/' }]))).toHaveLength(1);
+  expect(loadFile(renderFile([{ ...EXCHANGE_SOURCE, url: 'http://127.0.0.1:8000/' }]))).toHaveLength(2);
 });
 
 test('reads a UTF-16 file', () => {
