@@ -3,7 +3,7 @@ import { MAX_WORKER_COUNT } from './test/support/worker-count.ts';
 
 export default defineConfig({
   // graphql's `main` has no extension. Vite would pick index.mjs, a second copy beside the index.js that Node loads.
-  resolve: { extensions: ['.ts', '.js', '.mjs'] },
+  resolve: { alias: [{ find: /^graphql$/, replacement: 'graphql/index.js' }] },
   test: {
     include: ['test/{rules,server,dev}/**/*.test.ts'],
     globalSetup: 'test/support/global-setup.ts',

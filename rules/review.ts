@@ -68,7 +68,7 @@ export const MAX_TEXT_LENGTHS: Record<TextField, number> = {
   summaryAr: MAX_SUMMARY_LENGTH,
   summaryEn: MAX_SUMMARY_LENGTH,
 };
-const MAX_EVENT_COMPANY_COUNT = 20;
+export const MAX_EVENT_COMPANY_COUNT = 20;
 
 export const eventCompanyIdsSchema = array(string().required())
   .max(MAX_EVENT_COMPANY_COUNT, 'too_many_companies')

@@ -326,6 +326,8 @@ type Event {
 
   """Reports, not counting translations."""
   sourceCount: Int!
+
+  """The 50 oldest, oldest first."""
   sources: [Source!]!
   stage: Stage!
   standing: Standing!
@@ -333,7 +335,7 @@ type Event {
   summaryEn: String
 
   """
-  The published stages, denials and corrections of this matter, oldest first and this event included. Empty when there is no other.
+  The published stages, denials and corrections of this matter: the 50 newest, oldest first and this event included. Empty when there is no other.
   """
   thread: [Event!]!
   titleAr: String

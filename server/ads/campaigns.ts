@@ -9,7 +9,7 @@ import { campaignIdSchema, campaignSchema, type CampaignInput } from './campaign
 import type { CampaignRow } from './tables';
 
 /** Bounds the size of a feed response. */
-const MAX_SERVED_CAMPAIGN_COUNT = 20;
+export const MAX_SERVED_CAMPAIGN_COUNT = 20;
 
 /**
  * Adds a campaign, or replaces the one with `input.id`, which keeps its counts, reports and pause.

@@ -24,6 +24,7 @@ import './stocks/stock';
 import './stocks/watched-stocks';
 import './stocks/watchlist';
 import { builder } from './builder';
+import { enforceListBounds } from './field-limits';
 
 /** Each import above registers its subject's types and fields on `builder`. */
-export const schema = builder.toSchema();
+export const schema = enforceListBounds(builder.toSchema());

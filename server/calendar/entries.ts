@@ -7,7 +7,7 @@ import type { CalendarEntryRow } from './tables';
 
 export const MAX_RANGE_DAYS = 400;
 /** About three times the entries of the whole market in a year. */
-const MAX_ENTRY_COUNT = 3000;
+export const MAX_ENTRY_COUNT = 3000;
 
 /** The id of an entry's company, or '' without one. It matches the index `calendar_entries_by_company`. */
 export const ENTRY_COMPANY_ID = sql<string>`coalesce(company_ids[1], '')`;

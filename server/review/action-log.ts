@@ -2,7 +2,7 @@ import { listCompanies, type CompanyDirectory } from '../model/company';
 import type { Database, Transaction } from '../platform/db/database';
 import type { EditorActionRow, FieldChange } from './tables';
 
-const MAX_HISTORY_LENGTH = 100;
+export const MAX_HISTORY_LENGTH = 100;
 
 export type HistoryEntry = EditorActionRow & { editorEmail: string | null };
 

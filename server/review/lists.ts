@@ -7,7 +7,7 @@ import type { EventRow } from '../events/tables';
 import type { Database } from '../platform/db/database';
 import { ADVICE_REPORTER_THRESHOLD } from './reports';
 
-const MAX_MERGE_CANDIDATE_COUNT = 30;
+export const MAX_MERGE_CANDIDATE_COUNT = 30;
 
 const RECENCY_KEY = [sql`first_seen_at`, sql`id`];
 /** Held events, then the most important, then the newest. */

@@ -7,7 +7,7 @@ import type { PipelineRuntime } from '../runtime';
 import type { RejectedRecord } from './tables';
 
 const MAX_EXCERPT_LENGTH = 2000;
-const RECENT_REJECTION_COUNT = 20;
+export const RECENT_REJECTION_COUNT = 20;
 
 /** Parses each record. One that fails validation is stored in `rejected_records` and left out of the result. */
 export async function parseOrRejectRecords<Parsed>(

@@ -19,6 +19,9 @@ const SCALAR_VALUES = {
   DateTime: '2026-08-16T10:00:00Z',
 };
 
+/** The operations whose ids the app sends in batches. */
+const BATCH_SIZES = { OfflineEvents: 20 };
+
 /** Returns the operations in `source` as urql sends them: with their fragments and `__typename`. */
 export function parseDocuments(source) {
   return Object.entries(separateOperations(parse(source))).map(([name, document]) => ({
@@ -28,22 +31,23 @@ export function parseDocuments(source) {
   }));
 }
 
-/** Returns a value for each variable of `operation`, with lists as long as a full watchlist. */
+/** Returns a value for each variable of `operation`, with lists as long as a full watchlist or batch. */
 export function createLargeVariables(operation) {
+  const listLength = BATCH_SIZES[operation.name.value] ?? MAX_USER_STOCKS;
   return Object.fromEntries(
     operation.variableDefinitions.map(({ variable, type }) => [
       variable.name.value,
-      createLargeValue(typeFromAST(schema, type)),
+      createLargeValue(typeFromAST(schema, type), listLength),
     ]),
   );
 }
 
-function createLargeValue(declaredType) {
+function createLargeValue(declaredType, listLength) {
   const type = getNullableType(declaredType);
-  if (isListType(type)) return Array(MAX_USER_STOCKS).fill(createLargeValue(type.ofType));
+  if (isListType(type)) return Array(listLength).fill(createLargeValue(type.ofType, listLength));
   if (isEnumType(type)) return type.getValues()[0].name;
   if (!type.getFields) return SCALAR_VALUES[type.name] ?? 'text';
   return Object.fromEntries(
-    Object.values(type.getFields()).map((field) => [field.name, createLargeValue(field.type)]),
+    Object.values(type.getFields()).map((field) => [field.name, createLargeValue(field.type, listLength)]),
   );
 }

@@ -6,6 +6,7 @@ import { endSession, refreshSession, type SessionTokens } from '../../accounts/s
 import { exchangeCode, requestCode, type SignInPurpose } from '../../accounts/sign-in';
 import { parseInput } from '../../platform/validation';
 import { builder, LanguageEnum } from '../builder';
+import { FIELD_COSTS } from '../field-limits';
 import { UserType } from './user';
 
 const pkceSchema = object({
@@ -42,6 +43,7 @@ function addCodeRequestField(name: string, purpose: SignInPurpose, description: 
         codeChallenge: t.arg.string({ required: true, description: 'The PKCE S256 challenge.' }),
         lang: t.arg({ type: LanguageEnum, required: true, description: 'The language of the mail.' }),
       },
+      extensions: { cost: FIELD_COSTS.passwordHash },
       resolve: (_root, args, { runtime, ipAddress }) => {
         const { email, password } = parseInput(
           purpose === 'sign_in' ? credentialsSchema : newCredentialsSchema,

@@ -7,7 +7,11 @@ import { getUserSettings, updateUserSettings } from '../../accounts/users';
 import { parseInput } from '../../platform/validation';
 import { deleteUserData, exportUserData } from '../../privacy/user-data';
 import { builder, LanguageEnum, type RequestContext } from '../builder';
+import { FIELD_COSTS } from '../field-limits';
 import { findViewer, requireUser } from '../viewer';
+
+/** It reads every row that is stored about the user. */
+const DATA_EXPORT_COST = 100_000;
 
 const reauthenticationSchema = object({ password: passwordSchema });
 
@@ -69,10 +73,12 @@ builder.queryFields((t) => ({
     type: UserType,
     nullable: true,
     description: 'Null for a request without an access token.',
+    extensions: { cost: FIELD_COSTS.query },
     resolve: (_root, _args, context) => findViewer(context),
   }),
   dataExport: t.string({
     description: 'All that is stored about the signed-in user, as a JSON document.',
+    extensions: { cost: DATA_EXPORT_COST },
     resolve: async (_root, _args, context) => exportUserData(context.runtime.db, await requireUser(context)),
   }),
 }));
@@ -92,6 +98,7 @@ builder.mutationFields((t) => ({
       currentPassword: t.arg.string({ required: true }),
       newPassword: t.arg.string({ required: true }),
     },
+    extensions: { cost: 2 * FIELD_COSTS.passwordHash },
     resolve: async (_root, args, context) => {
       const { currentPassword, newPassword } = parseInput(passwordChangeSchema, args);
       await changePassword(context.runtime, await reauthenticateUser(context, currentPassword), newPassword);
@@ -100,6 +107,7 @@ builder.mutationFields((t) => ({
   }),
   signOutOtherSessions: t.boolean({
     args: { password: t.arg.string({ required: true }) },
+    extensions: { cost: FIELD_COSTS.passwordHash },
     resolve: async (_root, { password }, context) => {
       await endOtherSessions(context.runtime.db, await reauthenticateUser(context, password));
       return true;
@@ -108,6 +116,7 @@ builder.mutationFields((t) => ({
   deleteAccount: t.boolean({
     description: 'Deletes the account and all its data at once.',
     args: { password: t.arg.string({ required: true }) },
+    extensions: { cost: FIELD_COSTS.passwordHash },
     resolve: async (_root, { password }, context) => {
       const { email } = await reauthenticateUser(context, password);
       const { db, config } = context.runtime;

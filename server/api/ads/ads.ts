@@ -1,11 +1,12 @@
 import { AD_INTERACTIONS } from '@egx/rules/ads';
 import { reportSchema } from '@egx/rules/reports';
-import { listActiveCampaigns } from '../../ads/campaigns';
+import { listActiveCampaigns, MAX_SERVED_CAMPAIGN_COUNT } from '../../ads/campaigns';
 import { countInteraction } from '../../ads/counts';
 import { reportAd } from '../../ads/reports';
 import type { CampaignRow } from '../../ads/tables';
 import { parseInput } from '../../platform/validation';
 import { builder } from '../builder';
+import { FIELD_COSTS } from '../field-limits';
 import { ReportInputType } from '../review/reports';
 import { requireUser } from '../viewer';
 
@@ -28,6 +29,7 @@ builder.queryField('ads', (t) =>
   t.field({
     type: [AdType],
     description: 'The active campaigns, the same for every reader.',
+    extensions: { maxItems: MAX_SERVED_CAMPAIGN_COUNT, cost: FIELD_COSTS.query },
     resolve: (_root, _args, { runtime }) => listActiveCampaigns(runtime),
   }),
 );

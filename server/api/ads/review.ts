@@ -2,10 +2,14 @@ import { getMarketDay } from '@egx/rules/market-time';
 import { getCampaign, listCampaigns, setCampaignPaused } from '../../ads/campaigns';
 import { listOpenAdReports, resolveAdReports } from '../../ads/reports';
 import type { AdReportRow, CampaignRow } from '../../ads/tables';
+import { MAX_LISTED_REPORT_COUNT } from '../../review/reports';
 import { builder } from '../builder';
+import { FIELD_COSTS } from '../field-limits';
 import { ReportReasonEnum } from '../review/reports';
 import { requireEditor } from '../viewer';
 import { AdType } from './ads';
+
+const MAX_LISTED_CAMPAIGNS = 50;
 
 const AdReportType = builder.objectRef<AdReportRow>('AdReport').implement({
   fields: (t) => ({
@@ -26,6 +30,7 @@ const CampaignType = builder.objectRef<CampaignRow>('AdCampaign').implement({
     openReports: t.field({
       type: [AdReportType],
       description: 'The 50 oldest, oldest first.',
+      extensions: { maxItems: MAX_LISTED_REPORT_COUNT, cost: FIELD_COSTS.query },
       resolve: (campaign, _args, { runtime }) => listOpenAdReports(runtime.db, campaign.id),
     }),
   }),
@@ -35,6 +40,7 @@ builder.queryField('adCampaigns', (t) =>
   t.field({
     type: [CampaignType],
     description: 'For editors: the campaigns that have not ended.',
+    extensions: { maxItems: MAX_LISTED_CAMPAIGNS, cost: FIELD_COSTS.query },
     resolve: async (_root, _args, context) => {
       await requireEditor(context);
       const today = getMarketDay(context.runtime.now());

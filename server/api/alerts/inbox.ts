@@ -17,6 +17,7 @@ import { UserType } from '../accounts/user';
 import { builder } from '../builder';
 import { CalendarEntryObject } from '../calendar/entries';
 import { EventType } from '../events/event';
+import { FIELD_COSTS, getPageSize } from '../field-limits';
 import { createBatchLoader } from '../loader';
 import { requireUser } from '../viewer';
 
@@ -56,12 +57,14 @@ const AlertType = builder.objectRef<InboxEntry>('Alert').implement({
       type: EventType,
       nullable: true,
       description: 'After a merge, the surviving event. Null for the reminder of a manual calendar entry.',
+      extensions: { cost: FIELD_COSTS.batchedLookup },
       resolve: ({ eventId }, _args, context) => (eventId ? loadEvent(context, eventId) : null),
     }),
     calendarEntry: t.field({
       type: CalendarEntryObject,
       nullable: true,
       description: 'The entry of a reminder.',
+      extensions: { cost: FIELD_COSTS.batchedLookup },
       resolve: ({ calendarEntryId }, _args, context) =>
         calendarEntryId ? loadCalendarEntry(context, calendarEntryId) : null,
     }),
@@ -80,12 +83,16 @@ builder.objectFields(UserType, (t) => ({
     type: AlertPageType,
     description: 'Alerts of published events and calendar entries, newest first.',
     args: { first: t.arg.int({ required: true, defaultValue: DEFAULT_PAGE_SIZE }), after: t.arg.string() },
+    extensions: { maxItems: getPageSize, cost: FIELD_COSTS.query },
     resolve: (user, args, { runtime }) => {
       const { first, after } = parseInput(pageArgumentsSchema, args);
       return getInboxPage(runtime.db, user.id, first, after);
     },
   }),
-  unreadAlertCount: t.int({ resolve: (user, _args, { runtime }) => countUnreadAlerts(runtime.db, user.id) }),
+  unreadAlertCount: t.int({
+    extensions: { cost: FIELD_COSTS.query },
+    resolve: (user, _args, { runtime }) => countUnreadAlerts(runtime.db, user.id),
+  }),
 }));
 
 builder.mutationField('markAlertsRead', (t) =>

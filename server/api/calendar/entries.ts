@@ -6,14 +6,26 @@ import {
 } from '@egx/rules/calendar';
 import { getMarketDay } from '@egx/rules/market-time';
 import { object } from 'yup';
-import { findEntriesByEvent, listEntries, MAX_RANGE_DAYS, type VisibleEntry } from '../../calendar/entries';
+import {
+  findEntriesByEvent,
+  listEntries,
+  MAX_ENTRY_COUNT,
+  MAX_RANGE_DAYS,
+  type VisibleEntry,
+} from '../../calendar/entries';
 import { companyIdsSchema } from '../../market/company-id-schemas';
 import { listCompanies } from '../../model/company';
 import { parseInput } from '../../platform/validation';
 import { builder } from '../builder';
 import { EventType } from '../events/event';
+import { FIELD_COSTS, getQueryCost } from '../field-limits';
 import { createBatchLoader } from '../loader';
 import { CompanyType } from '../market/companies';
+
+/** An entry names the share lines of one issuer. */
+const MAX_SHARE_LINE_COUNT = 4;
+/** A dividend has one for each instalment. */
+const MAX_ENTRIES_PER_EVENT = 12;
 
 const filterSchema = object({
   from: calendarDateSchema.required(),
@@ -49,6 +61,7 @@ export const CalendarEntryObject = builder.objectRef<VisibleEntry>('CalendarEntr
     }),
     companies: t.field({
       type: [CompanyType],
+      extensions: { maxItems: MAX_SHARE_LINE_COUNT, cost: FIELD_COSTS.value },
       resolve: (entry, _args, { runtime }) =>
         listCompanies(runtime.companies.getDirectory(), entry.companyIds),
     }),
@@ -68,6 +81,7 @@ builder.queryField('calendarEntries', (t) =>
       types: t.arg({ type: [EntryTypeEnum] }),
       companyIds: t.arg.idList(),
     },
+    extensions: { maxItems: MAX_ENTRY_COUNT, cost: getQueryCost(MAX_ENTRY_COUNT) },
     resolve: (_root, args, { runtime }) => {
       const filter = { ...args, from: args.from ?? getMarketDay(runtime.now()) };
       parseInput(filterSchema, filter);
@@ -80,6 +94,7 @@ builder.objectField(EventType, 'calendarEntries', (t) =>
   t.field({
     type: [CalendarEntryObject],
     description: 'The entries that this event announced or amended, as they stand now.',
+    extensions: { maxItems: MAX_ENTRIES_PER_EVENT, cost: MAX_ENTRIES_PER_EVENT * FIELD_COSTS.row },
     resolve: async (event, _args, context) => (await loadEventEntries(context, event.id)) ?? [],
   }),
 );

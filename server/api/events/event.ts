@@ -7,15 +7,20 @@ import {
   TOPICS,
 } from '@egx/rules/events';
 import { getMarketDay } from '@egx/rules/market-time';
+import { MAX_EVENT_COMPANY_COUNT, MAX_TEXT_LENGTHS } from '@egx/rules/review';
 import { findPublishedEvent } from '../../events/lookup';
 import { listEventSources, type PublicSource } from '../../events/sources';
 import type { EventRow } from '../../events/tables';
 import { listCompanies } from '../../model/company';
 import type { ImportanceReason } from '../../model/event';
 import { builder, LanguageEnum } from '../builder';
+import { FIELD_COSTS, getTextCost } from '../field-limits';
 import { createBatchLoader } from '../loader';
 import { CompanyType } from '../market/companies';
 import { EventFactsType, toEventFacts } from './facts';
+
+/** Twenty-five reports, each in two languages. */
+export const MAX_LISTED_SOURCES = 50;
 
 export const EventKindEnum = builder.enumType('EventKind', { values: EVENT_KINDS });
 const TopicEnum = builder.enumType('Topic', { values: TOPICS });
@@ -67,13 +72,28 @@ export const EventType = builder.objectRef<EventRow>('Event').implement({
     stage: t.field({ type: StageEnum, resolve: (event) => event.reading.stage }),
     standing: t.expose('standing', { type: StandingEnum }),
     importance: t.exposeInt('importance'),
-    importanceReasons: t.expose('importanceReasons', { type: [ImportanceReasonType] }),
+    importanceReasons: t.expose('importanceReasons', {
+      type: [ImportanceReasonType],
+      extensions: { maxItems: IMPORTANCE_REASON_CODES.length },
+    }),
     titleAr: t.exposeString('titleAr', { nullable: true }),
     titleEn: t.exposeString('titleEn', { nullable: true }),
-    summaryAr: t.exposeString('summaryAr', { nullable: true }),
-    summaryEn: t.exposeString('summaryEn', { nullable: true }),
-    whyAr: t.exposeString('whyAr', { nullable: true }),
-    whyEn: t.exposeString('whyEn', { nullable: true }),
+    summaryAr: t.exposeString('summaryAr', {
+      nullable: true,
+      extensions: { cost: getTextCost(MAX_TEXT_LENGTHS.summaryAr) },
+    }),
+    summaryEn: t.exposeString('summaryEn', {
+      nullable: true,
+      extensions: { cost: getTextCost(MAX_TEXT_LENGTHS.summaryEn) },
+    }),
+    whyAr: t.exposeString('whyAr', {
+      nullable: true,
+      extensions: { cost: getTextCost(MAX_TEXT_LENGTHS.whyAr) },
+    }),
+    whyEn: t.exposeString('whyEn', {
+      nullable: true,
+      extensions: { cost: getTextCost(MAX_TEXT_LENGTHS.whyEn) },
+    }),
     facts: t.field({ type: EventFactsType, nullable: true, resolve: (event) => toEventFacts(event.reading) }),
     publishedAt: t.expose('publishedAt', {
       type: 'DateTime',
@@ -91,12 +111,15 @@ export const EventType = builder.objectRef<EventRow>('Event').implement({
     }),
     companies: t.field({
       type: [CompanyType],
+      extensions: { maxItems: MAX_EVENT_COMPANY_COUNT, cost: FIELD_COSTS.value },
       resolve: (event, _args, { runtime }) =>
         listCompanies(runtime.companies.getDirectory(), event.reading.companyIds),
     }),
     sourceCount: t.exposeInt('sourceCount', { description: 'Reports, not counting translations.' }),
     sources: t.field({
       type: [SourceType],
+      description: `The ${MAX_LISTED_SOURCES} oldest, oldest first.`,
+      extensions: { maxItems: MAX_LISTED_SOURCES, cost: MAX_LISTED_SOURCES * FIELD_COSTS.row },
       resolve: async (event, _args, context) => (await loadSources(context, event.id)) ?? [],
     }),
   }),
@@ -108,6 +131,7 @@ builder.queryField('event', (t) =>
     nullable: true,
     description: 'A published event. The id of a merged event returns the event that it was merged into.',
     args: { id: t.arg.id({ required: true }) },
+    extensions: { cost: FIELD_COSTS.query },
     resolve: (_root, { id }, { runtime }) => findPublishedEvent(runtime.db, id),
   }),
 );

@@ -16,6 +16,8 @@ import type {
 import type { Reading } from '../../model/reading';
 import { builder } from '../builder';
 
+const MAX_INSTALMENT_COUNT = 12;
+
 const NULLABLE = { nullable: true } as const;
 const NULLABLE_DATE = { type: 'Date', nullable: true } as const;
 
@@ -76,7 +78,11 @@ const DividendFactsType = builder.objectRef<DividendFacts>('DividendFacts').impl
   fields: (t) => ({
     perShare: t.exposeFloat('perShare', NULLABLE),
     currency: t.exposeString('currency', NULLABLE),
-    instalments: t.field({ type: [DividendInstalmentType], resolve: (facts) => facts.instalments ?? [] }),
+    instalments: t.field({
+      type: [DividendInstalmentType],
+      extensions: { maxItems: MAX_INSTALMENT_COUNT },
+      resolve: (facts) => facts.instalments ?? [],
+    }),
   }),
 });
 

@@ -5,6 +5,7 @@ import { getFeedPage, type EventPage } from '../../events/feed';
 import { companyIdsSchema } from '../../market/company-id-schemas';
 import { parseInput } from '../../platform/validation';
 import { builder } from '../builder';
+import { FIELD_COSTS, getPageSize } from '../field-limits';
 import { EventKindEnum, EventType } from './event';
 
 export const feedArgumentsSchema = object({
@@ -34,6 +35,7 @@ builder.queryField('feed', (t) =>
       first: t.arg.int({ required: true, defaultValue: DEFAULT_PAGE_SIZE }),
       after: t.arg.string(),
     },
+    extensions: { maxItems: getPageSize, cost: 2 * FIELD_COSTS.query },
     resolve: (_root, args, { runtime }) => {
       parseInput(feedArgumentsSchema, args);
       return getFeedPage(runtime, {

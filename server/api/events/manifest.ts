@@ -10,12 +10,16 @@ import { parseInput } from '../../platform/validation';
 import type { Runtime } from '../../runtime';
 import { builder, type RequestContext } from '../builder';
 import { loadEventEntries } from '../calendar/entries';
+import { getQueryCost } from '../field-limits';
 import { EventType } from './event';
 import { feedArgumentsSchema } from './feed';
 import { loadThread } from './thread';
 
 const OFFLINE_EVENT_COUNT = 200;
+const MAX_MANIFEST_LENGTH = OFFLINE_EVENT_COUNT + 2 * DEFAULT_PAGE_SIZE;
 const REVISION_LENGTH = 8;
+/** Loading and hashing one event with its thread and its dates. */
+const REVISION_COST = 250;
 
 interface ManifestEntry {
   eventId: string;
@@ -41,7 +45,10 @@ const ManifestEntryType = builder.objectRef<ManifestEntry>('EventManifestEntry')
 const ManifestType = builder.objectRef<Manifest>('EventManifest').implement({
   fields: (t) => ({
     digest: t.exposeString('digest'),
-    entries: t.expose('entries', { type: [ManifestEntryType] }),
+    entries: t.expose('entries', {
+      type: [ManifestEntryType],
+      extensions: { maxItems: MAX_MANIFEST_LENGTH },
+    }),
   }),
 });
 
@@ -55,6 +62,7 @@ builder.queryFields((t) => ({
       companyIds: t.arg.idList({ required: true }),
       knownDigest: t.arg.string(),
     },
+    extensions: { cost: MAX_MANIFEST_LENGTH * REVISION_COST },
     resolve: async (_root, { minImportance, companyIds, knownDigest }, context) => {
       parseInput(feedArgumentsSchema, { minImportance, companyIds });
       const entries = await listManifestEntries(context, minImportance, companyIds);
@@ -66,6 +74,7 @@ builder.queryFields((t) => ({
     type: [EventType],
     description: 'The published events among `ids`, in no order. Hidden and merged events are left out.',
     args: { ids: t.arg.idList({ required: true }) },
+    extensions: { maxItems: ({ ids }) => ids.length, cost: ({ ids }) => getQueryCost(ids.length) },
     resolve: (_root, args, { runtime }) => {
       parseInput(eventsArgumentsSchema, args);
       return listPublishedEvents(runtime.db, args.ids);

@@ -3,6 +3,7 @@ import { executePrepared } from '../../platform/db/prepared';
 import { createSharedLoader } from '../../platform/loader';
 import type { Runtime } from '../../runtime';
 import { builder } from '../builder';
+import { FIELD_COSTS } from '../field-limits';
 import { EventType } from './event';
 
 const loadIsWithdrawn = createSharedLoader(async (runtime: Runtime, eventIds: readonly string[]) => {
@@ -25,6 +26,7 @@ const ENTITLEMENT_TOPICS = ['dividend', 'capital', 'deal'];
 builder.objectField(EventType, 'hasWithdrawnTerms', (t) =>
   t.boolean({
     description: 'A later filing cancelled, postponed or corrected this dividend, capital change or deal.',
+    extensions: { cost: FIELD_COSTS.batchedLookup },
     resolve: ({ id, threadId, reading }, _args, { runtime }) =>
       threadId && ENTITLEMENT_TOPICS.includes(reading.topic)
         ? loadIsWithdrawn(runtime, id).then(Boolean)

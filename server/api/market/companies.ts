@@ -13,7 +13,12 @@ import type { Runtime } from '../../runtime';
 import { loadObservedCalendar } from '../../sources/closures';
 import { hasResponsiveQuoteFeed } from '../../sources/status';
 import { builder } from '../builder';
+import { FIELD_COSTS } from '../field-limits';
 import { createBatchLoader } from '../loader';
+
+/** Leaves room for delisted companies: the exchange lists about 270 share lines. */
+const MAX_COMPANY_COUNT = 1000;
+const MAX_ALIAS_COUNT = 30;
 
 export const loadDelayedQuote = createBatchLoader(({ runtime }, companyIds) =>
   findDelayedQuotes(runtime.db, companyIds, runtime.now()),
@@ -82,16 +87,19 @@ export const CompanyType = builder.objectRef<Company>('Company').implement({
     isListed: t.exposeBoolean('isListed'),
     aliases: t.stringList({
       description: 'Other names and former symbols, for search.',
+      extensions: { maxItems: MAX_ALIAS_COUNT },
       resolve: (company) => [...company.aliases, ...company.ambiguousAliases, ...company.formerSymbols],
     }),
     quote: t.field({
       type: QuoteType,
       nullable: true,
+      extensions: { cost: FIELD_COSTS.batchedLookup },
       resolve: (company, _args, context) => loadDelayedQuote(context, company.id),
     }),
     tradingState: t.field({
       type: TradingStateEnum,
       nullable: true,
+      extensions: { cost: FIELD_COSTS.batchedLookup },
       resolve: (company, _args, context) => loadTradingState(context, company.id),
     }),
   }),
@@ -100,17 +108,20 @@ export const CompanyType = builder.objectRef<Company>('Company').implement({
 builder.queryFields((t) => ({
   companies: t.field({
     type: [CompanyType],
+    extensions: { maxItems: MAX_COMPANY_COUNT, cost: FIELD_COSTS.value },
     resolve: (_root, _args, { runtime }) => runtime.companies.getDirectory().companies,
   }),
   company: t.field({
     type: CompanyType,
     nullable: true,
     args: { id: t.arg.id({ required: true, description: 'A company id, or a current or former symbol.' }) },
+    extensions: { cost: FIELD_COSTS.value },
     resolve: (_root, { id }, { runtime }) => findCompany(runtime, id),
   }),
   marketState: t.field({
     type: TradingStateEnum,
     description: '`open`, `closed` or `outdated`.',
+    extensions: { cost: 2 * FIELD_COSTS.query },
     resolve: async (_root, _args, { runtime }) => (await loadMarketStatus(runtime)).state,
   }),
 }));

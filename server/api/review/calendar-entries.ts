@@ -2,9 +2,10 @@ import { string } from 'yup';
 import { findEntry } from '../../calendar/entries';
 import { saveCalendarEntry } from '../../editing/calendar-entries';
 import { parseInput } from '../../platform/validation';
-import { listHistory } from '../../review/action-log';
+import { listHistory, MAX_HISTORY_LENGTH } from '../../review/action-log';
 import { builder } from '../builder';
 import { CalendarEntryObject, EntryStatusEnum, EntryTypeEnum } from '../calendar/entries';
+import { FIELD_COSTS, getQueryCost } from '../field-limits';
 import { findViewer, requireEditor } from '../viewer';
 import { EditorActionType } from './event-review';
 
@@ -51,6 +52,7 @@ builder.queryField('reviewCalendarEntry', (t) =>
     nullable: true,
     description: 'For editors.',
     args: { id: t.arg.id({ required: true }) },
+    extensions: { cost: FIELD_COSTS.query },
     resolve: async (_root, { id }, context) => {
       await requireEditor(context);
       return entryIdSchema.isValidSync(id) ? findEntry(context.runtime.db, id) : null;
@@ -63,6 +65,7 @@ builder.objectField(CalendarEntryObject, 'history', (t) =>
     type: [EditorActionType],
     nullable: true,
     description: 'Newest first. Null unless the viewer is an editor.',
+    extensions: { maxItems: MAX_HISTORY_LENGTH, cost: getQueryCost(MAX_HISTORY_LENGTH) },
     resolve: async (entry, _args, context) =>
       (await findViewer(context))?.role === 'editor'
         ? listHistory(context.runtime.db, 'calendarEntryId', entry.id)

@@ -1,9 +1,12 @@
 import { SOURCE_HEALTH_VALUES } from '../../sources/health';
-import { listRecentRejections } from '../../sources/rejections';
+import { listRecentRejections, RECENT_REJECTION_COUNT } from '../../sources/rejections';
 import { getFilingsBehindSince, listSourceStatuses, type SourceStatus } from '../../sources/status';
 import type { RejectedRecord } from '../../sources/tables';
 import { builder } from '../builder';
+import { FIELD_COSTS } from '../field-limits';
 import { requireEditor } from '../viewer';
+
+const MAX_LISTED_STATUSES = 60;
 
 const SourceHealthEnum = builder.enumType('SourceHealth', { values: SOURCE_HEALTH_VALUES });
 
@@ -34,6 +37,7 @@ const SourceStatusType = builder.objectRef<SourceStatus>('SourceStatus').impleme
     rejectedRecords: t.field({
       type: [RejectedRecordType],
       description: 'The 20 most recent, newest first.',
+      extensions: { maxItems: RECENT_REJECTION_COUNT, cost: FIELD_COSTS.query },
       resolve: (status, _args, { runtime }) => listRecentRejections(runtime.db, status.name),
     }),
   }),
@@ -44,11 +48,13 @@ builder.queryFields((t) => ({
     type: 'DateTime',
     nullable: true,
     description: "The time from which the exchange's filings may be missing. Null while they are up to date.",
+    extensions: { cost: FIELD_COSTS.query },
     resolve: (_root, _args, { runtime }) => getFilingsBehindSince(runtime),
   }),
   sourceStatuses: t.field({
     type: [SourceStatusType],
     description: 'For editors.',
+    extensions: { maxItems: MAX_LISTED_STATUSES, cost: FIELD_COSTS.query },
     resolve: async (_root, _args, context) => {
       await requireEditor(context);
       const { db, feeds, now } = context.runtime;

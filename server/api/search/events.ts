@@ -4,6 +4,10 @@ import { parseInput } from '../../platform/validation';
 import { searchEvents } from '../../search/search-events';
 import { builder } from '../builder';
 import { EventPageType } from '../events/feed';
+import { getPageSize } from '../field-limits';
+
+/** Common words match a large part of the index. */
+const SEARCH_COST = 100_000;
 
 const searchArgumentsSchema = object({
   text: string().max(MAX_SEARCH_LENGTH),
@@ -20,6 +24,7 @@ builder.queryField('searchEvents', (t) =>
       first: t.arg.int({ required: true, defaultValue: DEFAULT_PAGE_SIZE }),
       after: t.arg.string(),
     },
+    extensions: { maxItems: getPageSize, cost: SEARCH_COST },
     resolve: (_root, args, { runtime }) => {
       parseInput(searchArgumentsSchema, args);
       return searchEvents(runtime, { text: args.text, pageSize: args.first, cursor: args.after ?? null });

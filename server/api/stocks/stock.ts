@@ -14,11 +14,15 @@ import {
 } from '../../market/price-history';
 import type { Company } from '../../model/company';
 import { parseInput } from '../../platform/validation';
-import { readMarkerSchema, summarizeUnreadEvents } from '../../watchlist/unread';
+import { MAX_LISTED_UNREAD_EVENTS, readMarkerSchema, summarizeUnreadEvents } from '../../watchlist/unread';
 import { builder } from '../builder';
 import { EventKindEnum, EventType } from '../events/event';
 import { EventPageType } from '../events/feed';
+import { FIELD_COSTS, getQueryCost } from '../field-limits';
 import { findCompany, loadDelayedQuote } from '../market/companies';
+
+/** The days of a year, both ends included. No range has more buckets. */
+const MAX_CHART_POINTS = 367;
 
 const ChartRangeEnum = builder.enumType('ChartRange', { values: CHART_RANGES });
 
@@ -33,10 +37,15 @@ const PriceChartType = builder
       'Delayed prices that end at the latest quote. They are not adjusted for splits or dividends.',
     fields: (t) => ({
       range: t.expose('range', { type: ChartRangeEnum }),
-      points: t.expose('points', { type: [PricePointType], description: 'Oldest first.' }),
+      points: t.expose('points', {
+        type: [PricePointType],
+        description: 'Oldest first.',
+        extensions: { maxItems: MAX_CHART_POINTS },
+      }),
       events: t.field({
         type: [EventType],
         description: `Up to ${MAX_CHART_EVENTS} events since the day of the first point, the most important first.`,
+        extensions: { maxItems: MAX_CHART_EVENTS, cost: FIELD_COSTS.query },
         resolve: ({ points: [firstPoint] }, _args, { runtime }) =>
           firstPoint ? findChartEvents(runtime.db, firstPoint.companyId, getMarketDay(firstPoint.asOf)) : [],
       }),
@@ -51,11 +60,13 @@ const StockType = builder.objectRef<Company>('Stock').implement({
     fetchedAt: t.field({
       type: 'DateTime',
       description: "The server's time, to use as `lastReadAt`.",
+      extensions: { cost: FIELD_COSTS.value },
       resolve: (_company, _args, { runtime }) => runtime.now(),
     }),
     chart: t.field({
       type: PriceChartType,
       args: { range: t.arg({ type: ChartRangeEnum, required: true, defaultValue: 'month' }) },
+      extensions: { cost: getQueryCost(MAX_CHART_POINTS) },
       resolve: async ({ id }, { range }, context) => {
         const quote = await loadDelayedQuote(context, id);
         const series = quote && (await findPriceSeries(context.runtime.db, [quote], CHART_SAMPLINGS[range]));
@@ -66,6 +77,7 @@ const StockType = builder.objectRef<Company>('Stock').implement({
       type: [EventType],
       description: 'The events of `WatchedStock.unreadEventIds`.',
       args: { lastReadAt: t.arg({ type: 'DateTime', description: 'Without it, no event is unread.' }) },
+      extensions: { maxItems: MAX_LISTED_UNREAD_EVENTS, cost: 2 * FIELD_COSTS.query },
       resolve: async ({ id }, { lastReadAt }, { runtime: { db, now } }) => {
         if (!lastReadAt) return [];
         const marker = { companyId: id, lastReadAt };
@@ -80,6 +92,7 @@ const StockType = builder.objectRef<Company>('Stock').implement({
       type: EventPageType,
       description: 'Events of any importance, in the order of the feed.',
       args: { kinds: t.arg({ type: [EventKindEnum] }), after: t.arg.string() },
+      extensions: { maxItems: DEFAULT_PAGE_SIZE, cost: 2 * FIELD_COSTS.query },
       resolve: ({ id }, { kinds, after }, { runtime }) =>
         getFeedPage(runtime, {
           minImportance: MIN_IMPORTANCE,
@@ -98,6 +111,7 @@ builder.queryField('stock', (t) =>
     type: StockType,
     nullable: true,
     args: { id: t.arg.id({ required: true, description: 'As for `company`.' }) },
+    extensions: { cost: FIELD_COSTS.value },
     resolve: (_root, { id }, { runtime }) => findCompany(runtime, id),
   }),
 );

@@ -12,6 +12,7 @@ import {
   type UnreadSummary,
 } from '../../watchlist/unread';
 import { builder } from '../builder';
+import { FIELD_COSTS } from '../field-limits';
 import { createBatchLoader } from '../loader';
 import { CompanyType, loadDelayedQuote } from '../market/companies';
 
@@ -19,6 +20,11 @@ interface WatchedStock extends UnreadSummary {
   company: Company;
   lastReadAt: Date;
 }
+
+/** Ten hours, twice the length of a session. */
+const MAX_SPARKLINE_POINTS = 40;
+/** Counting the unread events of one company. */
+const MARKER_COST = 200;
 
 const markersSchema = object({ markers: array(readMarkerSchema).max(MAX_USER_STOCKS) });
 
@@ -44,9 +50,11 @@ const WatchedStockType = builder.objectRef<WatchedStock>('WatchedStock').impleme
     }),
     unreadEventIds: t.exposeIDList('unreadEventIds', {
       description: `The ${MAX_LISTED_UNREAD_EVENTS} most important of the events that \`unreadCount\` counts.`,
+      extensions: { maxItems: MAX_LISTED_UNREAD_EVENTS },
     }),
     sparkline: t.floatList({
       description: "The delayed prices of the latest quote's session, one for each 15 minutes.",
+      extensions: { maxItems: MAX_SPARKLINE_POINTS, cost: MAX_SPARKLINE_POINTS * FIELD_COSTS.row },
       resolve: async ({ company }, _args, context) =>
         (await loadSparkline(context, company.id))?.map((point) => point.last) ?? [],
     }),
@@ -59,6 +67,10 @@ builder.queryField('watchedStocks', (t) =>
     description:
       'A row for each marker of a known company. The caller supplies the list, so a guest can use it.',
     args: { markers: t.arg({ type: [ReadMarkerInput], required: true }) },
+    extensions: {
+      maxItems: ({ markers }) => markers.length,
+      cost: ({ markers }) => FIELD_COSTS.query + markers.length * MARKER_COST,
+    },
     resolve: async (_root, { markers }, { runtime }) => {
       parseInput(markersSchema, { markers });
       const directory = runtime.companies.getDirectory();

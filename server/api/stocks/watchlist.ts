@@ -1,4 +1,11 @@
-import { ALERT_LEVELS, REFUSAL_REASONS, type RefusedEdit, type WatchItem } from '@egx/rules/watchlist';
+import { MAX_USER_STOCKS } from '@egx/rules/limits';
+import {
+  ALERT_LEVELS,
+  MAX_EDITS_PER_REQUEST,
+  REFUSAL_REASONS,
+  type RefusedEdit,
+  type WatchItem,
+} from '@egx/rules/watchlist';
 import { object, string } from 'yup';
 import { parseInput } from '../../platform/validation';
 import { parseEdits } from '../../watchlist/edit-input';
@@ -6,6 +13,7 @@ import { listWatchItems } from '../../watchlist/items';
 import { syncWatchlist, type SyncResult } from '../../watchlist/sync';
 import { UserType } from '../accounts/user';
 import { builder } from '../builder';
+import { getQueryCost } from '../field-limits';
 import { requireUser } from '../viewer';
 
 const clientSchema = object({
@@ -40,11 +48,18 @@ const RefusedEditType = builder.objectRef<RefusedEdit>('RefusedEdit').implement(
 
 const SyncResultType = builder.objectRef<SyncResult>('WatchlistSync').implement({
   fields: (t) => ({
-    items: t.field({ type: [WatchItemType], resolve: (result) => result.items }),
+    items: t.field({
+      type: [WatchItemType],
+      extensions: { maxItems: MAX_USER_STOCKS },
+      resolve: (result) => result.items,
+    }),
     lastSequence: t.exposeInt('lastSequence', {
       description: 'Edits up to this number can leave the outbox.',
     }),
-    refusedEdits: t.expose('refusedEdits', { type: [RefusedEditType] }),
+    refusedEdits: t.expose('refusedEdits', {
+      type: [RefusedEditType],
+      extensions: { maxItems: MAX_EDITS_PER_REQUEST },
+    }),
   }),
 });
 
@@ -66,6 +81,7 @@ const EditInput = builder.inputType('WatchlistEditInput', {
 builder.objectField(UserType, 'watchlist', (t) =>
   t.field({
     type: [WatchItemType],
+    extensions: { maxItems: MAX_USER_STOCKS, cost: getQueryCost(MAX_USER_STOCKS) },
     resolve: (user, _args, { runtime }) => listWatchItems(runtime.db, user.id),
   }),
 );

@@ -1,32 +1,20 @@
-import { MAX_PAGE_SIZE, MAX_USER_STOCKS } from '@egx/rules/limits';
-import { clamp } from 'es-toolkit';
-import { getNamedType, getNullableType, isListType, Kind, type DocumentNode } from 'graphql';
+import { getNamedType, GraphQLString, Kind, type DocumentNode } from 'graphql';
 import { getComplexity, type ComplexityEstimatorArgs } from 'graphql-query-complexity';
 import { ApiError } from '../../platform/errors';
+import { API_LIMITS } from '../../platform/http/limits';
+import { evaluateFieldLimit, FIELD_COSTS } from '../field-limits';
 import { schema } from '../schema';
 
-/** The unit of cost is one field of the response. */
-const DATABASE_QUERY_COST = 2000;
-const MUTATION_COST = 10_000;
-
-const DEFAULT_LIST_LENGTH = 3;
-/** The assumed length of a list that no argument bounds, by item type. */
-const LIST_LENGTHS: Partial<Record<string, number>> = {
-  Event: 20,
-  PricePoint: 250,
-  WatchItem: MAX_USER_STOCKS,
-  __Type: 20,
-};
-const ROOT_LIST_LENGTH = 300;
-/** Arguments that have one element for each item of the result. */
-const LIST_ARGUMENT_NAMES = ['ids', 'markers'];
+/** Validation limits the depth of introspection, so without aliases the size of the schema bounds its result. */
+const INTROSPECTION_COST = 50_000;
+const INTROSPECTION_FIELD_NAMES = ['__schema', '__type'];
 
 const MAX_CACHED_COSTS_PER_DOCUMENT = 500;
 const costCache = new WeakMap<DocumentNode, Map<string, number>>();
 
 type Variables = Record<string, unknown>;
 
-/** Returns the total cost of the operations in `document`. It is computed once for each size of the variables. */
+/** Returns the cost of `document` if every list is full. It is computed once for each size of the variables. */
 export function getDocumentCost(document: DocumentNode, variables: Variables): number {
   let costs = costCache.get(document);
   if (!costs || costs.size > MAX_CACHED_COSTS_PER_DOCUMENT) {
@@ -68,24 +56,25 @@ function getCacheKey(document: DocumentNode, variables: Variables): string {
 }
 
 function estimateFieldCost(selection: ComplexityEstimatorArgs): number {
-  return getResolverCost(selection) + getItemCount(selection) * selection.childComplexity;
+  assertAliasAllowed(selection);
+  const { type, field, args, childComplexity } = selection;
+  if (INTROSPECTION_FIELD_NAMES.includes(field.name)) return INTROSPECTION_COST;
+
+  const valueType = getNamedType(field.type);
+  const valueCost =
+    valueType === GraphQLString && field.name !== '__typename' ? FIELD_COSTS.shortText : FIELD_COSTS.value;
+  const { cost = type.name === 'Mutation' ? FIELD_COSTS.mutation : valueCost, maxItems } = field.extensions;
+  const resolverCost = evaluateFieldLimit(cost, args);
+  if (maxItems === undefined) return resolverCost + childComplexity;
+  const itemCost = Math.max(valueCost, childComplexity);
+  return resolverCost + evaluateFieldLimit(maxItems, args) * itemCost;
 }
 
-function getResolverCost({ type, field, childComplexity }: ComplexityEstimatorArgs): number {
-  if (field.name.startsWith('__') || type.name.startsWith('__')) return 1;
-  if (type.name === 'Mutation') return MUTATION_COST;
-  // Nested objects are loaded in batches, unless arguments select them.
-  const hasOwnQuery = type.name === 'Query' || (field.args.length > 0 && childComplexity > 0);
-  return hasOwnQuery ? DATABASE_QUERY_COST : 1;
-}
-
-function getItemCount({ type, field, args }: ComplexityEstimatorArgs): number {
-  // The resolver refuses a page size outside this range, with a more precise error.
-  if (typeof args.first === 'number') return clamp(args.first, 1, MAX_PAGE_SIZE);
-  // The list of a page is counted by `first` on the parent field.
-  if (!isListType(getNullableType(field.type)) || type.name.endsWith('Page')) return 1;
-  const listArgument = LIST_ARGUMENT_NAMES.map((name): unknown => args[name]).find(Array.isArray);
-  if (listArgument) return listArgument.length;
-  if (type.name === 'Query') return ROOT_LIST_LENGTH;
-  return LIST_LENGTHS[getNamedType(field.type).name] ?? DEFAULT_LIST_LENGTH;
+/** A response repeats an alias for each item of the lists around it. */
+function assertAliasAllowed({ type, node: { alias } }: ComplexityEstimatorArgs): void {
+  if (!alias) return;
+  if (alias.value.length > API_LIMITS.aliasLength)
+    throw new ApiError('INVALID_INPUT', `An alias has at most ${API_LIMITS.aliasLength} characters`);
+  if (type.name.startsWith('__'))
+    throw new ApiError('INVALID_INPUT', `A field of ${type.name} must not have an alias`);
 }

@@ -6,9 +6,10 @@ export const API_LIMITS = {
   documentTokens: 1500,
   /** The standard introspection query needs 15. */
   documentDepth: 16,
-  documentCost: 100_000,
+  aliasLength: 64,
+  documentCost: 250_000,
   /** Lower, because a subscription runs again for each event. */
-  subscriptionCost: 2000,
+  subscriptionCost: 5000,
   subscriptionsPerSocket: 10,
 };
 
@@ -18,7 +19,7 @@ export const ACTION_COSTS = {
   socketMessage: 1000,
   sharePage: 5000,
   /** It serializes up to 3,000 entries. */
-  calendarFeed: API_LIMITS.documentCost,
+  calendarFeed: 100_000,
   /** Parsing, validating and compiling a document that is not in the cache. */
   uncachedDocument: 50_000,
 };
