@@ -1,13 +1,14 @@
 import { MINUTE_MS } from '@egx/rules/durations';
 import { QUOTE_DELAY_MINUTES } from '@egx/rules/limits';
 import { chunk } from 'es-toolkit';
+import type { Insertable } from 'kysely';
 import type { Quote } from '../model/quote';
 import type { Database } from '../platform/db/database';
 
 /** Keeps one statement below PostgreSQL's limit of 65,535 parameters. */
 const INSERT_BATCH_SIZE = 2000;
 
-export async function storeQuotes(db: Database, quotes: Quote[]): Promise<void> {
+export async function storeQuotes(db: Database, quotes: Insertable<Quote>[]): Promise<void> {
   for (const batch of chunk(quotes, INSERT_BATCH_SIZE)) {
     await db
       .insertInto('quotes')

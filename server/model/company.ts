@@ -1,6 +1,6 @@
-import { getTicker } from '@egx/rules/format';
-
 export const ISIN_PATTERN = /^[A-Z]{2}[A-Z\d]{9}\d$/;
+/** A subscription right trades as `CCAP_R2.CA`. */
+const RIGHT_SUFFIX = /_R\d{0,2}\.CA$/;
 
 export interface Company {
   /** The ISIN, or the first known symbol of a company that was first seen without one. It never changes. */
@@ -18,6 +18,8 @@ export interface Company {
   /** The currency that the share trades in. */
   currency: string;
   isEgx30: boolean;
+  isEgx70: boolean;
+  isInShariaIndex: boolean;
   isListed: boolean;
   aliases: string[];
   /** Names that are also ordinary words or places: valid in a search, but in a headline only with context. */
@@ -56,9 +58,19 @@ export function createCompanyDirectory(companies: readonly Company[]): CompanyDi
   };
 }
 
-/** Converts `comi` or `comi.ca` to `COMI.CA`. */
+/** Converts `comi`, `comi.ca` or `COMI.CA.` to `COMI.CA`. */
 export function normalizeSymbol(symbol: string): string {
-  return `${getTicker(symbol.trim().toUpperCase())}.CA`;
+  const [ticker, ...suffixes] = symbol.trim().toUpperCase().split('.');
+  return [ticker, ...suffixes.filter((suffix) => suffix && suffix !== 'CA'), 'CA'].join('.');
+}
+
+export function isRightSymbol(normalizedSymbol: string): boolean {
+  return RIGHT_SUFFIX.test(normalizedSymbol);
+}
+
+/** Returns the symbol of a right's parent, and any other symbol unchanged. */
+export function getShareSymbol(normalizedSymbol: string): string {
+  return normalizedSymbol.replace(RIGHT_SUFFIX, '.CA');
 }
 
 /** Looks up `companyIds` in order. */

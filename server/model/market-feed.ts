@@ -44,6 +44,11 @@ export interface QuoteRecord {
   currency?: string;
   /** In `currency`. */
   marketValue?: number;
+  high?: number;
+  low?: number;
+  previousClose?: number;
+  volume?: number;
+  turnoverEgp?: number;
 }
 
 /** A share line as the exchange lists it. */
@@ -56,6 +61,8 @@ export interface CompanyRecord {
   sectorEn?: string | null;
   currency?: string | null;
   isEgx30?: boolean;
+  isEgx70?: boolean;
+  isInShariaIndex?: boolean;
 }
 
 /** Records are `unknown` because the server validates each one and sets aside those that fail. */
@@ -110,6 +117,8 @@ export interface MarketFeed {
   /** Replaces `pollIntervalMs` outside the exchange's business hours. */
   closedPollIntervalMs?: number;
   publisher?: Publisher;
+  /** A `Retry-After` delays every feed with the same host. */
+  host?: string;
   /** Readers are told that filings are behind while a feed with this flag is unhealthy. */
   hasFilings?: boolean;
   /** While the polls of a feed with this flag succeed, a day without quotes can be a holiday. */

@@ -1,22 +1,14 @@
 import { HOUR_MS } from '@egx/rules/durations';
-import { chunk, uniqBy } from 'es-toolkit';
+import { chunk } from 'es-toolkit';
 import { sql } from 'kysely';
-import { registerCompany } from '../market/companies';
-import { storeQuotes } from '../market/quotes';
-import type { CompanyDirectory } from '../model/company';
 import type { FeedBatch } from '../model/market-feed';
 import { getItemKey } from '../model/source-item';
 import type { Runtime } from '../runtime';
 import { updateAttachments } from '../sources/attachments';
 import { refreshCompanies } from '../sources/company-refresh';
 import { hasFirstImport, recordFirstImport } from '../sources/feed-state';
-import {
-  parseCompanyRecord,
-  parseItemRecord,
-  parseQuoteRecord,
-  type ParsedItem,
-  type ParsedQuote,
-} from '../sources/records';
+import { storeQuoteRecords } from '../sources/quote-storage';
+import { parseCompanyRecord, parseItemRecord, parseQuoteRecord, type ParsedItem } from '../sources/records';
 import { parseOrRejectRecords } from '../sources/rejections';
 import { ingestQueue, LIVE_ITEM_PRIORITY } from './ingest';
 
@@ -90,23 +82,4 @@ async function storeItems(
     });
     return itemIds.length;
   });
-}
-
-async function storeQuoteRecords(
-  { db, companies }: Runtime,
-  directory: CompanyDirectory,
-  records: ParsedQuote[],
-): Promise<void> {
-  const unknownRecords = records.filter(({ symbol }) => !directory.findBySymbol(symbol));
-  for (const { symbol, currency } of uniqBy(unknownRecords, (record) => record.symbol)) {
-    await registerCompany(db, { id: symbol, symbol, currency: currency ?? undefined });
-  }
-  const fullDirectory = unknownRecords.length > 0 ? await companies.reloadDirectory() : directory;
-  const quotes = records.flatMap(({ symbol, currency, marketValue = null, ...price }) => {
-    const company = fullDirectory.findBySymbol(symbol);
-    return company
-      ? { ...price, companyId: company.id, currency: currency ?? company.currency, marketValue }
-      : [];
-  });
-  await storeQuotes(db, quotes);
 }

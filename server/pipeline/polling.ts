@@ -3,8 +3,10 @@ import type { Logger } from 'pino';
 import type { MarketFeed } from '../model/market-feed';
 import { waitForTimeout } from '../platform/timers';
 import type { Runtime } from '../runtime';
+import { SourceError } from '../sources/errors';
 import {
   acquireLease,
+  delayFeedsOfHost,
   LEASE_DURATION_MS,
   registerFeed,
   releaseLease,
@@ -84,6 +86,8 @@ async function pollFeed(
   } catch (error) {
     // A shutdown is not a failure of the source, and another process can poll at once.
     if (signal.aborted) return { changes: {}, delayMs: 0 };
+    if (error instanceof SourceError && error.retryAfterMs > 0)
+      await delayFeedsOfHost(runtime, feed, error.retryAfterMs);
     return { ...evaluateFailure(feed, state, error), error };
   }
 }

@@ -28,6 +28,8 @@ export function applyCompanyRecord(
     sectorEn: company.sectorEn ?? (record.sectorEn || null),
     currency: record.currency ?? company.currency,
     isEgx30: record.isEgx30 ?? company.isEgx30,
+    isEgx70: record.isEgx70 ?? company.isEgx70,
+    isInShariaIndex: record.isInShariaIndex ?? company.isInShariaIndex,
     isListed: true,
   };
   for (const fields of NAME_FIELDS) {
@@ -35,8 +37,9 @@ export function applyCompanyRecord(
     const storedName = company[fields.nameField];
     if (!name || isSameName(name, storedName)) continue;
     const previousName = previousNames?.[fields.nameField];
-    // Without a previous name, a new symbol is the only evidence of a rename.
-    const isRenamed = previousName ? !isSameName(name, previousName) : hasNewSymbol;
+    // Without a previous name, a new symbol is the evidence of a rename. An unlisted company may be
+    // known only by the name in an old filing.
+    const isRenamed = previousName ? !isSameName(name, previousName) : hasNewSymbol || !company.isListed;
     if (isRenamed || !storedName) updatedCompany = renameCompany(updatedCompany, fields, name);
   }
   return updatedCompany;

@@ -1,6 +1,6 @@
 import { isEqual, uniqBy } from 'es-toolkit';
 import { loadCompanyDirectory } from '../market/company-cache';
-import type { Company, CompanyDirectory } from '../model/company';
+import { isRightSymbol, type Company, type CompanyDirectory } from '../model/company';
 import type { CompanyRecord } from '../model/market-feed';
 import type { Database } from '../platform/db/database';
 import { sendNotifications } from '../platform/db/notifications';
@@ -16,8 +16,9 @@ export async function refreshCompanies(
   { db, companies }: Runtime,
   records: CompanyRecord[],
 ): Promise<CompanyDirectory> {
-  if (records.length === 0) return companies.getDirectory();
-  const uniqueRecords = uniqBy(records, (record) => record.isin);
+  const shareRecords = records.filter(({ symbol }) => !isRightSymbol(symbol));
+  if (shareRecords.length === 0) return companies.getDirectory();
+  const uniqueRecords = uniqBy(shareRecords, (record) => record.isin);
   const hasChanges = await db.transaction().execute(async (transaction) => {
     const changedRecords = await storeCompanies(transaction, uniqueRecords);
     if (changedRecords.length === 0) return false;

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { SECOND_MS } from '@egx/rules/durations';
 import { sql, type RawBuilder, type Updateable } from 'kysely';
+import type { MarketFeed } from '../model/market-feed';
 import type { Database } from '../platform/db/database';
 import type { Tables } from '../platform/db/tables';
+import type { Runtime } from '../runtime';
 import type { FeedRow } from './tables';
 
 /** Another process takes over a feed this long after its poller crashes. */
@@ -70,6 +72,25 @@ export async function releaseLease(
     .where('leaseId', '=', leaseId)
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0;
+}
+
+/** Delays the other feeds on the host of `feed`. It revokes their leases, or a poll in flight would undo the delay. */
+export async function delayFeedsOfHost(
+  { db, feeds }: Pick<Runtime, 'db' | 'feeds'>,
+  feed: MarketFeed,
+  delayMs: number,
+): Promise<void> {
+  const otherFeeds = feeds.filter(({ name, host }) => host && host === feed.host && name !== feed.name);
+  if (otherFeeds.length === 0) return;
+  await db
+    .updateTable('feeds')
+    .set({ leaseId: null, nextPollAt: sql`greatest(next_poll_at, ${addToDatabaseTime(delayMs)})` })
+    .where(
+      'name',
+      'in',
+      otherFeeds.map(({ name }) => name),
+    )
+    .execute();
 }
 
 /** Scheduling uses the database's clock, the only one that all processes share. */

@@ -4,7 +4,7 @@ import { sanitizeLine, sanitizeText, truncateText } from '@egx/rules/sanitize';
 import { uniqBy } from 'es-toolkit';
 import { DateTime } from 'luxon';
 import { array, boolean, date, number, object, string, type InferType, type StringSchema } from 'yup';
-import { ISIN_PATTERN, normalizeSymbol } from '../model/company';
+import { getShareSymbol, ISIN_PATTERN, normalizeSymbol } from '../model/company';
 import { ITEM_KINDS, type Attachment, type CompanyRecord } from '../model/market-feed';
 import type { SourceItem } from '../model/source-item';
 import { computeDigest } from '../platform/digest';
@@ -72,6 +72,11 @@ const quoteSchema = object({
   asOf: timestampSchema,
   currency: currencySchema,
   marketValue: finiteNumberSchema.positive().nullable(),
+  high: finiteNumberSchema.positive().nullable(),
+  low: finiteNumberSchema.positive().nullable(),
+  previousClose: finiteNumberSchema.positive().nullable(),
+  volume: finiteNumberSchema.min(0).nullable(),
+  turnoverEgp: finiteNumberSchema.min(0).nullable(),
 })
   .label('record')
   .typeError('record must be a JSON object');
@@ -85,6 +90,8 @@ const companySchema = object({
   sectorEn: nameSchema,
   currency: currencySchema,
   isEgx30: boolean().typeError(TYPE_ERROR),
+  isEgx70: boolean().typeError(TYPE_ERROR),
+  isInShariaIndex: boolean().typeError(TYPE_ERROR),
 })
   .label('record')
   .typeError('record must be a JSON object');
@@ -98,7 +105,7 @@ export function parseItemRecord(input: unknown, feedName: string): ParsedItem {
   const sourceName = record.sourceName || feedName;
   const body = record.body ?? '';
   const url = parseWebUrl(record.url ?? '');
-  const symbol = record.symbol ? normalizeSymbol(record.symbol) : null;
+  const symbol = record.symbol ? getShareSymbol(normalizeSymbol(record.symbol)) : null;
   return {
     kind,
     publisher: (record.publisher || sourceName.replace(/^(www|ar|en|arabic|english)\./i, '')).toLowerCase(),

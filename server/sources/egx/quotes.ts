@@ -13,10 +13,6 @@ const CURRENCY_CODES = new Map([
   ['L.E', 'EGP'],
   ['US$', 'USD'],
 ]);
-const FLAG_VALUES = new Map([
-  ['Y', true],
-  ['N', false],
-]);
 
 /** Returns a quote and a company for each share that has traded today, or nothing if the list is unchanged. */
 export async function fetchQuotes(endpoint: Endpoint, request: FeedRequest): Promise<FeedBatch> {
@@ -46,8 +42,14 @@ function createQuoteRecord(row: Row): Record<keyof QuoteRecord, unknown> {
     changePct: row.chgPer,
     asOf: getText(row, 'writeTime').replace(/^(\d{4})(\d\d)(\d\d)(\d\d)(\d\d)$/, '$1-$2-$3T$4:$5'),
     currency: getCurrency(row),
-    // `mc` is always in pounds, so it does not fit a quote in dollars. Zero means unknown.
-    marketValue: getCurrency(row) === 'EGP' && row.mc ? row.mc : undefined,
+    // `mc` is always in pounds, so it does not fit a quote in dollars.
+    marketValue: getCurrency(row) === 'EGP' ? getOptionalFigure(row, 'mc') : undefined,
+    high: getOptionalFigure(row, 'high'),
+    low: getOptionalFigure(row, 'low'),
+    // `openPrice` repeats this value. No field holds the session's first trade.
+    previousClose: getOptionalFigure(row, 'prevClose'),
+    volume: getOptionalFigure(row, 'volume'),
+    turnoverEgp: getOptionalFigure(row, 'value'),
   };
 }
 
@@ -60,10 +62,23 @@ function createCompanyRecord(row: Row): CompanyRecord {
     sectorAr: getText(row, 'sectorA'),
     sectorEn: getText(row, 'sector'),
     currency: getCurrency(row),
-    isEgx30: FLAG_VALUES.get(getText(row, 'case30')),
+    isEgx30: isIndexMember(row, 'case30'),
+    isEgx70: isIndexMember(row, 'egx70'),
+    isInShariaIndex: isIndexMember(row, 'shariah'),
   };
 }
 
 function getCurrency(row: Row): string | undefined {
   return CURRENCY_CODES.get(getText(row, 'currShort'));
+}
+
+/** Zero means unknown. An unusable figure is omitted, so that it does not invalidate the price. */
+function getOptionalFigure(row: Row, field: string): number | undefined {
+  const value = Number(getText(row, field));
+  return value > 0 ? value : undefined;
+}
+
+/** Other shares have `N` or null. A missing field says nothing. */
+function isIndexMember(row: Row, field: string): boolean | undefined {
+  return field in row ? row[field] === 'Y' : undefined;
 }

@@ -127,3 +127,14 @@ test.each([
   await expect.poll(() => otherOutlet.requests.length).toBeGreaterThan(10);
   expect(waitingOutlet.requests).toHaveLength(1);
 });
+
+test('a Retry-After also delays another feed on that host', async () => {
+  const outlet = await startRssServer();
+  onTestFinished(outlet.stop);
+  outlet.override = { status: 429, headers: { 'retry-after': '3600' } };
+  const feeds = ['ar', 'en'].map((path) => createTestFeed({ type: 'rss', url: outlet.url + path }));
+  for (const feed of feeds) await createPoller(server, feed);
+  for (const feed of feeds)
+    await pollFeedIfDue({ ...server.runtime, feeds }, feed, new AbortController().signal);
+  expect(outlet.requests).toHaveLength(1);
+});

@@ -18,7 +18,7 @@ function checkQuotes(rows) {
   return checkSource({ protocol: 'egx', url: exchange.url, now: new Date(NOW) });
 }
 
-test('reads the close price, the market value and the Cairo time of a quote', async () => {
+test('reads the figures and the Cairo time of a quote', async () => {
   expect((await checkQuotes([createQuoteRow()])).records).toEqual([
     {
       symbol: 'NPML.CA',
@@ -26,6 +26,11 @@ test('reads the close price, the market value and the Cairo time of a quote', as
       changePct: -1.2,
       currency: 'EGP',
       marketValue: 2_500_000_000,
+      high: 12.9,
+      low: 12.3,
+      previousClose: 12.65,
+      volume: 40_000,
+      turnoverEgp: 502_000,
       asOf: new Date('2026-08-16T11:30:00+03:00'),
     },
   ]);
@@ -35,6 +40,18 @@ test('a quote in dollars has no market value, because the exchange states it in 
   const { records } = await checkQuotes([createQuoteRow({ currShort: 'US$' })]);
   expect(records.map(({ currency, marketValue }) => [currency, marketValue])).toEqual([['USD', undefined]]);
 });
+
+test('an unusable high does not reject the price', async () => {
+  const { records } = await checkQuotes([createQuoteRow({ high: 0 })]);
+  expect(records.map(({ last, high }) => [last, high])).toEqual([[12.5, undefined]]);
+});
+
+test.each(['NPML.CA.', 'npml.ca ', 'NPML', 'NPML.', 'NPML..CA', 'NPML.CA.CA'])(
+  'reads the symbol %j',
+  async (reuters) => {
+    expect((await checkQuotes([createQuoteRow({ reuters })])).records).toMatchObject([{ symbol: 'NPML.CA' }]);
+  },
+);
 
 test.each([
   ['a bond', { symbolType: 'B' }],
