@@ -15,12 +15,19 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
 ];
 
+/** A file without a platform in its name tests code that is the same on both, so it runs once. */
+const TEST_FILE_SUFFIXES = {
+  ios: ['test', 'test.native', 'test.ios'],
+  android: ['test.native', 'test.android'],
+};
+
 function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test/app'],
-    testMatch: ['**/*.test.{ts,tsx}', `**/*.test.${platform}.{ts,tsx}`],
+    testMatch: TEST_FILE_SUFFIXES[platform].map((suffix) => `**/*.${suffix}.{ts,tsx}`),
+    fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask'] },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.ts'],
     transform: {

@@ -1,14 +1,8 @@
 import '@egx/app/i18n/polyfills';
-import { readdirSync, readFileSync } from 'node:fs';
-import { useConnectivity } from '@egx/app/device/connectivity';
-import { syncActiveLanguage, usePreferences } from '@egx/app/stores/preferences';
-import { useSession } from '@egx/app/stores/session-store';
-import { useWatchlist } from '@egx/app/stores/watchlist-store';
-import { LANGUAGES } from '@egx/rules/language';
-import { i18n } from '@lingui/core';
-import { formatter } from '@lingui/format-po';
+import { loadCatalogs } from '@egx/app/i18n/catalogs';
+import { syncActiveLanguage } from '@egx/app/stores/preferences';
 import { configure } from '@testing-library/react-native';
-import { mapValues } from 'es-toolkit';
+import { resetStores } from './storage';
 
 // The mocks that these libraries publish for their native modules.
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -21,6 +15,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
 // On Android this library throws on import without its native modules, and it publishes no mock of them.
 jest.mock('@react-native-community/datetimepicker', () =>
@@ -28,25 +23,26 @@ jest.mock('@react-native-community/datetimepicker', () =>
     ? { DateTimePickerAndroid: { open: jest.fn() } }
     : jest.requireActual('@react-native-community/datetimepicker'),
 );
+// The entry that Metro bundles. Jest would take the compiled one, whose gestures Babel cannot turn into worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
+
+jest.mock('@legendapp/list/react-native', () => jest.requireActual('./mocks/legend-list'));
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  ...jest.requireActual('./mocks/expo-crypto'),
+}));
+jest.mock('expo-secure-store', () => jest.requireActual('./mocks/secure-store'));
+jest.mock('zustand', () => jest.requireActual('./mocks/zustand').zustandMock);
+
+// These need Metro: its development client, and `require.context`.
+jest.mock('@expo/metro-runtime', () => ({}));
+jest.mock('@egx/app/i18n/catalogs', () => jest.requireActual('./mocks/catalogs'));
+jest.mock('@egx/app/router', () => ({ Router: jest.fn() }));
 
 configure({ asyncUtilTimeout: 15_000 });
-
-// Jest has no `require.context`, which the app's own catalog loader uses.
-const subjectDirectories = ['app/components', 'app/features'].flatMap((parent) =>
-  readdirSync(parent).map((name) => `${parent}/${name}`),
-);
-for (const directory of ['app/api', 'app/device', 'app/ui', ...subjectDirectories]) {
-  for (const language of LANGUAGES) {
-    const entries = formatter().parse(readFileSync(`${directory}/locales/${language}.po`, 'utf8'));
-    i18n.load(
-      language,
-      mapValues(entries, (entry) => entry.translation),
-    );
-  }
-}
+loadCatalogs();
 syncActiveLanguage();
 
-beforeEach(() => {
-  for (const store of [useConnectivity, usePreferences, useSession, useWatchlist])
-    store.setState(store.getInitialState());
-});
+beforeEach(resetStores);

@@ -11,12 +11,6 @@ jest.mock('expo-router', () => ({
   useFocusEffect: jest.fn(),
   useScrollToTop: jest.fn(),
 }));
-// The mock that the library publishes for its native module.
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
-// The entry that Metro bundles. Jest would take the compiled one, whose gestures Babel cannot turn into worklets.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
-);
 
 const TRADING_STATES = { AAAA: 'open', BBBB: 'open', CCCC: 'suspended' };
 

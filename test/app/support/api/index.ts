@@ -1,0 +1,12 @@
+export { createStock, createWatchedStock } from './default-resolvers';
+export {
+  dropResponse,
+  failRequest,
+  interceptOperation,
+  listRequests,
+  setOnline,
+  stallRequest,
+} from './network';
+export { api, createApiError } from './resolvers';
+export { serverData } from './server-data';
+export { closeSockets, emitSubscription } from './sockets';

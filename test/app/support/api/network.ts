@@ -1,0 +1,70 @@
+import NetInfo from '@react-native-community/netinfo';
+import { act } from '@testing-library/react-native';
+import { executeOperation } from './resolvers';
+import { closeSockets, createWebSocketClass } from './sockets';
+
+let isOnline, requests, interceptors, networkListeners;
+
+beforeEach(() => {
+  isOnline = true;
+  requests = [];
+  interceptors = [];
+  networkListeners = new Set();
+  globalThis.fetch = handleFetch;
+  globalThis.WebSocket = createWebSocketClass(() => isOnline);
+  NetInfo.addEventListener.mockImplementation((listener) => {
+    networkListeners.add(listener);
+    return () => networkListeners.delete(listener);
+  });
+});
+
+/** Turns the phone's network on or off, before or after the app has started. */
+export async function setOnline(isConnected) {
+  isOnline = isConnected;
+  await act(async () => {
+    if (!isConnected) closeSockets();
+    networkListeners.forEach((listener) => listener({ isConnected }));
+  });
+}
+
+/** Returns the `variables` and `headers` of each request of an operation, answered or not. */
+export function listRequests(operationName) {
+  return requests.filter((request) => request.operationName === operationName);
+}
+
+/**
+ * Passes the next `times` requests of an operation, or of all with `*`, to `handleRequest(respond)`. It returns a
+ * `Response`, which `respond()` gets from the resolvers. The latest interceptor has precedence.
+ */
+export function interceptOperation(operationName, handleRequest, times = 1) {
+  interceptors.unshift({ operationName, handleRequest, remainingCount: times });
+}
+
+export function failRequest() {
+  throw new TypeError('Network request failed');
+}
+
+export function stallRequest() {
+  return new Promise(() => {});
+}
+
+/** Runs the resolvers, then fails the request. */
+export async function dropResponse(respond) {
+  await respond();
+  failRequest();
+}
+
+async function handleFetch(_url, { body, headers }) {
+  const request = { ...JSON.parse(body), headers };
+  requests.push(request);
+  if (!isOnline) failRequest();
+
+  const respond = async () => Response.json(await executeOperation(request));
+  const interceptor = interceptors.find(
+    ({ operationName, remainingCount }) =>
+      remainingCount > 0 && ['*', request.operationName].includes(operationName),
+  );
+  if (!interceptor) return respond();
+  interceptor.remainingCount -= 1;
+  return interceptor.handleRequest(respond);
+}
