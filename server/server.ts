@@ -10,10 +10,10 @@ import type { Config } from './config';
 import { seedBundledCompanies } from './market/companies';
 import { createCompanyCache } from './market/company-cache';
 import { seedBundledHolidays } from './market/holidays';
-import { ingestQueue } from './pipeline/ingest';
+import { ingestQueue, scoreQueue } from './pipeline/pipeline';
 import { startPolling } from './pipeline/polling';
+import { enqueueReread, rereadQueue } from './pipeline/reread';
 import { retentionQueue } from './pipeline/retention';
-import { scoreQueue } from './pipeline/score';
 import { runCleanups } from './platform/cleanups';
 import { createDatabase, createPool } from './platform/db/database';
 import { migrateDatabase } from './platform/db/migrate';
@@ -26,6 +26,7 @@ import type { Runtime, Services } from './runtime';
 const QUEUES = [
   ingestQueue,
   scoreQueue,
+  rereadQueue,
   fanOutQueue,
   ...DELIVERY_QUEUES,
   reminderQueue,
@@ -72,6 +73,7 @@ export async function startServer(config: Config, services: Services): Promise<R
 
     const runtime: Runtime = { ...services, config, log, pool, db, jobs, listener, companies };
     await jobs.startWorkers(QUEUES, runtime, MARKET_TIME_ZONE);
+    await enqueueReread(runtime);
     releaseStartupLock();
 
     const http = await createHttpServer(runtime);

@@ -1,14 +1,13 @@
 import { registerCompany } from '@egx/server/market/companies';
 import { createDatabase } from '@egx/server/platform/db/database';
-import { migrateDatabase, readMigrationFiles } from '@egx/server/platform/db/migrate';
-import { computeDigest } from '@egx/server/platform/digest';
+import { migrateDatabase } from '@egx/server/platform/db/migrate';
 import pg from 'pg';
-import { createEmptyDatabase, dropDatabase, getDatabaseUrl, runAdminQuery } from '../tooling/databases';
+import { copyDatabase, createEmptyDatabase, dropDatabase, getDatabaseUrl } from '../tooling/databases';
 import { CommandError } from '../tooling/errors';
+import { canMigrate, listMigrationDigests, readState, writeState } from './database-state';
 import type { DevMarket } from './markets';
 
-/** Stored as the database's comment, so that the product's schema has no table for development. */
-interface DatabaseState {
+interface DevDatabaseState {
   migrationDigests: string[];
   marketVersion: string;
   marketCreatedAt: string;
@@ -19,20 +18,21 @@ interface DatabaseState {
  * A new market version deletes news and quotes but keeps accounts. An edited migration recreates the database.
  */
 export async function prepareDevDatabase(name: string, market: DevMarket): Promise<Date> {
-  const migrationDigests = (await readMigrationFiles()).map((file) =>
-    computeDigest(file.name + file.statements),
-  );
-  const previousState = await readState(name);
-  const canMigrate = previousState?.migrationDigests.every(
-    (digest, index) => digest === migrationDigests[index],
-  );
-  if (!canMigrate) {
+  if (market.templateName) {
+    await dropDatabase(name);
+    await copyDatabase(market.templateName, name);
+    return market.now();
+  }
+
+  const previousState = await readState<DevDatabaseState>(name);
+  const isKept = previousState !== null && (await canMigrate(previousState));
+  if (!isKept) {
     if (previousState) console.log(`An applied migration has changed, so the database ${name} is recreated.`);
     await dropDatabase(name);
     await createEmptyDatabase(name);
   }
 
-  const isSameMarket = canMigrate && previousState?.marketVersion === market.version;
+  const isSameMarket = isKept && previousState.marketVersion === market.version;
   const pool = new pg.Pool({ connectionString: getDatabaseUrl(name) });
   try {
     const db = createDatabase(pool);
@@ -47,20 +47,10 @@ export async function prepareDevDatabase(name: string, market: DevMarket): Promi
   }
 
   const marketCreatedAt = isSameMarket ? previousState.marketCreatedAt : market.now().toISOString();
-  await writeState(name, { migrationDigests, marketVersion: market.version, marketCreatedAt });
+  await writeState(name, {
+    migrationDigests: await listMigrationDigests(),
+    marketVersion: market.version,
+    marketCreatedAt,
+  });
   return new Date(marketCreatedAt);
-}
-
-async function readState(name: string): Promise<DatabaseState | null> {
-  const { rows } = await runAdminQuery<{ state: DatabaseState | null }>(
-    `select shobj_description(oid, 'pg_database')::json as state from pg_database where datname = $1`,
-    [name],
-  );
-  return rows[0]?.state ?? null;
-}
-
-async function writeState(name: string, state: DatabaseState): Promise<void> {
-  await runAdminQuery(
-    `comment on database ${pg.escapeIdentifier(name)} is ${pg.escapeLiteral(JSON.stringify(state))}`,
-  );
 }

@@ -16,6 +16,8 @@ import { FEED_NAME, readFeedFile, type FeedLine } from './feed-file';
 export interface DevMarket {
   /** Stored news and quotes are deleted when this differs from the previous run's value. */
   version: string;
+  /** When set, every run starts from a new copy of this database. */
+  templateName?: string;
   /** Companies to add to the bundled list. */
   companies: NewCompany[];
   campaign?: CampaignInput;

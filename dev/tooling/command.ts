@@ -1,4 +1,5 @@
 import { constants } from 'node:os';
+import { ArchiveError } from '@egx/server/pipeline/history/errors';
 import { runCleanups } from '@egx/server/platform/cleanups';
 import { SettingsError } from '@egx/server/platform/environment';
 import { CommandError, getErrorCode } from './errors';
@@ -43,6 +44,8 @@ export async function runCommand(main: (context: CommandContext) => Promise<void
   } catch (error) {
     process.exitCode = failureExitCode;
     if (controller.signal.aborted) return;
-    console.error(error instanceof CommandError || error instanceof SettingsError ? error.message : error);
+    const isExpected =
+      error instanceof CommandError || error instanceof SettingsError || error instanceof ArchiveError;
+    console.error(isExpected ? error.message : error);
   }
 }

@@ -74,7 +74,7 @@ export function createEmptyDatabase(name: string): Promise<void> {
   return copyDatabase(EMPTY_TEMPLATE_NAME, name);
 }
 
-async function copyDatabase(templateName: string, name: string): Promise<void> {
+export async function copyDatabase(templateName: string, name: string): Promise<void> {
   try {
     await runAdminQuery(
       `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(templateName)} encoding 'UTF8'`,
@@ -99,9 +99,9 @@ export async function dropDatabase(name: string): Promise<void> {
 }
 
 /** A test run sets `SCRATCH_DATABASE_PREFIX`, so that it can find the databases of its child processes. */
-export function createDatabaseName(purpose: string): string {
+export function createDatabaseName(purpose: string, id = randomBytes(6).toString('hex')): string {
   const { SCRATCH_DATABASE_PREFIX = 'egx' } = process.env;
-  return `${SCRATCH_DATABASE_PREFIX}_${purpose}_${randomBytes(6).toString('hex')}`;
+  return `${SCRATCH_DATABASE_PREFIX}_${purpose}_${id}`;
 }
 
 export async function createScratchDatabase(

@@ -1,5 +1,4 @@
-import { ingestQueue } from '@egx/server/pipeline/ingest';
-import { scoreQueue } from '@egx/server/pipeline/score';
+import { ingestQueue, scoreQueue } from '@egx/server/pipeline/pipeline';
 import type { Runtime } from '@egx/server/runtime';
 import { waitUntil } from './wait-until';
 
@@ -8,7 +7,6 @@ const FIRST_IMPORT_TIMEOUT_MS = 900_000;
 
 /** Resolves when every stored item has been read, joined and scored. */
 export async function waitForPipeline({ jobs }: Runtime, timeoutMs?: number): Promise<void> {
-  // In pipeline order: an ingest job enqueues its score jobs before it is removed.
   for (const { name } of [ingestQueue, scoreQueue]) {
     await waitUntil(async () => (await jobs.countPendingJobs(name)) === 0, {
       description: `the jobs of queue "${name}"`,

@@ -4,8 +4,10 @@ import { addAlertCommands } from './alert-commands';
 import { addCampaignCommands } from './campaign-commands';
 import { AdminError, type AdminContext } from './context';
 import { addEditorCommands } from './editor-commands';
+import { addHistoryCommands } from './history-commands';
 import { addHolidayCommands } from './holiday-commands';
 import { addImportCommands } from './import-commands';
+import { addRereadCommand } from './reread-command';
 import { addSourceCommands } from './source-commands';
 
 /** Runs one command line and returns its exit code. */
@@ -25,6 +27,8 @@ export async function runAdminCommand(commandArguments: string[], context: Admin
   addCampaignCommands(program, context);
   addAlertCommands(program, context);
   addSourceCommands(program, context);
+  addHistoryCommands(program, context);
+  addRereadCommand(program, context);
 
   try {
     await program.parseAsync(commandArguments, { from: 'user' });

@@ -8,7 +8,7 @@ import { runEventTransaction } from '../events/write-lock';
 import type { StoredItem } from '../model/event';
 import type { SourceItem } from '../model/source-item';
 import { applyEventMerge } from '../pipeline/merge';
-import { refreshEvents } from '../pipeline/refresh';
+import { refreshEvents } from '../pipeline/pipeline';
 import type { Transaction } from '../platform/db/database';
 import { computeDigest } from '../platform/digest';
 import { ApiError } from '../platform/errors';
@@ -39,10 +39,11 @@ export function addManualEvent(request: StatementRequest, statement: Statement):
       const item = await storeItem(transaction, sourceItem, editedAt);
       if (item.eventId) await assertReplaceable(transaction, request, item.eventId);
       const storedItem = { ...item, reading: statement.createReading(item, directory) };
-      items.push({ ...storedItem, fingerprint: createFingerprint(storedItem, directory) });
+      const fingerprint = createFingerprint(storedItem, directory);
+      items.push({ ...storedItem, fingerprint, receivedAt: editedAt, readerVersion: null, isPending: true });
     }
     // The items' own event is the first of the list.
-    const changedEventIds = await joinItems(transaction, items, editedAt, applyEventMerge);
+    const changedEventIds = await joinItems(transaction, items, applyEventMerge);
     await refreshEvents(transaction, runtime, changedEventIds, { editedAt });
 
     const event = await getEvent(transaction, changedEventIds[0] ?? '');

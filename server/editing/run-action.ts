@@ -4,7 +4,7 @@ import { findEvent } from '../events/lookup';
 import type { EventRow } from '../events/tables';
 import { runEventTransaction } from '../events/write-lock';
 import type { EventOverrides } from '../model/event';
-import { refreshEvents } from '../pipeline/refresh';
+import { refreshEvents } from '../pipeline/pipeline';
 import type { Transaction } from '../platform/db/database';
 import { ApiError } from '../platform/errors';
 import { formatCompanies, listChanges, logAction, type LoggedValues } from '../review/action-log';

@@ -6,6 +6,9 @@ import type { Quote } from '../model/quote';
 import type { Database } from '../platform/db/database';
 import { selectAuthoritativeItems } from './sourcing';
 
+/** Covers a source's first import. A later price would give a dividend of years ago a wrong yield. */
+const MAX_QUOTE_LAG = '35 days';
+
 interface QuoteRequest {
   eventId: string;
   companyIds: string[];
@@ -15,7 +18,7 @@ interface QuoteRequest {
 
 /**
  * Returns, by event id and company id, the delayed quote as of the event's first authoritative item, so that
- * rescoring does not follow later prices. An event that is older than a company's quotes gets the first of them.
+ * rescoring does not follow later prices. An event that is slightly older than a company's quotes gets the first.
  */
 export async function findEventQuotes(
   db: Database,
@@ -39,7 +42,7 @@ export async function findEventQuotes(
     ) as lookup (event_id, company_id, cutoff), lateral (
       (${delayedQuotes} and as_of <= cutoff order by as_of desc limit 1)
       union all
-      (${delayedQuotes} order by as_of limit 1)
+      (${delayedQuotes} and as_of <= cutoff + ${MAX_QUOTE_LAG}::interval order by as_of limit 1)
       order by as_of desc limit 1
     ) as quote
   `.execute(db);

@@ -1,4 +1,4 @@
-import { groupBy, uniq } from 'es-toolkit';
+import { compact, groupBy, uniq } from 'es-toolkit';
 import { sql, type NotNull } from 'kysely';
 import { loadCompanyDirectory } from '../market/company-cache';
 import { listCompanies } from '../model/company';
@@ -20,11 +20,7 @@ export async function loadEventInputs(
   const allItems = await transaction
     .selectFrom('sourceItems')
     .selectAll()
-    .where(
-      'eventId',
-      'in',
-      events.map((event) => event.id),
-    )
+    .where(sql<boolean>`event_id = any(${events.map(({ id }) => id)}::uuid[])`)
     .orderBy('publishedAt')
     .orderBy('sourceId')
     .orderBy('lang')
@@ -43,6 +39,7 @@ export async function loadEventInputs(
     return { eventId: event.id, companyIds: listCompanyIds([event], items), items };
   });
   const quotesByEventId = await findEventQuotes(transaction, quoteRequests, runtime.now());
+  const currenciesByEventId = await findPriorFilingCurrencies(transaction, Object.values(itemsByEventId));
   const inputsByEventId = new Map<string, EventInputs>();
   for (const event of events) {
     const items = itemsByEventId[event.id];
@@ -51,7 +48,7 @@ export async function loadEventInputs(
       items,
       companies: listCompanies(directory, listCompanyIds([event], items)),
       quotes: quotesByEventId[event.id] ?? new Map(),
-      priorFilingCurrencies: await listPriorFilingCurrencies(transaction, event.id, items),
+      priorFilingCurrencies: currenciesByEventId.get(event.id) ?? [],
       isDenied: await hasDenial(transaction, event),
       overrides: event.overrides,
     });
@@ -71,20 +68,28 @@ async function hasDenial(transaction: Transaction, { deniedBy }: EventRow): Prom
   return deniedBy !== null && (await findEvent(transaction, deniedBy))?.status !== 'hidden';
 }
 
-async function listPriorFilingCurrencies(
+/** Returns the currencies of the results that a company filed before each results event, by event id. */
+async function findPriorFilingCurrencies(
   transaction: Transaction,
-  eventId: string,
-  items: StoredItem[],
-): Promise<string[]> {
-  const companyId = items.find((item) => item.reading.topic === 'results')?.reading.companyIds[0];
-  if (!companyId) return [];
-  const { rows } = await sql<{ currency: string | null }>`
-    select reading #>> '{facts,currency}' as currency
-    from source_items
-    where kind <> 'news' and reading ->> 'topic' = 'results'
-      and reading #>> '{companyIds,0}' = ${companyId} and event_id <> ${eventId}
-    order by published_at desc
-    limit ${PRIOR_FILING_COUNT}
+  itemsOfEvents: StoredItem[][],
+): Promise<Map<string, string[]>> {
+  const results = itemsOfEvents.flatMap(
+    (items) => items.find(({ reading }) => reading.topic === 'results') ?? [],
+  );
+  if (results.length === 0) return new Map();
+  const { rows } = await sql<{ eventId: string; currencies: (string | null)[] }>`
+    select event_id, array(
+      select reading #>> '{facts,currency}' from source_items
+      where kind <> 'news' and reading ->> 'topic' = 'results' and reading #>> '{companyIds,0}' = result.company_id
+        and published_at <= result.published_at and event_id <> result.event_id
+      order by published_at desc
+      limit ${PRIOR_FILING_COUNT}
+    ) as currencies
+    from unnest(
+      ${results.map(({ eventId }) => eventId)}::uuid[],
+      ${results.map(({ reading }) => reading.companyIds[0] ?? null)}::text[],
+      ${results.map(({ publishedAt }) => publishedAt)}::timestamptz[]
+    ) as result (event_id, company_id, published_at)
   `.execute(transaction);
-  return rows.flatMap((row) => row.currency ?? []);
+  return new Map(rows.map(({ eventId, currencies }) => [eventId, compact(currencies)]));
 }

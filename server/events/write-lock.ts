@@ -10,7 +10,28 @@ export function runEventTransaction<Result>(
   write: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction().execute(async (transaction) => {
-    await sql`select pg_advisory_xact_lock(hashtext('events'))`.execute(transaction);
+    await acquireWriteLock(transaction);
     return write(transaction);
   });
+}
+
+/** Runs `write` as `runEventTransaction` does, and rolls it back. */
+export async function previewEventTransaction<Result>(
+  db: Database,
+  write: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const transaction = await db.startTransaction().execute();
+  try {
+    await acquireWriteLock(transaction);
+    return await write(transaction);
+  } finally {
+    await transaction.rollback().execute();
+  }
+}
+
+/** Also turns JIT off: compiling a batch's statements takes longer than running them. */
+async function acquireWriteLock(transaction: Transaction): Promise<void> {
+  await sql`select set_config('jit', 'off', true), pg_advisory_xact_lock(hashtext('events'))`.execute(
+    transaction,
+  );
 }

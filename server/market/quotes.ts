@@ -1,21 +1,26 @@
 import { MINUTE_MS } from '@egx/rules/durations';
 import { QUOTE_DELAY_MINUTES } from '@egx/rules/limits';
 import { chunk } from 'es-toolkit';
-import type { Insertable } from 'kysely';
+import { sql, type Insertable } from 'kysely';
 import type { Quote } from '../model/quote';
 import type { Database } from '../platform/db/database';
+import { bindRows } from '../platform/db/rows';
 
-/** Keeps one statement below PostgreSQL's limit of 65,535 parameters. */
-const INSERT_BATCH_SIZE = 2000;
+const INSERT_BATCH_SIZE = 5000;
 
-export async function storeQuotes(db: Database, quotes: Insertable<Quote>[]): Promise<void> {
+/** Keeps a quote that is stored already. Returns the ids of the companies that gained one. */
+export async function storeQuotes(db: Database, quotes: Insertable<Quote>[]): Promise<string[]> {
+  const companyIds = new Set<string>();
   for (const batch of chunk(quotes, INSERT_BATCH_SIZE)) {
-    await db
-      .insertInto('quotes')
-      .values(batch)
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
+    const { rows } = await sql<{ companyId: string }>`
+      with inserted as (
+        insert into quotes select * from ${bindRows('quotes', batch)} on conflict do nothing returning company_id
+      )
+      select distinct company_id from inserted
+    `.execute(db);
+    for (const { companyId } of rows) companyIds.add(companyId);
   }
+  return [...companyIds];
 }
 
 /** The newest `asOf` that exchange rules allow at `now`. Every query on `quotes` applies it. */

@@ -40,7 +40,7 @@ export async function moveItem(
 
   const eventId = targetId ?? randomUUID();
   if (targetId) await assertUnmergedEvents(transaction, [targetId]);
-  else await createEvents(transaction, [{ id: eventId, item }], now);
+  else await createEvents(transaction, [{ id: eventId, item, firstSeenAt: now }]);
 
   const versionIds = versions.map(({ id }) => id);
   await assignItems(transaction, versionIds, eventId);

@@ -9,9 +9,8 @@ import type { Queue } from '../platform/jobs/queue';
 import type { Runtime } from '../runtime';
 
 const RETENTION_DAYS = {
-  /** The week chart needs 7 days. Longer charts use only the last quote of each day. */
+  /** The week chart needs 7 days. Longer charts use only the last quote of each day, which is never deleted. */
   intradayQuotes: 14,
-  closingQuotes: 730,
   supersededFeedEntries: 7,
   rejectedRecords: 30,
   /** A follow-up, such as a resumption, goes to the recipients that the log lists for its thread. */
@@ -44,11 +43,9 @@ export const retentionQueue: Queue<object, Runtime> = {
 async function deleteOldQuotes(db: Database, { companyId, asOf }: Quote): Promise<void> {
   await sql`
     delete from quotes
-    where company_id = ${companyId} and as_of < ${subtractDays(asOf, RETENTION_DAYS.intradayQuotes)} and (
-      as_of < ${subtractDays(asOf, RETENTION_DAYS.closingQuotes)} or as_of not in (
-        select max(as_of) from quotes where company_id = ${companyId}
-        group by (as_of at time zone ${MARKET_TIME_ZONE})::date
-      )
+    where company_id = ${companyId} and as_of < ${subtractDays(asOf, RETENTION_DAYS.intradayQuotes)} and as_of not in (
+      select max(as_of) from quotes where company_id = ${companyId}
+      group by (as_of at time zone ${MARKET_TIME_ZONE})::date
     )
   `.execute(db);
 }

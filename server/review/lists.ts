@@ -4,6 +4,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { EventPage } from '../events/feed';
 import { EVENT_WINDOW_DAYS } from '../events/joining/windows';
 import type { EventRow } from '../events/tables';
+import { HISTORICAL_AGE_DAYS } from '../model/source-item';
 import type { Database } from '../platform/db/database';
 import { ADVICE_REPORTER_THRESHOLD } from './reports';
 
@@ -13,10 +14,16 @@ const RECENCY_KEY = [sql`first_seen_at`, sql`id`];
 /** Held events, then the most important, then the newest. */
 const URGENCY_KEY = [sql`status = 'pending'`, sql`importance`, ...RECENCY_KEY];
 
+/** The flags of imported history would bury today's. Readers' reports still bring such an event to review. */
+const HAS_CURRENT_ITEM = sql`exists (
+  select from source_items where event_id = events.id
+    and not (is_backfill and received_at - published_at > make_interval(days => ${HISTORICAL_AGE_DAYS}))
+)`;
+
 const LISTS: Record<ReviewList, { condition: RawBuilder<boolean>; sortKey: RawBuilder<unknown>[] }> = {
   flagged: {
     condition: sql`status <> 'hidden' and id in (
-      select id from events where flags <> '[]' and status <> 'hidden'
+      select id from events where flags <> '[]' and status <> 'hidden' and ${HAS_CURRENT_ITEM}
       union
       select event_id from reports where resolved_at is null and reason = 'advice'
       group by event_id having count(distinct user_id) >= ${ADVICE_REPORTER_THRESHOLD}

@@ -12,6 +12,10 @@ interface SourceItemTable extends Omit<SourceItem, 'attachments'> {
   isBackfill: boolean;
   /** Null until the ingest job has read the item. */
   reading: ColumnType<Reading | null, string | undefined, string>;
+  /** The `READER_VERSION` of `reading`. Null for an editor's reading, which is never replaced. */
+  readerVersion: Generated<number | null>;
+  /** True from the arrival of a new or edited text until it is read. */
+  isPending: Generated<boolean>;
 }
 
 interface FeedTable {

@@ -1,37 +1,35 @@
 import { Command } from 'commander';
 import { startDevServer } from '../../stand-ins/dev-server';
 import { printMail } from '../../stand-ins/mailbox';
-import { createSampleMarket, loadFileMarket } from '../../stand-ins/markets';
+import { createSampleMarket } from '../../stand-ins/markets';
 import { SAMPLE_ACCOUNTS, SAMPLE_PASSWORD } from '../../stand-ins/sample-accounts';
 import { runCommand } from '../../tooling/command';
 import { createDatabaseName, dropDatabase } from '../../tooling/databases';
 import { CommandError } from '../../tooling/errors';
-import { computePathId, resolveArgumentPath, resolveProjectPath } from '../../tooling/paths';
+import { computePathId, resolveProjectPath } from '../../tooling/paths';
+import { addMarketOptions, loadRequestedMarket, type MarketOptions } from '../market-options';
 import { runAppServer } from './app-server';
 import { findLanAddress, parsePort, resolveFreePort } from './network';
 
-interface Options {
-  feed?: string;
+interface Options extends MarketOptions {
   apiPort: number;
   appPort: number;
   lan?: string | true;
-  reset?: boolean;
   temporary?: boolean;
 }
 
-const options = new Command('npm run dev --')
+const options = addMarketOptions(new Command('npm run dev --'))
   .description('Starts the API and the app on an invented market.')
-  .option('--feed <file>', 'serve a JSON Lines file instead', resolveArgumentPath)
   .option('--api-port <port>', 'port of the API; 0 takes a free one', parsePort, 4000)
   .option('--app-port <port>', 'port of the app; 0 takes a free one', parsePort, 8081)
   .option('--lan [address]', 'accept phones on the local network')
-  .option('--reset', 'start from an empty database')
   .option('--temporary', 'use a new database, and drop it on exit')
   .parse()
   .opts<Options>();
 
 await runCommand(async ({ signal, addCleanup }) => {
-  const market = options.feed ? await loadFileMarket(options.feed) : createSampleMarket();
+  const market = (await loadRequestedMarket(options, signal)) ?? createSampleMarket();
+  const dataPath = options.archive ?? options.feed;
   const apiPort = await resolveFreePort(options.apiPort, '--api-port');
   const appPort = await resolveFreePort(options.appPort, '--app-port');
   if (apiPort === appPort)
@@ -40,9 +38,7 @@ await runCommand(async ({ signal, addCleanup }) => {
   const host = lanAddress ?? 'localhost';
   const apiUrl = `http://${host}:${apiPort}`;
 
-  const databaseName = options.temporary
-    ? createDatabaseName('dev')
-    : getPersistentDatabaseName(options.feed);
+  const databaseName = options.temporary ? createDatabaseName('dev') : getPersistentDatabaseName(dataPath);
   if (options.reset) await dropDatabase(databaseName);
   if (options.temporary) addCleanup(() => dropDatabase(databaseName));
 
@@ -55,7 +51,7 @@ await runCommand(async ({ signal, addCleanup }) => {
       [
         `App       http://${host}:${appPort} (browser or development build)`,
         `API       ${apiUrl}/graphql (health: ${apiUrl}/healthz)`,
-        `Data      ${options.feed ?? 'invented sample market'}`,
+        `Data      ${dataPath ?? 'invented sample market'}`,
         `Database  ${databaseName}`,
         `Accounts  ${SAMPLE_ACCOUNTS.map((account) => account.email).join(', ')}`,
         `Password  ${SAMPLE_PASSWORD} (mailed codes are printed here)`,
@@ -66,13 +62,13 @@ await runCommand(async ({ signal, addCleanup }) => {
   const appSettings = {
     EXPO_PUBLIC_API_PORT: String(apiPort),
     EXPO_PUBLIC_PUSH_PORT: String(server.pushPort),
-    EXPO_PUBLIC_DATA_SOURCE: options.feed ? 'file' : 'sample',
+    EXPO_PUBLIC_DATA_SOURCE: dataPath ? 'file' : 'sample',
   };
   console.log('Building the app. The first build takes about a minute.');
   await runAppServer({ port: appPort, appSettings, lanAddress, signal, onReady: printAddresses });
 });
 
-/** Each checkout, and each feed file in it, has its own database. */
-function getPersistentDatabaseName(feedPath = ''): string {
-  return `egx_${feedPath ? 'feed' : 'dev'}_${computePathId(resolveProjectPath(), feedPath)}`;
+/** Each checkout, and each feed file or archive in it, has its own database. */
+function getPersistentDatabaseName(dataPath = ''): string {
+  return `egx_${dataPath ? 'feed' : 'dev'}_${computePathId(resolveProjectPath(), dataPath)}`;
 }

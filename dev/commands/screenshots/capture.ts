@@ -4,7 +4,7 @@ import { PHONE_OPTIONS } from '../../tooling/browser/chromium';
 import { seedStores, skipOnboarding, type StoreStates } from '../../tooling/browser/storage-state';
 import { injectApiUrl } from '../../tooling/browser/web-app';
 import { waitUntil } from '../../tooling/wait-until';
-import { DEFAULT_WATCHLIST, type ColorScheme } from './scenes';
+import type { ColorScheme } from './scenes';
 
 interface Screenshot {
   url: string;
@@ -32,7 +32,6 @@ export async function captureScreenshot(browser: Browser, screenshot: Screenshot
   await injectApiUrl(context, apiUrl);
   // The first value of a store wins, so `stores` can replace the onboarding state.
   await seedStores(context, {
-    watchlist: DEFAULT_WATCHLIST,
     ...stores,
     preferences: { ...stores.preferences, language },
   });

@@ -3,33 +3,44 @@ import { LANGUAGES, type Language } from '@egx/rules/language';
 import { chromium } from '@playwright/test';
 import { Command, Option } from 'commander';
 import { startDevServer } from '../../stand-ins/dev-server';
-import { createSampleMarket, loadFileMarket } from '../../stand-ins/markets';
+import { createSampleMarket } from '../../stand-ins/markets';
 import { findChromiumPath, PHONE_OPTIONS } from '../../tooling/browser/chromium';
 import type { StoreStates } from '../../tooling/browser/storage-state';
 import { exportWebApp, serveWebApp } from '../../tooling/browser/web-app';
 import { runCommand } from '../../tooling/command';
 import { createDatabaseName, dropDatabase } from '../../tooling/databases';
 import { resolveArgumentPath, resolveProjectPath } from '../../tooling/paths';
+import { addMarketOptions, loadRequestedMarket, type MarketOptions } from '../market-options';
 import { captureScreenshot } from './capture';
 import { getRouteName, resolveRoute } from './routes';
-import { README_SCENES, SAMPLE_TIME, type ColorScheme, type Scene } from './scenes';
+import {
+  ARCHIVE_SHARE_COUNTS,
+  createWatchlist,
+  README_SCENES,
+  SAMPLE_SHARE_COUNTS,
+  SAMPLE_TIME,
+  type ColorScheme,
+  type Scene,
+} from './scenes';
 
-interface Options {
+interface Options extends MarketOptions {
   route?: string[];
   language: Language[];
   scheme: ColorScheme[];
   width: number;
   height: number;
   stores: StoreStates;
-  feed?: string;
   output: string;
 }
 
 const COLOR_SCHEMES = ['light', 'dark'];
 
-const options = new Command('npm run screenshots --')
+const options = addMarketOptions(new Command('npm run screenshots --'))
   .description("Saves the README's screenshots, or one for each --route, language and colour scheme.")
-  .option('--route <routes...>', ':TOPIC stands for the id of the top event of that topic')
+  .option(
+    '--route <routes...>',
+    ':TOPIC stands for the id of the top event of that topic, :SYMBOL for that of a company',
+  )
   .addOption(new Option('--language <languages...>').choices(LANGUAGES).default(LANGUAGES))
   .addOption(new Option('--scheme <schemes...>').choices(COLOR_SCHEMES).default(COLOR_SCHEMES))
   .option('--width <points>', 'viewport width', Number, PHONE_OPTIONS.viewport.width)
@@ -40,7 +51,6 @@ const options = new Command('npm run screenshots --')
     (json) => JSON.parse(json) as StoreStates,
     {},
   )
-  .option('--feed <file>', 'serve a JSON Lines file instead of the sample market', resolveArgumentPath)
   .option(
     '--output <directory>',
     'output directory',
@@ -52,7 +62,7 @@ const options = new Command('npm run screenshots --')
 
 await runCommand(async ({ signal, addCleanup }) => {
   const executablePath = findChromiumPath();
-  const market = options.feed ? await loadFileMarket(options.feed) : createSampleMarket(() => SAMPLE_TIME);
+  const market = (await loadRequestedMarket(options, signal)) ?? createSampleMarket(() => SAMPLE_TIME);
   await exportWebApp(signal);
 
   const databaseName = createDatabaseName('screenshots');
@@ -65,16 +75,18 @@ await runCommand(async ({ signal, addCleanup }) => {
   const browser = await chromium.launch({ executablePath, handleSIGINT: false });
   addCleanup(() => browser.close());
 
+  const shareCounts = options.archive ? ARCHIVE_SHARE_COUNTS : SAMPLE_SHARE_COUNTS;
+  const watchlist = createWatchlist(shareCounts, server.runtime.companies.getDirectory(), market.now());
   for (const { name, route, language, colorScheme } of options.route?.flatMap(listScenes) ?? README_SCENES) {
     const outputPath = path.join(options.output, `${name}-${language}-${colorScheme}.png`);
     await captureScreenshot(browser, {
-      url: new URL(await resolveRoute(server.runtime.db, route), webApp.url).href,
+      url: new URL(await resolveRoute(server.runtime, route), webApp.url).href,
       apiUrl: server.url,
       time: market.now(),
       language,
       colorScheme,
       viewport: { width: options.width, height: options.height },
-      stores: options.stores,
+      stores: { watchlist, ...options.stores },
       outputPath,
     });
     console.log(outputPath);

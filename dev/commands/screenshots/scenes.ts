@@ -1,6 +1,8 @@
 import { DAY_MS } from '@egx/rules/durations';
 import type { Language } from '@egx/rules/language';
 import { DEFAULT_ALERT_LEVEL, type WatchItem } from '@egx/rules/watchlist';
+import type { CompanyDirectory } from '@egx/server/model/company';
+import { mapKeys } from 'es-toolkit';
 import { LOTUS, MANARA, MARSA, SANABEL } from '../../sample-market/issuers';
 
 export type ColorScheme = 'light' | 'dark';
@@ -24,14 +26,42 @@ export const README_SCENES: Scene[] = [
 /** A fixed time during a session, so that every run shows the same sample market. */
 export const SAMPLE_TIME = new Date('2027-01-13T14:00:00+02:00');
 
-const SHARE_COUNTS = { [SANABEL.isin]: 500, [MANARA.isin]: 1200 };
+/** By symbol. A stock with no shares is followed and not owned. */
+type ShareCounts = Record<string, number>;
 
-export const DEFAULT_WATCHLIST = {
-  items: [SANABEL, MANARA, LOTUS, MARSA].map(({ isin }): WatchItem => ({
-    companyId: isin,
-    isOwned: isin in SHARE_COUNTS,
-    alertLevel: DEFAULT_ALERT_LEVEL,
-    lastReadAt: new Date(SAMPLE_TIME.getTime() - DAY_MS).toISOString(),
-  })),
-  shareCounts: SHARE_COUNTS,
+export const SAMPLE_SHARE_COUNTS: ShareCounts = {
+  [SANABEL.symbol]: 500,
+  [MANARA.symbol]: 1200,
+  [LOTUS.symbol]: 0,
+  [MARSA.symbol]: 0,
 };
+export const ARCHIVE_SHARE_COUNTS: ShareCounts = {
+  COMI: 500,
+  SWDY: 1200,
+  ABUK: 300,
+  EAST: 800,
+  FWRY: 0,
+  TMGH: 0,
+  ETEL: 0,
+  HRHO: 0,
+};
+
+/** Returns the state of the app's watchlist store, last read a day before `now`. */
+export function createWatchlist(
+  shareCounts: ShareCounts,
+  directory: CompanyDirectory,
+  now: Date,
+): { items: WatchItem[]; shareCounts: Record<string, number> } {
+  const holdings = Object.entries(
+    mapKeys(shareCounts, (_count, symbol) => directory.findBySymbol(symbol)?.id ?? symbol),
+  );
+  return {
+    items: holdings.map(([companyId, shareCount]) => ({
+      companyId,
+      isOwned: shareCount > 0,
+      alertLevel: DEFAULT_ALERT_LEVEL,
+      lastReadAt: new Date(now.getTime() - DAY_MS).toISOString(),
+    })),
+    shareCounts: Object.fromEntries(holdings.filter(([, shareCount]) => shareCount > 0)),
+  };
+}

@@ -1,15 +1,20 @@
-import { groupBy } from 'es-toolkit';
-import { isWithinDays, type Fingerprint } from './fingerprint';
+import { groupBy, unionBy } from 'es-toolkit';
+import { isWithinDays } from './fingerprint';
 import { getLookupWindowDays, listLookupKeys, type IndexedItem } from './indexed-item';
 import type { KnownItems } from './known-items';
 import type { CandidateEvent, Report } from './placement';
 
-/** Returns the report of `item`. `knownItems` holds its translations, and its version before an edit. */
-export function findReport(item: IndexedItem, knownItems: KnownItems): Report {
-  const knownVersions = knownItems
+/** Returns the versions of the report of `items` as they were last placed. A new report has none. */
+export function listKnownVersions(items: IndexedItem[], knownItems: KnownItems): IndexedItem[] {
+  const [item] = items;
+  if (!item) return [];
+  return knownItems
     .listBySourceId(item.sourceId)
     .filter(({ fingerprint }) => fingerprint.publisher === item.fingerprint.publisher);
-  const versions = [item, ...knownVersions.filter(({ id }) => id !== item.id)];
+}
+
+export function createReport(items: IndexedItem[], knownVersions: IndexedItem[]): Report {
+  const versions = unionBy(items, knownVersions, ({ id }) => id);
   return {
     itemIds: versions.map(({ id }) => id),
     versions: versions.map(({ fingerprint }) => fingerprint),
@@ -21,19 +26,24 @@ export function findReport(item: IndexedItem, knownItems: KnownItems): Report {
 
 /** Returns the event of `report` and every event that it could join or follow, in the order of `knownItems`. */
 export function listCandidateEvents(
-  fingerprint: Fingerprint,
   report: Report,
   knownItems: KnownItems,
+  isComparable: (item: IndexedItem) => boolean = () => true,
 ): CandidateEvent[] {
-  const windowDays = getLookupWindowDays(fingerprint);
   const neighbours = knownItems
-    .listByLookupKeys(listLookupKeys(fingerprint))
-    .filter((other) => isWithinDays(fingerprint, other.fingerprint, windowDays));
+    .listByLookupKeys(report.versions.flatMap(listLookupKeys))
+    .filter((other) =>
+      report.versions.some((version) =>
+        isWithinDays(version, other.fingerprint, getLookupWindowDays(version)),
+      ),
+    );
   const eventIds = [report, ...neighbours].map(({ eventId }) => eventId).filter((id) => id !== null);
   const members = knownItems.listByEventIds(eventIds);
   return Object.entries(groupBy(members, ({ eventId }) => String(eventId))).map(([id, items]) => ({
     id,
-    items: items.filter((item) => !report.itemIds.includes(item.id)).map((item) => item.fingerprint),
+    items: items
+      .filter((item) => !report.itemIds.includes(item.id) && isComparable(item))
+      .map((item) => item.fingerprint),
     isHidden: items.some((item) => item.isHidden),
     hasPinnedItem: items.some((item) => item.isPinned),
   }));

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { StoredItem } from '../../model/event';
 import { isOfficialItem } from '../../model/source-item';
 import type { Transaction } from '../../platform/db/database';
+import { bindRows } from '../../platform/db/rows';
 import type { ThreadLink } from './threads';
 
 export interface EventMerge {
@@ -13,18 +14,20 @@ export interface EventMerge {
 /** Inserts pending events, each from its first item. Scoring fills in the rest. */
 export async function createEvents(
   transaction: Transaction,
-  events: { id: string; item: StoredItem }[],
-  now: Date,
+  events: { id: string; item: StoredItem; firstSeenAt: Date }[],
 ): Promise<void> {
   if (events.length === 0) return;
-  const rows = events.map(({ id, item }) => ({
+  const rows = events.map(({ id, item, firstSeenAt }) => ({
     id,
-    reading: JSON.stringify(item.reading),
+    reading: item.reading,
     standing: isOfficialItem(item) ? ('official' as const) : ('reported' as const),
-    firstSeenAt: now,
+    firstSeenAt,
     rankedAt: item.publishedAt,
   }));
-  await transaction.insertInto('events').values(rows).execute();
+  await sql`
+    insert into events (id, reading, standing, first_seen_at, ranked_at)
+    select id, reading, standing, first_seen_at, ranked_at from ${bindRows('events', rows)}
+  `.execute(transaction);
 }
 
 export async function assignItems(

@@ -12,6 +12,10 @@ export interface IndexedItem {
   isPinned: boolean;
   /** The status of the item's event when the batch was loaded. */
   isHidden: boolean;
+  /** True when the item's event was in a thread when the batch was loaded. */
+  hasThread: boolean;
+  /** True when an earlier reader made `fingerprint`. */
+  isOutdated: boolean;
 }
 
 /** An item is indexed under its companies, or under its topic when it names none. */

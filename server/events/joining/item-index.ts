@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Transaction } from '../../platform/db/database';
+import { READER_VERSION } from '../../reading/version';
 import { getLookupWindowDays, listLookupKeys, type IndexedItem } from './indexed-item';
 
 /** Bounds the work for one item when a source floods a key. A busy week has a few hundred. */
@@ -22,7 +23,7 @@ export async function loadRelatedItems(
   }));
   const { rows } = await sql<IndexedItem>`
     with lookups as (
-      select * from jsonb_to_recordset(${JSON.stringify(lookups)})
+      select distinct * from jsonb_to_recordset(${JSON.stringify(lookups)})
         as lookup (publisher text, source_id text, keys text[], time timestamptz, radius interval)
     ), versions as (
       select id, event_id from lookups join source_items using (publisher, source_id)
@@ -38,7 +39,8 @@ export async function loadRelatedItems(
       union select event_id from source_items where id = any(array(select item_id from neighbours))
     )
     select item.id, item.source_id, item.event_id, fingerprint, is_pinned,
-      coalesce(events.status = 'hidden', false) as is_hidden
+      coalesce(events.status = 'hidden', false) as is_hidden, events.thread_id is not null as has_thread,
+      coalesce(reader_version < ${READER_VERSION}, false) as is_outdated
     from source_items item
     join item_fingerprints on item_id = item.id
     left join events on events.id = item.event_id
@@ -50,9 +52,13 @@ export async function loadRelatedItems(
 }
 
 /** Saves the readings and events of `items`, and indexes them as candidates, in one statement. */
-export async function saveItems(transaction: Transaction, items: IndexedItem[]): Promise<void> {
-  const rows = items.map(({ id, eventId, fingerprint }) => ({
+export async function saveItems(
+  transaction: Transaction,
+  items: (IndexedItem & { readerVersion: number | null })[],
+): Promise<void> {
+  const rows = items.map(({ id, eventId, readerVersion, fingerprint }) => ({
     id,
+    reader_version: readerVersion,
     event_id: eventId,
     fingerprint,
     keys: listLookupKeys(fingerprint),
@@ -62,7 +68,7 @@ export async function saveItems(transaction: Transaction, items: IndexedItem[]):
   await sql`
     with items as (
       select * from jsonb_to_recordset(${JSON.stringify(rows)})
-        as item (id uuid, event_id uuid, fingerprint jsonb, keys text[], time timestamptz)
+        as item (id uuid, reader_version integer, event_id uuid, fingerprint jsonb, keys text[], time timestamptz)
     ), saved_fingerprints as (
       insert into item_fingerprints (item_id, fingerprint) select id, fingerprint from items
       on conflict (item_id) do update set fingerprint = excluded.fingerprint
@@ -70,7 +76,9 @@ export async function saveItems(transaction: Transaction, items: IndexedItem[]):
       insert into item_lookup_keys (lookup_key, published_at, item_id) select unnest(keys), time, id from items
       on conflict do nothing
     )
-    update source_items set event_id = items.event_id, reading = items.fingerprint -> 'reading'
+    update source_items
+    set event_id = items.event_id, reading = items.fingerprint -> 'reading',
+      reader_version = items.reader_version, is_pending = false
     from items where source_items.id = items.id
   `.execute(transaction);
 }

@@ -1,61 +1,70 @@
 import { randomUUID } from 'node:crypto';
 import { uniq } from 'es-toolkit';
 import type { StoredItem } from '../../model/event';
+import { groupByReport, type ReceivedItem } from '../../model/source-item';
 import type { Transaction } from '../../platform/db/database';
-import { findReport, listCandidateEvents } from './candidates';
+import { createReport, listCandidateEvents, listKnownVersions } from './candidates';
 import { assignItems, createEvents, saveThreadLinks, unlinkEvent, type EventMerge } from './event-writes';
 import type { Fingerprint } from './fingerprint';
 import type { IndexedItem } from './indexed-item';
 import { loadRelatedItems, saveItems } from './item-index';
 import { createKnownItems, type KnownItems } from './known-items';
-import { isPublishableReport, selectEvents, type Report } from './placement';
+import { isPublishableReport, selectEvents, type CandidateEvent, type Report } from './placement';
 import { findThreadLinks, type ThreadLink } from './threads';
 
-export type FingerprintedItem = StoredItem & { fingerprint: Fingerprint };
-type MergeEvents = (transaction: Transaction, merge: EventMerge) => Promise<void>;
-type IncomingItem = StoredItem & IndexedItem;
+export interface FingerprintedItem extends StoredItem, ReceivedItem {
+  fingerprint: Fingerprint;
+  /** Null for an editor's reading. */
+  readerVersion: number | null;
+  /** True when the text is new or edited, and false when only the reading is new. */
+  isPending: boolean;
+}
 
-/** Everything that the arrival of one item changes. */
+type MergeEvents = (transaction: Transaction, merge: EventMerge) => Promise<void>;
+type IncomingItem = FingerprintedItem & IndexedItem;
+
+const UNPLACED_STATE = { isPinned: false, isHidden: false, hasThread: false, isOutdated: false };
+
+/** Everything that the arrival of one report changes. */
 interface Decision {
-  /** With its new `eventId`. */
-  item: IncomingItem;
+  items: IncomingItem[];
   report: Report;
+  /** Null for a report that is not published. */
+  eventId: string | null;
   isNewEvent: boolean;
   mergedIds: string[];
-  /** The event whose only report was edited. That can change its matter, so its links are found anew. */
+  /** The event whose only report was edited or reread. That can change its matter, so its links are found anew. */
   unlinkedId: string | undefined;
   links: ThreadLink[];
 }
 
 /**
- * Saves the readings of new or edited items and assigns each to an event, in the given order.
+ * Saves the readings of new, edited or reread items and assigns each report to an event, in the given order.
  * Call it in `runEventTransaction`. Returns the ids of the events that need scoring.
  */
 export async function joinItems(
   transaction: Transaction,
   fingerprintedItems: FingerprintedItem[],
-  now: Date,
   mergeEvents: MergeEvents,
 ): Promise<string[]> {
-  const items = fingerprintedItems.map((item) => ({ ...item, isPinned: false, isHidden: false }));
-  const knownItems = createKnownItems(await loadRelatedItems(transaction, items));
+  const incomingItems = fingerprintedItems.map((item) => ({ ...item, ...UNPLACED_STATE }));
+  const knownItems = createKnownItems(await loadRelatedItems(transaction, incomingItems));
   const decisions: Decision[] = [];
-  for (const item of items) {
-    const decision = decideItem(item, knownItems);
+  for (const items of groupByReport(incomingItems)) {
+    const decision = decideReport(items, knownItems);
     updateKnownItems(knownItems, decision);
     decisions.push(decision);
   }
 
   await createEvents(
     transaction,
-    decisions.flatMap(({ item, isNewEvent }) =>
-      isNewEvent && item.eventId ? { id: item.eventId, item } : [],
+    decisions.flatMap(({ items: [item], eventId, isNewEvent }) =>
+      isNewEvent && eventId && item ? { id: eventId, item, firstSeenAt: getFirstSeenTime(item) } : [],
     ),
-    now,
   );
   await saveItems(
     transaction,
-    decisions.map(({ item }) => item),
+    decisions.flatMap(({ items, eventId }) => items.map((item) => ({ ...item, eventId }))),
   );
   const changedIds: string[] = [];
   for (const decision of decisions)
@@ -63,57 +72,67 @@ export async function joinItems(
   return uniq(changedIds);
 }
 
-function decideItem(item: IncomingItem, knownItems: KnownItems): Decision {
-  const report = findReport(item, knownItems);
-  const candidates = listCandidateEvents(item.fingerprint, report, knownItems);
-  const unlinkedId = candidates.find(({ id, items }) => id === item.eventId && items.length === 0)?.id;
-  if (!isPublishableReport(report))
-    return {
-      item: { ...item, eventId: null },
-      report,
-      isNewEvent: false,
-      mergedIds: [],
-      unlinkedId,
-      links: [],
-    };
-
-  const events = selectEvents(report, candidates);
-  const [eventId = randomUUID(), ...mergedIds] = events.map(({ id }) => id);
-  const links = findThreadLinks(
-    { id: eventId, items: [...report.versions, ...events.flatMap(({ items }) => items)] },
-    candidates.filter((candidate) => !events.includes(candidate)),
-  );
-  return {
-    item: { ...item, eventId },
-    report,
-    isNewEvent: events.length === 0,
-    mergedIds,
-    unlinkedId,
-    links,
-  };
+/** An imported item counts as seen at its publication, so that history is ordered as if it had arrived live. */
+function getFirstSeenTime({ isBackfill, publishedAt, receivedAt }: ReceivedItem): Date {
+  return isBackfill ? publishedAt : receivedAt;
 }
 
-/** Applies `decision` in memory, so that the next item of the batch sees it. */
-function updateKnownItems(knownItems: KnownItems, { item, report, mergedIds }: Decision): void {
-  const { eventId, sourceId, fingerprint } = item;
-  const isHidden = eventId !== null && knownItems.listByEventIds([eventId]).some((known) => known.isHidden);
-  const previousVersion = knownItems.listBySourceId(sourceId).find(({ id }) => id === item.id);
-  knownItems.saveItem(previousVersion ? { ...previousVersion, fingerprint } : item);
+function decideReport(items: IncomingItem[], knownItems: KnownItems): Decision {
+  const knownVersions = listKnownVersions(items, knownItems);
+  const report = createReport(items, knownVersions);
+  const candidates = listCandidateEvents(report, knownItems);
+  const isReread =
+    knownVersions.some(({ isOutdated }) => isOutdated) && !items.some(({ isPending }) => isPending);
+  const isEdited = items.some(({ isPending, eventId }) => isPending && eventId !== null);
+  const unlinkedId =
+    (isReread || isEdited) && knownVersions.some(({ hasThread }) => hasThread)
+      ? candidates.find((event) => event.id === report.eventId && event.items.length === 0)?.id
+      : undefined;
+  if (!isPublishableReport(report))
+    return { items, report, eventId: null, isNewEvent: false, mergedIds: [], unlinkedId, links: [] };
 
-  const versions = knownItems.listBySourceId(sourceId).filter(({ id }) => report.itemIds.includes(id));
-  for (const movedItem of [...versions, ...knownItems.listByEventIds(mergedIds)])
+  const events = isReread ? selectEventsAfterReread(report, knownItems) : selectEvents(report, candidates);
+  const eventIds = events.map(({ id }) => id);
+  const [eventId = randomUUID(), ...mergedIds] = eventIds;
+  const links = findThreadLinks(
+    { id: eventId, items: [...report.versions, ...events.flatMap((event) => event.items)] },
+    candidates.filter(({ id }) => !eventIds.includes(id)),
+  );
+  return { items, report, eventId, isNewEvent: events.length === 0, mergedIds, unlinkedId, links };
+}
+
+/**
+ * Compares the report with current readings only; an outdated one is compared when its own turn comes. Any veto
+ * now separates two reports, unless an editor has hidden or regrouped their event.
+ */
+function selectEventsAfterReread(report: Report, knownItems: KnownItems): CandidateEvent[] {
+  const candidates = listCandidateEvents(report, knownItems, ({ isOutdated }) => !isOutdated);
+  const currentEvent = candidates.find(({ id }) => id === report.eventId);
+  if (currentEvent?.isHidden || currentEvent?.hasPinnedItem) return [currentEvent];
+  return selectEvents({ ...report, previousVersions: [] }, candidates);
+}
+
+/** Applies `decision` in memory, so that the next report of the batch sees it. */
+function updateKnownItems(knownItems: KnownItems, { items, eventId, mergedIds }: Decision): void {
+  const isHidden = eventId !== null && knownItems.listByEventIds([eventId]).some((known) => known.isHidden);
+  const previousVersions = listKnownVersions(items, knownItems);
+  for (const item of items) {
+    const previousVersion = previousVersions.find(({ id }) => id === item.id);
+    knownItems.saveItem(
+      previousVersion ? { ...previousVersion, fingerprint: item.fingerprint, isOutdated: false } : item,
+    );
+  }
+  for (const movedItem of [...listKnownVersions(items, knownItems), ...knownItems.listByEventIds(mergedIds)])
     knownItems.saveItem({ ...movedItem, eventId, isHidden });
 }
 
-/** Most items need none of these statements. Returns the ids of the events that changed. */
+/** Most reports need none of these statements. Returns the ids of the events that changed. */
 async function saveEventChanges(
   transaction: Transaction,
-  decision: Decision,
+  { items, report, eventId, mergedIds, unlinkedId, links }: Decision,
   mergeEvents: MergeEvents,
 ): Promise<string[]> {
-  const { item, report, mergedIds, unlinkedId, links } = decision;
-  const { eventId } = item;
-  if (eventId !== report.eventId && report.itemIds.length > 1)
+  if (eventId !== report.eventId && report.itemIds.length > items.length)
     await assignItems(transaction, report.itemIds, eventId);
   const unlinkedIds = unlinkedId ? await unlinkEvent(transaction, unlinkedId) : [];
   if (eventId)

@@ -12,6 +12,11 @@ export async function migrateDatabase(db: Database): Promise<void> {
   if (error) throw new Error('Database migration failed', { cause: error });
 }
 
+export async function hasPendingMigrations(db: Database): Promise<boolean> {
+  const migrations = await new Migrator({ db, provider: { getMigrations } }).getMigrations();
+  return migrations.some(({ executedAt }) => !executedAt);
+}
+
 /** Returns the migrations in name order. */
 export async function readMigrationFiles(): Promise<{ name: string; statements: string }[]> {
   const fileNames = (await readdir(MIGRATION_DIRECTORY)).filter((fileName) => fileName.endsWith('.sql'));

@@ -1,5 +1,5 @@
 import { runEventTransaction } from '@egx/server/events/write-lock';
-import { refreshEvents } from '@egx/server/pipeline/refresh';
+import { refreshEvents } from '@egx/server/pipeline/pipeline';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { createResultsFiling } from '../../../dev/sample-market/filings';

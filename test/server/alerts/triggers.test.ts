@@ -1,6 +1,6 @@
 import { runEventTransaction } from '@egx/server/events/write-lock';
 import { storeBatch } from '@egx/server/pipeline/intake';
-import { refreshEvents } from '@egx/server/pipeline/refresh';
+import { refreshEvents } from '@egx/server/pipeline/pipeline';
 import { mergeEvents } from '@egx/server/pipeline/regroup';
 import { describe, expect, test } from 'vitest';
 import { createWatcher, waitForAlerts } from '../../support/alerts';

@@ -1,6 +1,6 @@
 import { composeExplanation } from '@egx/server/events/wording/explanation';
 import { runEventTransaction } from '@egx/server/events/write-lock';
-import { refreshEvents } from '@egx/server/pipeline/refresh';
+import { refreshEvents } from '@egx/server/pipeline/pipeline';
 import { mergeEvents } from '@egx/server/pipeline/regroup';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import {

@@ -1,5 +1,5 @@
 import { runEventTransaction } from '@egx/server/events/write-lock';
-import { refreshEvents } from '@egx/server/pipeline/refresh';
+import { refreshEvents } from '@egx/server/pipeline/pipeline';
 import { beforeAll, beforeEach, expect, test } from 'vitest';
 import { clearTables } from '../../support/clear-tables';
 import { startTestServer } from '../../support/server';

@@ -1,5 +1,5 @@
 import { runEventTransaction } from '@egx/server/events/write-lock';
-import { refreshEvents } from '@egx/server/pipeline/refresh';
+import { refreshEvents } from '@egx/server/pipeline/pipeline';
 import { mergeEvents } from '@egx/server/pipeline/regroup';
 import { searchEvents } from '@egx/server/search/search-events';
 import { range } from 'es-toolkit';

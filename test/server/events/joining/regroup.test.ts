@@ -1,5 +1,5 @@
 import { runEventTransaction } from '@egx/server/events/write-lock';
-import { refreshEvents } from '@egx/server/pipeline/refresh';
+import { refreshEvents } from '@egx/server/pipeline/pipeline';
 import { mergeEvents, moveItem } from '@egx/server/pipeline/regroup';
 import { describe, expect, it } from 'vitest';
 import { setUpJoiningHarness } from './harness';

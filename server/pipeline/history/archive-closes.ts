@@ -1,0 +1,96 @@
+import path from 'node:path';
+import { normalizeDigits } from '@egx/rules/folding';
+import { getRegularCloseTime } from '@egx/rules/trading-calendar';
+import { groupBy, memoize, round, sortBy, windowed } from 'es-toolkit';
+import { normalizeSymbol } from '../../model/company';
+import { parseDateCell, type CellOptions } from '../../platform/csv/cells';
+import { CsvInputError } from '../../platform/csv/errors';
+import { parseCsvRows, type Columns, type NumberedRow } from '../../platform/csv/rows';
+import type { Rejection } from '../bulk';
+import { readArchiveFile } from './archive-files';
+import { ArchiveError } from './errors';
+
+interface CloseRow {
+  symbol: string;
+  asOf: Date;
+  last: number;
+  volume?: number;
+}
+
+export interface Close extends CloseRow {
+  /** From the share's previous close in the file, without adjustment for a capital change. */
+  changePct: number;
+}
+
+/** Returns each share's closes, oldest first. Its first row has no change, and only gives the second one its base. */
+export async function readCloses(
+  filePath: string,
+  options: CellOptions = {},
+): Promise<{ closes: Close[]; rejections: Rejection[] }> {
+  const fileName = path.basename(filePath);
+  const content = await readArchiveFile(filePath);
+  try {
+    const { rows, errors } = parseCsvRows(content, createColumns(options), { ignoreUnknownColumns: true });
+    const { distinctRows, conflictingRows } = separateRepeatedRows(rows);
+    const conflicts = conflictingRows.map(({ rowNumber }) => ({
+      rowNumber,
+      message: 'an earlier row has another close for this symbol and date',
+    }));
+    return {
+      closes: Object.values(groupBy(distinctRows, ({ symbol }) => symbol)).flatMap(addChanges),
+      rejections: [...errors, ...conflicts].map(({ rowNumber, message }) => ({
+        location: `${fileName}:${rowNumber}`,
+        reason: message,
+      })),
+    };
+  } catch (error) {
+    throw error instanceof CsvInputError ? new ArchiveError(`${fileName}: ${error.message}`) : error;
+  }
+}
+
+function createColumns(options: CellOptions): Columns<CloseRow> {
+  // Each date recurs for every share, and is slow to parse.
+  const parseCloseTime = memoize((text: string) => getRegularCloseTime(parseDateCell(text, options)));
+  return {
+    asOf: { header: 'date', isRequired: true, parseCell: parseCloseTime },
+    symbol: { header: 'symbol', isRequired: true, parseCell: normalizeSymbol },
+    last: { header: 'close', isRequired: true, parseCell: parsePrice },
+    volume: { header: 'volume', parseCell: parseVolume },
+  };
+}
+
+function separateRepeatedRows(rows: NumberedRow<CloseRow>[]): {
+  distinctRows: CloseRow[];
+  conflictingRows: NumberedRow<CloseRow>[];
+} {
+  const rowsByKey = new Map<string, CloseRow>();
+  const conflictingRows: NumberedRow<CloseRow>[] = [];
+  for (const { row, rowNumber } of rows) {
+    const key = `${row.symbol} ${row.asOf.getTime()}`;
+    const earlierRow = rowsByKey.get(key);
+    if (!earlierRow) rowsByKey.set(key, row);
+    else if (earlierRow.last !== row.last) conflictingRows.push({ row, rowNumber });
+  }
+  return { distinctRows: [...rowsByKey.values()], conflictingRows };
+}
+
+function addChanges(shareRows: CloseRow[]): Close[] {
+  return windowed(sortBy(shareRows, [({ asOf }) => asOf.getTime()]), 2).flatMap(([previous, row]) =>
+    previous && row ? { ...row, changePct: round((row.last / previous.last - 1) * 100, 2) } : [],
+  );
+}
+
+function parsePrice(text: string): number {
+  const digits = normalizeDigits(text);
+  if (!/^\d{1,9}(\.\d+)?$/.test(digits) || Number(digits) === 0)
+    throw new CsvInputError(
+      'must be a positive number with a decimal point and no separators, such as 1234.5',
+    );
+  return Number(digits);
+}
+
+function parseVolume(text: string): number {
+  const digits = normalizeDigits(text);
+  if (!/^\d{1,15}$/.test(digits)) throw new CsvInputError('must be a whole number without separators');
+  return Number(digits);
+}

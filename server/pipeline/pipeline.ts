@@ -1,0 +1,162 @@
+import { zipWith } from 'es-toolkit';
+import { enqueueEventAlerts } from '../alerts/triggers';
+import { updateCalendar } from '../calendar/publish';
+import type { EventChange } from '../events/change';
+import { deriveEvent } from '../events/derive';
+import { updateFeedEntries } from '../events/feed-entries';
+import { loadEventInputs } from '../events/inputs';
+import { joinItems } from '../events/joining/join-items';
+import { runEventTransaction } from '../events/write-lock';
+import type { Transaction } from '../platform/db/database';
+import { sendNotifications } from '../platform/db/notifications';
+import type { Queue } from '../platform/jobs/queue';
+import type { PipelineRuntime } from '../runtime';
+import { updateSearchIndex } from '../search/indexing';
+import type { ParsedItem } from '../sources/records';
+import { analyzeReports, type ReportAnalyzer } from './analysis';
+import { applyDerivedEvent, hideEmptyEvent, loadEvents, saveEvents } from './event-rows';
+import { registerIssuers } from './issuers';
+import { applyEventMerge } from './merge';
+import { loadReports, replaceStaleReports, toReadReports, type ReadReport } from './reports';
+import { storeItems } from './store-items';
+
+// An item's whole way, from top to bottom. A poll reaches steps 2 to 5 through the ingest job. An import, a
+// backfill and a reread call the same steps from `bulk.ts`.
+
+/** Lets a job overtake a first import or the catch-up after an outage. */
+export const LIVE_ITEM_PRIORITY = 1;
+
+interface RefreshOptions extends Pick<EventChange, 'editedAt'> {
+  /** Hides or restores the events. By default, a hidden event stays hidden. */
+  isHidden?: boolean;
+  /** For history and rereads, which are no news: neither an alert nor a subscription message is sent. */
+  isSilent?: boolean;
+}
+
+/** Step 1: stores polled items, and enqueues the new and edited ones. Returns their number. Idempotent. */
+export function receiveItems(
+  { db, jobs, now }: PipelineRuntime,
+  items: ParsedItem[],
+  { isFirstImport, priority }: { isFirstImport: boolean; priority: number },
+): Promise<number> {
+  return db.transaction().execute(async (transaction) => {
+    const itemIds = await storeItems(transaction, items, isFirstImport ? 'first_import' : 'poll', now());
+    if (itemIds.length > 0) await jobs.enqueueJobs(transaction, ingestQueue, [{ itemIds }], { priority });
+    return itemIds.length;
+  });
+}
+
+/** Takes stored items through steps 2 to 5. */
+export const ingestQueue: Queue<{ itemIds: string[] }, PipelineRuntime> = {
+  name: 'ingest',
+  batchSize: 1,
+  concurrency: 1,
+  timeoutSeconds: 30,
+  retryLimit: 12,
+  async handleJobs(runtime, payloads) {
+    const itemIds = payloads.flatMap((payload) => payload.itemIds);
+    try {
+      const reports = await readItems(runtime, itemIds);
+      await runEventTransaction(runtime.db, (transaction) => joinReports(transaction, runtime, reports));
+    } catch (error) {
+      if (itemIds.length === 1) throw error;
+      // One job per item, so that an item that throws does not block the others.
+      const singleItemPayloads = itemIds.map((itemId) => ({ itemIds: [itemId] }));
+      await runtime.jobs.enqueueJobs(runtime.db, ingestQueue, singleItemPayloads, {
+        priority: LIVE_ITEM_PRIORITY,
+      });
+    }
+  },
+};
+
+/** Step 2: reads the items with their translations. It is the costliest step, and holds no lock. */
+export async function readItems(
+  runtime: PipelineRuntime,
+  itemIds: string[],
+  { analyze = analyzeReports, isDryRun = false }: { analyze?: ReportAnalyzer; isDryRun?: boolean } = {},
+): Promise<ReadReport[]> {
+  const storedReports = await loadReports(runtime.db, itemIds);
+  const reports = toReadReports(
+    storedReports,
+    await analyze(storedReports, runtime.companies.getDirectory()),
+  );
+  const filings = reports.filter((report) => report.hasUnregisteredIssuer).flatMap(({ items }) => items);
+  if (filings.length === 0 || isDryRun) return reports;
+  return toReadReports(storedReports, await analyze(storedReports, await registerIssuers(runtime, filings)));
+}
+
+/** Step 3: assigns each report to an event, and continues with the changed events. Call it in `runEventTransaction`. */
+export async function joinReports(
+  transaction: Transaction,
+  runtime: PipelineRuntime,
+  reports: ReadReport[],
+  options: RefreshOptions = {},
+): Promise<EventChange[]> {
+  const currentReports = await replaceStaleReports(transaction, reports, runtime.companies.getDirectory());
+  const items = currentReports.flatMap((report) => report.items);
+  return refreshEvents(transaction, runtime, await joinItems(transaction, items, applyEventMerge), options);
+}
+
+/** Takes events through steps 4 and 5 when an input other than their items has changed, such as a price. */
+export const scoreQueue: Queue<{ eventId: string }, PipelineRuntime> = {
+  name: 'score',
+  batchSize: 100,
+  concurrency: 1,
+  timeoutSeconds: 30,
+  retryLimit: 12,
+  async handleJobs(runtime, payloads) {
+    const eventIds = payloads.map((payload) => payload.eventId);
+    await runEventTransaction(runtime.db, (transaction) => refreshEvents(transaction, runtime, eventIds));
+  },
+};
+
+/** Step 4: scores and words events from their current items, and saves them. Call it in `runEventTransaction`. */
+export async function refreshEvents(
+  transaction: Transaction,
+  runtime: PipelineRuntime,
+  eventIds: string[],
+  { editedAt, isHidden, isSilent = false }: RefreshOptions = {},
+): Promise<EventChange[]> {
+  if (eventIds.length === 0) return [];
+  const now = runtime.now();
+  const events = await loadEvents(transaction, eventIds);
+  const inputsByEventId = await loadEventInputs(transaction, runtime, events);
+  const refreshedEvents = events.map((event) => {
+    const inputs = inputsByEventId.get(event.id);
+    return inputs
+      ? applyDerivedEvent(event, deriveEvent(inputs, runtime.explain), { now, isHidden, isSilent })
+      : hideEmptyEvent(event, now);
+  });
+  await saveEvents(transaction, refreshedEvents);
+  const changes = zipWith(events, refreshedEvents, (previous, current) => ({
+    previous,
+    current,
+    items: inputsByEventId.get(previous.id)?.items ?? [],
+    editedAt,
+  }));
+  await publishChanges(transaction, runtime, changes, isSilent);
+  return changes;
+}
+
+/** Step 5: applies everything that follows from saved events, in the transaction that saved them. */
+async function publishChanges(
+  transaction: Transaction,
+  runtime: PipelineRuntime,
+  changes: EventChange[],
+  isSilent: boolean,
+): Promise<void> {
+  const publishedChanges = changes.filter(({ current }) => current.status === 'published');
+  await updateFeedEntries(transaction, publishedChanges);
+  await updateSearchIndex(
+    transaction,
+    changes.map(({ current }) => current),
+  );
+  await updateCalendar(transaction, runtime, changes);
+  if (isSilent) return;
+  await enqueueEventAlerts(transaction, runtime, changes);
+  await sendNotifications(
+    transaction,
+    'event_published',
+    publishedChanges.map(({ current }) => current.id),
+  );
+}
