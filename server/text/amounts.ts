@@ -25,18 +25,23 @@ const EXACT_WORDS = { matchSuffixes: false };
 
 const CURRENCIES = compileVocabulary<string>(
   {
-    EGP: ['جنيه|جنيها|جنيهات|جنيهين|جنيهان مصري|مصريا|', 'جم|ج.م', 'EGP|LE|L.E', 'Egyptian| pound|pounds'],
+    EGP: [
+      'جنيه|جنيها|جنيهات|جنيهين|جنيهان مصري|مصريا|',
+      'جم|ج.م',
+      'EGP|EGB|LE|L.E',
+      'Egyptian| pound|pounds',
+    ],
     piastre: ['قرش|قرشا|قروش|قرشين|قرشان', 'piastre|piastres|piaster|piasters'],
     USD: ['دولار|دولارا|دولارات|دولارين|دولاران أمريكي|', 'USD', 'US| dollar|dollars'],
-    cent: ['سنت|سنتا|سنتات', 'cents'],
+    cent: ['سنت|سنتا|سنتات أمريكي|', 'US| cents|cent'],
     EUR: ['يورو', 'EUR|euro|euros'],
     GBP: ['جنيه إسترليني', 'GBP|pounds-sterling'],
     SAR: ['ريال', 'SAR'],
     QAR: ['ريال قطري', 'QAR'],
     AED: ['درهم', 'AED'],
     MAD: ['درهم مغربي'],
-    KWD: ['دينار كويتي', 'KWD'],
-    CHF: ['فرنك', 'CHF'],
+    KWD: ['دينار كويتي', 'KWD|Kuwaiti-dinar'],
+    CHF: ['فرنك|فرانك', 'CHF|Swiss-franc'],
   },
   EXACT_WORDS,
 );
@@ -52,8 +57,8 @@ const SCALES = createPhraseMatcher(
 );
 const COUNTED_NOUNS = compileVocabulary({
   noun: [
-    'سهم|سهما|أسهم|طن|متر|وحدة|عميل|مشترك|فدان|برميل|معاملة|دينار|ليرة|يوان',
-    'share|shares|tons|tonnes|sqm|units|customers|users|subscribers|transactions',
+    'سهم|سهما|أسهم|حق|طن|متر|وحدة|عميل|مشترك|فدان|برميل|معاملة|دينار|ليرة|يوان',
+    'share|shares|stocks|treasury|rights|tons|tonnes|sqm|units|customers|users|subscribers|transactions',
   ],
 });
 const TRAILING_FRACTIONS = new Map([
@@ -91,12 +96,12 @@ export function isPerShareSize({ value }: Pick<Amount, 'value'>): boolean {
 
 export function findCurrency({ tokens, separators }: Sentence): string | undefined {
   const word = CURRENCIES.findLongest(tokens).find(({ value }) => !SUBUNIT_CURRENCIES[value]);
-  return word?.value ?? CURRENCY_SIGNS[separators.join('').trim().slice(-1)];
+  return word?.value ?? CURRENCY_SIGNS[/[$€]/.exec(separators.join(''))?.[0] ?? ''];
 }
 
-/** Returns the multiplier of the first scale word in `sentence`, such as 1000 for "Value In Thousand". */
+/** Returns the multiplier of the first scale in `sentence`: 1000 for "Value In Thousand" and for "EGP '000". */
 export function findScale({ tokens }: Sentence): number | undefined {
-  return SCALES.findLongest(tokens)[0]?.value;
+  return SCALES.findLongest(tokens)[0]?.value ?? (tokens.includes('000') ? 1000 : undefined);
 }
 
 /** Arabic writes one and two with the unit alone: مليون جنيه, ملياري جنيه, جنيهين. Their spans are empty. */

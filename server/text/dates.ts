@@ -70,6 +70,7 @@ export function isInDayRange(
 }
 
 function readNumericDate(sentence: Sentence, start: number): DateMention | undefined {
+  if (!/^\d/.test(sentence.tokens[start] ?? '')) return undefined;
   const separator = getPunctuation(sentence, start + 1);
   const hasThreeParts = /^[/\\-]$/.test(separator) && getPunctuation(sentence, start + 2) === separator;
   // A dotted date is one token.
@@ -130,5 +131,7 @@ function readNamedDate(
 }
 
 function buildDate(year: number, month: number, day: number): IsoDate | undefined {
-  return DateTime.utc(year, month, day).toISODate() ?? undefined;
+  const date = new Date(Date.UTC(year, month - 1, day));
+  const isCalendarDay = year > 999 && year < 10_000 && date.getUTCMonth() === month - 1;
+  return isCalendarDay ? date.toISOString().slice(0, 10) : undefined;
 }

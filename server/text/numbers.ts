@@ -5,12 +5,13 @@ export interface NumberMention extends Span {
   value: number;
 }
 
-/** Tried in order. A single dot is always a decimal point: `16.000` is sixteen. */
+/** The whole part and the fraction, tried in order. A single dot is always a decimal point: `16.000` is sixteen. */
 const NUMBER_FORMATS = [
-  { pattern: /^\d+(\.\d+)?$/, groupSeparator: ',' },
-  { pattern: /^[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/, groupSeparator: ',' },
-  { pattern: /^[1-9]\d{0,2}(\.\d{3})+(,\d+)?$/, groupSeparator: '.' },
-  { pattern: /^\d+,\d+$/, groupSeparator: '.' },
+  /^(\d+)(?:\.(\d+))?$/,
+  /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d{1,2}|\d{4,}))?$/,
+  // Filings mix the two separators: 3.120,000,000 and 243.753.256.8.
+  /^([1-9]\d{0,2}(?:[.,]\d{3}){2,})(?:[.,](\d)|\.(\d\d))?$/,
+  /^([1-9]\d{0,2}(?:\.\d{3})+|\d+),(\d+)$/,
 ];
 const MAX_NUMBER_LENGTH = 24;
 /** The end of the text before the digits of "EGP .75". */
@@ -56,8 +57,8 @@ const NUMBER_WORDS = createPhraseMatcher(
 /** Parses a token of digits and separators. Returns undefined for a word or a malformed number. */
 export function parseNumber(token: string | undefined): number | undefined {
   if (token === undefined || token.length > MAX_NUMBER_LENGTH) return undefined;
-  const format = NUMBER_FORMATS.find(({ pattern }) => pattern.test(token));
-  return format && Number(token.replaceAll(format.groupSeparator, '').replace(',', '.'));
+  const [, whole, ...fractions] = NUMBER_FORMATS.find((format) => format.test(token))?.exec(token) ?? [];
+  return whole === undefined ? undefined : Number(`${whole.replace(/[.,]/g, '')}.${fractions.join('')}`);
 }
 
 /**
@@ -73,7 +74,8 @@ export function findNumbers(sentence: Sentence): NumberMention[] {
   const digitNumbers = tokens.flatMap((token, start) => {
     if (!/^\d/.test(token)) return [];
     const isBound = startsRange(sentence, start) || startsRange(sentence, start - 1);
-    const digits = BARE_DECIMAL_POINT.test(sentence.separators[start] ?? '') ? `0.${token}` : token;
+    const hasBarePoint = BARE_DECIMAL_POINT.test(sentence.separators[start] ?? '') && !token.includes('.');
+    const digits = hasBarePoint ? `0.${token}` : token;
     return [{ start, end: start + 1, value: isBound ? NaN : (parseNumber(digits) ?? NaN) }];
   });
   return [...wordNumbers, ...digitNumbers].sort((first, second) => first.start - second.start);

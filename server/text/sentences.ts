@@ -1,11 +1,18 @@
-import { foldText, splitFoldedText } from '@egx/rules/folding';
+import { foldText, splitFoldedText, tokenizeText } from '@egx/rules/folding';
 import { LRUCache } from 'lru-cache';
+import type { SourceSpan } from '../model/reading';
 
 export interface Sentence {
   /** The output of `tokenizeText`, which phrase matchers take. */
   tokens: string[];
   /** `separators[i]` is the text before `tokens[i]`; the last entry is the text after the last token. */
   separators: string[];
+}
+
+export interface SourceSentence extends Sentence {
+  text: string;
+  /** Where `text` starts in its source. */
+  offset: number;
 }
 
 /** A range of token indexes; `end` is exclusive. */
@@ -17,18 +24,32 @@ export interface Span {
 export const CLAUSE_BREAK = /[:،,؛;؟?!|]|\.\./;
 export const OPENING_QUOTE = /["«“]/;
 // A period after one or two letters ends an abbreviation (ج.م. or No.), not a sentence.
-const SENTENCE_BOUNDARY = /[\n!?؟;؛•]|\.{2,}|(?<=[\p{L}\p{M}]{3}|[\d%٪)"»” ]|bn|mn|\dm)\.(?=\s)/u;
+const SENTENCE_BOUNDARY =
+  /([\n!?؟;؛•]|\.{2,}|(?<=[\p{L}\p{M}]{3}|\p{L}{4} +|[\d%٪)"»”] *|bn|mn|\dm)\.(?=\s(?![a-z]|[AP]M)))/u;
 const ARABIC_COMMA_IN_NUMBER = /(?<=\p{Nd})،(?=\p{Nd})/gu;
-const LINE_BREAK_AFTER_LABEL = /: ?\n(?![^\n]*:)/g;
+const LINE_BREAK_AFTER_LABEL = /(?<=: ?)\n(?![^\n]*:)/g;
+const SOURCE_TOKEN = /\p{Nd}+(?:[.,٫٬]\p{Nd}+)*|[\p{L}\p{M}\p{Cf}]+/gu;
 
 /** Splits `text` into sentences. A `label: value` line is one sentence, also with its value on the next line. */
-export function splitSentences(text: string): Sentence[] {
-  return text
-    .replace(LINE_BREAK_AFTER_LABEL, ': ')
+export function splitSentences(text: string, startOffset = 0): SourceSentence[] {
+  const parts = text
+    .replace(LINE_BREAK_AFTER_LABEL, ' ')
     .replace(ARABIC_COMMA_IN_NUMBER, ',')
-    .split(SENTENCE_BOUNDARY)
-    .map(parseSentence)
-    .filter(({ tokens }) => tokens.length > 0);
+    .split(SENTENCE_BOUNDARY);
+  const sentences: SourceSentence[] = [];
+  let offset = startOffset;
+  for (const part of parts) {
+    if (/[\p{L}\p{Nd}]/u.test(part)) sentences.push({ ...parseSentence(part), text: part, offset });
+    offset += part.length;
+  }
+  return sentences;
+}
+
+/** Returns the characters of the source that the tokens of `span` were folded from. */
+export function locateSpan({ text, offset }: SourceSentence, { start, end }: Span): SourceSpan {
+  const words = [...text.matchAll(SOURCE_TOKEN)].flatMap((word) => tokenizeText(word[0]).map(() => word));
+  const last = words[end - 1];
+  return [offset + (words[start]?.index ?? 0), offset + (last ? last.index + last[0].length : text.length)];
 }
 
 /** An item's fingerprint reuses the sentences of its reading, and with them the word forms that matchers keep. */

@@ -35,25 +35,25 @@ const MINUTE_WORDS = createPhraseMatcher([
   ['والنصف|ونصف', 30],
 ]);
 
-/** Finds the first time of day: 03:00 PM, 10.30 am, 12:55, الساعة الثالثة والنصف عصرًا. */
-export function findTime(sentence: Sentence): IsoTime | undefined {
+/** Finds times of day: 03:00 PM, 10.30 am, 12:55, الساعة الثالثة والنصف عصرًا. */
+export function findTimes(sentence: Sentence): (Span & { value: IsoTime })[] {
   const cues = TIME_CUES.findLongest(sentence.tokens);
-  for (const reading of [...findDigitReadings(sentence), ...findWordReadings(sentence)]) {
+  return [...findDigitReadings(sentence), ...findWordReadings(sentence)].flatMap((reading) => {
     const dayPart = findCueAfter(
       cues.filter(({ value }) => value !== 'clock'),
       reading,
       0,
-    )?.value;
-    if (!reading.hasColon && !dayPart && findCueBefore(cues, reading, 0)?.value !== 'clock') continue;
+    );
+    if (!reading.hasColon && !dayPart && findCueBefore(cues, reading, 0)?.value !== 'clock') return [];
 
     const isAfternoon = dayPart
-      ? dayPart === 'afternoon'
+      ? dayPart.value === 'afternoon' || reading.hour > 12
       : reading.hour < EARLIEST_HOUR || reading.hour >= 12;
     const hour = (reading.hour % 12) + (isAfternoon ? 12 : 0);
-    if (hour < EARLIEST_HOUR || reading.hour === 0 || reading.hour > 23 || reading.minute > 59) continue;
-    return [hour, reading.minute].map((part) => String(part).padStart(2, '0')).join(':');
-  }
-  return undefined;
+    if (hour < EARLIEST_HOUR || reading.hour === 0 || reading.hour > 23 || reading.minute > 59) return [];
+    const value = [hour, reading.minute].map((part) => String(part).padStart(2, '0')).join(':');
+    return { start: reading.start, end: (dayPart ?? reading).end, value };
+  });
 }
 
 function findDigitReadings({ tokens, separators }: Sentence): ClockReading[] {

@@ -4,6 +4,15 @@ import { conjugateVerbs } from '../text/verbs';
 /** "Approved the postponement" is a postponement. */
 export const APPROVABLE_STAGES: readonly Stage[] = ['cancelled', 'postponed', 'intended'];
 
+export const CANCELLING_PHRASES = [
+  conjugateVerbs('لغي رفض'),
+  'إلغاء|ألغت|رفض|رفضت|عدول',
+  'تصرف|يصرف|صرف النظر',
+  'cancel|cancels|cancelled|canceled|cancellation|withdraws|withdrawal|rejects|rejected|rejection|refusal',
+  'refuses|refused|withdrew|withdrawn|lapsed|non-acceptance|turned-down|turns-down|calls-off|called-off',
+  'declined|declines the|to-approve',
+];
+
 /** Phrases that state a stage in a filing and in a headline alike. Each classifier adds its own. */
 export const STAGE_PHRASES = {
   denial: [
@@ -17,15 +26,10 @@ export const STAGE_PHRASES = {
   ],
   correction: [conjugateVerbs('ستدرك صحح'), 'استدراك', 'correction|corrects|corrigendum|erratum'],
   cancelled: [
-    conjugateVerbs('لغي رفض'),
-    'إلغاء|ألغت|رفض|رفضت|عدول',
+    ...CANCELLING_PHRASES,
     'عدم توزيع|إجراء-توزيعات|الموافقة|المضي|السير|اعتماد|إتمام|استكمال|شطب',
     `لن|لا|لم توزيعات|${conjugateVerbs('وزع وافق قر عتمد')}`,
-    'تصرف|يصرف|صرف النظر',
     'تسحب|يسحب|سحب عرض',
-    'cancel|cancels|cancelled|canceled|cancellation|withdraws|withdrawal|rejects|rejected|rejection|refusal',
-    'refuses|refused|withdrew|withdrawn|lapsed|non-acceptance|turned-down|turns-down|calls-off|called-off',
-    'declined|declines the|to-approve',
     'no|not-distributing cash| dividend|dividends',
     'not to| pay|distribute|proceed|approve|approved|accept|accepted|delist',
   ],

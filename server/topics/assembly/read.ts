@@ -7,7 +7,7 @@ import { findCueBefore, listCueValues, truncateAtCue } from '../../text/cues';
 import { findDates, type DateMention } from '../../text/dates';
 import type { ItemText } from '../../text/item-text';
 import { sliceSentence, type Sentence } from '../../text/sentences';
-import { findTime } from '../../text/times';
+import { findTimes } from '../../text/times';
 import { checkDate, isNewDate, REFERENCE_DATE_PHRASES } from '../schedule';
 
 interface MeetingDate extends DateMention {
@@ -64,7 +64,7 @@ export function readAssemblyFacts(text: ItemText, stage: Stage): AssemblyFacts &
   return {
     type: findAssemblyType(text.title) ?? findAssemblyType(text.body),
     ...checkDate(meeting, text.publicationDay, POSSIBLE_DAYS),
-    time: timeSources.map(findTime).find(Boolean),
+    time: timeSources.flatMap(findTimes)[0]?.value,
     isSecondMeeting: isSecondMeeting || undefined,
   };
 }

@@ -6,7 +6,7 @@ import { findCueBefore, listCueValues, truncateAtCue } from '../../text/cues';
 import { findDates } from '../../text/dates';
 import type { ItemText } from '../../text/item-text';
 import { sliceSentence, type Sentence } from '../../text/sentences';
-import { findTime } from '../../text/times';
+import { findTimes } from '../../text/times';
 import { checkDate, REFERENCE_DATE_PHRASES } from '../schedule';
 import { NEGATION_PHRASES } from '../stage-vocabulary';
 
@@ -86,7 +86,7 @@ export function readHaltFacts({ title, body, sentences, publicationDay }: ItemTe
   const isPause = action === 'suspension' && listCueValues(PAUSE_DURATIONS, sentences).length > 0;
   return {
     action: isPause ? 'price_limit_pause' : action,
-    time: clauses.map(findTime).find(Boolean),
+    time: clauses.flatMap(findTimes)[0]?.value,
     ...checkDate(mention, publicationDay, POSSIBLE_DAYS),
   };
 }

@@ -5,6 +5,24 @@ const PROFIT = 'ربح|ربحا|أرباح|أرباحا';
 const LOSS = 'خسارة|خسائر';
 const ENGLISH_RESULT = 'profit|profits|income|earnings|loss|losses';
 
+export const RESULTS_PHRASES = {
+  results: [
+    'نتائج أعمال|مالية',
+    'مؤشرات مالية|الأداء',
+    'الأداء المالي',
+    'مبيعات الشركة',
+    'financial|business|months|quarter|year|annual|its results',
+    'financial|performance indicators',
+    'financial and| operational| performance',
+    'earnings-release|reports-year',
+  ],
+  netProfit: [`صافي ${PROFIT}`, 'net comparative| profit|profits|income'],
+  netLoss: [`صافي ${LOSS}`, 'net comparative| loss|losses'],
+  earnings: [`${PROFIT}|${LOSS}|تربح|يربح|إيرادات|مبيعات`, 'profit|profits|income|earnings|revenue|revenues'],
+  currencyLabel: ['العملة', 'currency'],
+  periodLabel: ['أرقام المقارنة', 'F/S|comparative-figures'],
+};
+
 export const MEASURES = compileVocabulary({
   profit: [
     `صافي| ${PROFIT}`,

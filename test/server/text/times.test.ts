@@ -1,5 +1,5 @@
 import { parseSentence } from '@egx/server/text/sentences';
-import { findTime } from '@egx/server/text/times';
+import { findTimes } from '@egx/server/text/times';
 import { expect, test } from 'vitest';
 
 test.each([
@@ -13,12 +13,12 @@ test.each([
   ['الساعة الثالثة والنصف عصرًا', '15:30'],
   ['الساعة الثانية عشرة ظهرًا', '12:00'],
 ])('reads %s', (text, expected) => {
-  expect(findTime(parseSentence(text))).toBe(expected);
+  expect(findTimes(parseSentence(text))[0]?.value).toBe(expected);
 });
 
 test.each(['ISO 14001:2015', '25:00', '10:75', '12:00 AM', 'الدعوة الثانية', 'Article 12'])(
   'finds no time in %s',
   (text) => {
-    expect(findTime(parseSentence(text))).toBeUndefined();
+    expect(findTimes(parseSentence(text))[0]?.value).toBeUndefined();
   },
 );
