@@ -25,7 +25,7 @@ export const CLAUSE_BREAK = /[:،,؛;؟?!|]|\.\./;
 export const OPENING_QUOTE = /["«“]/;
 // A period after one or two letters ends an abbreviation (ج.م. or No.), not a sentence.
 const SENTENCE_BOUNDARY =
-  /([\n!?؟;؛•]|\.{2,}|(?<=[\p{L}\p{M}]{3}|\p{L}{4} +|[\d%٪)"»”] *|bn|mn|\dm)\.(?=\s(?![a-z]|[AP]M)))/u;
+  /([\n!?؟;؛•]|\.{2,}|(?<=[\p{L}\p{M}]{3}|\p{L}{4} {1,3}|[\d%٪)"»”] {0,3}|bn|mn|\dm)\.(?=\s(?![a-z]|[AP]M)))/u;
 const ARABIC_COMMA_IN_NUMBER = /(?<=\p{Nd})،(?=\p{Nd})/gu;
 const LINE_BREAK_AFTER_LABEL = /(?<=: ?)\n(?![^\n]*:)/g;
 const SOURCE_TOKEN = /\p{Nd}+(?:[.,٫٬]\p{Nd}+)*|[\p{L}\p{M}\p{Cf}]+/gu;
