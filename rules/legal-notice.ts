@@ -28,7 +28,7 @@ export const LEGAL_NOTICE: Localized<LegalNotice> = {
         paragraphs: [
           'بريدك الإلكتروني، وبصمة لكلمة المرور لا الكلمة نفسها، ووقت إنشاء الحساب، ووقت بدء كل تسجيل دخول وآخر تجديد له.',
           'لغتك ومنطقتك الزمنية وإعدادات التنبيهات، والأسهم التي تتابعها وترتيبها وما تملكه منها ووقت آخر اطلاع على كل سهم، ومعرّف عشوائي لمزامنة كل هاتف.',
-          'رمز الإشعارات الخاص بهاتفك ونوع نظامه إذا فعّلت التنبيهات، وسجل تنبيهاتك، والبلاغات التي ترسلها.',
+          'رمز الإشعارات الخاص بهاتفك ونوع نظامه ولغة التطبيق عليه إذا فعّلت التنبيهات، وسجل تنبيهاتك، والبلاغات التي ترسلها.',
           'إذا كنت محررًا فنحفظ سجلًا بتعديلاتك وأوقاتها، ويبقى بعد حذف حسابك دون ما يدل عليك.',
           'عدد الأسهم التي تملكها لا يغادر هاتفك أبدًا.',
         ],
@@ -77,7 +77,7 @@ export const LEGAL_NOTICE: Localized<LegalNotice> = {
         paragraphs: [
           'Your e-mail address, a fingerprint of your password (never the password itself), when you created the account, and when each sign-in began and was last renewed.',
           'Your language, time zone and alert settings; the stocks you follow, their order, which of them you own and when you last read each one; and a random identifier for syncing each phone.',
-          'Your phone’s notification token and platform if you turn alerts on, your alert history, and the reports you send.',
+          'Your phone’s notification token, platform and app language if you turn alerts on, your alert history, and the reports you send.',
           'If you are an editor, a log of your edits and their times. It remains after you delete your account, without anything that identifies you.',
           'The number of shares you own never leaves your phone.',
         ],

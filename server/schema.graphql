@@ -580,7 +580,12 @@ type Mutation {
   """
   Binds a native FCM or APNs token to this sign-in, replacing its previous token. A token of another account moves here.
   """
-  registerDevice(platform: DevicePlatform!, pushToken: String!): Boolean!
+  registerDevice(
+    """The language of its pushes. Defaults to the account's."""
+    lang: Language
+    platform: DevicePlatform!
+    pushToken: String!
+  ): Boolean!
   reportAd(adId: ID!, report: ReportInput!): Boolean!
   reportEvent(eventId: ID!, report: ReportInput!): Boolean!
 
@@ -925,6 +930,8 @@ An omitted field keeps its value. Null for both `quietStart` and `quietEnd` turn
 input SettingsInput {
   alertThreshold: Int
   cutOffReminders: Boolean
+
+  """The language of mail, and of this sign-in's device."""
   lang: Language
   quietEnd: String
   quietStart: String

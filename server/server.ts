@@ -1,10 +1,12 @@
 import { MARKET_TIME_ZONE } from '@egx/rules/market-time';
+import { Registry } from 'prom-client';
 import { accountCleanupQueue } from './accounts/cleanup';
 import { DELIVERY_QUEUES } from './alerts/delivery';
 import { fanOutQueue } from './alerts/fan-out';
 import { reminderQueue } from './alerts/reminders';
+import { startResending } from './alerts/resending';
 import { createHttpServer, startListening } from './api/transport/http';
-import { createMetricsServer } from './api/transport/metrics';
+import { createMetricsServer, measurePushes } from './api/transport/metrics';
 import { seedBundledEntries } from './calendar/bundled-entries';
 import type { Config } from './config';
 import { seedBundledCompanies } from './market/companies';
@@ -48,7 +50,8 @@ export async function startServer(config: Config, services: Services): Promise<R
     await runCleanups(cleanups.splice(0).reverse());
   }
 
-  const { pushSender } = services;
+  const processRegistry = new Registry();
+  const pushSender = services.pushSender && measurePushes(services.pushSender, processRegistry);
   if (pushSender) cleanups.push(() => pushSender.close());
   else log.warn('alerts are off: no push sender is configured; set the FCM_* or APNS_* settings');
 
@@ -71,15 +74,16 @@ export async function startServer(config: Config, services: Services): Promise<R
     const jobs = await startJobQueue(pool, listener, log, databaseTimeoutMs);
     cleanups.push(() => jobs.stop());
 
-    const runtime: Runtime = { ...services, config, log, pool, db, jobs, listener, companies };
+    const runtime: Runtime = { ...services, pushSender, config, log, pool, db, jobs, listener, companies };
     await jobs.startWorkers(QUEUES, runtime, MARKET_TIME_ZONE);
     await enqueueReread(runtime);
+    cleanups.push(startResending(runtime));
     releaseStartupLock();
 
     const http = await createHttpServer(runtime);
     cleanups.push(() => http.close());
     if (config.metricsAddress) {
-      const metrics = createMetricsServer({ runtime, http, pool, queues: QUEUES });
+      const metrics = createMetricsServer({ runtime, http, pool, queues: QUEUES, processRegistry });
       cleanups.push(() => metrics.close());
       log.info({ url: await startListening(metrics, config.metricsAddress) }, 'metrics listening');
     }

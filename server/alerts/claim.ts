@@ -1,10 +1,11 @@
 import { chunk } from 'es-toolkit';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { bindIntegerArray } from '../platform/db/arrays';
 import type { Transaction } from '../platform/db/database';
 import type { Runtime } from '../runtime';
 import type { Audience } from './audience';
 import { enqueueDeliveries } from './delivery';
+import { isInQuietHours } from './quiet-hours';
 
 const USERS_PER_TRANSACTION = 10_000;
 const USERS_PER_BATCH = 2500;
@@ -99,14 +100,4 @@ async function lockEquivalentAlerts(transaction: Transaction, alertId: number): 
     for no key update of other
   `.execute(transaction);
   return rows.map(({ id }) => id);
-}
-
-/** A condition on a row of `users`. The start is inclusive and the end exclusive. */
-export function isInQuietHours(now: Date): RawBuilder<boolean> {
-  const localTime = sql`(${now}::timestamptz at time zone time_zone)::time`;
-  return sql`case
-    when quiet_start is null then false
-    when quiet_start < quiet_end then ${localTime} >= quiet_start and ${localTime} < quiet_end
-    else ${localTime} >= quiet_start or ${localTime} < quiet_end
-  end`;
 }

@@ -1,3 +1,4 @@
+import type { PushNotification } from '@egx/rules/alerts';
 import { formatBidiLine } from '@egx/rules/bidi';
 import { getTicker } from '@egx/rules/format';
 import { getStandingLabel } from '@egx/rules/labels';
@@ -25,6 +26,8 @@ const HELD_EVENT_TITLE: Localized = {
   ar: 'حدث مهم ينتظر المراجعة',
   en: 'An important event is held for review',
 };
+
+const MISSED_ALERTS_LABEL: Localized = { ar: 'تنبيهات أخرى في التطبيق', en: 'More alerts in the app' };
 
 export const TEST_ALERT_TEXT: Localized<PushText> = {
   ar: { title: 'تنبيه تجريبي', body: 'التنبيهات تعمل على هذا الهاتف.' },
@@ -58,4 +61,16 @@ export function formatPushText({ title, body }: PushText): PushText {
     title: truncateText(formatBidiLine(title), MAX_TITLE_LENGTH),
     body: truncateText(body.split('\n').map(formatBidiLine).join('\n'), MAX_BODY_LENGTH),
   };
+}
+
+/** Puts the count below the headline, where a collapsed notification still shows it. */
+export function addMissedAlertCount(
+  notification: PushNotification,
+  count: number,
+  language: Language,
+): PushNotification {
+  if (count === 0) return notification;
+  const countLine = formatBidiLine(`${MISSED_ALERTS_LABEL[language]}: ${count}`);
+  const [headline, ...details] = notification.body.split('\n');
+  return { ...notification, body: [headline, countLine, ...details].join('\n') };
 }

@@ -8,7 +8,8 @@ import type { Queue } from '../platform/jobs/queue';
 import type { Runtime } from '../runtime';
 import { saveAlert } from './alerts';
 import type { Audience } from './audience';
-import { claimAlert, isInQuietHours } from './claim';
+import { claimAlert } from './claim';
+import { isInQuietHours } from './quiet-hours';
 import { getReminderId } from './reminder-text';
 
 /** Cairo time, two hours before the session opens. */

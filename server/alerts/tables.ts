@@ -8,6 +8,9 @@ interface DeviceTable {
   sessionId: string;
   pushToken: string;
   platform: DevicePlatform;
+  lang: Language;
+  missedAlertIds: Generated<number[]>;
+  resendAt: Date | null;
   updatedAt: Date;
 }
 
@@ -29,6 +32,7 @@ interface AlertLogTable {
   alertId: number;
   batchId: number;
   isRead: Generated<boolean>;
+  /** The account's language at the time. A push is in its device's language. */
   lang: Language;
   result: AlertResult;
 }

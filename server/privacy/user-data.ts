@@ -19,7 +19,7 @@ type UserTableName = {
 const EXPORTED_COLUMNS: { [Name in UserTableName]: (keyof Tables[Name])[] } = {
   adReports: ['campaignId', 'reason', 'note', 'createdAt', 'resolvedAt'],
   alertLog: ['alertId', 'qualifiedAt', 'lang', 'result', 'isRead'],
-  devices: ['pushToken', 'platform', 'updatedAt'],
+  devices: ['pushToken', 'platform', 'lang', 'missedAlertIds', 'updatedAt'],
   reports: ['eventId', 'reason', 'note', 'createdAt', 'resolvedAt'],
   sessions: ['createdAt', 'refreshedAt', 'expiresAt'],
   watchItems: ['companyId', 'position', 'isOwned', 'alertLevel', 'lastReadAt'],

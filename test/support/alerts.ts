@@ -42,9 +42,9 @@ export function createRecordingSender() {
 }
 
 /** Registers a device for the session of `user`, and returns the user with its `pushToken`. */
-export async function addDevice(server, user, platform = 'android') {
+export async function addDevice(server, user, platform = 'android', lang = undefined) {
   const pushToken = generatePushToken();
-  await registerDevice(server.runtime, user, { pushToken, platform });
+  await registerDevice(server.runtime, user, { pushToken, platform, lang });
   return { ...user, pushToken };
 }
 
@@ -80,7 +80,7 @@ export async function insertWatchers(server, tickers, count) {
       insert into users (email, password_hash, lang, created_at)
       select gen_random_uuid() || '@example.com', '', case when number % 4 = 0 then 'en' else 'ar' end, ${now}
       from generate_series(1, ${count}) as number
-      returning id
+      returning id, lang
     ), new_watch_items as (
       insert into watch_items (user_id, company_id, position, is_owned, alert_level, last_read_at)
       select id, company_id, position - 1, false, 'high', ${now}
@@ -88,12 +88,12 @@ export async function insertWatchers(server, tickers, count) {
     ), new_sessions as (
       insert into sessions (user_id, family_digest, token_digest, created_at, refreshed_at, expires_at)
       select id, id, '', ${now}, ${now}, ${now}::timestamptz + interval '90 days' from new_users
-      returning id, user_id
+      returning id as session_id, user_id
     )
-    insert into devices (user_id, session_id, platform, push_token, updated_at)
-    select user_id, id, case when user_id % 5 = 0 then 'ios' else 'android' end,
-      repeat(md5(id::text), case when user_id % 5 = 0 then 2 else 5 end), ${now}
-    from new_sessions
+    insert into devices (user_id, session_id, lang, platform, push_token, updated_at)
+    select user_id, session_id, lang, case when user_id % 5 = 0 then 'ios' else 'android' end,
+      repeat(md5(session_id::text), case when user_id % 5 = 0 then 2 else 5 end), ${now}
+    from new_sessions join new_users on id = user_id
   `.execute(server.db);
 }
 

@@ -40,7 +40,7 @@ export function startAccountSync(client: Client): () => void {
   return () => stopFunctions.forEach((stop) => stop());
 }
 
-/** Alerts and mail follow the language and time zone of the phone that was used last. */
+/** The language of mail and the time zone of quiet hours follow the phone that was used last. */
 async function syncViewer(client: Client): Promise<void> {
   if (getViewer()) await reloadViewer(client);
   const viewer = getViewer();

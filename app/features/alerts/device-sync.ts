@@ -4,12 +4,13 @@ import { graphql } from '../../api/graphql';
 import { runMutation } from '../../api/requests';
 import { startSyncTask } from '../../api/sync-task';
 import type { Notifications, PushDevice } from '../../device/notifications/notifications';
+import { usePreferences } from '../../stores/preferences';
 import { useSession, type Session } from '../../stores/session-store';
 import { refreshPermission, useDeviceStatus } from './device-status';
 
 const RegisterDeviceMutation = graphql(`
-  mutation RegisterDevice($pushToken: String!, $platform: DevicePlatform!) {
-    registerDevice(pushToken: $pushToken, platform: $platform)
+  mutation RegisterDevice($pushToken: String!, $platform: DevicePlatform!, $lang: Language!) {
+    registerDevice(pushToken: $pushToken, platform: $platform, lang: $lang)
   }
 `);
 
@@ -28,6 +29,9 @@ export function startDeviceSync(client: Client, notifications: Notifications): (
     useSession.subscribe(({ session }, previous) => {
       if (getSessionKey(session) !== getSessionKey(previous.session)) task.requestRun();
     }),
+    usePreferences.subscribe(({ language }, previous) => {
+      if (language !== previous.language) task.requestRun();
+    }),
     useDeviceStatus.subscribe(({ permission }, previous) => {
       if (previous.permission !== null && permission !== previous.permission) task.requestRun();
     }),
@@ -41,7 +45,11 @@ async function syncDevice(client: Client, notifications: Notifications): Promise
     // The server deletes a device with its session, and sends alerts to it until the revocation arrives.
     if (pendingRevocations.length > 0) await notifications.unregisterDevice();
   } else if ((await refreshPermission(notifications)) === 'granted') {
-    await runMutation(client, RegisterDeviceMutation, await getDevice(notifications));
+    const device = await getDevice(notifications);
+    await runMutation(client, RegisterDeviceMutation, {
+      ...device,
+      lang: usePreferences.getState().language,
+    });
   } else {
     // A provider accepts pushes that the phone will not display, and the inbox would list them as sent.
     await runMutation(client, UnregisterDeviceMutation, {});

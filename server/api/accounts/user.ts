@@ -4,6 +4,7 @@ import { changePassword, verifyCredentials } from '../../accounts/credentials';
 import { endOtherSessions, type Viewer } from '../../accounts/sessions';
 import type { UserRow } from '../../accounts/tables';
 import { getUserSettings, updateUserSettings } from '../../accounts/users';
+import { setDeviceLanguage } from '../../alerts/devices';
 import { parseInput } from '../../platform/validation';
 import { deleteUserData, exportUserData } from '../../privacy/user-data';
 import { builder, LanguageEnum, type RequestContext } from '../builder';
@@ -47,7 +48,7 @@ const SettingsInput = builder.inputType('SettingsInput', {
   description:
     'An omitted field keeps its value. Null for both `quietStart` and `quietEnd` turns quiet hours off.',
   fields: (t) => ({
-    lang: t.field({ type: LanguageEnum }),
+    lang: t.field({ type: LanguageEnum, description: "The language of mail, and of this sign-in's device." }),
     alertThreshold: t.int(),
     quietStart: t.string(),
     quietEnd: t.string(),
@@ -89,7 +90,10 @@ builder.mutationFields((t) => ({
     args: { settings: t.arg({ type: SettingsInput, required: true }) },
     resolve: async (_root, { settings }, context) => {
       const viewer = await requireUser(context);
-      return updateUserSettings(context.runtime.db, viewer.id, settings);
+      const { db } = context.runtime;
+      const user = await updateUserSettings(db, viewer.id, settings);
+      if (settings.lang) await setDeviceLanguage(db, viewer, settings.lang);
+      return user;
     },
   }),
   changePassword: t.boolean({

@@ -3,7 +3,7 @@ import { number, object, string } from 'yup';
 import { registerDevice, unregisterDevice } from '../../alerts/devices';
 import { sendTestAlert } from '../../alerts/test-alert';
 import { parseInput } from '../../platform/validation';
-import { builder } from '../builder';
+import { builder, LanguageEnum } from '../builder';
 import { requireUser } from '../viewer';
 import { AlertResultEnum } from './inbox';
 
@@ -26,6 +26,10 @@ builder.mutationFields((t) => ({
     args: {
       pushToken: t.arg.string({ required: true }),
       platform: t.arg({ type: DevicePlatformEnum, required: true }),
+      lang: t.arg({
+        type: LanguageEnum,
+        description: "The language of its pushes. Defaults to the account's.",
+      }),
     },
     resolve: async (_root, args, context) => {
       const viewer = await requireUser(context);

@@ -1,9 +1,13 @@
+import { DEVICE_PLATFORMS } from '@egx/rules/alerts';
 import { SECOND_MS } from '@egx/rules/durations';
 import { ERROR_CODES } from '@egx/rules/errors';
+import { zip } from 'es-toolkit';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type pg from 'pg';
 import { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } from 'prom-client';
+import { countDevicesWithMissedAlerts } from '../../alerts/missed-alerts';
 import { findActiveSender } from '../../alerts/pause';
+import type { PushSender } from '../../model/push-sender';
 import type { Runtime } from '../../runtime';
 import { listSourceStatuses } from '../../sources/status';
 import { isDatabaseReachable } from './health';
@@ -14,11 +18,13 @@ interface MeasuredComponents {
   http: FastifyInstance;
   pool: pg.Pool;
   queues: { name: string }[];
+  /** Holds the metrics that are counted as things happen. */
+  processRegistry: Registry;
 }
 
 /** Returns a separate server for `/metrics`, so that the API's public proxy cannot expose it. */
 export function createMetricsServer(components: MeasuredComponents): FastifyInstance {
-  const processRegistry = new Registry();
+  const { processRegistry } = components;
   collectDefaultMetrics({ register: processRegistry });
   measureRequests(components.http, processRegistry);
 
@@ -26,6 +32,24 @@ export function createMetricsServer(components: MeasuredComponents): FastifyInst
     const registry = Registry.merge([processRegistry, await collectGauges(components)]);
     return reply.type(registry.contentType).send(await registry.metrics());
   });
+}
+
+/** Returns a sender that counts the outcomes of `sender` in `registry`. */
+export function measurePushes(sender: PushSender, registry: Registry): PushSender {
+  const pushCount = new Counter({
+    name: 'egx_pushes_total',
+    help: 'Pushes offered to a provider, retries included.',
+    labelNames: ['platform', 'status'],
+    registers: [registry],
+  });
+  return {
+    async sendBatch(messages) {
+      const outcomes = await sender.sendBatch(messages);
+      for (const [{ platform }, { status }] of zip(messages, outcomes)) pushCount.inc({ platform, status });
+      return outcomes;
+    },
+    close: () => sender.close(),
+  };
 }
 
 function measureRequests(http: FastifyInstance, registry: Registry): void {
@@ -72,6 +96,14 @@ async function collectGauges({ runtime, http, pool, queues }: MeasuredComponents
 
   const isPushEnabled = (await findActiveSender(runtime)) !== undefined;
   createGauge('egx_push_enabled', '0 if alerts are paused or no provider is set.').set(Number(isPushEnabled));
+
+  const missedAlerts = createGauge(
+    'egx_devices_with_missed_alerts',
+    'Devices that await a provider.',
+    'platform',
+  );
+  for (const platform of DEVICE_PLATFORMS)
+    missedAlerts.set({ platform }, await countDevicesWithMissedAlerts(runtime.db, platform));
 
   const pendingJobs = createGauge('egx_jobs_pending', 'Waiting, retrying and active jobs.', 'queue');
   for (const { name } of queues) pendingJobs.set({ queue: name }, await runtime.jobs.countPendingJobs(name));

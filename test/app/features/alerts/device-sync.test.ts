@@ -1,5 +1,6 @@
 import { useDeviceStatus } from '@egx/app/features/alerts/device-status';
 import { startDeviceSync } from '@egx/app/features/alerts/device-sync';
+import { usePreferences } from '@egx/app/stores/preferences';
 import { signOut, useSession } from '@egx/app/stores/session-store';
 import { waitFor } from '@testing-library/react-native';
 import { emitEvent } from '../../support/notifications';
@@ -18,11 +19,14 @@ function signIn() {
 
 function waitForRegistrations(expectedDevices) {
   return waitFor(() =>
-    expect(client.mutation.mock.calls.map(([, variables]) => variables)).toEqual(expectedDevices),
+    expect(client.mutation.mock.calls.map(([, variables]) => variables)).toEqual(
+      expectedDevices.map((device) => ({ lang: 'en', ...device })),
+    ),
   );
 }
 
 beforeEach(() => {
+  usePreferences.setState({ language: 'en' });
   useDeviceStatus.setState(useDeviceStatus.getInitialState());
   client = { mutation: jest.fn(async () => ({ data: {} })) };
   notifications = {
@@ -49,6 +53,14 @@ it('registers a rotated token', async () => {
   notifications.getDevice.mockResolvedValue(rotatedDevice);
   emitEvent(notifications.onTokenChange);
   await waitForRegistrations([DEVICE, rotatedDevice]);
+});
+
+it('registers again when the language changes', async () => {
+  signIn();
+  await waitForRegistrations([DEVICE]);
+
+  usePreferences.setState({ language: 'ar' });
+  await waitForRegistrations([DEVICE, { ...DEVICE, lang: 'ar' }]);
 });
 
 it('reports a token error until a retry succeeds', async () => {
