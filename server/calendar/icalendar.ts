@@ -11,6 +11,17 @@ import type { VisibleEntry } from './entries';
 
 const FEED_NAME: Localized = { ar: 'أجندة البورصة المصرية', en: 'Egyptian market calendar' };
 const FEED_REFRESH_SECONDS = 3600;
+/** RFC 5545 requires a component, and calendar apps refuse a feed without one. This one shows nothing. */
+const UTC_TIME_ZONE_COMPONENT = [
+  'BEGIN:VTIMEZONE',
+  'TZID:Etc/UTC',
+  'BEGIN:STANDARD',
+  'DTSTART:19700101T000000',
+  'TZOFFSETFROM:+0000',
+  'TZOFFSETTO:+0000',
+  'END:STANDARD',
+  'END:VTIMEZONE',
+].join('\r\n');
 const EVENT_STATUSES = {
   scheduled: ICalEventStatus.CONFIRMED,
   postponed: ICalEventStatus.TENTATIVE,
@@ -32,7 +43,8 @@ export function serializeCalendar(
     events: entries.map((entry) => toEventData(entry, language)),
   });
   // RFC 5545 ends every line with CRLF; ical-generator omits the last one.
-  return `${calendar.toString()}\r\n`;
+  const text = `${calendar.toString()}\r\n`;
+  return entries.length > 0 ? text : text.replace('END:VCALENDAR', `${UTC_TIME_ZONE_COMPONENT}\r\nEND:VCALENDAR`);
 }
 
 function toEventData(entry: VisibleEntry, language: Language): ICalEventData {

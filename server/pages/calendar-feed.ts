@@ -30,10 +30,8 @@ export function registerCalendarRoutes(http: FastifyInstance, { db, companies, n
       const symbols = compact((query.symbols ?? '').split(/[\s,]+/));
       if (symbols.length > MAX_USER_STOCKS)
         return reply.code(400).send(`symbols must list at most ${MAX_USER_STOCKS} symbols`);
+      // A subscription's address cannot change, so a symbol that is not known is skipped.
       const companyIds = symbols.map((symbol) => companies.getDirectory().findBySymbol(symbol)?.id);
-      const unknownSymbols = symbols.filter((_symbol, index) => !companyIds[index]);
-      if (unknownSymbols.length > 0)
-        return reply.code(400).send(`Unknown symbols: ${unknownSymbols.join(', ')}`);
 
       const today = getMarketDay(now());
       const entries = await listEntries(db, {

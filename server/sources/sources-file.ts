@@ -105,7 +105,8 @@ function parseSources(text: string): Source[] {
 function parseYaml(text: string): unknown {
   if (text.includes('\ufffd')) throw new Error('the file must be saved as UTF-8');
   // The failsafe schema reads every value as text, so a key such as 0012 or 1e5 is not changed into a number.
-  const document = parseDocument(text, { schema: 'failsafe' });
+  // The library does not end a line at a lone CR.
+  const document = parseDocument(text.replace(/\r\n?/g, '\n'), { schema: 'failsafe' });
   const [error] = document.errors;
   // The library's message quotes the line, which may hold a secret.
   if (error) throw new Error(`invalid YAML at line ${error.linePos?.[0].line} (${error.code})`);

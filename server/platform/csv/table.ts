@@ -22,20 +22,24 @@ export function parseTable(content: Buffer, requiredHeaders: string[]): Table {
   if (text.includes('\ufffd') || text.includes('\0')) {
     throw new CsvInputError('The file is not Unicode text. Save it as "CSV UTF-8".');
   }
-  const expectedHeaders = requiredHeaders.map(normalizeName);
+  let fewestMissingHeaders = requiredHeaders;
   let syntaxError: CsvError | undefined;
   for (const delimiter of DELIMITERS) {
     try {
       const records = parseRecords(text, delimiter);
-      const headerIndex = records.findIndex((cells) =>
-        expectedHeaders.every((header) => cells.some((cell) => normalizeName(cell) === header)),
-      );
-      if (headerIndex >= 0) return { records, headerIndex };
+      for (const [headerIndex, cells] of records.entries()) {
+        const names = cells.map(normalizeName);
+        const missingHeaders = requiredHeaders.filter((header) => !names.includes(normalizeName(header)));
+        if (missingHeaders.length === 0) return { records, headerIndex };
+        if (missingHeaders.length < fewestMissingHeaders.length) fewestMissingHeaders = missingHeaders;
+      }
     } catch (error) {
       if (!(error instanceof CsvError)) throw error;
       syntaxError ??= error;
     }
   }
+  if (fewestMissingHeaders.length < requiredHeaders.length)
+    throw new CsvInputError(`The header lacks required columns: ${fewestMissingHeaders.join(', ')}`);
   throw new CsvInputError(
     syntaxError
       ? `Row ${Number(syntaxError.records) + 1}: a quotation mark is misplaced or not closed`

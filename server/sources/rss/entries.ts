@@ -2,6 +2,8 @@ import { parseFeed, type AnyFeed } from 'feedsmith';
 import { SourceError } from '../errors';
 
 const MAX_ENTRY_COUNT = 1000;
+/** UTF-8 Arabic that was decoded as windows-1252 (`Ø§Ù„`) or as windows-1256 (`ط§ظ„`). */
+const MISREAD_UTF8_PATTERN = /(?:[ØÙ][^ -~]){2}|(?:[طظ][^ -~]){4}/;
 
 /** An RSS item or Atom entry. `title` and `summary` may hold HTML. */
 export interface Entry {
@@ -16,10 +18,17 @@ export interface Entry {
 export function parseEntries(document: string): Entry[] {
   const entries = listEntries(parseDocument(document));
   if (entries.length > MAX_ENTRY_COUNT) throw new SourceError(`Feed exceeds ${MAX_ENTRY_COUNT} items`);
-  const undecodedEntries = entries.filter((entry) => entry.title?.includes('\ufffd'));
-  if (undecodedEntries.length > entries.length / 2)
-    throw new SourceError('Feed is not in its declared character encoding');
+  assertCorrectEncoding(entries.map(({ title = '' }) => title));
   return entries;
+}
+
+/** A wrong encoding garbles most titles. A few garbled ones are the outlet's own error. */
+function assertCorrectEncoding(titles: string[]): void {
+  const countMatches = (pattern: RegExp): number => titles.filter((title) => pattern.test(title)).length;
+  if (countMatches(/\ufffd/) > titles.length / 2)
+    throw new SourceError('Feed is not in its declared character encoding');
+  if (countMatches(MISREAD_UTF8_PATTERN) > countMatches(/[ØÙء-ي]/) / 2)
+    throw new SourceError('Feed is UTF-8, but declares another character encoding');
 }
 
 function parseDocument(document: string): AnyFeed {

@@ -85,8 +85,20 @@ test('iCalendar syntax in an entry stays text', async () => {
   expect([event.summary, event.description]).toEqual([titleEn, expect.stringContaining(detailsEn)]);
 });
 
+test('a feed skips an unknown symbol', async () => {
+  const listIds = async (symbols) => (await fetchEvents(`/calendar.ics?symbols=${symbols}`)).map(({ uid }) => uid);
+  const expectedIds = await listIds('ETEL');
+  expect(expectedIds).not.toEqual([]);
+  expect(await listIds('NONE,ETEL')).toEqual(expectedIds);
+});
+
+test('a feed without entries has a component that shows nothing', async () => {
+  const response = await fetch(`${server.url}/calendar.ics?symbols=NONE`);
+  const calendar = new ICAL.Component(ICAL.parse(await response.text()));
+  expect(calendar.getAllSubcomponents().map(({ name }) => name)).toEqual(['vtimezone']);
+});
+
 test.each([
-  ['/calendar.ics?symbols=NONE', 400],
   ['/calendar.ics?lang=fr', 400],
   ['/calendar/1.ics', 400],
   ['/calendar/00000000-0000-4000-8000-000000000000.ics', 404],

@@ -49,6 +49,16 @@ test('reports a feed that is not in its declared encoding', async () => {
   expect(errors).toEqual(['rss: Feed is not in its declared character encoding']);
 });
 
+test('reads UTF-8 that the server labels ISO-8859-1', async () => {
+  const feed = renderRss([createRssItem(1, { title: 'أرباح البنك' })]);
+  expect((await checkFeed(feed, 'text/xml; charset=ISO-8859-1')).records).toMatchObject([{ title: 'أرباح البنك' }]);
+});
+
+test.each(['ISO-8859-1', 'windows-1256'])('reports UTF-8 whose prolog declares %s', async (encoding) => {
+  const { errors } = await checkFeed(renderRss([createRssItem(1, { title: 'أرباح البنك' })], encoding));
+  expect(errors).toEqual(['rss: Feed is UTF-8, but declares another character encoding']);
+});
+
 test.each([
   ['Food & Beverages', 'Food & Beverages'],
   ['M&A deals rise', 'M&A deals rise'],
@@ -59,6 +69,11 @@ test.each([
   ['Profit &lt;b&gt;rises&lt;/b&gt;', 'Profit rises'],
   ['<![CDATA[<h1>Profit<br>rises &amp; more</h1><script>run()</script>]]>', 'Profit rises & more'],
   ['Inflation &lt; 10%', 'Inflation < 10%'],
+  ['Edita sells a unit for &lt;EGP 50m after review', 'Edita sells a unit for <EGP 50m after review'],
+  ['<![CDATA[Offers of <USD 5m and >USD 1m]]>', 'Offers of <USD 5m and >USD 1m'],
+  ['Sold for &lt;a third of its &lt;b&gt;value&lt;/b&gt;', 'Sold for <a third of its value'],
+  ['&lt;COMI&gt; rises', '<COMI> rises'],
+  ['<![CDATA[<FONT color=red>Profit</FONT><o:p></o:p><amp-img src="a"> rises]]>', 'Profit rises'],
 ])('cleans the title %s', async (title, expected) => {
   expect((await readItem({ title })).title).toBe(expected);
 });
@@ -144,6 +159,15 @@ test.each([
   'Sunday, 16 Aug 2026 11:30 EEST',
   'Sun, 16 August 2026 08:30:00 Z',
   'Sun, 16 Aug 2026 11:30:00',
+  'Sun, 16 Aug 2026 10:30:00 GMT+2',
+  'Sun, 16 Aug 2026 10:30:00 GMT+0200',
+  'Sun, 16 Aug 2026 11:30:00 UTC +03:00',
+  'Sun, 16 Aug 2026 18:30:00 GMT+10',
+  'Sun Aug 16 2026 11:30:00 GMT+0300 (Eastern European Summer Time)',
+  'August 16, 2026 11:30 AM',
+  '2026/08/16 11:30',
+  '2026-08-16 10:30:00 +0200',
+  '2026-08-16T10:30:00 GMT+2',
   '2026-08-16T08:30:00Z',
   '2026-08-16 11:30:00',
   'الأحد, 16 أغسطس 2026 11:30:00 +0300',
@@ -172,6 +196,24 @@ test.each([
   'story 5',
 ])('does not guess the date %j', (text) => {
   expect(parseEntryDate(text)).toBeNull();
+});
+
+test.each([
+  ['a past day without a time', 'Tue, 15 Sep 2025', '2025-09-15T00:00:00+03:00'],
+  ['today without a time', 'Sun, 16 Aug 2026', '2026-08-16T12:00:00+03:00'],
+  ['Cairo time labelled GMT', 'Sun, 16 Aug 2026 11:58:00 GMT', '2026-08-16T11:58:00+03:00'],
+  ['a clock that is minutes ahead', 'Sun, 16 Aug 2026 09:05:00 GMT', '2026-08-16T12:05:00+03:00'],
+  ['the month first', '8/12/2026 4:26:13 PM', '2026-08-12T16:26:13+03:00'],
+  ['the day first', '07/08/2026 16:26', '2026-08-07T16:26:00+03:00'],
+])('dates an item with %s', async (_name, pubDate, expected) => {
+  const { publishedAt, isUndated = false } = await readItem({ pubDate });
+  expect([publishedAt, isUndated]).toEqual([new Date(expected), false]);
+});
+
+test('reads all numeric dates of a feed in one order', async () => {
+  const items = ['8/15/2026', '3/8/2026'].map((pubDate, id) => createRssItem(id, { pubDate }));
+  const { records } = await checkFeed(renderRss(items));
+  expect(records[1].publishedAt).toEqual(new Date('2026-03-08T00:00:00+02:00'));
 });
 
 test('reads back any HTTP date', () => {

@@ -80,6 +80,37 @@ test('a WordPress post with a new headline and link stays one item', async () =>
   expect(items).toMatchObject([{ title: 'Edited' }]);
 });
 
+const EDIT = { title: 'Edited', link: 'https://paper.example/edited' };
+const LATER_DATE = 'Sun, 16 Aug 2026 08:45:00 +0000';
+
+test.each([
+  ['a guid that turns https', { guid: 'http://paper.example/?p=1' }, { guid: 'https://www.paper.example/?p=1' }],
+  ['a new headline and link, without a guid', { guid: undefined }, EDIT],
+  ['a new headline, link and guid', { guid: 'https://paper.example/stories/1' }, { ...EDIT, guid: EDIT.link }],
+  ['a new headline, link and lead', { guid: 'story-1' }, { ...EDIT, description: 'Another lead.' }],
+  [
+    'a new headline, slug and date',
+    { guid: undefined, link: 'https://paper.example/3091264/first' },
+    { title: 'Edited', link: 'https://paper.example/3091264/edited', pubDate: LATER_DATE },
+  ],
+])('a story with %s stays one item in later polls', async (_name, original, changes) => {
+  await pollItems([createRssItem(1, original)]);
+  const editedItem = createRssItem(1, { ...original, ...changes });
+  await pollItems([editedItem]);
+  expect(await pollItems([createRssItem(2), editedItem])).toMatchObject([
+    { title: editedItem.title },
+    { title: 'Story 2' },
+  ]);
+});
+
+test.each([
+  ['its date', {}],
+  ['its headline and lead', { title: 'Story 1', description: 'The lead of story 1.', pubDate: LATER_DATE }],
+])('a story that replaces another and shares only %s is a new item', async (_name, overrides) => {
+  await pollItems([createRssItem(1)]);
+  expect(await pollItems([createRssItem(2, overrides)])).toHaveLength(2);
+});
+
 test('a changed tracking parameter gives no new item', async () => {
   await pollItems([createRssItem(1, { guid: undefined, link: 'https://paper.example/1?utm_campaign=a' })]);
   const items = await pollItems([
@@ -115,6 +146,18 @@ test('the validators are still sent after a 304 that omits them', async () => {
     'if-modified-since': lastModified,
   });
   expect((await poller.getStatus()).failureCount).toBe(0);
+});
+
+test('a Last-Modified in the future is not sent back', async () => {
+  outlet.override = { headers: { 'last-modified': 'Tue, 01 Jan 2041 00:00:00 GMT' }, body: renderRss([]) };
+  await poller.pollNow(2);
+  expect(outlet.requests.at(-1).headers).not.toHaveProperty('if-modified-since');
+});
+
+test('after an hour of 304s, a request is unconditional', async () => {
+  server.setTime('2026-08-16T13:00:00+03:00');
+  await poller.pollNow();
+  expect(outlet.requests.at(-1).headers).not.toHaveProperty('if-none-match');
 });
 
 test('an HTML page with status 200 makes the source unhealthy', async () => {

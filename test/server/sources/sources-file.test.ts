@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { SettingsError } from '@egx/server/platform/environment';
@@ -106,4 +106,10 @@ test('names a missing setting', () => {
 
 test('a missing file is a settings error', () => {
   expect(() => loadFeeds({ SOURCES_FILE: path.join(directory, 'missing.yaml') })).toThrow(SettingsError);
+});
+
+test.each(['\r', '\r\n'])('reads the example file with the line end %j', (lineEnd) => {
+  const text = readFileSync(resolveServerPath('sources.example.yaml'), 'utf8');
+  const listNames = (content) => loadFile(content).map((feed) => feed.name);
+  expect(listNames(text.replaceAll('\n', lineEnd))).toEqual(listNames(text));
 });
