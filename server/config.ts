@@ -4,6 +4,7 @@ import { number, object, string } from 'yup';
 import { parseSettings, type Environment } from './platform/environment';
 import { appLinkSettingsSchema, toAppLinkConfig, type AppLinkConfig } from './platform/http/app-links';
 import type { MailConfig } from './platform/mail/smtp';
+import { operatorSettingsSchema, toOperator, type Operator } from './platform/operator';
 
 const PROXY_RANGE_NAMES = ['loopback', 'linklocal', 'uniquelocal'];
 
@@ -38,7 +39,9 @@ const settingsSchema = object({
     .test('ranges', '${path} must list addresses or CIDR ranges', (list) =>
       list.split(',').every((range) => isProxyRange(range.trim())),
     ),
-}).concat(appLinkSettingsSchema);
+})
+  .concat(appLinkSettingsSchema)
+  .concat(operatorSettingsSchema);
 
 export interface Config {
   databaseUrl: string;
@@ -56,6 +59,7 @@ export interface Config {
   signingKey: KeyObject;
   mail: MailConfig;
   appLinks: AppLinkConfig;
+  operator: Operator;
   /** Comma-separated addresses or CIDR ranges whose `X-Forwarded-For` header is trusted. */
   trustedProxies: string;
 }
@@ -78,6 +82,7 @@ export function parseConfig(environment: Environment): Config {
     signingKey: createSecretKey(settings.SIGNING_SECRET, 'utf8'),
     mail: { smtpUrl: settings.SMTP_URL, from: settings.MAIL_FROM, timeoutMs: settings.SMTP_TIMEOUT_MS },
     appLinks: toAppLinkConfig(settings),
+    operator: toOperator(settings),
     trustedProxies: settings.TRUSTED_PROXIES,
   };
 }

@@ -1,3 +1,13 @@
+"""Who runs this server, and whose news it carries."""
+type About {
+  address: String
+  email: String!
+  officialSources: [Publisher!]!
+  phone: String
+  pressSources: [Publisher!]!
+  publisher: Publisher!
+}
+
 """What readers see of a campaign. It has the campaign's id."""
 type Ad {
   advertiserAr: String!
@@ -20,6 +30,8 @@ type AdCampaign {
   """The 50 oldest, oldest first."""
   openReports: [AdReport!]!
   startDate: Date!
+  tapCount: Int!
+  viewCount: Int!
 }
 
 enum AdInteraction {
@@ -207,6 +219,8 @@ type Company {
   """Stable across a change of symbol."""
   id: ID!
   isEgx30: Boolean!
+  isEgx70: Boolean!
+  isInShariaIndex: Boolean!
   isListed: Boolean!
   isin: String
   nameAr: String
@@ -216,6 +230,9 @@ type Company {
   sectorEn: String
   shortNameAr: String
   shortNameEn: String
+
+  """Null unless the right traded in the market's latest session."""
+  subscriptionRight: SubscriptionRight
   symbol: String!
   tradingState: TradingState
 }
@@ -708,7 +725,14 @@ type PricePoint {
   last: Float!
 }
 
+type Publisher {
+  nameAr: String!
+  nameEn: String!
+}
+
 type Query {
+  about: About!
+
   """For editors: the campaigns that have not ended."""
   adCampaigns: [AdCampaign!]!
 
@@ -818,7 +842,23 @@ type Quote {
   asOf: DateTime!
   changePct: Float!
   currency: String!
+
+  """
+  The session's highest trade so far. `last` can lie outside `low` and `high`.
+  """
+  high: Float
   last: Float!
+  low: Float
+
+  """In `currency`."""
+  marketValue: Float
+  previousClose: Float
+
+  """In pounds, whatever `currency` is."""
+  turnoverEgp: Float
+
+  """Shares traded in the session so far."""
+  volume: Float
 }
 
 enum RateDecision {
@@ -1043,6 +1083,17 @@ type Subscription {
   Emits an event when it is published, and again each time it is updated.
   """
   eventPublished: Event!
+}
+
+"""
+A right to subscribe for new shares, with a price that is at least 15 minutes old.
+"""
+type SubscriptionRight {
+  asOf: DateTime!
+  changePct: Float!
+  currency: String!
+  last: Float!
+  symbol: String!
 }
 
 enum TextField {

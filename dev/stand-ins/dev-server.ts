@@ -48,7 +48,8 @@ export async function startDevServer({
   }
   try {
     await seedSampleAccounts(server.runtime);
-    if (market.campaign) await saveCampaign(server.runtime.db, market.campaign);
+    if (market.campaign)
+      await saveCampaign(server.runtime.db, market.campaign, server.runtime.companies.getDirectory());
     await waitForFirstImport(server.runtime);
     return { ...server, mailbox, pushPort: pushSender.port, stop: stopServers };
   } catch (error) {

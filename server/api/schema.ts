@@ -1,3 +1,4 @@
+import './about/about';
 import './accounts/sign-in';
 import './accounts/user';
 import './ads/ads';
@@ -12,6 +13,7 @@ import './events/subscription';
 import './events/thread';
 import './events/withdrawal';
 import './market/companies';
+import './market/subscription-rights';
 import './review/calendar-entries';
 import './review/edits';
 import './review/event-review';

@@ -44,7 +44,9 @@ export function serializeCalendar(
   });
   // RFC 5545 ends every line with CRLF; ical-generator omits the last one.
   const text = `${calendar.toString()}\r\n`;
-  return entries.length > 0 ? text : text.replace('END:VCALENDAR', `${UTC_TIME_ZONE_COMPONENT}\r\nEND:VCALENDAR`);
+  return entries.length > 0
+    ? text
+    : text.replace('END:VCALENDAR', `${UTC_TIME_ZONE_COMPONENT}\r\nEND:VCALENDAR`);
 }
 
 function toEventData(entry: VisibleEntry, language: Language): ICalEventData {

@@ -117,6 +117,7 @@ export interface MarketFeed {
   /** Replaces `pollIntervalMs` outside the exchange's business hours. */
   closedPollIntervalMs?: number;
   publisher?: Publisher;
+  isOfficial?: boolean;
   /** A `Retry-After` delays every feed with the same host. */
   host?: string;
   /** Readers are told that filings are behind while a feed with this flag is unhealthy. */

@@ -4,7 +4,7 @@ export interface Quote {
   changePct: number;
   currency: string;
   marketValue: number | null;
-  /** The session's highest and lowest trades so far. `last` is an average, and can lie outside them. */
+  /** The session's highest and lowest trades so far. `last` can lie outside them. */
   high: number | null;
   low: number | null;
   previousClose: number | null;

@@ -1,3 +1,4 @@
+import { ABOUT_TEXTS } from '@egx/rules/about';
 import { APP_NAME } from '@egx/rules/labels';
 import { LANGUAGES, type Language } from '@egx/rules/language';
 import { LEGAL_NOTICE } from '@egx/rules/legal-notice';
@@ -24,7 +25,7 @@ const LAYOUT_TEMPLATE = `<!doctype html>
 <h1 lang="{{titleLang}}" dir="auto">{{title}}</h1>
 {{> content}}
 </main>
-<footer><a href="/privacy?lang={{lang}}">{{noticeTitle}}</a></footer>
+<footer class="row"><a href="/?lang={{lang}}#contact">{{contactTitle}}</a> <a href="/privacy?lang={{lang}}">{{noticeTitle}}</a></footer>
 </body>
 </html>`;
 
@@ -56,6 +57,7 @@ export function sendPage(
     title,
     titleLang,
     appName: APP_NAME[lang],
+    contactTitle: ABOUT_TEXTS[lang].contactHeading,
     noticeTitle: LEGAL_NOTICE[lang].title,
   };
   return reply
@@ -65,6 +67,7 @@ export function sendPage(
 
 /** Reads the `lang` query parameter. The default is Arabic. */
 export function getPageLanguage(request: FastifyRequest): Language {
-  const { lang } = request.query as { lang?: unknown };
+  // A request whose URL the router refused has no parsed query.
+  const { lang } = (request.query ?? {}) as { lang?: unknown };
   return LANGUAGES.find((language) => language === lang) ?? 'ar';
 }

@@ -6,6 +6,8 @@ import { addAppLinkRoutes } from '../platform/http/app-links';
 import type { Runtime } from '../runtime';
 import { addDeletionRoutes } from './deletion';
 import { addEventRoutes } from './event';
+import { addLandingRoute } from './landing';
+import { sendNotFoundPage } from './not-found';
 import { addPrivacyRoute } from './privacy';
 import { STYLESHEET } from './stylesheet';
 
@@ -25,6 +27,8 @@ export async function registerPages(http: FastifyInstance, { runtime }: { runtim
       },
     },
   });
+  addLandingRoute(http, runtime);
+  http.setNotFoundHandler(sendNotFoundPage);
   addPrivacyRoute(http);
   addDeletionRoutes(http, runtime);
   addEventRoutes(http, runtime);

@@ -28,7 +28,7 @@ small { color: var(--muted); }
 nav, .row { display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between; gap: 0 12px; }
 nav b { display: flex; align-items: center; gap: 8px; font-size: calc(12px + 0.375rem); color: var(--brand); }
 nav img { border-radius: 8px; }
-footer, .centered { text-align: center; }
+.centered { text-align: center; }
 label, [role='alert'] { font-weight: 600; }
 [role='alert'] { color: var(--critical); }
 input, button, .button { width: 100%; min-height: 50px; padding: 8px 12px; border-radius: 12px; font: inherit; }
@@ -43,5 +43,5 @@ button:active, .button:active { opacity: 0.8; }
 .reported { border-style: dashed; color: var(--muted); }
 .denied { border-color: var(--warning); background: var(--warning); color: var(--card); }
 .source { display: grid; padding-top: 8px; border-top: 1px solid var(--border); }
-.stores { justify-content: space-evenly; }
+footer.row, .stores { justify-content: space-evenly; }
 `;

@@ -46,6 +46,7 @@ export function createFeed(source: Source): MarketFeed {
   return {
     name: source.name,
     publisher: source.publisher,
+    isOfficial: source.official,
     host: new URL(source.url).host,
     hasFilings: source.type === 'egx-filings',
     hasQuotes: source.type === 'egx-quotes',

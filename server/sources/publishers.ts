@@ -1,5 +1,6 @@
 import type { Localized } from '@egx/rules/language';
-import type { MarketFeed } from '../model/market-feed';
+import { partition, uniqBy } from 'es-toolkit';
+import type { MarketFeed, Publisher } from '../model/market-feed';
 import type { SourceItem } from '../model/source-item';
 
 const PUBLISHER_NAMES = new Map<string, Localized>([
@@ -28,4 +29,19 @@ export function getPublisherName(
 ): Localized {
   const configuredName = feeds.find((feed) => feed.publisher?.id === publisher)?.publisher?.name;
   return configuredName ?? PUBLISHER_NAMES.get(publisher) ?? { ar: sourceName, en: sourceName };
+}
+
+export type PublisherGroups = Record<'official' | 'press', Publisher[]>;
+
+/** Returns the publishers of `feeds`, in the order of the operator's file. */
+export function groupPublishers(feeds: readonly MarketFeed[]): PublisherGroups {
+  const [officialFeeds, pressFeeds] = partition(feeds, ({ isOfficial = false }) => isOfficial);
+  return { official: listPublishers(officialFeeds), press: listPublishers(pressFeeds) };
+}
+
+function listPublishers(feeds: MarketFeed[]): Publisher[] {
+  return uniqBy(
+    feeds.flatMap(({ publisher }) => publisher ?? []),
+    ({ id }) => id,
+  );
 }

@@ -6,7 +6,11 @@ import { createSampleCampaign } from '../../dev/sample-market/campaign';
 /** Stores a campaign with a new id. By default it starts on the server's current day. */
 export async function createCampaign(server, fields = {}) {
   const sample = createSampleCampaign(getMarketDay(server.runtime.now()));
-  const { current } = await saveCampaign(server.db, { ...sample, id: randomUUID(), ...fields });
+  const { current } = await saveCampaign(
+    server.db,
+    { ...sample, id: randomUUID(), ...fields },
+    server.runtime.companies.getDirectory(),
+  );
   return current;
 }
 

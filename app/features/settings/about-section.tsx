@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
+import Info from 'lucide-react-native/icons/info';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { ListCard } from '../../ui/card';
@@ -12,6 +13,7 @@ export function AboutSection(): ReactNode {
     <>
       <SectionHeading>{t`About the app`}</SectionHeading>
       <ListCard>
+        <ListRow icon={Info} title={t`About us and contact`} onPress={() => router.navigate('/about')} />
         <ListRow
           icon={ShieldCheck}
           title={t`Privacy and legal notice`}

@@ -19,6 +19,7 @@ import { useSavedStock } from './saved-stock';
 import { StockEventList, useStockEvents } from './stock-events';
 import { StockHeader, StockHeaderFragment } from './stock-header';
 import { StockQuery } from './stock-query';
+import { SubscriptionRightCard } from './subscription-right-card';
 import { UnreadEvents } from './unread-events';
 import { INITIAL_RANGE, useStockPreload } from './use-stock-preload';
 
@@ -52,6 +53,7 @@ export function StockScreen(): ReactNode {
   const stockEvents = useStockEvents(id, isPreloaded);
   const savedStock = useSavedStock(id, range, result);
   const company = result.data?.company ?? cachedHeader.data?.company ?? savedStock.company;
+  const subscriptionRight = result.data?.company?.subscriptionRight;
 
   if (!company) {
     // A resolver error also makes `company` null.
@@ -80,6 +82,7 @@ export function StockScreen(): ReactNode {
       </BackHeader>
       <StockEventList {...stockEvents} onRefresh={refetch}>
         <StockHeader company={company} />
+        {subscriptionRight && <SubscriptionRightCard right={subscriptionRight} />}
         <UnreadEvents events={unreadEvents ?? savedStock.unreadEvents} />
         {company.quote && (
           <ChartCard

@@ -14,8 +14,8 @@ export const campaignImporter: Importer<CampaignInput> = {
     startDate: { header: 'start_date', isRequired: true, parseCell: parseDateCell },
     endDate: { header: 'end_date', isRequired: true, parseCell: parseDateCell },
   },
-  async saveRow({ transaction }, row) {
-    const { previous, current } = await saveCampaign(transaction, row);
+  async saveRow({ transaction, directory }, row) {
+    const { previous, current } = await saveCampaign(transaction, row, directory);
     return { id: current.id, previous, current };
   },
 };

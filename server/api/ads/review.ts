@@ -27,6 +27,8 @@ const CampaignType = builder.objectRef<CampaignRow>('AdCampaign').implement({
     ad: t.field({ type: AdType, resolve: (campaign) => campaign }),
     startDate: t.expose('startDate', { type: 'Date' }),
     isPaused: t.exposeBoolean('isPaused'),
+    viewCount: t.exposeInt('viewCount'),
+    tapCount: t.exposeInt('tapCount'),
     openReports: t.field({
       type: [AdReportType],
       description: 'The 50 oldest, oldest first.',

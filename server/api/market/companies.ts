@@ -38,7 +38,7 @@ const loadTradingState = createBatchLoader(async ({ runtime }, companyIds) => {
   );
 });
 
-async function loadMarketStatus(runtime: Runtime): Promise<MarketStatus> {
+export async function loadMarketStatus(runtime: Runtime): Promise<MarketStatus> {
   const { db, now } = runtime;
   const [newestQuoteAt, calendar] = await Promise.all([
     findNewestQuoteTime(db, now()),
@@ -67,6 +67,18 @@ const QuoteType = builder.objectRef<Quote>('Quote').implement({
     last: t.exposeFloat('last'),
     changePct: t.exposeFloat('changePct'),
     currency: t.exposeString('currency'),
+    high: t.exposeFloat('high', {
+      nullable: true,
+      description: "The session's highest trade so far. `last` can lie outside `low` and `high`.",
+    }),
+    low: t.exposeFloat('low', { nullable: true }),
+    previousClose: t.exposeFloat('previousClose', { nullable: true }),
+    volume: t.exposeFloat('volume', { nullable: true, description: 'Shares traded in the session so far.' }),
+    turnoverEgp: t.exposeFloat('turnoverEgp', {
+      nullable: true,
+      description: 'In pounds, whatever `currency` is.',
+    }),
+    marketValue: t.exposeFloat('marketValue', { nullable: true, description: 'In `currency`.' }),
     asOf: t.expose('asOf', { type: 'DateTime' }),
   }),
 });
@@ -84,6 +96,8 @@ export const CompanyType = builder.objectRef<Company>('Company').implement({
     sectorEn: t.exposeString('sectorEn', { nullable: true }),
     currency: t.exposeString('currency'),
     isEgx30: t.exposeBoolean('isEgx30'),
+    isEgx70: t.exposeBoolean('isEgx70'),
+    isInShariaIndex: t.exposeBoolean('isInShariaIndex'),
     isListed: t.exposeBoolean('isListed'),
     aliases: t.stringList({
       description: 'Other names and former symbols, for search.',

@@ -2,6 +2,7 @@ import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
 import { registerCalendarRoutes } from '../../pages/calendar-feed';
+import { sendNotFoundPage } from '../../pages/not-found';
 import { registerPages } from '../../pages/routes';
 import { SettingsError } from '../../platform/environment';
 import { describeError } from '../../platform/errors';
@@ -25,6 +26,10 @@ export async function createHttpServer(runtime: Runtime): Promise<FastifyInstanc
   const http = Fastify({
     bodyLimit: API_LIMITS.requestBytes,
     requestTimeout: API_LIMITS.uploadTimeoutMs,
+    // Messaging apps and people add a slash to a shared link.
+    routerOptions: { ignoreTrailingSlash: true },
+    // The router refuses a link that was cut inside a percent escape, or that has text appended.
+    frameworkErrors: (_error, request, reply) => void sendNotFoundPage(request, reply),
     trustProxy: config.trustedProxies,
   });
   http.setErrorHandler<FastifyError>((err, request, reply) => {

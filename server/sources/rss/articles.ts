@@ -36,14 +36,22 @@ export async function fetchArticles(
   attribution: Pick<ItemRecord, 'kind' | 'publisher'>,
   { signal, checkpoint: savedCheckpoint, now }: FeedRequest,
 ): Promise<FeedBatch> {
-  const checkpoint: Checkpoint = checkpointSchema.isValidSync(savedCheckpoint, { strict: true }) ? savedCheckpoint : { url };
-  const headers = { accept: ACCEPTED_TYPES, ...(checkpoint.url === url && getConditionalHeaders(checkpoint, now)) };
+  const checkpoint: Checkpoint = checkpointSchema.isValidSync(savedCheckpoint, { strict: true })
+    ? savedCheckpoint
+    : { url };
+  const headers = {
+    accept: ACCEPTED_TYPES,
+    ...(checkpoint.url === url && getConditionalHeaders(checkpoint, now)),
+  };
   const response = await sendRequest({ url, timeoutMs, headers, signal });
   if (response.isNotModified) return { items: [], quotes: [] };
 
   const entries = parseEntries(decodeBody(response));
   const identities = identifyEntries(entries, checkpoint.identities ?? []);
-  const readDate = createDateReader(entries.map(({ date = '' }) => date), now);
+  const readDate = createDateReader(
+    entries.map(({ date = '' }) => date),
+    now,
+  );
   const items: ItemRecord[] = [];
   for (const [index, entry] of entries.entries()) {
     const date = readDate(entry.date ?? '');
@@ -59,10 +67,17 @@ export async function fetchArticles(
   }
   const etag = response.headers.get('etag');
   const lastModified = response.headers.get('last-modified');
-  return { items, quotes: [], checkpoint: { url, etag, lastModified, fetchedAtMs: now.getTime(), identities } };
+  return {
+    items,
+    quotes: [],
+    checkpoint: { url, etag, lastModified, fetchedAtMs: now.getTime(), identities },
+  };
 }
 
-function getConditionalHeaders({ etag, lastModified, fetchedAtMs = 0 }: Checkpoint, now: Date): Record<string, string> {
+function getConditionalHeaders(
+  { etag, lastModified, fetchedAtMs = 0 }: Checkpoint,
+  now: Date,
+): Record<string, string> {
   if (now.getTime() - fetchedAtMs >= MAX_VALIDATOR_AGE_MS) return {};
   return {
     ...(etag && { 'if-none-match': etag }),

@@ -52,7 +52,9 @@ export function createDateReader(dateTexts: string[], now: Date): (text: string)
  */
 export function parseEntryDate(text: string, numericDayFormat?: string): Date | null {
   if (!text || text.length > MAX_DATE_LENGTH) return null;
-  const dayFormats = numericDayFormat ? [numericDayFormat, ...UNAMBIGUOUS_DAY_FORMATS] : UNAMBIGUOUS_DAY_FORMATS;
+  const dayFormats = numericDayFormat
+    ? [numericDayFormat, ...UNAMBIGUOUS_DAY_FORMATS]
+    : UNAMBIGUOUS_DAY_FORMATS;
   for (const date of generateCandidates(text, dayFormats)) {
     // An invalid date fails every comparison.
     if (date >= EARLIEST_DATE) return date;
@@ -78,7 +80,9 @@ function selectNumericDayFormat(dateTexts: string[], now: Date): string | undefi
 function correctMislabelledZone(date: Date, now: Date): Date {
   const leadMs = date.getTime() - now.getTime();
   const offsetMs = toMarketTime(now).offset * MINUTE_MS;
-  return leadMs > HOUR_MS && leadMs <= offsetMs + CLOCK_TOLERANCE_MS ? new Date(date.getTime() - offsetMs) : date;
+  return leadMs > HOUR_MS && leadMs <= offsetMs + CLOCK_TOLERANCE_MS
+    ? new Date(date.getTime() - offsetMs)
+    : date;
 }
 
 function* generateCandidates(text: string, dayFormats: string[]): Generator<Date> {

@@ -31,9 +31,30 @@ function findCompany(symbol) {
   return server.runtime.companies.getDirectory().findBySymbol(symbol);
 }
 
-test('importing the bundled companies changes nothing', async () => {
-  const { stdout } = await importFile('companies', readFileSync(resolveServerPath('data/companies.csv')));
+test.each([
+  ['companies.csv', 'companies'],
+  ['holidays.csv', 'holidays'],
+  ['rate-meetings.csv', 'calendar'],
+])('importing the bundled %s changes nothing', async (fileName, subject) => {
+  const { stdout } = await importFile(subject, readFileSync(resolveServerPath(`data/${fileName}`)));
   expect(stdout).toMatch(/^0 added, 0 updated/);
+});
+
+test('a file that lacks a required column names it', async () => {
+  const { stderr } = await importFile(
+    'campaigns',
+    'Ads\nid;advertiser_ar;advertiser_en;text_ar;url;start_date;end_date',
+  );
+  expect(stderr).toBe('The header lacks required columns: text_en\nNothing was imported.');
+});
+
+test('a campaign that promotes a listed share is refused', async () => {
+  const { stderr } = await importFile(
+    'campaigns',
+    'id,advertiser_ar,advertiser_en,text_ar,text_en,url,start_date,end_date\n' +
+      'tip,وسيط,Broker,افتح حسابًا,Invest in COMI today,https://broker.example/,2031-03-01,2031-03-31',
+  );
+  expect(stderr).toContain('Row 2: text_en reads as investment advice on COMI.CA');
 });
 
 test.each([

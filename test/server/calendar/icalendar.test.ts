@@ -86,7 +86,8 @@ test('iCalendar syntax in an entry stays text', async () => {
 });
 
 test('a feed skips an unknown symbol', async () => {
-  const listIds = async (symbols) => (await fetchEvents(`/calendar.ics?symbols=${symbols}`)).map(({ uid }) => uid);
+  const listIds = async (symbols) =>
+    (await fetchEvents(`/calendar.ics?symbols=${symbols}`)).map(({ uid }) => uid);
   const expectedIds = await listIds('ETEL');
   expect(expectedIds).not.toEqual([]);
   expect(await listIds('NONE,ETEL')).toEqual(expectedIds);

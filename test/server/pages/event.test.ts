@@ -37,6 +37,21 @@ test('the page is Arabic and right-to-left by default', async () => {
   expect(body).toContain('<html lang="ar" dir="rtl">');
 });
 
+test('a link with a trailing slash opens the same page', async () => {
+  const eventId = await publishEvent('JUFO.CA');
+  expect(await fetchPage(`/event/${eventId}/?lang=en`)).toEqual({
+    status: 200,
+    body: (await fetchPage(`/event/${eventId}?lang=en`)).body,
+  });
+});
+
+test.each(['/event', '/event/1/2', '/event/1%D8', `/event/${'x'.repeat(200)}`])(
+  'the broken link %s gives a page',
+  async (path) => {
+    expect(await fetchPage(path)).toEqual({ status: 404, body: expect.stringContaining('<html lang="ar"') });
+  },
+);
+
 test('an Arabic title on the English page is marked as Arabic', async () => {
   const { body } = await fetchPage(`/event/${await publishEvent('SWDY.CA', 'بيان بشأن فرع جديد')}?lang=en`);
   expect(body).toContain('<h1 lang="ar"');

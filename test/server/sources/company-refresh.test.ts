@@ -101,6 +101,30 @@ test('follows a change of index membership', async () => {
   expect((await getCompany('COMI.CA')).isEgx30).toBe(false);
 });
 
+test.each([
+  ['Y', true],
+  [null, false],
+])('reads the EGX70 and Sharia index flag %s', async (flag, isMember) => {
+  await pollRows(createListing(await getCompany('JUFO.CA'), { egx70: flag, shariah: flag }));
+  const { data } = await server.executeQuery('{ company(id: "JUFO") { isEgx70 isInShariaIndex } }');
+  expect(data.company).toEqual({ isEgx70: isMember, isInShariaIndex: isMember });
+});
+
+test("serves a session's figures", async () => {
+  await pollRows(createListing(await getCompany('JUFO.CA')));
+  const { data } = await server.executeQuery(
+    '{ company(id: "JUFO") { quote { high low previousClose volume turnoverEgp marketValue } } }',
+  );
+  expect(data.company.quote).toEqual({
+    high: 12.9,
+    low: 12.3,
+    previousClose: 12.65,
+    volume: 40_000,
+    turnoverEgp: 502_000,
+    marketValue: 2_500_000_000,
+  });
+});
+
 test('reloads the company cache only when a company has changed', async () => {
   const reloadDirectory = vi.fn(server.runtime.companies.reloadDirectory);
   const runtime = { ...server.runtime, companies: { ...server.runtime.companies, reloadDirectory } };

@@ -51,7 +51,9 @@ test('reports a feed that is not in its declared encoding', async () => {
 
 test('reads UTF-8 that the server labels ISO-8859-1', async () => {
   const feed = renderRss([createRssItem(1, { title: 'أرباح البنك' })]);
-  expect((await checkFeed(feed, 'text/xml; charset=ISO-8859-1')).records).toMatchObject([{ title: 'أرباح البنك' }]);
+  expect((await checkFeed(feed, 'text/xml; charset=ISO-8859-1')).records).toMatchObject([
+    { title: 'أرباح البنك' },
+  ]);
 });
 
 test.each(['ISO-8859-1', 'windows-1256'])('reports UTF-8 whose prolog declares %s', async (encoding) => {

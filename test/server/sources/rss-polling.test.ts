@@ -84,9 +84,17 @@ const EDIT = { title: 'Edited', link: 'https://paper.example/edited' };
 const LATER_DATE = 'Sun, 16 Aug 2026 08:45:00 +0000';
 
 test.each([
-  ['a guid that turns https', { guid: 'http://paper.example/?p=1' }, { guid: 'https://www.paper.example/?p=1' }],
+  [
+    'a guid that turns https',
+    { guid: 'http://paper.example/?p=1' },
+    { guid: 'https://www.paper.example/?p=1' },
+  ],
   ['a new headline and link, without a guid', { guid: undefined }, EDIT],
-  ['a new headline, link and guid', { guid: 'https://paper.example/stories/1' }, { ...EDIT, guid: EDIT.link }],
+  [
+    'a new headline, link and guid',
+    { guid: 'https://paper.example/stories/1' },
+    { ...EDIT, guid: EDIT.link },
+  ],
   ['a new headline, link and lead', { guid: 'story-1' }, { ...EDIT, description: 'Another lead.' }],
   [
     'a new headline, slug and date',

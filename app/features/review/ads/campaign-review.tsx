@@ -1,3 +1,4 @@
+import { formatNumber, formatPercent } from '@egx/rules/format';
 import { useLingui } from '@lingui/react/macro';
 import Check from 'lucide-react-native/icons/check';
 import Pause from 'lucide-react-native/icons/pause';
@@ -25,6 +26,8 @@ export const CampaignFragment = graphql(
       id
       startDate
       isPaused
+      viewCount
+      tapCount
       ad {
         ...Ad
       }
@@ -87,6 +90,8 @@ export function CampaignReview({ campaign }: { campaign: Campaign }): ReactNode 
           </Text>
         </Touchable>
       </Column>
+      <Divider />
+      <CampaignCounts campaign={campaign} />
       <ReportGroups reports={openReports} />
       <Button
         variant="secondary"
@@ -124,5 +129,27 @@ function CampaignStatus({ campaign }: { campaign: Campaign }): ReactNode {
       )}
       <Text variant="caption" color="muted">{t`From ${startDate} to ${endDate}`}</Text>
     </Row>
+  );
+}
+
+function CampaignCounts({ campaign: { viewCount, tapCount } }: { campaign: Campaign }): ReactNode {
+  const { t } = useLingui();
+  return (
+    <Row gap="xl" wraps>
+      <Figure label={t`Views`} value={formatNumber(viewCount)} />
+      <Figure label={t`Taps`} value={formatNumber(tapCount)} />
+      {viewCount > 0 && <Figure label={t`Tap rate`} value={formatPercent((tapCount / viewCount) * 100)} />}
+    </Row>
+  );
+}
+
+function Figure({ label, value }: { label: string; value: string }): ReactNode {
+  return (
+    <Column>
+      <Text variant="caption" color="muted">
+        {label}
+      </Text>
+      <Text variant="bodyStrong">{value}</Text>
+    </Column>
   );
 }
