@@ -1,3 +1,4 @@
+import { API_LIMITS } from '@egx/server/platform/http/limits';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createUser, getErrorCode } from '../../support/accounts';
@@ -18,11 +19,27 @@ const CALLER_FACTORIES = {
   editor: ({ server }) => createUser(server, { role: 'editor' }),
 };
 
+/** An operation that selects every reachable field exceeds the real limits, which test/server/api covers. */
+const RAISED_LIMITS = {
+  documentCost: 1e12,
+  subscriptionCost: 1e12,
+  documentTokens: 20_000,
+  documentDepth: 32,
+};
+const REAL_LIMITS = { ...API_LIMITS };
+
 let server;
 beforeAll(async () => {
-  server = await startTestServer({ time: '2026-06-17T12:00:00+03:00' });
+  Object.assign(API_LIMITS, RAISED_LIMITS);
+  server = await startTestServer({
+    time: '2026-06-17T12:00:00+03:00',
+    settings: { MAX_COST_PER_MINUTE: `${RAISED_LIMITS.documentCost}` },
+  });
 });
-afterAll(() => server.stop());
+afterAll(() => {
+  Object.assign(API_LIMITS, REAL_LIMITS);
+  return server.stop();
+});
 
 async function readUserRows(userId) {
   const { rows: keyColumns } = await sql`

@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 import { resolveServerPath } from '@egx/server/platform/paths';
-import { difference, without } from 'es-toolkit';
 import { buildSchema, getNamedType, isAbstractType, isLeafType } from 'graphql';
 import { createClient } from 'graphql-ws';
 import { vi } from 'vitest';
@@ -25,10 +24,10 @@ export const rootFields = ['query', 'mutation', 'subscription'].flatMap((operati
 });
 
 /**
- * Builds an operation that selects every field reachable from a root field, except `omittedFields`.
+ * Builds an operation that selects every field reachable from a root field.
  * A cycle ends with `__typename`.
  */
-async function buildOperation({ operationType, parentType, field }, fixture, omittedFields = []) {
+async function buildOperation({ operationType, parentType, field }, fixture) {
   const variables = {};
   const definitions = [];
 
@@ -40,7 +39,7 @@ async function buildOperation({ operationType, parentType, field }, fixture, omi
       definitions.push(`$${variableName}: ${field.args.find((argument) => argument.name === name).type}`);
       return `${name}: $${variableName}`;
     });
-    // Equally named fields of a union's members would conflict. An alias on every field exceeds the token limit.
+    // Equally named fields of a union's members would conflict.
     const alias = unionMembers.includes(parentType) ? `${parentType.name}_${field.name}: ` : '';
     return `${alias}${field.name}${formatArgumentList(assignments)} ${await selectType(getNamedType(field.type), ancestorTypes)}`;
   }
@@ -52,9 +51,7 @@ async function buildOperation({ operationType, parentType, field }, fixture, omi
       ? schema
           .getPossibleTypes(type)
           .map(async (member) => `... on ${member.name} ${await selectType(member, ancestorTypes)}`)
-      : difference(Object.values(type.getFields()), omittedFields).map((child) =>
-          selectField(type, child, [...ancestorTypes, type]),
-        );
+      : Object.values(type.getFields()).map((child) => selectField(type, child, [...ancestorTypes, type]));
     return `{ ${(await Promise.all(selections)).join(' ')} }`;
   }
 
@@ -69,24 +66,10 @@ function formatArgumentList(items) {
 /** Requests `rootField` as `user`, or as a guest without one. */
 export async function requestField(rootField, fixture, user) {
   const headers = user ? { authorization: `Bearer ${user.accessToken}` } : {};
-  if (rootField.operationType !== 'subscription') {
-    const { query, variables } = await buildOperation(rootField, fixture);
-    return fixture.server.executeQuery(query, variables, headers);
-  }
-
-  const results = [];
-  for (const operation of await buildSubscriptions(rootField, fixture))
-    results.push(await getFirstResult(rootField, fixture, operation, headers));
-  return { data: results.map(({ data }) => data), errors: results.find(({ errors }) => errors)?.errors };
-}
-
-/** A subscription has a lower token limit, so each field of its result that is not a leaf gets its own operation. */
-async function buildSubscriptions(rootField, fixture) {
-  const resultType = getNamedType(rootField.field.type);
-  const resultFields = isLeafType(resultType) ? [] : Object.values(resultType.getFields());
-  const compositeFields = resultFields.filter((field) => !isLeafType(getNamedType(field.type)));
-  const omissions = [compositeFields, ...compositeFields.map((field) => without(compositeFields, field))];
-  return Promise.all(omissions.map((omittedFields) => buildOperation(rootField, fixture, omittedFields)));
+  const operation = await buildOperation(rootField, fixture);
+  return rootField.operationType === 'subscription'
+    ? getFirstResult(rootField, fixture, operation, headers)
+    : fixture.server.executeQuery(operation.query, operation.variables, headers);
 }
 
 async function getFirstResult(rootField, fixture, operation, headers) {
