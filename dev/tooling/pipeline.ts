@@ -1,4 +1,5 @@
 import { ingestQueue, scoreQueue } from '@egx/server/pipeline/pipeline';
+import { rereadQueue } from '@egx/server/pipeline/reread';
 import type { Runtime } from '@egx/server/runtime';
 import { waitUntil } from './wait-until';
 
@@ -25,4 +26,12 @@ export async function waitForFirstImport(runtime: Runtime): Promise<void> {
     timeoutMs: FIRST_IMPORT_TIMEOUT_MS,
   });
   await waitForPipeline(runtime, FIRST_IMPORT_TIMEOUT_MS);
+}
+
+/** Resolves when the background reread that follows an upgrade has finished. */
+export function waitForReread({ jobs }: Runtime): Promise<void> {
+  return waitUntil(async () => (await jobs.countPendingJobs(rereadQueue.name)) === 0, {
+    description: 'the reread',
+    intervalMs: 50,
+  });
 }

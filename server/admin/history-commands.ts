@@ -1,7 +1,6 @@
 import path from 'node:path';
 import { getMarketDay } from '@egx/rules/market-time';
 import { Option, type Command } from 'commander';
-import { EXCHANGE_PUBLISHER } from '../pipeline/history/archive-lines';
 import { backfillFeed, isHistoryFeed } from '../pipeline/history/backfill';
 import { ArchiveError } from '../pipeline/history/errors';
 import { importArchive, type ArchiveOptions } from '../pipeline/history/import-archive';
@@ -19,7 +18,6 @@ export function addHistoryCommands(program: Command, context: AdminContext): voi
     .argument('<directory>', 'holds filings/YEAR.jsonl.gz, and optionally closes.csv.gz')
     .option('--from <date>', 'skip what is older', parseStartTime)
     .option('--until <datetime>', 'skip what is newer', parseEndTime)
-    .option('--publisher <id>', 'the publisher id of the exchange in SOURCES_FILE', EXCHANGE_PUBLISHER)
     .addOption(
       new Option('--date-order <order>', 'how to read 03/04/2025 in the closes').choices(DATE_ORDERS),
     )
@@ -38,8 +36,15 @@ async function runArchiveImport(
 ): Promise<void> {
   // npm runs a script in the project's root, and passes the caller's directory in INIT_CWD.
   const absoluteDirectory = path.resolve(context.environment.INIT_CWD ?? '', directory);
+  const feeds = context.environment.SOURCES_FILE ? loadFeeds(context.environment) : [];
+  const publisher = feeds.find(({ hasFilings }) => hasFilings)?.publisher?.id;
   const result = await runWithPipeline(context, (runtime) =>
-    importArchive(runtime, absoluteDirectory, options, createImportListener(context.output)),
+    importArchive(
+      runtime,
+      absoluteDirectory,
+      { ...options, publisher },
+      createImportListener(context.output),
+    ),
   ).catch((error: unknown) => {
     throw error instanceof ArchiveError ? new AdminError(error.message) : error;
   });

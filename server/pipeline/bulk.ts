@@ -8,7 +8,7 @@ import type { ReadReport } from './reports';
 import type { WorkerPool } from './workers/pool';
 
 /** A live item waits for at most one batch, which holds the lock on event writes for a fraction of a second. */
-export const REPORTS_PER_BATCH = 250;
+export const REPORTS_PER_BATCH = 125;
 
 /** A row or an item that was set aside. */
 export interface Rejection {

@@ -47,11 +47,11 @@ export async function storeItems(
   });
   if (!rows[0]) return [];
   const columns = sql.join(Object.keys(rows[0]).map((column) => sql.ref(column)));
-  const { rows: pendingItems } = await sql<{ id: string }>`
+  const { rows: pendingItems } = await sql<{ id: string; isNew: boolean }>`
     insert into source_items (${columns}) select ${columns} from ${bindRows('sourceItems', rows)}
     on conflict (publisher, source_id, lang) do update ${origin === 'history' ? RESUME_IMPORT : APPLY_EDIT}
-    returning id
+    returning id, xmax = 0 as is_new
   `.execute(db);
-  await updateAttachments(db, items);
+  if (pendingItems.filter(({ isNew }) => isNew).length < items.length) await updateAttachments(db, items);
   return pendingItems.map(({ id }) => id);
 }

@@ -14,8 +14,8 @@ import {
   type ImportProgress,
 } from './import-history';
 
-/** Newer filings are left to the polls: one that a backfill stored first would alert nobody. */
-const MIN_AGE_DAYS = 2;
+/** Newer filings are left to the polls: one that a backfill stored first would alert nobody. A page can hold one more day. */
+const MIN_AGE_DAYS = 3;
 const MAX_RETRY_COUNT = 8;
 const FIRST_RETRY_DELAY_MS = SECOND_MS;
 

@@ -1,4 +1,5 @@
 import { availableParallelism } from 'node:os';
+import { MINUTE_MS } from '@egx/rules/durations';
 import { clamp } from 'es-toolkit';
 import { Piscina } from 'piscina';
 import { resolveServerPath } from '../../platform/paths';
@@ -23,8 +24,9 @@ export async function runWithWorkers<Result>(run: (workers: WorkerPool) => Promi
   const threadCount = clamp(availableParallelism() - 1, 1, MAX_THREAD_COUNT);
   const pool = new Piscina({
     filename: resolveServerPath('pipeline/workers/entry.js'),
-    minThreads: threadCount,
+    minThreads: 1,
     maxThreads: threadCount,
+    idleTimeout: MINUTE_MS,
   });
 
   function runTask<Name extends keyof Tasks>(

@@ -1,5 +1,9 @@
+import { DAY_MS } from '@egx/rules/durations';
+import { runEventTransaction } from '@egx/server/events/write-lock';
 import { storeBatch } from '@egx/server/pipeline/intake';
+import { range } from 'es-toolkit';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { waitForPipeline } from '../../../dev/tooling/pipeline';
 import { startTestServer } from '../../support/server';
 
 const NOW = '2026-06-17T12:00:00+03:00';
@@ -81,4 +85,28 @@ test('adds attachments to a stored item without counting an edit', async () => {
   const batch = { items: [createFiling('linked', { publisher: 'egx', attachments })], quotes: [] };
   expect(await storeBatch(server.runtime, 'test', batch)).toBe(0);
   expect(await listItems('linked')).toMatchObject([{ attachments }]);
+});
+
+test('a live filing is published before the catch-up that was polled ahead of it', async () => {
+  const createOldFiling = (index) =>
+    createFiling(`old ${index}`, {
+      publishedAt: new Date(Date.parse(NOW) - (index + 1) * DAY_MS).toISOString(),
+    });
+  // The lock stops the ingest worker at its first job, until all jobs are queued.
+  await runEventTransaction(server.db, async () => {
+    await storeBatch(server.runtime, 'EGX', { items: range(201).map(createOldFiling), quotes: [] });
+    await storeBatch(server.runtime, 'EGX', {
+      items: [createFiling('urgent', { symbol: 'ETEL.CA' })],
+      quotes: [],
+    });
+  });
+  await waitForPipeline(server.runtime);
+  const entries = await server.db
+    .selectFrom('feedEntries')
+    .innerJoin('sourceItems', 'sourceItems.eventId', 'feedEntries.eventId')
+    .select('sourceId')
+    .where('sourceId', 'in', ['urgent', 'old 50'])
+    .orderBy('feedEntries.id')
+    .execute();
+  expect(entries).toEqual([{ sourceId: 'urgent' }, { sourceId: 'old 50' }]);
 });

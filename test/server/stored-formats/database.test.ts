@@ -1,6 +1,6 @@
 // The server rereads stored items after an upgrade, so these tests assert no generated text or importance.
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { waitForPipeline } from '../../../dev/tooling/pipeline';
+import { waitForPipeline, waitForReread } from '../../../dev/tooling/pipeline';
 import { completeFlow } from '../../support/accounts';
 import { createRecordingSender, getCompanyId, waitForAlerts } from '../../support/alerts';
 import { fetchPublicEvent, fetchReviewEvent } from '../../support/review';
@@ -19,6 +19,7 @@ beforeAll(async () => {
     createDatabase: restoreReleaseDatabase,
   });
   await waitForPipeline(server.runtime);
+  await waitForReread(server.runtime);
   await waitForAlerts(server);
   user = await resumeSession(stored.user);
   editor = await resumeSession(stored.editor);
