@@ -16,7 +16,7 @@ export const ABOUT_TEXTS: Localized<AboutTexts> = {
   ar: {
     title: 'من نحن',
     introduction:
-      'إفصاحات البورصة المصرية وأخبارها في مكان واحد: ماذا حدث لأسهمك، وهل الخبر رسمي، وما المواعيد التي تهمك.',
+      'إفصاحات البورصة المصرية وأخبارها في مكان واحد: ماذا حدث، وهل الخبر رسمي، وما المواعيد التي تهمك.',
     contactHeading: 'الناشر وبيانات التواصل',
     sourcesHeading: 'مصادرنا',
     officialSourcesLabel: 'جهات رسمية',
@@ -44,7 +44,7 @@ export const ABOUT_TEXTS: Localized<AboutTexts> = {
   en: {
     title: 'About us',
     introduction:
-      'The filings and news of the Egyptian Exchange in one place: what happened to your stocks, whether it is official, and which dates matter.',
+      'The filings and news of the Egyptian Exchange in one place: what happened, whether it is official, and which dates matter.',
     contactHeading: 'Publisher and contact',
     sourcesHeading: 'Our sources',
     officialSourcesLabel: 'Official',

@@ -1,11 +1,16 @@
 import { ABOUT_TEXTS, getTelephoneUrl } from '@egx/rules/about';
-import { APP_NAME, DISCLAIMER } from '@egx/rules/labels';
-import type { Language } from '@egx/rules/language';
+import { DISCLAIMER } from '@egx/rules/labels';
+import type { Language, Localized } from '@egx/rules/language';
 import type { FastifyInstance } from 'fastify';
 import type { MarketFeed } from '../model/market-feed';
 import type { Runtime } from '../runtime';
 import { groupPublishers } from '../sources/publishers';
 import { getPageLanguage, sendPage } from './layout';
+
+const HEADLINE: Localized = {
+  ar: 'اعرف ما حدث لأسهمك في البورصة المصرية',
+  en: 'Know what happened to your EGX stocks',
+};
 
 const HEAD_TEMPLATE = '<meta name="description" content="{{texts.introduction}}">';
 
@@ -49,7 +54,7 @@ export function addLandingRoute(http: FastifyInstance, { config, feeds }: Runtim
     };
     return sendPage(reply, {
       lang,
-      title: APP_NAME[lang],
+      title: HEADLINE[lang],
       headTemplate: HEAD_TEMPLATE,
       template: TEMPLATE,
       values,

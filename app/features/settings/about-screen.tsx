@@ -1,5 +1,6 @@
 import { ABOUT_TEXTS, getTelephoneUrl } from '@egx/rules/about';
 import { isolateLtr } from '@egx/rules/format';
+import { detectLanguage } from '@egx/rules/language';
 import { useLingui } from '@lingui/react/macro';
 import Mail from 'lucide-react-native/icons/mail';
 import Newspaper from 'lucide-react-native/icons/newspaper';
@@ -83,7 +84,11 @@ function ContactSection({ about: { publisher, address, email, phone } }: { about
     <>
       <SectionHeading>{ABOUT_TEXTS[language].contactHeading}</SectionHeading>
       <ListCard>
-        <ListRow icon={Newspaper} title={publisher[language]} subtitle={address ?? undefined} />
+        <ListRow
+          icon={Newspaper}
+          title={isolateIfLatin(publisher[language])}
+          subtitle={address ? isolateIfLatin(address) : undefined}
+        />
         <ListRow icon={Mail} title={isolateLtr(email)} onPress={() => openContactUrl(`mailto:${email}`)} />
         {phone && (
           <ListRow
@@ -95,6 +100,11 @@ function ContactSection({ about: { publisher, address, email, phone } }: { about
       </ListCard>
     </>
   );
+}
+
+/** In an Arabic layout, the number of "12 Tahrir Street" would otherwise move to its end. */
+function isolateIfLatin(text: string): string {
+  return detectLanguage(text) === 'en' ? isolateLtr(text) : text;
 }
 
 function SourcesSection({ about }: { about: About }): ReactNode {

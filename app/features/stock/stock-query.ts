@@ -3,14 +3,23 @@ import { PriceChartFragment } from './chart/chart-data';
 import { StockHeaderFragment } from './stock-header';
 import { SubscriptionRightFragment } from './subscription-right-card';
 
+export const StockCompanyFragment = graphql(
+  `
+    fragment StockCompany on Company {
+      ...StockHeader
+      subscriptionRight {
+        ...SubscriptionRight
+      }
+    }
+  `,
+  [StockHeaderFragment, SubscriptionRightFragment],
+);
+
 export const StockQuery = graphql(
   `
     query Stock($id: ID!, $range: ChartRange!) {
       company(id: $id) {
-        ...StockHeader
-        subscriptionRight {
-          ...SubscriptionRight
-        }
+        ...StockCompany
       }
       stock(id: $id) {
         id
@@ -20,5 +29,5 @@ export const StockQuery = graphql(
       }
     }
   `,
-  [StockHeaderFragment, PriceChartFragment, SubscriptionRightFragment],
+  [StockCompanyFragment, PriceChartFragment],
 );

@@ -6,7 +6,7 @@ import { EventCardFragment } from '../../components/event/event-card';
 import { EventRowFragment } from '../../components/event/event-row';
 import { useWatchItem } from '../../stores/watchlist-store';
 import { PriceChartFragment, type ChartRange } from './chart/chart-data';
-import { StockHeaderFragment } from './stock-header';
+import { StockCompanyFragment } from './stock-query';
 
 export const INITIAL_RANGE: ChartRange = 'month';
 
@@ -15,7 +15,7 @@ const StockPageQuery = graphql(
   `
     query StockPage($id: ID!, $range: ChartRange!, $lastReadAt: DateTime) {
       company(id: $id) {
-        ...StockHeader
+        ...StockCompany
       }
       stock(id: $id) {
         id
@@ -35,7 +35,7 @@ const StockPageQuery = graphql(
       }
     }
   `,
-  [StockHeaderFragment, PriceChartFragment, EventRowFragment, EventCardFragment],
+  [StockCompanyFragment, PriceChartFragment, EventRowFragment, EventCardFragment],
 );
 
 interface StockPreload {
