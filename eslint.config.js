@@ -21,6 +21,13 @@ const PHONE_DIRECTORIES = ['rules', 'app'];
 /** TypeScript's DOM library declares these, but they are absent or incomplete on Hermes. */
 const BROWSER_GLOBALS = ['crypto', 'document', 'localStorage', 'location', 'navigator', 'window'];
 
+const PHONE_SYNTAX_RESTRICTIONS = [
+  {
+    selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
+    message: 'What only a browser needs is handed in from dev/app/browser.',
+  },
+];
+
 const LUCIDE_INDEX_RESTRICTION = {
   name: 'lucide-react-native',
   allowTypeImports: true,
@@ -79,8 +86,10 @@ export default defineConfig(
   { files: ['{app,dev/app}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   {
     files: PHONE_DIRECTORIES.map((directory) => `${directory}/**/*.{ts,tsx}`),
-    ignores: ['**/*.web.*'],
-    rules: { 'no-restricted-globals': ['error', ...BROWSER_GLOBALS] },
+    rules: {
+      'no-restricted-globals': ['error', ...BROWSER_GLOBALS],
+      'no-restricted-syntax': ['error', ...PHONE_SYNTAX_RESTRICTIONS],
+    },
   },
   Object.entries(FORBIDDEN_IMPORTS).map(createImportRule),
 );

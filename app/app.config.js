@@ -31,7 +31,7 @@ module.exports = {
   slug: 'egx-news',
   scheme: 'egxnews',
   version: require('./package.json').version,
-  platforms: ['ios', 'android', 'web'],
+  platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   // Paths are absolute because a second entry in another directory reuses this file.
@@ -85,7 +85,6 @@ module.exports = {
       'android.permission.USE_FINGERPRINT',
     ],
   },
-  web: { output: 'single', favicon: require.resolve('./assets/icon.png') },
   plugins: [
     ['expo-router', { root: './routes', sitemap: false }],
     [

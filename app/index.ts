@@ -1,7 +1,9 @@
 import { parseApiUrl } from './api/api-url';
 import { startErrorReporting } from './device/error-reporting';
 import { createNativeCalendar } from './device/native-calendar';
+import { nativeSharing } from './device/native-sharing';
 import { createNativeNotifications } from './device/notifications/native-notifications';
+import { keychainStorage } from './device/secure-storage';
 import { start } from './start';
 
 const reportError = startErrorReporting({
@@ -14,5 +16,7 @@ start({
   reportError,
   notifications: createNativeNotifications(),
   deviceCalendar: createNativeCalendar(),
+  secureStorage: keychainStorage,
+  sharing: nativeSharing,
   apiUrl: parseApiUrl(process.env.EXPO_PUBLIC_API_URL),
 });

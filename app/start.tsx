@@ -1,4 +1,4 @@
-// Must be the first import: it installs Fast Refresh on web.
+// Must be the first import, as in expo-router's own entry.
 import '@expo/metro-runtime';
 import './i18n/polyfills';
 import { registerRootComponent } from 'expo';
@@ -7,7 +7,7 @@ import { Fragment, type ComponentType, type PropsWithChildren, type ReactNode } 
 import type { Client } from 'urql';
 import { create } from 'zustand';
 import { createApiClient } from './api/client';
-import { deleteSharedFiles } from './device/share-file';
+import { setSecureStorage } from './device/persisted-store';
 import { AppProviders } from './features/shell/app-providers';
 import { StartupGate } from './features/shell/startup-gate';
 import { loadCatalogs } from './i18n/catalogs';
@@ -24,7 +24,7 @@ export function start(services: Services, Wrapper: ComponentType<PropsWithChildr
   const useApiClient = create(() => ({ apiClient: createSessionClient() }));
   // A new client is urql's way to drop its cache.
   onSignOut(() => useApiClient.setState({ apiClient: createSessionClient() }));
-  onSignOut(deleteSharedFiles);
+  onSignOut(services.sharing.deleteSharedFiles);
   // A toast's Undo would add the user's stock to the guest's watchlist.
   onSignOut(hideToast);
   onSignOut(() => void services.notifications.dismissNotifications());
@@ -52,6 +52,7 @@ export function start(services: Services, Wrapper: ComponentType<PropsWithChildr
   }
 
   void preventAutoHideAsync();
+  setSecureStorage(services.secureStorage);
   loadCatalogs();
   syncActiveLanguage();
   registerRootComponent(App);

@@ -39,10 +39,8 @@ export function startErrorReporting(settings: RollbarSettings): ReportError | un
         resolve();
       });
     });
-  if (Platform.OS !== 'web') {
-    reportUncaughtErrors(reportError);
-    reportUnhandledRejections(reportError);
-  }
+  reportUncaughtErrors(reportError);
+  reportUnhandledRejections(reportError);
   return reportError;
 }
 

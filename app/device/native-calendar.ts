@@ -26,9 +26,7 @@ type EventDetails = Pick<ExpoCalendarEvent, 'title' | 'notes' | 'allDay' | 'star
   endTimeZone?: string;
 };
 
-/** Returns null in a browser, which has no access to calendars. */
-export function createNativeCalendar(): DeviceCalendar | null {
-  if (Platform.OS === 'web') return null;
+export function createNativeCalendar(): DeviceCalendar {
   return {
     // Full access, not write-only: iOS otherwise hides the calendars and the events that were added.
     hasPermission: async () => (await getCalendarPermissions()).granted,

@@ -10,7 +10,7 @@ import type { StateStorage } from 'zustand/middleware';
 const OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 /** The iOS keychain, or storage that the Android keystore encrypts. */
-export const secureStorage: StateStorage = {
+export const keychainStorage: StateStorage = {
   getItem: (key) => getItemAsync(key, OPTIONS),
   setItem: (key, value) => setItemAsync(key, value, OPTIONS),
   removeItem: (key) => deleteItemAsync(key, OPTIONS),

@@ -1,7 +1,6 @@
 import { getTokenFamily, type Role, type UserSettings } from '@egx/rules/accounts';
 import { isEqual } from 'es-toolkit';
 import { createPersistedStore } from '../device/persisted-store';
-import { secureStorage } from '../device/secure-storage';
 
 /** Keeps the stored value below 2 KB, which some iOS versions require. */
 const MAX_PENDING_REVOCATIONS = 10;
@@ -29,7 +28,7 @@ interface SessionState {
 export const useSession = createPersistedStore<SessionState>({
   name: 'session',
   version: 1,
-  storage: secureStorage,
+  isSecure: true,
   initialState: { session: null, expiredUser: null, pendingRevocations: [] },
 });
 

@@ -1,10 +1,12 @@
-import { useEffect, useState } from 'react';
-import { Animated, Easing, Platform } from 'react-native';
+import { use, useEffect, useState } from 'react';
+import { Animated, Easing } from 'react-native';
+import { UiOverridesContext } from './overrides';
 
 const TRANSITION_MS = 180;
 
 /** Returns a value for an opacity or a transform, which eases to `targetValue` whenever that changes. */
 export function useTransitionValue(targetValue: number, initialValue = targetValue): Animated.Value {
+  const { useNativeDriver = true } = use(UiOverridesContext);
   const [value] = useState(() => new Animated.Value(initialValue));
 
   useEffect(() => {
@@ -12,11 +14,11 @@ export function useTransitionValue(targetValue: number, initialValue = targetVal
       toValue: targetValue,
       duration: TRANSITION_MS,
       easing: Easing.out(Easing.cubic),
-      useNativeDriver: Platform.OS !== 'web',
+      useNativeDriver,
     });
     animation.start();
     return () => animation.stop();
-  }, [value, targetValue]);
+  }, [value, targetValue, useNativeDriver]);
 
   return value;
 }

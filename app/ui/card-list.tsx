@@ -1,15 +1,13 @@
 import { SECOND_MS } from '@egx/rules/durations';
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
-import { useCallback, type ReactElement, type ReactNode, type Ref } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { use, useCallback, type ReactElement, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { UiOverridesContext } from './overrides';
 import { RefreshControl } from './refresh-control';
 import { SPACING } from './theme';
 
-// On web, Legend List would forward these props to the DOM.
-const KEYBOARD_PROPS = Platform.select({
-  native: { keyboardDismissMode: 'on-drag', keyboardShouldPersistTaps: 'handled' } as const,
-});
+const KEYBOARD_PROPS = { keyboardDismissMode: 'on-drag', keyboardShouldPersistTaps: 'handled' } as const;
 
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50, minimumViewTime: SECOND_MS };
 
@@ -47,6 +45,7 @@ export function CardList<Item>({
   onItemsViewed,
   ref,
 }: CardListProps<Item>): ReactNode {
+  const { listKeyboardProps = KEYBOARD_PROPS } = use(UiOverridesContext);
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg;
   const renderCell = useCallback(
     ({ item }: { item: Item }) => <View style={styles.cell}>{renderItem(item)}</View>,
@@ -71,7 +70,7 @@ export function CardList<Item>({
         onItemsViewed &&
         (({ viewableItems }) => onItemsViewed(viewableItems.map(({ item }: { item: Item }) => item)))
       }
-      {...KEYBOARD_PROPS}
+      {...listKeyboardProps}
       style={styles.list}
       contentContainerStyle={{ paddingBottom }}
       refreshControl={onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}

@@ -8,6 +8,7 @@ import { Keyboard, Platform } from 'react-native';
 import { useLanguage } from '../i18n/language';
 import { IconButton } from './icon-button';
 import { Row } from './layout';
+import { UiOverridesContext } from './overrides';
 import { Text } from './text';
 import { ColorSchemeContext, createThemedStyles, RADIUS, SPACING, useColors } from './theme';
 import { Touchable } from './touchable';
@@ -22,8 +23,13 @@ export interface DateTimeInputProps {
 
 const VALUE_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
+export function DateTimeInput(props: DateTimeInputProps): ReactNode {
+  const { DateTimeInput: Component = NativeDateTimeInput } = use(UiOverridesContext);
+  return <Component {...props} />;
+}
+
 /** Opens the platform's picker: a dialog on Android, and an inline one on iOS. */
-export function DateTimeInput({ label, mode, value, onChange }: DateTimeInputProps): ReactNode {
+function NativeDateTimeInput({ label, mode, value, onChange }: DateTimeInputProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   const language = useLanguage();

@@ -3,7 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode, type Ref } from 'react';
-import { Platform, TextInput, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 import { useDirection, type Direction } from '../i18n/language';
 import { FieldFrame } from './field-frame';
 import { useHasLargeText } from './font-scale';
@@ -125,14 +125,6 @@ const useStyles = createThemedStyles((colors) => ({
     color: colors.text,
     fontFamily: TYPOGRAPHY.body.fontFamily,
     fontSize: TYPOGRAPHY.body.fontSize,
-    // The box draws the focus ring.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
-  multiline: {
-    minHeight: 68,
-    textAlignVertical: 'top',
-    // A native multiline input grows with its text by default.
-    ...Platform.select({ web: { fieldSizing: 'content' } }),
-  },
+  multiline: { minHeight: 68, textAlignVertical: 'top' },
 }));

@@ -1,13 +1,14 @@
 import type { Language } from '@egx/rules/language';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import {
   Text as NativeText,
   Platform,
   type TextProps as NativeTextProps,
   type TextStyle,
 } from 'react-native';
-import { DIRECTIONS, useLanguage, type Direction } from '../i18n/language';
+import { DIRECTIONS, useLanguage } from '../i18n/language';
 import { getFontScale } from './font-scale';
+import { UiOverridesContext } from './overrides';
 import { MAX_FONT_SCALE, TYPOGRAPHY, useColors, type ColorName } from './theme';
 
 const RIGHT_TO_LEFT_MARK = '\u200f';
@@ -43,13 +44,14 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const colors = useColors();
+  const { getTextAlign = getNativeTextAlign } = use(UiOverridesContext);
   const interfaceLanguage = useLanguage();
   const contentLanguage = language ?? interfaceLanguage;
   const textStyle: TextStyle = {
     // Without it, text in a row overflows instead of wrapping.
     flexShrink: 1,
     color: colors[color],
-    textAlign: getTextAlign(align, DIRECTIONS[interfaceLanguage]),
+    textAlign: align === 'center' ? align : getTextAlign(align, DIRECTIONS[interfaceLanguage]),
     writingDirection: DIRECTIONS[contentLanguage],
   };
   return (
@@ -68,11 +70,9 @@ export function Text({
   );
 }
 
-/** iOS and Android swap `left` and `right` in a right-to-left layout; a browser does not. */
-function getTextAlign(align: Alignment, layoutDirection: Direction): TextStyle['textAlign'] {
-  if (align === 'center') return 'center';
-  if (Platform.OS === 'web' && layoutDirection === 'rtl') return align === 'start' ? 'right' : 'left';
-  return align === 'start' ? 'left' : 'right';
+/** iOS and Android swap `left` and `right` in a right-to-left layout. */
+function getNativeTextAlign(edge: 'start' | 'end'): TextStyle['textAlign'] {
+  return edge === 'start' ? 'left' : 'right';
 }
 
 /** Android ignores `writingDirection`, and lays out Arabic text that starts with a ticker left to right. */

@@ -1,21 +1,22 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { Appearance, Platform, useColorScheme } from 'react-native';
+import { use, useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { Appearance, useColorScheme } from 'react-native';
+import { UiOverridesContext } from './overrides';
 import { ColorSchemeContext, PALETTES, type ColorScheme } from './theme';
 
 export function ThemeProvider({
   appearance,
   children,
 }: PropsWithChildren<{ appearance: ColorScheme | 'system' }>): ReactNode {
+  const { setColorScheme = Appearance.setColorScheme } = use(UiOverridesContext);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
 
   useEffect(() => {
-    // Themes the keyboard and system dialogs. A browser has no such override.
-    if (Platform.OS !== 'web')
-      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
-  }, [appearance]);
+    // Themes the keyboard and system dialogs.
+    setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance, setColorScheme]);
 
   useEffect(() => {
     void setBackgroundColorAsync(PALETTES[scheme].background);

@@ -4,7 +4,6 @@ import { useColors } from '@egx/app/ui/theme';
 import type { Localized } from '@egx/rules/language';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
-import { NotificationOverlay } from './notifications/notification-overlay';
 
 const RIBBON_TEXT: Localized =
   process.env.EXPO_PUBLIC_DATA_SOURCE === 'file'
@@ -23,7 +22,6 @@ export function DevFrame({ children }: PropsWithChildren): ReactNode {
         </Text>
       </SafeAreaView>
       {children}
-      <NotificationOverlay />
     </SafeAreaProvider>
   );
 }

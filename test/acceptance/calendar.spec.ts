@@ -70,8 +70,8 @@ test('a moved date is updated in the calendar when the app next starts on the fe
   await expect.poll(() => readDeviceEvents(page)).toMatchObject([{ date: '2027-01-26' }]);
 });
 
-test('a browser downloads the entry as an .ics file', async ({ page }) => {
-  await tapAddToCalendar(page, 'off');
+test('without the permission, the entry downloads as an .ics file', async ({ page }) => {
+  await tapAddToCalendar(page, 'denied');
   const downloadPromise = page.waitForEvent('download');
   await getButton(page, 'Download an .ics file').click();
 

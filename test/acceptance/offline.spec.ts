@@ -72,7 +72,8 @@ test('acceptance 11: the feed loads offline with the banner, and a removal syncs
   await expect(getBanner(page)).toBeHidden();
 });
 
-test('the 200th event opens offline without having been viewed', async ({ page, server }) => {
+/** Returns the function that restores the API. */
+async function openLastSavedEventOffline(page, server) {
   await insertPublishedEvents(
     server,
     range(1, 206).map((number) => ({
@@ -82,7 +83,7 @@ test('the 200th event opens offline without having been viewed', async ({ page, 
     })),
   );
   await startOnline(page);
-  await restartOffline(page);
+  const restoreConnection = await restartOffline(page);
 
   await getEventCards(page).first().hover();
   await expect(async () => {
@@ -90,6 +91,20 @@ test('the 200th event opens offline without having been viewed', async ({ page, 
     await expect(page.getByText('Older events could not be loaded')).toBeInViewport({ timeout: 500 });
   }).toPass();
   await page.getByText('Statement 200').click();
+  return restoreConnection;
+}
+
+test('the feed stays virtualised when its events change beneath another screen', async ({ page, server }) => {
+  const restoreConnection = await openLastSavedEventOffline(page, server);
+  await restoreConnection();
+  await expect(page.getByText('Older events could not be loaded')).toHaveCount(0, BACKGROUND_TIMEOUT);
+
+  await expect(page.getByText('Summary 200').last()).toBeVisible();
+  expect(await page.getByText(/^Statement\s\d+$/).count()).toBeLessThan(30);
+});
+
+test('the 200th event opens offline without having been viewed', async ({ page, server }) => {
+  await openLastSavedEventOffline(page, server);
   await expect(page.getByText('Summary 200')).toBeVisible();
 });
 

@@ -2,12 +2,11 @@ import { create } from 'zustand';
 import type { AddResult } from './added-events';
 import type { CalendarEntry } from './calendar-query';
 
-/** `unsupported`: the app runs in a browser. */
-export type AddAttempt = AddResult | { outcome: 'failed' | 'unsupported' };
+export type AddAttempt = AddResult | { outcome: 'failed' };
 
 interface EntrySheetState {
   isOpen: boolean;
-  /** Outlives `isOpen`, so that the sheet keeps its content while it fades out. */
+  /** Outlives `isOpen`, so that the sheet keeps its content while it closes. */
   entry: CalendarEntry | null;
   attempt: AddAttempt | null;
 }

@@ -27,7 +27,6 @@ export function useAddToCalendar(): (entry: CalendarEntry) => void {
   }
 
   return (entry) => {
-    if (!deviceCalendar) return showAttempt(entry, { outcome: 'unsupported' });
     addEntry(deviceCalendar, entry, language).then(
       (result) => showAttempt(entry, result),
       () => showAttempt(entry, { outcome: 'failed' }),

@@ -15,7 +15,7 @@ import {
   type Notification,
   type NotificationResponse,
 } from 'expo-notifications';
-import { Linking, Platform } from 'react-native';
+import { Linking } from 'react-native';
 import type { NotificationPermission, Notifications } from './notifications';
 import type { TapBuffer } from './tap-buffer';
 
@@ -30,8 +30,7 @@ export function createExpoAdapter(tapBuffer: TapBuffer): Notifications {
   }
 
   addNotificationResponseReceivedListener(reportResponse);
-  // The call throws in a browser, where the release entry opens without push.
-  const launchResponse = Platform.OS === 'web' ? null : getLastNotificationResponse();
+  const launchResponse = getLastNotificationResponse();
   if (launchResponse) reportResponse(launchResponse);
 
   return {

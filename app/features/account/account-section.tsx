@@ -9,7 +9,7 @@ import { ActivityIndicator } from 'react-native';
 import { useClient } from 'urql';
 import { graphql } from '../../api/graphql';
 import { fetchQuery, runMutation } from '../../api/requests';
-import { shareJsonFile } from '../../device/share-file';
+import { useServices } from '../../services';
 import { signOut, useSession } from '../../stores/session-store';
 import { ListCard } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
@@ -69,9 +69,10 @@ function DataExportRow(): ReactNode {
   const { t } = useLingui();
   const client = useClient();
   const colors = useColors();
+  const { sharing } = useServices();
   const [isExporting, exportData] = useAccountAction(async () => {
     const { dataExport } = await fetchQuery(client, DataExportQuery, {});
-    await shareJsonFile(EXPORT_FILE_NAME, dataExport);
+    await sharing.shareJsonFile(EXPORT_FILE_NAME, dataExport);
   });
   return (
     <ListRow

@@ -1,6 +1,5 @@
 import { pick } from 'es-toolkit';
 import { createPersistedStore } from '../../device/persisted-store';
-import { secureStorage } from '../../device/secure-storage';
 import type { Challenge } from './challenge';
 
 const SAVED_FIELDS = ['flow', 'email', 'challengeId', 'codeLength', 'codeVerifier', 'expiresAtMs'] as const;
@@ -9,7 +8,7 @@ const SAVED_FIELDS = ['flow', 'email', 'challengeId', 'codeLength', 'codeVerifie
 const useSavedChallenge = createPersistedStore<{ challenge: Challenge | null }>({
   name: 'challenge',
   version: 1,
-  storage: secureStorage,
+  isSecure: true,
   initialState: { challenge: null },
 });
 

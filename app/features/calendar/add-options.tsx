@@ -36,8 +36,6 @@ export function AddOptions({ entry, attempt }: AddOptionsProps): ReactNode {
   const { t } = useLingui();
   const addToCalendar = useAddToCalendar();
   switch (attempt?.outcome) {
-    case 'unsupported':
-      return <ExportLinks entry={entry} heading={t`Add to calendar`} />;
     case 'needs_choice':
       return <CalendarChoice entry={entry} calendars={attempt.calendars} />;
     case 'denied':
@@ -50,7 +48,7 @@ export function AddOptions({ entry, attempt }: AddOptionsProps): ReactNode {
             <Warning text={t`The date could not be saved to your calendar`} />
           )}
           <Button variant="secondary" label={t`Try again`} onPress={() => addToCalendar(entry)} />
-          <ExportLinks entry={entry} heading={t`Other ways to add it`} />
+          <ExportLinks entry={entry} />
         </>
       );
     default:
@@ -116,7 +114,7 @@ function PermissionExplanation(): ReactNode {
       <Button
         icon={Settings}
         label={t`Open Settings`}
-        onPress={() => void deviceCalendar?.openPermissionSettings()}
+        onPress={() => void deviceCalendar.openPermissionSettings()}
       />
     </>
   );
@@ -151,20 +149,18 @@ function CalendarChoice({
           />
         ))}
       </ListCard>
-      {!calendars.some(({ isGoogle }) => isGoogle) && (
-        <ExportLinks entry={entry} heading={t`Other ways to add it`} />
-      )}
+      {!calendars.some(({ isGoogle }) => isGoogle) && <ExportLinks entry={entry} />}
     </>
   );
 }
 
-function ExportLinks({ entry, heading }: { entry: CalendarEntry; heading: string }): ReactNode {
+function ExportLinks({ entry }: { entry: CalendarEntry }): ReactNode {
   const { t } = useLingui();
   const { apiUrl } = useServices();
   const language = useLanguage();
   return (
     <>
-      <SectionHeading>{heading}</SectionHeading>
+      <SectionHeading>{t`Other ways to add it`}</SectionHeading>
       <ListCard>
         <LinkRow
           icon={Globe}

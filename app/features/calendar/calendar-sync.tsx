@@ -19,7 +19,7 @@ export function CalendarSync(): null {
   const entries = result.data?.calendarEntries;
 
   useEffect(() => {
-    if (!deviceCalendar || !entries) return;
+    if (!entries) return;
     const syncDeviceCalendar = (): void => void syncAddedEvents(deviceCalendar, entries, language, today);
     syncDeviceCalendar();
     return onResume(syncDeviceCalendar);

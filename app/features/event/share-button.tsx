@@ -5,7 +5,6 @@ import { useLingui } from '@lingui/react/macro';
 import ShareIcon from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import type { ResultOf } from '../../api/graphql';
-import { shareText } from '../../device/share-text';
 import { useLanguage } from '../../i18n/language';
 import { useServices } from '../../services';
 import { IconButton } from '../../ui/icon-button';
@@ -15,7 +14,7 @@ import type { EventDetailFragment } from './event-detail';
 export function ShareButton({ event }: { event: ResultOf<typeof EventDetailFragment> }): ReactNode {
   const { t } = useLingui();
   const language = useLanguage();
-  const { apiUrl } = useServices();
+  const { apiUrl, sharing } = useServices();
   const [source] = selectReports(event.sources, language);
   if (!source) return null;
 
@@ -30,8 +29,7 @@ export function ShareButton({ event }: { event: ResultOf<typeof EventDetailFragm
 
   async function shareEvent(): Promise<void> {
     try {
-      const outcome = await shareText(composeShareText(sharedEvent, apiUrl, language));
-      if (outcome === 'copied') showToast({ message: t`Copied with its link` });
+      await sharing.shareText(composeShareText(sharedEvent, apiUrl, language));
     } catch {
       showToast({ message: t`The event could not be shared` });
     }

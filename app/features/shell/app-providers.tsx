@@ -5,6 +5,7 @@ import { Provider as UrqlProvider, type Client } from 'urql';
 import { ServicesContext, type Services } from '../../services';
 import { usePreferences } from '../../stores/preferences';
 import { AppFrame } from '../../ui/app-frame';
+import { NO_UI_OVERRIDES, UiOverridesContext } from '../../ui/overrides';
 import { ThemeProvider } from '../../ui/theme-provider';
 import { TodayProvider } from '../../ui/today';
 
@@ -17,15 +18,17 @@ export function AppProviders({ services, apiClient, children }: AppProvidersProp
   const appearance = usePreferences((preferences) => preferences.appearance);
   return (
     <ServicesContext value={services}>
-      <I18nProvider i18n={i18n}>
-        <ThemeProvider appearance={appearance}>
-          <UrqlProvider value={apiClient}>
-            <TodayProvider>
-              <AppFrame>{children}</AppFrame>
-            </TodayProvider>
-          </UrqlProvider>
-        </ThemeProvider>
-      </I18nProvider>
+      <UiOverridesContext value={services.uiOverrides ?? NO_UI_OVERRIDES}>
+        <I18nProvider i18n={i18n}>
+          <ThemeProvider appearance={appearance}>
+            <UrqlProvider value={apiClient}>
+              <TodayProvider>
+                <AppFrame>{children}</AppFrame>
+              </TodayProvider>
+            </UrqlProvider>
+          </ThemeProvider>
+        </I18nProvider>
+      </UiOverridesContext>
     </ServicesContext>
   );
 }

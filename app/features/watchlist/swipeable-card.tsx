@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import Trash from 'lucide-react-native/icons/trash';
-import { useRef, type ReactNode } from 'react';
-import { I18nManager, type PointerEvent } from 'react-native';
+import type { ReactNode } from 'react';
+import { I18nManager } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useDirection } from '../../i18n/language';
 import { PressableCard } from '../../ui/card';
@@ -12,7 +12,6 @@ import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
 import type { TouchableProps } from '../../ui/touchable';
 
 const REMOVE_DISTANCE = 110;
-const MAX_TAP_DISTANCE = 10;
 const SPRING = { mass: 1, stiffness: 600, damping: 40 };
 
 interface SwipeableCardProps extends TouchableProps {
@@ -21,28 +20,9 @@ interface SwipeableCardProps extends TouchableProps {
 }
 
 /** A card that a swipe against the reading direction removes. */
-export function SwipeableCard({ onPress, onRemove, ...cardProps }: SwipeableCardProps): ReactNode {
+export function SwipeableCard({ onRemove, ...cardProps }: SwipeableCardProps): ReactNode {
   const styles = useStyles();
   const isRtl = useDirection() === 'rtl';
-  const pointerOrigin = useRef({ pageX: 0, pageY: 0 });
-  const wasDragged = useRef(false);
-
-  function handlePointerDown({ nativeEvent: { pageX, pageY } }: PointerEvent): void {
-    pointerOrigin.current = { pageX, pageY };
-    wasDragged.current = false;
-  }
-
-  function handlePointerUp({ nativeEvent: { pageX, pageY } }: PointerEvent): void {
-    const origin = pointerOrigin.current;
-    wasDragged.current = Math.hypot(pageX - origin.pageX, pageY - origin.pageY) > MAX_TAP_DISTANCE;
-  }
-
-  /** A mouse drag also ends in a press, because the card moves with the pointer. */
-  function handlePress(): void {
-    if (!wasDragged.current) onPress();
-    wasDragged.current = false;
-  }
-
   return (
     // Swipeable measures its actions in I18nManager's direction, which can differ from the app's.
     <DirectionView direction={I18nManager.isRTL ? 'rtl' : 'ltr'}>
@@ -56,12 +36,7 @@ export function SwipeableCard({ onPress, onRemove, ...cardProps }: SwipeableCard
         containerStyle={styles.container}
       >
         <DirectionView style={styles.backing}>
-          <PressableCard
-            {...cardProps}
-            onPointerDown={handlePointerDown}
-            onPointerUp={handlePointerUp}
-            onPress={handlePress}
-          />
+          <PressableCard {...cardProps} />
         </DirectionView>
       </Swipeable>
     </DirectionView>

@@ -35,3 +35,13 @@ it('starts with the initial state when the stored value is not JSON', async () =
   await AsyncStorage.setItem('example', '{"state":');
   expect((await openStore()).getState()).toEqual(OPTIONS.initialState);
 });
+
+it('restores a secure store that was created before its storage was set', async () => {
+  jest.resetModules();
+  const freshModule = jest.requireActual('@egx/app/device/persisted-store');
+  const store = freshModule.createPersistedStore({ ...OPTIONS, isSecure: true });
+
+  freshModule.setSecureStorage({ getItem: async () => JSON.stringify({ state: { count: 3 }, version: 1 }) });
+  await freshModule.waitForPersistedStores();
+  expect(store.getState().count).toBe(3);
+});

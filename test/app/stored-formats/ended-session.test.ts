@@ -10,7 +10,7 @@ async function restartApp(statesByKey) {
   jest.resetModules();
   const getItem = async (key) => JSON.stringify({ version: 1, state: statesByKey[key] ?? {} });
   jest.requireMock('@react-native-async-storage/async-storage').getItem.mockImplementation(getItem);
-  jest.doMock('expo-secure-store', () => ({ getItemAsync: getItem, setItemAsync: jest.fn() }));
+  jest.requireActual('@egx/app/device/persisted-store').setSecureStorage({ getItem, setItem: jest.fn() });
   const { startWatchlistLock } = jest.requireActual('@egx/app/features/account/locked-watchlist');
   await jest.requireActual('@egx/app/device/persisted-store').waitForPersistedStores();
   startWatchlistLock();

@@ -6,7 +6,9 @@ function restartApp() {
   jest.resetModules();
   const readValue = async (key) => JSON.stringify(STORED_VALUES[key]) ?? null;
   jest.requireMock('@react-native-async-storage/async-storage').getItem.mockImplementation(readValue);
-  jest.doMock('expo-secure-store', () => ({ getItemAsync: readValue, setItemAsync: jest.fn() }));
+  jest
+    .requireActual('@egx/app/device/persisted-store')
+    .setSecureStorage({ getItem: readValue, setItem: jest.fn() });
 }
 
 it.each([

@@ -1,3 +1,5 @@
+import { nativeSharing } from '@egx/app/device/native-sharing';
+import { keychainStorage } from '@egx/app/device/secure-storage';
 import { useOptInHistory } from '@egx/app/features/alerts/opt-in-store';
 import { Router } from '@egx/app/router';
 import { start } from '@egx/app/start';
@@ -36,7 +38,14 @@ afterEach(() => expect(consoleError).not.toHaveBeenCalled());
 export async function renderRoute(path, { language = 'en', services = {} } = {}) {
   updatePreferences({ language });
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
-  start({ apiUrl: API_URL, notifications, deviceCalendar, ...services });
+  start({
+    apiUrl: API_URL,
+    notifications,
+    deviceCalendar,
+    secureStorage: keychainStorage,
+    sharing: nativeSharing,
+    ...services,
+  });
   const [, getRootComponent] = registerComponent.mock.lastCall;
   const App = getRootComponent();
 

@@ -1,4 +1,6 @@
 import '@egx/app/i18n/polyfills';
+import { setSecureStorage } from '@egx/app/device/persisted-store';
+import { keychainStorage } from '@egx/app/device/secure-storage';
 import { loadCatalogs } from '@egx/app/i18n/catalogs';
 import { syncActiveLanguage } from '@egx/app/stores/preferences';
 import { configure } from '@testing-library/react-native';
@@ -42,6 +44,7 @@ jest.mock('@egx/app/i18n/catalogs', () => jest.requireActual('./mocks/catalogs')
 jest.mock('@egx/app/router', () => ({ Router: jest.fn() }));
 
 configure({ asyncUtilTimeout: 15_000 });
+setSecureStorage(keychainStorage);
 loadCatalogs();
 syncActiveLanguage();
 

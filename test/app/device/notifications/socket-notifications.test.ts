@@ -1,5 +1,5 @@
 import { scheduleNotificationAsync } from 'expo-notifications';
-import { createSocketNotifications } from '../../../../dev/app/notifications/socket-notifications';
+import { createSocketNotifications } from '../../../../dev/app/phone/socket-notifications';
 import { EVENT_ID, PUSH_DATA } from '../../support/notifications';
 
 jest.mock('expo-notifications', () =>

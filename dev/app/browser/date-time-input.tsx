@@ -1,6 +1,6 @@
+import type { DateTimeInputProps } from '@egx/app/ui/date-time-input';
+import { ColorSchemeContext, RADIUS, SPACING, TYPOGRAPHY, useColors } from '@egx/app/ui/theme';
 import { use, type ReactNode } from 'react';
-import type { DateTimeInputProps } from './date-time-input';
-import { ColorSchemeContext, RADIUS, SPACING, TYPOGRAPHY, useColors } from './theme';
 
 /** The browser's own date or time input. */
 export function DateTimeInput({ label, mode, value, onChange }: DateTimeInputProps): ReactNode {

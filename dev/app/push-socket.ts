@@ -4,7 +4,7 @@ import type { PushNotification } from '@egx/rules/alerts';
 import { SECOND_MS } from '@egx/rules/durations';
 import { once } from 'es-toolkit';
 import { Platform } from 'react-native';
-import { getPushSocketUrl } from '../api-url';
+import { getPushSocketUrl } from './api-url';
 
 const RECONNECT_DELAY_MS = 2 * SECOND_MS;
 

@@ -2,7 +2,7 @@ import { createNativeNotifications } from '@egx/app/device/notifications/native-
 import type { Notifications } from '@egx/app/device/notifications/notifications';
 import { ALERT_CHANNEL_ID, type PushNotification } from '@egx/rules/alerts';
 import { scheduleNotificationAsync } from 'expo-notifications';
-import { createSocketDevice } from './push-socket';
+import { createSocketDevice } from '../push-socket';
 
 /** For a development build: the real adapter, with pushes that come from the socket as local notifications. */
 export function createSocketNotifications(): Notifications {

@@ -1,17 +1,17 @@
 import type { NotificationPermission, Notifications } from '@egx/app/device/notifications/notifications';
 import type { PushData, PushNotification } from '@egx/rules/alerts';
 import { noop } from 'es-toolkit';
+import { createSocketDevice } from '../push-socket';
 import {
   removeBanner,
   tapBuffer,
   useBanners,
   usePermissionDialog,
   usePermissionStore,
-} from './browser-stores';
-import { createSocketDevice } from './push-socket';
+} from './notification-stores';
 
-/** For the browser: `NotificationOverlay` draws the pushes from the socket, and the permission dialog. */
-export function createSocketNotifications(): Notifications {
+/** `NotificationOverlay` draws the pushes from the socket, and the permission dialog. */
+export function createBrowserNotifications(): Notifications {
   const receiveListeners = new Set<(data: PushData) => void>();
 
   function showBanner(notification: PushNotification): void {

@@ -14,7 +14,11 @@ interface StandInState {
 }
 
 function readState(): StandInState {
-  return { mode: 'off', events: {}, ...(JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}') as object) };
+  return {
+    mode: 'granted',
+    events: {},
+    ...(JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}') as object),
+  };
 }
 
 function updateState(changes: Partial<StandInState>): Promise<void> {
@@ -26,14 +30,10 @@ function saveEvent(eventId: string, event: StandInState['events'][string]): Prom
   return updateState({ events: { ...readState().events, [eventId]: event } });
 }
 
-/**
- * A phone's calendars in a browser's local storage. `?deviceCalendar=granted`, `denied` or `no-google` turns it on,
- * and `off` turns it off. Returns null while it is off, so the app behaves as it does in any browser.
- */
-export function createCalendarStandIn(): DeviceCalendar | null {
+/** A phone's calendars in local storage. `?deviceCalendar=granted`, `denied` or `no-google` sets its mode. */
+export function createCalendarStandIn(): DeviceCalendar {
   const mode = new URLSearchParams(location.search).get('deviceCalendar');
   if (mode) void updateState({ mode });
-  if (readState().mode === 'off') return null;
 
   const hasPermission = (): Promise<boolean> => Promise.resolve(readState().mode !== 'denied');
   return {

@@ -1,10 +1,18 @@
-import { deleteSharedFiles, shareJsonFile } from '@egx/app/device/share-file';
+import { nativeSharing } from '@egx/app/device/native-sharing';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
+const { deleteSharedFiles, shareJsonFile, shareText } = nativeSharing;
 const getSharedFile = () => new File(shareAsync.mock.lastCall[0]);
+
+it('shares a text and its link as one message', async () => {
+  jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+  await shareText('Title\nhttps://api.example/event/1');
+  expect(Share.share).toHaveBeenCalledWith({ message: 'Title\nhttps://api.example/event/1' });
+});
 
 it('shares a file with the latest content', async () => {
   await shareJsonFile('data.json', '{"name":"first"}');

@@ -15,7 +15,7 @@ import {
   useBanners,
   usePermissionDialog,
   usePermissionStore,
-} from './browser-stores';
+} from './notification-stores';
 
 const MAX_VISIBLE_BANNERS = 3;
 
@@ -38,7 +38,7 @@ const TEXTS = {
   },
 };
 
-/** Draws the browser stand-in's banners and permission dialog. In a development build both stay empty. */
+/** Draws the browser stand-in's banners and permission dialog. */
 export function NotificationOverlay(): ReactNode {
   const styles = useStyles();
   const { banners } = useBanners();
