@@ -36,6 +36,9 @@ const QUEUES = [
   retentionQueue,
 ];
 
+/** The steps between a filing and its alert. Requests yield to their jobs. */
+const URGENT_QUEUES = [ingestQueue, scoreQueue, fanOutQueue, ...DELIVERY_QUEUES];
+
 export interface RunningServer {
   url: string;
   runtime: Runtime;
@@ -57,9 +60,12 @@ export async function startServer(config: Config, services: Services): Promise<R
 
   try {
     const { databaseUrl, databasePoolSize, databaseTimeoutMs } = config;
-    const pool = createPool(databaseUrl, databasePoolSize, log, databaseTimeoutMs);
-    cleanups.push(() => pool.end());
-    const releaseStartupLock = await acquireStartupLock(pool, databaseTimeoutMs);
+    // Requests have their own pool, so that they cannot take the connections of polls and jobs.
+    const requestPoolSize = Math.floor(databasePoolSize / 2);
+    const requestPool = createPool(databaseUrl, requestPoolSize, log, databaseTimeoutMs);
+    const pool = createPool(databaseUrl, databasePoolSize - requestPoolSize, log, databaseTimeoutMs);
+    cleanups.push(() => Promise.all([pool.end(), requestPool.end()]));
+    const releaseStartupLock = await acquireStartupLock(requestPool, databaseTimeoutMs);
     cleanups.push(releaseStartupLock);
     const migrationPool = createPool(databaseUrl, 1, log);
     await migrateDatabase(createDatabase(migrationPool)).finally(() => migrationPool.end());
@@ -80,10 +86,14 @@ export async function startServer(config: Config, services: Services): Promise<R
     cleanups.push(startResending(runtime));
     releaseStartupLock();
 
-    const http = await createHttpServer(runtime);
+    const http = await createHttpServer(
+      { ...runtime, pool: requestPool, db: createDatabase(requestPool) },
+      { db, hasUrgentJobs: () => URGENT_QUEUES.some(({ name }) => jobs.hasActiveJobs(name)) },
+    );
     cleanups.push(() => http.close());
     if (config.metricsAddress) {
-      const metrics = createMetricsServer({ runtime, http, pool, queues: QUEUES, processRegistry });
+      const pools = { jobs: pool, requests: requestPool };
+      const metrics = createMetricsServer({ runtime, http, pools, queues: QUEUES, processRegistry });
       cleanups.push(() => metrics.close());
       log.info({ url: await startListening(metrics, config.metricsAddress) }, 'metrics listening');
     }

@@ -1,5 +1,6 @@
 import type { Role } from '@egx/rules/accounts';
 import { SECOND_MS } from '@egx/rules/durations';
+import { attempt } from 'es-toolkit';
 import jwt from 'jsonwebtoken';
 import { ApiError } from '../platform/errors';
 import type { Runtime } from '../runtime';
@@ -7,6 +8,11 @@ import type { Runtime } from '../runtime';
 export const ACCESS_TOKEN_LIFETIME_SECONDS = 900;
 const ALGORITHM = 'HS256';
 const AUDIENCE = 'egx-api';
+
+interface Claims {
+  sid: string;
+  sub: string;
+}
 
 /** The `role` claim is informational: authorization reads the role from the database. */
 export function signAccessToken(
@@ -23,14 +29,27 @@ export function signAccessToken(
 }
 
 /** Returns the token's session id. Throws `TOKEN_EXPIRED` or `UNAUTHENTICATED`. */
-export function verifyAccessToken({ config, now }: Runtime, accessToken: string): string {
+export function verifyAccessToken(runtime: Runtime, accessToken: string): string {
+  return verifyClaims(runtime, accessToken).sid;
+}
+
+/** Returns undefined for an expired or invalid token. It does not check that the session still exists. */
+export function findTokenUserId(runtime: Runtime, accessToken: string): string | undefined {
+  const [, claims] = attempt(() => verifyClaims(runtime, accessToken));
+  return claims?.sub;
+}
+
+export function getBearerToken(authorizationHeader: string): string {
+  return authorizationHeader.replace(/^Bearer /i, '');
+}
+
+function verifyClaims({ config, now }: Runtime, accessToken: string): Claims {
   try {
-    const claims = jwt.verify(accessToken, config.signingKey, {
+    return jwt.verify(accessToken, config.signingKey, {
       algorithms: [ALGORITHM],
       audience: AUDIENCE,
       clockTimestamp: toUnixSeconds(now()),
-    }) as { sid: string };
-    return claims.sid;
+    }) as Claims;
   } catch (error) {
     if (error instanceof jwt.TokenExpiredError)
       throw new ApiError('TOKEN_EXPIRED', 'The access token has expired');

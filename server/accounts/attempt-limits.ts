@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@egx/rules/durations';
-import { CompiledQuery } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Config } from '../config';
 import type { Database } from '../platform/db/database';
@@ -8,8 +8,13 @@ import { getNetwork } from '../platform/http/network';
 import type { Runtime } from '../runtime';
 import { computeKeyedDigest } from './secrets';
 
-/** Password hashes plus mails. High, because a mobile carrier puts thousands of users behind one address. */
-const NETWORK_LIMIT = { maxCount: 1000, windowSeconds: 900 };
+/**
+ * Password hashes plus mails. A carrier puts thousands of users behind one address, so the lower limit counts only
+ * attempts that have not ended in a sign-in.
+ */
+const NETWORK_LIMITS = { unfinished: 1000, total: 20_000, windowSeconds: 900 };
+/** One password hash and one mail. */
+const ATTEMPTS_PER_SIGN_IN = 2;
 const PASSWORD_LIMITS = { perEmailAndNetwork: 8, perEmail: 20, windowSeconds: 900 };
 const MAIL_LIMITS = { perEmailAndNetwork: 5, perEmail: 15, windowSeconds: 3600 };
 
@@ -41,15 +46,28 @@ export async function consumeAttempt(runtime: Runtime, { action, email, ipAddres
   const { perEmailAndNetwork, perEmail, windowSeconds } = ACTION_LIMITS[action];
   const networkKey = getNetworkKey(config, ipAddress);
   const emailKey = `${computeKeyedDigest(config.signingKey, 'email', email)}:${action}`;
-  await consumeNetworkAttempt(runtime, ipAddress);
-  // An attempt that is refused here never reaches the last counter, so one network cannot lock the owner out.
+  // An attempt that is refused here never reaches the later counters, so it locks out neither the owner on another
+  // network nor the neighbours on this one.
   await incrementCounter(db, `${emailKey}:${networkKey}`, perEmailAndNetwork, windowSeconds);
+  // A signed-in user is limited alone.
+  if (action !== 'reauthentication') await consumeNetworkAttempt(runtime, ipAddress);
   await incrementCounter(db, emailKey, perEmail, windowSeconds);
 }
 
 export async function consumeNetworkAttempt({ db, config }: Runtime, ipAddress: string): Promise<void> {
-  const { maxCount, windowSeconds } = NETWORK_LIMIT;
-  await incrementCounter(db, getNetworkKey(config, ipAddress), maxCount, windowSeconds);
+  const { unfinished, total, windowSeconds } = NETWORK_LIMITS;
+  const networkKey = getNetworkKey(config, ipAddress);
+  await incrementCounter(db, networkKey, unfinished, windowSeconds);
+  await incrementCounter(db, `${networkKey}:total`, total, windowSeconds);
+}
+
+/** Takes the attempts of a completed sign-in off its network's count of unfinished ones. */
+export async function refundNetworkAttempts(db: Database, config: Config, ipAddress: string): Promise<void> {
+  // A refused attempt also raises `points`, and must not use up the refund.
+  await sql`
+    update attempt_counters set points = greatest(least(points, ${NETWORK_LIMITS.unfinished}) - ${ATTEMPTS_PER_SIGN_IN}, 0)
+    where key = ${getNetworkKey(config, ipAddress)}
+  `.execute(db);
 }
 
 /** Counts an action by its network alone. Throws `RATE_LIMITED` past `maxCount`. */

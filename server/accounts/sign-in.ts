@@ -1,7 +1,12 @@
 import type { Language } from '@egx/rules/language';
 import type { Transaction } from '../platform/db/database';
 import type { Runtime } from '../runtime';
-import { consumeAttempt, consumeNetworkAttempt, deleteAttemptCounters } from './attempt-limits';
+import {
+  consumeAttempt,
+  consumeNetworkAttempt,
+  deleteAttemptCounters,
+  refundNetworkAttempts,
+} from './attempt-limits';
 import {
   createCodeExpiredError,
   issueChallenge,
@@ -33,7 +38,11 @@ export async function requestCode(runtime: Runtime, request: CodeRequest): Promi
   return issueChallenge(runtime, { purpose, email, lang, passwordHash, codeChallenge });
 }
 
-export async function exchangeCode(runtime: Runtime, proof: CodeProof): Promise<SessionTokens> {
+export async function exchangeCode(
+  runtime: Runtime,
+  proof: CodeProof,
+  ipAddress: string,
+): Promise<SessionTokens> {
   const { tokens, challenge } = await redeemChallenge(
     runtime,
     SIGN_IN_PURPOSES,
@@ -42,6 +51,7 @@ export async function exchangeCode(runtime: Runtime, proof: CodeProof): Promise<
       const user = await applyChallenge(transaction, challenge, runtime.now());
       if (!user) throw createCodeExpiredError();
       await deleteAttemptCounters(transaction, runtime.config, user.email);
+      await refundNetworkAttempts(transaction, runtime.config, ipAddress);
       return { tokens: await createSession(runtime, transaction, user), challenge };
     },
   );

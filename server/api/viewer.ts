@@ -1,4 +1,4 @@
-import { verifyAccessToken } from '../accounts/access-tokens';
+import { getBearerToken, verifyAccessToken } from '../accounts/access-tokens';
 import { getSessionViewer, type Viewer } from '../accounts/sessions';
 import { ApiError } from '../platform/errors';
 import type { RequestContext } from './builder';
@@ -29,5 +29,5 @@ export async function requireEditor(context: RequestContext): Promise<Viewer> {
 
 async function loadViewer({ runtime, authorization }: RequestContext): Promise<Viewer | null> {
   if (!authorization) return null;
-  return getSessionViewer(runtime, verifyAccessToken(runtime, authorization.replace(/^Bearer /i, '')));
+  return getSessionViewer(runtime, verifyAccessToken(runtime, getBearerToken(authorization)));
 }

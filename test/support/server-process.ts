@@ -18,7 +18,7 @@ export async function startServerProcess(settings) {
       ...ACCOUNT_SETTINGS,
       PORT: '0',
       SOURCES_FILE: 'test/support/no-sources.yaml',
-      DATABASE_POOL_SIZE: '5',
+      DATABASE_POOL_SIZE: '8',
       ...settings,
     },
     stdio: ['ignore', 'pipe', 'pipe'],

@@ -31,7 +31,7 @@ export async function startTestServer({
       ...ACCOUNT_SETTINGS,
       SMTP_URL: mailbox.url,
       DATABASE_URL: database.url,
-      DATABASE_POOL_SIZE: '5',
+      DATABASE_POOL_SIZE: '8',
       // Seeding a benchmark takes long statements.
       DATABASE_TIMEOUT_MS: '600000',
       PORT: '0',

@@ -73,7 +73,8 @@ builder.mutationFields((t) => ({
       code: t.arg.string({ required: true }),
       codeVerifier: t.arg.string({ required: true }),
     },
-    resolve: (_root, args, { runtime }) => exchangeCode(runtime, parseInput(codeProofSchema, args)),
+    resolve: (_root, args, { runtime, ipAddress }) =>
+      exchangeCode(runtime, parseInput(codeProofSchema, args), ipAddress),
   }),
   refreshSession: t.field({
     type: SessionTokensType,

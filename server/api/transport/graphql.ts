@@ -1,21 +1,21 @@
 import type { FastifyInstance } from 'fastify';
 import mercurius from 'mercurius';
 import { maskUnexpectedError } from '../../platform/errors';
-import { ACTION_COSTS, API_LIMITS } from '../../platform/http/limits';
-import type { ChargeCost } from '../../platform/http/rate-limit';
+import { API_LIMITS } from '../../platform/http/limits';
 import type { Runtime } from '../../runtime';
-import type { RequestContext } from '../builder';
 import { schema } from '../schema';
+import type { DocumentMeter } from './admission';
 import { assertCostWithinLimit, getDocumentCost } from './cost';
 
 export async function registerGraphql(
   http: FastifyInstance,
   runtime: Runtime,
-  chargeCost: ChargeCost,
+  meter: DocumentMeter,
 ): Promise<void> {
   await http.register(mercurius, {
     schema,
     jit: 1,
+    cache: API_LIMITS.cachedDocuments,
     queryDepth: API_LIMITS.documentDepth,
     graphql: { parseOptions: { maxTokens: API_LIMITS.documentTokens } },
     context: ({ headers, ip }) => ({ runtime, authorization: headers.authorization, ipAddress: ip }),
@@ -25,17 +25,17 @@ export async function registerGraphql(
         context,
       ),
   });
-  limitOperations(http, chargeCost);
+  limitOperations(http, meter);
 }
 
-function limitOperations({ graphql }: FastifyInstance, chargeCost: ChargeCost): void {
+function limitOperations({ graphql }: FastifyInstance, meter: DocumentMeter): void {
   // Mercurius skips this hook for a cached document.
-  graphql.addHook<RequestContext>('preValidation', async (_schema, _document, { ipAddress }) => {
-    await chargeCost(ipAddress, ACTION_COSTS.uncachedDocument);
+  graphql.addHook('preValidation', async (_schema, _document, { reply }) => {
+    await meter.chargeValidation(reply.request);
   });
-  graphql.addHook<RequestContext>('preExecution', async (_schema, document, { ipAddress }, variables) => {
+  graphql.addHook('preExecution', async (_schema, document, { reply }, variables) => {
     const cost = getDocumentCost(document, variables ?? {});
     assertCostWithinLimit(cost, API_LIMITS.documentCost);
-    await chargeCost(ipAddress, cost);
+    await meter.chargeExecution(reply.request, cost);
   });
 }

@@ -4,14 +4,16 @@ import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
 import { registerCalendarRoutes } from '../../pages/calendar-feed';
 import { sendNotFoundPage } from '../../pages/not-found';
 import { registerPages } from '../../pages/routes';
+import type { Database } from '../../platform/db/database';
 import { SettingsError } from '../../platform/environment';
 import { describeError } from '../../platform/errors';
 import { registerConnectionDraining } from '../../platform/http/draining';
 import { API_LIMITS } from '../../platform/http/limits';
-import { createRateLimiter, limitRequestRate } from '../../platform/http/rate-limit';
 import type { Runtime } from '../../runtime';
+import { registerAdmission } from './admission';
 import { registerGraphql } from './graphql';
 import { registerHealthRoutes } from './health';
+import { createRequestLimiter } from './request-limiter';
 import { registerSockets } from './sockets';
 
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
@@ -19,9 +21,16 @@ const SERVICE_RESTART_CLOSE_CODE = 1012;
 /** Up to this size, a stream and the thread pool cost more than the compression itself. */
 const MAX_SYNCHRONOUS_GZIP_BYTES = 32 * 1024;
 
-export async function createHttpServer(runtime: Runtime): Promise<FastifyInstance> {
+interface WorkerState {
+  /** Its connections are not shared with requests, so a readiness check on it does not wait for them. */
+  db: Database;
+  /** While it returns true, requests get a fraction of their usual capacity. */
+  hasUrgentJobs: () => boolean;
+}
+
+export async function createHttpServer(runtime: Runtime, workers: WorkerState): Promise<FastifyInstance> {
   const { config, log } = runtime;
-  const chargeCost = createRateLimiter(config.maxCostPerMinute);
+  const acquirePermit = createRequestLimiter(runtime, workers.hasUrgentJobs);
   // Fastify gets no logger: Mercurius would log the values of invalid variables, and a disconnection as an error.
   const http = Fastify({
     bodyLimit: API_LIMITS.requestBytes,
@@ -38,7 +47,7 @@ export async function createHttpServer(runtime: Runtime): Promise<FastifyInstanc
     return reply.code(500).send({ message: 'Internal server error' });
   });
   registerConnectionDraining(http);
-  await registerSockets(http, runtime, chargeCost);
+  await registerSockets(http, runtime, acquirePermit);
   // Events published while the listener was disconnected reached no subscriber. A client refetches on reconnecting.
   runtime.listener.onReconnect(() => {
     for (const socket of http.websocketServer.clients) socket.close(SERVICE_RESTART_CLOSE_CODE);
@@ -50,11 +59,11 @@ export async function createHttpServer(runtime: Runtime): Promise<FastifyInstanc
     globalDecompression: false,
     syncThreshold: MAX_SYNCHRONOUS_GZIP_BYTES,
   });
-  limitRequestRate(http, chargeCost);
-  await registerGraphql(http, runtime, chargeCost);
+  const documentMeter = registerAdmission(http, acquirePermit);
+  await registerGraphql(http, runtime, documentMeter);
   await http.register(registerPages, { runtime });
   registerCalendarRoutes(http, runtime);
-  registerHealthRoutes(http, runtime.db);
+  registerHealthRoutes(http, workers.db);
   return http;
 }
 

@@ -16,7 +16,7 @@ interface MeasuredComponents {
   runtime: Runtime;
   /** Must not be listening yet, because hooks are added to it. */
   http: FastifyInstance;
-  pool: pg.Pool;
+  pools: Record<string, pg.Pool>;
   queues: { name: string }[];
   /** Holds the metrics that are counted as things happen. */
   processRegistry: Registry;
@@ -83,13 +83,18 @@ function measureRequests(http: FastifyInstance, registry: Registry): void {
   });
 }
 
-async function collectGauges({ runtime, http, pool, queues }: MeasuredComponents): Promise<Registry> {
+async function collectGauges({ runtime, http, pools, queues }: MeasuredComponents): Promise<Registry> {
   const registry = new Registry();
   const createGauge = (name: string, help: string, ...labelNames: string[]): Gauge =>
     new Gauge({ name, help, labelNames, registers: [registry] });
 
   createGauge('egx_websocket_connections', 'Open WebSockets.').set(http.websocketServer.clients.size);
-  createGauge('egx_database_pool_waiting', 'Queries that wait for a connection.').set(pool.waitingCount);
+  const waitingQueries = createGauge(
+    'egx_database_pool_waiting',
+    'Queries that wait for a connection.',
+    'pool',
+  );
+  for (const [name, pool] of Object.entries(pools)) waitingQueries.set({ pool: name }, pool.waitingCount);
   const isDatabaseUp = await isDatabaseReachable(runtime.db);
   createGauge('egx_database_up', '1 if the database answers.').set(Number(isDatabaseUp));
   if (!isDatabaseUp) return registry;

@@ -1,11 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
+import { MINUTE_MS } from '@egx/rules/durations';
 import websocket, { type WebSocket } from '@fastify/websocket';
 import type { FastifyInstance } from 'fastify';
 import { handleProtocols } from 'graphql-ws';
-import { ACTION_COSTS, API_LIMITS } from '../../platform/http/limits';
+import { API_LIMITS } from '../../platform/http/limits';
 import { getNetwork } from '../../platform/http/network';
-import type { ChargeCost } from '../../platform/http/rate-limit';
 import type { Runtime } from '../../runtime';
+import type { AcquirePermit } from './request-limiter';
 import { createSubscriptionHandler } from './subscriptions';
 
 /** graphql-ws clients reconnect after this code, unlike after 4429. */
@@ -17,12 +19,12 @@ const PING_INTERVAL_MS = 30_000;
 export async function registerSockets(
   http: FastifyInstance,
   runtime: Runtime,
-  chargeCost: ChargeCost,
+  acquirePermit: AcquirePermit,
 ): Promise<void> {
   // Mercurius declares the route. This hook must precede that of the plugin, which reads `wsHandler`.
   http.addHook('onRoute', (route) => {
     if (route.method === 'GET' && route.url === '/graphql')
-      route.wsHandler = createSubscriptionHandler(runtime, chargeCost);
+      route.wsHandler = createSubscriptionHandler(runtime, acquirePermit);
   });
   await http.register(websocket, { options: { maxPayload: API_LIMITS.socketMessageBytes, handleProtocols } });
 
@@ -47,11 +49,7 @@ export async function registerSockets(
       return refuseSocket(socket, 'Too many connections');
 
     terminateWhenUnresponsive(socket);
-    socket.on('message', () => {
-      void chargeCost(ipAddress, ACTION_COSTS.socketMessage).then((retryAfterSeconds) => {
-        if (retryAfterSeconds > 0) refuseSocket(socket, 'Too many requests');
-      });
-    });
+    limitFrameRate(socket);
   });
 }
 
@@ -61,14 +59,28 @@ function refuseSocket(socket: WebSocket, reason: string): void {
   socket.terminate();
 }
 
-/** A phone that loses its signal never closes its socket. */
+/** A phone that loses its signal never closes its socket. Only a client that reads can echo the random payload. */
 function terminateWhenUnresponsive(socket: WebSocket): void {
-  let isAwaitingPong = false;
+  let expectedPayload: string | undefined;
   const timer = setInterval(() => {
-    if (isAwaitingPong) return socket.terminate();
-    isAwaitingPong = true;
-    socket.ping();
+    if (expectedPayload) return socket.terminate();
+    expectedPayload = randomUUID();
+    socket.ping(expectedPayload);
   }, PING_INTERVAL_MS);
-  socket.on('pong', () => (isAwaitingPong = false));
+  socket.on('pong', (payload) => {
+    if (payload.toString() === expectedPayload) expectedPayload = undefined;
+  });
+  socket.on('close', () => clearInterval(timer));
+}
+
+function limitFrameRate(socket: WebSocket): void {
+  let frameCount = 0;
+  const timer = setInterval(() => (frameCount = 0), MINUTE_MS);
+  for (const eventName of ['message', 'ping', 'pong']) {
+    socket.on(eventName, () => {
+      frameCount += 1;
+      if (frameCount > API_LIMITS.socketFramesPerMinute) refuseSocket(socket, 'Too many messages');
+    });
+  }
   socket.on('close', () => clearInterval(timer));
 }

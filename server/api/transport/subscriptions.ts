@@ -12,21 +12,26 @@ import {
 import { CloseCode, makeServer } from 'graphql-ws';
 import { LRUCache } from 'lru-cache';
 import { ApiError } from '../../platform/errors';
-import { ACTION_COSTS, API_LIMITS } from '../../platform/http/limits';
-import type { ChargeCost } from '../../platform/http/rate-limit';
+import { API_LIMITS } from '../../platform/http/limits';
 import type { Runtime } from '../../runtime';
 import type { RequestContext } from '../builder';
 import { schema } from '../schema';
 import { assertCostWithinLimit, getDocumentCost, listVariableNames } from './cost';
+import { RateLimitError, type AcquirePermit } from './request-limiter';
 import { createSharedSubscriber } from './shared-subscriptions';
 
 const MAX_CACHED_DOCUMENTS = 100;
 const INITIALIZATION_TIMEOUT_MS = 30 * SECOND_MS;
 
+interface Subscriber {
+  ipAddress: string;
+  connection: WebSocket;
+}
+
 /** Serves the graphql-ws protocol. Mercurius's own transport would execute each event once for every subscriber. */
 export function createSubscriptionHandler(
   runtime: Runtime,
-  chargeCost: ChargeCost,
+  acquirePermit: AcquirePermit,
 ): (socket: WebSocket, request: FastifyRequest) => void {
   // Subscribers share results, so the context holds nothing about a client.
   const contextValue: RequestContext = { runtime, ipAddress: '' };
@@ -35,14 +40,25 @@ export function createSubscriptionHandler(
     memoMethod: parseSubscription,
   });
 
-  const server = makeServer<undefined, { ipAddress: string }>({
+  async function parseWithPermit(query: string, subscriber: Subscriber): Promise<DocumentNode> {
+    const permit = await acquirePermit({ ...subscriber, operationKey: 'subscription' });
+    if (permit instanceof RateLimitError) throw permit;
+    try {
+      if (!documents.has(query)) await permit.chargeUncachedDocument();
+      return documents.memo(query);
+    } finally {
+      permit.release();
+    }
+  }
+
+  const server = makeServer<undefined, Subscriber>({
     connectionInitWaitTimeout: INITIALIZATION_TIMEOUT_MS,
     subscribe: createSharedSubscriber(runtime.log),
-    onSubscribe({ subscriptions, extra }, _id, { query }) {
+    async onSubscribe({ subscriptions, extra }, _id, { query }) {
       try {
         assertSubscriptionCount(Object.keys(subscriptions).length);
-        if (!documents.has(query)) void chargeCost(extra.ipAddress, ACTION_COSTS.uncachedDocument);
-        return { schema, document: documents.memo(query), contextValue };
+        const document = documents.get(query) ?? (await parseWithPermit(query, extra));
+        return { schema, document, contextValue };
       } catch (error) {
         if (error instanceof GraphQLError) return [error];
         throw error;
@@ -51,6 +67,8 @@ export function createSubscriptionHandler(
   });
 
   return (socket, request) => {
+    // Each subscription that waits for a permit listens for `close`.
+    socket.setMaxListeners(socket.getMaxListeners() + API_LIMITS.subscriptionsPerSocket);
     function closeOnError(err: unknown): void {
       runtime.log.error({ err }, 'socket message failed');
       socket.close(CloseCode.InternalServerError);
@@ -58,16 +76,22 @@ export function createSubscriptionHandler(
     const handleClose = server.opened(
       {
         protocol: socket.protocol,
-        // A send fails only on a closed socket, which `handleClose` cleans up.
-        send: (data) => new Promise((resolve) => socket.send(data, () => resolve())),
+        send: (message) => sendMessage(socket, message),
         close: (code, reason) => socket.close(code, reason),
         onMessage: (handleMessage) =>
           socket.on('message', (data: Buffer) => void handleMessage(data.toString()).catch(closeOnError)),
       },
-      { ipAddress: request.ip },
+      { ipAddress: request.ip, connection: socket },
     );
     socket.once('close', () => void handleClose());
   };
+}
+
+/** Disconnects a client that does not read, instead of buffering for it. The app refetches on reconnecting. */
+function sendMessage(socket: WebSocket, message: string): Promise<void> {
+  if (socket.bufferedAmount > API_LIMITS.socketBufferBytes) socket.terminate();
+  // A send fails only on a closed socket, which `handleClose` cleans up.
+  return new Promise((resolve) => socket.send(message, () => resolve()));
 }
 
 /** `count` includes the new subscription. */

@@ -10,6 +10,8 @@ const SOCKET_TIMEOUT_MARGIN_MS = SECOND_MS;
 const HEARTBEATS_PER_TIMEOUT = 4;
 /** PostgreSQL applies neither of its timeouts while a message is partly transferred, so TCP must detect the loss. */
 const SERVER_TCP_OPTIONS = '-c tcp_keepalives_idle=10 -c tcp_keepalives_interval=5 -c tcp_user_timeout=30000';
+/** PostgreSQL would compile a statement whose estimated cost is high, which takes longer than running any of ours. */
+const PLANNER_OPTIONS = '-c jit=off';
 
 /** Makes both ends close a connection that is silent for `timeoutMs`, which also releases its locks. */
 export function createConnectionConfig(databaseUrl: string, timeoutMs: number): pg.ClientConfig {
@@ -18,7 +20,7 @@ export function createConnectionConfig(databaseUrl: string, timeoutMs: number): 
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: timeoutMs,
     idle_in_transaction_session_timeout: timeoutMs,
-    options: SERVER_TCP_OPTIONS,
+    options: `${SERVER_TCP_OPTIONS} ${PLANNER_OPTIONS}`,
     // `query_timeout` would reject the query, but leave the dead connection in the pool.
     stream: () => createSocket(timeoutMs + SOCKET_TIMEOUT_MARGIN_MS),
   };

@@ -52,6 +52,8 @@ export interface JobQueue {
   ): Promise<void>;
   /** Counts waiting, retrying and active jobs. */
   countPendingJobs(queueName: string): Promise<number>;
+  /** True while a worker of this process runs a job of the queue. */
+  hasActiveJobs(queueName: string): boolean;
   /** Waits for active jobs to finish. */
   stop(): Promise<void>;
 }
@@ -74,6 +76,8 @@ export async function startJobQueue(
   const wakeups = new EventEmitter().setMaxListeners(0);
   listener.onNotification('job_queued', (queueName) => wakeups.emit(queueName));
   const shutdown = new AbortController();
+  const busyWorkerCounts = new Map<string, number>();
+  const countBusyWorkers = (queueName: string): number => busyWorkerCounts.get(queueName) ?? 0;
   const workers = [runScheduleWorker(boss, log, shutdown.signal)];
 
   // A scheduled job is replaced by its next run. Any other job is the only record of its work, and is never dropped.
@@ -99,6 +103,7 @@ export async function startJobQueue(
         await waitForTimeout(POLL_INTERVAL_MS, wakeup.signal);
         continue;
       }
+      busyWorkerCounts.set(queue.name, countBusyWorkers(queue.name) + 1);
       const renewalTimer = startLeaseRenewal(queue, jobs);
       await processJobs(queue, context, jobs).catch((err: unknown) =>
         log.warn(
@@ -107,6 +112,7 @@ export async function startJobQueue(
         ),
       );
       clearInterval(renewalTimer);
+      busyWorkerCounts.set(queue.name, countBusyWorkers(queue.name) - 1);
     }
   }
 
@@ -181,6 +187,8 @@ export async function startJobQueue(
     },
 
     countPendingJobs: (queueName) => boss.getQueueSize(queueName, { before: 'completed' }),
+
+    hasActiveJobs: (queueName) => countBusyWorkers(queueName) > 0,
 
     async stop() {
       shutdown.abort();

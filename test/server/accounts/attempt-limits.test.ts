@@ -1,9 +1,10 @@
 import { MINUTE_MS } from '@egx/rules/durations';
 import { consumeAttempt, consumeNetworkAttempt } from '@egx/server/accounts/attempt-limits';
+import { exchangeCode } from '@egx/server/accounts/sign-in';
 import { startServer } from '@egx/server/server';
-import { countBy, range } from 'es-toolkit';
+import { chunk, countBy, range } from 'es-toolkit';
 import { sql } from 'kysely';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import {
   completeFlow,
   createUser,
@@ -94,11 +95,33 @@ test('shares the counters between servers', async () => {
   });
 });
 
-test('allows 1,000 attempts from one carrier address', async () => {
-  for (let count = 0; count < 1000; count += 50) {
-    await Promise.all(range(50).map(() => consumeNetworkAttempt(server.runtime, '198.51.100.2')));
+describe('a carrier address', () => {
+  async function consumeNetworkAttempts(ipAddress, count) {
+    for (const batch of chunk(range(count), 50))
+      await Promise.all(batch.map(() => consumeNetworkAttempt(server.runtime, ipAddress)));
   }
-  await expect(consumeNetworkAttempt(server.runtime, '198.51.100.2')).rejects.toThrow('Too many attempts');
+
+  test('is allowed 1,000 unfinished attempts', async () => {
+    await consumeNetworkAttempts('198.51.100.2', 1000);
+    await expect(consumeNetworkAttempts('198.51.100.2', 1)).rejects.toThrow('Too many attempts');
+  });
+
+  test('is not charged for a completed sign-in', async () => {
+    const ipAddress = '198.51.100.3';
+    await consumeNetworkAttempts(ipAddress, 998);
+    const { proof } = await requestCode(server, 'startSignUp', { email: generateEmail(), ipAddress });
+    await exchangeCode(server.runtime, proof, ipAddress);
+    const response = await requestCode(server, 'startSignUp', { email: generateEmail(), ipAddress });
+    expect(getErrorCode(response)).toBeUndefined();
+  });
+
+  test('is not charged for the refused guesses at one account', async () => {
+    const ipAddress = '198.51.100.4';
+    await consumeNetworkAttempts(ipAddress, 990);
+    await submitWrongPasswords(generateEmail(), 20, () => ipAddress);
+    const response = await requestCode(server, 'startSignUp', { email: generateEmail(), ipAddress });
+    expect(getErrorCode(response)).toBeUndefined();
+  });
 });
 
 test('limits the mails that one network can cause to one address', async () => {
