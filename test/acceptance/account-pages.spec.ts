@@ -15,12 +15,12 @@ test('the web page deletes an account with a mailed code', async ({ page, server
   expect(getErrorCode(await fetchViewer(server, accessToken))).toBe('UNAUTHENTICATED');
 });
 
-for (const colorScheme of ['light', 'dark']) {
-  test(`the web pages pass axe in ${colorScheme} mode`, async ({ page, server }) => {
+test('the web pages pass axe in light and dark mode', async ({ page, server }) => {
+  for (const colorScheme of ['light', 'dark']) {
     await page.emulateMedia({ colorScheme });
     for (const path of ['/privacy', '/delete-account?lang=en']) {
       await page.goto(server.url + path);
       expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
     }
-  });
-}
+  }
+});

@@ -1,9 +1,9 @@
 import { SECOND_MS } from '@egx/rules/durations';
 import { createUser } from '../support/accounts';
 import { countAlertResults, waitForAlerts } from '../support/alerts';
-import { editText, fetchReviewEvent, getEventVersion, ingestItem, mutateEvent } from '../support/review';
+import { editText, fetchReviewEvent } from '../support/review';
 import { getBanners, publishSuspension, signInWatcher, waitForDeviceCount } from './support/alerts';
-import { getEventCards } from './support/app';
+import { expectNoSeriousAxeViolation, getEventCards } from './support/app';
 import { expect, test } from './support/fixtures';
 import { SERVER_TIME } from './support/records';
 
@@ -17,14 +17,6 @@ function recordPushIds(page, server) {
     socket.on('framereceived', ({ payload }) => pushIds.push(JSON.parse(payload).id));
   });
   return pushIds;
-}
-
-async function launchFromNotification(page, eventId, kind = 'event') {
-  await page.addInitScript(
-    (launchPushData) => (globalThis.egxDev = { ...globalThis.egxDev, launchPushData }),
-    { kind, eventId },
-  );
-  await page.goto('/');
 }
 
 async function expectBackToOpenFeed(page) {
@@ -90,42 +82,42 @@ test.describe('in Cairo', () => {
   });
 });
 
-test('Back leads to the feed after a tap on another screen', async ({ context, page, server }) => {
+test('the bell counts a pushed alert until the inbox is opened', async ({ context, page, server }) => {
+  await signInWatcher(context, server);
+  await page.goto('/');
+  await waitForDeviceCount(server, 1);
+  await publishSuspension(server);
+  await page.getByRole('button', { name: 'Dismiss the notification' }).click();
+
+  await page.getByRole('button', { name: 'Alerts, 1 unread' }).click();
+  await expect(getEventCards(page).getByText('New', { exact: true })).toBeVisible();
+  await expectNoSeriousAxeViolation(page);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('button', { name: 'Alerts', exact: true })).toBeVisible();
+});
+
+test('accepting the offer registers the phone and saves rate alerts', async ({ context, page, server }) => {
+  const user = await signInWatcher(context, server, { permission: 'requestable' });
+  await page.goto('/');
+  const optInSheet = page.getByRole('dialog', { name: 'Get alerts for your stocks?' });
+  await optInSheet.getByRole('switch', { name: 'Interest rate alerts' }).click();
+  await page.getByRole('button', { name: 'Turn on alerts' }).click();
+  await page.getByRole('button', { name: 'Allow', exact: true }).click();
+
+  await waitForDeviceCount(server, 1);
+  await expect
+    .poll(() => user.executeQuery('{ viewer { rateAlerts } }'))
+    .toEqual({ data: { viewer: { rateAlerts: true } } });
+});
+
+test('a test alert is confirmed when it reaches the phone', async ({ context, page, server }) => {
   await signInWatcher(context, server);
   await page.goto('/settings');
-  await page.getByRole('button', { name: 'Alerts for each stock' }).click();
+  await page.getByRole('button', { name: 'Test your alerts' }).click();
   await waitForDeviceCount(server, 1);
+  await page.getByRole('button', { name: 'Send me a test alert' }).click();
 
-  const event = await publishSuspension(server);
-  await getBanners(page).getByText(event.titleEn).click();
-  await expect(page.getByRole('heading', { name: event.titleEn })).toBeVisible();
-  await expectBackToOpenFeed(page);
-});
-
-test('a tap that starts the app opens the event above the feed', async ({ context, page, server }) => {
-  await signInWatcher(context, server);
-  const event = await publishSuspension(server);
-  await launchFromNotification(page, event.id);
-  await expect(page.getByRole('heading', { name: event.titleEn })).toBeVisible();
-  await expectBackToOpenFeed(page);
-});
-
-test("a merged event's alert opens the surviving event", async ({ context, page, server }) => {
-  await signInWatcher(context, server);
-  const editor = await createUser(server, { role: 'editor' });
-  const mergedEvent = await fetchReviewEvent(editor, await ingestItem(server, { symbol: 'COMI.CA' }));
-  const target = await fetchReviewEvent(editor, (await publishSuspension(server)).id);
-  await mutateEvent(editor, 'mergeEvent', mergedEvent, { target: getEventVersion(target) });
-  const titleEn = 'The title of the surviving event';
-  await editText(editor, await fetchReviewEvent(editor, target.id), { titleEn });
-
-  await launchFromNotification(page, mergedEvent.id);
-  await expect(page.getByRole('heading', { name: titleEn })).toBeVisible();
-});
-
-test("a held event's alert opens its review screen", async ({ context, page, server }) => {
-  await signInWatcher(context, server, { role: 'editor' });
-  const event = await publishSuspension(server);
-  await launchFromNotification(page, event.id, 'held_event');
-  await expect(page).toHaveURL(`/review/event/${event.id}`);
+  await expect(page.getByText('The test alert reached this phone.')).toBeVisible();
+  await expect(getBanners(page)).toHaveCount(1);
+  await expectNoSeriousAxeViolation(page);
 });

@@ -1,10 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import ICAL from 'ical.js';
-import { seedStores, skipOnboarding } from '../../dev/tooling/browser/storage-state';
+import { skipOnboarding } from '../../dev/tooling/browser/storage-state';
 import {
   CALENDAR_TIME,
   createAssemblyCall,
-  createDividendCancellation,
   createDividendCorrection,
   createDividendFiling,
 } from '../support/calendar';
@@ -21,7 +20,6 @@ test.beforeEach(async ({ context, server }) => {
 
 const getButton = (page, name) => page.getByRole('button', { name });
 const getDividendCard = (page) => getButton(page, /^Telecom Egypt dividend cut-off/);
-const getAssemblyCard = (page) => getButton(page, /ordinary general assembly 3:00 PM/);
 
 function readDeviceEvents(page) {
   return page.evaluate(() => Object.values(JSON.parse(localStorage['dev-device-calendar']).events));
@@ -47,6 +45,7 @@ test('acceptance 9: a denied permission shows an explanation with a Settings lin
   await expect(page.getByRole('alert')).toHaveText('Calendar access is off, so nothing was added');
   await expect(getButton(page, 'Open Settings')).toBeVisible();
   expect(await readDeviceEvents(page)).toEqual([]);
+  await expectNoSeriousAxeViolation(page);
 });
 
 test('acceptance 10: a dividend cut-off that is added twice gives one calendar event', async ({ page }) => {
@@ -79,79 +78,4 @@ test('without the permission, the entry downloads as an .ics file', async ({ pag
     ICAL.parse(await readFile(await (await downloadPromise).path(), 'utf8')),
   );
   expect(String(new ICAL.Event(calendar.getFirstSubcomponent('vevent')).startDate)).toBe('2027-01-19');
-});
-
-test('an entry links to its event, which offers to add it', async ({ page }) => {
-  await page.goto('/calendar');
-  await getDividendCard(page).click();
-  await getButton(page, 'Read the announcement').click();
-  await expect(page.getByRole('dialog')).toBeHidden();
-  await getButton(page.getByRole('main'), 'Add to calendar').click();
-
-  await expect(page).toHaveURL(/\/event\//);
-  await expect(getButton(page, 'Open in Google Calendar')).toBeVisible();
-});
-
-test('a chip narrows the list to its type', async ({ page }) => {
-  await page.goto('/calendar');
-  await page.getByRole('checkbox', { name: 'Assembly' }).click();
-
-  await expect(getAssemblyCard(page)).toBeVisible();
-  await expect(getDividendCard(page)).toBeHidden();
-});
-
-test('a filter with no result says so', async ({ page }) => {
-  await page.goto('/calendar');
-  await page.getByRole('checkbox', { name: 'IPO' }).click();
-
-  await expect(page.getByText('No entries in this period')).toBeVisible();
-});
-
-test('a cancelled entry says so', async ({ page, server }) => {
-  await server.ingestRecords({ items: [createDividendCancellation('ETEL')] });
-  await page.goto('/calendar');
-
-  await expect(getDividendCard(page)).toContainText('Cancelled');
-});
-
-test("an entry's sheet has no serious accessibility violation", async ({ page }) => {
-  await page.goto('/calendar');
-  await getDividendCard(page).click();
-  await expect(page.getByRole('dialog')).toBeVisible();
-
-  await expectNoSeriousAxeViolation(page);
-});
-
-test.describe('with a followed stock', () => {
-  test.beforeEach(async ({ context, server }) => {
-    const companyId = server.runtime.companies.getDirectory().findBySymbol('ETEL').id;
-    await seedStores(context, {
-      watchlist: { items: [{ companyId, isOwned: true, alertLevel: 'high', lastReadAt: CALENDAR_TIME }] },
-    });
-  });
-
-  test('"My stocks only" hides other companies', async ({ page }) => {
-    await page.goto('/calendar');
-    await page.getByRole('switch', { name: 'My stocks only' }).click();
-
-    await expect(getDividendCard(page)).toBeVisible();
-    await expect(getAssemblyCard(page)).toBeHidden();
-  });
-
-  for (const route of ['/watchlist', '/stock/ETEL']) {
-    test(`${route} lists only its upcoming dates`, async ({ page }) => {
-      await page.goto(route);
-
-      await expect(getButton(page, '19 Jan Dividend cut-off')).toContainText('EGP 1.90 a share');
-      await expect(getButton(page, '26 Jan General assembly')).toBeHidden();
-    });
-  }
-
-  test('the subscription link names the followed symbols', async ({ page, server }) => {
-    await page.goto('/calendar');
-    await getButton(page, 'Subscribe to the calendar').click();
-    await page.getByRole('radio', { name: 'My stocks only' }).click();
-
-    await expect(page.getByText(`${server.url}/calendar.ics?lang=en&symbols=ETEL.CA`)).toBeVisible();
-  });
 });

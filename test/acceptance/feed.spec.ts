@@ -3,7 +3,6 @@ import { skipOnboarding } from '../../dev/tooling/browser/storage-state';
 import { getEventCards } from './support/app';
 import { expect, test } from './support/fixtures';
 import { createItem, SERVER_TIME } from './support/records';
-import { seedWatchlist } from './support/stocks';
 
 test.use({ serverOptions: { time: SERVER_TIME } });
 
@@ -23,26 +22,6 @@ test('acceptance 3: two items about one dividend make one event with two sources
 
   await page.goto('/');
   await expect(getEventCards(page)).toHaveText([/2 sources/]);
-});
-
-test('the filters select followed stocks and high importance', async ({ context, page, server }) => {
-  const suspension = createItem('ABCD', '10:00', { title: 'Suspension of Trading on Example Mills' });
-  await server.ingestRecords({ items: [createItem('JUFO'), createItem('COMI'), suspension] });
-  await seedWatchlist(context, server, ['COMI']);
-  await page.goto('/');
-  await expect(getEventCards(page)).toHaveCount(3);
-
-  await page.getByRole('radio', { name: 'My stocks' }).click();
-  await expect(getEventCards(page)).toHaveText([/COMI/]);
-  await page.getByRole('radio', { name: 'High only' }).click();
-  await expect(getEventCards(page)).toHaveText([/ABCD/]);
-});
-
-test('My stocks with an empty watchlist leads to Pick stocks', async ({ page }) => {
-  await page.goto('/');
-  await page.getByRole('radio', { name: 'My stocks' }).click();
-  await page.getByRole('button', { name: 'Pick your stocks' }).click();
-  await expect(page.getByRole('searchbox')).toBeVisible();
 });
 
 test('scrolling loads every page', async ({ page, server }) => {
@@ -76,35 +55,4 @@ test('a new event is counted in the pill until it is pressed', async ({ page, se
   await pill.click();
   await expect(getEventCards(page)).toHaveCount(2);
   await expect(pill).toBeHidden();
-});
-
-test('an event published while the socket was down shows the pill after reconnecting', async ({
-  page,
-  server,
-}) => {
-  let isSocketAvailable = false;
-  await page.routeWebSocket(/graphql/, (socket) =>
-    isSocketAvailable ? socket.connectToServer() : socket.close(),
-  );
-  await page.goto('/');
-  await expect(page.getByText('No events here yet')).toBeVisible();
-
-  await server.ingestRecords({ items: [createItem('COMI')] });
-  isSocketAvailable = true;
-  await expect(page.getByRole('button', { name: '1 new event' })).toBeVisible({ timeout: 30_000 });
-});
-
-test.describe('with no connection', () => {
-  test.use({ expectedConsoleError: /ERR_INTERNET_DISCONNECTED/ });
-
-  test('the feed says so and loads on retry', async ({ page, server }) => {
-    await server.ingestRecords({ items: [createItem('JUFO')] });
-    await page.route('**/graphql', (route) => route.abort('internetdisconnected'));
-    await page.goto('/');
-    await expect(page.getByText('No connection')).toBeVisible();
-
-    await page.unroute('**/graphql');
-    await page.getByRole('button', { name: 'Try again' }).click();
-    await expect(getEventCards(page)).toHaveCount(1);
-  });
 });

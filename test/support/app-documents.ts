@@ -1,7 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { getOperationAST, parse, separateOperations } from 'graphql';
-import { formatDocument } from 'urql';
 import { resolveProjectPath } from '../../dev/tooling/paths';
+import { parseDocuments } from './graphql-documents';
 
 /** Returns the app's queries and subscriptions as urql sends them: with their fragments and `__typename`. */
 export function listAppDocuments() {
@@ -14,11 +13,5 @@ export function listAppDocuments() {
     .filter((filePath) => /\.tsx?$/.test(filePath))
     .flatMap((filePath) => [...readFileSync(filePath, 'utf8').matchAll(/graphql\(\s*`([^`]+)`/g)])
     .map(([, source]) => source.replaceAll('@_unmask', ''));
-  return Object.entries(separateOperations(parse(definitions.join('\n'))))
-    .map(([name, document]) => ({
-      name,
-      document: formatDocument(document),
-      operation: getOperationAST(document),
-    }))
-    .filter(({ operation }) => operation.operation !== 'mutation');
+  return parseDocuments(definitions.join('\n')).filter(({ operation }) => operation.operation !== 'mutation');
 }

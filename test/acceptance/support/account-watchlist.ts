@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { expect } from '@playwright/test';
 
 /** Follows or unfollows a stock on the open "Pick your stocks" screen. */
 export async function toggleStock(page, ticker) {
@@ -21,10 +20,4 @@ export function addAccountStocks(user, companyIds) {
 export async function fetchAccountStocks(user) {
   const { data } = await user.executeQuery('{ viewer { watchlist { companyId } } }');
   return data.viewer.watchlist.map((item) => item.companyId);
-}
-
-export function waitForEmptyOutbox(page) {
-  const readQueuedEdits = () =>
-    page.evaluate(() => JSON.parse(localStorage.watchlist ?? '{}').state?.outbox?.edits);
-  return expect.poll(readQueuedEdits).toEqual([]);
 }

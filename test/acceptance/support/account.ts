@@ -35,8 +35,3 @@ export async function completeSignIn(page, server, email, password = PASSWORD) {
   await getCodeField(page).fill(await waitForCode(page, server, email));
   await expect(page.getByText('You are signed in')).toBeVisible();
 }
-
-/** Everything that the app has saved in the browser's local storage, as one text. */
-export function readStoredText(page) {
-  return page.evaluate(() => JSON.stringify(localStorage));
-}

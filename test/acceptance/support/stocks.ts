@@ -16,11 +16,6 @@ export function seedWatchlist(context, server, tickers, shareCounts = {}) {
   return seedStores(context, { watchlist: { items, shareCounts: Object.fromEntries(shareCountEntries) } });
 }
 
-/** The day of `SERVER_TIME` is a bundled holiday. */
-export function deleteHolidays(server) {
-  return server.db.deleteFrom('holidays').execute();
-}
-
 export function getWatchlistRow(page, ticker) {
   return page.getByRole('button', { name: new RegExp(`^${ticker} `) });
 }

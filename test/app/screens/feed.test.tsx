@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { advanceTime, fillSearchField, pressButton, pressControl, queryEventCards } from '../support/actions';
 import { api, closeSockets, failRequest, interceptOperation, serverData } from '../support/api';
 import { renderRoute, restartApp, seedWatchlist } from '../support/app';
+import { createEvent } from '../support/events';
 import { createCompany, createStockEvent } from '../support/records';
 
 beforeEach(() => {
@@ -74,4 +75,18 @@ it('a failed load says so, and loads on retry', async () => {
   interceptOperation('Feed', (respond) => respond());
   await pressButton('Try again');
   expect(queryEventCards()).toHaveLength(2);
+});
+
+it("a rate decision names only the user's holdings in rate-sensitive sectors", async () => {
+  serverData.companies = [
+    createCompany('COMI', { sectorEn: 'Banks' }),
+    createCompany('JUFO', { sectorEn: 'Food, Beverages and Tobacco' }),
+    createCompany('TMGH', { sectorEn: 'Real Estate' }),
+  ];
+  const facts = { __typename: 'RateFacts', decision: 'cut' };
+  serverData.events = [createEvent({ topic: 'rate', companies: [], facts })];
+  seedWatchlist(['COMI', 'JUFO'], { isOwned: true });
+  seedWatchlist(['TMGH']);
+  await renderRoute('/');
+  expect(screen.getByText(/follows the rate: banks \(.COMI.\)$/)).toBeOnTheScreen();
 });

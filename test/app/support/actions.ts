@@ -24,8 +24,9 @@ export function withinTopLayer() {
   return openModal ? within(openModal) : screen;
 }
 
-export function pressElement(element) {
-  return act(async () => fireEvent.press(element));
+export async function pressElement(element) {
+  fireEvent.press(element);
+  await advanceTime(0);
 }
 
 /** Waits for a control in the top layer, and presses it. `name` is its label or one of its texts. */

@@ -18,6 +18,12 @@ import { createCompany, createViewer, createWatchItem, TEST_TIME } from './recor
 import { createSession } from './session';
 import { reloadStores } from './storage';
 
+// expo-router's testing library mocks it, and that mock lacks functions that the sortable list calls.
+jest.dontMock('react-native-reanimated');
+// It warns about each scroll view that has no native counterpart.
+const { configureReanimatedLogger, ReanimatedLogLevel } = jest.requireActual('react-native-reanimated');
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+
 export const API_URL = 'https://api.example';
 
 // Fake time. It is below the app's polling intervals, so that a poll cannot satisfy a `findBy` query.

@@ -14,6 +14,7 @@ beforeEach(() => {
   globalThis.WebSocket = createWebSocketClass(() => isOnline);
   NetInfo.addEventListener.mockImplementation((listener) => {
     networkListeners.add(listener);
+    listener({ isConnected: isOnline });
     return () => networkListeners.delete(listener);
   });
 });
