@@ -71,7 +71,7 @@ describe('the offer of alerts', () => {
 
     await changePermissionInSystemSettings('granted');
     expect(screen.queryByText(BLOCKED_NOTICE)).toBeNull();
-    expect(api.registerDevice).toHaveBeenCalledWith({ pushToken: 'push-token', platform: 'ios' });
+    expect(api.registerDevice).toHaveBeenCalledWith({ pushToken: 'push-token', platform: 'ios', lang: 'en' });
   });
 });
 

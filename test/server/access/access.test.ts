@@ -14,9 +14,10 @@ const EXPECTED_ERROR_CODES = {
 
 const CALLER_FACTORIES = {
   guest: () => undefined,
-  owner: ({ owner }) => owner,
   'other user': ({ server }) => createUser(server),
   editor: ({ server }) => createUser(server, { role: 'editor' }),
+  // Last, because the callers of a field share a fixture, and only this one may change the owner's rows.
+  owner: ({ owner }) => owner,
 };
 
 /** An operation that selects every reachable field exceeds the real limits, which test/server/api covers. */
@@ -59,8 +60,12 @@ test('every root field declares its access in declarations/', () => {
 });
 
 describe.each(rootFields.filter((field) => field.coordinate in declarations))('$coordinate', (rootField) => {
+  let fixture;
+  beforeAll(async () => {
+    fixture = await createFixture(server);
+  });
+
   test.each(Object.keys(CALLER_FACTORIES))('grants the %s only the declared access', async (caller) => {
-    const fixture = await createFixture(server);
     const rowsBefore = await readUserRows(fixture.owner.id);
 
     const response = await requestField(rootField, fixture, await CALLER_FACTORIES[caller](fixture));
