@@ -22,7 +22,8 @@ async function startRunner(expectedOutput) {
 }
 
 async function countDatabases() {
-  return (await runAdminQuery('select from pg_database where starts_with(datname, $1)', [DATABASE_PREFIX])).rowCount;
+  return (await runAdminQuery('select from pg_database where starts_with(datname, $1)', [DATABASE_PREFIX]))
+    .rowCount;
 }
 
 async function expectErrorLine(args, env, expectedText) {

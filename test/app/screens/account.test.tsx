@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '@egx/rules/durations';
+import { screen } from '@testing-library/react-native';
 import { getCalendars } from 'expo-localization';
 import { confirmSignOut, PASSWORD } from '../support/account';
 import { advanceTime, fillField, pressButton, pressControl } from '../support/actions';

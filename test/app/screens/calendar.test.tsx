@@ -3,6 +3,7 @@ import { pressButton, pressControl } from '../support/actions';
 import { serverData } from '../support/api';
 import { API_URL, renderRoute, seedWatchlist } from '../support/app';
 import { createCalendarEntry } from '../support/calendar';
+import { calendarState } from '../support/calendar-module';
 import { createCompany, createStockEvent } from '../support/records';
 
 const dividend = createCalendarEntry({
@@ -59,7 +60,8 @@ it('a cancelled entry says so', async () => {
 
 it('an entry links to its event, which offers to add it', async () => {
   serverData.events = [createStockEvent('ETEL', { id: 'announcement', calendarEntries: [dividend] })];
-  await renderRoute('/calendar', { services: { deviceCalendar: null } });
+  calendarState.isGranted = false;
+  await renderRoute('/calendar');
   await pressButton(dividend.titleEn);
   await pressButton('Read the announcement');
   expect(screen).toHavePathname('/event/announcement');
@@ -71,7 +73,9 @@ it('an entry links to its event, which offers to add it', async () => {
 
 it.each(['/watchlist', '/stock/ETEL'])('%s lists only its upcoming dates', async (path) => {
   await renderRoute(path);
-  expect(screen.getByRole('button', { name: /Dividend cut-off/ })).toHaveTextContent(/23.*Jun.*EGP 1.90 a share/);
+  expect(screen.getByRole('button', { name: /Dividend cut-off/ })).toHaveTextContent(
+    /23.*Jun.*EGP 1.90 a share/,
+  );
   expect(screen.queryByText(/General assembly/i)).toBeNull();
 });
 
@@ -79,5 +83,7 @@ it('the subscription link names the followed symbols', async () => {
   await renderRoute('/calendar');
   await pressButton('Subscribe to the calendar');
   await pressControl('radio', 'My stocks only');
-  expect(screen.getByText(`${API_URL}/calendar.ics?lang=en&symbols=ETEL.CA`, { exact: false })).toBeOnTheScreen();
+  expect(
+    screen.getByText(`${API_URL}/calendar.ics?lang=en&symbols=ETEL.CA`, { exact: false }),
+  ).toBeOnTheScreen();
 });

@@ -10,7 +10,9 @@ const event = createStockEvent('JUFO', {
   companies: [company],
   whyEn: 'Shareholders would get EGP 0.50 a share.',
   importanceReasons: [{ code: 'dividend', points: 3 }],
-  sources: [{ id: '1', lang: 'en', title: 'Board proposes cash dividend', url: 'https://exchange.example/1' }],
+  sources: [
+    { id: '1', lang: 'en', title: 'Board proposes cash dividend', url: 'https://exchange.example/1' },
+  ],
 });
 const EVENT_PATH = `/event/${event.id}`;
 
@@ -46,7 +48,9 @@ it('a thread leads from a suspension to its resumption', async () => {
   const thread = [
     ['Trading is suspended', { code: 'suspension', points: 4 }],
     ['Trading resumes', { code: 'resumption', points: 3 }],
-  ].map(([titleEn, reason]) => createStockEvent('JUFO', { topic: 'halt', titleEn, importanceReasons: [reason] }));
+  ].map(([titleEn, reason]) =>
+    createStockEvent('JUFO', { topic: 'halt', titleEn, importanceReasons: [reason] }),
+  );
   serverData.events = thread.map((stage) => ({ ...stage, thread }));
   await renderRoute(`/event/${thread[0].id}`);
   expect(screen.getByText(/Trading suspension \(4\)/)).toBeOnTheScreen();

@@ -1,14 +1,25 @@
 import { screen, within } from '@testing-library/react-native';
 import { confirmSignOut } from '../support/account';
 import { pressButton, pressControl, queryEventCards } from '../support/actions';
-import { api, createWatchedStock, interceptOperation, serverData, setOnline, stallRequest } from '../support/api';
+import {
+  api,
+  createWatchedStock,
+  interceptOperation,
+  serverData,
+  setOnline,
+  stallRequest,
+} from '../support/api';
 import { renderRoute, restartApp, seedSession, seedWatchlist } from '../support/app';
 import { createCalendarEntry } from '../support/calendar';
 import { createCompany, createQuote, createStockEvent } from '../support/records';
 import { readStoredText } from '../support/storage';
 
 const company = createCompany('COMI', { quote: createQuote(84.67) });
-const highEvent = createStockEvent('COMI', { companies: [company], importance: 4, titleEn: 'CIB pays a dividend' });
+const highEvent = createStockEvent('COMI', {
+  companies: [company],
+  importance: 4,
+  titleEn: 'CIB pays a dividend',
+});
 const ordinaryEvent = createStockEvent('JUFO', { titleEn: 'Juhayna pays a dividend' });
 
 beforeEach(() => {

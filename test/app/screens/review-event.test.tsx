@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { toMerged } from 'es-toolkit';
-import { fillField, fillSearchField, pressButton, pressControl, pressElement, queryEventCards } from '../support/actions';
+import {
+  fillField,
+  fillSearchField,
+  pressButton,
+  pressControl,
+  pressElement,
+  queryEventCards,
+} from '../support/actions';
 import { api, createApiError, serverData } from '../support/api';
 import { renderRoute, seedSession } from '../support/app';
 import { createCompany, createStockEvent } from '../support/records';
@@ -8,7 +15,10 @@ import { createCompany, createStockEvent } from '../support/records';
 const EXPLANATION_LABEL = 'Why it matters, in English';
 const EXPLANATION = 'Shareholders would get EGP 0.50 a share.';
 
-const event = createStockEvent('COMI', { whyAr: 'توزيع نقدي للمساهمين.', review: { status: 'published', version: 1 } });
+const event = createStockEvent('COMI', {
+  whyAr: 'توزيع نقدي للمساهمين.',
+  review: { status: 'published', version: 1 },
+});
 const EVENT_VERSION = { id: event.id, version: 1 };
 const REVIEW_PATH = `/review/event/${event.id}`;
 
@@ -86,13 +96,17 @@ it('a new importance appears in the history with its editor', async () => {
 
   expect(api.setEventImportance).toHaveBeenCalledWith({ event: EVENT_VERSION, importance: 5 });
   expect(screen.getByRole('img', { name: 'Importance 5 of 5' })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /^Changed the importance/ })).toHaveTextContent(/editor@example.com/);
+  expect(screen.getByRole('button', { name: /^Changed the importance/ })).toHaveTextContent(
+    /editor@example.com/,
+  );
 });
 
 it('the companies can be replaced', async () => {
   const fawry = createCompany('FWRY', { nameEn: 'Fawry' });
   serverData.companies = [createCompany('COMI'), fawry];
-  api.setEventCompanies.mockImplementation(() => saveNextVersion({ titleEn: 'Fawry pays', companies: [fawry] }));
+  api.setEventCompanies.mockImplementation(() =>
+    saveNextVersion({ titleEn: 'Fawry pays', companies: [fawry] }),
+  );
   await renderRoute(REVIEW_PATH);
   await pressButton('Fix the companies');
   await pressControl('checkbox', /COMI/);
@@ -105,7 +119,9 @@ it('the companies can be replaced', async () => {
 });
 
 it('a search finds a merge target that is not a candidate', async () => {
-  api.searchEvents.mockReturnValue({ events: [createStockEvent('FWRY', { titleEn: 'Fawry pays', review: {} })] });
+  api.searchEvents.mockReturnValue({
+    events: [createStockEvent('FWRY', { titleEn: 'Fawry pays', review: {} })],
+  });
   await renderRoute(REVIEW_PATH);
   await pressButton('Merge into another event');
   expect(screen.getByText('No event to merge into')).toBeOnTheScreen();
@@ -128,6 +144,10 @@ it("approving resolves a reader's report", async () => {
   expect(screen.getByText(/The amount looks low/)).toBeOnTheScreen();
 
   await pressButton('Approve');
-  expect(api.approveEvent).toHaveBeenCalledWith({ event: EVENT_VERSION, lastReportId: '7', confirmsFigures: false });
+  expect(api.approveEvent).toHaveBeenCalledWith({
+    event: EVENT_VERSION,
+    lastReportId: '7',
+    confirmsFigures: false,
+  });
   expect(screen.queryByText(/The amount looks low/)).toBeNull();
 });

@@ -8,7 +8,8 @@ const addedEvent = createEvent({ titleEn: 'The added event', review: { status: '
 
 beforeEach(() => {
   seedSession({ role: 'editor' });
-  for (const resolver of [api.addEvent, api.addRateDecision, api.reviewEvent]) resolver.mockResolvedValue(addedEvent);
+  for (const resolver of [api.addEvent, api.addRateDecision, api.reviewEvent])
+    resolver.mockResolvedValue(addedEvent);
 });
 
 async function publishRateCut() {
@@ -73,7 +74,10 @@ it('an IPO is published with its subscription date', async () => {
   await pressButton('Publish');
 
   expect(api.addEvent.mock.lastCall).toMatchObject([
-    { input: { titleEn: 'Olive Oasis share offering', origin: 'fra' }, ipoTerms: { subscriptionStart: '2026-07-01' } },
+    {
+      input: { titleEn: 'Olive Oasis share offering', origin: 'fra' },
+      ipoTerms: { subscriptionStart: '2026-07-01' },
+    },
   ]);
   expect(screen.getByText('Visible to readers')).toBeOnTheScreen();
 });

@@ -1,7 +1,14 @@
 import { DEFAULT_PAGE_SIZE } from '@egx/rules/limits';
 import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
-import { emitLayout, fillField, pressButton, pressControl, queryEventCards, scrollToEnd } from '../support/actions';
+import {
+  emitLayout,
+  fillField,
+  pressButton,
+  pressControl,
+  queryEventCards,
+  scrollToEnd,
+} from '../support/actions';
 import { api, createStock, serverData } from '../support/api';
 import { renderRoute, seedSession, seedWatchlist } from '../support/app';
 import { createCompany, createQuote, createStockEvent } from '../support/records';
@@ -17,7 +24,10 @@ it('a link with an unknown symbol says so', async () => {
 
 it('each chart range has a text alternative', async () => {
   const firstPrices = { month: 64, day: 82 };
-  const chart = (args) => ({ range: args.range, points: [createQuote(firstPrices[args.range]), createQuote(80)] });
+  const chart = (args) => ({
+    range: args.range,
+    points: [createQuote(firstPrices[args.range]), createQuote(80)],
+  });
   api.stock.mockReturnValue(createStock('COMI', { chart }));
   await renderRoute('/stock/comi');
   await emitLayout();
@@ -71,7 +81,9 @@ it('a guest who enters a share count in Arabic digits gets the personal line', a
   await fillField('عدد الأسهم', '٥٠٠');
   await pressButton('حفظ');
   await pressButton('رجوع');
-  expect(queryEventCards()[0]).toHaveTextContent(/تملك 500 سهم: نصيبك 250 جنيهًا قبل الضريبة، في حال الموافقة/);
+  expect(queryEventCards()[0]).toHaveTextContent(
+    /تملك 500 سهم: نصيبك 250 جنيهًا قبل الضريبة، في حال الموافقة/,
+  );
 });
 
 it('a share count with a fraction is refused', async () => {

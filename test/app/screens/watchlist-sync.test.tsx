@@ -3,7 +3,17 @@ import { screen } from '@testing-library/react-native';
 import { delay } from 'es-toolkit';
 import { completeSignIn, listAccountStocks } from '../support/account';
 import { advanceTime, pressButton, pressControl } from '../support/actions';
-import { api, createApiError, dropResponse, failRequest, interceptOperation, listRequests, serverData, setOnline, stallRequest } from '../support/api';
+import {
+  api,
+  createApiError,
+  dropResponse,
+  failRequest,
+  interceptOperation,
+  listRequests,
+  serverData,
+  setOnline,
+  stallRequest,
+} from '../support/api';
 import { renderRoute, restartApp, seedSession } from '../support/app';
 import { createCompany, createViewer, createWatchItem } from '../support/records';
 
@@ -37,7 +47,10 @@ it('add, remove, add with the first request delayed ends with the stock present'
 it.each([
   ['a network error', failRequest],
   ['a 502', () => new Response('Bad Gateway', { status: 502 })],
-  ['an HTML page', () => new Response('<h1>Top up your balance</h1>', { headers: { 'content-type': 'text/html' } })],
+  [
+    'an HTML page',
+    () => new Response('<h1>Top up your balance</h1>', { headers: { 'content-type': 'text/html' } }),
+  ],
   ['a lost response', dropResponse],
 ])('after %s the same edit is sent again', async (_description, handleRequest) => {
   interceptOperation('SyncWatchlist', handleRequest);

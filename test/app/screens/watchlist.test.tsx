@@ -15,7 +15,10 @@ function getRow(ticker) {
 it('an untraded share shows its date while the market is closed', async () => {
   serverData.companies = [
     createCompany('COMI', { tradingState: 'closed', quote: createQuote(80) }),
-    createCompany('SWDY', { tradingState: 'not_traded', quote: createQuote(70, { asOf: '2026-06-16T14:30:00+03:00' }) }),
+    createCompany('SWDY', {
+      tradingState: 'not_traded',
+      quote: createQuote(70, { asOf: '2026-06-16T14:30:00+03:00' }),
+    }),
   ];
   api.marketState.mockReturnValue('closed');
   seedWatchlist(['COMI', 'SWDY']);

@@ -13,6 +13,7 @@ import { AppRegistry } from 'react-native';
 import { advanceTime } from './actions';
 import { serverData } from './api';
 import { deviceCalendar } from './calendar';
+import { resetCalendarState } from './calendar-module';
 import { notifications } from './phone';
 import { createCompany, createViewer, createWatchItem, TEST_TIME } from './records';
 import { createSession } from './session';
@@ -34,6 +35,7 @@ let consoleError;
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(TEST_TIME) });
   consoleError = jest.spyOn(console, 'error').mockClear();
+  resetCalendarState();
   useOnboarding.setState({ step: 'done' });
   useOptInHistory.setState({ isAnswered: true });
 });
