@@ -1,6 +1,7 @@
+import { createPhraseMatcher } from '@egx/rules/phrases';
 import { uniq } from 'es-toolkit';
 import { findAmounts } from '../../text/amounts';
-import { countSignificantDigits } from '../../text/numbers';
+import { countSignificantDigits, findNumbers } from '../../text/numbers';
 import { findPercentages } from '../../text/percentages';
 import type { Sentence } from '../../text/sentences';
 
@@ -8,9 +9,25 @@ const MIN_SIGNIFICANT_DIGITS = 2;
 /** Two roundings of one figure, such as 22.5 and 22.6 for 22.58, are this close. */
 const RELATIVE_TOLERANCE = 0.005;
 
-/** Returns the sums of money and the percentages of `sentences`. */
+const COUNT_UNITS = createPhraseMatcher([
+  ['مرة|مرات|x|times|سهم|سهما|shares|فدان|فدانا|feddans', 1],
+  ['ألف|آلاف|k|thousand سهم|shares', 1e3],
+  ['مليون|ملايين|m|mn|million سهم|shares', 1e6],
+  ['مليوني سهم', 2e6],
+]);
+
+/** Finds share counts, areas and multiples, which tell one day's purchase or subscription from the next. */
+function findCounts(sentence: Sentence): { value: number }[] {
+  return COUNT_UNITS.findLongest(sentence.tokens).flatMap(({ start, value: scale }) => {
+    // Arabic writes no number before one or two of a scale.
+    const count = findNumbers(sentence).find(({ end }) => end === start)?.value ?? Number(scale > 1);
+    return count > 0 ? { value: count * scale } : [];
+  });
+}
+
+/** Returns the sums of money, the percentages and the counts of `sentences`. */
 export function listFigures(sentences: Sentence[]): number[] {
-  const mentions = sentences.flatMap((sentence) => [...findAmounts(sentence), ...findPercentages(sentence)]);
+  const mentions = sentences.flatMap((sentence) => [...findAmounts(sentence), ...findPercentages(sentence), ...findCounts(sentence)]);
   return uniq(mentions.map(({ value }) => value));
 }
 

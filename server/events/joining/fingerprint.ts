@@ -5,6 +5,7 @@ import type { Language } from '@egx/rules/language';
 import type { IsoDate } from '@egx/rules/market-time';
 import { intersection, union, uniq } from 'es-toolkit';
 import { listCompanies, type CompanyDirectory } from '../../model/company';
+import { getLead } from '../../model/lead';
 import type { Reading } from '../../model/reading';
 import { isOfficialItem, type SourceItem } from '../../model/source-item';
 import { computeDigest } from '../../platform/digest';
@@ -13,7 +14,9 @@ import { parseItemText } from '../../text/item-text';
 import { listDeniedTerms } from './denied-claims';
 import { listFigures } from './figures';
 import { findSeries, isForecast, isSessionReport, type Series } from './series';
+import { findStep } from './steps';
 import { createNameFilter, isMatterTerm, isNameTerm, listQuotedNames, listTerms } from './terms';
+import { listPhoneticKeys } from './transliteration';
 
 /** How much of a body is compared. A filing states its subject within this length. */
 const MAX_LEAD_LENGTH = 800;
@@ -42,6 +45,9 @@ export interface Fingerprint {
   terms: string[];
   /** The figures of the title and the lead. */
   figures: number[];
+  /** The transliterable words of a press headline. Absent from fingerprints that release 1.0.0 stored. */
+  phoneticKeys?: string[];
+  step?: string;
   series: Series | null;
   isSessionReport: boolean;
   isForecast: boolean;
@@ -56,7 +62,7 @@ export function createFingerprint(
 ): Fingerprint {
   const { reading } = item;
   const isOfficial = isOfficialItem(item);
-  const excerpt = { ...item, body: item.body.slice(0, MAX_LEAD_LENGTH) };
+  const excerpt = { ...item, body: (isOfficial ? item.body : getLead(item)).slice(0, MAX_LEAD_LENGTH) };
   const {
     title,
     body,
@@ -70,6 +76,7 @@ export function createFingerprint(
   const hasClaimInBody = isOfficial && reading.stage === 'denial' && !titleTerms.some(isMatterTerm);
   const subjectTerms = hasClaimInBody ? union(titleTerms, listDeniedTerms(body, isOutsideName)) : titleTerms;
   const figures = listFigures(sentences);
+  const series = reading.topic === 'market' ? findSeries(title, item.publishedAt) : null;
   return {
     reading,
     isOfficial,
@@ -89,7 +96,9 @@ export function createFingerprint(
     headlineFigures: isOfficial ? figures : listFigures(title),
     terms: union(titleTerms, termsBySentence.flat()),
     figures,
-    series: reading.topic === 'market' ? findSeries(title) : null,
+    phoneticKeys: isOfficial ? [] : listPhoneticKeys(item.title, isOutsideName),
+    step: findStep(title, reading.topic),
+    series,
     isSessionReport: !isMaterialTopic(reading.topic) && isSessionReport(title),
     isForecast: reading.topic === 'company' && isForecast(title),
   };

@@ -1,6 +1,7 @@
 import { isMaterialTopic, MATERIAL_TOPICS } from '@egx/rules/events';
 import { intersection, isSubset, union } from 'es-toolkit';
 import { compareFact, compareMeasures, comparePeriods } from './compare-facts';
+import { listSharedFigures } from './figures';
 import {
   countSharedCompanies,
   hasSharedTopic,
@@ -11,15 +12,18 @@ import {
 } from './fingerprint';
 import { hasSameSubject, isSameMatter } from './matters';
 import {
+  hasDistinctHeadlines,
   hasOtherHeadlineFigures,
   hasOtherParty,
   hasSameFigure,
   hasSameLead,
+  hasSameName,
   hasSamePartners,
   hasSameTerms,
   hasUnrelatedHeadlines,
+  isDistinctive,
 } from './stories';
-import { WORDING_WINDOW_DAYS } from './windows';
+import { TRANSLATION_WINDOW_DAYS, WORDING_WINDOW_DAYS } from './windows';
 
 const MIN_TITLE_SIMILARITY = 0.8;
 const MIN_BODY_SIMILARITY = 0.5;
@@ -34,6 +38,7 @@ export const MATCH_RULES: PairRule[] = [
   isSameSeries,
   isSameShareMove,
   isSameStory,
+  hasTransliteratedName,
   isSameDenial,
   isUncontradictedMatter,
 ];
@@ -110,7 +115,14 @@ function isSameStory(first: Fingerprint, second: Fingerprint): boolean {
   if (first.isOfficial && second.isOfficial) return false;
   if (first.reading.topic === 'routine' || second.reading.topic === 'routine') return false;
   if (!hasSameScope(first, second) || hasOtherParty(first, second)) return false;
+  if (isOtherNewsThanResults(first, second) || isOtherNewsThanResults(second, first)) return false;
   return hasSameWording(removeBackground(first, second), removeBackground(second, first));
+}
+
+/** Results hold so many figures that a round one in a loan's or a project's headline equals one by chance. */
+function isOtherNewsThanResults(item: Fingerprint, results: Fingerprint): boolean {
+  if (item.isOfficial || item.reading.topic === 'results' || results.reading.topic !== 'results') return false;
+  return !listSharedFigures(item.headlineFigures, results.figures).some(isDistinctive);
 }
 
 /** The lead of any story about a company may recall its latest results or dividend. */
@@ -124,7 +136,23 @@ function hasSameWording(first: Fingerprint, second: Fingerprint): boolean {
   if (hasSameFigure(first, second)) return true;
   if (!isWithinDays(first, second, WORDING_WINDOW_DAYS) || hasOtherHeadlineFigures(first, second))
     return false;
+  // A publisher does not repeat itself: its second article about a project has something else to say.
+  if (first.publisher === second.publisher)
+    return hasSameTerms(first, second) && !hasDistinctHeadlines(first, second);
   return hasSameTerms(first, second) || hasSameLead(first, second) || hasSamePartners(first, second);
+}
+
+/** An Arabic and an English article about one company name the same partner or project. */
+function hasTransliteratedName(first: Fingerprint, second: Fingerprint): boolean {
+  return (
+    first.lang !== second.lang &&
+    (countSharedCompanies(first, second) > 0
+      ? hasSharedTopic(first, second, ['company', 'deal', 'ipo'])
+      : hasSameScope(first, second) && hasSharedTopic(first, second, ['ipo'])) &&
+    isWithinDays(first, second, TRANSLATION_WINDOW_DAYS) &&
+    intersection(first.phoneticKeys ?? [], second.phoneticKeys ?? []).length > 0 &&
+    !hasOtherHeadlineFigures(first, second)
+  );
 }
 
 function isSameDenial(first: Fingerprint, second: Fingerprint): boolean {
@@ -145,7 +173,14 @@ function isUncontradictedMatter(first: Fingerprint, second: Fingerprint): boolea
   const hasNoOtherAmount = !compareMeasures(first, second).includes('different');
   // Reports of one set of results quote different lines of it, and analyses follow for days.
   if (!(topic === 'results' ? isClose || hasNoOtherAmount : isClose && hasNoOtherAmount)) return false;
+  // An offering makes news daily for weeks, and a company can have two deals under way.
+  if (topic === 'ipo' && !first.isOfficial && !second.isOfficial && !(first.step && second.step)) return false;
+  if (topic === 'deal' && countSharedCompanies(first, second) < 2 && hasOtherTarget(first, second)) return false;
   return isSameMatter(first, second) || isSameDayDeal(first, second);
+}
+
+function hasOtherTarget(first: Fingerprint, second: Fingerprint): boolean {
+  return !first.isOfficial && !second.isOfficial && hasDistinctHeadlines(first, second) && !hasSameName(first, second);
 }
 
 /** One day's reports of a deal may each describe the counterparty in other words. */

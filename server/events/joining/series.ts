@@ -1,7 +1,8 @@
+import { toMarketTime } from '@egx/rules/market-time';
 import { compileVocabulary } from '@egx/rules/phrases';
 import { listCueValues } from '../../text/cues';
 import { findMonths } from '../../text/dates';
-import type { Sentence } from '../../text/sentences';
+import { splitField, type Sentence } from '../../text/sentences';
 import { listFigures } from './figures';
 import { INDICATORS, SERIES_CUES, WEEKDAY_PHRASES, WRAP_PERIODS } from './vocabulary';
 
@@ -15,21 +16,41 @@ const indicatorMatcher = compileVocabulary(INDICATORS);
 const periodMatcher = compileVocabulary<string>({ ...WRAP_PERIODS, weekday: WEEKDAY_PHRASES });
 const cueMatcher = compileVocabulary(SERIES_CUES);
 
-export function findSeries(title: Sentence[]): Series | null {
-  const cues = listCueValues(cueMatcher, title);
-  const [indicator] = listCueValues(indicatorMatcher, title);
-  if (cues.includes('forecast') || cues.includes('comment'))
-    return indicator ? { kind: 'comment', name: indicator } : null;
-  const hasFigure = listFigures(title).length > 0;
-  if (indicator)
-    return hasFigure || title.flatMap(findMonths).length > 0 ? { kind: 'release', name: indicator } : null;
+/** An indicator further into a headline than this many tokens is a detail of another story. */
+const MAX_INDICATOR_INDEX = 8;
+/** The Cairo hours from which a report that names no part of the session covers its middle and its close. */
+const MIDDAY_HOUR = 12;
+const CLOSING_HOUR = 14;
+const OPENING_HOUR = 10;
 
-  const period = findWrapPeriod(title);
-  const isAboutTrading = hasFigure || cues.includes('move') || cues.includes('session');
-  if (!period || !cues.includes('index') || !isAboutTrading) return null;
+export function findSeries(title: Sentence[], publishedAt: Date): Series | null {
+  const cues = listCueValues(cueMatcher, title);
+  const [indicator] = title.flatMap(({ tokens }) => indicatorMatcher.findLongest(tokens));
+  if (cues.includes('forecast') || cues.includes('comment'))
+    return indicator ? { kind: 'comment', name: indicator.value } : null;
+  const hasFigure = listFigures(title).length > 0;
+  const hasMonth = title.flatMap(findMonths).length > 0;
+  if (indicator) {
+    const isRelease = (hasFigure || hasMonth) && indicator.start <= MAX_INDICATOR_INDEX;
+    return isRelease ? { kind: 'release', name: indicator.value } : null;
+  }
+
+  if (cues.includes('interruption')) return null;
+  const isAboutTrading = cues.includes('move') || cues.includes('session');
+  const isUndatedSession =
+    cues.includes('move') && (cues.includes('session') || !hasMonth) && !cues.includes('longPeriod') && !title.some(splitField);
+  const period = findWrapPeriod(title) ?? (isUndatedSession ? getSessionPart(publishedAt) : undefined);
+  if (!period || !cues.includes('index') || !(isAboutTrading || hasFigure)) return null;
   // A wrap's headline may go on to name the day's leaders.
   const isRanking = listCueValues(cueMatcher, title.slice(0, 1)).includes('ranking');
   return { kind: isRanking ? 'ranking' : 'wrap', name: period };
+}
+
+function getSessionPart(publishedAt: Date): string | undefined {
+  const { hour } = toMarketTime(publishedAt);
+  if (hour >= CLOSING_HOUR) return 'close';
+  if (hour >= MIDDAY_HOUR) return 'midday';
+  return hour >= OPENING_HOUR ? 'open' : undefined;
 }
 
 export function isForecast(title: Sentence[]): boolean {

@@ -31,7 +31,7 @@ function isSum(figure: number): boolean {
   return figure >= MIN_SUM;
 }
 
-function isDistinctive(figure: number): boolean {
+export function isDistinctive(figure: number): boolean {
   return countSignificantDigits(figure) >= DISTINCTIVE_DIGIT_COUNT;
 }
 
@@ -63,6 +63,14 @@ export function hasUnrelatedHeadlines(first: Fingerprint, second: Fingerprint): 
   const isUnrelated: PairRule = ({ headlineTerms }, other) =>
     getWeight(headlineTerms) > 0 && getWeight(intersection(headlineTerms, other.terms)) === 0;
   return first.lang === second.lang && isUnrelated(first, second) && isUnrelated(second, first);
+}
+
+/** True when each headline says at least as much of its own as it shares with the other item. */
+export function hasDistinctHeadlines(first: Fingerprint, second: Fingerprint): boolean {
+  const isDistinct: PairRule = ({ headlineTerms }, other) =>
+    getWeight(difference(headlineTerms, other.terms)) >=
+    Math.max(1, getWeight(intersection(headlineTerms, other.terms)));
+  return first.lang === second.lang && isDistinct(first, second) && isDistinct(second, first);
 }
 
 /** True when both headlines state sums, or both state rates or prices, and none is in the other item. */

@@ -1,4 +1,5 @@
 import { tokenizeText } from '@egx/rules/folding';
+import { detectLanguage } from '@egx/rules/language';
 import { compileVocabulary } from '@egx/rules/phrases';
 import { uniq } from 'es-toolkit';
 import type { Company } from '../../model/company';
@@ -19,6 +20,8 @@ const ARABIC_SUFFIX = /(?<=.{3})(?:اتها|اته|تها|يات|ات|ها|ون|
 const ENGLISH_SUFFIX = /(?<=.{3})(?:ing|ed|es|e|s)$/;
 
 const QUOTATION = /[«"“”]([^«»"“”]{2,60})[»"“”]/g;
+
+const LATIN_WORDS = /[a-z]+(?: [a-z]+)*/gi;
 
 const conceptMatcher = compileVocabulary(CONCEPTS);
 const stopStems = new Set(tokenizeText(STOP_WORDS).map(stemWord));
@@ -66,10 +69,10 @@ export function listTerms(tokens: string[], isOutsideName: (token: string) => bo
   return uniq([...concepts.map(({ value }) => toConceptTerm(value)), ...stems]);
 }
 
-/** Returns the terms of each quoted name in `title`. The Arabic press quotes the names of firms and projects. */
+/** Returns the terms of each name in `title`. The Arabic press quotes a firm or project, or keeps its Latin letters. */
 export function listQuotedNames(title: string, isOutsideName: (token: string) => boolean): string[][] {
   return (
-    [...title.matchAll(QUOTATION)]
+    [...title.matchAll(QUOTATION), ...(detectLanguage(title) === 'ar' ? title.matchAll(LATIN_WORDS) : [])]
       // A name before a colon is the speaker.
       .filter(({ 0: quotation, index }) => title[index + quotation.length] !== ':')
       .map(([quotation]) => listTerms(tokenizeText(quotation), isOutsideName).filter(isSpecificTerm))

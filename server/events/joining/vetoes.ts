@@ -8,7 +8,7 @@ import {
   type Fingerprint,
   type PairRule,
 } from './fingerprint';
-import { hasOtherParty } from './stories';
+import { hasOtherHeadlineFigures, hasOtherParty } from './stories';
 import { toConceptTerm } from './terms';
 import { EVENT_WINDOW_DAYS, WORDING_WINDOW_DAYS } from './windows';
 
@@ -27,6 +27,8 @@ const VETOES: PairRule[] = [
   hasOtherMaterialTopic,
   hasOtherIssuer,
   hasOtherStage,
+  hasOtherStep,
+  isAnotherTransaction,
   isForecastAndOutcome,
   hasOtherPeriod,
   hasOtherAction,
@@ -73,6 +75,27 @@ function hasOtherStage(first: Fingerprint, second: Fingerprint): boolean {
   // Results and rate decisions happen once, whichever verb reports them.
   return [first, second].every(
     ({ reading }) => reading.stage !== 'unstated' && reading.topic !== 'results' && reading.topic !== 'rate',
+  );
+}
+
+function hasOtherStep(first: Fingerprint, second: Fingerprint): boolean {
+  if (!first.step || !second.step || first.step === second.step) return false;
+  if (first.isOfficial && second.isOfficial) return false;
+  // One day's reports of a decision may each credit another body with it.
+  return hasSharedTopic(first, second, ['ipo']) || !isWithinDays(first, second, 1);
+}
+
+/** A holder's trades and an offering's daily coverage recur in the same words, with other figures. */
+function isAnotherTransaction(first: Fingerprint, second: Fingerprint): boolean {
+  if (first.isOfficial && second.isOfficial) return false;
+  if (first.step === 'coverage' && second.step === 'coverage') return hasOtherHeadlineFigures(first, second);
+  const comparisons = compareMeasures(first, second);
+  return (
+    hasSharedTopic(first, second, ['deal']) &&
+    compareFact(first, second, 'currency') !== 'different' &&
+    comparisons.includes('different') &&
+    !comparisons.includes('equal') &&
+    hasOtherHeadlineFigures(first, second)
   );
 }
 

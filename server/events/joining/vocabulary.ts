@@ -56,6 +56,9 @@ export const CONCEPTS = {
   securitization: ['توريق', 'securitization|securitisation|securitized'],
   loan: ['قرض|قرضا|قروض|تقترض|تسهيلات|تسهيل', 'loan|loans|facility'],
   factory: ['مصنع|مصنعا|مصانع', 'factory|plant'],
+  award: ['جائزة|جائزتين|جوائز', 'award|awards'],
+  land: ['أرض|أراضي', 'land|plot'],
+  insurance: ['تأمين|تأمينية', 'insurance|insurers'],
   hotel: ['فندق|فنادق|فندقي|فندقية', 'hotel|hotels'],
   licence: ['رخصة|ترخيص|تراخيص', 'license|licence|licenses'],
   founding: ['تأسيس|تؤسس|يؤسس', 'establish|establishes'],
@@ -71,8 +74,8 @@ export const CONCEPTS = {
   capitalGains: ['أرباح رأسمالية', 'capital gains'],
   marketValue: ['رأس مال سوقي', 'قيمة سوقية', 'market cap|capitalization|value'],
   treasuryShares: ['أسهم خزينة', 'treasury shares|stocks', 'buyback'],
-  review: ['مراجعة', 'review'],
-  creditRating: ['تصنيف ائتماني|', 'credit| rating', 'upgrades|downgrades|affirms'],
+  review: ['مراجعة|مراجعتين', 'review'],
+  creditRating: ['تصنيف ائتماني|', 'credit| rating', 'upgrades|downgrades|affirms|affirmed'],
   fitch: ['فيتش', 'fitch'],
   moodys: ['موديز', 'moody'],
   standardAndPoors: ['ستاندرد آند| بورز', 'إس آند بي', 's-p'],
@@ -99,13 +102,25 @@ export const RARE_CONCEPTS: Concept[] = [
   'stampDuty',
   'capitalGains',
   'creditRating',
+  'award',
+  'review',
 ];
 /** These count as names whether or not a headline quotes them. */
 export const NAME_CONCEPTS: Concept[] = ['fitch', 'moodys', 'standardAndPoors'];
 
+export const DECIDING_BODIES = {
+  board: ['مجلس إدارة', 'board'],
+  assembly: ['عمومية|جمعية-عامة|مساهمو', 'egm|ogm|agm|general-assembly|general-meeting'],
+  regulator: ['الرقابة-المالية|للرقابة-المالية', 'fra'],
+  exchange: ['لجنة-القيد', 'البورصة تقر|تعتمد|توافق|تقيد', 'listing-committee', 'egx approves|lists'],
+  cabinet: ['مجلس-الوزراء', 'cabinet'],
+  competitionAuthority: ['حماية-المنافسة', 'competition-authority|eca'],
+  centralBank: ['المركزي', 'cbe|central-bank'],
+} as const;
+
 /** Figures that are published on a schedule. All reports of one release are one event. */
 export const INDICATORS = {
-  inflation: ['تضخم', 'inflation'],
+  inflation: ['تضخم|أسعار-المستهلكين', 'inflation|consumer-prices'],
   reserves: [
     'احتياطي|احتياطيات مصر| من| النقد|النقدي|الأجنبي|الأجنبية|الدولية',
     'foreign|international|fx currency|exchange| reserves',
@@ -115,26 +130,32 @@ export const INDICATORS = {
   remittances: ['تحويلات المصريين|العاملين', 'remittances'],
   netForeignAssets: ['أصول أجنبية', 'net foreign assets', 'nfa|nfas'],
   externalDebt: ['دين|ديون مصر| الخارجي|الخارجية', 'external|foreign debt'],
+  balanceOfPayments: ['ميزان المدفوعات', 'balance-of-payments|bop'],
   currentAccount: ['حساب جاري', 'معاملات جارية', 'current account'],
   tradeDeficit: ['عجز|ميزان تجاري', 'trade deficit'],
 } as const;
 
 export const SERIES_CUES = {
   forecast: [
-    'توقعات|يتوقع|تتوقع|يتوقعون|متوقع|متوقعة|استطلاع|ترجح|يرجح|ترقب|هل|يستهدف|تستهدف',
+    'توقعات|يتوقع|تتوقع|يتوقعون|متوقع|متوقعة|استطلاع|ترجح|يرجح|هل|يستهدف|تستهدف',
     'expect|expects|expected|forecast|forecasts|poll|sees|likely|could|targets',
   ],
   comment: ['لماذا|كيف|مصير|خبير|خبراء|محلل|محللون|اقتصاديون', 'why|how|analysts|economists'],
   session: ['تعاملات|جلسة|جلسات|تداولات|نقطة', 'session|trading|points'],
-  index: ['بورصة|مؤشر|مؤشرات', 'egx|bourse|index|indices|stocks'],
+  index: ['بورصة|مؤشر|مؤشرات|الثلاثيني|السبعيني', 'egx|bourse|index|indices|stocks'],
   share: ['سهم|أسهم', 'shares|stock'],
-  move: [MOVE_WORDS.trim().replace(/\s+/g, '|')],
+  move: [
+    MOVE_WORDS.trim().replace(/\s+/g, '|'),
+    'ارتداد|ترتد|يرتد|تعافي|تتعافى|تستعيد|خسائر|نزيف|تهوي|يهوي|تماسك|تضغط|مستوياتها',
+  ],
+  interruption: ['إيقاف|وقف|توقف التداول', 'halts|halted|circuit-breaker'],
+  longPeriod: ['شهر|أشهر|الربع|النصف|عام|سنوات', 'month|monthly|quarter|q|year|ytd'],
   ranking: ['قطاع|قطاعا|قطاعات|يتصدر|تتصدر|صدارة|الأكثر|أنشط', 'sector|sectors|tops|gainers|losers'],
 } as const;
 
 /** The part of the trading calendar that a market wrap covers. The first label that matches applies. */
 export const WRAP_PERIODS = {
-  week: ['أسبوع|أسبوعية|أسبوعي', 'week|weekly'],
+  week: ['الأسبوع|أسبوعية|أسبوعي', 'خلال|في أسبوع', 'week|weekly'],
   close: [
     'ختام|تختتم|يختتم|إغلاق|تغلق|يغلق|تنهي|ينهي',
     'نهاية تعاملات|جلسة|تداولات',
@@ -142,7 +163,7 @@ export const WRAP_PERIODS = {
     'close|closes|closed|ends',
   ],
   midday: ['منتصف', 'midday'],
-  open: ['مستهل|تستهل|يستهل|افتتاح|تفتتح|صباحية', 'بداية تعاملات|جلسة|تداولات', 'open|opens|opening'],
+  open: ['مستهل|تستهل|يستهل|افتتاح|تفتتح|صباحية', 'بداية تعاملات|جلسة|تداولات', 'أول ساعة', 'open|opens|opening'],
 } as const;
 
 /** These name the day of a session, such as Sunday's or Thursday's, and not a period. */

@@ -18,7 +18,7 @@ export const CONTEXT_VOCABULARY = {
   /** Before an ambiguous name: marks it as a company's. */
   designator: [
     'شركة|شركتي|مجموعة|سهم|أسهم|بنك|مصرف|تابعة|مملوكة|ذراع|تطبيق|تحالف|قيد|شطب|اكتتاب|طرح',
-    'قروض|ودائع|محفظة|تمويلات|ديون|مديونية|بقيادة',
+    'قروض|ودائع|محفظة|تمويلات|ديون|مديونية|قيادة|اندماج|تقييم',
     'مجلس إدارة',
     'رئيس|التنفيذي|المنتدب|مؤسس|استحواذ|تخارج',
     'حصة|حصص|ملكية|مساهمة في|من|',
@@ -39,13 +39,14 @@ export const CONTEXT_VOCABULARY = {
   /** After an ambiguous name that opens a clause: marks it as a company's. */
   businessVerb: [
     conjugateVerbs(BUSINESS_VERB_STEMS),
+    'حققت|سجلت|أعلنت|وقعت|أطلقت|استحوذت|اشترت|باعت|ضخت|قررت|حصلت',
     'posts|reports|records|logs|sees|achieves|generates|registers|turns|swings|shifts|incurs|narrows|widens',
     'signs|inks|pens|seals|launches|unveils|announces|approves|secures|obtains|wins|appoints|denies|opens',
     'acquires|buys|sells|raises|cuts|invests|expands|partners|plans|eyes|mulls|targets|completes|lines-up',
     'to acquire|buy|sell|pay|distribute|disburse|invest|launch|raise|list|build|establish|set-up|open|expand',
   ],
   /** After an ambiguous name: it belongs to another company, as in مصر العليا لتوزيع الكهرباء. */
-  otherBusiness: ['لتوزيع|لإنتاج|لنقل الكهرباء', 'لمياه|لصناعة|لتجارة'],
+  otherBusiness: ['لتوزيع|لإنتاج|لنقل الكهرباء', 'لمياه|لصناعة|لتجارة|كابيتال|Capital'],
   /** Words in لل that follow a name without being a line of business. */
   adverbial: ['للربع|للنصف|للعام|للسنة|للفترة|للمرة|للشهر|للجلسة|للمساهمين|للاستحواذ|للتوسع'],
 
@@ -56,6 +57,11 @@ export const CONTEXT_VOCABULARY = {
   ],
   /** Before any name: it names a club, a school or a place. */
   otherEntity: ['نادي|فريق|جامعة|أكاديمية|مدرسة|ميناء|مطار|مترو|حي|محافظة|معرض|قرب'],
+
+  /** Before any name: the employees' fund is a body of its own. */
+  staffFund: ['تأمين|الخاص|تكافل|زمالة|الادخار|التكميلي العاملين|للعاملين بشركة|بمجموعة|في|'],
+  /** Before a bare ticker: marks it as a share's. */
+  shareOf: ['سهم|أسهم', 'trade|trading|shares|stake on|in|of'],
 
   foreign: [
     'الإمارات|الإماراتي|الإماراتية|دبي|القطري|القطرية|الدوحة|البحرين|البحرينية|السعودية|الفرنسي|الفرنسية',
@@ -68,8 +74,10 @@ export const CONTEXT_VOCABULARY = {
   listing: [
     'الأكثر|الأعلى تداولا|ارتفاعا|انخفاضا|صعودا|هبوطا|تراجعا|نشاطا',
     'أنشط الأسهم',
-    'يتصدر|تتصدر|يتصدران|تتصدران|صدارة قائمة| تداولات|تعاملات|الأسهم|ارتفاعات|تراجعات|الرابحين|الخاسرين|قيم|السيولة',
-    'يقود|تقود|يقودان|تقودان مكاسب|صعود|هبوط|تراجع|ارتفاع|خسائر| البورصة|المؤشر|المؤشرات|المكاسب',
+    'يتصدر|تتصدر|يتصدران|تتصدران|صدارة قائمة|أكبر| تداولات|تعاملات|صفقات|طروحات|الأسهم|ارتفاعات|تراجعات|الرابحين|الخاسرين|قيم|السيولة',
+    'يقود|تقود|يقودان|تقودان البورصة|المؤشر|المؤشرات|المكاسب',
+    'يقود|تقود|يقودان|تقودان مكاسب|صعود|هبوط|تراجع|تراجعات|ارتفاع|ارتفاعات|خسائر|ارتداد|تعافي|انتفاضة البورصة|مؤشر|مؤشرات|قطاع|أسهم',
+    'ترتيب|بين|تتصدر|صدارة شركات السمسرة',
     'حيث قيمة|قيم|حجم|أحجام التداول',
     'الأسهم القيادية',
     'صعود|هبوط|تراجع|ارتفاع المؤشر',
@@ -82,28 +90,30 @@ export const CONTEXT_VOCABULARY = {
     'سعر|أسعار صرف|شراء|طن| الدولار|اليورو|الريال|الدرهم|الدينار|الإسترليني|العملات|الذهب|الحديد|الأسمنت|الأخضر',
     'المؤشر الرئيسي|الثلاثيني|السبعيني',
     'مؤشر|مؤشرات البورصة|قطاع',
-    'البورصة المصرية| ترتفع|تتراجع|تصعد|تهبط|تربح|تخسر|تختتم|تستهل|تقفز|تتباين',
+    'البورصة المصرية| ترتفع|تتراجع|تصعد|تهبط|تربح|تخسر|تختتم|تستهل|تقفز|تتباين|ترتد|تغلق|تواصل|تستعيد|تراهن|تترقب|تحتاج',
     'نهاية|ختام|منتصف|مستهل|بداية|تنهي|تغلق تعاملات|جلسة|التداولات',
     'أداء|أسهم قطاع',
-    'صعود|هبوط|تراجع|ارتفاع|تباين جماعي| البورصة',
+    'صعود|هبوط|تراجع|ارتفاع|تباين|ارتداد|تعافي|خسائر|مكاسب جماعي| البورصة',
     'EGX 30|70| rises|falls|gains|drops|closes|ends|climbs|slips|rose|fell|indices|hits|up|down',
     'exchange rate|rates',
     'dollar|gold|steel|cement price|prices',
   ],
   /** Before a name in the lead: the name is the employer of a commentator. */
   commentator: ['محلل|محللة|محللو|خبير|خبيرة|بحوث|التحليل-الفني', 'analyst|analysts|economist|research'],
+  /** In the lead: what follows is a comparison or an example. */
+  aside: ['مثل|أبرزها|على-غرار|بالتزامن', 'since|just-as|such-as|including|while'],
   /** Anywhere in the lead: an investment bank that the headline omits arranges another company's transaction. */
   arranger: [
     'مدير|مديرا|منسق|منسقا|إدارة|تدير|ترويج الطرح|للطرح',
     'global coordinator|coordinators',
-    'bookrunner|bookrunners',
+    'للسمسرة|للوساطة|السمسار|تديره|يديره|bookrunner|bookrunners|brokerage',
   ],
 
   /** Next to a financial firm's name: it is giving a view. */
   opinion: [
-    'تتوقع|يتوقع|ترجح|يرجح|يتوقعان|تتوقعان|يرجحان|ترجحان|ترى|يرى|تستبعد|توصي|يوصي|تحدد|بحوث|أبحاث|تقرير|توقعات|محلل|محللو',
+    'تتوقع|يتوقع|ترجح|يرجح|يتوقعان|تتوقعان|يرجحان|ترجحان|ترى|يرى|تستبعد|تفضل|ترشح|توصي|يوصي|تحدد|بحوث|أبحاث|تقرير|توقعات|محلل|محللو',
     'ترفع|تخفض|تبقي|تثبت|يرفع|يخفض القيمة|السعر|تقييم|توقعات|توصية|مستهدف',
-    'expects|forecasts|predicts|sees|says|recommends|research',
+    'expects|forecasts|predicts|estimates|sees|says|prefers|favors|recommends|research',
     'raises|cuts|sets|lowers fair|target|price',
   ],
   /** What a research note is about. */
@@ -113,5 +123,6 @@ export const CONTEXT_VOCABULARY = {
     'السعر المستهدف',
     'inflation|economy|CBE|GDP|rate|rates|fair-value|target-price|price-target',
   ],
+  capitalOf: ['رأسمال|رأس-مال'],
   tenderOffer: ['عرض|عرضا شراء|لشراء|إجباري|إجباريا', 'tender|takeover offer|bid', 'MTO'],
 } as const;

@@ -1,6 +1,7 @@
 import type { Company, CompanyDirectory } from '../../model/company';
 import { findShareLines, type ShareLines } from '../../model/share-lines';
 import type { SourceItem } from '../../model/source-item';
+import type { Span } from '../../text/sentences';
 import { findMentions, type Mention } from './mentions';
 import { parsePassage, type Passage } from './passage';
 
@@ -8,6 +9,8 @@ import { parsePassage, type Passage } from './passage';
 const LEAD_OPENING_TOKEN_COUNT = 30;
 /** How far into the lead a full name can confirm an ambiguous one in the headline. */
 const LEAD_WORD_COUNT = 80;
+/** A lead that adds more companies than this to its headline's is giving examples. */
+const MAX_LEAD_PARTY_COUNT = 2;
 const INVESTMENT_BANK_SECTOR = 'Non-bank financial services';
 const FINANCIAL_SECTORS = new Set(['Banks', INVESTMENT_BANK_SECTOR]);
 
@@ -19,7 +22,7 @@ function isResearchHouse({ lines, start, end }: Mention, passage: Passage, issue
   return passage.hasCue('researchSubject') ? givesOpinion || isSpeaker : givesOpinion && issuerCount > 1;
 }
 
-/** Tells whether `mention` is an investment bank in a passage that names a transaction's arranger. */
+/** Tells whether `mention` is an investment bank in a passage that names a transaction's arranger or broker. */
 function isArranger({ lines }: Mention, passage: Passage): boolean {
   return passage.hasCue('arranger') && lines.some(({ sectorEn }) => sectorEn === INVESTMENT_BANK_SECTOR);
 }
@@ -41,9 +44,11 @@ function removePassingMentions(mentions: readonly Mention[], passage: Passage): 
   return mentions.filter((mention) => !isResearchHouse(mention, passage, issuerCount));
 }
 
-/** The subject is the first company named, except that a tender offer's subject is its target. */
+/** The subject is the first company named, except for a tender offer's target and the owner of a capital. */
 function moveSubjectFirst(parties: readonly Mention[], headline: Passage): readonly Mention[] {
-  const target = parties.find(({ start }) => start > headline.findCue('tenderOffer'));
+  const target = parties.find(
+    ({ start }) => start > headline.findCue('tenderOffer') || headline.hasCueEndingAt('capitalOf', start),
+  );
   return target ? [target, ...parties.filter((party) => party !== target)] : parties;
 }
 
@@ -59,13 +64,14 @@ function findParties(headline: Passage, lead: Passage, directory: CompanyDirecto
   const headlineParties = removePassingMentions(headlineMentions, headline);
   if (isRoundup(headline, headlineMentions)) return headlineParties;
 
-  const openingEnd = Math.min(LEAD_OPENING_TOKEN_COUNT, lead.findCue('commentator'));
+  const openingEnd = Math.min(LEAD_OPENING_TOKEN_COUNT, lead.findCue('commentator'), lead.findCue('aside'));
   const leadParties = removePassingMentions(leadMentions, lead)
     .filter(({ lines, start }) => start < openingEnd && !headlineIssuers.has(lines))
-    .filter((mention) => !isArranger(mention, lead))
+    .filter((mention) => !isArranger(mention, lead) && !lead.hasCueStartingAt('opinion', mention.end))
     // In a story about another company, an ambiguous name is usually one of its projects or subsidiaries.
     .filter(({ isAmbiguous }) => !isAmbiguous || headlineParties.length === 0);
-  return [...moveSubjectFirst(headlineParties, headline), ...leadParties];
+  const isList = headlineParties.length === 0 && collectIssuers(leadParties).size > MAX_LEAD_PARTY_COUNT;
+  return isList ? [] : [...moveSubjectFirst(headlineParties, headline), ...leadParties];
 }
 
 /**
@@ -78,8 +84,15 @@ export function findCompanies(
 ): Company[] {
   const taggedCompany = item.symbol ? directory.findBySymbol(item.symbol) : undefined;
   const taggedLines = taggedCompany ? findShareLines(taggedCompany, directory) : [];
-  // Some feeds repeat the headline at the start of the lead.
-  const lead = item.body.replace(item.title, '').split(/\s+/, LEAD_WORD_COUNT).join(' ');
+  const lead = item.body.split(/\s+/, LEAD_WORD_COUNT).join(' ');
   const parties = findParties(parsePassage(item.title), parsePassage(lead), directory);
   return [...new Set([...taggedLines, ...parties.flatMap(({ lines }) => lines)])];
+}
+
+/** Returns the token ranges of `text` that name one of `companies`. */
+export function findNameSpans(text: string, companies: readonly Company[], directory: CompanyDirectory): Span[] {
+  if (companies.length === 0) return [];
+  return findMentions(parsePassage(text), directory).filter(({ lines }) =>
+    lines.some((line) => companies.includes(line)),
+  );
 }

@@ -50,6 +50,7 @@ function isForeignNamesake({ start, end }: NameMatch, passage: Passage): boolean
 
 /** Tells whether the name continues a noun phrase about something else: الرابطة الدولية للأسمدة. */
 function describesOtherEntity({ start, prefix }: NameMatch, passage: Passage): boolean {
+  if (passage.hasCueEndingAt('staffFund', start)) return true;
   if (prefix !== '' || passage.getSeparator(start) !== ' ') return false;
   const canBeAdjective = passage.tokens[start]?.startsWith('ال') ?? false;
   return (
@@ -83,7 +84,10 @@ function hasCompanyContext(match: NameMatch, passage: Passage): boolean {
   if (hasOtherQualifier(match, passage)) return false;
   if (passage.hasCueStartingAt('attribute', end)) return true;
   if (start === 0 || CLAUSE_BREAK.test(separatorBefore)) return actsAsCompany(match, passage);
-  const isCounterparty = prefix === 'ل' || passage.hasCueEndingAt('counterparty', start);
+  const isCounterparty =
+    prefix === 'ل' ||
+    passage.hasCueEndingAt('counterparty', start) ||
+    (prefix === 'و' && passage.findCue('counterparty') < start && end - start > 1);
   return (
     (value.kind === 'ambiguous_short' && isCounterparty) ||
     passage.hasCueEndingAt('financials', start) ||
@@ -91,9 +95,14 @@ function hasCompanyContext(match: NameMatch, passage: Passage): boolean {
   );
 }
 
+function namesShare({ start, end }: NameMatch, passage: Passage): boolean {
+  return passage.hasCueEndingAt('shareOf', start) || /^(?:stock|shares?)$/.test(passage.tokens[end] ?? '');
+}
+
 function canReferToCompany(match: NameMatch, passage: Passage): boolean {
   return (
     hasProperCase(match, passage) &&
+    (match.value.kind !== 'ticker' || namesShare(match, passage)) &&
     !hasAddedArticle(match) &&
     !crossesClauseBreak(match, passage) &&
     !describesOtherEntity(match, passage) &&

@@ -3,12 +3,15 @@ import { getTicker } from '@egx/rules/format';
 import { createPhraseMatcher, type PhraseMatch, type PhraseMatcher } from '@egx/rules/phrases';
 import type { Company, CompanyDirectory } from '../../model/company';
 import { groupShareLines, type ShareLines } from '../../model/share-lines';
-import { AMBIGUOUS_TICKERS, FILLER_WORDS, LEGAL_FORM, NAMESAKES, WORD_VARIANTS } from './name-vocabulary';
+import { FILLER_WORDS, LEGAL_FORM, NAMESAKES, WORD_VARIANTS } from './name-vocabulary';
 
 interface Name {
   spelling: string;
-  /** `ambiguous_short` is an ambiguous name that is also the company's usual name in headlines, such as فوري. */
-  kind: 'distinctive' | 'ambiguous' | 'ambiguous_short' | 'ticker';
+  /**
+   * `ambiguous_short` is an ambiguous name that is also the company's usual name in headlines, such as فوري.
+   * A `code` names the exchange too. A bare `ticker` may be a word or another body's abbreviation.
+   */
+  kind: 'distinctive' | 'ambiguous' | 'ambiguous_short' | 'code' | 'ticker';
 }
 
 type IssuerName = Name & { lines: ShareLines };
@@ -52,11 +55,12 @@ function deriveShortNames(registeredName: string): string[] {
   return [description, head.includes(' ') ? head : '', isCountry ? '' : brand].filter(Boolean);
 }
 
-function listTickers({ symbol, formerSymbols }: Company): string[] {
-  return [symbol, ...formerSymbols].flatMap((reutersCode) => {
-    const ticker = getTicker(reutersCode);
-    return [reutersCode, AMBIGUOUS_TICKERS.has(ticker) ? `EGX: ${ticker}` : ticker];
-  });
+function listTickers({ symbol, formerSymbols }: Company): Name[] {
+  return [symbol, ...formerSymbols].flatMap((reutersCode): Name[] => [
+    { spelling: reutersCode, kind: 'code' },
+    { spelling: `EGX: ${getTicker(reutersCode)}`, kind: 'code' },
+    { spelling: getTicker(reutersCode), kind: 'ticker' },
+  ]);
 }
 
 function normalizeName(spelling: string): string {
@@ -83,7 +87,7 @@ function listNames(company: Company): Name[] {
   return [
     ...storedNames.filter(Boolean).map(classifyName),
     ...derivedNames.map((spelling): Name => ({ spelling, kind: 'ambiguous_short' })),
-    ...listTickers(company).map((spelling): Name => ({ spelling, kind: 'ticker' })),
+    ...listTickers(company),
   ];
 }
 

@@ -30,17 +30,13 @@ export const WORD_VARIANTS = new Map([
 
 export const LEGAL_FORM = /^(?:ال)?شركة | (?:S\.?A\.?E|ش[. ]م[. ]م)\.?$/gi;
 
-/** Tickers that are also words or other bodies' abbreviations. They match only as `IRON.CA` or `EGX: IRON`. */
-export const AMBIGUOUS_TICKERS = new Set(
-  'AMER ARAB AUTO EAST EGAS EGSA FERC FIRE MASR MENA MISR IRON PORT SAUD SINA SPIN TAQA UNIT'.split(' '),
-);
-
 /** Phrases that contain a company's name and mean something else. As the longer match, they hide the name. */
 export const NAMESAKES = [
   // People
   'أحمد|محمد|زكي|صادق|طلعت السويدي',
   'Ahmed|Mohamed|Zaki|Sadek Elsewedy|Sewedy',
   // Other companies
+  'عز-العرب-السويدي|Ezz-Elarab-Elsewedy',
   'إعمار العقارية|للتطوير',
   'بنك القاهرة عمان',
   'متلايف|MetLife أليكو|Alico',

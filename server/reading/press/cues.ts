@@ -1,19 +1,25 @@
 import { foldText, tokenizeText } from '@egx/rules/folding';
 import { compileVocabulary, type PhraseMatch } from '@egx/rules/phrases';
-import { CORPORATE_ACTION_VOCABULARY } from './vocabulary/corporate-actions';
+import type { Span } from '../../text/sentences';
+import { ASSEMBLY_VOCABULARY } from '../../topics/assembly/press';
+import { CAPITAL_VOCABULARY } from '../../topics/capital/press';
+import { DEAL_VOCABULARY } from '../../topics/deal/press';
+import { DIVIDEND_VOCABULARY } from '../../topics/dividend/press';
+import { HALT_VOCABULARY } from '../../topics/halt/press';
+import { IPO_VOCABULARY } from '../../topics/ipo/press';
+import { RATE_VOCABULARY } from '../../topics/rate/press';
+import { FIGURE_VOCABULARY, RESULTS_VOCABULARY } from '../../topics/results/press';
 import { MARKET_VOCABULARY } from './vocabulary/market';
 import { OFF_TOPIC_VOCABULARY } from './vocabulary/off-topic';
 import { PLACE_VOCABULARY } from './vocabulary/places';
-import { RATE_VOCABULARY } from './vocabulary/rates';
-import { FIGURE_VOCABULARY, RESULTS_VOCABULARY } from './vocabulary/results';
 import { STAGE_VOCABULARY } from './vocabulary/stages';
 import { TIP_VOCABULARY } from './vocabulary/tips';
 
 // A vocabulary maps each cue to its phrases, in the syntax of `createPhraseMatcher`; `NUM` stands for a
-// number and `YYYY` for a year. Within one vocabulary a longer phrase overrides the phrases that it
-// contains, which is the only purpose of those under `unrelated`.
+// number, `YYYY` for a year and `ISSUER` for a word of a listed company's name. Within one vocabulary a longer
+// phrase overrides the phrases that it contains, which is the only purpose of `unrelated` and the `not` cues.
 const VOCABULARIES = [
-  CORPORATE_ACTION_VOCABULARY,
+  { ...ASSEMBLY_VOCABULARY, ...CAPITAL_VOCABULARY, ...DEAL_VOCABULARY, ...DIVIDEND_VOCABULARY, ...HALT_VOCABULARY, ...IPO_VOCABULARY },
   FIGURE_VOCABULARY,
   MARKET_VOCABULARY,
   OFF_TOPIC_VOCABULARY,
@@ -55,6 +61,8 @@ export interface CuePattern {
   notAfter?: readonly Cue[];
 }
 
+/** Replaces each word of a company's name, in which "Acquisition" or "Capital" is no cue. */
+export const ISSUER_TOKEN = 'issuer';
 const OPENING_TOKEN_COUNT = 24;
 /** لـ«البورصة» credits the newspaper of that name and does not refer to the exchange. */
 const NEWSPAPER_CREDIT = /(?<!\p{L})ل ?["«»“”]البورصه["«»“”]/gu;
@@ -65,9 +73,11 @@ function replaceNumber(token: string): string {
   return /^\d/.test(token) ? 'num' : token;
 }
 
-function readPassage(source: string): Passage {
-  const text = foldText(source).replace(NEWSPAPER_CREDIT, '');
-  const tokens = tokenizeText(text).map(replaceNumber);
+function readPassage(source: string, nameSpans: readonly Span[] = []): Passage {
+  const text = foldText(source).replace(NEWSPAPER_CREDIT, 'ل صحيفه');
+  const tokens = tokenizeText(text).map((token, index) =>
+    nameSpans.some(({ start, end }) => start <= index && index < end) ? ISSUER_TOKEN : replaceNumber(token),
+  );
   const cues = new Map<Cue, PhraseMatch<Cue>>();
   for (const match of MATCHERS.flatMap((matcher) => matcher.findLongest(tokens))) {
     if (!cues.has(match.value)) cues.set(match.value, match);
@@ -75,11 +85,10 @@ function readPassage(source: string): Passage {
   return { text, tokens, cues };
 }
 
-export function readArticle(title: string, body: string): Article {
-  // Some feeds repeat the headline at the start of the lead.
-  const lead = readPassage(body.replace(title, ''));
+export function readArticle(title: string, body: string, nameSpans: readonly Span[]): Article {
+  const lead = readPassage(body);
   const openingCues = new Map([...lead.cues].filter(([, match]) => match.start < OPENING_TOKEN_COUNT));
-  return { headline: readPassage(title), lead, opening: { ...lead, cues: openingCues } };
+  return { headline: readPassage(title, nameSpans), lead, opening: { ...lead, cues: openingCues } };
 }
 
 export function hasAnyCue(passage: Passage, cues: readonly Cue[]): boolean {

@@ -3,7 +3,7 @@ import { compileVocabulary, type PhraseMatch } from '@egx/rules/phrases';
 import { CLAUSE_BREAK, getPunctuation, parseSentence, type Span } from '../../text/sentences';
 import { findCueIndex, hasAnyCue, type Cue, type Passage } from './cues';
 import { findDomesticInstitution } from './location';
-import { FRAME_WORDS } from './vocabulary/rates';
+import { FRAME_WORDS } from '../../topics/rate/press';
 
 /** The most tokens between subject, verb and object, as in "المركزي يخالف التوقعات ويخفض". */
 const MAX_GAP = 4;
@@ -79,7 +79,8 @@ export function isRateDecision(headline: Passage): boolean {
   const statementEnd = nominalPredicate ? object.end + 1 : object.start;
   return (
     isWithinGap(verb.start - subject.end, subject.value === 'state' ? 0 : MAX_GAP) &&
-    isWithinGap(object.start - verb.end, MAX_GAP) &&
+    // A move in basis points can only be the rates', however far they are from the verb.
+    isWithinGap(object.start - verb.end, headline.tokens.includes('bps') ? Infinity : MAX_GAP) &&
     findCueIndex(headline, SPECULATION) > statementEnd &&
     findCueIndex(headline, OTHER_SUBJECTS) >= object.end + MAX_MODIFIER_DISTANCE
   );

@@ -18,7 +18,10 @@ const CORPORATE_NEWS_CUES: readonly Cue[] = [
 /** A tip whatever the subject. */
 export const TIP_PATTERNS: readonly CuePattern[] = [
   { cue: 'advice' },
-  { cue: 'fairValue' },
+  // A company commissions a fair value before a deal or a delisting.
+  { cue: 'fairValue', without: ['appraisal', 'approved', 'halt', 'acquisition', 'ipo', 'localOffering'] },
+  { cue: 'researchHouse', withAny: ['fairValue', 'valuationTerm', 'preference'] },
+  { cue: 'preference', withAny: ['share', 'issuer'] },
   { cue: 'ratingChange', withAny: ['stockRating', 'share'] },
   { cue: 'valuation', withAny: ['stockRating', 'sharePrice'], without: ['sum', ...CORPORATE_NEWS_CUES] },
   { cue: 'factorList', and: 'share', without: CORPORATE_NEWS_CUES },
@@ -68,7 +71,7 @@ export const COMPANY_PATTERNS: readonly TopicPattern[] = [
   { topic: 'halt', cue: 'halt', without: ['bond', 'priceLimitPause'] },
   { topic: 'capital', cue: 'capitalChange' },
   { topic: 'debt', cue: 'bond', withAny: ['dividend', 'halt'] },
-  { topic: 'dividend', cue: 'dividend', without: ['bond'] },
+  { topic: 'dividend', cue: 'dividend', without: ['bond'], notAfter: ['researchHouse'] },
   {
     topic: 'dividend',
     cue: 'distribution',
@@ -76,31 +79,31 @@ export const COMPANY_PATTERNS: readonly TopicPattern[] = [
     without: OTHER_DISTRIBUTIONS,
   },
   { topic: 'dividend', cue: 'cashDistribution', without: OTHER_DISTRIBUTIONS },
-  { topic: 'deal', cue: 'acquisition', without: ['marketShare', 'treasuryShares', 'adviser', 'flotation'] },
+  { topic: 'deal', cue: 'acquisition', without: ['nonEquity', 'treasuryShares', 'adviser', 'flotation', 'appointment'], notAfter: ['ipo', 'localOffering'] },
   {
     topic: 'deal',
     cue: 'stake',
     withAny: ['trade', 'resize'],
-    without: ['marketShare', 'treasuryShares', 'ipo', 'localOffering', 'flotation', 'profit'],
+    without: ['nonEquity', 'treasuryShares', 'ipo', 'localOffering', 'offering', 'flotation', 'profit'],
   },
   {
     topic: 'results',
     cue: 'profit',
     withAny: ['period', 'change', 'report', 'statements'],
     without: ['futurePeriod'],
-    notAfter: ['guidance'],
+    notAfter: ['guidance', 'otherFigure'],
   },
   {
     topic: 'results',
     cue: 'revenue',
     withAny: ['period', 'report'],
-    without: ['futurePeriod'],
+    without: ['futurePeriod', 'otherFigure'],
     notAfter: ['guidance'],
   },
   {
     topic: 'results',
     cue: 'statedFigure',
-    without: ['projectedFigure', 'futurePeriod'],
+    without: ['projectedFigure', 'futurePeriod', 'otherFigure'],
     notAfter: ['guidance'],
   },
   // A result, and then a target: "تحقق أرباحًا قياسية وتستهدف مضاعفتها العام المقبل".
@@ -128,10 +131,12 @@ export const NON_RESULTS_CUES: readonly Cue[] = [
   'announcedDate',
   'share',
   'activity',
+  'otherFigure',
+  'appointment',
 ];
 
 const NON_DEAL_CUES: readonly Cue[] = [
-  'marketShare',
+  'nonEquity',
   'treasuryShares',
   'bond',
   'activity',

@@ -25,6 +25,7 @@ import {
 
 /** The topics that a lead can supply for a vague headline. Leads mention profits too often in passing. */
 const LEAD_TOPICS: readonly Topic[] = ['dividend', 'capital', 'deal', 'halt'];
+const OTHER_SUBJECT_CUES: readonly Cue[] = ['nonEquity', 'treasuryShares', 'appointment', 'ipoProgram', 'otherFigure', 'notCapital'];
 const EGYPTIAN_OFFERING_CUES: readonly Cue[] = ['egypt', 'government', 'exchange', 'localOffering'];
 
 function matchesAnyPattern(passage: Passage, patterns: readonly CuePattern[]): boolean {
@@ -67,7 +68,8 @@ function classifyCompanyItem(article: Article, isForeign: boolean): Topic {
   const weakPattern = WEAK_COMPANY_PATTERNS.find((pattern) => matchesPattern(headline, pattern));
   if (weakPattern) return weakPattern.topic;
   const openingTopic = findCompanyTopic(opening);
-  if (openingTopic && LEAD_TOPICS.includes(openingTopic)) return openingTopic;
+  const isVague = !hasAnyCue(headline, OTHER_SUBJECT_CUES);
+  if (isVague && openingTopic && LEAD_TOPICS.includes(openingTopic)) return openingTopic;
   return hasResultsLead(article) ? 'results' : 'company';
 }
 
@@ -89,8 +91,9 @@ function classifySubject(article: Article, hasCompany: boolean): Topic {
 
 export function classifyTopic(article: Article, hasCompany: boolean): Topic {
   const topic = classifySubject(article, hasCompany);
-  // Analysts' notes often run under a neutral headline. A fair value or an outlook is normal in the
-  // lead of a material report, so there only a recommendation counts.
-  if (topic === 'company' || topic === 'market') return isTip(article.lead) ? 'tip' : topic;
+  // Analysts' notes often run under a neutral headline. An outlook is normal in the lead of a material
+  // report or of a session's wrap, so there only a recommendation counts.
+  const isWrap = topic === 'market' && article.lead.cues.has('pastSession');
+  if ((topic === 'company' || topic === 'market') && !isWrap) return isTip(article.lead) ? 'tip' : topic;
   return topic !== 'off_topic' && article.lead.cues.has('advice') ? 'tip' : topic;
 }

@@ -1,4 +1,4 @@
-import { conjugateVerbs } from '../../../text/verbs';
+import { conjugateVerbs } from '../../text/verbs';
 
 /** The only words between a framing verb and its action. Others can govern the action: "وسط مطالب بخفض". */
 export const FRAME_WORDS = [
@@ -14,7 +14,7 @@ export const RATE_VOCABULARY = {
     'cbe|central-bank-of-egypt',
     'egypt|egypt-s|egyptian central-bank|cenbank|mpc',
   ],
-  centralBank: ['البنك| المركزي', 'لجنة| السياسة|السياسات النقدية', 'central-bank|mpc'],
+  centralBank: ['البنك| المركزي', 'لجنة| السياسة|السياسات النقدية', 'central-bank|mpc|monetary-policy-committee'],
   /** The country as a headline's subject stands for its central bank. */
   state: ['مصر|egypt'],
   rateDecision: [

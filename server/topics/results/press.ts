@@ -1,25 +1,26 @@
-import { ANY_MONTH } from '../../../text/dates';
-import { conjugateVerbs } from '../../../text/verbs';
-import { DIRECTION_PHRASES } from '../../../topics/results/phrases';
+import { ANY_MONTH } from '../../text/dates';
+import { conjugateVerbs } from '../../text/verbs';
+import { DIRECTION_PHRASES } from './phrases';
 
 const SCALES = 'مليون|مليونا|ملايين|مليار|مليارا|ملياري|مليارات|تريليون';
 const AMOUNT_END = `جنيه|دولار|${SCALES}`;
 const INTERIM_PERIODS = [
   'الربع|النصف الأول|الثاني|الثالث|الرابع|الأخير',
   'NUM|ثلاثة|أربعة|خمسة|ستة|سبعة|ثمانية|تسعة|عشرة أشهر|شهور|شهرا',
+  'الأشهر|الشهور الثلاثة|الستة|التسعة',
   'q|h NUM',
   'NUM q|h|months',
   'quarter|quarterly|first-half|half-year|nine-months|six-months',
 ];
 
 /** A vocabulary of its own, so that no longer phrase hides these. */
-export const FIGURE_VOCABULARY = { figure: ['NUM'], sum: [SCALES] } as const;
+export const FIGURE_VOCABULARY = { figure: ['NUM'], sum: [SCALES], issuer: ['ISSUER'] } as const;
 
 export const RESULTS_VOCABULARY = {
   profit: [
     'أرباح|أرباحا|ربحا|ربحية|خسائر|خسارة',
     'صافي|مجمل ربح|دخل',
-    'فائضا',
+    'فائضا|فائضها|فائض-النشاط',
     'صافي دخل|عائد|عوائد|فوائد',
     'دخل من| العائد|الفوائد|الأتعاب|التشغيل',
     'هامش ربح|الفائدة|العائد',
@@ -41,7 +42,7 @@ export const RESULTS_VOCABULARY = {
   announcedDate: [`يوم NUM ${ANY_MONTH}`],
   earns: ['تربح|يربح|ربحت|تخسر|يخسر|خسرت'],
   statements: [
-    'نتائج أعمال|مالية|قياسية|قوية|فصلية|سنوية|مجمعة|الربع|النصف',
+    'نتائج أعمال|مالية|قياسية|قوية|فصلية|سنوية|مجمعة|الربع|النصف|الأشهر|ISSUER',
     'قوائم|مؤشرات مالية|مجمعة|مستقلة',
     'أداء مالي|ماليا',
     'نتائج بنك|شركة|مجموعة|عام|السنة|YYYY|NUM|إيجابية|استثنائية|تاريخية|تشغيلية|أولية',
@@ -109,6 +110,16 @@ export const RESULTS_VOCABULARY = {
     'حريق|أفضل-بنك|أفضل-شركة|جائزة|جوائز|تصنيف|قائمة|قيمة-سوقية|مال-سوقي',
     'signs|launches|opens|invests|project|contract|agreement|loan|bond|bonds|award|awards|ranking|market-cap',
   ],
+  /** A figure of something other than the company's period: a ranking, a project, a debt or a loan that it takes. */
+  otherFigure: [
+    'تتصدر|يتصدر|صدارة|ترتيب|المرتبة|المركز-الأول|المركز-الثاني|ضمن-قائمة|فوربس|أكبر-NUM|أقوى-NUM',
+    'مبيعات|إيرادات|عائدات من|في| مشروع|لمشروع|بمشروع|مرحلة|المعرض',
+    'خلال|في NUM| ساعة|ساعات|أيام|يوما|يومين|أسبوع|أسبوعين',
+    'تحصل|يحصل|تقترض|يقترض|تجدد|يمنح|تمنح|يرتب على| تسهيلات|تسهيل|تمويل|تمويلات|قرض|قروض',
+    'مديونية|مديونيات|متأخرات|غرامة|مطالبات-ضريبية|فروق-ضريبية|مستحقات',
+    'ranks|ranking|forbes|arrears|tax-debt|tax-claim|project-sales',
+  ],
+  appointment: ['تعيين|تعين|يعين|استقالة', 'appoints|names|hires|resigns'],
   unrelated: [
     'جني أرباح',
     'ربح NUM',

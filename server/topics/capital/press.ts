@@ -1,0 +1,24 @@
+import { CAPITAL_PHRASES, REVERSE_SPLIT_PHRASES } from './read';
+
+export const CAPITAL_VOCABULARY = {
+  capitalChange: [
+    ...Object.values(CAPITAL_PHRASES).flat(),
+    ...REVERSE_SPLIT_PHRASES,
+    'توزيع|توزع|يوزع|توزيعات أسهم|أسهما|سهم|سهما|سهمين|مجاني',
+    'توزيع|توزع|يوزع أرباح|أرباحا في|على صورة|شكل|هيئة أسهم',
+    'سهم|سهما|سهمين|أسهم منحة|لكل|الزيادة',
+    'إعدام|تعدم|إصدار أسهم',
+    'إصدار|تصدر|يصدر|قيد|إعدام|تعدم NUM مليون|ملايين|مليار سهم',
+    'رأسمال|رأس-مال المصدر|المرخص|المدفوع|المصرح إلى|به|من',
+    'capital injection|top-up',
+    'bn|mn raise',
+  ],
+  capital: ['رأسمال|رأس-مال|قاعدة-رأسمالية', 'its|issued|paid-in|authorized capital'],
+  participation: ['المشاركة|المساهمة|تشارك|يشارك|تساهم|يساهم|تكتتب|يكتتب في', 'participates|subscribes in|to'],
+  notCapital: [
+    'زيادة|رفع|ترفع|يرفع| رأسمال|رأس-مال سوقي|عامل|بشري|مخاطر|جريء',
+    'كفاية رأس المال',
+    'حصيلة|متحصلات اكتتاب| زيادة رأسمال|رأس-مال',
+    'capital raise|increase proceeds',
+  ],
+} as const;
