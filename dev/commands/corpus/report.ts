@@ -1,6 +1,5 @@
 import { mapValues, round } from 'es-toolkit';
-import type { Scores } from './score';
-import { PARTS, type Part } from './split';
+import { PARTS, type Part, type Scores } from './score';
 
 /** The lowest accepted percentage of each measure. */
 export type Baseline = Record<Part, Record<string, number | undefined>>;
@@ -24,12 +23,12 @@ export function findRegressions(scores: Scores, baseline: Baseline): string[] {
 }
 
 export function formatScores(scores: Scores): string {
-  const measures = Object.keys(scores.all).sort();
+  const measures = Object.keys(scores.tuning).sort();
   const rows = measures.map((measure) => [
     measure,
     ...PARTS.map((part) => formatCount(scores[part][measure])),
   ]);
-  return [['measure', 'all', 'tuning', 'held out'], ...rows]
+  return [['measure', 'tuning', 'held out'], ...rows]
     .map((cells) =>
       cells
         .map((cell) => cell.padEnd(22))

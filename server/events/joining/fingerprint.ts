@@ -122,6 +122,12 @@ export function countSharedCompanies(first: Fingerprint, second: Fingerprint): n
   return intersection(first.reading.companyIds, second.reading.companyIds).length;
 }
 
+/** True when the items share a company, or neither names one. */
+export function hasSameScope(first: Fingerprint, second: Fingerprint): boolean {
+  const companyCount = first.reading.companyIds.length + second.reading.companyIds.length;
+  return companyCount === 0 || countSharedCompanies(first, second) > 0;
+}
+
 /** True when `rule` holds for any item of `firstItems` with any item of `secondItems`. */
 export function hasPair(firstItems: Fingerprint[], secondItems: Fingerprint[], rule: PairRule): boolean {
   return firstItems.some((first) => secondItems.some((second) => rule(first, second)));

@@ -1,32 +1,23 @@
 import { isMaterialTopic, MATERIAL_TOPICS } from '@egx/rules/events';
 import { intersection, isSubset, union } from 'es-toolkit';
 import { compareFact, compareMeasures, comparePeriods } from './compare-facts';
-import { listSharedFigures } from './figures';
+import { scoreStoryMatch } from './evidence';
 import {
   countSharedCompanies,
+  hasSameScope,
   hasSharedTopic,
-  isSameDayCoverage,
   isWithinDays,
   type Fingerprint,
   type PairRule,
 } from './fingerprint';
 import { hasSameSubject, isSameMatter } from './matters';
-import {
-  hasDistinctHeadlines,
-  hasOtherHeadlineFigures,
-  hasOtherParty,
-  hasSameFigure,
-  hasSameLead,
-  hasSameName,
-  hasSamePartners,
-  hasSameTerms,
-  hasUnrelatedHeadlines,
-  isDistinctive,
-} from './stories';
-import { TRANSLATION_WINDOW_DAYS, WORDING_WINDOW_DAYS } from './windows';
+import { hasOtherHeadlineFigures, hasUnrelatedHeadlines } from './stories';
+import { WORDING_WINDOW_DAYS } from './windows';
 
 const MIN_TITLE_SIMILARITY = 0.8;
 const MIN_BODY_SIMILARITY = 0.5;
+/** The log-odds of 95%, which can merge two events. */
+const MIN_CERTAIN_SCORE = 3;
 
 /** The ways to join, strongest first. Each assumes that no veto applies. */
 export const MATCH_RULES: PairRule[] = [
@@ -38,7 +29,6 @@ export const MATCH_RULES: PairRule[] = [
   isSameSeries,
   isSameShareMove,
   isSameStory,
-  hasTransliteratedName,
   isSameDenial,
   isUncontradictedMatter,
 ];
@@ -62,12 +52,6 @@ function hasSamePeriodOrDate(first: Fingerprint, second: Fingerprint): boolean {
 
 function isSameRateDecision(first: Fingerprint, second: Fingerprint): boolean {
   return hasSharedTopic(first, second, ['rate']);
-}
-
-/** True when the items share a company, or neither names one. */
-function hasSameScope(first: Fingerprint, second: Fingerprint): boolean {
-  const companyCount = first.reading.companyIds.length + second.reading.companyIds.length;
-  return companyCount === 0 || countSharedCompanies(first, second) > 0;
 }
 
 /** The Jaccard index of two lists of distinct tokens. */
@@ -111,48 +95,7 @@ function isSameShareMove(first: Fingerprint, second: Fingerprint): boolean {
 }
 
 function isSameStory(first: Fingerprint, second: Fingerprint): boolean {
-  // Filings share so much boilerplate that their wording is no evidence.
-  if (first.isOfficial && second.isOfficial) return false;
-  if (first.reading.topic === 'routine' || second.reading.topic === 'routine') return false;
-  if (!hasSameScope(first, second) || hasOtherParty(first, second)) return false;
-  if (isOtherNewsThanResults(first, second) || isOtherNewsThanResults(second, first)) return false;
-  return hasSameWording(removeBackground(first, second), removeBackground(second, first));
-}
-
-/** Results hold so many figures that a round one in a loan's or a project's headline equals one by chance. */
-function isOtherNewsThanResults(item: Fingerprint, results: Fingerprint): boolean {
-  if (item.isOfficial || item.reading.topic === 'results' || results.reading.topic !== 'results') return false;
-  return !listSharedFigures(item.headlineFigures, results.figures).some(isDistinctive);
-}
-
-/** The lead of any story about a company may recall its latest results or dividend. */
-function removeBackground(item: Fingerprint, other: Fingerprint): Fingerprint {
-  const isBackground =
-    !item.isOfficial && isMaterialTopic(other.reading.topic) && item.reading.topic !== other.reading.topic;
-  return isBackground ? { ...item, terms: item.headlineTerms, figures: item.headlineFigures } : item;
-}
-
-function hasSameWording(first: Fingerprint, second: Fingerprint): boolean {
-  if (hasSameFigure(first, second)) return true;
-  if (!isWithinDays(first, second, WORDING_WINDOW_DAYS) || hasOtherHeadlineFigures(first, second))
-    return false;
-  // A publisher does not repeat itself: its second article about a project has something else to say.
-  if (first.publisher === second.publisher)
-    return hasSameTerms(first, second) && !hasDistinctHeadlines(first, second);
-  return hasSameTerms(first, second) || hasSameLead(first, second) || hasSamePartners(first, second);
-}
-
-/** An Arabic and an English article about one company name the same partner or project. */
-function hasTransliteratedName(first: Fingerprint, second: Fingerprint): boolean {
-  return (
-    first.lang !== second.lang &&
-    (countSharedCompanies(first, second) > 0
-      ? hasSharedTopic(first, second, ['company', 'deal', 'ipo'])
-      : hasSameScope(first, second) && hasSharedTopic(first, second, ['ipo'])) &&
-    isWithinDays(first, second, TRANSLATION_WINDOW_DAYS) &&
-    intersection(first.phoneticKeys ?? [], second.phoneticKeys ?? []).length > 0 &&
-    !hasOtherHeadlineFigures(first, second)
-  );
+  return scoreStoryMatch(first, second) >= MIN_CERTAIN_SCORE;
 }
 
 function isSameDenial(first: Fingerprint, second: Fingerprint): boolean {
@@ -174,22 +117,6 @@ function isUncontradictedMatter(first: Fingerprint, second: Fingerprint): boolea
   // Reports of one set of results quote different lines of it, and analyses follow for days.
   if (!(topic === 'results' ? isClose || hasNoOtherAmount : isClose && hasNoOtherAmount)) return false;
   // An offering makes news daily for weeks, and a company can have two deals under way.
-  if (topic === 'ipo' && !first.isOfficial && !second.isOfficial && !(first.step && second.step)) return false;
-  if (topic === 'deal' && countSharedCompanies(first, second) < 2 && hasOtherTarget(first, second)) return false;
-  return isSameMatter(first, second) || isSameDayDeal(first, second);
-}
-
-function hasOtherTarget(first: Fingerprint, second: Fingerprint): boolean {
-  return !first.isOfficial && !second.isOfficial && hasDistinctHeadlines(first, second) && !hasSameName(first, second);
-}
-
-/** One day's reports of a deal may each describe the counterparty in other words. */
-function isSameDayDeal(first: Fingerprint, second: Fingerprint): boolean {
-  return (
-    hasSharedTopic(first, second, ['deal']) &&
-    isSameDayCoverage(first, second) &&
-    first.publisher !== second.publisher &&
-    countSharedCompanies(first, second) > 0 &&
-    !hasUnrelatedHeadlines(first, second)
-  );
+  const needsWording = (topic === 'ipo' || topic === 'deal') && !first.isOfficial && !second.isOfficial;
+  return !needsWording && isSameMatter(first, second);
 }

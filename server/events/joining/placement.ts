@@ -1,8 +1,13 @@
 import { isPublishableTopic } from '@egx/rules/events';
-import { sortBy } from 'es-toolkit';
+import { maxBy, sortBy } from 'es-toolkit';
+import { scoreStoryMatch } from './evidence';
 import { hasPair, type Fingerprint } from './fingerprint';
 import { MATCH_RULES } from './matches';
+import { isReportOfVagueFiling } from './vague-filings';
 import { isOutsideEventWindow, isVetoed } from './vetoes';
+
+/** The log-odds of 60%. */
+const MIN_LIKELY_SCORE = 0.4;
 
 /** The language versions of one publisher's item. They always move together. */
 export interface Report {
@@ -44,7 +49,27 @@ export function selectEvents(report: Report, candidates: CandidateEvent[]): Cand
     const items = [...report.versions, ...selected.flatMap(({ items }) => items)];
     if (!hasPair(items, event.items, isVetoed)) selected.push(event);
   }
-  return candidates.filter((event) => selected.includes(event));
+  return selected.length > 0
+    ? candidates.filter((event) => selected.includes(event))
+    : selectLikelyEvent(report, candidates);
+}
+
+/** Evidence that is short of a rule places a report in one event, and never merges two. */
+function selectLikelyEvent({ versions }: Report, candidates: CandidateEvent[]): CandidateEvent[] {
+  const events = listEligibleEvents(versions, candidates);
+  const isAllowed = ({ items }: CandidateEvent): boolean => !hasPair(versions, items, isVetoed);
+  const scoreEvent = ({ items }: CandidateEvent): number =>
+    Math.max(...versions.flatMap((version) => items.map((item) => scoreStoryMatch(version, item))));
+  const likelyEvent = maxBy(
+    events.filter((event) => scoreEvent(event) >= MIN_LIKELY_SCORE && isAllowed(event)),
+    scoreEvent,
+  );
+  if (likelyEvent) return [likelyEvent];
+
+  const announcedEvents = events
+    .filter(({ items }) => isReportOfVagueFiling(items, versions) || isReportOfVagueFiling(versions, items))
+    .filter(isAllowed);
+  return announcedEvents.length === 1 ? announcedEvents : [];
 }
 
 function hasNewConflict({ versions, previousVersions }: Report, { items }: CandidateEvent): boolean {
@@ -55,14 +80,18 @@ function isEditorManaged(event: CandidateEvent): boolean {
   return event.isHidden || event.hasPinnedItem;
 }
 
+function listEligibleEvents(versions: Fingerprint[], candidates: CandidateEvent[]): CandidateEvent[] {
+  const isFiling = versions.some((version) => version.isOfficial);
+  return candidates
+    // The cheapest veto comes before the rules: most candidates are old events that a thread could follow.
+    .filter((event) => event.items.length > 0 && !hasPair(versions, event.items, isOutsideEventWindow))
+    // A hidden press report must not hide the filing that confirms it.
+    .filter((event) => !(isFiling && event.isHidden && event.items.every((item) => !item.isOfficial)));
+}
+
 /** Orders visible events first, then by the strongest rule that matches. */
 function listMatchingEvents({ versions }: Report, candidates: CandidateEvent[]): CandidateEvent[] {
-  const isFiling = versions.some((version) => version.isOfficial);
-  const matches = candidates
-    // The cheapest veto comes before the rules: most candidates are old events that a thread could follow.
-    .filter((event) => !hasPair(versions, event.items, isOutsideEventWindow))
-    // A hidden press report must not hide the filing that confirms it.
-    .filter((event) => !(isFiling && event.isHidden && event.items.every((item) => !item.isOfficial)))
+  const matches = listEligibleEvents(versions, candidates)
     .map((event) => ({ event, rank: MATCH_RULES.findIndex((rule) => hasPair(versions, event.items, rule)) }))
     .filter(({ rank }) => rank >= 0);
   return sortBy(matches, [({ event }) => Number(event.isHidden), 'rank']).map(({ event }) => event);

@@ -7,16 +7,14 @@ import { getTermWeight, isConceptTerm, isSpecificTerm } from './terms';
 /** A figure with this many significant digits rarely recurs by chance. */
 const DISTINCTIVE_DIGIT_COUNT = 3;
 const MIN_SUM = 1_000_000;
-/** The weight of shared terms that identifies a story; a shared company is evidence in itself. */
-const MIN_COMPANY_STORY_WEIGHT = 2;
-const MIN_MARKET_STORY_WEIGHT = 3;
-const MIN_LEAD_WEIGHT = 8;
+/** The weight of shared terms that identifies one of a company's stories. */
+const MIN_STORY_WEIGHT = 2;
 
-function getWeight(terms: string[]): number {
+export function getWeight(terms: string[]): number {
   return sumBy(terms, getTermWeight);
 }
 
-function listHeadlineFigures(first: Fingerprint, second: Fingerprint): number[] {
+export function listHeadlineFigures(first: Fingerprint, second: Fingerprint): number[] {
   return [
     ...listSharedFigures(first.headlineFigures, second.figures),
     ...listSharedFigures(second.headlineFigures, first.figures),
@@ -76,7 +74,12 @@ export function hasDistinctHeadlines(first: Fingerprint, second: Fingerprint): b
 /** True when both headlines state sums, or both state rates or prices, and none is in the other item. */
 export function hasOtherHeadlineFigures(first: Fingerprint, second: Fingerprint): boolean {
   const isComparable = intersectionBy(first.headlineFigures, second.headlineFigures, isSum).length > 0;
-  return isComparable && listHeadlineFigures(first, second).length === 0;
+  if (!isComparable) return false;
+  // The lead of a daily purchase or flow recalls the figure of the day before.
+  const isLaterReport = first.day !== second.day && !first.isOfficial && !second.isOfficial && first.lang === second.lang;
+  return isLaterReport
+    ? listSharedFigures(first.headlineFigures, second.headlineFigures).length === 0
+    : listHeadlineFigures(first, second).length === 0;
 }
 
 /** A lead often recalls other news as background, so each headline must have something of the other item. */
@@ -109,43 +112,17 @@ export function hasSameFigure(first: Fingerprint, second: Fingerprint): boolean 
   return signs.filter(Boolean).length >= 2;
 }
 
-/** True when one item has more than half of the weight of the other's `listTerms`, and at least `minWeight`. */
-function hasCoveredTerms(
-  first: Fingerprint,
-  second: Fingerprint,
-  listTerms: (item: Fingerprint) => string[],
-  minWeight: number,
-): boolean {
+/** Most of what one headline says, and at least `minWeight`, is in the other item's headline or lead. */
+export function hasSameTerms(first: Fingerprint, second: Fingerprint, minWeight = MIN_STORY_WEIGHT): boolean {
   const isCoveredBy: PairRule = (item, other) => {
-    const sharedWeight = getWeight(intersection(listTerms(item), other.terms));
-    return sharedWeight >= minWeight && sharedWeight * 2 > getWeight(listTerms(item));
+    const terms = listComparableTerms(item, other);
+    const sharedWeight = getWeight(intersection(terms, other.terms));
+    return sharedWeight >= minWeight && sharedWeight * 2 > getWeight(terms);
   };
   return (isCoveredBy(first, second) || isCoveredBy(second, first)) && hasMutualHeadlines(first, second);
 }
 
-/** Most of what one headline says is in the other item's headline or lead. */
-export function hasSameTerms(
-  first: Fingerprint,
-  second: Fingerprint,
-  minWeight: number = countSharedCompanies(first, second) > 0
-    ? MIN_COMPANY_STORY_WEIGHT
-    : MIN_MARKET_STORY_WEIGHT,
-): boolean {
-  const listComparableTerms = ({ headlineTerms }: Fingerprint): string[] =>
-    first.lang === second.lang ? headlineTerms : headlineTerms.filter(isConceptTerm);
-  return hasCoveredTerms(first, second, listComparableTerms, minWeight);
-}
-
-/** Two publishers ran one press release under their own headlines. One publisher's leads share boilerplate. */
-export function hasSameLead(first: Fingerprint, second: Fingerprint): boolean {
-  return (
-    first.publisher !== second.publisher &&
-    hasCoveredTerms(first, second, ({ terms }) => terms, MIN_LEAD_WEIGHT)
-  );
-}
-
-/** Both items name the same company and the same second party or project. */
-export function hasSamePartners(first: Fingerprint, second: Fingerprint): boolean {
-  const partyCount = countSharedCompanies(first, second) + Number(hasSameName(first, second));
-  return first.reading.topic === second.reading.topic && partyCount > 1 && hasMutualHeadlines(first, second);
+/** Returns the headline terms of `item` that `other` could share, given its language. */
+export function listComparableTerms(item: Fingerprint, other: Fingerprint): string[] {
+  return item.lang === other.lang ? item.headlineTerms : item.headlineTerms.filter(isConceptTerm);
 }

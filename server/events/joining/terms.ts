@@ -5,7 +5,7 @@ import { uniq } from 'es-toolkit';
 import type { Company } from '../../model/company';
 import {
   CONCEPTS,
-  INSTITUTION_CONCEPTS,
+  BROAD_CONCEPTS,
   MATTER_CONCEPTS,
   NAME_CONCEPTS,
   RARE_CONCEPTS,
@@ -28,7 +28,7 @@ const stopStems = new Set(tokenizeText(STOP_WORDS).map(stemWord));
 const rareTerms = new Set(RARE_CONCEPTS.map(toConceptTerm));
 const nameTerms = new Set(NAME_CONCEPTS.map(toConceptTerm));
 const matterTerms = new Set(MATTER_CONCEPTS.map(toConceptTerm));
-const broadTerms = new Set([...MATTER_CONCEPTS, ...INSTITUTION_CONCEPTS].map(toConceptTerm));
+const broadTerms = new Set([...MATTER_CONCEPTS, ...BROAD_CONCEPTS].map(toConceptTerm));
 
 /** A light stemmer: a stem need not be a word, only the same for the inflections of one word. */
 function stemWord(word: string): string {

@@ -46,6 +46,10 @@ export const CONCEPTS = {
     'acquire|acquires|acquiring|acquisition|merger|merge|takeover|buy|buys|sell|sells|sale|stake',
     'tender|purchase offer|offers',
   ],
+  agreement: [
+    'توقيع|توقع|يوقع|توقعان|يوقعان|وقعت|تبرم|يبرم|تتعاقد|يتعاقد|تعاقد|اتفاق|اتفاقية|اتفاقا|عقد|عقدا|عقود|بروتوكول|شراكة|مذكرة-تفاهم',
+    'sign|signs|signed|signing|inks|agreement|agreements|contract|contracts|partnership|mou|memorandum-of-understanding',
+  ],
   offering: ['طرح|تطرح|اكتتاب|قيد', 'ipo|listing|list|float'],
   capital: ['رأس مال', 'رأسمال', 'capital'],
   dividend: ['توزيع|توزيعات أرباح|نقدي|نقدية|', 'كوبون', 'cash| dividend|dividends'],
@@ -87,7 +91,7 @@ export type Concept = keyof typeof CONCEPTS;
 
 /** These say what kind of matter a story is, or who speaks in it, and not which story it is. */
 export const MATTER_CONCEPTS: Concept[] = ['talks', 'deal', 'offering', 'capital', 'dividend', 'investment'];
-export const INSTITUTION_CONCEPTS: Concept[] = ['imf', 'regulator', 'centralBank'];
+export const BROAD_CONCEPTS: Concept[] = ['agreement', 'imf', 'regulator', 'centralBank'];
 
 /** These are rare enough that two headlines with one of them are probably one story. */
 export const RARE_CONCEPTS: Concept[] = [

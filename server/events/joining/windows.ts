@@ -1,7 +1,5 @@
 /** Similar wording joins two items this many days apart. */
 export const WORDING_WINDOW_DAYS = 2;
-/** A transliterated name joins two items this many days apart: Sunday's English newsletter has Thursday's news. */
-export const TRANSLATION_WINDOW_DAYS = 4;
 /** Equal facts join two items this many days apart. No event spans longer. */
 export const EVENT_WINDOW_DAYS = 7;
 /** A denial or a correction answers an event this many days older. */

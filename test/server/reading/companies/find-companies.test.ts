@@ -31,7 +31,7 @@ describe('spellings', () => {
     ['a lower-case brand', 'Tax portal contract goes to e-finance', 'EFIH'],
     ['a Latin name in Arabic text', 'تمويل أخضر من CIB', 'COMI'],
     ['a ticker', 'Block trade on SWDY', 'SWDY'],
-    ['a former ticker', 'Fund exits MNHD', 'MASR'],
+    ['a former ticker', 'Block trade on QNBA', 'QNBE'],
     ['a word-like ticker with its suffix', 'Block trade on IRON.CA', 'IRON'],
   ])('finds a company by %s', (_, title, ticker) => {
     expect(findTickers(title)).toEqual([ticker]);
