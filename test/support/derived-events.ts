@@ -12,6 +12,7 @@ export function createCompany(ticker, overrides = {}) {
     shortNameAr: null,
     shortNameEn: null,
     currency: 'EGP',
+    isListed: true,
     ...overrides,
   };
 }

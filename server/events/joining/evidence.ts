@@ -10,7 +10,9 @@ import {
   hasOtherHeadlineFigures,
   hasOtherParty,
   hasSameName,
+  hasUnrelatedHeadlines,
   isDistinctive,
+  isSum,
   listComparableTerms,
   listHeadlineFigures,
 } from './stories';
@@ -45,7 +47,7 @@ export function collectEvidence(firstItem: Fingerprint, secondItem: Fingerprint)
     distinctiveFigure: Number(figures.some(isDistinctive)),
     figureInBothHeadlines: Number(hasFigureInBothHeadlines(first, second)),
     transliteratedName: Number(hasTransliteratedName(first, second)),
-    sharedCompanies: Math.min(countSharedCompanies(first, second), 2),
+    sharedCompanies: Math.min(countSharedParties(first, second), 2),
     sameStep: Number(first.step !== undefined && first.step === second.step),
     bothDeals: Number(hasSharedTopic(first, second, ['deal'])),
     bothOfferings: Number(hasSharedTopic(first, second, ['ipo'])),
@@ -61,6 +63,11 @@ function removeBackground(item: Fingerprint, other: Fingerprint): Fingerprint {
   return isBackground ? { ...item, terms: item.headlineTerms, figures: item.headlineFigures } : item;
 }
 
+/** The company of an offering is usually not listed yet, so only its quoted name identifies it. */
+function countSharedParties(first: Fingerprint, second: Fingerprint): number {
+  return countSharedCompanies(first, second) || Number(hasSharedTopic(first, second, ['ipo']) && hasSameName(first, second));
+}
+
 function hasFigureInBothHeadlines(first: Fingerprint, second: Fingerprint): boolean {
   return listSharedFigures(first.headlineFigures, second.headlineFigures).length > 0;
 }
@@ -74,10 +81,14 @@ function isOtherStory(first: Fingerprint, second: Fingerprint, sharedFigures: nu
   // Results hold so many figures that a loan's or a project's round sum equals one of them by chance.
   if ((first.reading.topic === 'results') !== (second.reading.topic === 'results'))
     return !sharedFigures.some(isDistinctive);
-  if (sharedFigures.length > 0 || countSharedCompanies(first, second) > 1) return false;
+  if (countSharedParties(first, second) > 1 || sharedFigures.some(isDistinctive)) return false;
+  if (sharedFigures.some(isSum)) return first.day !== second.day && hasUnrelatedHeadlines(first, second);
   // A company can have two deals under way, and a publisher's second article has something else to say.
   const mayRecur = hasSharedTopic(first, second, ['deal']) && !hasSameName(first, second);
-  if (mayRecur && first.lang !== second.lang) return !hasTransliteratedName(first, second);
+  if (mayRecur && first.lang !== second.lang) {
+    const namesParty = [first, second].some(({ lang, phoneticKeys }) => lang === 'en' && phoneticKeys?.length);
+    return namesParty && sharedFigures.length === 0 && !hasTransliteratedName(first, second);
+  }
   return (mayRecur || first.publisher === second.publisher) && hasDistinctHeadlines(first, second);
 }
 

@@ -25,7 +25,7 @@ function listSharedSums(first: Fingerprint, second: Fingerprint): number[] {
   return listSharedFigures(first.headlineFigures, second.headlineFigures).filter(isSum);
 }
 
-function isSum(figure: number): boolean {
+export function isSum(figure: number): boolean {
   return figure >= MIN_SUM;
 }
 

@@ -4,6 +4,7 @@ import type { Language, Localized } from '@egx/rules/language';
 import { sanitizeLine, truncateText } from '@egx/rules/sanitize';
 import { sortBy } from 'es-toolkit';
 import type { EventSubject, StoredItem } from '../../model/event';
+import { getLead } from '../../model/lead';
 import { isOfficialItem } from '../../model/source-item';
 import { parseFiling } from '../../reading/filings/filing';
 import { PRESS_QUOTE_LABEL } from '../../wording/attribution';
@@ -62,7 +63,8 @@ function extractFilingContent(item: StoredItem): string {
 }
 
 /** Aggregators send the headline followed by the outlet's name as the lead. */
-function extractLead({ title, body }: StoredItem): string {
+function extractLead(item: StoredItem): string {
+  const { title, body } = item;
   const repeatsHeadline = tokenizeText(body).join(' ').startsWith(tokenizeText(title).join(' '));
-  return repeatsHeadline && body.length < title.length * 2 ? '' : body;
+  return repeatsHeadline && body.length < title.length * 2 ? '' : getLead(item);
 }

@@ -1,7 +1,7 @@
 import { tokenizeText } from '@egx/rules/folding';
 import type { Company } from '../../model/company';
 import { parseSentence } from '../../text/sentences';
-import { findCueIndex, ISSUER_TOKEN, type Cue, type Passage } from './cues';
+import { ISSUER_TOKEN, type Cue, type Passage } from './cues';
 
 /** A construct noun that its owner follows: "زيادة رأسمال «س»", "أرباح «س»". */
 const OWNED_CUES: readonly Cue[] = ['capitalChange', 'capital', 'profit', 'revenue', 'assembly', 'dividend', 'halt'];
@@ -22,8 +22,6 @@ export function hasUnlistedOwner(headline: Passage, companies: readonly Company[
   const [owned] = OWNED_CUES.flatMap((cue) => headline.cues.get(cue) ?? []).sort(
     (first, second) => first.start - second.start,
   );
-  if (!owned) return false;
   // A company that speaks of a quoted unit's revenue is reporting its own results.
-  if (owned.value !== 'revenue' && startsUnlistedName(headline, owned.end, companies)) return true;
-  return findCueIndex(headline, ['subsidiary', 'participation']) <= owned.end + 1;
+  return owned !== undefined && owned.value !== 'revenue' && startsUnlistedName(headline, owned.end, companies);
 }

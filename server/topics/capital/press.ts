@@ -1,9 +1,8 @@
-import { CAPITAL_PHRASES, REVERSE_SPLIT_PHRASES } from './read';
+import { CAPITAL_ACTION_PHRASES } from './phrases';
 
 export const CAPITAL_VOCABULARY = {
   capitalChange: [
-    ...Object.values(CAPITAL_PHRASES).flat(),
-    ...REVERSE_SPLIT_PHRASES,
+    ...Object.values(CAPITAL_ACTION_PHRASES).flat(),
     'توزيع|توزع|يوزع|توزيعات أسهم|أسهما|سهم|سهما|سهمين|مجاني',
     'توزيع|توزع|يوزع أرباح|أرباحا في|على صورة|شكل|هيئة أسهم',
     'سهم|سهما|سهمين|أسهم منحة|لكل|الزيادة',
@@ -14,7 +13,6 @@ export const CAPITAL_VOCABULARY = {
     'bn|mn raise',
   ],
   capital: ['رأسمال|رأس-مال|قاعدة-رأسمالية', 'its|issued|paid-in|authorized capital'],
-  participation: ['المشاركة|المساهمة|تشارك|يشارك|تساهم|يساهم|تكتتب|يكتتب في', 'participates|subscribes in|to'],
   notCapital: [
     'زيادة|رفع|ترفع|يرفع| رأسمال|رأس-مال سوقي|عامل|بشري|مخاطر|جريء',
     'كفاية رأس المال',

@@ -1,12 +1,12 @@
 import { conjugateVerbs } from '../../text/verbs';
-import { DEAL_PHRASES } from './read';
+import { DEAL_PHRASES } from './phrases';
 
 const TRADE_WORDS = `بيع|شراء|باع|باعت|اشترى|اشترت|${conjugateVerbs('بيع شتري قتنص')}`;
 const ACQUIRING_WORDS = `استحواذ|استحوذ|استحوذت|تستحوذان|${conjugateVerbs('ستحوذ')}`;
 
 export const DEAL_VOCABULARY = {
   acquisition: [
-    ...DEAL_PHRASES.tender_offer,
+    ...DEAL_PHRASES.tenderOffer,
     ...DEAL_PHRASES.merger,
     `${ACQUIRING_WORDS}|تخارج|${conjugateVerbs('تخارج')}`,
     'عرض|عرضا|عروض|عروضا|عرضي شراء|لشراء|إجباري|إجباريا',

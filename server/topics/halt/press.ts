@@ -1,4 +1,4 @@
-import { HALT_PHRASES } from './read';
+import { HALT_PHRASES } from './phrases';
 
 export const HALT_VOCABULARY = {
   halt: [
@@ -11,5 +11,5 @@ export const HALT_VOCABULARY = {
     'shares|stock halted|suspended',
   ],
   priceLimitPause: ['دقائق|دقيقة|نصف-ساعة', 'minutes|circuit-breaker'],
-  notHalt: HALT_PHRASES.other,
+  notHalt: HALT_PHRASES.notHalt,
 } as const;

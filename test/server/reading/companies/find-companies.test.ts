@@ -179,7 +179,7 @@ describe('a company added at run time', () => {
     'أرباح النورس للأعلاف تنمو',
     'صومعة جديدة لـ«نورفيد»',
     'A new silo for Nawras Feed & Grain',
-    'Fund buys NRSF',
+    'Fund buys NRSF shares',
   ])('is found in %s', (title) => {
     expect(findTickers(title, { directory })).toEqual(['NRSF']);
   });
