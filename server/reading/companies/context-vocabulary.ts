@@ -27,6 +27,7 @@ export const CONTEXT_VOCABULARY = {
     'stake|shares in|of',
     'partners|partnership|deal|agreement|up with',
     'acquire|acquires|Egypt-s',
+    'أعلنت|حققت|وقعت|أطلقت|قررت|كشفت',
   ],
   /** Before an ambiguous name: enough only for a company's usual short name. */
   counterparty: ['مع|بين|لصالح|ضد', 'with'],
