@@ -5,7 +5,7 @@ export interface Example {
   isPositive: boolean;
 }
 
-const ITERATION_COUNT = 3000;
+const ITERATION_COUNT = 1500;
 const L2_PENALTY = 0.2;
 
 /** Minimises the penalised log loss with full-batch AdaGrad, so the result does not depend on a seed. */
@@ -18,7 +18,8 @@ export function fitLogisticRegression(examples: Example[], featureCount: number)
     });
     for (const [index, parameter] of parameters.entries()) {
       const gradient =
-        sumBy(residuals, ({ features, error }) => error * (features[index] ?? 0)) + L2_PENALTY * parameter.weight;
+        sumBy(residuals, ({ features, error }) => error * (features[index] ?? 0)) +
+        L2_PENALTY * parameter.weight;
       parameter.squaredGradientSum += gradient ** 2;
       parameter.weight -= gradient / Math.sqrt(parameter.squaredGradientSum);
     }

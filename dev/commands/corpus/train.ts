@@ -11,7 +11,13 @@ import { intersection, round, zipObject } from 'es-toolkit';
 import { runCommand } from '../../tooling/command';
 import { resolveProjectPath } from '../../tooling/paths';
 import { fitLogisticRegression } from './logistic-regression';
-import { CORPUS_DIRECTORY_ARGUMENT, getAutumnSet, listBundledSets, readLabelledLines, type CorpusSet } from './sets';
+import {
+  CORPUS_DIRECTORY_ARGUMENT,
+  getAutumnSet,
+  listBundledSets,
+  readLabelledLines,
+  type CorpusSet,
+} from './sets';
 
 const WEIGHTS_PATH = resolveProjectPath('server/events/joining/evidence-weights.json');
 
@@ -55,7 +61,10 @@ await new Command('npm run corpus:train --')
       const sets = [...listBundledSets(corpusDirectory), getAutumnSet(corpusDirectory, 'tuning')];
       const pairs = (await Promise.all(sets.map(listLabelledPairs))).flat();
       const names = Object.keys(pairs[0]?.evidence ?? {});
-      const examples = pairs.map((pair) => ({ features: Object.values(pair.evidence), isPositive: pair.isSameEvent }));
+      const examples = pairs.map((pair) => ({
+        features: Object.values(pair.evidence),
+        isPositive: pair.isSameEvent,
+      }));
       const weights = fitLogisticRegression(examples, names.length).map((weight) => round(weight, 1));
       await writeFile(WEIGHTS_PATH, `${JSON.stringify(zipObject(names, weights), null, 2)}\n`);
       console.log(`Fitted ${names.length} weights to ${pairs.length} pairs.`);

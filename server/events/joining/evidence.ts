@@ -65,7 +65,10 @@ function removeBackground(item: Fingerprint, other: Fingerprint): Fingerprint {
 
 /** The company of an offering is usually not listed yet, so only its quoted name identifies it. */
 function countSharedParties(first: Fingerprint, second: Fingerprint): number {
-  return countSharedCompanies(first, second) || Number(hasSharedTopic(first, second, ['ipo']) && hasSameName(first, second));
+  return (
+    countSharedCompanies(first, second) ||
+    Number(hasSharedTopic(first, second, ['ipo']) && hasSameName(first, second))
+  );
 }
 
 function hasFigureInBothHeadlines(first: Fingerprint, second: Fingerprint): boolean {
@@ -73,7 +76,9 @@ function hasFigureInBothHeadlines(first: Fingerprint, second: Fingerprint): bool
 }
 
 function hasTransliteratedName(first: Fingerprint, second: Fingerprint): boolean {
-  return first.lang !== second.lang && intersection(first.phoneticKeys ?? [], second.phoneticKeys ?? []).length > 0;
+  return (
+    first.lang !== second.lang && intersection(first.phoneticKeys ?? [], second.phoneticKeys ?? []).length > 0
+  );
 }
 
 function isOtherStory(first: Fingerprint, second: Fingerprint, sharedFigures: number[]): boolean {
@@ -86,7 +91,9 @@ function isOtherStory(first: Fingerprint, second: Fingerprint, sharedFigures: nu
   // A company can have two deals under way, and a publisher's second article has something else to say.
   const mayRecur = hasSharedTopic(first, second, ['deal']) && !hasSameName(first, second);
   if (mayRecur && first.lang !== second.lang) {
-    const namesParty = [first, second].some(({ lang, phoneticKeys }) => lang === 'en' && phoneticKeys?.length);
+    const namesParty = [first, second].some(
+      ({ lang, phoneticKeys }) => lang === 'en' && phoneticKeys?.length,
+    );
     return namesParty && sharedFigures.length === 0 && !hasTransliteratedName(first, second);
   }
   return (mayRecur || first.publisher === second.publisher) && hasDistinctHeadlines(first, second);

@@ -27,7 +27,11 @@ function findCounts(sentence: Sentence): { value: number }[] {
 
 /** Returns the sums of money, the percentages and the counts of `sentences`. */
 export function listFigures(sentences: Sentence[]): number[] {
-  const mentions = sentences.flatMap((sentence) => [...findAmounts(sentence), ...findPercentages(sentence), ...findCounts(sentence)]);
+  const mentions = sentences.flatMap((sentence) => [
+    ...findAmounts(sentence),
+    ...findPercentages(sentence),
+    ...findCounts(sentence),
+  ]);
   return uniq(mentions.map(({ value }) => value));
 }
 

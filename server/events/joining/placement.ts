@@ -82,11 +82,13 @@ function isEditorManaged(event: CandidateEvent): boolean {
 
 function listEligibleEvents(versions: Fingerprint[], candidates: CandidateEvent[]): CandidateEvent[] {
   const isFiling = versions.some((version) => version.isOfficial);
-  return candidates
-    // The cheapest veto comes before the rules: most candidates are old events that a thread could follow.
-    .filter((event) => event.items.length > 0 && !hasPair(versions, event.items, isOutsideEventWindow))
-    // A hidden press report must not hide the filing that confirms it.
-    .filter((event) => !(isFiling && event.isHidden && event.items.every((item) => !item.isOfficial)));
+  return (
+    candidates
+      // The cheapest veto comes before the rules: most candidates are old events that a thread could follow.
+      .filter((event) => event.items.length > 0 && !hasPair(versions, event.items, isOutsideEventWindow))
+      // A hidden press report must not hide the filing that confirms it.
+      .filter((event) => !(isFiling && event.isHidden && event.items.every((item) => !item.isOfficial)))
+  );
 }
 
 /** Orders visible events first, then by the strongest rule that matches. */

@@ -38,7 +38,10 @@ export function findSeries(title: Sentence[], publishedAt: Date): Series | null 
   if (cues.includes('interruption')) return null;
   const isAboutTrading = cues.includes('move') || cues.includes('session');
   const isUndatedSession =
-    cues.includes('move') && (cues.includes('session') || !hasMonth) && !cues.includes('longPeriod') && !title.some(splitField);
+    cues.includes('move') &&
+    (cues.includes('session') || !hasMonth) &&
+    !cues.includes('longPeriod') &&
+    !title.some(splitField);
   const period = findWrapPeriod(title) ?? (isUndatedSession ? getSessionPart(publishedAt) : undefined);
   if (!period || !cues.includes('index') || !(isAboutTrading || hasFigure)) return null;
   // A wrap's headline may go on to name the day's leaders.

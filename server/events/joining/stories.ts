@@ -76,7 +76,8 @@ export function hasOtherHeadlineFigures(first: Fingerprint, second: Fingerprint)
   const isComparable = intersectionBy(first.headlineFigures, second.headlineFigures, isSum).length > 0;
   if (!isComparable) return false;
   // The lead of a daily purchase or flow recalls the figure of the day before.
-  const isLaterReport = first.day !== second.day && !first.isOfficial && !second.isOfficial && first.lang === second.lang;
+  const isLaterReport =
+    first.day !== second.day && !first.isOfficial && !second.isOfficial && first.lang === second.lang;
   return isLaterReport
     ? listSharedFigures(first.headlineFigures, second.headlineFigures).length === 0
     : listHeadlineFigures(first, second).length === 0;

@@ -167,7 +167,12 @@ export const WRAP_PERIODS = {
     'close|closes|closed|ends',
   ],
   midday: ['منتصف', 'midday'],
-  open: ['مستهل|تستهل|يستهل|افتتاح|تفتتح|صباحية', 'بداية تعاملات|جلسة|تداولات', 'أول ساعة', 'open|opens|opening'],
+  open: [
+    'مستهل|تستهل|يستهل|افتتاح|تفتتح|صباحية',
+    'بداية تعاملات|جلسة|تداولات',
+    'أول ساعة',
+    'open|opens|opening',
+  ],
 } as const;
 
 /** These name the day of a session, such as Sunday's or Thursday's, and not a period. */

@@ -90,7 +90,11 @@ export function findCompanies(
 }
 
 /** Returns the token ranges of `text` that name one of `companies`. */
-export function findNameSpans(text: string, companies: readonly Company[], directory: CompanyDirectory): Span[] {
+export function findNameSpans(
+  text: string,
+  companies: readonly Company[],
+  directory: CompanyDirectory,
+): Span[] {
   if (companies.length === 0) return [];
   return findMentions(parsePassage(text), directory).filter(({ lines }) =>
     lines.some((line) => companies.includes(line)),

@@ -20,7 +20,8 @@ export function classifyPressItem(
   const article = readArticle(item.title, item.body, nameSpans);
   const hasCompany = companies.length > 0;
   const statedTopic = classifyTopic(article, hasCompany);
-  const isOtherCompanys = hasCompany && ISSUER_TOPICS.includes(statedTopic) && hasUnlistedOwner(article.headline, companies);
+  const isOtherCompanys =
+    hasCompany && ISSUER_TOPICS.includes(statedTopic) && hasUnlistedOwner(article.headline, companies);
   const topic = isOtherCompanys ? 'company' : statedTopic;
   const stage = classifyStage(article, topic);
   // A denied deal is no deal: it must not be ranked or worded as one.

@@ -19,7 +19,14 @@ import { TIP_VOCABULARY } from './vocabulary/tips';
 // number, `YYYY` for a year and `ISSUER` for a word of a listed company's name. Within one vocabulary a longer
 // phrase overrides the phrases that it contains, which is the only purpose of `unrelated` and the `not` cues.
 const VOCABULARIES = [
-  { ...ASSEMBLY_VOCABULARY, ...CAPITAL_VOCABULARY, ...DEAL_VOCABULARY, ...DIVIDEND_VOCABULARY, ...HALT_VOCABULARY, ...IPO_VOCABULARY },
+  {
+    ...ASSEMBLY_VOCABULARY,
+    ...CAPITAL_VOCABULARY,
+    ...DEAL_VOCABULARY,
+    ...DIVIDEND_VOCABULARY,
+    ...HALT_VOCABULARY,
+    ...IPO_VOCABULARY,
+  },
   FIGURE_VOCABULARY,
   MARKET_VOCABULARY,
   OFF_TOPIC_VOCABULARY,

@@ -4,7 +4,15 @@ import { parseSentence } from '../../text/sentences';
 import { ISSUER_TOKEN, type Cue, type Passage } from './cues';
 
 /** A construct noun that its owner follows: "زيادة رأسمال «س»", "أرباح «س»". */
-const OWNED_CUES: readonly Cue[] = ['capitalChange', 'capital', 'profit', 'revenue', 'assembly', 'dividend', 'halt'];
+const OWNED_CUES: readonly Cue[] = [
+  'capitalChange',
+  'capital',
+  'profit',
+  'revenue',
+  'assembly',
+  'dividend',
+  'halt',
+];
 
 /** Outlets open a quotation with either curly quote. */
 const NAME_OPENING = / ["«“”»]$/;
@@ -23,5 +31,7 @@ export function hasUnlistedOwner(headline: Passage, companies: readonly Company[
     (first, second) => first.start - second.start,
   );
   // A company that speaks of a quoted unit's revenue is reporting its own results.
-  return owned !== undefined && owned.value !== 'revenue' && startsUnlistedName(headline, owned.end, companies);
+  return (
+    owned !== undefined && owned.value !== 'revenue' && startsUnlistedName(headline, owned.end, companies)
+  );
 }

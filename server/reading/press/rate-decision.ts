@@ -1,9 +1,9 @@
 import { tokenizeText } from '@egx/rules/folding';
 import { compileVocabulary, type PhraseMatch } from '@egx/rules/phrases';
 import { CLAUSE_BREAK, getPunctuation, parseSentence, type Span } from '../../text/sentences';
+import { FRAME_WORDS } from '../../topics/rate/press';
 import { findCueIndex, hasAnyCue, type Cue, type Passage } from './cues';
 import { findDomesticInstitution } from './location';
-import { FRAME_WORDS } from '../../topics/rate/press';
 
 /** The most tokens between subject, verb and object, as in "المركزي يخالف التوقعات ويخفض". */
 const MAX_GAP = 4;

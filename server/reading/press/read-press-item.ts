@@ -14,11 +14,19 @@ export function readPressItem(item: SourceItem, directory: CompanyDirectory): Re
   const story = { ...item, body: getLead(item).replace(item.title, '') };
   const companies = findCompanies(story, directory).filter(({ isListed }) => isListed);
   const text = parseItemText(story);
-  const { topic: statedTopic, stage } = classifyPressItem(story, companies, findNameSpans(item.title, companies, directory));
+  const { topic: statedTopic, stage } = classifyPressItem(
+    story,
+    companies,
+    findNameSpans(item.title, companies, directory),
+  );
   const topic = companies.length > 0 && isIndirectMention(text, statedTopic) ? 'company' : statedTopic;
   const companyIds = topic === 'off_topic' || topic === 'debt' ? [] : companies.map(({ id }) => id);
   const topicFacts = readFacts(text, { topic, stage });
   // Outlets republish old articles under a new date, which is nothing for an editor to review.
   delete topicFacts.hasImpossibleDate;
-  return resolvePressParties({ ...topicFacts, stage, companyIds }, `${story.title}\n${story.body}`, directory);
+  return resolvePressParties(
+    { ...topicFacts, stage, companyIds },
+    `${story.title}\n${story.body}`,
+    directory,
+  );
 }

@@ -79,7 +79,12 @@ export const COMPANY_PATTERNS: readonly TopicPattern[] = [
     without: OTHER_DISTRIBUTIONS,
   },
   { topic: 'dividend', cue: 'cashDistribution', without: OTHER_DISTRIBUTIONS },
-  { topic: 'deal', cue: 'acquisition', without: ['nonEquity', 'treasuryShares', 'adviser', 'flotation'], notAfter: ['ipo', 'localOffering'] },
+  {
+    topic: 'deal',
+    cue: 'acquisition',
+    without: ['nonEquity', 'treasuryShares', 'adviser', 'flotation'],
+    notAfter: ['ipo', 'localOffering'],
+  },
   {
     topic: 'deal',
     cue: 'stake',

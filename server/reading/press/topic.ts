@@ -25,7 +25,14 @@ import {
 
 /** The topics that a lead can supply for a vague headline. Leads mention profits too often in passing. */
 const LEAD_TOPICS: readonly Topic[] = ['dividend', 'capital', 'deal', 'halt'];
-const OTHER_SUBJECT_CUES: readonly Cue[] = ['nonEquity', 'treasuryShares', 'appointment', 'ipoProgram', 'otherFigure', 'notCapital'];
+const OTHER_SUBJECT_CUES: readonly Cue[] = [
+  'nonEquity',
+  'treasuryShares',
+  'appointment',
+  'ipoProgram',
+  'otherFigure',
+  'notCapital',
+];
 const EGYPTIAN_OFFERING_CUES: readonly Cue[] = ['egypt', 'government', 'exchange', 'localOffering'];
 
 function matchesAnyPattern(passage: Passage, patterns: readonly CuePattern[]): boolean {

@@ -14,7 +14,11 @@ export const RATE_VOCABULARY = {
     'cbe|central-bank-of-egypt',
     'egypt|egypt-s|egyptian central-bank|cenbank|mpc',
   ],
-  centralBank: ['البنك| المركزي', 'لجنة| السياسة|السياسات النقدية', 'central-bank|mpc|monetary-policy-committee'],
+  centralBank: [
+    'البنك| المركزي',
+    'لجنة| السياسة|السياسات النقدية',
+    'central-bank|mpc|monetary-policy-committee',
+  ],
   /** The country as a headline's subject stands for its central bank. */
   state: ['مصر|egypt'],
   rateDecision: [

@@ -26,15 +26,52 @@ test.each([
 
 describe('two articles about one company', () => {
   test.each([
-    ['deals for two firms of one trade', 2, 'لوتسيا للزجاج تستحوذ على نوفيرا للعبوات', 'لوتسيا للزجاج تستحوذ على تيرانا للعبوات'],
-    ['two deals in two languages', 2, 'لوتسيا للزجاج تستحوذ على نوفيرا', 'Lotusia Glass acquires Baltim Sands'],
-    ['two trades of a holder', 3, 'مساهم يبيع حصة في لوتسيا للزجاج بقيمة 12 مليون جنيه', 'مساهم يبيع حصة في لوتسيا للزجاج بقيمة 47 مليون جنيه'],
-    ['two purchases of treasury shares', 24, 'لوتسيا للزجاج تشتري 350 ألف سهم خزينة', 'لوتسيا للزجاج تشتري 120 ألف سهم خزينة'],
-    ['approvals by two bodies', 72, 'عمومية لوتسيا للزجاج توافق على زيادة رأس المال إلى 640 مليون جنيه', 'الرقابة المالية توافق على زيادة رأس مال لوتسيا للزجاج إلى 640 مليون جنيه'],
-    ['an application and its approval', 72, 'لوتسيا للزجاج تتقدم بمستندات زيادة رأس المال إلى 640 مليون جنيه', 'البورصة تعتمد زيادة رأس مال لوتسيا للزجاج إلى 640 مليون جنيه'],
-    ['two steps of an offering', 3, 'تغطية الطرح العام لأسهم لوتسيا للزجاج 4 مرات', 'لوتسيا للزجاج تحدد سعر الطرح النهائي'],
+    [
+      'deals for two firms of one trade',
+      2,
+      'لوتسيا للزجاج تستحوذ على نوفيرا للعبوات',
+      'لوتسيا للزجاج تستحوذ على تيرانا للعبوات',
+    ],
+    [
+      'two deals in two languages',
+      2,
+      'لوتسيا للزجاج تستحوذ على نوفيرا',
+      'Lotusia Glass acquires Baltim Sands',
+    ],
+    [
+      'two trades of a holder',
+      3,
+      'مساهم يبيع حصة في لوتسيا للزجاج بقيمة 12 مليون جنيه',
+      'مساهم يبيع حصة في لوتسيا للزجاج بقيمة 47 مليون جنيه',
+    ],
+    [
+      'two purchases of treasury shares',
+      24,
+      'لوتسيا للزجاج تشتري 350 ألف سهم خزينة',
+      'لوتسيا للزجاج تشتري 120 ألف سهم خزينة',
+    ],
+    [
+      'approvals by two bodies',
+      72,
+      'عمومية لوتسيا للزجاج توافق على زيادة رأس المال إلى 640 مليون جنيه',
+      'الرقابة المالية توافق على زيادة رأس مال لوتسيا للزجاج إلى 640 مليون جنيه',
+    ],
+    [
+      'an application and its approval',
+      72,
+      'لوتسيا للزجاج تتقدم بمستندات زيادة رأس المال إلى 640 مليون جنيه',
+      'البورصة تعتمد زيادة رأس مال لوتسيا للزجاج إلى 640 مليون جنيه',
+    ],
+    [
+      'two steps of an offering',
+      3,
+      'تغطية الطرح العام لأسهم لوتسيا للزجاج 4 مرات',
+      'لوتسيا للزجاج تحدد سعر الطرح النهائي',
+    ],
   ])('stay apart for %s', async (_, hour, firstTitle, secondTitle) => {
-    expect(await groupRecords([createArticle(0, firstTitle), createArticle(hour, secondTitle)])).toEqual([0, 1]);
+    expect(await groupRecords([createArticle(0, firstTitle), createArticle(hour, secondTitle)])).toEqual([
+      0, 1,
+    ]);
   });
 
   test('join across languages by a transliterated name', async () => {

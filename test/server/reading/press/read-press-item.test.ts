@@ -73,7 +73,10 @@ describe('companies', () => {
     ["a newsletter's other story", 'PLUS: Oasis Glass will acquire a bottler'],
     ["a newsletter's greeting", 'Good morning, readers. Oasis Glass leads the issue today.'],
   ])('ignores %s', (_, body) => {
-    expect(readArticle('Port dues go up in March', body)).toMatchObject({ topic: 'off_topic', companyIds: [] });
+    expect(readArticle('Port dues go up in March', body)).toMatchObject({
+      topic: 'off_topic',
+      companyIds: [],
+    });
   });
 
   test.each([
