@@ -1,4 +1,4 @@
-import { isMaterialTopic, MATERIAL_TOPICS } from '@egx/rules/events';
+import { MATERIAL_TOPICS } from '@egx/rules/events';
 import { intersection, isSubset, union } from 'es-toolkit';
 import { compareFact, compareMeasures, comparePeriods } from './compare-facts';
 import { scoreStoryMatch } from './evidence';
