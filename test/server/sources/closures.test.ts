@@ -25,7 +25,8 @@ beforeEach(async () => {
   exchange.quotes = [createQuoteRow({ writeTime: '202701241430' })];
   filingPoller = await createPoller(server, createTestFeed({ type: 'egx-filings', url: exchange.url }));
   quotePoller = await createPoller(server, createTestFeed({ type: 'egx-quotes', url: exchange.url }));
-  server.runtime.feeds = [filingPoller.feed, quotePoller.feed];
+  // In place, because the API has its own copy of the runtime.
+  server.runtime.feeds.splice(0, Infinity, filingPoller.feed, quotePoller.feed);
   await pollExchangeAt(LAST_SESSION_END);
   exchange.quotes = [];
   return exchange.stop;
