@@ -1,5 +1,10 @@
 const LETTER_VARIANTS: Record<string, string> = {
+  أ: 'ا',
+  إ: 'ا',
+  آ: 'ا',
   ٱ: 'ا',
+  ؤ: 'و',
+  ئ: 'ي',
   ى: 'ي',
   ی: 'ي',
   ة: 'ه',
@@ -9,6 +14,8 @@ const LETTER_VARIANTS: Record<string, string> = {
   پ: 'ب',
 };
 const NUMBER_SIGNS: Record<string, string> = { '٫': '.', '٬': ',', '٪': '%' };
+/** Anything but ASCII, Arabic letters and Arabic punctuation. Most text has none, and skips the slow decomposition. */
+const UNCOMMON_CHARACTER = /[^\n -~ء-غف-ي،؛؟«»]/;
 
 /** Converts Arabic-Indic and Persian digits, separators and the percent sign to ASCII. */
 export function normalizeDigits(text: string): string {
@@ -24,13 +31,15 @@ export function normalizeDigits(text: string): string {
  * alef maqsura, ta marbuta, diacritics, tatweel, bidi controls, digits and whitespace runs.
  */
 export function foldText(text: string): string {
-  // NFKD splits a hamza from its carrier letter, so removing marks also folds أ, إ, آ, ؤ and ئ.
-  return normalizeDigits(text.replace(/\p{M}/gu, '').normalize('NFKD'))
-    .replace(/[\p{M}\p{Cf}ـ]/gu, '')
-    .replace(/[ٱىیةکڤچپ]/g, (letter) => LETTER_VARIANTS[letter] ?? letter)
+  return (UNCOMMON_CHARACTER.test(text) ? decomposeText(text) : text)
+    .replace(/[أإآٱؤئىیةکڤچپ]/g, (letter) => LETTER_VARIANTS[letter] ?? letter)
     .toLowerCase()
     .replace(/\s{2,}|[^\S ]/g, ' ')
     .trim();
+}
+
+function decomposeText(text: string): string {
+  return normalizeDigits(text.replace(/\p{M}/gu, '').normalize('NFKD')).replace(/[\p{M}\p{Cf}ـ]/gu, '');
 }
 
 /** Splits `text` into folded words and numbers. A decimal number is one token. */

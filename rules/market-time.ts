@@ -31,6 +31,11 @@ export function toMarketTime(instant: Date): DateTime {
   return DateTime.fromJSDate(instant, { zone: marketZone }).setLocale('en-US');
 }
 
+/** Parses ISO 8601. A time without an offset is Cairo time. */
+export function parseMarketTime(text: string): DateTime {
+  return DateTime.fromISO(text, { zone: marketZone });
+}
+
 /** Returns the Cairo calendar day that contains `instant`. */
 export function getMarketDay(instant: Date): IsoDate {
   const timeMs = instant.getTime();

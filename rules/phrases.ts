@@ -35,6 +35,7 @@ interface WordForm {
 
 const ARTICLE = 'ال';
 const PARTICLES = ['و', 'ف', 'ب', 'ل', 'ك', 'وب', 'ول', 'وك', 'فب', 'فل'];
+const PREFIX_LETTERS = new Set([ARTICLE, ...PARTICLES].map((prefix) => prefix.charAt(0)));
 const PRONOUN_SUFFIXES = ['ه', 'ها', 'هم', 'هما', 'نا'];
 /** Shorter remainders are mostly accidents of spelling: بنك is not ب + نك. */
 const MIN_STEM_LENGTH = 3;
@@ -43,6 +44,7 @@ const FIRST_ARABIC_LETTER = 'ء';
 /** Returns `token` and every form of it without attached particles and the article. */
 export function removePrefixes(token: string): WordForm[] {
   const forms = [{ word: token, prefix: '' }];
+  if (!PREFIX_LETTERS.has(token.charAt(0))) return forms;
   for (const prefix of PARTICLES) {
     if (!token.startsWith(prefix)) continue;
     const word = token.slice(prefix.length);
@@ -74,10 +76,20 @@ function removeSuffix({ word, prefix }: WordForm): WordForm[] {
   return stems.map((candidate) => ({ word: candidate, prefix }));
 }
 
+/** A few thousand words make up nearly all of the market's text. */
+const MAX_CACHED_WORD_COUNT = 20_000;
+const formsByWord = new Map<string, WordForm[]>();
+
 function listWordForms(token: string, matchSuffixes: boolean): WordForm[] {
   if (token < FIRST_ARABIC_LETTER) return [{ word: token, prefix: '' }];
-  const forms = removePrefixes(token);
-  return matchSuffixes ? [...forms, ...forms.flatMap(removeSuffix)] : forms;
+  if (!matchSuffixes) return removePrefixes(token);
+  const cachedForms = formsByWord.get(token);
+  if (cachedForms) return cachedForms;
+  const prefixForms = removePrefixes(token);
+  const forms = [...prefixForms, ...prefixForms.flatMap(removeSuffix)];
+  if (formsByWord.size >= MAX_CACHED_WORD_COUNT) formsByWord.clear();
+  formsByWord.set(token, forms);
+  return forms;
 }
 
 /** One sentence is matched against many vocabularies, so its word forms are kept as long as its tokens are. */

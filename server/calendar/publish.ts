@@ -3,7 +3,7 @@ import { addDays, getMarketDay } from '@egx/rules/market-time';
 import { sortBy, uniqBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { EventChange } from '../events/change';
-import { loadCompanyDirectory } from '../market/company-cache';
+import { getCompleteDirectory } from '../market/company-cache';
 import { isOfficialItem } from '../model/source-item';
 import type { Transaction } from '../platform/db/database';
 import type { Tables } from '../platform/db/tables';
@@ -31,8 +31,9 @@ export async function updateCalendar(
     changes.filter(({ previous, current }) => isNoticeEvent(previous) || isNoticeEvent(current)),
   );
   if (changedNotices.length === 0) return;
-  // The cache can lack a company that the filing itself has just registered.
-  const context = { transaction, directory: await loadCompanyDirectory(transaction), now: runtime.now() };
+  const companyIds = changes.flatMap(({ current }) => current.reading.companyIds);
+  const directory = await getCompleteDirectory(transaction, runtime.companies, companyIds);
+  const context = { transaction, directory, now: runtime.now() };
   const earliestNotices = uniqBy(sortBy(changedNotices, ['filedAt']), ({ companyId }) => companyId);
   for (const { companyId, filedAt } of earliestNotices) await reconcileEntries(context, companyId, filedAt);
 }

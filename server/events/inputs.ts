@@ -1,6 +1,6 @@
 import { compact, groupBy, uniq } from 'es-toolkit';
 import { sql, type NotNull } from 'kysely';
-import { loadCompanyDirectory } from '../market/company-cache';
+import { getCompleteDirectory } from '../market/company-cache';
 import { listCompanies } from '../model/company';
 import type { EventInputs, StoredItem } from '../model/event';
 import type { Transaction } from '../platform/db/database';
@@ -28,10 +28,7 @@ export async function loadEventInputs(
     .execute();
   const companyIds = listCompanyIds(events, allItems);
 
-  let directory = runtime.companies.getDirectory();
-  // Another process may have registered a company before its notification reached this one.
-  if (companyIds.some((companyId) => !directory.findById(companyId)))
-    directory = await loadCompanyDirectory(transaction);
+  const directory = await getCompleteDirectory(transaction, runtime.companies, companyIds);
 
   const itemsByEventId = groupBy(allItems, (item) => item.eventId);
   const quoteRequests = events.map((event) => {

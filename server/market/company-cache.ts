@@ -8,6 +8,18 @@ export async function loadCompanyDirectory(db: Database): Promise<CompanyDirecto
   );
 }
 
+/** Bypasses the cache if it lacks one of `companyIds`, which another process may have just registered. */
+export async function getCompleteDirectory(
+  db: Database,
+  cache: CompanyCache,
+  companyIds: string[],
+): Promise<CompanyDirectory> {
+  const directory = cache.getDirectory();
+  return companyIds.every((companyId) => directory.findById(companyId))
+    ? directory
+    : loadCompanyDirectory(db);
+}
+
 export async function createCompanyCache(
   db: Database,
   listener: NotificationListener,

@@ -2,6 +2,7 @@ import type { Topic } from '@egx/rules/events';
 import { sql, type RawBuilder } from 'kysely';
 import type { EventRow } from '../events/tables';
 import type { Transaction } from '../platform/db/database';
+import { bindRows } from '../platform/db/rows';
 import type { SearchDocument, SearchPosting } from './tables';
 import { getCompanyTerm, listTextTerms } from './terms';
 
@@ -24,10 +25,18 @@ export async function updateSearchIndex(transaction: Transaction, events: EventR
     .returningAll()
     .execute();
   const documents = events.filter(({ status }) => status === 'published').map(createDocument);
-  if (documents.length > 0) await transaction.insertInto('searchDocuments').values(documents).execute();
+  if (documents.length > 0)
+    await sql`insert into search_documents select * from ${bindRows('searchDocuments', documents)}`.execute(
+      transaction,
+    );
 
   const previousPostings = selectPostings(previousDocuments);
   const postings = selectPostings(documents);
+  // New events need no comparison, which is a large part of an import's time.
+  if (previousDocuments.length === 0) {
+    await sql`insert into search_postings (term, ranked_at, event_id) ${postings}`.execute(transaction);
+    return;
+  }
   await sql`
     with deleted as (
       delete from search_postings

@@ -1,8 +1,7 @@
 import { detectLanguage, LANGUAGES } from '@egx/rules/language';
-import { MARKET_TIME_ZONE } from '@egx/rules/market-time';
+import { parseMarketTime } from '@egx/rules/market-time';
 import { sanitizeLine, sanitizeText, truncateText } from '@egx/rules/sanitize';
 import { uniqBy } from 'es-toolkit';
-import { DateTime } from 'luxon';
 import { array, boolean, date, number, object, string, type InferType, type StringSchema } from 'yup';
 import { getShareSymbol, ISIN_PATTERN, normalizeSymbol } from '../model/company';
 import { ITEM_KINDS, type Attachment, type CompanyRecord } from '../model/market-feed';
@@ -153,7 +152,7 @@ export function parseCompanyRecord(input: unknown): CompanyRecord {
 export function parseTimestamp(input: unknown): Date {
   const text =
     typeof input === 'string' && /^\d{4}-\d{2}-\d{2}/.test(input) ? input.trim().replace(' ', 'T') : '';
-  return DateTime.fromISO(text, { zone: MARKET_TIME_ZONE }).toJSDate();
+  return parseMarketTime(text).toJSDate();
 }
 
 /** An oversized value skips `sanitize` and fails the length check, so it is rejected in constant time. */

@@ -1,8 +1,9 @@
 import { groupBy, unionBy } from 'es-toolkit';
-import { isWithinDays } from './fingerprint';
+import { isWithinDays, type Fingerprint } from './fingerprint';
 import { getLookupWindowDays, listLookupKeys, type IndexedItem } from './indexed-item';
 import type { KnownItems } from './known-items';
 import type { CandidateEvent, Report } from './placement';
+import { isAnswer } from './vetoes';
 
 /** Returns the versions of the report of `items` as they were last placed. A new report has none. */
 export function listKnownVersions(items: IndexedItem[], knownItems: KnownItems): IndexedItem[] {
@@ -32,11 +33,7 @@ export function listCandidateEvents(
 ): CandidateEvent[] {
   const neighbours = knownItems
     .listByLookupKeys(report.versions.flatMap(listLookupKeys))
-    .filter((other) =>
-      report.versions.some((version) =>
-        isWithinDays(version, other.fingerprint, getLookupWindowDays(version)),
-      ),
-    );
+    .filter((other) => report.versions.some((version) => isNeighbour(version, other.fingerprint)));
   const eventIds = [report, ...neighbours].map(({ eventId }) => eventId).filter((id) => id !== null);
   const members = knownItems.listByEventIds(eventIds);
   return Object.entries(groupBy(members, ({ eventId }) => String(eventId))).map(([id, items]) => ({
@@ -47,4 +44,14 @@ export function listCandidateEvents(
     isHidden: items.some((item) => item.isHidden),
     hasPinnedItem: items.some((item) => item.isPinned),
   }));
+}
+
+function isNeighbour(version: Fingerprint, other: Fingerprint): boolean {
+  // A third of all filings are bond notices, under one lookup key. One of another day is another event.
+  if (version.day !== other.day && isBondNotice(version) && isBondNotice(other)) return false;
+  return isWithinDays(version, other, getLookupWindowDays(version));
+}
+
+function isBondNotice(item: Fingerprint): boolean {
+  return item.isOfficial && item.reading.topic === 'debt' && !isAnswer(item);
 }

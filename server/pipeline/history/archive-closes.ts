@@ -1,10 +1,10 @@
 import path from 'node:path';
-import { normalizeDigits } from '@egx/rules/folding';
+import { foldText } from '@egx/rules/folding';
 import { getRegularCloseTime } from '@egx/rules/trading-calendar';
 import { groupBy, memoize, round, sortBy, windowed } from 'es-toolkit';
 import { normalizeSymbol } from '../../model/company';
 import { parseDateCell, type CellOptions } from '../../platform/csv/cells';
-import { CsvInputError } from '../../platform/csv/errors';
+import { AmbiguousDateError, CsvInputError } from '../../platform/csv/errors';
 import { parseCsvRows, type Columns, type NumberedRow } from '../../platform/csv/rows';
 import type { Rejection } from '../bulk';
 import { readArchiveFile } from './archive-files';
@@ -49,10 +49,13 @@ export async function readCloses(
 }
 
 function createColumns(options: CellOptions): Columns<CloseRow> {
-  // Each date recurs for every share, and is slow to parse.
-  const parseCloseTime = memoize((text: string) => getRegularCloseTime(parseDateCell(text, options)));
   return {
-    asOf: { header: 'date', isRequired: true, parseCell: parseCloseTime },
+    // Each date recurs for every share, and is slow to parse.
+    asOf: {
+      header: 'date',
+      isRequired: true,
+      parseCell: memoize((text: string) => parseCloseTime(text, options)),
+    },
     symbol: { header: 'symbol', isRequired: true, parseCell: normalizeSymbol },
     last: { header: 'close', isRequired: true, parseCell: parsePrice },
     volume: { header: 'volume', parseCell: parseVolume },
@@ -80,17 +83,26 @@ function addChanges(shareRows: CloseRow[]): Close[] {
   );
 }
 
-function parsePrice(text: string): number {
-  const digits = normalizeDigits(text);
-  if (!/^\d{1,9}(\.\d+)?$/.test(digits) || Number(digits) === 0)
-    throw new CsvInputError(
-      'must be a positive number with a decimal point and no separators, such as 1234.5',
-    );
-  return Number(digits);
+/** An ambiguous date fails the file: with those rows set aside, each next change would span several sessions. */
+function parseCloseTime(text: string, options: CellOptions): Date {
+  try {
+    return getRegularCloseTime(parseDateCell(text, options));
+  } catch (error) {
+    throw error instanceof AmbiguousDateError
+      ? new ArchiveError(`The date of a close, "${text}", ${error.message}`)
+      : error;
+  }
 }
 
+function parsePrice(text: string): number {
+  const price = Number(foldText(text));
+  if (Number.isFinite(price) && price > 0) return price;
+  throw new CsvInputError('must be a positive number with a decimal point and no separators, such as 1234.5');
+}
+
+/** Refuses `1.000`, whose point may separate thousands. */
 function parseVolume(text: string): number {
-  const digits = normalizeDigits(text);
-  if (!/^\d{1,15}$/.test(digits)) throw new CsvInputError('must be a whole number without separators');
-  return Number(digits);
+  const digits = foldText(text);
+  if (/^(\d{1,15}|\d{1,3}(,\d{3}){1,4})(\.00?)?$/.test(digits)) return Number(digits.replaceAll(',', ''));
+  throw new CsvInputError('must be a whole number, such as 12500');
 }

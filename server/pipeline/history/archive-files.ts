@@ -48,6 +48,8 @@ export async function* readLineBatches(filePaths: string[]): AsyncGenerator<Arch
     } finally {
       input.destroy();
     }
+    if (batch.firstLineNumber === 1 && batch.lines.length === 0)
+      throw new ArchiveError(`${filePath} is empty`);
     yield batch;
   }
 }

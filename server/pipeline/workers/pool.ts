@@ -27,6 +27,8 @@ export async function runWithWorkers<Result>(run: (workers: WorkerPool) => Promi
     minThreads: 1,
     maxThreads: threadCount,
     idleTimeout: MINUTE_MS,
+    // Reading allocates many short-lived objects.
+    resourceLimits: { maxYoungGenerationSizeMb: 96 },
   });
 
   function runTask<Name extends keyof Tasks>(

@@ -3,7 +3,7 @@ import type { IsoDate, IsoTime } from '@egx/rules/market-time';
 import { sanitizeLine } from '@egx/rules/sanitize';
 import { compact, uniq } from 'es-toolkit';
 import { DateTime } from 'luxon';
-import { CsvInputError } from './errors';
+import { AmbiguousDateError, CsvInputError } from './errors';
 import { normalizeName } from './table';
 
 export const DATE_ORDERS = ['dmy', 'mdy'] as const;
@@ -68,7 +68,7 @@ export function parseDateCell(text: string, { dateOrder }: CellOptions): IsoDate
     [...UNAMBIGUOUS_DATE_FORMATS, ...numericFormats],
     'yyyy-MM-dd',
   );
-  if (otherDate) throw new CsvInputError(`is ${date} or ${otherDate}. Pass --date-order dmy or mdy`);
+  if (otherDate) throw new AmbiguousDateError(`is ${date} or ${otherDate}. Pass --date-order dmy or mdy`);
   if (!date?.startsWith('20')) {
     throw new CsvInputError('is not a date. Write it as YYYY-MM-DD, or check --date-order');
   }

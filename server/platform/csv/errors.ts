@@ -1,6 +1,9 @@
 /** Invalid CSV input. The message tells the operator what to correct. */
 export class CsvInputError extends Error {}
 
+/** A date such as 03/04/2027, without a date order. */
+export class AmbiguousDateError extends CsvInputError {}
+
 export interface RowError {
   /** As a spreadsheet numbers it. */
   rowNumber: number;
