@@ -610,6 +610,11 @@ type Mutation {
   resolveAdReports(id: ID!, lastReportId: Int!): AdCampaign!
 
   """
+  For editors: makes a withheld item company news. Returns its event's id.
+  """
+  restoreWithheldItem(id: ID!): ID!
+
+  """
   For editors: adds an entry, or replaces the content of `entry`. Returns the entry's id.
   """
   saveCalendarEntry(entry: CalendarEntryVersionInput, input: CalendarEntryInput!): ID!
@@ -835,6 +840,9 @@ type Query {
   A row for each marker of a known company. The caller supplies the list, so a guest can use it.
   """
   watchedStocks(markers: [ReadMarkerInput!]!): [WatchedStock!]!
+
+  """For editors: the 100 most recent, newest first."""
+  withheldItems: [WithheldItem!]!
 }
 
 """A price that is at least 15 minutes old."""
@@ -1226,4 +1234,21 @@ type WatchlistSync {
   """Edits up to this number can leave the outbox."""
   lastSequence: Int!
   refusedEdits: [RefusedEdit!]!
+}
+
+"""An article that names a listed company and was not published."""
+type WithheldItem {
+  companies: [Company!]!
+  id: ID!
+  lead: String!
+  publishedAt: DateTime!
+  reason: WithholdingReason!
+  sourceName: String!
+  title: String!
+  url: String
+}
+
+enum WithholdingReason {
+  off_topic
+  tip
 }

@@ -6,6 +6,7 @@ const EDITOR_MUTATIONS = [
   'approveEvent',
   'editEventText',
   'mergeEvent',
+  'restoreWithheldItem',
   'saveCalendarEntry',
   'setEventCompanies',
   'setEventHidden',

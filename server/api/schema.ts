@@ -22,6 +22,7 @@ import './review/queue';
 import './review/reports';
 import './search/events';
 import './review/sources';
+import './review/withheld-items';
 import './stocks/stock';
 import './stocks/watched-stocks';
 import './stocks/watchlist';

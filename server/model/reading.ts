@@ -33,6 +33,8 @@ export type Reading = Action &
   DateCheck & {
     /** `Company.id` values, with the subject of the news first: for a tender offer, its target. */
     companyIds: string[];
+    /** The listed companies that a tip or an off-topic article names. Absent when it names none. */
+    withheldCompanyIds?: string[];
     otherActions?: Action[];
     /** Absent for a press item. */
     kind?: FilingKind;

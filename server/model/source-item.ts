@@ -20,6 +20,8 @@ export interface SourceItem {
   /** The symbol that the feed attached to the record. */
   symbol: string | null;
   publishedAt: Date;
+  /** An editor found that this article is neither a tip nor off topic. */
+  isRestored?: boolean;
 }
 
 export function isOfficialItem(item: Pick<SourceItem, 'kind'>): boolean {

@@ -3,7 +3,7 @@ import type { Reading } from '../model/reading';
 import type { SourceItem } from '../model/source-item';
 import type { SourceHealth } from './health';
 
-interface SourceItemTable extends Omit<SourceItem, 'attachments'> {
+interface SourceItemTable extends Omit<SourceItem, 'attachments' | 'isRestored'> {
   id: Generated<string>;
   attachments: JSONColumnType<SourceItem['attachments']>;
   eventId: string | null;
@@ -16,6 +16,7 @@ interface SourceItemTable extends Omit<SourceItem, 'attachments'> {
   readerVersion: Generated<number | null>;
   /** True from the arrival of a new or edited text until it is read. */
   isPending: Generated<boolean>;
+  isRestored: Generated<boolean>;
 }
 
 interface FeedTable {

@@ -3,7 +3,7 @@ import { fitLogisticRegression } from '../../dev/commands/corpus/logistic-regres
 import { createBaseline, findRegressions } from '../../dev/commands/corpus/report';
 
 function createScores(rightCount) {
-  return { tuning: { 'merges right': { right: rightCount, of: 3 } }, heldOut: {} };
+  return { tuning: { 'merges right': { right: rightCount, of: 3 } }, validation: {} };
 }
 
 test('a score equal to its baseline passes', () => {

@@ -28,7 +28,7 @@ export function formatScores(scores: Scores): string {
     measure,
     ...PARTS.map((part) => formatCount(scores[part][measure])),
   ]);
-  return [['measure', 'tuning', 'held out'], ...rows]
+  return [['measure', 'tuning', 'validation'], ...rows]
     .map((cells) =>
       cells
         .map((cell) => cell.padEnd(22))

@@ -7,7 +7,7 @@ import { CommandError } from '../../tooling/errors';
 import { replayFile } from '../replay/replay-file';
 import { getAutumnSet, listBundledSets, readLabelledLines, type CorpusSet } from './sets';
 
-export const PARTS = ['tuning', 'heldOut'] as const;
+export const PARTS = ['tuning', 'validation'] as const;
 export type Part = (typeof PARTS)[number];
 
 /** The output of `score.mjs --json`, by measure. */
@@ -36,11 +36,11 @@ export async function scoreCorpus(corpusDirectory: string, signal: AbortSignal):
   }
 
   try {
-    const [tuning, heldOut] = await Promise.all([
+    const [tuning, validation] = await Promise.all([
       scoreSets(listBundledSets(corpusDirectory)),
-      scoreSets([getAutumnSet(corpusDirectory, 'held-out')]),
+      scoreSets([getAutumnSet(corpusDirectory, 'validation')]),
     ]);
-    return { tuning, heldOut };
+    return { tuning, validation };
   } finally {
     await rm(outputDirectory, { recursive: true });
   }

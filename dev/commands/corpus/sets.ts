@@ -22,7 +22,7 @@ export function listBundledSets(corpusDirectory: string): CorpusSet[] {
 }
 
 /** Returns a run of days of `press-autumn`, whose labels are in this repository. */
-export function getAutumnSet(corpusDirectory: string, part: 'tuning' | 'held-out'): CorpusSet {
+export function getAutumnSet(corpusDirectory: string, part: 'tuning' | 'validation'): CorpusSet {
   return {
     recordsPath: path.join(corpusDirectory, 'press-autumn.jsonl'),
     labelsPath: resolveProjectPath(`dev/commands/corpus/labels/press-autumn-${part}.labels.tsv`),

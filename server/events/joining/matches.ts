@@ -1,5 +1,5 @@
 import { MATERIAL_TOPICS } from '@egx/rules/events';
-import { intersection, isSubset, union } from 'es-toolkit';
+import { intersection, isSubset } from 'es-toolkit';
 import { compareFact, compareMeasures, comparePeriods } from './compare-facts';
 import { scoreStoryMatch } from './evidence';
 import {
@@ -40,6 +40,8 @@ function hasSameContent(first: Fingerprint, second: Fingerprint): boolean {
 function hasSameAmount(first: Fingerprint, second: Fingerprint): boolean {
   if (!hasSharedTopic(first, second, MATERIAL_TOPICS) || !compareMeasures(first, second).includes('equal'))
     return false;
+  // Every report of an offering repeats its stake.
+  if (first.reading.topic === 'ipo' && !first.isOfficial && !second.isOfficial) return false;
   if (first.reading.topic !== 'deal') return hasSameSubject(first, second);
   // Either party can be the subject of a deal's headline, and many deals are for 51%.
   return countSharedCompanies(first, second) > 0 && !hasUnrelatedHeadlines(first, second);
@@ -56,7 +58,8 @@ function isSameRateDecision(first: Fingerprint, second: Fingerprint): boolean {
 
 /** The Jaccard index of two lists of distinct tokens. */
 function computeSimilarity(first: string[], second: string[]): number {
-  return intersection(first, second).length / union(first, second).length;
+  const sharedCount = first.filter((token) => second.includes(token)).length;
+  return sharedCount / (first.length + second.length - sharedCount);
 }
 
 function hasSimilarTitle(first: Fingerprint, second: Fingerprint): boolean {

@@ -57,7 +57,7 @@ export const CONTEXT_VOCABULARY = {
     'التحكيم|النظام|التبادل|القانون|المعرض|المركز|الممر|النشاط|التعاون|الميزان',
   ],
   /** Before any name: it names a club, a school or a place. */
-  otherEntity: ['نادي|فريق|جامعة|أكاديمية|مدرسة|ميناء|مطار|مترو|حي|محافظة|معرض|قرب'],
+  otherEntity: ['نادي|فريق|جامعة|أكاديمية|مدرسة|ميناء|مطار|مترو|حي|محافظة|معرض|قرب', 'former'],
 
   /** Before any name: the employees' fund is a body of its own. */
   staffFund: ['تأمين|الخاص|تكافل|زمالة|الادخار|التكميلي العاملين|للعاملين بشركة|بمجموعة|في|'],
@@ -102,7 +102,7 @@ export const CONTEXT_VOCABULARY = {
   /** Before a name in the lead: the name is the employer of a commentator. */
   commentator: ['محلل|محللة|محللو|خبير|خبيرة|بحوث|التحليل-الفني', 'analyst|analysts|economist|research'],
   /** In the lead: what follows is a comparison or an example. */
-  aside: ['مثل|أبرزها|على-غرار|بالتزامن', 'since|just-as|such-as|including|while'],
+  aside: ['مثل|أبرزها|على-غرار|بالتزامن', 'since|after|just-as|such-as|including|while'],
   /** Anywhere in the lead: an investment bank that the headline omits arranges another company's transaction. */
   arranger: [
     'مدير|مديرا|منسق|منسقا|إدارة|تدير|ترويج الطرح|للطرح',

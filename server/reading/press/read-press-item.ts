@@ -1,3 +1,4 @@
+import { isPublishableTopic } from '@egx/rules/events';
 import type { CompanyDirectory } from '../../model/company';
 import { getLead } from '../../model/lead';
 import type { Reading } from '../../model/reading';
@@ -19,13 +20,18 @@ export function readPressItem(item: SourceItem, directory: CompanyDirectory): Re
     companies,
     findNameSpans(item.title, companies, directory),
   );
-  const topic = companies.length > 0 && isIndirectMention(text, statedTopic) ? 'company' : statedTopic;
-  const companyIds = topic === 'off_topic' || topic === 'debt' ? [] : companies.map(({ id }) => id);
+  const isCompanyNews = isPublishableTopic(statedTopic)
+    ? isIndirectMention(text, statedTopic)
+    : item.isRestored;
+  const topic = companies.length > 0 && isCompanyNews ? 'company' : statedTopic;
+  const namedIds = companies.map(({ id }) => id);
+  const companyIds = topic === 'off_topic' || topic === 'debt' ? [] : namedIds;
+  const withholding = namedIds.length > 0 && !isPublishableTopic(topic) && { withheldCompanyIds: namedIds };
   const topicFacts = readFacts(text, { topic, stage });
   // Outlets republish old articles under a new date, which is nothing for an editor to review.
   delete topicFacts.hasImpossibleDate;
   return resolvePressParties(
-    { ...topicFacts, stage, companyIds },
+    { ...topicFacts, stage, companyIds, ...withholding },
     `${story.title}\n${story.body}`,
     directory,
   );

@@ -5,8 +5,10 @@ export interface TopicPattern extends CuePattern {
   topic: Topic;
 }
 
-const CORPORATE_NEWS_CUES: readonly Cue[] = [
-  'profit',
+const CORPORATE_ACTION_CUES: readonly Cue[] = [
+  'ipo',
+  'localOffering',
+  'stake',
   'dividend',
   'distribution',
   'capitalChange',
@@ -23,10 +25,22 @@ export const TIP_PATTERNS: readonly CuePattern[] = [
   { cue: 'researchHouse', withAny: ['fairValue', 'valuationTerm', 'preference'] },
   { cue: 'preference', withAny: ['share', 'issuer'] },
   { cue: 'ratingChange', withAny: ['stockRating', 'share'] },
-  { cue: 'valuation', withAny: ['stockRating', 'sharePrice'], without: ['sum', ...CORPORATE_NEWS_CUES] },
-  { cue: 'factorList', and: 'share', without: CORPORATE_NEWS_CUES },
+  {
+    cue: 'valuation',
+    withAny: ['stockRating', 'sharePrice'],
+    without: ['sum', 'profit', ...CORPORATE_ACTION_CUES],
+  },
+  { cue: 'factorList', and: 'share', without: ['profit', ...CORPORATE_ACTION_CUES] },
   { cue: 'technicalAnalysis' },
 ];
+
+/** Whatever a research house says of a company's share in a headline is a view of its price. */
+export const SHARE_OPINION_PATTERN: CuePattern = {
+  cue: 'researchHouse',
+  and: 'share',
+  without: CORPORATE_ACTION_CUES,
+  notAfter: ['share'],
+};
 
 /** A tip when the subject is a share, an index or the exchange. */
 export const PRICE_FORECAST_PATTERNS: readonly CuePattern[] = [
@@ -70,7 +84,7 @@ export const COMPANY_PATTERNS: readonly TopicPattern[] = [
   { topic: 'assembly', cue: 'assembly', withAny: ['assemblyCall'], without: ['assemblyResolution'] },
   { topic: 'halt', cue: 'halt', without: ['bond', 'priceLimitPause'] },
   { topic: 'capital', cue: 'capitalChange' },
-  { topic: 'debt', cue: 'bond', withAny: ['dividend', 'halt'] },
+  { topic: 'debt', cue: 'bond', withAny: ['dividend', 'halt', 'client'] },
   { topic: 'dividend', cue: 'dividend', without: ['bond'], notAfter: ['researchHouse'] },
   {
     topic: 'dividend',
@@ -217,7 +231,7 @@ export const DOMESTIC_PATTERNS: readonly TopicPattern[] = [
   { topic: 'market', cue: 'macro', notAfter: ['commodity'] },
   { topic: 'market', cue: 'macro', withAny: ['egypt'], without: ['priceList'] },
   { topic: 'market', cue: 'treasuryShares' },
-  { topic: 'market', cue: 'international', withAny: ['egypt', 'programReview'] },
+  { topic: 'market', cue: 'international', withAny: ['egypt', 'government', 'programReview'] },
   { topic: 'market', cue: 'interestRate', without: ['bankProduct'], notAfter: ['commodity'] },
   {
     topic: 'market',

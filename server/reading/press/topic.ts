@@ -18,6 +18,7 @@ import {
   NON_RESULTS_CUES,
   PRICE_FORECAST_PATTERNS,
   RESULTS_LEAD_PATTERNS,
+  SHARE_OPINION_PATTERN,
   SPECULATION_PATTERN,
   TIP_PATTERNS,
   WEAK_COMPANY_PATTERNS,
@@ -32,6 +33,7 @@ const OTHER_SUBJECT_CUES: readonly Cue[] = [
   'ipoProgram',
   'otherFigure',
   'notCapital',
+  'fairValue',
 ];
 const EGYPTIAN_OFFERING_CUES: readonly Cue[] = ['egypt', 'government', 'exchange', 'localOffering'];
 
@@ -92,7 +94,7 @@ function classifySubject(article: Article, hasCompany: boolean): Topic {
   const isForeign = isForeignItem(headline, lead);
   if (!isForeign && isRateDecision(headline)) return 'rate';
   if (matchesAnyPattern(headline, CONSUMER_PATTERNS) || (isForeign && !hasCompany)) return 'off_topic';
-  if (isTip(headline)) return 'tip';
+  if (isTip(headline) || (hasCompany && matchesPattern(headline, SHARE_OPINION_PATTERN))) return 'tip';
   return hasCompany ? classifyCompanyItem(article, isForeign) : classifyDomesticItem(article);
 }
 

@@ -12,7 +12,7 @@ export const IPO_VOCABULARY = {
   /** Wordings of Egypt's own offering procedure, which need no other sign that the offering is on EGX. */
   localOffering: [
     'قيد|تقيد أسهم|مؤقت',
-    'قيدا-مؤقتا|الطرح-الخاص|نشرة-طرح|النطاق-السعري|temporary-listing',
+    'قيدا-مؤقتا|مؤقتا-برأسمال|الطرح-الخاص|نشرة-طرح|النطاق-السعري|temporary-listing',
     'طرح حصة|بنك|مصرف|شركة|شركتي|ISSUER',
     'تطرح|يطرح حصة',
     'طرح|تطرح|يطرح نحو|حتى| NUM بالمئة|بالمائة| من',
@@ -26,6 +26,7 @@ export const IPO_VOCABULARY = {
   flotation: [
     'طرحها|قيدها|إدراجها|للطرح|عبر-الطرح في-البورصة|بالبورصة',
     `${conjugateVerbs('خطط ستعد سعى عتزم درس')} لدخول|دخول البورصة`,
+    'heads|heading|comes to the| egx',
     'جولة ترويجية للطرح|لطرح',
     'مدير|مديري|مستشار|مستشاري|إدارة الطرح',
   ],

@@ -12,10 +12,11 @@ import { AddMenu } from './add-menu';
 import { QueueList } from './queue-list';
 import { QueueWarnings } from './queue-warnings';
 import { useQueueSummary } from './use-queue-summary';
+import { WithheldList } from './withheld-list';
 
 export function QueueScreen(): ReactNode {
   const { t } = useLingui();
-  const [list, setList] = useState<ReviewList>('flagged');
+  const [list, setList] = useState<ReviewList | 'withheld'>('flagged');
   const { summary, reloadSummary } = useQueueSummary();
   return (
     <Screen>
@@ -32,17 +33,22 @@ export function QueueScreen(): ReactNode {
             { value: 'reported', label: appendCount(t`Reports`, summary?.reportedCount) },
             { value: 'published', label: t`Live` },
             { value: 'hidden', label: t`Hidden` },
+            { value: 'withheld', label: t`Withheld` },
           ]}
           value={list}
           onChange={setList}
         />
       </ChipBar>
-      <QueueList
-        key={list}
-        list={list}
-        header={summary && <QueueWarnings summary={summary} />}
-        onRefresh={reloadSummary}
-      />
+      {list === 'withheld' ? (
+        <WithheldList />
+      ) : (
+        <QueueList
+          key={list}
+          list={list}
+          header={summary && <QueueWarnings summary={summary} />}
+          onRefresh={reloadSummary}
+        />
+      )}
     </Screen>
   );
 }

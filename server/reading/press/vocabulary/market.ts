@@ -102,5 +102,7 @@ export const MARKET_VOCABULARY = {
     'وثائق|وثيقة جديدة| صندوق|لصندوق|صناديق|استثمار',
     'bond|bonds|eurobond|eurobonds|sukuk|t-bill|t-bills|treasury-bills|securitization|securitisation',
   ],
+  /** A bond that a listed bank arranges for someone else. */
+  client: ['لصالح', 'on behalf of'],
   unrelated: ['البورصة السلعية|الزراعية|الرئيسية-للدواجن'],
 } as const;

@@ -40,7 +40,19 @@ export async function seedFixture({ server, owner, editorSecrets }) {
   editorSecrets.push(REPORT_NOTE);
 }
 
+async function createWithheldItem({ server }) {
+  const title = `Broker ${generateSymbol()} sets a target price for Juhayna`;
+  await ingestItem(server, { kind: 'news', symbol: null, title });
+  return server.db
+    .selectFrom('sourceItems')
+    .select('id')
+    .where('title', '=', title)
+    .executeTakeFirstOrThrow();
+}
+
 export const fields = {
+  'Query.withheldItems': { access: 'editor' },
+  'Mutation.restoreWithheldItem': { access: 'editor', getArguments: createWithheldItem },
   'Query.reviewEvents': { access: 'editor', getArguments: () => ({ list: 'hidden' }) },
   'Query.reviewEventCount': { access: 'editor', getArguments: () => ({ list: 'flagged' }) },
   'Query.reviewEvent': { access: 'editor', getArguments: ({ hiddenEventId }) => ({ id: hiddenEventId }) },

@@ -52,6 +52,7 @@ describe('tips', () => {
     'بحوث المنارة تفضل الواحة للزجاج على البردي للورق',
     'Manara Research prefers Oasis Glass to Papyrus Paper',
     'محللون: الواحة للزجاج الخيار الأفضل في القطاع',
+    'بحوث المنارة: سهم الواحة للزجاج ما زال بعيدًا عن قمته',
     'محلل: علاوة تقييم بنك المرسى مبررة',
     'المنارة تحدد القيمة العادلة لسهم الواحة للزجاج عند 14 جنيهًا',
   ])('withholds %s', (title) => {
@@ -71,6 +72,7 @@ describe('tips', () => {
 describe('companies', () => {
   test.each([
     ["a newsletter's other story", 'PLUS: Oasis Glass will acquire a bottler'],
+    ["a newsletter's contents", 'ALSO THIS MORNING: Oasis Glass lists on Sunday'],
     ["a newsletter's greeting", 'Good morning, readers. Oasis Glass leads the issue today.'],
   ])('ignores %s', (_, body) => {
     expect(readArticle('Port dues go up in March', body)).toMatchObject({
