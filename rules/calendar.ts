@@ -6,7 +6,13 @@ import { sanitizeLine, sanitizeText } from './sanitize';
 import { createTypedTextSchema, ISO_TIME_PATTERN } from './typed-input';
 
 export const CUT_OFF_TYPES = ['dividend_cutoff', 'bonus_cutoff', 'rights_cutoff'] as const;
-export const CALENDAR_ENTRY_TYPES = [...CUT_OFF_TYPES, 'agm', 'ipo', 'rate_decision'] as const;
+export const CALENDAR_ENTRY_TYPES = [
+  ...CUT_OFF_TYPES,
+  'agm',
+  'board_meeting',
+  'ipo',
+  'rate_decision',
+] as const;
 export type CalendarEntryType = (typeof CALENDAR_ENTRY_TYPES)[number];
 
 /** A `postponed` entry has no new date yet. It keeps the former one until a filing reschedules it. */

@@ -77,26 +77,31 @@ export const EXPLAINED_IMPORTANCE = 3;
 export const HIGH_IMPORTANCE = 4;
 export const MAX_IMPORTANCE = 5;
 
+/** The base of an importance score. An event has one, unless an editor set its importance. */
+export const WEIGHTS = {
+  tender_offer: 5,
+  delisting: 5,
+  rate_decision: 4,
+  suspension: 4,
+  dated_capital_change: 4,
+  results: 3,
+  dividend: 3,
+  capital_change: 3,
+  deal: 3,
+  ipo: 3,
+  resumption: 3,
+  assembly: 2,
+  price_limit_pause: 2,
+  substantive_filing: 2,
+  routine_filing: 1,
+  debt_filing: 1,
+  press_report: 1,
+};
+export type WeightCode = keyof typeof WEIGHTS;
+
 /** The terms that an importance score is the sum of. */
 export const IMPORTANCE_REASON_CODES = [
-  // Weights: an event has exactly one.
-  'tender_offer',
-  'delisting',
-  'rate_decision',
-  'suspension',
-  'dated_capital_change',
-  'results',
-  'dividend',
-  'capital_change',
-  'deal',
-  'ipo',
-  'resumption',
-  'assembly',
-  'price_limit_pause',
-  'substantive_filing',
-  'routine_filing',
-  'debt_filing',
-  'press_report',
+  ...(Object.keys(WEIGHTS) as WeightCode[]),
   'editor',
   // Additions.
   'profit_change',
@@ -127,6 +132,11 @@ export function isMaterialTopic(topic: Topic): topic is MaterialTopic {
 /** True when the figures and dates of a reading at `stage` do not describe what will happen. */
 export function isWithdrawn(stage: Stage): boolean {
   return stage === 'postponed' || stage === 'cancelled';
+}
+
+/** False for an action that is only considered, or was withdrawn. The weights that alert need it. */
+export function isUnderWay(stage: Stage): boolean {
+  return stage !== 'intended' && !isWithdrawn(stage);
 }
 
 export function isPublishableTopic(topic: Topic): boolean {

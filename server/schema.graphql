@@ -164,6 +164,7 @@ enum CalendarEntryStatus {
 
 enum CalendarEntryType {
   agm
+  board_meeting
   bonus_cutoff
   dividend_cutoff
   ipo

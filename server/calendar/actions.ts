@@ -38,7 +38,7 @@ export function deriveActions(notices: Notice[]): CorporateAction[] {
 }
 
 function getMainDate(type: CalendarEntryType, facts: ScheduleFacts): IsoDate | undefined {
-  if (type === 'agm') return facts.date;
+  if (type === 'agm' || type === 'board_meeting') return facts.date;
   return type === 'ipo' ? (facts.subscriptionStart ?? facts.subscriptionEnd) : facts.cutOffDate;
 }
 

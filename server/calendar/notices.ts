@@ -3,7 +3,8 @@ import type { Stage } from '@egx/rules/events';
 import type { Localized } from '@egx/rules/language';
 import type { EventRow } from '../events/tables';
 import type { AssemblyFacts, CapitalFacts, DividendFacts, IpoFacts } from '../model/facts';
-import type { Reading } from '../model/reading';
+import { listActions } from '../model/reading';
+import { findTopicDefinition } from '../topics/table';
 
 export type ScheduleFacts = DividendFacts & CapitalFacts & AssemblyFacts & IpoFacts;
 
@@ -25,42 +26,36 @@ type NoticeEvent = Pick<EventRow, 'id' | 'threadId' | 'reading' | 'titleAr' | 't
 /** The dates of these stages are not final. */
 const UNSCHEDULED_STAGES: Stage[] = ['intended', 'proposed', 'denial'];
 
-export function isNoticeEvent({ status, standing, reading }: EventRow): boolean {
+export function isNoticeEvent(event: EventRow): boolean {
   return (
-    status === 'published' &&
-    standing === 'official' &&
-    listEntryTypes(reading).length > 0 &&
-    (reading.companyIds.length > 0 || reading.topic === 'ipo') &&
-    !UNSCHEDULED_STAGES.includes(reading.stage)
+    event.status === 'published' &&
+    event.standing === 'official' &&
+    createNotices(event, event.rankedAt).length > 0
   );
 }
 
-export function createNotice(event: NoticeEvent, filedAt: Date): Notice {
-  const { reading } = event;
-  return {
-    eventId: event.id,
-    threadId: event.threadId,
-    filedAt,
-    types: listEntryTypes(reading),
-    stage: reading.stage,
-    companyIds: reading.companyIds,
-    facts: reading.facts as ScheduleFacts,
-    eventTitle: { ar: event.titleAr, en: event.titleEn },
-  };
-}
-
-function listEntryTypes({ topic, facts }: Reading): CalendarEntryType[] {
-  switch (topic) {
-    case 'dividend':
-      return ['dividend_cutoff'];
-    case 'assembly':
-      return ['agm'];
-    case 'ipo':
-      return ['ipo'];
-    case 'capital':
-      if (facts.action === 'bonus' || facts.action === 'rights') return [`${facts.action}_cutoff`];
-      return !facts.action || facts.action === 'increase' ? ['bonus_cutoff', 'rights_cutoff'] : [];
-    default:
+/** Returns one notice for each action of `event` that the calendar follows. */
+export function createNotices(event: NoticeEvent, filedAt: Date): Notice[] {
+  const { companyIds, kind } = event.reading;
+  return listActions(event.reading).flatMap(({ topic, stage, facts }) => {
+    const definition = findTopicDefinition(topic);
+    const types =
+      !definition && kind === 'board_meeting' ? [kind] : (definition?.listCalendarTypes?.(facts) ?? []);
+    if (
+      types.length === 0 ||
+      UNSCHEDULED_STAGES.includes(stage) ||
+      (companyIds.length === 0 && topic !== 'ipo')
+    )
       return [];
-  }
+    return {
+      eventId: event.id,
+      threadId: event.threadId,
+      filedAt,
+      types,
+      stage,
+      companyIds,
+      facts: facts as ScheduleFacts,
+      eventTitle: { ar: event.titleAr, en: event.titleEn },
+    };
+  });
 }

@@ -7,7 +7,7 @@ import type { Transaction } from '../platform/db/database';
 import { computeDigest } from '../platform/digest';
 import { deriveEntries, type DerivedEntry } from './derive';
 import { ENTRY_COMPANY_ID } from './entries';
-import { createNotice, type Notice } from './notices';
+import { createNotices, type Notice } from './notices';
 import type { CalendarEntryRow } from './tables';
 import { composeEntryContent } from './wording';
 
@@ -97,7 +97,7 @@ async function loadNotices(
     .orderBy('firstSeenAt')
     .orderBy('id')
     .execute();
-  return events.map((event) => createNotice(event, event.filedAt));
+  return events.flatMap((event) => createNotices(event, event.filedAt));
 }
 
 async function saveEntry(

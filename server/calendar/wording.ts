@@ -28,6 +28,7 @@ const TITLE_TEMPLATES = {
   ordinary: ['جمعية عامة عادية لـ{}', '{} ordinary general assembly'],
   extraordinary: ['جمعية عامة غير عادية لـ{}', '{} extraordinary general assembly'],
   both: ['جمعيتان عادية وغير عادية لـ{}', '{} ordinary and extraordinary assemblies'],
+  board_meeting: ['اجتماع مجلس إدارة {}', '{} board meeting'],
   ipo: ['الاكتتاب في طرح {}', '{} IPO subscription'],
   ipo_end: ['آخر يوم للاكتتاب في طرح {}', '{} IPO subscription closes'],
 } as const;

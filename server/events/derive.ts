@@ -1,4 +1,4 @@
-import { EXPLAINED_IMPORTANCE } from '@egx/rules/events';
+import { EXPLAINED_IMPORTANCE, isMaterialTopic } from '@egx/rules/events';
 import { compact, isSubset, sortBy } from 'es-toolkit';
 import type {
   DerivedEvent,
@@ -9,6 +9,7 @@ import type {
   ImportanceReason,
   StoredItem,
 } from '../model/event';
+import { omitDisputedFacts } from '../model/reading';
 import { isOfficialItem } from '../model/source-item';
 import { createDateFlag, createFactsFlag, createFiguresFlag, dependsOnFacts, includesFlag } from './flags';
 import { listImportanceReasons, sumImportance } from './importance';
@@ -61,7 +62,10 @@ function checkItem(storedItem: StoredItem, inputs: EventInputs): CheckedItem {
     : redactImplausibleFigures(item, inputs);
   return {
     ...item,
-    reading: redactedReading ?? item.reading,
+    // The date of a routine meeting is not worth an editor's time, so a disputed one is only left out.
+    reading:
+      redactedReading ??
+      (isMaterialTopic(item.reading.topic) ? item.reading : omitDisputedFacts(item.reading)),
     isRedacted: redactedReading !== null,
     flags: compact([redactedReading && figuresFlag, item.reading.hasImpossibleDate && createDateFlag(item)]),
   };

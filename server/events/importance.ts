@@ -3,35 +3,15 @@ import {
   isMaterialTopic,
   isWithdrawn,
   MAX_IMPORTANCE,
+  WEIGHTS,
   type ImportanceReasonCode,
+  type WeightCode,
 } from '@egx/rules/events';
-import { compact, sumBy } from 'es-toolkit';
+import { compact, maxBy, sumBy } from 'es-toolkit';
 import type { EventSubject, ImportanceReason } from '../model/event';
-import type { CapitalFacts } from '../model/facts';
-import type { Reading } from '../model/reading';
-import { findSizeCue } from './size-cues';
+import { listActions, type Action } from '../model/reading';
+import { findTopicDefinition } from '../topics/table';
 import { countPublishers } from './sourcing';
-
-const WEIGHTS = {
-  tender_offer: 5,
-  delisting: 5,
-  rate_decision: 4,
-  suspension: 4,
-  dated_capital_change: 4,
-  results: 3,
-  dividend: 3,
-  capital_change: 3,
-  deal: 3,
-  ipo: 3,
-  resumption: 3,
-  assembly: 2,
-  price_limit_pause: 2,
-  substantive_filing: 2,
-  routine_filing: 1,
-  debt_filing: 1,
-  press_report: 1,
-} satisfies Partial<Record<ImportanceReasonCode, number>>;
-type WeightCode = keyof typeof WEIGHTS;
 
 const CORROBORATING_PUBLISHER_COUNT = 2;
 const BREADTH_PUBLISHER_COUNT = 3;
@@ -67,42 +47,25 @@ function isCorroborated({ items }: EventSubject): boolean {
 
 function getWeightCode(subject: EventSubject): WeightCode {
   const { reading, standing } = subject;
-  if (standing === 'official') return getOfficialWeightCode(reading);
+  if (standing === 'official')
+    return (
+      maxBy(listActions(reading).map(getOfficialWeightCode), (code) => WEIGHTS[code]) ?? 'routine_filing'
+    );
   const isRateDecision = reading.topic === 'rate' && standing === 'reported' && isCorroborated(subject);
   return isRateDecision ? 'rate_decision' : 'press_report';
 }
 
-function getOfficialWeightCode(reading: Reading): WeightCode {
-  if (reading.stage === 'denial') return 'substantive_filing';
-  // The weights that alert are for an action that is under way. Its withdrawal goes to the thread's recipients.
-  // An unstated stage counts: its title asserts nothing, and a missed offer or delisting is worse than a repeat.
-  const isUnderWay = reading.stage !== 'intended' && !isWithdrawn(reading.stage);
-  switch (reading.topic) {
-    case 'results':
-    case 'dividend':
-    case 'ipo':
-    case 'assembly':
-      return reading.topic;
-    case 'rate':
-      return 'rate_decision';
-    case 'halt':
-      return isUnderWay && reading.facts.action ? reading.facts.action : 'substantive_filing';
-    case 'deal':
-      return isUnderWay && reading.facts.action === 'tender_offer' ? 'tender_offer' : 'deal';
-    case 'capital':
-      return isUnderWay && isDatedCapitalChange(reading.facts) ? 'dated_capital_change' : 'capital_change';
-    case 'company':
-    case 'market':
-      return 'substantive_filing';
-    case 'debt':
-      return 'debt_filing';
-    default:
-      return 'routine_filing';
-  }
+function getOfficialWeightCode({ topic, stage, facts }: Action): WeightCode {
+  if (stage === 'denial' || topic === 'company' || topic === 'market') return 'substantive_filing';
+  return (
+    findTopicDefinition(topic)?.getWeightCode(facts, stage) ??
+    (topic === 'debt' ? 'debt_filing' : 'routine_filing')
+  );
 }
 
-function isDatedCapitalChange(facts: CapitalFacts): boolean {
-  const { action, cutOffDate, exDate, paymentDate, subscriptionStart, subscriptionEnd } = facts;
-  const hasDate = [cutOffDate, exDate, paymentDate, subscriptionStart, subscriptionEnd].some(Boolean);
-  return hasDate && (action === 'rights' || action === 'bonus' || action === 'split');
+function findSizeCue({ reading, quote }: EventSubject): ImportanceReasonCode | null | undefined {
+  const { topic, stage, facts } = reading;
+  return stage === 'denial' || isWithdrawn(stage)
+    ? null
+    : findTopicDefinition(topic)?.findSizeCue?.(facts, quote);
 }

@@ -1,7 +1,7 @@
 import { isMaterialTopic, type Stage } from '@egx/rules/events';
-import { countBy, maxBy, uniq, uniqBy } from 'es-toolkit';
+import { countBy, maxBy, pick, uniq, uniqBy } from 'es-toolkit';
 import type { StoredItem } from '../model/event';
-import type { Reading, TopicFacts } from '../model/reading';
+import type { Action, Reading, TopicFacts } from '../model/reading';
 import { isOfficialItem } from '../model/source-item';
 import { APPROVABLE_STAGES } from '../topics/stage-vocabulary';
 import { mergeFacts, mergeResultsFacts } from './merge-facts';
@@ -31,10 +31,18 @@ export function mergeReadings(items: StoredItem[]): Reading {
   const facts = (topic === 'results' ? mergeResultsFacts : mergeFacts)(candidates, preference);
   // The reading that names the most parties is the one that knows which of them is the subject.
   const fullestReading = maxBy(topicReadings.toReversed(), (reading) => reading.companyIds.length);
+  const otherActions = uniqBy(
+    readings.flatMap((reading) => reading.otherActions ?? []),
+    (action) => action.topic,
+  )
+    .filter((action) => action.topic !== topic)
+    .map((action) => pick(action, ['topic', 'stage', 'facts']) as Action);
   return {
     ...({ topic, facts } as TopicFacts),
     companyIds: uniq([fullestReading ?? leadReading, ...readings].flatMap((reading) => reading.companyIds)),
     stage: selectStage(topicReadings, isOfficial),
+    ...(otherActions.length > 0 && { otherActions }),
+    ...(leadReading.kind && { kind: leadReading.kind }),
   };
 }
 

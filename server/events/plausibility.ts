@@ -1,10 +1,10 @@
+import { isMaterialTopic } from '@egx/rules/events';
 import { countBy, omit, pick, uniqBy } from 'es-toolkit';
 import type { EventInputs, StoredItem } from '../model/event';
 import type { DividendFacts, ResultsFigures } from '../model/facts';
 import type { Quote } from '../model/quote';
-import type { Reading } from '../model/reading';
+import { listActions, omitDisputedFacts, type Reading } from '../model/reading';
 import { isOfficialItem } from '../model/source-item';
-import { isNearlyEqual } from './joining/figures';
 
 /** A distressed company can truly lose more than its market value. */
 const MAX_LOSS_TO_MARKET_VALUE = 10;
@@ -12,11 +12,10 @@ const MAX_LOSS_TO_MARKET_VALUE = 10;
 const MIN_POUND_RATES: Partial<Record<string, number>> = { USD: 25, EUR: 25 };
 /** The share lines that trade in pounds although their company reports in dollars. */
 const DOLLAR_REPORTER_SYMBOLS = ['ORAS.CA', 'VLMRA.CA'];
-const ISO_DATE = /^\d{4}-\d\d-\d\d$/;
 
 /** Returns the reading of `item` without its figures if they are implausible, and null if they are plausible. */
 export function redactImplausibleFigures(item: StoredItem, inputs: EventInputs): Reading | null {
-  const { reading } = item;
+  const reading = omitDisputedFacts(item.reading);
   const quote = inputs.quotes.get(reading.companyIds[0] ?? '');
   if (reading.topic === 'dividend' && exceedsSharePrice(reading.facts, quote))
     return { ...reading, facts: omit(reading.facts, ['perShare', 'totalAmount', 'currency', 'instalments']) };
@@ -25,26 +24,10 @@ export function redactImplausibleFigures(item: StoredItem, inputs: EventInputs):
     (exceedsMarketValue(reading.facts, quote) || hasOddCurrency(item, inputs))
   )
     return { ...reading, facts: pick(reading.facts, ['basis', 'period']) };
-  const disputedNames = listDisputedFacts(item, inputs.items);
-  if (disputedNames.length === 0) return null;
-  return { ...reading, facts: omit(reading.facts as Record<string, unknown>, disputedNames) };
-}
-
-/** Returns the names of the figures and dates that the other language of a filing states differently. */
-function listDisputedFacts(item: StoredItem, items: StoredItem[]): string[] {
-  const translation = items.find(
-    (other) =>
-      other.publisher === item.publisher && other.sourceId === item.sourceId && other.lang !== item.lang,
+  const isDisputed = listActions(item.reading).some(
+    ({ topic, disputedFacts }) => disputedFacts && isMaterialTopic(topic),
   );
-  if (!isOfficialItem(item) || translation?.reading.topic !== item.reading.topic) return [];
-  const translatedFacts = new Map<string, unknown>(Object.entries(translation.reading.facts));
-  const disputedNames = Object.entries(item.reading.facts).flatMap(([name, fact]: [string, unknown]) => {
-    const otherFact = translatedFacts.get(name) ?? fact;
-    if (typeof fact === 'number') return isNearlyEqual(fact, Number(otherFact)) ? [] : name;
-    return typeof fact === 'string' && ISO_DATE.test(fact) && fact !== otherFact ? name : [];
-  });
-  // The instalments repeat the amount and the dates.
-  return disputedNames.length > 0 ? [...disputedNames, 'instalments'] : [];
+  return isDisputed ? reading : null;
 }
 
 /** Returns a lower bound for one unit of `currency` in the quote's currency, or 0 when none is known. */

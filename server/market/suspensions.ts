@@ -15,7 +15,7 @@ export async function findSuspendedCompanyIds(
   now: Date,
 ): Promise<Set<string>> {
   const isHaltNotice = sql`
-    reading #>> '{facts,action}' in ('suspension', 'resumption')
+    reading #>> '{facts,action}' in ('suspension', 'resumption') and not reading -> 'facts' ? 'durationMinutes'
     and reading ->> 'stage' not in ('intended', 'proposed', 'postponed', 'cancelled', 'denial')
     and status = 'published' and standing = 'official'
   `;

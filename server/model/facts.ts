@@ -51,14 +51,14 @@ export interface DividendInstalment extends EntitlementDates {
 export interface DividendFacts extends EntitlementDates, DateChange {
   /** The company's serial number of the dividend. Its instalments share it. */
   couponNumber?: number;
+  /** Set, from 1, when the filing is about one instalment alone. Its amount and dates are then that instalment's. */
+  instalmentNumber?: number;
   /** The total of all instalments. */
   perShare?: number;
   /** What the company pays to all shareholders together. */
   totalAmount?: number;
   currency?: string;
   instalments?: DividendInstalment[];
-  /** New shares per share held, when the same item also announces bonus shares. */
-  bonusShareRatio?: number;
 }
 
 export interface OfferTerms {
@@ -95,6 +95,7 @@ export interface DealFacts {
 }
 
 export type HaltReason =
+  | 'price_limit'
   | 'pending_reply'
   | 'pending_disclosure'
   | 'late_statements'
@@ -103,13 +104,17 @@ export type HaltReason =
   | 'regulator_decision';
 
 export interface HaltFacts {
-  action?: 'suspension' | 'resumption' | 'delisting' | 'price_limit_pause';
+  action?: 'suspension' | 'resumption' | 'delisting';
+  /** Set for a pause, which ends by itself, without a notice of resumption. */
+  durationMinutes?: number;
   reason?: HaltReason;
   date?: IsoDate;
   time?: IsoTime;
 }
 
 export interface IpoFacts extends OfferTerms, DateChange {
+  /** A step before or after the offering itself. */
+  step?: 'listing' | 'trading_start';
   stakePercent?: number;
 }
 
@@ -125,6 +130,23 @@ export interface RateFacts {
   changeBasisPoints?: number;
   depositRatePercent?: number;
   lendingRatePercent?: number;
+}
+
+/** The facts of a filing that announces no material action. Its kind decides which of them apply. */
+export interface NoticeFacts {
+  meeting?: 'board' | 'assembly' | 'ordinary' | 'extraordinary' | 'both';
+  /** The day of a meeting, or the session of a trade. */
+  date?: IsoDate;
+  side?: 'purchase' | 'sale';
+  /** A fine, with its reason or the articles of the listing rules that were broken. */
+  amount?: number;
+  currency?: string;
+  reason?: 'late_statements';
+  articles?: number[];
+  /** The headline that a company answers, in each language that gives it. */
+  quote?: Partial<Localized>;
+  hasNoMaterialNews?: boolean;
+  holidays?: IsoDate[];
 }
 
 export interface FactsByTopic {

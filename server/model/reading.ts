@@ -1,12 +1,12 @@
 import type { FilingKind, MaterialTopic, Stage, Topic } from '@egx/rules/events';
-import type { FactsByTopic, ResultsFigures } from './facts';
+import type { FactsByTopic, NoticeFacts, ResultsFigures } from './facts';
 
 /** A topic with its facts; checking `topic` narrows `facts`. */
 export type TopicFacts =
   | { [Name in MaterialTopic]: { topic: Name; facts: FactsByTopic[Name] } }[MaterialTopic]
   // A fund files its results on the same form as a company.
   | { topic: 'debt'; facts: ResultsFigures }
-  | { topic: Exclude<Topic, MaterialTopic | 'debt'>; facts: Record<string, never> };
+  | { topic: Exclude<Topic, MaterialTopic | 'debt'>; facts: NoticeFacts };
 
 export interface DateCheck {
   /** The source gave a date that cannot be right. The facts omit it, and the event goes to review. */
@@ -43,6 +43,18 @@ export type Reading = Action &
 /** Returns the main action first. */
 export function listActions(reading: Reading): Action[] {
   return [reading, ...(reading.otherActions ?? [])];
+}
+
+/** Returns `action`, and its other actions, with only the facts that may be published. */
+export function omitDisputedFacts<Read extends Action & Pick<Reading, 'otherActions'>>(action: Read): Read {
+  const { disputedFacts = [], otherActions } = action;
+  // The instalments repeat the amount and the dates.
+  const names = disputedFacts.length > 0 ? [...disputedFacts, 'instalments'] : [];
+  return {
+    ...action,
+    facts: Object.fromEntries(Object.entries(action.facts).filter(([name]) => !names.includes(name))),
+    ...(otherActions && { otherActions: otherActions.map(omitDisputedFacts) }),
+  };
 }
 
 export function getSourceText({ title, body }: { title: string; body: string }): string {

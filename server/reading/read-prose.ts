@@ -1,18 +1,16 @@
-import { isMaterialTopic } from '@egx/rules/events';
 import { omit } from 'es-toolkit';
 import type { Action } from '../model/reading';
 import type { SourceItem } from '../model/source-item';
 import { parseItemText } from '../text/item-text';
-import { readFacts } from '../topics/read-facts';
-import { classifyFiling } from './filings/classify';
+import { annotateText } from '../topics/lexicon';
+import { isDenial, readActions } from './filings/actions';
 
 /**
  * Reads the actions that a listed company announces in plain prose, such as the text of an attachment.
  * A denial is an action of the topic `company` at the stage `denial`. Pure.
  */
 export function readProseActions(prose: Pick<SourceItem, 'title' | 'body' | 'publishedAt'>): Action[] {
-  const text = parseItemText(prose);
-  const { topic, stage } = classifyFiling(text, true);
-  if (!isMaterialTopic(topic) && stage !== 'denial') return [];
-  return [{ ...omit(readFacts(text, { topic, stage }), ['hasImpossibleDate']), stage } as Action];
+  const text = annotateText(parseItemText(prose));
+  const actions = readActions(text).map((action) => omit(action, ['hasImpossibleDate']) as Action);
+  return isDenial(text.sentences) ? [{ topic: 'company', stage: 'denial', facts: {} }, ...actions] : actions;
 }

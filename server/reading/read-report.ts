@@ -6,7 +6,8 @@ import { readPressItem } from './press/read-press-item';
 
 /** Reads the language versions of one report together. Returns a reading for each version, in order. Pure. */
 export function readReport(versions: readonly SourceItem[], directory: CompanyDirectory): Reading[] {
-  return versions.map((item) => (isOfficialItem(item) ? readFiling : readPressItem)(item, directory));
+  if (versions.every(isOfficialItem)) return readFiling(versions, directory);
+  return versions.map((item) => readPressItem(item, directory));
 }
 
 /** Reads `item` together with its translations among `relatedItems`. */

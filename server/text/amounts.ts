@@ -31,7 +31,7 @@ const CURRENCIES = compileVocabulary<string>(
       'EGP|EGB|LE|L.E',
       'Egyptian| pound|pounds',
     ],
-    piastre: ['قرش|قرشا|قروش|قرشين|قرشان', 'piastre|piastres|piaster|piasters'],
+    piastre: ['قرش|قرشا|قروش|قرشين|قرشان', 'piastre|piastres|piaster|piasters|PT'],
     USD: ['دولار|دولارا|دولارات|دولارين|دولاران أمريكي|', 'USD', 'US| dollar|dollars'],
     cent: ['سنت|سنتا|سنتات أمريكي|', 'US| cents|cent'],
     EUR: ['يورو', 'EUR|euro|euros'],
@@ -161,14 +161,21 @@ function findAdjacentCurrency(
   const leadingSign = CURRENCY_SIGNS[getPunctuation(sentence, span.start).slice(-1)];
   if (leadingSign) return { ...span, value: leadingSign };
   const leadingCode = findCueBefore(currencies, span, 0);
-  if (leadingCode && isLatinWord(tokens[leadingCode.start])) return leadingCode;
+  if (leadingCode && isLatinWord(tokens[leadingCode.start]) && !followsPlusSign(sentence, span.start))
+    return leadingCode;
 
   // A code or sign between two numbers belongs to the second: "in 2025 EGP 3bn".
   const trailingWord = findUnitAfter(sentence, currencies, span);
   if (trailingWord && !isLatinWord(tokens[trailingWord.start])) return trailingWord;
   const trailingSign = CURRENCY_SIGNS[getPunctuation(sentence, span.end).charAt(0)];
   const trailing = trailingSign ? { ...span, value: trailingSign } : trailingWord;
-  return trailing && parseNumber(tokens[trailing.end]) === undefined ? trailing : undefined;
+  const isOwn =
+    trailing && (parseNumber(tokens[trailing.end]) === undefined || followsPlusSign(sentence, trailing.end));
+  return isOwn ? trailing : undefined;
+}
+
+function followsPlusSign(sentence: Sentence, index: number): boolean {
+  return getPunctuation(sentence, index).includes('+');
 }
 
 /** Adds up "مليار و200 مليون جنيه", "3 جنيهات و25 قرشًا" and "جنيه ونصف". */
@@ -191,7 +198,12 @@ function joinCompoundAmounts(sentence: Sentence, amounts: StatedAmount[]): State
       });
     } else {
       const fraction = TRAILING_FRACTIONS.get(tokens[amount.end] ?? '') ?? 0;
-      joinedAmounts.push({ ...amount, value: amount.value + fraction * getAmountScale(sentence, amount) });
+      const end = amount.end + Number(fraction > 0 || tokens[amount.end] === 'واحد');
+      joinedAmounts.push({
+        ...amount,
+        end,
+        value: amount.value + fraction * getAmountScale(sentence, amount),
+      });
     }
   }
   return joinedAmounts;

@@ -1,6 +1,5 @@
 import type { PhraseMatcher } from '@egx/rules/phrases';
 import { findAmounts, findScale, isPerShareSize } from './amounts';
-import { markContexts } from './context';
 import { findDates } from './dates';
 import { countSignificantDigits, findNumbers, roundFigure } from './numbers';
 import { findPercentages } from './percentages';
@@ -46,7 +45,6 @@ export function annotateSentence<Concept extends string>(
     sentence,
     terms.sort((first, second) => first.start - second.start),
   );
-  markContexts(sentence, orderedTerms);
   return { ...sentence, terms: orderedTerms };
 }
 

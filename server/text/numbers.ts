@@ -13,7 +13,9 @@ const NUMBER_FORMATS = [
   /^([1-9]\d{0,2}(?:[.,]\d{3}){2,})(?:[.,](\d)|\.(\d\d))?$/,
   /^([1-9]\d{0,2}(?:\.\d{3})+|\d+),(\d+)$/,
 ];
-const MAX_NUMBER_LENGTH = 24;
+const MAX_NUMBER_LENGTH = 48;
+const MAX_ROUNDING_ERROR = 0.005;
+const NEGLIGIBLE_ERROR = 1e-5;
 /** The end of the text before the digits of "EGP .75". */
 const BARE_DECIMAL_POINT = /[ :$(]\.$/;
 
@@ -96,4 +98,11 @@ export function roundFigure(value: number): number {
 export function countSignificantDigits(value: number): number {
   const [mantissa = ''] = Math.abs(value).toExponential(11).split('e');
   return String(Number(mantissa)).replace('.', '').length;
+}
+
+/** True when two figures differ only by a rounding, or by too little to show in any text. */
+export function isSameFigure(first: number, second: number): boolean {
+  const difference = Math.abs(first / second - 1);
+  const digitCount = Math.min(countSignificantDigits(first), countSignificantDigits(second));
+  return difference <= Math.min(MAX_ROUNDING_ERROR, Math.max(10 ** (1 - digitCount), NEGLIGIBLE_ERROR));
 }

@@ -100,7 +100,7 @@ function createYearPart(monthCount: number, lastMonth: number, maxAgeDays = LATE
   return { monthCount, lastMonth, maxAgeDays };
 }
 
-function buildRange(start: IsoDate, end: IsoDate): Period {
+export function buildRange(start: IsoDate, end: IsoDate): Period {
   return { start, end, monthCount: getMonthCount({ start, end }) ?? undefined };
 }
 

@@ -19,7 +19,8 @@ const SHARE_WORDS = compileVocabulary(
 const IMPLIED_COUNTS = { singular: 1, dual: 2, plural: NaN };
 const TRAILING_FRACTIONS: Partial<Record<string, number>> = { ونصف: 1 / 2, وثلث: 1 / 3, وربع: 1 / 4 };
 const FOR_EACH = compileVocabulary({
-  forEach: ['لكل|مقابل-كل|عن-كل', 'per|for|for-each|for-every|per-each'],
+  forEach: ['لكل|مقابل-كل|عن-كل', 'per|for-each|for-every|per-each'],
+  for: ['for'],
 });
 
 /** Finds new shares per share held: 0.25 for "سهم مجاني لكل 4 أسهم" or "1-for-4". */
@@ -32,7 +33,7 @@ export function findShareRatios(sentence: Sentence): NumberMention[] {
     const issued =
       findCueBefore(counts, cue, 0) ??
       findCueBefore(numbers, cue, 0) ??
-      findCueBefore(counts, cue, MAX_RATIO_GAP);
+      findCueBefore(counts, cue, cue.value === 'forEach' ? MAX_RATIO_GAP : 0);
     const held = findCueAfter(counts, cue, 1) ?? findCueAfter(numbers, cue, 0);
     if (!issued || !held || [issued, held].some(({ start }) => parseYear(sentence.tokens[start]))) return [];
     const value = issued.value / held.value;

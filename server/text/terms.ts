@@ -7,7 +7,7 @@ export const VALUE_TYPES = ['DATE', 'TIME', 'PRICE', 'AMOUNT', 'PERCENT', 'RATIO
 export const GRAMMAR_PHRASES = {
   /** Dropped from the terms, so that a clause needs no variant for them. */
   filler: [
-    'في|على|عن|ب|ل|ذلك|التي|الذي|أن|أنه|أنها|قد|هو|هي|فيه|يتم|سيتم|يكون|له|لها|به|بها|أي|أية|مصري|مصرية',
+    'في|على|عن|ب|ل|ذلك|التي|الذي|أن|أنه|أنها|قد|هو|هي|فيه|يتم|سيتم|يكون|له|لها|به|بها|أي|أية|مصري|مصرية|يوجد|توجد|وجود',
     'يوم|الموافق|تاريخ|الساعة|تمام|قدره|قدرها|البالغ|بواقع|مبلغ|قيمة|عدد|نسبة|حدود|الواحد',
     'السبت|الأحد|الاثنين|الثلاثاء|الأربعاء|الخميس|الجمعة',
     'the|a|an|its|their|of|on|at|in|is|are|was|were|be|been|being|has|have|will|shall|s|that|which|it|such|any',
@@ -52,12 +52,12 @@ export const GRAMMAR_PHRASES = {
   /** Opens a clause that recalls earlier news. */
   reference: [
     'إشارة|إلحاقا|إيماء|تنفيذا',
-    'بناء|بناءا|عطفا على',
     'علما بأنه|بأن قد| تم',
     'كان|كانت من| المقرر|مقررا',
     'reference|referring|further to',
-    'based on',
   ],
+  /** Like `reference`, but only at the start of a sentence. */
+  basedOn: ['بناء|بناءا|عطفا على', 'based on'],
   /** Opens the main clause, after a reference. */
   statement: ['ورد|وردت|أرسلت|نحيط|نود', 'sent|release-from|release-was|statement-was|stating'],
   decided: ['قرر|قررت|تقرر|تم|جرى', 'decided|decides|resolved'],
@@ -74,7 +74,9 @@ export const GRAMMAR_PHRASES = {
     'تابعة للشركة-القابضة|للقابضة|لوزارة',
     'وشركاتها|وشركاته|والشركات التابعة',
     'بعد النظر-في|دراسة',
-    'after studying',
+    'ذات غرض الاستحواذ',
+    'استحواذ ذات غرض',
+    'after-studying|purpose-acquisition',
     'and its subsidiaries',
   ],
 };

@@ -6,6 +6,7 @@ import type { SourceSentence } from '../text/sentences';
 import { GRAMMAR_PHRASES, VALUE_TYPES, type AnnotatedSentence, type Term } from '../text/terms';
 import { ASSEMBLY_PHRASES } from './assembly/phrases';
 import { CAPITAL_PHRASES } from './capital/phrases';
+import { markContexts } from './context';
 import { DEAL_PHRASES } from './deal/phrases';
 import { DIVIDEND_PHRASES } from './dividend/phrases';
 import { HALT_PHRASES } from './halt/phrases';
@@ -37,11 +38,15 @@ export type AnnotatedText = ItemText<AnnotatedSentence<Concept>>;
 const MATCHER = compileVocabulary(LEXICON);
 const CONCEPTS = new Set([...Object.keys(LEXICON), ...VALUE_TYPES]);
 
-/** Rewrites each sentence of `text` as typed terms, each with its context. */
+/** Rewrites each sentence of `text` as typed terms, each with its context. An annotated sentence is kept. */
 export function annotateText({ title, body, publicationDay }: ItemText): AnnotatedText {
-  const annotate = (sentence: SourceSentence): AnnotatedSentence<Concept> =>
-    annotateSentence(sentence, MATCHER, publicationDay);
-  const parts = { title: title.map(annotate), body: body.map(annotate) };
+  function annotateOnce(sentence: SourceSentence | AnnotatedSentence<Concept>): AnnotatedSentence<Concept> {
+    if ('terms' in sentence) return sentence;
+    const annotated = annotateSentence(sentence, MATCHER, publicationDay);
+    markContexts(sentence, annotated.terms);
+    return annotated;
+  }
+  const parts = { title: title.map(annotateOnce), body: body.map(annotateOnce) };
   return { ...parts, sentences: [...parts.title, ...parts.body], publicationDay };
 }
 

@@ -1,48 +1,67 @@
-import { isMaterialTopic, type MaterialTopic, type Stage } from '@egx/rules/events';
-import { omitBy } from 'es-toolkit';
-import type { FactsByTopic } from '../model/facts';
-import type { Classification, DateCheck, TopicFacts } from '../model/reading';
-import { listApproximateFigures } from '../text/approximations';
+import { difference, omitBy } from 'es-toolkit';
+import type { Action, Classification, DateCheck, SourceSpan } from '../model/reading';
+import type { Figure } from '../text/figures';
 import type { ItemText } from '../text/item-text';
-import { concernsAffiliate } from './affiliates';
-import { readAssemblyFacts } from './assembly/read';
-import { readCapitalFacts } from './capital/read';
-import { readDealFacts } from './deal/read';
-import { readDividendFacts } from './dividend/read';
-import { readHaltFacts } from './halt/read';
-import { readIpoFacts } from './ipo/read';
-import { readRateFacts } from './rate/read';
-import { readResultsFacts } from './results/read';
+import { locateSpan } from '../text/sentences';
+import type { Statement } from './definition';
+import { annotateText, type AnnotatedText } from './lexicon';
+import { findTopicDefinition } from './table';
 
-type FactReaders = {
-  [Name in MaterialTopic]: (text: ItemText, stage: Stage) => FactsByTopic[Name] & DateCheck;
-};
-
-const FACT_READERS: FactReaders = {
-  results: readResultsFacts,
-  dividend: readDividendFacts,
-  capital: readCapitalFacts,
-  deal: readDealFacts,
-  halt: readHaltFacts,
-  ipo: readIpoFacts,
-  assembly: readAssemblyFacts,
-  rate: readRateFacts,
-};
-
-/** Reads the facts of `topic` from a filing or a press item. */
-export function readFacts(text: ItemText, { topic, stage }: Classification): TopicFacts & DateCheck {
-  if (!isMaterialTopic(topic)) return { topic, facts: {} };
+/** Reads an action of a known topic and stage from a filing or a press item. */
+export function readFacts(itemText: ItemText, { topic, stage }: Classification): Action & DateCheck {
+  const definition = findTopicDefinition(topic);
+  if (!definition) return { topic, stage, facts: {} };
+  const text = annotateText(itemText);
   // Composed text would state an affiliate's dividend or capital as the listed company's own.
-  if ((topic === 'dividend' || topic === 'capital') && text.title.some(concernsAffiliate))
-    return { topic, facts: {} };
-  const { hasImpossibleDate, ...facts } = FACT_READERS[topic](text, stage);
-  // Composed text states a fact as exact. Without the fact, the source's own words are shown.
-  const approximateFigures = listApproximateFigures(text.sentences);
-  const exactFacts = omitBy(
-    facts as Record<string, unknown>,
-    (fact) => fact === undefined || (typeof fact === 'number' && approximateFigures.includes(Math.abs(fact))),
+  const concernsAffiliate = text.title.some(({ terms }) =>
+    terms.some(({ context }) => context === 'affiliate'),
   );
-  // TypeScript cannot correlate `topic` with the return type of the reader that it selects.
-  const topicFacts = { topic, facts: exactFacts } as TopicFacts;
-  return hasImpossibleDate ? { ...topicFacts, hasImpossibleDate } : topicFacts;
+  if (concernsAffiliate && (topic === 'dividend' || topic === 'capital')) return { topic, stage, facts: {} };
+  return createAction({ topic, stage }, definition.readStatement(text, stage), text);
+}
+
+/** Keeps the facts of `statement` that are stated exactly, each with the span that it came from. */
+export function createAction(
+  { topic, stage }: Classification,
+  statement: Statement<object>,
+  text: AnnotatedText,
+): Action & DateCheck {
+  const { facts: statedFacts, figures = listValues(text), disputedFacts = [] } = statement;
+  const { hasImpossibleDate, ...values } = statedFacts;
+  // Composed text states a fact as exact. Without the fact, the source's own words are shown.
+  const approximations = listApproximations(text);
+  const facts = omitBy(
+    values as Record<string, unknown>,
+    (fact) => fact === undefined || (typeof fact === 'number' && approximations.includes(Math.abs(fact))),
+  );
+  const spans = Object.entries(facts).flatMap(([name, fact]) => locateFact(name, fact, figures));
+  // TypeScript cannot correlate `topic` with the facts of the definition that it selects.
+  return {
+    ...({ topic, stage, facts } as Action),
+    ...(spans.length > 0 && { spans: Object.fromEntries(spans) }),
+    ...(disputedFacts.length > 0 && { disputedFacts }),
+    ...(hasImpossibleDate && { hasImpossibleDate }),
+  };
+}
+
+function listValues({ sentences }: AnnotatedText): Figure[] {
+  return sentences.flatMap((sentence) =>
+    sentence.terms.flatMap((term) => (term.value === undefined ? [] : { ...term, role: '', sentence })),
+  );
+}
+
+/** Returns the values that `text` gives only as a bound or an estimate: "over EGP 2bn". */
+function listApproximations({ sentences }: AnnotatedText): unknown[] {
+  const terms = sentences.flatMap((sentence) => sentence.terms);
+  const listBy = (isApproximate: true | undefined): unknown[] =>
+    terms.filter((term) => term.isApproximate === isApproximate).map(({ value }) => value);
+  return difference(listBy(true), listBy(undefined));
+}
+
+/** A computed fact, such as the sum of instalments, has no span. */
+function locateFact(name: string, fact: unknown, figures: Figure[]): [string, SourceSpan][] {
+  const statedValue = typeof fact === 'number' ? Math.abs(fact) : fact;
+  const candidates = figures.filter(({ value }) => value === statedValue);
+  const figure = candidates.find(({ role }) => role === name) ?? candidates[0];
+  return figure ? [[name, locateSpan(figure.sentence, figure)]] : [];
 }

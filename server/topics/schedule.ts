@@ -1,114 +1,115 @@
 import type { IsoDate } from '@egx/rules/market-time';
-import { compileVocabulary } from '@egx/rules/phrases';
+import type { DateChange } from '../model/facts';
 import type { DateCheck } from '../model/reading';
-import { findCueBefore } from '../text/cues';
-import { findDates, isInDayRange, type DateMention, type DayRange } from '../text/dates';
-import type { ItemText } from '../text/item-text';
-import type { Sentence, Span } from '../text/sentences';
-import { AMENDING_WORDS, STAGE_PHRASES } from './stage-vocabulary';
+import { isInDayRange, type DayRange } from '../text/dates';
+import { findFigure, getIsoValue, type Figure } from '../text/figures';
+import type { Term } from '../text/terms';
+import { createFigureFinder, isTermOf, type AnnotatedText } from './lexicon';
 
 /** In the order in which they occur. */
 export const ENTITLEMENT_ROLES = ['cutOffDate', 'exDate', 'paymentDate'] as const;
 export const SUBSCRIPTION_ROLES = ['subscriptionStart', 'subscriptionEnd'] as const;
-type DateRole = (typeof ENTITLEMENT_ROLES | typeof SUBSCRIPTION_ROLES)[number];
 
-export interface ScheduledDate {
-  role: DateRole;
-  date: IsoDate | undefined;
-}
-
-/** Allows for a weekday between a cue and its date: "يوم الأحد الموافق". */
-const MAX_WEEKDAY_GAP = 3;
-const MAX_NEW_DATE_CUE_LENGTH = 2;
+const ASSEMBLY = 'ordinary|extraordinary|bothAssemblies|assembly';
+const PAYOUT = 'dividend|couponNumber|payment|instalment|bonus';
 
 /** Narrower than a year each way, so that a date with the wrong year is outside its range. */
-const POSSIBLE_DAYS: Record<DateRole, DayRange> = {
-  cutOffDate: { min: -30, max: 300 },
-  exDate: { min: -30, max: 300 },
+const POSSIBLE_DAYS = {
+  cutOffDate: { min: -60, max: 300 },
+  exDate: { min: -60, max: 300 },
   paymentDate: { min: -30, max: 364 },
   subscriptionStart: { min: -90, max: 180 },
   subscriptionEnd: { min: -60, max: 210 },
-};
+  offerStart: { min: -60, max: 60 },
+  offerEnd: { min: -30, max: 120 },
+  date: { min: -3, max: 120 },
+} satisfies Record<string, DayRange>;
+type DateRole = keyof typeof POSSIBLE_DAYS;
+export type ScheduledDate = Figure<DateRole | 'former' | 'moved' | 'other'>;
 
-/** Phrases that introduce the date of a past meeting, notice or financial period. */
-export const REFERENCE_DATE_PHRASES = [
-  'المنعقدة|المنعقد|انعقدت|المنتهية|المنتهي|المنشور|الصادر|المؤرخ',
-  'بدلا من',
-  'held|ended|published|dated|instead-of',
-  'period|year ending',
-];
-
-const MOVE_CUES = compileVocabulary({
-  move: [
-    ...STAGE_PHRASES.postponed,
-    'تعديل|تغيير|تصحيح|مد|تمديد',
-    `${AMENDING_WORDS}|correcting|moved|moving|extended|extending|extension`,
-  ],
-});
-const NEW_DATE_CUES = compileVocabulary({
-  newDate: ['إلى|ليصبح|لتصبح|ليكون|لتكون|لتنعقد|لتعقد|ليوم|الجديد|الصحيح', 'to|until|new-date|correct-date'],
-  other: ['scheduled|due|was to', 'to be'],
-});
-const DATE_CUES = compileVocabulary({
-  cutOffDate: [
-    'نهاية|ينتهي|انتهاء|سينتهي حق|انتقاله|انتقال-الحق في| توزيع|اكتتاب|',
-    'حتى|بنهاية|بإغلاق|نهاية|إغلاق جلسة|تداول|تعاملات',
-    'حامل|حاملي|مالك|مالكي|مشتري السهم|الأسهم',
-    'آخر موعد|يوم للاستحقاق|للأحقية',
-    'تاريخ الاستحقاق|الأحقية',
-    'dividend|dividends|record|due|eligibility|entitlement due| date',
-    'cut-off|cutoff|of-record|end-of-right|end-of-the-right',
-    'shareholders|holders until|till|as-of|registered',
-    'end|close of the| trading|session',
-  ],
-  exDate: [
-    'تحريك الحدود',
-    'غير محمل بالحق|بالكوبون|بالتوزيع|بحق-الاكتتاب|',
-    'ex dividend|coupon|right|rights|bonus|date date|',
-  ],
-  paymentDate: [
-    'تاريخ|موعد توزيع|سداد',
-    'يبدأ|بدء|يتم|سيتم توزيع',
-    'التوزيع اعتبارا|يوم',
-    'صرف|يصرف|تصرف|سيصرف|ستصرف|يسدد|تسدد|يستحق',
-    'payment|paid|payable|distributed|disbursed|disbursement|distribution-date',
-  ],
-  subscription: ['اكتتاب', 'subscription|subscriptions|subscribe|offering-period|offer-period'],
+const findDateFigures = createFigureFinder({
   other: [
-    ...REFERENCE_DATE_PHRASES,
-    'تداول على| حق|حقوق الاكتتاب|',
-    'trading on|of|in| the| subscription| right|rights',
-    'rights trading',
+    'held|before session? [DATE]',
+    'board meeting? [DATE]',
+    'negation word call ~2 [DATE]',
+    '[DATE] before word? closing subscription',
   ],
-});
-/** Together these mark a payment date that has no cue of its own: "توزيع الكوبون ... اعتبارًا من". */
-const PAYMENT_HINTS = compileVocabulary({
-  distribution: ['توزيع|توزع|قسط|دفعة|تجزئة', 'distribute|distribution|pay|instalment|installment|split'],
-  starting: ['اعتبارا|بدءا|ابتداء من', 'starting|as-of|as-from|effective'],
-});
-const SUBSCRIPTION_BOUNDS = compileVocabulary({
-  subscriptionStart: ['من|فتح|يفتح|بداية|بدء|يبدأ|تبدأ', 'from|start|starts|starting|opens|opening|begins'],
+  former: ['insteadOf [DATE]'],
+  exDate: [
+    'exDate ~2 [DATE]',
+    '[DATE] firstExDay',
+    'splitDate [DATE]',
+    'split|reverseSplit ~~12 starting ~3 [DATE]',
+  ],
+  cutOffDate: [
+    'cutOff ~5 [DATE]',
+    'cutOff ~5 PRICE perShare|share? [DATE]',
+    'holder ~5 sessionEnd word? session? [DATE]',
+    'holder until? session? word? [DATE]',
+  ],
+  subscriptionStart: [
+    'opening subscription to? rights? ~4 [DATE]',
+    '[DATE] opening subscription and? closing|until',
+    'subscription ~4 from|starting|opening [DATE]',
+  ],
   subscriptionEnd: [
-    'حتى|إلى|غلق|إغلاق|يغلق|نهاية|انتهاء|ينتهي|تنتهي',
-    'to|until|till|through|end|ends|ending|closes|closing',
+    'closing subscription to? rights? ~4 [DATE]',
+    'subscription ~4 until|closing [DATE]',
+    'subscription ~4 from|starting? DATE and? to|until|closing [DATE]',
   ],
+  offerStart: ['offerPeriod ~~8 from|starting ~3 [DATE]'],
+  offerEnd: ['offerPeriod ~~14 to|until|closing|sessionEnd ~2 [DATE]'],
+  moved: ['amended|postponed|extended|correction ~~12 DATE TIME? to|becomes|until [DATE]'],
+  paymentDate: [
+    'payment ~7 [DATE]',
+    'payment ~3 PRICE perShare? [DATE]',
+    `${PAYOUT} ~~14 starting [DATE]`,
+    'instalment|ordinal PRICE? perShare? becomes? [DATE]',
+    'instalments DATE? and? [DATE]',
+  ],
+  date: [`${ASSEMBLY}|call|secondMeeting ~8 [DATE]`, `${ASSEMBLY}|call ~3 TIME ~2 [DATE]`],
 });
 
-/** Finds the dates of a corporate action, each with the role that the nearest phrase before it gives. */
-export function findScheduledDates({ sentences, publicationDay }: ItemText): ScheduledDate[] {
-  return sentences.flatMap((sentence) => findSentenceDates(sentence, publicationDay));
+/** Finds the dates of corporate actions. In a text with both, `owner` selects the dividend's or the new shares'. */
+export function findScheduledDates(text: AnnotatedText, owner?: 'dividend' | 'capital'): ScheduledDate[] {
+  const dates = findDateFigures(text.sentences).map((date, index, all): ScheduledDate => {
+    // The first date of "postponed from 21 March to 18 April" no longer holds.
+    if (all[index + 1]?.role === 'moved') return { ...date, role: 'former' };
+    return date.role === 'moved' ? { ...date, role: all[index - 1]?.role ?? 'other' } : date;
+  });
+  return owner ? dates.filter((date) => listOwners(date, text)?.includes(owner) ?? true) : dates;
+}
+
+/** Returns the actions that were last named, without a date between them, before `date`. */
+function listOwners(date: ScheduledDate, { sentences }: AnnotatedText): string[] | undefined {
+  const getOwner = (term: Term, next: Term | undefined): string[] => {
+    if (isTermOf(term, ['bonus', 'rights', 'split', 'RATIO'])) return ['capital'];
+    return term.concept === 'dividend' && next?.concept !== 'RATIO' ? ['dividend'] : [];
+  };
+  const lastIndex = sentences.findIndex((sentence) => sentence === date.sentence);
+  return sentences
+    .slice(0, lastIndex + 1)
+    .map(({ terms }, index) => {
+      const earlier = index < lastIndex ? terms : terms.filter(({ start }) => start < date.start);
+      const owners = earlier.map((term, termIndex) => getOwner(term, terms[termIndex + 1]));
+      const lastOwnerIndex = owners.findLastIndex((names) => names.length > 0);
+      const start = earlier.slice(0, lastOwnerIndex + 1).findLastIndex(({ concept }) => concept === 'DATE');
+      return owners.slice(start + 1).flat();
+    })
+    .findLast((owners) => owners.length > 0);
 }
 
 /** Takes the first date of each of `roles`, and drops those out of range or out of the order of `roles`. */
 export function buildSchedule<Role extends DateRole>(
-  dates: readonly ScheduledDate[],
+  dates: ScheduledDate[],
   roles: readonly Role[],
   publicationDay: IsoDate,
 ): Partial<Record<Role, IsoDate>> & DateCheck {
-  const statedDates = roles.flatMap((role) => dates.find((date) => date.role === role) ?? []);
-  const entries = statedDates.flatMap(({ role, date }) =>
-    date && isInDayRange(date, publicationDay, POSSIBLE_DAYS[role]) ? [[role, date] as const] : [],
-  );
+  const statedDates = roles.flatMap((role) => {
+    const figure = findFigure(dates, role);
+    return figure ? [{ role, ...checkDate(figure, publicationDay, POSSIBLE_DAYS[role]) }] : [];
+  });
+  const entries = statedDates.flatMap(({ role, date }) => (date ? [[role, date] as const] : []));
   const orderedEntries = entries.filter(([, date], index) =>
     entries.every(([, otherDate], otherIndex) =>
       otherIndex < index ? otherDate <= date : otherDate >= date,
@@ -118,47 +119,28 @@ export function buildSchedule<Role extends DateRole>(
   return { ...schedule, ...(orderedEntries.length < statedDates.length && { hasImpossibleDate: true }) };
 }
 
-/** Returns the date of `mention`, or the mark of an impossible date when it is outside `range`. */
+/** Reads the Y of "X instead of Y", or else the date that a recalled notice gave for the same role. */
+export function readFormerDates(dates: ScheduledDate[], roles: readonly DateRole[]): DateChange {
+  const entries = roles.flatMap((role) => {
+    const current = findFigure(dates, role);
+    if (!current) return [];
+    const index = dates.indexOf(current);
+    const former =
+      [dates[index + 1], dates[index - 1]].find(
+        (date) => date?.role === 'former' && date.sentence === current.sentence,
+      ) ?? dates.find((date) => date.role === role && date.context === 'past');
+    return former?.value && former.value !== current.value ? [[role, former.value] as const] : [];
+  });
+  return entries.length > 0 ? { formerDates: Object.fromEntries(entries) } : {};
+}
+
+/** Returns the date of `term`, or the mark of an impossible date when it is outside `range`. */
 export function checkDate(
-  mention: DateMention | undefined,
+  term: Term | undefined,
   publicationDay: IsoDate,
   range: DayRange,
 ): { date?: IsoDate } & DateCheck {
-  if (!mention) return {};
-  return isInDayRange(mention.date, publicationDay, range)
-    ? { date: mention.date }
-    : { hasImpossibleDate: true };
-}
-
-/** True when `mention` follows a phrase such as "to" or "ليصبح". */
-export function isNewDate({ tokens }: Sentence, mention: Span): boolean {
-  const start = Math.max(0, mention.start - MAX_WEEKDAY_GAP - MAX_NEW_DATE_CUE_LENGTH);
-  const context = tokens.slice(start, mention.start);
-  const cue = NEW_DATE_CUES.findLongest(context).at(-1);
-  return cue?.value === 'newDate' && context.length - cue.end <= MAX_WEEKDAY_GAP;
-}
-
-function findSentenceDates(sentence: Sentence, publicationDay: IsoDate): ScheduledDate[] {
-  const mentions = findDates(sentence, publicationDay);
-  if (mentions.length === 0) return [];
-  const cues = DATE_CUES.findLongest(sentence.tokens);
-  const bounds = SUBSCRIPTION_BOUNDS.findLongest(sentence.tokens);
-  const paymentHints = PAYMENT_HINTS.findLongest(sentence.tokens);
-  const isMove = mentions.length > 1 && MOVE_CUES.findAll(sentence.tokens).length > 0;
-  return mentions.flatMap((mention, index): ScheduledDate[] => {
-    const nearestCue = findCueBefore(cues, mention);
-    const next = mentions[index + 1];
-    // The first date of "postponed from 21 March to 18 April" no longer holds.
-    if (isMove && next && findCueBefore(cues, next) === nearestCue && isNewDate(sentence, next)) return [];
-
-    const hasOwnCue = nearestCue && nearestCue.start >= (mentions[index - 1]?.end ?? 0);
-    const startsDistribution =
-      findCueBefore(paymentHints, mention, MAX_WEEKDAY_GAP)?.value === 'starting' &&
-      paymentHints.some(({ value }) => value === 'distribution');
-    if (!hasOwnCue && startsDistribution) return [{ role: 'paymentDate', date: mention.date }];
-
-    const cue = nearestCue?.value;
-    const role = cue === 'subscription' ? findCueBefore(bounds, mention)?.value : cue;
-    return role && role !== 'other' ? [{ role, date: mention.date }] : [];
-  });
+  if (!term) return {};
+  const date = getIsoValue(term);
+  return isInDayRange(date, publicationDay, range) ? { date } : { hasImpossibleDate: true };
 }

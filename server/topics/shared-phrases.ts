@@ -3,16 +3,16 @@ import { CANCELLING_PHRASES, STAGE_PHRASES } from './stage-vocabulary';
 
 /** The concepts that several topics use: stages, who decides, and the terms of a share. */
 export const SHARED_PHRASES = {
-  denial: STAGE_PHRASES.denial,
+  denial: [...STAGE_PHRASES.denial, 'ليس له|لها أي| أساس', 'no basis'],
   correction: [...STAGE_PHRASES.correction, 'تصحيح', 'rectification|correcting'],
   amended: [
-    'تعديل|تغيير|تحديد',
+    'تعديل|تغيير',
     'amend|amends|amended|amending|amendment|modification|change|changes|changed|changing|moved|moving',
   ],
   raised: ['رفع|زيادة', 'raise|raises|raised|raising|increase|increased|increasing'],
   cancelled: [
     ...CANCELLING_PHRASES,
-    'سحب|سحبت|انسحاب|عدم-قبول|عدم-المضي|عدم-السير',
+    'سحب|سحبت|انسحاب|عدم-قبول|عدم-المضي|عدم-السير|عدم-الاستمرار',
     'تراجع|تراجعت عن',
     'صوتت|صوت|التصويت الجمعية| ضد',
     'زالت|زوال|انتفاء|انتفت أسباب|مبررات',
@@ -42,17 +42,18 @@ export const SHARED_PHRASES = {
   proposed: [...STAGE_PHRASES.proposed, 'توصية|مقترحة'],
   approved: [
     ...STAGE_PHRASES.approved,
-    'عدم ممانعة',
-    'ليس لديها|لدينا مانع',
+    // The regulator words every clearance as given "in principle".
+    'عدم ممانعة مبدئية|بصفة-مبدئية|',
+    'ليس لديها|لدينا مانع بصفة-مبدئية|',
     'لا مانع|تمانع',
-    'no|non objection',
+    'no|non preliminary| objection',
   ],
   declared: ['تعلن|يعلن', 'declare|declares|declared'],
   completed: [...STAGE_PHRASES.completed, 'تم-تنفيذ|نتيجة-عرض', 'executed|coverage'],
 
   board: ['مجلس إدارة|', 'board|BoD of-directors|'],
   exchange: ['إدارة| البورصة', 'EGX'],
-  listingCommittee: ['لجنة قيد', 'اللجنة', 'listing|the committee'],
+  listingCommittee: ['لجنة|قطاع قيد', 'listing committee'],
   regulator: [
     'الهيئة العامة| للرقابة-المالية|',
     'الرقابة-المالية|مجلس-إدارة-الهيئة',
@@ -99,7 +100,7 @@ export const SHARED_PHRASES = {
   subscription: ['اكتتاب|يكتتب-فيها', 'subscription|subscriptions|subscribe|offering-period'],
   opening: ['فتح|يفتح|بداية|بدء|يبدأ|تبدأ باب|', 'start|starts|opens|opening|begins|beginning'],
   closing: ['غلق|إغلاق|يغلق|نهاية|انتهاء|ينتهي|تنتهي باب|', 'end|ends|ending|closes|closing'],
-  extended: ['مد|تمديد', 'extend|extends|extended|extending|extension'],
+  extended: ['مد|تمديد مهلة|', 'extend|extends|extended|extending|extension'],
   appeal: ['تظلم|التماس|إعادة-النظر', 'appeal|grievance'],
   deadline: ['مهلة', 'grace-period|deadline', 'grant|granting the company|companies'],
   bond: [

@@ -1,6 +1,30 @@
 import type { Localized } from '@egx/rules/language';
-import type { EntitlementDates, OfferTerms } from '../model/facts';
+import type { DateChange, EntitlementDates, OfferTerms } from '../model/facts';
 import { describeDate, describeFullDate, fillTemplate, joinPhrases, type OptionalPhrase } from './phrases';
+
+const MOVABLE_DATES = [
+  ['cutOffDate', { ar: 'نهاية الحق في', en: 'cut-off' }],
+  ['paymentDate', { ar: 'صرف', en: 'payment' }],
+  ['subscriptionStart', { ar: 'بدء الاكتتاب في', en: 'subscription start' }],
+  ['subscriptionEnd', { ar: 'نهاية الاكتتاب في', en: 'subscription deadline' }],
+] as const;
+
+/** Words the first date of `action`, a definite noun phrase, that a filing moves. */
+export function describeDateChange(
+  action: Localized,
+  facts: EntitlementDates & OfferTerms & DateChange,
+): OptionalPhrase {
+  const [name, label] =
+    MOVABLE_DATES.find(([candidate]) => facts[candidate] && facts.formerDates?.[candidate]) ?? [];
+  return (
+    name &&
+    fillTemplate(
+      describeDate(facts[name]),
+      `نقل موعد ${label.ar} ${action.ar} إلى {}`,
+      `${action.en} ${label.en} moved to {}`,
+    )
+  );
+}
 
 export function appendCutOff(title: Localized, { cutOffDate }: EntitlementDates): Localized {
   const cutOff = fillTemplate(describeDate(cutOffDate), 'ونهاية الحق {}', 'cut-off {}');

@@ -1,6 +1,7 @@
-import type { Stage } from '@egx/rules/events';
+import { isWithdrawn, type Stage } from '@egx/rules/events';
 import type { Localized } from '@egx/rules/language';
 import type { Company } from '../model/company';
+import type { EventSubject } from '../model/event';
 import { composeCompanyClause, prefixCompanyName } from './company-name';
 import { joinPhrases } from './phrases';
 
@@ -68,6 +69,19 @@ export function describeStage(stage: Stage, action: Localized): Localized {
 /** For a filing that names `action` with no stage that was read. It may as well be ending the action. */
 export function describeMention(action: Localized): Localized {
   return { ar: `بيان بشأن ${action.ar}`, en: `notice on ${action.en}` };
+}
+
+/** Titles a filing that names `action` and gives none of its terms. A press item keeps its headline. */
+export function composeMentionTitle(
+  { companies, standing, reading }: EventSubject,
+  action: Localized,
+): Localized | null {
+  const [company] = companies;
+  if (!company || standing !== 'official') return null;
+  const withdrawal =
+    isWithdrawn(reading.stage) &&
+    describeStage(reading.stage, { ...action, en: action.en.replace(/^a /, '') });
+  return prefixCompanyName(company, withdrawal || describeMention(action));
 }
 
 /** Words the noun phrase `action` as the company's own step at `stage`. */

@@ -32,7 +32,14 @@ let itemCount = 0;
 
 /** Each created item is published a minute after the previous one. */
 export function createFiling(topic, facts = {}, overrides = {}) {
-  const { stage = 'unstated', companyIds = ['SNBL'], hasImpossibleDate, ...fields } = overrides;
+  const {
+    stage = 'unstated',
+    companyIds = ['SNBL'],
+    hasImpossibleDate,
+    disputedFacts,
+    otherActions,
+    ...fields
+  } = overrides;
   itemCount += 1;
   return {
     kind: 'disclosure',
@@ -42,7 +49,7 @@ export function createFiling(topic, facts = {}, overrides = {}) {
     title: `Notice ${itemCount}`,
     body: '',
     publishedAt: new Date(Date.UTC(2027, 0, 7, 8, itemCount)),
-    reading: { topic, facts, stage, companyIds, hasImpossibleDate },
+    reading: { topic, facts, stage, companyIds, hasImpossibleDate, disputedFacts, otherActions },
     ...fields,
   };
 }

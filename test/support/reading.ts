@@ -3,6 +3,7 @@ import { readItem } from '@egx/server/reading/read-report';
 import { parseItemRecord } from '@egx/server/sources/records';
 import { parseItemText } from '@egx/server/text/item-text';
 import { readFacts } from '@egx/server/topics/read-facts';
+import { omit } from 'es-toolkit';
 import { createCompany } from './derived-events';
 
 export const PUBLICATION_DAY = '2027-01-10';
@@ -49,5 +50,6 @@ export function readRelease(body) {
 
 /** Reads the facts of a given topic, so that a test does not depend on classification. */
 export function readTopic(topic, title, { body = '', stage = 'unstated', day = PUBLICATION_DAY } = {}) {
-  return readFacts(parseItemText({ title, body, publishedAt: new Date(`${day}T09:00Z`) }), { topic, stage });
+  const text = parseItemText({ title, body, publishedAt: new Date(`${day}T09:00Z`) });
+  return omit(readFacts(text, { topic, stage }), ['stage', 'spans']);
 }

@@ -23,6 +23,7 @@ export const TYPE_LABELS = {
   bonus_cutoff: msg`Bonus share cut-off`,
   rights_cutoff: msg`Rights issue cut-off`,
   agm: msg`General assembly`,
+  board_meeting: msg`Board meeting`,
   ipo: msg`IPO subscription`,
   rate_decision: msg`Rate decision`,
 };

@@ -16,6 +16,7 @@ const TYPE_ICONS: Partial<Record<CalendarEntryType, IconSource>> = {
   bonus_cutoff: Gift,
   rights_cutoff: Ticket,
   agm: UsersRound,
+  board_meeting: UsersRound,
   ipo: Tag,
   rate_decision: Landmark,
 };

@@ -1,8 +1,10 @@
+import { isMaterialTopic } from '@egx/rules/events';
 import type { EventRow } from '@egx/server/events/tables';
 import { listCompanies } from '@egx/server/model/company';
+import { listActions, omitDisputedFacts, type Reading } from '@egx/server/model/reading';
 import { getItemKey } from '@egx/server/model/source-item';
 import type { Runtime } from '@egx/server/runtime';
-import { isPlainObject } from 'es-toolkit';
+import { compact, isPlainObject } from 'es-toolkit';
 import type { FeedLine } from '../../stand-ins/feed-file';
 
 /** Returns one result for each line: the record's own reading and the current state of its event. */
@@ -24,7 +26,18 @@ export async function loadReplayResults({ db, companies }: Runtime, lines: FeedL
       topic: item?.reading?.topic ?? null,
       symbols: listCompanies(directory, item?.reading?.companyIds ?? []).map(({ symbol }) => symbol),
       facts: item?.reading?.facts ?? {},
+      actions: item?.reading ? describeActions(item.reading) : [],
     };
+  });
+}
+
+/** Unlike `facts`, the actions have only what is published. Results of two bases are two actions. */
+function describeActions(reading: Reading): object[] {
+  return listActions(omitDisputedFacts(reading)).flatMap(({ topic, stage, facts }) => {
+    const standalone = topic === 'results' ? facts.standalone : undefined;
+    return isMaterialTopic(topic)
+      ? compact([facts, standalone]).map((figures) => ({ topic, stage, facts: figures }))
+      : [];
   });
 }
 

@@ -5,11 +5,11 @@ import type { TextValues } from '@egx/rules/review';
 import { truncateText } from '@egx/rules/sanitize';
 import { compact, upperFirst } from 'es-toolkit';
 import type { EventSubject, EventText, Explainer } from '../../model/event';
+import { composeOtherWordings, composeTopicWording } from '../../topics/wording';
 import { attributeToPress, TITLE_LABELS } from '../../wording/attribution';
 import { getCompanyName } from '../../wording/company-name';
-import { joinPhrases, createLocalized, type TopicWording } from '../../wording/phrases';
+import { composeSentence, joinPhrases, createLocalized, type TopicWording } from '../../wording/phrases';
 import { selectSourceSummary, selectSourceTitle } from './source-text';
-import { composeTopicWording } from './topics';
 
 const CORRECTION_LABEL = { ar: 'تعديل:', en: 'Revised:' };
 const WITHHELD_FIGURES_NOTE = {
@@ -25,7 +25,11 @@ export function composeEventText(
 ): { text: EventText; hasAdvice: boolean } {
   const wording = composeTopicWording(subject);
   const composedTitle = composeTitle(wording, subject) ?? selectSourceTitle(subject);
-  const composedSummary = composeSummary(wording, subject) ?? selectSourceSummary(subject, composedTitle);
+  const ownSummary = composeSummary(wording, subject) ?? selectSourceSummary(subject, composedTitle);
+  const otherActions = describeOtherActions(subject);
+  const composedSummary = createLocalized(
+    (language) => compact([otherActions[language], ownSummary[language]]).join('\n') || null,
+  );
   const title = applyEdits(composedTitle, edits.titleAr, edits.titleEn);
   const summary = applyEdits(composedSummary, edits.summaryAr, edits.summaryEn);
   const explanation = explain
@@ -60,6 +64,13 @@ function composeTitle(
     TITLE_LABELS[standing] ?? (reading.stage === 'correction' && CORRECTION_LABEL),
     { ar: title.ar, en: startsWithName ? title.en : upperFirst(title.en) },
   ]);
+}
+
+/** A card shows the start of the summary, so the filing's other actions come first in it. */
+function describeOtherActions(subject: EventSubject): Localized {
+  const titles = composeOtherWordings(subject).map(({ title }) => title);
+  const list = joinPhrases(titles, { ar: '؛ ', en: '; ' });
+  return list.ar ? composeSentence({ ar: 'وفي الإفصاح نفسه:', en: 'In the same filing:' }, list) : list;
 }
 
 function composeSummary({ summary = [] }: TopicWording, subject: EventSubject): Localized | null {

@@ -1,10 +1,10 @@
 import { MAX_EXPLANATION_LENGTH } from '@egx/rules/limits';
 import { compact } from 'es-toolkit';
 import type { Explainer } from '../../model/event';
+import { composeTopicWording } from '../../topics/wording';
 import { UNCONFIRMED_NOTE } from '../../wording/attribution';
 import { createLocalized } from '../../wording/phrases';
 import { getStageNote } from '../../wording/stage';
-import { composeTopicWording } from './topics';
 
 /** The default explainer. Caveats come first, so that the length limit never drops one. */
 export const composeExplanation: Explainer = (subject) => {

@@ -1,58 +1,150 @@
-import { isMaterialTopic } from '@egx/rules/events';
+import { isMaterialTopic, type FilingKind, type Topic } from '@egx/rules/events';
+import { sortBy, uniq } from 'es-toolkit';
 import type { Company, CompanyDirectory } from '../../model/company';
-import type { Classification, Reading, TopicFacts } from '../../model/reading';
+import type { Action, DateCheck, Reading } from '../../model/reading';
 import type { SourceItem } from '../../model/source-item';
-import type { ItemText } from '../../text/item-text';
+import { annotateText, assertsAny, type AnnotatedText } from '../../topics/lexicon';
+import { findKind } from '../../topics/notices/kinds';
+import { findCompanyTopic, findMarketTopic, readNotice } from '../../topics/notices/read';
 import { readFacts } from '../../topics/read-facts';
-import { readResultsTable } from '../../topics/results/form';
-import { findCompanies } from '../companies/find-companies';
+import { readResultsForm } from '../../topics/results/form';
 import { resolveFilingParties } from '../deal-parties';
-import { findIssuers } from '../issuer';
+import { findIssuers, findNamedIssuers, isDebtFiling } from '../issuer';
 import { classifyPressItem } from '../press/classify-press-item';
-import { isAncillaryNotice } from './ancillary-notices';
-import { classifyFiling, isDebtFiling } from './classify';
-import { hasShareCode, parseFiling } from './filing';
+import { hasKeyFact, isDenial, isNewsPause, readActions, readMarketActions } from './actions';
+import { hasShareCode, parseFiling, type Filing } from './filing';
+import { reconcileAction } from './reconcile';
 
-/** Reads an official item: an exchange filing, or a statement of the regulator or the central bank. */
-export function readFiling(item: SourceItem, directory: CompanyDirectory): Reading {
-  const filing = parseFiling(item);
-  const codedIssuers = findIssuers(filing, directory);
-  if (codedIssuers.length === 0 && isDebtFiling(filing)) {
-    const facts = readResultsTable(filing.text.body, filing.text.publicationDay) ?? {};
-    return { topic: 'debt', facts, stage: 'unstated', companyIds: [] };
+/** One language of a filing. */
+interface Version {
+  item: SourceItem;
+  filing: Filing;
+  text: AnnotatedText;
+}
+
+const MAX_NOTICE_SENTENCE_COUNT = 6;
+
+/**
+ * Reads the one or two languages of an official report: an exchange filing, or a statement of the regulator or the
+ * central bank. Returns a reading for each of `items`.
+ */
+export function readFiling(items: readonly SourceItem[], directory: CompanyDirectory): Reading[] {
+  const codedIssuers = uniq(items.flatMap((item) => findIssuers(parseFiling(item), directory)));
+  if (codedIssuers.length === 0 && items.some((item) => isDebtFiling(parseFiling(item))))
+    return items.map(readDebtFiling);
+
+  // The exchange writes in Arabic and translates into English.
+  const versions = sortBy(items, ['lang']).map((item) => {
+    const filing = parseFiling(item);
+    return { item, filing, text: annotateText(filing.text) };
+  });
+  if (
+    versions.some(
+      ({ text }) => assertsAny(text.title, 'bond') && assertsAny(text.title, 'dividend', 'couponNumber'),
+    )
+  )
+    return items.map(readDebtFiling);
+
+  const hasCode = versions.some(({ filing }) => hasShareCode(filing));
+  const issuers = hasCode ? selectIssuers(versions, directory) : findNamedIssuers(versions, directory);
+  const texts = versions.map(({ text }) => text);
+  const hasIssuer =
+    hasCode || issuers.length > 0 || texts.some(({ body }) => assertsAny(body, 'listingCommittee'));
+  const kind = findKind(
+    texts,
+    items.flatMap(({ attachments }) => attachments.map(({ name }) => name)),
+    hasIssuer,
+  );
+  const actionsByVersion = reconcileVersions(versions, kind, hasIssuer ? issuers : undefined);
+
+  const readings = versions.map(({ item, filing }, index): Reading => {
+    const [main = { topic: 'routine', stage: 'unstated', facts: {} }, ...otherActions] =
+      actionsByVersion[index] ?? [];
+    const reading = {
+      ...main,
+      companyIds: issuers.map(({ id }) => id),
+      ...(otherActions.length > 0 && { otherActions }),
+      ...(kind && { kind }),
+    };
+    return resolveFilingParties(reading, `${item.title}\n${filing.content}`, directory);
+  });
+  return items.flatMap((item) => readings[versions.findIndex((version) => version.item === item)] ?? []);
+}
+
+/** A translation sometimes keeps the codes of the filing that it was copied from. */
+function selectIssuers(versions: Version[], directory: CompanyDirectory): Company[] {
+  const [original = [], translation = []] = versions.map(({ filing }) => findIssuers(filing, directory));
+  return original.every((line) => translation.includes(line)) && translation.length > 0
+    ? translation
+    : original;
+}
+
+function readDebtFiling(item: SourceItem): Reading {
+  const { content, text } = parseFiling(item);
+  // A fund files its results on the same form as a company.
+  const [statement] = /net |صاف/i.test(content)
+    ? readResultsForm(annotateText(text).body, text.publicationDay)
+    : [];
+  return { topic: 'debt', facts: statement?.facts ?? {}, stage: 'unstated', companyIds: [] };
+}
+
+/** Returns the same actions for each version. `issuers` is undefined for a report that is about no company. */
+function reconcileVersions(
+  versions: Version[],
+  kind: FilingKind | undefined,
+  issuers: Company[] | undefined,
+): (Action & DateCheck)[][] {
+  // A company that "denies any undisclosed event" denies no report, and a long speech may deny anything in passing.
+  const isDenied =
+    kind !== 'price_move_statement' &&
+    versions.some(({ text }) => isDenial(issuers ? text.sentences : text.title));
+  const [original = [], translation = []] = versions.map((version) =>
+    readMaterialActions(version, issuers).filter(
+      ({ topic }) => !isDenied || topic === 'halt' || topic === 'results',
+    ),
+  );
+  // A loose translation can name an action that the original does not, so there it needs a figure as evidence.
+  const drafts = [
+    original,
+    translation.filter(
+      (action) => hasKeyFact(action) || original.some(({ topic }) => topic === action.topic),
+    ),
+  ];
+  // A pause only gives the market time to read the filing, which remains the news.
+  const isTitledHalt = versions.some(({ text }) => assertsAny(text.title, 'suspension'));
+  if (drafts.flat().every((action) => isNewsPause(action) && !isTitledHalt)) {
+    const topic = (issuers ? findCompanyTopic : findMarketTopic)(
+      versions.map(({ text }) => text),
+      kind,
+    );
+    const stage = isDenied ? 'denial' : 'unstated';
+    const noticeTopic = isDenied && issuers ? 'company' : topic;
+    versions.forEach(({ text }, index) =>
+      drafts[index]?.unshift(readNotice(text, kind, { topic: noticeTopic, stage })),
+    );
   }
-
-  // The regulator names a company in prose, without its codes.
-  const issuers = hasShareCode(filing) ? codedIssuers : findCompanies(item, directory);
-  const filingClassification = classifyFiling(filing.text, hasShareCode(filing) || issuers.length > 0);
-  const classification = filing.isExchangeForm
-    ? filingClassification
-    : refineProseClassification(filingClassification, item, issuers);
-  const reading = {
-    ...readStatement(filing.text, classification),
-    companyIds: classification.topic === 'debt' ? [] : issuers.map(({ id }) => id),
-  };
-  return resolveFilingParties(reading, `${item.title}\n${filing.content}`, directory);
+  const findDraft = (index: number, topic: Topic): Action | undefined =>
+    drafts[index]?.find((action) => action.topic === topic);
+  const actions = uniq(drafts.flat().map(({ topic }) => topic)).map((topic) =>
+    reconcileAction(findDraft(0, topic), findDraft(1, topic), versions[0]?.text.publicationDay ?? ''),
+  );
+  return versions.map((_, index) => actions.flatMap((action) => action[index] ?? []));
 }
 
-function readStatement(text: ItemText, classification: Classification): TopicFacts & Pick<Reading, 'stage'> {
-  const { topic, stage } = classification;
-  if (topic === 'deal' && isAncillaryNotice(text))
-    return { topic, facts: {}, stage: stage === 'correction' ? stage : 'unstated' };
-  return { ...readFacts(text, classification), stage };
-}
+function readMaterialActions({ item, filing, text }: Version, issuers: Company[] | undefined): Action[] {
+  // A speech or a press release states its news in its title, and much else in passing.
+  const isFreeProse = !filing.isExchangeForm && !item.symbol && !assertsAny(text.body, 'listingCommittee');
+  const isSpeech = isFreeProse && text.body.length > MAX_NOTICE_SENTENCE_COUNT;
+  const news = isSpeech ? { ...text, body: [], sentences: text.title } : text;
+  const actions = issuers ? readActions(news) : readMarketActions(text);
+  if (actions.length > 0 || filing.isExchangeForm) return actions;
 
-/** An official item may be worded as a headline ("Profit up 25%"), which the press vocabulary covers. */
-function refineProseClassification(
-  classification: Classification,
-  item: SourceItem,
-  issuers: Company[],
-): Classification {
-  const { topic, stage } = classification;
-  if (!['company', 'routine', 'market'].includes(topic) || stage === 'denial') return classification;
-  if (item.kind === 'earnings' && topic === 'company') return { topic: 'results', stage };
-  const pressClassification = classifyPressItem({ ...item, body: '' }, issuers);
-  const isRefinement =
-    topic === 'market' ? pressClassification.topic === 'rate' : isMaterialTopic(pressClassification.topic);
-  return isRefinement ? pressClassification : classification;
+  // An official item may be worded as a headline ("Profit up 25%"), which the press vocabulary covers.
+  const { topic, stage } = classifyPressItem({ ...item, body: '' }, issuers ?? []);
+  if (issuers && item.kind === 'earnings') return [readFacts(text, { topic: 'results', stage: 'unstated' })];
+  const action =
+    isMaterialTopic(topic) && (issuers ?? topic === 'rate') ? readFacts(text, { topic, stage }) : undefined;
+  return action && Object.keys(action.facts).length > 0 && (hasKeyFact(action) || item.symbol)
+    ? [action]
+    : [];
 }

@@ -12,7 +12,7 @@ import {
   joinPhrases,
   type TopicWording,
 } from '../../wording/phrases';
-import { composeStageTitle } from '../../wording/stage';
+import { composeMentionTitle, composeStageTitle } from '../../wording/stage';
 
 const TYPES: Record<
   NonNullable<AssemblyFacts['type']> | 'unstated',
@@ -52,10 +52,8 @@ const SECOND_MEETING_NOTE = {
   en: 'This is the second meeting, which is called when the first lacks a quorum.',
 };
 
-export function composeAssemblyWording(
-  facts: AssemblyFacts,
-  { companies, reading }: EventSubject,
-): TopicWording {
+export function composeAssemblyWording(facts: AssemblyFacts, subject: EventSubject): TopicWording {
+  const { companies, reading } = subject;
   const { name, meaning } = TYPES[facts.type ?? 'unstated'];
   const [company] = companies;
   const why = [meaning];
@@ -64,7 +62,7 @@ export function composeAssemblyWording(
       reading.stage === 'postponed' && fillTemplate(describeDate(facts.date), 'إلى {}', 'to {}');
     return { title: joinPhrases([composeStageTitle(company, reading.stage, name), newDate]), why };
   }
-  if (!company || !facts.date) return { why };
+  if (!company || !facts.date) return { title: composeMentionTitle(subject, name), why };
 
   const predicate = joinPhrases([
     { ar: 'تدعو إلى', en: 'calls' },

@@ -4,6 +4,7 @@ export const CAPITAL_ACTION_PHRASES = {
   reverseSplit: ['دمج|ضم|تجميع الأسهم|القيمة-الاسمية', 'تجزئة عكسية', 'reverse stock|share| split'],
   bonus: [
     'أسهم|أسهما|سهم|سهما|سهمين|زيادة|توزيع|توزيعات واحد|ونصف|وربع| مجانية|مجاني|مجانيا|مجانيين',
+    'توزيع|توزيعات أسهم مجانية',
     'توزيع|توزيعات أرباح في صورة|شكل أسهم',
     'stock dividend|dividends',
     'bonus|free share|shares|issue|stocks',

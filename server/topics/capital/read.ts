@@ -1,124 +1,204 @@
-import { compileVocabulary } from '@egx/rules/phrases';
 import type { CapitalFacts } from '../../model/facts';
-import type { DateCheck } from '../../model/reading';
-import { findAmounts, isPerShareSize, type Amount } from '../../text/amounts';
-import { findCueBefore, listCueValues } from '../../text/cues';
-import type { ItemText } from '../../text/item-text';
-import { roundFigure } from '../../text/numbers';
-import type { Sentence } from '../../text/sentences';
-import { buildSchedule, ENTITLEMENT_ROLES, findScheduledDates } from '../schedule';
-import { PAR_VALUE_PHRASES, readOfferTerms } from '../terms';
-import { findShareRatio, findSplitCount } from './share-ratio';
+import { findFigure, getNumber, listFigures } from '../../text/figures';
+import { isSameFigure, roundFigure } from '../../text/numbers';
+import type { AnnotatedSentence } from '../../text/terms';
+import type { Statement } from '../definition';
+import { createFigureFinder, mentionsAny, type AnnotatedText, type Concept } from '../lexicon';
+import {
+  buildSchedule,
+  ENTITLEMENT_ROLES,
+  findScheduledDates,
+  readFormerDates,
+  SUBSCRIPTION_ROLES,
+  type ScheduledDate,
+} from '../schedule';
+import { namesAction } from '../stage';
 
-type CapitalAction = Exclude<CapitalFacts['action'], undefined | 'reverse_split'>;
+type CapitalAction = NonNullable<CapitalFacts['action']>;
+type Figures = ReturnType<typeof findFigures>;
 
 /** Most specific first: a bonus issue is also an increase. */
-export const CAPITAL_PHRASES: Record<CapitalAction, string[]> = {
-  bonus: [
-    'أسهم|أسهما|سهم|سهما|سهمين|زيادة|توزيعات واحد| مجانية|مجاني|مجانيا|مجانيين',
-    'stock dividend|dividends',
-    'bonus|free share|shares|issue|stocks',
-  ],
-  rights: [
-    'حق|حقوق اكتتاب|أولوية',
-    'باب الاكتتاب في أسهم| زيادة',
-    'قدامى المساهمين',
-    'المساهمين القدامى',
-    'rights|right issue|offering',
-    'subscription right|rights',
-    'existing|old shareholders to subscribe',
-  ],
-  split: [
-    'تجزئة|تجزئ|تقسيم سهم|أسهم|القيمة-الاسمية',
-    'stock|share|value split',
-    'split|splits|splitting the|its| par|nominal|stock|shares',
-  ],
-  decrease: [
-    'تخفيض|خفض|تخفض|يخفض|تقليص|تقلص|يقلص رأسمال|رأس-مال',
-    'capital decrease|reduction|cut',
-    'decrease|decreasing|reduce|reduces|reducing|reduction|cut|cuts|cutting of|in| the|its| company-s| issued| capital',
-  ],
-  increase: [
-    'زيادة|رفع|ترفع|يرفع|تزيد|يزيد|مضاعفة|تضاعف|يضاعف رأسمال|رأس-مال',
-    'capital increase|hike|raise',
-    'increase|increases|increasing|raise|raises|raising|hike|hikes|lift|lifts|double|doubles|ups of|in| the|its| company-s| issued|paid-in| capital',
-  ],
-};
-const ACTIONS_BY_PRIORITY = Object.keys(CAPITAL_PHRASES) as CapitalAction[];
-const CAPITAL_ACTIONS = compileVocabulary(CAPITAL_PHRASES);
-export const REVERSE_SPLIT_PHRASES = [
-  'دمج الأسهم|القيمة-الاسمية',
-  'تجزئة عكسية',
-  'reverse stock|share| split',
-];
-const QUALIFIERS = compileVocabulary({
-  reverseSplit: REVERSE_SPLIT_PHRASES,
-  employeePlan: ['إثابة|للعاملين', 'ESOP|employee|employees'],
-  waivedRights: ['دون|عدم|إلغاء إعمال| حق|حقوق أولوية', 'without|waiving pre-emptive|preemptive'],
-});
-const MEASURES = compileVocabulary({
-  capital: ['رأسمال|رأس-مال|المصدر|المدفوع', 'capital|issued'],
-  parValue: PAR_VALUE_PHRASES,
-  other: ['المرخص|المصرح|أرباح|إيرادات|خسائر', 'authorized|authorised capital|', 'profit|profits|revenue'],
-});
-const BOUNDS = compileVocabulary({ from: ['من', 'from'], to: ['إلى|ليصبح|لتصبح|ليبلغ|ليصل', 'to'] });
+export const CAPITAL_ACTIONS = new Map<Concept, CapitalAction>([
+  ['reverseSplit', 'reverse_split'],
+  ['bonus', 'bonus'],
+  ['rights', 'rights'],
+  ['split', 'split'],
+  ['decrease', 'decrease'],
+  ['increase', 'increase'],
+  ['increaseListing', 'increase'],
+]);
+const CAPITAL = 'capital|increase|increaseListing|decrease';
+const RATIO_TO_ONE = /(?<![\d:])(?:(\d{1,3}):1|1:(\d{1,3}))(?![\d:])/;
 
-export function readCapitalFacts(text: ItemText): CapitalFacts & DateCheck {
+// The gaps of 25 terms hold a company's full name in both languages.
+const findFigures = createFigureFinder({
+  other: ['authorized ~25 from|to|becomes [AMOUNT]', 'authorized ~25 from AMOUNT ~3 to|becomes [AMOUNT]'],
+  oldCapital: [
+    `${CAPITAL} ~25 from [AMOUNT] ~6 to|becomes`,
+    `${CAPITAL} ~25 to AMOUNT from|insteadOf [AMOUNT]`,
+  ],
+  newCapital: [`${CAPITAL} ~25 to|becomes [AMOUNT]`, `${CAPITAL} ~25 AMOUNT|PERCENT ~6 to|becomes [AMOUNT]`],
+  change: ['AMOUNT changeBy [AMOUNT]'],
+  oldShareCount: ['shareCount before ~2 [NUMBER]'],
+  newShareCount: ['shareCount after ~2 [NUMBER]'],
+  oldParValue: ['parValue before ~1 [PRICE]', 'parValue|split ~~16 from [PRICE] perShare? to|becomes'],
+  newParValue: ['parValue after ~1 [PRICE]', 'parValue|split ~~16 from PRICE perShare? to|becomes [PRICE]'],
+  parValue: ['parValue ~2 [PRICE]', '[PRICE] parValue'],
+  premium: ['premium [PRICE]', '[PRICE] perShare? reason? premium'],
+  fee: ['fee ~1 [PRICE]', '[PRICE] perShare? reason? fee'],
+  pricePerShare: [
+    'price ~3 [PRICE]',
+    'subscription|share ~4 fairValue ~2 [PRICE]',
+    'rights|subscription [PRICE] perShare',
+  ],
+  shareRatio: ['[RATIO]'],
+  sharePercent: [
+    'bonus [PERCENT]',
+    'bonus ~6 [PERCENT] from? capital',
+    'rights|subscription [PERCENT] from shareCount',
+  ],
+});
+
+export function readCapital(text: AnnotatedText): Statement<CapitalFacts> {
   const { sentences, publicationDay } = text;
-  const qualifiers = listCueValues(QUALIFIERS, sentences);
-  // Its ratio and dates would be worded as those of a split.
-  if (qualifiers.includes('reverseSplit')) return {};
-  const action = findAction(sentences, qualifiers);
-  const capital = findChange(sentences, 'capital');
-  const offerTerms = action === 'rights' || action === 'increase' ? readOfferTerms(text) : {};
-  const currency = offerTerms.currency ?? capital.to?.currency;
+  const figures = findFigures(sentences);
+  const getValue = (role: Figures[number]['role']): number | undefined =>
+    getNumber(findFigure(figures, role));
+  const isIncrease = (getValue('newCapital') ?? 0) > (getValue('oldCapital') ?? Infinity);
+  const isListing = listFigures(figures, 'newCapital')
+    .slice(0, 1)
+    .some(({ sentence }) => mentionsAny([sentence], 'increaseListing'));
+  const action =
+    findAction(sentences, { hasRatio: getValue('shareRatio') !== undefined, isListing }) ??
+    (isIncrease ? 'increase' : undefined);
+  // The subscription for shares that the exchange is now listing is over.
+  const isPaidUp = action === 'increase' && isListing;
+  const isSubscription = action === 'rights' || action === 'increase';
+  const price = isSubscription ? findPrice(figures, action) : {};
+  const currency = price.currency ?? findFigure(figures, 'newCapital')?.currency;
+  const capital =
+    findFigure(figures, 'newCapital')?.currency === currency && currency !== undefined
+      ? { oldCapital: getValue('oldCapital'), newCapital: getValue('newCapital') }
+      : {};
+  const ratios = listRatios(action, getValue, sentences);
+  const dates = isPaidUp || action === 'decrease' ? [] : findDates(text, action);
+  const dateRoles = isSubscription
+    ? (['cutOffDate', 'exDate', ...SUBSCRIPTION_ROLES] as const)
+    : ENTITLEMENT_ROLES;
+  const agreedRatio = ratios.find((ratio, index) =>
+    ratios.slice(index + 1).some((other) => isSameFigure(ratio, other)),
+  );
   return {
-    action,
-    shareRatio: action === 'split' ? findSplitRatio(sentences) : findShareRatio(sentences),
-    ...(capital.to &&
-      capital.to.currency === currency && { oldCapital: capital.from?.value, newCapital: capital.to.value }),
-    ...offerTerms,
-    currency,
-    ...buildSchedule(findScheduledDates(text), ENTITLEMENT_ROLES, publicationDay),
+    facts: {
+      action,
+      shareRatio: agreedRatio ?? ratios[0],
+      ...capital,
+      ...price,
+      currency,
+      ...buildSchedule(dates, dateRoles, publicationDay),
+      ...readFormerDates(dates, dateRoles),
+    },
+    figures: [...figures, ...dates],
+    disputedFacts: [
+      ...(ratios.length > 1 && !agreedRatio ? ['shareRatio'] : []),
+      ...(isPossibleChange({ action, ...capital }, getValue('change')) ? [] : ['oldCapital', 'newCapital']),
+    ],
   };
 }
 
-function findAction(sentences: Sentence[], qualifiers: string[]): CapitalAction | undefined {
-  const statedActions = listCueValues(CAPITAL_ACTIONS, sentences);
-  const action = ACTIONS_BY_PRIORITY.find((candidate) => statedActions.includes(candidate));
-  if (action === 'rights' && qualifiers.includes('waivedRights')) return 'increase';
+function findAction(
+  sentences: AnnotatedSentence[],
+  { hasRatio, isListing }: { hasRatio: boolean; isListing: boolean },
+): CapitalAction | undefined {
+  const concepts = [...CAPITAL_ACTIONS.keys()];
+  const concept =
+    concepts.find((candidate) => namesAction(sentences, [candidate])) ??
+    concepts.find((candidate) => mentionsAny(sentences, candidate));
   // Free shares for employees have no ratio, and shareholders get none of them.
-  return action === 'bonus' && qualifiers.includes('employeePlan') && !findShareRatio(sentences)
-    ? 'increase'
-    : action;
+  const isPlainIncrease =
+    (concept === 'rights' && (isListing || mentionsAny(sentences, 'waivedRights'))) ||
+    (concept === 'bonus' && !hasRatio && mentionsAny(sentences, 'employees'));
+  return isPlainIncrease ? 'increase' : concept && CAPITAL_ACTIONS.get(concept);
 }
 
-/** Reads "from X to Y" for `measure`. */
-function findChange(sentences: Sentence[], measure: 'capital' | 'parValue'): { from?: Amount; to?: Amount } {
-  const change: { from?: Amount; to?: Amount } = {};
-  for (const sentence of sentences) {
-    const measures = MEASURES.findLongest(sentence.tokens);
-    const bounds = BOUNDS.findLongest(sentence.tokens);
-    for (const amount of findAmounts(sentence)) {
-      const bound = findCueBefore(bounds, amount, 1)?.value;
-      const hasExpectedSize = isPerShareSize(amount) === (measure === 'parValue');
-      if (bound && hasExpectedSize && findCueBefore(measures, amount)?.value === measure)
-        change[bound] ??= amount;
-    }
-  }
-  return change;
-}
-
-function findSplitRatio(sentences: Sentence[]): number | undefined {
-  const { from, to } = findChange(sentences, 'parValue');
-  if (from && to) return roundFigure(from.value / to.value);
-  // "1-for-10" may be a reverse split, or a split written backwards.
-  const ratio = findShareRatio(sentences) ?? findSplitCount(sentences) ?? 0;
-  return ratio > 1 ? ratio : undefined;
-}
-
-export function findBonusShareRatio(sentences: readonly Sentence[]): number | undefined {
-  return findShareRatio(
-    sentences.filter((sentence) => listCueValues(CAPITAL_ACTIONS, [sentence]).includes('bonus')),
+/** A split pays nothing out: its "distribution date" is the first session at the new par value. */
+function findDates(text: AnnotatedText, action: CapitalAction | undefined): ScheduledDate[] {
+  const isSplit = action === 'split' || action === 'reverse_split';
+  return findScheduledDates(text, 'capital').map((date) =>
+    isSplit && date.role === 'paymentDate' ? { ...date, role: 'exDate' } : date,
   );
+}
+
+/** A subscriber pays the par value and any premium. Fees are no part of the price. */
+function findPrice(
+  figures: Figures,
+  action: CapitalAction,
+): Pick<CapitalFacts, 'pricePerShare' | 'currency'> {
+  const [stated, ...others] = listFigures(figures, 'pricePerShare');
+  if (stated)
+    return others.every(({ value }) => value === stated.value)
+      ? { pricePerShare: getNumber(stated), currency: stated.currency }
+      : {};
+  const parValue = findFigure(figures, 'parValue');
+  const premium = getNumber(findFigure(figures, 'premium'));
+  if (!parValue) return {};
+  const isAtPar =
+    (action === 'rights' || mentionsAny([parValue.sentence], 'subscription')) &&
+    !mentionsAny([parValue.sentence], 'premium', 'fairValue');
+  if (!premium && !isAtPar) return {};
+  return {
+    pricePerShare: roundFigure((getNumber(parValue) ?? 0) + (premium ?? 0)),
+    currency: parValue.currency,
+  };
+}
+
+/** Returns the stated ratio, and then each one that other figures of the text imply. */
+function listRatios(
+  action: CapitalAction | undefined,
+  getValue: (role: Figures[number]['role']) => number | undefined,
+  sentences: AnnotatedSentence[],
+): number[] {
+  const divide = (numerator = NaN, denominator = NaN): number => numerator / denominator;
+  const countRatio = divide(getValue('newShareCount'), getValue('oldShareCount'));
+  const parRatio = roundFigure(divide(getValue('oldParValue'), getValue('newParValue')));
+  const stated = getValue('shareRatio') ?? NaN;
+  switch (action) {
+    case 'bonus':
+    case 'rights':
+      return [stated, roundFigure(divide(getValue('sharePercent'), 100)), roundFigure(countRatio - 1)].filter(
+        isPositive,
+      );
+    // "1-for-10" may be a reverse split or a split written backwards, but 1:10 and 10:1 are the same split.
+    case 'split':
+      return [stated, findSplitCount(sentences), countRatio, parRatio].filter((ratio) =>
+        isPositive(ratio - 1),
+      );
+    case 'reverse_split':
+      return [stated, countRatio, parRatio].filter((ratio) => ratio > 0 && ratio < 1);
+    default:
+      return [];
+  }
+}
+
+/** The capital moves in the direction of the action, and by the amount that the text gives for the change. */
+function isPossibleChange(
+  { action, oldCapital, newCapital }: CapitalFacts,
+  change: number | undefined,
+): boolean {
+  if (!oldCapital || !newCapital) return true;
+  const difference = action === 'decrease' ? oldCapital - newCapital : newCapital - oldCapital;
+  return difference > 0 && (!change || isSameFigure(difference, change));
+}
+
+function isPositive(value: number): boolean {
+  return Number.isFinite(value) && value > 0;
+}
+
+const findSplitFigures = createFigureFinder({ count: ['split ~4 to [NUMBER] share'] });
+
+function findSplitCount(sentences: AnnotatedSentence[]): number {
+  const splitSentences = sentences.filter((sentence) => mentionsAny([sentence], 'split'));
+  const [, before, after] = splitSentences.map(({ text }) => RATIO_TO_ONE.exec(text)).find(Boolean) ?? [];
+  const count = getNumber(findSplitFigures(splitSentences)[0]) ?? Number(before ?? after);
+  return count <= 1000 ? count : NaN;
 }

@@ -15,7 +15,7 @@ import {
   type TopicWording,
 } from '../../wording/phrases';
 import { appendCutOff, describeSchedule, explainEntitlement } from '../../wording/schedule';
-import { composeStageTitle } from '../../wording/stage';
+import { composeMentionTitle, composeStageTitle } from '../../wording/stage';
 
 type CapitalAction = NonNullable<CapitalFacts['action']>;
 
@@ -23,6 +23,15 @@ const EXAMPLE_SHARE_COUNT = 100;
 const MAX_RATIO_DENOMINATOR = 20;
 const RATIO_TOLERANCE = 1e-6;
 
+const NAMES: Record<CapitalAction | 'unstated', Localized> = {
+  bonus: { ar: 'توزيع أسهم مجانية', en: 'bonus shares' },
+  rights: { ar: 'اكتتاب قدامى المساهمين', en: 'a rights issue' },
+  split: { ar: 'تجزئة السهم', en: 'a share split' },
+  reverse_split: { ar: 'دمج الأسهم', en: 'a reverse split' },
+  increase: { ar: 'زيادة رأس المال', en: 'a capital increase' },
+  decrease: { ar: 'خفض رأس المال', en: 'a capital reduction' },
+  unstated: { ar: 'تعديل رأس المال', en: 'a change in capital' },
+};
 const MEANINGS: Record<CapitalAction | 'unstated', Localized> = {
   bonus: {
     ar: 'الأسهم المجانية تزيد عدد أسهم كل مساهم دون مقابل، ويُعدَّل سعر السهم بما يعادلها، فلا تغيّر وحدها قيمة ما يملكه.',
@@ -58,15 +67,15 @@ const ENTITLEMENTS: Partial<Record<CapitalAction, Localized>> = {
   rights: { ar: 'المشاركة في الاكتتاب', en: 'the option to subscribe' },
 };
 
-export function composeCapitalWording(
-  facts: CapitalFacts,
-  { companies, reading }: EventSubject,
-): TopicWording {
+export function composeCapitalWording(facts: CapitalFacts, subject: EventSubject): TopicWording {
+  const { companies, reading } = subject;
   const [company] = companies;
   const action = describeAction(facts);
-  const title = company && action && composeStageTitle(company, reading.stage, action);
+  const name = NAMES[facts.action ?? 'unstated'];
   const meaning = MEANINGS[facts.action ?? 'unstated'];
-  if (!title || isWithdrawn(reading.stage)) return { title, why: [meaning] };
+  if (!company || !action) return { title: composeMentionTitle(subject, name), why: [meaning] };
+  const title = composeStageTitle(company, reading.stage, action);
+  if (isWithdrawn(reading.stage)) return { title, why: [meaning] };
 
   const entitlement = facts.action && ENTITLEMENTS[facts.action];
   return {
@@ -102,6 +111,17 @@ function describeAction(facts: CapitalFacts): Localized | null {
         { ar: 'تجزئة السهم', en: 'split of each share' },
         fillTemplate(describeShares(facts.shareRatio), 'إلى {}', 'into {}'),
       ]);
+    case 'reverse_split':
+      return (
+        fillTemplate(
+          describeShares(facts.shareRatio && 1 / facts.shareRatio),
+          'دمج كل {} في سهم واحد',
+          'reverse split of every {} into one',
+        ) ?? {
+          ar: 'دمج الأسهم',
+          en: 'reverse split',
+        }
+      );
     case 'increase':
       return fillTemplate(capital, 'زيادة رأس المال إلى {}', 'capital increase to {}');
     case 'decrease':
@@ -147,6 +167,7 @@ function describeExample({ action, shareRatio = 0 }: CapitalFacts): OptionalPhra
         `${owner.en} may subscribe for another {}.`,
       );
     case 'split':
+    case 'reverse_split':
       return fillTemplate(
         shares,
         `يحصل ${owner.ar} على {} بدلًا منها.`,
@@ -168,16 +189,17 @@ function describeCapitalChange({ oldCapital, newCapital, currency }: CapitalFact
 }
 
 function describeDates(facts: CapitalFacts): OptionalPhrase[] {
-  if (facts.action !== 'split') return describeSchedule(facts);
+  if (facts.action !== 'split' && facts.action !== 'reverse_split') return describeSchedule(facts);
+  const change = facts.action === 'split' ? 'التجزئة' : 'الدمج';
   return [
     fillTemplate(
       describeFullDate(facts.cutOffDate),
-      'آخر جلسة قبل التجزئة: {}.',
+      `آخر جلسة قبل ${change}: {}.`,
       'Last session before the split: {}.',
     ),
     fillTemplate(
       describeFullDate(facts.exDate ?? facts.paymentDate),
-      'سريان التجزئة: {}.',
+      `سريان ${change}: {}.`,
       'The split takes effect: {}.',
     ),
   ];

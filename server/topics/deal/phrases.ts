@@ -1,7 +1,7 @@
 export const DEAL_PHRASES = {
   tenderOffer: [
     'عرض|عرضا|عروض شراء إجباري|إجباريا|اختياري|اختياريا|مختلط',
-    'عرض الشراء',
+    'عرض شراء',
     'عرض شراء أسهم|لأسهم|على-أسهم',
     'tender|purchase|takeover|mandatory offer|bid',
     'MTO',
@@ -30,11 +30,11 @@ export const DEAL_PHRASES = {
   consideration: ['مقابل', 'for|worth'],
   bidder: ['مقدم|مقدما من', 'submitted|presented|made|launched by'],
   offerPeriod: ['سريان', 'فترة|مدة العرض', 'validity|offer-period|valid'],
+  minimum: ['حد أدنى', 'لا تقل|يقل عن', 'minimum|at-least'],
   /** A percentage or a sum after one of these is not what changes hands. */
   otherMeasure: [
-    'نمو|عائد|خصم|تقييم|تملك|يملك|تمتلك|يمتلك|المالكة|المالك|المملوكة|المكملة|حد-أدنى',
-    'لا تقل|يقل عن',
-    'growth|discount|IRR|return|valuation|valuing|values|owns|owning|owned|holds|minimum|at-least',
+    'نمو|عائد|خصم|تقييم|تملك|يملك|تمتلك|يمتلك|المالكة|المالك|المملوكة|المكملة',
+    'growth|discount|IRR|return|valuation|valuing|values|owns|owning|owned|holds',
     'completing|complementing|complementary|remaining',
   ],
   /** A purchase or a sale is a deal only when its object is a company or its shares. */

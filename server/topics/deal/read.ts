@@ -1,73 +1,111 @@
-import { compileVocabulary } from '@egx/rules/phrases';
+import { takeWhile, uniq } from 'es-toolkit';
 import type { DealFacts } from '../../model/facts';
-import { findAmounts, isPerShareSize, type Amount } from '../../text/amounts';
-import { findCueAfter, findCueBefore, listCueValues } from '../../text/cues';
-import type { ItemText } from '../../text/item-text';
-import type { Sentence } from '../../text/sentences';
-import { findSharePrice, findStakes } from '../terms';
+import { findFigure, getNumber, listFigures } from '../../text/figures';
+import { locateSpan } from '../../text/sentences';
+import type { AnnotatedSentence } from '../../text/terms';
+import type { Statement } from '../definition';
+import { createFigureFinder, mentionsAny, type AnnotatedText } from '../lexicon';
+import { buildSchedule, findScheduledDates } from '../schedule';
 
-const MAX_VALUE_GAP = 3;
-
-export const DEAL_PHRASES = {
-  tender_offer: [
-    'عرض|عرضا|عروض شراء إجباري|إجباريا|اختياري|اختياريا',
-    'عرض الشراء',
-    'عرض شراء أسهم|لأسهم|على-أسهم',
-    'tender|purchase|takeover|mandatory offer|bid',
-    'MTO',
-  ],
-  merger: ['اندماج|دمج|تندمج|يندمج|تدمج|يدمج', 'merger|merge|merges|merging'],
-  acquisition: [
-    'استحواذ|يستحوذ|تستحوذ|استحوذ|استحوذت',
-    'شراء|تشتري|يشتري|يرفع|ترفع|رفع|رفعت|زيادة حصة|حصص',
-    'acquisition|acquire|acquires|acquired|acquiring|takeover',
-    'buy|buys|purchase-of|raises|ups|up|increases a|its| stake|stakes',
-  ],
-  stake_sale: [
-    'بيع|تبيع|يبيع|باعت|باع|يخفض|تخفض|خفض|خفضت|يقلص|تقلص كامل| حصة|حصص',
-    'تخارج|تتخارج|يتخارج',
-    'بيع جزء من حصة',
-    'عرض|عرضا شراء|لشراء لكامل|كامل| حصتها|لحصتها',
-    'purchase offer for its entire| stake|subsidiary',
-    'sell|sells|sold|selling|sale-of|cuts|reduces|trims a|its| entire| stake|stakes',
-    'sells|exits|divests|divestment',
-  ],
+const ACTIONS: Partial<Record<string, DealFacts['action']>> = {
+  tenderOffer: 'tender_offer',
+  merger: 'merger',
+  acquisition: 'acquisition',
+  stakeSale: 'stake_sale',
 };
-const DEAL_ACTIONS = compileVocabulary(DEAL_PHRASES);
-const VALUE_CUES = compileVocabulary({
-  value: ['قيمة|مقابل|ب|بنحو|بمبلغ|صفقة', 'for|worth|deal|transaction|acquisition'],
-});
-const OTHER_MEASURES = compileVocabulary({
-  other: [
-    'أرباح|ربح|خسائر|إيرادات|مبيعات|تقييم|قرض|استثمارات|محفظة|برأسمال|قيمة-سوقية',
-    'profit|profits|revenue|revenues|valuation|valuing|values|loan|portfolio',
-  ],
-});
+const TRADE = 'tenderOffer|acquisition|stakeSale|stake|purchase|sale|floated|publicOffering|offer';
+const OTHER_MEASURES = 'otherMeasure|earnings|netProfit|netLoss|premium|otherPrice';
+const MAX_NAME_LENGTH = 12;
+/** The words that follow a bidder's name. */
+const NAME_ENDS = /^(لشراء|للاستحواذ|علي|لاسهم|بسعر|وذلك|ليصبح|بشان|حتي|طبقا|وفقا|ش|مقدم|to|on|at|s|sae)$/;
 
-export function readDealFacts({ sentences }: ItemText): DealFacts {
-  const actions = listCueValues(DEAL_ACTIONS, sentences);
-  const price = findSharePrice(sentences);
-  const value = sentences
-    .flatMap(findDealValues)
-    .find(({ currency }) => !price || currency === price.currency);
-  const isTenderOffer = actions.includes('tender_offer');
+/** Also reads the terms of a public offering, which is a sale of a stake. */
+export const findTradeFigures = createFigureFinder({
+  other: [
+    `${OTHER_MEASURES} ~3 [PERCENT|AMOUNT|PRICE]`,
+    'minimum ~~8 [PERCENT]',
+    'otherMeasure word? word? NUMBER share and? representing? [PERCENT]',
+    '[PERCENT|AMOUNT] premium|earnings|netProfit',
+    'parValue|fairValue|fee ~5 [PRICE]',
+    'from|insteadOf|raised|changeBy [PERCENT|PRICE]',
+    'otherPrice NUMBER|PERCENT|PRICE and [PERCENT|PRICE]',
+  ],
+  pricePerShare: ['price ~5 [PRICE]', 'becomes price? [PRICE] perShare'],
+  resultingStakePercent: ['stake|stakeSale|acquisition ~~10 to|becomes [PERCENT]'],
+  /** "Up to 90%, by buying shares that are 57.5%" seeks 57.5%: the bidder owns the rest. */
+  countedStake: ['NUMBER share and? representing? until? [PERCENT]'],
+  ceiling: ['until|upTo [PERCENT]'],
+  stakePercent: [
+    `${TRADE}|representing ~5 [PERCENT]`,
+    '[PERCENT] stake',
+    '[PERCENT] from? word? share|capital',
+  ],
+  value: [`${TRADE}|merger|consideration ~12 [AMOUNT]`, 'PERCENT ~10 [AMOUNT]', '[AMOUNT] offer|acquisition'],
+});
+const findBarePrices = createFigureFinder({ pricePerShare: ['[PRICE] perShare|share'] });
+
+export function readDeal(text: AnnotatedText): Statement<DealFacts> {
+  const { sentences, publicationDay } = text;
+  const { figures, ...price } = readSharePrice(sentences);
+  const value = listFigures(figures, 'value').find(
+    ({ currency }) => currency === (price.currency ?? currency),
+  );
+  const isTenderOffer = mentionsAny(sentences, 'tenderOffer');
+  const stake =
+    findFigure(figures, 'countedStake') ??
+    (isTenderOffer ? findFigure(figures, 'ceiling') : undefined) ??
+    findFigure(figures, 'stakePercent');
+  const dates = isTenderOffer ? findScheduledDates(text) : [];
+  const [firstAction] = sentences.flatMap(({ terms }) =>
+    terms.flatMap(({ concept }) => ACTIONS[concept] ?? []),
+  );
   return {
-    action: isTenderOffer ? 'tender_offer' : actions[0],
-    pricePerShare: price?.value,
-    value: value?.value,
-    currency: (price ?? value)?.currency,
-    ...findStakes(sentences, { allowsCeiling: isTenderOffer }),
+    facts: {
+      action: isTenderOffer ? 'tender_offer' : firstAction,
+      ...price,
+      value: getNumber(value),
+      currency: price.currency ?? value?.currency,
+      stakePercent: (getNumber(stake) ?? Infinity) <= 100 ? getNumber(stake) : undefined,
+      resultingStakePercent: getNumber(findFigure(figures, 'resultingStakePercent')),
+      bidder: isTenderOffer ? sentences.map(findBidder).find(Boolean) : undefined,
+      ...buildSchedule(dates, ['offerStart', 'offerEnd'], publicationDay),
+    },
+    figures: [...figures, ...dates],
   };
 }
 
-function findDealValues(sentence: Sentence): Amount[] {
-  const valueCues = VALUE_CUES.findLongest(sentence.tokens);
-  // A prefix marks a company's name: للاستثمارات.
-  const otherMeasures = OTHER_MEASURES.findLongest(sentence.tokens).filter(({ prefix }) => prefix !== 'لل');
-  return findAmounts(sentence).filter(
-    (amount) =>
-      !isPerShareSize(amount) &&
-      !(findCueBefore(otherMeasures, amount) ?? findCueAfter(otherMeasures, amount, 0)) &&
-      (findCueBefore(valueCues, amount, MAX_VALUE_GAP) ?? findCueAfter(valueCues, amount, 0)),
+/** Reads the price of one share. There is none when the text gives several, as competing bids do. */
+export function readSharePrice(
+  sentences: AnnotatedSentence[],
+): Pick<DealFacts, 'pricePerShare' | 'currency'> & { figures: ReturnType<typeof findTradeFigures> } {
+  const tradeFigures = findTradeFigures(sentences);
+  const barePrices = findBarePrices(sentences).filter(
+    (price) =>
+      !tradeFigures.some(({ sentence, start }) => sentence === price.sentence && start === price.start),
   );
+  const figures = [...tradeFigures, ...barePrices];
+  const prices = listFigures(figures, 'pricePerShare');
+  const price = uniq(prices.map(getNumber)).length === 1 ? prices[0] : undefined;
+  return { figures, pricePerShare: getNumber(price), currency: price?.currency };
+}
+
+function findBidder(sentence: AnnotatedSentence): DealFacts['bidder'] {
+  const { terms, tokens, separators, text, offset } = sentence;
+  const start = terms.find(({ concept, context }) => concept === 'bidder' && !context)?.end ?? tokens.length;
+  const { length } = takeWhile(tokens.slice(start), (token, index) => {
+    const isPreposition = token === 'for' && /^(the|up|all|shares|\d)/.test(tokens[start + index + 1] ?? '');
+    return (
+      !NAME_ENDS.test(token) &&
+      !isPreposition &&
+      (index < 2 || !/[(,،]/.test(separators[start + index] ?? ''))
+    );
+  });
+  const isNamed =
+    length > 1 &&
+    length <= MAX_NAME_LENGTH &&
+    !/^(the company|the bank)$/.test(tokens.slice(start, start + length).join(' '));
+  if (!isNamed) return undefined;
+  const [from, to] = locateSpan(sentence, { start, end: start + length });
+  const name = text.slice(from - offset, to - offset).replace(/["“”«»/()\s]+/g, ' ');
+  return /\p{Script=Arabic}/u.test(text) ? { ar: name } : { en: name };
 }

@@ -6,6 +6,7 @@ import { getCompanyName, prefixCompanyName } from '../../wording/company-name';
 import {
   composeSentence,
   describeAmount,
+  describeFullDate,
   describeMoney,
   describePercent,
   describeQuote,
@@ -14,7 +15,7 @@ import {
   type OptionalPhrase,
   type TopicWording,
 } from '../../wording/phrases';
-import { describeMention, describeStage } from '../../wording/stage';
+import { composeMentionTitle, describeMention, describeStage } from '../../wording/stage';
 
 type DealAction = NonNullable<DealFacts['action']> | 'unstated';
 
@@ -52,10 +53,22 @@ export function composeDealWording(facts: DealFacts, subject: EventSubject): Top
   const meaning = MEANINGS[facts.action ?? 'unstated'];
   // The facts do not name the parties' roles, which a press headline does.
   if (subject.standing !== 'official') return { why: [meaning] };
-  return { title: composeTitle(facts, subject), why: [explainOfferPrice(facts, subject), meaning] };
+  return {
+    title: composeTitle(facts, subject),
+    summary: isWithdrawn(subject.reading.stage) ? [] : describeOfferPeriod(facts),
+    why: [explainOfferPrice(facts, subject), meaning],
+  };
 }
 
-function composeTitle(facts: DealFacts, { companies, reading }: EventSubject): OptionalPhrase {
+function describeOfferPeriod({ offerStart, offerEnd }: DealFacts): OptionalPhrase[] {
+  return [
+    fillTemplate(describeFullDate(offerStart), 'بدء سريان العرض: {}.', 'The offer opens: {}.'),
+    fillTemplate(describeFullDate(offerEnd), 'نهاية سريان العرض: {}.', 'The offer closes: {}.'),
+  ];
+}
+
+function composeTitle(facts: DealFacts, subject: EventSubject): OptionalPhrase {
+  const { companies, reading } = subject;
   const [company] = companies;
   if (!company) return null;
   const dealName = DEAL_NAMES[facts.action ?? 'unstated'];
@@ -74,14 +87,16 @@ function composeTitle(facts: DealFacts, { companies, reading }: EventSubject): O
     // A completed offer's stake may be the one acquired, and not the ceiling.
     const ceiling = reading.stage !== 'completed' && stake;
     const scope = fillTemplate(ceiling, 'حتى {} من أسهم', 'for up to {} of') ?? { ar: 'لأسهم', en: 'for' };
-    return describeOffer([scope, getCompanyName(company), price]);
+    const { ar, en } = facts.bidder ?? {};
+    const bidder = { ar: ar ? `من ${ar}` : '', en: en ? `by ${en}` : '' };
+    return describeOffer([scope, getCompanyName(company), price, bidder]);
   }
 
   const terms = [
     fillTemplate(stake, 'بنسبة {}', 'of {}'),
     fillTemplate(describeAmount(facts.value, facts.currency), 'مقابل {}', 'for {}') ?? price,
   ];
-  if (!terms.some(Boolean)) return null;
+  if (!terms.some(Boolean)) return facts.action && composeMentionTitle(subject, dealName);
   return prefixCompanyName(company, describeStage(reading.stage, joinPhrases([dealName, ...terms])));
 }
 

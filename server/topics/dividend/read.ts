@@ -1,156 +1,155 @@
-import { compileVocabulary } from '@egx/rules/phrases';
-import { omit, sum, uniqBy } from 'es-toolkit';
+import { omit, partition, sortBy, sum, uniq, uniqBy } from 'es-toolkit';
 import type { DividendFacts } from '../../model/facts';
 import type { DateCheck } from '../../model/reading';
-import { findAmounts, findCurrency, isPerShareSize, type Amount } from '../../text/amounts';
-import { findCueAfter, findCueBefore, listCueValues } from '../../text/cues';
-import type { ItemText } from '../../text/item-text';
-import { parseNumber, roundFigure } from '../../text/numbers';
-import { splitField, type Sentence, type Span } from '../../text/sentences';
-import { findBonusShareRatio } from '../capital/read';
-import { buildSchedule, ENTITLEMENT_ROLES, findScheduledDates, type ScheduledDate } from '../schedule';
-import { PAR_VALUE_PHRASES, PER_SHARE } from '../terms';
+import { findCurrency } from '../../text/amounts';
+import { findFigure, getNumber, listFigures, type Figure } from '../../text/figures';
+import { roundFigure } from '../../text/numbers';
+import type { Statement } from '../definition';
+import { assertsAny, createFigureFinder, type AnnotatedText } from '../lexicon';
+import { buildSchedule, ENTITLEMENT_ROLES, findScheduledDates, readFormerDates } from '../schedule';
 
-interface DividendAmount {
-  value: number;
-  currency: string | undefined;
-  /** A `field` is a `label: value` line, which filings repeat for instalments. */
-  form: 'instalment' | 'field' | 'prose';
-}
+/** A form rounds or truncates each amount to three decimals. */
+const ROUNDING_STEP = 0.001;
+const MAX_RELATIVE_ERROR = 0.02;
+const ORDINALS = [/اول|first|1/, /ثاني|second|2/, /ثالث|third|3/, /رابع|fourth|4/];
+const OTHER_MEASURES =
+  'parValue|earnings|netProfit|capital|increase|price|otherPrice|employees|insteadOf|from';
 
-/** Allows for instalments that the source rounded. */
-const SUM_TOLERANCE = 0.005;
-
-const INSTALMENTS_PHRASES = ['قسطين|دفعتين|أقساط|دفعات', 'instalments|installments|tranches'];
-const AMOUNT_CUES = compileVocabulary({
-  dividend: [
-    'توزيع|توزيعا|توزيعات|توزع|يوزع|صرف|تصرف|كوبون|كوبونا أرباح|أرباحا|',
-    'أرباح|أرباحا نقدية|على-المساهمين',
-    'عن|من صافي| أرباح',
-    'dividend|dividends|coupon|pay|pays|payout|distribute|distributes|DPS',
-  ],
-  instalment: ['قسط|دفعة', 'instalment|installment|tranche'],
-  instalments: INSTALMENTS_PHRASES,
+const findFigures = createFigureFinder({
+  couponNumber: ['couponNumber [NUMBER]'],
   other: [
-    ...PAR_VALUE_PHRASES,
-    'أرباح|ربح|تربح|يربح|ربحية|إيرادات|مبيعات|رأسمال|رأس-مال|سعر|احتجاز|ترحيل|احتياطي|العاملين|مكافأة',
-    'بدلا-من|مقابل|مقارنة|يعادل|البالغة',
-    'profit|profits|income|earnings|EPS|revenue|revenues|capital|price|employees|instead-of|versus|compared',
+    `${OTHER_MEASURES} ~4 [PRICE|AMOUNT]`,
+    `${OTHER_MEASURES} word? to? [PRICE] perShare`,
+    'PRICE|AMOUNT perShare? consideration [PRICE|AMOUNT]',
+    '[PRICE] perShare? to|becomes dividend? PRICE',
+    '[AMOUNT] employees',
   ],
-});
-const REPLACEMENTS = compileVocabulary({ replacement: ['ليصبح|لتصبح|ليكون الكوبون|التوزيع|', 'إلى|to'] });
-const AMOUNT_LABELS = compileVocabulary({ label: ['قيمة الكوبون', 'dividend|dividends per share'] });
-const PLAN_CUES = compileVocabulary({
-  instalments: INSTALMENTS_PHRASES,
-  equal: ['متساويين|متساويتين|متساوية|بالتساوي', 'equal'],
+  special: ['PRICE ~3 and ~2 special ~3 [PRICE]', 'PRICE ~3 and [PRICE] perShare? dividend|payment? special'],
+  instalment: ['instalment|instalments ordinal? ~3 [PRICE]', 'ordinal ~1 [PRICE]'],
+  perShare: [
+    'dividend|couponNumber|payment ~10 [PRICE]',
+    'dividend|payment ~6 from PRICE perShare? to [PRICE]',
+    '[PRICE] perShare? dividend',
+    '[PRICE] perShare',
+    'dividend perShare word? [NUMBER]',
+  ],
+  trailingInstalment: ['[PRICE] consideration? ordinal? instalment'],
+  totalAmount: ['dividend|payment ~8 [AMOUNT]', '[AMOUNT] dividend'],
 });
 
-export function readDividendFacts(text: ItemText): DividendFacts & DateCheck {
-  const bodyAmounts = text.body.flatMap(
-    (sentence) => readBareField(sentence, text) ?? findDividendAmounts(sentence),
+export function readDividend(text: AnnotatedText): Statement<DividendFacts> {
+  const figures = findFigures(text.sentences);
+  const amounts = figures.filter(
+    ({ role, context }) =>
+      ['perShare', 'instalment', 'trailingInstalment'].includes(role) && context !== 'past',
   );
-  const amounts = [...text.title.flatMap(findDividendAmounts), ...bodyAmounts];
-  const statedPerShare = amounts.find(isPerShareSize);
-  const currency = (statedPerShare ?? amounts[0])?.currency;
-  const totalAmount = amounts.find(
-    (amount) => amount.currency === currency && !isPerShareSize(amount),
-  )?.value;
-
-  const dates = findScheduledDates(text);
-  const paymentCount = uniqBy(
-    dates.filter(({ role }) => role === 'paymentDate'),
-    ({ date }) => date,
-  ).length;
-  const planCues = listCueValues(PLAN_CUES, text.sentences);
-  const perShareAmounts = bodyAmounts.filter(
-    (amount) => amount.currency === currency && isPerShareSize(amount),
+  const total = findFigure(figures, 'totalAmount');
+  const currency = amounts[0]
+    ? (amounts[0].currency ?? text.body.map(findCurrency).find(Boolean))
+    : total?.currency;
+  const dates = findScheduledDates(text, 'dividend');
+  const datesByRole = ENTITLEMENT_ROLES.map((role) =>
+    sortBy(
+      uniqBy(listFigures(dates, role), ({ value }) => value),
+      ['value'],
+    ),
   );
-  const parts = listInstalmentAmounts(perShareAmounts, paymentCount, planCues);
   const buildInstalmentSchedule = (index: number): DividendFacts & DateCheck =>
-    buildSchedule(selectInstalmentDates(dates, index), ENTITLEMENT_ROLES, text.publicationDay);
+    buildSchedule(
+      datesByRole.flatMap((roleDates) => roleDates[index] ?? []),
+      ENTITLEMENT_ROLES,
+      text.publicationDay,
+    );
 
   const facts = {
-    perShare: statedPerShare?.value,
-    totalAmount,
+    couponNumber: getNumber(figures.find(({ role }) => role === 'couponNumber')),
+    instalmentNumber: amounts.every(isInstalment) ? findInstalmentNumber(text) : undefined,
+    perShare: addSpecialDividend(amounts, findFigure(figures, 'special')),
+    totalAmount: total?.currency === currency ? getNumber(total) : undefined,
     currency,
-    bonusShareRatio: findBonusShareRatio(text.sentences),
     ...buildInstalmentSchedule(0),
+    ...readFormerDates(dates, ENTITLEMENT_ROLES),
   };
+  const statement = { facts, figures: [...figures, ...dates] };
+  const bodyAmounts = amounts.filter(
+    (amount) =>
+      (amount.currency ?? currency) === currency &&
+      !text.title.some((sentence) => sentence === amount.sentence),
+  );
+  const plan = findPlan(bodyAmounts, datesByRole.at(-1)?.length ?? 0, text);
+  if (plan === 'inconsistent') return { ...statement, disputedFacts: ['perShare'] };
   // The first payment date of an unknown plan would read as the day on which the whole amount is paid.
-  if (parts.length === 0) return planCues.includes('instalments') ? omit(facts, ['paymentDate']) : facts;
+  if (plan.length === 0)
+    return assertsAny(text.sentences, 'instalments')
+      ? { ...statement, facts: omit(facts, ['paymentDate']) }
+      : statement;
 
-  const instalments = parts.map((perShare, index) => ({ ...buildInstalmentSchedule(index), perShare }));
+  const instalments = plan.map((perShare, index) => ({ ...buildInstalmentSchedule(index), perShare }));
   return {
-    ...facts,
-    perShare: roundFigure(sum(parts)),
-    instalments: instalments.map((instalment) => omit(instalment, ['hasImpossibleDate'])),
-    hasImpossibleDate: instalments.some(({ hasImpossibleDate }) => hasImpossibleDate),
+    ...statement,
+    facts: {
+      ...facts,
+      perShare: isSumOf(facts.perShare, plan) ? facts.perShare : roundFigure(sum(plan)),
+      instalments: instalments.map((instalment) => omit(instalment, ['hasImpossibleDate'])),
+      hasImpossibleDate: instalments.some(({ hasImpossibleDate }) => hasImpossibleDate),
+    },
   };
 }
 
-function findDividendAmounts(sentence: Sentence): DividendAmount[] {
-  const cues = AMOUNT_CUES.findLongest(sentence.tokens);
-  const perShareCues = PER_SHARE.findLongest(sentence.tokens);
-  return findAmounts(sentence).flatMap((amount, index, amounts): DividendAmount[] => {
-    const perShareCue = findCueAfter(perShareCues, amount, 0);
-    const nextCue = findCueAfter(cues, perShareCue ?? amount, 1)?.value;
-    const cue = findCueBefore(cues, amount)?.value ?? nextCue;
-    const isFormerAmount =
-      ['من', 'from'].includes(sentence.tokens[amount.start - 1] ?? '') ||
-      isReplacedBy(sentence, perShareCue ?? amount, amounts[index + 1]);
-    if (isFormerAmount || (cue ? cue === 'other' : !perShareCue)) return [];
-
-    if (cue === 'instalment' || cue === 'instalments' || nextCue === 'instalment')
-      return [{ ...amount, form: 'instalment' }];
-    // The amount of "US $ 0.3" starts at the value's second token.
-    const valueStart = splitField(sentence)?.label.tokens.length ?? -Infinity;
-    const isField = amount.start - valueStart <= 1 && nextCue !== 'instalments';
-    return [{ ...amount, form: isField ? 'field' : 'prose' }];
-  });
+/** "A regular dividend of 1.00 and a special one of 1.50" pays 2.50, whether or not it states that sum first. */
+function addSpecialDividend(amounts: Figure[], special: Figure | undefined): number | undefined {
+  const [first, second = 0] = sortBy(amounts, [(amount) => Number(isInstalment(amount))]).map(getNumber);
+  const extra = getNumber(special);
+  return first && extra && !isSumOf(first, [second, extra]) ? roundFigure(first + extra) : first;
 }
 
-/** True when only "to" or "ليصبح" stands between `amount` and `nextAmount`. */
-function isReplacedBy({ tokens }: Sentence, amount: Span, nextAmount: Amount | undefined): boolean {
-  if (!nextAmount || !isPerShareSize(nextAmount)) return false;
-  const link = tokens.slice(amount.end, nextAmount.start);
-  return REPLACEMENTS.findLongest(link).some(({ start, end }) => end - start === link.length);
+function findInstalmentNumber({ sentences }: AnnotatedText): number | undefined {
+  const [first, ...others] = uniq(
+    sentences.flatMap(({ terms, tokens }) =>
+      terms
+        .filter(
+          ({ concept, context }, index) =>
+            concept === 'ordinal' &&
+            !context &&
+            [-1, 1].some((side) => terms[index + side]?.concept === 'instalment'),
+        )
+        .map(({ start }) => ORDINALS.findIndex((ordinal) => ordinal.test(tokens[start] ?? '')) + 1),
+    ),
+  );
+  return first && others.length === 0 ? first : undefined;
 }
 
-/** Reads "Dividend per Share : 0.5", whose currency is on another line or not stated. */
-function readBareField(sentence: Sentence, { body }: ItemText): DividendAmount | undefined {
-  const field = splitField(sentence);
-  if (field?.value.tokens.length !== 1 || findAmounts(sentence).length > 0) return undefined;
-  const value = parseNumber(field.value.tokens[0]);
-  if (!value || listCueValues(AMOUNT_LABELS, [field.label]).length === 0) return undefined;
-  return { value: roundFigure(value), currency: body.map(findCurrency).find(Boolean), form: 'field' };
+function isSumOf(total: number | undefined, parts: number[]): boolean {
+  const tolerance = Math.min(ROUNDING_STEP * parts.length, (total ?? 0) * MAX_RELATIVE_ERROR);
+  return !!total && parts.length > 1 && parts.every(Boolean) && Math.abs(total - sum(parts)) <= tolerance;
+}
+
+/** True for "first instalment: EGP 1", and for "Dividend per share: EGP 1 (first instalment)". */
+function isInstalment({ role, sentence }: Figure): boolean {
+  const isOnlySum = sentence.terms.filter(({ concept }) => concept === 'PRICE').length === 1;
+  return (
+    role !== 'perShare' ||
+    (isOnlySum && assertsAny([sentence], 'instalment') && !assertsAny([sentence], 'instalments'))
+  );
 }
 
 /** Returns two or more amounts per share, or none when `amounts` are not a complete plan. */
-function listInstalmentAmounts(
-  amounts: DividendAmount[],
+function findPlan(
+  amounts: Figure[],
   paymentCount: number,
-  planCues: string[],
-): number[] {
-  const values = amounts.map(({ value }) => value);
-  const [first, ...rest] = values;
-  if (first === undefined) return [];
-  const hasOwnPaymentDates = rest.length > 0 && paymentCount === values.length;
-  if (hasOwnPaymentDates && amounts.every(({ form }) => form !== 'prose')) return values;
-
-  const parts = rest.filter((value) => value !== first);
-  if (parts.length >= 2 && Math.abs(first - sum(parts)) <= SUM_TOLERANCE) return parts;
-
-  const form = amounts[0]?.form;
-  if (rest.length > 0 && form !== 'prose' && amounts.every((amount) => amount.form === form)) {
-    // A company with two share lines states one payment twice.
-    const isRepetition = paymentCount < 2 && planCues.length === 0 && rest.every((value) => value === first);
-    return isRepetition ? [] : values;
-  }
-  const isEqualPlan = planCues.includes('equal') && paymentCount >= 2 && form !== 'instalment';
-  return isEqualPlan ? Array<number>(paymentCount).fill(first / paymentCount) : [];
-}
-
-/** The dates of each role are stated in the order of the instalments. */
-function selectInstalmentDates(dates: ScheduledDate[], index: number): ScheduledDate[] {
-  return ENTITLEMENT_ROLES.flatMap((role) => dates.filter((date) => date.role === role)[index] ?? []);
+  { sentences }: AnnotatedText,
+): number[] | 'inconsistent' {
+  const [values = [], parts = [], [total] = []] = [amounts, ...partition(amounts, isInstalment)].map(
+    (figures) => figures.flatMap((figure) => getNumber(figure) ?? []),
+  );
+  const hasOneKind = parts.length === 0 || total === undefined;
+  if (hasOneKind && values.length > 1 && paymentCount === values.length) return values;
+  // A filing may repeat the total, or the whole plan, for a second share line.
+  const plan = [parts, parts.slice(0, paymentCount), values.filter((value) => value !== values[0])].find(
+    (candidate) => isSumOf(total ?? values[0], candidate),
+  );
+  if (plan) return plan;
+  if (parts.length > 1 && parts.length >= paymentCount) return total ? 'inconsistent' : parts;
+  const isEqualPlan = total && paymentCount > 1 && assertsAny(sentences, 'equal');
+  return isEqualPlan ? Array<number>(paymentCount).fill(roundFigure(total / paymentCount)) : [];
 }

@@ -4,7 +4,7 @@ import type { Localized } from '@egx/rules/language';
 import type { EventSubject } from '../../model/event';
 import type { DividendFacts } from '../../model/facts';
 import type { Quote } from '../../model/quote';
-import { composeCompanyClause } from '../../wording/company-name';
+import { composeCompanyClause, prefixCompanyName } from '../../wording/company-name';
 import {
   composeSentence,
   describeAmount,
@@ -18,9 +18,13 @@ import {
   type OptionalPhrase,
   type TopicWording,
 } from '../../wording/phrases';
-import { appendCutOff, describeSchedule, explainEntitlement } from '../../wording/schedule';
-import { composeStageTitle, isTentative } from '../../wording/stage';
-import { describeRatio } from '../capital/wording';
+import {
+  appendCutOff,
+  describeDateChange,
+  describeSchedule,
+  explainEntitlement,
+} from '../../wording/schedule';
+import { composeMentionTitle, composeStageTitle, isTentative } from '../../wording/stage';
 import { getDividendYield } from './yield';
 
 const EXAMPLE_SHARE_COUNT = 100;
@@ -56,11 +60,6 @@ export function composeDividendWording(facts: DividendFacts, subject: EventSubje
         ),
       describeInstalments(facts),
       ...describeSchedule(instalments.length > 1 ? { ...facts, paymentDate: undefined } : facts),
-      fillTemplate(
-        describeRatio(facts.bonusShareRatio),
-        'ويتضمن الخبر أيضًا توزيع أسهم مجانية {}.',
-        'The news also includes a bonus issue {}.',
-      ),
     ],
     why: [explainEntitlement(entitlement, facts), explainYield(facts, subject.quote), MEANING],
   };
@@ -72,8 +71,16 @@ function composeTitle(facts: DividendFacts, subject: EventSubject): OptionalPhra
   const amount = describeMoney(facts.perShare, facts.currency);
   // A headline says who withdrew the dividend, and which instalment.
   if (isWithdrawn(stage) && subject.standing !== 'official') return null;
-  if (!company || !(amount || facts.cutOffDate || subject.hasWithheldFigures || isWithdrawn(stage)))
-    return null;
+  if (!company) return null;
+  const dateChange = describeDateChange(
+    facts.instalmentNumber
+      ? { ar: 'قسط من التوزيع النقدي', en: 'dividend instalment' }
+      : { ar: 'التوزيع النقدي', en: 'dividend' },
+    facts,
+  );
+  if (dateChange && !amount) return prefixCompanyName(company, dateChange);
+  if (!(amount || facts.cutOffDate || subject.hasWithheldFigures || isWithdrawn(stage)))
+    return composeMentionTitle(subject, { ar: 'توزيع أرباح', en: 'a dividend' });
 
   const action = fillTemplate(amount, 'توزيع {} للسهم', 'dividend of {} a share');
   const stageTitle = composeStageTitle(

@@ -1,7 +1,7 @@
 import { isWithdrawn } from '@egx/rules/events';
 import type { Localized } from '@egx/rules/language';
 import type { EventSubject } from '../../model/event';
-import type { HaltFacts } from '../../model/facts';
+import type { HaltFacts, HaltReason } from '../../model/facts';
 import { getCompanyName } from '../../wording/company-name';
 import {
   describeDate,
@@ -28,13 +28,6 @@ const ACTIONS: Record<NonNullable<HaltFacts['action']>, { title: Localized; mean
       en: 'A resumption ends an earlier suspension: orders for the share are accepted again from the time that the exchange set.',
     },
   },
-  price_limit_pause: {
-    title: { ar: 'إيقاف مؤقت لسهم {} لبلوغه الحد السعري', en: 'price-limit pause in {}' },
-    meaning: {
-      ar: 'توقف البورصة السهم تلقائيًا لدقائق عندما يتحرك سعره بنسبة كبيرة، ثم يعود التداول. هذا إجراء معتاد وليس عقوبة.',
-      en: 'The exchange pauses a share for some minutes after a large price move, and then trading goes on. It is automatic and not a penalty.',
-    },
-  },
   delisting: {
     title: { ar: 'شطب أسهم {} من البورصة', en: 'delisting of {}' },
     meaning: {
@@ -42,6 +35,25 @@ const ACTIONS: Record<NonNullable<HaltFacts['action']>, { title: Localized; mean
       en: 'Delisting takes a share off the exchange, so it stops trading in regular sessions. Owners keep their shares, but trading them becomes harder.',
     },
   },
+};
+const PAUSE = {
+  title: { ar: 'إيقاف مؤقت لسهم {}', en: 'short pause in trading in {}' },
+  meaning: {
+    ar: 'توقف البورصة السهم لدقائق بعد حركة سعرية كبيرة أو عند نشر خبر مهم، ثم يعود التداول. هذا إجراء معتاد وليس عقوبة.',
+    en: 'The exchange pauses a share for some minutes after a large price move or important news, and then trading goes on. It is routine and not a penalty.',
+  },
+};
+const REASONS: Record<HaltReason, Localized> = {
+  price_limit: { ar: 'لبلوغه الحد السعري', en: 'at its price limit' },
+  pending_reply: { ar: 'بعد استفسار رسمي', en: 'after an official query' },
+  pending_disclosure: { ar: 'لحين الإفصاح عن قرارات اجتماع', en: 'pending a meeting’s decisions' },
+  late_statements: { ar: 'لأمر يتعلق بالقوائم المالية', en: 'over its financial statements' },
+  tender_offer: { ar: 'بسبب عرض شراء', en: 'over a tender offer' },
+  capital_change: {
+    ar: 'بسبب تعديل في هيكل الشركة أو رأس مالها',
+    en: 'over a change in its structure or capital',
+  },
+  regulator_decision: { ar: 'لأمر لدى الرقابة المالية', en: 'over a matter before the regulator' },
 };
 const MEANING = {
   ar: 'يتعلق هذا الإعلان بإمكان تداول السهم في البورصة.',
@@ -52,8 +64,9 @@ export function composeHaltWording(
   facts: HaltFacts,
   { companies, reading, standing }: EventSubject,
 ): TopicWording {
-  if (!facts.action) return { why: [MEANING] };
-  const { title, meaning } = ACTIONS[facts.action];
+  // A reading that awaits its reread can have an action that no longer exists.
+  if (!facts.action || !(facts.action in ACTIONS)) return { why: [MEANING] };
+  const { title, meaning } = facts.durationMinutes ? PAUSE : ACTIONS[facts.action];
   const [company] = companies;
   if (!company || standing !== 'official') return { why: [meaning] };
 
@@ -63,6 +76,7 @@ export function composeHaltWording(
     facts.time
       ? fillTemplate(describeDate(facts.date), 'يوم {}', 'on {}')
       : fillTemplate(describeDate(facts.date), 'اعتبارًا من {}', 'from {}'),
+    facts.reason && REASONS[facts.reason],
   ]);
   const { stage } = reading;
   if (facts.action === 'delisting' && stage === 'unstated' && !facts.date)

@@ -12,8 +12,13 @@ import {
   type TopicWording,
 } from '../../wording/phrases';
 import { describeSchedule } from '../../wording/schedule';
-import { describeStage } from '../../wording/stage';
+import { composeMentionTitle, describeStage } from '../../wording/stage';
 
+const STEP_NAMES = {
+  listing: { ar: 'قيد أسهم في البورصة', en: 'listing of shares' },
+  offering: { ar: 'طرح أسهم في البورصة', en: 'share offering' },
+  trading_start: { ar: 'بدء تداول أسهم في البورصة', en: 'the start of trading' },
+};
 const MEANING = {
   ar: 'القيد يسجّل أسهم الشركة في البورصة، والطرح يتيح للمستثمرين الاكتتاب فيها قبل بدء تداولها. إذا زادت الطلبات على المعروض حصل المكتتب على جزء مما طلبه.',
   en: 'A listing registers a company’s shares on the exchange, and an offering lets investors apply for them before trading starts. If demand exceeds supply, applicants get part of what they asked for.',
@@ -30,14 +35,20 @@ export function composeIpoWording(facts: IpoFacts, subject: EventSubject): Topic
   };
 }
 
-function composeTitle(facts: IpoFacts, { companies, reading, standing }: EventSubject): OptionalPhrase {
+function composeTitle(facts: IpoFacts, subject: EventSubject): OptionalPhrase {
+  const { companies, reading, standing } = subject;
   const [company] = companies;
   const terms = [
     fillTemplate(describePercent(facts.stakePercent), 'بنسبة {}', 'of {}'),
     fillTemplate(describeMoney(facts.pricePerShare, facts.currency), 'بسعر {} للسهم', 'at {} a share'),
   ];
-  if (!company || standing !== 'official' || !terms.some(Boolean)) return null;
+  if (!company || standing !== 'official') return null;
+  const name = STEP_NAMES[facts.step ?? 'offering'];
+  const isListingDecision =
+    facts.step === 'listing' && reading.kind === 'listing_decision' && reading.stage === 'approved';
+  if (isListingDecision) return prefixCompanyName(company, describeStage(reading.stage, name));
+  if (!terms.some(Boolean)) return composeMentionTitle(subject, name);
   // The linked company may be the listed parent of the one on offer, so the title does not say whose shares.
-  const offering = joinPhrases([{ ar: 'طرح أسهم في البورصة', en: 'share offering' }, ...terms]);
+  const offering = joinPhrases([name, ...terms]);
   return prefixCompanyName(company, describeStage(reading.stage, offering));
 }

@@ -2,7 +2,7 @@ export const NOTICE_PHRASES = {
   treasury: ['أسهم|سهم خزينة', 'treasury stock|stocks|shares|share'],
   session: ['جلسة', 'session'],
   holderTrade: [
-    'إفصاح بعد|ما-بعد التنفيذ',
+    'نموذج|نماذج| إفصاح بعد|ما-بعد التنفيذ',
     'المادة 29',
     'أسهم عميل',
     'تعاملات الداخليين',
@@ -24,7 +24,7 @@ export const NOTICE_PHRASES = {
     'إلزام الشركة بسداد|بدفع',
     'penalty|fine|financial-obligation',
   ],
-  warning: ['التنبيه على', 'warn|warning'],
+  breach: ['لعدم التزام', 'مخالفة', 'violation|violating|breach'],
   article: ['المادة|المادتين|المواد رقم|', 'article|articles no|'],
   lawsuit: [
     'دعوى|دعاوى قضائية|رقم',
@@ -63,13 +63,14 @@ export const NOTICE_PHRASES = {
     'بيانات الشركة',
     'تقرير|تقريري مجلس-الإدارة|سنوي',
     'لجنة مراجعة',
-    'حوكمة|استدامة|تقادم',
-    'disclosure-form|periodic-disclosure|governance|ESG|TCFD|audit-committee|company-data|annual-report|unclaimed',
+    'حوكمة|استدامة',
+    'disclosure-form|periodic-disclosure|governance|ESG|TCFD|audit-committee|company-data|annual-report',
     'shareholder|shareholders structure',
     'use of the| funds|proceeds',
   ],
+  unclaimed: ['تقادم', 'unclaimed'],
   auditor: ['مراقب|مراقبي الحسابات', 'الجهاز المركزي للمحاسبات', 'auditor|auditors|central-auditing'],
-  statements: ['قوائم مالية', 'financial statement|statements'],
+  statements: ['قوائم مالية', 'قائمة توزيعات الأرباح|', 'financial statement|statements'],
   budget: ['موازنة', 'budget'],
   /** The regulator clears this report before the general assembly is called. */
   disclosureReport: ['تقرير إفصاح', 'disclosure report'],
@@ -83,6 +84,7 @@ export const NOTICE_PHRASES = {
   /** The words of a notice that only points to its attachment. */
   release: [
     'بيان|مرفق|توضيحي|إلحاقي|تذكيري|تفيد|يفيد|إحدى|الشركات|إعلان|نشر',
+    'الخبر-المنشور|ما-تم-نشره على شاشات|شاشة',
     'سوق الشركات الصغيرة والمتوسطة',
     'release|statement|attached|supplementary|reminder|SMEs-market|Nilex|publish|publishing|announcement',
   ],

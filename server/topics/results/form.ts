@@ -1,78 +1,103 @@
 import type { IsoDate } from '@egx/rules/market-time';
-import { compileVocabulary } from '@egx/rules/phrases';
-import type { ResultsFigures } from '../../model/facts';
+import type { Period, ResultsFigures } from '../../model/facts';
 import { findCurrency, findScale } from '../../text/amounts';
 import { listCueValues } from '../../text/cues';
+import { getIsoValue, type Figure } from '../../text/figures';
 import { parseNumber, roundFigure } from '../../text/numbers';
-import { findPeriod } from '../../text/periods';
+import { buildRange, findPeriod } from '../../text/periods';
 import { getPunctuation, splitField, type Sentence } from '../../text/sentences';
-import { PROFIT_QUALIFIERS } from './phrases';
+import type { AnnotatedSentence } from '../../text/terms';
+import { isTermOf, mentionsAny } from '../lexicon';
+import { BASES, PROFIT_QUALIFIERS } from './phrases';
 
-interface Row {
-  line: Sentence;
-  labelWords: string[];
+/** A "Net Profit : 1,200" line, with the line above it that names its period. */
+interface ResultRow {
+  line: AnnotatedSentence;
   value: Sentence;
+  periodLine: AnnotatedSentence | undefined;
 }
 
-/** A longer text before a colon is prose, not a label. */
-const MAX_LABEL_LENGTH = 10;
+const COMPARATIVE = /^(?:ال)?مقارنه$|^compar(?:ative|ison)$/;
 
-const LABEL_WORDS = compileVocabulary({
-  profit: ['صافي ربح|أرباح', 'net comparative| profit|profits'],
-  loss: ['صافي خسارة|خسائر', 'net comparative| loss|losses'],
-  comparative: ['مقارنة', 'comparative|comparison'],
-  currency: ['العملة', 'currency'],
-  period: ['القوائم المالية', 'أرقام', 'F/S'],
-});
+export function hasResultsForm(body: readonly AnnotatedSentence[]): boolean {
+  return listRows(body).length > 0;
+}
 
-/** Reads the exchange's results form. Returns undefined when `body` has no net profit row. */
-export function readResultsTable(
-  body: readonly Sentence[],
+/** Reads the exchange's results form: one statement, or one for each basis. */
+export function readResultsForm(
+  body: readonly AnnotatedSentence[],
   publicationDay: IsoDate,
-): ResultsFigures | undefined {
-  const rows = parseRows(body);
-  const selectRows = (word: string): Row[] => rows.filter(({ labelWords }) => labelWords.includes(word));
-  const resultRows = rows.filter(isResultRow);
-  const currentRow = resultRows.find(({ labelWords }) => !labelWords.includes('comparative'));
-  if (!currentRow) return undefined;
+): { facts: ResultsFigures; figures: Figure[] }[] {
+  const rows = listRows(body);
+  const currencyLine = body.find(({ terms }) => terms[0]?.concept === 'currencyLabel');
+  const getPeriod = (row: ResultRow | undefined): Period | undefined =>
+    row?.periodLine && (findDateRange(row.periodLine) ?? findPeriod(row.periodLine, publicationDay));
+  const isComparative = (row: ResultRow): boolean =>
+    [...row.line.tokens, ...(row.periodLine?.tokens ?? [])].some((token) => COMPARATIVE.test(token)) ||
+    (getPeriod(row)?.end ?? '9999') < (getPeriod(rows[0])?.end ?? '');
 
-  const priorRow = resultRows.find(({ labelWords }) => labelWords.includes('comparative'));
-  const [period, priorPeriod] = selectRows('period').map(({ line }) => findPeriod(line, publicationDay));
-  const currencyText = (selectRows('currency')[0] ?? currentRow).value;
-  return {
-    period,
-    priorPeriod,
-    currency: findCurrency(currencyText),
-    netProfit: readResult(currentRow, currencyText),
-    priorNetProfit: priorRow && readResult(priorRow, currencyText),
-  };
-}
-
-export function hasResultsTable(body: readonly Sentence[]): boolean {
-  return parseRows(body).some(isResultRow);
-}
-
-function parseRows(body: readonly Sentence[]): Row[] {
-  return body.flatMap((line) => {
-    const field = splitField(line);
-    if (!field || field.label.tokens.length > MAX_LABEL_LENGTH) return [];
-    if (listCueValues(PROFIT_QUALIFIERS, [field.label]).includes('other')) return [];
-    const labelWords = LABEL_WORDS.findAll(field.label.tokens).map(({ value }) => value);
-    return [{ line, labelWords, value: field.value }];
+  return rows.flatMap((row, index) => {
+    if (isComparative(row)) return [];
+    const priorRow = rows.slice(index + 1, index + 2).find(isComparative);
+    const [current, prior] = [readResult(row, currencyLine), priorRow && readResult(priorRow, currencyLine)];
+    const facts = {
+      basis: findBasis(row.periodLine ? [row.periodLine] : []),
+      period: getPeriod(row),
+      priorPeriod: getPeriod(priorRow),
+      currency: findCurrency(row.value) ?? (currencyLine && findCurrency(currencyLine)),
+      netProfit: current?.profit,
+      priorNetProfit: prior?.profit,
+    };
+    const figures = [
+      current && { ...current, role: 'netProfit' },
+      prior && { ...prior, role: 'priorNetProfit' },
+    ];
+    return { facts, figures: figures.filter((figure) => figure !== undefined) };
   });
 }
 
-function isResultRow({ labelWords, value }: Row): boolean {
-  return (
-    (labelWords.includes('profit') || labelWords.includes('loss')) &&
-    parseNumber(value.tokens[0]) !== undefined
-  );
+function findDateRange({ terms }: AnnotatedSentence): Period | undefined {
+  const [start, end] = terms.filter(({ concept }) => concept === 'DATE').map(getIsoValue);
+  return start && end ? buildRange(start, end) : undefined;
 }
 
-/** A loss is a positive number under a loss label, or a number with a minus sign or in parentheses. */
-function readResult({ labelWords, value }: Row, currencyText: Sentence): number {
-  const scale = findScale(value) ?? findScale(currencyText) ?? 1;
-  const magnitude = roundFigure((parseNumber(value.tokens[0]) ?? 0) * scale);
-  const isLoss = labelWords.includes('loss') || /[-−(]$/.test(getPunctuation(value, 0));
-  return isLoss && magnitude > 0 ? -magnitude : magnitude;
+export function findBasis(sentences: readonly Sentence[]): ResultsFigures['basis'] {
+  const bases = listCueValues(BASES, sentences);
+  return new Set(bases).size === 1 ? bases[0] : undefined;
+}
+
+function listRows(body: readonly AnnotatedSentence[]): ResultRow[] {
+  let periodLine: AnnotatedSentence | undefined;
+  return body.flatMap((line) => {
+    if (mentionsAny([line], 'statements', 'periodLabel') && mentionsAny([line], 'DATE')) periodLine = line;
+    const field = isTermOf(line.terms[0], ['netProfit', 'netLoss']) ? splitField(line) : undefined;
+    const hasNumber = field?.value.tokens.slice(0, 2).some((token) => /^\d/.test(token));
+    if (!field || !hasNumber || listCueValues(PROFIT_QUALIFIERS, [line]).includes('other')) return [];
+    const row = { line, value: field.value, periodLine };
+    periodLine = undefined;
+    return row;
+  });
+}
+
+/** A loss is a number under a loss label, in parentheses, or with a minus sign on either side. */
+function readResult(
+  { line, value }: ResultRow,
+  currencyLine: Sentence | undefined,
+): (Omit<Figure, 'role'> & { profit: number }) | undefined {
+  const index = value.tokens.findIndex((token) => /^\d/.test(token));
+  const number = parseNumber(value.tokens[index]);
+  // Digits directly after the number are the rest of a mistyped one: "12, 345,678".
+  const isBroken = /^[1-9]|^0+[1-9]/.test(value.tokens[index + 1] ?? '');
+  const scale = findScale(value) ?? (currencyLine && findScale(currencyLine)) ?? 1;
+  // Only millions are given with three decimals. Elsewhere, the point of "45.300" may separate thousands.
+  const isAmbiguous = scale < 1e6 && /^\d+\.\d{3,}$|,(?:\d{1,2}|\d{4,})$/.test(value.tokens[index] ?? '');
+  if (number === undefined || isBroken || isAmbiguous) return undefined;
+  const magnitude = roundFigure(number * scale);
+  const isLoss =
+    line.terms[0]?.concept === 'netLoss' ||
+    /[-−(]$/.test(getPunctuation(value, index)) ||
+    /^[-−]/.test(value.separators[index + 1] ?? '');
+  const start = line.tokens.length - value.tokens.length + index;
+  const profit = isLoss && magnitude > 0 ? -magnitude : magnitude;
+  return { concept: 'NUMBER', sentence: line, start, end: start + 1, value: magnitude, profit };
 }

@@ -54,7 +54,7 @@ export const PROFIT_QUALIFIERS = compileVocabulary({
   net: ['بعد خصم| ضرائب|ضريبة', 'after tax|taxes'],
 });
 
-const COMPARISON_PHRASES = ['مقابل|مقارنة', 'compared to|with', 'versus|vs|against'];
+const COMPARISON_PHRASES = ['مقابل|مقارنة', 'compared to|with', 'versus|vs|against|in-exchange-for'];
 
 export const COMPARISONS = compileVocabulary({ comparison: COMPARISON_PHRASES });
 

@@ -1,40 +1,53 @@
 import type { IsoDate } from '@egx/rules/market-time';
 import { isUndefined, omitBy, pick } from 'es-toolkit';
-import type { Period, ResultsFigures } from '../../model/facts';
+import type { Period, ResultsFacts, ResultsFigures } from '../../model/facts';
 import type { DateCheck } from '../../model/reading';
 import { listCueValues, truncateAtCue } from '../../text/cues';
 import { isInDayRange } from '../../text/dates';
 import type { ItemText } from '../../text/item-text';
 import { findPeriod } from '../../text/periods';
 import type { Sentence } from '../../text/sentences';
-import { readResultsTable } from './form';
-import { BASES, COMPARISONS, DIGRESSIONS, PARTIAL_SCOPES } from './phrases';
+import type { Statement } from '../definition';
+import type { AnnotatedText } from '../lexicon';
+import { findBasis, readResultsForm } from './form';
+import { COMPARISONS, DIGRESSIONS, PARTIAL_SCOPES } from './phrases';
 import { readSentenceFigures } from './sentence';
 
 /** Some companies file years late, but none before its period ends. */
-const POSSIBLE_END_DAYS = { min: -4 * 365, max: 0 };
+const POSSIBLE_END_DAYS = { min: -8 * 365, max: 0 };
 /** A headline rounds the lead's figure by up to this fraction. */
 const ROUNDING_TOLERANCE = 0.05;
 
-export function readResultsFacts(text: ItemText): ResultsFigures & DateCheck {
-  const { sentences, publicationDay } = text;
-  const table = readResultsTable(text.body, publicationDay);
-  const period = table?.period ?? findMainPeriod(text);
-  const figures = table
-    ? { ...table, basis: findBasis(text.title) ?? findBasis(sentences) }
-    : readProse(selectSentences(text, period));
+export function readResults(text: AnnotatedText): Statement<ResultsFacts> {
+  const statements = readResultsForm(text.body, text.publicationDay);
+  const main = statements.find(({ facts }) => facts.basis === 'consolidated') ?? statements[0];
+  if (!main) {
+    const period = findMainPeriod(text);
+    return {
+      facts: checkPeriods({ ...readProse(selectSentences(text, period)), period }, text.publicationDay),
+    };
+  }
 
-  const isPossiblePeriod =
-    !period?.end ||
-    (isInDayRange(period.end, publicationDay, POSSIBLE_END_DAYS) && (period.start ?? '') < period.end);
-  return isPossiblePeriod
-    ? { ...figures, period }
-    : { ...figures, period: undefined, hasImpossibleDate: true };
+  const titleBasis = findBasis(text.title);
+  const { basis = titleBasis, period = findMainPeriod(text) } = main.facts;
+  const standalone = statements.find(({ facts }) => basis === 'consolidated' && facts.basis === 'standalone');
+  return {
+    facts: {
+      ...checkPeriods({ ...main.facts, basis, period }, text.publicationDay),
+      standalone: standalone?.facts,
+    },
+    figures: main.figures,
+    disputedFacts: titleBasis && titleBasis !== basis && !standalone ? ['basis'] : [],
+  };
 }
 
-function findBasis(sentences: Sentence[]): ResultsFigures['basis'] {
-  const bases = listCueValues(BASES, sentences);
-  return new Set(bases).size === 1 ? bases[0] : undefined;
+function checkPeriods(figures: ResultsFigures, publicationDay: IsoDate): ResultsFigures & DateCheck {
+  const { period, priorPeriod } = figures;
+  const isOrdered = ({ start = '', end }: Period = {}): boolean => !end || start < end;
+  if (!isOrdered(period) || (period?.end && !isInDayRange(period.end, publicationDay, POSSIBLE_END_DAYS)))
+    return { ...figures, period: undefined, hasImpossibleDate: true };
+  const isPriorPossible = isOrdered(priorPeriod) && isOrdered({ start: priorPeriod?.end, end: period?.end });
+  return isPriorPossible ? figures : { ...figures, priorPeriod: undefined };
 }
 
 /** Returns the first period of the text, with the dates of a later mention when it has none itself. */

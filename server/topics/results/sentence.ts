@@ -144,7 +144,9 @@ function readSwing({ sentence, measures }: SentenceCues): ResultsFigures | undef
 function readProfitChange(cues: SentenceCues): ResultsFigures {
   const { sentence, directions, measures } = cues;
   const bareDirections = directions.filter(({ prefix }) => prefix === '');
-  for (const percentage of findPercentages(sentence)) {
+  // A list of changes "respectively" is in the order of the measures, so the nearest measure is not theirs.
+  const isList = sentence.tokens.some((token) => ['respectively', 'التوالي', 'الترتيب'].includes(token));
+  for (const percentage of isList ? [] : findPercentages(sentence)) {
     // The direction follows in "21% jump in profit" and "21% profit jump", and precedes in "profit up 21%".
     const adjacentDirection = findCueAfter(bareDirections, percentage, 0);
     const adjacentMeasure = findCueAfter(measures, percentage, 0);

@@ -15,8 +15,10 @@ function createArticles(count, ...parameters) {
 
 describe('the importance of an official event', () => {
   it.each([
-    ['deal', { action: 'tender_offer' }, 5],
-    ['halt', { action: 'delisting' }, 5],
+    ['deal', { action: 'tender_offer', pricePerShare: 41 }, 5],
+    ['deal', { action: 'tender_offer' }, 3],
+    ['halt', { action: 'delisting', date: '2027-01-19' }, 5],
+    ['halt', { action: 'delisting' }, 2],
     ['rate', { decision: 'cut' }, 5],
     ['rate', { decision: 'unchanged' }, 4],
     ['halt', { action: 'suspension' }, 4],
@@ -31,7 +33,7 @@ describe('the importance of an official event', () => {
     ['deal', { action: 'acquisition' }, 3],
     ['ipo', {}, 3],
     ['halt', { action: 'resumption' }, 3],
-    ['halt', { action: 'price_limit_pause' }, 2],
+    ['halt', { action: 'suspension', durationMinutes: 10 }, 2],
     ['assembly', {}, 2],
     ['company', {}, 2],
     ['routine', {}, 1],
@@ -77,7 +79,10 @@ describe('the importance of an official event', () => {
   });
 
   it('stores no reason beyond the maximum', () => {
-    const items = [createFiling('deal', { action: 'tender_offer' }), ...createArticles(2, 'deal')];
+    const items = [
+      createFiling('deal', { action: 'tender_offer', pricePerShare: 41 }),
+      ...createArticles(2, 'deal'),
+    ];
     expect(deriveFromItems(items).importanceReasons).toEqual([{ code: 'tender_offer', points: 5 }]);
   });
 

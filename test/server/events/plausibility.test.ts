@@ -66,9 +66,18 @@ describe('results in dollars', () => {
 describe('other checks', () => {
   it('drops a date on which the two languages of a filing disagree', () => {
     const amount = { perShare: 2, currency: 'EGP' };
+    const disputedFacts = ['cutOffDate'];
     const items = [
-      createFiling('dividend', { ...amount, cutOffDate: '2027-02-01' }, { sourceId: '1', lang: 'ar' }),
-      createFiling('dividend', { ...amount, cutOffDate: '2027-01-02' }, { sourceId: '1', lang: 'en' }),
+      createFiling(
+        'dividend',
+        { ...amount, cutOffDate: '2027-02-01' },
+        { sourceId: '1', lang: 'ar', disputedFacts },
+      ),
+      createFiling(
+        'dividend',
+        { ...amount, cutOffDate: '2027-01-21' },
+        { sourceId: '1', lang: 'en', disputedFacts },
+      ),
     ];
     expect(deriveFromItems(items).reading.facts).toEqual(amount);
   });

@@ -28,7 +28,10 @@ describe('the companies of a filing', () => {
 
   test('do not make a bidder the target of its own offer', () => {
     const body = 'عرض الشراء المقدم من شركة البردي للورق على أسهم شركة النورس';
-    expect(readOfficialItem('البردي للورق (PAPR.CA)', body).facts).toEqual({ action: 'acquisition' });
+    expect(readOfficialItem('البردي للورق (PAPR.CA)', body).facts).toEqual({
+      action: 'acquisition',
+      bidder: { ar: 'شركة البردي للورق' },
+    });
   });
 });
 

@@ -17,7 +17,9 @@ test('reads a record that has only a title and a symbol', () => {
     topic: 'dividend',
     stage: 'proposed',
     companyIds: ['GLAS'],
+    kind: 'statement',
     facts: { perShare: 0.5, currency: 'EGP' },
+    spans: { perShare: [29, 37] },
   });
 });
 

@@ -26,6 +26,7 @@ test('takes the new date and time of a postponement', () => {
   expect(readTopic('assembly', title, { stage: 'postponed' }).facts).toEqual({
     date: '2027-02-07',
     time: '14:00',
+    formerDates: { date: '2027-01-17' },
   });
 });
 
@@ -36,7 +37,10 @@ test('has no date when a postponement names only the old one', () => {
 
 test('takes the corrected date of a correction', () => {
   const title = 'موعد الجمعية هو 07/02/2027 بدلًا من 17/01/2027';
-  expect(readTopic('assembly', title, { stage: 'correction' }).facts).toEqual({ date: '2027-02-07' });
+  expect(readTopic('assembly', title, { stage: 'correction' }).facts).toEqual({
+    date: '2027-02-07',
+    formerDates: { date: '2027-01-17' },
+  });
 });
 
 test('takes the date of a second meeting', () => {

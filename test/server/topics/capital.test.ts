@@ -15,6 +15,8 @@ test.each([
   ['0.1 bonus share for each 1 original share', 0.1],
   ['three free shares for every four shares held', 0.75],
   ['a 1-for-8 bonus issue', 0.125],
+  ['سهم ونصف مجاني لكل سهم', 1.5],
+  ['توزيع أسهم مجانية بنسبة 20% من رأس المال', 0.2],
   ['1/3 سهم مجاني لكل سهم', 1 / 3],
   ['Bonus shares 1 for 10', 0.1],
   ['Bonus shares 10:1', undefined],
@@ -97,7 +99,6 @@ test('does not take the size of a change for the new capital', () => {
 test.each([
   ["a subsidiary's increase", 'تابعة للواحة ترفع رأسمالها إلى 1.2 مليار جنيه'],
   ["another company's increase", 'الواحة ترفع رأسمال «النورس» إلى 1.2 مليار جنيه'],
-  ['a reverse split', 'Reverse stock split, changing the par value from EGP 0.20 to EGP 1'],
 ])('reads no facts from %s', (_, title) => {
   expect(readTopic('capital', title).facts).toEqual({});
 });
@@ -117,4 +118,25 @@ test('an increase without pre-emptive rights is no rights issue', () => {
   expect(readTopic('capital', 'زيادة رأس المال دون إعمال حق الأولوية في الاكتتاب').facts.action).toBe(
     'increase',
   );
+});
+
+test('reads a reverse split from its par values', () => {
+  expect(readCapital('Reverse stock split, changing the par value from EGP 0.20 to EGP 1')).toEqual({
+    action: 'reverse_split',
+    shareRatio: 0.2,
+  });
+});
+
+test.each([
+  ['A rights issue at a par value of EGP 2 plus a premium of EGP 3', 5],
+  ['حق اكتتاب بالقيمة الاسمية 50 قرشًا للسهم بالإضافة إلى 0.0075 جنيه للسهم مصاريف إصدار', 0.5],
+  ['حق اكتتاب بالقيمة العادلة البالغة 12 جنيهًا للسهم، منها قيمة اسمية 2 جنيه و10 جنيهات علاوة إصدار', 12],
+  ['A rights issue at a par value of EGP 2 plus a premium that the board will set', undefined],
+])('the subscription price of "%s" is %s', (title, expected) => {
+  expect(readCapital(title).pricePerShare).toBe(expected);
+});
+
+test('disputes a capital that misses its stated increase', () => {
+  const title = 'زيادة رأس المال من 40 مليون جنيه إلى 600 مليون جنيه بزيادة قدرها 20 مليون جنيه';
+  expect(readTopic('capital', title).disputedFacts).toEqual(['oldCapital', 'newCapital']);
 });

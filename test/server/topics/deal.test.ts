@@ -24,7 +24,10 @@ test.each([
   ],
   ['مساهم يخفض حصته في الواحة من 12% إلى 9.5%', { action: 'stake_sale', resultingStakePercent: 9.5 }],
   ['Papyrus to acquire Oasis at a 30% premium, valuing it at EGP 9bn', { action: 'acquisition' }],
-  ['Papyrus raises its tender offer price from EGP 40 to EGP 44 per share', { action: 'tender_offer' }],
+  [
+    'Papyrus raises its tender offer price from EGP 40 to EGP 44 per share',
+    { action: 'tender_offer', pricePerShare: 44, currency: 'EGP' },
+  ],
   ['الاستحواذ على حتى 60% من أسهم الواحة', { action: 'acquisition' }],
   ['اندماج الواحة والبردي بعد أرباح بقيمة 90 مليون جنيه', { action: 'merger' }],
 ])('reads the deal "%s"', (title, expected) => {

@@ -37,7 +37,6 @@ const FIELDS_BY_TOPIC = {
     ...entitlementDates,
     perShare: decimal,
     totalAmount: amount,
-    bonusShareRatio: decimal,
     currency,
     instalments: fc.array(createFactsArbitrary({ perShare: decimal, ...entitlementDates }, ['perShare']), {
       maxLength: 4,
@@ -58,7 +57,7 @@ const FIELDS_BY_TOPIC = {
     currency,
     stakePercent: decimal,
   },
-  halt: { action: fc.constantFrom('suspension', 'resumption', 'delisting', 'price_limit_pause'), date, time },
+  halt: { action: fc.constantFrom('suspension', 'resumption', 'delisting'), date, time },
   ipo: { ...offerTerms, stakePercent: decimal },
   assembly: {
     type: fc.constantFrom('ordinary', 'extraordinary', 'both'),

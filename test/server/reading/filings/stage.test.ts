@@ -52,7 +52,7 @@ test.each([
     'A mandatory tender offer. The offer will be cancelled if 51% is not reached.',
     'unstated',
   ],
-  ['a reason', 'تقرر شطب أسهم الشركة بسبب رفض الشركة تقديم القوائم المالية', 'unstated'],
+  ['a reason', 'تقرر شطب أسهم الشركة بسبب رفض الشركة تقديم القوائم المالية', 'approved'],
   ['a later decision', 'الموافقة على توزيع كوبون نقدي\nتأجيل البت في البدلات', 'approved'],
   ['an earlier decision', 'The board approved a study of a new berth.\nIt proposed a dividend.', 'proposed'],
   ['a first round', 'تغطية الاكتتاب 92%، وفتح باب الاكتتاب من 17/01/2027 حتى 19/01/2027', 'declared'],

@@ -1,16 +1,24 @@
-import type { Sentence } from './sentences';
-import type { Term } from './terms';
+import { getPunctuation, OPENING_QUOTE, type Sentence } from '../text/sentences';
+import type { Term } from '../text/terms';
 
 /** Allows for "لا توجد لدى الشركة نية لزيادة". */
 const MAX_NEGATION_LENGTH = 5;
 /** A press story that a filing answers is recalled like any earlier news. */
 const PAST_CUES = ['reference', 'pressStory'];
-const MAIN_VERBS = ['statement', 'decided'];
+const OPENING_PAST_CUES = ['after', 'basedOn'];
+/** The action in the object of one of these is not announced: the profit in a budget, the offering that has a deadline. */
+const SUBORDINATING_NOUNS = ['budget', 'deadline', 'periodicForm', 'auditor'];
+const MAIN_VERBS = ['statement', 'decided', 'declared'];
 
 /** Sets the `context` of each of `terms` that `sentence` recalls, makes conditional, negates or says of an affiliate. */
 export function markContexts(sentence: Sentence, terms: Term[]): void {
-  const followsComma = ({ start }: Term): boolean => /[,،]/.test(sentence.separators[start] ?? '');
-  const isMainVerb = ({ concept }: Term): boolean => MAIN_VERBS.includes(concept);
+  // The comma may stand before a filler, which is no term.
+  const followsComma = (term: Term): boolean =>
+    /[,،]/.test(sentence.separators.slice(terms[terms.indexOf(term) - 1]?.end, term.start + 1).join(''));
+  const isMainVerb = ({ concept, start }: Term): boolean =>
+    MAIN_VERBS.includes(concept) || /^[تي]دعو$/.test(sentence.tokens[start] ?? '');
+  const isConjunction = ({ concept, start }: Term): boolean =>
+    concept === 'and' && sentence.tokens[start] !== 'with';
 
   /** The scope of a cue ends at the first of `boundaries` that a later term matches, or with the sentence. */
   function markScope(
@@ -20,17 +28,19 @@ export function markContexts(sentence: Sentence, terms: Term[]): void {
   ): void {
     const rest = terms.slice(cueIndex + 1);
     const end = boundaries.map((isBoundary) => rest.findIndex(isBoundary)).find((index) => index >= 0);
-    for (const term of rest.slice(0, end)) term.context ??= context;
+    for (const term of rest.slice(0, end)) if (term.concept !== 'pressStory') term.context ??= context;
   }
 
   for (const [index, { concept, context }] of terms.entries()) {
     if (context) continue;
-    if (PAST_CUES.includes(concept) || (concept === 'after' && index === 0)) {
+    if (PAST_CUES.includes(concept) || (OPENING_PAST_CUES.includes(concept) && index === 0)) {
       markScope(index, 'past', (term) => isMainVerb(term) && followsComma(term), isMainVerb, followsComma);
     } else if (concept === 'condition') {
       markScope(index, 'conditional', isMainVerb);
     } else if (concept === 'pending') {
       markScope(index, 'conditional', followsComma);
+    } else if (SUBORDINATING_NOUNS.includes(concept)) {
+      markScope(index, 'conditional', (term) => isConjunction(term) || isMainVerb(term));
     } else if (concept === 'negation') {
       markScope(
         index,
@@ -39,11 +49,21 @@ export function markContexts(sentence: Sentence, terms: Term[]): void {
       );
     }
   }
-  if (concernsAffiliate(terms)) markScope(-1, 'affiliate');
+  if (concernsAffiliate(terms) || terms.some((term) => namesOtherCapital(sentence, term)))
+    markScope(-1, 'affiliate');
 }
 
 /** An affiliate that is named after a sum, or as a purpose or a cause, does not own the action. */
 function concernsAffiliate(terms: Term[]): boolean {
   const concepts = ['affiliate', 'purpose', 'reason', 'after', 'PRICE', 'AMOUNT'];
   return terms.find(({ concept }) => concepts.includes(concept))?.concept === 'affiliate';
+}
+
+/** In "X ترفع رأسمال «Y»", the capital is that of the quoted company and not of the verb's subject. */
+function namesOtherCapital(sentence: Sentence, { concept, start, end }: Term): boolean {
+  return (
+    concept === 'increase' &&
+    /^[تي]/.test(sentence.tokens[start] ?? '') &&
+    OPENING_QUOTE.test(getPunctuation(sentence, end))
+  );
 }

@@ -1,0 +1,44 @@
+import { isWithdrawn } from '@egx/rules/events';
+import type { AssemblyFacts } from '../../model/facts';
+import type { AnnotatedSentence } from '../../text/terms';
+import type { TopicDefinition } from '../definition';
+import { assertsAny, isTermOf, type Concept } from '../lexicon';
+import { ASSEMBLY_CONCEPTS } from '../stage';
+import { readAssembly } from './read';
+import { composeAssemblyWording } from './wording';
+
+/** Allows for "invites its stakeholders to attend the AGM". */
+const MAX_CALL_GAP = 4;
+
+export const ASSEMBLY_TOPIC: TopicDefinition<AssemblyFacts> = {
+  subjects: ASSEMBLY_CONCEPTS,
+  nouns: ['meeting', 'call'],
+  isAnnounced(sentences, { title, publicationDay }) {
+    const isTitled = assertsAny(title, ...ASSEMBLY_CONCEPTS);
+    const nouns = isTitled ? [...ASSEMBLY_CONCEPTS, 'meeting' as const] : ASSEMBLY_CONCEPTS;
+    const isRecord = isTitled && assertsAny(title, 'minutes', 'resolutions');
+    return !isRecord && sentences.some((sentence) => isCall(sentence, nouns, publicationDay));
+  },
+  resolveStage: (stated) => (isWithdrawn(stated) || stated === 'correction' ? stated : 'unstated'),
+  readStatement: readAssembly,
+  listUnlikelyFacts: ({ date }, publicationDay) => (date && date <= publicationDay ? ['date'] : []),
+  keyFacts: ['date'],
+  getWeightCode: () => 'assembly',
+  composeWording: composeAssemblyWording,
+  listCalendarTypes: () => ['agm'],
+};
+
+function isCall({ terms }: AnnotatedSentence, nouns: readonly Concept[], publicationDay: string): boolean {
+  return terms.some(
+    (term, index) =>
+      !term.context &&
+      isTermOf(term, nouns) &&
+      terms
+        .slice(Math.max(0, index - MAX_CALL_GAP), index + MAX_CALL_GAP)
+        .some(
+          (near) =>
+            isTermOf(near, ['call', 'postponed']) ||
+            (near.concept === 'DATE' && String(near.value ?? '') > publicationDay),
+        ),
+  );
+}

@@ -1,0 +1,47 @@
+import { isUnderWay } from '@egx/rules/events';
+import type { HaltFacts } from '../../model/facts';
+import type { TopicDefinition } from '../definition';
+import { assertsAny, mentionsAny } from '../lexicon';
+import { findStatedStage, namesAction, resolveAssemblyMatter } from '../stage';
+import { findHaltAction, readHalt } from './read';
+import { composeHaltWording } from './wording';
+
+const SUBJECTS = ['suspension', 'resumption', 'delisting', 'finalDelisting'] as const;
+
+export const HALT_TOPIC: TopicDefinition<HaltFacts> = {
+  subjects: SUBJECTS,
+  // Rules and warnings name these actions all the time, so in a body only a decision or a step announces one.
+  isAnnounced: (sentences, text) =>
+    sentences.some(
+      (sentence) =>
+        namesAction([sentence], SUBJECTS) &&
+        findHaltAction([sentence]) !== undefined &&
+        (sentences === text.title ||
+          assertsAny([sentence], 'decided', 'starting') ||
+          findStatedStage([sentence], SUBJECTS) !== 'unstated'),
+    ),
+  resolveStage(stated, text) {
+    const { title, body, sentences } = text;
+    if ((findHaltAction(title) ?? findHaltAction(body)) !== 'delisting') {
+      const isRequest = stated === 'proposed' && !assertsAny(sentences, 'decided');
+      return isRequest ||
+        (stated === 'correction' && assertsAny(title, 'correction') && assertsAny(title, ...SUBJECTS))
+        ? stated
+        : 'unstated';
+    }
+    if (!isUnderWay(stated)) return stated;
+    const isDecided = stated === 'approved' || assertsAny(sentences, 'decided');
+    const isFinal = assertsAny(sentences, 'finalDelisting', 'removal') && !mentionsAny(title, 'procedures');
+    if (isDecided && isFinal && assertsAny(sentences, 'listingCommittee')) return 'declared';
+    return isDecided ? resolveAssemblyMatter(stated === 'unstated' ? 'approved' : stated, text) : stated;
+  },
+  readStatement: readHalt,
+  listUnlikelyFacts: ({ date }, publicationDay) => (date && date < publicationDay ? ['date'] : []),
+  keyFacts: ['action'],
+  getWeightCode({ action, date, durationMinutes }, stage) {
+    if (!action || !isUnderWay(stage) || (action === 'delisting' && stage === 'unstated' && !date))
+      return 'substantive_filing';
+    return durationMinutes ? 'price_limit_pause' : action;
+  },
+  composeWording: composeHaltWording,
+};

@@ -1,0 +1,93 @@
+import { deriveEntries } from '@egx/server/calendar/derive';
+import { createNotices } from '@egx/server/calendar/notices';
+import { listActions } from '@egx/server/model/reading';
+import { readProseActions } from '@egx/server/reading/read-prose';
+import { expect, test } from 'vitest';
+import { deriveFromFiling, readFiling } from '../../../support/reports';
+
+const CASH_AND_BONUS = {
+  ar: [
+    'X - قرارات الجمعية العامة العادية',
+    'الموافقة على توزيع سهم مجاني لكل 4 أسهم لحامل السهم حتى نهاية جلسة 02/02/2027.',
+    'الموافقة على توزيع كوبون بواقع 1.5 جنيه للسهم لحامل السهم حتى نهاية جلسة 19/01/2027.',
+  ],
+};
+
+test('reads a cash dividend and bonus shares, each with its own date', () => {
+  expect(listActions(readFiling(CASH_AND_BONUS))).toMatchObject([
+    { topic: 'dividend', stage: 'approved', facts: { perShare: 1.5, cutOffDate: '2027-01-19' } },
+    {
+      topic: 'capital',
+      stage: 'approved',
+      facts: { action: 'bonus', shareRatio: 0.25, cutOffDate: '2027-02-02' },
+    },
+  ]);
+});
+
+test('puts both actions into the calendar', () => {
+  const notices = createNotices(deriveFromFiling(CASH_AND_BONUS), new Date('2027-01-10'));
+  expect(deriveEntries(notices).map(({ type }) => type)).toEqual(['dividend_cutoff', 'bonus_cutoff']);
+});
+
+test('words the other action in the summary', () => {
+  expect(deriveFromFiling(CASH_AND_BONUS).text.summary.en).toContain(
+    'bonus issue of 1 share for every 4 shares',
+  );
+});
+
+test('reads a resumption and the offer that caused it', () => {
+  const reading = readFiling({
+    ar: [
+      'إعادة التعامل على X',
+      'تقرر إعادة التعامل اعتبارًا من الساعة 11:15 بعد موافقة الهيئة على عرض الشراء الإجباري المقدم من شركة النورس القابضة لشراء حتى 90% من الأسهم بسعر 41.5 جنيه للسهم.',
+      'فترة سريان العرض من 12/01/2027 حتى 08/02/2027.',
+    ],
+  });
+  expect(listActions(reading)).toMatchObject([
+    { facts: { action: 'resumption', time: '11:15' } },
+    {
+      stage: 'approved',
+      facts: {
+        bidder: { ar: 'شركة النورس القابضة' },
+        pricePerShare: 41.5,
+        stakePercent: 90,
+        offerStart: '2027-01-12',
+        offerEnd: '2027-02-08',
+      },
+    },
+  ]);
+});
+
+test('words a moved cut-off with its new date', () => {
+  const { reading, text } = deriveFromFiling({
+    en: [
+      'Release from X Concerning Coupon No. (7)',
+      'The dividend date was changed to 27/01/2027 instead of 10/02/2027.',
+    ],
+  });
+  expect(reading).toMatchObject({
+    stage: 'correction',
+    facts: { couponNumber: 7, formerDates: { cutOffDate: '2027-02-10' } },
+  });
+  expect(text.title.en).toBe('Revised: Oasis Glass – dividend cut-off moved to 27 January');
+});
+
+test('a vote against a proposed dividend cancels it', () => {
+  expect(
+    readFiling({ en: ['Release from X', 'The assembly voted against the proposed dividend'] }).stage,
+  ).toBe('cancelled');
+});
+
+test("reads each of a board's decisions from plain prose", () => {
+  const body = [
+    'The board approved the budget, with a net profit of EGP 90 million.',
+    'It approved a dividend of EGP 0.75 per share.',
+    'It approved increasing the issued capital from EGP 200 million to EGP 250 million.',
+  ].join('\n');
+  expect(
+    readProseActions({ title: 'Board decisions', body, publishedAt: new Date('2027-01-10') }),
+  ).toMatchObject([
+    { topic: 'dividend', stage: 'proposed', facts: { perShare: 0.75 } },
+    { topic: 'capital', stage: 'proposed', facts: { oldCapital: 200e6, newCapital: 250e6 } },
+  ]);
+});
