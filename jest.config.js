@@ -12,6 +12,8 @@ const UNTRANSPILED_PACKAGES = [
   'lucide-react-native',
   'error-stack-parser-es',
   'rollbar',
+  'd3-',
+  'internmap',
   'standard-navigation',
 ];
 

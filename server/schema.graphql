@@ -206,6 +206,7 @@ type Challenge {
 
 enum ChartRange {
   day
+  five_years
   month
   quarter
   week
@@ -238,6 +239,41 @@ type Company {
   tradingState: TradingState
 }
 
+"""
+Derived from the company's published official events. Every list is oldest first.
+"""
+type CompanyHistory {
+  """The declared dividends."""
+  dividends: [Dividend!]!
+
+  """The company id."""
+  id: ID!
+
+  """Consolidated, if there is one."""
+  latestStatement: Statement
+  nextResults: NextResults
+
+  """A recent proposal or approval that no declaration has followed yet."""
+  proposedDividend: Dividend
+
+  """On every basis. A quarter that cannot be derived is absent."""
+  quarters(since: Date): [Quarter!]!
+
+  """
+  The instalments that were paid in the last 365 days, or are still declared or proposed.
+  """
+  recentPayments: [DividendPayment!]!
+
+  """For the period of `latestStatement`."""
+  sectorResults: SectorResults
+  shareChanges: [ShareChange!]!
+  statements(since: Date): [Statement!]!
+  trailingProfit: TrailingProfit
+
+  """The statements of twelve months."""
+  years: [Statement!]!
+}
+
 """A Cairo calendar day as YYYY-MM-DD."""
 scalar Date
 
@@ -255,6 +291,25 @@ enum DevicePlatform {
   ios
 }
 
+"""A cash dividend in its present terms."""
+type Dividend {
+  """Per share of today, after later bonus issues and splits."""
+  adjustedPerShare: Float!
+  currency: String!
+  cutOffDate: Date
+
+  """The cut-off, or else the payment or the filing."""
+  date: Date!
+  eventId: ID!
+  exDate: Date
+
+  """At least one."""
+  instalments: [Instalment!]!
+
+  """As filed, for all instalments together."""
+  perShare: Float!
+}
+
 type DividendFacts implements EntitlementDates {
   currency: String
   cutOffDate: Date
@@ -267,6 +322,18 @@ type DividendFacts implements EntitlementDates {
 type DividendInstalment implements EntitlementDates {
   cutOffDate: Date
   exDate: Date
+  paymentDate: Date
+  perShare: Float!
+}
+
+"""One instalment of a dividend."""
+type DividendPayment {
+  """Per share of today, after later bonus issues and splits."""
+  adjustedPerShare: Float!
+  currency: String!
+  cutOffDate: Date
+  eventId: ID!
+  isProposed: Boolean!
   paymentDate: Date
   perShare: Float!
 }
@@ -490,6 +557,11 @@ enum ImportanceReasonCode {
   tender_offer
 }
 
+type Instalment {
+  paymentDate: Date
+  perShare: Float!
+}
+
 type IpoFacts implements OfferTerms {
   currency: String
   pricePerShare: Float
@@ -699,6 +771,15 @@ type Mutation {
   updateSettings(settings: SettingsInput!): User!
 }
 
+"""The period after the latest one that was filed."""
+type NextResults {
+  end: Date!
+
+  """The first filing for the same period of the year before."""
+  lastYear: Statement
+  monthCount: Int!
+}
+
 interface OfferTerms {
   currency: String
   pricePerShare: Float
@@ -713,13 +794,16 @@ type Period {
 }
 
 """
-Delayed prices that end at the latest quote. They are not adjusted for splits or dividends.
+Delayed prices that end at the latest quote, adjusted for bonus issues, splits and rights issues.
 """
 type PriceChart {
   """
   Up to 12 events since the day of the first point, the most important first.
   """
   events: [Event!]!
+
+  """True when such an action changed a point."""
+  isAdjusted: Boolean!
 
   """Oldest first."""
   points: [PricePoint!]!
@@ -734,6 +818,20 @@ type PricePoint {
 type Publisher {
   nameAr: String!
   nameEn: String!
+}
+
+"""The net profit of three months: `statement` less `previousStatement`."""
+type Quarter {
+  """Null when the filings name none."""
+  basis: ResultsBasis
+  currency: String!
+  end: Date!
+  netProfit: Float!
+
+  """The position in the fiscal year, from 1."""
+  number: Int!
+  previousStatement: Statement
+  statement: Statement!
 }
 
 type Query {
@@ -761,6 +859,13 @@ type Query {
     """A company id, or a current or former symbol."""
     id: ID!
   ): Company
+
+  """The histories of up to 100 companies. An unknown id is left out."""
+  companyHistories(companyIds: [ID!]!): [CompanyHistory!]!
+  companyHistory(
+    """A company id, or a current or former symbol."""
+    companyId: ID!
+  ): CompanyHistory
 
   """All that is stored about the signed-in user, as a JSON document."""
   dataExport: String!
@@ -849,6 +954,8 @@ type Query {
 """A price that is at least 15 minutes old."""
 type Quote {
   asOf: DateTime!
+
+  """A bonus issue, split or rights issue is not part of it."""
   changePct: Float!
   currency: String!
 
@@ -963,6 +1070,26 @@ enum Role {
   user
 }
 
+type SectorReporter {
+  """Null unless both periods made a profit."""
+  changePercent: Float
+  company: Company!
+
+  """Consolidated, if there is one."""
+  statement: Statement!
+}
+
+type SectorResults {
+  """The sector's listed companies."""
+  companyCount: Int!
+
+  """Null with fewer than three changes."""
+  medianChangePercent: Float
+
+  """The largest change first."""
+  reporters: [SectorReporter!]!
+}
+
 type SessionTokens {
   """Sent as `Authorization: Bearer <token>`."""
   accessToken: String!
@@ -986,6 +1113,24 @@ input SettingsInput {
   quietStart: String
   rateAlerts: Boolean
   timeZone: String
+}
+
+"""An action that changes every owner's share count at no cost."""
+type ShareChange {
+  action: ShareChangeAction!
+  eventId: ID!
+
+  """The first day of the new count."""
+  exDate: Date!
+
+  """Shares after, for each share before."""
+  factor: Float!
+}
+
+enum ShareChangeAction {
+  bonus
+  reverse_split
+  split
 }
 
 """A filing or press item of an event, in one language."""
@@ -1067,6 +1212,31 @@ enum Standing {
   reported
 }
 
+"""The net profit from the start of a fiscal year to `end`."""
+type Statement {
+  basis: ResultsBasis
+  currency: String!
+  end: Date!
+  eventId: ID!
+  filedOn: Date!
+  monthCount: Int!
+  netProfit: Float!
+  origin: StatementOrigin!
+
+  """For the same months of the year before, as this filing states it."""
+  priorNetProfit: Float
+}
+
+"""
+`rescaled`: the filing misstates its unit, as another filing proves. `summed`: it gives the last quarter alone, which was added to the period before. `comparative`: the figure comes from the next year's filing.
+"""
+enum StatementOrigin {
+  comparative
+  filed
+  rescaled
+  summed
+}
+
 """The history of one company."""
 type Stock {
   chart(range: ChartRange! = month): PriceChart!
@@ -1141,6 +1311,14 @@ enum TradingState {
   open
   outdated
   suspended
+}
+
+"""The net profit of the twelve months to `end`."""
+type TrailingProfit {
+  basis: ResultsBasis
+  currency: String!
+  end: Date!
+  netProfit: Float!
 }
 
 """The signed-in user. No field returns another user."""

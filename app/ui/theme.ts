@@ -18,6 +18,8 @@ const lightColors = {
   brand: BRAND_COLOR,
   onBrand: '#FFFFFF',
   brandSoft: '#E2F0ED',
+  /** The bars of a chart that are not emphasised. Each has its value in text beside it. */
+  bar: '#B3D1CB',
   accent: '#F2B33D',
   onAccent: '#14211E',
   warning: '#7A4A00',
@@ -47,6 +49,7 @@ const darkColors: Colors = {
   brand: '#5FD0C0',
   onBrand: '#06231F',
   brandSoft: '#15332F',
+  bar: '#35605A',
   accent: '#F2B33D',
   onAccent: '#14211E',
   warning: '#F2C36B',
@@ -62,6 +65,19 @@ const darkColors: Colors = {
 };
 
 export const PALETTES: Record<ColorScheme, Colors> = { light: lightColors, dark: darkColors };
+
+/** The fills of company badges in both schemes. None is green or red, which mean a price's direction. */
+export const BADGE_COLORS = [
+  '#24578F',
+  '#4A6578',
+  '#6A4CA0',
+  '#8A5A24',
+  '#3F4A8F',
+  '#1F6680',
+  '#755566',
+  '#5C5F3A',
+];
+export const ON_BADGE_COLOR = '#FFFFFF';
 
 export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const RADIUS = { sm: 8, md: 12, lg: 16, xl: 24, full: 999 } as const;

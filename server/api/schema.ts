@@ -12,6 +12,7 @@ import './events/manifest';
 import './events/subscription';
 import './events/thread';
 import './events/withdrawal';
+import './history/company-history';
 import './market/companies';
 import './market/subscription-rights';
 import './review/calendar-entries';

@@ -14,7 +14,7 @@ interface Sampling {
   bucketSize: string;
 }
 
-export const CHART_RANGES = ['day', 'week', 'month', 'quarter', 'year'] as const;
+export const CHART_RANGES = ['day', 'week', 'month', 'quarter', 'year', 'five_years'] as const;
 export type ChartRange = (typeof CHART_RANGES)[number];
 
 export const CHART_SAMPLINGS: Record<ChartRange, Sampling> = {
@@ -23,6 +23,7 @@ export const CHART_SAMPLINGS: Record<ChartRange, Sampling> = {
   month: { period: { months: 1 }, bucketSize: '24 hours' },
   quarter: { period: { months: 3 }, bucketSize: '24 hours' },
   year: { period: { years: 1 }, bucketSize: '24 hours' },
+  five_years: { period: { years: 5 }, bucketSize: '168 hours' },
 };
 
 export const SPARKLINE_SAMPLING: Sampling = { period: { days: 0 }, bucketSize: '15 minutes' };

@@ -7,6 +7,7 @@ import { updateFeedEntries } from '../events/feed-entries';
 import { loadEventInputs } from '../events/inputs';
 import { joinItems } from '../events/joining/join-items';
 import { runEventTransaction } from '../events/write-lock';
+import { invalidateHistories } from '../history/history-events';
 import type { Transaction } from '../platform/db/database';
 import { sendNotifications } from '../platform/db/notifications';
 import type { Queue } from '../platform/jobs/queue';
@@ -147,6 +148,7 @@ async function publishChanges(
 ): Promise<void> {
   const publishedChanges = changes.filter(({ current }) => current.status === 'published');
   await updateFeedEntries(transaction, publishedChanges);
+  await invalidateHistories(transaction, runtime.companies.getDirectory(), changes);
   await updateSearchIndex(
     transaction,
     changes.map(({ current }) => current),

@@ -1,3 +1,5 @@
+import { scaleLinear } from 'd3-scale';
+import { line } from 'd3-shape';
 import type { ColorName } from '../../ui/theme';
 
 /** A smaller change is displayed as 0.00%. */
@@ -34,18 +36,22 @@ export function plotPrices(
   baseline: number,
   { width, height, padding }: PlotArea,
 ): { positions: Position[]; baselineY: number } {
-  const maxPrice = Math.max(baseline, ...prices);
-  const minPrice = Math.min(baseline, ...prices);
-  const pointSpacing = (width - 2 * padding) / Math.max(prices.length - 1, 1);
-  const getY = (price: number): number =>
-    padding +
-    (height - 2 * padding) * (maxPrice === minPrice ? 0.5 : (maxPrice - price) / (maxPrice - minPrice));
+  const getX = scaleLinear([0, Math.max(prices.length - 1, 1)], [padding, width - padding]);
+  const getY = scaleLinear(
+    [Math.max(baseline, ...prices), Math.min(baseline, ...prices)],
+    [padding, height - padding],
+  );
   return {
-    positions: prices.map((price, index) => ({ x: padding + index * pointSpacing, y: getY(price) })),
+    positions: prices.map((price, index) => ({ x: getX(index), y: getY(price) })),
     baselineY: getY(baseline),
   };
 }
 
 export function formatLinePath(positions: readonly Position[]): string {
-  return `M${positions.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
+  return (
+    line<Position>(
+      ({ x }) => x,
+      ({ y }) => y,
+    )(positions) ?? ''
+  );
 }

@@ -21,7 +21,9 @@ const MAX_INSTALMENT_COUNT = 12;
 const NULLABLE = { nullable: true } as const;
 const NULLABLE_DATE = { type: 'Date', nullable: true } as const;
 
-const BasisEnum = builder.enumType('ResultsBasis', { values: ['consolidated', 'standalone'] as const });
+export const BasisEnum = builder.enumType('ResultsBasis', {
+  values: ['consolidated', 'standalone'] as const,
+});
 const CapitalActionEnum = builder.enumType('CapitalAction', {
   values: ['bonus', 'rights', 'split', 'reverse_split', 'increase', 'decrease'] as const,
 });

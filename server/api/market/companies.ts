@@ -1,3 +1,4 @@
+import { findAdjustedQuotes } from '../../history/adjusted-prices';
 import { loadTradingCalendar } from '../../market/holidays';
 import { findDelayedQuotes, findNewestQuoteTime } from '../../market/quotes';
 import { findSuspendedCompanyIds } from '../../market/suspensions';
@@ -21,7 +22,7 @@ const MAX_COMPANY_COUNT = 1000;
 const MAX_ALIAS_COUNT = 30;
 
 export const loadDelayedQuote = createBatchLoader(({ runtime }, companyIds) =>
-  findDelayedQuotes(runtime.db, companyIds, runtime.now()),
+  findAdjustedQuotes(runtime, companyIds),
 );
 
 const loadTradingState = createBatchLoader(async ({ runtime }, companyIds) => {
@@ -65,7 +66,9 @@ const QuoteType = builder.objectRef<Quote>('Quote').implement({
   description: 'A price that is at least 15 minutes old.',
   fields: (t) => ({
     last: t.exposeFloat('last'),
-    changePct: t.exposeFloat('changePct'),
+    changePct: t.exposeFloat('changePct', {
+      description: 'A bonus issue, split or rights issue is not part of it.',
+    }),
     currency: t.exposeString('currency'),
     high: t.exposeFloat('high', {
       nullable: true,

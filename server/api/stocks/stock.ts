@@ -5,6 +5,7 @@ import { sortBy } from 'es-toolkit';
 import { findChartEvents, MAX_CHART_EVENTS } from '../../events/chart-events';
 import { getFeedPage } from '../../events/feed';
 import { listPublishedEvents } from '../../events/lookup';
+import { adjustPriceSeries } from '../../history/adjusted-prices';
 import {
   CHART_RANGES,
   CHART_SAMPLINGS,
@@ -31,12 +32,13 @@ const PricePointType = builder.objectRef<PricePoint>('PricePoint').implement({
 });
 
 const PriceChartType = builder
-  .objectRef<{ range: ChartRange; points: PricePoint[] }>('PriceChart')
+  .objectRef<{ range: ChartRange; points: PricePoint[]; isAdjusted: boolean }>('PriceChart')
   .implement({
     description:
-      'Delayed prices that end at the latest quote. They are not adjusted for splits or dividends.',
+      'Delayed prices that end at the latest quote, adjusted for bonus issues, splits and rights issues.',
     fields: (t) => ({
       range: t.expose('range', { type: ChartRangeEnum }),
+      isAdjusted: t.exposeBoolean('isAdjusted', { description: 'True when such an action changed a point.' }),
       points: t.expose('points', {
         type: [PricePointType],
         description: 'Oldest first.',
@@ -69,8 +71,9 @@ const StockType = builder.objectRef<Company>('Stock').implement({
       extensions: { cost: getQueryCost(MAX_CHART_POINTS) },
       resolve: async ({ id }, { range }, context) => {
         const quote = await loadDelayedQuote(context, id);
-        const series = quote && (await findPriceSeries(context.runtime.db, [quote], CHART_SAMPLINGS[range]));
-        return { range, points: series?.get(id) ?? [] };
+        if (!quote) return { range, points: [], isAdjusted: false };
+        const series = await findPriceSeries(context.runtime.db, [quote], CHART_SAMPLINGS[range]);
+        return { range, ...(await adjustPriceSeries(context.runtime, quote, series.get(id) ?? [])) };
       },
     }),
     unreadEvents: t.field({

@@ -1,4 +1,4 @@
-import { PALETTES } from '@egx/app/ui/theme';
+import { BADGE_COLORS, ON_BADGE_COLOR, PALETTES } from '@egx/app/ui/theme';
 
 const SURFACES = ['background', 'card'];
 const TEXT_PAIRS = [
@@ -36,4 +36,8 @@ describe.each(Object.entries(PALETTES))('the %s palette', (_scheme, colors) => {
   it.each(SURFACES)('has AA contrast for a control outline on %s', (background) => {
     expect(getContrastRatio(colors.outline, colors[background])).toBeGreaterThanOrEqual(3);
   });
+});
+
+it.each(BADGE_COLORS)('has AA contrast for a ticker on the badge colour %s', (color) => {
+  expect(getContrastRatio(ON_BADGE_COLOR, color)).toBeGreaterThanOrEqual(4.5);
 });

@@ -10,5 +10,10 @@ export const fields = {
   'Query.companies': { access: 'public' },
   'Query.marketState': { access: 'public' },
   'Query.stock': { access: 'public', getArguments: ({ companyId }) => ({ id: companyId }) },
+  'Query.companyHistory': { access: 'public', getArguments: ({ companyId }) => ({ companyId }) },
+  'Query.companyHistories': {
+    access: 'public',
+    getArguments: ({ companyId }) => ({ companyIds: [companyId] }),
+  },
   'Query.company': { access: 'public', getArguments: ({ companyId }) => ({ id: companyId }) },
 };

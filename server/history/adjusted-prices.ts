@@ -1,0 +1,116 @@
+import { addDays, getMarketDay, MARKET_TIME_ZONE, type IsoDate } from '@egx/rules/market-time';
+import { sql } from 'kysely';
+import type { PricePoint } from '../market/price-history';
+import { findDelayedQuotes } from '../market/quotes';
+import type { CompanyHistory } from '../model/history';
+import type { Quote } from '../model/quote';
+import type { Database } from '../platform/db/database';
+import type { Runtime } from '../runtime';
+import { findHistories } from './history-cache';
+import { adjustDailyChange, getPriceDivisor, listExDates } from './price-adjustments';
+
+/** How long after an ex-date a thinly traded share may have its first quote. */
+const MAX_FIRST_QUOTE_DELAY_DAYS = 30;
+
+type PriceRuntime = Pick<Runtime, 'db' | 'companies' | 'now'>;
+
+interface PriceAdjustment {
+  companyId: string;
+  exDate: IsoDate;
+  /** The first day with a quote from `exDate` on. */
+  firstDay: IsoDate;
+  closeBefore: number;
+  divisor: number;
+}
+
+/** Like `findDelayedQuotes`, but a bonus issue, split or rights issue is not part of the day's change. */
+export async function findAdjustedQuotes(
+  runtime: PriceRuntime,
+  companyIds: readonly string[],
+  time = runtime.now(),
+): Promise<Map<string, Quote>> {
+  const [quotes, histories] = await Promise.all([
+    findDelayedQuotes(runtime.db, companyIds, time),
+    findHistories(runtime, companyIds),
+  ]);
+  const startDay = addDays(getMarketDay(time), -MAX_FIRST_QUOTE_DELAY_DAYS);
+  const adjustments = await findAdjustments(runtime.db, [...quotes.values()], histories, startDay);
+  for (const { companyId, firstDay, closeBefore, divisor } of adjustments) {
+    const quote = quotes.get(companyId);
+    if (quote && getMarketDay(quote.asOf) === firstDay)
+      quotes.set(companyId, adjustDailyChange(quote, closeBefore, divisor));
+  }
+  return quotes;
+}
+
+/** Restates `points`, which end at `quote`, per share of the day of `quote`. */
+export async function adjustPriceSeries(
+  runtime: PriceRuntime,
+  quote: Quote,
+  points: PricePoint[],
+): Promise<{ points: PricePoint[]; isAdjusted: boolean }> {
+  const histories = await findHistories(runtime, [quote.companyId]);
+  const adjustments = await findAdjustments(
+    runtime.db,
+    [quote],
+    histories,
+    getMarketDay((points[0] ?? quote).asOf),
+  );
+  const adjustPoint = (point: PricePoint): PricePoint => {
+    const day = getMarketDay(point.asOf);
+    const laterAdjustments = adjustments.filter(({ exDate }) => exDate > day);
+    return { ...point, last: laterAdjustments.reduce((price, { divisor }) => price / divisor, point.last) };
+  };
+  return { points: points.map(adjustPoint), isAdjusted: adjustments.length > 0 };
+}
+
+/** Returns the adjustments after `startDay` and up to each of `latestQuotes`. Usually it needs no statement. */
+async function findAdjustments(
+  db: Database,
+  latestQuotes: Quote[],
+  histories: ReadonlyMap<string, CompanyHistory>,
+  startDay: IsoDate,
+): Promise<PriceAdjustment[]> {
+  const lookups = latestQuotes.flatMap(({ companyId, asOf }) => {
+    const history = histories.get(companyId);
+    const exDates = history ? listExDates(history) : [];
+    return exDates
+      .filter((exDate) => exDate > startDay && exDate <= getMarketDay(asOf))
+      .map((exDate) => ({ companyId, exDate, asOf }));
+  });
+  if (lookups.length === 0) return [];
+
+  type Close = Parameters<typeof getPriceDivisor>[2];
+  const { rows } = await sql<{
+    companyId: string;
+    exDate: IsoDate;
+    firstDay: IsoDate;
+    before: Close;
+    after: Close;
+  }>`
+    select lookup.company_id, ex_date, first_day, to_jsonb(before) as before, to_jsonb(after) as after
+    from unnest(
+      ${lookups.map(({ companyId }) => companyId)}::text[],
+      ${lookups.map(({ exDate }) => exDate)}::date[],
+      ${lookups.map(({ asOf }) => asOf)}::timestamptz[]
+    ) as lookup (company_id, ex_date, ends_at), lateral (
+      select last, currency, previous_close as "previousClose" from quotes
+      where company_id = lookup.company_id and as_of < ex_date::timestamp at time zone ${MARKET_TIME_ZONE}
+      order by as_of desc limit 1
+    ) as before, lateral (
+      select (as_of at time zone ${MARKET_TIME_ZONE})::date as first_day from quotes
+      where company_id = lookup.company_id and as_of >= ex_date::timestamp at time zone ${MARKET_TIME_ZONE}
+      order by as_of limit 1
+    ) as first_quote, lateral (
+      select last, currency, previous_close as "previousClose" from quotes
+      where company_id = lookup.company_id and as_of <= ends_at
+        and as_of < (first_day + 1)::timestamp at time zone ${MARKET_TIME_ZONE}
+      order by as_of desc limit 1
+    ) as after
+  `.execute(db);
+  return rows.flatMap(({ before, after, ...row }) => {
+    const history = histories.get(row.companyId);
+    const divisor = history ? getPriceDivisor(history, row.exDate, before, after) : 1;
+    return divisor === 1 ? [] : { ...row, closeBefore: before.last, divisor };
+  });
+}
