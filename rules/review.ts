@@ -13,10 +13,11 @@ export const FLAG_REASONS = [
   'implausible_figures',
   'impossible_date',
   'facts_changed',
+  'unconfirmed_figure',
 ] as const;
 export type FlagReason = (typeof FLAG_REASONS)[number];
 
-export const REVIEW_LISTS = ['flagged', 'reported', 'published', 'hidden'] as const;
+export const REVIEW_LISTS = ['flagged', 'reported', 'documents', 'published', 'hidden'] as const;
 export type ReviewList = (typeof REVIEW_LISTS)[number];
 
 export const EDITOR_ACTION_TYPES = [

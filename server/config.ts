@@ -23,6 +23,7 @@ const settingsSchema = object({
   METRICS_PORT: portSchema,
   MAX_COST_PER_MINUTE: integerSchema.min(1).default(30_000_000),
   MAX_SOCKETS_PER_NETWORK: integerSchema.min(1).default(10_000),
+  DOCUMENT_WORKERS: integerSchema.min(0).max(16).default(1),
   LOG_LEVEL: string().oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   SIGNING_SECRET: string().required().min(32),
   SMTP_URL: string()
@@ -55,6 +56,8 @@ export interface Config {
   /** For each client network and server process. */
   maxCostPerMinute: number;
   maxSocketsPerNetwork: number;
+  /** The processes that read attachments. With 0, other servers must read them. */
+  documentWorkerCount: number;
   logLevel: string;
   signingKey: KeyObject;
   mail: MailConfig;
@@ -78,6 +81,7 @@ export function parseConfig(environment: Environment): Config {
         : { host: settings.METRICS_HOST, port: settings.METRICS_PORT },
     maxCostPerMinute: settings.MAX_COST_PER_MINUTE,
     maxSocketsPerNetwork: settings.MAX_SOCKETS_PER_NETWORK,
+    documentWorkerCount: settings.DOCUMENT_WORKERS,
     logLevel: settings.LOG_LEVEL,
     signingKey: createSecretKey(settings.SIGNING_SECRET, 'utf8'),
     mail: { smtpUrl: settings.SMTP_URL, from: settings.MAIL_FROM, timeoutMs: settings.SMTP_TIMEOUT_MS },

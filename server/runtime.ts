@@ -2,6 +2,7 @@ import type { Pool } from 'pg';
 import type { DestinationStream, Logger } from 'pino';
 import type { Config } from './config';
 import type { CompanyCache } from './model/company';
+import type { DocumentReader } from './model/document';
 import type { Explainer } from './model/event';
 import type { MarketFeed } from './model/market-feed';
 import type { PushSender } from './model/push-sender';
@@ -33,6 +34,7 @@ export interface Runtime extends Services {
   jobs: JobQueue;
   listener: NotificationListener;
   companies: CompanyCache;
+  documentReader: DocumentReader;
 }
 
 /** What an item needs on its way to an event. An admin command has these without a server's settings. */

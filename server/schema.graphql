@@ -109,6 +109,16 @@ enum AssemblyType {
   ordinary
 }
 
+"""A file on the publisher's site."""
+type Attachment {
+  nameAr: String!
+  nameEn: String!
+
+  """As the publisher states it."""
+  sizeBytes: Float
+  url: String!
+}
+
 type CalendarEntry {
   companies: [Company!]!
   date: Date!
@@ -274,6 +284,17 @@ type CompanyHistory {
   years: [Statement!]!
 }
 
+"""
+The part of a scanned page that holds a passage, with the passage marked.
+"""
+type Crop {
+  height: Int!
+
+  """A WebP image as a `data:` URI, so that it is saved with its event."""
+  uri: String!
+  width: Int!
+}
+
 """A Cairo calendar day as YYYY-MM-DD."""
 scalar Date
 
@@ -380,6 +401,7 @@ type Event {
   Narrows a capital, deal or halt topic, such as `bonus`, `tender_offer` or `suspension`.
   """
   action: String
+  attachments: [Attachment!]!
 
   """The entries that this event announced or amended, as they stand now."""
   calendarEntries: [CalendarEntry!]!
@@ -397,6 +419,11 @@ type Event {
   importance: Int!
   importanceReasons: [ImportanceReason!]!
   kind: EventKind!
+
+  """
+  Best first. In the other language if the attachments have none in `lang`.
+  """
+  passages(lang: Language! = ar): [Passage!]!
 
   """
   When readers could first see the event. Later than `rankedAt` if its source was late.
@@ -483,6 +510,9 @@ type EventReview {
   sourceTexts: [SourceText!]!
   status: EventStatus!
 
+  """The attachments whose download or reading failed."""
+  unreadAttachments: [UnreadAttachment!]!
+
   """Every edit must name the version that the editor saw."""
   version: Int!
 }
@@ -523,6 +553,7 @@ enum FlagReason {
   facts_changed
   implausible_figures
   impossible_date
+  unconfirmed_figure
 }
 
 type ImportanceReason {
@@ -785,6 +816,21 @@ interface OfferTerms {
   pricePerShare: Float
   subscriptionEnd: Date
   subscriptionStart: Date
+}
+
+"""A sentence that tells an attachment's news."""
+type Passage {
+  attachmentUrl: String!
+  crop: Crop
+  id: ID!
+  lang: Language!
+  page: Int!
+  pageCount: Int!
+
+  """
+  With a `crop`, it has OCR errors and `[…]` for unconfirmed digits, and is only for screen readers.
+  """
+  text: String!
 }
 
 type Period {
@@ -1059,6 +1105,7 @@ type ResultsFacts {
 }
 
 enum ReviewList {
+  documents
   flagged
   hidden
   published
@@ -1319,6 +1366,11 @@ type TrailingProfit {
   currency: String!
   end: Date!
   netProfit: Float!
+}
+
+type UnreadAttachment {
+  attachment: Attachment!
+  failure: String!
 }
 
 """The signed-in user. No field returns another user."""

@@ -12,6 +12,7 @@ import type { Config } from './config';
 import { seedBundledCompanies } from './market/companies';
 import { createCompanyCache } from './market/company-cache';
 import { seedBundledHolidays } from './market/holidays';
+import { createDocumentQueue } from './pipeline/documents/job';
 import { ingestQueue, scoreQueue } from './pipeline/pipeline';
 import { startPolling } from './pipeline/polling';
 import { enqueueReread, rereadQueue } from './pipeline/reread';
@@ -23,6 +24,7 @@ import { startNotificationListener } from './platform/db/notifications';
 import { acquireStartupLock } from './platform/db/startup-lock';
 import { startJobQueue } from './platform/jobs/queue';
 import { createLogger } from './platform/monitoring/logger';
+import { createDocumentReader } from './reading/documents/worker-pool';
 import type { Runtime, Services } from './runtime';
 
 const QUEUES = [
@@ -80,8 +82,24 @@ export async function startServer(config: Config, services: Services): Promise<R
     const jobs = await startJobQueue(pool, listener, log, databaseTimeoutMs);
     cleanups.push(() => jobs.stop());
 
-    const runtime: Runtime = { ...services, pushSender, config, log, pool, db, jobs, listener, companies };
-    await jobs.startWorkers(QUEUES, runtime, MARKET_TIME_ZONE);
+    // Stopped before the jobs, which would otherwise wait for a whole document.
+    const documentReader = createDocumentReader(config.documentWorkerCount);
+    cleanups.push(() => documentReader.stop());
+
+    const runtime: Runtime = {
+      ...services,
+      pushSender,
+      config,
+      log,
+      pool,
+      db,
+      jobs,
+      listener,
+      companies,
+      documentReader,
+    };
+    const queues = [...QUEUES, createDocumentQueue(config.documentWorkerCount)];
+    await jobs.startWorkers(queues, runtime, MARKET_TIME_ZONE);
     await enqueueReread(runtime);
     cleanups.push(startResending(runtime));
     releaseStartupLock();
@@ -93,7 +111,7 @@ export async function startServer(config: Config, services: Services): Promise<R
     cleanups.push(() => http.close());
     if (config.metricsAddress) {
       const pools = { jobs: pool, requests: requestPool };
-      const metrics = createMetricsServer({ runtime, http, pools, queues: QUEUES, processRegistry });
+      const metrics = createMetricsServer({ runtime, http, pools, queues, processRegistry });
       cleanups.push(() => metrics.close());
       log.info({ url: await startListening(metrics, config.metricsAddress) }, 'metrics listening');
     }

@@ -17,6 +17,7 @@ sources:
   #   type: egx-filings
   #   url: https://exchange.example/api/
   #   headers: { X-Api-Key: your-key }
+  #   documentsOrigin: https://exchange.example
   #   publisher: egx
   #   official: true
   #

@@ -3,8 +3,10 @@ import { QUOTE_DELAY_MINUTES } from '@egx/rules/limits';
 import { toMarketTime } from '@egx/rules/market-time';
 import { loadBundledCompanies } from '@egx/server/market/bundled-companies';
 import type { ItemRecord, MarketFeed, QuoteRecord } from '@egx/server/model/market-feed';
+import { createDocumentFetcher } from '@egx/server/sources/document-fetcher';
 import { partition, range, uniqBy } from 'es-toolkit';
 import type { DateTime } from 'luxon';
+import { createDocumentStories } from './document-stories';
 import { listStoryFactories } from './generated-stories';
 import { loadRealIssuers } from './issuers';
 import { createPastWeekItems } from './past-week';
@@ -18,6 +20,7 @@ const INTRADAY_MINUTES = 270;
 const INTRADAY_STEP_MINUTES = 15;
 /** Bounds the minutes that one poll catches up on, as after the computer has slept. */
 const MAX_MINUTES_PER_POLL = 5;
+const EXCHANGE = { id: 'egx', name: { ar: 'البورصة المصرية', en: 'Egyptian Exchange' } };
 
 interface SampleBatch {
   items: ItemRecord[];
@@ -27,8 +30,9 @@ interface SampleBatch {
 /**
  * An invented market. The first poll returns the week that ends at `createdAt`. Each later minute adds a story
  * and, during a session, a new quote for every company. Equal `createdAt` values give equal records.
+ * With `documentsOrigin`, it also has filings whose PDFs are served there.
  */
-export function createSampleFeed(createdAt: Date, now: () => Date): MarketFeed {
+export function createSampleFeed(createdAt: Date, now: () => Date, documentsOrigin?: string): MarketFeed {
   const startTime = toMarketTime(createdAt);
   const symbols = [...loadBundledCompanies().map(({ symbol }) => symbol), ...BASE_PRICES.keys()];
   // EGX30 companies come first because most watchlists hold them. Each has one story in the past week.
@@ -61,7 +65,12 @@ export function createSampleFeed(createdAt: Date, now: () => Date): MarketFeed {
       getLatestTradingTime(latestTime.plus({ minutes })),
     );
     return {
-      items: [...createPastWeekItems(startTime), ...generatedItems, ...createTodayItems(startTime)],
+      items: [
+        ...createPastWeekItems(startTime),
+        ...generatedItems,
+        ...createTodayItems(startTime),
+        ...(documentsOrigin ? createDocumentStories(startTime, documentsOrigin) : []),
+      ],
       quotes: createQuotesAt([...closingTimes, ...intradayTimes, latestTime]),
     };
   }
@@ -80,6 +89,11 @@ export function createSampleFeed(createdAt: Date, now: () => Date): MarketFeed {
   return {
     name: 'Sample market',
     pollIntervalMs: 2 * SECOND_MS,
+    ...(documentsOrigin && {
+      publisher: EXCHANGE,
+      isOfficial: true,
+      fetchDocument: createDocumentFetcher(documentsOrigin),
+    }),
     fetchBatch() {
       const minuteIndex = Math.floor((now().getTime() - createdAt.getTime()) / MINUTE_MS);
       const batch =

@@ -1,6 +1,7 @@
 import { saveCampaign } from '@egx/server/ads/campaigns';
 import { parseConfig } from '@egx/server/config';
 import { composeExplanation } from '@egx/server/events/wording/explanation';
+import { enqueuePastDocumentJobs } from '@egx/server/pipeline/documents/queue';
 import { runCleanups } from '@egx/server/platform/cleanups';
 import type { Environment } from '@egx/server/platform/environment';
 import { startServer, type RunningServer } from '@egx/server/server';
@@ -51,6 +52,9 @@ export async function startDevServer({
     if (market.campaign)
       await saveCampaign(server.runtime.db, market.campaign, server.runtime.companies.getDirectory());
     await waitForFirstImport(server.runtime);
+    // A first import reads no attachment unless asked.
+    if (server.runtime.feeds.some((feed) => feed.fetchDocument))
+      await enqueuePastDocumentJobs(server.runtime, new Date(0), market.now());
     return { ...server, mailbox, pushPort: pushSender.port, stop: stopServers };
   } catch (error) {
     await stopServers();

@@ -26,13 +26,13 @@ export interface DevMarket {
   createFeed: (createdAt: Date) => MarketFeed;
 }
 
-export function createSampleMarket(now = (): Date => new Date()): DevMarket {
+export function createSampleMarket(now = (): Date => new Date(), documentsOrigin?: string): DevMarket {
   return {
     version: getMarketDay(now()),
     companies: INVENTED_ISSUERS.map((issuer) => ({ ...issuer, id: issuer.isin })),
     campaign: createSampleCampaign(getMarketDay(now())),
     now,
-    createFeed: (createdAt) => createSampleFeed(createdAt, now),
+    createFeed: (createdAt) => createSampleFeed(createdAt, now, documentsOrigin),
   };
 }
 

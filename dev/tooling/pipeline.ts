@@ -1,3 +1,4 @@
+import { DOCUMENT_QUEUE } from '@egx/server/pipeline/documents/queue';
 import { ingestQueue, scoreQueue } from '@egx/server/pipeline/pipeline';
 import { rereadQueue } from '@egx/server/pipeline/reread';
 import type { Runtime } from '@egx/server/runtime';
@@ -33,5 +34,14 @@ export function waitForReread({ jobs }: Runtime): Promise<void> {
   return waitUntil(async () => (await jobs.countPendingJobs(rereadQueue.name)) === 0, {
     description: 'the reread',
     intervalMs: 50,
+  });
+}
+
+/** Resolves when every enqueued attachment has been read. */
+export function waitForDocuments({ jobs }: Runtime): Promise<void> {
+  return waitUntil(async () => (await jobs.countPendingJobs(DOCUMENT_QUEUE.name)) === 0, {
+    description: 'the document jobs',
+    intervalMs: 50,
+    timeoutMs: FIRST_IMPORT_TIMEOUT_MS,
   });
 }

@@ -3,6 +3,7 @@ import { SettingsError } from '../platform/environment';
 import { addAlertCommands } from './alert-commands';
 import { addCampaignCommands } from './campaign-commands';
 import { AdminError, type AdminContext } from './context';
+import { addDocumentCommands } from './document-commands';
 import { addEditorCommands } from './editor-commands';
 import { addHistoryCommands } from './history-commands';
 import { addHolidayCommands } from './holiday-commands';
@@ -29,6 +30,7 @@ export async function runAdminCommand(commandArguments: string[], context: Admin
   addSourceCommands(program, context);
   addHistoryCommands(program, context);
   addRereadCommand(program, context);
+  addDocumentCommands(program, context);
 
   try {
     await program.parseAsync(commandArguments, { from: 'user' });

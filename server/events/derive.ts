@@ -11,7 +11,14 @@ import type {
 } from '../model/event';
 import { omitDisputedFacts } from '../model/reading';
 import { isOfficialItem } from '../model/source-item';
-import { createDateFlag, createFactsFlag, createFiguresFlag, dependsOnFacts, includesFlag } from './flags';
+import {
+  createDateFlag,
+  createFactsFlag,
+  createFiguresFlag,
+  dependsOnFacts,
+  findUnconfirmedFigureFlag,
+  includesFlag,
+} from './flags';
 import { listImportanceReasons, sumImportance } from './importance';
 import { mergeReadings } from './merge-readings';
 import { redactImplausibleFigures } from './plausibility';
@@ -39,6 +46,7 @@ export function deriveEvent(inputs: EventInputs, explain: Explainer): DerivedEve
   const flags = compact<Flag | false>([
     hasAdvice && { reason: 'advice', evidence: {} },
     ...items.flatMap((item) => item.flags),
+    findUnconfirmedFigureFlag(subject),
     dependsOnFacts(overrides) && createFactsFlag(subject),
   ]);
   return {

@@ -1,5 +1,6 @@
 import { isEqual } from 'es-toolkit';
 import type { EventOverrides, EventSubject, Flag, StoredItem } from '../model/event';
+import { lacksSize, listActions } from '../model/reading';
 
 export function createFiguresFlag({ reading }: StoredItem): Flag {
   return { reason: 'implausible_figures', evidence: reading.facts };
@@ -7,6 +8,16 @@ export function createFiguresFlag({ reading }: StoredItem): Flag {
 
 export function createDateFlag({ publisher, sourceId }: StoredItem): Flag {
   return { reason: 'impossible_date', evidence: { publisher, sourceId } };
+}
+
+/** A scan shows the size of an action, and neither a second reading nor an editor has confirmed it. */
+export function findUnconfirmedFigureFlag({
+  items,
+  reading,
+}: Pick<EventSubject, 'items' | 'reading'>): Flag | false {
+  const isUnconfirmed =
+    items.some((item) => item.documentFindings?.hasUnconfirmedFigure) && listActions(reading).some(lacksSize);
+  return isUnconfirmed && { reason: 'unconfirmed_figure', evidence: {} };
 }
 
 /** An edit approves this flag for the facts of its time, so it appears only when they change afterwards. */

@@ -105,6 +105,11 @@ export interface HistoryPage extends Pick<FeedBatch, 'items'> {
   pauseMs: number;
 }
 
+export type DocumentFetcher = (
+  url: string,
+  request: { maxBytes: number; signal: AbortSignal },
+) => Promise<Uint8Array>;
+
 export interface Publisher {
   id: string;
   name: Localized;
@@ -126,6 +131,8 @@ export interface MarketFeed {
   hasQuotes?: boolean;
   /** The market time without a new record after which the feed is unhealthy. Unlimited by default. */
   maxSilenceMs?: number;
+  /** Without it, the publisher's attachments are linked and not read. */
+  fetchDocument?: DocumentFetcher;
   fetchBatch(request: FeedRequest): Promise<FeedBatch>;
   /** Returns one page of a past period, newest items first. Pages can overlap. */
   fetchHistoryPage?: (request: HistoryRequest) => Promise<HistoryPage>;

@@ -57,6 +57,13 @@ export function omitDisputedFacts<Read extends Action & Pick<Reading, 'otherActi
   };
 }
 
+export const SIZE_FACTS = ['perShare', 'shareRatio', 'newCapital', 'pricePerShare', 'stakePercent', 'value'];
+
+/** True for a dividend, a capital change or a deal without any figure that says how large it is. */
+export function lacksSize({ topic, facts }: Action): boolean {
+  return ['dividend', 'capital', 'deal'].includes(topic) && !SIZE_FACTS.some((name) => name in facts);
+}
+
 export function getSourceText({ title, body }: { title: string; body: string }): string {
   return `${title}\n${body}`;
 }

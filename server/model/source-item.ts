@@ -1,6 +1,7 @@
 import { DAY_MS } from '@egx/rules/durations';
 import type { Language } from '@egx/rules/language';
 import { groupBy } from 'es-toolkit';
+import type { DocumentFindings } from './document';
 import type { Attachment, ItemKind } from './market-feed';
 
 /** An `ItemRecord` after validation, with defaults applied and text sanitized. */
@@ -15,6 +16,8 @@ export interface SourceItem {
   /** The full text of a filing, or the lead of a press item. May be empty. */
   body: string;
   attachments: Attachment[];
+  /** Set once the attachments have been read. */
+  documentFindings?: DocumentFindings | null;
   /** Always http or https. */
   url: string | null;
   /** The symbol that the feed attached to the record. */

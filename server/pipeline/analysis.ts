@@ -3,6 +3,7 @@ import { zipWith } from 'es-toolkit';
 import { createFingerprint, type Fingerprint } from '../events/joining/fingerprint';
 import type { CompanyDirectory } from '../model/company';
 import type { SourceItem } from '../model/source-item';
+import { applyFindings } from '../reading/documents/findings';
 import { readUnregisteredIssuer } from '../reading/issuer';
 import { readReport } from '../reading/read-report';
 
@@ -32,7 +33,7 @@ export const analyzeReports: ReportAnalyzer = async (reports, directory) => {
 function analyzeReport(versions: SourceItem[], directory: CompanyDirectory): ReportAnalysis {
   return {
     fingerprints: zipWith(versions, readReport(versions, directory), (item, reading) =>
-      createFingerprint({ ...item, reading }, directory),
+      createFingerprint({ ...item, reading: applyFindings(reading, item.documentFindings) }, directory),
     ),
     hasUnregisteredIssuer: versions.some((item) => readUnregisteredIssuer(item, directory)),
   };

@@ -11,10 +11,11 @@ import { invalidateHistories } from '../history/history-events';
 import type { Transaction } from '../platform/db/database';
 import { sendNotifications } from '../platform/db/notifications';
 import type { Queue } from '../platform/jobs/queue';
-import type { PipelineRuntime } from '../runtime';
+import type { PipelineRuntime, Runtime } from '../runtime';
 import { updateSearchIndex } from '../search/indexing';
 import type { ParsedItem } from '../sources/records';
 import { analyzeReports, type ReportAnalyzer } from './analysis';
+import { enqueueDocumentJobs } from './documents/queue';
 import { applyDerivedEvent, hideEmptyEvent, loadEvents, saveEvents } from './event-rows';
 import { registerIssuers } from './issuers';
 import { applyEventMerge } from './merge';
@@ -48,7 +49,7 @@ export function receiveItems(
 }
 
 /** Takes stored items through steps 2 to 5. */
-export const ingestQueue: Queue<{ itemIds: string[] }, PipelineRuntime> = {
+export const ingestQueue: Queue<{ itemIds: string[] }, Runtime> = {
   name: 'ingest',
   batchSize: 1,
   concurrency: 1,
@@ -59,6 +60,12 @@ export const ingestQueue: Queue<{ itemIds: string[] }, PipelineRuntime> = {
     try {
       const reports = await readItems(runtime, itemIds);
       await runEventTransaction(runtime.db, (transaction) => joinReports(transaction, runtime, reports));
+      // Once its attachments are read, a report takes these steps again: see `documents/job.ts`.
+      await enqueueDocumentJobs(
+        runtime,
+        reports.flatMap(({ items }) => items).filter((item) => !item.isBackfill),
+        LIVE_ITEM_PRIORITY,
+      );
     } catch (error) {
       if (itemIds.length === 1) throw error;
       // One job per item, so that an item that throws does not block the others.

@@ -20,6 +20,10 @@ const HAS_CURRENT_ITEM = sql`exists (
     and not (is_backfill and received_at - published_at > make_interval(days => ${HISTORICAL_AGE_DAYS}))
 )`;
 
+const HAS_UNCONFIRMED_FIGURE = sql`flags @> '[{"reason": "unconfirmed_figure"}]'`;
+const FOLLOWER_COUNT = sql`(select count(*) from watch_items where company_id = reading #>> '{companyIds,0}')`;
+const FAILURE_LISTING_DAYS = 3;
+
 const LISTS: Record<ReviewList, { condition: RawBuilder<boolean>; sortKey: RawBuilder<unknown>[] }> = {
   flagged: {
     condition: sql`status <> 'hidden' and id in (
@@ -33,6 +37,16 @@ const LISTS: Record<ReviewList, { condition: RawBuilder<boolean>; sortKey: RawBu
   reported: {
     condition: sql`status <> 'hidden' and id in (select event_id from reports where resolved_at is null)`,
     sortKey: URGENCY_KEY,
+  },
+  documents: {
+    condition: sql`status <> 'hidden' and id in (
+      select id from events where flags <> '[]' and status <> 'hidden' and ${HAS_UNCONFIRMED_FIGURE}
+      union
+      select event_id from documents join source_items using (publisher, source_id)
+      where failure is not null
+        and created_at > (select max(created_at) from documents) - make_interval(days => ${FAILURE_LISTING_DAYS})
+    )`,
+    sortKey: [HAS_UNCONFIRMED_FIGURE, HAS_CURRENT_ITEM, FOLLOWER_COUNT, ...RECENCY_KEY],
   },
   published: { condition: sql`status = 'published' and merged_into is null`, sortKey: RECENCY_KEY },
   // An event that has lost all its items is hidden too, but there is nothing to restore.

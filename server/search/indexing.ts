@@ -1,5 +1,6 @@
 import type { Topic } from '@egx/rules/events';
 import { sql, type RawBuilder } from 'kysely';
+import { listDocumentTexts } from '../documents/event-documents';
 import type { EventRow } from '../events/tables';
 import type { Transaction } from '../platform/db/database';
 import { bindRows } from '../platform/db/rows';
@@ -24,7 +25,10 @@ export async function updateSearchIndex(transaction: Transaction, events: EventR
     .where('eventId', 'in', eventIds)
     .returningAll()
     .execute();
-  const documents = events.filter(({ status }) => status === 'published').map(createDocument);
+  const attachmentTexts = await listDocumentTexts(transaction, eventIds);
+  const documents = events
+    .filter(({ status }) => status === 'published')
+    .map((event) => createDocument(event, attachmentTexts.get(event.id)));
   if (documents.length > 0)
     await sql`insert into search_documents select * from ${bindRows('searchDocuments', documents)}`.execute(
       transaction,
@@ -47,14 +51,14 @@ export async function updateSearchIndex(transaction: Transaction, events: EventR
 }
 
 /** Leaves out the explanation, whose general sentences name other topics: each result's mentions dividends. */
-function createDocument(event: EventRow): SearchDocument {
+function createDocument(event: EventRow, attachmentText?: string): SearchDocument {
   const { titleAr, titleEn, summaryAr, summaryEn, reading } = event;
   return {
     eventId: event.id,
     rankedAt: event.rankedAt,
     terms: [
       ...reading.companyIds.map(getCompanyTerm),
-      ...listTextTerms([titleAr, titleEn, summaryAr, summaryEn, TOPIC_NAMES[reading.topic]]),
+      ...listTextTerms([titleAr, titleEn, summaryAr, summaryEn, TOPIC_NAMES[reading.topic], attachmentText]),
     ],
   };
 }

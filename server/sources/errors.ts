@@ -2,9 +2,12 @@
 export class SourceError extends Error {
   /** The delay that the source asked for in `Retry-After`. */
   readonly retryAfterMs: number;
+  /** True if the same request may succeed later. */
+  readonly isTemporary: boolean;
 
-  constructor(message: string, retryAfterMs = 0) {
+  constructor(message: string, retryAfterMs = 0, isTemporary = false) {
     super(message);
     this.retryAfterMs = retryAfterMs;
+    this.isTemporary = isTemporary;
   }
 }

@@ -3,6 +3,8 @@ import { mapKeys } from 'es-toolkit';
 import { object, string } from 'yup';
 import type { MarketFeed } from '../model/market-feed';
 import { parseSettings, type Environment } from '../platform/environment';
+import { createDocumentFetcher } from './document-fetcher';
+import { PUBLIC_SITE_URL } from './egx/filing-records';
 import { fetchFilingHistoryPage, fetchFilings } from './egx/filings';
 import { fetchQuotes } from './egx/quotes';
 import type { Endpoint } from './http';
@@ -55,6 +57,9 @@ export function createFeed(source: Source): MarketFeed {
       (source.closedPollSeconds ?? getClosedPollSeconds(source.type, pollSeconds)) * SECOND_MS,
     maxSilenceMs: (source.maxSilenceMinutes ?? defaults.maxSilenceMinutes) * MINUTE_MS,
     ...createFetchers(source),
+    fetchDocument: source.documentsOrigin
+      ? createDocumentFetcher(new URL(source.documentsOrigin).origin, PUBLIC_SITE_URL)
+      : undefined,
   };
 }
 

@@ -8,6 +8,7 @@ const USER_AGENT = 'egx-news/1.0 (market news aggregator)';
 const MAX_RESPONSE_BYTES = 5_000_000;
 const MAX_RETRY_AFTER_MS = DAY_MS;
 const NOT_MODIFIED_STATUS = 304;
+const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
 
 /** How an adapter reaches its source. */
 export interface Endpoint {
@@ -18,18 +19,26 @@ export interface Endpoint {
 
 interface SourceRequest extends Endpoint, Pick<RequestInit, 'method' | 'body' | 'redirect'> {
   signal: AbortSignal;
+  maxBytes?: number;
 }
 
 export interface SourceResponse {
   /** The URL after redirects. */
   url: string;
   isNotModified: boolean;
+  /** The target of a redirect, with `redirect: 'manual'`. */
+  location: URL | null;
   headers: Headers;
   body: Buffer;
 }
 
 /** @throws SourceError unless the status is 2xx or 304 and the whole body arrives within the limits. */
-export async function sendRequest({ url, timeoutMs, ...request }: SourceRequest): Promise<SourceResponse> {
+export async function sendRequest({
+  url,
+  timeoutMs,
+  maxBytes = MAX_RESPONSE_BYTES,
+  ...request
+}: SourceRequest): Promise<SourceResponse> {
   const timeoutSignal = AbortSignal.timeout(timeoutMs);
   const signal = AbortSignal.any([request.signal, timeoutSignal]);
   const headers = new Headers(request.headers);
@@ -38,26 +47,38 @@ export async function sendRequest({ url, timeoutMs, ...request }: SourceRequest)
   try {
     const response = await fetch(url, { ...request, headers, signal });
     const isNotModified = response.status === NOT_MODIFIED_STATUS;
-    if (!response.ok && !isNotModified) {
+    const target = REDIRECT_STATUSES.includes(response.status) && response.headers.get('location');
+    const location = target ? URL.parse(target, url) : null;
+    if (!response.ok && !isNotModified && !location) {
       await response.body?.cancel();
-      throw new SourceError(`HTTP status ${response.status}`, getRetryAfterMs(response.headers));
+      throw new SourceError(
+        `HTTP status ${response.status}`,
+        getRetryAfterMs(response.headers),
+        response.status === 429 || response.status >= 500,
+      );
     }
-    return { url: response.url, isNotModified, headers: response.headers, body: await readBody(response) };
+    return {
+      url: response.url,
+      isNotModified,
+      location,
+      headers: response.headers,
+      body: await readBody(response, maxBytes),
+    };
   } catch (error) {
     if (error instanceof SourceError) throw error;
-    if (timeoutSignal.aborted) throw new SourceError(`Request timed out after ${timeoutMs} ms`);
+    if (timeoutSignal.aborted) throw new SourceError(`Request timed out after ${timeoutMs} ms`, 0, true);
     const cause = error instanceof Error && error.cause ? error.cause : error;
-    throw new SourceError(`Request failed: ${describeError(cause)}`);
+    throw new SourceError(`Request failed: ${describeError(cause)}`, 0, true);
   }
 }
 
 /** `fetch` decompresses as the stream is read, so the limit applies to the decompressed size. */
-async function readBody({ body }: Response): Promise<Buffer> {
+async function readBody({ body }: Response, maxBytes: number): Promise<Buffer> {
   const chunks: Uint8Array[] = [];
   let byteCount = 0;
   for await (const chunk of (body ?? []) as AsyncIterable<Uint8Array>) {
     byteCount += chunk.length;
-    if (byteCount > MAX_RESPONSE_BYTES) throw new SourceError(`Response exceeds ${MAX_RESPONSE_BYTES} bytes`);
+    if (byteCount > maxBytes) throw new SourceError(`Response exceeds ${maxBytes} bytes`);
     chunks.push(chunk);
   }
   return Buffer.concat(chunks);

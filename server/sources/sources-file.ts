@@ -35,6 +35,15 @@ const sourceSchema = object({
     '${path} must be an http or https URL without credentials',
     (url) => !url || isSourceUrl(url),
   ),
+  documentsOrigin: string()
+    .typeError(TYPE_ERROR)
+    .trim()
+    .test(
+      'origin',
+      '${path} must be an https origin without a path',
+      (url) =>
+        !url || (isSourceUrl(url) && isSecureHttpUrl(url) && new URL(url).href === `${new URL(url).origin}/`),
+    ),
   publisher: textSchema,
   official: boolean().typeError('${path} must be true or false').required(),
   headers: headersSchema,
@@ -113,13 +122,18 @@ function parseYaml(text: string): unknown {
   return document.toJS();
 }
 
-function validateTypeRules({ type, url, official, headers = {} }: Source, path: string): void {
+function validateTypeRules(
+  { type, url, official, documentsOrigin, headers = {} }: Source,
+  path: string,
+): void {
   const { search } = new URL(url);
   // Whoever can alter an official source's response can send an alert to every follower.
   if (official && !isSecureHttpUrl(url))
     throw new Error(`${path}.url must use https, because the source is official`);
   if (type === 'rss' && Object.keys(headers).length > 0)
     throw new Error(`${path}.headers is not supported for type rss`);
+  if (type !== 'egx-filings' && documentsOrigin)
+    throw new Error(`${path}.documentsOrigin is not supported for type ${type}`);
   if (type !== 'rss' && !official) throw new Error(`${path}.official must be true for type ${type}`);
   if (type !== 'rss' && search) throw new Error(`${path}.url must have no query string for type ${type}`);
 }

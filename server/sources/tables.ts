@@ -1,9 +1,11 @@
 import type { ColumnType, Generated, JSONColumnType, Selectable } from 'kysely';
+import type { DocumentFindings } from '../model/document';
 import type { Reading } from '../model/reading';
 import type { SourceItem } from '../model/source-item';
 import type { SourceHealth } from './health';
 
-interface SourceItemTable extends Omit<SourceItem, 'attachments' | 'isRestored'> {
+interface SourceItemTable extends Omit<SourceItem, 'attachments' | 'isRestored' | 'documentFindings'> {
+  documentFindings: ColumnType<DocumentFindings | null, never, DocumentFindings>;
   id: Generated<string>;
   attachments: JSONColumnType<SourceItem['attachments']>;
   eventId: string | null;

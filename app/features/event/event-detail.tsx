@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { graphql, type ResultOf } from '../../api/graphql';
 import { EventDates, EventDatesFragment } from '../../components/calendar/event-dates';
+import { Documents, DocumentsFragment } from '../../components/document/documents';
 import { EventByline, EventBylineFragment } from '../../components/event/event-byline';
 import { EventText, LanguageTag } from '../../components/event/event-text';
 import { ReportEventButton } from '../../components/report/report-event-button';
@@ -31,6 +32,7 @@ export const EventDetailFragment = graphql(
       ...Explanation
       ...EventFacts
       ...EventDates
+      ...Documents
       ...Summary
       ...Thread
       ...ImportanceReasons
@@ -43,6 +45,7 @@ export const EventDetailFragment = graphql(
     ExplanationFragment,
     EventFactsFragment,
     EventDatesFragment,
+    DocumentsFragment,
     SummaryFragment,
     ThreadFragment,
     ImportanceReasonsFragment,
@@ -52,6 +55,10 @@ export const EventDetailFragment = graphql(
 
 export function EventDetail({ event }: { event: ResultOf<typeof EventDetailFragment> }): ReactNode {
   const { formatTimestamp } = useDateFormatter();
+  const hasPassages = event.passages.length > 0;
+  const isSummaryQuoted = event.passages.some(
+    ({ text }) => text === event.summaryAr || text === event.summaryEn,
+  );
   return (
     <ScreenScroll tabIndex={0}>
       <EventByline event={event} />
@@ -66,13 +73,15 @@ export function EventDetail({ event }: { event: ResultOf<typeof EventDetailFragm
       </Column>
       <Explanation event={event} />
       <EventFacts event={event} />
+      {hasPassages && <Documents event={event} />}
       <EventDates event={event} />
       <Thread event={event} />
-      <Summary event={event} />
+      {!isSummaryQuoted && <Summary event={event} />}
       {event.companies.map((company) => (
         <AffectedStock key={company.id} company={company} />
       ))}
       <ImportanceReasons event={event} />
+      {!hasPassages && <Documents event={event} />}
       <SourceList event={event} />
       <ReportEventButton eventId={event.id} />
       <Disclaimer />

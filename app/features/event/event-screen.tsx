@@ -6,6 +6,7 @@ import { useQuery } from 'urql';
 import { graphql } from '../../api/graphql';
 import { QueryFallback } from '../../api/query-fallback';
 import { EditEventButton } from '../../components/editing/edit-buttons';
+import { useLanguage } from '../../i18n/language';
 import { requestOfflineSync } from '../../stores/offline-sync-requests';
 import { EmptyState } from '../../ui/empty-state';
 import { BackHeader } from '../../ui/header';
@@ -16,7 +17,7 @@ import { ShareButton } from './share-button';
 
 const EventQuery = graphql(
   `
-    query Event($id: ID!) {
+    query Event($id: ID!, $lang: Language!) {
       event(id: $id) {
         ...EventDetail
       }
@@ -30,7 +31,7 @@ export function EventScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const [result, reexecuteQuery] = useQuery({
     query: EventQuery,
-    variables: { id },
+    variables: { id, lang: useLanguage() },
     requestPolicy: 'cache-and-network',
   });
   const savedEvent = useSavedEventDetail(id);

@@ -11,7 +11,7 @@ const DETAIL_KEY_PREFIX = 'cache/event/';
 // It does not select `day`, so that a card on screen is updated in place and keeps its section.
 export const OfflineEventsQuery = graphql(
   `
-    query OfflineEvents($ids: [ID!]!) {
+    query OfflineEvents($ids: [ID!]!, $lang: Language!) {
       cards: events(ids: $ids) {
         kind
         ...EventCard

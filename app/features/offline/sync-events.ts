@@ -3,6 +3,7 @@ import { getMarketDay } from '@egx/rules/market-time';
 import { chunk, keyBy, sumBy } from 'es-toolkit';
 import type { AnyVariables, DocumentInput } from 'urql';
 import { graphql, type ResultOf } from '../../api/graphql';
+import { getLanguage } from '../../i18n/language';
 import { countBytes } from '../../stores/cache-store';
 import { OfflineEventsQuery, removeUnusedDetails, useEventStore, writeDetails } from '../event/event-store';
 
@@ -10,6 +11,8 @@ import { OfflineEventsQuery, removeUnusedDetails, useEventStore, writeDetails } 
 const BATCH_SIZE = 20;
 /** Half of the 6 MB that Android allows for all of AsyncStorage. */
 const MAX_TOTAL_DETAIL_BYTES = 3_000_000;
+/** The crops of newer events leave this much to the text of older ones. */
+const RESERVED_TEXT_BYTES = 800_000;
 /** Android cannot read a row above 2 MB. */
 const MAX_DETAIL_BYTES = 200_000;
 
@@ -95,7 +98,7 @@ async function downloadEvents(
   updatedAt: string,
 ): Promise<void> {
   const ids = entries.map(({ eventId }) => eventId);
-  const { cards, details } = await fetchData(OfflineEventsQuery, { ids });
+  const { cards, details } = await fetchData(OfflineEventsQuery, { ids, lang: getLanguage() });
   const previousEvents = useEventStore.getState().events;
   const events = previousEvents.filter(({ card }) => !ids.includes(card.id));
   const jsonByEventId = new Map<string, string>();
@@ -103,9 +106,10 @@ async function downloadEvents(
     const card = cards.find(({ id }) => id === eventId);
     const detail = details.find(({ id }) => id === eventId);
     if (!card || !detail) continue;
-    const json = JSON.stringify(detail);
-    const byteCount = countBytes(json);
     const freeByteCount = MAX_TOTAL_DETAIL_BYTES - sumBy(events, (event) => event.detailByteCount);
+    const passages = detail.passages.filter(({ crop }) => !crop || freeByteCount > RESERVED_TEXT_BYTES);
+    const json = JSON.stringify({ ...detail, passages });
+    const byteCount = countBytes(json);
     const isWithinLimits = byteCount <= Math.min(MAX_DETAIL_BYTES, freeByteCount);
     if (isWithinLimits) jsonByEventId.set(eventId, json);
     const day = getMarketDay(new Date(card.rankedAt));

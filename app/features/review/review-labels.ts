@@ -33,6 +33,10 @@ const FLAG_LABELS: Record<FlagReason, FlagLabel> = {
     title: msg`Impossible date`,
     guidance: msg`A date in the source cannot be right, so it was left out. If you can confirm the date, add it to the calendar.`,
   },
+  unconfirmed_figure: {
+    title: msg`A scanned figure needs confirming`,
+    guidance: msg`Readers see the decision and the scan, but no amount. Enter the amount as the scan shows it, or approve the event without one.`,
+  },
   facts_changed: {
     title: msg`The facts changed after an edit`,
     guidance: msg`Check that the edited text and importance still match the sources, then approve.`,

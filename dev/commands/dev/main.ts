@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { startDevServer } from '../../stand-ins/dev-server';
+import { startDocumentServer } from '../../stand-ins/document-server';
 import { printMail } from '../../stand-ins/mailbox';
 import { createSampleMarket } from '../../stand-ins/markets';
 import { SAMPLE_ACCOUNTS, SAMPLE_PASSWORD } from '../../stand-ins/sample-accounts';
@@ -18,6 +19,8 @@ interface Options extends MarketOptions {
   temporary?: boolean;
 }
 
+const DOCUMENT_PORT_OFFSET = 100;
+
 const options = addMarketOptions(new Command('npm run dev --'))
   .description('Starts the API and the app on an invented market.')
   .option('--api-port <port>', 'port of the API; 0 takes a free one', parsePort, 4000)
@@ -28,7 +31,7 @@ const options = addMarketOptions(new Command('npm run dev --'))
   .opts<Options>();
 
 await runCommand(async ({ signal, addCleanup }) => {
-  const market = (await loadRequestedMarket(options, signal)) ?? createSampleMarket();
+  const requestedMarket = await loadRequestedMarket(options, signal);
   const dataPath = options.archive ?? options.feed;
   const apiPort = await resolveFreePort(options.apiPort, '--api-port');
   const appPort = await resolveFreePort(options.appPort, '--app-port');
@@ -37,6 +40,13 @@ await runCommand(async ({ signal, addCleanup }) => {
   const lanAddress = options.lan === true ? findLanAddress() : options.lan;
   const host = lanAddress ?? 'localhost';
   const apiUrl = `http://${host}:${apiPort}`;
+
+  // Stored links keep their port, so it follows the API's.
+  const documentServer = await startDocumentServer(
+    options.apiPort && (await resolveFreePort(apiPort + DOCUMENT_PORT_OFFSET, '--api-port')),
+  );
+  addCleanup(documentServer.stop);
+  const market = requestedMarket ?? createSampleMarket(undefined, documentServer.origin);
 
   const databaseName = options.temporary ? createDatabaseName('dev') : getPersistentDatabaseName(dataPath);
   if (options.reset) await dropDatabase(databaseName);

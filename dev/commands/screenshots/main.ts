@@ -3,6 +3,7 @@ import { LANGUAGES, type Language } from '@egx/rules/language';
 import { chromium } from '@playwright/test';
 import { Command, Option } from 'commander';
 import { startDevServer } from '../../stand-ins/dev-server';
+import { startDocumentServer } from '../../stand-ins/document-server';
 import { createSampleMarket } from '../../stand-ins/markets';
 import { findChromiumPath, PHONE_OPTIONS } from '../../tooling/browser/chromium';
 import type { StoreStates } from '../../tooling/browser/storage-state';
@@ -10,6 +11,7 @@ import { exportWebApp, serveWebApp } from '../../tooling/browser/web-app';
 import { runCommand } from '../../tooling/command';
 import { createDatabaseName, dropDatabase } from '../../tooling/databases';
 import { resolveArgumentPath, resolveProjectPath } from '../../tooling/paths';
+import { waitForDocuments } from '../../tooling/pipeline';
 import { addMarketOptions, loadRequestedMarket, type MarketOptions } from '../market-options';
 import { captureScreenshot } from './capture';
 import { getRouteName, resolveRoute } from './routes';
@@ -62,7 +64,11 @@ const options = addMarketOptions(new Command('npm run screenshots --'))
 
 await runCommand(async ({ signal, addCleanup }) => {
   const executablePath = findChromiumPath();
-  const market = (await loadRequestedMarket(options, signal)) ?? createSampleMarket(() => SAMPLE_TIME);
+  const documentServer = await startDocumentServer();
+  addCleanup(documentServer.stop);
+  const market =
+    (await loadRequestedMarket(options, signal)) ??
+    createSampleMarket(() => SAMPLE_TIME, documentServer.origin);
   await exportWebApp(signal);
 
   const databaseName = createDatabaseName('screenshots');
@@ -76,6 +82,7 @@ await runCommand(async ({ signal, addCleanup }) => {
   addCleanup(() => browser.close());
 
   const shareCounts = options.archive ? ARCHIVE_SHARE_COUNTS : SAMPLE_SHARE_COUNTS;
+  await waitForDocuments(server.runtime);
   const watchlist = createWatchlist(shareCounts, server.runtime.companies.getDirectory(), market.now());
   for (const { name, route, language, colorScheme } of options.route?.flatMap(listScenes) ?? README_SCENES) {
     const outputPath = path.join(options.output, `${name}-${language}-${colorScheme}.png`);

@@ -81,7 +81,7 @@ export const EditorActionType = builder.objectRef<HistoryEntry>('EditorAction').
   }),
 });
 
-const EventReviewType = builder.objectRef<EventRow>('EventReview').implement({
+export const EventReviewType = builder.objectRef<EventRow>('EventReview').implement({
   fields: (t) => ({
     version: t.exposeInt('version', { description: 'Every edit must name the version that the editor saw.' }),
     status: t.expose('status', { type: EventStatusEnum }),

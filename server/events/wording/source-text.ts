@@ -32,7 +32,11 @@ export function selectSourceSummary(
 ): Localized<string | null> {
   return createLocalized((language) => {
     const summary = listCandidates(subject, language)
-      .map((item) => (isOfficialItem(item) ? extractFilingContent(item) : extractLead(item)))
+      .map((item) =>
+        isOfficialItem(item)
+          ? (item.documentFindings?.excerpt[language] ?? extractFilingContent(item))
+          : extractLead(item),
+      )
       .map((text) => truncateText(text, MAX_SUMMARY_LENGTH))
       .find((text) => text && text !== title[language] && !containsAdvice(text, 'source'));
     return [summary, quotePressHeadline(subject, language)].filter(Boolean).join('\n') || null;

@@ -31,6 +31,10 @@ export interface Queue<Payload extends object, Context> {
   handleJobs(context: Context, payloads: Payload[]): Promise<void>;
 }
 
+/** Enough of a queue to enqueue its jobs, for a module that the queue's handler imports. */
+export type QueueAddress<Payload extends object> = Pick<Queue<Payload, never>, 'name' | 'retryLimit'> &
+  Partial<Queue<Payload, never>>;
+
 export interface EnqueueOptions {
   /** A higher value runs first. */
   priority?: number;
@@ -41,7 +45,7 @@ export interface JobQueue {
   /** Inserts through `db`, so the jobs commit or roll back with the caller's transaction. */
   enqueueJobs<Payload extends object>(
     db: Database,
-    queue: Queue<Payload, never>,
+    queue: QueueAddress<Payload>,
     payloads: Payload[],
     options?: EnqueueOptions,
   ): Promise<void>;
@@ -129,7 +133,7 @@ export async function startJobQueue(
 
   function getRetryOptions({
     retryLimit,
-  }: Queue<never, never>): PgBoss.RetryOptions & PgBoss.ExpirationOptions {
+  }: QueueAddress<never>): PgBoss.RetryOptions & PgBoss.ExpirationOptions {
     return { expireInSeconds: Math.ceil(leaseMs / SECOND_MS), retryLimit, retryBackoff: true };
   }
 

@@ -5,8 +5,8 @@ import { readAttachments } from './attachments';
 import { getText, type Row } from './client';
 
 const RESULTS_SECTION_ID = '6';
-/** Used for readers' links only. The server sends no request to it. */
-const PUBLIC_SITE_URL = 'https://www.egx.com.eg';
+/** For readers' links. The server requests it only if the operator sets it as `documentsOrigin`. */
+export const PUBLIC_SITE_URL = 'https://www.egx.com.eg';
 
 const TITLE_FIELDS: Localized = { ar: 'headingArabic', en: 'heading' };
 const BODY_FIELDS: Localized = { ar: 'contentArabic', en: 'content' };

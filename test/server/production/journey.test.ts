@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { toMarketTime } from '@egx/rules/market-time';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createDividendFiling } from '../../../dev/sample-market/filings';
+import { startDocumentServer } from '../../../dev/stand-ins/document-server';
 import { startMailbox } from '../../../dev/stand-ins/mailbox';
 import { createScratchDatabase } from '../../../dev/tooling/databases';
 import { waitUntil } from '../../../dev/tooling/wait-until';
@@ -19,12 +20,13 @@ const ISSUER = getIssuer('ETEL');
 const directory = createTemporaryDirectory();
 const user = { email: generateEmail(), pushToken: generatePushToken() };
 
-let database, exchange, outlet, mailbox, fcm, rollbar, server;
+let database, exchange, site, outlet, mailbox, fcm, rollbar, server;
 
 beforeAll(async () => {
-  [database, exchange, outlet, mailbox, fcm, rollbar] = await Promise.all([
+  [database, exchange, site, outlet, mailbox, fcm, rollbar] = await Promise.all([
     createScratchDatabase('test'),
     startExchangeServer(),
+    startDocumentServer(),
     startRssServer(),
     startMailbox(),
     startFcmServer(),
@@ -51,7 +53,7 @@ beforeAll(async () => {
 
 afterAll(async () => {
   await server.stop();
-  await Promise.all([exchange, outlet, mailbox, fcm, rollbar].map((service) => service.stop()));
+  await Promise.all([exchange, site, outlet, mailbox, fcm, rollbar].map((service) => service.stop()));
   await database.drop();
 });
 
@@ -62,7 +64,7 @@ function writeSourcesFile() {
   egx: { ar: البورصة المصرية, en: EGX }
   paper: { ar: دفتر السوق, en: Market Ledger }
 sources:
-  - { name: filings, type: egx-filings, url: "${exchange.url}", publisher: egx, official: true, pollSeconds: 1, closedPollSeconds: 1 }
+  - { name: filings, type: egx-filings, url: "${exchange.url}", documentsOrigin: "${site.origin}", publisher: egx, official: true, pollSeconds: 1, closedPollSeconds: 1 }
   - { name: paper, type: rss, url: "${outlet.url}", publisher: paper, official: false, pollSeconds: 1 }`,
   );
 }
@@ -126,6 +128,21 @@ test('a filing and its press report become one event, one calendar entry and one
   const eventId = feed.events[0].id;
   expect(calendarEntries).toEqual([{ eventId }]);
   expect(fcm.messages).toMatchObject([{ token: user.pushToken, data: { tag: eventId } }]);
+});
+
+test("a worker process reads a filing's PDF", async () => {
+  const row = createFilingRow(2, { dateStamp: toMarketTime(new Date()).toFormat("yyyy-MM-dd'T'HH:mm:ss") });
+  exchange.filings.push({
+    ...row,
+    content: `${row.content}<br /><a href="/factory-stop.pdf">Release (47 KB)</a>`,
+  });
+  await expect
+    .poll(
+      async () =>
+        JSON.stringify(await server.executeQuery('{ feed { events { passages(lang: en) { text } } } }')),
+      { timeout: 55_000 },
+    )
+    .toContain('halted production');
 });
 
 test('a failing source is the only report to Rollbar', async () => {

@@ -16,6 +16,7 @@ import { History } from '../history';
 import { STATUS_LABELS } from '../review-labels';
 import { ApprovalFooter } from './approval-footer';
 import { Corrections } from './corrections';
+import { ReviewDocuments } from './review-documents';
 import type { ReviewEventProps } from './review-event';
 import { ReviewEventLoader } from './review-event-loader';
 import { ReviewReasons } from './review-reasons';
@@ -49,6 +50,7 @@ function ReviewEventContent(props: ReviewEventProps): ReactNode {
           />
         )}
         <ReviewReasons review={event.review} />
+        <ReviewDocuments eventId={event.id} />
         <TextComparison {...props} />
         <Corrections {...props} />
         <History actions={event.review.history} />

@@ -37,6 +37,7 @@ const ReviewEventsQuery = graphql(
 const EMPTY_MESSAGES: Record<ReviewList, MessageDescriptor> = {
   flagged: msg`An event appears here when a check holds or flags it.`,
   reported: msg`An event appears here when a reader reports a problem with it.`,
+  documents: msg`An event appears here when a scanned figure needs confirming, or an attachment could not be read.`,
   published: msg`Every published event appears here, the newest first.`,
   hidden: msg`An event that an editor hides appears here, and can be restored.`,
 };

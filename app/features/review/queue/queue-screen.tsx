@@ -31,6 +31,7 @@ export function QueueScreen(): ReactNode {
           options={[
             { value: 'flagged', label: appendCount(t`Flagged`, summary?.flaggedCount) },
             { value: 'reported', label: appendCount(t`Reports`, summary?.reportedCount) },
+            { value: 'documents', label: appendCount(t`Documents`, summary?.documentCount) },
             { value: 'published', label: t`Live` },
             { value: 'hidden', label: t`Hidden` },
             { value: 'withheld', label: t`Withheld` },

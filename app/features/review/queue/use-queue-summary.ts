@@ -7,6 +7,7 @@ const QueueSummaryQuery = graphql(`
   query QueueSummary {
     flaggedCount: reviewEventCount(list: flagged)
     reportedCount: reviewEventCount(list: reported)
+    documentCount: reviewEventCount(list: documents)
     sourceStatuses {
       id
       health

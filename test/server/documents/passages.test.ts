@@ -1,0 +1,60 @@
+import { expect, test } from 'vitest';
+import { readTypedPage } from '../../support/document-pages';
+
+const CONTRACT = 'The company signed a contract worth EGP 90 million to supply a port with cranes.';
+
+async function listQuotes(texts) {
+  return (await readTypedPage(texts)).passages.map(({ text }) => text);
+}
+
+test('skips the greeting, the attendance and the reference to an earlier letter', async () => {
+  const quotes = await listQuotes([
+    'Dear Sirs of the Disclosure Department of the Egyptian Exchange,',
+    'With reference to our letter of last week on the tender of the port.',
+    'The meeting was attended by all the members of the appointed committee.',
+    CONTRACT,
+  ]);
+  expect(quotes).toEqual([CONTRACT]);
+});
+
+test('starts a passage after its opening formula', async () => {
+  expect(
+    await listQuotes(['نحيط سيادتكم علمًا بأن الشركة قررت إيقاف الإنتاج في مصنع الغزل لمدة شهر.']),
+  ).toEqual(['الشركة قررت إيقاف الإنتاج في مصنع الغزل لمدة شهر.']);
+});
+
+test('quotes no advice', async () => {
+  expect(
+    await listQuotes(['We recommend buying the share, with a target price of EGP 9 after the dividend.']),
+  ).toEqual([]);
+});
+
+test('finds no news in the approval of statements', async () => {
+  const { findings } = await readTypedPage(['The board approved the financial statements of the period.']);
+  expect(findings.hasNews).toBe(false);
+});
+
+test('reads no action from a rule of the bylaws', async () => {
+  const { findings } = await readTypedPage([
+    'يجوز للجمعية أن تقرر توزيع أرباح نقدية بواقع 5 جنيهات للسهم من الاحتياطي.',
+  ]);
+  expect(findings.actions).toEqual([]);
+});
+
+test('reads a denial', async () => {
+  const { findings } = await readTypedPage(['تنفي الشركة ما تردد عن وجود مفاوضات لبيع مصنعها في العاشر.']);
+  expect(findings.actions).toMatchObject([{ topic: 'company', stage: 'denial' }]);
+});
+
+test('neither quotes nor keeps what follows the heading of a shareholder list', async () => {
+  const { passages, text } = await readTypedPage([
+    CONTRACT,
+    'Names of the shareholders',
+    'Mounira Abaza, who acquires the stake of her late husband in the company',
+  ]);
+  expect([text, ...passages.map((passage) => passage.text)]).toEqual([CONTRACT, CONTRACT]);
+});
+
+test('does not keep the names of a list that continues without its heading', async () => {
+  expect((await readTypedPage(['منيرة علي عبد السلام محمود أباظة مصرية 15,000'])).text).toBe('');
+});
