@@ -30,7 +30,6 @@ export const TIP_PATTERNS: readonly CuePattern[] = [
     withAny: ['stockRating', 'sharePrice'],
     without: ['sum', 'profit', ...CORPORATE_ACTION_CUES],
   },
-  { cue: 'factorList', and: 'share', without: ['profit', ...CORPORATE_ACTION_CUES] },
   { cue: 'technicalAnalysis' },
 ];
 

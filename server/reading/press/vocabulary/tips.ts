@@ -85,9 +85,8 @@ export const TIP_VOCABULARY = {
     'هل تشتري|نشتري|أشتري|تبيع|أبيع|يستحق',
     'ماذا ينتظر|تنتظر',
     'يتجه|تتجه|يتطلع|تتطلع|الطريق نحو|إلى مستوى|مستويات|قمة|NUM',
-    'analysis|resistance|stock-tests|is-testing|bullish|bearish|bulls|bears|upside|downside|sideways|gains-momentum|strong-momentum',
+    'analysis|resistance|bullish|bearish|bulls|bears|upside|downside|sideways',
     'rebounds|stabilizes|signals|barrier|peak|peaks|levels|toward|towards|break|breaks|breaking|correction',
-    'buying power|force',
   ],
   ratingChange: ['upgrades|downgrades|upgraded|downgraded|reiterates'],
   stockRating: [
@@ -97,8 +96,6 @@ export const TIP_VOCABULARY = {
   /** A research house's view when a rating or a share price follows. */
   valuation: ['تقييمها|تقييمه|توصيتها|توصيته|مستهدفها|مستهدفه', 'target|valuation to'],
   sharePrice: ['إلى|عند NUM جنيه|جنيها|جنيهات', 'to EGP NUM'],
-  /** Analysts' explanations of a share's move end in a forecast. */
-  factorList: ['NUM عوامل|أسباب|محفزات'],
   share: ['سهم|أسهم', 'stock|stocks|shares|share-price'],
   forecast: [
     'توقعات|يتوقع|تتوقع|يتوقعون|نتوقع|أتوقع|متوقع|متوقعة|يرجح|ترجح|يرجحون|رجح|رجحوا|ترجيحات|تكهنات',
