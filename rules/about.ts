@@ -27,7 +27,7 @@ export const ABOUT_TEXTS: Localized<AboutTexts> = {
         heading: 'كيف نرتّب الأخبار؟',
         paragraphs: [
           'نجمع ما يُنشر عن الحدث الواحد في بطاقة واحدة، ونذكر كل مصدر مع رابطه.',
-          'تحدد قواعد ثابتة أهمية كل حدث من 1 إلى 5، وفق نوعه وحجمه وعدد مصادره وما إذا كان رسميًا. يظهر الأهم أولًا في كل يوم، وتتقدم أسهمك عند تساوي الأهمية.',
+          'تحدد قواعد ثابتة أهمية كل حدث من 1 إلى 5، وفق نوعه وحجمه وعدد مصادره وما إذا كان رسميًا. يظهر الأهم أولًا في كل يوم، وعند تساوي الأهمية تتقدم أسهمك ثم الشركات الأكبر.',
           'ما تنفرد به الصحافة يحمل وصف «تقرير صحفي غير مؤكد». الإعلانات مميَّزة بوضوح، ولا تؤثر في الترتيب.',
         ],
       },
@@ -55,7 +55,7 @@ export const ABOUT_TEXTS: Localized<AboutTexts> = {
         heading: 'How we rank',
         paragraphs: [
           'All reports of one event share one card, which names and links each source.',
-          'Fixed rules give an event an importance from 1 to 5, by its kind, its size, its number of sources and whether it is official. Each day lists the most important first, and your stocks lead among equals.',
+          'Fixed rules give an event an importance from 1 to 5, by its kind, its size, its number of sources and whether it is official. Each day lists the most important first, and among equals your stocks lead, then larger companies.',
           'What only the press says is labelled “Unconfirmed report”. Ads are clearly marked and have no effect on the order.',
         ],
       },

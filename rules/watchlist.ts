@@ -4,6 +4,9 @@ export const DEFAULT_ALERT_LEVEL: AlertLevel = 'high';
 
 export const MAX_EDITS_PER_REQUEST = 100;
 
+/** Older events never count as unread, which bounds the cost of counting. */
+export const UNREAD_WINDOW_DAYS = 30;
+
 export interface WatchItem {
   companyId: string;
   isOwned: boolean;

@@ -119,6 +119,39 @@ type Attachment {
   url: String!
 }
 
+type Briefing {
+  """
+  The last successful poll of the exchange. Null while filings may be missing: no stock is then known to be quiet.
+  """
+  checkedAt: DateTime
+
+  """Cut-offs and other last days within 7 days, soonest first."""
+  deadlines: [CalendarEntry!]!
+
+  """The server's time, to use as `lastReadAt` of the next briefing."""
+  fetchedAt: DateTime!
+
+  """A press source cannot be polled."""
+  isPressBehind: Boolean!
+
+  """One for each marker of a known company."""
+  stocks: [BriefingStock!]!
+}
+
+"""What happened to a company after its marker's `lastReadAt`."""
+type BriefingStock {
+  company: Company!
+
+  """As `WatchedStock.unreadCount`."""
+  eventCount: Int!
+
+  """The 5 most important of them, in that order."""
+  events: [Event!]!
+
+  """The largest one, within the last 10 days."""
+  largeMove: LargeMove
+}
+
 type CalendarEntry {
   companies: [Company!]!
   date: Date!
@@ -418,6 +451,11 @@ type Event {
   id: ID!
   importance: Int!
   importanceReasons: [ImportanceReason!]!
+
+  """
+  Minutes, a periodic form, a daily treasury trade or a debt filing, of importance 1.
+  """
+  isPaperwork: Boolean!
   kind: EventKind!
 
   """
@@ -429,6 +467,11 @@ type Event {
   When readers could first see the event. Later than `rankedAt` if its source was late.
   """
   publishedAt: DateTime
+
+  """
+  For official results: the net profit of the quarters up to its period, on its basis, oldest first. A gap is null.
+  """
+  quarterlyProfits: [Float]!
 
   """The time of the item that last raised the importance."""
   rankedAt: DateTime!
@@ -588,6 +631,16 @@ enum ImportanceReasonCode {
   tender_offer
 }
 
+enum IndexCode {
+  EGX30
+  EGX70
+}
+
+type IndexSparkline {
+  isSession: Boolean!
+  values: [Float!]!
+}
+
 type Instalment {
   paymentDate: Date
   perShare: Float!
@@ -614,6 +667,38 @@ enum Language {
   en
 }
 
+"""
+A change of 5% or more in one session, and what coincided with it. It states no cause.
+"""
+type LargeMove {
+  """At least 15 minutes ago."""
+  asOf: DateTime!
+
+  """A dividend or a capital change is not part of it."""
+  changePct: Float!
+  day: Date!
+
+  """From the previous close to the end of `day`, the most important first."""
+  filings: [Event!]!
+
+  """Of the EGX30."""
+  indexChangePct: Float
+
+  """The quoted fall is larger, by the dividend."""
+  isExDividend: Boolean!
+
+  """The median of the sector's other shares."""
+  sectorChangePct: Float
+
+  """
+  The time of the check that found no filing. Null if there was one, or one may be missing.
+  """
+  unfiledUntil: DateTime
+
+  """The session's volume so far, over the median of the month before."""
+  volumeRatio: Float
+}
+
 input ManualEventInput {
   companyIds: [ID!]!
   origin: SourceOrigin!
@@ -622,6 +707,46 @@ input ManualEventInput {
   titleAr: String!
   titleEn: String
   url: String!
+}
+
+"""The latest session. Every figure is at least 15 minutes old."""
+type Market {
+  indices: [MarketIndex!]!
+
+  """The source gave only volumes, which are valued at the last price."""
+  isTurnoverEstimated: Boolean!
+  largestFalls: [ShareMove!]!
+  largestRises: [ShareMove!]!
+  mostTraded: [ShareMove!]!
+  nextRateMeeting: Date
+  policyRate: PolicyRate
+
+  """The largest rise first."""
+  sectors: [SectorMove!]!
+  summary: MarketSummary
+}
+
+type MarketIndex {
+  asOf: DateTime!
+  changePct: Float!
+  code: IndexCode!
+  last: Float!
+
+  """Oldest first."""
+  points(range: ChartRange! = month): [PricePoint!]!
+
+  """
+  The latest session, or a month of closes if only that session's close is stored.
+  """
+  sparkline: IndexSparkline!
+}
+
+type MarketSummary {
+  asOf: DateTime!
+  fallingCount: Int!
+  risingCount: Int!
+  turnoverEgp: Float
+  unchangedCount: Int!
 }
 
 type Mutation {
@@ -839,6 +964,15 @@ type Period {
   start: Date
 }
 
+"""The central bank's overnight rates."""
+type PolicyRate {
+  """The latest meeting, also if it kept the rates."""
+  decidedOn: Date!
+  depositRatePercent: Float!
+  eventId: ID
+  lendingRatePercent: Float
+}
+
 """
 Delayed prices that end at the latest quote, adjusted for bonus issues, splits and rights issues.
 """
@@ -889,6 +1023,9 @@ type Query {
   """The active campaigns, the same for every reader."""
   ads: [Ad!]!
 
+  """The caller supplies the list, so a guest can use it."""
+  briefing(markers: [ReadMarkerInput!]!): Briefing!
+
   """The entries that overlap a range of days, by date and time."""
   calendarEntries(
     companyIds: [ID!]
@@ -932,27 +1069,41 @@ type Query {
   events(ids: [ID!]!): [Event!]!
 
   """
-  Published events by Cairo day, then importance, then ownership, then time. Later pages keep the ranking of the first.
+  Published events by Cairo day, then importance, then ownership, then company size, then time. Later pages keep the ranking of the first.
   """
   feed(
+    """
+    A `nextCursor`. Only events that were published, or ranked anew, since its first page was read.
+    """
+    addedAfter: String
     after: String
 
     """Only events of these companies."""
     companyIds: [ID!]
+
+    """Only events of this day."""
+    day: Date
     first: Int! = 20
 
     """Only events of these kinds."""
     kinds: [EventKind!]
     minImportance: Int! = 2
 
+    """Leaves out the events with `isPaperwork`."""
+    omitsPaperwork: Boolean
+
     """Events of these companies rank first among equals."""
     ownedCompanyIds: [ID!]
+
+    """Only events with an action of this topic."""
+    topic: Topic
   ): EventPage!
 
   """
   The time from which the exchange's filings may be missing. Null while they are up to date.
   """
   filingsBehindSince: DateTime
+  market: Market!
 
   """`open`, `closed` or `outdated`."""
   marketState: TradingState!
@@ -1117,6 +1268,14 @@ enum Role {
   user
 }
 
+type SectorMove {
+  """The median of the sector's traded shares."""
+  changePct: Float!
+  nameAr: String
+  nameEn: String!
+  shareCount: Int!
+}
+
 type SectorReporter {
   """Null unless both periods made a profit."""
   changePercent: Float
@@ -1178,6 +1337,15 @@ enum ShareChangeAction {
   bonus
   reverse_split
   split
+}
+
+type ShareMove {
+  """A dividend or a capital change is not part of it."""
+  changePct: Float!
+  company: Company!
+  currency: String!
+  last: Float!
+  turnoverEgp: Float
 }
 
 """A filing or press item of an event, in one language."""
@@ -1297,6 +1465,9 @@ type Stock {
   """The company id."""
   id: ID!
 
+  """The latest one of the last 10 days."""
+  largeMove: LargeMove
+
   """The events of `WatchedStock.unreadEventIds`."""
   unreadEvents(
     """Without it, no event is unread."""
@@ -1373,6 +1544,14 @@ type UnreadAttachment {
   failure: String!
 }
 
+type UnreadEntry {
+  eventId: ID!
+
+  """The earliest `lastReadAt` that counts it as read."""
+  listedAt: DateTime!
+  rankedAt: DateTime!
+}
+
 """The signed-in user. No field returns another user."""
 type User {
   """The lowest importance that alerts: 4 or 5."""
@@ -1423,9 +1602,14 @@ type WatchedStock {
   sparkline: [Float!]!
 
   """
-  The default-feed events of the last 30 days that are newer than `lastReadAt`.
+  The events of the last 30 days, paperwork aside, that are newer than `lastReadAt`.
   """
   unreadCount: Int!
+
+  """
+  What `unreadCount` counts, so that a client can subtract the events that it has shown.
+  """
+  unreadEntries: [UnreadEntry!]!
 
   """The 3 most important of the events that `unreadCount` counts."""
   unreadEventIds: [ID!]!

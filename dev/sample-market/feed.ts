@@ -2,21 +2,21 @@ import { MINUTE_MS, SECOND_MS } from '@egx/rules/durations';
 import { QUOTE_DELAY_MINUTES } from '@egx/rules/limits';
 import { toMarketTime } from '@egx/rules/market-time';
 import { loadBundledCompanies } from '@egx/server/market/bundled-companies';
-import type { ItemRecord, MarketFeed, QuoteRecord } from '@egx/server/model/market-feed';
+import type { IndexRecord, ItemRecord, MarketFeed, QuoteRecord } from '@egx/server/model/market-feed';
 import { createDocumentFetcher } from '@egx/server/sources/document-fetcher';
 import { partition, range, uniqBy } from 'es-toolkit';
 import type { DateTime } from 'luxon';
 import { createDocumentStories } from './document-stories';
 import { listStoryFactories } from './generated-stories';
+import { createIndexQuotes } from './indices';
 import { loadRealIssuers } from './issuers';
 import { createPastWeekItems } from './past-week';
-import { BASE_PRICES, createQuotes, getClosingTime, getLatestTradingTime } from './quotes';
+import { BASE_PRICES, createQuotes, getClosingTime, getLatestTradingTime, SESSION_MINUTES } from './quotes';
 import { getSessionTime } from './sessions';
 import { createTodayItems } from './today';
 
 const HISTORY_SESSION_COUNT = 66;
 const SESSIONS_PER_WEEK = 5;
-const INTRADAY_MINUTES = 270;
 const INTRADAY_STEP_MINUTES = 15;
 /** Bounds the minutes that one poll catches up on, as after the computer has slept. */
 const MAX_MINUTES_PER_POLL = 5;
@@ -25,6 +25,7 @@ const EXCHANGE = { id: 'egx', name: { ar: 'البورصة المصرية', en: '
 interface SampleBatch {
   items: ItemRecord[];
   quotes: QuoteRecord[];
+  indexQuotes: IndexRecord[];
 }
 
 /**
@@ -45,8 +46,13 @@ export function createSampleFeed(createdAt: Date, now: () => Date, documentsOrig
     return getLatestTradingTime(startTime.plus({ minutes: minuteIndex - QUOTE_DELAY_MINUTES }));
   }
 
-  function createQuotesAt(times: DateTime[]): QuoteRecord[] {
-    return uniqBy(times, (time) => time.toMillis()).flatMap((time) => createQuotes(symbols, time));
+  function createQuotesAt(times: DateTime[]): Omit<SampleBatch, 'items'> {
+    const distinctTimes = uniqBy(times, (time) => time.toMillis());
+    const largeMoveTime = getQuoteTime(0).startOf('day');
+    return {
+      quotes: distinctTimes.flatMap((time) => createQuotes(symbols, time, largeMoveTime)),
+      indexQuotes: distinctTimes.flatMap((time) => createIndexQuotes(loadBundledCompanies(), time)),
+    };
   }
 
   function createHistoryBatch(minuteIndex: number): SampleBatch {
@@ -61,7 +67,7 @@ export function createSampleFeed(createdAt: Date, now: () => Date, documentsOrig
       getClosingTime(startTime, sessionCount),
     );
     const latestTime = getQuoteTime(minuteIndex);
-    const intradayTimes = range(-INTRADAY_MINUTES, 0, INTRADAY_STEP_MINUTES).map((minutes) =>
+    const intradayTimes = range(-SESSION_MINUTES, 0, INTRADAY_STEP_MINUTES).map((minutes) =>
       getLatestTradingTime(latestTime.plus({ minutes })),
     );
     return {
@@ -71,7 +77,7 @@ export function createSampleFeed(createdAt: Date, now: () => Date, documentsOrig
         ...createTodayItems(startTime),
         ...(documentsOrigin ? createDocumentStories(startTime, documentsOrigin) : []),
       ],
-      quotes: createQuotesAt([...closingTimes, ...intradayTimes, latestTime]),
+      ...createQuotesAt([...closingTimes, ...intradayTimes, latestTime]),
     };
   }
 
@@ -81,13 +87,14 @@ export function createSampleFeed(createdAt: Date, now: () => Date, documentsOrig
         const createStory = liveStoryFactories[minuteIndex % liveStoryFactories.length];
         return createStory?.(startTime.plus({ minutes: minuteIndex })) ?? [];
       }),
-      quotes: createQuotesAt(minuteIndexes.map(getQuoteTime)),
+      ...createQuotesAt(minuteIndexes.map(getQuoteTime)),
     };
   }
 
   let lastMinuteIndex: number | undefined;
   return {
     name: 'Sample market',
+    hasFilings: true,
     pollIntervalMs: 2 * SECOND_MS,
     ...(documentsOrigin && {
       publisher: EXCHANGE,

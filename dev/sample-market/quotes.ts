@@ -27,6 +27,11 @@ const NOISE_OCTAVES = [
 ];
 
 const OPENING_HOUR = 10;
+export const SESSION_MINUTES = 270;
+const DAILY_TRADED_FRACTION = 0.001;
+
+/** One share falls heavily in the sample's latest session. Its price before that session is higher by `factor`. */
+const LARGE_MOVE = { symbol: LOTUS.symbol, factor: 1.11, volumeFactor: 4 };
 
 export function getClosingTime(time: DateTime, sessionCount: number): DateTime {
   return getSessionTime(time, sessionCount, 14, 30);
@@ -38,24 +43,53 @@ export function getLatestTradingTime(time: DateTime): DateTime {
   return hasOpened ? DateTime.min(time, getClosingTime(time, 0)) : getClosingTime(time, -1);
 }
 
-export function createQuotes(symbols: string[], time: DateTime): QuoteRecord[] {
+/** `largeMoveTime` is the start of the day of the large move. */
+export function createQuotes(symbols: string[], time: DateTime, largeMoveTime: DateTime): QuoteRecord[] {
   const previousClosingTime = getClosingTime(time, -1);
+  const elapsedFraction = ((time.hour - OPENING_HOUR) * 60 + time.minute + 1) / SESSION_MINUTES;
+  const isLargeMoveSession = time >= largeMoveTime && previousClosingTime < largeMoveTime;
+  const day = time.toISODate();
   return symbols.map((symbol) => {
-    const last = computePrice(symbol, time);
-    const changePct = round((last / computePrice(symbol, previousClosingTime) - 1) * 100, 2);
-    return { symbol, last, changePct, asOf: time.toJSDate().toISOString() };
+    const hasLargeMove = symbol === LARGE_MOVE.symbol;
+    const getPrice = (priceTime: DateTime): number =>
+      computePrice(symbol, priceTime, hasLargeMove && priceTime < largeMoveTime ? LARGE_MOVE.factor : 1);
+    const [last, previousClose] = [getPrice(time), getPrice(previousClosingTime)];
+    const shareCount = getShareCount(symbol);
+    const activity =
+      hasLargeMove && isLargeMoveSession
+        ? LARGE_MOVE.volumeFactor
+        : getSeededNumber(`${symbol}:${day}`, 0.6, 1.4);
+    const volume = Math.round(shareCount * DAILY_TRADED_FRACTION * activity * elapsedFraction);
+    return {
+      symbol,
+      last,
+      previousClose,
+      changePct: round((last / previousClose - 1) * 100, 2),
+      volume,
+      turnoverEgp: Math.round(volume * last),
+      marketValue: Math.round(shareCount * last),
+      asOf: time.toJSDate().toISOString(),
+    };
   });
 }
 
+export function getBasePrice(symbol: string): number {
+  return BASE_PRICES.get(symbol) ?? getSeededNumber(symbol, 2, 10) ** 2;
+}
+
+/** Every market value exceeds the sample's profits, which would otherwise be withheld as implausible. */
+function getShareCount(symbol: string): number {
+  return Math.round(getSeededNumber(`${symbol}:value`, 15e9, 45e9) / getBasePrice(symbol));
+}
+
 /** A pure function of its arguments, so the quotes of separate runs form one continuous series. */
-export function computePrice(symbol: string, time: DateTime): number {
-  const basePrice = BASE_PRICES.get(symbol) ?? getSeededNumber(symbol, 2, 10) ** 2;
+export function computePrice(symbol: string, time: DateTime, factor = 1): number {
   const deviation = sumBy(
     NOISE_OCTAVES,
     ({ periodMs, amplitude }) =>
       amplitude * computeNoise(`${symbol}:${periodMs}`, time.toMillis() / periodMs),
   );
-  const price = basePrice * (1 + deviation);
+  const price = getBasePrice(symbol) * (1 + deviation) * factor;
   return round(price, price < 2 ? 3 : 2);
 }
 

@@ -1,9 +1,9 @@
 import { SECOND_MS } from '@egx/rules/durations';
 import { getMarketDay } from '@egx/rules/market-time';
 import { getRegularCloseTime } from '@egx/rules/trading-calendar';
-import type { MarketFeed } from '@egx/server/model/market-feed';
+import type { FeedBatch, MarketFeed } from '@egx/server/model/market-feed';
 import type { SourceItem } from '@egx/server/model/source-item';
-import { readCloses, type Close } from '@egx/server/pipeline/history/archive-closes';
+import { readCloses, readIndexCloses } from '@egx/server/pipeline/history/archive-closes';
 import { listArchiveFiles, readLineBatches } from '@egx/server/pipeline/history/archive-files';
 import {
   ARCHIVE_FEED_NAME,
@@ -51,8 +51,8 @@ export async function loadArchiveMarket(
 function createArchiveFeed(directory: string, startTime: Date): MarketFeed {
   const period = { from: new Date(startTime.getTime() + 1) };
   const loadSource = once(async () => {
-    const { filingPaths, closesPath } = await listArchiveFiles(directory, period);
-    return { itemBatches: readItemBatches(filingPaths, period), closesPath };
+    const { filingPaths, ...closePaths } = await listArchiveFiles(directory, period);
+    return { itemBatches: readItemBatches(filingPaths, period), ...closePaths };
   });
   let bufferedItems: SourceItem[] = [];
   let previousPollTime: Date | undefined;
@@ -69,27 +69,33 @@ function createArchiveFeed(directory: string, startTime: Date): MarketFeed {
     return dueItems;
   }
 
-  async function listDueCloses(after: Date, now: Date): Promise<Close[]> {
-    const { closesPath } = await loadSource();
+  async function listDueCloses(after: Date, now: Date): Promise<Pick<FeedBatch, 'quotes' | 'indexQuotes'>> {
+    const { closesPath, indexClosesPath } = await loadSource();
     const closeTime = getRegularCloseTime(getMarketDay(now));
-    if (!closesPath || closeTime <= after || closeTime > now) return [];
-    const { closes } = await readCloses(closesPath);
-    return closes.filter(({ asOf }) => asOf > after && asOf <= now);
+    if (closeTime <= after || closeTime > now) return { quotes: [] };
+    const selectDueRecords = (closes: { asOf: Date }[]): object[] =>
+      closes
+        .filter(({ asOf }) => asOf > after && asOf <= now)
+        .map((close) => ({ ...close, asOf: close.asOf.toISOString() }));
+    return {
+      quotes: closesPath ? selectDueRecords((await readCloses(closesPath)).closes) : [],
+      indexQuotes: indexClosesPath ? selectDueRecords((await readIndexCloses(indexClosesPath)).quotes) : [],
+    };
   }
 
   return {
     name: ARCHIVE_FEED_NAME,
     pollIntervalMs: SECOND_MS,
+    hasFilings: true,
     async fetchBatch({ now }) {
       const after = previousPollTime;
       previousPollTime = after ? now : startTime;
       // An empty first import, so that every later filing can alert.
       if (!after) return { items: [], quotes: [] };
       const items = await takeDueItems(now);
-      const closes = await listDueCloses(after, now);
       return {
         items: items.map((item) => ({ ...item, publishedAt: item.publishedAt.toISOString() })),
-        quotes: closes.map((close) => ({ ...close, asOf: close.asOf.toISOString() })),
+        ...(await listDueCloses(after, now)),
       };
     },
   };

@@ -62,6 +62,7 @@ async function createFileFeed(filePath: string, initialLines: FeedLine[]): Promi
   return {
     name: FEED_NAME,
     pollIntervalMs: SECOND_MS,
+    hasFilings: true,
     async fetchBatch() {
       const { mtimeMs } = await stat(filePath);
       const lines = mtimeMs === lastModifiedMs ? pendingLines : await readFeedFile(filePath);

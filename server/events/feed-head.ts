@@ -33,7 +33,7 @@ async function listHeadEntries(runtime: Runtime, minImportance: number): Promise
       order by entry.day desc, entry.importance desc
       fetch first ${sql.lit(DEFAULT_PAGE_SIZE + 1)} rows with ties
     ) as head
-    order by day desc, importance desc, ranked_at desc, id desc
+    order by day desc, importance desc, company_size desc, ranked_at desc, id desc
   `;
   return (await executePrepared(runtime, query)).rows;
 }

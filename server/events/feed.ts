@@ -1,5 +1,7 @@
-import type { EventKind } from '@egx/rules/events';
+import type { EventKind, Topic } from '@egx/rules/events';
 import { DEFAULT_PAGE_SIZE } from '@egx/rules/limits';
+import type { IsoDate } from '@egx/rules/market-time';
+import { compact } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import { executePrepared } from '../platform/db/prepared';
 import { ApiError } from '../platform/errors';
@@ -9,7 +11,16 @@ import { loadEventRows, type EventVersion } from './event-cache';
 import { loadFeedHead } from './feed-head';
 import type { EventRow } from './tables';
 
-export interface FeedRequest {
+/** An absent filter matches every event. */
+interface FeedFilters {
+  topic?: Topic | null;
+  day?: IsoDate | null;
+  omitsPaperwork?: boolean | null;
+  /** A cursor. Matches the events that were published, or ranked anew, since its first page was read. */
+  addedAfter?: string | null;
+}
+
+export interface FeedRequest extends FeedFilters {
   minImportance: number;
   /** Null for all companies. */
   companyIds: string[] | null;
@@ -35,7 +46,7 @@ interface FeedCursor {
 
 type FeedRow = EventVersion & FeedCursor;
 
-/** Orders by Cairo day, importance, ownership and time, all descending. */
+/** Orders by Cairo day, importance, ownership, company size and time, all descending. */
 export async function getFeedPage(runtime: Runtime, request: FeedRequest): Promise<EventPage> {
   const { pageSize } = request;
   const rows = await listFeedRows(runtime, request);
@@ -49,7 +60,7 @@ export async function getFeedPage(runtime: Runtime, request: FeedRequest): Promi
 async function listFeedRows(runtime: Runtime, request: FeedRequest): Promise<FeedRow[]> {
   const { minImportance, companyIds, kinds, ownedCompanyIds, pageSize, cursor } = request;
   // Not prepared: the best plan for a filter depends on its values, and the page size is part of the text.
-  if (companyIds || kinds || pageSize !== DEFAULT_PAGE_SIZE)
+  if (companyIds || kinds || listFilterConditions(request).length > 0 || pageSize !== DEFAULT_PAGE_SIZE)
     return (await selectFeedRows(request).execute(runtime.db)).rows;
   if (cursor !== null) return (await executePrepared(runtime, selectFeedRows(request))).rows;
 
@@ -64,13 +75,13 @@ async function listFeedRows(runtime: Runtime, request: FeedRequest): Promise<Fee
 
 function selectFeedRows(request: FeedRequest): RawBuilder<FeedRow> {
   const { minImportance, companyIds, kinds, ownedCompanyIds, pageSize } = request;
-  const cursor = request.cursor === null ? null : decodeCursor(request.cursor);
+  const cursor = request.cursor === null ? null : decodeCursor(request.cursor, 'after');
   const snapshotId = cursor ? sql`${cursor.snapshotId}::integer` : sql`(select max(id) from feed_entries)`;
   const isOwned = sql`company_ids && ${ownedCompanyIds}::text[]`;
 
   const singleCompanyId = companyIds?.length === 1 ? companyIds[0] : undefined;
   const source = singleCompanyId ? selectCompanyEntries(singleCompanyId) : sql`feed_entries`;
-  const conditions = [sql`importance >= ${minImportance}`];
+  const conditions = [sql`importance >= ${minImportance}`, ...listFilterConditions(request)];
   if (companyIds && !singleCompanyId) conditions.push(sql`company_ids && ${companyIds}::text[]`);
   if (kinds) conditions.push(sql`kind = any(${kinds}::text[])`);
   if (cursor) {
@@ -79,8 +90,8 @@ function selectFeedRows(request: FeedRequest): RawBuilder<FeedRow> {
     conditions.push(sql`
       id <= ${snapshotId} and coalesce(superseded_by > ${snapshotId}, true)
       and day <= (select day from ${lastEntry})
-      and (day, importance, ${isOwned}, ranked_at, id)
-        < (select day, importance, ${cursor.isOwned}::boolean, ranked_at, id from ${lastEntry})
+      and (day, importance, ${isOwned}, company_size, ranked_at, id)
+        < (select day, importance, ${cursor.isOwned}::boolean, company_size, ranked_at, id from ${lastEntry})
     `);
   } else {
     conditions.push(sql`superseded_by is null`);
@@ -94,7 +105,7 @@ function selectFeedRows(request: FeedRequest): RawBuilder<FeedRow> {
       from (
         select id, event_id, ${isOwned} as is_owned from ${source} as entry
         where ${sql.join(conditions, sql` and `)}
-        order by day desc, importance desc, is_owned desc, ranked_at desc, id desc
+        order by day desc, importance desc, is_owned desc, company_size desc, ranked_at desc, id desc
       ) as ranked_entries
       offset 0
     ) as entries
@@ -103,12 +114,26 @@ function selectFeedRows(request: FeedRequest): RawBuilder<FeedRow> {
   `;
 }
 
+function listFilterConditions({
+  topic,
+  day,
+  omitsPaperwork,
+  addedAfter,
+}: FeedFilters): RawBuilder<unknown>[] {
+  return compact([
+    topic && sql`${topic} = any(topics)`,
+    day && sql`day = ${day}`,
+    omitsPaperwork && sql`not is_paperwork`,
+    addedAfter && sql`id > ${decodeCursor(addedAfter, 'addedAfter').snapshotId}`,
+  ]);
+}
+
 function encodeCursor({ snapshotId, entryId, isOwned }: FeedCursor): string {
   return [snapshotId, entryId, Number(isOwned)].join('.');
 }
 
-function decodeCursor(text: string): FeedCursor {
+function decodeCursor(text: string, argumentName: string): FeedCursor {
   const match = /^(\d{1,9})\.(\d{1,9})\.([01])$/.exec(text);
-  if (!match) throw new ApiError('INVALID_INPUT', '`after` must be the `nextCursor` of a feed page');
+  if (!match) throw new ApiError('INVALID_INPUT', `${argumentName} must be the nextCursor of a feed page`);
   return { snapshotId: Number(match[1]), entryId: Number(match[2]), isOwned: match[3] === '1' };
 }

@@ -1,4 +1,4 @@
-import type { EventKind, EventStatus, Standing } from '@egx/rules/events';
+import type { EventKind, EventStatus, Standing, Topic } from '@egx/rules/events';
 import type { IsoDate } from '@egx/rules/market-time';
 import type { Generated, JSONColumnType, Selectable } from 'kysely';
 import type { EventOverrides, Flag, ImportanceReason } from '../model/event';
@@ -40,7 +40,11 @@ interface FeedEntryTable {
   importance: number;
   rankedAt: Date;
   kind: EventKind;
+  /** Of every action of the event. */
+  topics: Topic[];
+  isPaperwork: boolean;
   companyIds: string[];
+  companySize: number;
 }
 
 export type EventRow = Selectable<EventTable>;

@@ -2,6 +2,7 @@ import type { IsoDate } from '@egx/rules/market-time';
 import type { Holiday } from '@egx/rules/trading-calendar';
 import type { Generated } from 'kysely';
 import type { Company } from '../model/company';
+import type { IndexQuote, MarketSummary } from '../model/market-index';
 import type { Quote, RightQuote } from '../model/quote';
 
 type DefaultedColumn =
@@ -19,6 +20,8 @@ declare module '../platform/db/tables' {
     companies: Omit<Company, DefaultedColumn> & { [Column in DefaultedColumn]: Generated<Company[Column]> };
     quotes: Quote;
     rightQuotes: RightQuote;
+    indexQuotes: IndexQuote;
+    marketSummaries: MarketSummary;
     holidays: Holiday;
     seededHolidays: { day: IsoDate };
   }

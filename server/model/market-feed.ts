@@ -1,5 +1,6 @@
 import type { Language, Localized } from '@egx/rules/language';
 import type { IsoDate } from '@egx/rules/market-time';
+import type { IndexQuote, MarketSummary } from './market-index';
 
 export const ITEM_KINDS = ['disclosure', 'earnings', 'news'] as const;
 export type ItemKind = (typeof ITEM_KINDS)[number];
@@ -51,6 +52,9 @@ export interface QuoteRecord {
   turnoverEgp?: number;
 }
 
+export type IndexRecord = Omit<IndexQuote, 'asOf'> & Pick<QuoteRecord, 'asOf'>;
+export type SummaryRecord = Omit<MarketSummary, 'asOf'> & Pick<QuoteRecord, 'asOf'>;
+
 /** A share line as the exchange lists it. */
 export interface CompanyRecord {
   isin: string;
@@ -73,6 +77,10 @@ export interface FeedBatch {
   quotes: readonly unknown[];
   /** Expected to be `CompanyRecord` values. A company that is absent stays listed. */
   companies?: readonly unknown[];
+  /** Expected to be `IndexRecord` values. */
+  indexQuotes?: readonly unknown[];
+  /** Expected to be `SummaryRecord` values. Without them, rising and falling shares are counted from the quotes. */
+  summaries?: readonly unknown[];
   /** JSON for the next request, saved only after the batch is stored. If omitted, the saved one is kept. */
   checkpoint?: object;
   /** True for a later page of a first import. A feed's first batch always counts as one. */
@@ -127,6 +135,8 @@ export interface MarketFeed {
   host?: string;
   /** Readers are told that filings are behind while a feed with this flag is unhealthy. */
   hasFilings?: boolean;
+  /** While a feed with this flag is unhealthy, readers are told only that nothing was filed, not that nothing is new. */
+  hasArticles?: boolean;
   /** While the polls of a feed with this flag succeed, a day without quotes can be a holiday. */
   hasQuotes?: boolean;
   /** The market time without a new record after which the feed is unhealthy. Unlimited by default. */

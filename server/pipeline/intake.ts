@@ -1,9 +1,12 @@
 import { HOUR_MS } from '@egx/rules/durations';
 import { chunk, orderBy } from 'es-toolkit';
+import { storeIndexQuotes } from '../market/indices';
+import { storeMarketSummaries } from '../market/summaries';
 import type { FeedBatch } from '../model/market-feed';
 import type { Runtime } from '../runtime';
 import { refreshCompanies } from '../sources/company-refresh';
 import { hasFirstImport, recordFirstImport } from '../sources/feed-state';
+import { parseIndexRecord, parseSummaryRecord } from '../sources/market-records';
 import { storeQuoteRecords } from '../sources/quote-storage';
 import { parseCompanyRecord, parseItemRecord, parseQuoteRecord, type ParsedItem } from '../sources/records';
 import { parseOrRejectRecords } from '../sources/rejections';
@@ -16,7 +19,7 @@ const MAX_NEWS_AGE_MS = 12 * HOUR_MS;
 
 /**
  * Validates and stores a batch, and enqueues its new and edited items for ingestion. Idempotent.
- * Returns the number of those items plus the number of valid quotes.
+ * Returns the number of those items plus the number of valid quotes and summaries.
  */
 export async function storeBatch(runtime: Runtime, feedName: string, batch: FeedBatch): Promise<number> {
   // A quote may carry a company's new symbol, and a dividend in the same batch needs the price for its yield.
@@ -24,6 +27,7 @@ export async function storeBatch(runtime: Runtime, feedName: string, batch: Feed
   const directory = await refreshCompanies(runtime, companies);
   const quotes = await parseOrRejectRecords(runtime, feedName, batch.quotes, parseQuoteRecord);
   await storeQuoteRecords(runtime, directory, quotes);
+  const marketRecordCount = await storeMarketRecords(runtime, feedName, batch);
 
   const items = await parseOrRejectRecords(runtime, feedName, batch.items, parseItemRecord);
   const isFirstImport = !(await hasFirstImport(runtime.db, feedName));
@@ -35,7 +39,20 @@ export async function storeBatch(runtime: Runtime, feedName: string, batch: Feed
     });
   }
   if (isFirstImport) await recordFirstImport(runtime.db, feedName, runtime.now());
-  return changedItemCount + quotes.length;
+  return changedItemCount + quotes.length + marketRecordCount;
+}
+
+async function storeMarketRecords(runtime: Runtime, feedName: string, batch: FeedBatch): Promise<number> {
+  const indexQuotes = await parseOrRejectRecords(
+    runtime,
+    feedName,
+    batch.indexQuotes ?? [],
+    parseIndexRecord,
+  );
+  const summaries = await parseOrRejectRecords(runtime, feedName, batch.summaries ?? [], parseSummaryRecord);
+  await storeIndexQuotes(runtime.db, indexQuotes);
+  await storeMarketSummaries(runtime.db, summaries);
+  return indexQuotes.length + summaries.length;
 }
 
 /** Returns the items of each job, oldest first within it. The jobs that hold news come first and have priority. */

@@ -30,6 +30,7 @@ export const retentionQueue: Queue<object, Runtime> = {
     for (const latestQuote of (await findDelayedQuotes(db, companyIds, now())).values()) {
       await deleteOldQuotes(db, latestQuote);
     }
+    await deleteIntradayMarketData(db, subtractDays(now(), RETENTION_DAYS.intradayQuotes));
     await deleteSupersededEntries(db, subtractDays(now(), RETENTION_DAYS.supersededFeedEntries));
     await deleteAlertLog(db, subtractDays(now(), RETENTION_DAYS.alertLog));
     await db
@@ -46,6 +47,16 @@ async function deleteOldQuotes(db: Database, { companyId, asOf }: Quote): Promis
     where company_id = ${companyId} and as_of < ${subtractDays(asOf, RETENTION_DAYS.intradayQuotes)} and as_of not in (
       select max(as_of) from quotes where company_id = ${companyId}
       group by (as_of at time zone ${MARKET_TIME_ZONE})::date
+    )
+  `.execute(db);
+}
+
+/** Each index keeps its last quote of each day. */
+async function deleteIntradayMarketData(db: Database, cutoff: Date): Promise<void> {
+  await db.deleteFrom('marketSummaries').where('asOf', '<', cutoff).execute();
+  await sql`
+    delete from index_quotes where as_of < ${cutoff} and (index_code, as_of) not in (
+      select index_code, max(as_of) from index_quotes group by index_code, (as_of at time zone ${MARKET_TIME_ZONE})::date
     )
   `.execute(db);
 }

@@ -1,6 +1,9 @@
 import { SECOND_MS } from '@egx/rules/durations';
+import { LRUCache } from 'lru-cache';
+import { createScopedLoader, type LoadBatch, type LoadValue } from './loader';
 
 const CACHE_DURATION_MS = SECOND_MS;
+const MAX_CACHED_KEYS = 5000;
 
 type Loader<Scope, Value> = (scope: Scope) => Promise<Value>;
 
@@ -16,4 +19,15 @@ export function createCachedLoader<Scope extends object, Value>(
     entries.set(scope, { expiresAtMs: performance.now() + CACHE_DURATION_MS, value });
     return value;
   };
+}
+
+/** For public data by key: batches the lookups, and keeps each value for `durationMs`. A failure is not kept. */
+export function createCachedBatchLoader<Scope extends object, Value>(
+  loadBatch: LoadBatch<Scope, string, Value>,
+  durationMs: number,
+): LoadValue<Scope, string, Value> {
+  return createScopedLoader(loadBatch, () => ({
+    cache: true,
+    cacheMap: new LRUCache<string, Promise<Value | undefined>>({ max: MAX_CACHED_KEYS, ttl: durationMs }),
+  }));
 }

@@ -13,13 +13,15 @@ export type LoadValue<Scope, Key, Value> = (scope: Scope, key: Key) => Promise<V
 export function createSharedLoader<Scope extends object, Key, Value>(
   loadBatch: LoadBatch<Scope, Key, Value>,
 ): LoadValue<Scope, Key, Value> {
-  return createScopedLoader(loadBatch, (dispatchBatch) => void setImmediate(dispatchBatch));
+  return createScopedLoader(loadBatch, () => ({
+    batchScheduleFn: (dispatchBatch) => void setImmediate(dispatchBatch),
+  }));
 }
 
 /** Returns a function that batches the lookups of one `scope` into one call of `loadBatch`. */
 export function createScopedLoader<Scope extends object, Key, Value>(
   loadBatch: LoadBatch<Scope, Key, Value>,
-  batchScheduleFn?: (dispatchBatch: () => void) => void,
+  createOptions?: () => DataLoader.Options<Key, Value | undefined>,
 ): LoadValue<Scope, Key, Value> {
   const loaders = new WeakMap<Scope, DataLoader<Key, Value | undefined>>();
   return (scope, key) => {
@@ -31,7 +33,7 @@ export function createScopedLoader<Scope extends object, Key, Value>(
           return keys.map((batchKey) => values.get(batchKey));
         },
         // The runtime and a subscription's context outlive a request, so cached values would go stale.
-        { cache: false, batchScheduleFn },
+        { cache: false, ...createOptions?.() },
       );
       loaders.set(scope, loader);
     }

@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from '@egx/rules/durations';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@egx/rules/durations';
 import { mapKeys } from 'es-toolkit';
 import { object, string } from 'yup';
 import type { MarketFeed } from '../model/market-feed';
@@ -6,6 +6,7 @@ import { parseSettings, type Environment } from '../platform/environment';
 import { createDocumentFetcher } from './document-fetcher';
 import { PUBLIC_SITE_URL } from './egx/filing-records';
 import { fetchFilingHistoryPage, fetchFilings } from './egx/filings';
+import { fetchIndexHistory, fetchIndices } from './egx/indices';
 import { fetchQuotes } from './egx/quotes';
 import type { Endpoint } from './http';
 import { fetchArticles } from './rss/articles';
@@ -20,6 +21,8 @@ const TYPE_DEFAULTS: Record<SourceType, SourceDefaults> = {
 };
 const CLOSED_EXCHANGE_SLOWDOWN_FACTOR = 10;
 const MAX_SLOWED_POLL_SECONDS = 600;
+/** The history only fills the sessions that an outage missed. */
+const INDEX_HISTORY_INTERVAL_MS = 12 * HOUR_MS;
 
 const settingsSchema = object({ SOURCES_FILE: string().required() });
 
@@ -28,9 +31,10 @@ export function loadFeeds(environment: Environment): MarketFeed[] {
   return readSourcesFile(parseSettings(settingsSchema, environment).SOURCES_FILE).flatMap(createFeeds);
 }
 
-/** The exchange's session list is a feed of its own, so that its failures never delay the other filings. */
+/** The exchange's session list and its indices are feeds of their own, so that their failures delay nothing else. */
 export function createFeeds(source: Source): MarketFeed[] {
   const feed = createFeed(source);
+  if (source.type === 'egx-quotes') return [feed, ...createIndexFeeds(source, feed)];
   if (source.type !== 'egx-filings') return [feed];
   const sessionFeed: MarketFeed = {
     ...feed,
@@ -42,6 +46,21 @@ export function createFeeds(source: Source): MarketFeed[] {
   return [feed, sessionFeed];
 }
 
+function createIndexFeeds(source: Source, quoteFeed: MarketFeed): MarketFeed[] {
+  const endpoint = createEndpoint(source);
+  const feed = { ...quoteFeed, hasQuotes: false, maxSilenceMs: undefined };
+  return [
+    { ...feed, name: `${source.name}/indices`, fetchBatch: (request) => fetchIndices(endpoint, request) },
+    {
+      ...feed,
+      name: `${source.name}/index-history`,
+      pollIntervalMs: INDEX_HISTORY_INTERVAL_MS,
+      closedPollIntervalMs: INDEX_HISTORY_INTERVAL_MS,
+      fetchBatch: (request) => fetchIndexHistory(endpoint, request),
+    },
+  ];
+}
+
 export function createFeed(source: Source): MarketFeed {
   const defaults = TYPE_DEFAULTS[source.type];
   const pollSeconds = source.pollSeconds ?? defaults.pollSeconds;
@@ -51,6 +70,7 @@ export function createFeed(source: Source): MarketFeed {
     isOfficial: source.official,
     host: new URL(source.url).host,
     hasFilings: source.type === 'egx-filings',
+    hasArticles: source.type === 'rss',
     hasQuotes: source.type === 'egx-quotes',
     pollIntervalMs: pollSeconds * SECOND_MS,
     closedPollIntervalMs:

@@ -18,7 +18,7 @@ const MAX_LEAD_LENGTH = 400;
 
 export const TYPE_ERROR = '${path} must be a ${type}';
 
-const timestampSchema = date()
+export const timestampSchema = date()
   .transform((_value, input: unknown) => parseTimestamp(input))
   .typeError('${path} must be an ISO 8601 timestamp')
   .min(new Date(0).toISOString())
@@ -29,7 +29,7 @@ const symbolSchema = createTextSchema(20, sanitizeLine).matches(
   '${path} must be a Reuters code',
 );
 
-const finiteNumberSchema = number()
+export const finiteNumberSchema = number()
   .typeError(TYPE_ERROR)
   .test('finite', '${path} must be finite', (value) => value == null || Number.isFinite(value));
 

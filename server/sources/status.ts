@@ -65,6 +65,30 @@ async function isSilentInSession(
   return getOpenDurationMs(silenceStart, runtime.now(), await loadObservedCalendar(runtime)) > maxSilenceMs;
 }
 
+export interface NewsCheck {
+  /** The last successful poll for filings. Null while filings may be missing. */
+  checkedAt: Date | null;
+  isPressBehind: boolean;
+}
+
+/** What readers must know before they are told that nothing is new. */
+export const getNewsCheck = createCachedLoader(async (runtime: Runtime): Promise<NewsCheck> => {
+  const [statuses, behindSince] = await Promise.all([
+    listSourceStatuses(runtime.db, runtime.feeds, runtime.now()),
+    getFilingsBehindSince(runtime),
+  ]);
+  const selectStatuses = (flag: 'hasFilings' | 'hasArticles'): SourceStatus[] =>
+    statuses.filter(({ name }) => runtime.feeds.some((feed) => feed.name === name && feed[flag]));
+  const oldestStatus = minBy(
+    selectStatuses('hasFilings'),
+    ({ lastSuccessAt }) => lastSuccessAt?.getTime() ?? 0,
+  );
+  return {
+    checkedAt: behindSince ? null : (oldestStatus?.lastSuccessAt ?? null),
+    isPressBehind: selectStatuses('hasArticles').some(({ health }) => health === 'failing'),
+  };
+});
+
 export async function hasResponsiveQuoteFeed({ db, feeds, now }: Runtime): Promise<boolean> {
   const quoteFeeds = feeds.filter(({ hasQuotes }) => hasQuotes);
   if (quoteFeeds.length === 0) return false;

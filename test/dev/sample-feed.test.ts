@@ -37,7 +37,7 @@ test('each minute adds a story and quotes, also after every story has been used'
   let now = new Date(CREATED_AT.getTime() + 100 * HOUR_MS);
   const feed = createSampleFeed(CREATED_AT, () => now);
   await feed.fetchBatch();
-  expect(await feed.fetchBatch()).toEqual({ items: [], quotes: [] });
+  expect(await feed.fetchBatch()).toEqual({ items: [], quotes: [], indexQuotes: [] });
 
   now = new Date(now.getTime() + MINUTE_MS);
   const { items, quotes } = await feed.fetchBatch();

@@ -5,7 +5,8 @@ const MAX_NEWS_PAGE_SIZE = 200;
 
 /**
  * Imitates the exchange's JSON service. A test edits `filings`, `sessionFilings` (the list of
- * `marketSessionNews: true`) and `quotes`. A request without `requiredHeaders` gets an empty 404.
+ * `marketSessionNews: true`), `quotes`, `indices` and `summaries`.
+ * A request without `requiredHeaders` gets an empty 404.
  * `beforeReply(request)` can return a reply to send instead.
  */
 export async function startExchangeServer({ requiredHeaders = {} } = {}) {
@@ -19,9 +20,19 @@ export async function startExchangeServer({ requiredHeaders = {} } = {}) {
     const route = `${request.method} ${request.url.pathname}`;
     if (route === 'POST /news-search') return createJsonReply(searchNews(exchange, JSON.parse(request.body)));
     if (route === 'GET /market-watch') return createJsonReply(listQuotes(exchange, request.url.searchParams));
+    if (route === 'GET /index-data') return createJsonReply(getIndexData(exchange, request.url.searchParams));
+    if (route === 'GET /market-summaries')
+      return createJsonReply({ data: { records: exchange.summaries }, success: true });
     return { status: 404 };
   });
-  return Object.assign(exchange, { filings: [], sessionFilings: [], quotes: [], beforeReply: undefined });
+  return Object.assign(exchange, {
+    filings: [],
+    sessionFilings: [],
+    quotes: [],
+    indices: { CASE30: createIndexData(), EGX70_EWI: createIndexData() },
+    summaries: [],
+    beforeReply: undefined,
+  });
 }
 
 /** Returns a news-search row of an invented company. `dateStamp` is Cairo time. */
@@ -85,6 +96,21 @@ export function createQuoteRow(overrides = {}) {
     writeTime: '202608161130',
     ...overrides,
   };
+}
+
+/** Returns the reply for one index. By default it has a session without points. */
+export function createIndexData(overrides = {}) {
+  return {
+    liveIndex: { indexDay: '2026-08-16T00:00:00', indexClose: 40_400, change: 400, changePer: 1 },
+    dailyIndex: [],
+    intervalIndex: [],
+    ...overrides,
+  };
+}
+
+function getIndexData(exchange, parameters) {
+  const data = exchange.indices[parameters.get('indexName')];
+  return { data: parameters.get('interval') === '1' ? { ...data, intervalIndex: [] } : data, success: true };
 }
 
 function searchNews(exchange, { marketSessionNews, secIds, dateFrom, dateTo, pageNumber, pageSize }) {

@@ -11,12 +11,11 @@ import {
   type InboxPage,
 } from '../../alerts/inbox';
 import { selectVisibleEntries } from '../../calendar/entries';
-import { listPublishedEvents } from '../../events/lookup';
 import { parseInput } from '../../platform/validation';
 import { UserType } from '../accounts/user';
 import { builder } from '../builder';
 import { CalendarEntryObject } from '../calendar/entries';
-import { EventType } from '../events/event';
+import { EventType, loadPublishedEvent } from '../events/event';
 import { FIELD_COSTS, getPageSize } from '../field-limits';
 import { createBatchLoader } from '../loader';
 import { requireUser } from '../viewer';
@@ -29,10 +28,6 @@ const pageArgumentsSchema = object({
 const markReadArgumentsSchema = object({ upTo: alertIdSchema.required() });
 const eventArgumentsSchema = object({ eventId: string().required().uuid() });
 
-const loadEvent = createBatchLoader(async ({ runtime }, eventIds) => {
-  const events = await listPublishedEvents(runtime.db, [...eventIds]);
-  return new Map(events.map((event) => [event.id, event]));
-});
 const loadCalendarEntry = createBatchLoader(async ({ runtime }, entryIds) => {
   const entries = await selectVisibleEntries(runtime.db).where('id', 'in', entryIds).execute();
   return new Map(entries.map((entry) => [entry.id, entry]));
@@ -58,7 +53,7 @@ const AlertType = builder.objectRef<InboxEntry>('Alert').implement({
       nullable: true,
       description: 'After a merge, the surviving event. Null for the reminder of a manual calendar entry.',
       extensions: { cost: FIELD_COSTS.batchedLookup },
-      resolve: ({ eventId }, _args, context) => (eventId ? loadEvent(context, eventId) : null),
+      resolve: ({ eventId }, _args, context) => (eventId ? loadPublishedEvent(context, eventId) : null),
     }),
     calendarEntry: t.field({
       type: CalendarEntryObject,

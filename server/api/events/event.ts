@@ -8,7 +8,7 @@ import {
 } from '@egx/rules/events';
 import { getMarketDay } from '@egx/rules/market-time';
 import { MAX_EVENT_COMPANY_COUNT, MAX_TEXT_LENGTHS } from '@egx/rules/review';
-import { findPublishedEvent } from '../../events/lookup';
+import { findPublishedEvent, listPublishedEvents } from '../../events/lookup';
 import { listEventSources, type PublicSource } from '../../events/sources';
 import type { EventRow } from '../../events/tables';
 import { listCompanies } from '../../model/company';
@@ -23,7 +23,7 @@ import { EventFactsType, toEventFacts } from './facts';
 export const MAX_LISTED_SOURCES = 50;
 
 export const EventKindEnum = builder.enumType('EventKind', { values: EVENT_KINDS });
-const TopicEnum = builder.enumType('Topic', { values: TOPICS });
+export const TopicEnum = builder.enumType('Topic', { values: TOPICS });
 const StageEnum = builder.enumType('Stage', { values: STAGES });
 const StandingEnum = builder.enumType('Standing', { values: STANDINGS });
 const ImportanceReasonCodeEnum = builder.enumType('ImportanceReasonCode', {
@@ -31,6 +31,11 @@ const ImportanceReasonCodeEnum = builder.enumType('ImportanceReasonCode', {
 });
 
 const loadSources = createBatchLoader(({ runtime }, eventIds) => listEventSources(runtime, eventIds));
+
+export const loadPublishedEvent = createBatchLoader(async ({ runtime }, eventIds) => {
+  const events = await listPublishedEvents(runtime.db, [...eventIds]);
+  return new Map(events.map((event) => [event.id, event]));
+});
 
 export const SourceType = builder.objectRef<PublicSource>('Source').implement({
   description: 'A filing or press item of an event, in one language.',

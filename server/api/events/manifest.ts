@@ -1,4 +1,4 @@
-import { HIGH_IMPORTANCE } from '@egx/rules/events';
+import { HIGH_IMPORTANCE, MIN_IMPORTANCE } from '@egx/rules/events';
 import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE } from '@egx/rules/limits';
 import { differenceBy, uniqBy } from 'es-toolkit';
 import { array, object } from 'yup';
@@ -96,7 +96,12 @@ async function listManifestEntries(
       pageSize: DEFAULT_PAGE_SIZE,
     }),
     companyIds.length > 0
-      ? listFeedEvents(runtime, { minImportance, companyIds, pageSize: DEFAULT_PAGE_SIZE })
+      ? listFeedEvents(runtime, {
+          minImportance: MIN_IMPORTANCE,
+          omitsPaperwork: minImportance > MIN_IMPORTANCE,
+          companyIds,
+          pageSize: DEFAULT_PAGE_SIZE,
+        })
       : [],
   ]);
   const sharedEvents = uniqBy([...latestEvents, ...highEvents], ({ id }) => id);
@@ -112,7 +117,7 @@ async function listManifestEntries(
 
 async function listFeedEvents(
   runtime: Runtime,
-  request: Pick<FeedRequest, 'minImportance' | 'companyIds' | 'pageSize'>,
+  request: Pick<FeedRequest, 'minImportance' | 'companyIds' | 'omitsPaperwork' | 'pageSize'>,
 ): Promise<EventRow[]> {
   const page = await getFeedPage(runtime, { ...request, kinds: null, ownedCompanyIds: [], cursor: null });
   return page.events;

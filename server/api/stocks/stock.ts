@@ -1,10 +1,9 @@
 import { MIN_IMPORTANCE } from '@egx/rules/events';
 import { DEFAULT_PAGE_SIZE } from '@egx/rules/limits';
 import { getMarketDay } from '@egx/rules/market-time';
-import { sortBy } from 'es-toolkit';
 import { findChartEvents, MAX_CHART_EVENTS } from '../../events/chart-events';
+import { loadEventRows } from '../../events/event-cache';
 import { getFeedPage } from '../../events/feed';
-import { listPublishedEvents } from '../../events/lookup';
 import { adjustPriceSeries } from '../../history/adjusted-prices';
 import {
   CHART_RANGES,
@@ -15,7 +14,7 @@ import {
 } from '../../market/price-history';
 import type { Company } from '../../model/company';
 import { parseInput } from '../../platform/validation';
-import { MAX_LISTED_UNREAD_EVENTS, readMarkerSchema, summarizeUnreadEvents } from '../../watchlist/unread';
+import { listUnreadEntries, MAX_LISTED_UNREAD_EVENTS, readMarkerSchema } from '../../watchlist/unread';
 import { builder } from '../builder';
 import { EventKindEnum, EventType } from '../events/event';
 import { EventPageType } from '../events/feed';
@@ -23,11 +22,11 @@ import { FIELD_COSTS, getQueryCost } from '../field-limits';
 import { findCompany, loadDelayedQuote } from '../market/companies';
 
 /** The days of a year, both ends included. No range has more buckets. */
-const MAX_CHART_POINTS = 367;
+export const MAX_CHART_POINTS = 367;
 
-const ChartRangeEnum = builder.enumType('ChartRange', { values: CHART_RANGES });
+export const ChartRangeEnum = builder.enumType('ChartRange', { values: CHART_RANGES });
 
-const PricePointType = builder.objectRef<PricePoint>('PricePoint').implement({
+export const PricePointType = builder.objectRef<Pick<PricePoint, 'asOf' | 'last'>>('PricePoint').implement({
   fields: (t) => ({ asOf: t.expose('asOf', { type: 'DateTime' }), last: t.exposeFloat('last') }),
 });
 
@@ -55,7 +54,7 @@ const PriceChartType = builder
   });
 
 // These fields are not on `Company`, where a list of companies or events would multiply their cost.
-const StockType = builder.objectRef<Company>('Stock').implement({
+export const StockType = builder.objectRef<Company>('Stock').implement({
   description: 'The history of one company.',
   fields: (t) => ({
     id: t.exposeID('id', { description: 'The company id.' }),
@@ -85,10 +84,8 @@ const StockType = builder.objectRef<Company>('Stock').implement({
         if (!lastReadAt) return [];
         const marker = { companyId: id, lastReadAt };
         parseInput(readMarkerSchema, marker);
-        const [summary] = (await summarizeUnreadEvents(db, [marker], now())).values();
-        if (!summary) return [];
-        const events = await listPublishedEvents(db, summary.unreadEventIds);
-        return sortBy(events, [(event) => summary.unreadEventIds.indexOf(event.id)]);
+        const [entries = []] = await listUnreadEntries(db, [marker], now());
+        return loadEventRows(db, entries.slice(0, MAX_LISTED_UNREAD_EVENTS));
       },
     }),
     events: t.field({

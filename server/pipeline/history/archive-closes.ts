@@ -3,6 +3,7 @@ import { foldText } from '@egx/rules/folding';
 import { getRegularCloseTime } from '@egx/rules/trading-calendar';
 import { groupBy, memoize, round, sortBy, windowed } from 'es-toolkit';
 import { normalizeSymbol } from '../../model/company';
+import { INDEX_CODES, type IndexCode, type IndexQuote } from '../../model/market-index';
 import { parseDateCell, type CellOptions } from '../../platform/csv/cells';
 import { AmbiguousDateError, CsvInputError } from '../../platform/csv/errors';
 import { parseCsvRows, type Columns, type NumberedRow } from '../../platform/csv/rows';
@@ -22,15 +23,24 @@ export interface Close extends CloseRow {
   changePct: number;
 }
 
+const SYMBOL_COLUMN: Columns<CloseRow>['symbol'] = {
+  header: 'symbol',
+  isRequired: true,
+  parseCell: normalizeSymbol,
+};
+
 /** Returns each share's closes, oldest first. Its first row has no change, and only gives the second one its base. */
 export async function readCloses(
   filePath: string,
   options: CellOptions = {},
+  symbolColumn = SYMBOL_COLUMN,
 ): Promise<{ closes: Close[]; rejections: Rejection[] }> {
   const fileName = path.basename(filePath);
   const content = await readArchiveFile(filePath);
   try {
-    const { rows, errors } = parseCsvRows(content, createColumns(options), { ignoreUnknownColumns: true });
+    const { rows, errors } = parseCsvRows(content, createColumns(options, symbolColumn), {
+      ignoreUnknownColumns: true,
+    });
     const { distinctRows, conflictingRows } = separateRepeatedRows(rows);
     const conflicts = conflictingRows.map(({ rowNumber }) => ({
       rowNumber,
@@ -48,7 +58,29 @@ export async function readCloses(
   }
 }
 
-function createColumns(options: CellOptions): Columns<CloseRow> {
+/** Reads a file like that of the closes, with an `index` column in place of `symbol`. */
+export async function readIndexCloses(
+  filePath: string,
+  options: CellOptions = {},
+): Promise<{ quotes: IndexQuote[]; rejections: Rejection[] }> {
+  const indexColumn = { header: 'index', isRequired: true, parseCell: parseIndexCode } as const;
+  const { closes, rejections } = await readCloses(filePath, options, indexColumn);
+  const quotes = closes.map(({ symbol, last, changePct, asOf }) => ({
+    indexCode: parseIndexCode(symbol),
+    last,
+    changePct,
+    asOf,
+  }));
+  return { quotes, rejections };
+}
+
+function parseIndexCode(text: string): IndexCode {
+  const indexCode = INDEX_CODES.find((code) => code === foldText(text).replace(' ', '').toUpperCase());
+  if (!indexCode) throw new CsvInputError(`must be ${INDEX_CODES.join(' or ')}`);
+  return indexCode;
+}
+
+function createColumns(options: CellOptions, symbolColumn: Columns<CloseRow>['symbol']): Columns<CloseRow> {
   return {
     // Each date recurs for every share, and is slow to parse.
     asOf: {
@@ -56,7 +88,7 @@ function createColumns(options: CellOptions): Columns<CloseRow> {
       isRequired: true,
       parseCell: memoize((text: string) => parseCloseTime(text, options)),
     },
-    symbol: { header: 'symbol', isRequired: true, parseCell: normalizeSymbol },
+    symbol: symbolColumn,
     last: { header: 'close', isRequired: true, parseCell: parsePrice },
     volume: { header: 'volume', parseCell: parseVolume },
   };

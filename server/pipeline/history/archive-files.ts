@@ -15,12 +15,14 @@ import { ArchiveError } from './errors';
 
 const FILINGS_FILE_PATTERN = /^[^.].*\.jsonl(\.gz)?$/i;
 const CLOSES_FILE_PATTERN = /^closes\.csv(\.gz)?$/i;
+const INDEX_CLOSES_FILE_PATTERN = /^index-closes\.csv(\.gz)?$/i;
 const YEAR_FILE_PATTERN = /^(\d{4})\.jsonl/i;
 
 export interface ArchiveFiles {
   /** In name order, which is oldest first. */
   filingPaths: string[];
   closesPath: string | undefined;
+  indexClosesPath: string | undefined;
 }
 
 /** Leaves out a filings file that is named after a year outside `period`. */
@@ -29,7 +31,12 @@ export async function listArchiveFiles(directory: string, period: Period): Promi
   const filingPaths = await listFiles(filingsDirectory, FILINGS_FILE_PATTERN);
   if (filingPaths.length === 0) throw new ArchiveError(`${filingsDirectory} has no .jsonl or .jsonl.gz file`);
   const [closesPath] = await listFiles(directory, CLOSES_FILE_PATTERN);
-  return { filingPaths: filingPaths.filter((filePath) => !isOtherYear(filePath, period)), closesPath };
+  const [indexClosesPath] = await listFiles(directory, INDEX_CLOSES_FILE_PATTERN);
+  return {
+    filingPaths: filingPaths.filter((filePath) => !isOtherYear(filePath, period)),
+    closesPath,
+    indexClosesPath,
+  };
 }
 
 /** Streams the lines of the files in batches. */

@@ -2,12 +2,13 @@ import { DAY_MS } from '@egx/rules/durations';
 import { countBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import { pMapIterable } from 'p-map';
+import { storeIndexQuotes } from '../../market/indices';
 import { storeQuotes } from '../../market/quotes';
 import type { CellOptions } from '../../platform/csv/cells';
 import type { PipelineRuntime } from '../../runtime';
 import { scoreQueue } from '../pipeline';
 import { runWithWorkers } from '../workers/pool';
-import { readCloses, type Close } from './archive-closes';
+import { readCloses, readIndexCloses, type Close } from './archive-closes';
 import { listArchiveFiles, readLineBatches } from './archive-files';
 import { ARCHIVE_FEED_NAME, EXCHANGE_PUBLISHER, isOutsidePeriod, type Period } from './archive-lines';
 import { createHistoryImport, type ImportListener, type ImportProgress } from './import-history';
@@ -25,8 +26,18 @@ export async function importArchive(
   listener: ImportListener,
 ): Promise<ImportProgress & { closeCount: number }> {
   const period = { from, until: until && until < runtime.now() ? until : runtime.now() };
-  const { filingPaths, closesPath } = await listArchiveFiles(directory, period);
+  const { filingPaths, closesPath, indexClosesPath } = await listArchiveFiles(directory, period);
   const history = createHistoryImport(runtime, ARCHIVE_FEED_NAME, listener);
+
+  if (indexClosesPath) {
+    const { quotes, rejections } = await readIndexCloses(indexClosesPath, cellOptions);
+    await history.rejectRows(rejections);
+    // `from` does not apply: two rows a day cost little, and give the charts their years.
+    await storeIndexQuotes(
+      runtime.db,
+      quotes.filter(({ asOf }) => asOf <= period.until),
+    );
+  }
 
   return runWithWorkers(async (workers) => {
     // Closes come first, since a dividend is scored by its yield.

@@ -13,14 +13,25 @@ export interface Page {
   pageCount: number;
 }
 
-interface PageRequest {
+interface ServiceRequest {
   path: string;
   /** Sent as JSON with POST. A request without it is a GET. */
   payload?: object;
   signal: AbortSignal;
 }
 
-export async function fetchPage(endpoint: Endpoint, { path, payload, signal }: PageRequest): Promise<Page> {
+export async function fetchPage(endpoint: Endpoint, request: ServiceRequest): Promise<Page> {
+  return parsePage(await fetchReply(endpoint, request));
+}
+
+/** For a reply whose `data` is one object and not a list. */
+export async function fetchObject(endpoint: Endpoint, request: ServiceRequest): Promise<Row> {
+  const { data } = await fetchReply(endpoint, request);
+  if (!isPlainObject(data)) throw new SourceError('Response has no "data" object');
+  return data;
+}
+
+async function fetchReply(endpoint: Endpoint, { path, payload, signal }: ServiceRequest): Promise<Row> {
   const response = await sendRequest({
     url: `${endpoint.url.replace(/\/$/, '')}/${path}`,
     timeoutMs: endpoint.timeoutMs,
@@ -35,7 +46,9 @@ export async function fetchPage(endpoint: Endpoint, { path, payload, signal }: P
     redirect: 'manual',
     signal,
   });
-  return parsePage(new TextDecoder().decode(response.body));
+  const reply = parseReply(new TextDecoder().decode(response.body));
+  if (reply.success === false) throw new SourceError(`Request refused: ${getText(reply, 'message')}`);
+  return reply;
 }
 
 /** Reads every page of a list. A row that is added meanwhile makes another row appear twice. */
@@ -60,9 +73,7 @@ export function getText(row: Row, field: string): string {
   return typeof value === 'string' || typeof value === 'number' ? String(value).trim() : '';
 }
 
-function parsePage(text: string): Page {
-  const reply = parseReply(text);
-  if (reply.success === false) throw new SourceError(`Request refused: ${getText(reply, 'message')}`);
+function parsePage(reply: Row): Page {
   // market-watch nests its rows one level deeper than news-search.
   const list: Row = isPlainObject(reply.data) ? { ...reply, ...reply.data } : reply;
   if (!Array.isArray(list.data)) throw new SourceError('Response has no "data" array');

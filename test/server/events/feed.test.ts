@@ -13,8 +13,10 @@ const TITLE_BY_IMPORTANCE = {
 };
 
 const FEED_QUERY = `
-  query ($minImportance: Int, $companyIds: [ID!], $kinds: [EventKind!], $ownedCompanyIds: [ID!], $first: Int, $after: String) {
-    feed(minImportance: $minImportance, companyIds: $companyIds, kinds: $kinds, ownedCompanyIds: $ownedCompanyIds, first: $first, after: $after) {
+  query ($minImportance: Int, $companyIds: [ID!], $kinds: [EventKind!], $ownedCompanyIds: [ID!], $first: Int, $after: String,
+    $topic: Topic, $day: Date, $omitsPaperwork: Boolean, $addedAfter: String) {
+    feed(minImportance: $minImportance, companyIds: $companyIds, kinds: $kinds, ownedCompanyIds: $ownedCompanyIds, first: $first, after: $after,
+      topic: $topic, day: $day, omitsPaperwork: $omitsPaperwork, addedAfter: $addedAfter) {
       events { companies { symbol } }
       nextCursor
     }
@@ -76,6 +78,8 @@ test.each([
   ['filters by importance', { minImportance: 4 }, ['AAAA', 'FFFF']],
   ['filters by company', { companyIds: ['DDDD.CA', 'FFFF.CA'] }, ['DDDD', 'FFFF']],
   ['filters by kind', { kinds: ['dividend'] }, ['BBBB', 'CCCC']],
+  ['filters by topic', { topic: 'halt' }, ['AAAA', 'FFFF']],
+  ['filters by day', { day: '2026-06-16' }, ['FFFF']],
   ['is empty for an empty company list', { companyIds: [] }, []],
 ])('the feed %s', async (_behavior, variables, expectedTickers) => {
   await ingestRankedFilings();
@@ -101,6 +105,23 @@ test('an event that rises above the cursor is not skipped', async () => {
 
   expect((await fetchPage({ first: 1 })).tickers).toEqual(['CCCC']);
   expect(await fetchRemainingTickers({ after: nextCursor })).toEqual(['CCCC', 'DDDD', 'FFFF']);
+});
+
+test('omitsPaperwork drops a periodic form and keeps a story of importance 1', async () => {
+  const story = {
+    ...createFiling('BBBB', 1, '17T10:00'),
+    title: 'Release Regarding an Invitation to a Board Meeting',
+  };
+  await server.ingestRecords({ items: [createFiling('AAAA', 1, '17T11:00'), story] });
+  expect(await fetchRemainingTickers({ minImportance: 2 })).toEqual([]);
+  expect(await fetchRemainingTickers({ minImportance: 1, omitsPaperwork: true })).toEqual(['BBBB']);
+});
+
+test('addedAfter returns the events that arrived after a page, whatever their rank', async () => {
+  await ingestRankedFilings();
+  const { nextCursor } = await fetchPage({ first: 1 });
+  await server.ingestRecords({ items: [createFiling('GGGG', 2, '15T14:00')] });
+  expect(await fetchRemainingTickers({ addedAfter: nextCursor })).toEqual(['GGGG']);
 });
 
 test('a malformed cursor returns INVALID_INPUT', async () => {

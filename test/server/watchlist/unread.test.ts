@@ -51,7 +51,7 @@ test('counts an event that is dated before lastReadAt but arrived after it', asy
   expect(await fetchUnreadCount('SWDY.CA')).toBe(1);
 });
 
-test('ignores importance 1', async () => {
+test('ignores paperwork', async () => {
   await ingestItem('FWRY.CA', { title: 'Disclosure Form for the BoD and the Shareholders Structure' });
   expect(await fetchUnreadCount('FWRY.CA')).toBe(0);
 });

@@ -21,6 +21,10 @@ export const fields = {
     access: 'public',
     getArguments: ({ companyId }) => ({ markers: [{ companyId, lastReadAt: '2026-01-01T00:00:00Z' }] }),
   },
+  'Query.briefing': {
+    access: 'public',
+    getArguments: ({ companyId }) => ({ markers: [{ companyId, lastReadAt: '2026-01-01T00:00:00Z' }] }),
+  },
   'Mutation.syncWatchlist': {
     access: 'user',
     getArguments: ({ companyId }) => ({
