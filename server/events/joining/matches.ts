@@ -49,6 +49,9 @@ function hasSameAmount(first: Fingerprint, second: Fingerprint): boolean {
 
 function hasSamePeriodOrDate(first: Fingerprint, second: Fingerprint): boolean {
   if (!hasSameSubject(first, second)) return false;
+  // A board often meets on the day of its assembly.
+  if (!hasSharedTopic(first, second, MATERIAL_TOPICS) && first.reading.kind !== second.reading.kind)
+    return false;
   return comparePeriods(first, second) === 'equal' || compareFact(first, second, 'date') === 'equal';
 }
 

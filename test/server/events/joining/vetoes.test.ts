@@ -132,6 +132,14 @@ const DISTINCT_PAIRS = {
     createArticle(0, 'لوتسيا للزجاج تحصل على قرض بقيمة 1.04 مليار جنيه'),
     createArticle(24, 'لوتسيا للزجاج تفوز بمناقصة بقيمة مليار جنيه'),
   ],
+  "a board's and an assembly's decisions of one day": [
+    createFiling(0, 'Lotusia Glass (LOTS.CA) - AGM Resolutions', {
+      body: 'Content : Resolutions of the ordinary general assembly held on 08/08/2026',
+    }),
+    createFiling(1, "Lotusia Glass (LOTS.CA) - Decisions of the Board of Directors' Meeting", {
+      body: 'Content : Decisions of the board meeting held on 08/08/2026',
+    }),
+  ],
   'two indicators with one figure': [
     createArticle(0, 'تراجع معدل التضخم في مصر إلى 6.4%'),
     createArticle(1, 'تراجع معدل البطالة في مصر إلى 6.4%'),
