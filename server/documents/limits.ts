@@ -13,3 +13,4 @@ export const READ_TIMEOUT_MS = 3 * MINUTE_MS;
 /** For a worker's JavaScript heap, and for each of its three WebAssembly memories. */
 export const MAX_HEAP_MEGABYTES = 512;
 export const MAX_CROP_BYTES = 30_000;
+export const MAX_PASSAGE_LENGTH = 700;

@@ -6,14 +6,12 @@ import {
   type EventAttachment,
   type EventPassage,
 } from '../../documents/event-documents';
-import { MAX_CROP_BYTES } from '../../documents/limits';
+import { MAX_CROP_BYTES, MAX_PASSAGE_LENGTH } from '../../documents/limits';
 import { MAX_ATTACHMENTS_PER_ITEM } from '../../sources/records';
 import { builder, LanguageEnum } from '../builder';
 import { FIELD_COSTS, getTextCost } from '../field-limits';
 import { createBatchLoader } from '../loader';
 import { EventType } from './event';
-
-const MAX_PASSAGE_LENGTH = 1000;
 
 export const loadAttachments = createBatchLoader(({ runtime }, eventIds) =>
   listEventAttachments(runtime.db, eventIds),

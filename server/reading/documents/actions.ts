@@ -1,61 +1,80 @@
+import { isWithdrawn } from '@egx/rules/events';
 import { tokenizeText } from '@egx/rules/folding';
 import { isEqual, pickBy } from 'es-toolkit';
 import type { DocumentContext } from '../../model/document';
 import { omitDisputedFacts, type Action } from '../../model/reading';
 import { readProseActions } from '../read-prose';
-import type { ConfirmedSentence } from './confirmation';
+import { UNREADABLE_NUMBER, type ConfirmedSentence } from './confirmation';
+import { CURRENCY_PATTERN } from './passages';
 import { joinWords, type DocumentSentence } from './sentences';
 import { DECISION_MAKERS } from './vocabulary';
 
-const SUBJECTS = { board: 'Board decisions', assembly: 'Decisions of the general assembly' };
+const SUBJECTS = { board: 'Board decisions', assembly: 'Decisions of the general assembly', nobody: '' };
 const OPENING_SENTENCE_COUNT = 25;
 /** A ratio wholly in words. Where OCR drops a digit, "٠٫٢ سهم لكل سهم" would read as one for one. */
 const SPELLED_RATIO_PATTERN =
   /(?:ربع|نصف|ثلث) سهم (?:مجان\S+ )?لكل سهم|(?:بواقع|بمعدل|توزيع) سهم\S* (?:مجان\S+ |واحد ){0,2}لكل (?:سهمين|\p{L}{3,} [أا]سهم)/u;
+/** A sentence that opens with an earlier year is history. */
+const OPENING_YEAR_PATTERN = /^(?:In|Since|During|و?(?:في|منذ|خلال)) (?:\p{L}+ )?(\d{4})\b/u;
+const PRICE_RANGE_PATTERN = /\b(?:range|ranging|between EGP)|تراوح/i;
+const WITHDRAWAL_PATTERN = /[إا]لغاء|ت[أا]جيل|[إا]رجاء|رفض|سحب|العدول|cancel|postpon|defer|reject|withdr/i;
 
+export type DecisionMaker = keyof typeof SUBJECTS | undefined;
 type Facts = Record<string, unknown>;
 
-/** Returns a title that tells the reader whose decisions a document lists: a board proposes, and an assembly approves. */
-export function findSubject(sentences: readonly DocumentSentence[], { titles }: DocumentContext): string {
+/** Returns whose decisions a document lists: a board proposes, and an assembly approves. Undefined for a letter. */
+export function findDecisionMaker(
+  sentences: readonly DocumentSentence[],
+  { titles }: DocumentContext,
+): DecisionMaker {
   const opening = sentences.slice(0, OPENING_SENTENCE_COUNT).map(({ words }) => joinWords(words));
   const [match] = [...titles, ...opening].flatMap((text) => DECISION_MAKERS.findAll(tokenizeText(text)));
-  return match ? SUBJECTS[match.value] : '';
+  return match?.value;
 }
 
 /** Reads one sentence's actions other than results, with only the facts that its page is known to hold. */
 export function readSentenceActions(
   sentence: ConfirmedSentence,
-  subject: string,
+  decisionMaker: DecisionMaker,
   publishedAt: Date,
 ): Action[] {
-  const read = (body: string): Action[] => readProseActions({ title: subject, body, publishedAt });
+  const read = (body: string): Action[] =>
+    readProseActions({ title: SUBJECTS[decisionMaker ?? 'nobody'], body, publishedAt });
   const findFacts = (body: string, { topic }: Action): Facts => ({
     ...read(body).find((other) => other.topic === topic)?.facts,
   });
-  return read(sentence.prose)
+  const removeDigits = (text: string): string => text.replace(/\d[\d.,]*/g, UNREADABLE_NUMBER);
+  const { prose, secondProse, isScanned, lang } = sentence;
+  if (Number(OPENING_YEAR_PATTERN.exec(prose)?.[1]) < publishedAt.getUTCFullYear()) return [];
+  return read(prose)
     .filter(
-      ({ topic, facts }) => topic !== 'results' && topic !== 'halt' && (topic !== 'assembly' || facts.date),
+      (action) =>
+        (decisionMaker !== 'nobody' || action.topic === 'assembly') && isAnnouncement(action, prose),
     )
     .map((action) => {
       const facts: Facts = { ...omitDisputedFacts(action).facts };
-      if (!sentence.isScanned) return replaceFacts(action, facts);
+      if (PRICE_RANGE_PATTERN.test(prose)) delete facts.pricePerShare;
+      if (!isScanned) return replaceFacts(action, facts);
       // A figure that the reader also finds without any digits comes from words, or from a number that OCR lost.
-      const wordFacts = findFacts(sentence.prose.replace(/\d[\d.,]*/g, '0,0,0'), action);
+      const wordFacts = findFacts(removeDigits(prose), action);
       const isRatioConfirmed =
-        (sentence.lang === 'en' || SPELLED_RATIO_PATTERN.test(sentence.prose)) &&
-        (sentence.lang === 'en' ||
-          isEqual(wordFacts, findFacts(sentence.secondProse.replace(/\d[\d.,]*/g, '0,0,0'), action)));
-      return replaceFacts(
-        action,
-        pickBy(
-          facts,
-          (value, name) =>
-            typeof value !== 'number' ||
-            wordFacts[name] !== value ||
-            (/ratio/i.test(name) && isRatioConfirmed),
-        ),
-      );
+        lang === 'en' ||
+        (SPELLED_RATIO_PATTERN.test(prose) &&
+          isEqual(wordFacts, findFacts(removeDigits(secondProse), action)));
+      const isConfirmed = (value: unknown, name: string): boolean =>
+        typeof value !== 'number' || wordFacts[name] !== value || (/ratio/i.test(name) && isRatioConfirmed);
+      return replaceFacts(action, pickBy(facts, isConfirmed));
     });
+}
+
+function isAnnouncement({ topic, stage, facts }: Action, prose: string): boolean {
+  // "No dividend this year" withdraws nothing that was announced.
+  if (isWithdrawn(stage)) return WITHDRAWAL_PATTERN.test(prose);
+  // Every assembly approves a "profit distribution account", whether or not it pays.
+  if (topic === 'dividend') return CURRENCY_PATTERN.test(prose) || /نقدي|كوبون|cash/i.test(prose);
+  if (topic === 'assembly') return facts.date !== undefined;
+  // Results are read from the whole document, and only the exchange halts a share.
+  return topic !== 'results' && topic !== 'halt';
 }
 
 /** Joins the statements of one action. A fact that two of them state differently is left out. */

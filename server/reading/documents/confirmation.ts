@@ -7,7 +7,7 @@ import { findSpelledAmounts } from './spelled-amounts';
 /** Stands for unconfirmed digits wherever a scan's text is shown. */
 export const MASK = '[…]';
 /** A malformed number. The reader takes no value from it, and does not read the unit after it as "one pound". */
-const UNREADABLE_NUMBER = '0,0,0';
+export const UNREADABLE_NUMBER = '0,0,0';
 
 const MIN_ENGLISH_CONFIDENCE = 80;
 const DIGITS_PATTERN = /\p{Nd}(?:\S*\p{Nd})?/u;

@@ -1,7 +1,7 @@
 import { containsAdvice } from '@egx/rules/advice';
 import { tokenizeText } from '@egx/rules/folding';
 import { LANGUAGES } from '@egx/rules/language';
-import { intersection, meanBy, sortBy, sum, uniq } from 'es-toolkit';
+import { inRange, intersection, meanBy, sortBy, sum, uniq } from 'es-toolkit';
 import { isTableRow, joinWords, type DocumentSentence } from './sentences';
 import { FUNCTION_WORDS, PASSAGE_CUES } from './vocabulary';
 
@@ -12,7 +12,8 @@ const MIN_PASSAGE_SCORE = 4;
 const MIN_SHARE_OF_BEST = 0.65;
 const STRONG_SCORE = 7.5;
 const MIN_WORDS = 6;
-const MAX_WORDS = 90;
+/** A longer run of words is a table or several paragraphs that were joined by mistake. */
+const MAX_WORDS = 160;
 const MIN_MEAN_CONFIDENCE = 60;
 export const CURRENCY_PATTERN = /EGP|USD|\$|جني[هة]|دولار|قرش/;
 
@@ -59,7 +60,13 @@ export function listCandidates(sentences: readonly DocumentSentence[]): Candidat
     const text = joinWords(sentence.words);
     const cues = uniq(PASSAGE_CUES.findLongest(tokenizeText(text)).map(({ value }) => value));
     if (sentence !== wholeSentence) cues.push('leadIn');
-    if (!isProse(sentence) || cues.includes('formality') || containsAdvice(text, 'source')) return [];
+    if (
+      !isProse(wholeSentence) ||
+      !inRange(sentence.words.length, MIN_WORDS, MAX_WORDS) ||
+      cues.includes('formality') ||
+      containsAdvice(text, 'source')
+    )
+      return [];
 
     const [mainWeight = 0, ...otherWeights] = cues
       .map((cue) => SUBJECT_WEIGHTS[cue] ?? 0)
@@ -76,7 +83,7 @@ export function listCandidates(sentences: readonly DocumentSentence[]): Candidat
       5 * 0.88 ** counts[sentence.lang] - 2.5,
     ]);
     if (mainWeight > 0 && !cues.includes('routine')) counts[sentence.lang]++;
-    return { ...sliceWords(sentence, 0, MAX_WORDS), cues, score };
+    return { ...sentence, cues, score };
   });
 }
 
@@ -116,11 +123,8 @@ function removeLeadIn(sentence: DocumentSentence): DocumentSentence {
   const leadIn = PASSAGE_CUES.findLongest(tokens.map(({ token }) => token)).find(
     ({ value }) => value === 'leadIn',
   );
-  return leadIn ? sliceWords(sentence, (tokens[leadIn.end - 1]?.wordIndex ?? 0) + 1) : sentence;
-}
-
-function sliceWords(sentence: DocumentSentence, start: number, end?: number): DocumentSentence {
-  const words = sentence.words.slice(start, end);
+  if (!leadIn) return sentence;
+  const words = sentence.words.slice((tokens[leadIn.end - 1]?.wordIndex ?? 0) + 1);
   return {
     ...sentence,
     words,

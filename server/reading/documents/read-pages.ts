@@ -1,7 +1,9 @@
+import { truncateText } from '@egx/rules/sanitize';
 import { memoize, uniqBy } from 'es-toolkit';
+import { MAX_PASSAGE_LENGTH } from '../../documents/limits';
 import type { DocumentContext, DocumentFindings, DocumentPage, Line, Word } from '../../model/document';
 import { lacksSize, type Action } from '../../model/reading';
-import { findSubject, mergeActions, readSentenceActions } from './actions';
+import { findDecisionMaker, mergeActions, readSentenceActions, type DecisionMaker } from './actions';
 import {
   confirmSentence,
   listKnownFigures,
@@ -18,9 +20,9 @@ import {
   type Candidate,
 } from './passages';
 import { removePrivateLists } from './privacy';
-import { buildResults, findProfitStatements } from './results';
+import { buildResults, findProfitStatements, isUnderResultsHeading } from './results';
 import { findComparison, listRows } from './results-table';
-import { listSentences, type DocumentSentence } from './sentences';
+import { joinWords, listSentences, type DocumentSentence } from './sentences';
 import { correctKeyWords, correctWord } from './spelling';
 
 const MAX_TEXT_LENGTH = 20_000;
@@ -73,14 +75,16 @@ export async function readPages(
   const maskedSentences = sentences.map((sentence) => confirmSentence(sentence, [], knownFigures));
   const candidates = listCandidates(sentences);
   const results = await readResults(pages, sentences, candidates, confirm, context);
-  const subject = findSubject(sentences, context);
+  const decisionMaker = findDecisionMaker(sentences, context);
   // A results release recalls the year's deals and dividends.
   const decisions =
-    results.length > 0 && !subject ? [] : await readDecisions(candidates, subject, confirm, context);
+    results.length > 0 && !decisionMaker
+      ? []
+      : await readDecisions(candidates, decisionMaker, confirm, context);
   const actions = mergeActions([...decisions, ...results].map(({ action }) => action));
 
   const evidenceWords = new Set([...decisions, ...results].map(({ sentence }) => sentence.words));
-  const passages = await confirm(
+  const bestSentences = await confirm(
     selectPassages(
       candidates.map((candidate) => ({
         ...candidate,
@@ -88,6 +92,10 @@ export async function readPages(
       })),
     ),
   );
+  const passages = bestSentences.map((sentence) => ({
+    ...sentence,
+    text: truncateText(sentence.text, MAX_PASSAGE_LENGTH),
+  }));
   const news = uniqBy(passages.filter(isNews), ({ lang }) => lang);
   return {
     findings: {
@@ -109,19 +117,22 @@ export async function readPages(
 
 async function readDecisions(
   candidates: Candidate[],
-  subject: string,
+  decisionMaker: DecisionMaker,
   confirm: Confirmer,
   { publishedAt }: DocumentContext,
 ): Promise<Evidence[]> {
-  // A list of decisions has news anywhere, and a letter or a release has it in its main sentences.
-  const statements = (subject ? candidates : selectPassages(candidates)).filter(
-    ({ cues }) =>
+  // A list of decisions has news anywhere. A release has it in its main sentence, and in others that announce something.
+  const mainSentences = selectPassages(candidates).filter(
+    ({ cues }, index) => index === 0 || cues.includes('decision') || cues.includes('leadIn'),
+  );
+  const statements = (decisionMaker ? candidates : mainSentences).filter(
+    ({ cues, words }) =>
       cues.some((cue) => ['decision', 'leadIn', 'denial', 'payout'].includes(cue)) &&
       !cues.includes('rule') &&
-      (cues.includes('payout') || !cues.includes('routine')),
+      (!cues.includes('routine') || /سهم|\bshares?\b|capital/.test(joinWords(words))),
   );
   return (await confirm(statements)).flatMap((sentence) =>
-    readSentenceActions(sentence, subject, publishedAt).map((action) => ({ action, sentence })),
+    readSentenceActions(sentence, decisionMaker, publishedAt).map((action) => ({ action, sentence })),
   );
 }
 
@@ -133,14 +144,16 @@ async function readResults(
   confirm: Confirmer,
   { publishedAt }: DocumentContext,
 ): Promise<Evidence[]> {
-  const statements = findProfitStatements(
-    await confirm(candidates.filter(({ cues }) => cues.includes('profit') && !cues.includes('payout'))),
-    publishedAt,
-  );
+  const profitSentences = candidates
+    .filter(({ cues }) => cues.includes('profit') && !cues.includes('payout'))
+    .slice(0, MAX_STATEMENTS)
+    .filter((candidate) => isUnderResultsHeading(candidate, sentences));
+  const statements = findProfitStatements(await confirm(profitSentences), publishedAt);
   const [first] = statements;
   if (!first) return [];
   const opening = await confirm(sentences.filter(({ lang }) => lang === first.sentence.lang));
   const figures = buildResults(statements, sentences, opening, publishedAt);
+  if (!figures.period?.end) return [];
   const confirmRows = (measure: 'profit' | 'revenue'): Promise<ConfirmedSentence[]> =>
     confirm(pages.flatMap((page) => listRows(page, measure)));
   const facts = {

@@ -10,13 +10,25 @@ import { readFacts } from '../../topics/read-facts';
 import { BASES } from '../../topics/results/phrases';
 import type { ConfirmedSentence } from './confirmation';
 import { joinWords, type DocumentSentence } from './sentences';
-import { ACCOUNT_WORDS } from './vocabulary';
+import { ACCOUNT_WORDS, PROFIT_HEADINGS } from './vocabulary';
 
 const MAX_BASIS_DISTANCE = 4;
 
 export interface ProfitStatement {
   sentence: ConfirmedSentence;
   figures: ResultsFigures & { netProfit: number };
+}
+
+/** False for a profit in a budget, or in a release about something else, where it may be another company's. */
+export function isUnderResultsHeading(
+  sentence: DocumentSentence,
+  allSentences: readonly DocumentSentence[],
+): boolean {
+  const index = allSentences.findIndex(({ words }) => words.some((word) => word === sentence.words[0]));
+  const headings = allSentences
+    .slice(0, index + 1)
+    .flatMap(({ words }) => PROFIT_HEADINGS.findAll(tokenizeText(joinWords(words))));
+  return headings.at(-1)?.value === 'results';
 }
 
 /**

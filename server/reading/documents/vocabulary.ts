@@ -26,7 +26,7 @@ export const PASSAGE_CUES = compileVocabulary({
     'بيع|شراء حصة|حصتها|كامل|أسهم|أرض|قطعة|أصول|مصنع',
     'توقيع|توقع|يوقع|وقعت|إبرام|أبرمت|ترسية|إسناد|فسخ',
     'استقالة|تعيين|إقالة|شاغر|شاغرا|وفاة',
-    'توقف|إيقاف|استئناف|حريق|إضراب|انفجار',
+    'افتتاح|توقف|إيقاف|استئناف|حريق|إضراب|انفجار',
     'تخفيض|خفض|قطع|انقطاع|عودة|ضخ إمدادات|أحمال|كميات| الغاز',
     'حكم|حكمت|قضت|تحكيم|تسوية',
     'تعديل المواد|المادة|المادتين|النظام',
@@ -35,7 +35,7 @@ export const PASSAGE_CUES = compileVocabulary({
     'acquire|acquires|acquisition|merger|demerger|spin-off|delisting|divestment|stake|rights-issue|offer|IPO',
     'sign|signs|signed|signing|secures|awarded|awarding|terminated|termination|agreement',
     'resignation|resigned|appointment|appointed|appoints|vacant',
-    'shutdown|stoppage|halted|suspended|resumed|resumption|fire|strike',
+    'opens|opening|launches|shutdown|stoppage|halted|suspended|resumed|resumption|fire|strike',
     'reduce|reduction in|of| natural| gas',
     'ruling|verdict|arbitration|settlement',
     'amendment|amending of| article|articles',
@@ -71,7 +71,7 @@ export const PASSAGE_CUES = compileVocabulary({
   ],
   routine: [
     'إخلاء|إبراء مسئولية|مسؤولية|ذمة|طرف',
-    'تفويض|تبرعات|التبرع|بدلات|مكافآت|أتعاب|حوكمة|معاوضة',
+    'العاملين|تفويض|تبرعات|التبرع|بدلات|مكافآت|أتعاب|حوكمة|معاوضة',
     'مراقب|مراقبي الحسابات',
     'لجنة المراجعة',
     'الجلسة|الاجتماع السابق|السابقة',
@@ -103,9 +103,18 @@ export const DECISION_MAKERS = compileVocabulary({
     'decisions|resolutions|meeting of the| company-s| board',
   ],
   assembly: [
-    'قرارات|اجتماع|محضر|قررت|وافقت الجمعية',
-    'assembly|AGM|EGM|OGM decisions|resolutions|minutes|approved|resolved|ratified',
+    'قرارات|محضر اجتماع| الجمعية',
+    'قررت|وافقت الجمعية',
+    'assembly|AGM|EGM|OGM meeting| decisions|resolutions|minutes|approved|resolved|ratified',
     'decisions|resolutions|minutes of the| ordinary|extraordinary|annual| general',
+  ],
+  /** An agenda is worded like a list of decisions. */
+  nobody: [
+    'دعوة|إخطار لحضور|لانعقاد',
+    'مشروع|مشروعات قرارات',
+    'جدول أعمال',
+    'invitation|agenda|notice-of',
+    'draft|proposed resolutions',
   ],
 });
 
@@ -127,6 +136,18 @@ export const PRIVATE_LISTS = compileVocabulary({
 /** Prose has these words, and a run of names does not. على is left out because it folds to the name علي. */
 export const FUNCTION_WORDS = compileVocabulary({
   word: ['في|من|إلى|عن|مع|أن|التي|الذي|خلال|بشأن|بواقع|لكل|تم|ذلك', 'the|of|to|in|for|with|and|is|on'],
+});
+
+/** A net profit is the company's result under the first of these, and not under the second. */
+export const PROFIT_HEADINGS = compileVocabulary({
+  results: [
+    'نتائج|مؤشرات',
+    'قوائم مالية',
+    'قائمة الدخل',
+    'results|earnings|reports|indicators',
+    'financial|income statement|statements',
+  ],
+  budget: ['موازنة|تقديرية|تخطيطية', 'budget|business-plan'],
 });
 
 export const ACCOUNT_WORDS = compileVocabulary({

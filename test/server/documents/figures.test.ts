@@ -89,7 +89,7 @@ test('does not read a number that OCR lost as one pound', async () => {
 });
 
 test('does not read a number that OCR lost as one billion', async () => {
-  const { findings } = await readScannedPage(['أظهرت قائمة الدخل عن الفترة صافي ربح قدره مليار جنيه']);
+  const { findings } = await readScannedPage(['أظهرت قائمة الدخل عن التسعة أشهر صافي ربح قدره مليار جنيه']);
   expect(findings.actions).toEqual([]);
 });
 
@@ -153,6 +153,7 @@ test('leaves out a figure that the two languages state differently', async () =>
 
 test("leads with a release's cumulative profit and not its last quarter's", async () => {
   const reading = await readTypedPage([
+    'Earnings release',
     'In Q3 2026 the net profit of the company rose to EGP 210 million.',
     'In 9M 2026 the net profit of the company rose to EGP 560 million.',
   ]);
@@ -161,6 +162,7 @@ test("leads with a release's cumulative profit and not its last quarter's", asyn
 
 test('takes the prior profit and the revenue from the columns of the stated period', async () => {
   const reading = await readTypedPage([
+    'Earnings release',
     'In 9M 2026 the net profit of the company came to EGP 560 million.',
     'EGP 000s\tQ3 2026\tQ3 2025\t9M 2025\t9M 2026',
     'Total revenue\t1,100,000\t900,000\t2,500,000\t3,200,000',
