@@ -39,7 +39,12 @@ const LAYERS_BY_DIRECTORY = {
     ['search', 'alerts', 'watchlist', 'stock', 'calendar', 'pick-stocks', 'ads'],
     ['event'],
   ],
-  'app/components': [['editing', 'report', 'calendar', 'document'], ['event'], ['watchlist'], ['company']],
+  'app/components': [
+    ['editing', 'report', 'calendar', 'market', 'document'],
+    ['event'],
+    ['watchlist'],
+    ['company'],
+  ],
   dev: [['commands'], ['app', 'stand-ins'], ['sample-market'], ['tooling']],
 };
 

@@ -1,7 +1,9 @@
 import type { WatchItem } from '@egx/rules/watchlist';
-import { sortBy } from 'es-toolkit';
+import { maxBy, sortBy } from 'es-toolkit';
 import { graphql, type ResultOf, type VariablesOf } from '../../api/graphql';
+import { isEventRead, useReadEvents, type ReadEvents } from '../../stores/read-events';
 import { createSavedResult } from '../../stores/saved-result';
+import { markRead } from '../../stores/watchlist-store';
 import { CompanyNameFragment } from '../company/company-name';
 import { DelayedQuoteFragment } from '../company/delayed-quote';
 
@@ -14,6 +16,11 @@ export const WatchlistQuery = graphql(
         lastReadAt
         unreadCount
         unreadEventIds
+        unreadEntries {
+          eventId
+          rankedAt
+          listedAt
+        }
         sparkline
         company {
           ...CompanyName
@@ -39,4 +46,30 @@ export function getWatchlistVariables(items: readonly WatchItem[]): VariablesOf<
 /** False when the user has read the stock since its unread events were fetched. */
 export function hasCurrentUnreadEvents(stock: WatchedStock, item: WatchItem): boolean {
   return Date.parse(stock.lastReadAt) >= Date.parse(item.lastReadAt);
+}
+
+/** The server's count, less what has been read since, also offline. */
+export function useUnreadCount(stock: WatchedStock | undefined, item: WatchItem): number {
+  return useReadEvents((readEvents) => (stock ? countUnreadEvents(stock, item.lastReadAt, readEvents) : 0));
+}
+
+/** Moves the marker of each stock whose events are all read, so that the user's other phones learn of it. */
+export function advanceReadMarkers(): void {
+  for (const stock of savedWatchlist.store.getState().data?.watchedStocks ?? []) {
+    const newestEntry = maxBy(stock.unreadEntries, ({ listedAt }) => Date.parse(listedAt));
+    if (newestEntry && countUnreadEvents(stock, stock.lastReadAt, useReadEvents.getState()) === 0)
+      markRead(stock.id, newestEntry.listedAt);
+  }
+}
+
+function countUnreadEvents(
+  { unreadCount, unreadEntries }: WatchedStock,
+  lastReadAt: string,
+  readEvents: ReadEvents,
+): number {
+  const readEntries = unreadEntries.filter(
+    ({ eventId, rankedAt, listedAt }) =>
+      Date.parse(listedAt) <= Date.parse(lastReadAt) || isEventRead(readEvents, { id: eventId, rankedAt }),
+  );
+  return unreadCount - readEntries.length;
 }

@@ -4,10 +4,12 @@ import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
 import { useEffect, type ReactNode } from 'react';
 import { useQuery } from 'urql';
 import { graphql } from '../../api/graphql';
+import { useIsScreenVisible } from '../../api/polling';
 import { QueryFallback } from '../../api/query-fallback';
 import { EditEventButton } from '../../components/editing/edit-buttons';
 import { useLanguage } from '../../i18n/language';
 import { requestOfflineSync } from '../../stores/offline-sync-requests';
+import { markEventsRead } from '../../stores/read-events';
 import { EmptyState } from '../../ui/empty-state';
 import { BackHeader } from '../../ui/header';
 import { Screen } from '../../ui/screen';
@@ -34,6 +36,7 @@ export function EventScreen(): ReactNode {
     variables: { id, lang: useLanguage() },
     requestPolicy: 'cache-and-network',
   });
+  const isVisible = useIsScreenVisible();
   const savedEvent = useSavedEventDetail(id);
   // A resolver error also makes `event` null.
   const isMissing = result.data?.event === null && !result.error;
@@ -43,6 +46,10 @@ export function EventScreen(): ReactNode {
   useEffect(() => {
     if (isMissing) requestOfflineSync();
   }, [isMissing]);
+
+  useEffect(() => {
+    if (event && isVisible) markEventsRead([event]);
+  }, [event, isVisible]);
 
   return (
     <Screen>
