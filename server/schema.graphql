@@ -336,6 +336,8 @@ scalar DateTime
 
 type DealFacts {
   currency: String
+  offerEnd: Date
+  offerStart: Date
   pricePerShare: Float
   stakePercent: Float
 }
@@ -442,6 +444,11 @@ type Event {
 
   """The feed section: the Cairo day of `rankedAt`."""
   day: Date!
+
+  """
+  A computed fact, a press figure and a figure from a document have no entry.
+  """
+  factSources: [FactSource!]!
   facts: EventFacts
 
   """
@@ -457,6 +464,7 @@ type Event {
   """
   isPaperwork: Boolean!
   kind: EventKind!
+  otherActions: [EventAction!]!
 
   """
   Best first. In the other language if the attachments have none in `lang`.
@@ -498,6 +506,18 @@ type Event {
   topic: Topic!
   whyAr: String
   whyEn: String
+}
+
+"""
+An action that a filing announces beside its main one. Its fields mean what those of `Event` do.
+"""
+type EventAction {
+  action: String
+  facts: EventFacts
+  stage: Stage!
+  titleAr: String
+  titleEn: String
+  topic: Topic!
 }
 
 """Amounts are in whole currency units, and a loss is negative."""
@@ -582,6 +602,22 @@ An event as the editor saw it. An outdated version fails with `VERSION_CONFLICT`
 input EventVersionInput {
   id: ID!
   version: Int!
+}
+
+"""
+The line of a filing that states a fact: `before`, then `figure`, then `after`.
+"""
+type FactSource {
+  after: String!
+  before: String!
+  figure: String!
+  lang: Language!
+
+  """The field of the facts, such as `perShare`."""
+  name: String!
+
+  """The value of that field, as text."""
+  value: String!
 }
 
 type FieldChange {

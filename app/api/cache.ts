@@ -89,8 +89,18 @@ export function createCacheExchange(): Exchange {
   const graphcacheExchange = cacheExchange({
     keys,
     logger: logCacheMessage,
-    // Its presence makes fragments match by exact type name. A fragment on an interface needs an entry.
-    possibleTypes: {},
+    // Its presence makes fragments match by exact type name. A fragment on an interface or a union needs an entry.
+    possibleTypes: {
+      EventFacts: [
+        'AssemblyFacts',
+        'CapitalFacts',
+        'DealFacts',
+        'DividendFacts',
+        'IpoFacts',
+        'RateFacts',
+        'ResultsFacts',
+      ],
+    },
     resolvers: {
       Query: {
         feed: concatenatePublishedPages,

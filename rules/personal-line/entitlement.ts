@@ -46,18 +46,12 @@ export interface Payment extends Money {
 
 export type Entitlement =
   | { kind: 'dividend'; total: Money; payments: Payment[] }
-  | { kind: 'bonus' | 'split'; shareCount: number }
+  | { kind: 'bonus' | 'split' | 'reverse_split'; shareCount: number }
   | { kind: 'rights'; shareCount: number; cost: Money | null }
   | { kind: 'tender_offer'; value: Money };
 
-const STAGES_WITH_TERMS: Stage[] = [
-  'unstated',
-  'proposed',
-  'approved',
-  'declared',
-  'completed',
-  'correction',
-];
+/** A filing that names an amount with no stage or date may as well be recalling or refusing it. */
+const STAGES_WITH_TERMS: Stage[] = ['proposed', 'approved', 'declared', 'completed', 'correction'];
 /** Filings truncate a ratio such as one third, which would lose a share when rounding down. */
 const MAX_RATIO_DENOMINATOR = 100;
 const RATIO_TOLERANCE = 1e-6;
@@ -99,7 +93,9 @@ export function computeEntitlement(
       shareCount: newShareCount,
       cost: multiplyPrice(facts.pricePerShare, newShareCount),
     };
-  return action === 'bonus' || action === 'split' ? { kind: action, shareCount: newShareCount } : null;
+  return action === 'bonus' || action === 'split' || action === 'reverse_split'
+    ? { kind: action, shareCount: newShareCount }
+    : null;
 }
 
 /** After the cut-off, today's share count may not be the one that the entitlement was set by. */

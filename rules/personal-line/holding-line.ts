@@ -19,6 +19,27 @@ interface Holding {
   shareCount: number | undefined;
 }
 
+const DEADLINES: Partial<Record<Entitlement['kind'], Localized>> = {
+  split: { ar: 'قبل التجزئة', en: 'before the split' },
+  reverse_split: { ar: 'قبل الدمج', en: 'before the reverse split' },
+};
+
+/** Returns a line for each of a filing's `actions` that gives the holding something, or else one for the first. */
+export function describeHoldingActions(
+  actions: HoldingEvent[],
+  holding: Holding,
+  language: Language,
+  today: IsoDate,
+): string[] {
+  const { line, shareCount } = holding;
+  const entitlingActions = actions.filter(
+    (action) => shareCount && computeEntitlement(action, line, shareCount),
+  );
+  return (entitlingActions.length > 0 ? entitlingActions : actions.slice(0, 1)).map((action) =>
+    describeHolding(action, holding, language, today),
+  );
+}
+
 /** Words what `event` means for a holding: `You own 500 shares: EGP 950 before tax, paid on 24 January`. */
 export function describeHolding(
   event: HoldingEvent,
@@ -35,10 +56,7 @@ export function describeHolding(
 
   const outcome = describeEntitlement(entitlement, language, today);
   if (isPastCutOff(event, today)) {
-    const time =
-      entitlement.kind === 'split'
-        ? { ar: 'قبل التجزئة', en: 'before the split' }
-        : { ar: 'في نهاية الحق', en: 'at the cut-off' };
+    const time = DEADLINES[entitlement.kind] ?? { ar: 'في نهاية الحق', en: 'at the cut-off' };
     return {
       ar: `إن كنت تملك ${possession.ar} ${time.ar}: ${outcome}`,
       en: `If you owned ${possession.en} ${time.en}: ${outcome}`,
@@ -73,6 +91,10 @@ function describeEntitlement(entitlement: Entitlement, language: Language, today
     case 'split': {
       const shares = formatCount(entitlement.shareCount, 'share', language);
       return { ar: `رصيدك بعد التجزئة ${shares}`, en: `${shares} after the split` }[language];
+    }
+    case 'reverse_split': {
+      const shares = formatCount(entitlement.shareCount, 'share', language);
+      return { ar: `رصيدك بعد الدمج ${shares}`, en: `${shares} after the reverse split` }[language];
     }
     case 'rights': {
       const shares = formatCount(entitlement.shareCount, 'share', language, 'genitive');

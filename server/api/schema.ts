@@ -7,6 +7,7 @@ import './alerts/devices';
 import './alerts/inbox';
 import './briefing/briefing';
 import './calendar/entries';
+import './events/actions';
 import './events/event';
 import './events/feed';
 import './events/documents';

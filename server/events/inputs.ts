@@ -1,8 +1,9 @@
-import { compact, groupBy, uniq } from 'es-toolkit';
+import { groupBy, uniq } from 'es-toolkit';
 import { sql, type NotNull } from 'kysely';
 import { getCompleteDirectory } from '../market/company-cache';
 import { listCompanies } from '../model/company';
 import type { EventInputs, StoredItem } from '../model/event';
+import type { ResultsFigures } from '../model/facts';
 import type { Transaction } from '../platform/db/database';
 import type { PipelineRuntime } from '../runtime';
 import { findEventQuotes } from './event-quotes';
@@ -36,7 +37,7 @@ export async function loadEventInputs(
     return { eventId: event.id, companyIds: listCompanyIds([event], items), items };
   });
   const quotesByEventId = await findEventQuotes(transaction, quoteRequests, runtime.now());
-  const currenciesByEventId = await findPriorFilingCurrencies(transaction, Object.values(itemsByEventId));
+  const priorResultsByEventId = await findPriorResults(transaction, Object.values(itemsByEventId));
   const inputsByEventId = new Map<string, EventInputs>();
   for (const event of events) {
     const items = itemsByEventId[event.id];
@@ -45,7 +46,7 @@ export async function loadEventInputs(
       items,
       companies: listCompanies(directory, listCompanyIds([event], items)),
       quotes: quotesByEventId[event.id] ?? new Map(),
-      priorFilingCurrencies: currenciesByEventId.get(event.id) ?? [],
+      priorResults: priorResultsByEventId.get(event.id) ?? [],
       isDenied: await hasDenial(transaction, event),
       overrides: event.overrides,
     });
@@ -65,28 +66,29 @@ async function hasDenial(transaction: Transaction, { deniedBy }: EventRow): Prom
   return deniedBy !== null && (await findEvent(transaction, deniedBy))?.status !== 'hidden';
 }
 
-/** Returns the currencies of the results that a company filed before each results event, by event id. */
-async function findPriorFilingCurrencies(
+/** Returns the results that a company filed before each results event, by event id. */
+async function findPriorResults(
   transaction: Transaction,
   itemsOfEvents: StoredItem[][],
-): Promise<Map<string, string[]>> {
+): Promise<Map<string, ResultsFigures[]>> {
   const results = itemsOfEvents.flatMap(
     (items) => items.find(({ reading }) => reading.topic === 'results') ?? [],
   );
   if (results.length === 0) return new Map();
-  const { rows } = await sql<{ eventId: string; currencies: (string | null)[] }>`
+  const { rows } = await sql<{ eventId: string; figures: ResultsFigures[] }>`
     select event_id, array(
-      select reading #>> '{facts,currency}' from source_items
+      select reading -> 'facts' from source_items
       where kind <> 'news' and reading ->> 'topic' = 'results' and reading #>> '{companyIds,0}' = result.company_id
         and published_at <= result.published_at and event_id <> result.event_id
+        and reading -> 'facts' ? 'currency'
       order by published_at desc
       limit ${PRIOR_FILING_COUNT}
-    ) as currencies
+    ) as figures
     from unnest(
       ${results.map(({ eventId }) => eventId)}::uuid[],
       ${results.map(({ reading }) => reading.companyIds[0] ?? null)}::text[],
       ${results.map(({ publishedAt }) => publishedAt)}::timestamptz[]
     ) as result (event_id, company_id, published_at)
   `.execute(transaction);
-  return new Map(rows.map(({ eventId, currencies }) => [eventId, compact(currencies)]));
+  return new Map(rows.map(({ eventId, figures }) => [eventId, figures]));
 }

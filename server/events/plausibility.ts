@@ -12,6 +12,10 @@ const MAX_LOSS_TO_MARKET_VALUE = 10;
 const MIN_POUND_RATES: Partial<Record<string, number>> = { USD: 25, EUR: 25 };
 /** The share lines that trade in pounds although their company reports in dollars. */
 const DOLLAR_REPORTER_SYMBOLS = ['ORAS.CA', 'VLMRA.CA'];
+/** A missing "in thousands" is a factor of 1,000, and a first quarter against a year takes back up to six of it. */
+const MAX_SCALE_FACTOR = 150;
+/** Two filings, in two languages each. */
+const MIN_SCALE_SAMPLE_SIZE = 4;
 
 /** Returns the reading of `item` without its figures if they are implausible, and null if they are plausible. */
 export function redactImplausibleFigures(item: StoredItem, inputs: EventInputs): Reading | null {
@@ -21,7 +25,9 @@ export function redactImplausibleFigures(item: StoredItem, inputs: EventInputs):
     return { ...reading, facts: omit(reading.facts, ['perShare', 'totalAmount', 'currency', 'instalments']) };
   if (
     reading.topic === 'results' &&
-    (exceedsMarketValue(reading.facts, quote) || hasOddCurrency(item, inputs))
+    (exceedsMarketValue(reading.facts, quote) ||
+      hasOddCurrency(item, inputs) ||
+      hasOddScale(reading.facts, inputs.priorResults))
   )
     return { ...reading, facts: pick(reading.facts, ['basis', 'period']) };
   const isDisputed = listActions(item.reading).some(
@@ -51,14 +57,14 @@ function exceedsMarketValue({ netProfit = 0, currency }: ResultsFigures, quote: 
  * report in dollars, so the trading currency decides only a tie, or a lone filing with no market value to check.
  */
 function hasOddCurrency(item: StoredItem, inputs: EventInputs): boolean {
-  const { items, companies, quotes, priorFilingCurrencies } = inputs;
+  const { items, companies, quotes, priorResults } = inputs;
   const [companyId = ''] = item.reading.companyIds;
   const currency = getFilingCurrency(item);
   if (!currency) return false;
   const filings = uniqBy(items, (other) => `${other.sourceId}:${getFilingCurrency(other)}`);
   const currencies = [
     ...filings.flatMap((other) => getFilingCurrency(other) ?? []),
-    ...priorFilingCurrencies,
+    ...priorResults.flatMap((figures) => figures.currency ?? []),
   ];
   const { [currency]: ownCount = 0, ...otherCounts } = countBy(currencies, (code) => code);
   const largestOtherCount = Math.max(0, ...Object.values(otherCounts));
@@ -66,6 +72,17 @@ function hasOddCurrency(item: StoredItem, inputs: EventInputs): boolean {
   if (largestOtherCount !== ownCount && !isUnverifiable) return largestOtherCount > ownCount;
   const company = companies.find(({ id }) => id === companyId);
   return currency !== (DOLLAR_REPORTER_SYMBOLS.includes(company?.symbol ?? '') ? 'USD' : company?.currency);
+}
+
+/** True when both figures of a filing are far from those of each recent one, as when it omits "in thousands". */
+function hasOddScale(figures: ResultsFigures, priorResults: ResultsFigures[]): boolean {
+  const getSize = ({ netProfit = 0, priorNetProfit = 0 }: ResultsFigures): number =>
+    Math.max(Math.abs(netProfit), Math.abs(priorNetProfit));
+  const factors = priorResults
+    .filter(({ currency, netProfit }) => netProfit && currency === figures.currency)
+    .map((prior) => getSize(figures) / getSize(prior));
+  if (!figures.priorNetProfit || factors.length < MIN_SCALE_SAMPLE_SIZE) return false;
+  return Math.min(...factors) > MAX_SCALE_FACTOR || Math.max(...factors) < 1 / MAX_SCALE_FACTOR;
 }
 
 function getFilingCurrency(item: StoredItem): string | undefined {

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@egx/rules/durations';
 import { sql, type Insertable, type RawBuilder } from 'kysely';
 import type { Database } from '../platform/db/database';
 import { sendNotifications } from '../platform/db/notifications';
@@ -5,6 +6,9 @@ import type { Tables } from '../platform/db/tables';
 import { loadBundledCompanies } from './bundled-companies';
 
 export type NewCompany = Insertable<Tables['companies']>;
+
+/** A mandatory delisting takes effect up to a month after it is announced. */
+const MAX_REMOVAL_DELAY_MS = 45 * DAY_MS;
 
 /** Adds the bundle's companies, aliases and short names. Values that a feed or an operator set are kept. */
 export async function seedBundledCompanies(db: Database): Promise<void> {
@@ -34,6 +38,34 @@ export async function registerCompany(db: Database, company: NewCompany): Promis
     )
     .execute();
   await sendNotifications(db, 'companies_changed', ['']);
+}
+
+/** Unlists each company only the first time, so a later decision of the operator or the exchange is kept. */
+export async function unlistCompanies(db: Database, companyIds: string[], announcedAt: Date): Promise<void> {
+  await db
+    .with('added', (query) =>
+      query
+        .insertInto('delistings')
+        .values(companyIds.map((companyId) => ({ companyId, announcedAt })))
+        .onConflict((conflict) => conflict.doNothing())
+        .returning('companyId'),
+    )
+    .updateTable('companies')
+    .set({ isListed: false })
+    .where('id', 'in', (query) => query.selectFrom('added').select('companyId'))
+    .execute();
+  await sendNotifications(db, 'companies_changed', ['']);
+}
+
+/** Returns the ISINs that the exchange's list may still have although their final delisting was announced. */
+export async function listRecentlyDelistedIsins(db: Database, now: Date): Promise<(string | null)[]> {
+  const rows = await db
+    .selectFrom('delistings')
+    .innerJoin('companies', 'companies.id', 'delistings.companyId')
+    .select('isin')
+    .where('announcedAt', '>', new Date(now.getTime() - MAX_REMOVAL_DELAY_MS))
+    .execute();
+  return rows.map(({ isin }) => isin);
 }
 
 function keepStoredValue(column: keyof NewCompany): RawBuilder<string | null> {

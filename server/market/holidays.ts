@@ -5,14 +5,21 @@ import { parse } from 'csv-parse/sync';
 import type { Database } from '../platform/db/database';
 import { resolveServerPath } from '../platform/paths';
 
-/** Adds each bundled holiday once, so an operator's later edit or deletion is kept. */
 export async function seedBundledHolidays(db: Database): Promise<void> {
   const csv = await readFile(resolveServerPath('data/holidays.csv'));
+  await addHolidaysOnce(
+    db,
+    parse<{ day: IsoDate }>(csv, { columns: true }).map(({ day }) => day),
+  );
+}
+
+/** Adds each of `days` only the first time, so an operator's later edit or deletion is kept. */
+export async function addHolidaysOnce(db: Database, days: IsoDate[]): Promise<void> {
   await db
     .with('newDays', (query) =>
       query
         .insertInto('seededHolidays')
-        .values(parse<{ day: IsoDate }>(csv, { columns: true }))
+        .values(days.map((day) => ({ day })))
         .onConflict((conflict) => conflict.doNothing())
         .returning('day'),
     )

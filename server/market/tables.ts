@@ -22,6 +22,7 @@ declare module '../platform/db/tables' {
     rightQuotes: RightQuote;
     indexQuotes: IndexQuote;
     marketSummaries: MarketSummary;
+    delistings: { companyId: string; announcedAt: Date };
     holidays: Holiday;
     seededHolidays: { day: IsoDate };
   }

@@ -2,6 +2,7 @@ import type { ImportanceReasonCode, Standing } from '@egx/rules/events';
 import type { Localized } from '@egx/rules/language';
 import type { FlagReason, TextValues } from '@egx/rules/review';
 import type { Company } from './company';
+import type { ResultsFigures } from './facts';
 import type { Quote } from './quote';
 import type { Reading } from './reading';
 import type { SourceItem } from './source-item';
@@ -74,8 +75,8 @@ export interface EventInputs {
   companies: Company[];
   /** The delayed quotes as of the event, by company id. */
   quotes: ReadonlyMap<string, Quote>;
-  /** The currencies of the company's results filings outside this event, newest first. */
-  priorFilingCurrencies: string[];
+  /** The figures of the company's latest results filings before this event, in each of their languages. */
+  priorResults: ResultsFigures[];
   /** True when a denial in the event's thread answers it. */
   isDenied: boolean;
   overrides: EventOverrides;

@@ -145,6 +145,8 @@ export interface NoticeFacts {
   articles?: number[];
   /** The headline that a company answers, in each language that gives it. */
   quote?: Partial<Localized>;
+  /** What the title says the statement concerns. */
+  subject?: Partial<Localized>;
   hasNoMaterialNews?: boolean;
   holidays?: IsoDate[];
 }

@@ -18,6 +18,7 @@ import { analyzeReports, type ReportAnalyzer } from './analysis';
 import { enqueueDocumentJobs } from './documents/queue';
 import { applyDerivedEvent, hideEmptyEvent, loadEvents, saveEvents } from './event-rows';
 import { registerIssuers } from './issuers';
+import { updateMarket } from './market-changes';
 import { applyEventMerge } from './merge';
 import { loadReports, replaceStaleReports, toReadReports, type ReadReport } from './reports';
 import { storeItems } from './store-items';
@@ -161,6 +162,7 @@ async function publishChanges(
     changes.map(({ current }) => current),
   );
   await updateCalendar(transaction, runtime, changes);
+  await updateMarket(transaction, runtime, changes);
   if (isSilent) return;
   await enqueueEventAlerts(transaction, runtime, changes);
   await sendNotifications(

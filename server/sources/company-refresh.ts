@@ -1,4 +1,5 @@
 import { isEqual, uniqBy } from 'es-toolkit';
+import { listRecentlyDelistedIsins } from '../market/companies';
 import { loadCompanyDirectory } from '../market/company-cache';
 import { isRightSymbol, type Company, type CompanyDirectory } from '../model/company';
 import type { CompanyRecord } from '../model/market-feed';
@@ -13,12 +14,15 @@ import type { ListedNames } from './tables';
  * Returns the updated directory, which the cache may lack while a concurrent reload is pending.
  */
 export async function refreshCompanies(
-  { db, companies }: Runtime,
+  { db, companies, now }: Runtime,
   records: CompanyRecord[],
 ): Promise<CompanyDirectory> {
   const shareRecords = records.filter(({ symbol }) => !isRightSymbol(symbol));
   if (shareRecords.length === 0) return companies.getDirectory();
-  const uniqueRecords = uniqBy(shareRecords, (record) => record.isin);
+  const delistedIsins = await listRecentlyDelistedIsins(db, now());
+  const uniqueRecords = uniqBy(shareRecords, (record) => record.isin).filter(
+    ({ isin }) => !delistedIsins.includes(isin),
+  );
   const hasChanges = await db.transaction().execute(async (transaction) => {
     const changedRecords = await storeCompanies(transaction, uniqueRecords);
     if (changedRecords.length === 0) return false;

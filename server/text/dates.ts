@@ -41,12 +41,16 @@ const MONTHS = createPhraseMatcher(
 );
 const RANGE_WORDS = new Set(['to', 'until', 'الي', 'حتي', 'وحتي']);
 const CURRENT_MONTH_WORDS = new Set(['الجاري', 'الحالي']);
+const DATE_INTRODUCERS = /(?:^| )(?:to|on|instead of|الي|يوم|ليصبح|بدلا من)$/;
 const DAY_SUFFIXES = new Set(['st', 'nd', 'rd', 'th', 'of', 'من', 'شهر']);
 
 /** Finds dates in digits (24/01/2027, 2027-01-24) and with a month's name (24 يناير, January 24th, 2027). */
 export function findDates(sentence: Sentence, publicationDay: IsoDate): DateMention[] {
   return [
-    ...sentence.tokens.flatMap((_, index) => readNumericDate(sentence, index) ?? []),
+    ...sentence.tokens.flatMap(
+      (_, index) =>
+        readNumericDate(sentence, index) ?? readDayAndMonth(sentence, index, publicationDay) ?? [],
+    ),
     ...findMonths(sentence).flatMap((month) => readNamedDates(sentence, month, publicationDay)),
   ].sort((first, second) => first.start - second.start);
 }
@@ -120,14 +124,37 @@ function readNamedDate(
   const year = parseYear(tokens[yearIndex]);
   if (year) return { start, end: yearIndex + 1, date: buildDate(year, month.value, day) };
 
-  const { year: publicationYear, month: publicationMonth } = DateTime.fromISO(publicationDay);
+  const publicationMonth = Number(publicationDay.slice(5, 7));
   // "24 أبريل الجاري" in January is an old article under a new date, so its year is unknown.
   if (CURRENT_MONTH_WORDS.has(tokens[end] ?? '') && month.value !== publicationMonth)
     return { start, end, date: undefined };
-  const date = [0, 1, -1]
-    .map((yearOffset) => buildDate(publicationYear + yearOffset, month.value, day))
+  return { start, end, date: findNearestDate(month.value, day, publicationDay) };
+}
+
+/** Reads 27/10 after a word that introduces a date. Elsewhere it may be a fraction or a financial year. */
+function readDayAndMonth(
+  { tokens, separators }: Sentence,
+  start: number,
+  publicationDay: IsoDate,
+): DateMention | undefined {
+  if (
+    separators[start + 1] !== '/' ||
+    separators[start + 2]?.includes('/') ||
+    !DATE_INTRODUCERS.test(tokens.slice(Math.max(0, start - 2), start).join(' '))
+  )
+    return undefined;
+  const [day, month] = tokens
+    .slice(start, start + 2)
+    .filter((token) => /^\d\d$/.test(token))
+    .map(Number);
+  const date = day && month ? findNearestDate(month, day, publicationDay) : undefined;
+  return date ? { start, end: start + 2, date } : undefined;
+}
+
+function findNearestDate(month: number, day: number, publicationDay: IsoDate): IsoDate | undefined {
+  return [0, 1, -1]
+    .map((yearOffset) => buildDate(Number(publicationDay.slice(0, 4)) + yearOffset, month, day))
     .find((candidate) => isInDayRange(candidate, publicationDay, YEARLESS_DATE_RANGE));
-  return { start, end, date };
 }
 
 function buildDate(year: number, month: number, day: number): IsoDate | undefined {

@@ -1,4 +1,5 @@
 import { foldText, splitFoldedText, tokenizeText } from '@egx/rules/folding';
+import type { Localized } from '@egx/rules/language';
 import { LRUCache } from 'lru-cache';
 import type { SourceSpan } from '../model/reading';
 
@@ -90,4 +91,9 @@ export function splitField(sentence: Sentence): { label: Sentence; value: Senten
   const colonIndex = sentence.separators.findIndex((separator) => separator.includes(':'));
   if (colonIndex < 1) return undefined;
   return { label: sliceSentence(sentence, 0, colonIndex), value: sliceSentence(sentence, colonIndex) };
+}
+
+/** Files a quoted `text` under the language of its script. */
+export function localizeText(text: string | undefined): Partial<Localized> | undefined {
+  return text ? { [/\p{Script=Arabic}/u.test(text) ? 'ar' : 'en']: text } : undefined;
 }

@@ -67,6 +67,7 @@ export const SHARED_PHRASES = {
     'المنعقدة|المنعقد|انعقدت|المنتهية|المنتهي|المنشور|الصادر|الصادرة|المؤرخ|الوارد|المعتمدة|تاريخ-القيد',
     'held|ended|published|dated|listing-date',
     'period|year ending',
+    'was|were scheduled|due|supposed| to be held',
   ],
   company: ['شركة|بنك', 'company|bank|co'],
   share: ['سهم|أسهم|سهما', 'share|shares|stock|stocks'],

@@ -42,14 +42,14 @@ export function findStatedStage(sentences: readonly AnnotatedSentence[], nouns: 
 }
 
 /** Until the general assembly approves it, a dividend, a capital change or a delisting is only proposed. */
-export function resolveAssemblyMatter(stated: Stage, { sentences }: AnnotatedText): Stage {
+export function resolveAssemblyMatter(stated: Stage, { title, sentences }: AnnotatedText): Stage {
   if (stated !== 'unstated' && stated !== 'proposed' && stated !== 'approved') return stated;
   const [decisionMaker] = listAsserted(sentences, DECISION_MAKERS);
   const isResolution =
     decisionMaker !== undefined && assertsAny(sentences, 'resolutions', 'minutes', 'decided');
   if (isResolution && ASSEMBLY_CONCEPTS.some((concept) => concept === decisionMaker)) return 'approved';
-  if (decisionMaker === 'listingCommittee') return stated;
-  if (stated === 'proposed' || assertsAny(sentences, 'disclosureReport')) return 'proposed';
+  const opening = sentences.slice(0, title.length + 1);
+  if (stated === 'proposed' || assertsAny(opening, 'disclosureReport')) return 'proposed';
   if (decisionMaker === 'board' && (isResolution || stated === 'approved')) return 'proposed';
   return stated;
 }

@@ -14,11 +14,3 @@ export function composeTopicWording(subject: EventSubject): TopicWording {
   const isResponse = !definition && (kind === 'press_response' || kind === 'price_move_statement');
   return { title: isResponse && composeNoticeWording(facts as NoticeFacts, subject).title, why: [] };
 }
-
-/** Words each action of `subject` other than the main one. */
-export function composeOtherWordings(subject: EventSubject): TopicWording[] {
-  const { companyIds, otherActions = [] } = subject.reading;
-  return otherActions.map((action) =>
-    composeTopicWording({ ...subject, reading: { ...action, companyIds } }),
-  );
-}

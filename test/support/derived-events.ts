@@ -67,7 +67,7 @@ export function deriveFromItems(items, { explain = composeExplanation, ...inputs
   const defaults = {
     companies: COMPANIES,
     quotes: new Map(),
-    priorFilingCurrencies: [],
+    priorResults: [],
     isDenied: false,
     overrides: {},
   };

@@ -13,6 +13,7 @@ import { useDateFormatter } from '../../ui/use-date-formatter';
 import { SymbolTag } from '../company/symbol-tag';
 import { EventByline, EventBylineFragment } from './event-byline';
 import { EventText, LanguageTag } from './event-text';
+import { OtherActionTitle, OtherActionTitleFragment } from './other-action-title';
 import { OwnerLine, OwnerLineFragment } from './owner-line';
 
 const MAX_SYMBOL_TAGS = 3;
@@ -30,11 +31,14 @@ export const EventCardFragment = graphql(
         id
         symbol
       }
+      otherActions {
+        ...OtherActionTitle
+      }
       ...EventByline
       ...OwnerLine
     }
   `,
-  [EventBylineFragment, OwnerLineFragment],
+  [EventBylineFragment, OtherActionTitleFragment, OwnerLineFragment],
 );
 
 interface EventCardProps {
@@ -53,6 +57,9 @@ export const EventCard = memo(function EventCard({ event, sectionDay }: EventCar
     <PressableCard onPress={() => openEvent(event.id)}>
       <EventByline event={event} />
       <EventText variant="headline" numberOfLines={MAX_TITLE_LINES} ar={event.titleAr} en={event.titleEn} />
+      {event.otherActions.map((action) => (
+        <OtherActionTitle key={action.topic} action={action} />
+      ))}
       <Row gap="sm" justify="space-between" wraps>
         <Row gap="xs" wraps>
           {companies.slice(0, MAX_SYMBOL_TAGS).map((company) => (

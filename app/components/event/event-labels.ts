@@ -23,6 +23,7 @@ const ACTION_LABELS: Record<string, MessageDescriptor> = {
   bonus: msg`Bonus shares`,
   rights: msg`Rights issue`,
   split: msg`Share split`,
+  reverse_split: msg`Reverse split`,
   increase: msg`Capital increase`,
   decrease: msg`Capital decrease`,
   tender_offer: msg`Tender offer`,
@@ -32,7 +33,6 @@ const ACTION_LABELS: Record<string, MessageDescriptor> = {
   suspension: msg`Trading suspension`,
   resumption: msg`Trading resumption`,
   delisting: msg`Delisting`,
-  price_limit_pause: msg`Price-limit pause`,
 };
 
 const IMPORTANCE_REASON_LABELS: Record<ImportanceReasonCode, MessageDescriptor> = {
@@ -48,7 +48,7 @@ const IMPORTANCE_REASON_LABELS: Record<ImportanceReasonCode, MessageDescriptor> 
   ipo: msg`IPO`,
   resumption: msg`Trading resumption`,
   assembly: msg`General assembly`,
-  price_limit_pause: msg`Price-limit pause`,
+  price_limit_pause: msg`Short trading pause`,
   substantive_filing: msg`Filing with new information`,
   routine_filing: msg`Routine filing`,
   debt_filing: msg`Filing about debt`,

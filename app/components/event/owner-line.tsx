@@ -1,5 +1,5 @@
 import { getTicker } from '@egx/rules/format';
-import { describeHolding } from '@egx/rules/personal-line/holding-line';
+import { describeHoldingActions } from '@egx/rules/personal-line/holding-line';
 import { describeRateHoldings } from '@egx/rules/personal-line/rate-line';
 import Briefcase from 'lucide-react-native/icons/briefcase-business';
 import type { ReactNode } from 'react';
@@ -11,50 +11,67 @@ import { Callout } from '../../ui/callout';
 import { useToday } from '../../ui/today';
 import { useSavedCompanies } from '../company/companies-query';
 
-export const OwnerLineFragment = graphql(`
-  fragment OwnerLine on Event {
-    topic
-    action
-    stage
-    standing
-    hasWithdrawnTerms
-    companies {
-      id
-      isin
-      symbol
+const OwnerTermsFragment = graphql(`
+  fragment OwnerTerms on EventFacts {
+    __typename
+    ... on DividendFacts {
       currency
-    }
-    facts {
-      __typename
-      ... on DividendFacts {
-        currency
+      perShare
+      cutOffDate
+      exDate
+      paymentDate
+      instalments {
         perShare
-        cutOffDate
-        exDate
-        paymentDate
-        instalments {
-          perShare
-          paymentDate
-        }
-      }
-      ... on CapitalFacts {
-        currency
-        shareRatio
-        pricePerShare
-        cutOffDate
-        exDate
         paymentDate
       }
-      ... on DealFacts {
-        currency
-        pricePerShare
-      }
-      ... on RateFacts {
-        decision
-      }
+    }
+    ... on CapitalFacts {
+      currency
+      shareRatio
+      pricePerShare
+      cutOffDate
+      exDate
+      paymentDate
+    }
+    ... on DealFacts {
+      currency
+      pricePerShare
+    }
+    ... on RateFacts {
+      decision
     }
   }
 `);
+
+export const OwnerLineFragment = graphql(
+  `
+    fragment OwnerLine on Event {
+      topic
+      action
+      stage
+      standing
+      hasWithdrawnTerms
+      companies {
+        id
+        isin
+        symbol
+        currency
+      }
+      facts {
+        ...OwnerTerms
+      }
+      otherActions {
+        topic
+        action
+        stage
+        facts {
+          ...OwnerTerms
+        }
+      }
+    }
+  `,
+  [OwnerTermsFragment],
+);
 
 /** Relates an event to the user's holdings. Renders nothing when it concerns none of them. */
 export function OwnerLine({ event }: { event: ResultOf<typeof OwnerLineFragment> }): ReactNode {
@@ -69,7 +86,11 @@ export function OwnerLine({ event }: { event: ResultOf<typeof OwnerLineFragment>
   if (facts?.__typename === 'RateFacts' && facts.decision && !isDenied)
     return <RateLine ownedIds={ownedIds} />;
 
-  const holdingEvent = { ...event, facts: facts && 'currency' in facts ? facts : null };
+  const actions = [event, ...event.otherActions].map((action) => ({
+    ...event,
+    ...action,
+    facts: action.facts && 'currency' in action.facts ? action.facts : null,
+  }));
   return event.companies
     .filter((line) => ownedIds.includes(line.id))
     .map((line) => {
@@ -78,7 +99,7 @@ export function OwnerLine({ event }: { event: ResultOf<typeof OwnerLineFragment>
         <Callout
           key={line.id}
           icon={Briefcase}
-          text={bindFigures(describeHolding(holdingEvent, holding, language, today))}
+          text={bindFigures(describeHoldingActions(actions, holding, language, today).join('\n'))}
         />
       );
     });

@@ -24,7 +24,7 @@ export const MAX_LISTED_SOURCES = 50;
 
 export const EventKindEnum = builder.enumType('EventKind', { values: EVENT_KINDS });
 export const TopicEnum = builder.enumType('Topic', { values: TOPICS });
-const StageEnum = builder.enumType('Stage', { values: STAGES });
+export const StageEnum = builder.enumType('Stage', { values: STAGES });
 const StandingEnum = builder.enumType('Standing', { values: STANDINGS });
 const ImportanceReasonCodeEnum = builder.enumType('ImportanceReasonCode', {
   values: IMPORTANCE_REASON_CODES,

@@ -13,7 +13,7 @@ import type {
   RateFacts,
   ResultsFacts,
 } from '../../model/facts';
-import type { Reading } from '../../model/reading';
+import type { Action } from '../../model/reading';
 import { builder } from '../builder';
 
 const MAX_INSTALMENT_COUNT = 12;
@@ -101,6 +101,8 @@ const DealFactsType = builder.objectRef<DealFacts>('DealFacts').implement({
     pricePerShare: t.exposeFloat('pricePerShare', NULLABLE),
     currency: t.exposeString('currency', NULLABLE),
     stakePercent: t.exposeFloat('stakePercent', NULLABLE),
+    offerStart: t.expose('offerStart', NULLABLE_DATE),
+    offerEnd: t.expose('offerEnd', NULLABLE_DATE),
   }),
 });
 
@@ -152,7 +154,7 @@ export const EventFactsType = builder.unionType('EventFacts', {
 type EventFacts = typeof EventFactsType.$inferType & { __typename: string };
 
 /** Returns null for facts that are only shown as text. */
-export function toEventFacts({ topic, facts }: Reading): EventFacts | null {
+export function toEventFacts({ topic, facts }: Action): EventFacts | null {
   // The app would value the first company's shares at the offer price.
   if (topic === 'deal' && facts.hasUnknownTarget) return null;
   const typeName = TYPE_NAME_BY_TOPIC[topic];

@@ -5,7 +5,7 @@ import type { TextValues } from '@egx/rules/review';
 import { truncateText } from '@egx/rules/sanitize';
 import { compact, upperFirst } from 'es-toolkit';
 import type { EventSubject, EventText, Explainer } from '../../model/event';
-import { composeOtherWordings, composeTopicWording } from '../../topics/wording';
+import { composeTopicWording } from '../../topics/wording';
 import { attributeToPress, TITLE_LABELS } from '../../wording/attribution';
 import { getCompanyName } from '../../wording/company-name';
 import { composeSentence, joinPhrases, createLocalized, type TopicWording } from '../../wording/phrases';
@@ -66,10 +66,18 @@ function composeTitle(
   ]);
 }
 
-/** A card shows the start of the summary, so the filing's other actions come first in it. */
+/** Returns a title for each action of `subject` other than the main one. */
+export function composeOtherTitles(subject: EventSubject): (Localized | null)[] {
+  const { companyIds, otherActions = [] } = subject.reading;
+  return otherActions.map((action) => {
+    const actionSubject = { ...subject, reading: { ...action, companyIds } };
+    return composeTitle(composeTopicWording(actionSubject), actionSubject);
+  });
+}
+
+/** The summary is all that search, the public page and an older app have of the other actions. */
 function describeOtherActions(subject: EventSubject): Localized {
-  const titles = composeOtherWordings(subject).map(({ title }) => title);
-  const list = joinPhrases(titles, { ar: '؛ ', en: '; ' });
+  const list = joinPhrases(composeOtherTitles(subject), { ar: '؛ ', en: '; ' });
   return list.ar ? composeSentence({ ar: 'وفي الإفصاح نفسه:', en: 'In the same filing:' }, list) : list;
 }
 

@@ -1,6 +1,6 @@
 import { isWithdrawn } from '@egx/rules/events';
 import type { IsoDate } from '@egx/rules/market-time';
-import { isEqual, isPlainObject, maxBy, pickBy, toMerged, union } from 'es-toolkit';
+import { isEqual, isPlainObject, maxBy, minBy, pickBy, toMerged, union } from 'es-toolkit';
 import type { Action, DateCheck } from '../../model/reading';
 import { countSignificantDigits, isSameFigure } from '../../text/numbers';
 import { findTopicDefinition } from '../../topics/table';
@@ -59,7 +59,10 @@ export function reconcileAction(
       );
       const likelyValues = [first, second].filter((_, index) => !unlikelyNames[index]?.includes(name));
       const isChosen = likelyValues.length === 1 || DESCRIPTIVE_FACTS.includes(name);
-      const value = settleValue(first, second) ?? (isChosen ? likelyValues[0] : undefined);
+      const value =
+        settleValue(first, second) ??
+        settleSwappedDate(first, second, publicationDay) ??
+        (isChosen ? likelyValues[0] : undefined);
       return value === undefined ? [] : [[name, value]];
     }),
   );
@@ -102,8 +105,6 @@ function settleValue(original: unknown, translation: unknown): unknown {
   if (typeof original === 'number' && typeof translation === 'number')
     return settleNumber(original, translation);
   if (typeof original === 'string' && typeof translation === 'string') {
-    // Translators sometimes write the month first.
-    if (original.replace(/^(\d{4})-(\d\d)-(\d\d)$/, '$1-$3-$2') === translation) return original;
     return REFINEMENTS.find((pair) => pair.includes(original) && pair.includes(translation))?.[1];
   }
   if (Array.isArray(original) && Array.isArray(translation) && original.length === translation.length) {
@@ -126,4 +127,17 @@ function settleNumber(original: number, translation: number): number | undefined
   const isRescaled =
     Math.abs(smaller) >= MIN_SCALED_FIGURE && SCALES.some((scale) => smaller * scale === larger);
   return isRescaled ? larger : undefined;
+}
+
+/** Either language may write the month first. The date that is meant is the one nearer to the filing. */
+function settleSwappedDate(
+  original: unknown,
+  translation: unknown,
+  publicationDay: IsoDate,
+): IsoDate | undefined {
+  if (typeof original !== 'string' || typeof translation !== 'string') return undefined;
+  const isSwapped = original.replace(/^(\d{4})-(\d\d)-(\d\d)$/, '$1-$3-$2') === translation;
+  return isSwapped
+    ? minBy([original, translation], (date) => Math.abs(Date.parse(date) - Date.parse(publicationDay)))
+    : undefined;
 }

@@ -10,10 +10,16 @@ export const ASSEMBLY_PHRASES = {
   ],
   assembly: ['جمعية عامة|عمومية|', 'عمومية', 'general|shareholders assembly|meeting', 'assembly'],
   call: [
-    'دعوة|دعوتي|تدعو|يدعو|ستنعقد|تنعقد|يعقد|للانعقاد|النصاب',
-    'المقرر|المزمع انعقاد|عقد',
-    'invitation|invite|invites|inviting|call|calls|called|convene|convenes|scheduled|quorum',
+    'دعوة|دعوتي|تدعو|يدعو|ستنعقد|تنعقد|يعقد|للانعقاد',
+    'المقرر|المزمع|سيتم انعقاد|عقد',
+    'invitation|invite|invites|inviting|call|calls|called|convene|convenes|scheduled',
     'to|will be held',
+  ],
+  noQuorum: [
+    'عدم اكتمال النصاب',
+    'لم يكتمل النصاب|نصاب',
+    'lack of a|the| legal| quorum',
+    'not reach the| legal| quorum',
   ],
   secondMeeting: ['اجتماع|انعقاد|دعوة ثان|ثاني|ثانية', 'second|2nd meeting|call'],
 };

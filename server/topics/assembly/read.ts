@@ -9,7 +9,11 @@ import { buildSchedule, findScheduledDates, readFormerDates, type ScheduledDate 
 export function readAssembly(text: AnnotatedText, stage: Stage): Statement<AssemblyFacts> {
   const isSecondMeeting = assertsAny(text.sentences, 'secondMeeting');
   const dates = findScheduledDates(text).filter(({ context }) => context !== 'conditional');
-  const candidates = listFigures(dates, 'date');
+  // The notice of a failed quorum also gives the day of the meeting that failed.
+  const isMoved = isSecondMeeting || stage === 'postponed' || assertsAny(text.sentences, 'noQuorum');
+  const candidates = listFigures(dates, 'date').filter(
+    ({ value }) => !isMoved || String(value) > text.publicationDay,
+  );
   // A postponement that names one date without "to" names the date that no longer holds.
   const meeting =
     candidates.findLast(isNewDate) ??
@@ -18,7 +22,7 @@ export function readAssembly(text: AnnotatedText, stage: Stage): Statement<Assem
   const [titleType, bodyType] = [findAssemblyType(text.title), findAssemblyType(text.body)];
   return {
     facts: {
-      type: titleType ?? bodyType,
+      type: (meeting && findOwnType(meeting)) ?? titleType ?? bodyType,
       ...buildSchedule(meeting ? [meeting] : [], ['date'], text.publicationDay),
       time: getIsoValue(time),
       isSecondMeeting: isSecondMeeting || undefined,
@@ -34,10 +38,24 @@ export function findAssemblyType(sentences: AnnotatedSentence[]): AssemblyFacts[
   return first === 'bothAssemblies' || rest.some((type) => type !== first) ? 'both' : first;
 }
 
+/** Returns the type of the assembly that `date` belongs to, when its sentence dates the two assemblies apart. */
+function findOwnType({ sentence, start, value }: ScheduledDate): AssemblyFacts['type'] {
+  const terms = sentence.terms.filter(({ context }) => !context);
+  const hasOtherDate = terms.some(
+    (term, index) => term.concept === 'DATE' && term.value !== value && terms[index - 1]?.concept !== 'held',
+  );
+  const owner = terms.findLast(
+    (term) => term.start < start && isTermOf(term, ['ordinary', 'extraordinary', 'bothAssemblies']),
+  );
+  const namesBoth = assertsAny([sentence], 'ordinary') && assertsAny([sentence], 'extraordinary');
+  return hasOtherDate && namesBoth && owner ? findAssemblyType([{ ...sentence, terms: [owner] }]) : undefined;
+}
+
 function isNewDate({ sentence, start }: ScheduledDate): boolean {
-  return isTermOf(
-    sentence.terms.findLast((term) => term.start < start),
-    ['to', 'becomes', 'until'],
+  const previous = sentence.terms.findLast((term) => term.start < start);
+  return (
+    isTermOf(previous, ['to', 'becomes', 'until']) ||
+    /^(will|سيتم|ستنعقد)$/.test(sentence.tokens[previous?.start ?? -1] ?? '')
   );
 }
 

@@ -19,7 +19,12 @@ export const ASSEMBLY_TOPIC: TopicDefinition<AssemblyFacts> = {
     const isRecord = isTitled && assertsAny(title, 'minutes', 'resolutions');
     return !isRecord && sentences.some((sentence) => isCall(sentence, nouns, publicationDay));
   },
-  resolveStage: (stated) => (isWithdrawn(stated) || stated === 'correction' ? stated : 'unstated'),
+  resolveStage(stated, { sentences }) {
+    if (isWithdrawn(stated) || stated === 'correction') return stated;
+    return assertsAny(sentences, 'noQuorum') && !assertsAny(sentences, 'secondMeeting')
+      ? 'postponed'
+      : 'unstated';
+  },
   readStatement: readAssembly,
   listUnlikelyFacts: ({ date }, publicationDay) => (date && date <= publicationDay ? ['date'] : []),
   keyFacts: ['date'],
@@ -37,7 +42,7 @@ function isCall({ terms }: AnnotatedSentence, nouns: readonly Concept[], publica
         .slice(Math.max(0, index - MAX_CALL_GAP), index + MAX_CALL_GAP)
         .some(
           (near) =>
-            isTermOf(near, ['call', 'postponed']) ||
+            isTermOf(near, ['call', 'postponed', 'noQuorum']) ||
             (near.concept === 'DATE' && String(near.value ?? '') > publicationDay),
         ),
   );

@@ -30,7 +30,7 @@ export const DEAL_PHRASES = {
   consideration: ['مقابل', 'for|worth'],
   bidder: ['مقدم|مقدما من', 'submitted|presented|made|launched by'],
   offerPeriod: ['سريان', 'فترة|مدة العرض', 'validity|offer-period|valid'],
-  minimum: ['حد أدنى', 'لا تقل|يقل عن', 'minimum|at-least'],
+  minimum: ['حد|بحد|كحد أدنى', 'لا تقل|يقل عن', 'minimum|at-least'],
   /** A percentage or a sum after one of these is not what changes hands. */
   otherMeasure: [
     'نمو|عائد|خصم|تقييم|تملك|يملك|تمتلك|يمتلك|المالكة|المالك|المملوكة|المكملة',
@@ -43,7 +43,7 @@ export const DEAL_PHRASES = {
   ancillary: [
     'مستشار|مستشارا مالي|ماليا|قانوني|قانونيا',
     'دراسة|تقرير القيمة العادلة|',
-    'استثناء|إعفاء|رأي-مجلس',
+    'استثناء|إعفاء|رأي-مجلس|استجابة|تعهدات',
     'أسهم|كمية|كميات معروضة|مستجيبة',
     'financial|legal advisor|adviser|advisors|advisers',
     'fair value study|report',

@@ -1,7 +1,7 @@
 import { takeWhile, uniq } from 'es-toolkit';
 import type { DealFacts } from '../../model/facts';
 import { findFigure, getNumber, listFigures } from '../../text/figures';
-import { locateSpan } from '../../text/sentences';
+import { localizeText, locateSpan } from '../../text/sentences';
 import type { AnnotatedSentence } from '../../text/terms';
 import type { Statement } from '../definition';
 import { createFigureFinder, mentionsAny, type AnnotatedText } from '../lexicon';
@@ -23,7 +23,8 @@ const NAME_ENDS = /^(لشراء|للاستحواذ|علي|لاسهم|بسعر|و
 export const findTradeFigures = createFigureFinder({
   other: [
     `${OTHER_MEASURES} ~3 [PERCENT|AMOUNT|PRICE]`,
-    'minimum ~~8 [PERCENT]',
+    'minimum ~8 [PERCENT]',
+    'minimum word? word? word? NUMBER share and? representing? [PERCENT]',
     'otherMeasure word? word? NUMBER share and? representing? [PERCENT]',
     '[PERCENT|AMOUNT] premium|earnings|netProfit',
     'parValue|fairValue|fee ~5 [PRICE]',
@@ -35,11 +36,8 @@ export const findTradeFigures = createFigureFinder({
   /** "Up to 90%, by buying shares that are 57.5%" seeks 57.5%: the bidder owns the rest. */
   countedStake: ['NUMBER share and? representing? until? [PERCENT]'],
   ceiling: ['until|upTo [PERCENT]'],
-  stakePercent: [
-    `${TRADE}|representing ~5 [PERCENT]`,
-    '[PERCENT] stake',
-    '[PERCENT] from? word? share|capital',
-  ],
+  stakePercent: [`${TRADE}|representing ~5 [PERCENT]`, '[PERCENT] stake'],
+  partOfShares: [`${TRADE} ~12 [PERCENT] from? word? share|capital`],
   value: [`${TRADE}|merger|consideration ~12 [AMOUNT]`, 'PERCENT ~10 [AMOUNT]', '[AMOUNT] offer|acquisition'],
 });
 const findBarePrices = createFigureFinder({ pricePerShare: ['[PRICE] perShare|share'] });
@@ -54,7 +52,9 @@ export function readDeal(text: AnnotatedText): Statement<DealFacts> {
   const stake =
     findFigure(figures, 'countedStake') ??
     (isTenderOffer ? findFigure(figures, 'ceiling') : undefined) ??
-    findFigure(figures, 'stakePercent');
+    findFigure(figures, 'stakePercent') ??
+    // An offer's papers also count the shares that are pledged, tendered or already owned.
+    (isTenderOffer ? undefined : findFigure(figures, 'partOfShares'));
   const dates = isTenderOffer ? findScheduledDates(text) : [];
   const [firstAction] = sentences.flatMap(({ terms }) =>
     terms.flatMap(({ concept }) => ACTIONS[concept] ?? []),
@@ -107,5 +107,5 @@ function findBidder(sentence: AnnotatedSentence): DealFacts['bidder'] {
   if (!isNamed) return undefined;
   const [from, to] = locateSpan(sentence, { start, end: start + length });
   const name = text.slice(from - offset, to - offset).replace(/["“”«»/()\s]+/g, ' ');
-  return /\p{Script=Arabic}/u.test(text) ? { ar: name } : { en: name };
+  return localizeText(name);
 }

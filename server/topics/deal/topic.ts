@@ -18,8 +18,8 @@ export const DEAL_TOPIC: TopicDefinition<DealFacts> = {
   resolveStage: (stated, text) => (isAncillaryNotice(text) && stated !== 'correction' ? 'unstated' : stated),
   readStatement: (text) => (isAncillaryNotice(text) ? { facts: {} } : readDeal(text)),
   keyFacts: ['pricePerShare', 'stakePercent', 'value'],
-  getWeightCode({ action, pricePerShare, stakePercent }, stage) {
-    const hasEvidence = stage !== 'unstated' || pricePerShare !== undefined || stakePercent !== undefined;
+  getWeightCode({ action, pricePerShare }, stage) {
+    const hasEvidence = stage !== 'unstated' || pricePerShare !== undefined;
     return action === 'tender_offer' && hasEvidence && isUnderWay(stage) ? 'tender_offer' : 'deal';
   },
   composeWording: composeDealWording,

@@ -1,17 +1,23 @@
 import type { DividendFacts } from '../../model/facts';
 import type { TopicDefinition } from '../definition';
-import { mentionsAny } from '../lexicon';
-import { resolveAssemblyMatter } from '../stage';
+import { assertsAny, mentionsAny } from '../lexicon';
+import { namesAction, resolveAssemblyMatter } from '../stage';
 import { readDividend } from './read';
 import { composeDividendWording } from './wording';
 import { getDividendYield } from './yield';
 
+const SUBJECTS = ['dividend', 'couponNumber'] as const;
 const HIGH_YIELD_PERCENT = 5;
 
 export const DIVIDEND_TOPIC: TopicDefinition<DividendFacts> = {
-  subjects: ['dividend', 'couponNumber'],
+  subjects: SUBJECTS,
   nouns: ['payment', 'instalment', 'cutOff'],
   isForm: ({ body }) => mentionsAny(body, 'dividendForm'),
+  // "The dividend date" is one term, which names a dividend unless bonus shares are named too.
+  isAnnounced: (sentences, text) =>
+    namesAction(sentences, SUBJECTS) ||
+    (sentences.some((sentence) => assertsAny([sentence], 'cutOff') && sentence.tokens.includes('dividend')) &&
+      !mentionsAny(text.sentences, 'bonus')),
   resolveStage: resolveAssemblyMatter,
   readStatement: readDividend,
   // A translation sometimes labels the payment date as the cut-off, or leaves one instalment's date out.

@@ -4,8 +4,17 @@ import { range, uniq } from 'es-toolkit';
 import type { NoticeFacts } from '../../model/facts';
 import type { Action } from '../../model/reading';
 import { findFigure, getNumber, listFigures } from '../../text/figures';
+import { localizeText, locateSpan } from '../../text/sentences';
+import type { AnnotatedSentence } from '../../text/terms';
 import { findAssemblyType } from '../assembly/read';
-import { assertsAny, createFigureFinder, listAsserted, mentionsAny, type AnnotatedText } from '../lexicon';
+import {
+  assertsAny,
+  createFigureFinder,
+  isTermOf,
+  listAsserted,
+  mentionsAny,
+  type AnnotatedText,
+} from '../lexicon';
 import { createAction } from '../read-facts';
 import { checkDate } from '../schedule';
 import { ASSEMBLY_CONCEPTS } from '../stage';
@@ -33,6 +42,8 @@ const OPEN_KINDS: (FilingKind | undefined)[] = [
 const PAST_DAYS = { min: -365, max: 0 };
 const COMING_DAYS = { min: -1, max: 60 };
 const MAX_HOLIDAY_LENGTH = 10;
+const MAX_SUBJECT_LENGTH = 110;
+const MARKET_SUFFIX = /\((?:سوق الشركات|بورصة النيل|SMEs|Nilex).{0,40}$/i;
 const QUOTATION = /["“«]([^"“”«»\n]{15,160})["”»](?![^"“”«»\n]{0,60}["“”«»])/;
 
 const findFigures = createFigureFinder({
@@ -100,6 +111,8 @@ function readNoticeFacts(text: AnnotatedText, kind: FilingKind | undefined, figu
     checkDate(findFigure(figures, role), publicationDay, days).date;
   switch (kind) {
     case 'fine': {
+      // The answer to an appeal repeats the fine, whether it upholds or lifts it.
+      if (mentionsAny(body, 'appeal', 'cancelled')) return {};
       const [fine, ...otherFines] = listFigures(figures, 'fine');
       return {
         ...(otherFines.length === 0 && { amount: readFineAmount(fine), currency: fine?.currency }),
@@ -134,8 +147,12 @@ function readNoticeFacts(text: AnnotatedText, kind: FilingKind | undefined, figu
       const quote = QUOTATION.exec(
         body.find((sentence) => mentionsAny([sentence], 'pressStory'))?.text ?? '',
       )?.[1]?.trim();
-      return quote ? { quote: /\p{Script=Arabic}/u.test(quote) ? { ar: quote } : { en: quote } } : {};
+      return { quote: localizeText(quote) };
     }
+    case 'statement':
+    case 'contract':
+    case 'lawsuit':
+      return { subject: localizeText(findTitleSubject(title)) };
     case 'price_move_statement':
       return { hasNoMaterialNews: statesNoMaterialNews(text) || undefined };
     case 'holiday':
@@ -150,6 +167,23 @@ function readNoticeFacts(text: AnnotatedText, kind: FilingKind | undefined, figu
   }
 }
 
+/** Returns what follows "concerning" in a title, when it has words of its own. */
+function findTitleSubject(title: AnnotatedSentence[]): string | undefined {
+  const sentence = title.at(-1);
+  const index = sentence?.terms.findIndex(({ concept }) => concept === 'regarding') ?? -1;
+  const cue = sentence?.terms[index];
+  if (
+    !cue ||
+    !sentence.terms.slice(index).some((term) => isTermOf(term, ['word', 'business', 'affiliate', 'property']))
+  )
+    return undefined;
+  const subject = sentence.text
+    .slice(locateSpan(sentence, cue)[1] - sentence.offset)
+    .replace(MARKET_SUFFIX, '')
+    .trim();
+  return subject.length <= MAX_SUBJECT_LENGTH ? subject : undefined;
+}
+
 /** No fine is a few pounds, so the point of "5.000" separates thousands. */
 function readFineAmount(fine: Figures[number] | undefined): number | undefined {
   const amount = getNumber(fine);
@@ -162,7 +196,11 @@ function readFineAmount(fine: Figures[number] | undefined): number | undefined {
 /** Articles 46 and 47 of the listing rules set the deadlines for financial statements. */
 function isForLateStatements({ body }: AnnotatedText, figures: Figures): boolean {
   const article = getNumber(figures.find(({ role }) => role === 'article'));
-  return (article === 46 || article === 47) && mentionsAny(body, 'statements');
+  return (
+    (article === 46 || article === 47) &&
+    mentionsAny(body, 'statements') &&
+    !mentionsAny(body, ...ASSEMBLY_CONCEPTS)
+  );
 }
 
 /** A decision cites the broken rule after the fine, in the same sentence. */

@@ -61,8 +61,10 @@ const TITLES: Record<FilingKind, Localized | TitleComposer | null> = {
   },
   management_change: { ar: 'بيان عن تشكيل مجلس الإدارة أو المسؤولين', en: 'update on its board or managers' },
   fine: composeFineTitle,
-  lawsuit: { ar: 'بيان بشأن دعوى قضائية', en: 'statement on a legal case' },
-  contract: { ar: 'بيان بشأن عقد أو اتفاق', en: 'statement on a contract or agreement' },
+  lawsuit: (facts, company) =>
+    composeStatementTitle(facts, company, { ar: 'دعوى قضائية', en: 'a legal case' }),
+  contract: (facts, company) =>
+    composeStatementTitle(facts, company, { ar: 'عقد أو اتفاق', en: 'a contract or agreement' }),
   press_response: composeResponseTitle,
   price_move_statement: ({ hasNoMaterialNews }, company) =>
     hasNoMaterialNews
@@ -87,9 +89,7 @@ const TITLES: Record<FilingKind, Localized | TitleComposer | null> = {
   financial_statements: { ar: 'بيان بشأن القوائم المالية', en: 'statement on its financial statements' },
   budget: { ar: 'إفصاح بشأن الموازنة التقديرية', en: 'filing on its budget' },
   holiday: null,
-  statement: (_, company, { reading }) =>
-    reading.topic === 'routine' &&
-    prefixCompanyName(company, { ar: 'بيان إلى البورصة', en: 'statement to the exchange' }),
+  statement: (facts, company) => composeStatementTitle(facts, company),
 };
 
 /** Titles a filing without a material action by its kind. Its summary stays the source's own text. */
@@ -113,6 +113,23 @@ export function composeNoticeWording(facts: NoticeFacts, subject: EventSubject):
     title: typeof title === 'function' ? title(facts, company, subject) : prefixCompanyName(company, title),
     why,
   };
+}
+
+function composeStatementTitle(
+  { subject = {} }: NoticeFacts,
+  company: Company,
+  defaultSubject?: Localized,
+): Localized {
+  const statement = createLocalized((language) => {
+    const text = containsAdvice(subject[language] ?? '', 'source') ? undefined : subject[language];
+    const topic = text ?? defaultSubject?.[language];
+    return (
+      topic
+        ? { ar: `بيان بشأن ${topic}`, en: `statement on ${topic}` }
+        : { ar: 'بيان إلى البورصة', en: 'statement to the exchange' }
+    )[language];
+  });
+  return prefixCompanyName(company, statement);
 }
 
 function composeMeetingTitle(
@@ -142,6 +159,11 @@ function composeFineTitle(
   { amount, currency, reason, articles = [] }: NoticeFacts,
   company: Company,
 ): Localized {
+  if (!amount)
+    return prefixCompanyName(company, {
+      ar: 'قرار من لجنة القيد بشأن غرامة',
+      en: 'listing committee decision on a fine',
+    });
   const rules = { ar: articles.join(' و'), en: articles.join(' and ') };
   const breach =
     articles.length === 1

@@ -7,6 +7,7 @@ import { parseNumber, roundFigure } from '../../text/numbers';
 import { buildRange, findPeriod } from '../../text/periods';
 import { getPunctuation, splitField, type Sentence } from '../../text/sentences';
 import type { AnnotatedSentence } from '../../text/terms';
+import type { Statement } from '../definition';
 import { isTermOf, mentionsAny } from '../lexicon';
 import { BASES, PROFIT_QUALIFIERS } from './phrases';
 
@@ -17,6 +18,7 @@ interface ResultRow {
   periodLine: AnnotatedSentence | undefined;
 }
 
+const MAX_UNSCALED_FACTOR = 30;
 const COMPARATIVE = /^(?:ال)?مقارنه$|^compar(?:ative|ison)$/;
 
 export function hasResultsForm(body: readonly AnnotatedSentence[]): boolean {
@@ -27,7 +29,7 @@ export function hasResultsForm(body: readonly AnnotatedSentence[]): boolean {
 export function readResultsForm(
   body: readonly AnnotatedSentence[],
   publicationDay: IsoDate,
-): { facts: ResultsFigures; figures: Figure[] }[] {
+): Statement<ResultsFigures>[] {
   const rows = listRows(body);
   const currencyLine = body.find(({ terms }) => terms[0]?.concept === 'currencyLabel');
   const getPeriod = (row: ResultRow | undefined): Period | undefined =>
@@ -52,7 +54,14 @@ export function readResultsForm(
       current && { ...current, role: 'netProfit' },
       prior && { ...prior, role: 'priorNetProfit' },
     ];
-    return { facts, figures: figures.filter((figure) => figure !== undefined) };
+    const statedFigures = figures.filter((figure) => figure !== undefined);
+    // Of two numbers of like size, one "in thousands", the other has most likely lost its scale.
+    const unscaledFigures = statedFigures.filter((figure) =>
+      statedFigures.some(
+        (other) => other.scale > figure.scale && Math.abs(other.profit / figure.profit) > MAX_UNSCALED_FACTOR,
+      ),
+    );
+    return { facts, figures: statedFigures, disputedFacts: unscaledFigures.map(({ role }) => role) };
   });
 }
 
@@ -83,7 +92,7 @@ function listRows(body: readonly AnnotatedSentence[]): ResultRow[] {
 function readResult(
   { line, value }: ResultRow,
   currencyLine: Sentence | undefined,
-): (Omit<Figure, 'role'> & { profit: number }) | undefined {
+): (Omit<Figure, 'role'> & { profit: number; scale: number }) | undefined {
   const index = value.tokens.findIndex((token) => /^\d/.test(token));
   const number = parseNumber(value.tokens[index]);
   // Digits directly after the number are the rest of a mistyped one: "12, 345,678".
@@ -99,5 +108,5 @@ function readResult(
     /^[-−]/.test(value.separators[index + 1] ?? '');
   const start = line.tokens.length - value.tokens.length + index;
   const profit = isLoss && magnitude > 0 ? -magnitude : magnitude;
-  return { concept: 'NUMBER', sentence: line, start, end: start + 1, value: magnitude, profit };
+  return { concept: 'NUMBER', sentence: line, start, end: start + 1, value: magnitude, profit, scale };
 }

@@ -37,7 +37,10 @@ export function readResults(text: AnnotatedText): Statement<ResultsFacts> {
       standalone: standalone?.facts,
     },
     figures: main.figures,
-    disputedFacts: titleBasis && titleBasis !== basis && !standalone ? ['basis'] : [],
+    disputedFacts: [
+      ...(main.disputedFacts ?? []),
+      ...(titleBasis && titleBasis !== basis && !standalone ? ['basis'] : []),
+    ],
   };
 }
 

@@ -24,6 +24,7 @@ import {
   type OptionalPhrase,
   type TopicWording,
 } from '../../wording/phrases';
+import { composeMentionTitle } from '../../wording/stage';
 import { getProfitChange } from './change';
 import { explainResults } from './explanation';
 
@@ -48,7 +49,14 @@ export function composeResultsWording(facts: ResultsFacts, subject: EventSubject
   const reportedFigures = findReportedFigures(facts, subject);
   const reportedSentence = reportedFigures && describeFigures(reportedFigures);
   return {
-    title: composeTitle(facts, company) ?? (hasWithheldFigures && composeTitleWithoutFigures(facts, company)),
+    title:
+      composeTitle(facts, company) ??
+      (hasWithheldFigures
+        ? composeTitleWithoutFigures(facts, company)
+        : !facts.revenue &&
+          !facts.sales &&
+          !facts.direction &&
+          composeMentionTitle(subject, { ar: 'نتائج الأعمال', en: 'its results' })),
     summary: [
       describeFigures(facts),
       facts.standalone && describeFigures({ ...facts.standalone, period: undefined }),

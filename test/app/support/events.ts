@@ -21,6 +21,7 @@ export function createEvent(overrides = {}) {
     stage: 'declared',
     hasWithdrawnTerms: false,
     facts: null,
+    otherActions: [],
     standing: 'official',
     rankedAt: '2026-06-18T06:02:00Z',
     day: '2026-06-18',

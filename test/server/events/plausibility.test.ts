@@ -36,8 +36,9 @@ describe('results in dollars', () => {
     [['EGP', 'EGP', 'EGP', 'USD'], ['implausible_figures']],
     [['USD', 'USD'], []],
     [[], ['implausible_figures']],
-  ])('after filings in %j have the flags %j', (priorFilingCurrencies, expected) => {
-    const event = deriveFromItems([createFiling('results', DOLLAR_RESULTS)], { priorFilingCurrencies });
+  ])('after filings in %j have the flags %j', (currencies, expected) => {
+    const priorResults = currencies.map((currency) => ({ currency }));
+    const event = deriveFromItems([createFiling('results', DOLLAR_RESULTS)], { priorResults });
     expect(event.flagReasons).toEqual(expected);
   });
 
@@ -80,6 +81,15 @@ describe('other checks', () => {
       ),
     ];
     expect(deriveFromItems(items).reading.facts).toEqual(amount);
+  });
+
+  it.each([
+    [{ netProfit: 4_100_000, priorNetProfit: 3_200_000 }, ['implausible_figures']],
+    [{ netProfit: 4_100_000, priorNetProfit: 3.2e9 }, []],
+  ])('after profits in billions, gives %j the flags %j', (figures, expected) => {
+    const priorResults = Array(4).fill({ currency: 'EGP', netProfit: 2.2e9 });
+    const filing = createFiling('results', { currency: 'EGP', ...figures });
+    expect(deriveFromItems([filing], { priorResults }).flagReasons).toEqual(expected);
   });
 
   it('accepts a loss somewhat above the market value', () => {

@@ -30,8 +30,12 @@ export function AssemblyFacts({ facts }: { facts: ResultOf<typeof AssemblyFactsF
   return (
     <FactsCard
       figures={[
-        { label: type ? t(ASSEMBLY_LABELS[type]) : t`General assembly`, value: formatDayHeading(date) },
-        { label: t`Cairo time`, value: time && formatTime(time, language) },
+        {
+          label: type ? t(ASSEMBLY_LABELS[type]) : t`General assembly`,
+          value: formatDayHeading(date),
+          fact: { date },
+        },
+        { label: t`Cairo time`, value: time && formatTime(time, language), fact: { time } },
       ]}
     />
   );

@@ -30,19 +30,20 @@ export function CapitalFacts({ facts }: { facts: ResultOf<typeof CapitalFactsFra
       figures={[
         {
           label:
-            facts.action === 'split'
-              ? t`Shares after the split, per share held`
+            facts.action === 'split' || facts.action === 'reverse_split'
+              ? t`Shares afterwards, per share held`
               : t`New shares per share held`,
           value: shareRatio ? formatNumber(shareRatio, RATIO_FRACTION_DIGITS) : null,
+          fact: { shareRatio },
         },
-        { label: t`Price per share`, value: price },
+        { label: t`Price per share`, value: price, fact: { pricePerShare } },
       ]}
       dates={[
-        { label: t`Cut-off`, date: facts.cutOffDate },
-        { label: t`Ex-date`, date: facts.exDate },
-        { label: t`Shares credited`, date: facts.paymentDate },
-        { label: t`Subscription opens`, date: facts.subscriptionStart },
-        { label: t`Subscription closes`, date: facts.subscriptionEnd },
+        { label: t`Cut-off`, date: facts.cutOffDate, factName: 'cutOffDate' },
+        { label: t`Ex-date`, date: facts.exDate, factName: 'exDate' },
+        { label: t`Shares credited`, date: facts.paymentDate, factName: 'paymentDate' },
+        { label: t`Subscription opens`, date: facts.subscriptionStart, factName: 'subscriptionStart' },
+        { label: t`Subscription closes`, date: facts.subscriptionEnd, factName: 'subscriptionEnd' },
       ]}
     />
   );

@@ -6,9 +6,14 @@ import { Text } from '../../../ui/text';
 import { getStepState, HorizontalStep, VerticalStep } from '../../../ui/timeline';
 import { useToday } from '../../../ui/today';
 import { useDateFormatter } from '../../../ui/use-date-formatter';
+import { SourcedFigure } from './sourced-figure';
 
 /** `milestones` are in date order. The next one to come is emphasised. */
-export function DateTimeline({ milestones }: { milestones: { label: string; date: IsoDate }[] }): ReactNode {
+export function DateTimeline({
+  milestones,
+}: {
+  milestones: { label: string; date: IsoDate; factName: string }[];
+}): ReactNode {
   const today = useToday();
   const { formatDay } = useDateFormatter();
   const maxColumnCount = useIsNarrowWindow() ? 2 : 3;
@@ -16,16 +21,16 @@ export function DateTimeline({ milestones }: { milestones: { label: string; date
   const Step = isVertical ? VerticalStep : HorizontalStep;
   const nextIndex = milestones.findIndex(({ date }) => date >= today);
 
-  const steps = milestones.map(({ label, date }, index) => (
+  const steps = milestones.map(({ label, date, factName }, index) => (
     <Step key={label} state={getStepState(index, nextIndex)} isLast={index === milestones.length - 1}>
-      <Column accessible>
+      <SourcedFigure fact={{ [factName]: date }}>
         <Text variant="caption" color="muted">
           {label}
         </Text>
         <Text variant="bodyStrong" color={index === nextIndex ? 'brand' : 'text'}>
           {formatDay(date)}
         </Text>
-      </Column>
+      </SourcedFigure>
     </Step>
   ));
   if (isVertical) return <Column>{steps}</Column>;

@@ -50,11 +50,11 @@ function PaymentCard({
   const value = useMoneyFigure(perShare, currency);
   return (
     <FactsCard
-      figures={[{ label, value }]}
+      figures={[{ label, value, fact: { perShare } }]}
       dates={[
-        { label: t`Cut-off`, date: dates.cutOffDate },
-        { label: t`Ex-date`, date: dates.exDate },
-        { label: t`Payment`, date: dates.paymentDate },
+        { label: t`Cut-off`, date: dates.cutOffDate, factName: 'cutOffDate' },
+        { label: t`Ex-date`, date: dates.exDate, factName: 'exDate' },
+        { label: t`Payment`, date: dates.paymentDate, factName: 'paymentDate' },
       ]}
     />
   );

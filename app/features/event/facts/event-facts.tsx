@@ -1,29 +1,29 @@
-import type { ReactNode } from 'react';
+import { isWithdrawn } from '@egx/rules/events';
+import { useLingui } from '@lingui/react/macro';
+import { Fragment, type ReactNode } from 'react';
 import { graphql, type ResultOf } from '../../../api/graphql';
+import { OtherActionTitle, OtherActionTitleFragment } from '../../../components/event/other-action-title';
+import { Text } from '../../../ui/text';
 import { AssemblyFacts, AssemblyFactsFragment } from './assembly-facts';
 import { CapitalFacts, CapitalFactsFragment } from './capital-facts';
 import { DividendFacts, DividendFactsFragment } from './dividend-facts';
 import { IpoFacts, IpoFactsFragment } from './ipo-facts';
 import { RateFacts, RateFactsFragment } from './rate-facts';
 import { ResultsFacts, ResultsFactsFragment } from './results-facts';
+import { FactSourceFragment, FactSources } from './sourced-figure';
 import { TenderOfferFacts, TenderOfferFactsFragment } from './tender-offer-facts';
 
-export const EventFactsFragment = graphql(
+const ActionFactsFragment = graphql(
   `
-    fragment EventFacts on Event {
-      action
-      stage
-      standing
-      facts {
-        __typename
-        ...AssemblyFacts
-        ...CapitalFacts
-        ...DividendFacts
-        ...IpoFacts
-        ...RateFacts
-        ...ResultsFacts
-        ...TenderOfferFacts
-      }
+    fragment ActionFacts on EventFacts {
+      __typename
+      ...AssemblyFacts
+      ...CapitalFacts
+      ...DividendFacts
+      ...IpoFacts
+      ...RateFacts
+      ...ResultsFacts
+      ...TenderOfferFacts
     }
   `,
   [
@@ -37,11 +37,59 @@ export const EventFactsFragment = graphql(
   ],
 );
 
-export function EventFacts({ event }: { event: ResultOf<typeof EventFactsFragment> }): ReactNode {
-  const { action, facts, stage, standing } = event;
-  // A picture would present as settled the figures and dates that no longer hold.
-  if (standing === 'denied' || stage === 'denial' || stage === 'cancelled' || stage === 'postponed')
-    return null;
+export const EventFactsFragment = graphql(
+  `
+    fragment EventFacts on Event {
+      action
+      stage
+      standing
+      facts {
+        ...ActionFacts
+      }
+      otherActions {
+        action
+        stage
+        facts {
+          ...ActionFacts
+        }
+        ...OtherActionTitle
+      }
+      factSources {
+        ...FactSource
+      }
+    }
+  `,
+  [ActionFactsFragment, FactSourceFragment, OtherActionTitleFragment],
+);
+
+type FactsEvent = ResultOf<typeof EventFactsFragment>;
+
+export function EventFacts({ event }: { event: FactsEvent }): ReactNode {
+  const { t } = useLingui();
+  if (event.standing === 'denied') return null;
+  return (
+    <FactSources sources={event.factSources}>
+      <ActionFacts {...event} />
+      {event.facts && hasTerms(event) && event.factSources.length > 0 && (
+        <Text variant="caption" color="muted">{t`Tap a figure to see its line of the filing`}</Text>
+      )}
+      {event.otherActions.map((action) => (
+        <Fragment key={action.topic}>
+          <OtherActionTitle action={action} />
+          <ActionFacts {...action} />
+        </Fragment>
+      ))}
+    </FactSources>
+  );
+}
+
+/** A picture would present as settled the figures and dates that no longer hold. */
+function hasTerms({ stage }: Pick<FactsEvent, 'stage'>): boolean {
+  return stage !== 'denial' && !isWithdrawn(stage);
+}
+
+function ActionFacts({ action, stage, facts }: Pick<FactsEvent, 'action' | 'stage' | 'facts'>): ReactNode {
+  if (!hasTerms({ stage })) return null;
 
   switch (facts?.__typename) {
     case 'AssemblyFacts':

@@ -3,20 +3,23 @@ import { sortBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Divider } from '../../../ui/card';
-import { Column, Row } from '../../../ui/layout';
+import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/theme';
 import { DateTimeline } from './date-timeline';
+import { SourcedFigure, type Fact } from './sourced-figure';
 
 /** An entry whose value or date is null was not stated by the source, and is left out. */
 interface FactsCardProps {
-  figures: { label: string; value: string | null }[];
-  dates?: { label: string; date: IsoDate | null }[];
+  figures: { label: string; value: string | null; fact?: Fact }[];
+  dates?: { label: string; date: IsoDate | null; factName: string }[];
 }
 
 export function FactsCard({ figures, dates = [] }: FactsCardProps): ReactNode {
   const statedFigures = figures.filter(({ value }) => value !== null);
-  const statedDates = dates.flatMap(({ label, date }) => (date === null ? [] : { label, date }));
+  const statedDates = dates.flatMap(({ date, ...milestone }) =>
+    date === null ? [] : { ...milestone, date },
+  );
   const hasFigures = statedFigures.length > 0;
   const hasDates = statedDates.length > 0;
   if (!hasFigures && !hasDates) return null;
@@ -24,13 +27,13 @@ export function FactsCard({ figures, dates = [] }: FactsCardProps): ReactNode {
     <Card style={styles.card}>
       {hasFigures && (
         <Row gap="lg" align="flex-start" wraps>
-          {statedFigures.map(({ label, value }) => (
-            <Column key={label} accessible style={styles.figure}>
+          {statedFigures.map(({ label, value, fact }) => (
+            <SourcedFigure key={label} fact={fact} style={styles.figure}>
               <Text variant="caption" color="muted">
                 {label}
               </Text>
               <Text variant="headline">{value}</Text>
-            </Column>
+            </SourcedFigure>
           ))}
         </Row>
       )}

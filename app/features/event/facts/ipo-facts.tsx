@@ -22,12 +22,16 @@ export function IpoFacts({ facts }: { facts: ResultOf<typeof IpoFactsFragment> }
   return (
     <FactsCard
       figures={[
-        { label: t`Price per share`, value: price },
-        { label: t`Stake offered`, value: stakePercent ? formatPercent(stakePercent, 2) : null },
+        { label: t`Price per share`, value: price, fact: { pricePerShare } },
+        {
+          label: t`Stake offered`,
+          value: stakePercent ? formatPercent(stakePercent, 2) : null,
+          fact: { stakePercent },
+        },
       ]}
       dates={[
-        { label: t`Subscription opens`, date: facts.subscriptionStart },
-        { label: t`Subscription closes`, date: facts.subscriptionEnd },
+        { label: t`Subscription opens`, date: facts.subscriptionStart, factName: 'subscriptionStart' },
+        { label: t`Subscription closes`, date: facts.subscriptionEnd, factName: 'subscriptionEnd' },
       ]}
     />
   );

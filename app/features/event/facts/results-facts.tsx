@@ -17,10 +17,11 @@ import { useLanguage } from '../../../i18n/language';
 import { bindFigures } from '../../../ui/bind-figures';
 import { Callout } from '../../../ui/callout';
 import { Card } from '../../../ui/card';
-import { Column, Row } from '../../../ui/layout';
+import { Row } from '../../../ui/layout';
 import { Tag } from '../../../ui/tag';
 import { Text } from '../../../ui/text';
 import { ComparisonBar } from './comparison-bar';
+import { SourcedFigure } from './sourced-figure';
 
 const BASIS_TITLES = { consolidated: msg`Consolidated net result`, standalone: msg`Standalone net result` };
 
@@ -135,7 +136,7 @@ function PeriodResult({
   }
 
   return (
-    <Column accessible>
+    <SourcedFigure fact={isPrior ? { priorNetProfit: netProfit } : { netProfit }}>
       <Text variant="caption" color="muted">
         {describePeriod()}
       </Text>
@@ -149,7 +150,7 @@ function PeriodResult({
           color={isPrior ? 'outline' : 'brand'}
         />
       )}
-    </Column>
+    </SourcedFigure>
   );
 }
 

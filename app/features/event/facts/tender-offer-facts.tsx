@@ -10,6 +10,8 @@ export const TenderOfferFactsFragment = graphql(`
     pricePerShare
     currency
     stakePercent
+    offerStart
+    offerEnd
   }
 `);
 
@@ -20,8 +22,16 @@ export function TenderOfferFacts({ facts }: { facts: ResultOf<typeof TenderOffer
   return (
     <FactsCard
       figures={[
-        { label: t`Offer per share`, value: price },
-        { label: t`Largest stake sought`, value: stakePercent ? formatPercent(stakePercent, 2) : null },
+        { label: t`Offer per share`, value: price, fact: { pricePerShare } },
+        {
+          label: t`Largest stake sought`,
+          value: stakePercent ? formatPercent(stakePercent, 2) : null,
+          fact: { stakePercent },
+        },
+      ]}
+      dates={[
+        { label: t`Offer opens`, date: facts.offerStart, factName: 'offerStart' },
+        { label: t`Offer closes`, date: facts.offerEnd, factName: 'offerEnd' },
       ]}
     />
   );

@@ -1,5 +1,5 @@
 import { EventCard } from '@egx/app/components/event/event-card';
-import { addWatchItem, setOwned } from '@egx/app/stores/watchlist-store';
+import { addWatchItem, setOwned, setShareCount } from '@egx/app/stores/watchlist-store';
 import { screen } from '@testing-library/react-native';
 import { COMPANY, createEvent } from '../../support/events';
 import { renderInApp } from '../../support/render';
@@ -59,4 +59,21 @@ it('renders a topic that this release does not know', () => {
 it('labels a standing that this release does not know as unconfirmed', () => {
   renderInApp(<EventCard event={createEvent({ standing: 'retracted' })} />);
   expect(screen.getByText('Unconfirmed report')).toBeOnTheScreen();
+});
+
+it('shows both actions of a filing, and what each gives the owner', () => {
+  addWatchItem(COMPANY.id);
+  setOwned(COMPANY.id, true);
+  setShareCount(COMPANY.id, 400);
+  const bonus = {
+    topic: 'capital',
+    action: 'bonus',
+    stage: 'declared',
+    titleEn: 'Bonus issue',
+    facts: { __typename: 'CapitalFacts', currency: null, shareRatio: 0.25 },
+  };
+  const facts = { __typename: 'DividendFacts', currency: 'EGP', perShare: 1.5 };
+  renderInApp(<EventCard event={createEvent({ facts, otherActions: [bonus] })} />);
+  expect(screen.getByText('Bonus issue')).toBeOnTheScreen();
+  expect(screen.getByText(/EGP 600 before tax.*another 100 shares/)).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { EventFacts } from '@egx/app/features/event/facts/event-facts';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { renderInApp } from '../../support/render';
 
 const RESULTS = {
@@ -23,8 +23,12 @@ const DIVIDEND = {
   instalments: [],
 };
 
-function renderFacts(facts, stage = 'declared') {
-  renderInApp(<EventFacts event={{ facts, stage, standing: 'official' }} />);
+function renderFacts(facts, stage = 'declared', overrides = {}) {
+  renderInApp(
+    <EventFacts
+      event={{ facts, stage, standing: 'official', otherActions: [], factSources: [], ...overrides }}
+    />,
+  );
 }
 
 it('states the profit change of equal periods', () => {
@@ -71,9 +75,34 @@ it('shows no dates for a cancelled dividend', () => {
 
 it("shows a tender offer's price and stake", () => {
   const facts = { __typename: 'DealFacts', currency: 'EGP', pricePerShare: 48, stakePercent: 90 };
-  renderInApp(
-    <EventFacts event={{ action: 'tender_offer', facts, stage: 'approved', standing: 'official' }} />,
-  );
+  renderFacts(facts, 'approved', { action: 'tender_offer' });
   expect(screen.getByText('EGP 48')).toBeOnTheScreen();
   expect(screen.getByText('90%')).toBeOnTheScreen();
+});
+
+it("a tap on a figure shows its line of the filing, in the reader's language", async () => {
+  const source = { name: 'perShare', value: '1.9', after: '' };
+  const factSources = [
+    { ...source, lang: 'ar', before: 'قيمة الكوبون : ', figure: '1.900 جنيه' },
+    { ...source, lang: 'en', before: 'Dividend per Share : ', figure: 'EGP 1.900' },
+  ];
+  renderFacts(DIVIDEND, 'declared', { factSources });
+  fireEvent.press(screen.getByRole('button', { name: /Dividend per share/ }));
+  expect(await screen.findByText('Dividend per Share : EGP 1.900')).toBeOnTheScreen();
+});
+
+it('a figure that differs from the filed one is no button', () => {
+  const factSources = [
+    { name: 'perShare', value: '19', lang: 'en', before: '', figure: 'EGP 19', after: '' },
+  ];
+  renderFacts(DIVIDEND, 'declared', { factSources });
+  expect(screen.queryByRole('button')).toBeNull();
+});
+
+it("shows the figures of a filing's other action", () => {
+  const otherActions = [
+    { topic: 'dividend', stage: 'declared', titleAr: null, titleEn: 'A dividend', facts: DIVIDEND },
+  ];
+  renderFacts(RESULTS, 'unstated', { otherActions });
+  expect(screen.getByText('EGP 1.90')).toBeOnTheScreen();
 });

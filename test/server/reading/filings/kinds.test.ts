@@ -42,6 +42,12 @@ test.each([
     'The exchange fines Oasis Glass EGP 5,000 for late financial statements',
   ],
   ['بيان من X بخصوص دعوى قضائية', '', 2, 'Oasis Glass – statement on a legal case'],
+  [
+    'X - قرار لجنة القيد',
+    'قررت لجنة القيد قبول التظلم وإلغاء الالتزام المالي البالغ 5000 جنيه',
+    1,
+    'Oasis Glass – listing committee decision on a fine',
+  ],
   ['بيان من X', 'تفيد الشركة بتوقيع عقد توريد', 2, 'Oasis Glass – statement on a contract or agreement'],
   [
     'بيان من X بخصوص سعر السهم',
@@ -81,4 +87,15 @@ test.each([
   ['تقرر أن يكون يوم 28/01/2027 إجازة بدلًا من يوم 25/01/2027', ['2027-01-28']],
 ])('reads the holidays of "%s"', (body, expected) => {
   expect(readFiling({ ar: ['إجازة رسمية بالبورصة', body] }).facts.holidays).toEqual(expected);
+});
+
+test("a statement's title keeps the subject that each language gives", () => {
+  const { text } = deriveFromFiling({
+    ar: ['بيان من X بخصوص تشغيل الفرن الثالث (سوق الشركات الصغيرة والمتوسطة)'],
+    en: ['Release from X Concerning the Third Furnace (SMEs Market)'],
+  });
+  expect(text.title).toEqual({
+    ar: '«الواحة للزجاج» – بيان بشأن تشغيل الفرن الثالث',
+    en: 'Oasis Glass – statement on the Third Furnace',
+  });
 });

@@ -72,6 +72,27 @@ test('words a moved cut-off with its new date', () => {
   expect(text.title.en).toBe('Revised: Oasis Glass – dividend cut-off moved to 27 January');
 });
 
+test('reads a moved date that has no year', () => {
+  const { facts } = readFiling({
+    en: ['Release from X', 'The dividend date was changed to 27/01 instead of 10/02'],
+  });
+  expect(facts).toEqual({ cutOffDate: '2027-01-27', formerDates: { cutOffDate: '2027-02-10' } });
+});
+
+test('reads the new date of an assembly that "was to be held"', () => {
+  const body =
+    'The postponement of the AGM that was to be held on 10/01/2027, thus it will be held on 11/01/2027';
+  expect(readFiling({ en: ['Release from X', body] })).toMatchObject({
+    stage: 'postponed',
+    facts: { date: '2027-01-11' },
+  });
+});
+
+test("does not take a tender offer's minimum for its stake", () => {
+  const body = 'إيداع مشروع عرض شراء إجباري بحد أدنى للتنفيذ عدد 510,000 سهم تمثل 51% من الأسهم';
+  expect(readFiling({ ar: ['بيان من X', body] }).facts).toEqual({ action: 'tender_offer' });
+});
+
 test('a vote against a proposed dividend cancels it', () => {
   expect(
     readFiling({ en: ['Release from X', 'The assembly voted against the proposed dividend'] }).stage,
