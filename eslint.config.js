@@ -26,6 +26,7 @@ const PHONE_SYNTAX_RESTRICTIONS = [
     selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
     message: 'What only a browser needs is handed in from dev/app/browser.',
   },
+  { selector: "JSXAttribute[name.name='aria-live']", message: 'iOS ignores aria-live. Use LiveRegion.' },
 ];
 
 const LUCIDE_INDEX_RESTRICTION = {

@@ -93,10 +93,14 @@ module.exports = {
     ],
     ['expo-calendar', { calendarPermission: CALENDAR_USAGE.en, remindersPermission: false }],
     ['expo-notifications', { icon: require.resolve('./assets/notification-icon.png'), color: BRAND_COLOR }],
-    // Notifee's native core is a Maven repository inside its npm package.
     [
       'expo-build-properties',
-      { android: { extraMavenRepos: [path.join(NOTIFEE_DIRECTORY, 'android/libs')] } },
+      {
+        // Notifee's native core is a Maven repository inside its npm package.
+        android: { extraMavenRepos: [path.join(NOTIFEE_DIRECTORY, 'android/libs')] },
+        // A build with Xcode 27 ends at launch without it. Expo 58 makes it the default.
+        ios: { enableSceneSupport: true },
+      },
     ],
     'expo-font',
     ['expo-secure-store', { faceIDPermission: false }],

@@ -4,6 +4,9 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations';
 
 export const MARKET_TIME_ZONE = 'Africa/Cairo';
 
+/** Pass it when creating a `DateTime` that is formatted. `setLocale` would keep the system's digits and calendar. */
+export const ASCII_LOCALE = 'en-US';
+
 /** A calendar day as `YYYY-MM-DD`. */
 export type IsoDate = string;
 
@@ -28,7 +31,7 @@ class MarketZone extends IANAZone {
 const marketZone = new MarketZone(MARKET_TIME_ZONE);
 
 export function toMarketTime(instant: Date): DateTime {
-  return DateTime.fromJSDate(instant, { zone: marketZone }).setLocale('en-US');
+  return DateTime.fromMillis(instant.getTime(), { zone: marketZone, locale: ASCII_LOCALE });
 }
 
 /** Parses ISO 8601. A time without an offset is Cairo time. */
@@ -46,9 +49,8 @@ export function addDays(day: IsoDate, dayCount: number): IsoDate {
   return parseDay(day).plus({ days: dayCount }).toFormat('yyyy-MM-dd');
 }
 
-/** The fixed locale keeps formatted digits ASCII on a phone that is set to Arabic. */
 export function parseDay(day: IsoDate): DateTime {
-  return DateTime.fromISO(day, { zone: 'utc', locale: 'en-US' });
+  return DateTime.fromISO(day, { zone: 'utc', locale: ASCII_LOCALE });
 }
 
 /** Negative when `endDay` is before `startDay`. */

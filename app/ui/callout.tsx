@@ -4,6 +4,7 @@ import { Icon, type IconSource } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
 import { RADIUS, SPACING, useColors } from './theme';
+import { LiveRegion } from './live-region';
 
 interface CalloutProps {
   icon: IconSource;
@@ -22,6 +23,15 @@ export function Callout({ icon, text, tone = 'brand', maxFontSizeMultiplier }: C
         {text}
       </Text>
     </Row>
+  );
+}
+
+/** A `Callout` for the outcome of an action, which a screen reader announces. */
+export function LiveCallout(props: CalloutProps): ReactNode {
+  return (
+    <LiveRegion role={props.tone === 'warning' ? 'alert' : 'status'} message={props.text}>
+      <Callout {...props} />
+    </LiveRegion>
   );
 }
 

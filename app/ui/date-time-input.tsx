@@ -12,6 +12,7 @@ import { UiOverridesContext } from './overrides';
 import { Text } from './text';
 import { ColorSchemeContext, createThemedStyles, RADIUS, SPACING, useColors } from './theme';
 import { Touchable } from './touchable';
+import { ASCII_LOCALE } from '@egx/rules/market-time';
 
 export interface DateTimeInputProps {
   label: string;
@@ -38,7 +39,7 @@ function NativeDateTimeInput({ label, mode, value, onChange }: DateTimeInputProp
   const [isInlinePickerOpen, setIsInlinePickerOpen] = useState(false);
 
   function selectDate(date: Date): void {
-    onChange(DateTime.fromJSDate(date).setLocale('en-US').toFormat(VALUE_FORMATS[mode]));
+    onChange(DateTime.fromMillis(date.getTime(), { locale: ASCII_LOCALE }).toFormat(VALUE_FORMATS[mode]));
   }
 
   function togglePicker(): void {
@@ -88,6 +89,8 @@ function NativeDateTimeInput({ label, mode, value, onChange }: DateTimeInputProp
           mode={mode}
           display={mode === 'date' ? 'inline' : 'spinner'}
           value={DateTime.fromISO(value).toJSDate()}
+          // An `NSLocale` identifier. Its keywords match the app's own dates.
+          locale={`${language}_EG@calendar=gregorian;numbers=latn`}
           accentColor={colors.brand}
           themeVariant={colorScheme}
           onValueChange={(_event, date) => selectDate(date)}

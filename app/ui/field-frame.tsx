@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { LiveRegion } from './live-region';
 import { getFontScale } from './font-scale';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
@@ -48,21 +48,17 @@ export function FieldFrame({
 
 /** Renders nothing without a message. */
 export function ErrorText({ message }: { message: string | undefined }): ReactNode {
-  useEffect(() => {
-    // iOS has no live regions.
-    if (message && Platform.OS === 'ios')
-      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
-  }, [message]);
-
   if (!message) return null;
   return (
-    <Row role="alert" aria-live="polite" gap="xs" align="flex-start">
-      <Column justify="center" style={{ height: TYPOGRAPHY.label.lineHeight * getFontScale() }}>
-        <Icon source={CircleAlert} size={16} color="critical" />
-      </Column>
-      <Text variant="label" color="critical">
-        {message}
-      </Text>
-    </Row>
+    <LiveRegion role="alert" message={message}>
+      <Row gap="xs" align="flex-start">
+        <Column justify="center" style={{ height: TYPOGRAPHY.label.lineHeight * getFontScale() }}>
+          <Icon source={CircleAlert} size={16} color="critical" />
+        </Column>
+        <Text variant="label" color="critical">
+          {message}
+        </Text>
+      </Row>
+    </LiveRegion>
   );
 }

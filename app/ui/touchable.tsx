@@ -1,14 +1,29 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { MIN_TARGET_SIZE } from './theme';
+import { playHaptic } from '../device/haptics';
+
+const SELECTION_ROLES = ['checkbox', 'radio', 'switch'];
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-/** The base of every control: a minimum target size, and pressed and disabled states. */
-export function Touchable({ role = 'button', style, ...props }: TouchableProps): ReactNode {
+/** The base of every control: a minimum target size, pressed and disabled states, and a haptic for a selection. */
+export function Touchable({ role = 'button', style, onPress, ...props }: TouchableProps): ReactNode {
+  function handlePress(event: GestureResponderEvent): void {
+    if (SELECTION_ROLES.includes(role)) playHaptic('selection');
+    onPress?.(event);
+  }
+
   return (
     <Pressable
       role={role}
@@ -18,6 +33,7 @@ export function Touchable({ role = 'button', style, ...props }: TouchableProps):
         pressed && styles.pressed,
         props.disabled && styles.disabled,
       ]}
+      onPress={handlePress}
       {...props}
     />
   );

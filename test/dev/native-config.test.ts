@@ -40,6 +40,13 @@ test.for(LANGUAGES)('every iOS permission has a text in %s', (language) => {
   expect(texts.map(detectLanguage)).toEqual(usageKeys.map(() => language));
 });
 
+test('iOS adopts the scene life cycle', () => {
+  const { UISceneConfigurations } = config.ios.infoPlist.UIApplicationSceneManifest;
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+    { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+  ]);
+});
+
 test('iOS has the push entitlement', () => {
   expect(config.ios.entitlements).toHaveProperty('aps-environment');
 });

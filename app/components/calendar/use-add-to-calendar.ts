@@ -7,6 +7,7 @@ import { showToast } from '../../ui/toast';
 import { addEntry } from './added-events';
 import type { CalendarEntry } from './calendar-query';
 import { openEntrySheet, useEntrySheet, type AddAttempt } from './sheet-store';
+import { playHaptic } from '../../device/haptics';
 
 export const SUCCESS_MESSAGES: Partial<Record<AddAttempt['outcome'], MessageDescriptor>> = {
   added: msg`Added to your calendar`,
@@ -22,6 +23,7 @@ export function useAddToCalendar(): (entry: CalendarEntry) => void {
 
   function showAttempt(entry: CalendarEntry, attempt: AddAttempt): void {
     const successMessage = SUCCESS_MESSAGES[attempt.outcome];
+    if (attempt.outcome !== 'needs_choice') playHaptic(successMessage ? 'success' : 'error');
     if (successMessage && !useEntrySheet.getState().isOpen) showToast({ message: t(successMessage) });
     else openEntrySheet(entry, attempt);
   }

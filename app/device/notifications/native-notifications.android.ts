@@ -1,9 +1,9 @@
 // The only file that imports Notifee, which is not linked on iOS.
-import { ALERT_CHANNEL_ID, parsePushData } from '@egx/rules/alerts';
+import { ALERT_CHANNEL_ID, parsePushData, type PushData } from '@egx/rules/alerts';
 import { t } from '@lingui/core/macro';
 import notifee, { AndroidImportance, AndroidStyle, EventType, type Event } from '@notifee/react-native';
 import { escape } from 'es-toolkit';
-import { setNotificationHandler, type Notification, type NotificationBehavior } from 'expo-notifications';
+import { addNotificationReceivedListener, type Notification } from 'expo-notifications';
 import { BRAND_COLOR } from '../../brand';
 import { createExpoAdapter, getDeliveryId } from './expo-adapter';
 import type { Notifications } from './notifications';
@@ -19,10 +19,23 @@ const ZERO_HASH_ID = 'f5a5a608';
 export function createNativeNotifications(): Notifications {
   const tapBuffer = createTapBuffer();
   const expoAdapter = createExpoAdapter(tapBuffer);
-  setNotificationHandler({ handleNotification: handleForegroundPush });
+  const receiveListeners = new Set<(data: PushData) => void>();
+
+  async function handleForegroundPush(notification: Notification): Promise<void> {
+    await displayNotification(notification);
+    const data = parsePushData(notification.request.content.data);
+    if (data) receiveListeners.forEach((listener) => listener(data));
+  }
+
+  // The server sends data-only messages, for which expo-notifications skips the `setNotificationHandler` handler.
+  addNotificationReceivedListener((notification) => void handleForegroundPush(notification));
   subscribeToNotifeeTaps(tapBuffer);
   return {
     ...expoAdapter,
+    onReceive(listener) {
+      receiveListeners.add(listener);
+      return () => void receiveListeners.delete(listener);
+    },
     async getPermission() {
       // The app checks the permission before it registers, so the channel exists before the first push.
       await createAlertChannel();
@@ -45,7 +58,7 @@ async function createAlertChannel(): Promise<void> {
   });
 }
 
-async function handleForegroundPush(notification: Notification): Promise<NotificationBehavior> {
+async function displayNotification(notification: Notification): Promise<void> {
   const { identifier, content } = notification.request;
   const body = convertToHtml(content.body ?? '');
   await notifee.displayNotification({
@@ -67,7 +80,6 @@ async function handleForegroundPush(notification: Notification): Promise<Notific
       pressAction: { id: 'default' },
     },
   });
-  return { shouldShowBanner: false, shouldShowList: false, shouldPlaySound: false, shouldSetBadge: false };
 }
 
 /** Notifee parses a title and a body as HTML. */

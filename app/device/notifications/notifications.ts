@@ -25,7 +25,7 @@ export interface Notifications {
   unregisterDevice: () => Promise<void>;
   dismissNotifications: () => Promise<void>;
   onTokenChange: (listener: () => void) => Unsubscribe;
-  /** Reports the pushes that arrive while the app is in the foreground. */
+  /** Reports the pushes that are displayed while the app is in the foreground. */
   onReceive: (listener: (data: PushData) => void) => Unsubscribe;
   /** Reports each tap once to a single listener, also a tap from before it subscribed. */
   onTap: (listener: (data: PushData) => void) => Unsubscribe;

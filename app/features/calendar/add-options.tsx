@@ -10,7 +10,6 @@ import Globe from 'lucide-react-native/icons/globe';
 import Settings from 'lucide-react-native/icons/settings';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { selectCalendar, useAddedEvents, useIsAdded } from '../../components/calendar/added-events';
 import type { CalendarEntry } from '../../components/calendar/calendar-query';
 import type { AddAttempt } from '../../components/calendar/sheet-store';
@@ -19,7 +18,7 @@ import type { WritableCalendar } from '../../device/device-calendar';
 import { useLanguage } from '../../i18n/language';
 import { useServices } from '../../services';
 import { Button } from '../../ui/button';
-import { Callout } from '../../ui/callout';
+import { LiveCallout } from '../../ui/callout';
 import { ListCard } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { SectionHeading } from '../../ui/screen';
@@ -70,11 +69,7 @@ function AddButton({ entry, attempt }: AddOptionsProps): ReactNode {
 
   return (
     <>
-      {successMessage && (
-        <View role="status" aria-live="polite">
-          <Callout icon={Check} text={t(successMessage)} />
-        </View>
-      )}
+      {successMessage && <LiveCallout icon={Check} text={t(successMessage)} />}
       <Button
         variant={isAdded ? 'secondary' : 'primary'}
         icon={CalendarPlus}
@@ -95,11 +90,7 @@ function AddButton({ entry, attempt }: AddOptionsProps): ReactNode {
 }
 
 function Warning({ text }: { text: string }): ReactNode {
-  return (
-    <View role="alert" aria-live="assertive">
-      <Callout tone="warning" icon={CircleAlert} text={text} />
-    </View>
-  );
+  return <LiveCallout tone="warning" icon={CircleAlert} text={text} />;
 }
 
 function PermissionExplanation(): ReactNode {

@@ -12,6 +12,9 @@ import { ChipGroup } from '../../ui/chip';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { LinkRow } from './link-row';
+import ShareIcon from 'lucide-react-native/icons/share';
+import { Button } from '../../ui/button';
+import { AutomaticDatesRow } from './automatic-dates-row';
 
 export function SubscriptionSheet(props: { isOpen: boolean; onClose: () => void }): ReactNode {
   const { t } = useLingui();
@@ -24,16 +27,23 @@ export function SubscriptionSheet(props: { isOpen: boolean; onClose: () => void 
 
 function SubscriptionOptions(): ReactNode {
   const { t } = useLingui();
-  const { apiUrl } = useServices();
+  const { apiUrl, sharing } = useServices();
   const language = useLanguage();
   const symbols = useFollowedSymbols();
   const [isWatchlistOnly, setIsWatchlistOnly] = useState(false);
   const symbolParameter = isWatchlistOnly ? `&symbols=${symbols.join(',')}` : '';
   const feedUrl = `${apiUrl}/calendar.ics?lang=${language}${symbolParameter}`;
   const webcalUrl = feedUrl.replace(/^https?:/, 'webcal:');
+  // Google's Android app claims the subscription link and then fails, and no app there handles `webcal:`.
+  const canSubscribe = Platform.OS !== 'android';
   return (
     <>
-      <Text color="muted">{t`Subscribe once, and your calendar app fetches new and changed dates by itself.`}</Text>
+      {!canSubscribe && <AutomaticDatesRow />}
+      <Text color="muted">
+        {canSubscribe
+          ? t`Subscribe once, and your calendar app fetches new and changed dates by itself.`
+          : t`For dates that update while the app is closed, open Google Calendar on a computer, choose “Add calendar”, then “From URL”, and paste the link below.`}
+      </Text>
       {symbols.length > 0 && (
         <ChipGroup
           label={t`Dates to include`}
@@ -50,22 +60,29 @@ function SubscriptionOptions(): ReactNode {
           {t`The link names the stocks that you follow now. Subscribe again when your list changes.`}
         </Text>
       )}
-      <ListCard>
-        <LinkRow
-          icon={Globe}
-          title={t`Google Calendar`}
-          url={`https://calendar.google.com/calendar/render?cid=${encodeURIComponent(webcalUrl)}`}
-        />
-        {Platform.OS !== 'android' && (
+      {canSubscribe && (
+        <ListCard>
+          <LinkRow
+            icon={Globe}
+            title={t`Google Calendar`}
+            url={`https://calendar.google.com/calendar/render?cid=${encodeURIComponent(webcalUrl)}`}
+          />
+
           <LinkRow icon={Calendar} title={t`This device’s calendar app`} url={webcalUrl} />
-        )}
-      </ListCard>
+        </ListCard>
+      )}
       <Card>
         <Text variant="caption" color="muted">{t`Or copy this link into any calendar app`}</Text>
         <Text variant="label" language="en" align={language === 'en' ? 'start' : 'end'} selectable>
           {feedUrl}
         </Text>
       </Card>
+      <Button
+        variant="secondary"
+        icon={ShareIcon}
+        label={t`Share the link`}
+        onPress={() => void sharing.shareText(feedUrl)}
+      />
     </>
   );
 }

@@ -8,6 +8,8 @@ import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useIsFocused } from 'expo-router';
+import { LiveRegion } from '../../ui/live-region';
 
 export function NewEventsPill({
   eventCount,
@@ -19,14 +21,18 @@ export function NewEventsPill({
   const { t } = useLingui();
   const styles = useStyles();
   const opacity = useTransitionValue(1, 0);
+  const isFocused = useIsFocused();
+  const label = t`${plural(eventCount, { one: '# new event', other: '# new events' })}`;
   return (
-    <Animated.View aria-live="polite" style={[styles.container, { opacity }]}>
-      <Touchable style={styles.pill} onPress={onPress}>
-        <Icon source={ArrowUp} size={18} color="onBrand" />
-        <Text variant="labelStrong" color="onBrand">
-          {t`${plural(eventCount, { one: '# new event', other: '# new events' })}`}
-        </Text>
-      </Touchable>
+    <Animated.View style={[styles.container, { opacity }]}>
+      <LiveRegion message={isFocused ? label : null}>
+        <Touchable style={styles.pill} onPress={onPress}>
+          <Icon source={ArrowUp} size={18} color="onBrand" />
+          <Text variant="labelStrong" color="onBrand">
+            {label}
+          </Text>
+        </Touchable>
+      </LiveRegion>
     </Animated.View>
   );
 }

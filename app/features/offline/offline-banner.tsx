@@ -19,7 +19,7 @@ export function OfflineBanner(): ReactNode {
 
   const time = updatedAt && formatTimestamp(updatedAt, today);
   return (
-    <View aria-live="polite" style={styles.banner}>
+    <View style={styles.banner}>
       <Callout
         icon={WifiOff}
         tone="warning"

@@ -2,8 +2,8 @@ import { useLingui } from '@lingui/react/macro';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Info from 'lucide-react-native/icons/info';
-import { useEffect, type ReactNode } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import type { ReactNode } from 'react';
+import { useBackButton } from '../../device/back-button';
 import { Button } from '../../ui/button';
 import { ListCard } from '../../ui/card';
 import { BackHeader } from '../../ui/header';
@@ -15,15 +15,7 @@ import { ImportanceLegend } from './importance-legend';
 
 export function NoticeStep({ onBack, onNext }: { onBack: () => void; onNext: () => void }): ReactNode {
   const { t } = useLingui();
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onBack]);
+  useBackButton(onBack);
 
   return (
     <Screen>

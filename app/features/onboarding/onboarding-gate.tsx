@@ -18,7 +18,9 @@ export function OnboardingGate({ children }: PropsWithChildren): ReactNode {
         <NoticeStep onBack={() => setOnboardingStep('language')} onNext={() => setOnboardingStep('stocks')} />
       );
     case 'stocks':
-      return <StocksStep onNext={() => setOnboardingStep('done')} />;
+      return (
+        <StocksStep onBack={() => setOnboardingStep('notice')} onNext={() => setOnboardingStep('done')} />
+      );
     case 'done':
       return children;
   }

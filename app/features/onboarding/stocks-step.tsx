@@ -9,6 +9,7 @@ import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { MAX_TITLE_FONT_SCALE, SPACING } from '../../ui/theme';
 import { StockPicker } from '../pick-stocks/stock-picker';
+import { useBackButton } from '../../device/back-button';
 
 /** Two buttons fit in one row at a width of 320, at any text size. */
 const BUTTON_PROPS = {
@@ -16,9 +17,10 @@ const BUTTON_PROPS = {
   style: { flexGrow: 1, paddingHorizontal: SPACING.sm },
 };
 
-export function StocksStep({ onNext }: { onNext: () => void }): ReactNode {
+export function StocksStep({ onBack, onNext }: { onBack: () => void; onNext: () => void }): ReactNode {
   const { t } = useLingui();
   const stockCount = useWatchItems().length;
+  useBackButton(onBack);
   return (
     <Screen>
       <TitleHeader title={t`Pick your stocks`} />

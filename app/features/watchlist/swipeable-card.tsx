@@ -10,6 +10,7 @@ import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
 import type { TouchableProps } from '../../ui/touchable';
+import { playHaptic } from '../../device/haptics';
 
 const REMOVE_DISTANCE = 110;
 const SPRING = { mass: 1, stiffness: 600, damping: 40 };
@@ -32,6 +33,7 @@ export function SwipeableCard({ onRemove, ...cardProps }: SwipeableCardProps): R
         leftThreshold={isRtl ? REMOVE_DISTANCE : undefined}
         rightThreshold={isRtl ? undefined : REMOVE_DISTANCE}
         animationOptions={SPRING}
+        onSwipeableWillOpen={() => playHaptic('selection')}
         onSwipeableOpen={onRemove}
         containerStyle={styles.container}
       >

@@ -102,6 +102,7 @@ export function WatchlistBody({
         )}
         onDragEnd={({ key, toIndex }) => moveWatchItem(key, toIndex)}
         customHandle
+        hapticsEnabled
         dragActivationDelay={isEditing ? 0 : LONG_PRESS_MS}
         scrollableRef={scrollRef}
         rowGap={SPACING.sm}

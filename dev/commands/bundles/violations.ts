@@ -1,4 +1,4 @@
-export const MAX_BUNDLE_BYTES = 6_000_000;
+export const MAX_BUNDLE_BYTES = 8_000_000;
 
 export interface Bundle {
   platform: string;

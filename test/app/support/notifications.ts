@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 export const EVENT_ID = '0b7e1c52-6f0e-4c3b-9d55-2f6a8f3f7a10';
 export const PUSH_DATA = { kind: 'event', eventId: EVENT_ID };
 
@@ -35,4 +37,15 @@ export function createNotification({ date = 1000, ...content } = {}) {
 /** Calls the listener that was last passed to the mock function `addListener`. */
 export function emitEvent(addListener, event) {
   return addListener.mock.lastCall[0](event);
+}
+
+/**
+ * Delivers a push to the open app as the native module does, and returns the handler's behavior. Android's
+ * `NotificationsHandler.kt` calls no handler for a data-only message, which is what the server sends.
+ */
+export async function deliverForegroundPush(notification) {
+  const { addNotificationReceivedListener, setNotificationHandler } = jest.requireMock('expo-notifications');
+  for (const [listener] of addNotificationReceivedListener.mock.calls) listener(notification);
+  await new Promise((resolve) => setTimeout(resolve));
+  if (Platform.OS === 'ios') return setNotificationHandler.mock.lastCall[0].handleNotification(notification);
 }

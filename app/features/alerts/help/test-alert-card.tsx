@@ -3,13 +3,12 @@ import { useLingui } from '@lingui/react/macro';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Check from 'lucide-react-native/icons/check';
 import { useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useMutation } from 'urql';
 import { describeRequestError } from '../../../api/errors';
 import { graphql } from '../../../api/graphql';
 import { useServices } from '../../../services';
 import { Button } from '../../../ui/button';
-import { Callout } from '../../../ui/callout';
+import { LiveCallout } from '../../../ui/callout';
 import { Card } from '../../../ui/card';
 import { ErrorText } from '../../../ui/field-frame';
 import { Text } from '../../../ui/text';
@@ -64,13 +63,11 @@ export function TestAlertCard(): ReactNode {
       />
       {error && !fetching && <ErrorText message={describeRequestError(error)} />}
       {data && !fetching && (
-        <View aria-live="polite">
-          <TestOutcome
-            result={data.sendTestAlert}
-            hasArrived={hasArrived}
-            isDelayed={operation?.variables.delaySeconds === DELAY_SECONDS}
-          />
-        </View>
+        <TestOutcome
+          result={data.sendTestAlert}
+          hasArrived={hasArrived}
+          isDelayed={operation?.variables.delaySeconds === DELAY_SECONDS}
+        />
       )}
     </Card>
   );
@@ -85,7 +82,7 @@ interface TestOutcomeProps {
 /** Reports success only when the push has reached this phone: the server knows only that it queued one. */
 function TestOutcome({ result, hasArrived, isDelayed }: TestOutcomeProps): ReactNode {
   const { t } = useLingui();
-  if (hasArrived) return <Callout icon={Check} text={t`The test alert reached this phone.`} />;
+  if (hasArrived) return <LiveCallout icon={Check} text={t`The test alert reached this phone.`} />;
   if (result === 'no_device') {
     return (
       <ErrorText
@@ -97,7 +94,7 @@ function TestOutcome({ result, hasArrived, isDelayed }: TestOutcomeProps): React
     return <ErrorText message={t`Not sent: sending is paused on our side. Try again later.`} />;
   }
   return (
-    <Callout
+    <LiveCallout
       icon={BellRing}
       text={
         isDelayed

@@ -17,6 +17,7 @@ import type { Chart, ChartQuote } from './chart-data';
 import { ChartPlot, PLOT_HEIGHT, PLOT_PADDING } from './chart-plot';
 import { MarkerButtons } from './marker-buttons';
 import { computeMarkers } from './markers';
+import { playHaptic } from '../../../device/haptics';
 
 const SCRUB_ACTIVATION_DISTANCE = 6;
 const PRICE_ADJUSTING_ACTIONS = ['bonus', 'split', 'rights'];
@@ -60,6 +61,7 @@ export function PriceChart({
   const scrubGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-SCRUB_ACTIVATION_DISTANCE, SCRUB_ACTIVATION_DISTANCE])
+    .onStart(() => playHaptic('selection'))
     .onUpdate(({ x }) => setCursorIndex(Math.round(clamp(x / width, 0, 1) * (points.length - 1))))
     .onFinalize(() => setCursorIndex(-1));
 

@@ -2,7 +2,7 @@ import { createNativeNotifications } from '@egx/app/device/notifications/native-
 import notifee from '@notifee/react-native';
 import * as expo from 'expo-notifications';
 import { Platform } from 'react-native';
-import { createNotification, emitEvent, PUSH_DATA } from '../../support/notifications';
+import { createNotification, deliverForegroundPush, emitEvent, PUSH_DATA } from '../../support/notifications';
 
 jest.mock('expo-notifications', () =>
   jest.requireActual('../../support/notifications').createExpoNotificationsMock(),
@@ -19,17 +19,22 @@ beforeEach(() => jest.clearAllMocks());
 
 it('displays a foreground push with exactly one library', async () => {
   createNativeNotifications();
-  const [{ handleNotification }] = expo.setNotificationHandler.mock.lastCall;
-  const behavior = await handleNotification(createNotification());
+  const behavior = await deliverForegroundPush(createNotification());
 
   const isIos = Platform.OS === 'ios';
-  expect(behavior).toMatchObject({ shouldShowBanner: isIos, shouldShowList: isIos, shouldPlaySound: isIos });
+  const iosBehavior = {
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  };
+  expect(behavior).toEqual(isIos ? iosBehavior : undefined);
   expect(notifee.displayNotification).toHaveBeenCalledTimes(isIos ? 0 : 1);
 });
 
-it('reports a foreground push', () => {
+it('reports a foreground push', async () => {
   createNativeNotifications().onReceive(listener);
-  emitEvent(expo.addNotificationReceivedListener, createNotification());
+  await deliverForegroundPush(createNotification());
   expect(listener.mock.calls).toEqual([[PUSH_DATA]]);
 });
 

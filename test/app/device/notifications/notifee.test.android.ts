@@ -2,7 +2,13 @@ import { createNativeNotifications } from '@egx/app/device/notifications/native-
 import { updatePreferences } from '@egx/app/stores/preferences';
 import notifee, { AndroidImportance, EventType } from '@notifee/react-native';
 import * as expo from 'expo-notifications';
-import { createNotification, emitEvent, EVENT_ID, PUSH_DATA } from '../../support/notifications';
+import {
+  createNotification,
+  deliverForegroundPush,
+  emitEvent,
+  EVENT_ID,
+  PUSH_DATA,
+} from '../../support/notifications';
 
 jest.mock('expo-notifications', () =>
   jest.requireActual('../../support/notifications').createExpoNotificationsMock(),
@@ -15,7 +21,7 @@ const listener = jest.fn();
 /** Returns the notification that Notifee is asked to display for a foreground push. */
 async function displayPush(content = {}) {
   createNativeNotifications();
-  await expo.setNotificationHandler.mock.lastCall[0].handleNotification(createNotification(content));
+  await deliverForegroundPush(createNotification(content));
   return notifee.displayNotification.mock.lastCall[0];
 }
 
@@ -67,6 +73,13 @@ describe('a foreground notification', () => {
   it('has the tag and numeric id that expo-notifications uses in the background', async () => {
     const { id, android } = await displayPush();
     expect([android.tag, computeJavaHashCode(id)]).toEqual([EVENT_ID, 0]);
+  });
+
+  it('is not reported as received before it is displayed', async () => {
+    notifee.displayNotification.mockReturnValueOnce(new Promise(() => {}));
+    createNativeNotifications().onReceive(listener);
+    await deliverForegroundPush(createNotification());
+    expect(listener).not.toHaveBeenCalled();
   });
 
   it('keeps markup as text, and keeps line breaks', async () => {
