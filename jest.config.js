@@ -8,6 +8,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-native',
   '(jest-)?expo',
   '@expo',
+  '@lodev09',
   '@notifee',
   'lucide-react-native',
   'error-stack-parser-es',

@@ -2,14 +2,15 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { DirectionView } from './direction-view';
 import { createThemedStyles, MAX_COLUMN_WIDTH } from './theme';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 /** The root view. It sets the layout direction and keeps a phone's column in a wide window. */
 export function AppFrame({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
   return (
-    <GestureHandlerRootView style={styles.window}>
+    <KeyboardProvider preload={false}><GestureHandlerRootView style={styles.window}>
       <DirectionView style={styles.column}>{children}</DirectionView>
-    </GestureHandlerRootView>
+    </GestureHandlerRootView></KeyboardProvider>
   );
 }
 

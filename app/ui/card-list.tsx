@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { UiOverridesContext } from './overrides';
 import { RefreshControl } from './refresh-control';
 import { SPACING } from './theme';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 const KEYBOARD_PROPS = { keyboardDismissMode: 'on-drag', keyboardShouldPersistTaps: 'handled' } as const;
 
@@ -52,7 +53,7 @@ export function CardList<Item>({
     [renderItem],
   );
   return (
-    <LegendList
+    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.list}><LegendList
       ref={ref}
       data={items}
       extraData={renderCell}
@@ -74,7 +75,7 @@ export function CardList<Item>({
       style={styles.list}
       contentContainerStyle={{ paddingBottom }}
       refreshControl={onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}
-    />
+    /></KeyboardAvoidingView>
   );
 }
 

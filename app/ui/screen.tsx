@@ -1,30 +1,37 @@
 import { createContext, use, type PropsWithChildren, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from './text';
 import { createThemedStyles, SPACING } from './theme';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+/** The space between a focused field and the keyboard. It shows the field's error and the next control. */
+export const FOCUSED_FIELD_MARGIN = 96;
 
 /** What every screen shows above its header. */
 export const ScreenBannerContext = createContext<ReactNode>(null);
 
-/** The root of every screen. It keeps its content clear of the status bar and the keyboard. */
+/** The root of every screen. It keeps its content clear of the status bar. */
 export function Screen({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
   const paddingTop = useSafeAreaInsets().top;
   return (
-    <KeyboardAvoidingView role="main" behavior="padding" style={[styles.screen, { paddingTop }]}>
+    <View role="main" style={[styles.screen, { paddingTop }]}>
       {use(ScreenBannerContext)}
       {children}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
-/** A screen's scrolling body, with the standard gutters and gaps. */
+/** A screen's scrolling body, with the standard gutters and gaps. It scrolls a focused field above the keyboard. */
 export function ScreenScroll({ contentContainerStyle, ...props }: ScrollViewProps): ReactNode {
   const styles = useStyles();
-  const paddingBottom = useSafeAreaInsets().bottom + SPACING.xl;
+  const paddingBottom = useSafeAreaInsets().bottom + SPACING.md;
   return (
-    <ScrollView
+    <KeyboardAwareScrollView
+      // Unlike the default mode, it also centres an empty state in the space above the keyboard.
+      mode="layout"
+      bottomOffset={FOCUSED_FIELD_MARGIN}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}
       {...props}

@@ -1,18 +1,18 @@
 import { useLingui } from '@lingui/react/macro';
+import { TrueSheet, type SheetDetent } from '@lodev09/react-native-true-sheet';
 import X from 'lucide-react-native/icons/x';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
-import { useTransitionValue } from './animation';
+import { useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { DirectionView } from './direction-view';
 import { useHasLargeText } from './font-scale';
 import { IconButton } from './icon-button';
 import { Row } from './layout';
-import { ScreenScroll } from './screen';
+import { FOCUSED_FIELD_MARGIN } from './screen';
 import { Text } from './text';
-import { createThemedStyles, MAX_COLUMN_WIDTH, RADIUS, SPACING } from './theme';
-import { useModalQueue } from './use-modal-queue';
+import { MAX_COLUMN_WIDTH, RADIUS, SPACING, useColors } from './theme';
+import { useSheetPresentation } from './use-sheet-presentation';
 
-const SLIDE_DISTANCE = 120;
+const DETENTS: SheetDetent[] = ['auto'];
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -20,14 +20,16 @@ interface SheetProps extends PropsWithChildren {
   onClose: () => void;
 }
 
-/** A modal bottom sheet. The scrim, the close button and Android's Back all call `onClose`. */
+/** The platform's bottom sheet, as high as its content. A drag, the scrim, Close and Android's Back call `onClose`. */
 export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactNode {
   const { t } = useLingui();
-  const styles = useStyles();
-  const isVisible = useModalQueue(isOpen);
-  const translateY = useTransitionValue(isVisible ? 0 : SLIDE_DISTANCE, SLIDE_DISTANCE);
+  const colors = useColors();
+  const scrollRef = useRef<ScrollView>(null);
+  const { isMounted, key, sheetRef, handleWillPresent, handleDidDismiss } = useSheetPresentation(isOpen, onClose);
   // With large text the header scrolls, because a fixed one would leave little space for the content.
   const hasLargeText = useHasLargeText();
+  if (!isMounted) return null;
+
   const header = (
     <Row justify="space-between" style={styles.header}>
       <Text role="heading" variant="headline">
@@ -37,46 +39,44 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactNo
     </Row>
   );
   return (
-    <Modal
-      visible={isVisible}
-      aria-label={title}
-      animationType="fade"
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
+    <TrueSheet
+      key={key}
+      ref={sheetRef}
+      detents={DETENTS}
+      initialDetentIndex={0}
+      cornerRadius={RADIUS.xl}
+      maxContentWidth={MAX_COLUMN_WIDTH}
+      backgroundStyle={{ backgroundColor: colors.card }}
+      scrollableRef={scrollRef}
+      scrollableOptions={{ keyboardScrollOffset: FOCUSED_FIELD_MARGIN }}
+      accessibilityOptions={{
+        paneTitle: title,
+        grabberLabel: t`Drag handle`,
+        grabberHint: t`Drag down to close`,
+        collapsedValue: title,
+        expandedValue: title,
+      }}
+      header={hasLargeText ? undefined : <DirectionView style={styles.fixedHeader}>{header}</DirectionView>}
+      style={styles.body}
+      onWillPresent={handleWillPresent}
+      onDidDismiss={handleDidDismiss}
     >
-      <DirectionView style={styles.scrim}>
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-        <KeyboardAvoidingView behavior="padding" style={styles.container}>
-          <Animated.View
-            onAccessibilityEscape={onClose}
-            style={[styles.panel, { transform: [{ translateY }] }]}
-          >
-            {!hasLargeText && <View style={styles.fixedHeader}>{header}</View>}
-            <ScreenScroll>
-              {hasLargeText && header}
-              {children}
-            </ScreenScroll>
-          </Animated.View>
-        </KeyboardAvoidingView>
-      </DirectionView>
-    </Modal>
+      <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+        <DirectionView style={[styles.content, !isOpen && styles.closing]}>
+          {hasLargeText && header}
+          {children}
+        </DirectionView>
+      </ScrollView>
+    </TrueSheet>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
-  container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  panel: {
-    width: '100%',
-    maxWidth: MAX_COLUMN_WIDTH,
-    maxHeight: '88%',
-    borderTopLeftRadius: RADIUS.xl,
-    borderTopRightRadius: RADIUS.xl,
-    backgroundColor: colors.card,
-  },
+const styles = StyleSheet.create({
   // The negative margin cancels the padding inside the close button.
-  header: { marginEnd: -SPACING.sm, paddingTop: SPACING.sm },
+  header: { marginEnd: -SPACING.sm, paddingTop: SPACING.lg },
   fixedHeader: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
-}));
+  body: { flexShrink: 1 },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
+  // A second tap must not repeat the action that closed the sheet.
+  closing: { pointerEvents: 'none' },
+});

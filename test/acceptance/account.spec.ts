@@ -20,7 +20,7 @@ test.beforeEach(async ({ context, page, server }) => {
 });
 
 async function confirmWithPassword(page, confirmLabel) {
-  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await page.getByRole('textbox', { name: 'Password', exact: true }).fill(PASSWORD);
   await page.getByRole('button', { name: confirmLabel }).click();
 }
 

@@ -34,7 +34,7 @@ async function tapAddToCalendar(page, standInMode) {
 async function addToGoogleCalendar(page) {
   await tapAddToCalendar(page, 'granted');
   await getButton(page, 'Google account calendar').click();
-  await expect(page.getByText('Added to your calendar')).toBeVisible();
+  await expect(page.getByRole('status')).toHaveText('Added to your calendar');
 }
 
 test('acceptance 9: a denied permission shows an explanation with a Settings link and writes nothing', async ({
@@ -52,7 +52,7 @@ test('acceptance 10: a dividend cut-off that is added twice gives one calendar e
   await addToGoogleCalendar(page);
   await getButton(page, 'Add to calendar').dblclick();
 
-  await expect(page.getByText('Already in your calendar')).toBeVisible();
+  await expect(page.getByRole('status')).toHaveText('Already in your calendar');
   expect(await readDeviceEvents(page)).toMatchObject([
     { calendarId: 'google', date: '2027-01-19', time: null },
   ]);

@@ -5,6 +5,7 @@ import { graphql } from '../../api/graphql';
 import { openEvent } from '../../navigation/open-event';
 import { openReviewEvent } from '../../navigation/review-routes';
 import { getViewer } from '../../stores/session-store';
+import { closeSheets } from '../../ui/sheet-queue';
 
 const MarkEventAlertsReadMutation = graphql(`
   mutation MarkEventAlertsRead($eventId: ID!) {
@@ -17,6 +18,7 @@ const MarkEventAlertsReadMutation = graphql(`
 
 /** Opens the event of a tapped notification on top of the feed. */
 export function openAlert(client: Client, { kind, eventId }: PushData): void {
+  closeSheets();
   // The reminder of a manual calendar entry has no event. The inbox links to the entry.
   if (!eventId && kind === 'cut_off_reminder') router.navigate('/alerts');
   if (!eventId) return;

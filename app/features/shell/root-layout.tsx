@@ -13,12 +13,18 @@ import { CalendarSync } from '../calendar/calendar-sync';
 import { EntrySheetHost } from '../calendar/entry-sheet';
 import { OfflineProvider } from '../offline/offline-provider';
 import { OnboardingGate } from '../onboarding/onboarding-gate';
+import { Linking } from 'react-native';
+import { closeSheets } from '../../ui/sheet-queue';
 
 export function RootLayout(): ReactNode {
   const direction = useDirection();
   const colors = useColors();
   const client = useClient();
   useEffect(() => startAccountSync(client), [client]);
+  useEffect(() => {
+    const subscription = Linking.addEventListener('url', closeSheets);
+    return () => subscription.remove();
+  }, []);
   return (
     <LocaleProvider direction={direction}>
       <OfflineProvider>

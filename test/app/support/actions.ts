@@ -9,7 +9,7 @@ import {
   within,
 } from '@testing-library/react-native';
 import { DateTime } from 'luxon';
-import { Modal } from 'react-native';
+import { TrueSheet } from '@lodev09/react-native-true-sheet';
 
 const VIEW_LAYOUT = { x: 0, y: 0, width: 360, height: 240 };
 
@@ -20,8 +20,8 @@ export function advanceTime(durationMs) {
 
 /** Returns the queries for what the user can reach: the open sheet, or else the screen. */
 export function withinTopLayer() {
-  const openModal = screen.UNSAFE_queryAllByType(Modal).find(({ props }) => props.visible);
-  return openModal ? within(openModal) : screen;
+  const openSheet = screen.UNSAFE_queryByType(TrueSheet);
+  return openSheet ? within(openSheet) : screen;
 }
 
 export async function pressElement(element) {
