@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconSource } from './icon';
 import { Row } from './layout';
+import { LiveRegion } from './live-region';
 import { Text } from './text';
 import { RADIUS, SPACING, useColors } from './theme';
-import { LiveRegion } from './live-region';
 
 interface CalloutProps {
   icon: IconSource;

@@ -2,11 +2,11 @@ import { SECOND_MS } from '@egx/rules/durations';
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { use, useCallback, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { UiOverridesContext } from './overrides';
 import { RefreshControl } from './refresh-control';
 import { SPACING } from './theme';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 const KEYBOARD_PROPS = { keyboardDismissMode: 'on-drag', keyboardShouldPersistTaps: 'handled' } as const;
 
@@ -53,29 +53,31 @@ export function CardList<Item>({
     [renderItem],
   );
   return (
-    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.list}><LegendList
-      ref={ref}
-      data={items}
-      extraData={renderCell}
-      keyExtractor={getKey}
-      getItemType={getType}
-      renderItem={renderCell}
-      recycleItems={false}
-      estimatedItemSize={estimatedItemHeight}
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
-      onEndReached={onEndReached}
-      onEndReachedThreshold={1}
-      viewabilityConfig={onItemsViewed && VIEWABILITY_CONFIG}
-      onViewableItemsChanged={
-        onItemsViewed &&
-        (({ viewableItems }) => onItemsViewed(viewableItems.map(({ item }: { item: Item }) => item)))
-      }
-      {...listKeyboardProps}
-      style={styles.list}
-      contentContainerStyle={{ paddingBottom }}
-      refreshControl={onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}
-    /></KeyboardAvoidingView>
+    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.list}>
+      <LegendList
+        ref={ref}
+        data={items}
+        extraData={renderCell}
+        keyExtractor={getKey}
+        getItemType={getType}
+        renderItem={renderCell}
+        recycleItems={false}
+        estimatedItemSize={estimatedItemHeight}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        onEndReached={onEndReached}
+        onEndReachedThreshold={1}
+        viewabilityConfig={onItemsViewed && VIEWABILITY_CONFIG}
+        onViewableItemsChanged={
+          onItemsViewed &&
+          (({ viewableItems }) => onItemsViewed(viewableItems.map(({ item }: { item: Item }) => item)))
+        }
+        {...listKeyboardProps}
+        style={styles.list}
+        contentContainerStyle={{ paddingBottom }}
+        refreshControl={onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}
+      />
+    </KeyboardAvoidingView>
   );
 }
 

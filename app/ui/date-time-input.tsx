@@ -1,4 +1,5 @@
 import { formatDate, formatTime } from '@egx/rules/format-date';
+import { ASCII_LOCALE } from '@egx/rules/market-time';
 import { useLingui } from '@lingui/react/macro';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import X from 'lucide-react-native/icons/x';
@@ -12,7 +13,6 @@ import { UiOverridesContext } from './overrides';
 import { Text } from './text';
 import { ColorSchemeContext, createThemedStyles, RADIUS, SPACING, useColors } from './theme';
 import { Touchable } from './touchable';
-import { ASCII_LOCALE } from '@egx/rules/market-time';
 
 export interface DateTimeInputProps {
   label: string;

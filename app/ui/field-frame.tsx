@@ -1,9 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { LiveRegion } from './live-region';
 import { getFontScale } from './font-scale';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
+import { LiveRegion } from './live-region';
 import { Text } from './text';
 import { TYPOGRAPHY } from './theme';
 

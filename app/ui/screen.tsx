@@ -1,9 +1,9 @@
 import { createContext, use, type PropsWithChildren, type ReactNode } from 'react';
 import { View, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from './text';
 import { createThemedStyles, SPACING } from './theme';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 /** The space between a focused field and the keyboard. It shows the field's error and the next control. */
 export const FOCUSED_FIELD_MARGIN = 96;

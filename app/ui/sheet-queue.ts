@@ -17,7 +17,8 @@ export function useSheetQueue(isQueued: boolean, onClose: () => void): boolean {
     if (!isQueued) return;
     const sheet: QueuedSheet = { id, closeSheet: () => handleClose() };
     useQueueStore.setState(({ sheets }) => ({ sheets: [...sheets, sheet] }));
-    return () => useQueueStore.setState(({ sheets }) => ({ sheets: sheets.filter((other) => other !== sheet) }));
+    return () =>
+      useQueueStore.setState(({ sheets }) => ({ sheets: sheets.filter((other) => other !== sheet) }));
   }, [isQueued, id]);
 
   return useQueueStore(({ sheets }) => sheets[0]?.id === id);

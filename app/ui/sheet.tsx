@@ -25,7 +25,10 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactNo
   const { t } = useLingui();
   const colors = useColors();
   const scrollRef = useRef<ScrollView>(null);
-  const { isMounted, key, sheetRef, handleWillPresent, handleDidDismiss } = useSheetPresentation(isOpen, onClose);
+  const { isMounted, key, sheetRef, handleWillPresent, handleDidDismiss } = useSheetPresentation(
+    isOpen,
+    onClose,
+  );
   // With large text the header scrolls, because a fixed one would leave little space for the content.
   const hasLargeText = useHasLargeText();
   if (!isMounted) return null;

@@ -7,8 +7,8 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { MIN_TARGET_SIZE } from './theme';
 import { playHaptic } from '../device/haptics';
+import { MIN_TARGET_SIZE } from './theme';
 
 const SELECTION_ROLES = ['checkbox', 'radio', 'switch'];
 

@@ -1,13 +1,13 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
+import { playHaptic } from '../../device/haptics';
 import { useLanguage } from '../../i18n/language';
 import { useServices } from '../../services';
 import { showToast } from '../../ui/toast';
 import { addEntry } from './added-events';
 import type { CalendarEntry } from './calendar-query';
 import { openEntrySheet, useEntrySheet, type AddAttempt } from './sheet-store';
-import { playHaptic } from '../../device/haptics';
 
 export const SUCCESS_MESSAGES: Partial<Record<AddAttempt['outcome'], MessageDescriptor>> = {
   added: msg`Added to your calendar`,

@@ -2,10 +2,10 @@ import { getTicker } from '@egx/rules/format';
 import { useLingui } from '@lingui/react/macro';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
+import { playHaptic } from '../../device/haptics';
 import { useWatchItem } from '../../stores/watchlist-store';
 import { IconButton } from '../../ui/icon-button';
 import { followStock, unfollowStock, type CompanyReference } from './follow-actions';
-import { playHaptic } from '../../device/haptics';
 
 export function FollowButton({ company }: { company: CompanyReference }): ReactNode {
   const { t } = useLingui();

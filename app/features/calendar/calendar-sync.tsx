@@ -6,8 +6,8 @@ import { onResume } from '../../device/connectivity';
 import { useLanguage } from '../../i18n/language';
 import { useServices } from '../../services';
 import { useSavedData } from '../../stores/saved-result';
-import { useToday } from '../../ui/today';
 import { useWatchItems } from '../../stores/watchlist-store';
+import { useToday } from '../../ui/today';
 import { addNewEntries, useAutomaticDates } from './automatic-dates';
 
 /** Keeps the cached entries, and the events that the user added, current on whichever screen the app is. */

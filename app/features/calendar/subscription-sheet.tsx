@@ -1,20 +1,20 @@
 import { useLingui } from '@lingui/react/macro';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Globe from 'lucide-react-native/icons/globe';
+import ShareIcon from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useCompanies } from '../../components/company/companies-query';
 import { useLanguage } from '../../i18n/language';
 import { useServices } from '../../services';
 import { useWatchItems } from '../../stores/watchlist-store';
+import { Button } from '../../ui/button';
 import { Card, ListCard } from '../../ui/card';
 import { ChipGroup } from '../../ui/chip';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { LinkRow } from './link-row';
-import ShareIcon from 'lucide-react-native/icons/share';
-import { Button } from '../../ui/button';
 import { AutomaticDatesRow } from './automatic-dates-row';
+import { LinkRow } from './link-row';
 
 export function SubscriptionSheet(props: { isOpen: boolean; onClose: () => void }): ReactNode {
   const { t } = useLingui();

@@ -1,15 +1,15 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
+import { useIsFocused } from 'expo-router';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
 import { Animated } from 'react-native';
 import { useTransitionValue } from '../../ui/animation';
 import { Icon } from '../../ui/icon';
+import { LiveRegion } from '../../ui/live-region';
 import { Text } from '../../ui/text';
 import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { useIsFocused } from 'expo-router';
-import { LiveRegion } from '../../ui/live-region';
 
 export function NewEventsPill({
   eventCount,

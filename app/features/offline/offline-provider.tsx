@@ -1,4 +1,6 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { useClient } from 'urql';
 import { refetchActiveQueries } from '../../api/offline-exchanges';
 import { useIsOffline, useResumeEffect } from '../../device/connectivity';
@@ -6,8 +8,6 @@ import { ScreenBannerContext } from '../../ui/screen';
 import { OfflineBanner } from './offline-banner';
 import { startOfflineSync } from './sync';
 import { useServerProbe } from './use-server-probe';
-import { t } from '@lingui/core/macro';
-import { AccessibilityInfo } from 'react-native';
 
 const BANNER = <OfflineBanner />;
 

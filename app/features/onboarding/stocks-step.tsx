@@ -1,6 +1,7 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
+import { useBackButton } from '../../device/back-button';
 import { openSignIn } from '../../navigation/open-sign-in';
 import { useWatchItems } from '../../stores/watchlist-store';
 import { Button } from '../../ui/button';
@@ -9,7 +10,6 @@ import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { MAX_TITLE_FONT_SCALE, SPACING } from '../../ui/theme';
 import { StockPicker } from '../pick-stocks/stock-picker';
-import { useBackButton } from '../../device/back-button';
 
 /** Two buttons fit in one row at a width of 320, at any text size. */
 const BUTTON_PROPS = {

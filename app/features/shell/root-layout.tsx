@@ -1,8 +1,10 @@
 import { LocaleProvider, Stack } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
+import { Linking } from 'react-native';
 import { useClient } from 'urql';
 import { StockLimitSheet } from '../../components/watchlist/stock-limit-sheet';
 import { useDirection } from '../../i18n/language';
+import { closeSheets } from '../../ui/sheet-queue';
 import { useColors } from '../../ui/theme';
 import { ToastHost } from '../../ui/toast';
 import { startAccountSync } from '../account/account-sync';
@@ -13,8 +15,6 @@ import { CalendarSync } from '../calendar/calendar-sync';
 import { EntrySheetHost } from '../calendar/entry-sheet';
 import { OfflineProvider } from '../offline/offline-provider';
 import { OnboardingGate } from '../onboarding/onboarding-gate';
-import { Linking } from 'react-native';
-import { closeSheets } from '../../ui/sheet-queue';
 
 export function RootLayout(): ReactNode {
   const direction = useDirection();

@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { I18nManager } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { playHaptic } from '../../device/haptics';
 import { useDirection } from '../../i18n/language';
 import { PressableCard } from '../../ui/card';
 import { DirectionView } from '../../ui/direction-view';
@@ -10,7 +11,6 @@ import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
 import type { TouchableProps } from '../../ui/touchable';
-import { playHaptic } from '../../device/haptics';
 
 const REMOVE_DISTANCE = 110;
 const SPRING = { mass: 1, stiffness: 600, damping: 40 };

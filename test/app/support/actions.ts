@@ -1,4 +1,5 @@
 import { LegendList } from '@legendapp/list/react-native';
+import { TrueSheet } from '@lodev09/react-native-true-sheet';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import {
   act,
@@ -9,7 +10,6 @@ import {
   within,
 } from '@testing-library/react-native';
 import { DateTime } from 'luxon';
-import { TrueSheet } from '@lodev09/react-native-true-sheet';
 
 const VIEW_LAYOUT = { x: 0, y: 0, width: 360, height: 240 };
 

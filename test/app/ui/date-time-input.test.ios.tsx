@@ -1,8 +1,8 @@
 import { DateTimeInput } from '@egx/app/ui/date-time-input';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { renderInApp } from '../support/render';
 import { runWithSystemLocale, SYSTEM_LOCALES } from '../../support/system-locale';
+import { renderInApp } from '../support/render';
 
 async function openPicker(value, language = 'en') {
   const onChange = jest.fn();

@@ -9,7 +9,12 @@ const useOpenSheets = create(() => ({ First: true, Second: false }));
 
 function Sheets() {
   return Object.entries(useOpenSheets()).map(([title, isOpen]) => (
-    <Sheet key={title} title={title} isOpen={isOpen} onClose={() => useOpenSheets.setState({ [title]: false })} />
+    <Sheet
+      key={title}
+      title={title}
+      isOpen={isOpen}
+      onClose={() => useOpenSheets.setState({ [title]: false })}
+    />
   ));
 }
 

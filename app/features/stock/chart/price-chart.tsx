@@ -8,6 +8,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { PriceChange } from '../../../components/company/delayed-quote';
 import { getChangeColor, getPreviousClose, plotPrices } from '../../../components/company/price-series';
 import { EventRow } from '../../../components/event/event-row';
+import { playHaptic } from '../../../device/haptics';
 import { useLanguage } from '../../../i18n/language';
 import { DirectionView } from '../../../ui/direction-view';
 import { Column, Row } from '../../../ui/layout';
@@ -17,7 +18,6 @@ import type { Chart, ChartQuote } from './chart-data';
 import { ChartPlot, PLOT_HEIGHT, PLOT_PADDING } from './chart-plot';
 import { MarkerButtons } from './marker-buttons';
 import { computeMarkers } from './markers';
-import { playHaptic } from '../../../device/haptics';
 
 const SCRUB_ACTIVATION_DISTANCE = 6;
 const PRICE_ADJUSTING_ACTIONS = ['bonus', 'split', 'rights'];

@@ -1,3 +1,4 @@
+import { savedCalendar } from '@egx/app/components/calendar/calendar-query';
 import { CalendarSync } from '@egx/app/features/calendar/calendar-sync';
 import { SubscriptionSheet } from '@egx/app/features/calendar/subscription-sheet';
 import { addWatchItem } from '@egx/app/stores/watchlist-store';
@@ -5,7 +6,6 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createCalendarEntry, deviceCalendar } from '../../support/calendar';
 import { calendarState, resetCalendarState } from '../../support/calendar-module';
 import { renderInApp } from '../../support/render';
-import { savedCalendar } from '@egx/app/components/calendar/calendar-query';
 
 function createEntry(id, companyId, overrides = {}) {
   const companies = [{ __typename: 'Company', id: companyId, symbol: `${companyId}.CA` }];

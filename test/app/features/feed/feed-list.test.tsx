@@ -8,7 +8,8 @@ import { RefreshControl } from 'react-native';
 import { createEvent } from '../../support/events';
 import { renderInApp } from '../../support/render';
 
-jest.mock('expo-router', () => ({  useIsFocused: () => true,
+jest.mock('expo-router', () => ({
+  useIsFocused: () => true,
   useScrollToTop: jest.fn(),
   useNavigation: () => ({ isFocused: () => true }),
 }));
