@@ -71,6 +71,8 @@ async function startEngine(lang: Language): Promise<Worker> {
   });
   await engine.setParameters({
     tessedit_do_invert: '0',
+    // A path in the module's own file system. Without it, warnings about specks go to standard error.
+    debug_file: '/dev/null',
     user_defined_dpi: String(OCR_DOTS_PER_INCH),
   });
   return engine;

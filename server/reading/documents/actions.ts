@@ -1,13 +1,13 @@
 import { isWithdrawn } from '@egx/rules/events';
 import { tokenizeText } from '@egx/rules/folding';
-import { isEqual, pickBy } from 'es-toolkit';
+import { isEqual, omit, pickBy } from 'es-toolkit';
 import type { DocumentContext } from '../../model/document';
-import { omitDisputedFacts, type Action } from '../../model/reading';
+import { lacksSize, omitDisputedFacts, type Action } from '../../model/reading';
 import { readProseActions } from '../read-prose';
 import { UNREADABLE_NUMBER, type ConfirmedSentence } from './confirmation';
 import { CURRENCY_PATTERN } from './passages';
 import { joinWords, type DocumentSentence } from './sentences';
-import { DECISION_MAKERS } from './vocabulary';
+import { MEETING_CUES } from './vocabulary';
 
 const SUBJECTS = { board: 'Board decisions', assembly: 'Decisions of the general assembly', nobody: '' };
 const OPENING_SENTENCE_COUNT = 25;
@@ -16,7 +16,15 @@ const SPELLED_RATIO_PATTERN =
   /(?:ربع|نصف|ثلث) سهم (?:مجان\S+ )?لكل سهم|(?:بواقع|بمعدل|توزيع) سهم\S* (?:مجان\S+ |واحد ){0,2}لكل (?:سهمين|\p{L}{3,} [أا]سهم)/u;
 /** A sentence that opens with an earlier year is history. */
 const OPENING_YEAR_PATTERN = /^(?:In|Since|During|و?(?:في|منذ|خلال)) (?:\p{L}+ )?(\d{4})\b/u;
-const PRICE_RANGE_PATTERN = /\b(?:range|ranging|between EGP)|تراوح/i;
+/** The facts that a range of prices, or another sum that is unreadable, may be only a part of. */
+const DOUBTFUL_FACTS: [RegExp, string[]][] = [
+  [/\b(?:range|ranging|between EGP)|تراوح/i, ['pricePerShare']],
+  [
+    /(?:EGP|USD) ?0,0,0(?! [mb]illion)|0,0,0\)? (?:جني|قرش|دولار)/,
+    ['perShare', 'pricePerShare', 'instalments'],
+  ],
+  [/(?:EGP|USD) ?0,0,0|0,0,0\)? (?:جني|دولار|ملي)/, ['oldCapital', 'newCapital']],
+];
 const WITHDRAWAL_PATTERN = /[إا]لغاء|ت[أا]جيل|[إا]رجاء|رفض|سحب|العدول|cancel|postpon|defer|reject|withdr/i;
 
 export type DecisionMaker = keyof typeof SUBJECTS | undefined;
@@ -28,8 +36,13 @@ export function findDecisionMaker(
   { titles }: DocumentContext,
 ): DecisionMaker {
   const opening = sentences.slice(0, OPENING_SENTENCE_COUNT).map(({ words }) => joinWords(words));
-  const [match] = [...titles, ...opening].flatMap((text) => DECISION_MAKERS.findAll(tokenizeText(text)));
-  return match?.value;
+  for (const text of [...titles, ...opening]) {
+    const cues = MEETING_CUES.findLongest(tokenizeText(text)).map(({ value }) => value);
+    const body = cues.find((cue) => cue === 'board' || cue === 'assembly');
+    if (body && cues.includes('decisions')) return body;
+    if (cues.includes('agenda')) return 'nobody';
+  }
+  return undefined;
 }
 
 /** Reads one sentence's actions other than results, with only the facts that its page is known to hold. */
@@ -40,11 +53,7 @@ export function readSentenceActions(
 ): Action[] {
   const read = (body: string): Action[] =>
     readProseActions({ title: SUBJECTS[decisionMaker ?? 'nobody'], body, publishedAt });
-  const findFacts = (body: string, { topic }: Action): Facts => ({
-    ...read(body).find((other) => other.topic === topic)?.facts,
-  });
-  const removeDigits = (text: string): string => text.replace(/\d[\d.,]*/g, UNREADABLE_NUMBER);
-  const { prose, secondProse, isScanned, lang } = sentence;
+  const { prose, isScanned } = sentence;
   if (Number(OPENING_YEAR_PATTERN.exec(prose)?.[1]) < publishedAt.getUTCFullYear()) return [];
   return read(prose)
     .filter(
@@ -52,19 +61,52 @@ export function readSentenceActions(
         (decisionMaker !== 'nobody' || action.topic === 'assembly') && isAnnouncement(action, prose),
     )
     .map((action) => {
-      const facts: Facts = { ...omitDisputedFacts(action).facts };
-      if (PRICE_RANGE_PATTERN.test(prose)) delete facts.pricePerShare;
-      if (!isScanned) return replaceFacts(action, facts);
-      // A figure that the reader also finds without any digits comes from words, or from a number that OCR lost.
-      const wordFacts = findFacts(removeDigits(prose), action);
-      const isRatioConfirmed =
-        lang === 'en' ||
-        (SPELLED_RATIO_PATTERN.test(prose) &&
-          isEqual(wordFacts, findFacts(removeDigits(secondProse), action)));
-      const isConfirmed = (value: unknown, name: string): boolean =>
-        typeof value !== 'number' || wordFacts[name] !== value || (/ratio/i.test(name) && isRatioConfirmed);
-      return replaceFacts(action, pickBy(facts, isConfirmed));
+      const doubtfulNames = DOUBTFUL_FACTS.flatMap(([pattern, names]) => (pattern.test(prose) ? names : []));
+      const facts = omit<Facts, string>({ ...omitDisputedFacts(action).facts }, doubtfulNames);
+      const readFacts = (body: string): Facts => ({
+        ...read(body).find(({ topic }) => topic === action.topic)?.facts,
+      });
+      return replaceFacts(action, isScanned ? omitImpliedFigures(facts, sentence, readFacts) : facts);
     });
+}
+
+/** A figure that the reader also finds without any digits comes from words, or from a number that OCR lost. */
+function omitImpliedFigures(
+  facts: Facts,
+  { prose, secondProse, lang }: ConfirmedSentence,
+  readFacts: (body: string) => Facts,
+): Facts {
+  const [wordFacts = {}, secondWordFacts] = [prose, secondProse].map((text) =>
+    readFacts(text.replace(/\d[\d.,]*/g, UNREADABLE_NUMBER)),
+  );
+  const isRatioConfirmed =
+    lang === 'en' || (SPELLED_RATIO_PATTERN.test(prose) && isEqual(wordFacts, secondWordFacts));
+  const statedFacts = pickBy(
+    facts,
+    (value, name) =>
+      typeof value !== 'number' || wordFacts[name] !== value || (/ratio/i.test(name) && isRatioConfirmed),
+  );
+  return statedFacts.perShare ? statedFacts : omit(statedFacts, ['instalments']);
+}
+
+/** In "further to the decision to give one share for ten, we announce its date", the recital has the terms. */
+export function addRecitedTerms(
+  action: Action,
+  sentence: ConfirmedSentence,
+  recitedActions: readonly Action[],
+): Action {
+  const recited = recitedActions.find(
+    (other) => other.topic === action.topic && getKind(other) === getKind(action),
+  );
+  const statesOnlyDates =
+    lacksSize(action) &&
+    !CURRENCY_PATTERN.test(sentence.prose) &&
+    ['unstated', 'declared'].includes(action.stage);
+  if (!recited || !statesOnlyDates) return action;
+  return replaceFacts(action, {
+    ...pickBy<Facts>({ ...recited.facts }, (_value, name) => !/date|start|end/i.test(name)),
+    ...action.facts,
+  });
 }
 
 function isAnnouncement({ topic, stage, facts }: Action, prose: string): boolean {
@@ -92,7 +134,10 @@ export function mergeActions(actions: readonly Action[]): Action[] {
     const isAgreed = ([name, value]: [string, unknown]): boolean =>
       entries.every(([otherName, otherValue]) => otherName !== name || isEqual(value, otherValue));
     const { stage } = group.find((action) => action.stage !== 'unstated') ?? group[0];
-    return replaceFacts({ ...group[0], stage }, Object.fromEntries(entries.filter(isAgreed)));
+    const facts = Object.fromEntries(entries.filter(isAgreed));
+    // An ordinary and an extraordinary assembly are often called for one day, in a sentence each.
+    if (facts.date && !facts.type && entries.some(([name]) => name === 'type')) facts.type = 'both';
+    return replaceFacts({ ...group[0], stage }, facts);
   });
 }
 

@@ -1,5 +1,6 @@
 import { normalizeDigits } from '@egx/rules/folding';
 import type { Language } from '@egx/rules/language';
+import { DateTime } from 'luxon';
 import type { Word } from '../../model/document';
 import { joinWords, type DocumentSentence } from './sentences';
 import { findSpelledAmounts } from './spelled-amounts';
@@ -62,7 +63,7 @@ export function confirmSentence(
     const digits = getDigits(word.text);
     if (isTyped(word)) return true;
     if (isNumberPart(words[index - 1], word) || isNumberPart(word, words[index + 1])) return false;
-    if (knownFigures[lang].has(digits)) return true;
+    if (knownFigures[lang].has(digits) || isDayOfStatedWeekday(words, index)) return true;
     const isSameReading = (second: Word): boolean =>
       getDigits(second.text) === digits &&
       Math.max(word.confidence, second.confidence) >= MIN_ENGLISH_CONFIDENCE;
@@ -88,6 +89,15 @@ function isTyped({ confidence }: Word): boolean {
 
 function getDigits(text: string): string {
   return normalizeDigits(DIGITS_PATTERN.exec(text)?.[0] ?? '');
+}
+
+/** True for the 15 of "Sunday, March 15 2026" or "Sunday 15 March 2026", if that day is a Sunday. */
+function isDayOfStatedWeekday(words: readonly Word[], index: number): boolean {
+  return ['EEEE d MMMM yyyy', 'EEEE MMMM d yyyy'].some((format) => {
+    const start = index - format.split(' ').indexOf('d');
+    const text = joinWords(words.slice(Math.max(0, start), start + 4)).replace(/[^\w ]/g, '');
+    return /^\w{3,6}day /.test(text) && DateTime.fromFormat(text, format, { locale: 'en' }).isValid;
+  });
 }
 
 /** True if OCR may have split one number into these two words. */

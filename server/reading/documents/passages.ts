@@ -35,6 +35,8 @@ const FORM_WEIGHTS: Partial<Record<Cue, number>> = {
 type Cue = ReturnType<typeof PASSAGE_CUES.findAll>[number]['value'];
 
 export interface Candidate extends DocumentSentence {
+  /** The reference to earlier news before the sentence's opening formula. */
+  recital?: DocumentSentence;
   cues: Cue[];
   score: number;
 }
@@ -116,15 +118,24 @@ export function isNews({ score, cues, words }: Candidate): boolean {
   return hasSubstance && score >= MIN_NEWS_SCORE;
 }
 
-function removeLeadIn(sentence: DocumentSentence): DocumentSentence {
+function removeLeadIn(sentence: DocumentSentence): DocumentSentence & Pick<Candidate, 'recital'> {
   const tokens = sentence.words.flatMap(({ text }, wordIndex) =>
     tokenizeText(text).map((token) => ({ token, wordIndex })),
   );
-  const leadIn = PASSAGE_CUES.findLongest(tokens.map(({ token }) => token)).find(
-    ({ value }) => value === 'leadIn',
-  );
-  if (!leadIn) return sentence;
-  const words = sentence.words.slice((tokens[leadIn.end - 1]?.wordIndex ?? 0) + 1);
+  const matches = PASSAGE_CUES.findLongest(tokens.map(({ token }) => token));
+  const [recitalStart, newsStart] = ['reference', 'leadIn'].map((cue) => {
+    const match = matches.find(({ value }) => value === cue);
+    return match && (tokens[match.end - 1]?.wordIndex ?? 0) + 1;
+  });
+  if (!newsStart) return sentence;
+  return {
+    ...sliceWords(sentence, newsStart),
+    recital: recitalStart ? sliceWords(sentence, recitalStart, newsStart) : undefined,
+  };
+}
+
+function sliceWords(sentence: DocumentSentence, start: number, end?: number): DocumentSentence {
+  const words = sentence.words.slice(start, end);
   return {
     ...sentence,
     words,

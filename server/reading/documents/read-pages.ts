@@ -1,9 +1,15 @@
 import { truncateText } from '@egx/rules/sanitize';
-import { memoize, uniqBy } from 'es-toolkit';
+import { compact, memoize, uniqBy } from 'es-toolkit';
 import { MAX_PASSAGE_LENGTH } from '../../documents/limits';
 import type { DocumentContext, DocumentFindings, DocumentPage, Line, Word } from '../../model/document';
 import { lacksSize, type Action } from '../../model/reading';
-import { findDecisionMaker, mergeActions, readSentenceActions, type DecisionMaker } from './actions';
+import {
+  addRecitedTerms,
+  findDecisionMaker,
+  mergeActions,
+  readSentenceActions,
+  type DecisionMaker,
+} from './actions';
 import {
   confirmSentence,
   listKnownFigures,
@@ -23,7 +29,7 @@ import { removePrivateLists } from './privacy';
 import { buildResults, findProfitStatements, isUnderResultsHeading } from './results';
 import { findComparison, listRows } from './results-table';
 import { joinWords, listSentences, type DocumentSentence } from './sentences';
-import { correctKeyWords, correctWord } from './spelling';
+import { correctSpelling, correctWord } from './spelling';
 
 const MAX_TEXT_LENGTH = 20_000;
 /** Bounds the second readings and the reader's work. */
@@ -53,7 +59,7 @@ export async function readPages(
   context: DocumentContext,
   rereadLine: LineRereader,
 ): Promise<PagesReading> {
-  const pages = allPages.map(removePrivateLists).map(correctKeyWords);
+  const pages = allPages.map(removePrivateLists).map(correctSpelling);
   const sentences = pages.flatMap(listSentences);
   const knownFigures = listKnownFigures(sentences, context.filingText);
   const getPageRereader = memoize((page: DocumentPage) => memoize((line: Line) => rereadLine(page, line)));
@@ -83,7 +89,11 @@ export async function readPages(
       : await readDecisions(candidates, decisionMaker, confirm, context);
   const actions = mergeActions([...decisions, ...results].map(({ action }) => action));
 
-  const evidenceWords = new Set([...decisions, ...results].map(({ sentence }) => sentence.words));
+  const evidenceWords = new Set(
+    [...decisions.filter(({ action }) => !lacksSize(action) || actions.some(lacksSize)), ...results].map(
+      ({ sentence }) => sentence.words,
+    ),
+  );
   const bestSentences = await confirm(
     selectPassages(
       candidates.map((candidate) => ({
@@ -131,9 +141,16 @@ async function readDecisions(
       !cues.includes('rule') &&
       (!cues.includes('routine') || /سهم|\bshares?\b|capital/.test(joinWords(words))),
   );
-  return (await confirm(statements)).flatMap((sentence) =>
-    readSentenceActions(sentence, decisionMaker, publishedAt).map((action) => ({ action, sentence })),
-  );
+  const evidence: Evidence[] = [];
+  const read = (sentence: ConfirmedSentence): Action[] =>
+    readSentenceActions(sentence, decisionMaker, publishedAt);
+  for (const sentence of await confirm(statements)) {
+    for (const action of read(sentence)) {
+      const recitedActions = (await confirm(compact([sentence.recital]))).flatMap(read);
+      evidence.push({ action: addRecitedTerms(action, sentence, recitedActions), sentence });
+    }
+  }
+  return evidence;
 }
 
 /** Returns the results with the first sentence of each language that states them. */

@@ -79,7 +79,7 @@ function continuesLine(previous: Line, line: Line, pageLines: readonly Line[]): 
   if (!isBelow || previous.source !== line.source || (previous.lang !== line.lang && hasLetters))
     return false;
   const [firstWord] = line.words;
-  if (!firstWord || isListMarker(firstWord) || isTableRow(previous) || isTableRow(line)) return false;
+  if (!firstWord || startsListItem(line) || isTableRow(previous) || isTableRow(line)) return false;
   if (/:-?$/.test(joinWords(previous.words))) return false;
   if (/^[a-z]/.test(firstWord.text)) return true;
   if (/^[«•*-][A-Z]|^\d\d?[.-][A-Z]/.test(firstWord.text)) return false;
@@ -98,6 +98,11 @@ function continuesLine(previous: Line, line: Line, pageLines: readonly Line[]): 
 
 function getTextHeight({ words, box, source }: Line): number {
   return source === 'ocr' ? getHeight(box) : median(words.map((word) => getHeight(word.box)));
+}
+
+/** An English line may wrap before the number of "Plant (2)", and an item before it ends with a period anyway. */
+function startsListItem({ words: [word], lang }: Line): boolean {
+  return word !== undefined && isListMarker(word) && !(lang === 'en' && /^\(\d/.test(word.text));
 }
 
 function isListMarker({ text }: Word): boolean {

@@ -26,7 +26,7 @@ export const PASSAGE_CUES = compileVocabulary({
     'بيع|شراء حصة|حصتها|كامل|أسهم|أرض|قطعة|أصول|مصنع',
     'توقيع|توقع|يوقع|وقعت|إبرام|أبرمت|ترسية|إسناد|فسخ',
     'استقالة|تعيين|إقالة|شاغر|شاغرا|وفاة',
-    'افتتاح|توقف|إيقاف|استئناف|حريق|إضراب|انفجار',
+    'موازنة|صيانة|افتتاح|توقف|إيقاف|استئناف|حريق|إضراب|انفجار',
     'تخفيض|خفض|قطع|انقطاع|عودة|ضخ إمدادات|أحمال|كميات| الغاز',
     'حكم|حكمت|قضت|تحكيم|تسوية',
     'تعديل المواد|المادة|المادتين|النظام',
@@ -35,16 +35,16 @@ export const PASSAGE_CUES = compileVocabulary({
     'acquire|acquires|acquisition|merger|demerger|spin-off|delisting|divestment|stake|rights-issue|offer|IPO',
     'sign|signs|signed|signing|secures|awarded|awarding|terminated|termination|agreement',
     'resignation|resigned|appointment|appointed|appoints|vacant',
-    'opens|opening|launches|shutdown|stoppage|halted|suspended|resumed|resumption|fire|strike',
+    'budget|guidance|maintenance|opens|opening|launches|shutdown|stoppage|halted|suspended|resumed|resumption|fire|strike',
     'reduce|reduction in|of| natural| gas',
     'ruling|verdict|arbitration|settlement',
     'amendment|amending of| article|articles',
   ],
   business: [
     'قوائم مالية',
-    'إيرادات|مبيعات|موازنة|عقد|اتفاق|اتفاقية|قرض|تمويل|تسهيل|سندات|توريق|ترخيص|تأسيس|مصنع|مشروع|إنتاج|دعوى|تصحيح|استدراك',
+    'إيرادات|مبيعات|عقد|اتفاق|اتفاقية|قرض|تمويل|تسهيل|سندات|توريق|ترخيص|تأسيس|مصنع|مشروع|إنتاج|دعوى|تصحيح|استدراك',
     'financial statements',
-    'revenue|revenues|sales|budget|guidance|contract|loan|facility|financing|bonds|securitization|license',
+    'revenue|revenues|sales|contract|loan|facility|financing|bonds|securitization|license',
     'establish|establishing|establishment|plant|project|production|lawsuit|correction|corrected',
   ],
   decision: [
@@ -66,7 +66,7 @@ export const PASSAGE_CUES = compileVocabulary({
     'بالإشارة|بالإحالة|إلحاقا|إيماء|ردا',
     'مرفق|نرفق|الموضوع',
     'with|in reference|response|reply',
-    'referring|further to',
+    'reference|referring|further to',
     'attached|subject',
   ],
   routine: [
@@ -96,20 +96,15 @@ export const PASSAGE_CUES = compileVocabulary({
   ],
 });
 
-export const DECISION_MAKERS = compileVocabulary({
-  board: [
-    'قرارات|قرار|اجتماع|قرر|وافق مجلس',
-    'board|BoD of-directors| s| decisions|decision|resolutions|resolution|meeting|convened|resolved|approved',
-    'decisions|resolutions|meeting of the| company-s| board',
-  ],
-  assembly: [
-    'قرارات|محضر اجتماع| الجمعية',
-    'قررت|وافقت الجمعية',
-    'assembly|AGM|EGM|OGM meeting| decisions|resolutions|minutes|approved|resolved|ratified',
-    'decisions|resolutions|minutes of the| ordinary|extraordinary|annual| general',
+export const MEETING_CUES = compileVocabulary({
+  board: ['مجلس', 'board|BoD'],
+  assembly: ['الجمعية', 'assembly|AGM|EGM|OGM|general-meeting'],
+  decisions: [
+    'قرارات|محضر|قرر|قررت|وافق|وافقت',
+    'decisions|resolutions|minutes|convened|resolved|approved|ratified|summary',
   ],
   /** An agenda is worded like a list of decisions. */
-  nobody: [
+  agenda: [
     'دعوة|إخطار لحضور|لانعقاد',
     'مشروع|مشروعات قرارات',
     'جدول أعمال',

@@ -33,7 +33,7 @@ function addEvent(overrides) {
 
 it('lists an attachment with its size, and opens it', async () => {
   await renderRoute(`/event/${addEvent().id}`);
-  await pressControl('link', /Board decisions.*PDF · 1\.2 MB/);
+  await pressControl('link', /PDF · 1\.2 MB/);
   expect(openBrowserAsync).toHaveBeenCalledWith(PDF_URL);
 });
 

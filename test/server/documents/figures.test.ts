@@ -127,10 +127,34 @@ test('masks an English figure that the second reading changes', async () => {
   expect(reading.passages[0].text).toContain('EGP […] per share');
 });
 
+test('withholds a dividend of which another part is unconfirmed', async () => {
+  const text =
+    'The board proposed a cash dividend of EGP 1.00 per share and a special dividend of EGP 1.50 per share.';
+  const reading = await readScannedPage([text], { reread: (line) => line.replace('1.50', '150') });
+  expect(getFacts(reading).perShare).toBeUndefined();
+});
+
 test('withholds an English figure that OCR split in two', async () => {
   expect(
     getFacts(await readScannedPage([ENGLISH_PROPOSAL.replace('2.75', '2 .75')])).perShare,
   ).toBeUndefined();
+});
+
+test.each([
+  ['Sunday, December 13" 2026', [{ facts: { date: '2026-12-13' } }]],
+  ['Sunday, December 18" 2026', []],
+])('checks a doubtful day against its weekday in %s', async (date, expectedActions) => {
+  const text = `The board approved calling the Ordinary General Assembly to convene on ${date}.`;
+  expect((await readScannedPage([text], { reread: () => 'noise' })).findings.actions).toMatchObject(
+    expectedActions,
+  );
+});
+
+test('takes the terms of an action from the recital before its date', async () => {
+  const reading = await readTypedPage([
+    'Further to the decision to distribute one bonus share for every five shares, we would like to announce that the bonus shares will be distributed on 3 December 2026.',
+  ]);
+  expect(getFacts(reading)).toMatchObject({ action: 'bonus', shareRatio: 0.2 });
 });
 
 test('publishes a scanned bonus ratio that is wholly in words', async () => {
