@@ -4,10 +4,18 @@ export const DEVICE_PLATFORMS = ['android', 'ios'] as const;
 export type DevicePlatform = (typeof DEVICE_PLATFORMS)[number];
 
 /**
+ * `update` replaces an alert whose facts have changed.
  * `results_reversal` replaces an `event` alert whose standalone results the consolidated ones contradict.
  * `held_event` tells editors that an important event waits for them.
  */
-export const ALERT_KINDS = ['event', 'results_reversal', 'cut_off_reminder', 'held_event', 'test'] as const;
+export const ALERT_KINDS = [
+  'event',
+  'update',
+  'results_reversal',
+  'cut_off_reminder',
+  'held_event',
+  'test',
+] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];
 
 /**

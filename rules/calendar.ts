@@ -8,6 +8,7 @@ import { createTypedTextSchema, ISO_TIME_PATTERN } from './typed-input';
 export const CUT_OFF_TYPES = ['dividend_cutoff', 'bonus_cutoff', 'rights_cutoff'] as const;
 export const CALENDAR_ENTRY_TYPES = [
   ...CUT_OFF_TYPES,
+  'dividend_payment',
   'agm',
   'board_meeting',
   'ipo',

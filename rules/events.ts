@@ -24,6 +24,10 @@ export type Topic = (typeof TOPICS)[number];
 export const STANDINGS = ['official', 'reported', 'denied'] as const;
 export type Standing = (typeof STANDINGS)[number];
 
+/** Whether what an event announced still holds. `revised` includes a postponement. */
+export const EVENT_STATES = ['current', 'revised', 'cancelled', 'denied', 'ended'] as const;
+export type EventState = (typeof EVENT_STATES)[number];
+
 /** How far a matter has progressed. `intended` is talks, a study or a plan; `declared` is final, with its dates. */
 export const STAGES = [
   'unstated',
@@ -103,6 +107,10 @@ export type WeightCode = keyof typeof WEIGHTS;
 export const IMPORTANCE_REASON_CODES = [
   ...(Object.keys(WEIGHTS) as WeightCode[]),
   'editor',
+  // These replace the weight, by the event's place in its matter.
+  'follow_up',
+  'repeat',
+  'superseded',
   // Additions.
   'profit_change',
   'profit_swing',

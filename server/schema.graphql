@@ -68,6 +68,7 @@ enum AlertKind {
   held_event
   results_reversal
   test
+  update
 }
 
 enum AlertLevel {
@@ -210,6 +211,7 @@ enum CalendarEntryType {
   board_meeting
   bonus_cutoff
   dividend_cutoff
+  dividend_payment
   ipo
   rate_decision
   rights_cutoff
@@ -452,7 +454,7 @@ type Event {
   facts: EventFacts
 
   """
-  A later filing cancelled, postponed or corrected this dividend, capital change or deal.
+  A later filing withdrew `facts`, and gave no terms in their place that could be read.
   """
   hasWithdrawnTerms: Boolean!
   id: ID!
@@ -464,6 +466,9 @@ type Event {
   """
   isPaperwork: Boolean!
   kind: EventKind!
+
+  """The later event that revised, cancelled, denied or ended this one."""
+  latestEventId: ID
   otherActions: [EventAction!]!
 
   """
@@ -484,6 +489,12 @@ type Event {
   """The time of the item that last raised the importance."""
   rankedAt: DateTime!
 
+  """The title as it was before a later event changed the matter."""
+  reportedTitleAr: String
+
+  """The title as it was before a later event changed the matter."""
+  reportedTitleEn: String
+
   """Null unless the viewer is an editor."""
   review: EventReview
 
@@ -494,6 +505,26 @@ type Event {
   sources: [Source!]!
   stage: Stage!
   standing: Standing!
+
+  """
+  Whether what the event announced still holds. Its texts, `stage` and `facts` are the present ones.
+  """
+  state: EventState!
+
+  """
+  What changed and when, or what a denial denies. One sentence on a line.
+  """
+  stateNoteAr: String
+
+  """
+  What changed and when, or what a denial denies. One sentence on a line.
+  """
+  stateNoteEn: String
+
+  """
+  The past and coming steps of the matter, in order. Empty for a matter of one step.
+  """
+  steps: [MatterStep!]!
   summaryAr: String
   summaryEn: String
 
@@ -580,6 +611,14 @@ type EventReview {
   version: Int!
 }
 
+enum EventState {
+  cancelled
+  current
+  denied
+  ended
+  revised
+}
+
 enum EventStatus {
   hidden
   pending
@@ -651,6 +690,7 @@ enum ImportanceReasonCode {
   dividend
   dividend_yield
   editor
+  follow_up
   ipo
   material_topic
   press_report
@@ -659,10 +699,12 @@ enum ImportanceReasonCode {
   profit_swing
   rate_change
   rate_decision
+  repeat
   results
   resumption
   routine_filing
   substantive_filing
+  superseded
   suspension
   tender_offer
 }
@@ -783,6 +825,45 @@ type MarketSummary {
   risingCount: Int!
   turnoverEgp: Float
   unchangedCount: Int!
+}
+
+type MatterStep {
+  """Null until it is announced."""
+  date: Date
+
+  """
+  A filing says that it took place. A scheduled step passes with its date instead.
+  """
+  isDone: Boolean!
+  kind: MatterStepKind!
+  labelAr: String!
+  labelEn: String!
+
+  """Cairo time as HH:mm."""
+  time: String
+}
+
+enum MatterStepKind {
+  approval
+  assembly
+  call
+  cancellation
+  completion
+  cut_off
+  delisting
+  distribution
+  first_instalment
+  last_instalment
+  offer_end
+  offer_start
+  payment
+  postponement
+  proposal
+  request
+  resumption
+  subscription_end
+  subscription_start
+  suspension
 }
 
 type Mutation {

@@ -29,14 +29,20 @@ export function VerticalStep({ state, isLast, children }: StepProps): ReactNode 
   );
 }
 
-/** A step of a timeline that runs along a `Row`. */
-export function HorizontalStep({ state, isLast, children }: StepProps): ReactNode {
+/** A step of a timeline that runs along a `Row` without a gap. */
+export function HorizontalStep({
+  state,
+  isFirst,
+  isLast,
+  children,
+}: StepProps & { isFirst: boolean }): ReactNode {
   const styles = useStyles();
   return (
-    <Column style={[styles.shrinking, !isLast && styles.growing]}>
-      <Row gap="sm" style={styles.track}>
+    <Column align="center" style={styles.column}>
+      <Row style={styles.track}>
+        <View style={[styles.connector, isFirst && styles.hidden]} />
         <View style={[styles.marker, styles[state]]} />
-        {!isLast && <View style={styles.connector} />}
+        <View style={[styles.connector, isLast && styles.hidden]} />
       </Row>
       {children}
     </Column>
@@ -55,8 +61,8 @@ const useStyles = createThemedStyles((colors) => ({
   current: { backgroundColor: colors.brand },
   upcoming: { borderWidth: 2, borderColor: colors.outline },
   connector: { flex: 1, minWidth: 2, minHeight: 2, backgroundColor: colors.border },
-  track: { paddingVertical: SPACING.xs },
+  track: { alignSelf: 'stretch', paddingVertical: SPACING.xs },
   spaced: { paddingBottom: SPACING.md },
-  shrinking: { flexShrink: 1 },
-  growing: { flexGrow: 1 },
+  column: { flex: 1 },
+  hidden: { opacity: 0 },
 }));

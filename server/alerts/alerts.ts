@@ -1,6 +1,11 @@
 import { sql, type Insertable } from 'kysely';
 import type { Database, Transaction } from '../platform/db/database';
 import type { Tables } from '../platform/db/tables';
+import type { AlertRow } from './tables';
+
+export function getPushId({ replacedNotificationId, notificationId }: AlertRow): string {
+  return replacedNotificationId ?? notificationId;
+}
 
 /** Inserts `alert`, or extends the expiry of the one with its kind and notification id. Returns its id. */
 export async function saveAlert(db: Database, alert: Insertable<Tables['alerts']>): Promise<number> {

@@ -15,18 +15,22 @@ export function selectNewlyQualifiedUsers(
   return sql`(${qualifiedUsers}) except (${selectQualifiedUsers(eventId, previousCriteria)})`;
 }
 
-/** Selects the users who were alerted to an earlier event of the thread of `eventId`. */
-export function selectThreadRecipients(eventId: string): Audience {
-  const earlierEventIds = sql`
-    select earlier.id from events as later join events as earlier using (thread_id)
-    where later.id = ${eventId} and earlier.id <> later.id
-      and ${selectFirstReportTime('earlier.id')} <= ${selectFirstReportTime('later.id')}
+/** Selects the recipients of alerts who still follow one of `companyIds`. News of the whole market has none. */
+export function selectRemainingRecipients(
+  alertIds: number[] | RawBuilder<number[]>,
+  companyIds: string[],
+): Audience {
+  return sql`
+    select user_id from alert_log
+    where alert_id = any(${alertIds}) and (${companyIds.length === 0} or exists (
+      select from watch_items
+      where watch_items.user_id = alert_log.user_id and company_id = any(${companyIds}) and alert_level <> 'none'
+    ))
   `;
-  return selectRecipients(earlierEventIds, eventId);
 }
 
-export function selectEventRecipients(eventId: string): Audience {
-  return selectRecipients(sql`${eventId}`, eventId);
+export function excludeRecipients(audience: Audience, alertId: number): Audience {
+  return sql`(${audience}) except select user_id from alert_log where alert_id = ${alertId}`;
 }
 
 export function selectEditors(): Audience {
@@ -36,7 +40,8 @@ export function selectEditors(): Audience {
 function selectQualifiedUsers(eventId: string, criteria: AlertCriteria): Audience {
   const audiences = [selectWatchers(criteria)];
   if (criteria.isRateBroadcast) audiences.push(sql`select id from users where rate_alerts`);
-  if (criteria.isFollowUp) audiences.push(selectThreadRecipients(eventId));
+  if (criteria.isFollowUp)
+    audiences.push(selectRemainingRecipients(selectEarlierAlertIds(eventId), criteria.companyIds));
   return sql.join(audiences, sql` union all `);
 }
 
@@ -51,20 +56,11 @@ function selectWatchers({ companyIds, importance, meetsAllLevel }: AlertCriteria
   `;
 }
 
-/** Leaves out the users who have since set level `none` on every stock of `eventId` that they follow. */
-function selectRecipients(alertedEventIds: RawBuilder<unknown>, eventId: string): Audience {
-  return sql`(
-    select user_id from alert_log
-    where alert_id = any(array(select id from alerts where kind = 'event' and event_id in (${alertedEventIds})))
-    except
-    select user_id from watch_items
-    where company_id = any(array(
-      select jsonb_array_elements_text(reading -> 'companyIds') from events where id = ${eventId}
+/** Selects the alerts and reminders of the events that `eventId` follows up. */
+function selectEarlierAlertIds(eventId: string): RawBuilder<number[]> {
+  return sql`array(
+    select id from alerts where told_facts is not null and event_id = any(array(
+      select jsonb_array_elements_text(development -> 'followedEventIds')::uuid from events where id = ${eventId}
     ))
-    group by user_id having every(alert_level = 'none')
   )`;
-}
-
-function selectFirstReportTime(eventIdColumn: string): RawBuilder<Date> {
-  return sql`(select min(published_at) from source_items where event_id = ${sql.ref(eventIdColumn)})`;
 }

@@ -88,13 +88,13 @@ async function insertLogRows(
 
 /**
  * Locks the alert and those that a merge has put on the same event, and returns their ids.
- * Two reminders of one event are for different cut-offs, so they are not equivalent.
+ * Two reminders or updates of one event tell different facts, so they are not equivalent.
  */
 async function lockEquivalentAlerts(transaction: Transaction, alertId: number): Promise<number[]> {
   const { rows } = await sql<{ id: number }>`
     select other.id from alerts as alert
     join alerts as other on other.id = alert.id
-      or (other.event_id = alert.event_id and other.kind = alert.kind and alert.kind <> 'cut_off_reminder')
+      or (other.event_id = alert.event_id and other.kind = alert.kind and alert.kind in ('event', 'held_event'))
     where alert.id = ${alertId}
     order by other.id
     for no key update of other

@@ -1,22 +1,9 @@
 import { HIGH_IMPORTANCE, MAX_IMPORTANCE } from '@egx/rules/events';
-import { compareProfit, type ProfitChange } from '@egx/rules/results';
 import { isSubset } from 'es-toolkit';
-import { ANSWER_STAGES } from '../events/joining/vetoes';
 import type { EventRow } from '../events/tables';
-import type { ResultsFigures } from '../model/facts';
 
 /** Alert level `all` takes a stock's official events from this importance. */
 const ALL_LEVEL_IMPORTANCE = 3;
-
-const PROFIT_DIRECTIONS: Record<ProfitChange['kind'], number> = {
-  profit_rose: 1,
-  turned_to_profit: 1,
-  loss_narrowed: 1,
-  unchanged: 0,
-  profit_fell: -1,
-  turned_to_loss: -1,
-  loss_widened: -1,
-};
 
 /** The properties of an event that decide who qualifies for its alert. */
 export interface AlertCriteria {
@@ -53,19 +40,8 @@ export function hasWiderAudience(current: AlertCriteria, previous: AlertCriteria
   );
 }
 
-/** A denial counts from any source: the feed already shows the report that it answers as denied. */
-export function isFollowUp({ reading, standing }: Pick<EventRow, 'reading' | 'standing'>): boolean {
-  if (reading.stage === 'denial') return true;
-  const isResumption = reading.topic === 'halt' && reading.facts.action === 'resumption';
-  return standing === 'official' && (isResumption || ANSWER_STAGES.includes(reading.stage));
-}
-
-/** True when consolidated results have replaced standalone ones that moved in the opposite direction. */
-export function hasReversedResults(previous: EventRow, current: EventRow): boolean {
-  return getProfitDirection(previous, 'standalone') * getProfitDirection(current, 'consolidated') < 0;
-}
-
-function getProfitDirection({ reading }: EventRow, basis: ResultsFigures['basis']): number {
-  const change = reading.topic === 'results' && reading.facts.basis === basis && compareProfit(reading.facts);
-  return change ? PROFIT_DIRECTIONS[change.kind] : 0;
+/** The press changes no official terms, but the feed already shows a report that it denies as denied. */
+function isFollowUp({ reading, standing, development }: EventRow): boolean {
+  if (!development?.followedEventIds.length || development.isSuperseded) return false;
+  return standing === 'official' || reading.stage === 'denial';
 }

@@ -3,6 +3,7 @@ import type { Language, Localized } from '@egx/rules/language';
 import { findEvent, findPublishedEvent } from '../events/lookup';
 import { listCompanies } from '../model/company';
 import type { Runtime } from '../runtime';
+import { getPushId } from './alerts';
 import {
   composeEventPushText,
   composeHeldEventPushText,
@@ -19,6 +20,7 @@ type TextLoader = (runtime: Runtime, alert: AlertRow) => Promise<Localized<PushT
 
 const TEXT_LOADERS: Record<AlertKind, TextLoader> = {
   event: loadEventText,
+  update: (runtime, alert) => loadEventText(runtime, alert, alert.note ?? undefined),
   results_reversal: (runtime, alert) => loadEventText(runtime, alert, REVERSAL_NOTE),
   held_event: loadHeldEventText,
   cut_off_reminder: loadReminderText,
@@ -33,7 +35,7 @@ export async function composeNotifications(
   const texts = await TEXT_LOADERS[alert.kind](runtime, alert);
   if (!texts) return null;
   const composeNotification = (language: Language): PushNotification => ({
-    id: alert.notificationId,
+    id: getPushId(alert),
     ...formatPushText(texts[language]),
     data: { kind: alert.kind, eventId: alert.eventId ?? undefined },
   });

@@ -1,11 +1,16 @@
 import type { PushNotification } from '@egx/rules/alerts';
 import { formatBidiLine } from '@egx/rules/bidi';
+import { isWithdrawn } from '@egx/rules/events';
 import { getTicker } from '@egx/rules/format';
 import { getStandingLabel } from '@egx/rules/labels';
 import { selectText, type Language, type Localized } from '@egx/rules/language';
 import { truncateText } from '@egx/rules/sanitize';
 import { compact } from 'es-toolkit';
+import { listChanges } from '../events/matters/terms';
+import { composeStateNote, describeChanges } from '../events/matters/wording';
 import type { EventRow } from '../events/tables';
+import type { Terms } from '../model/matter';
+import type { ToldFacts } from './told-facts';
 
 // A UTF-16 code unit takes at most three bytes of UTF-8, so both texts use under 2,400 of a payload's 4,096 bytes.
 const MAX_TITLE_LENGTH = 100;
@@ -22,6 +27,11 @@ export const REVERSAL_NOTE: Localized = {
   en: 'Update: the consolidated results moved the opposite way to the standalone results announced earlier.',
 };
 
+const UPDATE_NOTE: Localized = {
+  ar: 'تحديث: تغيّرت البيانات التي وردت في تنبيه سابق.',
+  en: 'Update: the facts of an earlier alert have changed.',
+};
+
 const HELD_EVENT_TITLE: Localized = {
   ar: 'حدث مهم ينتظر المراجعة',
   en: 'An important event is held for review',
@@ -34,7 +44,7 @@ export const TEST_ALERT_TEXT: Localized<PushText> = {
   en: { title: 'Test alert', body: 'Alerts are working on this phone.' },
 };
 
-/** The headline goes in the body, because a phone cuts a title to one line. `note` replaces the explanation. */
+/** The headline goes in the body, because a phone cuts a title to one line. A note replaces the explanation. */
 export function composeEventPushText(
   event: EventRow,
   symbols: string[],
@@ -43,11 +53,27 @@ export function composeEventPushText(
 ): PushText {
   const tickers = symbols.slice(0, MAX_TICKER_COUNT).map(getTicker);
   const headline = selectText({ ar: event.titleAr, en: event.titleEn }, language);
-  const detail = (note ?? { ar: event.whyAr, en: event.whyEn })[language];
+  // The title of a denial often names no subject.
+  const deniedClaim =
+    event.reading.stage === 'denial'
+      ? selectText({ ar: event.summaryAr, en: event.summaryEn }, language)
+      : null;
+  const detail =
+    (note ?? composeStateNote(event))?.[language] ??
+    deniedClaim?.text ??
+    { ar: event.whyAr, en: event.whyEn }[language];
   return {
     title: [getStandingLabel(event.standing, event.reading.topic)[language], ...tickers].join(' · '),
     body: compact([headline?.text, detail]).join('\n'),
   };
+}
+
+/** Says how `event` differs from `told`, which need not be what its own filing changed. */
+export function composeUpdateNote(told: ToldFacts, event: EventRow): Localized {
+  const terms = event.reading.facts as Terms;
+  const hasTerms = told.reading.topic === event.reading.topic && !isWithdrawn(event.reading.stage);
+  const changes = hasTerms ? listChanges(told.reading.facts as Terms, terms) : [];
+  return describeChanges(changes, terms) ?? composeStateNote(event) ?? UPDATE_NOTE;
 }
 
 export function composeHeldEventPushText(event: EventRow, language: Language): PushText {

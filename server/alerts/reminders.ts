@@ -3,6 +3,7 @@ import { addDays, getMarketDay, toMarketTime, type IsoDate } from '@egx/rules/ma
 import { getNextTradingDay, isTradingDay } from '@egx/rules/trading-calendar';
 import { sql } from 'kysely';
 import { listEntries } from '../calendar/entries';
+import { findEvent } from '../events/lookup';
 import { loadTradingCalendar } from '../market/holidays';
 import type { Queue } from '../platform/jobs/queue';
 import type { Runtime } from '../runtime';
@@ -11,6 +12,7 @@ import type { Audience } from './audience';
 import { claimAlert } from './claim';
 import { isInQuietHours } from './quiet-hours';
 import { getReminderId } from './reminder-text';
+import { getToldFacts } from './told-facts';
 
 /** Cairo time, two hours before the session opens. */
 const REMINDER_HOUR = 8;
@@ -38,11 +40,13 @@ async function claimDueReminders(runtime: Runtime): Promise<void> {
     types: CUT_OFF_TYPES,
   });
   for (const entry of entries.filter(({ status }) => status === 'scheduled')) {
+    const event = entry.publishedEventId && (await findEvent(db, entry.publishedEventId));
     const alertId = await saveAlert(db, {
       kind: 'cut_off_reminder',
       notificationId: getReminderId(entry),
       eventId: entry.publishedEventId,
       calendarEntryId: entry.id,
+      toldFacts: event && JSON.stringify(getToldFacts(event)),
       expiresAt,
     });
     const owners = selectPendingRecipients(alertId, entry.companyIds, runtime.now());

@@ -8,6 +8,7 @@ import { bindIntegerArray } from '../platform/db/arrays';
 import type { Database } from '../platform/db/database';
 import { waitForTimeout } from '../platform/timers';
 import type { Runtime } from '../runtime';
+import { getPushId } from './alerts';
 import { deleteUnregisteredDevices } from './devices';
 import { claimDueDevices, clearMissedAlerts, saveMissedAlerts, type ClaimedDevice } from './missed-alerts';
 import { composeNotifications } from './notifications';
@@ -124,7 +125,7 @@ async function composeAlerts(
 
 /** The push is that of the newest alert, with the number of the others. */
 function composePush({ device, alerts }: Resend): Push | null {
-  const [newest, ...others] = uniqBy(alerts, ({ alert }) => alert.notificationId);
+  const [newest, ...others] = uniqBy(alerts, ({ alert }) => getPushId(alert));
   if (!newest) return null;
   const notification = addMissedAlertCount(newest.notifications[device.lang], others.length, device.lang);
   return { recipient: device, alert: newest.alert, notification };

@@ -1,6 +1,7 @@
 import type { AlertKind, AlertResult, DevicePlatform } from '@egx/rules/alerts';
-import type { Language } from '@egx/rules/language';
-import type { Generated, Selectable } from 'kysely';
+import type { Language, Localized } from '@egx/rules/language';
+import type { Generated, JSONColumnType, Selectable } from 'kysely';
+import type { ToldFacts } from './told-facts';
 
 interface DeviceTable {
   id: Generated<number>;
@@ -19,6 +20,12 @@ interface AlertTable {
   kind: AlertKind;
   /** At most 64 bytes, the limit of `apns-collapse-id`. With `kind`, it identifies the alert. */
   notificationId: string;
+  /** The id that the push carries instead, so that it replaces an earlier one on the phone. */
+  replacedNotificationId: string | null;
+  /** What an `update` says has changed. */
+  note: JSONColumnType<Localized | null, string | undefined>;
+  /** Null for an alert that tells readers nothing of an event. */
+  toldFacts: JSONColumnType<ToldFacts | null, string | null | undefined>;
   eventId: string | null;
   itemId: string | null;
   calendarEntryId: string | null;

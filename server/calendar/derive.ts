@@ -1,29 +1,72 @@
+import type { CalendarEntryStatus, CalendarEntryType } from '@egx/rules/calendar';
+import type { IsoDate } from '@egx/rules/market-time';
 import { groupBy, sumBy } from 'es-toolkit';
-import { deriveActions, type CorporateAction } from './actions';
-import type { Notice } from './notices';
+import { listDates } from '../events/matters/terms';
+import type { AppliedStatement, Matter, Terms } from '../model/matter';
+import { findTopicDefinition } from '../topics/table';
+import { isTentative } from '../wording/stage';
 
-/** An action, or the part of a dividend that has a cut-off of its own. */
-export interface DerivedEntry extends CorporateAction {
+interface ScheduledDate {
+  type: CalendarEntryType;
+  date: IsoDate;
+  facts: Terms;
+  /** Tells apart the entries of one matter that have the same type. */
   instalmentIndex: number;
   isInstalment: boolean;
 }
 
-/** Derives calendar entries from one company's `notices`, oldest first. */
-export function deriveEntries(notices: Notice[]): DerivedEntry[] {
-  const entries = deriveActions(notices).flatMap(splitByCutOff);
-  // The exchange announces a later instalment again, on its own, shortly before its cut-off.
-  const isRestated = (entry: DerivedEntry, index: number): boolean =>
-    entry.isInstalment &&
-    entries.slice(index + 1).some(({ type, date }) => type === entry.type && date === entry.date);
-  return entries.filter((entry, index) => !isRestated(entry, index));
+export interface DerivedEntry extends ScheduledDate {
+  status: CalendarEntryStatus;
+  companyIds: string[];
+  /** The filings of the matter, oldest first. */
+  filings: AppliedStatement[];
+  /** The filing that last set the terms. */
+  source: AppliedStatement;
 }
 
-function splitByCutOff(action: CorporateAction): DerivedEntry[] {
-  const { instalments = [], currency } = action.facts;
-  const groups = Object.entries(groupBy(instalments, ({ cutOffDate }) => cutOffDate ?? action.date));
-  if (groups.length < 2) return [{ ...action, instalmentIndex: 0, isInstalment: false }];
+/** Returns the calendar entries that the present terms of `matter` give. */
+export function deriveEntries(matter: Matter): DerivedEntry[] {
+  const filings = matter.statements.filter(({ isOfficial }) => isOfficial);
+  const source = filings.findLast(({ effect }) => effect !== 'repeat' && effect !== 'context');
+  const status = matter.status === 'cancelled' || matter.status === 'postponed' ? matter.status : 'scheduled';
+  // A proposal's dates are not final, and those of a withdrawal are the ones that it withdraws.
+  const hasFinalDate = filings.some(
+    ({ stage, facts }) => !isTentative(stage) && stage !== status && listDates(facts).length > 0,
+  );
+  if (!source || !hasFinalDate) return [];
+  return listScheduledDates(matter).map((scheduled) => {
+    const isPastCutOff =
+      status === 'postponed' && scheduled.type.endsWith('_cutoff') && scheduled.date < source.day;
+    return {
+      ...scheduled,
+      status: isPastCutOff ? 'scheduled' : status,
+      companyIds: matter.companyIds,
+      filings,
+      source,
+    };
+  });
+}
+
+function listScheduledDates({ topic, terms }: Matter): ScheduledDate[] {
+  if (topic === 'dividend') return [...listCutOffs(terms), ...listPayments(terms)];
+  const type = topic === 'board_meeting' ? topic : findTopicDefinition(topic)?.getCalendarType?.(terms);
+  const date =
+    topic === 'ipo' ? (terms.subscriptionStart ?? terms.subscriptionEnd) : (terms.cutOffDate ?? terms.date);
+  return type ? createSingleDate(type, date, terms) : [];
+}
+
+function createSingleDate(type: CalendarEntryType, date: IsoDate | undefined, facts: Terms): ScheduledDate[] {
+  return date ? [{ type, date, facts, instalmentIndex: 0, isInstalment: false }] : [];
+}
+
+/** Each part of a dividend that has a cut-off of its own is an entry. */
+function listCutOffs(terms: Terms): ScheduledDate[] {
+  const { cutOffDate: firstCutOff, instalments = [], currency } = terms;
+  if (!firstCutOff) return [];
+  const groups = Object.entries(groupBy(instalments, ({ cutOffDate }) => cutOffDate ?? firstCutOff));
+  if (groups.length < 2) return createSingleDate('dividend_cutoff', firstCutOff, terms);
   return groups.map(([date, group], instalmentIndex) => ({
-    ...action,
+    type: 'dividend_cutoff',
     date,
     instalmentIndex,
     isInstalment: true,
@@ -35,4 +78,19 @@ function splitByCutOff(action: CorporateAction): DerivedEntry[] {
       instalments: group,
     },
   }));
+}
+
+function listPayments(terms: Terms): ScheduledDate[] {
+  const { instalments = [], currency } = terms;
+  const isInstalment = instalments.length > 1;
+  return (isInstalment ? instalments : [terms]).flatMap(
+    ({ paymentDate, perShare, cutOffDate = terms.cutOffDate }, instalmentIndex) =>
+      createSingleDate('dividend_payment', paymentDate, { perShare, currency, cutOffDate }).map(
+        (scheduled) => ({
+          ...scheduled,
+          instalmentIndex,
+          isInstalment,
+        }),
+      ),
+  );
 }

@@ -1,13 +1,15 @@
-import { DAY_MS } from '@egx/rules/durations';
+import { randomUUID } from 'node:crypto';
+import type { Localized } from '@egx/rules/language';
+import { groupBy, isEqual, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
-import { STAGE_WINDOW_DAYS } from '../events/joining/windows';
+import { listEventIds, type MatterUpdate } from '../events/matters/storage';
 import { listCompanies, type Company, type CompanyDirectory } from '../model/company';
 import { findShareLines } from '../model/share-lines';
 import type { Transaction } from '../platform/db/database';
+import { bindRows } from '../platform/db/rows';
 import { computeDigest } from '../platform/digest';
 import { deriveEntries, type DerivedEntry } from './derive';
 import { ENTRY_COMPANY_ID } from './entries';
-import { createNotices, type Notice } from './notices';
 import type { CalendarEntryRow } from './tables';
 import { composeEntryContent } from './wording';
 
@@ -19,119 +21,122 @@ export interface CalendarWriteContext {
 
 type RowMatcher = (entry: DerivedEntry, row: CalendarEntryRow) => boolean;
 
-const sharesNotice: RowMatcher = (entry, row) =>
+const sharesFiling: RowMatcher = (entry, row) =>
   entry.instalmentIndex === row.instalmentIndex &&
-  entry.notices.some(({ eventId }) => row.noticeIds.includes(eventId));
+  entry.filings.some(({ eventId }) => row.noticeIds.includes(eventId));
 const hasSameDate: RowMatcher = (entry, row) =>
-  row.companyIds.length > 0 && entry.type === row.type && entry.date === row.date;
+  row.companyIds.length > 0 && entry.companyIds[0] === row.companyIds[0] && entry.date === row.date;
 
 /** In order of preference. The last one finds the row of a merged event, and a manual entry for the same action. */
 const ROW_MATCHERS: RowMatcher[] = [
-  (entry, row) => !row.isWithdrawn && sharesNotice(entry, row),
-  sharesNotice,
+  (entry, row) => !row.isWithdrawn && sharesFiling(entry, row) && hasSameDate(entry, row),
+  (entry, row) => !row.isWithdrawn && sharesFiling(entry, row),
+  sharesFiling,
   hasSameDate,
 ];
 
-/** Derives again the entries of `companyId` that a notice filed at or after `changedAt` can affect. */
+/** Makes the entries of the updated matters follow their terms. An entry keeps its id when it moves. */
 export async function reconcileEntries(
   context: CalendarWriteContext,
-  companyId: string,
-  changedAt: Date,
+  { previous, current }: MatterUpdate,
 ): Promise<void> {
   const { transaction } = context;
-  const windowStart = new Date(changedAt.getTime() - STAGE_WINDOW_DAYS * DAY_MS);
-  const rows = await loadRows(transaction, companyId, windowStart);
-  const entries = deriveEntries(await loadNotices(transaction, companyId, windowStart, rows));
+  const entries = current.flatMap(deriveEntries);
+  if (entries.length === 0 && previous.length === 0) return;
+  const rows = await loadRows(transaction, [...previous, ...current]);
 
+  const rowsByType = groupBy(rows, ({ type }) => type) as Partial<Record<string, CalendarEntryRow[]>>;
   const unmatchedRows = new Set(rows);
   const rowsByEntry = new Map<DerivedEntry, CalendarEntryRow>();
   for (const isMatch of ROW_MATCHERS) {
     for (const entry of entries.filter((candidate) => !rowsByEntry.has(candidate))) {
-      const row = [...unmatchedRows].find((candidate) => isMatch(entry, candidate));
+      const row = rowsByType[entry.type]?.find(
+        (candidate) => unmatchedRows.has(candidate) && isMatch(entry, candidate),
+      );
       if (!row) continue;
       rowsByEntry.set(entry, row);
       unmatchedRows.delete(row);
     }
   }
 
-  for (const entry of entries) await saveEntry(context, entry, rowsByEntry.get(entry));
-  const obsoleteIds = [...unmatchedRows].filter((row) => row.lastFiledAt).map(({ id }) => id);
-  if (obsoleteIds.length === 0) return;
-  await transaction
-    .updateTable('calendarEntries')
-    .set({ isWithdrawn: true })
-    .where('id', 'in', obsoleteIds)
-    .execute();
+  const titles = await loadEventTitles(
+    transaction,
+    entries.filter(({ companyIds }) => companyIds.length === 0),
+  );
+  const changedRows = entries.flatMap((entry) => {
+    const row = rowsByEntry.get(entry);
+    const newRow = composeRow(context, entry, row, titles.get(entry.source.eventId));
+    return isEqual(newRow, row) ? [] : newRow;
+  });
+  const obsoleteRows = [...unmatchedRows].filter((row) => row.lastFiledAt && !row.isWithdrawn);
+  await saveRows(transaction, [
+    ...changedRows,
+    ...obsoleteRows.map((row) => ({ ...row, isWithdrawn: true })),
+  ]);
 }
 
-/** Loads the manual entries and those with a notice in the window. Of two duplicates, the older comes first. */
-function loadRows(
-  transaction: Transaction,
-  companyId: string,
-  windowStart: Date,
-): Promise<CalendarEntryRow[]> {
+/** Loads the entries of `matters`, and the manual ones of their companies. Of two duplicates, the older is first. */
+function loadRows(transaction: Transaction, matters: MatterUpdate['current']): Promise<CalendarEntryRow[]> {
+  const companyIds = uniq(matters.map(({ companyIds: [companyId = ''] }) => companyId));
   return transaction
     .selectFrom('calendarEntries')
     .selectAll()
-    .where(ENTRY_COMPANY_ID, '=', companyId)
-    .where((row) => row('lastFiledAt', '>=', windowStart).or('lastFiledAt', 'is', null))
+    .where(sql<boolean>`${ENTRY_COMPANY_ID} = any(${companyIds})`)
+    .where(sql<boolean>`(last_filed_at is null or notice_ids && ${listEventIds(matters)}::uuid[])`)
     .orderBy('updatedAt')
     .execute();
 }
 
-/** Loads the notices of the window, and the earlier ones that `rows` were derived from. */
-async function loadNotices(
+/** An IPO of an unlisted company takes the title of its event. */
+async function loadEventTitles(
   transaction: Transaction,
-  companyId: string,
-  windowStart: Date,
-  rows: CalendarEntryRow[],
-): Promise<Notice[]> {
-  const noticeIds = rows.flatMap((row) => row.noticeIds);
+  entries: DerivedEntry[],
+): Promise<Map<string, Localized<string | null>>> {
+  if (entries.length === 0) return new Map();
   const events = await transaction
-    .selectFrom('calendarNotices')
-    .innerJoin('events', 'events.id', 'eventId')
-    .select(['id', 'threadId', 'reading', 'titleAr', 'titleEn', 'filedAt'])
-    .where('companyId', '=', companyId)
-    .where(sql<boolean>`(filed_at >= ${windowStart} or event_id = any(${noticeIds}::uuid[]))`)
-    .orderBy('filedAt')
-    .orderBy('firstSeenAt')
-    .orderBy('id')
+    .selectFrom('events')
+    .select(['id', 'titleAr', 'titleEn'])
+    .where(
+      'id',
+      'in',
+      entries.map(({ source }) => source.eventId),
+    )
     .execute();
-  return events.flatMap((event) => createNotices(event, event.filedAt));
+  return new Map(events.map(({ id, titleAr, titleEn }) => [id, { ar: titleAr, en: titleEn }]));
 }
 
-async function saveEntry(
-  { transaction, directory, now }: CalendarWriteContext,
+function composeRow(
+  { directory, now }: CalendarWriteContext,
   entry: DerivedEntry,
   row: CalendarEntryRow | undefined,
-): Promise<void> {
-  const [latestNotice] = entry.notices;
-  const content = composeEntryContent(entry, listIssuerLines(latestNotice, directory));
-  const revision = { ...content, derivedDigest: computeDigest(JSON.stringify(content)), updatedAt: now };
+  eventTitle: Localized<string | null> | undefined,
+): CalendarEntryRow {
+  const content = composeEntryContent(entry, listIssuerLines(entry, directory), eventTitle);
+  const derivedDigest = computeDigest(JSON.stringify(content));
   const links = {
-    eventId: latestNotice.eventId,
-    noticeIds: entry.notices.map(({ eventId }) => eventId),
+    eventId: entry.source.eventId,
+    noticeIds: entry.filings.map(({ eventId }) => eventId),
     instalmentIndex: entry.instalmentIndex,
-    lastFiledAt: latestNotice.filedAt,
+    lastFiledAt: new Date(entry.source.filedAtMs),
     isWithdrawn: false,
   };
-  if (!row) {
-    await transaction
-      .insertInto('calendarEntries')
-      .values({ ...revision, ...links })
-      .execute();
-    return;
-  }
-  const hasChanged = revision.derivedDigest !== row.derivedDigest;
-  await transaction
-    .updateTable('calendarEntries')
-    .set(hasChanged ? { ...revision, ...links, sequence: row.sequence + 1 } : links)
-    .where('id', '=', row.id)
-    .execute();
+  if (row?.derivedDigest === derivedDigest) return { ...row, ...links };
+  const identity = row ? { ...row, sequence: row.sequence + 1 } : { id: randomUUID(), sequence: 0 };
+  return { ...identity, ...content, ...links, derivedDigest, updatedAt: now };
+}
+
+async function saveRows(transaction: Transaction, rows: CalendarEntryRow[]): Promise<void> {
+  if (!rows[0]) return;
+  const columns = Object.keys(rows[0]).map((column) => sql.ref(column));
+  await sql`
+    insert into calendar_entries (${sql.join(columns)})
+    select ${sql.join(columns)} from ${bindRows('calendarEntries', rows)}
+    on conflict (id) do update set ${sql.join(columns.map((column) => sql`${column} = excluded.${column}`))}
+  `.execute(transaction);
 }
 
 /** A filing can also name a subsidiary or a shareholder, whose owners the dates do not concern. */
-function listIssuerLines({ companyIds }: Notice, directory: CompanyDirectory): Company[] {
+function listIssuerLines({ companyIds }: DerivedEntry, directory: CompanyDirectory): Company[] {
   const companies = listCompanies(directory, companyIds);
   const issuerLines = companies[0] ? findShareLines(companies[0], directory) : [];
   return companies.filter((company, index) => index === 0 || issuerLines.includes(company));

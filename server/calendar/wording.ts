@@ -1,6 +1,7 @@
 import type { CalendarEntryType } from '@egx/rules/calendar';
 import type { Localized } from '@egx/rules/language';
 import type { Company } from '../model/company';
+import type { Terms } from '../model/matter';
 import { describeRatio } from '../topics/capital/wording';
 import { describeInstalments } from '../topics/dividend/wording';
 import { getCompanyName } from '../wording/company-name';
@@ -13,7 +14,6 @@ import {
 } from '../wording/phrases';
 import { describeSchedule, explainEntitlement } from '../wording/schedule';
 import type { DerivedEntry } from './derive';
-import type { ScheduleFacts } from './notices';
 import type { EntryContent } from './tables';
 
 type TitleSubject = Pick<DerivedEntry, 'type'> & Partial<Pick<DerivedEntry, 'facts' | 'isInstalment'>>;
@@ -22,6 +22,8 @@ type TitleSubject = Pick<DerivedEntry, 'type'> & Partial<Pick<DerivedEntry, 'fac
 const TITLE_TEMPLATES = {
   dividend_cutoff: ['نهاية الحق في توزيع {}', '{} dividend cut-off'],
   instalment_cutoff: ['نهاية الحق في قسط من توزيع {}', '{} dividend instalment cut-off'],
+  dividend_payment: ['صرف توزيع {}', '{} dividend payment'],
+  instalment_payment: ['صرف قسط من توزيع {}', '{} dividend instalment payment'],
   bonus_cutoff: ['نهاية الحق في أسهم {} المجانية', '{} bonus share cut-off'],
   rights_cutoff: ['نهاية الحق في اكتتاب {}', '{} rights issue cut-off'],
   agm: ['جمعية عامة لـ{}', '{} general assembly'],
@@ -54,16 +56,20 @@ export function composeEntryTitle(subject: TitleSubject, company: Company | unde
   const { type, facts = {}, isInstalment } = subject;
   if (type === 'rate_decision') return { ar: RATE_MEETING_TEXT.titleAr, en: RATE_MEETING_TEXT.titleEn };
   let templateName: keyof typeof TITLE_TEMPLATES = facts.type ?? type;
-  if (isInstalment) templateName = 'instalment_cutoff';
+  if (isInstalment) templateName = type === 'dividend_payment' ? 'instalment_payment' : 'instalment_cutoff';
   if (type === 'ipo' && facts.subscriptionEnd && !facts.subscriptionStart) templateName = 'ipo_end';
   const [arTemplate, enTemplate] = TITLE_TEMPLATES[templateName];
   return fillTemplate(company && getCompanyName(company), arTemplate, enTemplate);
 }
 
-/** `shareLines` are those of the entry's company. Without any, the entry takes the title of its event. */
-export function composeEntryContent(entry: DerivedEntry, shareLines: Company[]): EntryContent {
-  const { type, status, date, facts, notices } = entry;
-  const title = composeEntryTitle(entry, shareLines[0]) ?? notices[0].eventTitle;
+/** `shareLines` are those of the entry's company. Without any, the entry takes `eventTitle`. */
+export function composeEntryContent(
+  entry: DerivedEntry,
+  shareLines: Company[],
+  eventTitle: Localized<string | null> = { ar: null, en: null },
+): EntryContent {
+  const { type, status, date, facts } = entry;
+  const title = composeEntryTitle(entry, shareLines[0]) ?? eventTitle;
   const subscriptionEnd = type === 'ipo' ? facts.subscriptionEnd : undefined;
   const endDate = subscriptionEnd && subscriptionEnd > date ? subscriptionEnd : date;
   const terms = joinPhrases(listTerms(facts), SUMMARY_SEPARATOR);
@@ -87,7 +93,7 @@ export function composeEntryContent(entry: DerivedEntry, shareLines: Company[]):
   };
 }
 
-function listTerms(facts: ScheduleFacts): OptionalPhrase[] {
+function listTerms(facts: Terms): OptionalPhrase[] {
   return [
     facts.isSecondMeeting && SECOND_MEETING,
     fillTemplate(describeMoney(facts.perShare, facts.currency, 'nominative'), '{} للسهم', '{} a share'),
@@ -96,11 +102,11 @@ function listTerms(facts: ScheduleFacts): OptionalPhrase[] {
   ];
 }
 
-function hasInstalments({ instalments = [] }: ScheduleFacts): boolean {
+function hasInstalments({ instalments = [] }: Terms): boolean {
   return instalments.length > 1;
 }
 
-function describePayment(facts: ScheduleFacts): OptionalPhrase {
+function describePayment(facts: Terms): OptionalPhrase {
   if (!facts.perShare) return null;
   return hasInstalments(facts)
     ? fillTemplate(describeDate(facts.instalments?.[0]?.paymentDate), 'أول قسط {}', 'first instalment {}')

@@ -55,7 +55,6 @@ export function runEventAction(
     const createdAt = runtime.now();
     const editedAt = canQualifyForAlerts(type, previous) ? createdAt : undefined;
     await refreshEvents(transaction, runtime, [id, ...changedEventIds], { editedAt, isHidden });
-    if (isHidden !== undefined) await refreshDeniedEvents(transaction, runtime, id);
     const current = await getEvent(transaction, id);
     await logAction(transaction, {
       editorId,
@@ -75,20 +74,6 @@ export function runEventAction(
 function canQualifyForAlerts(type: EditorActionType, event: EventRow): boolean {
   if (type === 'restore') return event.publishedAt === null;
   return event.status !== 'published' || !UNRANKED_ACTION_TYPES.includes(type);
-}
-
-async function refreshDeniedEvents(
-  transaction: Transaction,
-  runtime: Runtime,
-  denialId: string,
-): Promise<void> {
-  const events = await transaction
-    .selectFrom('events')
-    .select('id')
-    .where('deniedBy', '=', denialId)
-    .execute();
-  const eventIds = events.map(({ id }) => id);
-  if (eventIds.length > 0) await refreshEvents(transaction, runtime, eventIds);
 }
 
 export async function getEvent(transaction: Transaction, eventId: string): Promise<EventRow> {

@@ -20,6 +20,7 @@ import {
   includesFlag,
 } from './flags';
 import { listImportanceReasons, sumImportance } from './importance';
+import { adjustImportance } from './matters/importance';
 import { mergeReadings } from './merge-readings';
 import { redactImplausibleFigures } from './plausibility';
 import { countSources, getStanding, selectAuthoritativeItems } from './sourcing';
@@ -32,17 +33,30 @@ interface CheckedItem extends StoredItem {
 
 /** Computes an event from its items. Pure, and independent of the order in which the items arrived. */
 export function deriveEvent(inputs: EventInputs, explain: Explainer): DerivedEvent {
-  const { overrides } = inputs;
+  const { overrides, present } = inputs;
   const items = sortBy(inputs.items, ['publishedAt', 'sourceId', 'lang']).map((item) =>
     checkItem(item, inputs),
   );
-  const subject = createSubject(items, inputs);
-  const importanceReasons: ImportanceReason[] = overrides.importance
+  const reportedSubject = createSubject(items, inputs);
+  const subject = { ...reportedSubject, ...present };
+  const reportedReasons: ImportanceReason[] = overrides.importance
     ? [{ code: 'editor', points: overrides.importance }]
-    : listImportanceReasons(subject);
+    : listImportanceReasons(reportedSubject);
+  const importanceReasons =
+    present && !overrides.importance
+      ? adjustImportance(reportedReasons, present.development)
+      : reportedReasons;
   const importance = sumImportance(importanceReasons);
-  const explainer = importance >= EXPLAINED_IMPORTANCE ? explain : null;
-  const { text, hasAdvice } = composeEventText(subject, explainer, overrides.text);
+  const explainer =
+    Math.max(importance, sumImportance(reportedReasons)) >= EXPLAINED_IMPORTANCE ? explain : null;
+  // An editor's text states the terms of its time.
+  const hasOutdatedEdits =
+    present?.development.cause && !includesFlag(overrides.approvedFlags, createFactsFlag(subject));
+  const { text, hasAdvice } = composeEventText(
+    subject,
+    explainer,
+    hasOutdatedEdits ? undefined : overrides.text,
+  );
   const flags = compact<Flag | false>([
     hasAdvice && { reason: 'advice', evidence: {} },
     ...items.flatMap((item) => item.flags),
@@ -56,6 +70,7 @@ export function deriveEvent(inputs: EventInputs, explain: Explainer): DerivedEve
     importanceReasons,
     rankedAt: findRankingItem(items, inputs).publishedAt,
     sourceCount: countSources(items),
+    development: present?.development ?? null,
     text,
     flags: flags.filter((flag) => !includesFlag(overrides.approvedFlags, flag)),
   };
@@ -79,9 +94,9 @@ function checkItem(storedItem: StoredItem, inputs: EventInputs): CheckedItem {
   };
 }
 
-function createSubject(items: CheckedItem[], { companies, quotes, isDenied }: EventInputs): EventSubject {
+function createSubject(items: CheckedItem[], { companies, quotes, present }: EventInputs): EventSubject {
   const reading = mergeReadings(items);
-  const standing = getStanding(items, isDenied);
+  const standing = getStanding(items, present?.development.state === 'denied');
   const articles = items.filter(
     (item) => !isOfficialItem(item) && isSubset(reading.companyIds, item.reading.companyIds),
   );

@@ -7,7 +7,6 @@ import type { ResultsFigures } from '../model/facts';
 import type { Transaction } from '../platform/db/database';
 import type { PipelineRuntime } from '../runtime';
 import { findEventQuotes } from './event-quotes';
-import { findEvent } from './lookup';
 import type { EventRow } from './tables';
 
 const PRIOR_FILING_COUNT = 8;
@@ -47,7 +46,6 @@ export async function loadEventInputs(
       companies: listCompanies(directory, listCompanyIds([event], items)),
       quotes: quotesByEventId[event.id] ?? new Map(),
       priorResults: priorResultsByEventId.get(event.id) ?? [],
-      isDenied: await hasDenial(transaction, event),
       overrides: event.overrides,
     });
   }
@@ -59,11 +57,6 @@ function listCompanyIds(events: EventRow[], items: StoredItem[]): string[] {
     ...items.flatMap((item) => item.reading.companyIds),
     ...events.flatMap((event) => event.overrides.companyIds ?? []),
   ]);
-}
-
-/** A hidden denial does not count, so an editor can undo one that was linked to the wrong report. */
-async function hasDenial(transaction: Transaction, { deniedBy }: EventRow): Promise<boolean> {
-  return deniedBy !== null && (await findEvent(transaction, deniedBy))?.status !== 'hidden';
 }
 
 /** Returns the results that a company filed before each results event, by event id. */

@@ -1,14 +1,18 @@
-import type { EventKind, EventStatus, Standing, Topic } from '@egx/rules/events';
+import type { EventKind, EventState, EventStatus, Standing, Topic } from '@egx/rules/events';
 import type { IsoDate } from '@egx/rules/market-time';
 import type { Generated, JSONColumnType, Selectable } from 'kysely';
 import type { EventOverrides, Flag, ImportanceReason } from '../model/event';
+import type { Development } from '../model/matter';
 import type { Reading } from '../model/reading';
 
 interface EventTable {
   id: Generated<string>;
   status: Generated<EventStatus>;
+  /** With the present terms of the event's matters, as are its texts. */
   reading: JSONColumnType<Reading>;
   standing: Standing;
+  state: Generated<EventState>;
+  development: JSONColumnType<Development | null, string | undefined>;
   importance: Generated<number>;
   importanceReasons: JSONColumnType<ImportanceReason[], string | undefined>;
   sourceCount: Generated<number>;

@@ -5,47 +5,43 @@ import { getQuoteCutoff } from './quotes';
 
 /** The last trade before a suspension can first appear in the next poll's quote. */
 const QUOTE_LAG = '2 minutes';
-/** The notice in force is among a company's newest, so older ones are not read. */
-const MAX_NOTICES_PER_COMPANY = 6;
+/** The suspension in force is among a company's newest, so older ones are not read. */
+const MAX_HALTS_PER_COMPANY = 3;
 
-/** Returns those of `companyIds` whose latest official halt notice is a suspension with no later trade. */
+/** Returns those of `companyIds` whose latest suspension has not been lifted, and had no later trade. */
 export async function findSuspendedCompanyIds(
   db: Database,
   companyIds: readonly string[],
   now: Date,
 ): Promise<Set<string>> {
-  const isHaltNotice = sql`
-    reading #>> '{facts,action}' in ('suspension', 'resumption') and not reading -> 'facts' ? 'durationMinutes'
-    and reading ->> 'stage' not in ('intended', 'proposed', 'postponed', 'cancelled', 'denial')
-    and status = 'published' and standing = 'official'
+  const isHalt = sql`
+    topic = 'halt' and standing = 'official' and terms ->> 'action' in ('suspension', 'resumption')
+    and stage not in ('intended', 'proposed') and status in ('active', 'ended')
   `;
   const { rows } = await sql<{ companyId: string }>`
-    with recent_events as (
-      select newest.* from unnest(${companyIds}::text[]) as company_id, lateral (
-        select id, reading from events where ${isHaltNotice} and reading #>> '{companyIds,0}' = company_id
-        order by ranked_at desc limit ${MAX_NOTICES_PER_COMPANY}
+    with recent_halts as (
+      select newest.* from unnest(${companyIds}::text[]) as company (id), lateral (
+        select company_ids, terms, started_at from matters where ${isHalt} and company_id = company.id
+        order by updated_at desc limit ${MAX_HALTS_PER_COMPANY}
       ) as newest
       union all
-      select id, reading from events
-      where ${isHaltNotice} and jsonb_typeof(reading #> '{companyIds,1}') = 'string'
-        and reading -> 'companyIds' ?| ${companyIds}::text[]
+      select company_ids, terms, started_at from matters
+      where ${isHalt} and cardinality(company_ids) > 1 and company_ids && ${companyIds}::text[]
     ),
-    notice as (
-      select
-        jsonb_array_elements_text(reading -> 'companyIds') as company_id,
-        reading #>> '{facts,action}' = 'suspension' as is_suspension,
-        (reading #>> '{facts,date}')::date as stated_date,
-        (reading #>> '{facts,time}')::time as stated_time,
-        (select min(published_at) from source_items where event_id = events.id and kind <> 'news')
-          at time zone ${MARKET_TIME_ZONE} as filed_at
-      from recent_events as events
+    stated_halt as (
+      select unnest(company_ids) as company_id, terms ->> 'action' as action,
+        (terms ->> 'date')::date as start_date, (terms ->> 'time')::time as start_time,
+        (terms ->> 'endDate')::date + coalesce(terms ->> 'endTime', '00:00')::time as ends_at,
+        started_at at time zone ${MARKET_TIME_ZONE} as filed_at
+      from recent_halts
     ),
     -- A notice can be filed before or after it takes effect, so its stated time decides.
     halt as (
-      select company_id, is_suspension,
-        coalesce(coalesce(stated_date, filed_at::date) + stated_time, greatest(stated_date, filed_at))
+      select company_id,
+        action = 'suspension' and coalesce(ends_at at time zone ${MARKET_TIME_ZONE} > ${now}, true) as is_suspension,
+        coalesce(coalesce(start_date, filed_at::date) + start_time, greatest(start_date, filed_at))
           at time zone ${MARKET_TIME_ZONE} as starts_at
-      from notice
+      from stated_halt
     ),
     latest_halt as (
       select distinct on (company_id) company_id, is_suspension, starts_at + ${QUOTE_LAG}::interval as frozen_at

@@ -3,6 +3,7 @@ import type { Localized } from '@egx/rules/language';
 import type { FlagReason, TextValues } from '@egx/rules/review';
 import type { Company } from './company';
 import type { ResultsFigures } from './facts';
+import type { Development, PresentView } from './matter';
 import type { Quote } from './quote';
 import type { Reading } from './reading';
 import type { SourceItem } from './source-item';
@@ -55,6 +56,7 @@ export interface EventSubject {
   quote: Quote | null;
   /** True when the plausibility check removed a figure. The items' text still contains it. */
   hasWithheldFigures: boolean;
+  development?: Development;
 }
 
 /** Writes "why it matters". `startServer` takes one, so another implementation can replace the default. */
@@ -77,8 +79,8 @@ export interface EventInputs {
   quotes: ReadonlyMap<string, Quote>;
   /** The figures of the company's latest results filings before this event, in each of their languages. */
   priorResults: ResultsFigures[];
-  /** True when a denial in the event's thread answers it. */
-  isDenied: boolean;
+  /** Without it, the event is derived from its own items alone. */
+  present?: PresentView;
   overrides: EventOverrides;
 }
 
@@ -91,6 +93,7 @@ export interface DerivedEvent {
   /** The `publishedAt` of the item that last raised `importance`. */
   rankedAt: Date;
   sourceCount: number;
+  development: Development | null;
   text: EventText;
   flags: Flag[];
 }

@@ -110,6 +110,9 @@ export interface HaltFacts {
   reason?: HaltReason;
   date?: IsoDate;
   time?: IsoTime;
+  /** When a suspension was lifted. They come from its matter, and never from its own notice. */
+  endDate?: IsoDate;
+  endTime?: IsoTime;
 }
 
 export interface IpoFacts extends OfferTerms, DateChange {

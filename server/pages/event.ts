@@ -7,6 +7,7 @@ import { getEventUrl } from '@egx/rules/share';
 import { selectReports } from '@egx/rules/sources';
 import type { FastifyInstance } from 'fastify';
 import { findPublishedEvent } from '../events/lookup';
+import { composeStateNote } from '../events/matters/wording';
 import { listEventSources, type PublicSource } from '../events/sources';
 import type { EventRow } from '../events/tables';
 import { ACTION_COSTS } from '../platform/http/limits';
@@ -19,6 +20,7 @@ const TEXTS = {
     why: 'لماذا يهمك؟',
     summary: 'الملخص',
     sources: 'المصادر',
+    openLatest: 'اقرأ آخر تحديث',
     openApp: 'افتح في التطبيق',
     missingTitle: 'هذا الخبر غير متاح',
     missingMessage: 'ربما سُحب الخبر، أو أن الرابط ناقص.',
@@ -27,6 +29,7 @@ const TEXTS = {
     why: 'Why it matters',
     summary: 'Summary',
     sources: 'Sources',
+    openLatest: 'Read the latest update',
     openApp: 'Open in the app',
     missingTitle: 'This event is not available',
     missingMessage: 'It may have been withdrawn, or the link is incomplete.',
@@ -41,6 +44,12 @@ const HEAD_TEMPLATE = `<meta property="og:type" content="article">
 <meta property="og:image" content="{{origin}}/share-image.png">`;
 
 const TEMPLATE = `<p class="row"><b class="standing {{standing}}">{{standingLabel}}</b> <small>{{time}}</small></p>
+{{#stateNote.length}}
+<section class="state">
+{{#stateNote}}<p>{{text}}</p>{{/stateNote}}
+{{#latestUrl}}<a href="{{latestUrl}}">{{texts.openLatest}}</a>{{/latestUrl}}
+</section>
+{{/stateNote.length}}
 {{#sections}}
 <section>
 <h2>{{heading}}</h2>
@@ -98,8 +107,11 @@ export function addEventRoutes(http: FastifyInstance, runtime: Runtime): void {
 }
 
 function toEventValues(event: EventRow, sources: PublicSource[], lang: Language): object {
+  const latestEventId = event.development?.latestEventId;
   return {
     id: event.id,
+    stateNote: toParagraphs(composeStateNote(event) ?? { ar: null, en: null }, lang),
+    latestUrl: latestEventId && getEventUrl('', latestEventId, lang),
     standing: event.standing,
     standingLabel: getStandingLabel(event.standing, event.reading.topic)[lang],
     time: formatMarketDateTime(event.rankedAt, lang),

@@ -42,6 +42,7 @@ button:active, .button:active { opacity: 0.8; }
 .official { color: var(--brand); }
 .reported { border-style: dashed; color: var(--muted); }
 .denied { border-color: var(--warning); background: var(--warning); color: var(--card); }
+.state { gap: 0; border-color: var(--warning); color: var(--warning); font-weight: 600; }
 .source { display: grid; padding-top: 8px; border-top: 1px solid var(--border); }
 footer.row, .stores { justify-content: space-evenly; }
 `;

@@ -5,12 +5,14 @@ import { sql } from 'kysely';
 import type { EventRow } from '../events/tables';
 import type { DerivedEvent } from '../model/event';
 import type { Transaction } from '../platform/db/database';
-import { bindRows } from '../platform/db/rows';
+import { bindRows, toStoredJson } from '../platform/db/rows';
 
 /** What an editor decides on. A change to one of them makes the editor's copy of the event outdated. */
 const REVIEWED_COLUMNS = ['status', 'standing', 'reading', 'importance', 'flags', ...TEXT_FIELDS] as const;
 const SAVED_COLUMNS = [
   ...REVIEWED_COLUMNS,
+  'state',
+  'development',
   'importanceReasons',
   'sourceCount',
   'rankedAt',
@@ -21,12 +23,28 @@ const SAVED_COLUMNS = [
 
 /** Returns each event once, in the order of `eventIds`. */
 export async function loadEvents(transaction: Transaction, eventIds: string[]): Promise<EventRow[]> {
+  if (eventIds.length === 0) return [];
   const { rows } = await sql<EventRow>`
     select events.* from unnest(${[...new Set(eventIds)]}::uuid[]) with ordinality as requested (id, position)
     join events using (id)
     order by position
   `.execute(transaction);
   return rows;
+}
+
+/** Returns the events of `eventIds` in that order, and then the other events of their threads. */
+export async function loadEventsWithThreads(
+  transaction: Transaction,
+  eventIds: string[],
+): Promise<EventRow[]> {
+  const events = await loadEvents(transaction, eventIds);
+  const threadIds = events.flatMap(({ threadId }) => threadId ?? []);
+  if (threadIds.length === 0) return events;
+  const { rows } = await sql<EventRow>`
+    select * from events
+    where thread_id = any(${threadIds}::uuid[]) and id <> all(${eventIds}::uuid[]) and merged_into is null
+  `.execute(transaction);
+  return [...events, ...rows];
 }
 
 export function applyDerivedEvent(
@@ -45,6 +63,7 @@ export function applyDerivedEvent(
     reading: toStoredJson(derived.reading),
     flags: toStoredJson(derived.flags),
     status,
+    state: derived.development?.state ?? 'current',
     titleAr: text.title.ar,
     titleEn: text.title.en,
     summaryAr: text.summary.ar,
@@ -76,12 +95,7 @@ export async function saveEvents(transaction: Transaction, events: EventRow[]): 
   `.execute(transaction);
 }
 
-/** Drops `undefined` properties, so that the value compares equal to its stored copy. */
-function toStoredJson<Value>(value: Value): Value {
-  return JSON.parse(JSON.stringify(value)) as Value;
-}
-
-function getStatus({ flags }: DerivedEvent, isHidden: boolean): EventStatus {
+export function getStatus({ flags }: DerivedEvent, isHidden: boolean): EventStatus {
   if (isHidden) return 'hidden';
   return flags.some((flag) => flag.reason === 'advice') ? 'pending' : 'published';
 }

@@ -1,10 +1,7 @@
-import { zipWith } from 'es-toolkit';
 import { enqueueEventAlerts } from '../alerts/triggers';
 import { updateCalendar } from '../calendar/publish';
 import type { EventChange } from '../events/change';
-import { deriveEvent } from '../events/derive';
 import { updateFeedEntries } from '../events/feed-entries';
-import { loadEventInputs } from '../events/inputs';
 import { joinItems } from '../events/joining/join-items';
 import { runEventTransaction } from '../events/write-lock';
 import { invalidateHistories } from '../history/history-events';
@@ -16,10 +13,11 @@ import { updateSearchIndex } from '../search/indexing';
 import type { ParsedItem } from '../sources/records';
 import { analyzeReports, type ReportAnalyzer } from './analysis';
 import { enqueueDocumentJobs } from './documents/queue';
-import { applyDerivedEvent, hideEmptyEvent, loadEvents, saveEvents } from './event-rows';
+import { saveEvents } from './event-rows';
 import { registerIssuers } from './issuers';
 import { updateMarket } from './market-changes';
 import { applyEventMerge } from './merge';
+import { derivePresentEvents, type Derivation } from './present-events';
 import { loadReports, replaceStaleReports, toReadReports, type ReadReport } from './reports';
 import { storeItems } from './store-items';
 
@@ -119,7 +117,10 @@ export const scoreQueue: Queue<{ eventId: string }, PipelineRuntime> = {
   },
 };
 
-/** Step 4: scores and words events from their current items, and saves them. Call it in `runEventTransaction`. */
+/**
+ * Step 4: scores and words events from their items and their matters, and saves them with the other events that
+ * this changes. Call it in `runEventTransaction`.
+ */
 export async function refreshEvents(
   transaction: Transaction,
   runtime: PipelineRuntime,
@@ -127,23 +128,16 @@ export async function refreshEvents(
   { editedAt, isHidden, isSilent = false }: RefreshOptions = {},
 ): Promise<EventChange[]> {
   if (eventIds.length === 0) return [];
-  const now = runtime.now();
-  const events = await loadEvents(transaction, eventIds);
-  const inputsByEventId = await loadEventInputs(transaction, runtime, events);
-  const refreshedEvents = events.map((event) => {
-    const inputs = inputsByEventId.get(event.id);
-    return inputs
-      ? applyDerivedEvent(event, deriveEvent(inputs, runtime.explain), { now, isHidden, isSilent })
-      : hideEmptyEvent(event, now);
-  });
-  await saveEvents(transaction, refreshedEvents);
-  const changes = zipWith(events, refreshedEvents, (previous, current) => ({
-    previous,
-    current,
-    items: inputsByEventId.get(previous.id)?.items ?? [],
+  const { changes, matterUpdate } = await derivePresentEvents(transaction, runtime, eventIds, {
+    isHidden,
+    isSilent,
     editedAt,
-  }));
-  await publishChanges(transaction, runtime, changes, isSilent);
+  });
+  await saveEvents(
+    transaction,
+    changes.map(({ current }) => current),
+  );
+  await publishChanges(transaction, runtime, { changes, matterUpdate }, isSilent);
   return changes;
 }
 
@@ -151,7 +145,7 @@ export async function refreshEvents(
 async function publishChanges(
   transaction: Transaction,
   runtime: PipelineRuntime,
-  changes: EventChange[],
+  { changes, matterUpdate }: Derivation,
   isSilent: boolean,
 ): Promise<void> {
   const publishedChanges = changes.filter(({ current }) => current.status === 'published');
@@ -161,7 +155,7 @@ async function publishChanges(
     transaction,
     changes.map(({ current }) => current),
   );
-  await updateCalendar(transaction, runtime, changes);
+  await updateCalendar(transaction, runtime, changes, matterUpdate);
   await updateMarket(transaction, runtime, changes);
   if (isSilent) return;
   await enqueueEventAlerts(transaction, runtime, changes);

@@ -38,6 +38,5 @@ export interface TopicDefinition<Facts> {
   getWeightCode(facts: Facts, stage: Stage): WeightCode;
   findSizeCue?(facts: Facts, quote: Quote | null): ImportanceReasonCode | null;
   composeWording(facts: Facts, subject: EventSubject): TopicWording;
-  /** Several when an amendment does not say which kind of entry it amends. */
-  listCalendarTypes?(facts: Facts): CalendarEntryType[];
+  getCalendarType?(facts: Facts): CalendarEntryType | undefined;
 }

@@ -61,7 +61,16 @@ export async function saveEntryOfEvent(server, eventId, input) {
   await server.db.updateTable('calendarEntries').set({ eventId }).where('id', '=', current.id).execute();
 }
 
+/** Leaves out payments, which `queryPayments` returns. */
 export async function queryEntries(server, symbol) {
+  return (await queryAllEntries(server, symbol)).filter(({ type }) => type !== 'dividend_payment');
+}
+
+export async function queryPayments(server, symbol) {
+  return (await queryAllEntries(server, symbol)).filter(({ type }) => type === 'dividend_payment');
+}
+
+async function queryAllEntries(server, symbol) {
   const { data } = await server.executeQuery(
     `query ($companyIds: [ID!]) {
       calendarEntries(companyIds: $companyIds) {

@@ -68,7 +68,6 @@ export function deriveFromItems(items, { explain = composeExplanation, ...inputs
     companies: COMPANIES,
     quotes: new Map(),
     priorResults: [],
-    isDenied: false,
     overrides: {},
   };
   const event = deriveEvent({ items, ...defaults, ...inputs }, explain);

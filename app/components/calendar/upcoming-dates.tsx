@@ -20,6 +20,7 @@ import { useEntryText } from './use-entry-text';
 
 export const TYPE_LABELS = {
   dividend_cutoff: msg`Dividend cut-off`,
+  dividend_payment: msg`Dividend payment`,
   bonus_cutoff: msg`Bonus share cut-off`,
   rights_cutoff: msg`Rights issue cut-off`,
   agm: msg`General assembly`,

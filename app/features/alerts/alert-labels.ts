@@ -5,6 +5,7 @@ import { msg } from '@lingui/core/macro';
 /** The inbox's tag for each kind. Null shows no tag. */
 export const KIND_LABELS: Record<AlertKind, MessageDescriptor | null> = {
   event: null,
+  update: msg`Update to an earlier alert`,
   results_reversal: msg`Update: the consolidated results differ`,
   cut_off_reminder: msg`Cut-off reminder`,
   held_event: null,

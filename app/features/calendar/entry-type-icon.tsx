@@ -5,6 +5,7 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import Tag from 'lucide-react-native/icons/tag';
 import Ticket from 'lucide-react-native/icons/ticket';
 import UsersRound from 'lucide-react-native/icons/users-round';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconSource } from '../../ui/icon';
@@ -13,6 +14,7 @@ import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
 // Partial, because a newer server may send a type that this release does not know.
 const TYPE_ICONS: Partial<Record<CalendarEntryType, IconSource>> = {
   dividend_cutoff: Banknote,
+  dividend_payment: Wallet,
   bonus_cutoff: Gift,
   rights_cutoff: Ticket,
   agm: UsersRound,

@@ -14,7 +14,9 @@ import { AffectedStock, AffectedStockFragment } from './affected-stock';
 import { Explanation, ExplanationFragment } from './explanation';
 import { EventFacts, EventFactsFragment } from './facts/event-facts';
 import { ImportanceReasons, ImportanceReasonsFragment } from './importance-reasons';
+import { MatterSteps, MatterStepsFragment } from './matter-steps';
 import { SourceList, SourceListFragment } from './source-list';
+import { StateNotice, StateNoticeFragment } from './state-notice';
 import { Summary, SummaryFragment } from './summary';
 import { Thread, ThreadFragment } from './thread';
 
@@ -29,6 +31,8 @@ export const EventDetailFragment = graphql(
         ...AffectedStock
       }
       ...EventByline
+      ...StateNotice
+      ...MatterSteps
       ...Explanation
       ...EventFacts
       ...EventDates
@@ -42,6 +46,8 @@ export const EventDetailFragment = graphql(
   [
     AffectedStockFragment,
     EventBylineFragment,
+    StateNoticeFragment,
+    MatterStepsFragment,
     ExplanationFragment,
     EventFactsFragment,
     EventDatesFragment,
@@ -71,6 +77,8 @@ export function EventDetail({ event }: { event: ResultOf<typeof EventDetailFragm
           <LanguageTag ar={event.titleAr} en={event.titleEn} />
         </Row>
       </Column>
+      <StateNotice event={event} />
+      <MatterSteps event={event} />
       <Explanation event={event} />
       <EventFacts event={event} />
       {hasPassages && <Documents event={event} />}

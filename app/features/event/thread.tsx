@@ -17,8 +17,8 @@ export const ThreadFragment = graphql(`
     id
     thread {
       id
-      titleAr
-      titleEn
+      reportedTitleAr
+      reportedTitleEn
       topic
       standing
       rankedAt
@@ -26,7 +26,7 @@ export const ThreadFragment = graphql(`
   }
 `);
 
-/** The stages, denials and corrections of one matter, as a timeline. */
+/** The stages, denials and corrections of one matter, as a timeline. Each has the title of its own time. */
 export function Thread({ event }: { event: ResultOf<typeof ThreadFragment> }): ReactNode {
   const { t } = useLingui();
   const { thread } = event;
@@ -67,7 +67,11 @@ function ThreadEntry({ entry, isCurrent }: ThreadEntryProps): ReactNode {
       </Row>
       <Row gap="xs">
         <Column grows>
-          <EventText variant={isCurrent ? 'labelStrong' : 'label'} ar={entry.titleAr} en={entry.titleEn} />
+          <EventText
+            variant={isCurrent ? 'labelStrong' : 'label'}
+            ar={entry.reportedTitleAr}
+            en={entry.reportedTitleEn}
+          />
         </Column>
         {!isCurrent && <ForwardChevron />}
       </Row>

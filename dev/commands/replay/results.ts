@@ -47,6 +47,7 @@ function describeEvent(event: EventRow | undefined): object {
     status: event?.status ?? null,
     importance: event?.importance ?? null,
     standing: event?.standing ?? null,
+    state: event?.state ?? null,
     sourceCount: event?.sourceCount ?? null,
     titleAr: event?.titleAr ?? null,
     titleEn: event?.titleEn ?? null,

@@ -125,7 +125,7 @@ async function listFeedEvents(
 
 async function computeRevision(context: RequestContext, event: EventRow): Promise<string> {
   const [thread, calendarEntries] = await Promise.all([
-    event.threadId ? loadThread(context, event.threadId) : null,
+    loadThread(context, event),
     loadEventEntries(context, event.id),
   ]);
   return computeDigest(JSON.stringify([event, thread, calendarEntries])).slice(0, REVISION_LENGTH);

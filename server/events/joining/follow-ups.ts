@@ -1,6 +1,6 @@
 import { MATERIAL_TOPICS, STAGES } from '@egx/rules/events';
 import { intersection } from 'es-toolkit';
-import { compareFact, comparePeriods, getFact, hasOtherAction } from './compare-facts';
+import { compareFact, comparePeriods, hasOtherAction } from './compare-facts';
 import { countSharedCompanies, hasSharedTopic, isWithinDays, type Fingerprint } from './fingerprint';
 import { isSameMatter } from './matters';
 import { hasOtherParty, hasSameFigure, hasSameName, hasSameTerms } from './stories';
@@ -12,9 +12,8 @@ import { ANSWER_WINDOW_DAYS, EVENT_WINDOW_DAYS, STAGE_WINDOW_DAYS } from './wind
 const MIN_CLAIM_SHARE = 0.8;
 const MIN_CLAIM_TERM_COUNT = 2;
 
-/** True when `later` continues the matter of `earlier`, so that they belong in one thread. */
+/** True when the wording of `later` continues the story of `earlier`. Typed terms are linked in `../matters`. */
 export function isFollowedBy(earlier: Fingerprint, later: Fingerprint): boolean {
-  if (isResumedBy(earlier, later)) return true;
   if (earlier.publishedAtMs > later.publishedAtMs) return false;
   if (later.reading.stage === 'denial') return isDeniedBy(earlier, later);
   return isAnswer(later) ? isAmendedBy(earlier, later) : isNextStage(earlier, later);
@@ -53,17 +52,6 @@ function containsClaim(terms: string[], claim: string[]): boolean {
   );
 }
 
-/** The exchange may publish a suspension after its resumption, so stated times come first. */
-function isResumedBy(halt: Fingerprint, resumption: Fingerprint): boolean {
-  if (getFact(halt, 'action') !== 'suspension' || getFact(resumption, 'action') !== 'resumption')
-    return false;
-  if (countSharedCompanies(halt, resumption) === 0) return false;
-  const hasStatedTimes = halt.day === resumption.day && compareFact(halt, resumption, 'time') === 'different';
-  return hasStatedTimes
-    ? String(getFact(halt, 'time')) < String(getFact(resumption, 'time'))
-    : halt.publishedAtMs <= resumption.publishedAtMs;
-}
-
 function isAmendedBy(notice: Fingerprint, amendment: Fingerprint): boolean {
   if (hasSharedTopic(notice, amendment, MATERIAL_TOPICS)) return continuesMatter(notice, amendment);
   if (!isWithinDays(notice, amendment, ANSWER_WINDOW_DAYS) || hasOtherParty(notice, amendment)) return false;
@@ -76,14 +64,17 @@ function isAmendedBy(notice: Fingerprint, amendment: Fingerprint): boolean {
 function isNextStage(earlier: Fingerprint, later: Fingerprint): boolean {
   const earlierStage = earlier.reading.stage;
   const hasAdvanced =
-    earlierStage === 'postponed' ||
-    getFact(later, 'isSecondMeeting') === true ||
-    STAGES.indexOf(later.reading.stage) > STAGES.indexOf(earlierStage);
+    earlierStage === 'postponed' || STAGES.indexOf(later.reading.stage) > STAGES.indexOf(earlierStage);
   // A deal or an IPO is identified by its parties, so any later news of it continues it.
   return (hasAdvanced || hasSharedTopic(earlier, later, ['deal', 'ipo'])) && continuesMatter(earlier, later);
 }
 
 function continuesMatter(earlier: Fingerprint, later: Fingerprint): boolean {
+  const hasFiling = earlier.isOfficial || later.isOfficial;
+  if (hasFiling && !hasSharedTopic(earlier, later, ['deal', 'ipo'])) return false;
+  // The exchange's notices about different companies have the same wording.
+  const hasSameParty = countSharedCompanies(earlier, later) > 0 || hasSameName(earlier, later);
+  if (earlier.isOfficial && later.isOfficial && !hasSameParty) return false;
   return (
     isWithinDays(earlier, later, STAGE_WINDOW_DAYS) &&
     isSameMatter(earlier, later) &&

@@ -1,5 +1,6 @@
 import { isMaterialTopic, type Stage, type Topic } from '@egx/rules/events';
 import { isEqual, isSubset, xor } from 'es-toolkit';
+import { KEY_DATES } from '../../model/matter';
 import { compareFact, compareMeasures, comparePeriods, getFact, hasOtherAction } from './compare-facts';
 import {
   hasSharedTopic,
@@ -42,6 +43,7 @@ const VETOES: PairRule[] = [
 const FILING_VETOES: PairRule[] = [
   hasOtherAmount,
   hasOtherStatedTime,
+  hasOtherDateChange,
   hasOtherNumbers,
   hasOtherInstrument,
   isAnotherDaysFiling,
@@ -166,8 +168,15 @@ function hasOtherAmount(first: Fingerprint, second: Fingerprint): boolean {
 }
 
 function hasOtherStatedTime(first: Fingerprint, second: Fingerprint): boolean {
-  const names = ['date', 'time', 'cutOffDate', 'paymentDate'] as const;
-  return names.some((name) => compareFact(first, second, name) === 'different');
+  return [...KEY_DATES, 'time' as const].some((name) => compareFact(first, second, name) === 'different');
+}
+
+/** A filing that moves a date back must not join the one that first stated that date. */
+function hasOtherDateChange(first: Fingerprint, second: Fingerprint): boolean {
+  return (
+    !isEqual(getFact(first, 'formerDates'), getFact(second, 'formerDates')) &&
+    KEY_DATES.some((name) => compareFact(first, second, name) === 'equal')
+  );
 }
 
 /** Filings without typed facts are told apart by their numbers: a session, a share count, an amount. */

@@ -9,9 +9,10 @@ import { composeTopicWording } from '../../topics/wording';
 import { attributeToPress, TITLE_LABELS } from '../../wording/attribution';
 import { getCompanyName } from '../../wording/company-name';
 import { composeSentence, joinPhrases, createLocalized, type TopicWording } from '../../wording/phrases';
+import { addStateToTitle, REVISED_LABEL } from '../matters/wording';
 import { selectSourceSummary, selectSourceTitle } from './source-text';
 
-const CORRECTION_LABEL = { ar: 'تعديل:', en: 'Revised:' };
+const NO_TEXT = { ar: null, en: null };
 const WITHHELD_FIGURES_NOTE = {
   ar: 'في المصدر أرقام لا تتسق مع البيانات الأخرى، فلا نعرضها قبل التحقق منها.',
   en: 'The source has figures that do not fit other data, so they are not shown until confirmed.',
@@ -24,17 +25,20 @@ export function composeEventText(
   edits: Partial<TextValues> = {},
 ): { text: EventText; hasAdvice: boolean } {
   const wording = composeTopicWording(subject);
-  const composedTitle = composeTitle(wording, subject) ?? selectSourceTitle(subject);
-  const ownSummary = composeSummary(wording, subject) ?? selectSourceSummary(subject, composedTitle);
+  const composedTitle = addStateToTitle(
+    composeTitle(wording, subject) ?? selectSourceTitle(subject),
+    subject,
+  );
+  const ownSummary =
+    composeSummary(wording, subject) ??
+    (subject.development?.isSuperseded ? NO_TEXT : selectSourceSummary(subject, composedTitle));
   const otherActions = describeOtherActions(subject);
   const composedSummary = createLocalized(
     (language) => compact([otherActions[language], ownSummary[language]]).join('\n') || null,
   );
   const title = applyEdits(composedTitle, edits.titleAr, edits.titleEn);
   const summary = applyEdits(composedSummary, edits.summaryAr, edits.summaryEn);
-  const explanation = explain
-    ? applyEdits(explain(subject), edits.whyAr, edits.whyEn)
-    : { ar: null, en: null };
+  const explanation = explain ? applyEdits(explain(subject), edits.whyAr, edits.whyEn) : NO_TEXT;
   const why = createLocalized(
     (language) => truncateText(explanation[language] ?? '', MAX_EXPLANATION_LENGTH) || null,
   );
@@ -61,7 +65,7 @@ function composeTitle(
   // A brand such as "e-finance" keeps its own spelling.
   const startsWithName = companies.some((company) => title.en.startsWith(getCompanyName(company).en));
   return joinPhrases([
-    TITLE_LABELS[standing] ?? (reading.stage === 'correction' && CORRECTION_LABEL),
+    TITLE_LABELS[standing] ?? (reading.stage === 'correction' && REVISED_LABEL),
     { ar: title.ar, en: startsWithName ? title.en : upperFirst(title.en) },
   ]);
 }

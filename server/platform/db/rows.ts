@@ -15,3 +15,8 @@ export function bindRows<Table extends keyof Tables>(
   const records = rows.map((row) => mapKeys(row, (_value, field) => getColumnName(String(field))));
   return sql`jsonb_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})`;
 }
+
+/** Drops `undefined` properties, so that the value compares equal to its stored copy. */
+export function toStoredJson<Value>(value: Value): Value {
+  return JSON.parse(JSON.stringify(value)) as Value;
+}

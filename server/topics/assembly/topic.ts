@@ -30,7 +30,7 @@ export const ASSEMBLY_TOPIC: TopicDefinition<AssemblyFacts> = {
   keyFacts: ['date'],
   getWeightCode: () => 'assembly',
   composeWording: composeAssemblyWording,
-  listCalendarTypes: () => ['agm'],
+  getCalendarType: () => 'agm',
 };
 
 function isCall({ terms }: AnnotatedSentence, nouns: readonly Concept[], publicationDay: string): boolean {

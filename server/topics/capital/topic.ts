@@ -34,10 +34,8 @@ export const CAPITAL_TOPIC: TopicDefinition<CapitalFacts> = {
     return hasDate && changesHoldings && isUnderWay(stage) ? 'dated_capital_change' : 'capital_change';
   },
   composeWording: composeCapitalWording,
-  listCalendarTypes({ action }) {
-    if (action === 'bonus' || action === 'rights') return [`${action}_cutoff`];
-    return !action || action === 'increase' ? ['bonus_cutoff', 'rights_cutoff'] : [];
-  },
+  getCalendarType: ({ action }) =>
+    action === 'bonus' || action === 'rights' ? `${action}_cutoff` : undefined,
 };
 
 /** True for the bonus form's "Dividend: 1 share for each 4", and the other forms' "Number of shares before". */

@@ -30,5 +30,4 @@ export const DIVIDEND_TOPIC: TopicDefinition<DividendFacts> = {
   findSizeCue: (facts, quote) =>
     (getDividendYield(facts, quote) ?? 0) >= HIGH_YIELD_PERCENT ? 'dividend_yield' : null,
   composeWording: composeDividendWording,
-  listCalendarTypes: () => ['dividend_cutoff'],
 };

@@ -1,5 +1,6 @@
 import { isWithdrawn } from '@egx/rules/events';
 import type { Localized } from '@egx/rules/language';
+import type { Company } from '../../model/company';
 import type { EventSubject } from '../../model/event';
 import type { HaltFacts, HaltReason } from '../../model/facts';
 import { getCompanyName } from '../../wording/company-name';
@@ -8,6 +9,7 @@ import {
   describeTime,
   fillTemplate,
   joinPhrases,
+  type OptionalPhrase,
   type TopicWording,
 } from '../../wording/phrases';
 import { describeMention, describeStage, isTentative } from '../../wording/stage';
@@ -55,6 +57,10 @@ const REASONS: Record<HaltReason, Localized> = {
   },
   regulator_decision: { ar: 'لأمر لدى الرقابة المالية', en: 'over a matter before the regulator' },
 };
+const ENDED_MEANING = {
+  ar: 'أعلنت البورصة إنهاء هذا الإيقاف، وتُقبل الأوامر على السهم من الموعد الذي حددته.',
+  en: 'The exchange has lifted this suspension, and accepts orders for the share from the time that it set.',
+};
 const MEANING = {
   ar: 'يتعلق هذا الإعلان بإمكان تداول السهم في البورصة.',
   en: 'This notice concerns whether the share can be traded on the exchange.',
@@ -69,6 +75,7 @@ export function composeHaltWording(
   const { title, meaning } = facts.durationMinutes ? PAUSE : ACTIONS[facts.action];
   const [company] = companies;
   if (!company || standing !== 'official') return { why: [meaning] };
+  if (facts.endDate) return { title: composeEndedTitle(facts, company), why: [ENDED_MEANING] };
 
   const action = joinPhrases([
     fillTemplate(getCompanyName(company), title.ar, title.en),
@@ -84,4 +91,23 @@ export function composeHaltWording(
   // Only a delisting passes through approvals; the exchange's other decisions are final when announced.
   const hasStage = facts.action === 'delisting' || isTentative(stage) || isWithdrawn(stage);
   return { title: hasStage ? describeStage(stage, action) : action, why: [meaning] };
+}
+
+/** Words a lifted suspension as one line, with its reason and the times that the two notices state. */
+function composeEndedTitle({ date, time, endDate, endTime, reason }: HaltFacts, company: Company): Localized {
+  const describeMoment = (day: string | undefined, clockTime: string | undefined): OptionalPhrase =>
+    (day ?? clockTime) !== undefined &&
+    joinPhrases([
+      fillTemplate(describeTime(clockTime), 'الساعة {}', '{}'),
+      clockTime ? fillTemplate(describeDate(day), 'يوم {}', 'on {}') : describeDate(day),
+    ]);
+  const isOneDay = date === endDate;
+  return joinPhrases([
+    fillTemplate(getCompanyName(company), 'أُوقف التداول على سهم {}', 'trading in {} was suspended'),
+    isOneDay && !endTime && { ar: 'لجزء من الجلسة', en: 'for part of the session' },
+    fillTemplate(describeMoment(isOneDay ? undefined : date, time), 'من {}', 'from {}'),
+    fillTemplate(describeMoment(isOneDay ? undefined : endDate, endTime), 'حتى {}', 'until {}'),
+    isOneDay && fillTemplate(describeDate(date), 'يوم {}', 'on {}'),
+    reason && REASONS[reason],
+  ]);
 }

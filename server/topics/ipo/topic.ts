@@ -11,5 +11,5 @@ export const IPO_TOPIC: TopicDefinition<IpoFacts> = {
   keyFacts: ['pricePerShare', 'subscriptionStart'],
   getWeightCode: () => 'ipo',
   composeWording: composeIpoWording,
-  listCalendarTypes: () => ['ipo'],
+  getCalendarType: () => 'ipo',
 };

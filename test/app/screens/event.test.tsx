@@ -49,7 +49,12 @@ it('a thread leads from a suspension to its resumption', async () => {
     ['Trading is suspended', { code: 'suspension', points: 4 }],
     ['Trading resumes', { code: 'resumption', points: 3 }],
   ].map(([titleEn, reason]) =>
-    createStockEvent('JUFO', { topic: 'halt', titleEn, importanceReasons: [reason] }),
+    createStockEvent('JUFO', {
+      topic: 'halt',
+      titleEn,
+      reportedTitleEn: titleEn,
+      importanceReasons: [reason],
+    }),
   );
   serverData.events = thread.map((stage) => ({ ...stage, thread }));
   await renderRoute(`/event/${thread[0].id}`);
@@ -97,4 +102,27 @@ it('a failed report keeps its note', async () => {
 
   expect(screen.getByText(/The report was not sent/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Details/)).toHaveDisplayValue('The amount looks low');
+});
+
+it('shows the steps of the matter, with those that have no date yet', async () => {
+  const steps = [
+    { kind: 'proposal', labelEn: 'Proposal', date: '2026-06-14' },
+    { kind: 'cut_off', labelEn: 'Cut-off', date: null },
+  ];
+  serverData.events = [{ ...event, steps }];
+  await renderRoute(EVENT_PATH);
+  for (const text of ['Proposal', '14 June', 'Cut-off', 'No date yet'])
+    expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+it('a revised event says what changed, and leads to the correction', async () => {
+  const correction = createStockEvent('JUFO', { titleEn: 'The corrected dividend' });
+  serverData.events = [
+    { ...event, stateNoteEn: 'A later filing changed this.', latestEventId: correction.id },
+    correction,
+  ];
+  await renderRoute(EVENT_PATH);
+  expect(screen.getByText('A later filing changed this.')).toBeOnTheScreen();
+  await pressButton('Read the latest update');
+  expect(screen).toHavePathname(`/event/${correction.id}`);
 });

@@ -23,13 +23,15 @@ export function setUpAlertServer() {
       services: { pushSender },
     });
   });
-  beforeEach(async () => {
-    await sql`delete from pgboss.job`.execute(server.db);
-    await clearTables(server.db, ['users', 'events', 'alert_log', 'alert_pause']);
-    server.setTime(START_TIME);
-    sender = createRecordingSender();
-  });
+  beforeEach(resetAlertServer);
   afterAll(() => server.stop());
+}
+
+export async function resetAlertServer() {
+  await sql`delete from pgboss.job`.execute(server.db);
+  await clearTables(server.db, ['users', 'events', 'alert_log', 'alert_pause', 'search_postings']);
+  server.setTime(START_TIME);
+  sender = createRecordingSender();
 }
 
 export function advanceTime(duration) {

@@ -145,13 +145,22 @@ describe('thread follow-ups', () => {
     expect(sender.listNotifications(user)).toHaveLength(2);
   });
 
-  test('a resumption that arrived before its suspension still reaches the recipients', async () => {
+  test('a suspension that arrives after its resumption is not pushed', async () => {
     const user = await createWatcher(server);
     const suspension = createSuspension();
     advanceTime({ hours: 1 });
-    const resumptionId = await publishItems(createResumption());
-    const suspensionId = await publishItems(suspension);
-    expect(listNotifiedEventIds(user).sort()).toEqual([suspensionId, resumptionId].sort());
+    await publishItems(createResumption());
+    await publishItems(suspension);
+    expect(listNotifiedEventIds(user)).toEqual([]);
+  });
+
+  test('a user who has since unfollowed the stock gets no follow-up', async () => {
+    const user = await createWatcher(server);
+    const suspensionId = await publishItems(createSuspension());
+    await server.db.deleteFrom('watchItems').execute();
+    advanceTime({ hours: 1 });
+    await publishItems(createResumption());
+    expect(listNotifiedEventIds(user)).toEqual([suspensionId]);
   });
 
   test('a user who has since muted the stock gets no follow-up', async () => {

@@ -36,16 +36,20 @@ test('the feed of the whole market includes rate meetings', async () => {
 
 test('the feed of chosen symbols has only their entries, by default in Arabic', async () => {
   const events = await fetchEvents('/calendar.ics?symbols=etel,HRHO.CA');
-  expect(events.map(({ summary }) => summary)).toEqual(['نهاية الحق في توزيع «المصرية للاتصالات»']);
+  expect(events.map(({ summary }) => summary)).toEqual([
+    'نهاية الحق في توزيع «المصرية للاتصالات»',
+    'صرف توزيع «المصرية للاتصالات»',
+  ]);
 });
 
 test('a moved entry keeps its UID and raises its SEQUENCE', async () => {
   await server.ingestRecords({ items: [createDividendFiling('COMI')] });
-  const [original] = await fetchEvents('/calendar.ics?symbols=COMI');
+  const [cutOff, payment] = await fetchEvents('/calendar.ics?symbols=COMI');
   await server.ingestRecords({ items: [createDividendCorrection('COMI')] });
   const events = await fetchEvents('/calendar.ics?symbols=COMI');
   expect(events.map((event) => [event.uid, event.sequence, String(event.startDate)])).toEqual([
-    [original.uid, 1, '2027-01-26'],
+    [cutOff.uid, 1, '2027-01-26'],
+    [payment.uid, 1, '2027-01-31'],
   ]);
 });
 

@@ -134,11 +134,11 @@ describe('amending entries', () => {
     expect(await ingestFilings(...filings.reverse())).toMatchObject([{ date: '2027-01-26' }]);
   });
 
-  test('the corrected event still lists the entry', async () => {
+  test('the corrected event still lists the entries', async () => {
     const [{ eventId }] = await ingestFilings(createDividendFiling('AMOC'));
     await ingestFilings(createDividendCorrection('AMOC'));
     const { data } = await server.executeQuery(`{ event(id: "${eventId}") { calendarEntries { date } } }`);
-    expect(data.event.calendarEntries).toEqual([{ date: '2027-01-26' }]);
+    expect(data.event.calendarEntries).toEqual([{ date: '2027-01-26' }, { date: '2027-01-31' }]);
   });
 
   test.each([
@@ -189,7 +189,7 @@ describe('following events', () => {
   test('merging two events leaves one entry', async () => {
     const [survivor, duplicate] = await ingestFilings(
       createAssemblyCall('RAYA'),
-      createAssemblyCall('RAYA', '27/01/2027'),
+      createAssemblyCall('RAYA', '27/04/2027'),
     );
     await changeEvents((transaction) => mergeEvents(transaction, survivor.eventId, duplicate.eventId));
     expect(await queryEntries(server, 'RAYA')).toMatchObject([{ id: survivor.id }]);

@@ -111,7 +111,8 @@ describe('the importance of a press-only event', () => {
   });
 
   it('drops a denied report to 1', () => {
-    expect(deriveFromItems(createArticles(3, 'deal'), { isDenied: true }).importance).toBe(1);
+    const present = { development: { state: 'denied' } };
+    expect(deriveFromItems(createArticles(3, 'deal'), { present }).importance).toBe(1);
   });
 });
 

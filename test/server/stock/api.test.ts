@@ -97,6 +97,6 @@ test("a later cancellation withdraws a dividend's terms", async () => {
   const { events } = await fetchStock('events { events { stage hasWithdrawnTerms } }', 'SWDY');
   expect(events.events).toEqual([
     { stage: 'cancelled', hasWithdrawnTerms: false },
-    { stage: 'declared', hasWithdrawnTerms: true },
+    { stage: 'cancelled', hasWithdrawnTerms: true },
   ]);
 });

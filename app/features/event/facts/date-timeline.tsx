@@ -22,7 +22,12 @@ export function DateTimeline({
   const nextIndex = milestones.findIndex(({ date }) => date >= today);
 
   const steps = milestones.map(({ label, date, factName }, index) => (
-    <Step key={label} state={getStepState(index, nextIndex)} isLast={index === milestones.length - 1}>
+    <Step
+      key={label}
+      state={getStepState(index, nextIndex)}
+      isFirst={index === 0}
+      isLast={index === milestones.length - 1}
+    >
       <SourcedFigure fact={{ [factName]: date }}>
         <Text variant="caption" color="muted">
           {label}
