@@ -5,6 +5,9 @@ import { DISCLAIMER } from './labels';
 import { selectText, type Language, type Localized } from './language';
 import { MARKET_TIME_ZONE } from './market-time';
 
+/** The most entries that one `calendarSuccessors` query can ask about. */
+export const MAX_SUCCESSOR_LOOKUP_COUNT = 50;
+
 /** Filings state when a meeting starts, never when it ends. */
 const TIMED_ENTRY_DURATION = { hours: 1 };
 
@@ -14,6 +17,8 @@ const TITLE_PREFIXES: Record<CalendarEntryStatus, Localized> = {
   postponed: { ar: 'تأجّل: ', en: 'Postponed: ' },
   cancelled: { ar: 'أُلغي: ', en: 'Cancelled: ' },
 };
+
+const WITHDRAWN_PREFIX: Localized = { ar: 'سُحب: ', en: 'Withdrawn: ' };
 
 export interface ExportableEntry extends EntrySchedule {
   status: CalendarEntryStatus;
@@ -38,6 +43,10 @@ export function exportEntry(entry: ExportableEntry, language: Language): Exporte
     title: TITLE_PREFIXES[entry.status][language] + (language === 'ar' ? entry.titleAr : entry.titleEn),
     notes: compact([details?.text, DISCLAIMER[language]]).join('\n\n'),
   };
+}
+
+export function markWithdrawn(entry: ExportedEntry, language: Language): ExportedEntry {
+  return { ...entry, title: WITHDRAWN_PREFIX[language] + entry.title };
 }
 
 /** `end` is exclusive. An all-day entry runs between UTC midnights, which exist on every day. */

@@ -14,6 +14,7 @@ export const FLAG_REASONS = [
   'impossible_date',
   'facts_changed',
   'unconfirmed_figure',
+  'disputed_correction',
 ] as const;
 export type FlagReason = (typeof FLAG_REASONS)[number];
 
@@ -30,12 +31,16 @@ export const EDITOR_ACTION_TYPES = [
   'reset_importance',
   'set_companies',
   'reset_companies',
+  'correct_facts',
+  'reset_facts',
+  'undo',
   'merge',
   'split',
   'hide',
   'restore',
   'add_calendar_entry',
   'edit_calendar_entry',
+  'delete_calendar_entry',
 ] as const;
 export type EditorActionType = (typeof EDITOR_ACTION_TYPES)[number];
 
@@ -49,6 +54,9 @@ export type ReviewInputError =
   | 'url_invalid'
   | 'date_invalid'
   | 'end_before_start'
+  | 'ex_date_mismatch'
+  | 'payment_before_cut_off'
+  | 'instalment_sum_mismatch'
   | 'lending_below_deposit';
 
 export const TEXT_FIELDS_BY_LANGUAGE = {

@@ -171,6 +171,9 @@ type CalendarEntry {
   """Stays the same when the entry moves."""
   id: ID!
 
+  """False for an entry that follows an event's facts."""
+  isManual: Boolean!
+
   """Rises with each change of the entry."""
   sequence: Int!
   status: CalendarEntryStatus!
@@ -220,6 +223,12 @@ enum CalendarEntryType {
 input CalendarEntryVersionInput {
   id: ID!
   sequence: Int!
+}
+
+type CalendarSuccessor {
+  """Null when the entry was withdrawn and no other replaces it."""
+  entry: CalendarEntry
+  formerId: ID!
 }
 
 enum CapitalAction {
@@ -319,6 +328,18 @@ type CompanyHistory {
   years: [Statement!]!
 }
 
+"""What it leaves out stays as it is."""
+input CorrectionInput {
+  """The subject of the news first."""
+  companyIds: [ID!]
+  facts: [FactInput!]
+
+  """Selects an action other than the main one, by its topic."""
+  otherAction: Topic
+  stage: Stage
+  topic: Topic
+}
+
 """
 The part of a scanned page that holds a passage, with the passage marked.
 """
@@ -411,17 +432,21 @@ enum EditorActionType {
   add_event
   approve
   confirm_figures
+  correct_facts
+  delete_calendar_entry
   edit_calendar_entry
   edit_text
   hide
   merge
   reset_companies
+  reset_facts
   reset_importance
   reset_text
   restore
   set_companies
   set_importance
   split
+  undo
 }
 
 interface EntitlementDates {
@@ -587,8 +612,13 @@ type EventPage {
 }
 
 type EventReview {
+  """
+  What the event's own sources announce, as corrected. The main action is first.
+  """
+  actions: [ReviewedAction!]!
   editedFields: [TextField!]!
   flagReasons: [FlagReason!]!
+  hasCorrectedFacts: Boolean!
   hasEditedCompanies: Boolean!
   hasEditedImportance: Boolean!
 
@@ -603,6 +633,9 @@ type EventReview {
   openReports: [Report!]!
   sourceTexts: [SourceText!]!
   status: EventStatus!
+
+  """The action that `undoEventAction` would revert."""
+  undoableAction: EditorActionType
 
   """The attachments whose download or reading failed."""
   unreadAttachments: [UnreadAttachment!]!
@@ -643,6 +676,14 @@ input EventVersionInput {
   version: Int!
 }
 
+input FactInput {
+  """A field of the topic in `rules/fact-fields.ts`."""
+  name: String!
+
+  """As typed. Null or empty for a fact that is not stated."""
+  value: String
+}
+
 """
 The line of a filing that states a fact: `before`, then `figure`, then `after`.
 """
@@ -668,6 +709,7 @@ type FieldChange {
 enum FlagReason {
   advice
   advice_reports
+  disputed_correction
   facts_changed
   implausible_figures
   impossible_date
@@ -777,12 +819,20 @@ type LargeMove {
   volumeRatio: Float
 }
 
+input ManualActionInput {
+  facts: [FactInput!]!
+  stage: Stage
+  topic: Topic!
+}
+
 input ManualEventInput {
   companyIds: [ID!]!
   origin: SourceOrigin!
   summaryAr: String
   summaryEn: String
-  titleAr: String!
+
+  """Required, except for a rate decision."""
+  titleAr: String
   titleEn: String
   url: String!
 }
@@ -868,12 +918,14 @@ enum MatterStepKind {
 
 type Mutation {
   """
-  Publishes a statement. A second entry with the same origin, Arabic title and day corrects the first.
+  Publishes a statement. A second entry with the same origin, Arabic title, first company and day corrects the first.
   """
   addEvent(
+    """Without it, the topic and the facts are read from the text."""
+    action: ManualActionInput
     input: ManualEventInput!
 
-    """Makes the event an IPO."""
+    """Stands for an `action` of the topic `ipo`."""
     ipoTerms: IpoTermsInput
 
     """
@@ -882,9 +934,7 @@ type Mutation {
     replacedVersion: Int
   ): Event!
 
-  """
-  Publishes the central bank's decision. A second entry on the same day corrects the first.
-  """
+  """`addEvent` for the central bank's decision."""
   addRateDecision(
     input: RateDecisionInput!
 
@@ -909,13 +959,27 @@ type Mutation {
   """Also ends every other session of the user."""
   changePassword(currentPassword: String!, newPassword: String!): Boolean!
 
+  """
+  Corrects companies, topic, stage and facts. Wording, importance, calendar and alerts follow.
+  """
+  correctEvent(
+    """Null restores the sources' values."""
+    correction: CorrectionInput
+    event: EventVersionInput!
+  ): Event!
+
   """False if the campaign is not active."""
   countAdInteraction(adId: ID!, interaction: AdInteraction!): Boolean!
 
   """Deletes the account and all its data at once."""
   deleteAccount(password: String!): Boolean!
 
-  """A held event is published as soon as its text has no advice."""
+  """For editors: deletes an entry for which `isManual` is true."""
+  deleteCalendarEntry(entry: CalendarEntryVersionInput!): Boolean!
+
+  """
+  A held event is published as soon as its text has no advice. Another figure in a title corrects the fact.
+  """
   editEventText(
     event: EventVersionInput!
 
@@ -1039,6 +1103,11 @@ type Mutation {
     edits: [WatchlistEditInput!]!
   ): WatchlistSync!
 
+  """
+  Reverts the last correction, edit or approval. Repeating it reverts the one before.
+  """
+  undoEventAction(event: EventVersionInput!): Event!
+
   """Stops pushes to the device of this sign-in. Signing out does the same."""
   unregisterDevice: Boolean!
   updateSettings(settings: SettingsInput!): User!
@@ -1154,6 +1223,11 @@ type Query {
     to: Date
     types: [CalendarEntryType!]
   ): [CalendarEntry!]!
+
+  """
+  What became of entries that a client has copied. Unknown ids are left out.
+  """
+  calendarSuccessors(ids: [ID!]!): [CalendarSuccessor!]!
   companies: [Company!]!
   company(
     """A company id, or a current or former symbol."""
@@ -1220,6 +1294,9 @@ type Query {
   The time from which the exchange's filings may be missing. Null while they are up to date.
   """
   filingsBehindSince: DateTime
+
+  """For editors: the manual entries of any date, the last edited first."""
+  manualCalendarEntries: [CalendarEntry!]!
   market: Market!
 
   """`open`, `closed` or `outdated`."""
@@ -1378,6 +1455,22 @@ enum ReviewList {
   hidden
   published
   reported
+}
+
+type ReviewedAction {
+  facts: [ReviewedFact!]!
+  stage: Stage!
+  topic: Topic!
+}
+
+type ReviewedFact {
+  name: String!
+
+  """
+  The value that an editor replaced. It equals `value` for a fact that is not corrected.
+  """
+  sourceValue: String
+  value: String
 }
 
 enum Role {
@@ -1597,6 +1690,11 @@ type Subscription {
   Emits an event when it is published, and again each time it is updated.
   """
   eventPublished: Event!
+
+  """
+  Emits the id of a published event when it is hidden, held or merged into another.
+  """
+  eventWithdrawn: ID!
 }
 
 """

@@ -68,6 +68,9 @@ const evictWithdrawnEvents: UpdateResolver = (_result, args, cache) => {
   for (const eventKey of difference(requestedKeys, returnedKeys)) cache.invalidate(eventKey);
 };
 
+const evictWithdrawnEvent: UpdateResolver<{ eventWithdrawn: string }> = ({ eventWithdrawn }, _args, cache) =>
+  cache.invalidate({ __typename: 'Event', id: eventWithdrawn });
+
 /** A reloaded first page can keep its cursor, which would lead to later pages with an outdated `isRead`. */
 const evictLaterInboxPages: UpdateResolver = (_parent, args, cache, { parentKey }) => {
   if (args.after) return;
@@ -115,6 +118,7 @@ export function createCacheExchange(): Exchange {
       Query: { events: evictWithdrawnEvents },
       User: { inbox: evictLaterInboxPages },
       Mutation: editorUpdates,
+      Subscription: { eventWithdrawn: evictWithdrawnEvent },
     },
   });
   return composeExchanges([revalidationExchange, graphcacheExchange, reachabilityExchange]);

@@ -2,16 +2,17 @@ import type { UpdateResolver } from '@urql/exchange-graphcache';
 
 const EDITOR_MUTATIONS = [
   'addEvent',
-  'addRateDecision',
   'approveEvent',
+  'correctEvent',
+  'deleteCalendarEntry',
   'editEventText',
   'mergeEvent',
   'restoreWithheldItem',
   'saveCalendarEntry',
-  'setEventCompanies',
   'setEventHidden',
   'setEventImportance',
   'splitSource',
+  'undoEventAction',
 ];
 
 const UNAFFECTED_FIELDS = ['companies', 'viewer'];

@@ -17,7 +17,7 @@ type ErrorMessages = Partial<Record<string, MessageDescriptor>>;
 
 const FALLBACK_MESSAGE = msg`Check this value.`;
 
-/** A form of flat fields that `schema` validates. Its errors carry the translated text of `errorMessages`. */
+/** A form that `schema` validates. Its errors carry the translated text of `errorMessages`. */
 export function useSchemaForm<Values extends FieldValues>(
   schema: ISchema<Values>,
   errorMessages: ErrorMessages,
@@ -27,10 +27,17 @@ export function useSchemaForm<Values extends FieldValues>(
   const validateValues = yupResolver(schema as AnyObjectSchema) as Resolver<Values>;
   const resolver: Resolver<Values> = async (...resolverArguments) => {
     const result = await validateValues(...resolverArguments);
-    for (const error of Object.values(result.errors) as FieldError[]) {
+    for (const error of listFieldErrors(result.errors)) {
       error.message = t(errorMessages[error.message ?? ''] ?? errorMessages[error.type] ?? FALLBACK_MESSAGE);
     }
     return result;
   };
   return useForm({ resolver, mode: 'onTouched', ...options });
+}
+
+/** The errors of nested fields are nested in the same way. */
+function listFieldErrors(errors: object): FieldError[] {
+  return (Object.values(errors) as FieldError[]).flatMap((error) =>
+    typeof error.message === 'string' ? error : listFieldErrors(error),
+  );
 }

@@ -48,3 +48,21 @@ export async function splitAlerts(
     where event_id = ${previousEventId} and item_id in (select id from source_items where event_id = ${newEventId})
   `.execute(transaction);
 }
+
+/** Reverts `moveAlerts` for the items that `mergedId` has again. The survivor keeps the alerts that it sent itself. */
+export async function restoreAlerts(
+  transaction: Transaction,
+  survivorId: string,
+  mergedId: string,
+): Promise<void> {
+  await sql`
+    update alerts set event_id = ${mergedId}
+    where event_id = ${survivorId} and notification_id <> ${survivorId}
+      and item_id in (select id from source_items where event_id = ${mergedId})
+  `.execute(transaction);
+  // The merge recorded the companies of both events as told. Losing the other's is no news to a recipient.
+  await sql`
+    update alerts set told_facts = jsonb_set(told_facts, '{reading,companyIds}', '[]')
+    where event_id in (${survivorId}, ${mergedId})
+  `.execute(transaction);
+}

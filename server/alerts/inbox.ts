@@ -80,10 +80,17 @@ function selectInbox(
     when alerts.event_id is null then exists ${visibleEntry}
     else (select status = 'published' from events where id = alerts.event_id)
   end`;
+  // After a merge, the alerts of both events lead to the survivor.
+  const isRepeat = sql<boolean>`alerts.kind = 'event' and exists (
+    select from alerts earlier join alert_log earlier_log on earlier_log.alert_id = earlier.id
+    where earlier.event_id = alerts.event_id and earlier.kind = 'event' and earlier.id < alerts.id
+      and earlier_log.user_id = ${userId}
+  )`;
   return db
     .selectFrom('alertLog')
     .innerJoin('alerts', 'alerts.id', 'alertLog.alertId')
     .where('userId', '=', userId)
     .where('alerts.kind', '<>', 'held_event')
-    .where(hasVisibleSubject);
+    .where(hasVisibleSubject)
+    .where(sql<boolean>`not (${isRepeat})`);
 }

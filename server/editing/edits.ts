@@ -1,15 +1,19 @@
 import { EXPLAINED_IMPORTANCE, MAX_IMPORTANCE, MIN_IMPORTANCE } from '@egx/rules/events';
 import { createTextEditSchema, isExplanationField, listChangedFields } from '@egx/rules/review';
 import { pick } from 'es-toolkit';
+import { isEmpty } from 'es-toolkit/compat';
 import { number } from 'yup';
 import { createFactsFlag } from '../events/flags';
 import type { EventRow } from '../events/tables';
 import { ApiError } from '../platform/errors';
 import { parseInput } from '../platform/validation';
+import { clearUndoHistory, findUndoableAction } from '../review/action-log';
 import { approveFlags, mergeFlags } from '../review/overrides';
 import { resolveReports } from '../review/reports';
 import { parseCompanyIds } from './company-ids';
+import { prepareCorrection } from './corrections';
 import { runEventAction, type EditRequest } from './run-action';
+import { findRestatedFigures } from './title-facts';
 
 const importanceSchema = number().label('importance').min(MIN_IMPORTANCE).max(MAX_IMPORTANCE).nullable();
 
@@ -40,9 +44,12 @@ export function approveEvent(
   );
 }
 
-/** Overrides the fields of `input` that differ from the event's text. The others keep following the sources. */
+/**
+ * Overrides the fields of `input` that differ from the event's text. The others keep following the sources.
+ * A title with another figure corrects that fact, which would otherwise contradict it on every other surface.
+ */
 export function editEventText(request: EditRequest, input: unknown): Promise<EventRow> {
-  return runEventAction(request, 'edit_text', (event) => {
+  return runEventAction(request, 'edit_text', async (event, transaction) => {
     const values = parseInput(createTextEditSchema(event), input);
     const changedFields = listChangedFields(event, values);
     const explanationField = changedFields.find(isExplanationField);
@@ -51,8 +58,13 @@ export function editEventText(request: EditRequest, input: unknown): Promise<Eve
       throw new ApiError('INVALID_INPUT', message, { field: explanationField });
     }
     if (changedFields.length === 0) return {};
-    const text = { ...event.overrides.text, ...pick(values, changedFields) };
-    return { overrides: approveFlags({ ...event.overrides, text }, [createFactsFlag(event)]) };
+
+    const figures = findRestatedFigures(event, values);
+    const { overrides, reading } = isEmpty(figures)
+      ? event
+      : await prepareCorrection(transaction, request.runtime, event, { values: figures });
+    const text = { ...overrides.text, ...pick(values, changedFields) };
+    return { overrides: approveFlags({ ...overrides, text }, [createFactsFlag({ ...event, reading })]) };
   });
 }
 
@@ -80,4 +92,14 @@ export function setEventCompanies(request: EditRequest, input: string[] | null):
 
 export function setEventHidden(request: EditRequest, isHidden: boolean): Promise<EventRow> {
   return runEventAction(request, isHidden ? 'hide' : 'restore', () => ({ isHidden }));
+}
+
+export function undoLastAction(request: EditRequest): Promise<EventRow> {
+  return runEventAction(request, 'undo', async ({ id }, transaction) => {
+    const action = await findUndoableAction(transaction, id);
+    if (!action?.previousOverrides)
+      throw new ApiError('INVALID_INPUT', `Event ${id} has no action to undo`, { field: 'event' });
+    await clearUndoHistory(transaction, id, action.id);
+    return { overrides: action.previousOverrides };
+  });
 }

@@ -1,6 +1,6 @@
 import { LANGUAGES } from '@egx/rules/language';
 import { getMarketDay } from '@egx/rules/market-time';
-import { pick } from 'es-toolkit';
+import { omit, pick } from 'es-toolkit';
 import { createFingerprint } from '../events/joining/fingerprint';
 import { joinItems, type FingerprintedItem } from '../events/joining/join-items';
 import type { EventRow } from '../events/tables';
@@ -12,11 +12,12 @@ import { refreshEvents } from '../pipeline/pipeline';
 import type { Transaction } from '../platform/db/database';
 import { computeDigest } from '../platform/digest';
 import { ApiError } from '../platform/errors';
-import { listChanges, listHistory, logAction } from '../review/action-log';
+import { clearUndoHistory, listChanges, listHistory, logAction } from '../review/action-log';
+import { saveOverrides } from '../review/overrides';
 import type { Runtime } from '../runtime';
 import { parseItemRecord } from '../sources/records';
 import { getEvent } from './run-action';
-import type { Statement } from './statements';
+import { readStatement, type Statement } from './statements';
 
 interface StatementRequest {
   runtime: Runtime;
@@ -37,11 +38,11 @@ export function addManualEvent(request: StatementRequest, statement: Statement):
     const items: FingerprintedItem[] = [];
     for (const sourceItem of createItems(statement, editedAt)) {
       const item = await storeItem(transaction, sourceItem, editedAt);
-      if (item.eventId) await assertReplaceable(transaction, request, item.eventId);
-      const storedItem = { ...item, reading: statement.createReading(item, directory) };
+      const storedItem = { ...item, reading: readStatement(statement, item, directory) };
       const fingerprint = createFingerprint(storedItem, directory);
       items.push({ ...storedItem, fingerprint, receivedAt: editedAt, readerVersion: null, isPending: true });
     }
+    await discardPreviousEntry(transaction, request, items);
     // The items' own event is the first of the list.
     const changedEventIds = await joinItems(transaction, items, applyEventMerge);
     await refreshEvents(transaction, runtime, changedEventIds, { editedAt });
@@ -59,13 +60,36 @@ export function addManualEvent(request: StatementRequest, statement: Statement):
   });
 }
 
+/** Removes what an earlier entry of the statement has left: a language that `items` lack, and edits of its facts. */
+async function discardPreviousEntry(
+  transaction: Transaction,
+  request: StatementRequest,
+  items: StoredItem[],
+): Promise<void> {
+  const [item] = items;
+  if (!item?.eventId) return;
+  const event = await getEvent(transaction, item.eventId);
+  if (event.status !== 'hidden') await assertReplaceable(transaction, request, event);
+  await transaction
+    .deleteFrom('sourceItems')
+    .where('publisher', '=', item.publisher)
+    .where('sourceId', '=', item.sourceId)
+    .where(
+      'id',
+      'not in',
+      items.map(({ id }) => id),
+    )
+    .execute();
+  await saveOverrides(transaction, event.id, omit(event.overrides, ['companyIds', 'corrections', 'text']));
+  await clearUndoHistory(transaction, event.id);
+}
+
 /** Throws `VERSION_CONFLICT` if the event's last action is another editor's and `replacedVersion` is not current. */
 async function assertReplaceable(
   transaction: Transaction,
   { editorId, replacedVersion }: StatementRequest,
-  eventId: string,
+  event: EventRow,
 ): Promise<void> {
-  const event = await getEvent(transaction, eventId);
   const [lastAction] = await listHistory(transaction, 'eventId', event.id);
   if (lastAction?.editorId === editorId || event.version === replacedVersion) return;
   throw new ApiError(
@@ -77,9 +101,10 @@ async function assertReplaceable(
   );
 }
 
-/** The source id covers the day and the title, so entering a statement again corrects it instead of repeating it. */
-function createItems({ origin, url, title, body }: Statement, publishedAt: Date): SourceItem[] {
-  const sourceId = `manual:${computeDigest(JSON.stringify([getMarketDay(publishedAt), title.ar]))}`;
+/** The source id covers the day, the title and the subject company, so entering a statement again corrects it. */
+function createItems({ origin, url, title, body, companyIds }: Statement, publishedAt: Date): SourceItem[] {
+  const identity = [getMarketDay(publishedAt), title.ar, ...companyIds.slice(0, 1)];
+  const sourceId = `manual:${computeDigest(JSON.stringify(identity))}`;
   const kind = origin === 'press' ? 'news' : 'disclosure';
   const sourceName = origin === 'press' ? new URL(url).hostname : origin;
   return LANGUAGES.filter((lang) => title[lang]).map((lang) =>

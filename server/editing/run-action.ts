@@ -1,6 +1,8 @@
 import { TEXT_FIELDS, type EditorActionType } from '@egx/rules/review';
-import { pick } from 'es-toolkit';
+import { mapValues, pick } from 'es-toolkit';
+import { getFactValues } from '../events/fact-values';
 import { findEvent } from '../events/lookup';
+import { getReportedReading } from '../events/matters/development';
 import type { EventRow } from '../events/tables';
 import { runEventTransaction } from '../events/write-lock';
 import type { EventOverrides } from '../model/event';
@@ -20,9 +22,12 @@ export interface EventVersion {
   version: number;
 }
 
-export interface EditRequest {
+export interface EditorContext {
   runtime: Runtime;
   editorId: number;
+}
+
+export interface EditRequest extends EditorContext {
   event: EventVersion;
 }
 
@@ -36,38 +41,54 @@ interface ActionResult {
   changes?: FieldChange[];
 }
 
+type ActionHandler = (event: EventRow, transaction: Transaction) => ActionResult | Promise<ActionResult>;
+
 /** Checks the version, applies an action, rescores and logs, all in one transaction. Returns the updated event. */
 export function runEventAction(
-  { runtime, editorId, event: { id, version } }: EditRequest,
+  request: EditRequest,
   type: EditorActionType,
-  applyAction: (event: EventRow, transaction: Transaction) => ActionResult | Promise<ActionResult>,
+  applyAction: ActionHandler,
 ): Promise<EventRow> {
-  return runEventTransaction(runtime.db, async (transaction) => {
-    const previous = await getUnchangedEvent(transaction, { id, version });
-    const result = await applyAction(previous, transaction);
-    const { overrides, isHidden, changedEventIds = [], changes = [] } = result;
-    await transaction
-      .updateTable('events')
-      .set({ version: version + 1, overrides: overrides && JSON.stringify(overrides) })
-      .where('id', '=', id)
-      .execute();
-
-    const createdAt = runtime.now();
-    const editedAt = canQualifyForAlerts(type, previous) ? createdAt : undefined;
-    await refreshEvents(transaction, runtime, [id, ...changedEventIds], { editedAt, isHidden });
-    const current = await getEvent(transaction, id);
-    await logAction(transaction, {
-      editorId,
-      eventId: id,
+  return runEventTransaction(request.runtime.db, async (transaction) => {
+    const previous = await getUnchangedEvent(transaction, request.event);
+    return saveAction(transaction, request, {
       type,
-      changes: [
-        ...changes,
-        ...listChanges(getLoggedValues(runtime, previous), getLoggedValues(runtime, current)),
-      ],
-      createdAt,
+      previous,
+      ...(await applyAction(previous, transaction)),
     });
-    return current;
   });
+}
+
+/** Saves the result of an action on the event `previous`, rescores and logs. Returns the updated event. */
+export async function saveAction(
+  transaction: Transaction,
+  { runtime, editorId }: EditorContext,
+  action: ActionResult & { type: EditorActionType; previous: EventRow },
+): Promise<EventRow> {
+  const { type, previous, overrides, isHidden, changedEventIds = [], changes = [] } = action;
+  const { id, version } = previous;
+  await transaction
+    .updateTable('events')
+    .set({ version: version + 1, overrides: overrides && JSON.stringify(overrides) })
+    .where('id', '=', id)
+    .execute();
+
+  const createdAt = runtime.now();
+  const editedAt = canQualifyForAlerts(type, previous) ? createdAt : undefined;
+  await refreshEvents(transaction, runtime, [id, ...changedEventIds], { editedAt, isHidden });
+  const current = await getEvent(transaction, id);
+  await logAction(transaction, {
+    editorId,
+    eventId: id,
+    type,
+    changes: [
+      ...changes,
+      ...listChanges(getLoggedValues(runtime, previous), getLoggedValues(runtime, current)),
+    ],
+    previousOverrides: overrides && type !== 'undo' ? previous.overrides : undefined,
+    createdAt,
+  });
+  return current;
 }
 
 /** False when only rescoring, such as a dividend's yield at today's price, could widen the event's audience. */
@@ -94,7 +115,11 @@ export async function getUnchangedEvent(
 }
 
 function getLoggedValues({ companies }: Runtime, event: EventRow): LoggedValues {
+  const reading = getReportedReading(event);
   return {
+    topic: reading.topic,
+    stage: reading.stage,
+    ...mapValues(getFactValues(reading), String),
     importance: String(event.importance),
     companies: formatCompanies(companies.getDirectory(), event.reading.companyIds),
     ...pick(event, TEXT_FIELDS),

@@ -9,8 +9,9 @@ import type {
   ImportanceReason,
   StoredItem,
 } from '../model/event';
-import { omitDisputedFacts } from '../model/reading';
+import { omitDisputedFacts, type Reading } from '../model/reading';
 import { isOfficialItem } from '../model/source-item';
+import { applyCorrections, findDisputeFlag, hasCorrectedFigures, listActiveCorrections } from './corrections';
 import {
   createDateFlag,
   createFactsFlag,
@@ -34,9 +35,7 @@ interface CheckedItem extends StoredItem {
 /** Computes an event from its items. Pure, and independent of the order in which the items arrived. */
 export function deriveEvent(inputs: EventInputs, explain: Explainer): DerivedEvent {
   const { overrides, present } = inputs;
-  const items = sortBy(inputs.items, ['publishedAt', 'sourceId', 'lang']).map((item) =>
-    checkItem(item, inputs),
-  );
+  const items = checkItems(inputs);
   const reportedSubject = createSubject(items, inputs);
   const subject = { ...reportedSubject, ...present };
   const reportedReasons: ImportanceReason[] = overrides.importance
@@ -57,10 +56,12 @@ export function deriveEvent(inputs: EventInputs, explain: Explainer): DerivedEve
     explainer,
     hasOutdatedEdits ? undefined : overrides.text,
   );
+  const corrections = listActiveCorrections(overrides, subject.standing);
   const flags = compact<Flag | false>([
     hasAdvice && { reason: 'advice', evidence: {} },
     ...items.flatMap((item) => item.flags),
     findUnconfirmedFigureFlag(subject),
+    corrections.length > 0 && findDisputeFlag(mergeReadings(items), corrections),
     dependsOnFacts(overrides) && createFactsFlag(subject),
   ]);
   return {
@@ -74,6 +75,15 @@ export function deriveEvent(inputs: EventInputs, explain: Explainer): DerivedEve
     text,
     flags: flags.filter((flag) => !includesFlag(overrides.approvedFlags, flag)),
   };
+}
+
+/** Returns the reading that the event would have if no editor had corrected its topic, stage or facts. */
+export function deriveSourceReading(inputs: EventInputs): Reading {
+  return mergeReadings(checkItems(inputs));
+}
+
+function checkItems(inputs: EventInputs): CheckedItem[] {
+  return sortBy(inputs.items, ['publishedAt', 'sourceId', 'lang']).map((item) => checkItem(item, inputs));
 }
 
 function checkItem(storedItem: StoredItem, inputs: EventInputs): CheckedItem {
@@ -94,9 +104,13 @@ function checkItem(storedItem: StoredItem, inputs: EventInputs): CheckedItem {
   };
 }
 
-function createSubject(items: CheckedItem[], { companies, quotes, present }: EventInputs): EventSubject {
-  const reading = mergeReadings(items);
+function createSubject(
+  items: CheckedItem[],
+  { companies, quotes, present, overrides }: EventInputs,
+): EventSubject {
   const standing = getStanding(items, present?.development.state === 'denied');
+  const corrections = listActiveCorrections(overrides, standing);
+  const reading = applyCorrections(mergeReadings(items), corrections);
   const articles = items.filter(
     (item) => !isOfficialItem(item) && isSubset(reading.companyIds, item.reading.companyIds),
   );
@@ -107,7 +121,9 @@ function createSubject(items: CheckedItem[], { companies, quotes, present }: Eve
     companies: reading.companyIds.flatMap((id) => companies.find((company) => company.id === id) ?? []),
     items,
     quote: quotes.get(reading.companyIds[0] ?? '') ?? null,
-    hasWithheldFigures: selectAuthoritativeItems(items).some((item) => item.isRedacted),
+    hasWithheldFigures:
+      selectAuthoritativeItems(items).some((item) => item.isRedacted) &&
+      !corrections.some(hasCorrectedFigures),
   };
 }
 

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Database } from '../platform/db/database';
 import type { EventRow } from './tables';
 
-const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
+export const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 
 /** Finds an event of any status. The id of a merged event resolves to the event that it was merged into. */
 export async function findEvent(db: Database, eventId: string): Promise<EventRow | null> {

@@ -1,4 +1,5 @@
-import type { ImportanceReasonCode, Standing } from '@egx/rules/events';
+import type { FactValues } from '@egx/rules/corrections';
+import type { ImportanceReasonCode, Stage, Standing, Topic } from '@egx/rules/events';
 import type { Localized } from '@egx/rules/language';
 import type { FlagReason, TextValues } from '@egx/rules/review';
 import type { Company } from './company';
@@ -24,10 +25,25 @@ export interface Flag {
   evidence: object;
 }
 
+/** How an editor's version of one action differs from its sources. What it leaves out keeps following them. */
+export interface Correction {
+  /** The topic of the corrected action in `Reading.otherActions`. Absent for the main action. */
+  otherAction?: Topic;
+  topic: Topic;
+  stage?: Stage;
+  /** Null removes a fact. */
+  values: FactValues;
+  /** The facts that the sources gave when the editor saved. */
+  sourceValues: FactValues;
+  /** Whether the event had a filing then. */
+  isOfficial: boolean;
+}
+
 /** Editors' decisions on an event. Every derivation applies them, so they survive rescoring. */
 export interface EventOverrides {
   importance?: number;
   companyIds?: string[];
+  corrections?: Correction[];
   /** An absent field keeps its composed text, and null removes it. */
   text?: Partial<TextValues>;
   approvedFlags?: Flag[];

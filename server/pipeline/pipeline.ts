@@ -164,4 +164,12 @@ async function publishChanges(
     'event_published',
     publishedChanges.map(({ current }) => current.id),
   );
+  const withdrawals = changes.filter(
+    ({ previous, current }) => previous.status === 'published' && current.status !== 'published',
+  );
+  await sendNotifications(
+    transaction,
+    'event_withdrawn',
+    withdrawals.map(({ current }) => current.id),
+  );
 }

@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { intersection } from 'es-toolkit';
 import type { NotNull } from 'kysely';
+import { restoreAlerts } from '../alerts/alerts';
 import { assignItems, createEvents } from '../events/joining/event-writes';
 import type { Transaction } from '../platform/db/database';
+import { revertReviewState } from '../review/merged-state';
+import type { EditorMergeRow } from '../review/tables';
 import { applyEventMerge } from './merge';
 
 // An editor's corrections. Call them in `runEventTransaction`, and pass the returned ids to `refreshEvents`.
@@ -16,6 +20,23 @@ export async function mergeEvents(
   await pinItems(transaction, await listItemIds(transaction, mergedId));
   await applyEventMerge(transaction, { survivorId, mergedId });
   return [survivorId, mergedId];
+}
+
+/** Gives a merged event those of its items back that are in `eventId`, with its alerts. It has kept its overrides. */
+export async function revertMerge(
+  transaction: Transaction,
+  eventId: string,
+  merge: EditorMergeRow,
+): Promise<void> {
+  const { mergedId, itemIds, wasHidden } = merge;
+  await transaction
+    .updateTable('events')
+    .set({ mergedInto: null, status: wasHidden ? 'hidden' : 'pending' })
+    .where('id', '=', mergedId)
+    .execute();
+  await assignItems(transaction, intersection(itemIds, await listItemIds(transaction, eventId)), mergedId);
+  await revertReviewState(transaction, eventId, merge);
+  await restoreAlerts(transaction, eventId, mergedId);
 }
 
 /** Moves an item with its translations to `targetId`, or to a new event when it is null, and pins them. */

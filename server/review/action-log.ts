@@ -9,19 +9,51 @@ export type HistoryEntry = EditorActionRow & { editorEmail: string | null };
 export type LoggedValues = Record<string, string | null>;
 
 type SubjectColumn = 'eventId' | 'calendarEntryId';
-type NewAction = Omit<EditorActionRow, 'id' | SubjectColumn> & Partial<Pick<EditorActionRow, SubjectColumn>>;
+type OptionalColumn = SubjectColumn | 'previousOverrides';
+type NewAction = Omit<EditorActionRow, 'id' | OptionalColumn> &
+  Partial<Pick<EditorActionRow, OptionalColumn>>;
 
 export async function logAction(transaction: Transaction, action: NewAction): Promise<void> {
   await transaction
     .insertInto('editorActions')
-    .values({ ...action, changes: JSON.stringify(action.changes) })
+    .values({
+      ...action,
+      changes: JSON.stringify(action.changes),
+      previousOverrides: action.previousOverrides && JSON.stringify(action.previousOverrides),
+    })
     .execute();
 }
 
-/** Lists the fields of `newValues` that differ from `oldValues`. */
+/** Returns the latest action on an event that can still be undone. */
+export function findUndoableAction(db: Database, eventId: string): Promise<EditorActionRow | undefined> {
+  return db
+    .selectFrom('editorActions')
+    .selectAll()
+    .where('eventId', '=', eventId)
+    .where('previousOverrides', 'is not', null)
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+}
+
+/** Makes the actions on an event final, from `firstActionId` on. */
+export async function clearUndoHistory(
+  transaction: Transaction,
+  eventId: string,
+  firstActionId = 0,
+): Promise<void> {
+  await transaction
+    .updateTable('editorActions')
+    .set({ previousOverrides: null })
+    .where('eventId', '=', eventId)
+    .where('id', '>=', firstActionId)
+    .execute();
+}
+
+/** Lists the fields whose values differ. An absent field counts as null. */
 export function listChanges(oldValues: LoggedValues, newValues: LoggedValues): FieldChange[] {
-  return Object.entries(newValues)
-    .map(([field, newValue]) => ({ field, oldValue: oldValues[field] ?? null, newValue }))
+  return Object.keys({ ...newValues, ...oldValues })
+    .map((field) => ({ field, oldValue: oldValues[field] ?? null, newValue: newValues[field] ?? null }))
     .filter(({ oldValue, newValue }) => oldValue !== newValue);
 }
 

@@ -1,9 +1,9 @@
-import { isEqual, uniqWith } from 'es-toolkit';
+import { isEqual, omitBy, uniqWith } from 'es-toolkit';
 import type { EventRow } from '../events/tables';
 import type { EventOverrides, Flag } from '../model/event';
 import type { Transaction } from '../platform/db/database';
 
-export type OverriddenEvent = Pick<EventRow, 'overrides' | 'importance'>;
+export type OverriddenEvent = Pick<EventRow, 'overrides' | 'importance' | 'reading'>;
 
 export async function saveOverrides(
   transaction: Transaction,
@@ -35,13 +35,39 @@ export function mergeOverrides(survivor: OverriddenEvent, merged: OverriddenEven
   const { overrides: kept } = survivor;
   const { overrides: inherited } = merged;
   const inheritedImportance = merged.importance >= survivor.importance ? inherited.importance : undefined;
+  const hasSameTopic = merged.reading.topic === survivor.reading.topic;
   return {
     importance: kept.importance ?? inheritedImportance,
     companyIds: kept.companyIds ?? inherited.companyIds,
+    corrections: kept.corrections ?? (hasSameTopic ? inherited.corrections : undefined),
     text: (kept.text ?? inherited.text) && { ...inherited.text, ...kept.text },
     approvedFlags: mergeFlags(kept.approvedFlags, inherited.approvedFlags),
     confirmedFlags: mergeFlags(kept.confirmedFlags, inherited.confirmedFlags),
   };
+}
+
+/** Returns a survivor's `overrides` without those that it has only from a merged event. */
+export function omitInheritedOverrides(
+  overrides: EventOverrides,
+  beforeMerge: EventOverrides,
+  inherited: EventOverrides,
+): EventOverrides {
+  const text = omitInherited(overrides.text ?? {}, beforeMerge.text ?? {}, inherited.text ?? {});
+  return {
+    ...omitInherited(overrides, beforeMerge, inherited),
+    text: Object.keys(text).length > 0 ? text : undefined,
+  };
+}
+
+function omitInherited<Values extends object>(
+  values: Values,
+  beforeMerge: Values,
+  inherited: Values,
+): Partial<Values> {
+  return omitBy(
+    values,
+    (value, key) => !(key in beforeMerge) && isEqual(value, inherited[key as keyof Values]),
+  );
 }
 
 export function mergeFlags(firstFlags: Flag[] = [], secondFlags: Flag[] = []): Flag[] {

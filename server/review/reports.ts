@@ -21,7 +21,7 @@ interface ReportCounts {
   adviceReporterCount: number;
 }
 
-/** Stores a report on a published event. It replaces the user's open report with the same reason. */
+/** Stores a report on a published event. A user's repeat of an open report counts only with a new note. */
 export async function reportEvent(
   runtime: Runtime,
   viewer: Viewer,
@@ -35,14 +35,15 @@ export async function reportEvent(
     if (!event) throw new ApiError('NOT_FOUND', 'No published event has this id');
     await lockUser(transaction, viewer.id);
     const key = { userId: viewer.id, eventId: event.id, reason };
-    const replacedReport = await transaction
-      .deleteFrom('reports')
+    const openReports = await transaction
+      .selectFrom('reports')
+      .select('note')
       .where((row) => row.and({ ...key, resolvedAt: null }))
-      .returning('note')
-      .executeTakeFirst();
+      .execute();
+    if (openReports.some((report) => !note || report.note === note)) return;
     await transaction
       .insertInto('reports')
-      .values({ ...key, note: note ?? replacedReport?.note, createdAt: runtime.now() })
+      .values({ ...key, note, createdAt: runtime.now() })
       .execute();
   });
 }

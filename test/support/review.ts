@@ -11,6 +11,7 @@ export const EVENT_FIELDS = `
   id topic standing importance importanceReasons { code } sourceCount companies { symbol } ${TEXT_FIELDS.join(' ')}
   review {
     version status flagReasons editedFields
+    actions { topic stage facts { name value sourceValue } }
     openReports { id reason note }
     sourceTexts { body hasWithheldFigures source { id title url publisherNameEn } }
     history { type editorEmail createdAt changes { field oldValue newValue } }
@@ -20,6 +21,7 @@ const ARGUMENT_TYPES = {
   event: 'EventVersionInput!',
   target: 'EventVersionInput!',
   text: 'EventTextInput',
+  correction: 'CorrectionInput',
   importance: 'Int',
   companyIds: '[ID!]',
   isHidden: 'Boolean!',
@@ -108,6 +110,12 @@ export async function mutateEvent(editor, mutationName, event, args = {}) {
 
 export function editText(editor, event, changes) {
   return mutateEvent(editor, 'editEventText', event, { text: { ...pick(event, TEXT_FIELDS), ...changes } });
+}
+
+/** `values` has facts by their field names. A null removes one. */
+export function correctFacts(editor, event, values, classification = {}) {
+  const facts = Object.entries(values).map(([name, value]) => ({ name, value: value?.toString() }));
+  return mutateEvent(editor, 'correctEvent', event, { correction: { ...classification, facts } });
 }
 
 export function reportEvent(user, eventId, report = { reason: 'advice' }) {

@@ -1,18 +1,26 @@
-import { exportEntry, type ExportedEntry } from '@egx/rules/calendar-export';
+import { exportEntry, markWithdrawn, type ExportedEntry } from '@egx/rules/calendar-export';
 import type { Language } from '@egx/rules/language';
 import { addDays, type IsoDate } from '@egx/rules/market-time';
 import { Mutex, omit } from 'es-toolkit';
-import type { DeviceCalendar, WritableCalendar } from '../../device/device-calendar';
+import type { DeviceCalendar, DeviceEvent, WritableCalendar } from '../../device/device-calendar';
 import { createPersistedStore, waitForPersistedStores } from '../../device/persisted-store';
 import type { CalendarEntry } from './calendar-query';
 
 /** A second meeting can move an entry whose date has passed. */
 const RETENTION_DAYS = 90;
+/** Below every entry's own, so that an entry that returns replaces its marked event. */
+const WITHDRAWN_SEQUENCE = -1;
 
 interface AddedEvent {
   deviceEventId: string;
   sequence: number;
   savedEntry: ExportedEntry;
+}
+
+interface Successor {
+  formerId: string;
+  /** Null when no entry replaces the former one. */
+  entry: CalendarEntry | null;
 }
 
 interface AddedEventsState {
@@ -87,6 +95,58 @@ export function syncAddedEvents(
   });
 }
 
+/** Returns the ids of the added entries that have not ended, and that `entries` lack. */
+export function listUnlistedEntryIds(entries: CalendarEntry[], today: IsoDate): string[] {
+  const listedIds = new Set(entries.map(({ id }) => id));
+  return Object.entries(useAddedEvents.getState().eventsByEntryId)
+    .filter(
+      ([entryId, addedEvent]) =>
+        addedEvent && addedEvent.savedEntry.endDate >= today && !listedIds.has(entryId),
+    )
+    .map(([entryId]) => entryId);
+}
+
+/** Makes each added event follow the entry that replaces its own, or marks it as withdrawn. It never prompts. */
+export function syncSuccessors(
+  deviceCalendar: DeviceCalendar,
+  successors: Successor[],
+  language: Language,
+): Promise<void> {
+  return runWithLock(async () => {
+    if (!(await deviceCalendar.hasPermission())) return;
+    for (const successor of successors) await syncSuccessor(deviceCalendar, successor, language);
+  });
+}
+
+async function syncSuccessor(
+  deviceCalendar: DeviceCalendar,
+  { formerId, entry }: Successor,
+  language: Language,
+): Promise<void> {
+  const { eventsByEntryId } = useAddedEvents.getState();
+  const addedEvent = eventsByEntryId[formerId];
+  if (!addedEvent) return;
+  // A successor that was added too has an event of its own.
+  if (entry && (entry.id === formerId || !eventsByEntryId[entry.id])) {
+    removeStoredEvent(formerId);
+    storeEvent(entry.id, { ...addedEvent, sequence: WITHDRAWN_SEQUENCE });
+    await syncEvent(deviceCalendar, entry, language);
+  } else if (addedEvent.sequence !== WITHDRAWN_SEQUENCE) {
+    const savedEntry = markWithdrawn(addedEvent.savedEntry, language);
+    await (await findDeviceEvent(deviceCalendar, addedEvent))?.update(savedEntry);
+    storeEvent(formerId, { ...addedEvent, sequence: WITHDRAWN_SEQUENCE, savedEntry });
+  }
+}
+
+async function findDeviceEvent(
+  deviceCalendar: DeviceCalendar,
+  { deviceEventId, savedEntry }: AddedEvent,
+): Promise<DeviceEvent | null> {
+  const event = await deviceCalendar.findEvent(deviceEventId, savedEntry);
+  // After a restore from a backup, the stored id can belong to an unrelated event.
+  return event?.title === savedEntry.title || event?.notes === savedEntry.notes ? event : null;
+}
+
 async function syncEvent(
   deviceCalendar: DeviceCalendar,
   entry: CalendarEntry,
@@ -94,12 +154,8 @@ async function syncEvent(
 ): Promise<'missing' | 'updated' | 'unchanged'> {
   const addedEvent = useAddedEvents.getState().eventsByEntryId[entry.id];
   if (!addedEvent) return 'missing';
-  const event = await deviceCalendar.findEvent(addedEvent.deviceEventId, addedEvent.savedEntry);
-  // After a restore from a backup, the stored id can belong to an unrelated event.
-  if (
-    !event ||
-    (event.title !== addedEvent.savedEntry.title && event.notes !== addedEvent.savedEntry.notes)
-  ) {
+  const event = await findDeviceEvent(deviceCalendar, addedEvent);
+  if (!event) {
     removeStoredEvent(entry.id);
     return 'missing';
   }

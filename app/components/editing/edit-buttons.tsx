@@ -1,8 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
-import { openReviewEvent } from '../../navigation/review-routes';
+import { openCalendarEntryForm, openReviewEvent } from '../../navigation/review-routes';
 import { useIsEditor } from '../../stores/session-store';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
@@ -19,7 +18,7 @@ export function EditEntryButton({ entryId, onPress }: { entryId: string; onPress
 
   function openForm(): void {
     onPress();
-    router.navigate(`/review/calendar/${entryId}`);
+    openCalendarEntryForm(entryId);
   }
 
   return <Button variant="plain" icon={Pencil} label={t`Move or cancel`} onPress={openForm} />;

@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
-import { useQuery } from 'urql';
-import { syncAddedEvents } from '../../components/calendar/added-events';
+import { useClient, useQuery } from 'urql';
 import { CalendarQuery, hasAnyCompany, savedCalendar } from '../../components/calendar/calendar-query';
 import { onResume } from '../../device/connectivity';
 import { useLanguage } from '../../i18n/language';
@@ -9,10 +8,12 @@ import { useSavedData } from '../../stores/saved-result';
 import { useWatchItems } from '../../stores/watchlist-store';
 import { useToday } from '../../ui/today';
 import { addNewEntries, useAutomaticDates } from './automatic-dates';
+import { syncDeviceCalendar } from './sync-device-calendar';
 
 /** Keeps the cached entries, and the events that the user added, current on whichever screen the app is. */
 export function CalendarSync(): null {
   const { deviceCalendar } = useServices();
+  const client = useClient();
   const language = useLanguage();
   const today = useToday();
   const watchItems = useWatchItems();
@@ -24,24 +25,18 @@ export function CalendarSync(): null {
 
   useEffect(() => {
     if (!entries) return;
-    const syncDeviceCalendar = (): void => void syncAddedEvents(deviceCalendar, entries, language, today);
-    syncDeviceCalendar();
-    return onResume(syncDeviceCalendar);
-  }, [deviceCalendar, entries, language, today]);
-
-  useEffect(() => {
-    if (!addsDates || !entries) return;
     const companyIds = watchItems.map(({ companyId }) => companyId);
     const followedEntries = entries.filter(
       (entry) => entry.status === 'scheduled' && entry.endDate >= today && hasAnyCompany(entry, companyIds),
     );
-    const addDates = (): void =>
-      void addNewEntries(deviceCalendar, followedEntries, language).catch((error: unknown) =>
-        console.warn('addNewEntries failed', error),
-      );
-    addDates();
-    return onResume(addDates);
-  }, [addsDates, deviceCalendar, entries, language, today, watchItems]);
+    // In this order, the successor of an added entry takes over its event instead of getting a second one.
+    const updateCalendar = (): void =>
+      void syncDeviceCalendar(client, deviceCalendar, { entries, language, today })
+        .then(() => (addsDates ? addNewEntries(deviceCalendar, followedEntries, language) : undefined))
+        .catch((error: unknown) => console.warn('device calendar update failed', error));
+    updateCalendar();
+    return onResume(updateCalendar);
+  }, [addsDates, client, deviceCalendar, entries, language, today, watchItems]);
 
   return null;
 }

@@ -22,6 +22,13 @@ const EventPublishedSubscription = graphql(
   [EventCardFragment],
 );
 
+// The cache evicts the event, which takes it out of every list.
+const EventWithdrawnSubscription = graphql(`
+  subscription EventWithdrawn {
+    eventWithdrawn
+  }
+`);
+
 // `first` gives this field its own cache key, so that the result does not replace the list on screen.
 const MissedEventsQuery = graphql(
   `
@@ -63,6 +70,13 @@ export function useNewEvents(
   useEffect(() => {
     const subscription = client.subscription(EventPublishedSubscription, {}).subscribe(({ data }) => {
       if (data) setAnnouncedEvents((previous) => mergeEvents([data.eventPublished], previous));
+    });
+    return () => subscription.unsubscribe();
+  }, [client]);
+
+  useEffect(() => {
+    const subscription = client.subscription(EventWithdrawnSubscription, {}).subscribe(({ data }) => {
+      setAnnouncedEvents((previous) => previous.filter(({ id }) => id !== data?.eventWithdrawn));
     });
     return () => subscription.unsubscribe();
   }, [client]);

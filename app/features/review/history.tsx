@@ -1,3 +1,5 @@
+import { TOPICS } from '@egx/rules/events';
+import { listFactFields } from '@egx/rules/fact-fields';
 import { isolateLtr } from '@egx/rules/format';
 import type { EditorActionType } from '@egx/rules/review';
 import type { MessageDescriptor } from '@lingui/core';
@@ -5,12 +7,14 @@ import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { graphql, type ResultOf } from '../../api/graphql';
+import { getSubjectLabel } from '../../components/event/event-labels';
 import { Card, Divider } from '../../ui/card';
 import { Column } from '../../ui/layout';
 import { SectionHeading } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useDateFormatter } from '../../ui/use-date-formatter';
 import { Collapsible } from './collapsible';
+import { STAGE_LABELS, useFactLabels } from './fact-labels';
 import { QuotedText } from './quoted-text';
 import { CALENDAR_FIELD_LABELS, CALENDAR_VALUE_LABELS, TEXT_FIELD_LABELS } from './review-labels';
 
@@ -30,7 +34,7 @@ export const EditorActionFragment = graphql(`
 
 type EditorAction = ResultOf<typeof EditorActionFragment>;
 
-const ACTION_LABELS: Record<EditorActionType, MessageDescriptor> = {
+export const ACTION_LABELS: Record<EditorActionType, MessageDescriptor> = {
   add_event: msg`Added by hand`,
   approve: msg`Approved the event`,
   confirm_figures: msg`Confirmed the figures`,
@@ -40,20 +44,28 @@ const ACTION_LABELS: Record<EditorActionType, MessageDescriptor> = {
   reset_importance: msg`Restored the automatic importance`,
   set_companies: msg`Changed the companies`,
   reset_companies: msg`Restored the sources’ companies`,
+  correct_facts: msg`Corrected the facts`,
+  reset_facts: msg`Restored what was read from the sources`,
+  undo: msg`Undid a change`,
   merge: msg`Merged another event into this one`,
   split: msg`Split off a source`,
   hide: msg`Hid the event`,
   restore: msg`Restored the event`,
   add_calendar_entry: msg`Added by hand`,
   edit_calendar_entry: msg`Edited the entry`,
+  delete_calendar_entry: msg`Deleted the entry`,
 };
 
 /** By the name of a logged field, or by a logged value that is a code. */
 const LABELS = new Map(
   Object.entries({
+    ...Object.fromEntries(TOPICS.map((topic) => [topic, getSubjectLabel({ topic, action: null })])),
+    ...STAGE_LABELS,
     ...TEXT_FIELD_LABELS,
     ...CALENDAR_FIELD_LABELS,
     ...CALENDAR_VALUE_LABELS,
+    topic: msg`Topic`,
+    stage: msg`Stage`,
     importance: msg`Importance`,
     companies: msg`Companies`,
     source: msg`Source`,
@@ -61,7 +73,7 @@ const LABELS = new Map(
   }),
 );
 
-const DATE_FIELDS = ['date', 'endDate'];
+const FACT_FIELDS = TOPICS.flatMap(listFactFields);
 
 export function History({ actions }: { actions: EditorAction[] }): ReactNode {
   const { t } = useLingui();
@@ -101,6 +113,8 @@ function Change({
 }): ReactNode {
   const { t } = useLingui();
   const { formatDay } = useDateFormatter();
+  const { getFieldLabel, getOptionLabel } = useFactLabels();
+  const factField = FACT_FIELDS.find(({ name }) => name === field);
 
   function translateCode(code: string): string {
     const message = LABELS.get(code);
@@ -108,10 +122,11 @@ function Change({
   }
 
   function formatValue(value: string): string {
-    return DATE_FIELDS.includes(field) ? formatDay(value) : translateCode(value);
+    if (field === 'endDate' || factField?.input === 'date') return formatDay(value);
+    return translateCode(factField?.options ? getOptionLabel(factField, value) : value);
   }
 
-  const label = translateCode(field);
+  const label = factField && !LABELS.has(field) ? getFieldLabel(factField) : translateCode(field);
   return (
     <Column gap="xs">
       <Divider />

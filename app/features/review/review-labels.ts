@@ -31,11 +31,15 @@ const FLAG_LABELS: Record<FlagReason, FlagLabel> = {
   },
   impossible_date: {
     title: msg`Impossible date`,
-    guidance: msg`A date in the source cannot be right, so it was left out. If you can confirm the date, add it to the calendar.`,
+    guidance: msg`A date in the source cannot be right, so it was left out. Enter it if you can confirm it.`,
   },
   unconfirmed_figure: {
     title: msg`A scanned figure needs confirming`,
     guidance: msg`Readers see the decision and the scan, but no amount. Enter the amount as the scan shows it, or approve the event without one.`,
+  },
+  disputed_correction: {
+    title: msg`The source changed after a correction`,
+    guidance: msg`The source now gives another value for a fact that an editor corrected. Readers still see the editor’s.`,
   },
   facts_changed: {
     title: msg`The facts changed after an edit`,
@@ -93,5 +97,8 @@ export const INPUT_ERROR_MESSAGES: Record<InputErrorKey, MessageDescriptor> = {
   url_invalid: msg`Paste the full link, starting with https.`,
   date_invalid: msg`Check this date.`,
   end_before_start: msg`The last day cannot come before the first.`,
+  ex_date_mismatch: msg`This is the session after the cut-off. Move it too, or clear it.`,
+  payment_before_cut_off: msg`Payment cannot come before the cut-off.`,
+  instalment_sum_mismatch: msg`The instalments below do not add up to this amount.`,
   lending_below_deposit: msg`The lending rate cannot be below the deposit rate.`,
 };

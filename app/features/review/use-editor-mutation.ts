@@ -23,6 +23,10 @@ interface EditorMutation<Data, Variables> extends SaveState<Data> {
   saveChanges: (variables: Variables) => Promise<boolean>;
 }
 
+export function describeSaveError(error: CombinedError): string {
+  return describeRequestError(error, API_ERROR_MESSAGES);
+}
+
 /** `onConflict` must load the latest version, which the next attempt then names. */
 export function useEditorMutation<Data, Variables extends AnyVariables>(
   document: DocumentInput<Data, Variables>,
@@ -36,6 +40,6 @@ export function useEditorMutation<Data, Variables extends AnyVariables>(
     return !result.error;
   }
 
-  const errorMessage = error && describeRequestError(error, API_ERROR_MESSAGES);
+  const errorMessage = error && describeSaveError(error);
   return { data: data ?? undefined, isSaving: fetching, error, errorMessage, saveChanges };
 }

@@ -5,7 +5,7 @@ import {
   createEndDateSchema,
 } from '@egx/rules/calendar';
 import { getMarketDay } from '@egx/rules/market-time';
-import { object } from 'yup';
+import { object, string } from 'yup';
 import {
   findEntriesByEvent,
   listEntries,
@@ -13,6 +13,7 @@ import {
   MAX_RANGE_DAYS,
   type VisibleEntry,
 } from '../../calendar/entries';
+import { UUID_PATTERN } from '../../events/lookup';
 import { companyIdsSchema } from '../../market/company-id-schemas';
 import { listCompanies } from '../../model/company';
 import { parseInput } from '../../platform/validation';
@@ -26,6 +27,9 @@ import { CompanyType } from '../market/companies';
 const MAX_SHARE_LINE_COUNT = 4;
 /** A dividend has one for each instalment. */
 const MAX_ENTRIES_PER_EVENT = 12;
+
+/** The id of a bundled rate meeting is a digest, without the version digits that `uuid()` requires. */
+export const entryIdSchema = string().label('id').matches(UUID_PATTERN);
 
 const filterSchema = object({
   from: calendarDateSchema.required(),

@@ -1,5 +1,5 @@
 import type { Topic } from '@egx/rules/events';
-import { RATE_DECISIONS } from '@egx/rules/manual-events';
+import { RATE_DECISIONS } from '@egx/rules/fact-fields';
 import type {
   AssemblyFacts,
   CapitalFacts,

@@ -17,6 +17,15 @@ builder.subscriptionField('eventPublished', (t) =>
   }),
 );
 
+builder.subscriptionField('eventWithdrawn', (t) =>
+  t.id({
+    description: 'Emits the id of a published event when it is hidden, held or merged into another.',
+    subscribe: (_root, _args, { runtime }) =>
+      on(emitters.get(runtime) ?? createEventEmitter(runtime), 'withdrawal') as AsyncIterable<[string]>,
+    resolve: ([eventId]) => eventId,
+  }),
+);
+
 /** Loads each published event once per process. */
 function createEventEmitter(runtime: Runtime): EventEmitter {
   const emitter = new EventEmitter().setMaxListeners(0);
@@ -25,5 +34,6 @@ function createEventEmitter(runtime: Runtime): EventEmitter {
     const event = await findPublishedEvent(runtime.db, eventId);
     if (event) emitter.emit('event', event);
   });
+  runtime.listener.onNotification('event_withdrawn', (eventId) => emitter.emit('withdrawal', eventId));
   return emitter;
 }

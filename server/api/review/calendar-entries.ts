@@ -1,15 +1,13 @@
-import { string } from 'yup';
 import { findEntry } from '../../calendar/entries';
-import { saveCalendarEntry } from '../../editing/calendar-entries';
+import { listManualEntries, MAX_MANUAL_ENTRY_COUNT } from '../../calendar/manual';
+import { deleteCalendarEntry, saveCalendarEntry } from '../../editing/calendar-entries';
 import { parseInput } from '../../platform/validation';
 import { listHistory, MAX_HISTORY_LENGTH } from '../../review/action-log';
 import { builder } from '../builder';
-import { CalendarEntryObject, EntryStatusEnum, EntryTypeEnum } from '../calendar/entries';
+import { CalendarEntryObject, entryIdSchema, EntryStatusEnum, EntryTypeEnum } from '../calendar/entries';
 import { FIELD_COSTS, getQueryCost } from '../field-limits';
 import { findViewer, requireEditor } from '../viewer';
 import { EditorActionType } from './event-review';
-
-const entryIdSchema = string().label('id').uuid();
 
 const EntryVersionInput = builder.inputType('CalendarEntryVersionInput', {
   fields: (t) => ({ id: t.id({ required: true }), sequence: t.int({ required: true }) }),
@@ -43,6 +41,38 @@ builder.mutationField('saveCalendarEntry', (t) =>
       parseInput(entryIdSchema, entry?.id);
       return saveCalendarEntry(context.runtime, editor.id, input, entry ?? undefined);
     },
+  }),
+);
+
+builder.mutationField('deleteCalendarEntry', (t) =>
+  t.boolean({
+    description: 'For editors: deletes an entry for which `isManual` is true.',
+    args: { entry: t.arg({ type: EntryVersionInput, required: true }) },
+    resolve: async (_root, { entry }, context) => {
+      const editor = await requireEditor(context);
+      parseInput(entryIdSchema, entry.id);
+      await deleteCalendarEntry(context.runtime, editor.id, entry);
+      return true;
+    },
+  }),
+);
+
+builder.queryField('manualCalendarEntries', (t) =>
+  t.field({
+    type: [CalendarEntryObject],
+    description: 'For editors: the manual entries of any date, the last edited first.',
+    extensions: { maxItems: MAX_MANUAL_ENTRY_COUNT, cost: getQueryCost(MAX_MANUAL_ENTRY_COUNT) },
+    resolve: async (_root, _args, context) => {
+      await requireEditor(context);
+      return listManualEntries(context.runtime.db);
+    },
+  }),
+);
+
+builder.objectField(CalendarEntryObject, 'isManual', (t) =>
+  t.boolean({
+    description: "False for an entry that follows an event's facts.",
+    resolve: ({ noticeIds }) => noticeIds.length === 0,
   }),
 );
 

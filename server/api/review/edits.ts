@@ -17,7 +17,7 @@ import { requireEditor } from '../viewer';
 
 const approvalSchema = object({ lastReportId: number().integer().min(0).max(GRAPHQL_MAX_INT).nullable() });
 
-const EventVersionInput = builder.inputType('EventVersionInput', {
+export const EventVersionInput = builder.inputType('EventVersionInput', {
   description: 'An event as the editor saw it. An outdated version fails with `VERSION_CONFLICT`.',
   fields: (t) => ({ id: t.id({ required: true }), version: t.int({ required: true }) }),
 });
@@ -34,7 +34,7 @@ const EventTextInput = builder.inputType('EventTextInput', {
   }),
 });
 
-async function authorizeEdit(context: RequestContext, event: EventVersion): Promise<EditRequest> {
+export async function authorizeEdit(context: RequestContext, event: EventVersion): Promise<EditRequest> {
   const editor = await requireEditor(context);
   return { runtime: context.runtime, editorId: editor.id, event };
 }
@@ -64,7 +64,8 @@ builder.mutationFields((t) => {
     }),
     editEventText: t.field({
       type: EventType,
-      description: 'A held event is published as soon as its text has no advice.',
+      description:
+        'A held event is published as soon as its text has no advice. Another figure in a title corrects the fact.',
       args: { event, text: t.arg({ type: EventTextInput, description: 'Null restores the composed text.' }) },
       resolve: async (_root, args, context) => {
         const request = await authorizeEdit(context, args.event);

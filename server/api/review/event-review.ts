@@ -33,7 +33,7 @@ const VIEWER_CHECK_COST = 200;
 const EventStatusEnum = builder.enumType('EventStatus', { values: EVENT_STATUSES });
 const FlagReasonEnum = builder.enumType('FlagReason', { values: FLAG_REASONS });
 const TextFieldEnum = builder.enumType('TextField', { values: TEXT_FIELDS });
-const EditorActionTypeEnum = builder.enumType('EditorActionType', { values: EDITOR_ACTION_TYPES });
+export const EditorActionTypeEnum = builder.enumType('EditorActionType', { values: EDITOR_ACTION_TYPES });
 
 const loadReportCounts = createBatchLoader(({ runtime }, eventIds) => countOpenReports(runtime.db, eventIds));
 

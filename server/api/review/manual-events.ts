@@ -1,17 +1,14 @@
-import {
-  ipoTermsSchema,
-  manualEventSchema,
-  rateDecisionSchema,
-  SOURCE_ORIGINS,
-} from '@egx/rules/manual-events';
-import { parseCompanyIds } from '../../editing/company-ids';
+import { toFactValues } from '@egx/rules/corrections';
+import { SOURCE_ORIGINS } from '@egx/rules/manual-events';
+import type { ActionInput } from '../../editing/action-input';
 import { addManualEvent } from '../../editing/manual-events';
-import { createIpoStatement, createRateStatement, createTextStatement } from '../../editing/statements';
-import { parseInput } from '../../platform/validation';
-import { builder } from '../builder';
-import { EventType } from '../events/event';
+import { parseStatement } from '../../editing/statements';
+import type { EventRow } from '../../events/tables';
+import { builder, type RequestContext } from '../builder';
+import { EventType, StageEnum, TopicEnum } from '../events/event';
 import { RateDecisionEnum } from '../events/facts';
 import { requireEditor } from '../viewer';
+import { FactInput } from './corrections';
 
 const SourceOriginEnum = builder.enumType('SourceOrigin', { values: SOURCE_ORIGINS });
 
@@ -27,7 +24,7 @@ const RateDecisionInput = builder.inputType('RateDecisionInput', {
 
 const ManualEventInput = builder.inputType('ManualEventInput', {
   fields: (t) => ({
-    titleAr: t.string({ required: true }),
+    titleAr: t.string({ description: 'Required, except for a rate decision.' }),
     titleEn: t.string(),
     summaryAr: t.string(),
     summaryEn: t.string(),
@@ -46,46 +43,64 @@ const IpoTermsInput = builder.inputType('IpoTermsInput', {
   }),
 });
 
+const ManualActionInput = builder.inputType('ManualActionInput', {
+  fields: (t) => ({
+    topic: t.field({ type: TopicEnum, required: true }),
+    stage: t.field({ type: StageEnum }),
+    facts: t.field({ type: [FactInput], required: true }),
+  }),
+});
+
 const REPLACED_VERSION_OPTIONS = {
   description:
     "Replaces another editor's entry. It is `currentEvent.version` of the `VERSION_CONFLICT` error.",
 };
 
+async function publishStatement(
+  context: RequestContext,
+  input: { companyIds: string[] },
+  action: ActionInput,
+  replacedVersion: number | null | undefined,
+): Promise<EventRow> {
+  const { runtime } = context;
+  const editor = await requireEditor(context);
+  return addManualEvent(
+    { runtime, editorId: editor.id, replacedVersion },
+    parseStatement(runtime, input, action),
+  );
+}
+
 builder.mutationFields((t) => ({
   addRateDecision: t.field({
     type: EventType,
-    description: "Publishes the central bank's decision. A second entry on the same day corrects the first.",
+    description: "`addEvent` for the central bank's decision.",
     args: {
       input: t.arg({ type: RateDecisionInput, required: true }),
       replacedVersion: t.arg.int(REPLACED_VERSION_OPTIONS),
     },
-    resolve: async (_root, { input, replacedVersion }, context) => {
-      const editor = await requireEditor(context);
-      return addManualEvent(
-        { runtime: context.runtime, editorId: editor.id, replacedVersion },
-        createRateStatement(parseInput(rateDecisionSchema, input)),
-      );
+    resolve: (_root, { input: { url, ...values }, replacedVersion }, context) => {
+      const input = { origin: 'cbe', url, companyIds: [] };
+      return publishStatement(context, input, { topic: 'rate', values }, replacedVersion);
     },
   }),
   addEvent: t.field({
     type: EventType,
     description:
-      'Publishes a statement. A second entry with the same origin, Arabic title and day corrects the first.',
+      'Publishes a statement. A second entry with the same origin, Arabic title, first company and day corrects the first.',
     args: {
       input: t.arg({ type: ManualEventInput, required: true }),
-      ipoTerms: t.arg({ type: IpoTermsInput, description: 'Makes the event an IPO.' }),
+      action: t.arg({
+        type: ManualActionInput,
+        description: 'Without it, the topic and the facts are read from the text.',
+      }),
+      ipoTerms: t.arg({ type: IpoTermsInput, description: 'Stands for an `action` of the topic `ipo`.' }),
       replacedVersion: t.arg.int(REPLACED_VERSION_OPTIONS),
     },
-    resolve: async (_root, { input, ipoTerms, replacedVersion }, context) => {
-      const editor = await requireEditor(context);
-      const fields = {
-        ...parseInput(manualEventSchema, input),
-        companyIds: parseCompanyIds(context.runtime, input.companyIds),
-      };
-      const statement = ipoTerms
-        ? createIpoStatement(fields, parseInput(ipoTermsSchema, ipoTerms))
-        : createTextStatement(fields);
-      return addManualEvent({ runtime: context.runtime, editorId: editor.id, replacedVersion }, statement);
+    resolve: (_root, { input, action, ipoTerms, replacedVersion }, context) => {
+      const actionInput: ActionInput = ipoTerms
+        ? { topic: 'ipo', values: ipoTerms }
+        : { ...action, values: toFactValues(action?.facts ?? []) };
+      return publishStatement(context, input, actionInput, replacedVersion);
     },
   }),
 }));

@@ -80,7 +80,11 @@ function getFirstSeenTime({ isBackfill, publishedAt, receivedAt }: ReceivedItem)
 function decideReport(items: IncomingItem[], knownItems: KnownItems): Decision {
   const knownVersions = listKnownVersions(items, knownItems);
   const report = createReport(items, knownVersions);
-  const candidates = listCandidateEvents(report, knownItems);
+  // An editor who enters a statement means to publish it, whatever was hidden before.
+  const isManual = items.some(({ readerVersion }) => readerVersion === null);
+  const candidates = listCandidateEvents(report, knownItems).filter(
+    ({ isHidden }) => !(isManual && isHidden),
+  );
   const isReread =
     knownVersions.some(({ isOutdated }) => isOutdated) && !items.some(({ isPending }) => isPending);
   const isEdited = items.some(({ isPending, eventId }) => isPending && eventId !== null);

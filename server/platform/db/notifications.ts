@@ -5,7 +5,7 @@ import type { Logger } from 'pino';
 import { createConnectionConfig, sendHeartbeats } from './connection';
 import type { Database } from './database';
 
-const CHANNELS = ['job_queued', 'event_published', 'companies_changed'] as const;
+const CHANNELS = ['job_queued', 'event_published', 'event_withdrawn', 'companies_changed'] as const;
 type Channel = (typeof CHANNELS)[number];
 
 const RECONNECT_DELAY_MS = 500;

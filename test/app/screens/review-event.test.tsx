@@ -8,16 +8,22 @@ import {
   pressElement,
   queryEventCards,
 } from '../support/actions';
-import { api, createApiError, serverData } from '../support/api';
+import { api, createApiError, emitSubscription, serverData } from '../support/api';
 import { renderRoute, seedSession } from '../support/app';
 import { createCompany, createStockEvent } from '../support/records';
 
 const EXPLANATION_LABEL = 'Why it matters, in English';
 const EXPLANATION = 'Shareholders would get EGP 0.50 a share.';
 
+const DIVIDEND = {
+  topic: 'dividend',
+  stage: 'proposed',
+  facts: [{ name: 'perShare', value: '15', sourceValue: '15' }],
+};
+
 const event = createStockEvent('COMI', {
   whyAr: 'توزيع نقدي للمساهمين.',
-  review: { status: 'published', version: 1 },
+  review: { status: 'published', version: 1, actions: [DIVIDEND] },
 });
 const EVENT_VERSION = { id: event.id, version: 1 };
 const REVIEW_PATH = `/review/event/${event.id}`;
@@ -101,21 +107,87 @@ it('a new importance appears in the history with its editor', async () => {
   );
 });
 
-it('the companies can be replaced', async () => {
-  const fawry = createCompany('FWRY', { nameEn: 'Fawry' });
-  serverData.companies = [createCompany('COMI'), fawry];
-  api.setEventCompanies.mockImplementation(() =>
-    saveNextVersion({ titleEn: 'Fawry pays', companies: [fawry] }),
-  );
-  await renderRoute(REVIEW_PATH);
-  await pressButton('Fix the companies');
-  await pressControl('checkbox', /COMI/);
-  await fillSearchField('fawry');
-  await pressControl('checkbox', /FWRY/);
-  await pressButton('Save');
+it('an event that another editor hides leaves the open feed', async () => {
+  serverData.events = [event, createStockEvent('FWRY')];
+  await renderRoute('/');
+  await emitSubscription('eventWithdrawn', event.id);
+  expect(queryEventCards()).toHaveLength(1);
+});
 
-  expect(api.setEventCompanies).toHaveBeenCalledWith({ event: EVENT_VERSION, companyIds: ['FWRY'] });
-  expect(screen.getByRole('heading', { name: 'Fawry pays' })).toBeOnTheScreen();
+describe('the facts form', () => {
+  const getCorrection = () => api.correctEvent.mock.lastCall[0].correction;
+
+  async function openForm() {
+    await renderRoute(REVIEW_PATH);
+    await pressButton(/^Correct the facts/);
+  }
+
+  beforeEach(() => {
+    api.correctEvent.mockImplementation(() => saveNextVersion({ titleEn: 'The corrected title' }));
+  });
+
+  it('corrects an amount, and offers to undo it', async () => {
+    api.undoEventAction.mockReturnValue(event);
+    await openForm();
+    expect(screen.getByLabelText('Amount a share')).toHaveDisplayValue('15');
+    await fillField('Amount a share', '١٫٥');
+    await pressButton('Save');
+    expect(getCorrection().facts).toContainEqual({ name: 'perShare', value: '1.5' });
+    expect(screen.getByRole('heading', { name: 'The corrected title' })).toBeOnTheScreen();
+
+    await pressButton('Undo');
+    expect(api.undoEventAction).toHaveBeenCalledWith({ event: { id: event.id, version: 2 } });
+  });
+
+  it('shows an error beside its field', async () => {
+    await openForm();
+    await fillField('Instalment 1: Amount a share', '5');
+    await pressButton('Save');
+    expect(screen.getByText(/do not add up to this amount/)).toBeOnTheScreen();
+    expect(api.correctEvent).not.toHaveBeenCalled();
+  });
+
+  it('replaces the companies, the topic and the stage', async () => {
+    serverData.companies = [createCompany('COMI'), createCompany('FWRY', { nameEn: 'Fawry' })];
+    await openForm();
+    await pressButton(/^Companies, topic and stage/);
+    await pressControl('checkbox', /COMI/);
+    await fillSearchField('fawry');
+    await pressControl('checkbox', /FWRY/);
+    for (const name of ['Capital change', 'Approved', 'Bonus shares']) await pressControl('radio', name);
+    await pressButton('Save');
+
+    expect(getCorrection()).toMatchObject({ companyIds: ['FWRY'], topic: 'capital', stage: 'approved' });
+    expect(getCorrection().facts.filter(({ value }) => value)).toEqual([{ name: 'action', value: 'bonus' }]);
+  });
+
+  it('opens from the queue at the action whose figure is unconfirmed, below its scan', async () => {
+    const crop = { uri: 'data:image/png;base64,', width: 600, height: 100 };
+    const actions = [DIVIDEND, { topic: 'capital', stage: 'proposed', facts: [] }];
+    const scannedEvent = saveNextVersion({
+      passages: [{ id: '1', crop }],
+      review: { flagReasons: ['unconfirmed_figure'], actions },
+    });
+    api.reviewEvents.mockReturnValue({ events: [scannedEvent] });
+    await renderRoute('/review');
+    await pressControl('radio', /^Documents/);
+    await pressElement(queryEventCards()[0]);
+    expect(screen.getByRole('img', { name: /^Scanned text/ })).toBeOnTheScreen();
+
+    await fillField('Shares for each share held', '0.25');
+    await pressButton('Save');
+    expect(getCorrection()).toMatchObject({ otherAction: 'capital', topic: 'capital' });
+    expect(screen).toHavePathname('/review');
+  });
+});
+
+it("merging into another company's event warns first", async () => {
+  saveNextVersion({
+    review: { mergeCandidates: [createStockEvent('FWRY', { titleEn: 'Fawry pays', review: {} })] },
+  });
+  await renderRoute(`${REVIEW_PATH}/merge`);
+  await pressButton('Fawry pays');
+  expect(screen.getByText(/These events are about different companies/)).toBeOnTheScreen();
 });
 
 it('a search finds a merge target that is not a candidate', async () => {

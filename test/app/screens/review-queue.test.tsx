@@ -8,8 +8,7 @@ const addedEvent = createEvent({ titleEn: 'The added event', review: { status: '
 
 beforeEach(() => {
   seedSession({ role: 'editor' });
-  for (const resolver of [api.addEvent, api.addRateDecision, api.reviewEvent])
-    resolver.mockResolvedValue(addedEvent);
+  for (const resolver of [api.addEvent, api.reviewEvent]) resolver.mockResolvedValue(addedEvent);
 });
 
 async function publishRateCut() {
@@ -40,32 +39,37 @@ it('the queue says that a source is failing, and leads to the cause', async () =
 
 it("the central bank's decision is published from its figures", async () => {
   await publishRateCut();
-  expect(api.addRateDecision).toHaveBeenCalledWith({
-    input: {
-      decision: 'cut',
-      changeBasisPoints: 100,
-      depositRatePercent: 19.25,
-      lendingRatePercent: 20.25,
-      url: 'https://cbe.example/statement',
+  expect(api.addEvent.mock.lastCall).toMatchObject([
+    {
+      input: { origin: 'cbe', url: 'https://cbe.example/statement' },
+      action: {
+        topic: 'rate',
+        facts: [
+          { name: 'decision', value: 'cut' },
+          { name: 'changeBasisPoints', value: '100' },
+          { name: 'depositRatePercent', value: '19.25' },
+          { name: 'lendingRatePercent', value: '20.25' },
+        ],
+      },
     },
-  });
+  ]);
   expect(screen.getByRole('heading', { name: addedEvent.titleEn })).toBeOnTheScreen();
 });
 
 it("another editor's decision is shown before it is replaced", async () => {
   const currentEvent = { version: 3, titleAr: null, titleEn: 'Central bank cuts rates to 18%' };
-  api.addRateDecision.mockRejectedValueOnce(createApiError('VERSION_CONFLICT', { currentEvent }));
+  api.addEvent.mockRejectedValueOnce(createApiError('VERSION_CONFLICT', { currentEvent }));
   await publishRateCut();
   expect(screen.getByText(currentEvent.titleEn)).toBeOnTheScreen();
 
   await pressButton('Publish');
   await pressButton('Publish the decision');
-  expect(api.addRateDecision).toHaveBeenLastCalledWith(expect.objectContaining({ replacedVersion: 3 }));
+  expect(api.addEvent).toHaveBeenLastCalledWith(expect.objectContaining({ replacedVersion: 3 }));
   expect(screen.getByRole('heading', { name: addedEvent.titleEn })).toBeOnTheScreen();
 });
 
 it('an IPO is published with its subscription date', async () => {
-  await renderRoute('/review/add/ipo');
+  await renderRoute('/review/add/event?topic=ipo');
   await fillField('Title in Arabic', 'طرح أسهم واحة الزيتون');
   await fillField('Title in English', 'Olive Oasis share offering');
   await pressControl('radio', 'The regulator');
@@ -76,8 +80,34 @@ it('an IPO is published with its subscription date', async () => {
   expect(api.addEvent.mock.lastCall).toMatchObject([
     {
       input: { titleEn: 'Olive Oasis share offering', origin: 'fra' },
-      ipoTerms: { subscriptionStart: '2026-07-01' },
+      action: {
+        topic: 'ipo',
+        facts: expect.arrayContaining([{ name: 'subscriptionStart', value: '2026-07-01' }]),
+      },
     },
   ]);
   expect(screen.getByText('Visible to readers')).toBeOnTheScreen();
+});
+
+it('a calendar entry with a mistyped year is found and deleted', async () => {
+  const entry = {
+    id: 'entry-1',
+    titleEn: 'Fawry general assembly',
+    date: '2062-07-05',
+    endDate: '2062-07-05',
+    isManual: true,
+  };
+  api.manualCalendarEntries.mockReturnValue([entry]);
+  api.reviewCalendarEntry.mockReturnValue(entry);
+  api.deleteCalendarEntry.mockImplementation(() => {
+    api.manualCalendarEntries.mockReturnValue([]);
+    return true;
+  });
+  await renderRoute('/review/calendar');
+  await pressButton(/Fawry general assembly/);
+  await pressButton('Delete the entry');
+  await pressButton('Delete');
+
+  expect(api.deleteCalendarEntry).toHaveBeenCalledWith({ entry: { id: entry.id, sequence: 0 } });
+  expect(screen.getByText('Nothing here now')).toBeOnTheScreen();
 });

@@ -12,7 +12,7 @@ const API_URL = 'http://127.0.0.1';
  */
 export function renderInApp(element, { language = 'en', handleRequest = () => ({}), services = {} } = {}) {
   updatePreferences({ language });
-  const subscribers = new Set();
+  const subscribers = new Map();
   const client = new Client({
     url: API_URL,
     preferGetMethod: false,
@@ -24,7 +24,11 @@ export function renderInApp(element, { language = 'en', handleRequest = () => ({
       {element}
     </AppProviders>,
   );
-  return { emitSubscriptionData: (data) => subscribers.forEach((subscriber) => subscriber.next({ data })) };
+  function emitSubscriptionData(data) {
+    for (const [subscriber, query] of subscribers)
+      if (query.includes(Object.keys(data)[0])) subscriber.next({ data });
+  }
+  return { emitSubscriptionData };
 }
 
 function createResponse(data) {
@@ -33,9 +37,9 @@ function createResponse(data) {
 
 function createStubSubscriptionExchange(subscribers) {
   return subscriptionExchange({
-    forwardSubscription: () => ({
+    forwardSubscription: ({ query }) => ({
       subscribe(subscriber) {
-        subscribers.add(subscriber);
+        subscribers.set(subscriber, query);
         return { unsubscribe: () => subscribers.delete(subscriber) };
       },
     }),

@@ -1,9 +1,11 @@
 import { HOUR_MS } from '@egx/rules/durations';
-import { countUnreadAlerts } from '@egx/server/alerts/inbox';
+import { countUnreadAlerts, getInboxPage } from '@egx/server/alerts/inbox';
 import { describe, expect, test } from 'vitest';
 import { createRecordingSender, createWatcher, waitForAlerts } from '../../support/alerts';
 import {
+  correctFacts,
   editText,
+  fetchReviewEvent,
   generateSymbol,
   getEventVersion,
   mutateEvent,
@@ -115,18 +117,56 @@ describe('readers', () => {
     expect(await listPushKinds(watcher)).toEqual([]);
   });
 
-  test('with rate alerts get a rate change that an editor adds', async () => {
+  test('with rate alerts get a rise that an editor adds, and its correction to a cut', async () => {
     const subscriber = await createWatcher(server, { tickers: [], rateAlerts: true });
-    await editor.executeQuery(`mutation {
-      addRateDecision(input: {
-        decision: cut, changeBasisPoints: 100, depositRatePercent: 19, lendingRatePercent: 20, url: "https://cbe.example/1"
-      }) { id }
-    }`);
-    expect(await listPushKinds(subscriber)).toEqual(['event']);
+    for (const decision of ['raised', 'cut']) {
+      await editor.executeQuery(`mutation {
+        addRateDecision(input: {
+          decision: ${decision}, changeBasisPoints: 100, depositRatePercent: 19, lendingRatePercent: 20, url: "https://cbe.example/1"
+        }) { id }
+      }`);
+      await waitForAlerts(server);
+    }
+    expect(await listPushKinds(subscriber)).toEqual(['event', 'update']);
+  });
+
+  test('get an update when an editor corrects a pushed amount', async () => {
+    const { symbol, watcher } = await createFollowedStock();
+    const event = await createEvent({ symbol, title: 'Board proposes cash dividend 15 EGP' });
+    await waitForAlerts(server);
+    await correctFacts(editor, event, { perShare: 1.5 });
+    expect(await listPushKinds(watcher)).toEqual(['event', 'update']);
+    expect(JSON.stringify(pushSender.listNotifications(watcher)[1])).toContain('1.50');
   });
 });
 
-describe('after a split', () => {
+describe("after two companies' suspensions are merged", () => {
+  test.each([0, 1])(
+    'splitting off source %i gives each old push its own story and importance',
+    async (index) => {
+      const stocks = [await createFollowedStock(), await createFollowedStock()];
+      const target = await createEvent({ symbol: stocks[0].symbol, title: SUSPENSION_TITLE });
+      const other = await createEvent({ symbol: stocks[1].symbol, title: SUSPENSION_TITLE });
+      const { event: duplicate } = await mutateEvent(editor, 'setEventImportance', other, { importance: 5 });
+      await waitForAlerts(server);
+      const { event } = await mutateEvent(editor, 'mergeEvent', duplicate, {
+        target: getEventVersion(target),
+      });
+      await mutateEvent(editor, 'splitSource', event, {
+        sourceId: event.review.sourceTexts[index].source.id,
+      });
+
+      const pushedIds = stocks.map(({ watcher }) => pushSender.listNotifications(watcher)[0].data.eventId);
+      expect(await Promise.all(pushedIds.map((id) => fetchReviewEvent(editor, id)))).toMatchObject([
+        { companies: [{ symbol: stocks[0].symbol }], importance: 4, review: { status: 'published' } },
+        { companies: [{ symbol: stocks[1].symbol }], importance: 5, review: { status: 'published' } },
+      ]);
+      for (const { watcher } of stocks) expect(await listPushKinds(watcher)).toEqual(['event']);
+    },
+  );
+});
+
+describe('a merge of one company’s events', () => {
   const FILING_TITLES = [SUSPENSION_TITLE, 'Board proposes cash dividend 9.50 EGP'];
 
   function splitSource(event, title) {
@@ -141,13 +181,20 @@ describe('after a split', () => {
     return (await mutateEvent(editor, 'mergeEvent', duplicate, { target: getEventVersion(target) })).event;
   }
 
-  test.each(FILING_TITLES)('readers get no second push for "%s"', async (title) => {
+  test('leaves one row in the inbox', async () => {
+    const { symbol, watcher } = await createFollowedStock();
+    const { id } = await createMergedEvent(symbol);
+    await waitForAlerts(server);
+    expect((await getInboxPage(server.db, watcher.id, 10)).entries).toMatchObject([{ eventId: id }]);
+  });
+
+  test.each(FILING_TITLES)('sends no second push when "%s" is split off', async (title) => {
     const { symbol, watcher } = await createFollowedStock();
     await splitSource(await createMergedEvent(symbol), title);
     expect(await listPushKinds(watcher)).toEqual(['event', 'event']);
   });
 
-  test('readers get a push for a source that had none of its own', async () => {
+  test('sends a push for a split-off source that had none of its own', async () => {
     const { symbol, watcher } = await createFollowedStock();
     await splitSource(await createMergedEvent(symbol, { publishedAt: EXPIRED_TIME }), FILING_TITLES[1]);
     expect(await listPushKinds(watcher)).toEqual(['event', 'event']);

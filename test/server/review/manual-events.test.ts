@@ -1,7 +1,7 @@
 import { DAY_MS } from '@egx/rules/durations';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createUser, getErrorCode } from '../../support/accounts';
-import { EVENT_FIELDS, fetchReviewEvent, ingestItem } from '../../support/review';
+import { correctFacts, EVENT_FIELDS, fetchReviewEvent, ingestItem, mutateEvent } from '../../support/review';
 import { startReviewServer } from './setup';
 
 const RATE_CUT = {
@@ -47,16 +47,20 @@ async function addRateDecision(changes = {}, { author = editor, replacedVersion 
   return { ...response, event: response.data?.event };
 }
 
-async function addEvent(changes = {}, ipoTerms = null) {
+async function addEvent(changes = {}, ipoTerms = null, action = null) {
   const response = await editor.executeQuery(
-    `mutation ($input: ManualEventInput!, $ipoTerms: IpoTermsInput) {
-      event: addEvent(input: $input, ipoTerms: $ipoTerms) {
+    `mutation ($input: ManualEventInput!, $ipoTerms: IpoTermsInput, $action: ManualActionInput) {
+      event: addEvent(input: $input, ipoTerms: $ipoTerms, action: $action) {
         ${EVENT_FIELDS} facts { ... on IpoFacts { pricePerShare currency subscriptionEnd } }
       }
     }`,
-    { input: { ...STATEMENT, ...changes }, ipoTerms },
+    { input: { ...STATEMENT, ...changes }, ipoTerms, action },
   );
   return { ...response, event: response.data?.event };
+}
+
+function listCompanyIds(ticker) {
+  return [server.runtime.companies.getDirectory().findBySymbol(ticker).id];
 }
 
 describe('a rate decision', () => {
@@ -123,6 +127,60 @@ test('an IPO keeps its terms', async () => {
   expect(event).toMatchObject({ topic: 'ipo', importance: 3, facts: { ...terms, currency: 'EGP' } });
 });
 
+describe('an IPO that is entered again', () => {
+  const titleAr = 'طرح أسهم شركة واحة الزيتون في البورصة';
+
+  test('has the new terms after their confirmation, although the English title was left out', async () => {
+    await addEvent({ titleAr, titleEn: 'Olive Oasis share offering' }, { pricePerShare: 12.5 });
+    const { event } = await addEvent({ titleAr }, { pricePerShare: 14 });
+    const { event: confirmed } = await mutateEvent(editor, 'approveEvent', event, { confirmsFigures: true });
+    expect(confirmed.review.actions[0].facts).toContainEqual({
+      name: 'pricePerShare',
+      value: '14',
+      sourceValue: '14',
+    });
+  });
+
+  test('replaces a correction of the first entry', async () => {
+    await correctFacts(editor, (await addEvent({ titleAr }, { pricePerShare: 12.5 })).event, {
+      pricePerShare: 13,
+    });
+    expect((await addEvent({ titleAr }, { pricePerShare: 14 })).event.facts.pricePerShare).toBe(14);
+  });
+});
+
+test('a dividend is worded from its entered facts', async () => {
+  const action = { topic: 'dividend', stage: 'declared', facts: [{ name: 'perShare', value: '1.5' }] };
+  const { event } = await addEvent(
+    { titleAr: 'توزيع نقدي', companyIds: listCompanyIds('FWRY') },
+    null,
+    action,
+  );
+  expect(event.titleEn).toMatch(/^Fawry pays EGP.1\.50 a share/);
+});
+
+test('one title for two companies on one day gives two events', async () => {
+  const titleAr = 'إيقاف التعامل على أسهم الشركة';
+  const { event: first } = await addEvent({ titleAr, companyIds: listCompanyIds('COMI') });
+  const { event: second } = await addEvent({ titleAr, companyIds: listCompanyIds('SWDY') });
+  expect([await fetchReviewEvent(editor, first.id), second]).toMatchObject([
+    { companies: [{ symbol: 'COMI.CA' }] },
+    { companies: [{ symbol: 'SWDY.CA' }] },
+  ]);
+});
+
+test.each([
+  ['the same title', STATEMENT.titleAr],
+  ['a similar title', `${STATEMENT.titleAr} غدًا`],
+])('a hidden event that is entered again under %s is published', async (_name, titleAr) => {
+  const companyIds = listCompanyIds('ETEL');
+  await mutateEvent(editor, 'setEventHidden', (await addEvent({ companyIds })).event, { isHidden: true });
+  expect((await addEvent({ companyIds, titleAr })).event).toMatchObject({
+    titleAr,
+    review: { status: 'published' },
+  });
+});
+
 describe('any other statement', () => {
   test('it keeps its text in both languages, as one source', async () => {
     const text = { titleEn: 'Trading hours change', summaryAr: 'تبدأ الجلسة في العاشرة والنصف صباحًا.' };
@@ -131,7 +189,7 @@ describe('any other statement', () => {
   });
 
   test('its topic is read from its text', async () => {
-    const companyIds = [server.runtime.companies.getDirectory().findBySymbol('FWRY').id];
+    const companyIds = listCompanyIds('FWRY');
     const { event } = await addEvent({ titleAr: 'إيقاف التعامل على أسهم الشركة', companyIds });
     expect(event).toMatchObject({ topic: 'halt', importance: 4, companies: [{ symbol: 'FWRY.CA' }] });
   });

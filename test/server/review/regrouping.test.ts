@@ -10,6 +10,7 @@ import {
   mutateEvent,
   reportEvent,
 } from '../../support/review';
+import { openSocket } from '../../support/socket';
 import { startReviewServer } from './setup';
 
 const { server, editor, createEvent, addPressReport } = await startReviewServer();
@@ -35,6 +36,22 @@ describe('merging', () => {
     const { target, duplicate } = await createPair();
     await mergeEvent(duplicate, target);
     expect(await fetchPublicEvent(server, duplicate.id)).toMatchObject({ id: target.id });
+  });
+
+  test('subscribers are told that the duplicate is withdrawn, as of a hidden event', async () => {
+    const { target, duplicate } = await createPair();
+    const { messages, sendMessage, subscribe } = await openSocket(server.url);
+    subscribe('1', 'subscription { eventWithdrawn }');
+    sendMessage({ type: 'ping' });
+    await expect.poll(() => messages).toEqual([{ type: 'pong' }]);
+
+    await mutateEvent(editor, 'setEventHidden', (await mergeEvent(duplicate, target)).event, {
+      isHidden: true,
+    });
+
+    await expect
+      .poll(() => messages.slice(1).map(({ payload }) => payload.data.eventWithdrawn))
+      .toEqual([duplicate.id, target.id]);
   });
 
   test.each(['published', 'hidden'])('the duplicate is not in the %s list', async (list) => {

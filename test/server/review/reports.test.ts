@@ -43,6 +43,17 @@ test('editors see a single report with its note', async () => {
   expect((await fetchReviewEvent(editor, id)).review.openReports).toMatchObject([{ note: 'الرقم غير صحيح' }]);
 });
 
+test("a user's second report keeps the note of the first", async () => {
+  const { id } = await createEvent();
+  const user = await createUser(server);
+  for (const note of ['The amount is wrong', 'So is the date'])
+    await reportEvent(user, id, { reason: 'wrong', note });
+  expect((await fetchReviewEvent(editor, id)).review.openReports).toMatchObject([
+    { note: 'So is the date' },
+    { note: 'The amount is wrong' },
+  ]);
+});
+
 test('an approval resolves the reports that the editor saw, and no later one', async () => {
   const reported = await createReportedEvent(['advice', 'advice', 'advice']);
   await reportEvent(await createUser(server), reported.id, { reason: 'duplicate' });

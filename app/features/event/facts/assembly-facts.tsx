@@ -7,7 +7,7 @@ import { useLanguage } from '../../../i18n/language';
 import { useDateFormatter } from '../../../ui/use-date-formatter';
 import { FactsCard } from './facts-card';
 
-const ASSEMBLY_LABELS = {
+export const ASSEMBLY_LABELS = {
   ordinary: msg`Ordinary assembly`,
   extraordinary: msg`Extraordinary assembly`,
   both: msg`Ordinary and extraordinary assemblies`,

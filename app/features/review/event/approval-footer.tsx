@@ -1,6 +1,7 @@
+import type { FlagReason } from '@egx/rules/review';
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
-import { openTextEditor } from '../../../navigation/review-routes';
+import { openFactsForm, openTextEditor } from '../../../navigation/review-routes';
 import { Button } from '../../../ui/button';
 import { ErrorText } from '../../../ui/field-frame';
 import { ScreenFooter } from '../../../ui/screen';
@@ -9,6 +10,8 @@ import { useEditorMutation } from '../use-editor-mutation';
 import { FiguresSheet } from './figures-sheet';
 import { ApproveEventMutation } from './mutations';
 import { getEventVersion, type ReviewEventProps } from './review-event';
+
+const FACT_FLAG_REASONS: FlagReason[] = ['unconfirmed_figure', 'impossible_date', 'disputed_correction'];
 
 /** The step that takes the event out of the queue. Renders nothing for an event that is not in it. */
 export function ApprovalFooter({ event, reloadEvent }: ReviewEventProps): ReactNode {
@@ -26,6 +29,11 @@ export function ApprovalFooter({ event, reloadEvent }: ReviewEventProps): ReactN
     if (!isSaved) return;
     setIsSheetOpen(false);
     showToast({ message: t`The event is approved.` });
+  }
+
+  function correctFacts(): void {
+    setIsSheetOpen(false);
+    openFactsForm(event.id);
   }
 
   if (status === 'hidden' || flagReasons.length + openReports.length === 0) return null;
@@ -46,15 +54,23 @@ export function ApprovalFooter({ event, reloadEvent }: ReviewEventProps): ReactN
           isSaving={isSaving}
           errorMessage={errorMessage}
           onApprove={(confirmsFigures) => void approveEvent(confirmsFigures)}
+          onCorrect={correctFacts}
           onClose={() => setIsSheetOpen(false)}
         />
       </ScreenFooter>
     );
   }
+  const needsFacts = flagReasons.some((reason) => FACT_FLAG_REASONS.includes(reason));
   return (
     <ScreenFooter>
       <ErrorText message={errorMessage} />
-      <Button label={t`Approve`} isLoading={isSaving} onPress={() => void approveEvent(false)} />
+      {needsFacts && <Button label={t`Enter the right values`} onPress={correctFacts} />}
+      <Button
+        variant={needsFacts ? 'plain' : 'primary'}
+        label={t`Approve`}
+        isLoading={isSaving}
+        onPress={() => void approveEvent(false)}
+      />
     </ScreenFooter>
   );
 }

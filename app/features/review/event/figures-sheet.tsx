@@ -14,6 +14,7 @@ interface FiguresSheetProps {
   isSaving: boolean;
   errorMessage: string | undefined;
   onApprove: (confirmsFigures: boolean) => void;
+  onCorrect: () => void;
   onClose: () => void;
 }
 
@@ -23,6 +24,7 @@ export function FiguresSheet({
   isSaving,
   errorMessage,
   onApprove,
+  onCorrect,
   ...sheetProps
 }: FiguresSheetProps): ReactNode {
   const { t } = useLingui();
@@ -46,6 +48,7 @@ export function FiguresSheet({
         disabled={isSaving}
         onPress={() => onApprove(true)}
       />
+      <Button variant="secondary" label={t`Enter the right values`} disabled={isSaving} onPress={onCorrect} />
     </Sheet>
   );
 }

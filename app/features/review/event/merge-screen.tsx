@@ -1,7 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
+import { intersectionBy } from 'es-toolkit';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import SearchX from 'lucide-react-native/icons/search-x';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useQuery } from 'urql';
@@ -128,6 +130,13 @@ function MergeTargets({ event, reloadEvent }: ReviewEventProps): ReactNode {
           variant="label"
           color="muted"
         >{t`Readers will see one card with the sources of both. Links to either event lead to it.`}</Text>
+        {target && haveDifferentCompanies(event, target) && (
+          <Callout
+            tone="warning"
+            icon={TriangleAlert}
+            text={t`These events are about different companies. Each company’s followers would be shown the other’s news.`}
+          />
+        )}
         {hasEdits(event) && (
           <Callout
             tone="warning"
@@ -145,6 +154,11 @@ function MergeTargets({ event, reloadEvent }: ReviewEventProps): ReactNode {
       </ConfirmSheet>
     </Screen>
   );
+}
+
+function haveDifferentCompanies({ companies }: ReviewCardEvent, other: ReviewCardEvent): boolean {
+  const sharedCompanies = intersectionBy(companies, other.companies, ({ id }) => id);
+  return companies.length > 0 && other.companies.length > 0 && sharedCompanies.length === 0;
 }
 
 function LabelledTitle({ label, event }: { label: string; event: ReviewCardEvent }): ReactNode {

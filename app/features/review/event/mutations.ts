@@ -34,10 +34,21 @@ export const SetEventImportanceMutation = graphql(
   [ReviewEventFragment],
 );
 
-export const SetEventCompaniesMutation = graphql(
+export const CorrectEventMutation = graphql(
   `
-    mutation SetEventCompanies($event: EventVersionInput!, $companyIds: [ID!]) {
-      setEventCompanies(event: $event, companyIds: $companyIds) {
+    mutation CorrectEvent($event: EventVersionInput!, $correction: CorrectionInput) {
+      correctEvent(event: $event, correction: $correction) {
+        ...ReviewEvent
+      }
+    }
+  `,
+  [ReviewEventFragment],
+);
+
+export const UndoEventActionMutation = graphql(
+  `
+    mutation UndoEventAction($event: EventVersionInput!) {
+      undoEventAction(event: $event) {
         ...ReviewEvent
       }
     }

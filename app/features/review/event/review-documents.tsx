@@ -11,7 +11,7 @@ import { useLanguage } from '../../../i18n/language';
 import { Callout } from '../../../ui/callout';
 import { Card } from '../../../ui/card';
 
-const ReviewDocumentsQuery = graphql(
+export const ReviewDocumentsQuery = graphql(
   `
     query ReviewDocuments($id: ID!, $lang: Language!) {
       reviewEvent(id: $id) {

@@ -24,10 +24,22 @@ export const ReviewEventFragment = graphql(
   `
     fragment ReviewEvent on Event {
       ...VersionedEvent
+      latestEventId
       review {
         editedFields
         hasEditedImportance
         hasEditedCompanies
+        hasCorrectedFacts
+        undoableAction
+        actions {
+          topic
+          stage
+          facts {
+            name
+            value
+            sourceValue
+          }
+        }
         openReports {
           id
           reason
@@ -61,7 +73,7 @@ export const ReviewEventQuery = graphql(
   [ReviewEventFragment],
 );
 
-type LoadedEvent = ResultOf<typeof ReviewEventFragment>;
+export type LoadedEvent = ResultOf<typeof ReviewEventFragment>;
 export type ReviewEvent = LoadedEvent & { review: NonNullable<LoadedEvent['review']> };
 
 export interface ReviewEventProps {
@@ -81,5 +93,10 @@ export function getEventVersion({ id, review }: { id: string; review: { version:
 }
 
 export function hasEdits({ review }: ReviewEvent): boolean {
-  return review.editedFields.length > 0 || review.hasEditedImportance || review.hasEditedCompanies;
+  return (
+    review.editedFields.length > 0 ||
+    review.hasEditedImportance ||
+    review.hasEditedCompanies ||
+    review.hasCorrectedFacts
+  );
 }

@@ -87,7 +87,7 @@ export function SourceCard({
           <Callout
             tone="warning"
             icon={Pencil}
-            text={t`All edits stay with this event. Check that they still fit it.`}
+            text={t`Check afterwards that the edits still fit this event.`}
           />
         )}
       </ConfirmSheet>

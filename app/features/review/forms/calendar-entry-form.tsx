@@ -12,9 +12,10 @@ import { useController } from 'react-hook-form';
 import { graphql, type ResultOf } from '../../../api/graphql';
 import { CalendarEntryFragment } from '../../../components/calendar/calendar-query';
 import { EventText } from '../../../components/event/event-text';
-import { FieldFrame } from '../../../ui/field-frame';
+import { ErrorText, FieldFrame } from '../../../ui/field-frame';
 import { FormChipGroup, FormDateTimeField, FormTextField } from '../../../ui/form-fields';
 import { navigateBack } from '../../../ui/header';
+import { Text } from '../../../ui/text';
 import { showToast } from '../../../ui/toast';
 import { useSchemaForm } from '../../../ui/use-schema-form';
 import { CompanyPicker } from '../company-picker';
@@ -25,6 +26,7 @@ import {
   INPUT_ERROR_MESSAGES,
 } from '../review-labels';
 import { useEditorMutation } from '../use-editor-mutation';
+import { DeleteEntryButton } from './delete-entry-button';
 import { FormScreen } from './form-screen';
 import { OptionalHeading } from './optional-heading';
 import { useEditBase } from './use-edit-base';
@@ -33,6 +35,7 @@ export const EditableEntryFragment = graphql(
   `
     fragment EditableEntry on CalendarEntry {
       ...CalendarEntry
+      isManual
       history {
         ...EditorAction
       }
@@ -44,6 +47,12 @@ export const EditableEntryFragment = graphql(
 const SaveCalendarEntryMutation = graphql(`
   mutation SaveCalendarEntry($input: CalendarEntryInput!, $entry: CalendarEntryVersionInput) {
     saveCalendarEntry(input: $input, entry: $entry)
+  }
+`);
+
+const DeleteCalendarEntryMutation = graphql(`
+  mutation DeleteCalendarEntry($entry: CalendarEntryVersionInput!) {
+    deleteCalendarEntry(entry: $entry)
   }
 `);
 
@@ -79,17 +88,20 @@ export function CalendarEntryForm({ entry, reloadEntry }: CalendarEntryFormProps
   });
   const { control } = form;
   const company = useController({ control, name: 'companyId' });
-  const { saveChanges, ...saveState } = useEditorMutation(SaveCalendarEntryMutation, () => {
+  const { saveChanges, ...saveState } = useEditorMutation(SaveCalendarEntryMutation, loadNextVersion);
+  const deletion = useEditorMutation(DeleteCalendarEntryMutation, loadNextVersion);
+
+  function loadNextVersion(): void {
     acceptNextVersion();
     reloadEntry?.();
-  });
+  }
 
   return (
-    <FormScreen
+    <FormScreen<CalendarEntryInput, unknown>
       title={t`Calendar entry`}
       submitLabel={t`Save`}
       form={form}
-      saveState={saveState}
+      saveState={deletion.data ? deletion : saveState}
       onSubmit={(input) => saveChanges({ input, entry: base && pick(base, ['id', 'sequence']) })}
       onSaved={() => {
         navigateBack();
@@ -97,7 +109,13 @@ export function CalendarEntryForm({ entry, reloadEntry }: CalendarEntryFormProps
       }}
     >
       {base && <EventText variant="headline" ar={base.titleAr} en={base.titleEn} />}
-      {base ? (
+      {base && !base.isManual && (
+        <Text
+          variant="label"
+          color="muted"
+        >{t`A new date or status also corrects the event that announced it.`}</Text>
+      )}
+      {base && (
         <FormChipGroup
           control={control}
           name="status"
@@ -107,7 +125,8 @@ export function CalendarEntryForm({ entry, reloadEntry }: CalendarEntryFormProps
             label: t(CALENDAR_VALUE_LABELS[value]),
           }))}
         />
-      ) : (
+      )}
+      {(!base || base.isManual) && (
         <>
           <FormChipGroup
             control={control}
@@ -141,6 +160,12 @@ export function CalendarEntryForm({ entry, reloadEntry }: CalendarEntryFormProps
           multiline
         />
       ))}
+      {base?.isManual && (
+        <DeleteEntryButton
+          onConfirm={() => void deletion.saveChanges({ entry: pick(base, ['id', 'sequence']) })}
+        />
+      )}
+      <ErrorText message={deletion.errorMessage} />
       <History actions={entry?.history ?? []} />
     </FormScreen>
   );

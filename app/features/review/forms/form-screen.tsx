@@ -12,7 +12,7 @@ import { MAX_TITLE_FONT_SCALE, MIN_TARGET_SIZE, SPACING } from '../../../ui/them
 import { showToast } from '../../../ui/toast';
 import type { SaveState } from '../use-editor-mutation';
 
-interface FormScreenProps<Values extends FieldValues, Data> extends PropsWithChildren {
+export interface FormScreenProps<Values extends FieldValues, Data> extends PropsWithChildren {
   title: string;
   submitLabel: string;
   form: UseFormReturn<Values>;

@@ -1,5 +1,4 @@
 import { EXPLAINED_IMPORTANCE } from '@egx/rules/events';
-import type { Language } from '@egx/rules/language';
 import {
   createTextEditSchema,
   getFieldLanguage,
@@ -10,26 +9,21 @@ import {
 import { useLingui } from '@lingui/react/macro';
 import { pick } from 'es-toolkit';
 import { Fragment, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { useLanguage } from '../../../i18n/language';
 import { Button } from '../../../ui/button';
-import { Card } from '../../../ui/card';
-import { useHasLargeText } from '../../../ui/font-scale';
 import { navigateBack } from '../../../ui/header';
-import { MIN_TARGET_SIZE, SPACING } from '../../../ui/theme';
 import { showToast } from '../../../ui/toast';
 import { useSchemaForm } from '../../../ui/use-schema-form';
-import { Collapsible } from '../collapsible';
 import { EditEventTextMutation } from '../event/mutations';
-import { getEventVersion, type ReviewEvent, type ReviewEventProps } from '../event/review-event';
+import { getEventVersion, type ReviewEventProps } from '../event/review-event';
 import { ReviewEventLoader } from '../event/review-event-loader';
-import { selectSourceTexts, SourceText } from '../event/source-text';
 import { QuotedText } from '../quoted-text';
 import { INPUT_ERROR_MESSAGES } from '../review-labels';
 import { useEditorMutation } from '../use-editor-mutation';
 import { EventTextField } from './event-text-field';
 import { FormScreen } from './form-screen';
 import { ReplacedText } from './replaced-text';
+import { SourcePane } from './source-pane';
 import { useEditBase } from './use-edit-base';
 
 export function TextEditorScreen(): ReactNode {
@@ -101,24 +95,3 @@ function TextEditor({ event, reloadEvent }: ReviewEventProps): ReactNode {
     </FormScreen>
   );
 }
-
-function SourcePane({ event, language }: { event: ReviewEvent; language: Language }): ReactNode {
-  const { t } = useLingui();
-  const hasLargeText = useHasLargeText();
-  return (
-    <Card style={styles.sourcePane}>
-      <Collapsible title={t`Sources`} isInitiallyOpen={!hasLargeText}>
-        <ScrollView tabIndex={0} persistentScrollbar contentContainerStyle={styles.sources}>
-          {selectSourceTexts(event, language).map((source) => (
-            <SourceText key={source.id} source={source} />
-          ))}
-        </ScrollView>
-      </Collapsible>
-    </Card>
-  );
-}
-
-const styles = StyleSheet.create({
-  sourcePane: { flexShrink: 1, minHeight: MIN_TARGET_SIZE, gap: 0, paddingVertical: 0 },
-  sources: { gap: SPACING.xs, paddingBottom: SPACING.md },
-});

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import FileText from 'lucide-react-native/icons/file-text';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Plus from 'lucide-react-native/icons/plus';
@@ -28,15 +29,25 @@ export function AddMenu(): ReactNode {
           <ListRow
             icon={Landmark}
             title={t`Central bank decision`}
-            onPress={() => openForm('/review/add/rate')}
+            onPress={() => openForm('/review/add/event?topic=rate')}
           />
-          <ListRow icon={Tag} title={t`New share offering`} onPress={() => openForm('/review/add/ipo')} />
+          <ListRow
+            icon={Tag}
+            title={t`New share offering`}
+            onPress={() => openForm('/review/add/event?topic=ipo')}
+          />
           <ListRow icon={FileText} title={t`Other event`} onPress={() => openForm('/review/add/event')} />
           <ListRow
             icon={CalendarPlus}
             title={t`Calendar entry`}
             subtitle={t`To move or cancel one, open it in the calendar.`}
             onPress={() => openForm('/review/add/calendar-entry')}
+          />
+          <ListRow
+            icon={CalendarSearch}
+            title={t`Dates added by hand`}
+            subtitle={t`Correct or delete one.`}
+            onPress={() => openForm('/review/calendar')}
           />
         </ListCard>
       </Sheet>

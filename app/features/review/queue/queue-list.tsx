@@ -11,7 +11,7 @@ import { NextPageFooter } from '../../../api/next-page-footer';
 import { usePolling } from '../../../api/polling';
 import { QueryFallback } from '../../../api/query-fallback';
 import { useEventPages } from '../../../api/use-event-pages';
-import { openReviewEvent } from '../../../navigation/review-routes';
+import { openFactsForm, openReviewEvent } from '../../../navigation/review-routes';
 import { CardList } from '../../../ui/card-list';
 import { EmptyState } from '../../../ui/empty-state';
 import { showToast } from '../../../ui/toast';
@@ -85,7 +85,7 @@ export function QueueList({ list, header, onRefresh }: QueueListProps): ReactNod
     <CardList
       items={events}
       getKey={(event) => event.id}
-      renderItem={renderCard}
+      renderItem={list === 'documents' ? renderDocumentCard : renderCard}
       estimatedItemHeight={160}
       header={header}
       footer={<NextPageFooter status={pages.nextPageStatus} onRetry={() => void pages.loadNextPage()} />}
@@ -98,4 +98,10 @@ export function QueueList({ list, header, onRefresh }: QueueListProps): ReactNod
 
 function renderCard(event: ReviewCardEvent): ReactNode {
   return <ReviewCard event={event} onPress={() => openReviewEvent(event.id)} />;
+}
+
+/** An unconfirmed figure leads straight to its form. */
+function renderDocumentCard(event: ReviewCardEvent): ReactNode {
+  if (!event.review?.flagReasons.includes('unconfirmed_figure')) return renderCard(event);
+  return <ReviewCard event={event} onPress={() => openFactsForm(event.id)} />;
 }

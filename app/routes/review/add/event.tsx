@@ -1,1 +1,1 @@
-export { OtherEventScreen as default } from '../../../features/review/forms/manual-event-screen';
+export { ManualEventScreen as default } from '../../../features/review/event-form/manual-event-screen';

@@ -123,6 +123,44 @@ describe('with a chosen calendar', () => {
     expect(calendarState.events).toMatchObject([{ title: `Cancelled: ${ENTRY.titleEn}` }]);
   });
 
+  describe('an entry that left the calendar', () => {
+    const SURVIVOR = createCalendarEntry({ id: 'entry-2', titleEn: 'Surviving cut-off' });
+
+    function renderSync(successor) {
+      const calendarSuccessors = [{ __typename: 'CalendarSuccessor', formerId: ENTRY.id, entry: successor }];
+      renderInApp(<CalendarSync />, {
+        services: { deviceCalendar },
+        handleRequest: ({ operationName }) =>
+          operationName === 'Calendar' ? { calendarEntries: [SURVIVOR] } : { calendarSuccessors },
+      });
+    }
+
+    function expectTitles(titles) {
+      return waitFor(() => expect(calendarState.events.map(({ title }) => title)).toEqual(titles));
+    }
+
+    beforeEach(() => addToCalendar(ENTRY));
+
+    test('is marked as withdrawn until it returns', async () => {
+      renderSync(null);
+      await expectTitles([`Withdrawn: ${ENTRY.titleEn}`]);
+      await syncAddedEvents(deviceCalendar, [ENTRY], 'en', '2099-01-10');
+      await expectTitles([ENTRY.titleEn]);
+    });
+
+    test('follows its successor', async () => {
+      renderSync(SURVIVOR);
+      await expectTitles([SURVIVOR.titleEn]);
+      expect(await addToCalendar(SURVIVOR)).toEqual({ outcome: 'unchanged' });
+    });
+
+    test('is marked as withdrawn when its successor was added too', async () => {
+      await addToCalendar(SURVIVOR);
+      renderSync(SURVIVOR);
+      await expectTitles([`Withdrawn: ${ENTRY.titleEn}`, SURVIVOR.titleEn]);
+    });
+  });
+
   test('an outdated cached entry does not move the event back', async () => {
     await addToCalendar(MOVED_ENTRY);
     expect(await addToCalendar(ENTRY)).toEqual({ outcome: 'unchanged' });

@@ -17,4 +17,12 @@ export async function seedFixture({ server, companyId, editorSecrets }) {
 
 export const fields = {
   'Query.calendarEntries': { access: 'public' },
+  'Query.calendarSuccessors': {
+    access: 'public',
+    getArguments: async ({ server }) => ({
+      ids: (
+        await server.db.selectFrom('calendarEntries').select('id').where('eventId', 'is not', null).execute()
+      ).map(({ id }) => id),
+    }),
+  },
 };

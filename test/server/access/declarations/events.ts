@@ -36,6 +36,10 @@ export async function seedFixture(fixture) {
 export const fields = {
   'Query.feed': { access: 'public', getArguments: () => ({ minImportance: 1 }) },
   'Query.event': { access: 'public', getArguments: ({ hiddenEventId }) => ({ id: hiddenEventId }) },
+  'Subscription.eventWithdrawn': {
+    access: 'public',
+    triggerEvent: ({ server, eventId }) => sendNotifications(server.db, 'event_withdrawn', [eventId]),
+  },
   'Subscription.eventPublished': {
     access: 'public',
     triggerEvent: ({ server, hiddenEventId, eventId }) =>

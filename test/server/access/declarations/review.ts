@@ -1,4 +1,6 @@
-import { memoize } from 'es-toolkit';
+import { saveManualEntry } from '@egx/server/calendar/manual';
+import { logAction } from '@egx/server/review/action-log';
+import { memoize, pick } from 'es-toolkit';
 import { createUser } from '../../../support/accounts';
 import { generateSymbol, ingestItem, reportEvent } from '../../../support/review';
 
@@ -67,6 +69,15 @@ export const fields = {
       input: { type: 'agm', status: 'scheduled', companyId, date: '2026-08-02' },
     }),
   },
+  'Query.manualCalendarEntries': { access: 'editor' },
+  'Mutation.deleteCalendarEntry': {
+    access: 'editor',
+    getArguments: async ({ server: { db, runtime }, companyId }) => {
+      const context = { transaction: db, directory: runtime.companies.getDirectory(), now: runtime.now() };
+      const { current } = await saveManualEntry(context, { type: 'agm', companyId, date: '2026-08-09' });
+      return { entry: pick(current, ['id', 'sequence']) };
+    },
+  },
   'Mutation.reportEvent': {
     access: 'user',
     getArguments: async ({ server }) => ({
@@ -75,6 +86,17 @@ export const fields = {
     }),
   },
   'Mutation.approveEvent': declareEdit(),
+  'Mutation.correctEvent': declareEdit(),
+  'Mutation.undoEventAction': declareEdit(async (server) => {
+    const action = {
+      eventId: await createSharedEvent(server),
+      type: 'approve',
+      changes: [],
+      previousOverrides: {},
+    };
+    await logAction(server.db, { ...action, editorId: null, createdAt: server.runtime.now() });
+    return {};
+  }),
   'Mutation.editEventText': declareEdit(),
   'Mutation.setEventImportance': declareEdit(),
   'Mutation.setEventCompanies': declareEdit(),

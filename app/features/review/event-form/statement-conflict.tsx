@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { CombinedError } from 'urql';
 import { EventText } from '../../../components/event/event-text';
-import { ReplacedText } from './replaced-text';
+import { ReplacedText } from '../forms/replaced-text';
 
 /** The event of a statement that another editor has already entered. */
 interface ConflictingEvent {

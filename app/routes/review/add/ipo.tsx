@@ -1,1 +1,0 @@
-export { IpoScreen as default } from '../../../features/review/forms/manual-event-screen';

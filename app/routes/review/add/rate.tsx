@@ -1,1 +1,0 @@
-export { RateDecisionScreen as default } from '../../../features/review/forms/rate-decision-screen';

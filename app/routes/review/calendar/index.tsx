@@ -1,0 +1,1 @@
+export { ManualEntriesScreen as default } from '../../../features/review/manual-entries-screen';
