@@ -25,6 +25,7 @@ const ROLES_BEFORE_NAME = compileVocabulary({
   ],
   target: [
     'على|شراء|لشراء كامل|باقي| أسهم',
+    'من|على إجمالي| أسهم| رأسمال|رأس-مال',
     'إجباري|اختياري|استحواذ على|لأسهم',
     'offer|bid for|on the-shares-of|shares-of|',
     'acquire',

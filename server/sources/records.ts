@@ -52,7 +52,7 @@ const itemSchema = object({
   title: createTextSchema(MAX_TITLE_LENGTH, sanitizeLine).required(),
   publishedAt: timestampSchema,
   isUndated: boolean().typeError(TYPE_ERROR),
-  body: createTextSchema(MAX_BODY_LENGTH, sanitizeText).nullable(),
+  body: createTextSchema(MAX_BODY_LENGTH, sanitizeBody).nullable(),
   attachments: array(attachmentSchema).typeError(TYPE_ERROR).nullable(),
   url: createTextSchema(MAX_URL_LENGTH, sanitizeLine).nullable(),
   symbol: symbolSchema.nullable(),
@@ -153,6 +153,12 @@ export function parseTimestamp(input: unknown): Date {
   const text =
     typeof input === 'string' && /^\d{4}-\d{2}-\d{2}/.test(input) ? input.trim().replace(' ', 'T') : '';
   return parseMarketTime(text).toJSDate();
+}
+
+/** Text that was stripped of its HTML has LF where a tag broke the line, and CRLF where the markup was only wrapped. */
+function sanitizeBody(text: string): string {
+  const hasBareLineFeed = /(?<!\r)\n/.test(text);
+  return sanitizeText(hasBareLineFeed ? text.replaceAll('\r\n', ' ') : text);
 }
 
 /** An oversized value skips `sanitize` and fails the length check, so it is rejected in constant time. */

@@ -55,8 +55,6 @@ export const STAGE_PHRASES = {
   completed: ['إتمام|أتمت|تغطية', 'completes|completed|completion'],
 };
 
-export const AMENDING_WORDS = 'amend|amends|amended|amending|amendment|change|changes|changed|changing';
-
 /** These deny the plan, talks or offer that follows them. */
 export const NEGATION_PHRASES = [
   `لا نية|علم|${conjugateVerbs('نوي عتزم خطط درس تفاوض')}`,

@@ -9,8 +9,8 @@ import { createBatchLoader } from '../loader';
 import { EventType, StageEnum, TopicEnum } from './event';
 import { EventFactsType, toEventFacts } from './facts';
 
-/** No filing of sixteen years has more. */
-const MAX_OTHER_ACTION_COUNT = 2;
+/** A board's decisions can hold results, a dividend, bonus shares and the call of an assembly. */
+const MAX_OTHER_ACTION_COUNT = 3;
 /** Twelve facts, each in two languages. */
 const MAX_FACT_SOURCE_COUNT = 24;
 

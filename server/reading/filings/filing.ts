@@ -32,7 +32,7 @@ const SHARE_SYMBOL = /\b([A-Z][A-Z0-9]{1,9})(?:_[rR]\d{0,2})?\.CA\b/g;
 const BOND_CODE = /\bEG[BT][A-Z]{0,6}\d[0-9A-Z]{1,9}\b|[0-9A-Z]=CA?\b/;
 /** A title is an optional lead-in, the issuer's name, its symbols in parentheses and then the subject. */
 const TITLE_LEAD_IN =
-  /^(?:.{0,90}(?:لشرك[ةه]|[أا]سهم(?: شرك[ةه])?)|.{0,40}?(?: from|trading [oi]n|listing of|offering of|(?:offer|increase|decrease|delisting) for|correction ?[:-]|ستدراك ?[:-]|بيان من|ستدراك من|التعامل عل[ىي]|التداول عل[ىي]|[تي]علن)(?: شرك[ةه])?)[ /]+/i;
+  /^(?:.{0,90}(?:لشرك[ةه]|(?:المصدر|المدفوع|المال|منفصل) شرك[ةه]|[أا]سهم(?! زياد)(?: شرك[ةه])?)|.{0,40}?(?: from|trading [oi]n|listing of|offering of|(?:offer|increase|decrease|delisting) for|correction ?[:-]|ستدراك ?[:-]|بيان من|ستدراك من|التعامل عل[ىي]|التداول عل[ىي]|[تي]علن)(?: شرك[ةه])?)[ /]+/i;
 const TITLE_ISSUER = /^(.*)\([A-Z0-9_r.,\s-]{1,60}\.CA\b/;
 const SUBJECT_AFTER_NAME = /^\) ?(?:[-–]|Declares|Reports|[تي]علن)/;
 const NAME_LINE = /^(?:[اإ]?سم (?:الشرك[ةه]|البنك)|(?:Company(?:'s)?|Bank)(?: Name)?) {0,20}:([^:]*)$/i;

@@ -57,18 +57,21 @@ export function readFiling(items: readonly SourceItem[], directory: CompanyDirec
   );
   const actionsByVersion = reconcileVersions(versions, kind, hasIssuer ? issuers : undefined);
 
-  const readings = versions.map(({ item, filing }, index): Reading => {
-    const [main = { topic: 'routine', stage: 'unstated', facts: {} }, ...otherActions] =
-      actionsByVersion[index] ?? [];
-    const reading = {
-      ...main,
-      companyIds: issuers.map(({ id }) => id),
-      ...(otherActions.length > 0 && { otherActions }),
-      ...(kind && { kind }),
-    };
-    return resolveFilingParties(reading, `${item.title}\n${filing.content}`, directory);
+  const companyIds = issuers.map(({ id }) => id);
+  // The parties are read from the original, so that both languages have the same companies.
+  const [partyText = ''] = versions.map(({ item, filing }) => `${item.title}\n${filing.content}`);
+  const resolveParties = (action: Action): Reading => resolveFilingParties({ ...action, companyIds }, partyText, directory);
+  const readings = actionsByVersion.map(([main = { topic: 'routine', stage: 'unstated', facts: {} }, ...others]): Reading => {
+    const otherActions = others.map((action) => describeForIssuer(resolveParties(action), companyIds));
+    return { ...resolveParties(main), ...(otherActions.length > 0 && { otherActions }), ...(kind && { kind }) };
   });
   return items.flatMap((item) => readings[versions.findIndex((version) => version.item === item)] ?? []);
+}
+
+/** An action beside the main one cannot reorder the companies, so an offer for another company names no target. */
+function describeForIssuer({ companyIds, ...action }: Reading, issuerIds: string[]): Action {
+  const isForOther = action.topic === 'deal' && companyIds[0] !== issuerIds[0];
+  return isForOther ? { ...action, facts: { ...action.facts, hasUnknownTarget: true } } : action;
 }
 
 /** A translation sometimes keeps the codes of the filing that it was copied from. */

@@ -10,7 +10,6 @@ type Version = (Action & DateCheck) | undefined;
 /** Pairs of values of which the second says what the first does, and more. */
 const REFINEMENTS = [
   ['increase', 'bonus'],
-  ['increase', 'rights'],
   ['acquisition', 'tender_offer'],
   ['acquisition', 'merger'],
   ['acquisition', 'stake_sale'],
@@ -105,6 +104,8 @@ function settleValue(original: unknown, translation: unknown): unknown {
   if (typeof original === 'number' && typeof translation === 'number')
     return settleNumber(original, translation);
   if (typeof original === 'string' && typeof translation === 'string') {
+    // A translation calls an increase a rights issue also when the subscription is over.
+    if ([original, translation].sort().join() === 'increase,rights') return original;
     return REFINEMENTS.find((pair) => pair.includes(original) && pair.includes(translation))?.[1];
   }
   if (Array.isArray(original) && Array.isArray(translation) && original.length === translation.length) {

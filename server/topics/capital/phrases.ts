@@ -40,7 +40,7 @@ export const CAPITAL_PHRASES = {
   /** The exchange admits new shares that are already paid for. */
   increaseListing: [
     `قيد أسهم| زيادة ${CAPITAL}`,
-    'list|listing of| the| shares-of-the| issued| capital increase',
+    'list|listing of| the| shares-of-the| company-s|bank-s| issued| capital increase',
   ],
   capital: [`${CAPITAL}|المصدر|المدفوع`, 'capital|issued'],
   authorized: [
@@ -49,6 +49,8 @@ export const CAPITAL_PHRASES = {
     'authorized|authorised capital| increase|',
   ],
   changeBy: ['بزيادة|بتخفيض قدرها|قدره', 'such increase amounting'],
+  /** A second round offers the shares that the first left over, in no fixed ratio. */
+  secondRound: ['الأسهم المتبقية', 'غير المغطى', 'remaining|uncovered shares|part|portion'],
   shareCount: ['عدد الأسهم', 'number of shares'],
   splitDate: ['تاريخ تنفيذ| التجزئة|التعديل', 'split|modification date'],
   firstExDay: ['أول يوم لتداول|تداول السهم غير محمل'],

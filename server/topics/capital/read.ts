@@ -28,6 +28,7 @@ export const CAPITAL_ACTIONS = new Map<Concept, CapitalAction>([
   ['increaseListing', 'increase'],
 ]);
 const CAPITAL = 'capital|increase|increaseListing|decrease';
+const MAX_RATIO_EXCESS = 1.25;
 const RATIO_TO_ONE = /(?<![\d:])(?:(\d{1,3}):1|1:(\d{1,3}))(?![\d:])/;
 
 // The gaps of 25 terms hold a company's full name in both languages.
@@ -80,7 +81,8 @@ export function readCapital(text: AnnotatedText): Statement<CapitalFacts> {
     findFigure(figures, 'newCapital')?.currency === currency && currency !== undefined
       ? { oldCapital: getValue('oldCapital'), newCapital: getValue('newCapital') }
       : {};
-  const ratios = listRatios(action, getValue, sentences);
+  const isSecondRound = action === 'rights' && mentionsAny(sentences, 'secondRound');
+  const ratios = isSecondRound ? [] : listRatios(action, getValue, sentences);
   const dates = isPaidUp || action === 'decrease' ? [] : findDates(text, action);
   const dateRoles = isSubscription
     ? (['cutOffDate', 'exDate', ...SUBSCRIPTION_ROLES] as const)
@@ -100,7 +102,7 @@ export function readCapital(text: AnnotatedText): Statement<CapitalFacts> {
     },
     figures: [...figures, ...dates],
     disputedFacts: [
-      ...(ratios.length > 1 && !agreedRatio ? ['shareRatio'] : []),
+      ...((ratios.length > 1 && !agreedRatio) || exceedsIncrease({ action, ...capital, shareRatio: ratios[0] }) ? ['shareRatio'] : []),
       ...(isPossibleChange({ action, ...capital }, getValue('change')) ? [] : ['oldCapital', 'newCapital']),
     ],
   };
@@ -110,6 +112,8 @@ function findAction(
   sentences: AnnotatedSentence[],
   { hasRatio, isListing }: { hasRatio: boolean; isListing: boolean },
 ): CapitalAction | undefined {
+  // Only the rights form counts the shares "before the subscription".
+  if (sentences.some(({ terms }) => terms[0]?.concept === 'shareCount' && terms[2]?.concept === 'subscription')) return 'rights';
   const concepts = [...CAPITAL_ACTIONS.keys()];
   const concept =
     concepts.find((candidate) => namesAction(sentences, [candidate])) ??
@@ -135,10 +139,11 @@ function findPrice(
   action: CapitalAction,
 ): Pick<CapitalFacts, 'pricePerShare' | 'currency'> {
   const [stated, ...others] = listFigures(figures, 'pricePerShare');
-  if (stated)
-    return others.every(({ value }) => value === stated.value)
-      ? { pricePerShare: getNumber(stated), currency: stated.currency }
-      : {};
+  if (stated) {
+    const netPrice = roundFigure((getNumber(stated) ?? 0) - (getNumber(findFigure(figures, 'fee')) ?? 0));
+    const price = stated.sentence.terms.find(({ value }) => value === netPrice) ?? stated;
+    return others.every(({ value }) => value === stated.value) ? { pricePerShare: getNumber(price), currency: stated.currency } : {};
+  }
   const parValue = findFigure(figures, 'parValue');
   const premium = getNumber(findFigure(figures, 'premium'));
   if (!parValue) return {};
@@ -188,6 +193,11 @@ function isPossibleChange(
   if (!oldCapital || !newCapital) return true;
   const difference = action === 'decrease' ? oldCapital - newCapital : newCapital - oldCapital;
   return difference > 0 && (!change || isSameFigure(difference, change));
+}
+
+/** Treasury shares get no new ones, so the ratio can be somewhat above the growth of the capital. */
+function exceedsIncrease({ action, shareRatio = 0, oldCapital = 0, newCapital = Infinity }: CapitalFacts): boolean {
+  return (action === 'bonus' || action === 'rights') && shareRatio > (newCapital / oldCapital - 1) * MAX_RATIO_EXCESS;
 }
 
 function isPositive(value: number): boolean {

@@ -151,7 +151,8 @@ export function describeRatio(shareRatio: number | undefined): OptionalPhrase {
 }
 
 function describeExample({ action, shareRatio = 0 }: CapitalFacts): OptionalPhrase {
-  const shares = describeShares(shareRatio * EXAMPLE_SHARE_COUNT);
+  // No fraction of a share is issued, and filings truncate a ratio such as one tenth.
+  const shares = describeShares(Math.floor((shareRatio + RATIO_TOLERANCE) * EXAMPLE_SHARE_COUNT));
   const owner = { ar: `مالك ${EXAMPLE_SHARE_COUNT} سهم`, en: `The owner of ${EXAMPLE_SHARE_COUNT} shares` };
   switch (action) {
     case 'bonus':

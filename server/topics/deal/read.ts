@@ -20,7 +20,7 @@ const MAX_NAME_LENGTH = 12;
 const NAME_ENDS = /^(لشراء|للاستحواذ|علي|لاسهم|بسعر|وذلك|ليصبح|بشان|حتي|طبقا|وفقا|ش|مقدم|to|on|at|s|sae)$/;
 
 /** Also reads the terms of a public offering, which is a sale of a stake. */
-export const findTradeFigures = createFigureFinder({
+const findTradeFigures = createFigureFinder({
   other: [
     `${OTHER_MEASURES} ~3 [PERCENT|AMOUNT|PRICE]`,
     'minimum ~8 [PERCENT]',

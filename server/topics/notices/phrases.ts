@@ -12,7 +12,7 @@ export const NOTICE_PHRASES = {
   ],
   management: [
     'إطار تنظيمي',
-    'تعديل|تغيير|إعادة في| تشكيل|ممثلي',
+    'تعديل|تغيير|إعادة في| أحد| تشكيل|ممثلي',
     'مسئول|مسؤول|مدير علاقات المستثمرين',
     'executive-managers|organizational-structure|investor-relations|IR-officer',
     'change|changes in the| board|BoD',
@@ -45,7 +45,7 @@ export const NOTICE_PHRASES = {
   ],
   pressStory: [
     'خبر|أخبار|أنباء|شائعات المنشور|المنشورة|المتداول|المتداولة|المترددة',
-    'ما|عما|لما تم نشره|تداوله',
+    'ما-تم|ماتم|عما-تم|لما-تم نشره|تداوله',
     'ما نشر|تردد',
     'تحت-عنوان|بعنوان|إحدى-الصحف',
     'published|circulated|circulating news|rumors',

@@ -18,6 +18,13 @@ test('fills in the optional fields of a minimal record', () => {
   expect(parseRecord({})).toMatchObject({ sourceName: 'EGX', lang: 'en', body: '', url: null });
 });
 
+test.each([
+  ['joins the lines that CRLF wraps between LF breaks', 'Payment\r\nDate : 1\nSource : X', 'Payment Date : 1\nSource : X'],
+  ['keeps the lines of a body that has only CRLF', 'Date : 1\r\nSource : X', 'Date : 1\nSource : X'],
+])('%s', (_, body, expected) => {
+  expect(parseRecord({ body }).body).toBe(expected);
+});
+
 test('reads a timestamp without an offset as Cairo time', () => {
   expect(parseRecord({ publishedAt: '2026-08-16T15:00:00' }).publishedAt).toEqual(
     new Date('2026-08-16T12:00:00Z'),

@@ -128,6 +128,7 @@ test('reads a reverse split from its par values', () => {
 });
 
 test.each([
+  ['حق اكتتاب، سعر الاكتتاب 2.05 جنيه، منها 2 جنيه للسهم و5 قروش مصاريف إصدار', 2],
   ['A rights issue at a par value of EGP 2 plus a premium of EGP 3', 5],
   ['حق اكتتاب بالقيمة الاسمية 50 قرشًا للسهم بالإضافة إلى 0.0075 جنيه للسهم مصاريف إصدار', 0.5],
   ['حق اكتتاب بالقيمة العادلة البالغة 12 جنيهًا للسهم، منها قيمة اسمية 2 جنيه و10 جنيهات علاوة إصدار', 12],
@@ -139,4 +140,14 @@ test.each([
 test('disputes a capital that misses its stated increase', () => {
   const title = 'زيادة رأس المال من 40 مليون جنيه إلى 600 مليون جنيه بزيادة قدرها 20 مليون جنيه';
   expect(readTopic('capital', title).disputedFacts).toEqual(['oldCapital', 'newCapital']);
+});
+
+test('disputes a ratio that needs more shares than the increase has', () => {
+  const title = 'A capital increase from EGP 40m to EGP 80m by a rights issue of 2 shares for each share';
+  expect(readTopic('capital', title).disputedFacts).toEqual(['shareRatio']);
+});
+
+test('a second round has no ratio', () => {
+  const lines = ['عدد الأسهم قبل الاكتتاب : 800 سهم', 'عدد الأسهم بعد الاكتتاب : 1,000 سهم', 'الأسهم المتبقية : 15 سهم'];
+  expect(readCapital('زيادة رأس المال', ...lines)).toEqual({ action: 'rights' });
 });

@@ -82,7 +82,7 @@ function findNumerals(text) {
 /** Every figure that a text may show: the facts, the quote and each documented computation. */
 function listAllowedFigures(facts) {
   const { netProfit, priorNetProfit, perShare, changeBasisPoints, instalments } = facts;
-  const shareRatio = facts.shareRatio ?? facts.bonusShareRatio;
+  const { shareRatio } = facts;
   const wholeRatios = Array.from({ length: 20 }, (_, index) => [index + 1, (index + 1) * shareRatio]).filter(
     ([, newShareCount]) => Number.isInteger(Number(newShareCount.toFixed(6))),
   );
@@ -96,7 +96,7 @@ function listAllowedFigures(facts) {
     (facts.pricePerShare / QUOTE_FIGURES[0] - 1) * 100,
     EXAMPLE_SHARE_COUNT,
     EXAMPLE_SHARE_COUNT * perShare,
-    EXAMPLE_SHARE_COUNT * shareRatio,
+    Math.floor(EXAMPLE_SHARE_COUNT * shareRatio + 1e-4),
     changeBasisPoints / 100,
     instalments?.length,
   ].map(Math.abs);

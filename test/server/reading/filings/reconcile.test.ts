@@ -47,6 +47,14 @@ test.each([
   expect([reading.facts.date, flagReasons]).toEqual(['2027-02-03', []]);
 });
 
+test('a period of years ago gives way to a recent one', () => {
+  const versions = {
+    ar: ['بيان من X', 'نتائج الأعمال عن الفترة المنتهية في 30/09/2026'],
+    en: ['Release from X', 'The financial results for the period ended 31/03/2022'],
+  };
+  expect(listFacts(versions, 'period')).toEqual([{ end: '2026-09-30' }, { end: '2026-09-30' }]);
+});
+
 test('arithmetic settles which language has the right capital', () => {
   const versions = {
     ar: [

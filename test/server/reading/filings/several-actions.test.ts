@@ -58,6 +58,16 @@ test('reads a resumption and the offer that caused it', () => {
   ]);
 });
 
+test("a bidder's resumption is no offer for the bidder's shares", () => {
+  const body = 'تقرر إعادة التعامل بعد الموافقة على عرض الشراء الإجباري لشراء 90% من أسهم رأس مال شركة البردي للورق';
+  expect(readFiling({ ar: ['إعادة التعامل على X', body] }).otherActions[0].facts.hasUnknownTarget).toBe(true);
+});
+
+test("a resumption after an assembly's decisions calls no assembly", () => {
+  const body = 'تقرر إعادة التعامل بعد إرسال قرارات الجمعية العامة العادية المقرر انعقادها يوم 10/01/2027';
+  expect(readFiling({ ar: ['إعادة التعامل على X', body] }).otherActions).toBeUndefined();
+});
+
 test('words a moved cut-off with its new date', () => {
   const { reading, text } = deriveFromFiling({
     en: [
