@@ -55,6 +55,8 @@ export interface DividendFacts extends EntitlementDates, DateChange {
   instalmentNumber?: number;
   /** The total of all instalments. */
   perShare?: number;
+  /** A dividend that is stated as a part of the capital, and so of each share's par value. */
+  percentOfPar?: number;
   /** What the company pays to all shareholders together. */
   totalAmount?: number;
   currency?: string;

@@ -44,6 +44,8 @@ export const GRAMMAR_PHRASES = {
     'النظر-في|لمناقشة|لبحث|للتصويت|للموافقة|جدول-أعمال',
     'if|in-case|in-the-event|otherwise|failing-which|avoid|as-soon|look-into|in-preparation|has-the-right|agenda',
     'it|company|bidder|committee may',
+    'تتوقع|يتوقع|تأمل|طالب|يطالب|إنذار|تحذير',
+    'expects|hopes|demanded|demand|warn|warned|warning',
     'to consider|discuss|vote',
     'will be cancelled|withdrawn',
   ],
@@ -55,9 +57,10 @@ export const GRAMMAR_PHRASES = {
     'علما بأنه|بأن قد| تم',
     'كان|كانت من| المقرر|مقررا',
     'reference|referring|further to',
+    'سبق أن|للشركة|للبنك',
   ],
   /** Like `reference`, but only at the start of a sentence. */
-  basedOn: ['بناء|بناءا|عطفا على', 'based on'],
+  basedOn: ['بناء|بناءا|عطفا على', 'based on', 'last year', 'في| العام الماضي'],
   /** Opens the main clause, after a reference. */
   statement: ['ورد|وردت|أرسلت|نحيط|نود', 'sent|release-from|release-was|statement-was|stating'],
   decided: ['قرر|قررت|تقرر|تم|جرى', 'decided|decides|resolved'],

@@ -3,6 +3,7 @@ import type { Term } from '../text/terms';
 
 /** Allows for "لا توجد لدى الشركة نية لزيادة". */
 const MAX_NEGATION_LENGTH = 5;
+const MAX_REPLACEMENT_LENGTH = 24;
 /** A press story that a filing answers is recalled like any earlier news. */
 const PAST_CUES = ['reference', 'pressStory'];
 const OPENING_PAST_CUES = ['after', 'basedOn'];
@@ -41,6 +42,8 @@ export function markContexts(sentence: Sentence, terms: Term[]): void {
       markScope(index, 'conditional', followsComma);
     } else if (SUBORDINATING_NOUNS.includes(concept)) {
       markScope(index, 'conditional', (term) => isConjunction(term) || isMainVerb(term));
+    } else if (concept === 'cancelled' && isReplaced(terms.slice(index))) {
+      markScope(index - 1, 'past', (term) => term.concept === 'approved');
     } else if (concept === 'negation') {
       markScope(
         index,
@@ -66,4 +69,9 @@ function namesOtherCapital(sentence: Sentence, { concept, start, end }: Term): b
     /^[تي]/.test(sentence.tokens[start] ?? '') &&
     OPENING_QUOTE.test(getPunctuation(sentence, end))
   );
+}
+
+/** True for "rejected a dividend of EGP 2 and approved one of EGP 1", whose news is the second decision. */
+function isReplaced(terms: Term[]): boolean {
+  return terms.slice(0, MAX_REPLACEMENT_LENGTH).map(({ concept }) => concept).filter((concept) => concept === 'PRICE' || concept === 'approved').join().startsWith('PRICE,approved,PRICE');
 }

@@ -52,7 +52,7 @@ export const SHARED_PHRASES = {
   completed: [...STAGE_PHRASES.completed, 'تم-تنفيذ|نتيجة-عرض', 'executed|coverage'],
 
   board: ['مجلس إدارة|', 'board|BoD of-directors|'],
-  exchange: ['إدارة| البورصة', 'EGX'],
+  exchange: ['إدارة| البورصة', 'اللجنة|EGX|committee'],
   listingCommittee: ['لجنة|قطاع قيد', 'listing committee'],
   regulator: [
     'الهيئة العامة| للرقابة-المالية|',

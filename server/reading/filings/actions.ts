@@ -3,7 +3,7 @@ import { sortBy, uniq } from 'es-toolkit';
 import type { Action, DateCheck } from '../../model/reading';
 import type { AnnotatedSentence } from '../../text/terms';
 import { findHaltAction } from '../../topics/halt/read';
-import { assertsAny, isTermOf, mentionsAny, type AnnotatedText, type Concept } from '../../topics/lexicon';
+import { assertsAny, isTermOf, type AnnotatedText, type Concept } from '../../topics/lexicon';
 import { hasRateDecision } from '../../topics/rate/read';
 import { readFacts } from '../../topics/read-facts';
 import { findStatedStage, namesAction } from '../../topics/stage';
@@ -88,7 +88,7 @@ function listTopics(text: AnnotatedText): MaterialTopic[] {
     // "Further to the tender offer of 3 May, the offer is withdrawn" names its action only in the past.
     ...COMPANY_TOPICS.filter(
       (topic) =>
-        mentionsAny(body, ...TOPIC_TABLE[topic].subjects) &&
+        body.some(({ terms }) => terms.some((term) => term.context === 'past' && isTermOf(term, TOPIC_TABLE[topic].subjects))) &&
         isWithdrawn(findStatedStage(body, listNouns(topic))),
     ),
   ]);

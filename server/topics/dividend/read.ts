@@ -24,7 +24,7 @@ const findFigures = createFigureFinder({
     '[PRICE] perShare? to|becomes dividend? PRICE',
     '[AMOUNT] employees',
   ],
-  special: ['PRICE ~3 and ~2 special ~3 [PRICE]', 'PRICE ~3 and [PRICE] perShare? dividend|payment? special'],
+  special: ['PRICE perShare? ~2 and payment|dividend? special ~~3 [PRICE]', 'PRICE perShare? ~2 and [PRICE] perShare? dividend|payment? special'],
   instalment: ['instalment|instalments ordinal? ~3 [PRICE]', 'ordinal ~1 [PRICE]'],
   perShare: [
     'dividend|couponNumber|payment ~10 [PRICE]',
@@ -34,6 +34,7 @@ const findFigures = createFigureFinder({
     'dividend perShare word? [NUMBER]',
   ],
   trailingInstalment: ['[PRICE] consideration? ordinal? instalment'],
+  percentOfPar: ['dividend ~2 [PERCENT] from? share? capital|parValue'],
   totalAmount: ['dividend|payment ~8 [AMOUNT]', '[AMOUNT] dividend'],
 });
 
@@ -65,6 +66,7 @@ export function readDividend(text: AnnotatedText): Statement<DividendFacts> {
     couponNumber: getNumber(figures.find(({ role }) => role === 'couponNumber')),
     instalmentNumber: amounts.every(isInstalment) ? findInstalmentNumber(text) : undefined,
     perShare: addSpecialDividend(amounts, findFigure(figures, 'special')),
+    percentOfPar: getNumber(findFigure(figures, 'percentOfPar')),
     totalAmount: total?.currency === currency ? getNumber(total) : undefined,
     currency,
     ...buildInstalmentSchedule(0),

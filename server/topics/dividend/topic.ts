@@ -1,6 +1,6 @@
 import type { DividendFacts } from '../../model/facts';
 import type { TopicDefinition } from '../definition';
-import { assertsAny, mentionsAny } from '../lexicon';
+import { assertsAny, createFigureFinder, mentionsAny } from '../lexicon';
 import { namesAction, resolveAssemblyMatter } from '../stage';
 import { readDividend } from './read';
 import { composeDividendWording } from './wording';
@@ -9,6 +9,8 @@ import { getDividendYield } from './yield';
 const SUBJECTS = ['dividend', 'couponNumber'] as const;
 const HIGH_YIELD_PERCENT = 5;
 
+const findPayouts = createFigureFinder({ payout: ['approved|proposed|decided ~4 payment [PRICE] perShare'] });
+
 export const DIVIDEND_TOPIC: TopicDefinition<DividendFacts> = {
   subjects: SUBJECTS,
   nouns: ['payment', 'instalment', 'cutOff'],
@@ -16,6 +18,7 @@ export const DIVIDEND_TOPIC: TopicDefinition<DividendFacts> = {
   // "The dividend date" is one term, which names a dividend unless bonus shares are named too.
   isAnnounced: (sentences, text) =>
     namesAction(sentences, SUBJECTS) ||
+    findPayouts(sentences).some(({ context }) => !context) ||
     (sentences.some((sentence) => assertsAny([sentence], 'cutOff') && sentence.tokens.includes('dividend')) &&
       !mentionsAny(text.sentences, 'bonus')),
   resolveStage: resolveAssemblyMatter,

@@ -1,5 +1,6 @@
 import { isUnderWay } from '@egx/rules/events';
 import type { HaltFacts } from '../../model/facts';
+import type { AnnotatedSentence } from '../../text/terms';
 import type { TopicDefinition } from '../definition';
 import { assertsAny, mentionsAny } from '../lexicon';
 import { findStatedStage, namesAction, resolveAssemblyMatter } from '../stage';
@@ -16,9 +17,7 @@ export const HALT_TOPIC: TopicDefinition<HaltFacts> = {
       (sentence) =>
         namesAction([sentence], SUBJECTS) &&
         findHaltAction([sentence]) !== undefined &&
-        (sentences === text.title ||
-          assertsAny([sentence], 'decided', 'starting') ||
-          findStatedStage([sentence], SUBJECTS) !== 'unstated'),
+        (sentences === text.title || statesStep(sentence)),
     ),
   resolveStage(stated, text) {
     const { title, body, sentences } = text;
@@ -45,3 +44,12 @@ export const HALT_TOPIC: TopicDefinition<HaltFacts> = {
   },
   composeWording: composeHaltWording,
 };
+
+/** A decision is a delisting only when that is its object, which an unknown word before it leaves open. */
+function statesStep(sentence: AnnotatedSentence): boolean {
+  if (findStatedStage([sentence], SUBJECTS) !== 'unstated') return true;
+  const { terms } = sentence;
+  const index = terms.findIndex(({ concept }) => concept === 'delisting');
+  const governor = terms.slice(0, Math.max(index, 0)).findLast(({ concept }) => concept !== 'company');
+  return assertsAny([sentence], 'decided', 'starting') && governor?.concept !== 'word';
+}
