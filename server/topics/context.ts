@@ -73,5 +73,10 @@ function namesOtherCapital(sentence: Sentence, { concept, start, end }: Term): b
 
 /** True for "rejected a dividend of EGP 2 and approved one of EGP 1", whose news is the second decision. */
 function isReplaced(terms: Term[]): boolean {
-  return terms.slice(0, MAX_REPLACEMENT_LENGTH).map(({ concept }) => concept).filter((concept) => concept === 'PRICE' || concept === 'approved').join().startsWith('PRICE,approved,PRICE');
+  return terms
+    .slice(0, MAX_REPLACEMENT_LENGTH)
+    .map(({ concept }) => concept)
+    .filter((concept) => concept === 'PRICE' || concept === 'approved')
+    .join()
+    .startsWith('PRICE,approved,PRICE');
 }

@@ -88,8 +88,9 @@ function listTopics(text: AnnotatedText): MaterialTopic[] {
     // "Further to the tender offer of 3 May, the offer is withdrawn" names its action only in the past.
     ...COMPANY_TOPICS.filter(
       (topic) =>
-        body.some(({ terms }) => terms.some((term) => term.context === 'past' && isTermOf(term, TOPIC_TABLE[topic].subjects))) &&
-        isWithdrawn(findStatedStage(body, listNouns(topic))),
+        body.some(({ terms }) =>
+          terms.some((term) => term.context === 'past' && isTermOf(term, TOPIC_TABLE[topic].subjects)),
+        ) && isWithdrawn(findStatedStage(body, listNouns(topic))),
     ),
   ]);
 }

@@ -60,11 +60,18 @@ export function readFiling(items: readonly SourceItem[], directory: CompanyDirec
   const companyIds = issuers.map(({ id }) => id);
   // The parties are read from the original, so that both languages have the same companies.
   const [partyText = ''] = versions.map(({ item, filing }) => `${item.title}\n${filing.content}`);
-  const resolveParties = (action: Action): Reading => resolveFilingParties({ ...action, companyIds }, partyText, directory);
-  const readings = actionsByVersion.map(([main = { topic: 'routine', stage: 'unstated', facts: {} }, ...others]): Reading => {
-    const otherActions = others.map((action) => describeForIssuer(resolveParties(action), companyIds));
-    return { ...resolveParties(main), ...(otherActions.length > 0 && { otherActions }), ...(kind && { kind }) };
-  });
+  const resolveParties = (action: Action): Reading =>
+    resolveFilingParties({ ...action, companyIds }, partyText, directory);
+  const readings = actionsByVersion.map(
+    ([main = { topic: 'routine', stage: 'unstated', facts: {} }, ...others]): Reading => {
+      const otherActions = others.map((action) => describeForIssuer(resolveParties(action), companyIds));
+      return {
+        ...resolveParties(main),
+        ...(otherActions.length > 0 && { otherActions }),
+        ...(kind && { kind }),
+      };
+    },
+  );
   return items.flatMap((item) => readings[versions.findIndex((version) => version.item === item)] ?? []);
 }
 

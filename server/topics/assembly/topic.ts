@@ -38,7 +38,9 @@ function isCall({ terms }: AnnotatedSentence, nouns: readonly Concept[], publica
     (term, index) =>
       !term.context &&
       isTermOf(term, nouns) &&
-      !terms.slice(Math.max(0, index - 2), index).some((near) => isTermOf(near, ['resolutions', 'minutes'])) &&
+      !terms
+        .slice(Math.max(0, index - 2), index)
+        .some((near) => isTermOf(near, ['resolutions', 'minutes'])) &&
       terms
         .slice(Math.max(0, index - MAX_CALL_GAP), index + MAX_CALL_GAP)
         .some(

@@ -102,7 +102,10 @@ export function readCapital(text: AnnotatedText): Statement<CapitalFacts> {
     },
     figures: [...figures, ...dates],
     disputedFacts: [
-      ...((ratios.length > 1 && !agreedRatio) || exceedsIncrease({ action, ...capital, shareRatio: ratios[0] }) ? ['shareRatio'] : []),
+      ...((ratios.length > 1 && !agreedRatio) ||
+      exceedsIncrease({ action, ...capital, shareRatio: ratios[0] })
+        ? ['shareRatio']
+        : []),
       ...(isPossibleChange({ action, ...capital }, getValue('change')) ? [] : ['oldCapital', 'newCapital']),
     ],
   };
@@ -113,7 +116,10 @@ function findAction(
   { hasRatio, isListing }: { hasRatio: boolean; isListing: boolean },
 ): CapitalAction | undefined {
   // Only the rights form counts the shares "before the subscription".
-  if (sentences.some(({ terms }) => terms[0]?.concept === 'shareCount' && terms[2]?.concept === 'subscription')) return 'rights';
+  if (
+    sentences.some(({ terms }) => terms[0]?.concept === 'shareCount' && terms[2]?.concept === 'subscription')
+  )
+    return 'rights';
   const concepts = [...CAPITAL_ACTIONS.keys()];
   const concept =
     concepts.find((candidate) => namesAction(sentences, [candidate])) ??
@@ -142,7 +148,9 @@ function findPrice(
   if (stated) {
     const netPrice = roundFigure((getNumber(stated) ?? 0) - (getNumber(findFigure(figures, 'fee')) ?? 0));
     const price = stated.sentence.terms.find(({ value }) => value === netPrice) ?? stated;
-    return others.every(({ value }) => value === stated.value) ? { pricePerShare: getNumber(price), currency: stated.currency } : {};
+    return others.every(({ value }) => value === stated.value)
+      ? { pricePerShare: getNumber(price), currency: stated.currency }
+      : {};
   }
   const parValue = findFigure(figures, 'parValue');
   const premium = getNumber(findFigure(figures, 'premium'));
@@ -196,8 +204,16 @@ function isPossibleChange(
 }
 
 /** Treasury shares get no new ones, so the ratio can be somewhat above the growth of the capital. */
-function exceedsIncrease({ action, shareRatio = 0, oldCapital = 0, newCapital = Infinity }: CapitalFacts): boolean {
-  return (action === 'bonus' || action === 'rights') && shareRatio > (newCapital / oldCapital - 1) * MAX_RATIO_EXCESS;
+function exceedsIncrease({
+  action,
+  shareRatio = 0,
+  oldCapital = 0,
+  newCapital = Infinity,
+}: CapitalFacts): boolean {
+  return (
+    (action === 'bonus' || action === 'rights') &&
+    shareRatio > (newCapital / oldCapital - 1) * MAX_RATIO_EXCESS
+  );
 }
 
 function isPositive(value: number): boolean {

@@ -24,7 +24,10 @@ const findFigures = createFigureFinder({
     '[PRICE] perShare? to|becomes dividend? PRICE',
     '[AMOUNT] employees',
   ],
-  special: ['PRICE perShare? ~2 and payment|dividend? special ~~3 [PRICE]', 'PRICE perShare? ~2 and [PRICE] perShare? dividend|payment? special'],
+  special: [
+    'PRICE perShare? ~2 and payment|dividend? special ~~3 [PRICE]',
+    'PRICE perShare? ~2 and [PRICE] perShare? dividend|payment? special',
+  ],
   instalment: ['instalment|instalments ordinal? ~3 [PRICE]', 'ordinal ~1 [PRICE]'],
   perShare: [
     'dividend|couponNumber|payment ~10 [PRICE]',

@@ -83,7 +83,9 @@ function composeTitle(facts: DividendFacts, subject: EventSubject): OptionalPhra
   if (!(amount || percent || facts.cutOffDate || subject.hasWithheldFigures || isWithdrawn(stage)))
     return composeMentionTitle(subject, { ar: 'توزيع أرباح', en: 'a dividend' });
 
-  const action = fillTemplate(amount, 'توزيع {} للسهم', 'dividend of {} a share') ?? fillTemplate(percent, 'توزيع أرباح بنسبة {} من القيمة الاسمية', 'dividend of {} of par value');
+  const action =
+    fillTemplate(amount, 'توزيع {} للسهم', 'dividend of {} a share') ??
+    fillTemplate(percent, 'توزيع أرباح بنسبة {} من القيمة الاسمية', 'dividend of {} of par value');
   // A filing that gives an amount with no decision and no date may be recalling or refusing it.
   if (action && subject.reading.kind && stage === 'unstated') return composeMentionTitle(subject, action);
   const stageTitle = composeStageTitle(

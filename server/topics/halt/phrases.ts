@@ -15,7 +15,10 @@ export const HALT_PHRASES = {
     'trading resumption|resumes|resumed',
     'lift|lifts|lifted|lifting of| the| trading| suspension|halt of-trading|',
   ],
-  delisting: ['شطب|شطبا|تشطب|شطبت قيد| أسهم|', 'voluntary|mandatory|compulsory|optional| delisting|delist|delists|delisted|de-listing|de-list'],
+  delisting: [
+    'شطب|شطبا|تشطب|شطبت قيد| أسهم|',
+    'voluntary|mandatory|compulsory|optional| delisting|delist|delists|delisted|de-listing|de-list',
+  ],
   finalDelisting: [
     'الشطب النهائي لقيد-أسهم|',
     'كأن لم يكن',

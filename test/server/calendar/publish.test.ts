@@ -77,6 +77,19 @@ describe('creating entries', () => {
     ]);
   });
 
+  test('a filing with a dividend and bonus shares gives both cut-offs', async () => {
+    const body = [
+      'الموافقة على توزيع سهم مجاني لكل 4 أسهم لحامل السهم حتى نهاية جلسة 02/02/2027.',
+      'الموافقة على توزيع كوبون بواقع 1.5 جنيه للسهم لحامل السهم حتى نهاية جلسة 19/01/2027.',
+    ].join('\n');
+    expect(
+      await ingestFilings(createFiling('HELI', '(HELI.CA) - قرارات الجمعية العامة العادية', body)),
+    ).toMatchObject([
+      { type: 'dividend_cutoff', date: '2027-01-19' },
+      { type: 'bonus_cutoff', date: '2027-02-02' },
+    ]);
+  });
+
   test('a rights issue gives a cut-off', async () => {
     const filing = createFiling(
       'TMGH',

@@ -19,7 +19,11 @@ test('fills in the optional fields of a minimal record', () => {
 });
 
 test.each([
-  ['joins the lines that CRLF wraps between LF breaks', 'Payment\r\nDate : 1\nSource : X', 'Payment Date : 1\nSource : X'],
+  [
+    'joins the lines that CRLF wraps between LF breaks',
+    'Payment\r\nDate : 1\nSource : X',
+    'Payment Date : 1\nSource : X',
+  ],
   ['keeps the lines of a body that has only CRLF', 'Date : 1\r\nSource : X', 'Date : 1\nSource : X'],
 ])('%s', (_, body, expected) => {
   expect(parseRecord({ body }).body).toBe(expected);

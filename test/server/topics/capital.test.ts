@@ -148,6 +148,10 @@ test('disputes a ratio that needs more shares than the increase has', () => {
 });
 
 test('a second round has no ratio', () => {
-  const lines = ['عدد الأسهم قبل الاكتتاب : 800 سهم', 'عدد الأسهم بعد الاكتتاب : 1,000 سهم', 'الأسهم المتبقية : 15 سهم'];
+  const lines = [
+    'عدد الأسهم قبل الاكتتاب : 800 سهم',
+    'عدد الأسهم بعد الاكتتاب : 1,000 سهم',
+    'الأسهم المتبقية : 15 سهم',
+  ];
   expect(readCapital('زيادة رأس المال', ...lines)).toEqual({ action: 'rights' });
 });

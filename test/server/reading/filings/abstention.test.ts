@@ -13,7 +13,9 @@ test.each([
 });
 
 test('an amount with no decision and no date is not worded as a dividend in force', () => {
-  const { text } = deriveFromFiling({ en: ['Release from X', 'A letter mentions a dividend of EGP 5 per share'] });
+  const { text } = deriveFromFiling({
+    en: ['Release from X', 'A letter mentions a dividend of EGP 5 per share'],
+  });
   expect(text.title.en).toBe('Oasis Glass – notice on dividend of EGP 5 a share');
 });
 
