@@ -162,6 +162,8 @@ export interface Development {
   isRepeat: boolean;
   /** True when a later event says all that this one does, or its suspension is over. */
   isSuperseded: boolean;
+  /** True when a later step of its matter has the highest importance. */
+  isOvertaken: boolean;
   /** The importance of what it changes, or 0. */
   inheritedImportance: number;
   /** The title of the report that a denial answers. */

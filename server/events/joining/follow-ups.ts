@@ -2,7 +2,7 @@ import { MATERIAL_TOPICS, STAGES } from '@egx/rules/events';
 import { intersection } from 'es-toolkit';
 import { compareFact, comparePeriods, hasOtherAction } from './compare-facts';
 import { countSharedCompanies, hasSharedTopic, isWithinDays, type Fingerprint } from './fingerprint';
-import { isSameMatter } from './matters';
+import { hasSameSubject, isSameMatter } from './matters';
 import { hasOtherParty, hasSameFigure, hasSameName, hasSameTerms } from './stories';
 import { isMatterTerm, isSpecificTerm, toConceptTerm } from './terms';
 import { isAnswer } from './vetoes';
@@ -73,7 +73,9 @@ function continuesMatter(earlier: Fingerprint, later: Fingerprint): boolean {
   const hasFiling = earlier.isOfficial || later.isOfficial;
   if (hasFiling && !hasSharedTopic(earlier, later, ['deal', 'ipo'])) return false;
   // The exchange's notices about different companies have the same wording.
-  const hasSameParty = countSharedCompanies(earlier, later) > 0 || hasSameName(earlier, later);
+  const hasSameParty =
+    hasSameSubject(earlier, later) ||
+    (earlier.reading.companyIds.length === 0 && hasSameName(earlier, later));
   if (earlier.isOfficial && later.isOfficial && !hasSameParty) return false;
   return (
     isWithinDays(earlier, later, STAGE_WINDOW_DAYS) &&

@@ -30,6 +30,7 @@ export function getActionView(matter: Matter, statement: AppliedStatement): Acti
   const findCause = (effect: StatementEffect): AppliedStatement | undefined =>
     laterFilings.findLast((filing) => filing.effect === effect);
 
+  if (statement.isOfficial && statement.effect === 'context') return { state: 'current' };
   const cancellation = findCause('cancellation');
   if (cancellation) return { state: 'cancelled', stage: 'cancelled', cause: cancellation };
   if (matter.status === 'ended' && statement.facts.action === 'suspension') {

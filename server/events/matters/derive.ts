@@ -1,34 +1,22 @@
-import { STAGES, type Stage } from '@egx/rules/events';
 import { countDaysBetween } from '@egx/rules/market-time';
 import { omit, partition, sortBy } from 'es-toolkit';
-import type { Matter, Statement, StatementEffect, TermChange, Terms } from '../../model/matter';
-import { findMatter, isAmendment, isPending, isRecordOfMeeting } from './identity';
+import type { Matter, Statement } from '../../model/matter';
+import { findMatter, isAmendment } from './identity';
+import { advanceStage, getOutcome } from './outcome';
 import { listSteps } from './steps';
-import { isSameAmount, listChanges, listDates, listExtraTerms, listKeyTerms, mergeTerms } from './terms';
 
-/** What one statement does to its matter. */
-interface Outcome extends Partial<Pick<Matter, 'status' | 'stage' | 'terms'>> {
-  effect: StatementEffect;
-  changes?: TermChange[];
-}
-
-const PROGRESS_STAGES: readonly Stage[] = STAGES.slice(0, STAGES.indexOf('completed') + 1);
-/** One notice of a rights issue states the price with the issue fee, and another without it. */
-const MAX_ISSUE_FEE_RATIO = 0.05;
 /** A press report is placed in a matter that has a filing within this time. */
 const PRESS_WINDOW_DAYS = 90;
-const INSTALMENT_COUNTS = [2, 3, 4];
-/** The terms that follow from others, so that stating them is no news. */
-const MINOR_TERMS = ['exDate', 'time', 'currency', 'newCapital'];
 
 /** Replays the statements of one company in the order of their filing. Pure, and independent of their order here. */
 export function deriveMatters(statements: Statement[]): Matter[] {
   const [filings, reports] = partition(sortStatements(statements), ({ isOfficial }) => isOfficial);
   const matters: Matter[] = [];
   for (const filing of filings) {
-    const matter = findMatter(matters, filing);
-    if (matter) matters.splice(matters.indexOf(matter), 1, ...applyFiling(matter, filing));
-    else matters.push(createMatter(filing));
+    const targets = findTargets(matters, filing);
+    if (targets.length === 0) matters.push(createMatter(filing));
+    for (const [matter, statement] of targets)
+      matters.splice(matters.indexOf(matter), 1, ...applyFiling(matter, statement));
   }
 
   // The press is placed last, so that it can neither change official terms nor connect two official matters.
@@ -44,6 +32,20 @@ export function deriveMatters(statements: Statement[]): Matter[] {
     else reportedMatters.push(createMatter(report));
   }
   return [...matters.map((matter) => ({ ...matter, steps: listSteps(matter, matters) })), ...reportedMatters];
+}
+
+/** Returns two matters for a filing on both of two assemblies that were called separately, each with its part. */
+function findTargets(matters: Matter[], filing: Statement): [Matter, Statement][] {
+  const matter = findMatter(matters, filing);
+  if (!matter) return [];
+  if (filing.facts.type !== 'both' || matter.terms.type === 'both') return [[matter, filing]];
+  const targets = (['ordinary', 'extraordinary'] as const).flatMap((type): [Matter, Statement][] => {
+    const statement = { ...filing, facts: { ...filing.facts, type } };
+    const candidates = matters.filter(({ terms }) => terms.type === type && terms.date === matter.terms.date);
+    const assembly = findMatter(candidates, statement);
+    return assembly ? [[assembly, statement]] : [];
+  });
+  return targets.length === 2 ? targets : [[matter, filing]];
 }
 
 /** Of two filings of one instant, the amendment comes second. */
@@ -75,10 +77,6 @@ function statesNewDate({ topic, facts }: Statement): boolean {
   return Boolean(facts.formerDates ?? (topic === 'assembly' && facts.date));
 }
 
-function advanceStage(reached: Stage, stated: Stage): Stage {
-  return PROGRESS_STAGES.indexOf(stated) > PROGRESS_STAGES.indexOf(reached) ? stated : reached;
-}
-
 /** Returns two matters when `filing` amends only one of two assemblies that were called together. */
 function applyFiling(matter: Matter, filing: Statement): Matter[] {
   const { effect, changes, ...columns } = getOutcome(matter, filing);
@@ -95,59 +93,4 @@ function applyFiling(matter: Matter, filing: Statement): Matter[] {
     { ...matter, terms: { ...matter.terms, type: type === 'ordinary' ? 'extraordinary' : 'ordinary' } },
     { ...amended, terms: { ...amended.terms, type } },
   ];
-}
-
-function getOutcome(matter: Matter, filing: Statement): Outcome {
-  const { stage, facts, day } = filing;
-  if (matter.status === 'cancelled' || matter.status === 'ended') return { effect: 'repeat' };
-  if (stage === 'cancelled') return { effect: 'cancellation', status: 'cancelled' };
-  if (matter.terms.action === 'suspension' && facts.action === 'resumption')
-    return { effect: 'end', status: 'ended', terms: endSuspension(matter.terms, facts, day) };
-  if (matter.terms.action === 'resumption' && facts.action === 'suspension')
-    return { effect: 'step', status: 'ended', terms: endSuspension(facts, matter.terms, day) };
-  // A second suspension has its own start and reason.
-  if (facts.action === 'suspension' && !isAmendment(filing)) return { effect: 'step' };
-  if (matter.terms.action === 'tender_offer' && stage === 'completed')
-    return { effect: 'end', status: 'ended', stage };
-  if (matter.topic === 'capital' && !isAmendment(filing) && !isPending(matter, filing))
-    return { effect: 'context', stage: advanceStage(matter.stage, stage) };
-  return isRecordOfMeeting(filing) ? { effect: 'context' } : applyTerms(matter, filing);
-}
-
-function endSuspension(suspension: Terms, resumption: Terms, day: string): Terms {
-  return { ...suspension, endDate: resumption.date ?? day, endTime: resumption.time };
-}
-
-function applyTerms(matter: Matter, filing: Statement): Outcome {
-  const terms = mergeTerms(matter.topic, matter.terms, filing.facts);
-  const stage = advanceStage(matter.stage, filing.stage);
-  const changes = listChanges(matter.terms, terms).filter((change) => isRevision(change, matter, filing));
-  const hasNewDate = listDates(terms).some((date) => !listDates(matter.terms).includes(date));
-  if (filing.stage === 'postponed' && !hasNewDate)
-    return { effect: matter.status === 'postponed' ? 'repeat' : 'postponement', status: 'postponed' };
-
-  const status = listDates(filing.facts).length > 0 ? 'active' : matter.status;
-  const addsTerms = listExtraTerms(terms, matter.terms).some((name) => !MINOR_TERMS.includes(name));
-  const dropsTerms = listExtraTerms(matter.terms, terms).includes('paymentDate');
-  if (changes.length > 0 || status !== matter.status)
-    return { effect: 'revision', changes, terms, stage, status };
-  if (dropsTerms || (filing.stage === 'correction' && listKeyTerms(filing.facts).length === 0))
-    return { effect: 'unread_correction', terms };
-  return {
-    effect: addsTerms || stage !== matter.stage || isAmendment(filing) ? 'step' : 'repeat',
-    terms,
-    stage,
-  };
-}
-
-/** False for a figure that differs because the two filings measure different things. */
-function isRevision({ name, from, to }: TermChange, matter: Matter, filing: Statement): boolean {
-  if (isAmendment(filing)) return true;
-  const [previous, current] = [Number(from), Number(to)];
-  if (name === 'pricePerShare' && matter.topic === 'capital')
-    return Math.abs(current / previous - 1) > MAX_ISSUE_FEE_RATIO;
-  if (name !== 'perShare' || filing.stage !== 'declared' || matter.stage === 'declared') return true;
-  // The exchange may declare only the first instalment of what the board proposed or the assembly approved.
-  if (matter.stage === 'approved') return current > previous;
-  return !INSTALMENT_COUNTS.some((count) => isSameAmount(previous / count, current));
 }

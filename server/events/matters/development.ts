@@ -1,4 +1,4 @@
-import { EXPLAINED_IMPORTANCE } from '@egx/rules/events';
+import { EXPLAINED_IMPORTANCE, MAX_IMPORTANCE } from '@egx/rules/events';
 import { compact, isEqual, uniq } from 'es-toolkit';
 import type { AppliedStatement, Development, Matter, PresentView, StatementEffect } from '../../model/matter';
 import { listActions, type Action, type Reading } from '../../model/reading';
@@ -66,6 +66,7 @@ export function derivePresentView(
       ...answeredEvents.map(({ id }) => id),
     ]),
     isRepeat: positionsByAction.every((position) => position?.statement.effect === 'repeat'),
+    isOvertaken: positions.some(isOvertaken),
     isSuperseded: positionsByAction.every(isSuperseded),
     inheritedImportance: Math.min(Math.max(0, ...changedImportances), maxImportance),
     deniedTitle: event.reading.stage === 'denial' ? answeredEvents.at(-1)?.text.title : undefined,
@@ -86,8 +87,9 @@ function findPosition(event: ReportedEvent, action: Action, matters: Matter[]): 
       : [];
   });
   const changed = positions.find(({ cause }) => cause);
-  if (!changed?.cause || positions.length === 1) return positions[0];
-  // One of two assemblies that were called together has changed. No single set of terms describes the call.
+  if (!positions[0] || positions.length === 1) return positions[0];
+  // The event is about two assemblies, so the terms of neither describe it.
+  if (!changed?.cause) return { ...positions[0], facts: undefined };
   const { matter, statement, cause } = changed;
   return { matter, statement, state: 'revised', cause: { ...cause, effect: 'unread_correction' } };
 }
@@ -99,6 +101,12 @@ function getPresentReading(reading: Reading, positions: (Position | undefined)[]
   });
   const presentReading = { ...reading, ...main, ...(reading.otherActions && { otherActions }) } as Reading;
   return isEqual(presentReading, reading) ? reading : presentReading;
+}
+
+function isOvertaken({ matter: { statements }, statement }: Position): boolean {
+  return statements
+    .slice(statements.indexOf(statement) + 1)
+    .some(({ effect, importance }) => importance === MAX_IMPORTANCE && effect !== 'repeat');
 }
 
 function isSuperseded(position: Position | undefined): boolean {

@@ -76,6 +76,7 @@ function countSharedTerms(matter: Matter, statement: Statement): number {
   const { formerDates = {} } = statement.facts;
   const names = [
     'action',
+    'type',
     'couponNumber',
     'perShare',
     'shareRatio',

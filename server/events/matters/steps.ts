@@ -27,9 +27,9 @@ function listFilings({ statements }: Matter): AppliedStatement[] {
 }
 
 /** Returns the step of the filing that brought `matter` to `stage`. */
-function findStageStep(matter: Matter, stage: Stage, kind: StepKind): MatterStep | undefined {
+function findStageStep(matter: Matter, stage: Stage, kind: StepKind, firstDay = ''): MatterStep | undefined {
   const filing = listFilings(matter).find(
-    (statement) => statement.stage === stage || statement.stage === 'declared',
+    (statement) => statement.day >= firstDay && (statement.stage === stage || statement.stage === 'declared'),
   );
   return filing?.stage === stage ? { kind, date: filing.day, isDone: true } : undefined;
 }
@@ -37,7 +37,7 @@ function findStageStep(matter: Matter, stage: Stage, kind: StepKind): MatterStep
 /** A decision that was never filed is left out once the matter is past it. */
 function listDecisionSteps(matter: Matter, proposalKind: StepKind, approval: MatterStep): OptionalStep[] {
   const proposal = findStageStep(matter, 'proposed', proposalKind);
-  const filedApproval = findStageStep(matter, 'approved', approval.kind);
+  const filedApproval = findStageStep(matter, 'approved', approval.kind, proposal?.date);
   return [
     proposal,
     filedApproval ?? ((isTentative(matter.stage) || approval.date !== undefined) && approval),

@@ -21,6 +21,13 @@ type AmountMatcher = (first: number, second: number) => boolean;
 const MIN_ROUNDED_AMOUNT = 1_000_000;
 const EXACT_AMOUNT_TOLERANCE = 0.000_999;
 const ENTITLEMENT_DATES = ['cutOffDate', 'exDate', 'paymentDate'] as const;
+/** The terms that no longer hold when another one changes. */
+const DEPENDENT_TERMS: Partial<Record<TermName, (keyof Terms)[]>> = {
+  cutOffDate: ['exDate'],
+  date: ['time'],
+  perShare: ['totalAmount'],
+  decision: ['changeBasisPoints', 'depositRatePercent', 'lendingRatePercent'],
+};
 /** In the order in which they lead an event. */
 const BASES = ['consolidated', 'standalone', undefined] as const;
 
@@ -105,21 +112,18 @@ function mergeSchedule(terms: Terms, facts: Terms): Terms {
         (name) => (terms[name] ?? '') <= (facts[movedName] ?? ''),
       )
     : [];
-  const outdatedNames = compact<keyof Terms>([
+  const outdatedNames = [
     ...overtakenNames,
-    hasMoved('cutOffDate') && 'exDate',
-    hasMoved('date') && 'time',
-    hasMoved('perShare') && 'totalAmount',
-    ...(hasMoved('decision')
-      ? (['changeBasisPoints', 'depositRatePercent', 'lendingRatePercent'] as const)
-      : []),
-  ] as (keyof Terms)[]);
+    ...KEY_TERMS.filter(hasMoved).flatMap((name) => DEPENDENT_TERMS[name] ?? []),
+  ];
   // "Increase" and "acquisition" are general words for the action that the matter already names.
   const isGeneralAction = terms.action && (facts.action === 'increase' || facts.action === 'acquisition');
-  return {
-    ...omit(terms, outdatedNames),
-    ...omit(facts, isGeneralAction ? ['formerDates', 'action'] : ['formerDates']),
-  };
+  const ignoredNames = compact([
+    'formerDates',
+    isGeneralAction && 'action',
+    !terms.hasUnknownTarget && 'hasUnknownTarget',
+  ] as const);
+  return { ...omit(terms, outdatedNames), ...omit(facts, ignoredNames) };
 }
 
 /** Returns the index of the one instalment that `facts` identify by a date or by its amount, or -1. */

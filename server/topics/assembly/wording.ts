@@ -53,7 +53,7 @@ const SECOND_MEETING_NOTE = {
 };
 
 export function composeAssemblyWording(facts: AssemblyFacts, subject: EventSubject): TopicWording {
-  const { companies, reading } = subject;
+  const { companies, reading, development } = subject;
   const { name, meaning } = TYPES[facts.type ?? 'unstated'];
   const [company] = companies;
   const why = [meaning];
@@ -64,10 +64,13 @@ export function composeAssemblyWording(facts: AssemblyFacts, subject: EventSubje
   }
   if (!company || !facts.date) return { title: composeMentionTitle(subject, name), why };
 
+  const isMoved =
+    development?.state === 'current' && development.changes.some((change) => change.name === 'date');
   const predicate = joinPhrases([
-    { ar: 'تدعو إلى', en: 'calls' },
+    isMoved ? { ar: 'تنقل موعد', en: 'moves' } : { ar: 'تدعو إلى', en: 'calls' },
     name,
-    fillTemplate(describeDate(facts.date), 'يوم {}', 'for {}'),
+    isMoved ? { ar: 'إلى', en: 'to' } : { ar: 'يوم', en: 'for' },
+    describeDate(facts.date),
   ]);
   const schedule = composeSentence(
     fillTemplate(

@@ -163,3 +163,28 @@ test('a suspension in the afternoon is not ended by the resumption of that morni
   ]);
   expect(matters[1]).toMatchObject({ status: 'active', terms: { action: 'suspension' } });
 });
+
+test('a postponement of both assemblies moves the two that were called separately', () => {
+  const matters = deriveMatters([
+    createStatement('assembly', { type: 'ordinary', date: '2027-01-26' }),
+    createStatement('assembly', { type: 'extraordinary', date: '2027-01-26' }),
+    createStatement('assembly', { type: 'both', date: '2027-02-09' }, { stage: 'postponed' }),
+  ]);
+  expect(matters.map(({ terms }) => terms)).toEqual([
+    { type: 'ordinary', date: '2027-02-09' },
+    { type: 'extraordinary', date: '2027-02-09' },
+  ]);
+});
+
+test('a moved deadline is a revision even if the former one was never read', () => {
+  const move = { subscriptionEnd: '2027-02-09', formerDates: { subscriptionEnd: '2027-02-06' } };
+  const statements = [createStatement('capital', RIGHTS), createStatement('capital', move)];
+  expect(listEffects(statements)).toEqual([['step', 'revision']]);
+});
+
+test("the regulator's approval of an offer does not repeat that of the bidder's board", () => {
+  const statements = ['approved', 'proposed', 'approved'].map((stage) =>
+    createStatement('deal', OFFER, { stage }),
+  );
+  expect(listEffects(statements)).toEqual([['step', 'step', 'step']]);
+});

@@ -263,3 +263,11 @@ test('a proposal, its approval and its declaration are one thread with their ste
     steps: [{ kind: 'proposal' }, { kind: 'assembly' }, { date: '2026-06-22' }, { date: '2026-07-20' }],
   });
 });
+
+test('only the latest step of a delisting has the highest importance', async () => {
+  const eventIds = await publishInOrder(
+    createFiling('(COMI.CA) - The Board of Directors approved the voluntary delisting of the shares'),
+    createFiling('(COMI.CA) - The EGM approved the voluntary delisting of the shares'),
+  );
+  expect(await Promise.all(eventIds.map(queryEvent))).toMatchObject([{ importance: 4 }, { importance: 5 }]);
+});
