@@ -43,6 +43,7 @@ const LAYERS_BY_DIRECTORY = {
     ['editing', 'report', 'calendar', 'market', 'document'],
     ['event'],
     ['watchlist'],
+    ['history'],
     ['company'],
   ],
   dev: [['commands'], ['app', 'stand-ins'], ['sample-market'], ['tooling']],

@@ -9,6 +9,8 @@ export const CUT_OFF_TYPES = ['dividend_cutoff', 'bonus_cutoff', 'rights_cutoff'
 export const CALENDAR_ENTRY_TYPES = [
   ...CUT_OFF_TYPES,
   'dividend_payment',
+  'subscription_end',
+  'offer_end',
   'agm',
   'board_meeting',
   'ipo',

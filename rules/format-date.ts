@@ -36,6 +36,18 @@ export function formatShortMonth(date: IsoDate, language: Language): string {
   return language === 'en' ? name.slice(0, 3) : name;
 }
 
+/** `September`, or with `hasYear` `سبتمبر 2025`. */
+export function formatMonth(date: IsoDate, language: Language, { hasYear = false } = {}): string {
+  const name = MONTH_NAMES[language][new Date(date).getUTCMonth()] ?? '';
+  return hasYear ? `${name} ${date.slice(0, 4)}` : name;
+}
+
+/** `Sat`, `سبت`. */
+export function formatShortWeekday(date: IsoDate, language: Language): string {
+  const name = WEEKDAY_NAMES[language][new Date(date).getUTCDay()] ?? '';
+  return language === 'en' ? name.slice(0, 3) : name.replace(/^ال/, '');
+}
+
 /** `9:02 ص`, `3:00 PM`. */
 export function formatTime(time: IsoTime, language: Language): string {
   const hour = Number(time.slice(0, 2));

@@ -9,10 +9,12 @@ export type GrammaticalCase = 'nominative' | 'accusative' | 'genitive';
 const MINUS_SIGN = '−';
 const MAX_FRACTION_DIGITS = 6;
 const THREE_DECIMAL_PRICE_LIMIT = 2;
+const COMPACT_SIGNIFICANT_DIGITS = 3;
+const THOUSAND_SCALE = { factor: 1e3, ar: 'ألف', en: 'thousand', enSuffix: 'k' };
 const SCALES = [
-  { factor: 1e12, ar: 'تريليون', arPlural: 'تريليونات', en: 'trillion' },
-  { factor: 1e9, ar: 'مليار', arPlural: 'مليارات', en: 'billion' },
-  { factor: 1e6, ar: 'مليون', arPlural: 'ملايين', en: 'million' },
+  { factor: 1e12, ar: 'تريليون', arPlural: 'تريليونات', en: 'trillion', enSuffix: 'tn' },
+  { factor: 1e9, ar: 'مليار', arPlural: 'مليارات', en: 'billion', enSuffix: 'bn' },
+  { factor: 1e6, ar: 'مليون', arPlural: 'ملايين', en: 'million', enSuffix: 'm' },
 ];
 
 // Constructing an Intl.NumberFormat costs far more than using one.
@@ -100,11 +102,47 @@ export function formatAmount(
   if (!scale) return formatMoney(Math.round(amount * 100) / 100, currency, language, grammaticalCase);
   const digits = formatNumber(amount / scale.factor);
   if (language === 'en') return `${currency} ${digits} ${scale.en}`;
-  const currencyName = CURRENCY_NOUNS[currency]?.singular ?? currency;
+  const currencyName = getArabicCurrencyName(currency);
   if (digits === '1') return `${scale.ar} ${currencyName}`;
   // A dual loses its final ن before the noun that it counts.
   if (digits === '2') return `${scale.ar}${grammaticalCase === 'nominative' ? 'ا' : 'ي'} ${currencyName}`;
   return `${digits} ${getArabicPluralCategory(digits) === 'few' ? scale.arPlural : scale.ar} ${currencyName}`;
+}
+
+/** A sum for a narrow column: `42.2 مليار ج.م`, `EGP 42.2bn`. */
+export function formatCompactAmount(amount: number, currency: string, language: Language): string {
+  const rounded = Number(amount.toPrecision(COMPACT_SIGNIFICANT_DIGITS));
+  const scale = findCompactScale(rounded);
+  const digits = formatNumber(rounded / (scale?.factor ?? 1));
+  if (language === 'en') return `${currency} ${digits}${scale?.enSuffix ?? ''}`;
+  return [digits, scale?.ar, currency === 'EGP' ? 'ج.م' : getArabicCurrencyName(currency)]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** One unit for all amounts of a chart, such as `بالمليار جنيه` or `EGP billion`, and their format in it. */
+export function getChartUnit(
+  amounts: readonly number[],
+  currency: string,
+  language: Language,
+): { name: string; formatValue: (amount: number) => string } {
+  const scale = findCompactScale(Math.max(...amounts.map(Math.abs), 0));
+  const words = language === 'en' ? [currency, scale?.en] : [scale?.ar, getArabicCurrencyName(currency)];
+  return {
+    name: (language === 'ar' ? 'بال' : '') + words.filter(Boolean).join(' '),
+    formatValue: (amount) => {
+      const value = Number((amount / (scale?.factor ?? 1)).toPrecision(COMPACT_SIGNIFICANT_DIGITS));
+      return formatNumber(value, Math.abs(value) < 0.1 ? 3 : 2);
+    },
+  };
+}
+
+function findCompactScale(amount: number): typeof THOUSAND_SCALE | undefined {
+  return [...SCALES, THOUSAND_SCALE].find(({ factor }) => Math.abs(amount) >= factor);
+}
+
+function getArabicCurrencyName(currency: string): string {
+  return CURRENCY_NOUNS[currency]?.singular ?? currency;
 }
 
 function attachCurrency(

@@ -28,6 +28,7 @@ function declineMasculineNoun(singular: string, plural: string): ArabicNoun {
 export const NOUNS = {
   share: { ar: declineMasculineNoun('سهم', 'أسهم'), en: { singular: 'share', plural: 'shares' } },
   month: { ar: declineMasculineNoun('شهر', 'أشهر'), en: { singular: 'month', plural: 'months' } },
+  quarter: { ar: declineMasculineNoun('فصل', 'فصول'), en: { singular: 'quarter', plural: 'quarters' } },
   instalment: {
     ar: declineMasculineNoun('قسط', 'أقساط'),
     en: { singular: 'instalment', plural: 'instalments' },

@@ -179,6 +179,7 @@ type CalendarEntry {
   status: CalendarEntryStatus!
   summaryAr: String
   summaryEn: String
+  terms: CalendarEntryTerms
 
   """Cairo time as HH:mm. Null for all day."""
   time: String
@@ -209,6 +210,15 @@ enum CalendarEntryStatus {
   scheduled
 }
 
+"""What a client needs to compute an owner's amount."""
+type CalendarEntryTerms {
+  currency: String
+  cutOffDate: Date
+  perShare: Float
+  pricePerShare: Float
+  shareRatio: Float
+}
+
 enum CalendarEntryType {
   agm
   board_meeting
@@ -216,8 +226,10 @@ enum CalendarEntryType {
   dividend_cutoff
   dividend_payment
   ipo
+  offer_end
   rate_decision
   rights_cutoff
+  subscription_end
 }
 
 input CalendarEntryVersionInput {
@@ -714,6 +726,13 @@ enum FlagReason {
   implausible_figures
   impossible_date
   unconfirmed_figure
+}
+
+type Holiday {
+  day: Date!
+
+  """Cairo time as HH:mm. Null when the exchange is closed all day."""
+  earlyCloseTime: String
 }
 
 type ImportanceReason {
@@ -1295,6 +1314,11 @@ type Query {
   """
   filingsBehindSince: DateTime
 
+  """
+  The exchange's 200 latest holidays and shortened sessions, newest first.
+  """
+  holidays: [Holiday!]!
+
   """For editors: the manual entries of any date, the last edited first."""
   manualCalendarEntries: [CalendarEntry!]!
   market: Market!
@@ -1667,7 +1691,7 @@ type Stock {
   chart(range: ChartRange! = month): PriceChart!
 
   """Events of any importance, in the order of the feed."""
-  events(after: String, kinds: [EventKind!]): EventPage!
+  events(after: String, kinds: [EventKind!], omitsPaperwork: Boolean): EventPage!
 
   """The server's time, to use as `lastReadAt`."""
   fetchedAt: DateTime!

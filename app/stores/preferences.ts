@@ -7,12 +7,14 @@ interface Preferences {
   language: Language;
   appearance: ColorScheme | 'system';
   showsRoutineEvents: boolean;
+  /** Hides share counts and every amount that is computed from them. */
+  hidesAmounts: boolean;
 }
 
 export const usePreferences = createPersistedStore<Preferences>({
   name: 'preferences',
   version: 1,
-  initialState: { language: 'ar', appearance: 'system', showsRoutineEvents: false },
+  initialState: { language: 'ar', appearance: 'system', showsRoutineEvents: false, hidesAmounts: false },
 });
 
 export function updatePreferences(changes: Partial<Preferences>): void {

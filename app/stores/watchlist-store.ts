@@ -1,4 +1,5 @@
 import { MAX_GUEST_STOCKS, MAX_USER_STOCKS } from '@egx/rules/limits';
+import { getMarketDay, type IsoDate } from '@egx/rules/market-time';
 import {
   applyEdits,
   DEFAULT_ALERT_LEVEL,
@@ -27,11 +28,13 @@ interface WatchlistState {
   items: readonly WatchItem[];
   /** Kept apart from `items`, so that no edit can send one to the server. */
   shareCounts: ShareCounts;
+  /** The day on which each count was last entered or confirmed. A count from release 1.0.0 has none. */
+  shareCountDays: Partial<Record<string, IsoDate>>;
   /** Null for a guest's list. */
   outbox: Outbox | null;
 }
 
-const INITIAL_STATE: WatchlistState = { items: [], shareCounts: {}, outbox: null };
+const INITIAL_STATE: WatchlistState = { items: [], shareCounts: {}, shareCountDays: {}, outbox: null };
 
 export const useWatchlist = createPersistedStore({
   name: 'watchlist',
@@ -67,8 +70,15 @@ export function useShareCount(companyId: string): number | undefined {
   return useWatchlist(({ shareCounts }) => shareCounts[companyId]);
 }
 
-export function setShareCount(companyId: string, shareCount: number | undefined): void {
-  useWatchlist.setState(({ shareCounts }) => ({ shareCounts: { ...shareCounts, [companyId]: shareCount } }));
+export function setShareCount(
+  companyId: string,
+  shareCount: number | undefined,
+  day: IsoDate = getMarketDay(new Date()),
+): void {
+  useWatchlist.setState(({ shareCounts, shareCountDays }) => ({
+    shareCounts: { ...shareCounts, [companyId]: shareCount },
+    shareCountDays: { ...shareCountDays, [companyId]: shareCount ? day : undefined },
+  }));
 }
 
 /** Appends a stock with the default settings. Returns false when the watchlist is full. */

@@ -8,6 +8,7 @@ import { partition, range, uniqBy } from 'es-toolkit';
 import type { DateTime } from 'luxon';
 import { createDocumentStories } from './document-stories';
 import { listStoryFactories } from './generated-stories';
+import { createHistoryItems, createHistoryQuotes } from './history';
 import { createIndexQuotes } from './indices';
 import { loadRealIssuers } from './issuers';
 import { createPastWeekItems } from './past-week';
@@ -38,7 +39,10 @@ export function createSampleFeed(createdAt: Date, now: () => Date, documentsOrig
   const symbols = [...loadBundledCompanies().map(({ symbol }) => symbol), ...BASE_PRICES.keys()];
   // EGX30 companies come first because most watchlists hold them. Each has one story in the past week.
   const [egx30Issuers, otherIssuers] = partition(loadRealIssuers(), ({ isEgx30 }) => isEgx30);
-  const storyFactories = [...listStoryFactories(egx30Issuers), ...listStoryFactories(otherIssuers)];
+  const storyFactories = [
+    ...listStoryFactories(egx30Issuers, startTime),
+    ...listStoryFactories(otherIssuers, startTime),
+  ];
   const pastStoryFactories = storyFactories.slice(0, egx30Issuers.length);
   const liveStoryFactories = storyFactories.slice(egx30Issuers.length);
 
@@ -70,14 +74,20 @@ export function createSampleFeed(createdAt: Date, now: () => Date, documentsOrig
     const intradayTimes = range(-SESSION_MINUTES, 0, INTRADAY_STEP_MINUTES).map((minutes) =>
       getLatestTradingTime(latestTime.plus({ minutes })),
     );
+    const { quotes, indexQuotes } = createQuotesAt([...closingTimes, ...intradayTimes, latestTime]);
     return {
       items: [
+        ...createHistoryItems(startTime, loadRealIssuers()),
         ...createPastWeekItems(startTime),
         ...generatedItems,
         ...createTodayItems(startTime),
         ...(documentsOrigin ? createDocumentStories(startTime, documentsOrigin) : []),
       ],
-      ...createQuotesAt([...closingTimes, ...intradayTimes, latestTime]),
+      quotes: [
+        ...createHistoryQuotes(startTime, getClosingTime(startTime, -HISTORY_SESSION_COUNT)),
+        ...quotes,
+      ],
+      indexQuotes,
     };
   }
 

@@ -5,7 +5,7 @@ import type { Issuer } from './issuers';
 import { createFiling, createRelease, formatIssuer } from './records';
 import { formatFilingDate, formatSessionDate } from './sessions';
 
-interface Results {
+export interface Results {
   basis: keyof typeof BASIS_NAMES;
   netProfit: number;
   priorNetProfit: number;
@@ -27,12 +27,23 @@ const ASSEMBLY_NAMES = {
 };
 const SESSIONS_FROM_CUT_OFF_TO_PAYMENT = 3;
 const SESSIONS_BETWEEN_INSTALMENTS = 40;
+export const SESSIONS_TO_BONUS_EX_DATE = 12;
 
-/** Reports the year to the last quarter that ended at least a month before `time`. */
-export function createResultsFiling(time: DateTime, issuer: Issuer, results: Results): ItemRecord[] {
+/** The end of the last quarter that ended at least a month before `time`. */
+export function getReportedPeriodEnd(time: DateTime): DateTime {
+  return time.minus({ months: 1 }).startOf('quarter').minus({ days: 1 });
+}
+
+/** Reports the period that is due at `seasonTime`. */
+export function createResultsFiling(
+  time: DateTime,
+  issuer: Issuer,
+  results: Results,
+  seasonTime = time,
+): ItemRecord[] {
   const name = formatIssuer(issuer);
   const basis = BASIS_NAMES[results.basis];
-  const periodEnd = time.minus({ months: 1 }).startOf('quarter').minus({ days: 1 });
+  const periodEnd = getReportedPeriodEnd(seasonTime);
   const current = formatPeriodResult(periodEnd, results.netProfit);
   const prior = formatPeriodResult(periodEnd.minus({ years: 1 }), results.priorNetProfit);
   return createFiling(time, issuer, {
@@ -110,8 +121,8 @@ export function createDividendFiling(
 
 export function createBonusFiling(time: DateTime, issuer: Issuer, shareRatio: number): ItemRecord[] {
   const name = formatIssuer(issuer);
-  const cutOffDate = formatSessionDate(time, 11);
-  const exDate = formatSessionDate(time, 12);
+  const cutOffDate = formatSessionDate(time, SESSIONS_TO_BONUS_EX_DATE - 1);
+  const exDate = formatSessionDate(time, SESSIONS_TO_BONUS_EX_DATE);
   return createFiling(time, issuer, {
     title: { ar: `${name.ar} تعلن عن توزيع أسهم مجانية`, en: `${name.en} Declares a Stock Dividends` },
     body: {

@@ -6,6 +6,7 @@ import {
   createDividendFiling,
   createOwnershipFiling,
   createResultsFiling,
+  type Results,
 } from './filings';
 import type { Issuer } from './issuers';
 import { computePrice } from './quotes';
@@ -15,7 +16,7 @@ import { createArticle, OUTLETS } from './records';
 type StoryFactory = (time: DateTime) => ItemRecord[];
 
 /** Real companies get these stories, so none of them may be damaging. */
-const TEMPLATES: ((time: DateTime, issuer: Issuer) => ItemRecord[])[] = [
+const TEMPLATES: ((time: DateTime, issuer: Issuer, seasonTime: DateTime) => ItemRecord[])[] = [
   createProfitGrowthStory,
   createExpansionStory,
   createDividendStory,
@@ -24,19 +25,23 @@ const TEMPLATES: ((time: DateTime, issuer: Issuer) => ItemRecord[])[] = [
 ];
 
 /** Pairs each issuer with each template once. Consecutive stories differ in company and in template. */
-export function listStoryFactories(issuers: Issuer[]): StoryFactory[] {
+export function listStoryFactories(issuers: Issuer[], seasonTime: DateTime): StoryFactory[] {
   return TEMPLATES.flatMap((_template, offset) =>
     issuers.flatMap((issuer, issuerIndex) => {
       const createStory = TEMPLATES[(issuerIndex + offset) % TEMPLATES.length];
-      return createStory ? (time: DateTime) => createStory(time, issuer) : [];
+      return createStory ? (time: DateTime) => createStory(time, issuer, seasonTime) : [];
     }),
   );
 }
 
-function createProfitGrowthStory(time: DateTime, issuer: Issuer): ItemRecord[] {
-  const priorNetProfit = getSeededNumber(`${issuer.symbol}:profit`, 150e6, 1800e6);
-  const netProfit = priorNetProfit * getSeededNumber(`${issuer.symbol}:growth`, 1.04, 1.4);
-  return createResultsFiling(time, issuer, { basis: 'consolidated', netProfit, priorNetProfit });
+export function getGeneratedResults({ symbol }: Issuer): Results {
+  const priorNetProfit = getSeededNumber(`${symbol}:profit`, 150e6, 1800e6);
+  const netProfit = priorNetProfit * getSeededNumber(`${symbol}:growth`, 1.04, 1.4);
+  return { basis: 'consolidated', netProfit, priorNetProfit };
+}
+
+function createProfitGrowthStory(time: DateTime, issuer: Issuer, seasonTime: DateTime): ItemRecord[] {
+  return createResultsFiling(time, issuer, getGeneratedResults(issuer), seasonTime);
 }
 
 function createDividendStory(time: DateTime, issuer: Issuer): ItemRecord[] {

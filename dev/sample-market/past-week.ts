@@ -14,6 +14,7 @@ import {
   createResultsFiling,
 } from './filings';
 import { createFlaggedStories } from './flagged-stories';
+import { LATEST_RESULTS } from './history';
 import { LOTUS, MANARA, MARSA, NAWL, QANDIL, SANABEL, WAHA } from './issuers';
 import { createBondCouponNotice, createRateStory, createSessionCloseStory } from './market-stories';
 import { getSessionTime } from './sessions';
@@ -21,16 +22,8 @@ import { getSessionTime } from './sessions';
 /** Returns the stories of the five sessions before the day of `now`. */
 export function createPastWeekItems(now: DateTime): ItemRecord[] {
   return [
-    createResultsFiling(getSessionTime(now, -5, 9, 12), NAWL, {
-      basis: 'standalone',
-      netProfit: -46_218_904,
-      priorNetProfit: 12_730_551,
-    }),
-    createResultsFiling(getSessionTime(now, -5, 14, 51), SANABEL, {
-      basis: 'consolidated',
-      netProfit: 612_447_030,
-      priorNetProfit: 538_190_462,
-    }),
+    createResultsFiling(getSessionTime(now, -5, 9, 12), NAWL, LATEST_RESULTS.nawl, now),
+    createResultsFiling(getSessionTime(now, -5, 14, 51), SANABEL, LATEST_RESULTS.sanabel, now),
 
     createSuspensionStory(getSessionTime(now, -4, 9, 55), NAWL),
     createAssemblyFiling(getSessionTime(now, -4, 12, 20), WAHA, 'ordinary'),
@@ -42,11 +35,7 @@ export function createPastWeekItems(now: DateTime): ItemRecord[] {
 
     createRightsStory(getSessionTime(now, -2, 10, 22)),
     createContractStory(getSessionTime(now, -2, 12, 8)),
-    createResultsFiling(getSessionTime(now, -2, 15, 3), LOTUS, {
-      basis: 'consolidated',
-      netProfit: 28_905_117,
-      priorNetProfit: -9_364_280,
-    }),
+    createResultsFiling(getSessionTime(now, -2, 15, 3), LOTUS, LATEST_RESULTS.lotus, now),
 
     createBonusFiling(getSessionTime(now, -1, 9, 18), MANARA, 0.25),
     createDividendFiling(getSessionTime(now, -1, 10, 46), QANDIL, {

@@ -29,6 +29,7 @@ const NOISE_OCTAVES = [
 const OPENING_HOUR = 10;
 export const SESSION_MINUTES = 270;
 const DAILY_TRADED_FRACTION = 0.001;
+const DAY_RANGE_MARGIN = 0.015;
 
 /** One share falls heavily in the sample's latest session. Its price before that session is higher by `factor`. */
 const LARGE_MOVE = { symbol: LOTUS.symbol, factor: 1.11, volumeFactor: 4 };
@@ -64,6 +65,8 @@ export function createQuotes(symbols: string[], time: DateTime, largeMoveTime: D
       symbol,
       last,
       previousClose,
+      low: round(Math.min(last, previousClose) * (1 - DAY_RANGE_MARGIN), 3),
+      high: round(Math.max(last, previousClose) * (1 + DAY_RANGE_MARGIN), 3),
       changePct: round((last / previousClose - 1) * 100, 2),
       volume,
       turnoverEgp: Math.round(volume * last),

@@ -1,6 +1,7 @@
 import type { ItemRecord } from '@egx/server/model/market-feed';
 import type { DateTime } from 'luxon';
 import { createDividendFiling, createOwnershipFiling, createResultsFiling } from './filings';
+import { LATEST_RESULTS } from './history';
 import { MANARA, QANDIL, SANABEL, WAHA } from './issuers';
 import { createArticle, createRelease, formatIssuer, OUTLETS } from './records';
 
@@ -35,16 +36,8 @@ export function createTodayItems(now: DateTime): ItemRecord[] {
       'Regulator approves tender offer for Waha Cement at EGP 48 per share',
     ),
 
-    ...createResultsFiling(subtractMinutes(75), MANARA, {
-      basis: 'standalone',
-      netProfit: 3_968_410_225,
-      priorNetProfit: 2_951_077_310,
-    }),
-    ...createResultsFiling(subtractMinutes(72), MANARA, {
-      basis: 'consolidated',
-      netProfit: 4_203_518_640,
-      priorNetProfit: 3_046_027_915,
-    }),
+    ...createResultsFiling(subtractMinutes(75), MANARA, LATEST_RESULTS.manaraStandalone, now),
+    ...createResultsFiling(subtractMinutes(72), MANARA, LATEST_RESULTS.manara, now),
     createArticle(subtractMinutes(55), mizan, 'أرباح «بنك المنارة» المجمعة تقفز 38% إلى 4.2 مليار جنيه'),
 
     ...createOwnershipFiling(subtractMinutes(40), QANDIL),

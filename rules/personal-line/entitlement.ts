@@ -126,7 +126,7 @@ function roundAmount(amount: number): number {
 }
 
 /** Rounds down, because no fraction of a share is issued. */
-function multiplyShares(shareCount: number, ratio: number): number {
+export function multiplyShares(shareCount: number, ratio: number): number {
   for (let denominator = 1; denominator <= MAX_RATIO_DENOMINATOR; denominator++) {
     const numerator = Math.round(ratio * denominator);
     if (Math.abs(numerator / denominator - ratio) < RATIO_TOLERANCE)

@@ -4,7 +4,9 @@ import { Option, type Command } from 'commander';
 import { backfillFeed, isHistoryFeed } from '../pipeline/history/backfill';
 import { ArchiveError } from '../pipeline/history/errors';
 import { importArchive, type ArchiveOptions } from '../pipeline/history/import-archive';
+import { refreshExplanations } from '../pipeline/history/refresh-explanations';
 import { DATE_ORDERS } from '../platform/csv/cells';
+import type { PipelineRuntime } from '../runtime';
 import { SourceError } from '../sources/errors';
 import { loadFeeds } from '../sources/feeds';
 import { AdminError, runWithPipeline, type AdminContext } from './context';
@@ -38,7 +40,7 @@ async function runArchiveImport(
   const absoluteDirectory = path.resolve(context.environment.INIT_CWD ?? '', directory);
   const feeds = context.environment.SOURCES_FILE ? loadFeeds(context.environment) : [];
   const publisher = feeds.find(({ hasFilings }) => hasFilings)?.publisher?.id;
-  const result = await runWithPipeline(context, (runtime) =>
+  const result = await runImport(context, (runtime) =>
     importArchive(
       runtime,
       absoluteDirectory,
@@ -59,7 +61,7 @@ async function runBackfill(context: AdminContext, from: Date): Promise<void> {
   const failures: string[] = [];
   for (const feed of feeds) {
     try {
-      const result = await runWithPipeline(context, (runtime) =>
+      const result = await runImport(context, (runtime) =>
         backfillFeed(runtime, feed, request, createImportListener(context.output)),
       );
       context.output.log(`${feed.name}: ${describeProgress(result)}.`);
@@ -70,4 +72,15 @@ async function runBackfill(context: AdminContext, from: Date): Promise<void> {
   }
   if (failures.length > 0)
     throw new AdminError(`${failures.join('\n')}\nRun the same command again to continue.`);
+}
+
+function runImport<Result>(
+  context: AdminContext,
+  importItems: (runtime: PipelineRuntime) => Promise<Result>,
+): Promise<Result> {
+  return runWithPipeline(context, async (runtime) => {
+    const result = await importItems(runtime);
+    await refreshExplanations(runtime);
+    return result;
+  });
 }

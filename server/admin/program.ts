@@ -1,6 +1,7 @@
 import { Command, CommanderError } from 'commander';
 import { SettingsError } from '../platform/environment';
 import { addAlertCommands } from './alert-commands';
+import { addAuditHistoryCommand } from './audit-history-command';
 import { addCampaignCommands } from './campaign-commands';
 import { AdminError, type AdminContext } from './context';
 import { addDocumentCommands } from './document-commands';
@@ -29,6 +30,7 @@ export async function runAdminCommand(commandArguments: string[], context: Admin
   addAlertCommands(program, context);
   addSourceCommands(program, context);
   addHistoryCommands(program, context);
+  addAuditHistoryCommand(program, context);
   addRereadCommand(program, context);
   addDocumentCommands(program, context);
 

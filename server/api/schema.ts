@@ -8,6 +8,7 @@ import './alerts/inbox';
 import './briefing/briefing';
 import './calendar/entries';
 import './calendar/successors';
+import './calendar/holidays';
 import './events/actions';
 import './events/event';
 import './events/feed';

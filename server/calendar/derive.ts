@@ -52,7 +52,13 @@ function listScheduledDates({ topic, terms }: Matter): ScheduledDate[] {
   const type = topic === 'board_meeting' ? topic : findTopicDefinition(topic)?.getCalendarType?.(terms);
   const date =
     topic === 'ipo' ? (terms.subscriptionStart ?? terms.subscriptionEnd) : (terms.cutOffDate ?? terms.date);
-  return type ? createSingleDate(type, date, terms) : [];
+  return [...(type ? createSingleDate(type, date, terms) : []), ...listLastDays(terms)];
+}
+
+function listLastDays(terms: Terms): ScheduledDate[] {
+  if (terms.action === 'rights') return createSingleDate('subscription_end', terms.subscriptionEnd, terms);
+  const isOffer = terms.action === 'tender_offer' && !terms.hasUnknownTarget;
+  return isOffer ? createSingleDate('offer_end', terms.offerEnd, terms) : [];
 }
 
 function createSingleDate(type: CalendarEntryType, date: IsoDate | undefined, facts: Terms): ScheduledDate[] {

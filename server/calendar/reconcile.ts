@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import type { Localized } from '@egx/rules/language';
-import { groupBy, isEqual, uniq } from 'es-toolkit';
+import { groupBy, isEqual, pick, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 import { listEventIds, type MatterUpdate } from '../events/matters/storage';
 import { listCompanies, type Company, type CompanyDirectory } from '../model/company';
 import { findShareLines } from '../model/share-lines';
 import type { Transaction } from '../platform/db/database';
-import { bindRows } from '../platform/db/rows';
+import { bindRows, toStoredJson } from '../platform/db/rows';
 import { computeDigest } from '../platform/digest';
 import { deriveEntries, type DerivedEntry } from './derive';
 import { ENTRY_COMPANY_ID } from './entries';
-import type { CalendarEntryRow } from './tables';
+import { ENTRY_TERM_NAMES, type CalendarEntryRow } from './tables';
 import { composeEntryContent } from './wording';
 
 export interface CalendarWriteContext {
@@ -118,6 +118,7 @@ function composeRow(
     noticeIds: entry.filings.map(({ eventId }) => eventId),
     instalmentIndex: entry.instalmentIndex,
     lastFiledAt: new Date(entry.source.filedAtMs),
+    terms: toStoredJson(pick(entry.facts, ENTRY_TERM_NAMES)),
     isWithdrawn: false,
   };
   if (row?.derivedDigest === derivedDigest) return { ...row, ...links };

@@ -1,6 +1,18 @@
 import type { CalendarEntryType } from '@egx/rules/calendar';
 import type { ExportableEntry } from '@egx/rules/calendar-export';
 import type { Generated, Selectable } from 'kysely';
+import type { Terms } from '../model/matter';
+
+export const ENTRY_TERM_NAMES = [
+  'perShare',
+  'shareRatio',
+  'pricePerShare',
+  'currency',
+  'cutOffDate',
+] as const;
+
+/** What a phone needs to compute an owner's amount. */
+export type EntryTerms = Pick<Terms, (typeof ENTRY_TERM_NAMES)[number]>;
 
 /** The columns that readers see. A change to one of them raises `sequence`. */
 export interface EntryContent extends ExportableEntry {
@@ -23,6 +35,8 @@ interface CalendarEntryTable extends EntryContent {
   noticeIds: Generated<string[]>;
   instalmentIndex: Generated<number>;
   lastFiledAt: Date | null;
+  /** Null for a manual entry. */
+  terms: EntryTerms | null;
   /** The digest of the content as last derived. A manual edit lasts until the filings change it. */
   derivedDigest: string | null;
 }

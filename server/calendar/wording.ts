@@ -26,6 +26,8 @@ const TITLE_TEMPLATES = {
   instalment_payment: ['صرف قسط من توزيع {}', '{} dividend instalment payment'],
   bonus_cutoff: ['نهاية الحق في أسهم {} المجانية', '{} bonus share cut-off'],
   rights_cutoff: ['نهاية الحق في اكتتاب {}', '{} rights issue cut-off'],
+  subscription_end: ['آخر يوم للاكتتاب في زيادة رأس مال {}', '{} rights issue closes'],
+  offer_end: ['آخر يوم لعرض شراء أسهم {}', 'Tender offer for {} closes'],
   agm: ['جمعية عامة لـ{}', '{} general assembly'],
   ordinary: ['جمعية عامة عادية لـ{}', '{} ordinary general assembly'],
   extraordinary: ['جمعية عامة غير عادية لـ{}', '{} extraordinary general assembly'],

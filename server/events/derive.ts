@@ -37,7 +37,7 @@ export function deriveEvent(inputs: EventInputs, explain: Explainer): DerivedEve
   const { overrides, present } = inputs;
   const items = checkItems(inputs);
   const reportedSubject = createSubject(items, inputs);
-  const subject = { ...reportedSubject, ...present };
+  const subject = { ...reportedSubject, ...present, history: inputs.history };
   const reportedReasons: ImportanceReason[] = overrides.importance
     ? [{ code: 'editor', points: overrides.importance }]
     : listImportanceReasons(reportedSubject);

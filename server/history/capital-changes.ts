@@ -2,9 +2,9 @@ import { addDays, type IsoDate } from '@egx/rules/market-time';
 import { sortBy } from 'es-toolkit';
 import type { EntitlementDates } from '../model/facts';
 import { SHARE_CHANGE_ACTIONS, type RightsIssue, type ShareChange } from '../model/history';
-import type { Notice } from './notices';
+import type { FiledTerms } from './declarations';
 
-export function listShareChanges(declarations: Notice[]): ShareChange[] {
+export function listShareChanges(declarations: FiledTerms[]): ShareChange[] {
   const changes = declarations.flatMap(({ eventId, filedOn, terms }) => {
     const action = SHARE_CHANGE_ACTIONS.find((name) => name === terms.action);
     const exDate = getExDate(terms);
@@ -14,7 +14,7 @@ export function listShareChanges(declarations: Notice[]): ShareChange[] {
   return sortBy(changes, ['exDate']);
 }
 
-export function listRightsIssues(declarations: Notice[]): RightsIssue[] {
+export function listRightsIssues(declarations: FiledTerms[]): RightsIssue[] {
   return declarations
     .filter(({ terms }) => terms.action === 'rights')
     .map(({ eventId, filedOn, terms }) => ({

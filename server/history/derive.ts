@@ -1,23 +1,22 @@
 import type { IsoDate } from '@egx/rules/market-time';
-import type { CompanyHistory, HistoryEvent } from '../model/history';
+import type { CompanyHistory, HistoryMatter } from '../model/history';
 import { listRightsIssues, listShareChanges } from './capital-changes';
+import { listDeclarations } from './declarations';
 import { findProposedDividend, listDividends } from './dividends';
-import { listDeclarations, listNotices } from './notices';
 import { deriveQuarters } from './quarters';
-import { listStatements } from './statements';
+import { listProfitStatements } from './statements';
 
-/** Computes a company's history as of `today` from its events, oldest first. Pure. */
-export function deriveHistory(events: HistoryEvent[], today: IsoDate): CompanyHistory {
-  const statements = listStatements(events);
-  const capitalDeclarations = listDeclarations(listNotices(events, 'capital'));
+/** Computes a company's history as of `today` from its official matters, oldest first. Pure. */
+export function deriveHistory(matters: HistoryMatter[], today: IsoDate): CompanyHistory {
+  const statements = listProfitStatements(matters);
+  const capitalDeclarations = listDeclarations(matters, 'capital');
   const shareChanges = listShareChanges(capitalDeclarations);
   const pastChanges = shareChanges.filter(({ exDate }) => exDate <= today);
-  const dividendNotices = listNotices(events, 'dividend');
   return {
     statements,
     quarters: deriveQuarters(statements),
-    dividends: listDividends(dividendNotices, pastChanges),
-    proposedDividend: findProposedDividend(dividendNotices, pastChanges, today),
+    dividends: listDividends(matters, pastChanges),
+    proposedDividend: findProposedDividend(matters, pastChanges, today),
     shareChanges,
     rightsIssues: listRightsIssues(capitalDeclarations),
   };

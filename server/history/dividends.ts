@@ -1,38 +1,31 @@
-import { isWithdrawn } from '@egx/rules/events';
 import { countDaysBetween, type IsoDate } from '@egx/rules/market-time';
 import { sortBy } from 'es-toolkit';
-import type { Dividend, ShareChange } from '../model/history';
-import { listDeclarations, type Notice } from './notices';
+import type { Dividend, HistoryMatter, ShareChange } from '../model/history';
+import { getFiledTerms, isDeclared, listDeclarations, type FiledTerms } from './declarations';
 
 /** An assembly decides within this time, so an older proposal was refused or its declaration was missed. */
 const PROPOSAL_LIFETIME_DAYS = 150;
-/** The minutes of an assembly are filed up to this long after the dividend that it approved was declared. */
-const MINUTES_DELAY_DAYS = 90;
 
-export function listDividends(notices: Notice[], pastChanges: ShareChange[]): Dividend[] {
-  return sortBy(
-    listDeclarations(notices).flatMap((notice) => toDividend(notice, pastChanges) ?? []),
-    ['date'],
+export function listDividends(matters: HistoryMatter[], pastChanges: ShareChange[]): Dividend[] {
+  const dividends = listDeclarations(matters, 'dividend').flatMap(
+    (terms) => toDividend(terms, pastChanges) ?? [],
   );
+  return sortBy(dividends, ['date']);
 }
 
 export function findProposedDividend(
-  notices: Notice[],
+  matters: HistoryMatter[],
   pastChanges: ShareChange[],
   today: IsoDate,
 ): Dividend | null {
-  const proposal = notices.findLast(({ stage, terms }) => isWithdrawn(stage) || terms.perShare !== undefined);
-  if (!proposal || countDaysBetween(proposal.filedOn, today) > PROPOSAL_LIFETIME_DAYS) return null;
-  if (proposal.stage !== 'proposed' && proposal.stage !== 'approved') return null;
-  const isDeclared = listDeclarations(notices).some(({ filedOn, terms }) => {
-    const delayDays = countDaysBetween(filedOn, proposal.filedOn);
-    const isRecalled = proposal.stage === 'approved' || terms.perShare === proposal.terms.perShare;
-    return delayDays <= (isRecalled ? MINUTES_DELAY_DAYS : 0);
-  });
-  return isDeclared ? null : toDividend(proposal, pastChanges);
+  const latest = matters.findLast(({ topic, terms }) => topic === 'dividend' && terms.perShare !== undefined);
+  if (latest?.status !== 'active' || isDeclared(latest)) return null;
+  const proposal = latest.stage === 'proposed' || latest.stage === 'approved' ? getFiledTerms(latest) : null;
+  const isRecent = proposal && countDaysBetween(proposal.filedOn, today) <= PROPOSAL_LIFETIME_DAYS;
+  return isRecent ? toDividend(proposal, pastChanges) : null;
 }
 
-function toDividend({ eventId, filedOn, terms }: Notice, pastChanges: ShareChange[]): Dividend | null {
+function toDividend({ eventId, filedOn, terms }: FiledTerms, pastChanges: ShareChange[]): Dividend | null {
   const { perShare, currency, cutOffDate = null, exDate = null, paymentDate } = terms;
   if (!perShare || !currency) return null;
   const date = cutOffDate ?? exDate ?? paymentDate ?? filedOn;

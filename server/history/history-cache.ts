@@ -4,7 +4,7 @@ import { LRUCache } from 'lru-cache';
 import type { CompanyHistory } from '../model/history';
 import type { Runtime } from '../runtime';
 import { deriveHistory } from './derive';
-import { findHistoryEvents } from './history-events';
+import { findHistoryMatters } from './history-matters';
 
 /** More than the companies that the exchange has listed since 2010. */
 const MAX_CACHED_HISTORIES = 600;
@@ -37,9 +37,11 @@ export async function findHistories(
     else outdatedVersions.set(companyId, version);
   }
 
-  const eventsByCompany = await findHistoryEvents(db, companies.getDirectory(), [...outdatedVersions.keys()]);
+  const mattersByCompany = await findHistoryMatters(db, companies.getDirectory(), [
+    ...outdatedVersions.keys(),
+  ]);
   for (const [companyId, version] of outdatedVersions) {
-    const history = deriveHistory(eventsByCompany.get(companyId) ?? [], day);
+    const history = deriveHistory(mattersByCompany.get(companyId) ?? [], day);
     cache.set(companyId, { version, day, history });
     histories.set(companyId, history);
   }

@@ -1,7 +1,8 @@
 import type { IsoDate } from '@egx/rules/market-time';
-import { getMonthEnd, MONTHS_PER_QUARTER, MONTHS_PER_YEAR, QUARTERS_PER_YEAR } from '@egx/rules/months';
-import { minBy, sumBy } from 'es-toolkit';
+import { getMonthEnd, MONTHS_PER_QUARTER, MONTHS_PER_YEAR } from '@egx/rules/months';
+import { minBy } from 'es-toolkit';
 import type { CompanyHistory, Statement } from '../model/history';
+import { getPeriodKey, indexByPeriod } from './period-key';
 
 export type TrailingProfit = Pick<Statement, 'basis' | 'currency' | 'end' | 'netProfit'>;
 
@@ -21,7 +22,7 @@ export function findLatestStatement(statements: Statement[]): Statement | null {
 }
 
 /** Consolidated figures can follow the standalone ones by weeks, so they lead while they are a quarter behind. */
-export function findTrailingProfit({ statements, quarters }: CompanyHistory): TrailingProfit | null {
+export function findTrailingProfit({ statements }: CompanyHistory): TrailingProfit | null {
   const latest = statements.at(-1);
   if (!latest) return null;
   const earliestEnd = getMonthEnd(latest.end, -MONTHS_PER_QUARTER);
@@ -29,14 +30,13 @@ export function findTrailingProfit({ statements, quarters }: CompanyHistory): Tr
     statements.findLast(({ basis, end }) => basis === 'consolidated' && end >= earliestEnd) ?? latest;
   if (lead.monthCount === MONTHS_PER_YEAR) return lead;
 
-  const { basis, currency, end } = lead;
-  const start = getMonthEnd(end, -MONTHS_PER_YEAR);
-  const year = quarters.filter(
-    (quarter) => quarter.basis === basis && quarter.currency === currency && quarter.end > start,
+  const statementsByPeriod = indexByPeriod(statements);
+  const lastYear = statementsByPeriod.get(
+    getPeriodKey({ ...lead, monthCount: MONTHS_PER_YEAR }, -lead.monthCount),
   );
-  return year.length === QUARTERS_PER_YEAR
-    ? { basis, currency, end, netProfit: sumBy(year, ({ netProfit }) => netProfit) }
-    : null;
+  const yearEarlier = statementsByPeriod.get(getPeriodKey(lead, -MONTHS_PER_YEAR));
+  if (!lastYear || !yearEarlier) return null;
+  return { ...lead, netProfit: lead.netProfit + lastYear.netProfit - yearEarlier.netProfit };
 }
 
 export function findNextResults({ statements }: CompanyHistory): NextResults | null {

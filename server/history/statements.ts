@@ -1,11 +1,10 @@
-import { isWithdrawn } from '@egx/rules/events';
 import { countDaysBetween } from '@egx/rules/market-time';
 import { getMonthEnd, MONTHS_PER_QUARTER, MONTHS_PER_YEAR } from '@egx/rules/months';
 import { getMonthCount, hasUnequalPeriods } from '@egx/rules/results';
 import { compact, groupBy, sortBy } from 'es-toolkit';
 import type { ResultsFigures } from '../model/facts';
-import type { HistoryEvent, Statement } from '../model/history';
-import { listActions } from '../model/reading';
+import type { HistoryMatter, Statement } from '../model/history';
+import type { AppliedStatement as Filing } from '../model/matter';
 import { applyComparatives } from './comparatives';
 import { getPeriodKey, indexByPeriod } from './period-key';
 import { isSameFigure, repairUnits, UNIT_FACTORS } from './units';
@@ -15,26 +14,29 @@ const MAX_DAYS_BEFORE_MONTH_END = 3;
 /** A filing that repeats a period a year later is the next year's, with its dates copied. */
 const MAX_REFILING_DELAY_DAYS = 300;
 
-/** Returns one statement for each period, basis and currency in `events`. Both lists are oldest first. */
-export function listStatements(events: HistoryEvent[]): Statement[] {
-  const versions = repairUnits(repairQuarterOnlyStatements(unifyBases(events.flatMap(readStatements))));
+/** Returns one statement for each period, basis and currency, oldest first. */
+export function listProfitStatements(matters: HistoryMatter[]): Statement[] {
+  // Each filing is checked, and not only a matter's present terms, since the last one can be the faulty one.
+  const filings = matters
+    .flatMap(({ topic, status, statements }) =>
+      topic === 'results' && status === 'active' ? statements : [],
+    )
+    .filter(({ isOfficial, effect }) => isOfficial && effect !== 'context');
+  const filedVersions = sortBy(filings, ['filedAtMs']).flatMap(readStatements);
+  const versions = repairUnits(repairQuarterOnlyStatements(unifyBases(filedVersions)));
   const statements = Object.values(groupBy(versions, (version) => getPeriodKey(version))).map(
     (periodVersions) => periodVersions.reduce(selectVersion),
   );
   return sortBy(applyComparatives(statements), ['end', 'monthCount']);
 }
 
-function readStatements(event: HistoryEvent): Statement[] {
-  return listActions(event.reading).flatMap((action) =>
-    action.topic === 'results' && !isWithdrawn(action.stage)
-      ? compact([action.facts, action.facts.standalone]).flatMap(
-          (figures) => toStatement(figures, event) ?? [],
-        )
-      : [],
+function readStatements(filing: Filing): Statement[] {
+  return compact([filing.facts, filing.facts.standalone]).flatMap(
+    (figures) => toStatement(figures, filing) ?? [],
   );
 }
 
-function toStatement(figures: ResultsFigures, { id, filedOn }: HistoryEvent): Statement | null {
+function toStatement(figures: ResultsFigures, { eventId, day: filedOn }: Filing): Statement | null {
   const { basis = null, currency, netProfit, priorNetProfit = null, period, priorPeriod } = figures;
   const monthCount = getMonthCount(period);
   if (netProfit === undefined || !currency || !monthCount || !period?.end || period.end > filedOn)
@@ -50,7 +52,7 @@ function toStatement(figures: ResultsFigures, { id, filedOn }: HistoryEvent): St
     netProfit,
     priorNetProfit: isYearEarlier && !hasUnequalPeriods(figures) ? priorNetProfit : null,
     origin: 'filed',
-    eventId: id,
+    eventId,
     filedOn,
   };
 }

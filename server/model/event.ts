@@ -4,6 +4,7 @@ import type { Localized } from '@egx/rules/language';
 import type { FlagReason, TextValues } from '@egx/rules/review';
 import type { Company } from './company';
 import type { ResultsFigures } from './facts';
+import type { CompanyHistory } from './history';
 import type { Development, PresentView } from './matter';
 import type { Quote } from './quote';
 import type { Reading } from './reading';
@@ -72,6 +73,8 @@ export interface EventSubject {
   quote: Quote | null;
   /** True when the plausibility check removed a figure. The items' text still contains it. */
   hasWithheldFigures: boolean;
+  /** The first company's history on the event's day. Set for official results and dividends. */
+  history?: CompanyHistory;
   development?: Development;
 }
 
@@ -97,6 +100,7 @@ export interface EventInputs {
   priorResults: ResultsFigures[];
   /** Without it, the event is derived from its own items alone. */
   present?: PresentView;
+  history?: CompanyHistory;
   overrides: EventOverrides;
 }
 

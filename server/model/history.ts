@@ -1,16 +1,11 @@
 import type { IsoDate } from '@egx/rules/market-time';
 import type { ResultsFigures } from './facts';
-import type { Reading } from './reading';
+import type { Matter } from './matter';
 
 /** Null when the filing names none, as a company with one set of statements does. */
 export type Basis = NonNullable<ResultsFigures['basis']> | null;
 
-/** A published official event, as history reads it. */
-export interface HistoryEvent {
-  id: string;
-  reading: Reading;
-  filedOn: IsoDate;
-}
+export type HistoryMatter = Pick<Matter, 'topic' | 'stage' | 'status' | 'terms' | 'statements'>;
 
 export interface Provenance {
   eventId: string;

@@ -4,7 +4,7 @@ import type { EventChange } from '../events/change';
 import { updateFeedEntries } from '../events/feed-entries';
 import { joinItems } from '../events/joining/join-items';
 import { runEventTransaction } from '../events/write-lock';
-import { invalidateHistories } from '../history/history-events';
+import { invalidateHistories } from '../history/history-matters';
 import type { Transaction } from '../platform/db/database';
 import { sendNotifications } from '../platform/db/notifications';
 import type { Queue } from '../platform/jobs/queue';
@@ -150,7 +150,7 @@ async function publishChanges(
 ): Promise<void> {
   const publishedChanges = changes.filter(({ current }) => current.status === 'published');
   await updateFeedEntries(transaction, publishedChanges);
-  await invalidateHistories(transaction, runtime.companies.getDirectory(), changes);
+  await invalidateHistories(transaction, runtime.companies.getDirectory(), matterUpdate);
   await updateSearchIndex(
     transaction,
     changes.map(({ current }) => current),

@@ -6,6 +6,7 @@ import { derivePresentView } from '../events/matters/development';
 import { listStatements, type ReportedEvent } from '../events/matters/statements';
 import { listEventIds, loadMatters, updateMatters, type MatterUpdate } from '../events/matters/storage';
 import type { EventRow } from '../events/tables';
+import { findEventHistories } from '../history/event-histories';
 import type { DerivedEvent, EventInputs } from '../model/event';
 import type { Matter } from '../model/matter';
 import type { Transaction } from '../platform/db/database';
@@ -61,17 +62,21 @@ export async function derivePresentEvents(
     });
   }
 
-  function createChanges(drafts: Draft[], matters: Matter[]): EventChange[] {
-    const threads = groupBy(
-      compact(drafts.map(({ reported }) => reported)),
-      ({ id, threadId }) => threadId ?? id,
-    );
+  async function createChanges(drafts: Draft[], matters: Matter[]): Promise<EventChange[]> {
+    const events = compact(drafts.map(({ reported }) => reported));
+    const threads = groupBy(events, ({ id, threadId }) => threadId ?? id);
+    const histories = await findEventHistories(transaction, runtime.companies.getDirectory(), events);
     return drafts.map(({ row, inputs, reported }) => {
       if (!reported) return { previous: row, current: hideEmptyEvent(row, now), items: [] };
       const present = derivePresentView(reported, matters, threads[row.threadId ?? row.id] ?? []);
-      const derived = present
-        ? deriveEvent({ ...inputs, present: toStoredJson(present) }, runtime.explain)
-        : reported;
+      const history = histories.get(row.id);
+      const derived =
+        present || history
+          ? deriveEvent(
+              { ...inputs, present: present ? toStoredJson(present) : undefined, history },
+              runtime.explain,
+            )
+          : reported;
       const current = applyDerivedEvent(row, derived, {
         now,
         isHidden: reported.status === 'hidden',
@@ -101,8 +106,8 @@ export async function derivePresentEvents(
   );
   const otherRows = await loadEventsWithThreads(transaction, otherIds);
   const changes = [
-    ...createChanges(drafts, matterUpdate.current),
-    ...createChanges(await createDrafts(otherRows), await loadMatters(transaction, otherRows)),
+    ...(await createChanges(drafts, matterUpdate.current)),
+    ...(await createChanges(await createDrafts(otherRows), await loadMatters(transaction, otherRows))),
   ];
   return {
     changes: changes.filter((change) => requestedIds.has(change.current.id) || hasChanged(change)),

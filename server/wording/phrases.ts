@@ -3,6 +3,7 @@ import { formatDate, formatTime } from '@egx/rules/format-date';
 import type { Language, Localized } from '@egx/rules/language';
 import { getMarketDay, type IsoDate, type IsoTime } from '@egx/rules/market-time';
 import { compact } from 'es-toolkit';
+import type { OfferTerms } from '../model/facts';
 import type { Quote } from '../model/quote';
 
 /** A phrase in both languages, or a falsy value when a fact that it needs is absent. */
@@ -14,6 +15,8 @@ export interface TopicWording {
   summary?: OptionalPhrase[];
   /** Sentences, the most important first: the last ones are dropped to fit the length limit. */
   why: OptionalPhrase[];
+  /** What such an event means in general. It explains one whose facts give `why` no sentence. */
+  meaning?: OptionalPhrase;
 }
 
 export function createLocalized<Value>(getValue: (language: Language) => Value): Localized<Value> {
@@ -85,4 +88,19 @@ export function describeQuote({ last, currency, asOf }: Quote): Localized {
     fillTemplate(describeMoney(last, currency, 'accusative'), 'سعر السهم البالغ {}', 'the share price of {}'),
     fillTemplate(describeDate(getMarketDay(asOf)), 'في {}', 'on {}'),
   ]);
+}
+
+/** Says how far a price, which `name` denotes, is from the share price. */
+export function compareWithQuote(
+  name: Localized,
+  { pricePerShare, currency }: OfferTerms,
+  quote: Quote | null,
+): OptionalPhrase {
+  if (!pricePerShare || !quote?.last || currency !== quote.currency) return null;
+  const gap = describePercent((pricePerShare / quote.last - 1) * 100, 1);
+  const comparison =
+    pricePerShare > quote.last
+      ? fillTemplate(gap, `يزيد ${name.ar} {} على`, `${name.en} is {} above`)
+      : fillTemplate(gap, `يقل ${name.ar} {} عن`, `${name.en} is {} below`);
+  return comparison && composeSentence(comparison, describeQuote(quote));
 }

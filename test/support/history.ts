@@ -1,7 +1,10 @@
 import { getMonthEnd, getMonthStart } from '@egx/rules/months';
+import { deriveMatters } from '@egx/server/events/matters/derive';
+import { deriveHistory } from '@egx/server/history/derive';
+import { createStatement } from './statements';
 
-/** A results event, filed at the end of the month after its period. */
-export function createResultsEvent(
+/** Filed at the end of the month after its period. */
+export function createResultsStatement(
   end,
   monthCount,
   netProfit,
@@ -14,11 +17,15 @@ export function createResultsEvent(
     netProfit,
     ...facts,
   };
-  return createHistoryEvent(filedOn, 'results', 'unstated', figures);
+  return createDatedStatement(filedOn, 'results', 'unstated', figures);
 }
 
-export function createHistoryEvent(filedOn, topic, stage, facts) {
-  return { id: `${topic} ${filedOn}`, filedOn, reading: { topic, stage, facts, companyIds: ['ACME'] } };
+export function createDatedStatement(day, topic, stage, facts) {
+  return createStatement(topic, facts, { day, stage });
+}
+
+export function deriveFromStatements(statements, today = '2026-06-01') {
+  return deriveHistory(deriveMatters(statements), today);
 }
 
 function formatFormDate(day) {

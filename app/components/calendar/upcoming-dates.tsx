@@ -15,6 +15,7 @@ import { Text } from '../../ui/text';
 import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
 import { useDateFormatter } from '../../ui/use-date-formatter';
 import { hasAnyCompany, useUpcomingEntries, type CalendarEntry } from './calendar-query';
+import { OwnerAmount } from './owner-amount';
 import { openEntrySheet } from './sheet-store';
 import { useEntryText } from './use-entry-text';
 
@@ -23,6 +24,8 @@ export const TYPE_LABELS = {
   dividend_payment: msg`Dividend payment`,
   bonus_cutoff: msg`Bonus share cut-off`,
   rights_cutoff: msg`Rights issue cut-off`,
+  subscription_end: msg`Last day to subscribe`,
+  offer_end: msg`Last day of the tender offer`,
   agm: msg`General assembly`,
   board_meeting: msg`Board meeting`,
   ipo: msg`IPO subscription`,
@@ -43,21 +46,24 @@ export function UpcomingDates({ heading, companyIds }: UpcomingDatesProps): Reac
 export function DatedEntryList({
   heading,
   entries,
+  showsTerms = true,
 }: {
   heading: string;
   entries: CalendarEntry[];
+  /** False on a screen that states them already. */
+  showsTerms?: boolean;
 }): ReactNode {
   return (
     <Column gap="sm">
       <SectionHeading>{heading}</SectionHeading>
       {entries.map((entry) => (
-        <DatedEntryCard key={entry.id} entry={entry} />
+        <DatedEntryCard key={entry.id} entry={entry} showsTerms={showsTerms} />
       ))}
     </Column>
   );
 }
 
-function DatedEntryCard({ entry }: { entry: CalendarEntry }): ReactNode {
+function DatedEntryCard({ entry, showsTerms }: { entry: CalendarEntry; showsTerms: boolean }): ReactNode {
   const { t } = useLingui();
   const { title, subtitle, statusLabel } = useEntryText(entry);
   const { formatDay } = useDateFormatter();
@@ -70,9 +76,12 @@ function DatedEntryCard({ entry }: { entry: CalendarEntry }): ReactNode {
         <Column grows gap="xxs" align="flex-start">
           {hasLargeText && <Tag variant="brand" label={formatDay(entry.date)} />}
           <Text variant="bodyStrong">{entry.type in TYPE_LABELS ? t(TYPE_LABELS[entry.type]) : title}</Text>
-          <Text variant="label" color="muted">
-            {compact([...symbols, subtitle]).join(' · ')}
-          </Text>
+          {showsTerms && (
+            <Text variant="label" color="muted">
+              {compact([...symbols, subtitle]).join(' · ')}
+            </Text>
+          )}
+          {showsTerms && <OwnerAmount entry={entry} />}
           {statusLabel && <Tag variant="warning" label={statusLabel} />}
         </Column>
       </Row>

@@ -1,5 +1,5 @@
 import { getTicker, isolateLtr } from '@egx/rules/format';
-import { selectText } from '@egx/rules/language';
+import { selectText, type Language } from '@egx/rules/language';
 import type { ReactNode } from 'react';
 import { graphql, type ResultOf } from '../../api/graphql';
 import { useLanguage } from '../../i18n/language';
@@ -16,6 +16,17 @@ export const CompanyNameFragment = graphql(`
     sectorEn
   }
 `);
+
+export function getCompanyName(
+  {
+    symbol,
+    shortNameAr,
+    shortNameEn,
+  }: Pick<ResultOf<typeof CompanyNameFragment>, 'symbol' | 'shortNameAr' | 'shortNameEn'>,
+  language: Language,
+): string {
+  return selectText({ ar: shortNameAr, en: shortNameEn }, language)?.text ?? getTicker(symbol);
+}
 
 /** A company's name, above its symbol and sector. */
 export function CompanyName({ company }: { company: ResultOf<typeof CompanyNameFragment> }): ReactNode {

@@ -19,13 +19,18 @@ export function EventText({ ar, en, ...props }: Translations & TextProps): React
 export function Paragraph({
   text,
   language,
+  renderText = (displayText) => displayText,
   ...props
-}: { text: string; language: Language } & TextProps): ReactNode {
+}: {
+  text: string;
+  language: Language;
+  renderText?: (displayText: string) => ReactNode;
+} & TextProps): ReactNode {
   const align = language === useLanguage() ? 'start' : 'end';
   const boundText = bindFigures(text);
   return (
     <Text language={language} align={align} {...props}>
-      {language === 'ar' ? isolateLtrRuns(boundText) : boundText}
+      {renderText(language === 'ar' ? isolateLtrRuns(boundText) : boundText)}
     </Text>
   );
 }

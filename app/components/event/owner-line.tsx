@@ -5,11 +5,13 @@ import Briefcase from 'lucide-react-native/icons/briefcase-business';
 import type { ReactNode } from 'react';
 import { graphql, type ResultOf } from '../../api/graphql';
 import { useLanguage } from '../../i18n/language';
-import { useShareCounts, useWatchItems } from '../../stores/watchlist-store';
+import { usePreferences } from '../../stores/preferences';
+import { useWatchItems } from '../../stores/watchlist-store';
 import { bindFigures } from '../../ui/bind-figures';
 import { Callout } from '../../ui/callout';
 import { useToday } from '../../ui/today';
 import { useSavedCompanies } from '../company/companies-query';
+import { useHoldings } from '../watchlist/use-holdings';
 
 const OwnerTermsFragment = graphql(`
   fragment OwnerTerms on EventFacts {
@@ -77,7 +79,13 @@ export const OwnerLineFragment = graphql(
 export function OwnerLine({ event }: { event: ResultOf<typeof OwnerLineFragment> }): ReactNode {
   const language = useLanguage();
   const today = useToday();
-  const shareCounts = useShareCounts();
+  const hidesAmounts = usePreferences((preferences) => preferences.hidesAmounts);
+  const shownHoldings = useHoldings().filter(
+    ({ pendingChanges }) => !hidesAmounts && pendingChanges.length === 0,
+  );
+  const shareCounts = Object.fromEntries(
+    shownHoldings.map(({ companyId, shareCount }) => [companyId, shareCount]),
+  );
   const ownedIds = useWatchItems().flatMap((item) => (item.isOwned ? item.companyId : []));
   const { facts, stage, standing } = event;
   if (ownedIds.length === 0) return null;

@@ -15,7 +15,6 @@ export const WatchlistQuery = graphql(
         id
         lastReadAt
         unreadCount
-        unreadEventIds
         unreadEntries {
           eventId
           rankedAt
@@ -41,11 +40,6 @@ export function getWatchlistVariables(items: readonly WatchItem[]): VariablesOf<
   return {
     markers: sortBy(items, ['companyId']).map(({ companyId, lastReadAt }) => ({ companyId, lastReadAt })),
   };
-}
-
-/** False when the user has read the stock since its unread events were fetched. */
-export function hasCurrentUnreadEvents(stock: WatchedStock, item: WatchItem): boolean {
-  return Date.parse(stock.lastReadAt) >= Date.parse(item.lastReadAt);
 }
 
 /** The server's count, less what has been read since, also offline. */

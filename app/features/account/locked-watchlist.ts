@@ -59,12 +59,18 @@ function unlockWatchlist(userId: string): void {
 }
 
 /** Keeps the stocks and share counts that were entered as a guest since the lock. */
-function restoreWatchlist({ items, shareCounts, outbox }: LockedWatchlist['watchlist']): void {
+function restoreWatchlist({
+  items,
+  shareCounts,
+  shareCountDays,
+  outbox,
+}: LockedWatchlist['watchlist']): void {
   const guestWatchlist = useWatchlist.getState();
   const guestEdits = guestWatchlist.items.map((item): WatchlistEdit => ({ type: 'add', ...item }));
   useWatchlist.setState({
     items: applyEdits(items, guestEdits, MAX_USER_STOCKS).items,
     shareCounts: { ...shareCounts, ...omitBy(guestWatchlist.shareCounts, isUndefined) },
+    shareCountDays: { ...shareCountDays, ...omitBy(guestWatchlist.shareCountDays, isUndefined) },
     outbox: outbox && { ...outbox, edits: [...outbox.edits, ...guestEdits] },
   });
 }

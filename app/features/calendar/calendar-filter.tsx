@@ -10,9 +10,15 @@ import { Row } from '../../ui/layout';
 
 const TYPE_CHIPS: { label: MessageDescriptor; types: readonly CalendarEntryType[] }[] = [
   { label: msg({ message: 'Cut-off', context: 'calendar filter' }), types: CUT_OFF_TYPES },
+  { label: msg({ message: 'Payment', context: 'calendar filter' }), types: ['dividend_payment'] },
   { label: msg({ message: 'Assembly', context: 'calendar filter' }), types: ['agm'] },
   { label: msg({ message: 'IPO', context: 'calendar filter' }), types: ['ipo'] },
   { label: msg({ message: 'Rates', context: 'calendar filter' }), types: ['rate_decision'] },
+  {
+    label: msg({ message: 'Last day', context: 'calendar filter' }),
+    types: ['subscription_end', 'offer_end'],
+  },
+  { label: msg({ message: 'Board', context: 'calendar filter' }), types: ['board_meeting'] },
 ];
 
 export interface CalendarFilter {

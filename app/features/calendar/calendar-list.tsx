@@ -24,7 +24,7 @@ export function CalendarList({ filter, onClearFilter }: CalendarListProps): Reac
   const today = useToday();
   const listRef = useRef<LegendListRef>(null);
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const { entries, result, retryQuery } = useUpcomingEntries();
+  const { entries, holidays, result, retryQuery } = useUpcomingEntries();
   useScrollToTop(listRef);
 
   async function refreshEntries(): Promise<void> {
@@ -50,12 +50,14 @@ export function CalendarList({ filter, onClearFilter }: CalendarListProps): Reac
       />
     );
   }
+  // Ramadan's early closes would add a row for every day, so only the month view lists them.
+  const closures = filter.types.length > 0 ? [] : holidays.filter(({ earlyCloseTime }) => !earlyCloseTime);
   return (
     <CardList
       // A new filter starts at the top of the list.
       key={JSON.stringify(filter)}
       ref={listRef}
-      items={buildCalendarRows(matchingEntries, today)}
+      items={buildCalendarRows(matchingEntries, closures, today)}
       getKey={getCalendarRowKey}
       getType={(row) => row.type}
       renderItem={renderCalendarRow}

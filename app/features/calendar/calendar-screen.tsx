@@ -9,17 +9,21 @@ import { TitleHeader } from '../../ui/header';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
 import { Switch } from '../../ui/switch';
+import { Tabs } from '../../ui/tabs';
 import { SPACING } from '../../ui/theme';
 import { TypeChips } from './calendar-filter';
 import { CalendarList } from './calendar-list';
+import { CalendarMonth } from './calendar-month';
 import { SubscriptionSheet } from './subscription-sheet';
 
 export function CalendarScreen(): ReactNode {
   const { t } = useLingui();
+  const [view, setView] = useState<'upcoming' | 'month'>('upcoming');
   const [types, setTypes] = useState<CalendarEntryType[]>([]);
   const [isWatchlistOnly, setIsWatchlistOnly] = useState(false);
   const [isSubscribing, setIsSubscribing] = useState(false);
   const followedIds = useWatchItems().map(({ companyId }) => companyId);
+  const filter = { types, companyIds: isWatchlistOnly ? followedIds : null };
 
   function clearFilter(): void {
     setTypes([]);
@@ -43,18 +47,31 @@ export function CalendarScreen(): ReactNode {
           onPress={() => setIsSubscribing(true)}
         />
       </TitleHeader>
+      <View style={styles.tabs}>
+        <Tabs
+          label={t`Views of the calendar`}
+          options={[
+            { value: 'upcoming', label: t({ message: 'Upcoming', context: 'calendar view' }) },
+            { value: 'month', label: t({ message: 'Month', context: 'calendar view' }) },
+          ]}
+          value={view}
+          onChange={setView}
+        />
+      </View>
       <ChipBar>
         <TypeChips selectedTypes={types} onChange={setTypes} />
       </ChipBar>
-      <CalendarList
-        filter={{ types, companyIds: isWatchlistOnly ? followedIds : null }}
-        onClearFilter={clearFilter}
-      />
+      {view === 'month' ? (
+        <CalendarMonth filter={filter} />
+      ) : (
+        <CalendarList filter={filter} onClearFilter={clearFilter} />
+      )}
       <SubscriptionSheet isOpen={isSubscribing} onClose={() => setIsSubscribing(false)} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
   toggle: { marginEnd: SPACING.xs },
 });

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsAdded } from '../../components/calendar/added-events';
 import type { CalendarEntry } from '../../components/calendar/calendar-query';
+import { OwnerAmount } from '../../components/calendar/owner-amount';
 import { openEntrySheet } from '../../components/calendar/sheet-store';
 import { useAddToCalendar } from '../../components/calendar/use-add-to-calendar';
 import { useEntryText } from '../../components/calendar/use-entry-text';
@@ -49,6 +50,7 @@ export function EntryCard({ entry }: { entry: CalendarEntry }): ReactNode {
                 </Text>
               )}
             </Row>
+            <OwnerAmount entry={entry} />
             {followedCompanies.length > 0 && (
               <Row gap="xs" wraps>
                 {followedCompanies.map((company) => (

@@ -1,6 +1,7 @@
 import type { CalendarEntryType } from '@egx/rules/calendar';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Gift from 'lucide-react-native/icons/gift';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Tag from 'lucide-react-native/icons/tag';
 import Ticket from 'lucide-react-native/icons/ticket';
@@ -17,6 +18,8 @@ const TYPE_ICONS: Partial<Record<CalendarEntryType, IconSource>> = {
   dividend_payment: Wallet,
   bonus_cutoff: Gift,
   rights_cutoff: Ticket,
+  subscription_end: Hourglass,
+  offer_end: Hourglass,
   agm: UsersRound,
   board_meeting: UsersRound,
   ipo: Tag,

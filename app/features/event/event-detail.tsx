@@ -11,6 +11,7 @@ import { ScreenScroll } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useDateFormatter } from '../../ui/use-date-formatter';
 import { AffectedStock, AffectedStockFragment } from './affected-stock';
+import { EventHistory, EventHistoryFragment } from './event-history';
 import { Explanation, ExplanationFragment } from './explanation';
 import { EventFacts, EventFactsFragment } from './facts/event-facts';
 import { ImportanceReasons, ImportanceReasonsFragment } from './importance-reasons';
@@ -36,6 +37,7 @@ export const EventDetailFragment = graphql(
       ...Explanation
       ...EventFacts
       ...EventDates
+      ...EventHistory
       ...Documents
       ...Summary
       ...Thread
@@ -51,6 +53,7 @@ export const EventDetailFragment = graphql(
     ExplanationFragment,
     EventFactsFragment,
     EventDatesFragment,
+    EventHistoryFragment,
     DocumentsFragment,
     SummaryFragment,
     ThreadFragment,
@@ -82,6 +85,7 @@ export function EventDetail({ event }: { event: ResultOf<typeof EventDetailFragm
       <Explanation event={event} />
       <EventFacts event={event} />
       {hasPassages && <Documents event={event} />}
+      <EventHistory event={event} />
       <EventDates event={event} />
       <Thread event={event} />
       {!isSummaryQuoted && <Summary event={event} />}

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { graphql, type ResultOf } from '../../api/graphql';
 import { getImportanceReasonLabel } from '../../components/event/event-labels';
-import { Card, CardHeading } from '../../ui/card';
+import { useLanguage } from '../../i18n/language';
 import { Text } from '../../ui/text';
 
 export const ImportanceReasonsFragment = graphql(`
@@ -10,7 +10,6 @@ export const ImportanceReasonsFragment = graphql(`
     importance
     importanceReasons {
       code
-      points
     }
   }
 `);
@@ -21,14 +20,21 @@ export function ImportanceReasons({
   event: ResultOf<typeof ImportanceReasonsFragment>;
 }): ReactNode {
   const { t } = useLingui();
+  const separator = useLanguage() === 'ar' ? '، و' : '; ';
   const { importance, importanceReasons } = event;
-  const terms = importanceReasons.map(
-    ({ code, points }) => `${t(getImportanceReasonLabel(code))}\u00a0(${points})`,
-  );
+  if (importanceReasons.length === 0) return null;
+  const reasons = importanceReasons
+    .map(({ code }) => lowerInitial(t(getImportanceReasonLabel(code))))
+    .join(separator);
   return (
-    <Card>
-      <CardHeading>{t`Why importance ${importance}?`}</CardHeading>
-      <Text>{terms.join(' + ')}</Text>
-    </Card>
+    <Text
+      variant="label"
+      color="muted"
+    >{t`Its importance is ${importance} of 5, based on: ${reasons}.`}</Text>
   );
+}
+
+/** Keeps an abbreviation such as IPO. */
+function lowerInitial(label: string): string {
+  return label.replace(/^[A-Z](?![A-Z])/, (letter) => letter.toLowerCase());
 }

@@ -3,7 +3,10 @@ import { debounce, isEqual } from 'es-toolkit';
 import { CombinedError, type AnyVariables, type Client } from 'urql';
 import { fetchQuery } from '../../api/requests';
 import { startSyncTask } from '../../api/sync-task';
+import { getPastEntriesVariables, savedPastEntries } from '../../components/calendar/calendar-query';
 import { savedCompanies } from '../../components/company/companies-query';
+import { removeStocksExcept } from '../../components/history/stock-store';
+import { getSummariesVariables, savedHistorySummaries } from '../../components/watchlist/history-summaries';
 import { getWatchlistVariables, savedWatchlist } from '../../components/watchlist/watchlist-query';
 import { clearCacheStore } from '../../stores/cache-store';
 import { getFeedCriteria } from '../../stores/feed-criteria';
@@ -14,6 +17,7 @@ import { onSignOut } from '../../stores/session-store';
 import { useWatchlist } from '../../stores/watchlist-store';
 import { useChartStore } from '../stock/saved-stock';
 import { removePersonalEvents, syncEvents, type QueryFetcher, type SyncScope } from './sync-events';
+import { syncStocks } from './sync-stocks';
 
 /** Merges a series of watchlist edits into one run. */
 const EDIT_DEBOUNCE_MS = 2 * SECOND_MS;
@@ -23,7 +27,10 @@ let stopActiveSync: (() => void) | undefined;
 onSignOut(() => {
   stopActiveSync?.();
   clearCacheStore(savedWatchlist.store);
+  clearCacheStore(savedHistorySummaries.store);
+  clearCacheStore(savedPastEntries.store);
   clearCacheStore(useChartStore);
+  void removeStocksExcept([]);
   void removePersonalEvents();
 });
 
@@ -76,14 +83,25 @@ async function downloadChanges(fetchData: QueryFetcher, scope: SyncScope): Promi
   await refreshResult(fetchData, savedCompanies, {}, DAY_MS);
   await refreshWatchlist(fetchData);
   await syncEvents(fetchData, scope);
+  await syncStocks(fetchData, scope.companyIds);
 }
 
 async function refreshWatchlist(fetchData: QueryFetcher): Promise<void> {
   const { items } = useWatchlist.getState();
   if (items.length === 0) return;
-  const savedIds = savedWatchlist.store.getState().data?.watchedStocks.map(({ id }) => id);
-  const isComplete = items.every(({ companyId }) => savedIds?.includes(companyId));
-  await refreshResult(fetchData, savedWatchlist, getWatchlistVariables(items), isComplete ? HOUR_MS : 0);
+  const getMaxAgeMs = (savedRows: { id: string }[] = []): number =>
+    items.every(({ companyId }) => savedRows.some(({ id }) => id === companyId)) ? HOUR_MS : 0;
+  const pricesMaxAgeMs = getMaxAgeMs(savedWatchlist.store.getState().data?.watchedStocks);
+  const summariesMaxAgeMs = getMaxAgeMs(savedHistorySummaries.store.getState().data?.companyHistories);
+  const variables = getSummariesVariables(items);
+  await refreshResult(fetchData, savedWatchlist, getWatchlistVariables(items), pricesMaxAgeMs);
+  await refreshResult(fetchData, savedHistorySummaries, variables, summariesMaxAgeMs);
+  await refreshResult(
+    fetchData,
+    savedPastEntries,
+    getPastEntriesVariables(variables.companyIds),
+    summariesMaxAgeMs,
+  );
 }
 
 async function refreshResult<Data, Variables extends AnyVariables>(

@@ -4,10 +4,9 @@ import type { UseQueryState } from 'urql';
 import { useStore } from 'zustand';
 import type { ResultOf } from '../../api/graphql';
 import { useSavedCompanies } from '../../components/company/companies-query';
-import { hasCurrentUnreadEvents, savedWatchlist } from '../../components/watchlist/watchlist-query';
+import { savedWatchlist } from '../../components/watchlist/watchlist-query';
 import { createCacheStore } from '../../stores/cache-store';
 import { getFreshData } from '../../stores/saved-result';
-import { useWatchItem } from '../../stores/watchlist-store';
 import { useEventStore } from '../event/event-store';
 import type { Chart, ChartEvent, ChartRange } from './chart/chart-data';
 import type { StockHeaderFragment } from './stock-header';
@@ -31,7 +30,7 @@ export function useSavedStock(
   companyId: string,
   range: ChartRange,
   result: UseQueryState<ResultOf<typeof StockQuery>>,
-): { company: Company | undefined; chart: Chart | undefined; unreadEvents: ChartEvent[] } {
+): { company: Company | undefined; chart: Chart | undefined } {
   const freshData = getFreshData(result);
   useEffect(() => {
     if (freshData?.company && freshData.stock) saveChart(freshData.company, freshData.stock.chart);
@@ -50,20 +49,15 @@ export function useSavedStock(
   const cards = useEventStore((state) => state.events).map(({ card }) => card);
   const findEvents = (eventIds: string[]): ChartEvent[] =>
     eventIds.flatMap((eventId) => cards.find(({ id }) => id === eventId) ?? []);
-  const item = useWatchItem(companyId);
   const chart = charts.find((candidate) => candidate.range === range);
   return {
     company: quotedCompany ?? unquotedCompany,
-    chart: chart && { range, points: chart.points, events: findEvents(chart.eventIds) },
-    unreadEvents:
-      watchedStock && item && hasCurrentUnreadEvents(watchedStock, item)
-        ? findEvents(watchedStock.unreadEventIds)
-        : [],
+    chart: chart && { ...chart, events: findEvents(chart.eventIds) },
   };
 }
 
-function saveChart(company: Company, { range, points, events }: Chart): void {
-  const chart = { company, range, points, eventIds: events.map(({ id }) => id) };
+function saveChart(company: Company, { range, events, ...prices }: Chart): void {
+  const chart = { ...prices, company, range, eventIds: events.map(({ id }) => id) };
   const otherCharts = useChartStore
     .getState()
     .charts.filter((saved) => saved.company.id !== company.id || saved.range !== range);

@@ -1,30 +1,29 @@
 import type { EventKind } from '@egx/rules/events';
 import { useLingui } from '@lingui/react/macro';
 import { orderBy } from 'es-toolkit';
-import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { graphql, type ResultOf } from '../../api/graphql';
 import { NextPageFooter } from '../../api/next-page-footer';
 import { useEventPages, type EventPages } from '../../api/use-event-pages';
+import { hasAnyCompany, useUpcomingEntries } from '../../components/calendar/calendar-query';
+import { UpcomingDates } from '../../components/calendar/upcoming-dates';
 import { EventCard, EventCardFragment } from '../../components/event/event-card';
-import { markRead } from '../../stores/watchlist-store';
+import { markEventsRead } from '../../stores/read-events';
 import { CardList } from '../../ui/card-list';
-import { ChipBar, ChipGroup } from '../../ui/chip';
 import { Disclaimer } from '../../ui/disclaimer';
 import { Column } from '../../ui/layout';
-import { SectionHeading } from '../../ui/screen';
+import { SectionPlaceholder } from '../../ui/section-placeholder';
 import { SPACING } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
 import { useEventStore } from '../event/event-store';
-import { SectionPlaceholder } from './section-placeholder';
 
 const StockEventsQuery = graphql(
   `
-    query StockEvents($id: ID!, $kinds: [EventKind!], $after: String) {
+    query StockEvents($id: ID!, $kinds: [EventKind!], $omitsPaperwork: Boolean, $after: String) {
       stock(id: $id) {
         id
-        fetchedAt
-        events(kinds: $kinds, after: $after) {
+        events(kinds: $kinds, omitsPaperwork: $omitsPaperwork, after: $after) {
           events {
             ...EventCard
           }
@@ -37,69 +36,71 @@ const StockEventsQuery = graphql(
 );
 
 type StockEvent = ResultOf<typeof EventCardFragment>;
-type EventFilter = 'all' | 'results' | 'dividends' | 'filings' | 'news';
+type EventFilter = 'news' | 'filings';
+type ListItem = StockEvent | { id: 'dates'; companyId: string };
 
-const KINDS_BY_FILTER: Record<EventFilter, EventKind[] | null> = {
-  all: null,
-  results: ['earnings'],
-  dividends: ['dividend'],
-  filings: ['disclosure', 'agm', 'ipo'],
-  news: ['news', 'rate'],
+const FILTERS: Record<EventFilter, { kinds?: EventKind[]; omitsPaperwork?: boolean }> = {
+  news: { omitsPaperwork: true },
+  filings: { kinds: ['disclosure', 'earnings', 'dividend', 'agm', 'ipo'] },
 };
+/** The upcoming dates follow this many events, so that they do not push the news off the first screen. */
+const LEADING_EVENT_COUNT = 2;
 
 interface StockEvents {
   pages: EventPages<ResultOf<typeof StockEventsQuery>>;
   events: StockEvent[] | undefined;
   filter: EventFilter;
-  onFilterChange: (filter: EventFilter) => void;
 }
 
-/** Loads a stock's events, and marks the stock read up to the time when the server listed them. */
-export function useStockEvents(idOrSymbol: string, isPreloaded: boolean): StockEvents {
-  const [filter, setFilter] = useState<EventFilter>('all');
+export function useStockEvents(idOrSymbol: string, filter: EventFilter, isPreloaded: boolean): StockEvents {
   const pages = useEventPages(
     StockEventsQuery,
-    { id: idOrSymbol, kinds: KINDS_BY_FILTER[filter] },
+    { id: idOrSymbol, ...FILTERS[filter] },
     (data) => data.stock?.events.nextCursor ?? null,
-    { isPreloaded: isPreloaded && filter === 'all' },
+    { isPreloaded: isPreloaded && filter === 'news' },
   );
-  const { id: companyId, fetchedAt } = pages.result.data?.stock ?? {};
-  const savedEvents = useSavedStockEvents(idOrSymbol, KINDS_BY_FILTER[filter]);
+  const savedEvents = useSavedStockEvents(idOrSymbol);
   // While `fetching`, `data` still holds the events of the previous filter.
   const loadedEvents = pages.result.fetching ? undefined : pages.result.data?.stock?.events.events;
-
-  useEffect(() => {
-    if (companyId && filter === 'all') markRead(companyId, fetchedAt);
-  }, [companyId, fetchedAt, filter]);
-
-  return { pages, events: loadedEvents ?? savedEvents, filter, onFilterChange: setFilter };
+  const events = (loadedEvents ?? savedEvents)?.filter(
+    ({ standing }) => filter === 'news' || standing === 'official',
+  );
+  return { pages, events, filter };
 }
 
 /** Returns undefined when none is saved, which does not mean that the stock has none. */
-function useSavedStockEvents(companyId: string, kinds: EventKind[] | null): StockEvent[] | undefined {
+function useSavedStockEvents(companyId: string): StockEvent[] | undefined {
   const savedEvents = useEventStore((state) => state.events);
   return useMemo(() => {
     const cards = savedEvents
       .map(({ card }) => card)
-      .filter(
-        ({ companies, kind }) =>
-          companies.some(({ id }) => id === companyId) && (kinds?.includes(kind) ?? true),
-      );
+      .filter(({ companies }) => companies.some(({ id }) => id === companyId));
     return cards.length > 0 ? orderBy(cards, ['rankedAt'], ['desc']) : undefined;
-  }, [savedEvents, companyId, kinds]);
+  }, [savedEvents, companyId]);
+}
+
+interface StockEventListProps extends PropsWithChildren<StockEvents> {
+  companyId: string;
+  /** False on a tab that has only `children`. The list stays mounted, so that the tabs keep their focus. */
+  showsEvents: boolean;
+  onRefresh: () => void;
 }
 
 /** The scrolling body of the stock page. `children` come before the events. */
 export function StockEventList({
+  companyId,
   pages,
   events,
   filter,
-  onFilterChange,
+  showsEvents,
   onRefresh,
   children,
-}: PropsWithChildren<StockEvents & { onRefresh: () => void }>): ReactNode {
+}: StockEventListProps): ReactNode {
   const { t } = useLingui();
   const { error, fetching } = pages.result;
+  const hasDates = useUpcomingEntries().entries?.some((entry) => hasAnyCompany(entry, [companyId]));
+  const items: ListItem[] = [...(events ?? [])];
+  if (hasDates && filter === 'news') items.splice(LEADING_EVENT_COUNT, 0, { id: 'dates', companyId });
 
   async function refreshPage(): Promise<void> {
     onRefresh();
@@ -112,7 +113,7 @@ export function StockEventList({
     if (events)
       return (
         <SectionPlaceholder
-          message={filter === 'all' ? t`No events for this stock yet` : t`No events of this kind yet`}
+          message={filter === 'news' ? t`No news for this stock yet` : t`No filings for this stock yet`}
         />
       );
     if (error && !fetching)
@@ -122,54 +123,51 @@ export function StockEventList({
 
   return (
     <CardList
-      items={events ?? []}
-      getKey={getEventKey}
-      renderItem={renderEvent}
+      items={showsEvents ? items : []}
+      getKey={getItemKey}
+      renderItem={renderItem}
       estimatedItemHeight={110}
       header={
-        <Column style={styles.header}>
-          <Column gap="md" style={styles.section}>
-            {children}
-            <SectionHeading>{t`Events`}</SectionHeading>
-          </Column>
-          <ChipBar>
-            <ChipGroup
-              label={t`Filter the events`}
-              options={[
-                { value: 'all', label: t`All` },
-                { value: 'results', label: t({ message: 'Results', context: 'event filter' }) },
-                { value: 'dividends', label: t`Dividends` },
-                { value: 'filings', label: t`Filings` },
-                { value: 'news', label: t`News` },
-              ]}
-              value={filter}
-              onChange={onFilterChange}
-            />
-          </ChipBar>
+        <Column gap="md" style={styles.section}>
+          {children}
         </Column>
       }
       footer={
         <Column style={styles.section}>
-          {renderStatus()}
+          {showsEvents && renderStatus()}
           <Disclaimer />
         </Column>
       }
       isRefreshing={pages.isRefreshing}
       onRefresh={() => void refreshPage()}
-      onEndReached={() => void pages.loadNextPage()}
+      onEndReached={showsEvents ? () => void pages.loadNextPage() : undefined}
+      onItemsViewed={markItemsRead}
     />
   );
 }
 
-function getEventKey(event: StockEvent): string {
-  return event.id;
+function getItemKey(item: ListItem): string {
+  return item.id;
 }
 
-function renderEvent(event: StockEvent): ReactNode {
-  return <EventCard event={event} />;
+function renderItem(item: ListItem): ReactNode {
+  return 'companyId' in item ? <StockDates companyId={item.companyId} /> : <EventCard event={item} />;
+}
+
+function markItemsRead(items: ListItem[]): void {
+  markEventsRead(items.flatMap((item) => ('companyId' in item ? [] : item)));
+}
+
+function StockDates({ companyId }: { companyId: string }): ReactNode {
+  const { t } = useLingui();
+  return (
+    <Column style={styles.dates}>
+      <UpcomingDates heading={t`Upcoming dates`} companyIds={[companyId]} />
+    </Column>
+  );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: SPACING.xs },
-  section: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+  section: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  dates: { paddingBottom: SPACING.lg },
 });

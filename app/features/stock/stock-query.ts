@@ -1,4 +1,7 @@
 import { graphql } from '../../api/graphql';
+import { StockHistoryFragment } from '../../components/history/history-data';
+import { KeyFiguresFragment } from '../../components/history/stock-store';
+import { LargeMoveFragment } from '../../components/market/large-move';
 import { PriceChartFragment } from './chart/chart-data';
 import { StockHeaderFragment } from './stock-header';
 import { SubscriptionRightFragment } from './subscription-right-card';
@@ -7,12 +10,13 @@ export const StockCompanyFragment = graphql(
   `
     fragment StockCompany on Company {
       ...StockHeader
+      ...KeyFigures
       subscriptionRight {
         ...SubscriptionRight
       }
     }
   `,
-  [StockHeaderFragment, SubscriptionRightFragment],
+  [StockHeaderFragment, KeyFiguresFragment, SubscriptionRightFragment],
 );
 
 export const StockQuery = graphql(
@@ -26,8 +30,22 @@ export const StockQuery = graphql(
         chart(range: $range) {
           ...PriceChart
         }
+        largeMove {
+          ...LargeMove
+        }
       }
     }
   `,
-  [StockCompanyFragment, PriceChartFragment],
+  [StockCompanyFragment, PriceChartFragment, LargeMoveFragment],
+);
+
+export const StockHistoryQuery = graphql(
+  `
+    query StockHistory($id: ID!, $since: Date) {
+      companyHistory(companyId: $id) {
+        ...StockHistory
+      }
+    }
+  `,
+  [StockHistoryFragment],
 );

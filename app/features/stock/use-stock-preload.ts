@@ -1,32 +1,29 @@
-import { useState } from 'react';
 import { useQuery } from 'urql';
-import { graphql, type ResultOf } from '../../api/graphql';
+import { graphql } from '../../api/graphql';
 import { SKIP_REFETCH_CONTEXT } from '../../api/offline-exchanges';
 import { EventCardFragment } from '../../components/event/event-card';
-import { EventRowFragment } from '../../components/event/event-row';
-import { useWatchItem } from '../../stores/watchlist-store';
+import { LargeMoveFragment } from '../../components/market/large-move';
 import { PriceChartFragment, type ChartRange } from './chart/chart-data';
 import { StockCompanyFragment } from './stock-query';
 
 export const INITIAL_RANGE: ChartRange = 'month';
 
-/** Must select every field of `StockQuery` and of the unfiltered `StockEventsQuery`, with the same arguments. */
+/** Must select every field of `StockQuery` and of the News tab's `StockEventsQuery`, with the same arguments. */
 const StockPageQuery = graphql(
   `
-    query StockPage($id: ID!, $range: ChartRange!, $lastReadAt: DateTime) {
+    query StockPage($id: ID!, $range: ChartRange!) {
       company(id: $id) {
         ...StockCompany
       }
       stock(id: $id) {
         id
-        fetchedAt
         chart(range: $range) {
           ...PriceChart
         }
-        unreadEvents(lastReadAt: $lastReadAt) {
-          ...EventRow
+        largeMove {
+          ...LargeMove
         }
-        events {
+        events(omitsPaperwork: true) {
           events {
             ...EventCard
           }
@@ -35,24 +32,19 @@ const StockPageQuery = graphql(
       }
     }
   `,
-  [StockCompanyFragment, PriceChartFragment, EventRowFragment, EventCardFragment],
+  [StockCompanyFragment, PriceChartFragment, LargeMoveFragment, EventCardFragment],
 );
 
-interface StockPreload {
-  /** False if the request failed, so that each part sends its own and reports its own error. */
-  isPreloaded: boolean;
-  unreadEvents: ResultOf<typeof EventRowFragment>[] | undefined;
-}
-
-/** Caches the prices and the events with one request. Later they are fetched separately, as only prices are polled. */
-export function useStockPreload(id: string): StockPreload {
-  // The value from before the page marks the stock read.
-  const [lastReadAt] = useState(useWatchItem(id)?.lastReadAt);
-  const [{ data, error }] = useQuery({
+/**
+ * Caches the prices and the events with one request. Later they are fetched separately, as only prices are polled.
+ * Returns false if the request failed, so that each part sends its own and reports its own error.
+ */
+export function useStockPreload(id: string): boolean {
+  const [{ error }] = useQuery({
     query: StockPageQuery,
-    variables: { id, range: INITIAL_RANGE, lastReadAt },
+    variables: { id, range: INITIAL_RANGE },
     requestPolicy: 'cache-and-network',
     context: SKIP_REFETCH_CONTEXT,
   });
-  return { isPreloaded: !error, unreadEvents: data?.stock?.unreadEvents };
+  return !error;
 }

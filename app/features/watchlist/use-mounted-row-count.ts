@@ -1,26 +1,24 @@
-import { useEffect, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useState } from 'react';
+import { useWindowDimensions, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 
 /** With the gap below it, at the default text size. */
-const ROW_HEIGHT = 80;
-const HEADER_AND_TAB_BAR_HEIGHT = 150;
-/** Lets the previous batch be drawn, and touches be handled. */
-const BATCH_INTERVAL_MS = 100;
+const ROW_HEIGHT = 72;
 
 /**
- * Grows by one screen of rows until it covers `rowCount`.
+ * Starts with one screen of rows, and adds one more whenever scrolling comes within a screen of the last.
  * A sortable list is not virtualised, and 100 rows at once block for seconds.
  */
-export function useMountedRowCount(rowCount: number): number {
-  const listHeight = useWindowDimensions().height - HEADER_AND_TAB_BAR_HEIGHT;
-  const batchSize = Math.max(1, Math.ceil(listHeight / ROW_HEIGHT));
-  const [mountedRowCount, setMountedRowCount] = useState(batchSize);
-
-  useEffect(() => {
-    if (mountedRowCount >= rowCount) return;
-    const timer = setTimeout(() => setMountedRowCount(mountedRowCount + batchSize), BATCH_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, [batchSize, mountedRowCount, rowCount]);
-
-  return mountedRowCount;
+export function useMountedRowCount(): {
+  mountedRowCount: number;
+  handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+} {
+  const batchSize = Math.ceil(useWindowDimensions().height / ROW_HEIGHT);
+  const [batchCount, setBatchCount] = useState(1);
+  return {
+    mountedRowCount: batchCount * batchSize,
+    handleScroll: ({ nativeEvent }) => {
+      const passedBatchCount = Math.ceil(nativeEvent.contentOffset.y / (batchSize * ROW_HEIGHT));
+      if (passedBatchCount >= batchCount) setBatchCount(passedBatchCount + 1);
+    },
+  };
 }

@@ -7,11 +7,18 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
+import { useQuery } from 'urql';
+import { useIsScreenVisible } from '../../api/polling';
 import { QueryFallback } from '../../api/query-fallback';
 import { usePolledQuery } from '../../api/use-polled-query';
 import { UpcomingDates } from '../../components/calendar/upcoming-dates';
 import { useSavedCompanies } from '../../components/company/companies-query';
 import { PriceStatus } from '../../components/company/trading-state';
+import {
+  getSummariesVariables,
+  HistorySummariesQuery,
+  savedHistorySummaries,
+} from '../../components/watchlist/history-summaries';
 import {
   getWatchlistVariables,
   savedWatchlist,
@@ -22,11 +29,18 @@ import { useSavedData } from '../../stores/saved-result';
 import { moveWatchItem } from '../../stores/watchlist-store';
 import { Callout } from '../../ui/callout';
 import { RefreshControl } from '../../ui/refresh-control';
+import { SectionPlaceholder } from '../../ui/section-placeholder';
+import { Tabs } from '../../ui/tabs';
 import { SPACING } from '../../ui/theme';
+import { DividendsTab } from './dividends-tab';
+import { HoldingsCard } from './holdings-card';
+import { ResultsTab } from './results-tab';
+import { ShareCountOffer } from './share-count-offer';
 import { useMountedRowCount } from './use-mounted-row-count';
 import { WatchlistRow } from './watchlist-row';
 
 const LONG_PRESS_MS = 350;
+const SCROLL_THROTTLE_MS = 100;
 
 export function WatchlistBody({
   items,
@@ -43,7 +57,16 @@ export function WatchlistBody({
   const hasSavedCompanies = useSavedCompanies().length > 0;
   // After a failure, the saved companies can still name the rows.
   const showsRows = Boolean(data ?? (error && hasSavedCompanies));
-  const mountedRowCount = useMountedRowCount(showsRows ? items.length : 0);
+  const [summariesResult, refetchSummaries] = useQuery({
+    query: HistorySummariesQuery,
+    variables: getSummariesVariables(items),
+    requestPolicy: 'cache-and-network',
+    pause: !useIsScreenVisible(),
+  });
+  const summaries = useSavedData(savedHistorySummaries, summariesResult)?.companyHistories;
+  const [selectedTab, setSelectedTab] = useState<'prices' | 'results' | 'dividends'>('prices');
+  const tab = isEditing ? 'prices' : selectedTab;
+  const { mountedRowCount, handleScroll } = useMountedRowCount();
   const isOffline = useIsOffline();
   const [isRefreshing, setIsRefreshing] = useState(false);
   if (isRefreshing && !fetching && !stale) setIsRefreshing(false);
@@ -51,6 +74,7 @@ export function WatchlistBody({
 
   function refreshPrices(): void {
     refetch();
+    refetchSummaries();
     setIsRefreshing(true);
   }
 
@@ -70,15 +94,80 @@ export function WatchlistBody({
     stocks.flatMap(({ company }) => company.quote?.asOf ?? []),
     Date.parse,
   );
+
+  function renderPrices(): ReactNode {
+    return (
+      <>
+        <Sortable.Grid
+          data={items.slice(0, mountedRowCount)}
+          keyExtractor={getItemKey}
+          renderItem={({ item, index }) => (
+            <WatchlistRow
+              item={item}
+              stock={stocksById[item.companyId]}
+              index={index}
+              rowCount={items.length}
+              newestQuoteTime={newestQuoteTime}
+              isEditing={isEditing}
+            />
+          )}
+          onDragEnd={({ key, toIndex }) => moveWatchItem(key, toIndex)}
+          customHandle
+          hapticsEnabled
+          dragActivationDelay={isEditing ? 0 : LONG_PRESS_MS}
+          scrollableRef={scrollRef}
+          rowGap={SPACING.sm}
+          overDrag="vertical"
+          enableActiveItemSnap={false}
+          activeItemScale={1.03}
+        />
+        {mountedRowCount >= items.length && (
+          <UpcomingDates
+            heading={t`Coming up for your stocks`}
+            companyIds={items.map(({ companyId }) => companyId)}
+          />
+        )}
+      </>
+    );
+  }
+
+  function renderHistoryTab(): ReactNode {
+    if (!summaries && summariesResult.fetching) return <SectionPlaceholder />;
+    if (!summaries)
+      return <SectionPlaceholder message={t`The figures could not be loaded`} onRetry={refetchSummaries} />;
+    if (tab === 'dividends') return <DividendsTab rowCount={mountedRowCount} />;
+    const followedSummaries = summaries.filter(({ id }) => items.some(({ companyId }) => companyId === id));
+    return <ResultsTab histories={followedSummaries} rowCount={mountedRowCount} />;
+  }
+
   return (
     <Animated.ScrollView
       ref={scrollRef}
       contentContainerStyle={styles.content}
+      onScroll={handleScroll}
+      scrollEventThrottle={SCROLL_THROTTLE_MS}
       refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshPrices} />}
     >
-      {/* A cached "Market open" may no longer be true. */}
       {!isEditing && (
-        <PriceStatus state={result.data && !error ? result.data.marketState : null} asOf={newestQuoteTime} />
+        <>
+          {/* A cached "Market open" may no longer be true. */}
+          <PriceStatus
+            state={result.data && !error ? result.data.marketState : null}
+            asOf={newestQuoteTime}
+          />
+          <HoldingsCard stocks={stocks} newestQuoteTime={newestQuoteTime} />
+          <ShareCountOffer />
+          <Tabs
+            label={t`Views of your stocks`}
+            options={[
+              { value: 'prices', label: t`Prices` },
+              { value: 'results', label: t({ message: 'Results', context: 'tab' }) },
+              { value: 'dividends', label: t({ message: 'Dividends', context: 'tab' }) },
+            ]}
+            value={tab}
+            onChange={setSelectedTab}
+          />
+        </>
       )}
       {error && !isOffline && (
         <Callout
@@ -87,33 +176,7 @@ export function WatchlistBody({
           text={t`Prices could not be updated. Pull down to try again.`}
         />
       )}
-      <Sortable.Grid
-        data={items.slice(0, mountedRowCount)}
-        keyExtractor={getItemKey}
-        renderItem={({ item, index }) => (
-          <WatchlistRow
-            item={item}
-            stock={stocksById[item.companyId]}
-            index={index}
-            rowCount={items.length}
-            newestQuoteTime={newestQuoteTime}
-            isEditing={isEditing}
-          />
-        )}
-        onDragEnd={({ key, toIndex }) => moveWatchItem(key, toIndex)}
-        customHandle
-        hapticsEnabled
-        dragActivationDelay={isEditing ? 0 : LONG_PRESS_MS}
-        scrollableRef={scrollRef}
-        rowGap={SPACING.sm}
-        overDrag="vertical"
-        enableActiveItemSnap={false}
-        activeItemScale={1.03}
-      />
-      <UpcomingDates
-        heading={t`Coming up for your stocks`}
-        companyIds={items.map(({ companyId }) => companyId)}
-      />
+      {tab === 'prices' ? renderPrices() : renderHistoryTab()}
     </Animated.ScrollView>
   );
 }

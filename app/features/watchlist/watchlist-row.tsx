@@ -10,7 +10,7 @@ import { StyleSheet } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { useSavedCompanies } from '../../components/company/companies-query';
 import { unfollowStock } from '../../components/watchlist/follow-actions';
-import { hasCurrentUnreadEvents, type WatchedStock } from '../../components/watchlist/watchlist-query';
+import { useUnreadCount, type WatchedStock } from '../../components/watchlist/watchlist-query';
 import { openStock } from '../../navigation/open-stock';
 import { moveWatchItem } from '../../stores/watchlist-store';
 import { Card } from '../../ui/card';
@@ -47,7 +47,7 @@ export const WatchlistRow = memo(function WatchlistRow({
   const savedCompany = useSavedCompanies().find((candidate) => candidate.id === id);
   const company = stock?.company ?? savedCompany ?? { id, symbol: id };
   const symbol = getTicker(company.symbol);
-  const unreadCount = stock && hasCurrentUnreadEvents(stock, item) ? stock.unreadCount : 0;
+  const unreadCount = useUnreadCount(stock, item);
 
   const remove = { label: t`Remove ${symbol}`, disabled: false, onPress: () => unfollowStock(company) };
   const moveUp = {

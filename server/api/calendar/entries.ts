@@ -13,6 +13,7 @@ import {
   MAX_RANGE_DAYS,
   type VisibleEntry,
 } from '../../calendar/entries';
+import type { EntryTerms } from '../../calendar/tables';
 import { UUID_PATTERN } from '../../events/lookup';
 import { companyIdsSchema } from '../../market/company-id-schemas';
 import { listCompanies } from '../../model/company';
@@ -44,6 +45,17 @@ export const loadEventEntries = createBatchLoader(({ runtime }, eventIds) =>
 export const EntryTypeEnum = builder.enumType('CalendarEntryType', { values: CALENDAR_ENTRY_TYPES });
 export const EntryStatusEnum = builder.enumType('CalendarEntryStatus', { values: CALENDAR_ENTRY_STATUSES });
 
+const EntryTermsType = builder.objectRef<EntryTerms>('CalendarEntryTerms').implement({
+  description: "What a client needs to compute an owner's amount.",
+  fields: (t) => ({
+    perShare: t.exposeFloat('perShare', { nullable: true }),
+    shareRatio: t.exposeFloat('shareRatio', { nullable: true }),
+    pricePerShare: t.exposeFloat('pricePerShare', { nullable: true }),
+    currency: t.exposeString('currency', { nullable: true }),
+    cutOffDate: t.expose('cutOffDate', { type: 'Date', nullable: true }),
+  }),
+});
+
 export const CalendarEntryObject = builder.objectRef<VisibleEntry>('CalendarEntry').implement({
   fields: (t) => ({
     id: t.exposeID('id', { description: 'Stays the same when the entry moves.' }),
@@ -59,6 +71,7 @@ export const CalendarEntryObject = builder.objectRef<VisibleEntry>('CalendarEntr
     summaryEn: t.exposeString('summaryEn', { nullable: true }),
     detailsAr: t.exposeString('detailsAr', { nullable: true }),
     detailsEn: t.exposeString('detailsEn', { nullable: true }),
+    terms: t.expose('terms', { type: EntryTermsType, nullable: true }),
     eventId: t.exposeID('publishedEventId', {
       nullable: true,
       description: 'The latest event about the entry.',

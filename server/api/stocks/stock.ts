@@ -91,13 +91,18 @@ export const StockType = builder.objectRef<Company>('Stock').implement({
     events: t.field({
       type: EventPageType,
       description: 'Events of any importance, in the order of the feed.',
-      args: { kinds: t.arg({ type: [EventKindEnum] }), after: t.arg.string() },
+      args: {
+        kinds: t.arg({ type: [EventKindEnum] }),
+        omitsPaperwork: t.arg.boolean(),
+        after: t.arg.string(),
+      },
       extensions: { maxItems: DEFAULT_PAGE_SIZE, cost: 2 * FIELD_COSTS.query },
-      resolve: ({ id }, { kinds, after }, { runtime }) =>
+      resolve: ({ id }, { kinds, omitsPaperwork, after }, { runtime }) =>
         getFeedPage(runtime, {
           minImportance: MIN_IMPORTANCE,
           companyIds: [id],
           kinds: kinds ?? null,
+          omitsPaperwork,
           ownedCompanyIds: [],
           pageSize: DEFAULT_PAGE_SIZE,
           cursor: after ?? null,

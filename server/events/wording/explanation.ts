@@ -9,11 +9,13 @@ import { getStageNote } from '../../wording/stage';
 /** The default explainer. Caveats come first, so that the length limit never drops one. */
 export const composeExplanation: Explainer = (subject) => {
   const { stage } = subject.reading;
+  const { why, meaning } = composeTopicWording(subject);
+  const topicSentences = why.some(Boolean) ? why : [meaning];
   const sentences = compact([
     subject.standing !== 'official' && UNCONFIRMED_NOTE,
     getStageNote(stage),
     // A topic's sentences describe the action as taking place.
-    ...(stage === 'cancelled' ? [] : composeTopicWording(subject).why),
+    ...(stage === 'cancelled' ? [] : topicSentences),
   ]);
   return createLocalized((language) => joinWithinLimit(sentences.map((sentence) => sentence[language])));
 };

@@ -16,10 +16,10 @@ import {
 } from '../../wording/phrases';
 import { appendCutOff, describeSchedule, explainEntitlement } from '../../wording/schedule';
 import { composeMentionTitle, composeStageTitle } from '../../wording/stage';
+import { EXAMPLE_SHARE_COUNT, explainCapitalChange } from './explanation';
 
 type CapitalAction = NonNullable<CapitalFacts['action']>;
 
-const EXAMPLE_SHARE_COUNT = 100;
 const MAX_RATIO_DENOMINATOR = 20;
 const RATIO_TOLERANCE = 1e-6;
 
@@ -75,13 +75,14 @@ export function composeCapitalWording(facts: CapitalFacts, subject: EventSubject
   const meaning = MEANINGS[facts.action ?? 'unstated'];
   if (!company || !action) return { title: composeMentionTitle(subject, name), why: [meaning] };
   const title = composeStageTitle(company, reading.stage, action);
-  if (isWithdrawn(reading.stage)) return { title, why: [meaning] };
+  if (isWithdrawn(reading.stage)) return { title, why: [] };
 
   const entitlement = facts.action && ENTITLEMENTS[facts.action];
   return {
     title: entitlement ? appendCutOff(title, facts) : title,
     summary: [describeExample(facts), describeCapitalChange(facts), ...describeDates(facts)],
-    why: [entitlement && explainEntitlement(entitlement, facts), meaning],
+    why: reading.stage === 'completed' ? [] : explainCapitalChange(facts, subject.quote),
+    meaning: (entitlement && explainEntitlement(entitlement, facts)) ?? meaning,
   };
 }
 

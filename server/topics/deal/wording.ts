@@ -1,15 +1,16 @@
+import { containsAdvice } from '@egx/rules/advice';
 import { isWithdrawn } from '@egx/rules/events';
 import type { Localized } from '@egx/rules/language';
 import type { EventSubject } from '../../model/event';
 import type { DealFacts } from '../../model/facts';
 import { getCompanyName, prefixCompanyName } from '../../wording/company-name';
 import {
-  composeSentence,
+  compareWithQuote,
   describeAmount,
+  describeDate,
   describeFullDate,
   describeMoney,
   describePercent,
-  describeQuote,
   fillTemplate,
   joinPhrases,
   type OptionalPhrase,
@@ -56,7 +57,8 @@ export function composeDealWording(facts: DealFacts, subject: EventSubject): Top
   return {
     title: composeTitle(facts, subject),
     summary: isWithdrawn(subject.reading.stage) ? [] : describeOfferPeriod(facts),
-    why: [explainOfferPrice(facts, subject), meaning],
+    why: explainOffer(facts, subject),
+    meaning,
   };
 }
 
@@ -100,18 +102,19 @@ function composeTitle(facts: DealFacts, subject: EventSubject): OptionalPhrase {
   return prefixCompanyName(company, describeStage(reading.stage, joinPhrases([dealName, ...terms])));
 }
 
-function explainOfferPrice(
-  { action, pricePerShare, currency, hasUnknownTarget }: DealFacts,
-  { quote, reading }: EventSubject,
-): OptionalPhrase {
-  const isOpenOffer =
-    action === 'tender_offer' && reading.stage !== 'completed' && !isWithdrawn(reading.stage);
-  if (!isOpenOffer || hasUnknownTarget) return null;
-  if (!pricePerShare || !quote?.last || currency !== quote.currency) return null;
-  const gap = describePercent((pricePerShare / quote.last - 1) * 100, 1);
-  const comparison =
-    pricePerShare > quote.last
-      ? fillTemplate(gap, 'يزيد سعر العرض {} على', 'The offer is {} above')
-      : fillTemplate(gap, 'يقل سعر العرض {} عن', 'The offer is {} below');
-  return comparison && composeSentence(comparison, describeQuote(quote));
+function explainOffer(facts: DealFacts, { quote, reading }: EventSubject): OptionalPhrase[] {
+  if (facts.action !== 'tender_offer' || reading.stage === 'completed' || isWithdrawn(reading.stage))
+    return [];
+  const { ar, en } = facts.bidder ?? {};
+  // A name is the source's text, and must not make the offer wait for an editor.
+  const bidder = ar && en && !containsAdvice(`${ar} ${en}`, 'strict') ? { ar, en } : null;
+  return [
+    !facts.hasUnknownTarget && compareWithQuote({ ar: 'سعر العرض', en: 'The offer' }, facts, quote),
+    fillTemplate(
+      describeDate(facts.offerEnd),
+      'الاستجابة للعرض اختيارية، وآخر يوم لها {}.',
+      'Taking part is optional, and the last day is {}.',
+    ),
+    fillTemplate(bidder, 'مقدم العرض: {}.', 'The bidder is {}.'),
+  ];
 }

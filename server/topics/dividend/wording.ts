@@ -25,6 +25,7 @@ import {
   explainEntitlement,
 } from '../../wording/schedule';
 import { composeMentionTitle, composeStageTitle, isTentative } from '../../wording/stage';
+import { compareWithPastDividends } from './comparison';
 import { getDividendYield } from './yield';
 
 const EXAMPLE_SHARE_COUNT = 100;
@@ -35,7 +36,7 @@ const MEANING = {
 
 export function composeDividendWording(facts: DividendFacts, subject: EventSubject): TopicWording {
   const title = composeTitle(facts, subject);
-  if (isWithdrawn(subject.reading.stage)) return { title, why: [MEANING] };
+  if (isWithdrawn(subject.reading.stage)) return { title, why: [] };
 
   const { perShare = 0, currency, instalments = [] } = facts;
   const hasSeveralCutOffs = instalments.some(
@@ -61,7 +62,12 @@ export function composeDividendWording(facts: DividendFacts, subject: EventSubje
       describeInstalments(facts),
       ...describeSchedule(instalments.length > 1 ? { ...facts, paymentDate: undefined } : facts),
     ],
-    why: [explainEntitlement(entitlement, facts), explainYield(facts, subject.quote), MEANING],
+    why: [
+      compareWithPastDividends(facts, subject.history),
+      explainYield(facts, subject.quote),
+      hasSeveralCutOffs && explainEntitlement(entitlement, facts),
+    ],
+    meaning: explainEntitlement(entitlement, facts) ?? MEANING,
   };
 }
 

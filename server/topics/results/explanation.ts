@@ -1,46 +1,39 @@
+import { QUARTERS_PER_YEAR } from '@egx/rules/months';
 import { hasUnequalPeriods } from '@egx/rules/results';
 import type { ResultsFacts, ResultsFigures } from '../../model/facts';
+import type { CompanyHistory } from '../../model/history';
 import { describeAmount, fillTemplate, type OptionalPhrase } from '../../wording/phrases';
 import { getProfitChange } from './change';
+import { explainQuarter } from './quarter-explanation';
 
 const MEANING = {
   ar: 'تبيّن نتائج الأعمال ما تحقق من ربح أو خسارة خلال الفترة، والأرباح هي مصدر توزيعات المساهمين.',
   en: 'Results show what the business earned or lost in the period, and profit is where dividends come from.',
 };
-const PROFIT_MEANING = {
-  ar: 'صافي الربح هو ما يتبقى من الإيرادات بعد كل المصروفات والضرائب، ومنه تأتي التوزيعات.',
-  en: 'Net profit is what is left after all costs and taxes, and dividends come out of it.',
-};
-const LOSS_MEANING = {
-  ar: 'الخسارة تعني أن المصروفات تجاوزت الإيرادات، وهي تُخصم من حقوق المساهمين.',
-  en: 'A loss means that costs exceeded income, and it comes out of shareholders’ equity.',
-};
-const BASIS_MEANINGS = {
-  consolidated: {
-    ar: 'الأرقام المجمعة تشمل الشركات التابعة.',
-    en: 'Consolidated figures include subsidiaries.',
-  },
-  standalone: {
-    ar: 'الأرقام المستقلة لا تشمل الشركات التابعة، وقد تختلف عنها الأرقام المجمعة.',
-    en: 'Standalone figures leave out subsidiaries, and the consolidated ones may differ.',
-  },
-  unstated: {
-    ar: 'لا يوضح النص المتاح إن كانت الأرقام تشمل شركات تابعة.',
-    en: 'The available text does not say whether the figures include any subsidiaries.',
-  },
+const STANDALONE_NOTE = {
+  ar: 'قد تختلف الأرقام المجمعة عن هذه الأرقام المستقلة.',
+  en: 'Consolidated figures may differ from these standalone ones.',
 };
 const UNEQUAL_PERIODS_NOTE = {
   ar: 'تختلف الفترة عن فترة المقارنة في الطول، فلا تصح مقارنة الرقمين مباشرة.',
   en: 'The two periods differ in length, so their figures cannot be compared directly.',
 };
 
-export function explainResults(facts: ResultsFacts): OptionalPhrase[] {
-  if (facts.netProfit === undefined) return [MEANING];
-  return [
-    hasUnequalPeriods(facts) ? UNEQUAL_PERIODS_NOTE : explainChange(facts),
-    explainOppositeBases(facts) ?? BASIS_MEANINGS[facts.basis ?? 'unstated'],
-    facts.netProfit < 0 ? LOSS_MEANING : PROFIT_MEANING,
+export function explainResults(facts: ResultsFacts, history?: CompanyHistory): OptionalPhrase[] {
+  const quarterSentences = explainQuarter(facts, history);
+  const sentences = [
+    hasUnequalPeriods(facts) && UNEQUAL_PERIODS_NOTE,
+    ...(quarterSentences.some(Boolean) ? quarterSentences : [explainChange(facts)]),
+    explainOppositeBases(facts),
+    facts.basis === 'standalone' && mayConsolidate(history) && STANDALONE_NOTE,
   ];
+  return sentences.some(Boolean) ? sentences : [MEANING];
+}
+
+/** False when a whole year of statements has no consolidated one. */
+function mayConsolidate(history: CompanyHistory | undefined): boolean {
+  const statements = history?.statements.slice(-QUARTERS_PER_YEAR) ?? [];
+  return statements.length < QUARTERS_PER_YEAR || statements.some(({ basis }) => basis === 'consolidated');
 }
 
 /** Returns the signed change in profit, or undefined when the two figures are not comparable. */

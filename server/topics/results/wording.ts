@@ -62,7 +62,7 @@ export function composeResultsWording(facts: ResultsFacts, subject: EventSubject
       facts.standalone && describeFigures({ ...facts.standalone, period: undefined }),
       reportedSentence && attributeToPress(reportedSentence),
     ],
-    why: explainResults(facts),
+    why: explainResults(facts, subject.history),
   };
 }
 

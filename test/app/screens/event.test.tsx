@@ -24,7 +24,7 @@ beforeEach(() => {
 it('the detail explains the event, its importance and its source', async () => {
   await renderRoute(EVENT_PATH);
   expect(screen.getByRole('heading', { name: 'Why it matters' })).toBeOnTheScreen();
-  expect(screen.getByText(/Cash dividend \(3\)/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Its importance is \d of 5, based on: cash dividend/)).toBeOnTheScreen();
   expect(screen.getByRole('link')).toHaveTextContent(/Board proposes cash dividend/);
   expect(screen.getByText(/not investment advice/)).toBeOnTheScreen();
 });
@@ -58,10 +58,10 @@ it('a thread leads from a suspension to its resumption', async () => {
   );
   serverData.events = thread.map((stage) => ({ ...stage, thread }));
   await renderRoute(`/event/${thread[0].id}`);
-  expect(screen.getByText(/Trading suspension \(4\)/)).toBeOnTheScreen();
+  expect(screen.getByText(/based on: trading suspension/)).toBeOnTheScreen();
 
   await pressButton('Trading resumes');
-  expect(screen.getByText(/Trading resumption \(3\)/)).toBeOnTheScreen();
+  expect(screen.getByText(/based on: trading resumption/)).toBeOnTheScreen();
 });
 
 it('a link to an unknown event leads back to the feed', async () => {

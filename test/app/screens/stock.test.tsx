@@ -40,27 +40,22 @@ it('each chart range has a text alternative', async () => {
 describe('the events', () => {
   beforeEach(() => {
     serverData.events = [
-      createStockEvent('COMI'),
-      createStockEvent('COMI', { kind: 'disclosure', topic: 'routine', importance: 1 }),
+      createStockEvent('COMI', { kind: 'news', standing: 'reported', titleEn: 'Press report' }),
+      createStockEvent('COMI', { kind: 'disclosure', importance: 1, isPaperwork: true, titleEn: 'Minutes' }),
     ];
   });
 
-  it('include routine ones', async () => {
+  it('leave paperwork out of the news', async () => {
     await renderRoute('/stock/COMI');
-    expect(queryEventCards()).toHaveLength(2);
-  });
-
-  it('are filtered by kind', async () => {
-    await renderRoute('/stock/COMI');
-    await pressControl('radio', 'Filings');
     expect(queryEventCards()).toHaveLength(1);
-    expect(queryEventCards()[0]).toHaveTextContent(/Routine/);
+    expect(queryEventCards()[0]).toHaveTextContent(/Press report/);
   });
 
-  it('say when a kind has none', async () => {
+  it('leave the press out of the filings', async () => {
     await renderRoute('/stock/COMI');
-    await pressControl('radio', 'Results');
-    expect(screen.getByText('No events of this kind yet')).toBeOnTheScreen();
+    await pressControl('tab', 'Filings');
+    expect(queryEventCards()).toHaveLength(1);
+    expect(queryEventCards()[0]).toHaveTextContent(/Minutes/);
   });
 
   it('load the next page at their end', async () => {
@@ -76,6 +71,7 @@ it('a guest who enters a share count in Arabic digits gets the personal line', a
   serverData.events = [createStockEvent('COMI', { stage: 'proposed', facts })];
   await renderRoute('/stock/COMI', { language: 'ar' });
   await pressButton('تابع هذا السهم');
+  await pressButton('الملكية والتنبيهات');
   await pressControl('switch', 'أملك هذا السهم');
   await pressButton('عدد الأسهم');
   await fillField('عدد الأسهم', '٥٠٠');
@@ -89,6 +85,7 @@ it('a guest who enters a share count in Arabic digits gets the personal line', a
 it('a share count with a fraction is refused', async () => {
   seedWatchlist(['COMI'], { isOwned: true });
   await renderRoute('/stock/COMI');
+  await pressButton('Ownership and alerts');
   await pressButton('Number of shares');
   await fillField('Number of shares', '1.5');
   await pressButton('Save');
@@ -98,6 +95,7 @@ it('a share count with a fraction is refused', async () => {
 it('a guest is told that alerts need a sign-in', async () => {
   seedWatchlist(['COMI']);
   await renderRoute('/stock/COMI');
+  await pressButton('Ownership and alerts');
   await pressButton('Sign in to get alerts');
   expect(screen).toHavePathname('/sign-in');
 });
@@ -106,6 +104,7 @@ it("a user's alert level reaches the server", async () => {
   seedSession();
   await renderRoute('/stock/COMI');
   await pressButton('Follow this stock');
+  await pressButton('Ownership and alerts');
   await pressControl('radio', 'Off');
   expect(serverData.watchlist).toMatchObject([{ companyId: 'COMI', alertLevel: 'none' }]);
 });

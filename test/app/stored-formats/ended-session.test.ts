@@ -28,12 +28,12 @@ describe.each([
   beforeEach(() => restartApp(statesByKey));
 
   it('shows no holdings', () => {
-    expect(getWatchlist()).toEqual({ items: [], shareCounts: {}, outbox: null });
+    expect(getWatchlist()).toEqual({ items: [], shareCounts: {}, shareCountDays: {}, outbox: null });
   });
 
   it('restores the whole watchlist at sign-in', () => {
     jest.requireActual('@egx/app/stores/session-store').startSession(session);
-    expect(getWatchlist()).toEqual(WATCHLIST);
+    expect(getWatchlist()).toEqual({ ...WATCHLIST, shareCountDays: {} });
   });
 });
 

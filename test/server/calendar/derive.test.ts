@@ -141,3 +141,14 @@ test('each instalment has a payment entry', () => {
 test.each(['proposed', 'cancelled'])('the dates of a lone %s dividend give no entry', (stage) => {
   expect(listAllEntries([createStatement('dividend', DIVIDEND.facts, { stage })])).toEqual([]);
 });
+
+test.each([
+  [
+    'subscription_end',
+    'capital',
+    { action: 'rights', cutOffDate: '2027-01-19', subscriptionEnd: '2027-02-14' },
+  ],
+  ['offer_end', 'deal', { action: 'tender_offer', offerEnd: '2027-02-14' }],
+])('a last day gets an entry of type %s', (type, topic, facts) => {
+  expect(listEntries([createStatement(topic, facts)]).at(-1)).toMatchObject({ type, date: '2027-02-14' });
+});

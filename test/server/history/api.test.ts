@@ -1,6 +1,7 @@
 import { runEventTransaction } from '@egx/server/events/write-lock';
 import { refreshEvents } from '@egx/server/pipeline/pipeline';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { runAdmin } from '../../support/admin';
 import { createBonusFiling, createDividendFiling, createResultsFiling } from '../../support/history';
 import { startTestServer } from '../../support/server';
 
@@ -29,6 +30,8 @@ beforeAll(async () => {
       createClose('COMI', '2022-08-10', 45, 0),
       createClose('COMI', '2026-08-10', 90, 0),
       createClose('COMI', '2026-08-11', 63, -30),
+      createClose('ETEL', '2026-08-10', 40, 0),
+      createClose('ETEL', '2026-08-11', 20, -50),
       createClose('ADIB', '2026-08-10', 20, 0),
       createClose('ADIB', '2026-08-11', 21, 5),
     ],
@@ -101,6 +104,28 @@ test.each(['COMI', 'ADIB'])("leaves a bonus issue out of the day's change of %s"
   expect(await fetchData(`company(id: "${ticker}") { quote { changePct } }`)).toEqual({
     quote: { changePct: 5 },
   });
+});
+
+test('explains results by the quarter alone, although both filings arrived together', async () => {
+  const { latestStatement } = await fetchHistory('COMI', 'latestStatement { eventId }');
+  expect(await fetchData(`event(id: "${latestStatement.eventId}") { whyEn }`)).toEqual({
+    whyEn: 'The quarter to June alone made a net profit of EGP 150 million.',
+  });
+});
+
+test("gives a payment's calendar entry its terms", async () => {
+  const entries = await fetchData(
+    'calendarEntries(from: "2026-04-09", to: "2026-04-09") { terms { perShare currency } }',
+  );
+  expect(entries).toEqual([{ terms: { perShare: 3, currency: 'EGP' } }]);
+});
+
+test('the audit lists a price jump only when no capital change explains it', async () => {
+  const { stdout } = await runAdmin(['audit-history', '2026Q1', '2026Q2'], {
+    DATABASE_URL: server.runtime.config.databaseUrl,
+  });
+  expect(stdout).toContain('ETEL 40 on 2026-08-10, 20 on 2026-08-11');
+  expect(stdout).not.toContain('COMI 90 on');
 });
 
 test('drops the figures of an event that is hidden after the history was cached', async () => {

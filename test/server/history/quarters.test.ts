@@ -1,10 +1,9 @@
 import { getMonthEnd } from '@egx/rules/months';
-import { deriveHistory } from '@egx/server/history/derive';
 import { findNextResults, findTrailingProfit } from '@egx/server/history/latest-results';
 import { sum } from 'es-toolkit';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { createResultsEvent } from '../../support/history';
+import { createResultsStatement, deriveFromStatements } from '../../support/history';
 
 /** The filings of the fiscal year after `previousEnd`. A null profit is a missing filing. */
 function createYear(previousEnd, cumulativeProfits, comparatives = [], facts = {}) {
@@ -13,12 +12,12 @@ function createYear(previousEnd, cumulativeProfits, comparatives = [], facts = {
     const end = getMonthEnd(previousEnd, monthCount);
     return netProfit === null
       ? []
-      : createResultsEvent(end, monthCount, netProfit, { priorNetProfit: comparatives[index], ...facts });
+      : createResultsStatement(end, monthCount, netProfit, { priorNetProfit: comparatives[index], ...facts });
   });
 }
 
 function deriveFromYears(...years) {
-  return deriveHistory(years.flat(), '2026-06-01');
+  return deriveFromStatements(years.flat());
 }
 
 function deriveProfitsByMonth(...years) {
@@ -48,24 +47,27 @@ test.each([
   ['currency', { currency: 'USD' }],
   ['fiscal year', { period: { end: '2025-06-30', monthCount: 12 } }],
 ])('does not subtract a statement of another %s', (_name, facts) => {
-  const events = [createResultsEvent('2025-03-31', 3, 10), createResultsEvent('2025-06-30', 6, 25, facts)];
-  expect(deriveProfitsByMonth(events)).toEqual({ '2025-03': 10 });
+  const statements = [
+    createResultsStatement('2025-03-31', 3, 10),
+    createResultsStatement('2025-06-30', 6, 25, facts),
+  ];
+  expect(deriveProfitsByMonth(statements)).toEqual({ '2025-03': 10 });
 });
 
 test('joins unlabelled and standalone statements of a company that does not consolidate', () => {
-  const events = [
-    createResultsEvent('2025-03-31', 3, 10, { basis: undefined }),
-    createResultsEvent('2025-06-30', 6, 25, { basis: 'standalone' }),
+  const statements = [
+    createResultsStatement('2025-03-31', 3, 10, { basis: undefined }),
+    createResultsStatement('2025-06-30', 6, 25, { basis: 'standalone' }),
   ];
-  expect(deriveProfitsByMonth(events)).toEqual({ '2025-03': 10, '2025-06': 15 });
+  expect(deriveProfitsByMonth(statements)).toEqual({ '2025-03': 10, '2025-06': 15 });
 });
 
 test('takes the figure of a period that was filed again', () => {
-  const events = [
-    createResultsEvent('2025-03-31', 3, 10),
-    createResultsEvent('2025-03-31', 3, 12, { filedOn: '2025-05-04' }),
+  const statements = [
+    createResultsStatement('2025-03-31', 3, 10),
+    createResultsStatement('2025-03-31', 3, 12, { filedOn: '2025-05-04' }),
   ];
-  expect(deriveProfitsByMonth(events)).toEqual({ '2025-03': 12 });
+  expect(deriveProfitsByMonth(statements)).toEqual({ '2025-03': 12 });
 });
 
 describe("the next year's comparatives", () => {
@@ -114,10 +116,9 @@ test("sums the last four quarters to twelve months' profit", () => {
   expect(findTrailingProfit(history)).toMatchObject({ end: '2025-03-31', netProfit: 710_000 });
 });
 
-test("has no twelve months' profit across a gap", () => {
-  expect(
-    findTrailingProfit(deriveFromYears(YEAR_2024, createYear('2024-12-31', [null, 270_000]))),
-  ).toBeNull();
+test("has no twelve months' profit without last year's total", () => {
+  const years = [createYear('2023-12-31', [100, 250, 450]), createYear('2024-12-31', [110])];
+  expect(findTrailingProfit(deriveFromYears(...years))).toBeNull();
 });
 
 test('finds when the next period was reported last year', () => {

@@ -4,6 +4,7 @@ import { Fragment, type ReactNode } from 'react';
 import { graphql, type ResultOf } from '../../../api/graphql';
 import { OtherActionTitle, OtherActionTitleFragment } from '../../../components/event/other-action-title';
 import { Text } from '../../../ui/text';
+import { CollapsedSection } from '../collapsed-section';
 import { AssemblyFacts, AssemblyFactsFragment } from './assembly-facts';
 import { CapitalFacts, CapitalFactsFragment } from './capital-facts';
 import { DividendFacts, DividendFactsFragment } from './dividend-facts';
@@ -54,6 +55,9 @@ export const EventFactsFragment = graphql(
         }
         ...OtherActionTitle
       }
+      steps {
+        kind
+      }
       factSources {
         ...FactSource
       }
@@ -67,12 +71,16 @@ type FactsEvent = ResultOf<typeof EventFactsFragment>;
 export function EventFacts({ event }: { event: FactsEvent }): ReactNode {
   const { t } = useLingui();
   if (event.standing === 'denied') return null;
+  // The title has such an event's main figure, and its steps have its dates.
+  const isRepetition = event.steps.length > 0 && event.factSources.length > 0 && hasTerms(event);
   return (
     <FactSources sources={event.factSources}>
-      <ActionFacts {...event} />
-      {event.facts && hasTerms(event) && event.factSources.length > 0 && (
-        <Text variant="caption" color="muted">{t`Tap a figure to see its line of the filing`}</Text>
-      )}
+      <CollapsedSection label={t`All terms and their sources`} isCollapsed={isRepetition}>
+        <ActionFacts {...event} />
+        {event.facts && hasTerms(event) && event.factSources.length > 0 && (
+          <Text variant="caption" color="muted">{t`Tap a figure to see its line of the filing`}</Text>
+        )}
+      </CollapsedSection>
       {event.otherActions.map((action) => (
         <Fragment key={action.topic}>
           <OtherActionTitle action={action} />

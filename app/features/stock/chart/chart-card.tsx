@@ -2,14 +2,14 @@ import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../ui/card';
+import { SectionPlaceholder } from '../../../ui/section-placeholder';
 import { SegmentedControl } from '../../../ui/segmented-control';
 import { SPACING } from '../../../ui/theme';
-import { SectionPlaceholder } from '../section-placeholder';
 import type { Chart, ChartQuote, ChartRange } from './chart-data';
 import { PriceChart } from './price-chart';
 
 /** About the height of a loaded chart, so that the page does not shift. */
-const PLACEHOLDER_HEIGHT = 240;
+const PLACEHOLDER_HEIGHT = 202;
 
 interface ChartCardProps {
   /** While a range loads, this is still the previous range's chart. */
@@ -57,6 +57,7 @@ export function ChartCard({
           { value: 'month', label: t({ message: 'Month', context: 'chart range' }) },
           { value: 'quarter', label: t({ message: '3 mo', context: 'chart range' }) },
           { value: 'year', label: t({ message: 'Year', context: 'chart range' }) },
+          { value: 'five_years', label: t({ message: '5 yr', context: 'chart range' }) },
         ]}
         value={range}
         onChange={onRangeChange}

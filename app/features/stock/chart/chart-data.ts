@@ -5,6 +5,7 @@ export const PriceChartFragment = graphql(
   `
     fragment PriceChart on PriceChart {
       range
+      isAdjusted
       points {
         asOf
         last

@@ -4,7 +4,7 @@ import { formatLinePath, type Position } from '../../../components/company/price
 import { useColors, type ColorName } from '../../../ui/theme';
 import type { Marker } from './markers';
 
-export const PLOT_HEIGHT = 150;
+export const PLOT_HEIGHT = 112;
 export const PLOT_PADDING = 12;
 
 interface ChartPlotProps {

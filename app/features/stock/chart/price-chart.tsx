@@ -20,7 +20,6 @@ import { MarkerButtons } from './marker-buttons';
 import { computeMarkers } from './markers';
 
 const SCRUB_ACTIVATION_DISTANCE = 6;
-const PRICE_ADJUSTING_ACTIONS = ['bonus', 'split', 'rights'];
 
 export function PriceChart({
   chart,
@@ -110,8 +109,8 @@ export function PriceChart({
           </Text>
         </Row>
       </DirectionView>
-      {chart.events.some(({ action }) => PRICE_ADJUSTING_ACTIONS.includes(action ?? '')) && (
-        <Text variant="caption" color="muted">{t`Prices are not adjusted for capital changes.`}</Text>
+      {chart.isAdjusted && (
+        <Text variant="caption" color="muted">{t`Adjusted for bonus shares, splits and rights issues`}</Text>
       )}
       {selectedMarker?.events.map((event) => (
         <EventRow key={event.id} event={event} />

@@ -8,6 +8,7 @@ const SHARE_COUNT = 987654321;
 const WATCHLIST = {
   items: [{ companyId: 'COMI', isOwned: true, alertLevel: 'all', lastReadAt: '2026-06-18T09:00:00Z' }],
   shareCounts: { COMI: SHARE_COUNT },
+  shareCountDays: { COMI: '2026-06-01' },
   outbox: {
     userId: 'mona',
     clientId: 'client-1',

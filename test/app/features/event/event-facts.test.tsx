@@ -26,7 +26,15 @@ const DIVIDEND = {
 function renderFacts(facts, stage = 'declared', overrides = {}) {
   renderInApp(
     <EventFacts
-      event={{ facts, stage, standing: 'official', otherActions: [], factSources: [], ...overrides }}
+      event={{
+        facts,
+        stage,
+        standing: 'official',
+        otherActions: [],
+        factSources: [],
+        steps: [],
+        ...overrides,
+      }}
     />,
   );
 }
@@ -74,7 +82,14 @@ it('shows no dates for a cancelled dividend', () => {
 });
 
 it("shows a tender offer's price and stake", () => {
-  const facts = { __typename: 'DealFacts', currency: 'EGP', pricePerShare: 48, stakePercent: 90 };
+  const facts = {
+    __typename: 'DealFacts',
+    currency: 'EGP',
+    pricePerShare: 48,
+    stakePercent: 90,
+    offerStart: null,
+    offerEnd: null,
+  };
   renderFacts(facts, 'approved', { action: 'tender_offer' });
   expect(screen.getByText('EGP 48')).toBeOnTheScreen();
   expect(screen.getByText('90%')).toBeOnTheScreen();

@@ -50,7 +50,7 @@ export function createStock(id, overrides = {}) {
   return {
     id,
     chart: ({ range }) => ({ range }),
-    events: ({ kinds, after }) => getPage('events', listEvents({ companyIds: [id], kinds }), after),
+    events: ({ after, ...filter }) => getPage('events', listEvents({ ...filter, companyIds: [id] }), after),
     ...overrides,
   };
 }
@@ -63,9 +63,10 @@ function findCompany(id) {
   return serverData.companies.find((company) => company.id === id.toUpperCase());
 }
 
-function listEvents({ companyIds, kinds, minImportance = 1 }) {
+function listEvents({ companyIds, kinds, omitsPaperwork, minImportance = 1 }) {
   return serverData.events
     .filter(({ importance }) => importance >= minImportance)
+    .filter(({ isPaperwork }) => !(omitsPaperwork && isPaperwork))
     .filter(({ kind }) => !kinds || kinds.includes(kind))
     .filter(({ companies }) => !companyIds || companies.some(({ id }) => companyIds.includes(id)));
 }

@@ -9,6 +9,7 @@ export async function seedFixture({ server, companyId }) {
 export const fields = {
   'Query.companies': { access: 'public' },
   'Query.market': { access: 'public' },
+  'Query.holidays': { access: 'public' },
   'Query.marketState': { access: 'public' },
   'Query.stock': { access: 'public', getArguments: ({ companyId }) => ({ id: companyId }) },
   'Query.companyHistory': { access: 'public', getArguments: ({ companyId }) => ({ companyId }) },

@@ -97,6 +97,9 @@ function listAllowedFigures(facts) {
     EXAMPLE_SHARE_COUNT,
     EXAMPLE_SHARE_COUNT * perShare,
     Math.floor(EXAMPLE_SHARE_COUNT * shareRatio + 1e-4),
+    EXAMPLE_SHARE_COUNT * shareRatio * facts.pricePerShare,
+    (shareRatio / (1 + shareRatio)) * 100,
+    (1 / shareRatio - 1) * 100,
     changeBasisPoints / 100,
     instalments?.length,
   ].map(Math.abs);

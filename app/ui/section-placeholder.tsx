@@ -1,10 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { Button } from '../../ui/button';
-import { Column } from '../../ui/layout';
-import { Text } from '../../ui/text';
-import { useColors } from '../../ui/theme';
+import { Button } from './button';
+import { Column } from './layout';
+import { Text } from './text';
+import { useColors } from './theme';
 
 interface SectionPlaceholderProps {
   /** Without a message, the section is loading. */
