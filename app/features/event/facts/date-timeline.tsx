@@ -1,8 +1,10 @@
 import type { IsoDate } from '@egx/rules/market-time';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useHasLargeText, useIsNarrowWindow } from '../../../ui/font-scale';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
+import { SPACING } from '../../../ui/theme';
 import { getStepState, HorizontalStep, VerticalStep } from '../../../ui/timeline';
 import { useToday } from '../../../ui/today';
 import { useDateFormatter } from '../../../ui/use-date-formatter';
@@ -28,7 +30,7 @@ export function DateTimeline({
       isFirst={index === 0}
       isLast={index === milestones.length - 1}
     >
-      <SourcedFigure fact={{ [factName]: date }}>
+      <SourcedFigure fact={{ [factName]: date }} style={!isVertical && styles.centered}>
         <Text variant="caption" color="muted">
           {label}
         </Text>
@@ -39,9 +41,7 @@ export function DateTimeline({
     </Step>
   ));
   if (isVertical) return <Column>{steps}</Column>;
-  return (
-    <Row gap="sm" align="flex-start">
-      {steps}
-    </Row>
-  );
+  return <Row align="flex-start">{steps}</Row>;
 }
+
+const styles = StyleSheet.create({ centered: { alignItems: 'center', paddingHorizontal: SPACING.xs } });
