@@ -1,11 +1,13 @@
 import {
   makeOperation,
   mapExchange,
+  stringifyDocument,
   type Client,
   type CombinedError,
   type Exchange,
   type Operation,
 } from 'urql';
+import { create } from 'zustand';
 import { reportReachability } from '../device/connectivity';
 import { getErrorCode } from './errors';
 
@@ -20,10 +22,17 @@ interface TrackedQuery {
 
 const queriesByClient = new WeakMap<Client, Map<number, TrackedQuery>>();
 
+const TRADING_STATE_FIELDS = /\b(tradingState|marketState)\b/;
+
+/** `hasFailed` is true from a failed request for prices until one succeeds. */
+export const usePriceRequestStatus = create(() => ({ hasFailed: false }));
+
 /** Must follow the cache exchange. urql reports any response that is not GraphQL, such as a 502 page, as a network error. */
 export const reachabilityExchange = mapExchange({
   onResult({ operation, error }) {
     if (operation.kind !== 'subscription') reportReachability(!error?.networkError);
+    if (TRADING_STATE_FIELDS.test(stringifyDocument(operation.query)))
+      usePriceRequestStatus.setState({ hasFailed: error !== undefined });
   },
 });
 

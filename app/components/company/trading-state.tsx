@@ -4,6 +4,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { graphql } from '../../api/graphql';
+import { usePriceRequestStatus } from '../../api/offline-exchanges';
 import { useIsOffline } from '../../device/connectivity';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -31,8 +32,9 @@ export function TradingStateLabel({ state }: { state: TradingState | null }): Re
   const { t } = useLingui();
   const colors = useColors();
   const isOffline = useIsOffline();
-  const appearance = state && APPEARANCES[state];
-  // A saved "Market open" or "Market closed" may no longer be true.
+  const { hasFailed } = usePriceRequestStatus();
+  // A saved "Market open" or "Market closed" may no longer be true. Offline, the banner says so.
+  const appearance = state && APPEARANCES[hasFailed && !isInactive(state) ? 'outdated' : state];
   if (!appearance || (isOffline && !isInactive(state))) return null;
   return (
     <Row gap="xs" style={styles.label}>

@@ -7,14 +7,16 @@ import { graphql } from '../../api/graphql';
 import { useIsScreenVisible } from '../../api/polling';
 import { QueryFallback } from '../../api/query-fallback';
 import { EditEventButton } from '../../components/editing/edit-buttons';
+import { EventCardFragment } from '../../components/event/event-card';
 import { useLanguage } from '../../i18n/language';
 import { requestOfflineSync } from '../../stores/offline-sync-requests';
 import { markEventsRead } from '../../stores/read-events';
+import { getFreshData } from '../../stores/saved-result';
 import { EmptyState } from '../../ui/empty-state';
 import { BackHeader } from '../../ui/header';
 import { Screen } from '../../ui/screen';
 import { EventDetail, EventDetailFragment } from './event-detail';
-import { useSavedEventDetail } from './event-store';
+import { invalidateManifest, saveOpenedEvent, useSavedEventDetail } from './event-store';
 import { ShareButton } from './share-button';
 
 const EventQuery = graphql(
@@ -23,9 +25,13 @@ const EventQuery = graphql(
       event(id: $id) {
         ...EventDetail
       }
+      card: event(id: $id) {
+        kind
+        ...EventCard
+      }
     }
   `,
-  [EventDetailFragment],
+  [EventDetailFragment, EventCardFragment],
 );
 
 export function EventScreen(): ReactNode {
@@ -42,9 +48,19 @@ export function EventScreen(): ReactNode {
   const isMissing = result.data?.event === null && !result.error;
   const event = isMissing ? null : (result.data?.event ?? savedEvent);
 
-  // The sync evicts a withdrawn event from the lists below this screen.
+  const freshData = getFreshData(result);
   useEffect(() => {
-    if (isMissing) requestOfflineSync();
+    if (!freshData?.card || !freshData.event) return;
+    saveOpenedEvent(freshData.card, freshData.event).catch((error: unknown) =>
+      console.warn('saveOpenedEvent failed', error),
+    );
+  }, [freshData]);
+
+  // The sync evicts a withdrawn event from the saved events, and from the lists below this screen.
+  useEffect(() => {
+    if (!isMissing) return;
+    invalidateManifest();
+    requestOfflineSync();
   }, [isMissing]);
 
   useEffect(() => {

@@ -1,6 +1,8 @@
 import { DAY_MS, HOUR_MS, SECOND_MS } from '@egx/rules/durations';
 import { debounce, isEqual } from 'es-toolkit';
 import { CombinedError, type AnyVariables, type Client } from 'urql';
+import { create } from 'zustand';
+import { refetchActiveQueries } from '../../api/offline-exchanges';
 import { fetchQuery } from '../../api/requests';
 import { startSyncTask } from '../../api/sync-task';
 import { getPastEntriesVariables, savedPastEntries } from '../../components/calendar/calendar-query';
@@ -15,12 +17,16 @@ import { usePreferences } from '../../stores/preferences';
 import { saveResult, type SavedResult } from '../../stores/saved-result';
 import { onSignOut } from '../../stores/session-store';
 import { useWatchlist } from '../../stores/watchlist-store';
+import { removePersonalEvents } from '../event/event-store';
 import { useChartStore } from '../stock/saved-stock';
-import { removePersonalEvents, syncEvents, type QueryFetcher, type SyncScope } from './sync-events';
+import { syncEvents, type QueryFetcher, type SyncScope } from './sync-events';
 import { syncStocks } from './sync-stocks';
 
 /** Merges a series of watchlist edits into one run. */
 const EDIT_DEBOUNCE_MS = 2 * SECOND_MS;
+
+/** `hasServerError` is true from a run that the API answered with an error until a run succeeds. */
+export const useSyncStatus = create(() => ({ hasServerError: false }));
 
 let stopActiveSync: (() => void) | undefined;
 
@@ -46,10 +52,21 @@ export function startOfflineSync(client: Client): () => void {
   };
   const task = startSyncTask(async () => {
     scope = getSyncScope();
-    // A failure waits for the next resume. Timed retries would repeat a download for as long as storage is full.
-    await downloadChanges(fetchData, scope).catch((error: unknown) => {
-      if (!isStopped && !(error instanceof CombinedError)) console.warn('The offline sync failed', error);
-    });
+    try {
+      await downloadChanges(fetchData, scope);
+      if (useSyncStatus.getState().hasServerError) refetchActiveQueries(client);
+      useSyncStatus.setState({ hasServerError: false });
+    } catch (error) {
+      if (isStopped) return;
+      if (!(error instanceof CombinedError)) {
+        // It waits for the next resume. Timed retries would repeat a download for as long as storage is full.
+        console.warn('The offline sync failed', error);
+      } else if (!error.networkError) {
+        useSyncStatus.setState({ hasServerError: true });
+        // The task retries, because no reconnection signals the end of this failure.
+        throw error;
+      }
+    }
   });
   const checkScope = debounce(() => {
     if (!isEqual(scope, getSyncScope())) task.requestRun();

@@ -1,10 +1,12 @@
+import { MINUTE_MS } from '@egx/rules/durations';
 import { screen } from '@testing-library/react-native';
 import { confirmSignOut } from '../support/account';
-import { pressButton, pressControl, queryEventCards } from '../support/actions';
+import { advanceTime, pressButton, pressControl, queryEventCards } from '../support/actions';
 import { interceptOperation, serverData, setOnline, stallRequest } from '../support/api';
 import { renderRoute, restartApp, seedSession, seedWatchlist } from '../support/app';
 import { createCalendarEntry } from '../support/calendar';
 import { createCompany, createQuote, createStockEvent } from '../support/records';
+import { createErrorBody } from '../support/session';
 import { readStoredText } from '../support/storage';
 
 const company = createCompany('COMI', { quote: createQuote(84.67) });
@@ -93,6 +95,45 @@ it('opening a hidden event removes its card from the feed', async () => {
   await pressButton(highEvent.titleEn);
   await pressButton('Go to the feed');
   expectOnlyEvent(ordinaryEvent);
+});
+
+it('an event that was read from its stock page after the last sync opens offline', async () => {
+  seedWatchlist(['COMI']);
+  await renderRoute('/watchlist');
+  const newEvent = createStockEvent('COMI', { companies: [company], titleEn: 'CIB opens a branch' });
+  serverData.events = [newEvent, ...serverData.events];
+  await pressButton('COMI');
+  await pressButton(newEvent.titleEn);
+
+  await setOnline(false);
+  await restartApp('/stock/COMI');
+  await pressButton(newEvent.titleEn);
+  expect(screen.getByRole('heading', { name: newEvent.titleEn })).toBeOnTheScreen();
+});
+
+describe('after four days in which the API answers only errors', () => {
+  beforeEach(async () => {
+    await renderRoute('/stock/COMI');
+    interceptOperation('*', () => Response.json(createErrorBody('INTERNAL')), Infinity);
+    jest.setSystemTime(new Date('2026-06-22T12:00:00+03:00'));
+    await restartApp('/stock/COMI');
+  });
+
+  it('the saved price has a warning in place of the market state', () => {
+    expect(screen.getByText('EGP 84.67')).toBeOnTheScreen();
+    expect(screen.getByText('Price updates interrupted')).toBeOnTheScreen();
+    expect(screen.queryByText(/Market (open|closed)/)).toBeNull();
+  });
+
+  it('the banner has the time of the last update', () => {
+    expect(screen.getByText('Service problem, last updated 18 June, 12:00 PM')).toBeOnTheScreen();
+  });
+
+  it('the warnings end within a minute after the API recovers', async () => {
+    interceptOperation('*', (respond) => respond(), Infinity);
+    await advanceTime(MINUTE_MS);
+    expect(screen.queryByText(/Service problem|Price updates interrupted/)).toBeNull();
+  });
 });
 
 describe('with a followed stock', () => {

@@ -1,8 +1,8 @@
-import { useEventStore } from '@egx/app/features/event/event-store';
-import { removePersonalEvents, syncEvents } from '@egx/app/features/offline/sync-events';
+import { removePersonalEvents, saveOpenedEvent, useEventStore } from '@egx/app/features/event/event-store';
+import { syncEvents } from '@egx/app/features/offline/sync-events';
 import { clearCacheStore } from '@egx/app/stores/cache-store';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { range, sumBy } from 'es-toolkit';
+import { difference, range, sumBy } from 'es-toolkit';
 import { createEvent } from '../../support/events';
 
 beforeEach(async () => {
@@ -19,17 +19,17 @@ function createEntries(count) {
 }
 
 /** Syncs against a stub API that lists `entries`, and returns the ids of the downloaded events. */
-async function syncEntries(entries, { summaryAr = 'ملخص', maxDownloadCount = Infinity } = {}) {
+async function syncEntries(entries, { summaryAr = 'ملخص', maxDownloadCount = Infinity, withdrawnIds = [] } = {}) {
   const digest = JSON.stringify(entries);
   const downloadedIds = [];
   async function fetchData(query, { ids, knownDigest }) {
     const operationName = query.definitions[0].name.value;
     if (operationName === 'EventManifest')
       return { eventManifest: digest === knownDigest ? null : { digest, entries } };
-    if (operationName === 'PublishedEvents') return { events: [] };
+    if (operationName === 'PublishedEvents') return { events: difference(ids, withdrawnIds).map((id) => ({ id })) };
     if (downloadedIds.length >= maxDownloadCount) throw new Error('Network request failed');
     downloadedIds.push(...ids);
-    return { cards: ids.map((id) => createEvent({ id })), details: ids.map((id) => ({ id, summaryAr })) };
+    return { cards: ids.map((id) => createEvent({ id })), details: ids.map((id) => ({ id, summaryAr, passages: [] })) };
   }
   await syncEvents(fetchData, { minImportance: 2, companyIds: [] });
   return downloadedIds;
@@ -90,4 +90,47 @@ it('erases the old detail of an edited event whose new detail is too large to sa
   await syncEntries([createEntry('edited')]);
   await syncEntries([createEntry('edited', { revision: 'second' })], { summaryAr: 'س'.repeat(1_100_000) });
   expect(await AsyncStorage.getAllKeys()).toEqual(['cache/events']);
+});
+
+describe('an opened event that the manifest does not list', () => {
+  function openEvent(id) {
+    return saveOpenedEvent(createEvent({ id }), { id, summaryAr: 'ملخص', passages: [] });
+  }
+
+  beforeEach(async () => {
+    jest.useFakeTimers({ now: new Date('2026-06-18T09:00:00Z') });
+    await openEvent('opened-event');
+  });
+  afterEach(() => jest.useRealTimers());
+
+  it('stays saved without a download', async () => {
+    expect(await syncEntries([])).toEqual([]);
+    expect(await AsyncStorage.getAllKeys()).toContain('cache/event/opened-event');
+  });
+
+  it('is downloaded again on the next day', async () => {
+    jest.setSystemTime(new Date('2026-06-19T09:00:00Z'));
+    expect(await syncEntries([])).toEqual(['opened-event']);
+  });
+
+  it('is erased when it is withdrawn', async () => {
+    await syncEntries([], { withdrawnIds: ['opened-event'] });
+    expect(String(await readStorage())).not.toContain('opened-event');
+  });
+
+  it('is erased at sign-out', async () => {
+    await removePersonalEvents();
+    expect(String(await readStorage())).not.toContain('opened-event');
+  });
+
+  it('is erased after 50 others were opened', async () => {
+    for (const index of range(50)) await openEvent(`later-${index}`);
+    await syncEntries([]);
+    expect(String(await readStorage())).not.toContain('opened-event');
+  });
+
+  it('is kept when it is opened during a sync', async () => {
+    await Promise.all([syncEntries(createEntries(25)), openEvent('concurrent-event')]);
+    expect(useEventStore.getState().events).toHaveLength(27);
+  });
 });
