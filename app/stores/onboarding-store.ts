@@ -1,6 +1,6 @@
 import { createPersistedStore } from '../device/persisted-store';
 
-type OnboardingStep = 'language' | 'notice' | 'stocks' | 'done';
+export type OnboardingStep = 'language' | 'notice' | 'stocks' | 'done';
 
 export const useOnboarding = createPersistedStore<{ step: OnboardingStep }>({
   name: 'onboarding',
