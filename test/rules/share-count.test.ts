@@ -1,4 +1,5 @@
 import { parseShareCount } from '@egx/rules/share-count';
+import { createTypedNumberSchema } from '@egx/rules/typed-input';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
@@ -8,13 +9,28 @@ test.each([
   ['۱۲۰۰', 1200],
   ['\u200f 1 500 ', 1500],
   ['١،٥٠٠', 1500],
+  ['1.500.000', 1_500_000],
+  ['١٫٥٠٠٫٠٠٠', 1_500_000],
+  ["1'500", 1500],
   ['', 0],
 ])('parses %j', (text, expected) => {
   expect(parseShareCount(text)).toBe(expected);
 });
 
-test.each(['1.5', '1.500', '١٫٥', '1,5', '-3', '1e3', 'ten', '10000000000'])('rejects %j', (text) => {
-  expect(parseShareCount(text)).toBeNull();
+test.each(['1.5', '1.500', '1,500.000', '1.50.000', '١٫٥', '1,5', '-3', '1e3', 'ten', '10000000000'])(
+  'rejects %j',
+  (text) => {
+    expect(parseShareCount(text)).toBeNull();
+  },
+);
+
+test('parses any count of a million or more with points as separators', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 1_000_000 }), (count) => {
+      expect(parseShareCount(count.toLocaleString('de-DE'))).toBe(count);
+    }),
+    { seed: 4 },
+  );
 });
 
 test('parses any count as Intl formats it', () => {
@@ -24,4 +40,8 @@ test('parses any count as Intl formats it', () => {
     }),
     { seed: 4 },
   );
+});
+
+test.each(['1.500.000', '1,500,000'])("an editor's number field also accepts %j", (text) => {
+  expect(createTypedNumberSchema('invalid').validateSync(text)).toBe(1_500_000);
 });

@@ -3,7 +3,14 @@ import { chunk, difference, intersection, keyBy } from 'es-toolkit';
 import type { AnyVariables, DocumentInput } from 'urql';
 import { graphql, type ResultOf } from '../../api/graphql';
 import { getLanguage } from '../../i18n/language';
-import { getUnlistedEntry, OfflineEventsQuery, removeEvents, removeUnusedDetails, saveEvents, useEventStore } from '../event/event-store';
+import {
+  getUnlistedEntry,
+  OfflineEventsQuery,
+  removeEvents,
+  removeUnusedDetails,
+  saveEvents,
+  useEventStore,
+} from '../event/event-store';
 
 /** Small enough to finish on a weak connection. Each batch is saved, so an interrupted download resumes. */
 const BATCH_SIZE = 20;
@@ -52,7 +59,10 @@ export async function syncEvents(fetchData: QueryFetcher, scope: SyncScope): Pro
   }
 
   const openedIds = await removeUnlistedEvents(fetchData, eventManifest.entries);
-  const entries = [...eventManifest.entries, ...openedIds.map((eventId) => ({ eventId, ...getUnlistedEntry() }))];
+  const entries = [
+    ...eventManifest.entries,
+    ...openedIds.map((eventId) => ({ eventId, ...getUnlistedEntry() })),
+  ];
   updatePersonalFlags(entries);
   const savedEventsById = keyBy(useEventStore.getState().events, ({ card }) => card.id);
   const changedEntries = entries.filter(

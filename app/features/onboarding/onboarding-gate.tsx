@@ -40,7 +40,11 @@ function DoubleTapGuard({ children }: PropsWithChildren): ReactNode {
     const timer = setTimeout(() => setAcceptsTouches(true), TOUCH_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
-  return <View collapsable={false} style={[styles.step, !acceptsTouches && styles.inert]}>{children}</View>;
+  return (
+    <View collapsable={false} style={[styles.step, !acceptsTouches && styles.inert]}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

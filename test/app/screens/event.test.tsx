@@ -1,7 +1,14 @@
 import { useOnboarding } from '@egx/app/stores/onboarding-store';
 import { SECOND_MS } from '@egx/rules/durations';
 import { screen, within } from '@testing-library/react-native';
-import { advanceTime, fillField, pressButton, pressControl, pressElement, queryEventCards } from '../support/actions';
+import {
+  advanceTime,
+  fillField,
+  pressButton,
+  pressControl,
+  pressElement,
+  queryEventCards,
+} from '../support/actions';
 import { api, createApiError, serverData } from '../support/api';
 import { renderRoute, seedSession } from '../support/app';
 import { createCompany, createQuote, createStockEvent } from '../support/records';
@@ -75,15 +82,18 @@ it('a link to an unknown event leads back to the feed', async () => {
 it.each([
   ['language', 'Continue', 'I understand', 'notice'],
   ['notice', 'I understand', 'Skip for now', 'stocks'],
-])('a double tap in the %s step of onboarding advances one step', async (step, label, nextLabel, expectedStep) => {
-  useOnboarding.setState({ step });
-  await renderRoute(EVENT_PATH);
-  await advanceTime(SECOND_MS);
-  await pressButton(label);
-  await advanceTime(300);
-  await pressButton(nextLabel);
-  expect(useOnboarding.getState().step).toBe(expectedStep);
-});
+])(
+  'a double tap in the %s step of onboarding advances one step',
+  async (step, label, nextLabel, expectedStep) => {
+    useOnboarding.setState({ step });
+    await renderRoute(EVENT_PATH);
+    await advanceTime(SECOND_MS);
+    await pressButton(label);
+    await advanceTime(300);
+    await pressButton(nextLabel);
+    expect(useOnboarding.getState().step).toBe(expectedStep);
+  },
+);
 
 it('a link opens its event only after onboarding', async () => {
   useOnboarding.setState({ step: 'language' });

@@ -19,17 +19,24 @@ function createEntries(count) {
 }
 
 /** Syncs against a stub API that lists `entries`, and returns the ids of the downloaded events. */
-async function syncEntries(entries, { summaryAr = 'ملخص', maxDownloadCount = Infinity, withdrawnIds = [] } = {}) {
+async function syncEntries(
+  entries,
+  { summaryAr = 'ملخص', maxDownloadCount = Infinity, withdrawnIds = [] } = {},
+) {
   const digest = JSON.stringify(entries);
   const downloadedIds = [];
   async function fetchData(query, { ids, knownDigest }) {
     const operationName = query.definitions[0].name.value;
     if (operationName === 'EventManifest')
       return { eventManifest: digest === knownDigest ? null : { digest, entries } };
-    if (operationName === 'PublishedEvents') return { events: difference(ids, withdrawnIds).map((id) => ({ id })) };
+    if (operationName === 'PublishedEvents')
+      return { events: difference(ids, withdrawnIds).map((id) => ({ id })) };
     if (downloadedIds.length >= maxDownloadCount) throw new Error('Network request failed');
     downloadedIds.push(...ids);
-    return { cards: ids.map((id) => createEvent({ id })), details: ids.map((id) => ({ id, summaryAr, passages: [] })) };
+    return {
+      cards: ids.map((id) => createEvent({ id })),
+      details: ids.map((id) => ({ id, summaryAr, passages: [] })),
+    };
   }
   await syncEvents(fetchData, { minImportance: 2, companyIds: [] });
   return downloadedIds;
