@@ -34,7 +34,7 @@ const LAYERS_BY_DIRECTORY = {
   ],
   'app/features': [
     ['shell'],
-    ['settings', 'onboarding', 'feed'],
+    ['settings', 'onboarding', 'feed', 'market'],
     ['review', 'account', 'offline'],
     ['search', 'alerts', 'watchlist', 'stock', 'calendar', 'pick-stocks', 'ads'],
     ['event'],

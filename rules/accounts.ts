@@ -97,5 +97,7 @@ export const userSettingsSchema = object({
     .matches(/^[A-Za-z][\w/+-]{0,63}$/, 'time_zone_invalid'),
   rateAlerts: boolean().required(),
   cutOffReminders: boolean().required(),
+  briefingAlerts: boolean().required(),
+  largeMoveAlerts: boolean().required(),
 });
 export type UserSettings = InferType<typeof userSettingsSchema>;

@@ -6,6 +6,7 @@ export type DevicePlatform = (typeof DEVICE_PLATFORMS)[number];
 /**
  * `update` replaces an alert whose facts have changed.
  * `results_reversal` replaces an `event` alert whose standalone results the consolidated ones contradict.
+ * `briefing` is the summary before the open. It and `large_move` have no event, and the inbox does not list them.
  * `held_event` tells editors that an important event waits for them.
  */
 export const ALERT_KINDS = [
@@ -13,6 +14,8 @@ export const ALERT_KINDS = [
   'update',
   'results_reversal',
   'cut_off_reminder',
+  'briefing',
+  'large_move',
   'held_event',
   'test',
 ] as const;
@@ -36,6 +39,8 @@ export interface PushData {
   kind: string;
   /** The event that a tap opens. */
   eventId?: string;
+  /** The stock that a tap opens. */
+  companyId?: string;
 }
 
 export interface PushNotification {
@@ -46,7 +51,9 @@ export interface PushNotification {
   data: PushData;
 }
 
-const pushDataSchema = object({ kind: string().required(), eventId: string().uuid() }).required().strict();
+const pushDataSchema = object({ kind: string().required(), eventId: string().uuid(), companyId: string() })
+  .required()
+  .strict();
 
 /** Returns null for data that did not come from this server. */
 export function parsePushData(data: unknown): PushData | null {

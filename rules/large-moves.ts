@@ -44,9 +44,12 @@ export function describeMove(
 /** `Volume 3.2× usual · Sector −1.2% · EGX30 +0.4%`. Empty when none of them is known. */
 export function describeMoveContext(move: MoveFigures, language: Language): string {
   const { volumeRatio, sectorChangePct, indexChangePct } = move;
-  const ratio = volumeRatio && formatVolumeRatio(volumeRatio);
   return compact([
-    ratio && { ar: `التداول ${ratio} المعتاد`, en: `Volume ${ratio} usual` }[language],
+    volumeRatio !== null &&
+      {
+        ar: `التداول ${formatPercent(volumeRatio * 100, 0)} من المعتاد`,
+        en: `Volume ${formatVolumeRatio(volumeRatio)} usual`,
+      }[language],
     sectorChangePct !== null &&
       `${{ ar: 'القطاع', en: 'Sector' }[language]}\u00a0${formatSignedPercent(sectorChangePct, 1)}`,
     indexChangePct !== null && `${isolateLtr('EGX30')}\u00a0${formatSignedPercent(indexChangePct, 1)}`,

@@ -98,6 +98,6 @@ function moveItem(
   return otherItems.flatMap((item) => (item.companyId === afterCompanyId ? [item, target] : [item]));
 }
 
-function getLaterTimestamp(first: string, second: string): string {
+export function getLaterTimestamp(first: string, second: string): string {
   return Date.parse(second) > Date.parse(first) ? second : first;
 }

@@ -63,9 +63,11 @@ type Alert {
 }
 
 enum AlertKind {
+  briefing
   cut_off_reminder
   event
   held_event
+  large_move
   results_reversal
   test
   update
@@ -1545,10 +1547,12 @@ An omitted field keeps its value. Null for both `quietStart` and `quietEnd` turn
 """
 input SettingsInput {
   alertThreshold: Int
+  briefingAlerts: Boolean
   cutOffReminders: Boolean
 
   """The language of mail, and of this sign-in's device."""
   lang: Language
+  largeMoveAlerts: Boolean
   quietEnd: String
   quietStart: String
   rateAlerts: Boolean
@@ -1795,6 +1799,7 @@ type UnreadEntry {
 type User {
   """The lowest importance that alerts: 4 or 5."""
   alertThreshold: Int!
+  briefingAlerts: Boolean!
   cutOffReminders: Boolean!
   email: String!
   id: ID!
@@ -1802,6 +1807,7 @@ type User {
   """Alerts of published events and calendar entries, newest first."""
   inbox(after: String, first: Int! = 20): AlertPage!
   lang: Language!
+  largeMoveAlerts: Boolean!
 
   """
   HH:mm in `timeZone`. Earlier than `quietStart` if the range crosses midnight.

@@ -7,6 +7,8 @@ import { reminderQueue } from './alerts/reminders';
 import { startResending } from './alerts/resending';
 import { createHttpServer, startListening } from './api/transport/http';
 import { createMetricsServer, measurePushes } from './api/transport/metrics';
+import { morningAlertQueue } from './briefing/morning-alert';
+import { moveAlertQueue } from './briefing/move-alerts';
 import { seedBundledEntries } from './calendar/bundled-entries';
 import type { Config } from './config';
 import { seedBundledCompanies } from './market/companies';
@@ -34,6 +36,8 @@ const QUEUES = [
   fanOutQueue,
   ...DELIVERY_QUEUES,
   reminderQueue,
+  morningAlertQueue,
+  moveAlertQueue,
   accountCleanupQueue,
   retentionQueue,
 ];

@@ -21,12 +21,13 @@ export interface EventPages<Data> {
 /**
  * Pages through a query of one `EventPage` field. The query must take the cursor as `$after`.
  * With `isPreloaded`, another query puts the first page in the cache.
+ * With `keepsPagesOnResume`, the caller announces new items instead of having the first page reloaded.
  */
 export function useEventPages<Data, Variables extends AnyVariables & { after?: string | null }>(
   query: DocumentInput<Data, Variables>,
   variables: Variables,
   getNextCursor: (data: Data) => string | null,
-  { isPreloaded = false } = {},
+  { isPreloaded = false, keepsPagesOnResume = false } = {},
 ): EventPages<Data> {
   const client = useClient();
   const [result, executeQuery] = useQuery<Data>({
@@ -44,7 +45,8 @@ export function useEventPages<Data, Variables extends AnyVariables & { after?: s
 
   useResumeEffect(() => {
     // A new first page drops the later pages, and with them the scroll position.
-    if (!result.data || pagedOperationKey.current !== result.operation?.key) reexecuteQuery();
+    const keepsPages = keepsPagesOnResume || pagedOperationKey.current === result.operation?.key;
+    if (!result.data || !keepsPages) reexecuteQuery();
     else if (getNextPageStatus() === 'failed') void loadNextPage();
   });
 

@@ -16,6 +16,8 @@ const ViewerFragment = graphql(`
     quietEnd
     rateAlerts
     cutOffReminders
+    briefingAlerts
+    largeMoveAlerts
   }
 `);
 

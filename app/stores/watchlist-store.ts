@@ -9,6 +9,7 @@ import {
 } from '@egx/rules/watchlist';
 import { isEqual } from 'es-toolkit';
 import { createPersistedStore } from '../device/persisted-store';
+import { toServerTime } from './server-clock';
 import { onSignOut } from './session-store';
 
 /** The edits that the server has not acknowledged, oldest first. */
@@ -85,7 +86,7 @@ export function setShareCount(
 export function addWatchItem(companyId: string): boolean {
   if (useWatchlist.getState().items.some((item) => item.companyId === companyId)) return true;
   setShareCount(companyId, undefined);
-  const lastReadAt = new Date().toISOString();
+  const lastReadAt = new Date(toServerTime(Date.now())).toISOString();
   return commitEdit({ type: 'add', companyId, isOwned: false, alertLevel: DEFAULT_ALERT_LEVEL, lastReadAt });
 }
 
@@ -115,8 +116,21 @@ export function setAlertLevel(companyId: string, alertLevel: AlertLevel): void {
   commitEdit({ type: 'set_alert_level', companyId, alertLevel });
 }
 
-export function markRead(companyId: string, lastReadAt = new Date().toISOString()): void {
+/** `lastReadAt` must come from the server: a phone's clock that runs ahead would hide news. */
+export function markRead(companyId: string, lastReadAt: string): void {
   commitEdit({ type: 'mark_read', companyId, lastReadAt });
+}
+
+/** Moves back the markers that the phone's clock has put after `serverTime`. The server never stores such a one. */
+export function correctReadMarkers(serverTime: string): void {
+  const serverTimeMs = Date.parse(serverTime);
+  const { items } = useWatchlist.getState();
+  const correctedItems = items.map((item) => {
+    const markerMs = Date.parse(item.lastReadAt);
+    if (markerMs <= serverTimeMs) return item;
+    return { ...item, lastReadAt: new Date(Math.min(toServerTime(markerMs), serverTimeMs)).toISOString() };
+  });
+  if (!isEqual(correctedItems, items)) useWatchlist.setState({ items: correctedItems });
 }
 
 /** Applies and queues `edit` in one write. Returns false if the limit refuses it. */

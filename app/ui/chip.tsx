@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { Icon, type IconSource } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
 import { createThemedStyles, RADIUS, SPACING } from './theme';
@@ -7,15 +8,23 @@ import { Touchable } from './touchable';
 
 interface ChipProps {
   label: string;
-  role: 'radio' | 'checkbox';
+  /** A `button` opens a choice, and is selected while one is made. */
+  role: 'radio' | 'checkbox' | 'button';
+  /** Follows the label. */
+  icon?: IconSource;
   isSelected: boolean;
   onPress: () => void;
 }
 
-export function Chip({ label, role, isSelected, onPress }: ChipProps): ReactNode {
+export function Chip({ label, role, icon, isSelected, onPress }: ChipProps): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable role={role} aria-checked={isSelected} onPress={onPress} style={styles.target}>
+    <Touchable
+      role={role}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      onPress={onPress}
+      style={styles.target}
+    >
       <View style={[styles.chip, isSelected && styles.selected]}>
         <Text
           variant={isSelected ? 'labelStrong' : 'label'}
@@ -24,6 +33,7 @@ export function Chip({ label, role, isSelected, onPress }: ChipProps): ReactNode
         >
           {label}
         </Text>
+        {icon && <Icon source={icon} size={14} color={isSelected ? 'onBrand' : 'muted'} />}
       </View>
     </Touchable>
   );
@@ -80,7 +90,11 @@ const useStyles = createThemedStyles((colors) => ({
   barContent: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
   target: { maxWidth: '100%' },
   chip: {
-    paddingHorizontal: SPACING.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md + SPACING.xxs,
     paddingVertical: 6,
     borderWidth: 1,
     borderColor: colors.border,

@@ -1,7 +1,7 @@
 import { PixelRatio, useWindowDimensions } from 'react-native';
 import { MAX_FONT_SCALE } from './theme';
 
-const LARGE_TEXT_FONT_SCALE = 1.3;
+export const LARGE_TEXT_FONT_SCALE = 1.3;
 const NARROW_WINDOW_WIDTH = 360;
 
 /** Reads the system's text size without subscribing to it, for components that a list renders by the hundred. */

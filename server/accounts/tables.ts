@@ -15,6 +15,8 @@ interface UserTable {
   timeZone: Generated<string>;
   rateAlerts: Generated<boolean>;
   cutOffReminders: Generated<boolean>;
+  briefingAlerts: Generated<boolean>;
+  largeMoveAlerts: Generated<boolean>;
   createdAt: Date;
 }
 

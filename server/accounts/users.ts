@@ -24,10 +24,21 @@ export function lockUser(transaction: Transaction, userId: number): Promise<User
 }
 
 export function getUserSettings(user: UserRow): UserSettings {
-  const { lang, alertThreshold, timeZone, rateAlerts, cutOffReminders } = user;
+  const { lang, alertThreshold, timeZone, rateAlerts, cutOffReminders, briefingAlerts, largeMoveAlerts } =
+    user;
   const quietStart = removeSeconds(user.quietStart);
   const quietEnd = removeSeconds(user.quietEnd);
-  return { lang, alertThreshold, quietStart, quietEnd, timeZone, rateAlerts, cutOffReminders };
+  return {
+    lang,
+    alertThreshold,
+    quietStart,
+    quietEnd,
+    timeZone,
+    rateAlerts,
+    cutOffReminders,
+    briefingAlerts,
+    largeMoveAlerts,
+  };
 }
 
 /** A setting that is undefined in `changes` keeps its value. */

@@ -5,6 +5,7 @@ import type { JobQueue, Queue } from '../platform/jobs/queue';
 import type { Runtime } from '../runtime';
 import { abandonBatch, listRecipients, saveResults, type BatchKey } from './batches';
 import { deleteUnregisteredDevices } from './devices';
+import { addWatchedLines } from './lines';
 import { saveMissedAlerts } from './missed-alerts';
 import { composeNotifications } from './notifications';
 import { findActiveSender } from './pause';
@@ -91,7 +92,8 @@ async function deliverBatch(runtime: Runtime, platform: DevicePlatform, job: Del
     alert,
     notification: notifications[recipient.lang],
   }));
-  await saveAttempts(runtime, platform, job, await sendPushes(sender, platform, pushes, now));
+  const attempts = await sendPushes(sender, platform, await addWatchedLines(db, pushes), now);
+  await saveAttempts(runtime, platform, job, attempts);
 }
 
 async function saveAttempts(

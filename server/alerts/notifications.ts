@@ -5,9 +5,11 @@ import { listCompanies } from '../model/company';
 import type { Runtime } from '../runtime';
 import { getPushId } from './alerts';
 import {
+  BRIEFING_TEXT,
   composeEventPushText,
   composeHeldEventPushText,
   formatPushText,
+  LARGE_MOVE_TEXT,
   REVERSAL_NOTE,
   TEST_ALERT_TEXT,
   type PushText,
@@ -24,6 +26,8 @@ const TEXT_LOADERS: Record<AlertKind, TextLoader> = {
   results_reversal: (runtime, alert) => loadEventText(runtime, alert, REVERSAL_NOTE),
   held_event: loadHeldEventText,
   cut_off_reminder: loadReminderText,
+  briefing: () => Promise.resolve(BRIEFING_TEXT),
+  large_move: () => Promise.resolve(LARGE_MOVE_TEXT),
   test: () => Promise.resolve(TEST_ALERT_TEXT),
 };
 

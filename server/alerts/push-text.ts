@@ -39,6 +39,16 @@ const HELD_EVENT_TITLE: Localized = {
 
 const MISSED_ALERTS_LABEL: Localized = { ar: 'تنبيهات أخرى في التطبيق', en: 'More alerts in the app' };
 
+// `addWatchedLines` gives these two their bodies.
+export const BRIEFING_TEXT: Localized<PushText> = {
+  ar: { title: 'أسهمك قبل الجلسة', body: '' },
+  en: { title: 'Your stocks before the open', body: '' },
+};
+export const LARGE_MOVE_TEXT: Localized<PushText> = {
+  ar: { title: 'حركة كبيرة · السعر متأخر 15 دقيقة', body: '' },
+  en: { title: 'Large move · price delayed 15 min', body: '' },
+};
+
 export const TEST_ALERT_TEXT: Localized<PushText> = {
   ar: { title: 'تنبيه تجريبي', body: 'التنبيهات تعمل على هذا الهاتف.' },
   en: { title: 'Test alert', body: 'Alerts are working on this phone.' },

@@ -10,6 +10,7 @@ import { waitForTimeout } from '../platform/timers';
 import type { Runtime } from '../runtime';
 import { getPushId } from './alerts';
 import { deleteUnregisteredDevices } from './devices';
+import { addWatchedLines } from './lines';
 import { claimDueDevices, clearMissedAlerts, saveMissedAlerts, type ClaimedDevice } from './missed-alerts';
 import { composeNotifications } from './notifications';
 import { findActiveSender } from './pause';
@@ -85,7 +86,8 @@ async function resendToDevices(
     device,
     alerts: device.unreadAlertIds.flatMap((alertId) => alertsById.get(alertId) ?? []),
   }));
-  const attempts = await sendPushes(sender, platform, compact(resends.map(composePush)), startedAt);
+  const pushes = await addWatchedLines(db, compact(resends.map(composePush)));
+  const attempts = await sendPushes(sender, platform, pushes, startedAt);
 
   const statuses = new Map(attempts.map(({ deviceId, outcome }) => [deviceId, outcome.status]));
   const getStatus = ({ deviceId }: ClaimedDevice): PushOutcome['status'] | undefined =>

@@ -33,6 +33,17 @@ interface AlertTable {
   expiresAt: Date;
 }
 
+/** A line of an alert's body, for the followers of `companyIds`. */
+export interface AlertLine {
+  companyIds: string[];
+  /** The line is sent only while this event is published. */
+  eventId: string | null;
+  /** The line is left out for a user who has read the stock since this time. */
+  newsAt: Date | null;
+  textAr: string;
+  textEn: string;
+}
+
 interface AlertLogTable {
   qualifiedAt: Date;
   userId: number;
@@ -50,6 +61,7 @@ declare module '../platform/db/tables' {
   interface Tables {
     devices: DeviceTable;
     alerts: AlertTable;
+    alertLines: AlertLine & { alertId: number; position: number };
     alertLog: AlertLogTable;
     alertPause: { isPaused: true };
   }

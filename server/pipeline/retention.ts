@@ -77,6 +77,9 @@ async function deleteAlertLog(db: Database, cutoff: Date): Promise<void> {
     .where('expiresAt', '<', cutoff)
     .where('id', '>=', sql<number>`(select min(alert_id) from alert_log)`)
     .execute();
+  await sql`delete from alert_lines using alerts where alerts.id = alert_id and expires_at < ${cutoff}`.execute(
+    db,
+  );
   // One statement for each alert stays within the statement timeout at any table size.
   for (const { id } of expiredAlerts) await db.deleteFrom('alertLog').where('alertId', '=', id).execute();
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
-import { useColors } from '../../ui/theme';
+import { useColors, type ColorName } from '../../ui/theme';
 import { formatLinePath, getChangeColor, getPreviousClose, plotPrices } from './price-series';
 
 const HEIGHT = 30;
@@ -14,9 +14,22 @@ interface SparklineProps {
 
 /** Starts at the previous close, so that its direction agrees with the change beside it. */
 export function Sparkline({ quote, prices, width }: SparklineProps): ReactNode {
+  return (
+    <TrendLine
+      prices={[getPreviousClose(quote), ...prices]}
+      color={getChangeColor(quote.changePct)}
+      width={width}
+    />
+  );
+}
+
+export function TrendLine({
+  prices,
+  color,
+  width,
+}: Omit<SparklineProps, 'quote'> & { color: ColorName }): ReactNode {
   const colors = useColors();
-  const previousClose = getPreviousClose(quote);
-  const { positions } = plotPrices([previousClose, ...prices], previousClose, {
+  const { positions } = plotPrices(prices, prices[0] ?? 0, {
     width,
     height: HEIGHT,
     padding: 2,
@@ -26,7 +39,7 @@ export function Sparkline({ quote, prices, width }: SparklineProps): ReactNode {
       <Path
         d={formatLinePath(positions)}
         fill="none"
-        stroke={colors[getChangeColor(quote.changePct)]}
+        stroke={colors[color]}
         strokeWidth={1.75}
         strokeLinecap="round"
         strokeLinejoin="round"

@@ -1,4 +1,5 @@
 import { getTicker } from '@egx/rules/format';
+import { computeEntitlement } from '@egx/rules/personal-line/entitlement';
 import { describeHoldingActions } from '@egx/rules/personal-line/holding-line';
 import { describeRateHoldings } from '@egx/rules/personal-line/rate-line';
 import Briefcase from 'lucide-react-native/icons/briefcase-business';
@@ -75,8 +76,14 @@ export const OwnerLineFragment = graphql(
   [OwnerTermsFragment],
 );
 
+interface OwnerLineProps {
+  event: ResultOf<typeof OwnerLineFragment>;
+  /** Leaves out a line that would say only that the user owns the stock. */
+  requiresAmount?: boolean;
+}
+
 /** Relates an event to the user's holdings. Renders nothing when it concerns none of them. */
-export function OwnerLine({ event }: { event: ResultOf<typeof OwnerLineFragment> }): ReactNode {
+export function OwnerLine({ event, requiresAmount = false }: OwnerLineProps): ReactNode {
   const language = useLanguage();
   const today = useToday();
   const hidesAmounts = usePreferences((preferences) => preferences.hidesAmounts);
@@ -103,6 +110,10 @@ export function OwnerLine({ event }: { event: ResultOf<typeof OwnerLineFragment>
     .filter((line) => ownedIds.includes(line.id))
     .map((line) => {
       const holding = { line, ticker: getTicker(line.symbol), shareCount: shareCounts[line.id] };
+      const hasAmount = actions.some(
+        (action) => holding.shareCount && computeEntitlement(action, line, holding.shareCount),
+      );
+      if (requiresAmount && !hasAmount) return null;
       return (
         <Callout
           key={line.id}

@@ -8,6 +8,8 @@ export const KIND_LABELS: Record<AlertKind, MessageDescriptor | null> = {
   update: msg`Update to an earlier alert`,
   results_reversal: msg`Update: the consolidated results differ`,
   cut_off_reminder: msg`Cut-off reminder`,
+  briefing: null,
+  large_move: null,
   held_event: null,
   test: null,
 };

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { Client } from 'urql';
 import { graphql } from '../../api/graphql';
 import { openEvent } from '../../navigation/open-event';
+import { openStock } from '../../navigation/open-stock';
 import { openReviewEvent } from '../../navigation/review-routes';
 import { getViewer } from '../../stores/session-store';
 import { closeSheets } from '../../ui/sheet-queue';
@@ -16,14 +17,16 @@ const MarkEventAlertsReadMutation = graphql(`
   }
 `);
 
-/** Opens the event of a tapped notification on top of the feed. */
-export function openAlert(client: Client, { kind, eventId }: PushData): void {
+/** Opens the event or the stock of a tapped notification on top of the feed. */
+export function openAlert(client: Client, { kind, eventId, companyId }: PushData): void {
   closeSheets();
   // The reminder of a manual calendar entry has no event. The inbox links to the entry.
   if (!eventId && kind === 'cut_off_reminder') router.navigate('/alerts');
-  if (!eventId) return;
+  if (!eventId && !companyId && kind !== 'briefing') return;
   if (router.canDismiss()) router.dismissAll();
   router.navigate('/');
+  if (companyId) openStock(companyId);
+  if (!eventId) return;
   if (kind === 'held_event') openReviewEvent(eventId);
   else openEvent(eventId);
   // After a failure the alert stays unread until the inbox is opened.

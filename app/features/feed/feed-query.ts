@@ -4,7 +4,14 @@ import { AdFragment } from '../ads/ad';
 
 export const FeedQuery = graphql(
   `
-    query Feed($minImportance: Int!, $companyIds: [ID!], $ownedCompanyIds: [ID!], $after: String) {
+    query Feed(
+      $minImportance: Int!
+      $companyIds: [ID!]
+      $ownedCompanyIds: [ID!]
+      $topic: Topic
+      $omitsPaperwork: Boolean
+      $after: String
+    ) {
       filingsBehindSince
       ads {
         ...Ad
@@ -13,6 +20,8 @@ export const FeedQuery = graphql(
         minImportance: $minImportance
         companyIds: $companyIds
         ownedCompanyIds: $ownedCompanyIds
+        topic: $topic
+        omitsPaperwork: $omitsPaperwork
         after: $after
       ) {
         events {

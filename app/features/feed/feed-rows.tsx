@@ -1,3 +1,4 @@
+import { EXPLAINED_IMPORTANCE } from '@egx/rules/events';
 import type { IsoDate } from '@egx/rules/market-time';
 import { groupBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
@@ -5,31 +6,54 @@ import { EventCard } from '../../components/event/event-card';
 import { DayHeading } from '../../ui/day-heading';
 import { FeedAd } from '../ads/feed-ad';
 import type { AdSlot } from '../ads/use-ad-slots';
+import type { FeedCard } from './feed-cards';
 import type { FeedEvent } from './feed-query';
+import { ResultsTable } from './results-table';
 
-type FeedRow =
-  { type: 'heading'; day: IsoDate } | { type: 'event'; event: FeedEvent } | { type: 'ad'; slot: AdSlot };
-
-/** Flattens ranked events into list rows, with a heading before each day. `adSlots` is keyed by event id. */
-export function buildFeedRows(events: FeedEvent[], adSlots: Map<string, AdSlot>): FeedRow[] {
-  return Object.entries(groupBy(events, (event) => event.day)).flatMap(([day, dayEvents]): FeedRow[] => [
-    { type: 'heading', day },
-    ...dayEvents.flatMap((event) => buildEventRows(event, adSlots.get(event.id))),
-  ]);
+interface CardRow extends FeedCard {
+  highlightedIds: string[];
+  /** True while a later page can hold more results of the day. */
+  isPartial: boolean;
 }
 
-function buildEventRows(event: FeedEvent, slot: AdSlot | undefined): FeedRow[] {
-  const eventRow: FeedRow = { type: 'event', event };
-  return slot ? [eventRow, { type: 'ad', slot }] : [eventRow];
+export type FeedRow = { type: 'heading'; day: IsoDate } | CardRow | { type: 'ad'; slot: AdSlot };
+
+interface RowContext {
+  /** By the id of the card that each follows. */
+  adSlots: Map<string, AdSlot>;
+  highlightedIds: string[];
+  /** The last loaded event, unless it ends the feed. */
+  pageEnd: FeedEvent | undefined;
+}
+
+/** Flattens ranked cards into list rows, with a heading before each day. */
+export function buildFeedRows(
+  cards: FeedCard[],
+  { adSlots, highlightedIds, pageEnd }: RowContext,
+): FeedRow[] {
+  return Object.entries(groupBy(cards, (card) => card.day)).flatMap(([day, dayCards]): FeedRow[] => {
+    // Filed results have at least this importance.
+    const isPartial = pageEnd?.day === day && pageEnd.importance >= EXPLAINED_IMPORTANCE;
+    const rows = dayCards.flatMap((card): FeedRow[] => {
+      const cardRow = { ...card, highlightedIds, isPartial };
+      const slot = adSlots.get(card.id);
+      return slot ? [cardRow, { type: 'ad', slot }] : [cardRow];
+    });
+    return [{ type: 'heading', day }, ...rows];
+  });
 }
 
 export function listAdSlots(rows: FeedRow[]): AdSlot[] {
   return rows.flatMap((row) => (row.type === 'ad' ? row.slot : []));
 }
 
+export function listEventIds(rows: FeedRow[]): string[] {
+  return rows.flatMap((row) => ('events' in row ? row.events.map(({ id }) => id) : []));
+}
+
 export function getFeedRowKey(row: FeedRow): string {
   if (row.type === 'ad') return row.slot.key;
-  return row.type === 'heading' ? row.day : row.event.id;
+  return row.type === 'heading' ? row.day : row.id;
 }
 
 export function getFeedRowType(row: FeedRow): string {
@@ -41,7 +65,22 @@ export function renderFeedRow(row: FeedRow): ReactNode {
     case 'heading':
       return <DayHeading day={row.day} />;
     case 'event':
-      return <EventCard event={row.event} sectionDay={row.event.day} />;
+      return (
+        <EventCard
+          event={row.events[0]}
+          sectionDay={row.day}
+          isHighlighted={row.highlightedIds.includes(row.id)}
+        />
+      );
+    case 'results':
+      return (
+        <ResultsTable
+          day={row.day}
+          listedEvents={row.events}
+          highlightedIds={row.highlightedIds}
+          isPartial={row.isPartial}
+        />
+      );
     case 'ad':
       return <FeedAd slot={row.slot} />;
   }

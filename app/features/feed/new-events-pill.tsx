@@ -1,11 +1,9 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useIsFocused } from 'expo-router';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
-import { Animated } from 'react-native';
+import { Animated, View } from 'react-native';
 import { useTransitionValue } from '../../ui/animation';
-import { Icon } from '../../ui/icon';
 import { LiveRegion } from '../../ui/live-region';
 import { Text } from '../../ui/text';
 import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
@@ -27,8 +25,8 @@ export function NewEventsPill({
     <Animated.View style={[styles.container, { opacity }]}>
       <LiveRegion message={isFocused ? label : null}>
         <Touchable style={styles.pill} onPress={onPress}>
-          <Icon source={ArrowUp} size={18} color="onBrand" />
-          <Text variant="labelStrong" color="onBrand">
+          <View style={styles.dot} />
+          <Text variant="labelStrong" color="onInverse">
             {label}
           </Text>
         </Touchable>
@@ -39,13 +37,14 @@ export function NewEventsPill({
 
 const useStyles = createThemedStyles((colors) => ({
   container: { position: 'absolute', top: SPACING.xs, alignSelf: 'center' },
+  dot: { width: 8, height: 8, borderRadius: RADIUS.full, backgroundColor: colors.accent },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.full,
-    backgroundColor: colors.brand,
+    backgroundColor: colors.inverse,
     boxShadow: `0 4px 12px -2px ${colors.scrim}`,
   },
 }));

@@ -30,9 +30,9 @@ export function useFeedEvents(
   }, [criteria, loadedEvents, lastLoadedEvents, savedEvents, offlineEvents]);
 }
 
-/** The order of the server's `feed` field. */
+/** The order of the server's `feed` field. Equal events keep theirs, which the server gave by company size and time. */
 function rankEvents(events: FeedEvent[], { ownedCompanyIds }: FeedCriteria): FeedEvent[] {
   const isOwned = (event: FeedEvent): boolean =>
     event.companies.some(({ id }) => ownedCompanyIds.includes(id));
-  return orderBy(events, ['day', 'importance', isOwned, 'rankedAt'], ['desc', 'desc', 'desc', 'desc']);
+  return orderBy(events, ['day', 'importance', isOwned], ['desc', 'desc', 'desc']);
 }

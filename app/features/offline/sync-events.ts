@@ -1,5 +1,5 @@
 import { MAX_PAGE_SIZE } from '@egx/rules/limits';
-import { chunk, difference, intersection, keyBy } from 'es-toolkit';
+import { chunk, difference, intersection, keyBy, sortBy } from 'es-toolkit';
 import type { AnyVariables, DocumentInput } from 'urql';
 import { graphql, type ResultOf } from '../../api/graphql';
 import { getLanguage } from '../../i18n/language';
@@ -72,7 +72,10 @@ export async function syncEvents(fetchData: QueryFetcher, scope: SyncScope): Pro
     await downloadEvents(fetchData, batch);
     useEventStore.setState({ updatedAt });
   }
-  useEventStore.setState({ manifestDigest: eventManifest.digest, updatedAt });
+  // The offline feed takes its order among equals from the manifest.
+  const rankedIds = entries.map(({ eventId }) => eventId);
+  const events = sortBy(useEventStore.getState().events, [({ card }) => rankedIds.indexOf(card.id)]);
+  useEventStore.setState({ events, manifestDigest: eventManifest.digest, updatedAt });
   // An edited event whose new detail exceeds the limits still has its previous row.
   await removeUnusedDetails();
 }

@@ -9,11 +9,16 @@ import { getPastEntriesVariables, savedPastEntries } from '../../components/cale
 import { savedCompanies } from '../../components/company/companies-query';
 import { removeStocksExcept } from '../../components/history/stock-store';
 import { getSummariesVariables, savedHistorySummaries } from '../../components/watchlist/history-summaries';
-import { getWatchlistVariables, savedWatchlist } from '../../components/watchlist/watchlist-query';
+import {
+  advanceReadMarkers,
+  getWatchlistVariables,
+  savedWatchlist,
+} from '../../components/watchlist/watchlist-query';
 import { clearCacheStore } from '../../stores/cache-store';
-import { getFeedCriteria } from '../../stores/feed-criteria';
+import { getDefaultImportance, getSortedIds } from '../../stores/feed-criteria';
 import { onOfflineSyncRequest } from '../../stores/offline-sync-requests';
 import { usePreferences } from '../../stores/preferences';
+import { useReadEvents } from '../../stores/read-events';
 import { saveResult, type SavedResult } from '../../stores/saved-result';
 import { onSignOut } from '../../stores/session-store';
 import { useWatchlist } from '../../stores/watchlist-store';
@@ -76,6 +81,8 @@ export function startOfflineSync(client: Client): () => void {
     onOfflineSyncRequest(task.requestRun),
     useWatchlist.subscribe(checkScope),
     usePreferences.subscribe(checkScope),
+    useReadEvents.subscribe(advanceReadMarkers),
+    savedWatchlist.store.subscribe(advanceReadMarkers),
   ];
 
   function stopSync(): void {
@@ -88,12 +95,10 @@ export function startOfflineSync(client: Client): () => void {
 
 function getSyncScope(): SyncScope {
   const { showsRoutineEvents } = usePreferences.getState();
-  const { minImportance, companyIds } = getFeedCriteria(
-    'mine',
-    useWatchlist.getState().items,
-    showsRoutineEvents,
-  );
-  return { minImportance, companyIds: companyIds ?? [] };
+  return {
+    minImportance: getDefaultImportance(showsRoutineEvents),
+    companyIds: getSortedIds(useWatchlist.getState().items),
+  };
 }
 
 async function downloadChanges(fetchData: QueryFetcher, scope: SyncScope): Promise<void> {

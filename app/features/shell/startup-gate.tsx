@@ -8,6 +8,8 @@ import { startWatchlistLock } from '../account/locked-watchlist';
 import '../account/saved-challenge';
 import '../alerts/opt-in-store';
 import '../../components/calendar/calendar-query';
+import '../feed/briefing/briefing-store';
+import '../market/market-query';
 import '../offline/sync';
 import '../../stores/onboarding-store';
 import '../../stores/preferences';

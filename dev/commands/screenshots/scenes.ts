@@ -33,7 +33,7 @@ export const SAMPLE_SHARE_COUNTS: ShareCounts = {
   [SANABEL.symbol]: 500,
   [MANARA.symbol]: 1200,
   [LOTUS.symbol]: 0,
-  [MARSA.symbol]: 0,
+  [MARSA.symbol]: 4000,
 };
 export const ARCHIVE_SHARE_COUNTS: ShareCounts = {
   COMI: 500,

@@ -41,6 +41,8 @@ export const UserType = builder.objectRef<UserRow>('User').implement({
     timeZone: t.exposeString('timeZone', { description: 'An IANA name.' }),
     rateAlerts: t.exposeBoolean('rateAlerts'),
     cutOffReminders: t.exposeBoolean('cutOffReminders'),
+    briefingAlerts: t.exposeBoolean('briefingAlerts'),
+    largeMoveAlerts: t.exposeBoolean('largeMoveAlerts'),
   }),
 });
 
@@ -55,6 +57,8 @@ const SettingsInput = builder.inputType('SettingsInput', {
     timeZone: t.string(),
     rateAlerts: t.boolean(),
     cutOffReminders: t.boolean(),
+    briefingAlerts: t.boolean(),
+    largeMoveAlerts: t.boolean(),
   }),
 });
 

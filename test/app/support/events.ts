@@ -4,6 +4,9 @@ export const COMPANY = {
   isin: null,
   symbol: 'ABCD.CA',
   currency: 'EGP',
+  shortNameAr: null,
+  shortNameEn: null,
+  isEgx30: true,
 };
 
 /** An event with the fields of a feed card. */
@@ -21,6 +24,9 @@ export function createEvent(overrides = {}) {
     stage: 'declared',
     hasWithdrawnTerms: false,
     facts: null,
+    keyFacts: null,
+    quarterlyProfits: [],
+    isPaperwork: false,
     otherActions: [],
     standing: 'official',
     rankedAt: '2026-06-18T06:02:00Z',

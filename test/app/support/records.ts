@@ -53,6 +53,8 @@ export function createViewer(overrides = {}) {
     quietEnd: null,
     rateAlerts: false,
     cutOffReminders: true,
+    briefingAlerts: false,
+    largeMoveAlerts: false,
     ...overrides,
   };
 }

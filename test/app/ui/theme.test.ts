@@ -2,6 +2,9 @@ import { BADGE_COLORS, ON_BADGE_COLOR, PALETTES } from '@egx/app/ui/theme';
 
 const SURFACES = ['background', 'card'];
 const TEXT_PAIRS = [
+  ['onPanel', 'panel'],
+  ['onPanel', 'panelFill'],
+  ['mutedOnPanel', 'panel'],
   ...['text', 'muted', 'brand', 'warning', 'critical', 'priceUp', 'priceDown'].flatMap((foreground) =>
     SURFACES.map((background) => [foreground, background]),
   ),

@@ -1,4 +1,4 @@
-import { readCloses } from '@egx/server/pipeline/history/archive-closes';
+import { readCloses, readIndexCloses } from '@egx/server/pipeline/history/archive-closes';
 import { expect, test } from 'vitest';
 import { createTemporaryDirectory } from '../../support/temporary-directory';
 
@@ -29,4 +29,17 @@ test('sets aside a second close of one share and day', async () => {
 
 test('an ambiguous date fails the file', async () => {
   await expect(readRows('02/03/2025;COMI;50;1')).rejects.toThrow('Pass --date-order');
+});
+
+test('reads the closes of known indices, and sets aside another', async () => {
+  const lines = [
+    'date,index,close',
+    '2025-01-15,EGX30,30000',
+    '2025-01-16,egx 30,30300',
+    '2025-01-16,EGX100,9000',
+  ];
+  expect(await readIndexCloses(directory.writeFile('index-closes.csv', lines.join('\n')))).toMatchObject({
+    quotes: [{ indexCode: 'EGX30', last: 30_300, changePct: 1 }],
+    rejections: [{ location: 'index-closes.csv:4' }],
+  });
 });

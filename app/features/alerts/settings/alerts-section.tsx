@@ -1,9 +1,12 @@
+import type { UserSettings } from '@egx/rules/accounts';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
+import Activity from 'lucide-react-native/icons/activity';
 import Bell from 'lucide-react-native/icons/bell';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import List from 'lucide-react-native/icons/list';
+import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactNode } from 'react';
 import { openSignIn } from '../../../navigation/open-sign-in';
 import { useViewer, type Viewer } from '../../../stores/session-store';
@@ -45,6 +48,11 @@ export function AlertsSection(): ReactNode {
 function AlertSettingsCard({ viewer }: { viewer: Viewer }): ReactNode {
   const { t } = useLingui();
   const { settings, saveSettings } = useAlertSettings(viewer);
+  // A session that an earlier release stored lacks these until the viewer is reloaded.
+  const {
+    briefingAlerts: hasBriefingAlerts = false,
+    largeMoveAlerts: hasLargeMoveAlerts = false,
+  }: Partial<UserSettings> = settings;
   return (
     <ListCard>
       <ChoiceRow
@@ -70,6 +78,20 @@ function AlertSettingsCard({ viewer }: { viewer: Viewer }): ReactNode {
         subtitle={t`On the trading day before a cut-off, for the stocks that you own`}
         isOn={settings.cutOffReminders}
         onChange={(cutOffReminders) => saveSettings({ cutOffReminders })}
+      />
+      <SwitchRow
+        icon={Sunrise}
+        title={t`Briefing before the open`}
+        subtitle={t`At 9:30 AM on trading days, when there is news about your stocks`}
+        isOn={hasBriefingAlerts}
+        onChange={(briefingAlerts) => saveSettings({ briefingAlerts })}
+      />
+      <SwitchRow
+        icon={Activity}
+        title={t`Large price moves`}
+        subtitle={t`When one of your stocks rises or falls 5% or more in a day`}
+        isOn={hasLargeMoveAlerts}
+        onChange={(largeMoveAlerts) => saveSettings({ largeMoveAlerts })}
       />
       <ListRow
         icon={List}

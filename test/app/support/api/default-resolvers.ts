@@ -9,8 +9,8 @@ const CHALLENGE = { challengeId: 'challenge-1', codeLength: 8 };
 export function createDefaultResolvers() {
   const lastSequenceByClientId = {};
   return {
-    feed: ({ minImportance, companyIds, after }) =>
-      getPage('events', listEvents({ companyIds, minImportance }), after),
+    feed: ({ after, first, ...filters }) => getPage('events', listEvents(filters), after, first),
+    briefing: ({ markers }) => createBriefing(markers),
     event: ({ id }) => serverData.events.find((event) => event.id === id),
     events: ({ ids }) => serverData.events.filter(({ id }) => ids.includes(id)),
     eventManifest: ({ knownDigest }) => getManifest(knownDigest),
@@ -59,21 +59,38 @@ export function createWatchedStock({ companyId, lastReadAt }, overrides = {}) {
   return { id: companyId, lastReadAt, company: findCompany(companyId), ...overrides };
 }
 
+export function createBriefing(markers, overrides = {}) {
+  const now = new Date().toISOString();
+  const stocks = markers.flatMap(({ companyId, lastReadAt }) => {
+    const company = findCompany(companyId);
+    const events = listUnreadEvents(companyId, lastReadAt);
+    return company ? { company, events, eventCount: events.length } : [];
+  });
+  return { fetchedAt: now, checkedAt: now, stocks, ...overrides };
+}
+
+function listUnreadEvents(companyId, lastReadAt) {
+  return listEvents({ companyIds: [companyId], omitsPaperwork: true }).filter(
+    ({ rankedAt }) => Date.parse(rankedAt) > Date.parse(lastReadAt),
+  );
+}
+
 function findCompany(id) {
   return serverData.companies.find((company) => company.id === id.toUpperCase());
 }
 
-function listEvents({ companyIds, kinds, omitsPaperwork, minImportance = 1 }) {
+function listEvents({ companyIds, kinds, topic, day, omitsPaperwork, minImportance = 1 }) {
   return serverData.events
+    .filter((event) => (!topic || event.topic === topic) && (!day || event.day === day))
     .filter(({ importance }) => importance >= minImportance)
     .filter(({ isPaperwork }) => !(omitsPaperwork && isPaperwork))
     .filter(({ kind }) => !kinds || kinds.includes(kind))
     .filter(({ companies }) => !companyIds || companies.some(({ id }) => companyIds.includes(id)));
 }
 
-function getPage(itemsField, items, cursor) {
+function getPage(itemsField, items, cursor, pageSize = DEFAULT_PAGE_SIZE) {
   const start = Number(cursor ?? 0);
-  const end = start + DEFAULT_PAGE_SIZE;
+  const end = start + pageSize;
   return { [itemsField]: items.slice(start, end), nextCursor: end < items.length ? String(end) : null };
 }
 

@@ -1,4 +1,4 @@
-export { createStock, createWatchedStock } from './default-resolvers';
+export { createBriefing, createStock, createWatchedStock } from './default-resolvers';
 export {
   dropResponse,
   failRequest,
