@@ -9,7 +9,10 @@ const GUTTER_WIDTH = 16;
 const MIN_COLUMN_ROWS = 110;
 const MIN_LINE_HEIGHT = 13;
 const MAX_BODY_LINE_HEIGHT = 48;
-const MIN_STRIP_WIDTH = 40;
+const MIN_STRIP_WIDTH = 30;
+const MAX_WORD_GAP = 150;
+/** The top and the bottom of a page hold only its letterhead and addresses. */
+const MARGIN_SHARE = 0.07;
 /** The dots of Arabic letters can lie this far from the rest of their line. */
 const MAX_DOT_GAP = 6;
 /** The row with the least ink can cross descenders and commas, which the line above needs. */
@@ -30,7 +33,8 @@ export function findStrips(image: GrayImage): Strip[] {
   const maxLineHeight = 1.6 * Math.min(median(bands.map(getHeight)), MAX_BODY_LINE_HEIGHT);
   return bands
     .flatMap((band) => splitTallBand(image, band, maxLineHeight))
-    .map((band) => trimSides(image, band))
+    .filter(({ top, bottom }) => bottom > MARGIN_SHARE * image.height && top < (1 - MARGIN_SHARE) * image.height)
+    .flatMap((band) => splitAtWideGaps(image, band))
     .filter((box) => getWidth(box) >= MIN_STRIP_WIDTH)
     .map((box) => ({ box, isSingleLine: getHeight(box) <= maxLineHeight }));
 }
@@ -139,12 +143,13 @@ function splitTallBand(image: GrayImage, band: Box, maxLineHeight: number): Box[
   ].flatMap((part) => splitTallBand(image, part, maxLineHeight));
 }
 
-function trimSides(image: GrayImage, band: Box): Box {
-  const runs = findRuns(
-    band.left,
-    band.right,
-    2,
-    (x) => countInk(image, x, band.top, x + 1, band.bottom) > 0,
-  );
-  return { ...band, left: runs[0]?.start ?? 0, right: runs.at(-1)?.end ?? 0 };
+/** OCR takes as long over blank paper as over text. */
+function splitAtWideGaps(image: GrayImage, band: Box): Box[] {
+  const parts: Box[] = [];
+  for (const { start, end } of findRuns(band.left, band.right, 2, (x) => countInk(image, x, band.top, x + 1, band.bottom) > 0)) {
+    const previous = parts.at(-1);
+    if (previous && start - previous.right < MAX_WORD_GAP) previous.right = end;
+    else parts.push({ ...band, left: start, right: end });
+  }
+  return parts;
 }

@@ -14,6 +14,7 @@ export const OCR_DOTS_PER_INCH = 200;
 
 const MODEL_NAMES: Localized = { ar: 'ara', en: 'eng' };
 const STRIP_BORDER = 10;
+const SAMPLE_WIDTH = 280;
 /** Text read with the other language's model stays below this. */
 const MIN_LANGUAGE_CONFIDENCE = 65;
 /** Below this, a line is a logo, a stamp or a signature. */
@@ -85,7 +86,14 @@ async function recognizeInEitherLanguage(
 ): Promise<Line[]> {
   const lines = await recognizeStrip(image, strip, likelyLang);
   if (measureConfidence(lines) >= MIN_LANGUAGE_CONFIDENCE) return lines;
-  const otherLines = await recognizeStrip(image, strip, likelyLang === 'ar' ? 'en' : 'ar');
+  const otherLang = likelyLang === 'ar' ? 'en' : 'ar';
+  // Most strips that fail are stamps and signatures, so a sample of a wide one is tried first.
+  if (getWidth(strip.box) > 2 * SAMPLE_WIDTH) {
+    const left = Math.round((strip.box.left + strip.box.right - SAMPLE_WIDTH) / 2);
+    const sample = { ...strip, box: { ...strip.box, left, right: left + SAMPLE_WIDTH } };
+    if (measureConfidence(await recognizeStrip(image, sample, otherLang)) <= Math.max(MIN_LINE_CONFIDENCE, measureConfidence(lines))) return lines;
+  }
+  const otherLines = await recognizeStrip(image, strip, otherLang);
   return measureConfidence(otherLines) > measureConfidence(lines) ? otherLines : lines;
 }
 

@@ -53,14 +53,14 @@ export function listPagesByLikelihood(pageCount: number): number[] {
   return uniq(numbers).filter((number) => number >= 1 && number <= pageCount);
 }
 
-function readLayer(pdf: Pdf, number: number): PageLayer {
+export function readLayer(pdf: Pdf, number: number): PageLayer {
   const lines = buildLayerLines(pdf.readPage(number, readGlyphs));
   const corruptLanguages = LANGUAGES.filter((lang) => isLayerCorrupt(lines, lang));
   const [corruptLines, soundLines] = partition(lines, ({ lang }) => corruptLanguages.includes(lang));
   return { number, soundLines, corruptLines };
 }
 
-function needsOcr({ soundLines, corruptLines }: PageLayer): boolean {
+export function needsOcr({ soundLines, corruptLines }: PageLayer): boolean {
   const wordCount = sumBy(
     soundLines,
     ({ words }) => words.filter(({ text }) => /\p{L}{2}/u.test(text)).length,

@@ -11,18 +11,19 @@ const DIGIT_PATTERN = /\p{Nd}/u;
 /** Over the classes of `classifyGlyph`: Latin words with the numbers that follow them, or one number. */
 const LEFT_TO_RIGHT_RUN_PATTERN = /D{0,9}L(?:[LDs ]*L)?(?:s?D)*|D(?:s?D)*%?|./g;
 /** In font heights. */
-const MIN_SPACE_GAP = 0.01;
 const MIN_WORD_GAP = 0.15;
 const MIN_COLUMN_GAP = 0.7;
 
 /** Arranges glyphs into lines of words in reading order. PDFs store Arabic in no dependable order, so position decides. */
 export function buildLayerLines(glyphs: readonly Glyph[]): Line[] {
-  return splitRows(joinLigatures(glyphs))
+  const joinedGlyphs = joinLigatures(glyphs);
+  const storedIndexes = new Map(joinedGlyphs.map((glyph, index) => [glyph, index]));
+  return splitRows(joinedGlyphs)
     .map((row) => sortBy(row, [({ box }) => box.left + box.right]))
     .flatMap(splitLanguageColumns)
     .flatMap((row) => {
       const lang = detectGlyphLanguage(row);
-      const spacedRow = insertSpaces(row);
+      const spacedRow = insertSpaces(row, storedIndexes);
       const words = splitWords(lang === 'ar' ? toLogicalOrder(spacedRow) : spacedRow);
       if (words.length === 0) return [];
       const box = uniteBoxes(words.map((word) => word.box));
@@ -66,9 +67,13 @@ function splitRows(glyphs: readonly Glyph[]): Glyph[][] {
   return rows;
 }
 
+function getRowHeight(row: readonly Glyph[]): number {
+  return Math.max(...row.map(({ box }) => getHeight(box)));
+}
+
 function getGapBefore(row: readonly Glyph[], index: number): number {
   const [previous, glyph] = [row[index - 1], row[index]];
-  return previous && glyph ? (glyph.box.left - previous.box.right) / getHeight(glyph.box) : 0;
+  return previous && glyph ? glyph.box.left - previous.box.right : 0;
 }
 
 function splitLanguageColumns(row: Glyph[]): Glyph[][] {
@@ -77,7 +82,7 @@ function splitLanguageColumns(row: Glyph[]): Glyph[][] {
   const languages = columns
     .filter((column) => column.some(({ text }) => /\p{L}/u.test(text)))
     .map(detectGlyphLanguage);
-  return getGapBefore(row, index) > MIN_COLUMN_GAP && new Set(languages).size > 1 ? columns : [row];
+  return getGapBefore(row, index) > MIN_COLUMN_GAP * getRowHeight(row) && new Set(languages).size > 1 ? columns : [row];
 }
 
 /** Arabic lines often quote a long Latin name, and English lines rarely an Arabic one. */
@@ -86,15 +91,21 @@ function detectGlyphLanguage(glyphs: readonly Glyph[]): Language {
   return countLetters(ARABIC_LETTER_PATTERN) * 4 > countLetters(LATIN_LETTER_PATTERN) ? 'ar' : 'en';
 }
 
-/** Word processors add spaces that overlap a letter, so a space counts only where there is room for it. */
-function insertSpaces(row: readonly Glyph[]): Glyph[] {
+/** Word processors draw a line's last space over its letters, so a space counts only beside a glyph stored next to it. */
+function insertSpaces(row: readonly Glyph[], storedIndexes: Map<Glyph | undefined, number>): Glyph[] {
   const isSpace = (glyph?: Glyph): boolean => /^\s+$/.test(glyph?.text ?? '');
-  const glyphsAfterSpaces = new Set(row.filter((_glyph, index) => isSpace(row[index - 1])));
+  const isStoredTogether = (first?: Glyph, second?: Glyph): boolean =>
+    Math.abs((storedIndexes.get(first) ?? NaN) - (storedIndexes.get(second) ?? NaN)) === 1;
+  const followsSpace = (glyph: Glyph, index: number): boolean => {
+    const [previous, space] = [row[index - 2], row[index - 1]];
+    return isSpace(space) && !isStoredTogether(previous, glyph) && (isStoredTogether(previous, space) || isStoredTogether(space, glyph));
+  };
+  const glyphsAfterSpaces = new Set(row.filter(followsSpace));
   const letters = row.filter((glyph) => !isSpace(glyph));
-  return letters.flatMap((glyph, index) => {
-    const minGap = glyphsAfterSpaces.has(glyph) ? MIN_SPACE_GAP : MIN_WORD_GAP;
-    return getGapBefore(letters, index) > minGap ? [{ ...glyph, text: ' ' }, glyph] : glyph;
-  });
+  const minGap = MIN_WORD_GAP * getRowHeight(letters);
+  return letters.flatMap((glyph, index) =>
+    glyphsAfterSpaces.has(glyph) || getGapBefore(letters, index) > minGap ? [{ ...glyph, text: ' ' }, glyph] : glyph,
+  );
 }
 
 /** L is a Latin letter, D a digit, s a separator inside a word or number, and R anything that runs right to left. */
