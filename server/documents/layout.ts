@@ -33,7 +33,9 @@ export function findStrips(image: GrayImage): Strip[] {
   const maxLineHeight = 1.6 * Math.min(median(bands.map(getHeight)), MAX_BODY_LINE_HEIGHT);
   return bands
     .flatMap((band) => splitTallBand(image, band, maxLineHeight))
-    .filter(({ top, bottom }) => bottom > MARGIN_SHARE * image.height && top < (1 - MARGIN_SHARE) * image.height)
+    .filter(
+      ({ top, bottom }) => bottom > MARGIN_SHARE * image.height && top < (1 - MARGIN_SHARE) * image.height,
+    )
     .flatMap((band) => splitAtWideGaps(image, band))
     .filter((box) => getWidth(box) >= MIN_STRIP_WIDTH)
     .map((box) => ({ box, isSingleLine: getHeight(box) <= maxLineHeight }));
@@ -146,7 +148,12 @@ function splitTallBand(image: GrayImage, band: Box, maxLineHeight: number): Box[
 /** OCR takes as long over blank paper as over text. */
 function splitAtWideGaps(image: GrayImage, band: Box): Box[] {
   const parts: Box[] = [];
-  for (const { start, end } of findRuns(band.left, band.right, 2, (x) => countInk(image, x, band.top, x + 1, band.bottom) > 0)) {
+  for (const { start, end } of findRuns(
+    band.left,
+    band.right,
+    2,
+    (x) => countInk(image, x, band.top, x + 1, band.bottom) > 0,
+  )) {
     const previous = parts.at(-1);
     if (previous && start - previous.right < MAX_WORD_GAP) previous.right = end;
     else parts.push({ ...band, left: start, right: end });

@@ -91,7 +91,11 @@ async function recognizeInEitherLanguage(
   if (getWidth(strip.box) > 2 * SAMPLE_WIDTH) {
     const left = Math.round((strip.box.left + strip.box.right - SAMPLE_WIDTH) / 2);
     const sample = { ...strip, box: { ...strip.box, left, right: left + SAMPLE_WIDTH } };
-    if (measureConfidence(await recognizeStrip(image, sample, otherLang)) <= Math.max(MIN_LINE_CONFIDENCE, measureConfidence(lines))) return lines;
+    if (
+      measureConfidence(await recognizeStrip(image, sample, otherLang)) <=
+      Math.max(MIN_LINE_CONFIDENCE, measureConfidence(lines))
+    )
+      return lines;
   }
   const otherLines = await recognizeStrip(image, strip, otherLang);
   return measureConfidence(otherLines) > measureConfidence(lines) ? otherLines : lines;

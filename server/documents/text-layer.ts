@@ -82,7 +82,9 @@ function splitLanguageColumns(row: Glyph[]): Glyph[][] {
   const languages = columns
     .filter((column) => column.some(({ text }) => /\p{L}/u.test(text)))
     .map(detectGlyphLanguage);
-  return getGapBefore(row, index) > MIN_COLUMN_GAP * getRowHeight(row) && new Set(languages).size > 1 ? columns : [row];
+  return getGapBefore(row, index) > MIN_COLUMN_GAP * getRowHeight(row) && new Set(languages).size > 1
+    ? columns
+    : [row];
 }
 
 /** Arabic lines often quote a long Latin name, and English lines rarely an Arabic one. */
@@ -98,13 +100,19 @@ function insertSpaces(row: readonly Glyph[], storedIndexes: Map<Glyph | undefine
     Math.abs((storedIndexes.get(first) ?? NaN) - (storedIndexes.get(second) ?? NaN)) === 1;
   const followsSpace = (glyph: Glyph, index: number): boolean => {
     const [previous, space] = [row[index - 2], row[index - 1]];
-    return isSpace(space) && !isStoredTogether(previous, glyph) && (isStoredTogether(previous, space) || isStoredTogether(space, glyph));
+    return (
+      isSpace(space) &&
+      !isStoredTogether(previous, glyph) &&
+      (isStoredTogether(previous, space) || isStoredTogether(space, glyph))
+    );
   };
   const glyphsAfterSpaces = new Set(row.filter(followsSpace));
   const letters = row.filter((glyph) => !isSpace(glyph));
   const minGap = MIN_WORD_GAP * getRowHeight(letters);
   return letters.flatMap((glyph, index) =>
-    glyphsAfterSpaces.has(glyph) || getGapBefore(letters, index) > minGap ? [{ ...glyph, text: ' ' }, glyph] : glyph,
+    glyphsAfterSpaces.has(glyph) || getGapBefore(letters, index) > minGap
+      ? [{ ...glyph, text: ' ' }, glyph]
+      : glyph,
   );
 }
 

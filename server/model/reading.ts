@@ -57,7 +57,15 @@ export function omitDisputedFacts<Read extends Action & Pick<Reading, 'otherActi
   };
 }
 
-export const SIZE_FACTS = ['perShare', 'shareRatio', 'newCapital', 'pricePerShare', 'stakePercent', 'value'];
+export const SIZE_FACTS = [
+  'perShare',
+  'percentOfPar',
+  'shareRatio',
+  'newCapital',
+  'pricePerShare',
+  'stakePercent',
+  'value',
+];
 
 /** True for a dividend, a capital change or a deal without any figure that says how large it is. */
 export function lacksSize({ topic, facts }: Action): boolean {

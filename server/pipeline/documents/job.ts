@@ -3,9 +3,11 @@ import { sumBy } from 'es-toolkit';
 import { sql, type NotNull } from 'kysely';
 import { DocumentError } from '../../documents/errors';
 import {
+  MAX_DOCUMENTS_PER_FILING,
   MAX_FILE_BYTES,
   MAX_SCANNED_PAGES_PER_DOCUMENT,
   MAX_SCANNED_PAGES_PER_FILING,
+  READ_TIMEOUT_MS,
 } from '../../documents/limits';
 import { deleteUnlinkedDocuments, listDocuments, saveDocument, type ReportKey } from '../../documents/store';
 import { runEventTransaction } from '../../events/write-lock';
@@ -34,7 +36,7 @@ export function createDocumentQueue(workerCount: number): Queue<DocumentJob, Run
     ...DOCUMENT_QUEUE,
     batchSize: 1,
     concurrency: workerCount,
-    timeoutSeconds: 1800,
+    timeoutSeconds: (2 * MAX_DOCUMENTS_PER_FILING * READ_TIMEOUT_MS) / SECOND_MS,
     async handleJobs(runtime, payloads) {
       for (const payload of payloads) await handleDocumentJob(runtime, payload);
     },

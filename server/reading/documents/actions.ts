@@ -143,7 +143,7 @@ export function mergeActions(actions: readonly Action[]): Action[] {
 
 /** Also drops `spans`, which refer to a text that is not kept. */
 export function replaceFacts({ topic, stage }: Action, facts: object): Action {
-  return { topic, stage, facts } as Action;
+  return { topic, stage, facts };
 }
 
 export function getKind({ facts }: Action): unknown {

@@ -86,7 +86,9 @@ function composeTitle(facts: DividendFacts, subject: EventSubject): OptionalPhra
   );
   if (dateChange && !amount) return prefixCompanyName(company, dateChange);
   const percent = describePercent(facts.percentOfPar);
-  if (!(amount || percent || facts.cutOffDate || subject.hasWithheldFigures || isWithdrawn(stage)))
+  const isAmountWithheld =
+    subject.hasWithheldFigures || subject.items.some((item) => item.documentFindings?.hasUnconfirmedFigure);
+  if (!(amount || percent || facts.cutOffDate || isAmountWithheld || isWithdrawn(stage)))
     return composeMentionTitle(subject, { ar: 'توزيع أرباح', en: 'a dividend' });
 
   const action =

@@ -119,9 +119,11 @@ test('shows the crop of a scan that has only the other language', async () => {
 });
 
 test('names the decision and no figure when the digits are unconfirmed', async () => {
-  const { titleAr, titleEn, summaryAr, whyAr, passages, review } =
-    await fetchEvent('dividend-in-digits.pdf');
-  expect({ titleEn, ...review }).toMatchObject({ titleEn: expect.stringContaining('proposes cash dividend'), flagReasons: ['unconfirmed_figure'] });
+  const { titleAr, titleEn, summaryAr, whyAr, passages, review } = await fetchEvent('dividend-in-digits.pdf');
+  expect({ titleEn, ...review }).toMatchObject({
+    titleEn: expect.stringContaining('proposes cash dividend'),
+    flagReasons: ['unconfirmed_figure'],
+  });
   expect([titleAr, titleEn, summaryAr, whyAr, passages[0].text].join()).not.toMatch(/\p{Nd}/u);
 });
 
