@@ -152,6 +152,8 @@ export interface NoticeFacts {
   quote?: Partial<Localized>;
   /** What the title says the statement concerns. */
   subject?: Partial<Localized>;
+  /** The title says only "Release from" and the company's name. */
+  hasBareTitle?: boolean;
   hasNoMaterialNews?: boolean;
   holidays?: IsoDate[];
 }

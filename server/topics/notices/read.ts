@@ -150,6 +150,9 @@ function readNoticeFacts(text: AnnotatedText, kind: FilingKind | undefined, figu
       return { quote: localizeText(quote) };
     }
     case 'statement':
+      return mentionsAny(title, 'release', 'statement') && !mentionsAny(title, 'regarding')
+        ? { hasBareTitle: true }
+        : { subject: localizeText(findTitleSubject(title)) };
     case 'contract':
     case 'lawsuit':
       return { subject: localizeText(findTitleSubject(title)) };

@@ -61,10 +61,9 @@ const TITLES: Record<FilingKind, Localized | TitleComposer | null> = {
   },
   management_change: { ar: 'بيان عن تشكيل مجلس الإدارة أو المسؤولين', en: 'update on its board or managers' },
   fine: composeFineTitle,
-  lawsuit: (facts, company) =>
-    composeStatementTitle(facts, company, { ar: 'دعوى قضائية', en: 'a legal case' }),
+  lawsuit: (facts, company) => composeSubjectTitle(facts, company, { ar: 'دعوى قضائية', en: 'a legal case' }),
   contract: (facts, company) =>
-    composeStatementTitle(facts, company, { ar: 'عقد أو اتفاق', en: 'a contract or agreement' }),
+    composeSubjectTitle(facts, company, { ar: 'عقد أو اتفاق', en: 'a contract or agreement' }),
   press_response: composeResponseTitle,
   price_move_statement: ({ hasNoMaterialNews }, company) =>
     hasNoMaterialNews
@@ -89,7 +88,7 @@ const TITLES: Record<FilingKind, Localized | TitleComposer | null> = {
   financial_statements: { ar: 'بيان بشأن القوائم المالية', en: 'statement on its financial statements' },
   budget: { ar: 'إفصاح بشأن الموازنة التقديرية', en: 'filing on its budget' },
   holiday: null,
-  statement: (facts, company) => composeStatementTitle(facts, company),
+  statement: composeStatementTitle,
 };
 
 /** Titles a filing without a material action by its kind. Its summary stays the source's own text. */
@@ -115,21 +114,23 @@ export function composeNoticeWording(facts: NoticeFacts, subject: EventSubject):
   };
 }
 
-function composeStatementTitle(
+/** Returns null when a composed title would say less than the source's, which is then shown. */
+function composeStatementTitle(facts: NoticeFacts, company: Company): Localized | null {
+  return facts.hasBareTitle && !facts.subject
+    ? prefixCompanyName(company, { ar: 'بيان إلى البورصة', en: 'statement to the exchange' })
+    : composeSubjectTitle(facts, company);
+}
+
+function composeSubjectTitle(
   { subject = {} }: NoticeFacts,
   company: Company,
   defaultSubject?: Localized,
-): Localized {
-  const statement = createLocalized((language) => {
-    const text = containsAdvice(subject[language] ?? '', 'source') ? undefined : subject[language];
-    const topic = text ?? defaultSubject?.[language];
-    return (
-      topic
-        ? { ar: `بيان بشأن ${topic}`, en: `statement on ${topic}` }
-        : { ar: 'بيان إلى البورصة', en: 'statement to the exchange' }
-    )[language];
+): Localized | null {
+  const { ar, en } = createLocalized((language) => {
+    const text = subject[language];
+    return text && !containsAdvice(text, 'source') ? text : defaultSubject?.[language];
   });
-  return prefixCompanyName(company, statement);
+  return ar && en ? prefixCompanyName(company, { ar: `بيان بشأن ${ar}`, en: `statement on ${en}` }) : null;
 }
 
 function composeMeetingTitle(
