@@ -27,7 +27,7 @@ export const LEGAL_NOTICE: Localized<LegalNotice> = {
         heading: 'ما نحفظه إذا أنشأت حسابًا',
         paragraphs: [
           'بريدك الإلكتروني، وبصمة لكلمة المرور لا الكلمة نفسها، ووقت إنشاء الحساب، ووقت بدء كل تسجيل دخول وآخر تجديد له.',
-          'لغتك ومنطقتك الزمنية وإعدادات التنبيهات، والأسهم التي تتابعها وترتيبها وما تملكه منها ووقت آخر اطلاع على كل سهم، ومعرّف عشوائي لمزامنة كل هاتف.',
+          'لغتك ومنطقتك الزمنية وإعدادات التنبيهات، والأسهم التي تتابعها وترتيبها وما تملكه منها ووقت آخر اطلاع على كل سهم، ومعرّف عشوائي لمزامنة كل هاتف. ولإتاحة التراجع، تبقى آخر عشرة أسهم أزلتها حتى يمر يوم دون تعديل من ذلك الهاتف.',
           'رمز الإشعارات الخاص بهاتفك ونوع نظامه ولغة التطبيق عليه إذا فعّلت التنبيهات، وسجل تنبيهاتك، والبلاغات التي ترسلها.',
           'إذا كنت محررًا فنحفظ سجلًا بتعديلاتك وأوقاتها، ويبقى بعد حذف حسابك دون ما يدل عليك.',
           'عدد الأسهم التي تملكها لا يغادر هاتفك أبدًا.',
@@ -50,7 +50,7 @@ export const LEGAL_NOTICE: Localized<LegalNotice> = {
         heading: 'حقوقك',
         paragraphs: [
           'يمكنك من الإعدادات تعديل تفضيلاتك وتنزيل نسخة من بياناتك وحذف حسابك. ويمكنك حذفه أيضًا من صفحة حذف الحساب على موقعنا.',
-          'الحذف فوري ونهائي، ويشمل كل بيانات الحساب المذكورة أعلاه. أما النسخ الاحتياطية السابقة للحذف فتبقى حتى تنتهي مدة حفظها.',
+          'الحذف فوري ونهائي، ويشمل كل بيانات الحساب المذكورة أعلاه. أما النسخ الاحتياطية السابقة للحذف فتبقى حتى تنتهي مدة حفظها. ونحتفظ ببصمة لرقم الحساب وبوقتَي إنشائه وحذفه فقط، حتى يُمسح من هواتفك الأخرى ولا يعود عند استعادة نسخة احتياطية.',
           'لأي سؤال عن بياناتك، يمكنك الرد على أي رسالة وصلتك منا.',
         ],
       },
@@ -76,7 +76,7 @@ export const LEGAL_NOTICE: Localized<LegalNotice> = {
         heading: 'What we store if you create an account',
         paragraphs: [
           'Your e-mail address, a fingerprint of your password (never the password itself), when you created the account, and when each sign-in began and was last renewed.',
-          'Your language, time zone and alert settings; the stocks you follow, their order, which of them you own and when you last read each one; and a random identifier for syncing each phone.',
+          'Your language, time zone and alert settings; the stocks you follow, their order, which of them you own and when you last read each one; and a random identifier for syncing each phone. For Undo, the last ten stocks you removed stay until that phone has made no change for a day.',
           'Your phone’s notification token, platform and app language if you turn alerts on, your alert history, and the reports you send.',
           'If you are an editor, a log of your edits and their times. It remains after you delete your account, without anything that identifies you.',
           'The number of shares you own never leaves your phone.',
@@ -99,7 +99,7 @@ export const LEGAL_NOTICE: Localized<LegalNotice> = {
         heading: 'Your rights',
         paragraphs: [
           'In Settings you can change your preferences, download a copy of your data and delete your account. You can also delete it on the account deletion page of our website.',
-          'Deletion is immediate and final, and covers all the account data listed above. Backups made before the deletion remain until they expire.',
+          'Deletion is immediate and final, and covers all the account data listed above. Backups made before the deletion remain until they expire. We keep only a fingerprint of the account’s number, and when it was created and deleted, so that your other phones erase it and a restored backup cannot bring it back.',
           'For any question about your data, reply to any e-mail from us.',
         ],
       },

@@ -1,4 +1,6 @@
 import { createSecretKey, type KeyObject } from 'node:crypto';
+import { homedir } from 'node:os';
+import { join } from 'node:path';
 import ipaddr from 'ipaddr.js';
 import { number, object, string } from 'yup';
 import { parseSettings, type Environment } from './platform/environment';
@@ -17,6 +19,8 @@ const settingsSchema = object({
     .matches(/^postgres(ql)?:\/\//, '${path} must start with postgres://'),
   DATABASE_POOL_SIZE: integerSchema.min(2).default(10),
   DATABASE_TIMEOUT_MS: integerSchema.min(1000).max(3_600_000).default(15_000),
+  // Outside the checkout, which an upgrade replaces.
+  DELETION_JOURNAL_FILE: string().default(() => join(homedir(), '.local/state/egx-news/deletions.jsonl')),
   HOST: string().default('127.0.0.1'),
   PORT: portSchema.default(4000),
   METRICS_HOST: string().default('127.0.0.1'),
@@ -49,6 +53,7 @@ export interface Config {
   databasePoolSize: number;
   /** After this long, a silent connection, a statement or the process that holds a job counts as lost. */
   databaseTimeoutMs: number;
+  deletionJournalFile: string;
   host: string;
   port: number;
   /** Undefined if metrics are off. */
@@ -73,6 +78,7 @@ export function parseConfig(environment: Environment): Config {
     databaseUrl: settings.DATABASE_URL,
     databasePoolSize: settings.DATABASE_POOL_SIZE,
     databaseTimeoutMs: settings.DATABASE_TIMEOUT_MS,
+    deletionJournalFile: settings.DELETION_JOURNAL_FILE,
     host: settings.HOST,
     port: settings.PORT,
     metricsAddress:

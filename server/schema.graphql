@@ -1321,6 +1321,14 @@ type Query {
   """
   holidays: [Holiday!]!
 
+  """
+  Tells a phone whose session has ended whether to erase the data of its user.
+  """
+  isAccountDeleted(
+    """The session's last one. It can be expired."""
+    accessToken: String!
+  ): Boolean!
+
   """For editors: the manual entries of any date, the last edited first."""
   manualCalendarEntries: [CalendarEntry!]!
   market: Market!
@@ -1864,14 +1872,19 @@ input WatchlistEditInput {
   """For `move`. Null moves to the top."""
   afterCompanyId: ID
 
-  """For `add` and `set_alert_level`."""
+  """For `add`, `restore` and `set_alert_level`."""
   alertLevel: AlertLevel
   companyId: ID!
 
-  """For `add` and `set_owned`."""
+  """For `restore`: the position before the removal, from 0."""
+  index: Int
+
+  """For `add`, `restore` and `set_owned`."""
   isOwned: Boolean
 
-  """For `add` and `mark_read`. The default and the maximum is now."""
+  """
+  For `add`, `restore` and `mark_read`. The default and the maximum is now.
+  """
   lastReadAt: DateTime
 
   """Counts from 1 for each `clientId`, without gaps."""
@@ -1884,6 +1897,7 @@ enum WatchlistEditType {
   mark_read
   move
   remove
+  restore
   set_alert_level
   set_owned
 }

@@ -26,6 +26,7 @@ import { startNotificationListener } from './platform/db/notifications';
 import { acquireStartupLock } from './platform/db/startup-lock';
 import { startJobQueue } from './platform/jobs/queue';
 import { createLogger } from './platform/monitoring/logger';
+import { startDeletionJournal } from './privacy/deletions';
 import { createDocumentReader } from './reading/documents/worker-pool';
 import type { Runtime, Services } from './runtime';
 
@@ -102,6 +103,7 @@ export async function startServer(config: Config, services: Services): Promise<R
       companies,
       documentReader,
     };
+    cleanups.push(await startDeletionJournal(runtime));
     const queues = [...QUEUES, createDocumentQueue(config.documentWorkerCount)];
     await jobs.startWorkers(queues, runtime, MARKET_TIME_ZONE);
     await enqueueReread(runtime);

@@ -92,9 +92,7 @@ export function addWatchItem(companyId: string): boolean {
 
 /** Undoes the removal of `item` from `index`. Returns false when the watchlist is full. */
 export function restoreWatchItem(item: WatchItem, index: number): boolean {
-  const isAdded = commitEdit({ type: 'add', ...item });
-  moveWatchItem(item.companyId, index);
-  return isAdded;
+  return commitEdit({ type: 'restore', ...item, index });
 }
 
 export function removeWatchItem(companyId: string): void {

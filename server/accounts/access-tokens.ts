@@ -12,6 +12,7 @@ const AUDIENCE = 'egx-api';
 interface Claims {
   sid: string;
   sub: string;
+  iat: number;
 }
 
 /** The `role` claim is informational: authorization reads the role from the database. */
@@ -39,15 +40,22 @@ export function findTokenUserId(runtime: Runtime, accessToken: string): string |
   return claims?.sub;
 }
 
+/** Returns undefined for an invalid token. It accepts an expired one, so it must not authorize a request. */
+export function findTokenSubject(runtime: Runtime, accessToken: string): { userId: string; issuedAt: Date } | undefined {
+  const [, claims] = attempt(() => verifyClaims(runtime, accessToken, { ignoreExpiration: true }));
+  return claims ? { userId: claims.sub, issuedAt: new Date(claims.iat * SECOND_MS) } : undefined;
+}
+
 export function getBearerToken(authorizationHeader: string): string {
   return authorizationHeader.replace(/^Bearer /i, '');
 }
 
-function verifyClaims({ config, now }: Runtime, accessToken: string): Claims {
+function verifyClaims({ config, now }: Runtime, accessToken: string, { ignoreExpiration = false } = {}): Claims {
   try {
     return jwt.verify(accessToken, config.signingKey, {
       algorithms: [ALGORITHM],
       audience: AUDIENCE,
+      ignoreExpiration,
       clockTimestamp: toUnixSeconds(now()),
     }) as Claims;
   } catch (error) {

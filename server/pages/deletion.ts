@@ -115,7 +115,7 @@ async function submitEmail(
 
 async function submitCode(runtime: Runtime, form: Form): Promise<PageState> {
   await redeemChallenge(runtime, ['deletion'], parseInput(codeProofSchema, form), (transaction, { email }) =>
-    deleteUserData(transaction, runtime.config, email),
+    deleteUserData(transaction, runtime, email),
   );
   return { step: 'deleted' };
 }

@@ -3,10 +3,12 @@ import { sql } from 'kysely';
 import { deleteAttemptCounters } from '../accounts/attempt-limits';
 import type { Viewer } from '../accounts/sessions';
 import { lockAlertClaims } from '../alerts/claim';
-import type { Config } from '../config';
 import type { Database, Transaction } from '../platform/db/database';
 import type { Tables } from '../platform/db/tables';
+import { computeDigest } from '../platform/digest';
 import { listActionsOfEditor } from '../review/action-log';
+import type { Runtime } from '../runtime';
+import { appendToJournal } from './deletion-journal';
 
 type UserTableName = {
   [Name in keyof Tables]: 'userId' extends keyof Tables[Name] ? Name : never;
@@ -23,7 +25,7 @@ const EXPORTED_COLUMNS: { [Name in UserTableName]: (keyof Tables[Name])[] } = {
   reports: ['eventId', 'reason', 'note', 'createdAt', 'resolvedAt'],
   sessions: ['createdAt', 'refreshedAt', 'expiresAt'],
   watchItems: ['companyId', 'position', 'isOwned', 'alertLevel', 'lastReadAt'],
-  watchlistClients: ['clientId', 'lastSequence', 'refusedEdits', 'updatedAt'],
+  watchlistClients: ['clientId', 'lastSequence', 'refusedEdits', 'removals', 'updatedAt'],
 };
 
 /** Returns all that is stored about `viewer` as JSON, without password and token hashes. */
@@ -39,12 +41,12 @@ export async function exportUserData(db: Database, viewer: Viewer): Promise<stri
   return JSON.stringify(data, null, 2);
 }
 
-export async function deleteUserData(transaction: Transaction, config: Config, email: string): Promise<void> {
+export async function deleteUserData(transaction: Transaction, { config, now }: Runtime, email: string): Promise<void> {
   await transaction.deleteFrom('challenges').where('email', '=', email).execute();
   const user = await transaction
     .deleteFrom('users')
     .where('email', '=', email)
-    .returning('id')
+    .returning(['id', 'createdAt'])
     .executeTakeFirst();
   await deleteAttemptCounters(transaction, config, email);
   if (!user) return;
@@ -53,4 +55,9 @@ export async function deleteUserData(transaction: Transaction, config: Config, e
   for (const tableName of Object.keys(EXPORTED_COLUMNS)) {
     await sql`delete from ${sql.table(tableName)} where user_id = ${user.id}`.execute(transaction);
   }
+
+  const deletion = { idDigest: computeDigest(String(user.id)), accountCreatedAt: user.createdAt, deletedAt: now() };
+  await transaction.insertInto('accountDeletions').values(deletion).onConflict((conflict) => conflict.doNothing()).execute();
+  // Before the commit, so that the journal has every deletion that a user was told of.
+  await appendToJournal(config.deletionJournalFile, [deletion]);
 }

@@ -19,11 +19,12 @@ interface EditInput {
   isOwned?: boolean | null;
   alertLevel?: AlertLevel | null;
   afterCompanyId?: string | null;
+  index?: number | null;
   lastReadAt?: Date | null;
 }
 
 const batchSchema = object({
-  edits: array(object({ sequence: number().required().min(1), companyId: companyIdSchema }))
+  edits: array(object({ sequence: number().required().min(1), companyId: companyIdSchema, index: number().nullable().min(0) }))
     .required()
     .max(MAX_EDITS_PER_REQUEST)
     .test('consecutive', '${path} must have consecutive sequence numbers', (edits) =>
@@ -40,15 +41,12 @@ function parseEdit(input: EditInput, now: Date): WatchlistEdit {
   const { type, companyId, isOwned, alertLevel } = input;
   // A phone whose clock is ahead must not mark future events as read.
   const lastReadAt = new Date(clamp((input.lastReadAt ?? now).getTime(), 0, now.getTime())).toISOString();
+  const item = { companyId, isOwned: isOwned ?? false, alertLevel: alertLevel ?? DEFAULT_ALERT_LEVEL, lastReadAt };
   switch (type) {
     case 'add':
-      return {
-        type,
-        companyId,
-        isOwned: isOwned ?? false,
-        alertLevel: alertLevel ?? DEFAULT_ALERT_LEVEL,
-        lastReadAt,
-      };
+      return { type, ...item };
+    case 'restore':
+      return { type, ...item, index: requireField(input.index, 'index', type) };
     case 'remove':
       return { type, companyId };
     case 'set_owned':

@@ -1,5 +1,5 @@
 import { MAX_USER_STOCKS } from '@egx/rules/limits';
-import { applyEdits, type RefusedEdit, type SequencedEdit, type WatchItem } from '@egx/rules/watchlist';
+import { applyEdits, type RefusedEdit, type Removal, type SequencedEdit, type WatchItem } from '@egx/rules/watchlist';
 import { partition } from 'es-toolkit';
 import { lockUser } from '../accounts/users';
 import type { Transaction } from '../platform/db/database';
@@ -22,7 +22,7 @@ interface SyncRequest {
   edits: SequencedEdit[];
 }
 
-type ClientState = Omit<SyncResult, 'items'>;
+type ClientState = Omit<SyncResult, 'items'> & { removals: readonly Removal[] };
 
 /** Applies the edits that are new for `clientId`. A refused edit is acknowledged too, so it cannot block the outbox. */
 export function syncWatchlist({ db, companies, now }: Runtime, request: SyncRequest): Promise<SyncResult> {
@@ -45,7 +45,7 @@ export function syncWatchlist({ db, companies, now }: Runtime, request: SyncRequ
       newEdits,
       (edit) => directory.findById(edit.companyId) !== undefined,
     );
-    const { items, refusedEdits } = applyEdits(storedItems, knownEdits, MAX_USER_STOCKS);
+    const { items, refusedEdits, removals } = applyEdits(storedItems, knownEdits, MAX_USER_STOCKS, client.removals);
     const state = {
       lastSequence: client.lastSequence + newEdits.length,
       refusedEdits: [
@@ -56,7 +56,7 @@ export function syncWatchlist({ db, companies, now }: Runtime, request: SyncRequ
     };
     await saveWatchItems(transaction, userId, storedItems, items);
     if (client.lastSequence === 0) await evictOldestClients(transaction, userId);
-    await saveClientState(transaction, request, state, now());
+    await saveClientState(transaction, request, { ...state, removals }, now());
     return { items, ...state };
   });
 }
@@ -81,20 +81,20 @@ async function getClientState(
 ): Promise<ClientState> {
   const state = await transaction
     .selectFrom('watchlistClients')
-    .select(['lastSequence', 'refusedEdits'])
+    .select(['lastSequence', 'refusedEdits', 'removals'])
     .where('userId', '=', userId)
     .where('clientId', '=', clientId)
     .executeTakeFirst();
-  return state ?? { lastSequence: 0, refusedEdits: [] };
+  return state ?? { lastSequence: 0, refusedEdits: [], removals: [] };
 }
 
 async function saveClientState(
   transaction: Transaction,
   { userId, clientId }: SyncRequest,
-  { lastSequence, refusedEdits }: ClientState,
+  { lastSequence, refusedEdits, removals }: ClientState,
   updatedAt: Date,
 ): Promise<void> {
-  const changes = { lastSequence, refusedEdits: JSON.stringify(refusedEdits), updatedAt };
+  const changes = { lastSequence, refusedEdits: JSON.stringify(refusedEdits), removals: JSON.stringify(removals), updatedAt };
   await transaction
     .insertInto('watchlistClients')
     .values({ userId, clientId, ...changes })

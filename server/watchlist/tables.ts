@@ -1,4 +1,4 @@
-import type { AlertLevel, RefusedEdit } from '@egx/rules/watchlist';
+import type { AlertLevel, RefusedEdit, Removal } from '@egx/rules/watchlist';
 import type { JSONColumnType } from 'kysely';
 
 interface WatchItemTable {
@@ -15,6 +15,7 @@ interface WatchlistClientTable {
   clientId: string;
   lastSequence: number;
   refusedEdits: JSONColumnType<RefusedEdit[]>;
+  removals: JSONColumnType<Removal[]>;
   updatedAt: Date;
 }
 

@@ -27,6 +27,7 @@ test('adding a stock again downgrades nothing', () => {
   expect(applyEdits([item], [{ type: 'add', ...createItem('A') }], 1)).toEqual({
     items: [item],
     refusedEdits: [],
+    removals: [],
   });
 });
 
@@ -44,6 +45,7 @@ test('refuses an add beyond the limit', () => {
   expect(applyEdits([createItem('A')], [edit], 1)).toEqual({
     items: [createItem('A')],
     refusedEdits: [edit],
+    removals: [],
   });
 });
 
@@ -88,4 +90,23 @@ test('gives the same list however the edits are batched', () => {
     }),
     { seed: 1 },
   );
+});
+
+test('remove, then restore with an outdated item, leaves any list unchanged', () => {
+  fc.assert(
+    fc.property(editsArbitrary, companyIdArbitrary, (otherPhoneEdits, companyId) => {
+      const { items } = applyEdits([], otherPhoneEdits, 5);
+      const edits = [
+        { type: 'remove', companyId },
+        { type: 'restore', ...createItem(companyId), index: 0 },
+      ];
+      expect(applyEdits(items, edits, 5).items).toEqual(items);
+    }),
+    { seed: 19 },
+  );
+});
+
+test('restore without a recorded removal inserts the sent item at its index', () => {
+  const { items } = applyEdits([createItem('A')], [{ type: 'restore', ...createItem('B'), index: 0 }], 5);
+  expect(items).toEqual([createItem('B'), createItem('A')]);
 });

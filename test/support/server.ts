@@ -1,10 +1,11 @@
+import { rm } from 'node:fs/promises';
 import { parseConfig } from '@egx/server/config';
 import { composeExplanation } from '@egx/server/events/wording/explanation';
 import { storeBatch } from '@egx/server/pipeline/intake';
 import { runCleanups } from '@egx/server/platform/cleanups';
 import { startServer } from '@egx/server/server';
 import { sql } from 'kysely';
-import { ACCOUNT_SETTINGS } from '../../dev/stand-ins/account-settings';
+import { ACCOUNT_SETTINGS, createJournalPath } from '../../dev/stand-ins/account-settings';
 import { startMailbox } from '../../dev/stand-ins/mailbox';
 import { createScratchDatabase } from '../../dev/tooling/databases';
 import { waitForPipeline } from '../../dev/tooling/pipeline';
@@ -25,11 +26,13 @@ export async function startTestServer({
 } = {}) {
   const database = await createDatabase();
   const mailbox = await startMailbox();
+  const journalPath = createJournalPath();
   let fixedTime = time;
   const server = await startServer(
     parseConfig({
       ...ACCOUNT_SETTINGS,
       SMTP_URL: mailbox.url,
+      DELETION_JOURNAL_FILE: journalPath,
       DATABASE_URL: database.url,
       DATABASE_POOL_SIZE: '8',
       // Seeding a benchmark takes long statements.
@@ -62,7 +65,7 @@ export async function startTestServer({
 
     executeQuery: createQueryExecutor(server.url),
 
-    stop: () => runCleanups([server.stop, () => mailbox.stop(), () => database.drop()]),
+    stop: () => runCleanups([server.stop, () => mailbox.stop(), () => database.drop(), () => rm(journalPath, { force: true })]),
   };
 }
 

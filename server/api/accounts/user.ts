@@ -6,6 +6,7 @@ import type { UserRow } from '../../accounts/tables';
 import { getUserSettings, updateUserSettings } from '../../accounts/users';
 import { setDeviceLanguage } from '../../alerts/devices';
 import { parseInput } from '../../platform/validation';
+import { isAccountDeleted } from '../../privacy/deletions';
 import { deleteUserData, exportUserData } from '../../privacy/user-data';
 import { builder, LanguageEnum, type RequestContext } from '../builder';
 import { FIELD_COSTS } from '../field-limits';
@@ -81,6 +82,12 @@ builder.queryFields((t) => ({
     extensions: { cost: FIELD_COSTS.query },
     resolve: (_root, _args, context) => findViewer(context),
   }),
+  isAccountDeleted: t.boolean({
+    description: 'Tells a phone whose session has ended whether to erase the data of its user.',
+    args: { accessToken: t.arg.string({ required: true, description: "The session's last one. It can be expired." }) },
+    extensions: { cost: FIELD_COSTS.query },
+    resolve: (_root, { accessToken }, { runtime }) => isAccountDeleted(runtime, accessToken),
+  }),
   dataExport: t.string({
     description: 'All that is stored about the signed-in user, as a JSON document.',
     extensions: { cost: DATA_EXPORT_COST },
@@ -127,8 +134,8 @@ builder.mutationFields((t) => ({
     extensions: { cost: FIELD_COSTS.passwordHash },
     resolve: async (_root, { password }, context) => {
       const { email } = await reauthenticateUser(context, password);
-      const { db, config } = context.runtime;
-      await db.transaction().execute((transaction) => deleteUserData(transaction, config, email));
+      const { runtime } = context;
+      await runtime.db.transaction().execute((transaction) => deleteUserData(transaction, runtime, email));
       return true;
     },
   }),

@@ -26,7 +26,7 @@ const clientSchema = object({
 const AlertLevelEnum = builder.enumType('AlertLevel', { values: ALERT_LEVELS });
 const RefusalReasonEnum = builder.enumType('RefusalReason', { values: REFUSAL_REASONS });
 const EditTypeEnum = builder.enumType('WatchlistEditType', {
-  values: ['add', 'remove', 'set_owned', 'set_alert_level', 'move', 'mark_read'] as const,
+  values: ['add', 'remove', 'restore', 'set_owned', 'set_alert_level', 'move', 'mark_read'] as const,
 });
 
 const WatchItemType = builder.objectRef<WatchItem>('WatchItem').implement({
@@ -68,12 +68,13 @@ const EditInput = builder.inputType('WatchlistEditInput', {
     sequence: t.int({ required: true, description: 'Counts from 1 for each `clientId`, without gaps.' }),
     type: t.field({ type: EditTypeEnum, required: true }),
     companyId: t.id({ required: true }),
-    isOwned: t.boolean({ description: 'For `add` and `set_owned`.' }),
-    alertLevel: t.field({ type: AlertLevelEnum, description: 'For `add` and `set_alert_level`.' }),
+    isOwned: t.boolean({ description: 'For `add`, `restore` and `set_owned`.' }),
+    alertLevel: t.field({ type: AlertLevelEnum, description: 'For `add`, `restore` and `set_alert_level`.' }),
+    index: t.int({ description: 'For `restore`: the position before the removal, from 0.' }),
     afterCompanyId: t.id({ description: 'For `move`. Null moves to the top.' }),
     lastReadAt: t.field({
       type: 'DateTime',
-      description: 'For `add` and `mark_read`. The default and the maximum is now.',
+      description: 'For `add`, `restore` and `mark_read`. The default and the maximum is now.',
     }),
   }),
 });

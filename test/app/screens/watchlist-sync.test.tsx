@@ -39,7 +39,7 @@ it('add, remove, add with the first request delayed ends with the stock present'
   await advanceTime(SECOND_MS);
 
   const sentEdits = api.syncWatchlist.mock.calls.flatMap(([{ edits }]) => edits);
-  expect(sentEdits.map(({ type }) => type)).toEqual(['add', 'remove', 'add']);
+  expect(sentEdits.map(({ type }) => type)).toEqual(['add', 'remove', 'restore']);
   expect(listAccountStocks()).toEqual(['JUFO']);
   expect(getStockOption('JUFO')).toBeChecked();
 });
@@ -88,6 +88,17 @@ it('Undo restores a synced stock at its position', async () => {
   await toggleStock('JUFO');
   await pressButton('Undo');
   expect(listAccountStocks()).toEqual(['JUFO', 'COMI']);
+});
+
+it("an offline removal and Undo keep another phone's change", async () => {
+  await toggleStock('JUFO');
+  await setOnline(false);
+  await toggleStock('JUFO');
+  await pressButton('Undo');
+  serverData.watchlist = [createWatchItem('JUFO', { isOwned: true })];
+  await setOnline(true);
+  expect(api.syncWatchlist.mock.calls.flatMap(([{ edits }]) => edits)).toHaveLength(3);
+  expect(serverData.watchlist).toMatchObject([{ companyId: 'JUFO', isOwned: true }]);
 });
 
 describe('an edit that is queued when the session ends', () => {

@@ -1,3 +1,4 @@
+import { accountCleanupQueue } from '@egx/server/accounts/cleanup';
 import { range } from 'es-toolkit';
 import fc from 'fast-check';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
@@ -138,4 +139,25 @@ test.each([
   ['NUL in a company id', () => [{ type: 'add', companyId: 'a\0' }]],
 ])('refuses a request with %s', async (_name, createEdits) => {
   expect(getErrorCode(await sendEdits(createEdits()))).toBe('INVALID_INPUT');
+});
+
+test.each([
+  ['one request', [2]],
+  ['two requests', [1, 2]],
+])("remove and restore in %s keep another phone's change", async (_description, requestLengths) => {
+  await sendEdits([...createAddEdits(0, 2), createEdit('set_owned', 0, { isOwned: true })], { clientId: 'second-phone' });
+  const { items } = await sendEdits([]);
+
+  const edits = [createEdit('remove', 0), createEdit('restore', 0, { isOwned: false, index: 1 })];
+  for (const length of requestLengths) await sendEdits(edits.slice(0, length));
+  expect(await sendEdits([])).toMatchObject({ items, lastSequence: 2 });
+});
+
+test('a removed item is erased a day after the last edit', async () => {
+  await sendEdits([createEdit('add', 0), createEdit('remove', 0)]);
+  const fetchExport = async () => (await user.executeQuery('{ dataExport }')).data.dataExport;
+  expect(await fetchExport()).toContain(companyIds[0]);
+
+  await accountCleanupQueue.handleJobs({ ...server.runtime, now: () => new Date('2026-06-18T09:00:00Z') });
+  expect(await fetchExport()).not.toContain(companyIds[0]);
 });

@@ -1,7 +1,8 @@
 import { followStock, unfollowStock } from '@egx/app/components/watchlist/follow-actions';
 import { StockLimitSheet } from '@egx/app/components/watchlist/stock-limit-sheet';
-import { useWatchlist } from '@egx/app/stores/watchlist-store';
+import { setShareCount, useWatchlist } from '@egx/app/stores/watchlist-store';
 import { ToastHost } from '@egx/app/ui/toast';
+import { HOUR_MS } from '@egx/rules/durations';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { COMPANY } from '../../support/events';
@@ -31,4 +32,28 @@ it('restores the position and ownership of a stock on Undo', async () => {
 
   fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
   expect(useWatchlist.getState().items).toEqual(items);
+});
+
+describe('following an owned stock after unfollowing it', () => {
+  const items = [COMPANY.id, 'last'].map((companyId) => ({ companyId, isOwned: true, alertLevel: 'all' }));
+
+  beforeEach(() => {
+    jest.useFakeTimers();
+    useWatchlist.setState({ items });
+    setShareCount(COMPANY.id, 10_000);
+    unfollowStock(COMPANY);
+  });
+  afterEach(() => jest.useRealTimers());
+
+  it('at once restores its position, settings and share count', () => {
+    followStock(COMPANY);
+    expect(useWatchlist.getState()).toMatchObject({ items, shareCounts: { [COMPANY.id]: 10_000 } });
+  });
+
+  it('an hour later starts without a holding', () => {
+    jest.advanceTimersByTime(HOUR_MS);
+    followStock(COMPANY);
+    expect(useWatchlist.getState().items[1]).toMatchObject({ companyId: COMPANY.id, isOwned: false });
+    expect(useWatchlist.getState().shareCounts[COMPANY.id]).toBeUndefined();
+  });
 });
