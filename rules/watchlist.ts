@@ -87,7 +87,11 @@ function updateRemovals(
   return [{ companyId, item: previousItems[index] ?? null, index }, ...otherRemovals].slice(0, MAX_REMOVALS);
 }
 
-function applyEdit(items: readonly WatchItem[], edit: WatchlistEdit, removals: readonly Removal[]): readonly WatchItem[] {
+function applyEdit(
+  items: readonly WatchItem[],
+  edit: WatchlistEdit,
+  removals: readonly Removal[],
+): readonly WatchItem[] {
   const target = items.find((item) => item.companyId === edit.companyId);
   if (!target) {
     if (edit.type !== 'add' && edit.type !== 'restore') return items;

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { AppState } from 'react-native';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 
@@ -37,7 +38,16 @@ export function createPersistedStore<State>({
       skipHydration: true,
     }),
   );
-  const hydrateStore = (): void => void hydrations.push(Promise.resolve(store.persist.rehydrate()));
+
+  async function restoreState(): Promise<void> {
+    await store.persist.rehydrate();
+    if (store.persist.hasHydrated() || AppState.currentState !== 'background') return;
+    // iOS refuses reads until the first unlock. The initial state would overwrite the stored one at its next change.
+    await waitForForeground();
+    await store.persist.rehydrate();
+  }
+
+  const hydrateStore = (): void => void hydrations.push(restoreState());
   if (isSecure && !secureStorage) deferredHydrations.push(hydrateStore);
   else hydrateStore();
   return store;
@@ -52,4 +62,22 @@ export function setSecureStorage(storage: StateStorage): void {
 /** Resolves when every store created so far is restored. An unreadable store keeps its initial state. */
 export async function waitForPersistedStores(): Promise<void> {
   await Promise.all(hydrations);
+}
+
+/** True if the AsyncStorage store `name` was never saved. An unreadable store is not absent. */
+export function isStoreAbsent(name: string): Promise<boolean> {
+  return AsyncStorage.getItem(name).then(
+    (json) => json === null,
+    () => false,
+  );
+}
+
+function waitForForeground(): Promise<void> {
+  return new Promise((resolve) => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState !== 'active') return;
+      subscription.remove();
+      resolve();
+    });
+  });
 }

@@ -17,10 +17,15 @@ export interface Session {
   viewer: Viewer;
 }
 
+interface ExpiredUser extends Pick<Viewer, 'id' | 'email'> {
+  /** It grants no access, and identifies the account to `isAccountDeleted`. Release 1.0.0 did not keep it. */
+  accessToken?: string;
+}
+
 interface SessionState {
   session: Session | null;
-  /** The user whose session the server ended. Their watchlist stays locked until a sign-in or sign-out. */
-  expiredUser: Pick<Viewer, 'id' | 'email'> | null;
+  /** The user whose session the server ended. Their watchlist stays locked until a sign-in, sign-out or deletion. */
+  expiredUser: ExpiredUser | null;
   /** The token families of sessions that the server has yet to end. A family grants no access. */
   pendingRevocations: string[];
 }
@@ -74,10 +79,16 @@ export function saveViewer(viewer: Viewer): void {
 
 /** Requires a new sign-in, and erases the user's data except the watchlist that `startWatchlistLock` keeps. */
 export function expireSession(): void {
-  const viewer = getViewer();
-  if (!viewer) return;
-  useSession.setState({ session: null, expiredUser: { id: viewer.id, email: viewer.email } });
+  const session = getSession();
+  if (!session) return;
+  const { viewer, accessToken } = session;
+  useSession.setState({ session: null, expiredUser: { id: viewer.id, email: viewer.email, accessToken } });
   runSignOutListeners();
+}
+
+/** Erases what `expireSession` kept. What was added as a guest since then stays. */
+export function eraseExpiredUser(): void {
+  useSession.setState({ expiredUser: null });
 }
 
 /** Erases the user's data at once, also offline. `startAccountSync` then ends the session on the server. */
@@ -95,5 +106,12 @@ export function signOut(): void {
 }
 
 function runSignOutListeners(): void {
-  signOutListeners.forEach((eraseUserData) => eraseUserData());
+  for (const eraseUserData of signOutListeners) {
+    // A native call such as a file's deletion throws synchronously, and must not keep other data from being erased.
+    try {
+      eraseUserData();
+    } catch (error) {
+      console.warn('An onSignOut listener failed', error);
+    }
+  }
 }

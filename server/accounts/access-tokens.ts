@@ -41,7 +41,10 @@ export function findTokenUserId(runtime: Runtime, accessToken: string): string |
 }
 
 /** Returns undefined for an invalid token. It accepts an expired one, so it must not authorize a request. */
-export function findTokenSubject(runtime: Runtime, accessToken: string): { userId: string; issuedAt: Date } | undefined {
+export function findTokenSubject(
+  runtime: Runtime,
+  accessToken: string,
+): { userId: string; issuedAt: Date } | undefined {
   const [, claims] = attempt(() => verifyClaims(runtime, accessToken, { ignoreExpiration: true }));
   return claims ? { userId: claims.sub, issuedAt: new Date(claims.iat * SECOND_MS) } : undefined;
 }
@@ -50,7 +53,11 @@ export function getBearerToken(authorizationHeader: string): string {
   return authorizationHeader.replace(/^Bearer /i, '');
 }
 
-function verifyClaims({ config, now }: Runtime, accessToken: string, { ignoreExpiration = false } = {}): Claims {
+function verifyClaims(
+  { config, now }: Runtime,
+  accessToken: string,
+  { ignoreExpiration = false } = {},
+): Claims {
   try {
     return jwt.verify(accessToken, config.signingKey, {
       algorithms: [ALGORITHM],

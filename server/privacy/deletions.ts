@@ -44,7 +44,9 @@ async function replayJournal(runtime: Runtime): Promise<void> {
 
   const candidates = await db
     .selectFrom('accountDeletions')
-    .innerJoin('users', (join) => join.on('accountCreatedAt', '=', sql<Date>`date_trunc('milliseconds', users.created_at)`))
+    .innerJoin('users', (join) =>
+      join.on('accountCreatedAt', '=', sql<Date>`date_trunc('milliseconds', users.created_at)`),
+    )
     .select(['id', 'email', 'idDigest'])
     .execute();
   const users = candidates.filter(({ id, idDigest }) => computeDigest(String(id)) === idDigest);

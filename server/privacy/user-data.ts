@@ -41,7 +41,11 @@ export async function exportUserData(db: Database, viewer: Viewer): Promise<stri
   return JSON.stringify(data, null, 2);
 }
 
-export async function deleteUserData(transaction: Transaction, { config, now }: Runtime, email: string): Promise<void> {
+export async function deleteUserData(
+  transaction: Transaction,
+  { config, now }: Runtime,
+  email: string,
+): Promise<void> {
   await transaction.deleteFrom('challenges').where('email', '=', email).execute();
   const user = await transaction
     .deleteFrom('users')
@@ -56,8 +60,16 @@ export async function deleteUserData(transaction: Transaction, { config, now }: 
     await sql`delete from ${sql.table(tableName)} where user_id = ${user.id}`.execute(transaction);
   }
 
-  const deletion = { idDigest: computeDigest(String(user.id)), accountCreatedAt: user.createdAt, deletedAt: now() };
-  await transaction.insertInto('accountDeletions').values(deletion).onConflict((conflict) => conflict.doNothing()).execute();
+  const deletion = {
+    idDigest: computeDigest(String(user.id)),
+    accountCreatedAt: user.createdAt,
+    deletedAt: now(),
+  };
+  await transaction
+    .insertInto('accountDeletions')
+    .values(deletion)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
   // Before the commit, so that the journal has every deletion that a user was told of.
   await appendToJournal(config.deletionJournalFile, [deletion]);
 }

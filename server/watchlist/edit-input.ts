@@ -24,7 +24,13 @@ interface EditInput {
 }
 
 const batchSchema = object({
-  edits: array(object({ sequence: number().required().min(1), companyId: companyIdSchema, index: number().nullable().min(0) }))
+  edits: array(
+    object({
+      sequence: number().required().min(1),
+      companyId: companyIdSchema,
+      index: number().nullable().min(0),
+    }),
+  )
     .required()
     .max(MAX_EDITS_PER_REQUEST)
     .test('consecutive', '${path} must have consecutive sequence numbers', (edits) =>
@@ -41,7 +47,12 @@ function parseEdit(input: EditInput, now: Date): WatchlistEdit {
   const { type, companyId, isOwned, alertLevel } = input;
   // A phone whose clock is ahead must not mark future events as read.
   const lastReadAt = new Date(clamp((input.lastReadAt ?? now).getTime(), 0, now.getTime())).toISOString();
-  const item = { companyId, isOwned: isOwned ?? false, alertLevel: alertLevel ?? DEFAULT_ALERT_LEVEL, lastReadAt };
+  const item = {
+    companyId,
+    isOwned: isOwned ?? false,
+    alertLevel: alertLevel ?? DEFAULT_ALERT_LEVEL,
+    lastReadAt,
+  };
   switch (type) {
     case 'add':
       return { type, ...item };

@@ -1,5 +1,11 @@
 import { MAX_USER_STOCKS } from '@egx/rules/limits';
-import { applyEdits, type RefusedEdit, type Removal, type SequencedEdit, type WatchItem } from '@egx/rules/watchlist';
+import {
+  applyEdits,
+  type RefusedEdit,
+  type Removal,
+  type SequencedEdit,
+  type WatchItem,
+} from '@egx/rules/watchlist';
 import { partition } from 'es-toolkit';
 import { lockUser } from '../accounts/users';
 import type { Transaction } from '../platform/db/database';
@@ -45,7 +51,12 @@ export function syncWatchlist({ db, companies, now }: Runtime, request: SyncRequ
       newEdits,
       (edit) => directory.findById(edit.companyId) !== undefined,
     );
-    const { items, refusedEdits, removals } = applyEdits(storedItems, knownEdits, MAX_USER_STOCKS, client.removals);
+    const { items, refusedEdits, removals } = applyEdits(
+      storedItems,
+      knownEdits,
+      MAX_USER_STOCKS,
+      client.removals,
+    );
     const state = {
       lastSequence: client.lastSequence + newEdits.length,
       refusedEdits: [
@@ -94,7 +105,12 @@ async function saveClientState(
   { lastSequence, refusedEdits, removals }: ClientState,
   updatedAt: Date,
 ): Promise<void> {
-  const changes = { lastSequence, refusedEdits: JSON.stringify(refusedEdits), removals: JSON.stringify(removals), updatedAt };
+  const changes = {
+    lastSequence,
+    refusedEdits: JSON.stringify(refusedEdits),
+    removals: JSON.stringify(removals),
+    updatedAt,
+  };
   await transaction
     .insertInto('watchlistClients')
     .values({ userId, clientId, ...changes })

@@ -65,7 +65,13 @@ export async function startTestServer({
 
     executeQuery: createQueryExecutor(server.url),
 
-    stop: () => runCleanups([server.stop, () => mailbox.stop(), () => database.drop(), () => rm(journalPath, { force: true })]),
+    stop: () =>
+      runCleanups([
+        server.stop,
+        () => mailbox.stop(),
+        () => database.drop(),
+        () => rm(journalPath, { force: true }),
+      ]),
   };
 }
 

@@ -1,10 +1,10 @@
 // The only file that imports Notifee, which is not linked on iOS.
 import { ALERT_CHANNEL_ID, parsePushData, type PushData } from '@egx/rules/alerts';
-import { t } from '@lingui/core/macro';
 import notifee, { AndroidImportance, AndroidStyle, EventType, type Event } from '@notifee/react-native';
 import { escape } from 'es-toolkit';
 import { addNotificationReceivedListener, type Notification } from 'expo-notifications';
 import { BRAND_COLOR } from '../../brand';
+import { createAlertChannel, discardPushes, isAlertChannelBlocked } from './alert-channel';
 import { createExpoAdapter, getDeliveryId } from './expo-adapter';
 import type { Notifications } from './notifications';
 import { createTapBuffer, type TapBuffer } from './tap-buffer';
@@ -37,25 +37,26 @@ export function createNativeNotifications(): Notifications {
       return () => void receiveListeners.delete(listener);
     },
     async getPermission() {
-      // The app checks the permission before it registers, so the channel exists before the first push.
+      return (await isAlertChannelBlocked()) ? 'blocked' : expoAdapter.getPermission();
+    },
+    async requestPermission() {
+      // Android 13 shows the dialog only to an app that has a channel.
       await createAlertChannel();
-      return (await notifee.isChannelBlocked(ALERT_CHANNEL_ID)) ? 'blocked' : expoAdapter.getPermission();
+      await expoAdapter.requestPermission();
+    },
+    async getDevice() {
+      await createAlertChannel();
+      return expoAdapter.getDevice();
+    },
+    async unregisterDevice() {
+      await discardPushes();
+      await expoAdapter.unregisterDevice();
     },
     async openNotificationSettings() {
       const isAppAllowed = (await expoAdapter.getPermission()) === 'granted';
       await notifee.openNotificationSettings(isAppAllowed ? ALERT_CHANNEL_ID : undefined);
     },
   };
-}
-
-/** For an existing channel, Android updates the name and keeps the user's settings. */
-async function createAlertChannel(): Promise<void> {
-  await notifee.createChannel({
-    id: ALERT_CHANNEL_ID,
-    name: t`Alerts`,
-    importance: AndroidImportance.HIGH,
-    sound: 'default',
-  });
 }
 
 async function displayNotification(notification: Notification): Promise<void> {

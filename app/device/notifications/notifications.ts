@@ -21,7 +21,7 @@ export interface Notifications {
   openAppSettings: () => Promise<void>;
   /** Rejects when the platform's push service is missing or unreachable. */
   getDevice: () => Promise<PushDevice>;
-  /** Stops pushes until the next `getDevice`. iOS needs no network. Android rejects if Firebase is unreachable. */
+  /** Stops pushes until the next `getDevice`, also offline. Android then rejects, because it cannot delete its token. */
   unregisterDevice: () => Promise<void>;
   dismissNotifications: () => Promise<void>;
   onTokenChange: (listener: () => void) => Unsubscribe;

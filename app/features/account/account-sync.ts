@@ -19,7 +19,14 @@ const SignOutMutation = graphql(`
 /** Synchronises the watchlist, viewer and revocations until the returned function is called. */
 export function startAccountSync(client: Client): () => void {
   const watchlistTask = startSyncTask(() => syncWatchlist(client));
-  const viewerTask = startSyncTask(() => syncViewer(client));
+  let syncedLanguage = usePreferences.getState().language;
+  const viewerTask = startSyncTask(async () => {
+    const { language } = usePreferences.getState();
+    // The account's language is that of its mail. Only a choice changes it, and not a sign-in on another phone.
+    if (language !== syncedLanguage && getViewer()) await updateSettings(client, { lang: language });
+    syncedLanguage = language;
+    await syncViewer(client);
+  });
   const revocationTask = startSyncTask(() => revokeSessions(client));
 
   const stopFunctions = [
@@ -40,14 +47,11 @@ export function startAccountSync(client: Client): () => void {
   return () => stopFunctions.forEach((stop) => stop());
 }
 
-/** The language of mail and the time zone of quiet hours follow the phone that was used last. */
+/** The time zone of quiet hours follows the phone that was used last. */
 async function syncViewer(client: Client): Promise<void> {
   if (getViewer()) await reloadViewer(client);
   const viewer = getViewer();
   if (!viewer) return;
-
-  const { language } = usePreferences.getState();
-  if (language !== viewer.lang) await updateSettings(client, { lang: language });
 
   const { timeZone } = getCalendars()[0];
   if (!timeZone || timeZone === viewer.timeZone) return;

@@ -4,6 +4,7 @@ import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'rea
 import { waitForPersistedStores } from '../../device/persisted-store';
 import { FONT_SOURCES } from '../../ui/fonts';
 import { startWatchlistLock } from '../account/locked-watchlist';
+import { signOutPreviousInstallation } from '../account/previous-installation';
 // Routes load lazily, so their stores are imported here to be restored before the first screen.
 import '../account/saved-challenge';
 import '../alerts/opt-in-store';
@@ -19,7 +20,7 @@ export function StartupGate({ children }: PropsWithChildren): ReactNode {
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
-    const lockStart = waitForPersistedStores().then(startWatchlistLock);
+    const lockStart = waitForPersistedStores().then(signOutPreviousInstallation).then(startWatchlistLock);
     // A font that fails to load falls back to the system font.
     void Promise.allSettled([loadAsync(FONT_SOURCES), lockStart]).then(() => setIsReady(true));
     return () => void lockStart.then((stopLock) => stopLock());

@@ -1,3 +1,4 @@
+import { createAlertChannel } from '@egx/app/device/notifications/alert-channel';
 import { createNativeNotifications } from '@egx/app/device/notifications/native-notifications';
 import type { Notifications } from '@egx/app/device/notifications/notifications';
 import { ALERT_CHANNEL_ID, type PushNotification } from '@egx/rules/alerts';
@@ -6,7 +7,12 @@ import { createSocketDevice } from '../push-socket';
 
 /** For a development build: the real adapter, with pushes that come from the socket as local notifications. */
 export function createSocketNotifications(): Notifications {
-  return { ...createNativeNotifications(), ...createSocketDevice(showLocalNotification) };
+  const socketDevice = createSocketDevice(showLocalNotification);
+  return {
+    ...createNativeNotifications(),
+    ...socketDevice,
+    getDevice: () => createAlertChannel().then(socketDevice.getDevice),
+  };
 }
 
 function showLocalNotification({ id, title, body, data }: PushNotification): void {

@@ -84,7 +84,12 @@ builder.queryFields((t) => ({
   }),
   isAccountDeleted: t.boolean({
     description: 'Tells a phone whose session has ended whether to erase the data of its user.',
-    args: { accessToken: t.arg.string({ required: true, description: "The session's last one. It can be expired." }) },
+    args: {
+      accessToken: t.arg.string({
+        required: true,
+        description: "The session's last one. It can be expired.",
+      }),
+    },
     extensions: { cost: FIELD_COSTS.query },
     resolve: (_root, { accessToken }, { runtime }) => isAccountDeleted(runtime, accessToken),
   }),

@@ -1,5 +1,7 @@
 import { createPersistedStore, waitForPersistedStores } from '@egx/app/device/persisted-store';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { delay } from 'es-toolkit';
+import { setAppState } from '../support/phone';
 
 const OPTIONS = { name: 'example', version: 1, initialState: { count: 0, label: 'initial' } };
 
@@ -34,6 +36,16 @@ it('migrates the state of an older version', async () => {
 it('starts with the initial state when the stored value is not JSON', async () => {
   await AsyncStorage.setItem('example', '{"state":');
   expect((await openStore()).getState()).toEqual(OPTIONS.initialState);
+});
+
+it('reads again in the foreground after a read failed in the background', async () => {
+  (await openStore()).setState({ count: 3 });
+  await setAppState('background');
+  AsyncStorage.getItem.mockRejectedValueOnce(new Error('Failed to read storage file.'));
+  const opening = openStore();
+  await delay(0);
+  await setAppState('active');
+  expect((await opening).getState().count).toBe(3);
 });
 
 it('restores a secure store that was created before its storage was set', async () => {

@@ -1,4 +1,10 @@
 import { Platform } from 'react-native';
+import {
+  AndroidImportance,
+  deleteNotificationChannelAsync,
+  getNotificationChannelAsync,
+  setNotificationChannelAsync,
+} from './notification-channels';
 
 export const EVENT_ID = '0b7e1c52-6f0e-4c3b-9d55-2f6a8f3f7a10';
 export const PUSH_DATA = { kind: 'event', eventId: EVENT_ID };
@@ -7,6 +13,10 @@ export const PUSH_DATA = { kind: 'event', eventId: EVENT_ID };
 export function createExpoNotificationsMock() {
   const createListenerMock = () => jest.fn(() => ({ remove: jest.fn() }));
   return {
+    AndroidImportance,
+    deleteNotificationChannelAsync,
+    getNotificationChannelAsync,
+    setNotificationChannelAsync,
     PermissionStatus: { GRANTED: 'granted' },
     addNotificationReceivedListener: createListenerMock(),
     addNotificationResponseReceivedListener: createListenerMock(),

@@ -26,7 +26,8 @@ async function deleteAccount() {
 }
 
 async function fetchIsDeleted(accessToken) {
-  return (await server.executeQuery(`{ isAccountDeleted(accessToken: "${accessToken}") }`)).data.isAccountDeleted;
+  return (await server.executeQuery(`{ isAccountDeleted(accessToken: "${accessToken}") }`)).data
+    .isAccountDeleted;
 }
 
 /** Inserts a row with the id of `user`, as a restore or a sign-up after it does. */
@@ -75,12 +76,17 @@ describe('isAccountDeleted', () => {
 
 describe('the deletion journal', () => {
   test('deletes an account again when a server starts on an older backup', async () => {
-    const options = { createDatabase: restoreReleaseDatabase, settings: { DELETION_JOURNAL_FILE: createJournalPath() } };
+    const options = {
+      createDatabase: restoreReleaseDatabase,
+      settings: { DELETION_JOURNAL_FILE: createJournalPath() },
+    };
     const listEmails = ({ db }) => db.selectFrom('users').select('email').orderBy('id').execute();
     const firstServer = await startTestServer(options);
     onTestFinished(() => firstServer.stop());
     const [{ email }, ...otherUsers] = await listEmails(firstServer);
-    await firstServer.db.transaction().execute((transaction) => deleteUserData(transaction, firstServer.runtime, email));
+    await firstServer.db
+      .transaction()
+      .execute((transaction) => deleteUserData(transaction, firstServer.runtime, email));
 
     const restoredServer = await startTestServer(options);
     onTestFinished(() => restoredServer.stop());

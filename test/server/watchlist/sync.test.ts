@@ -145,7 +145,9 @@ test.each([
   ['one request', [2]],
   ['two requests', [1, 2]],
 ])("remove and restore in %s keep another phone's change", async (_description, requestLengths) => {
-  await sendEdits([...createAddEdits(0, 2), createEdit('set_owned', 0, { isOwned: true })], { clientId: 'second-phone' });
+  await sendEdits([...createAddEdits(0, 2), createEdit('set_owned', 0, { isOwned: true })], {
+    clientId: 'second-phone',
+  });
   const { items } = await sendEdits([]);
 
   const edits = [createEdit('remove', 0), createEdit('restore', 0, { isOwned: false, index: 1 })];

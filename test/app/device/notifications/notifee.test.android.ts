@@ -1,7 +1,8 @@
 import { createNativeNotifications } from '@egx/app/device/notifications/native-notifications';
 import { updatePreferences } from '@egx/app/stores/preferences';
-import notifee, { AndroidImportance, EventType } from '@notifee/react-native';
+import notifee, { EventType } from '@notifee/react-native';
 import * as expo from 'expo-notifications';
+import { AndroidImportance, channels, isBackgroundPushDisplayed } from '../../support/notification-channels';
 import {
   createNotification,
   deliverForegroundPush,
@@ -37,22 +38,23 @@ function computeJavaHashCode(text) {
 
 beforeEach(() => {
   jest.clearAllMocks();
+  channels.clear();
+  expo.getDevicePushTokenAsync.mockResolvedValue({ data: 'push-token', type: 'android' });
   expo.getPermissionsAsync.mockResolvedValue({ status: 'granted' });
 });
 
 describe('the alert channel', () => {
   it("is created with high importance and a name in the user's language", async () => {
     updatePreferences({ language: 'ar' });
-    await createNativeNotifications().getPermission();
-    expect(notifee.createChannel.mock.lastCall[0]).toMatchObject({
-      id: 'alerts',
+    await createNativeNotifications().getDevice();
+    expect(channels.get('alerts')).toMatchObject({
       name: 'التنبيهات',
       importance: AndroidImportance.HIGH,
     });
   });
 
   it('blocks the permission when the user has turned it off', async () => {
-    notifee.isChannelBlocked.mockResolvedValueOnce(true);
+    channels.set('alerts', { importance: AndroidImportance.NONE, isDeleted: false });
     expect(await createNativeNotifications().getPermission()).toBe('blocked');
   });
 
@@ -67,6 +69,29 @@ describe('the alert channel', () => {
       expect(notifee.openNotificationSettings).toHaveBeenCalledWith(expectedChannelId);
     },
   );
+});
+
+describe('after an offline sign-out, a background push', () => {
+  beforeEach(async () => {
+    const notifications = createNativeNotifications();
+    await notifications.getDevice();
+    expo.unregisterForNotificationsAsync.mockRejectedValueOnce(new Error('SERVICE_NOT_AVAILABLE'));
+    await expect(notifications.unregisterDevice()).rejects.toThrow('SERVICE_NOT_AVAILABLE');
+  });
+
+  it('is discarded', async () => {
+    expect(await isBackgroundPushDisplayed('alerts')).toBe(false);
+  });
+
+  it('is still discarded after a check of the permission', async () => {
+    expect(await createNativeNotifications().getPermission()).toBe('granted');
+    expect(await isBackgroundPushDisplayed('alerts')).toBe(false);
+  });
+
+  it('is displayed after the next sign-in', async () => {
+    await createNativeNotifications().getDevice();
+    expect(await isBackgroundPushDisplayed('alerts')).toBe(true);
+  });
 });
 
 describe('a foreground notification', () => {

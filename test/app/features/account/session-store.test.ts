@@ -1,4 +1,11 @@
-import { expireSession, getViewer, onSignOut, saveViewer, startSession } from '@egx/app/stores/session-store';
+import {
+  expireSession,
+  getViewer,
+  onSignOut,
+  saveViewer,
+  signOut,
+  startSession,
+} from '@egx/app/stores/session-store';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createSession } from '../../support/session';
 
@@ -27,4 +34,17 @@ it("keeps the user's data when the session is refreshed", () => {
 it("ignores a late response with another user's viewer", () => {
   saveViewer(createSession('omar').viewer);
   expect(getViewer().id).toBe('mona');
+});
+
+it('runs the remaining onSignOut listeners after one throws', () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  const laterListener = jest.fn();
+  onSignOut(
+    jest.fn().mockImplementationOnce(() => {
+      throw new Error('Unable to delete file or directory');
+    }),
+  );
+  onSignOut(laterListener);
+  signOut();
+  expect(laterListener).toHaveBeenCalledTimes(1);
 });

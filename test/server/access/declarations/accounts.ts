@@ -15,7 +15,10 @@ async function getCodeArguments({ server }) {
 
 export const fields = {
   'Query.viewer': { access: 'public' },
-  'Query.isAccountDeleted': { access: 'public', getArguments: ({ owner }) => ({ accessToken: owner.accessToken }) },
+  'Query.isAccountDeleted': {
+    access: 'public',
+    getArguments: ({ owner }) => ({ accessToken: owner.accessToken }),
+  },
   'Query.dataExport': { access: 'user' },
   'Mutation.startSignUp': { access: 'public', getArguments: getCodeRequestArguments },
   'Mutation.startSignIn': { access: 'public', getArguments: getCodeRequestArguments },
