@@ -5,6 +5,10 @@ import { DateTime } from 'luxon';
 import { ApiError } from '../platform/errors';
 import type { Runtime } from '../runtime';
 
+// Other years have an ISO form that PostgreSQL refuses, or that does not sort as text.
+const MIN_YEAR = 1;
+const MAX_YEAR = 9999;
+
 export interface RequestContext {
   runtime: Runtime;
   /** The `Authorization` header. A WebSocket has none, because it would outlive a sign-out. */
@@ -43,5 +47,10 @@ export const LanguageEnum = builder.enumType('Language', { values: LANGUAGES });
 function parseIsoValue(value: unknown): DateTime<true> {
   const dateTime = DateTime.fromISO(typeof value === 'string' ? value : '', { setZone: true });
   if (!dateTime.isValid) throw new ApiError('INVALID_INPUT', 'Expected an ISO 8601 value');
+  if (dateTime.year < MIN_YEAR || dateTime.year > MAX_YEAR)
+    throw new ApiError(
+      'INVALID_INPUT',
+      `Expected a year from ${MIN_YEAR} to ${MAX_YEAR}, got ${dateTime.year}`,
+    );
   return dateTime;
 }

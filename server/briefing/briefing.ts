@@ -3,7 +3,7 @@ import { isDeadlineType } from '@egx/rules/deadlines';
 import { DAY_MS } from '@egx/rules/durations';
 import { addDays, getMarketDay, type IsoDate } from '@egx/rules/market-time';
 import { getRegularCloseTime } from '@egx/rules/trading-calendar';
-import { keyBy, maxBy } from 'es-toolkit';
+import { clamp, keyBy, maxBy } from 'es-toolkit';
 import { listEntries, type VisibleEntry } from '../calendar/entries';
 import { loadEventRows } from '../events/event-cache';
 import type { EventRow } from '../events/tables';
@@ -84,10 +84,8 @@ async function listUnseenMoves(runtime: Runtime, markers: ReadMarker[]): Promise
   const seenTimes = new Map(
     markers.map(({ companyId, lastReadAt }) => [companyId, getQuoteCutoff(lastReadAt).getTime()]),
   );
-  const startTimeMs = Math.max(
-    Math.min(...seenTimes.values()),
-    runtime.now().getTime() - MOVE_WINDOW_DAYS * DAY_MS,
-  );
+  const nowMs = runtime.now().getTime();
+  const startTimeMs = clamp(Math.min(...seenTimes.values()), nowMs - MOVE_WINDOW_DAYS * DAY_MS, nowMs);
   const sessions = await listSessions(runtime, getMarketDay(new Date(startTimeMs)));
   const moveLists = sessions.map((session) =>
     listLargeMoves(

@@ -69,6 +69,13 @@ export const EventCard = memo(function EventCard({
   const styles = useStyles();
   const isRead = useReadEvents((state) => isEventRead(state, event));
   const isFollowedNews = useIsFollowedNews(event);
+  // Spares most cards the store subscriptions of an owner's line.
+  const concernsHoldings = useWatchlist(({ items }) =>
+    items.some(
+      ({ companyId, isOwned }) =>
+        isOwned && (event.topic === 'rate' || event.companies.some(({ id }) => id === companyId)),
+    ),
+  );
   const isNew = isHighlighted && !isRead;
   const [company, ...otherCompanies] = event.companies;
   const title = getShortTitle(event, company);
@@ -93,7 +100,7 @@ export const EventCard = memo(function EventCard({
           <LanguageTag {...title} />
         </Row>
       )}
-      <OwnerLine event={event} requiresAmount />
+      {concernsHoldings && <OwnerLine event={event} requiresAmount />}
     </PressableCard>
   );
 });

@@ -30,7 +30,11 @@ export const ResultsRow = memo(function ResultsRow({
   } = event;
   const facts = keyFacts?.__typename === 'ResultsFacts' ? keyFacts : null;
   const monthCount = getMonthCount(facts?.period);
-  const basis = facts?.basis && (facts.basis === 'consolidated' ? t`Consolidated` : t`Standalone`);
+  const basis =
+    facts?.basis &&
+    (facts.basis === 'consolidated'
+      ? t({ message: 'Consolidated', context: 'results row' })
+      : t({ message: 'Standalone', context: 'results row' }));
   const period = compact([basis, monthCount && formatCount(monthCount, 'month', language)]).join(' · ');
 
   function describeChange(netProfit: number): string {

@@ -133,6 +133,10 @@ describe('a large move', () => {
     expect(await fetchMove('ETEL', { lastReadAt: '2026-06-14T15:00:00+03:00' })).toBeUndefined();
   });
 
+  test('is absent for a marker in a year of five digits', async () => {
+    expect(await fetchMove('ABUK', { lastReadAt: '+010000-01-01T00:00:00Z' })).toBeUndefined();
+  });
+
   test('compares the volume with the median of the month before', async () => {
     const pastQuotes = range(5).map((index) =>
       createQuote('SWDY', 0, { asOf: `2026-06-0${index + 1}T14:30`, volume: 10 ** index }),

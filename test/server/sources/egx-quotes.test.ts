@@ -93,5 +93,7 @@ test('a check names each refused request', async () => {
     'egx-filings: HTTP status 404',
     'egx-filings/session: HTTP status 404',
     'egx-quotes: HTTP status 404',
+    'egx-quotes/indices: HTTP status 404',
+    'egx-quotes/index-history: HTTP status 404',
   ]);
 });
