@@ -32,6 +32,7 @@ export function createDocumentFetcher(origin: string, linkOrigin = origin): Docu
       url: url.href,
       timeoutMs: DOWNLOAD_TIMEOUT_MS,
       redirect: 'manual',
+      acceptsRedirect: true,
     });
     return location ? download(location, request, redirectCount + 1) : body;
   }

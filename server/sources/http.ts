@@ -20,13 +20,15 @@ export interface Endpoint {
 interface SourceRequest extends Endpoint, Pick<RequestInit, 'method' | 'body' | 'redirect'> {
   signal: AbortSignal;
   maxBytes?: number;
+  /** With `redirect: 'manual'`, returns a redirect instead of failing with its status. */
+  acceptsRedirect?: boolean;
 }
 
 export interface SourceResponse {
   /** The URL after redirects. */
   url: string;
   isNotModified: boolean;
-  /** The target of a redirect, with `redirect: 'manual'`. */
+  /** The target of a redirect, with `acceptsRedirect`. */
   location: URL | null;
   headers: Headers;
   body: Buffer;
@@ -37,6 +39,7 @@ export async function sendRequest({
   url,
   timeoutMs,
   maxBytes = MAX_RESPONSE_BYTES,
+  acceptsRedirect = false,
   ...request
 }: SourceRequest): Promise<SourceResponse> {
   const timeoutSignal = AbortSignal.timeout(timeoutMs);
@@ -47,7 +50,8 @@ export async function sendRequest({
   try {
     const response = await fetch(url, { ...request, headers, signal });
     const isNotModified = response.status === NOT_MODIFIED_STATUS;
-    const target = REDIRECT_STATUSES.includes(response.status) && response.headers.get('location');
+    const target =
+      acceptsRedirect && REDIRECT_STATUSES.includes(response.status) && response.headers.get('location');
     const location = target ? URL.parse(target, url) : null;
     if (!response.ok && !isNotModified && !location) {
       await response.body?.cancel();
