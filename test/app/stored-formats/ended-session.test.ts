@@ -39,5 +39,5 @@ describe.each([
 
 it('restores a locked watchlist when the process was killed during sign-in', async () => {
   await restartApp({ session: { session }, 'locked-watchlist': LOCKED_WATCHLIST });
-  expect(getWatchlist()).toEqual(WATCHLIST);
+  expect(getWatchlist()).toEqual({ ...WATCHLIST, shareCountDays: {} });
 });
