@@ -11,7 +11,7 @@ const LAYERS_BY_DIRECTORY = {
     ['admin', 'api', 'pages'],
     ['editing'],
     ['pipeline'],
-    ['privacy', 'briefing', 'alerts', 'search', 'calendar', 'history', 'ads', 'review', 'watchlist'],
+    ['privacy', 'briefing', 'alerts', 'search', 'check', 'calendar', 'history', 'ads', 'review', 'watchlist'],
     ['events'],
     ['reading', 'topics', 'wording', 'text'],
     ['documents', 'sources', 'market', 'accounts'],
@@ -36,7 +36,7 @@ const LAYERS_BY_DIRECTORY = {
     ['shell'],
     ['settings', 'onboarding', 'feed', 'market'],
     ['review', 'account', 'offline'],
-    ['search', 'alerts', 'watchlist', 'stock', 'calendar', 'pick-stocks', 'ads'],
+    ['search', 'check', 'alerts', 'watchlist', 'stock', 'calendar', 'pick-stocks', 'ads'],
     ['event'],
   ],
   'app/components': [

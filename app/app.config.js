@@ -104,6 +104,13 @@ module.exports = {
     ],
     'expo-font',
     ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-sharing',
+      {
+        ios: { enabled: true, appGroupId: 'group.com.egxnews.app', activationRule: { supportsText: true } },
+        android: { enabled: true, singleShareMimeTypes: ['text/plain'] },
+      },
+    ],
     'expo-web-browser',
   ],
 };

@@ -937,6 +937,48 @@ enum MatterStepKind {
   suspension
 }
 
+type MessageCheck {
+  """Filings after this time may be missing from the answer."""
+  checkedAt: DateTime!
+
+  """The verdict is about the first."""
+  companies: [Company!]!
+  differences: [MessageDifference!]!
+
+  """
+  The event that the verdict rests on. For `nothing_found`, an older one on the same subject.
+  """
+  event: Event
+  headlineAr: String!
+  headlineEn: String!
+
+  """The parts of the message that the verdict is about, in order."""
+  highlights: [MessageHighlight!]!
+  subjectAr: String
+  subjectEn: String
+
+  """The events of the same matter, newest first."""
+  thread: [Event!]!
+  topic: Topic
+  verdict: Verdict!
+}
+
+"""
+What the message says, and what was published instead. The latter is null when nothing was found.
+"""
+type MessageDifference {
+  claimedAr: String!
+  claimedEn: String!
+  publishedAr: String
+  publishedEn: String
+}
+
+"""UTF-16 offsets into the message. `end` is exclusive."""
+type MessageHighlight {
+  end: Int!
+  start: Int!
+}
+
 type Mutation {
   """
   Publishes a statement. A second entry with the same origin, Arabic title, first company and day corrects the first.
@@ -1249,6 +1291,11 @@ type Query {
   What became of entries that a client has copied. Unknown ids are left out.
   """
   calendarSuccessors(ids: [ID!]!): [CalendarSuccessor!]!
+
+  """
+  Compares a chat message of up to 1000 characters with what was published. The text is neither stored nor logged.
+  """
+  checkMessage(text: String!): MessageCheck!
   companies: [Company!]!
   company(
     """A company id, or a current or former symbol."""
@@ -1353,7 +1400,7 @@ type Query {
   reviewEvents(after: String, list: ReviewList!): EventPage!
 
   """
-  Published events, newest first, whose text or company has a word that starts with each word of `text`.
+  Published events, newest first, whose text or company has a word that starts with, or translates, each of the six longest words of `text`.
   """
   searchEvents(after: String, first: Int! = 20, text: String!): EventPage!
 
@@ -1831,6 +1878,18 @@ type User {
   timeZone: String!
   unreadAlertCount: Int!
   watchlist: [WatchItem!]!
+}
+
+"""
+`differs`: the matter is official, but a filing contradicts or does not state a part of the message. `nothing_found` does not mean false. `unclear`: no company was recognised.
+"""
+enum Verdict {
+  denied
+  differs
+  nothing_found
+  official
+  reported
+  unclear
 }
 
 type WatchItem {

@@ -31,6 +31,7 @@ import './review/manual-events';
 import './review/queue';
 import './review/reports';
 import './search/events';
+import './search/message-check';
 import './review/sources';
 import './review/withheld-items';
 import './stocks/stock';

@@ -3,15 +3,12 @@ import { sql } from 'kysely';
 import type { Runtime } from '../runtime';
 import type { QueryWord } from './terms';
 
-const MAX_PREFIX_TERMS = 200;
+const MAX_PREFIX_TERMS = 100;
 const ESTIMATE_SAMPLE_SIZE = 16;
 
 export interface WordExpansion {
-  word: QueryWord;
   /** The indexed terms that match the word. */
   terms: string[];
-  /** The prefix has more terms than `terms` lists. */
-  isTruncated: boolean;
   /** Estimated from the age of each term's newest postings, without counting them all. */
   postingsPerSecond: number;
 }
@@ -39,9 +36,7 @@ export async function expandWord({ db, now }: Runtime, word: QueryWord): Promise
     from word
   `.execute(db);
   return {
-    word,
     terms: rows.filter(({ frequency }) => frequency > 0).map(({ term }) => term),
-    isTruncated: rows.length >= MAX_PREFIX_TERMS,
     postingsPerSecond: sumBy(rows, ({ frequency }) => frequency),
   };
 }

@@ -1,15 +1,14 @@
 import { SECOND_MS } from '@egx/rules/durations';
-import { orderBy, sortBy, without } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import type { EventPage } from '../events/feed';
 import type { EventRow } from '../events/tables';
 import { ApiError } from '../platform/errors';
 import type { Runtime } from '../runtime';
 import { expandWord, type WordExpansion } from './expansion';
-import { parseQuery, type QueryWord } from './terms';
+import { parseQuery } from './terms';
 
-const MAX_EXPANDED_WORDS = 4;
-const MAX_FILTERED_POSTINGS = 500;
+const MAX_FILTERED_POSTINGS = 250;
 const CURSOR_PATTERN = /^(\d{1,13})\.([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})$/;
 
 interface SearchRequest {
@@ -48,15 +47,10 @@ export async function searchEvents(runtime: Runtime, request: SearchRequest): Pr
 async function planSearch(runtime: Runtime, request: SearchRequest): Promise<SearchPlan | null> {
   const cursor = request.cursor === null ? null : decodeCursor(request.cursor);
   const words = parseQuery(request.text, runtime.companies.getDirectory());
-  const longestWords = orderBy(words, [({ prefix }) => prefix.length], ['desc']).slice(0, MAX_EXPANDED_WORDS);
-  const expansions = await Promise.all(longestWords.map((word) => expandWord(runtime, word)));
-  // A word whose terms were cut off would miss events, so any other word is preferred.
-  const [rarestWord] = sortBy(expansions, ['isTruncated', 'postingsPerSecond']);
+  const expansions = await Promise.all(words.map((word) => expandWord(runtime, word)));
+  const [rarestWord, ...otherWords] = sortBy(expansions, ['postingsPerSecond']);
   if (!rarestWord?.terms.length) return null;
-  const conditions = without(words, rarestWord.word).map((word) => {
-    const expansion = expansions.find((candidate) => candidate.word === word && !candidate.isTruncated);
-    return expansion ? buildTermsCondition(expansion) : buildPrefixCondition(word);
-  });
+  const conditions = otherWords.map(buildTermsCondition);
   return { rarestWord, conditions, cursor, limit: request.pageSize + 1 };
 }
 
@@ -109,13 +103,6 @@ function loadMatches({ db }: Runtime, matchIds: RawBuilder<unknown>): Promise<Ev
 /** The subquery hides the terms from the planner, which would scan the table for two common words. */
 function buildTermsCondition({ terms }: WordExpansion): RawBuilder<unknown> {
   return sql`terms && (select ${terms}::text[])`;
-}
-
-function buildPrefixCondition({ prefix, exactTerms }: QueryWord): RawBuilder<unknown> {
-  return sql`exists (
-    select from unnest(terms) as document_term
-    where starts_with(document_term, ${prefix}) or document_term = any(${exactTerms}::text[])
-  )`;
 }
 
 function buildCursorCondition(cursor: SearchCursor | null): RawBuilder<unknown> {

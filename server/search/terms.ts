@@ -1,11 +1,18 @@
+import { removeGenericWords } from '@egx/rules/company-search';
 import { tokenizeText } from '@egx/rules/folding';
 import { hasArticle, removePrefixes } from '@egx/rules/phrases';
+import { listSpellingKeys } from '@egx/rules/spelling';
 import { compact, uniq } from 'es-toolkit';
 import type { Company, CompanyDirectory } from '../model/company';
+import { listSynonyms } from './synonyms';
 
 const MAX_TERM_LENGTH = 40;
+/** Each word adds its postings to an intersection. The longest words say the most. */
+const MAX_WORD_COUNT = 6;
 /** In a query, a shorter remainder is mostly an accident of spelling: فوري is not ف + وري. */
 const MIN_LENGTH_AFTER_PARTICLE = 4;
+/** A shorter prefix matches a large part of the index: as ف + ال + يو, فاليو would find يونيو. */
+const MIN_PREFIX_LENGTH = 3;
 const SYMBOL_SUFFIX = /\.ca\b/gi;
 
 /** One word of a query. An event matches it with a term that starts with `prefix`, or with one of `exactTerms`. */
@@ -17,6 +24,8 @@ export interface QueryWord {
 interface CompanyNames {
   companyTerm: string;
   nameTerms: string[];
+  /** Of the words of its short names. */
+  spellingKeys: Set<string>;
 }
 
 const companyNamesByDirectory = new WeakMap<CompanyDirectory, CompanyNames[]>();
@@ -34,16 +43,37 @@ export function getCompanyTerm(companyId: string): string {
 }
 
 export function parseQuery(text: string, directory: CompanyDirectory): QueryWord[] {
-  return uniq(splitWords(text)).map((word) => {
+  const words = removeGenericWords(uniq(splitWords(text))).sort(
+    (first, second) => second.length - first.length,
+  );
+  return words.slice(0, MAX_WORD_COUNT).map((word) => {
     const forms = removePrefixes(word);
-    const prefix = forms.find(hasArticle)?.word ?? word;
-    const stems = forms.map((form) => form.word).filter((stem) => stem.length >= MIN_LENGTH_AFTER_PARTICLE);
-    const companyTerms = getCompanyNames(directory)
-      .filter(({ nameTerms }) => nameTerms.some((term) => term.startsWith(prefix) || stems.includes(term)))
-      .map(({ companyTerm }) => companyTerm);
-    // A single digit would otherwise match every number that starts with it.
-    return { prefix: word.length === 1 ? `${word}.` : prefix, exactTerms: [word, ...stems, ...companyTerms] };
+    const stems = [
+      word,
+      ...forms.map((form) => form.word).filter((stem) => stem.length >= MIN_LENGTH_AFTER_PARTICLE),
+    ];
+    const indefiniteForm = forms.find((form) => hasArticle(form) && form.word.length >= MIN_PREFIX_LENGTH);
+    // A short word matches only itself, and a short number also its decimals.
+    const prefix = word.length < MIN_PREFIX_LENGTH ? `${word}.` : (indefiniteForm?.word ?? word);
+    return {
+      prefix,
+      exactTerms: [...stems, ...listSynonyms(word), ...findCompanyTerms(prefix, stems, directory)],
+    };
   });
+}
+
+/** A word that starts no company's name may be a misspelling of one. */
+function findCompanyTerms(prefix: string, stems: string[], directory: CompanyDirectory): string[] {
+  const companies = getCompanyNames(directory);
+  const matches = companies.filter(({ nameTerms }) =>
+    nameTerms.some((term) => term.startsWith(prefix) || stems.includes(term)),
+  );
+  const queryKeys = listSpellingKeys(prefix);
+  const isMisspelled = ({ spellingKeys }: CompanyNames): boolean =>
+    queryKeys.some((key) => spellingKeys.has(key));
+  return (matches.length > 0 ? matches : companies.filter(isMisspelled)).map(
+    ({ companyTerm }) => companyTerm,
+  );
 }
 
 /** Drops single letters, thousands separators and the `.CA` of a symbol. */
@@ -67,5 +97,6 @@ function foldCompanyNames(company: Company): CompanyNames {
   return {
     companyTerm: getCompanyTerm(company.id),
     nameTerms: listTextTerms([symbol, ...formerSymbols, nameAr, nameEn, ...shortNames, ...joinedNames]),
+    spellingKeys: new Set(listTextTerms([shortNameAr, shortNameEn]).flatMap(listSpellingKeys)),
   };
 }

@@ -19,7 +19,7 @@ import { SHARED_PHRASES } from './shared-phrases';
  * The phrases of both languages for each concept, in the syntax of `createPhraseMatcher`. The leftmost and then the
  * longest phrase wins: "stock dividends" is `bonus`, although "dividends" is `dividend`.
  */
-const LEXICON = {
+export const LEXICON = {
   ...GRAMMAR_PHRASES,
   ...SHARED_PHRASES,
   ...RESULTS_PHRASES,

@@ -57,10 +57,24 @@ test("iOS claims the links of the API's host", () => {
 
 test("Android claims the event links of the API's host", () => {
   const intentFilters = manifest.application[0].activity[0]['intent-filter'];
-  const verifiedFilter = intentFilters.find(({ $: attributes }) => attributes?.['android:autoVerify']);
+  const verifiedFilter = intentFilters.find(
+    ({ $: attributes }) => attributes?.['android:autoVerify'] === 'true',
+  );
   expect(verifiedFilter.data).toEqual([
     { $: { 'android:scheme': 'https', 'android:host': 'api.example', 'android:pathPrefix': '/event/' } },
   ]);
+});
+
+test('Android offers the app as a target for shared text', () => {
+  const intentFilters = manifest.application[0].activity[0]['intent-filter'];
+  const shareFilter = intentFilters.find(
+    ({ action }) => action[0].$['android:name'] === 'android.intent.action.SEND',
+  );
+  expect(shareFilter.data).toEqual([{ $: { 'android:mimeType': 'text/plain' } }]);
+});
+
+test('iOS has the app group through which its share extension passes a text', () => {
+  expect(config.ios.entitlements['com.apple.security.application-groups']).toEqual(['group.com.egxnews.app']);
 });
 
 test('Android keeps the stored data out of cloud backups', () => {

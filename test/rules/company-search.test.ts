@@ -21,6 +21,13 @@ it.each([
   ['أبوقير', 'ABUK.CA'],
   ['ابو قير', 'ABUK.CA'],
   ['بنك تجاري دولي', 'COMI.CA'],
+  ['سهم فوري', 'FWRY.CA'],
+  ['اخبار فوري', 'FWRY.CA'],
+  ['شركة فوري', 'FWRY.CA'],
+  ['اديتا', 'EFID.CA'],
+  ['جوهينه', 'JUFO.CA'],
+  ['juhaina', 'JUFO.CA'],
+  ['أبو قير هتوزع كام', 'ABUK.CA'],
   ['egypt telecom', 'ETEL.CA'],
 ])('ranks first for %s: %s', (queryText, expectedSymbol) => {
   expect(searchSymbols(queryText)[0]).toBe(expectedSymbol);

@@ -12,6 +12,7 @@ export const CompaniesQuery = graphql(
         nameAr
         nameEn
         aliases
+        currency
         isEgx30
         isListed
       }

@@ -1,8 +1,9 @@
 import { getTicker } from '@egx/rules/format';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import type { ResultOf } from '../../api/graphql';
-import { CompanyName, type CompanyNameFragment } from '../../components/company/company-name';
+import type { Company } from '../../components/company/companies-query';
+import { CompanyName } from '../../components/company/company-name';
+import { DollarTag } from '../../components/company/dollar-tag';
 import { followStock, unfollowStock } from '../../components/watchlist/follow-actions';
 import { setOwned, useWatchItem } from '../../stores/watchlist-store';
 import { Card, Divider } from '../../ui/card';
@@ -11,7 +12,7 @@ import { Switch } from '../../ui/switch';
 import { createThemedStyles, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
-export function StockOption({ company }: { company: ResultOf<typeof CompanyNameFragment> }): ReactNode {
+export function StockOption({ company }: { company: Company }): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   const watchItem = useWatchItem(company.id);
@@ -26,6 +27,7 @@ export function StockOption({ company }: { company: ResultOf<typeof CompanyNameF
         onPress={() => (isFollowed ? unfollowStock(company) : followStock(company))}
       >
         <CompanyName company={company} />
+        <DollarTag currency={company.currency} />
         <CheckMark isChecked={isFollowed} />
       </Touchable>
       {isFollowed && (

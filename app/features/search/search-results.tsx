@@ -13,7 +13,8 @@ import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
 import { SectionHeading } from '../../ui/screen';
 import { SPACING } from '../../ui/theme';
-import { MatchingStocks } from './matching-stocks';
+import { CheckOffer } from './check-offer';
+import { StockLinks } from './stock-links';
 
 const SearchEventsQuery = graphql(
   `
@@ -72,7 +73,8 @@ export function SearchResults({ searchText, companies }: SearchResultsProps): Re
       estimatedItemHeight={110}
       header={
         <Column gap="sm" style={styles.header}>
-          {companies.length > 0 && <MatchingStocks companies={companies} />}
+          {searchText.includes(' ') && <CheckOffer text={searchText} />}
+          <StockLinks heading={t`Stocks`} companies={companies} />
           {!!events?.length && <SectionHeading>{t`Latest events`}</SectionHeading>}
         </Column>
       }

@@ -1,19 +1,22 @@
 import { createCompanySearch } from '@egx/rules/company-search';
-import { tokenizeText } from '@egx/rules/folding';
+import { foldText, tokenizeText } from '@egx/rules/folding';
 import { MAX_SEARCH_LENGTH } from '@egx/rules/limits';
 import { useLingui } from '@lingui/react/macro';
 import { orderBy } from 'es-toolkit';
-import Search from 'lucide-react-native/icons/search';
-import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useCompanies } from '../../components/company/companies-query';
-import { EmptyState } from '../../ui/empty-state';
+import { useNavigation } from 'expo-router';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useCompanies, type Company } from '../../components/company/companies-query';
+import { openMessageCheck } from '../../navigation/open-message-check';
+import { useCheckedMessage } from '../../stores/checked-message';
 import { BackHeader } from '../../ui/header';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/text-field';
 import { SPACING } from '../../ui/theme';
 import { useSearchText } from '../../ui/use-search-text';
+import { MAX_QUERY_WORD_COUNT, saveRecentSearch } from './recent-searches';
 import { SearchResults } from './search-results';
+import { Suggestions } from './suggestions';
 
 const MIN_SEARCH_LENGTH = 2;
 const MAX_STOCK_COUNT = 3;
@@ -26,6 +29,32 @@ export function SearchScreen(): ReactNode {
     () => createCompanySearch(orderBy(companies ?? [], ['isListed', 'isEgx30'], ['desc', 'desc'])),
     [companies],
   );
+  const navigation = useNavigation();
+  useEffect(
+    () =>
+      // The screen loses focus when the user opens a result.
+      navigation.addListener('blur', () => {
+        if (searchText !== useCheckedMessage.getState().text) saveRecentSearch(searchText);
+      }),
+    [navigation, searchText],
+  );
+
+  function changeText(text: string): void {
+    // A text field has no paste event, but only a paste adds several words at once.
+    const addedWordCount = tokenizeText(text).length - tokenizeText(fieldProps.value).length;
+    const isPastedMessage = addedWordCount > MAX_QUERY_WORD_COUNT && !isCompanyName(text, companies ?? []);
+    if (isPastedMessage || text.length > MAX_SEARCH_LENGTH) {
+      Keyboard.dismiss();
+      openMessageCheck(text);
+    } else {
+      fieldProps.onChangeText(text);
+    }
+  }
+
+  function repeatSearch(text: string): void {
+    fieldProps.onChangeText(text);
+    fieldProps.onSubmitEditing();
+  }
 
   return (
     <Screen>
@@ -34,17 +63,15 @@ export function SearchScreen(): ReactNode {
         <SearchField
           autoFocus
           label={t`Search events and stocks`}
-          placeholder={t`Stock or topic`}
-          maxLength={MAX_SEARCH_LENGTH}
+          placeholder={t`Stock, topic, or paste a message`}
+          // A limit would cut a pasted message.
+          maxLength={undefined}
           {...fieldProps}
+          onChangeText={changeText}
         />
       </View>
       {tokenizeText(searchText).join('').length < MIN_SEARCH_LENGTH ? (
-        <EmptyState
-          icon={Search}
-          title={t`Search events and stocks`}
-          message={t`Type a company's name, its symbol, or a word such as "dividend".`}
-        />
+        <Suggestions companies={companies ?? []} onSearch={repeatSearch} />
       ) : (
         <SearchResults
           // A new search starts at the top, and never shows the events of the previous one.
@@ -57,6 +84,11 @@ export function SearchScreen(): ReactNode {
   );
 }
 
+function isCompanyName(text: string, companies: Company[]): boolean {
+  const foldedText = foldText(text);
+  return companies.some(({ nameAr, nameEn }) => foldText([nameAr, nameEn].join(' ')).includes(foldedText));
+}
+
 const styles = StyleSheet.create({
-  searchField: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  searchField: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
 });

@@ -10,6 +10,7 @@ const COPIED_MESSAGE: Localized = { ar: 'نُسخ النص ورابطه', en: 'C
 export const browserSharing: Sharing = {
   shareText,
   shareJsonFile: downloadJsonFile,
+  takeIncomingText: () => '',
   deleteSharedFiles: noop,
 };
 

@@ -7,7 +7,7 @@ import { EventPageType } from '../events/feed';
 import { getPageSize } from '../field-limits';
 
 /** Common words match a large part of the index. */
-const SEARCH_COST = 100_000;
+const SEARCH_COST = 45_000;
 
 const searchArgumentsSchema = object({
   text: string().max(MAX_SEARCH_LENGTH),
@@ -18,7 +18,7 @@ builder.queryField('searchEvents', (t) =>
   t.field({
     type: EventPageType,
     description:
-      'Published events, newest first, whose text or company has a word that starts with each word of `text`.',
+      'Published events, newest first, whose text or company has a word that starts with, or translates, each of the six longest words of `text`.',
     args: {
       text: t.arg.string({ required: true }),
       first: t.arg.int({ required: true, defaultValue: DEFAULT_PAGE_SIZE }),

@@ -24,7 +24,7 @@ const SOUNDS: [RegExp, string][] = [
 const MIN_KEY_LENGTH = 3;
 const NAME_CANDIDATE = /\p{Lu}\p{Script=Latin}+|[\p{Script=Arabic}\p{M}]+/gu;
 
-function createPhoneticKey(word: string): string {
+export function createPhoneticKey(word: string): string {
   return SOUNDS.reduce((key, [spelling, sound]) => key.replace(spelling, sound), word)
     .replace(/[^A-Z]/g, '')
     .replace(/(.)\1+/g, '$1');

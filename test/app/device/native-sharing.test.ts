@@ -1,11 +1,15 @@
 import { nativeSharing } from '@egx/app/device/native-sharing';
 import { File } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
+import { clearSharedPayloads, getSharedPayloads, shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({
+  shareAsync: jest.fn(),
+  getSharedPayloads: jest.fn(),
+  clearSharedPayloads: jest.fn(),
+}));
 
-const { deleteSharedFiles, shareJsonFile, shareText } = nativeSharing;
+const { deleteSharedFiles, shareJsonFile, shareText, takeIncomingText } = nativeSharing;
 const getSharedFile = () => new File(shareAsync.mock.lastCall[0]);
 
 it('shares a text and its link as one message', async () => {
@@ -18,6 +22,15 @@ it('shares a file with the latest content', async () => {
   await shareJsonFile('data.json', '{"name":"first"}');
   await shareJsonFile('data.json', '{"name":"منى"}');
   expect(await getSharedFile().text()).toBe('{"name":"منى"}');
+});
+
+it("takes only the text of an incoming share, and erases the system's copy", () => {
+  getSharedPayloads.mockReturnValue([
+    { shareType: 'text', value: 'Fawry pays EGP 2' },
+    { shareType: 'image', value: 'file:///chart.png' },
+  ]);
+  expect(takeIncomingText()).toBe('Fawry pays EGP 2');
+  expect(clearSharedPayloads).toHaveBeenCalled();
 });
 
 it('deletes the shared files', async () => {

@@ -1,11 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { fillSearchField, pressButton, queryEventCards } from '../support/actions';
 import { api, failRequest, interceptOperation, serverData } from '../support/api';
-import { renderRoute } from '../support/app';
+import { renderRoute, restartApp, seedWatchlist } from '../support/app';
 import { createCompany, createStockEvent } from '../support/records';
 
 beforeEach(async () => {
-  serverData.companies = [createCompany('JUFO', { shortNameEn: 'Juhayna' })];
+  serverData.companies = [
+    createCompany('JUFO', { shortNameEn: 'Juhayna' }),
+    createCompany('FAIT', { shortNameEn: 'Faisal Bank' }),
+    createCompany('FAITA', { shortNameEn: 'Faisal Bank', currency: 'USD' }),
+  ];
+  seedWatchlist(['FAIT']);
   await renderRoute('/search');
 });
 
@@ -13,6 +18,24 @@ it('a matching stock leads to its page', async () => {
   await fillSearchField('jufo');
   await pressButton('Juhayna');
   expect(screen).toHavePathname('/stock/JUFO');
+});
+
+it('the empty screen offers my stocks', async () => {
+  await pressButton('Faisal Bank');
+  expect(screen).toHavePathname('/stock/FAIT');
+});
+
+it('a search whose result was opened can be repeated after a restart', async () => {
+  await fillSearchField('jufo');
+  await pressButton('Juhayna');
+  await restartApp('/search');
+  await pressButton('jufo');
+  expect(screen.getByText('Juhayna')).toBeOnTheScreen();
+});
+
+it('the picker marks the dollar share of a company', async () => {
+  await restartApp('/pick-stocks');
+  expect(screen.getByRole('checkbox', { name: 'In dollars' })).toHaveTextContent(/FAITA/);
 });
 
 it('a search without a match says so', async () => {

@@ -46,6 +46,7 @@ it.each([
   ['English in any case', 'DIVID', 'Cash dividend declared'],
   ['Arabic-Indic digits', '٢٢٫٦', 'ربح 22.6 مليار'],
   ['a number without its separators', '1500', 'EGP 1,500 a share'],
+  ['a subject in the other language', 'استحواذ', 'Company acquires a lender'],
   ['a single digit', '9 أشهر', 'نتائج 9 أشهر'],
 ])('matches %s', async (_description, text, titleAr) => {
   const [event] = await insertPublishedEvents(server, [{ titleAr }, { titleAr: 'خبر آخر' }]);
@@ -56,6 +57,7 @@ it.each([
   ['only one of two words', 'أرباح قياسية', 'تراجع الأرباح'],
   ['the middle of a word', 'rate', 'An integrated plan'],
   ['a word that differs in its first letter', 'فوري', 'مستثمر كوري'],
+  ['the remainder of a name that starts like an article', 'فاليو', 'نتائج يونيو'],
   ['a longer number for a single digit', '9', 'نمو 95%'],
 ])('does not match %s', async (_description, text, titleAr) => {
   await insertPublishedEvents(server, [{ titleAr }]);
@@ -71,6 +73,12 @@ it.each([
   ['ABUK', 'أبوقير'],
   ['ABUK', 'ابو قير'],
   ['FWRY', 'لفوري'],
+  ['FWRY', 'سهم فوري'],
+  ['FWRY', 'اخبار فوري'],
+  ['FWRY', 'شركة فوري'],
+  ['ABUK', 'أبو قير هتوزع كام'],
+  ['EFID', 'اديتا'],
+  ['RMDA', 'رميدا'],
 ])('finds an event of %s by "%s"', async (symbol, text) => {
   const [event] = await insertPublishedEvents(server, [
     { symbol, titleAr: 'توزيعات نقدية' },

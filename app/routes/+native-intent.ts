@@ -1,0 +1,1 @@
+export { redirectIncomingShare as redirectSystemPath } from '../features/check/incoming-share';
