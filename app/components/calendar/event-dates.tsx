@@ -26,10 +26,13 @@ export const EventDatesFragment = graphql(
 export function EventDates({ event }: { event: ResultOf<typeof EventDatesFragment> }): ReactNode {
   const { t } = useLingui();
   const today = useToday();
-  const entries = event.calendarEntries.filter(({ endDate }) => endDate >= today);
+  const upcomingEntries = event.calendarEntries.filter(({ endDate }) => endDate >= today);
+  // Until it passes, the cut-off is the one date that an owner must not miss.
+  const hasCutOff = upcomingEntries.some(({ type }) => type === 'dividend_cutoff');
+  const entries = upcomingEntries.filter(({ type }) => !hasCutOff || type !== 'dividend_payment');
   const [entry] = entries;
   if (!entry) return null;
-  // A later filing may have replaced the date that this event shows, so its entries state their own.
+  // An earlier step of the matter may not show the date, so its entries state their own.
   if (entries.length === 1 && entry.status === 'scheduled' && entry.eventId === event.id)
     return <AddEntryButton entry={entry} />;
   return <DatedEntryList heading={t`Dates as last announced`} entries={entries} />;

@@ -6,7 +6,7 @@ import { Card, Divider } from '../../../ui/card';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/theme';
-import { DateTimeline } from './date-timeline';
+import { useDateFormatter } from '../../../ui/use-date-formatter';
 import { SourcedFigure, type Fact } from './sourced-figure';
 
 /** An entry whose value or date is null was not stated by the source, and is left out. */
@@ -16,6 +16,7 @@ interface FactsCardProps {
 }
 
 export function FactsCard({ figures, dates = [] }: FactsCardProps): ReactNode {
+  const { formatDay } = useDateFormatter();
   const statedFigures = figures.filter(({ value }) => value !== null);
   const statedDates = dates.flatMap(({ date, ...milestone }) =>
     date === null ? [] : { ...milestone, date },
@@ -38,7 +39,18 @@ export function FactsCard({ figures, dates = [] }: FactsCardProps): ReactNode {
         </Row>
       )}
       {hasFigures && hasDates && <Divider />}
-      {hasDates && <DateTimeline milestones={sortBy(statedDates, ['date'])} />}
+      {hasDates && (
+        <Row gap="md" align="flex-start" wraps>
+          {sortBy(statedDates, ['date']).map(({ label, date, factName }) => (
+            <SourcedFigure key={label} fact={{ [factName]: date }} style={styles.figure}>
+              <Text variant="caption" color="muted">
+                {label}
+              </Text>
+              <Text variant="bodyStrong">{formatDay(date)}</Text>
+            </SourcedFigure>
+          ))}
+        </Row>
+      )}
     </Card>
   );
 }
