@@ -82,7 +82,7 @@ export function composeEventPushText(
 export function composeUpdateNote(told: ToldFacts, event: EventRow): Localized {
   const terms = event.reading.facts as Terms;
   const hasTerms = told.reading.topic === event.reading.topic && !isWithdrawn(event.reading.stage);
-  const changes = hasTerms ? listChanges(told.reading.facts as Terms, terms) : [];
+  const changes = hasTerms ? listChanges(told.reading.facts, terms) : [];
   return describeChanges(changes, terms) ?? composeStateNote(event) ?? UPDATE_NOTE;
 }
 

@@ -99,7 +99,7 @@ function getPresentReading(reading: Reading, positions: (Position | undefined)[]
     const { stage = action.stage, facts = action.facts } = positions[index] ?? {};
     return { ...action, stage, facts } as Action;
   });
-  const presentReading = { ...reading, ...main, ...(reading.otherActions && { otherActions }) } as Reading;
+  const presentReading = { ...reading, ...main, ...(reading.otherActions && { otherActions }) };
   return isEqual(presentReading, reading) ? reading : presentReading;
 }
 

@@ -65,8 +65,8 @@ function findStatingItem(items: StoredItem[], action: Action): StoredItem | unde
     kind !== 'news' &&
     reading.topic === action.topic &&
     (reading.stage === action.stage || listKeyTerms(terms).length > 0) &&
-    listChanges(terms, reading.facts as Terms).length === 0 &&
-    listExtraTerms(terms, reading.facts as Terms).length === 0;
+    listChanges(terms, reading.facts).length === 0 &&
+    listExtraTerms(terms, reading.facts).length === 0;
   const reports = groupByReport(selectAuthoritativeItems(items));
   const report = reports.slice(1).findLast((versions) => versions.some(statesAction)) ?? reports[0];
   return minBy(report ?? [], ({ publishedAt }) => publishedAt.getTime());

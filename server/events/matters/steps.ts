@@ -12,7 +12,10 @@ type OptionalStep = MatterStep | false | undefined;
 
 /** Lists what has happened in `matter` and what is still to come. `companyMatters` give a proposal its assembly. */
 export function listSteps(matter: Matter, companyMatters: Matter[]): MatterStep[] {
-  const steps = compact(listTopicSteps(matter, companyMatters));
+  // An undated step before a dated one is not pending: its date was not read.
+  const steps = compact(listTopicSteps(matter, companyMatters)).filter(
+    (step, index, allSteps) => step.date !== undefined || allSteps.slice(index).every(({ date }) => !date),
+  );
   if (matter.status === 'cancelled' || matter.status === 'postponed') {
     const kind = matter.status === 'cancelled' ? 'cancellation' : 'postponement';
     const date = listFilings(matter).findLast(({ stage }) => stage === matter.status)?.day ?? '';

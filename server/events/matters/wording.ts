@@ -98,7 +98,7 @@ const TERM_WORDINGS: Partial<Record<TermName, [ar: string, en: string, formatVal
   stakePercent: ['الحصة', 'Stake', formatShare],
   depositRatePercent: ['فائدة الإيداع', 'Deposit rate', formatShare],
   cutOffDate: ['نهاية الحق', 'Cut-off', formatDay],
-  paymentDate: ['الصرف', 'Payment', formatDay],
+  paymentDate: ['موعد الصرف', 'Payment', formatDay],
   subscriptionStart: ['بدء الاكتتاب', 'Subscription start', formatDay],
   subscriptionEnd: ['نهاية الاكتتاب', 'Subscription deadline', formatDay],
   offerStart: ['بدء العرض', 'Offer start', formatDay],
@@ -176,7 +176,7 @@ export function composeStateNote({
     deniedTitle && createLocalized((language) => selectText(deniedTitle, language)?.text ?? '');
   return joinLines([
     note && fillTemplate(describeDate(cause.day), note.ar, note.en),
-    describeChanges(changes, reading.facts as Terms),
+    describeChanges(changes, reading.facts),
     fillTemplate(deniedClaim, 'الخبر المنفي: {}', 'What was denied: {}'),
   ]);
 }

@@ -188,3 +188,10 @@ test("the regulator's approval of an offer does not repeat that of the bidder's 
   );
   expect(listEffects(statements)).toEqual([['step', 'step', 'step']]);
 });
+
+test('an offer with only a closing date lists no opening step', () => {
+  const [matter] = deriveMatters([
+    createStatement('deal', { ...OFFER, offerEnd: '2027-02-09' }, { stage: 'approved' }),
+  ]);
+  expect(matter.steps.map(({ kind }) => kind)).toEqual(['approval', 'offer_end']);
+});
