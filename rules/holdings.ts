@@ -79,7 +79,7 @@ export function getPaymentStatus(
   return paymentDate && paymentDate <= today ? 'paid' : 'declared';
 }
 
-/** Returns every month from the first payment to `today`, then each month with declared income, then the proposals. */
+/** Returns every past month from the first payment on, then each month with declared income, then the proposals. */
 export function sumIncomeByMonth(incomes: readonly Income[], today: IsoDate): MonthlyIncome[] {
   const entries = incomes.map(({ status, amount, paymentDate }) => ({
     status,
@@ -87,7 +87,11 @@ export function sumIncomeByMonth(incomes: readonly Income[], today: IsoDate): Mo
     month: paymentDate && status !== 'proposed' ? getMonthStart(paymentDate) : null,
   }));
   const paidMonths = entries.flatMap(({ status, month }) => (status === 'paid' && month ? month : []));
-  for (let month = paidMonths.sort()[0]; month && month <= today; month = getMonthStart(month, 1))
+  for (
+    let month = paidMonths.sort()[0];
+    month && month < getMonthStart(today);
+    month = getMonthStart(month, 1)
+  )
     entries.push({ status: 'paid', amount: 0, month });
 
   return PAYMENT_STATUSES.flatMap((status) => {

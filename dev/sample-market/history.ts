@@ -25,7 +25,7 @@ export const LATEST_RESULTS = {
   nawl: { basis: 'standalone', netProfit: -46_218_904, priorNetProfit: 12_730_551 },
 } satisfies Record<string, Results>;
 
-const QUARTER_COUNTS = { invented: 14, real: 7 };
+const QUARTER_COUNTS = { invented: 14, real: 5 };
 const DIVIDEND_YEAR_COUNT = 3;
 const SECTOR_PEER_COUNT = 6;
 const YEARLY_GROWTH = 1.2;

@@ -4,9 +4,7 @@ import { Option, type Command } from 'commander';
 import { backfillFeed, isHistoryFeed } from '../pipeline/history/backfill';
 import { ArchiveError } from '../pipeline/history/errors';
 import { importArchive, type ArchiveOptions } from '../pipeline/history/import-archive';
-import { refreshExplanations } from '../pipeline/history/refresh-explanations';
 import { DATE_ORDERS } from '../platform/csv/cells';
-import type { PipelineRuntime } from '../runtime';
 import { SourceError } from '../sources/errors';
 import { loadFeeds } from '../sources/feeds';
 import { AdminError, runWithPipeline, type AdminContext } from './context';
@@ -40,7 +38,7 @@ async function runArchiveImport(
   const absoluteDirectory = path.resolve(context.environment.INIT_CWD ?? '', directory);
   const feeds = context.environment.SOURCES_FILE ? loadFeeds(context.environment) : [];
   const publisher = feeds.find(({ hasFilings }) => hasFilings)?.publisher?.id;
-  const result = await runImport(context, (runtime) =>
+  const result = await runWithPipeline(context, (runtime) =>
     importArchive(
       runtime,
       absoluteDirectory,
@@ -61,7 +59,7 @@ async function runBackfill(context: AdminContext, from: Date): Promise<void> {
   const failures: string[] = [];
   for (const feed of feeds) {
     try {
-      const result = await runImport(context, (runtime) =>
+      const result = await runWithPipeline(context, (runtime) =>
         backfillFeed(runtime, feed, request, createImportListener(context.output)),
       );
       context.output.log(`${feed.name}: ${describeProgress(result)}.`);
@@ -72,15 +70,4 @@ async function runBackfill(context: AdminContext, from: Date): Promise<void> {
   }
   if (failures.length > 0)
     throw new AdminError(`${failures.join('\n')}\nRun the same command again to continue.`);
-}
-
-function runImport<Result>(
-  context: AdminContext,
-  importItems: (runtime: PipelineRuntime) => Promise<Result>,
-): Promise<Result> {
-  return runWithPipeline(context, async (runtime) => {
-    const result = await importItems(runtime);
-    await refreshExplanations(runtime);
-    return result;
-  });
 }

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { MatterUpdate } from '../events/matters/storage';
 import type { CompanyDirectory } from '../model/company';
 import type { HistoryMatter } from '../model/history';
-import type { MatterTopic } from '../model/matter';
+import type { Matter, MatterTopic } from '../model/matter';
 import { findShareLines } from '../model/share-lines';
 import type { Database, Transaction } from '../platform/db/database';
 
@@ -39,18 +39,21 @@ export async function findHistoryMatters(
 export async function invalidateHistories(
   transaction: Transaction,
   directory: CompanyDirectory,
-  { previous, added }: MatterUpdate,
+  update: MatterUpdate,
 ): Promise<void> {
-  const matters = [...previous, ...added].filter(
-    ({ topic, standing }) => standing === 'official' && HISTORY_TOPICS.includes(topic),
-  );
-  const subjectIds = uniq(matters.flatMap(({ companyIds }) => companyIds.slice(0, 1)));
+  const subjectIds = uniq(listChangedMatters(update).flatMap(({ companyIds }) => companyIds.slice(0, 1)));
   if (subjectIds.length === 0) return;
   await sql`
     insert into history_versions (company_id)
     select distinct unnest(${subjectIds.flatMap((companyId) => listLineIds(directory, companyId))}::text[])
     on conflict (company_id) do update set version = excluded.version
   `.execute(transaction);
+}
+
+export function listChangedMatters({ previous, added }: MatterUpdate): Matter[] {
+  return [...previous, ...added].filter(
+    ({ topic, standing }) => standing === 'official' && HISTORY_TOPICS.includes(topic),
+  );
 }
 
 function listLineIds(directory: CompanyDirectory, companyId: string): string[] {

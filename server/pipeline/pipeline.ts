@@ -5,6 +5,7 @@ import { updateFeedEntries } from '../events/feed-entries';
 import { joinItems } from '../events/joining/join-items';
 import { runEventTransaction } from '../events/write-lock';
 import { invalidateHistories } from '../history/history-matters';
+import { findOutdatedExplanations } from '../history/outdated-explanations';
 import type { Transaction } from '../platform/db/database';
 import { sendNotifications } from '../platform/db/notifications';
 import type { Queue } from '../platform/jobs/queue';
@@ -151,6 +152,12 @@ async function publishChanges(
   const publishedChanges = changes.filter(({ current }) => current.status === 'published');
   await updateFeedEntries(transaction, publishedChanges);
   await invalidateHistories(transaction, runtime.companies.getDirectory(), matterUpdate);
+  const outdatedIds = await findOutdatedExplanations(transaction, matterUpdate, runtime.now());
+  await runtime.jobs.enqueueJobs(
+    transaction,
+    scoreQueue,
+    outdatedIds.map((eventId) => ({ eventId })),
+  );
   await updateSearchIndex(
     transaction,
     changes.map(({ current }) => current),

@@ -35,7 +35,7 @@ export function EventDates({ event }: { event: ResultOf<typeof EventDatesFragmen
   // An earlier step of the matter may not show the date, so its entries state their own.
   if (entries.length === 1 && entry.status === 'scheduled' && entry.eventId === event.id)
     return <AddEntryButton entry={entry} />;
-  return <DatedEntryList heading={t`Dates as last announced`} entries={entries} />;
+  return <DatedEntryList heading={t`Dates as last announced`} entries={entries} showsTerms={false} />;
 }
 
 function AddEntryButton({ entry }: { entry: CalendarEntry }): ReactNode {

@@ -134,6 +134,7 @@ function HeaderButton({
 
 const useStyles = createThemedStyles((colors) => ({
   pill: {
+    marginEnd: SPACING.sm,
     paddingHorizontal: SPACING.md,
     paddingVertical: 6,
     borderRadius: RADIUS.full,

@@ -7,7 +7,7 @@ import {
   isolateLtr,
 } from '@egx/rules/format';
 import { getPaymentStatus } from '@egx/rules/holdings';
-import { MONTHS_PER_YEAR } from '@egx/rules/months';
+import { getMonthEnd, MONTHS_PER_YEAR } from '@egx/rules/months';
 import { useLingui } from '@lingui/react/macro';
 import { compact, groupBy, mapValues, sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
@@ -32,13 +32,15 @@ interface KeyFiguresProps {
   showsPeriod: boolean;
 }
 
-/** A figure that is not known is left out. */
+/** A figure that is not known is left out, and so is the profit of a period that ended over a year ago. */
 export function KeyFigures({ quote, history, showsSession, showsPeriod }: KeyFiguresProps): ReactNode {
   const { t } = useLingui();
   const language = useLanguage();
   const today = useToday();
   const { describeBasis, describePeriod } = useHistoryText();
-  const profit = history?.trailingProfit ?? null;
+  const latestProfit = history?.trailingProfit;
+  const profit =
+    latestProfit && getMonthEnd(latestProfit.end, MONTHS_PER_YEAR) >= today ? latestProfit : null;
   const paidPayments =
     history?.recentPayments.filter((payment) => getPaymentStatus(payment, today) === 'paid') ?? [];
   const paidByCurrency = mapValues(

@@ -65,6 +65,11 @@ function IncomeCard({ currency, incomes }: { currency: string; incomes: Dividend
     currency,
     language,
   );
+  // A column can be as narrow as three characters.
+  const formatShortValue = (amount: number): string => {
+    const text = formatValue(Number(amount.toPrecision(2)));
+    return text.startsWith('0.') ? formatValue(Number(amount.toPrecision(1))) : text;
+  };
   const statusLabels = {
     paid: t({ message: 'Paid', context: 'income' }),
     declared: t({ message: 'Declared', context: 'income' }),
@@ -88,7 +93,7 @@ function IncomeCard({ currency, incomes }: { currency: string; incomes: Dividend
     return {
       key: `${status} ${month}`,
       value: amount || null,
-      valueLabel: amount && !hidesAmounts ? formatValue(Number(amount.toPrecision(2))) : '',
+      valueLabel: amount && !hidesAmounts ? formatShortValue(amount) : '',
       label: month ? String(getMonth(month)) : t`?`,
       sublabel:
         month && (!previousMonth || getYear(previousMonth) !== getYear(month))

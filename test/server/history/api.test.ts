@@ -113,6 +113,14 @@ test('explains results by the quarter alone, although both filings arrived toget
   });
 });
 
+test('rewords an explanation when the earlier filing arrives later', async () => {
+  await server.ingestRecords({ items: [createResultsFiling('SWDY', '2026-06-30', 6, 80e6, 70e6)] });
+  await server.ingestRecords({ items: [createResultsFiling('SWDY', '2026-03-31', 3, 30e6, 25e6)] });
+  const { latestStatement } = await fetchHistory('SWDY', 'latestStatement { eventId }');
+  const { whyEn } = await fetchData(`event(id: "${latestStatement.eventId}") { whyEn }`);
+  expect(whyEn).toContain('alone made a net profit of EGP 50 million');
+});
+
 test("gives a payment's calendar entry its terms", async () => {
   const entries = await fetchData(
     'calendarEntries(from: "2026-04-09", to: "2026-04-09") { terms { perShare currency } }',
@@ -134,4 +142,15 @@ test('drops the figures of an event that is hidden after the history was cached'
     refreshEvents(transaction, server.runtime, [latestStatement.eventId], { isHidden: true }),
   );
   expect(await fetchHistory('ETEL', 'quarters { end }')).toEqual({ quarters: [] });
+});
+
+test('adjusts a cached dividend once the ex-date of a bonus issue arrives', async () => {
+  server.setTime('2026-08-10T16:00:00+03:00');
+  expect(await fetchHistory('COMI', 'dividends { adjustedPerShare }')).toEqual({
+    dividends: [{ adjustedPerShare: 3 }],
+  });
+  server.setTime('2026-08-11T16:00:00+03:00');
+  expect(await fetchHistory('COMI', 'dividends { adjustedPerShare }')).toEqual({
+    dividends: [{ adjustedPerShare: 2 }],
+  });
 });

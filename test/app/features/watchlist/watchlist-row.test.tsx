@@ -30,6 +30,7 @@ function createWatchedStock([id, tradingState]) {
     id,
     lastReadAt: '2026-06-01T00:00:00Z',
     unreadCount: 0,
+    unreadEntries: [],
     sparkline: [12.4, 12.5],
     company: { __typename: 'Company', id, symbol: `${id}.CA`, tradingState, quote, ...names },
   };
