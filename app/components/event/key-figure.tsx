@@ -84,7 +84,9 @@ export function KeyFigure({ event }: { event: FigureEvent }): ReactNode {
   const { standing, stage, quarterlyProfits } = event;
   if (standing !== 'official' || stage === 'denial' || isWithdrawn(stage) || event.hasWithdrawnTerms)
     return null;
-  if (quarterlyProfits.filter((profit) => profit !== null).length >= MIN_CHART_QUARTERS)
+  const knownProfits = quarterlyProfits.filter((profit) => profit !== null);
+  // Without an axis, a chart of losses alone looks like one of profits.
+  if (knownProfits.length >= MIN_CHART_QUARTERS && knownProfits.some((profit) => profit > 0))
     return <MiniBarChart values={quarterlyProfits} accessibleName={t`Chart of net profit by quarter`} />;
 
   const figure = findFigure(event, language);

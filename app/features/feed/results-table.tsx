@@ -69,7 +69,7 @@ export function ResultsTable({ day, listedEvents, highlightedIds, isPartial }: R
   return (
     <Card style={styles.card}>
       <Row gap="sm" justify="space-between" style={styles.heading}>
-        <Text role="heading" aria-level={3} variant="labelStrong">
+        <Text role="heading" aria-level={3} variant="labelStrong" style={styles.title}>
           {isPartial && !dayEvents
             ? t`Other companies filed results`
             : t`${plural(companyCount, { one: '# other company filed results', other: '# other companies filed results' })}`}
@@ -95,4 +95,5 @@ export function ResultsTable({ day, listedEvents, highlightedIds, isPartial }: R
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: SPACING.xxs },
   heading: { minHeight: MIN_TARGET_SIZE },
+  title: { paddingVertical: SPACING.sm },
 });
