@@ -1,7 +1,7 @@
 import type { FactValues } from '@egx/rules/corrections';
 import { isMaterialTopic, type Topic } from '@egx/rules/events';
 import { listFactFields } from '@egx/rules/fact-fields';
-import { isEqual } from 'es-toolkit';
+import { isEqual, omit } from 'es-toolkit';
 import { isEmpty } from 'es-toolkit/compat';
 import {
   applyCorrections,
@@ -13,7 +13,7 @@ import { deriveSourceReading } from '../events/derive';
 import { getFactValues } from '../events/fact-values';
 import { loadEventInputs } from '../events/inputs';
 import type { EventRow } from '../events/tables';
-import type { Correction, Flag } from '../model/event';
+import type { Correction, EventOverrides, Flag } from '../model/event';
 import type { Reading } from '../model/reading';
 import type { Transaction } from '../platform/db/database';
 import { ApiError } from '../platform/errors';
@@ -37,8 +37,8 @@ export function correctEvent(request: EditRequest, input: CorrectionInput): Prom
 
 /** Returns the event to the companies and the facts that its sources give. */
 export function resetCorrections(request: EditRequest): Promise<EventRow> {
-  return runEventAction(request, 'reset_facts', ({ overrides }) => ({
-    overrides: { ...overrides, companyIds: undefined, corrections: undefined, text: undefined },
+  return runEventAction(request, 'reset_facts', ({ overrides, reading }) => ({
+    overrides: omit(omitOutdatedText(overrides, [reading.topic]), ['companyIds', 'corrections']),
   }));
 }
 
@@ -81,16 +81,19 @@ export async function prepareCorrection(
   const otherCorrections = corrections.filter((other) => other.otherAction !== otherAction);
   const newCorrections = equalsSources ? otherCorrections : [...otherCorrections, correction];
   const overrides = {
-    ...event.overrides,
+    ...omitOutdatedText(event.overrides, [topic, previousTopic]),
     ...(hasNewCompanies && { companyIds }),
-    // Edited text states the previous facts.
-    ...([topic, previousTopic].some(isMaterialTopic) && { text: undefined }),
     corrections: newCorrections.length > 0 ? newCorrections : undefined,
   };
   return {
     overrides: approveFlags(overrides, listResolvedFlags(event.flags, topic, changes)),
     reading: applyCorrections(sourceReading, newCorrections),
   };
+}
+
+/** The edited text of a material topic states the facts from before a correction. */
+function omitOutdatedText(overrides: EventOverrides, topics: Topic[]): EventOverrides {
+  return topics.some(isMaterialTopic) ? omit(overrides, ['text']) : overrides;
 }
 
 /** Another action can be corrected, or removed by giving it a topic that is not material. */

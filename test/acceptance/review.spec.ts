@@ -70,6 +70,19 @@ test('rewriting the advice publishes the event and empties the queue', async ({ 
   await expect(page.getByText('Nothing here now')).toBeVisible();
 });
 
+test('a corrected amount rewords the event, and can be undone', async ({ page, server }) => {
+  await openLiveEvent(page, server);
+  await pressButton(page, /^Correct the facts/);
+  await page.getByRole('textbox', { name: 'Amount a share', exact: true }).fill('1.5');
+  await expectNoSeriousAxeViolation(page);
+  await pressButton(page, 'Save');
+  await expect(page.getByRole('heading', { name: /1\.50 a share/ })).toBeVisible();
+
+  await pressButton(page, 'Undo');
+
+  await expect(page.getByRole('heading', { name: /0\.50 a share/ })).toBeVisible();
+});
+
 test('a merged event can be split off again', async ({ page, server }) => {
   await ingestItem(server, { symbol: 'COMI.CA', title: 'Release regarding a new branch' });
   await openLiveEvent(page, server);

@@ -139,6 +139,12 @@ describe('the facts form', () => {
     expect(api.undoEventAction).toHaveBeenCalledWith({ event: { id: event.id, version: 2 } });
   });
 
+  it('repeats a long amount with separators', async () => {
+    await openForm();
+    await fillField('Total for all shareholders', '4203518640');
+    expect(screen.getByText(/4,203,518,640/)).toBeOnTheScreen();
+  });
+
   it('shows an error beside its field', async () => {
     await openForm();
     await fillField('Instalment 1: Amount a share', '5');
@@ -172,6 +178,8 @@ describe('the facts form', () => {
     await renderRoute('/review');
     await pressControl('radio', /^Documents/);
     await pressElement(queryEventCards()[0]);
+    // Jest's window has large text, with which the sources start collapsed.
+    await pressButton('Sources');
     expect(screen.getByRole('img', { name: /^Scanned text/ })).toBeOnTheScreen();
 
     await fillField('Shares for each share held', '0.25');

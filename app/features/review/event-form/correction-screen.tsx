@@ -2,6 +2,7 @@ import { toFactEntries, toFactValues } from '@egx/rules/corrections';
 import { isMaterialTopic } from '@egx/rules/events';
 import { isFigureField, listFactFields } from '@egx/rules/fact-fields';
 import { useLingui } from '@lingui/react/macro';
+import { isEqual } from 'es-toolkit';
 import { useLocalSearchParams } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -33,9 +34,10 @@ function CorrectionForm({ event, reloadEvent }: ReviewEventProps): ReactNode {
   const { actions, flagReasons, hasCorrectedFacts, hasEditedCompanies } = base.review;
   const action = selectAction(base, params.topic);
   const otherAction = action === actions[0] ? undefined : action?.topic;
+  const savedValues = toFormValues(base, action);
   const form = useEventForm({
     isManual: false,
-    values: toFormValues(base, action),
+    values: savedValues,
     resetOptions: { keepDirtyValues: true },
   });
   const { saveChanges, ...saveState } = useEditorMutation(CorrectEventMutation, () => {
@@ -44,7 +46,15 @@ function CorrectionForm({ event, reloadEvent }: ReviewEventProps): ReactNode {
   });
 
   function saveCorrection({ companyIds, topic, stage, facts }: EventFormValues): Promise<boolean> {
-    const correction = { otherAction, companyIds, topic, stage, facts: toFactEntries(topic, facts) };
+    // The event may have more companies than the API lists, so an untouched list must not replace them.
+    const hasNewCompanies = !isEqual(companyIds, savedValues.companyIds);
+    const correction = {
+      otherAction,
+      companyIds: hasNewCompanies ? companyIds : null,
+      topic,
+      stage,
+      facts: toFactEntries(topic, facts),
+    };
     return saveChanges({ event: getEventVersion(base), correction });
   }
 

@@ -41,7 +41,7 @@ export function EventForm<Data>({
     value: topic,
     label: t(getSubjectLabel({ topic, action: null })),
   }));
-  const initialTopic = form.formState.defaultValues?.topic;
+  const [initialTopic] = useState(form.getValues('topic'));
 
   function confirmValues(values: EventFormValues): void {
     setUnconfirmedValues(null);

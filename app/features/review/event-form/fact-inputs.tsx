@@ -1,8 +1,8 @@
 import { isFieldRelevant } from '@egx/rules/corrections';
-import { DEFAULT_CURRENCY, listFactFields, type FactField } from '@egx/rules/fact-fields';
-import { isolateLtr } from '@egx/rules/format';
+import { DEFAULT_CURRENCY, isMoneyField, listFactFields, type FactField } from '@egx/rules/fact-fields';
+import { formatNumber, isolateLtr } from '@egx/rules/format';
 import { useLingui } from '@lingui/react/macro';
-import { union } from 'es-toolkit';
+import { compact, union } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { ChipGroup } from '../../../ui/chip';
@@ -18,6 +18,8 @@ const KEYBOARD_TYPES = {
   signed_money: 'numbers-and-punctuation',
   text: 'default',
 } as const;
+
+const MIN_GROUPED_AMOUNT = 100_000;
 
 interface FactInputsProps {
   control: Control<EventFormValues>;
@@ -62,9 +64,16 @@ export function FactInputs({ control, actions, focusesFirstInput }: FactInputsPr
           direction={input === 'signed_money' || name === 'bidder_en' ? 'ltr' : undefined}
           autoFocus={focusesFirstInput && index === 0}
           {...props}
+          hint={compact([formatLargeAmount(field, values[name]), props.hint]).join('\n') || undefined}
         />
       );
     });
+}
+
+/** Repeats a long typed amount with separators, which show a missing or an extra digit. */
+function formatLargeAmount(field: FactField, typedValue: unknown): string | null {
+  const amount = isMoneyField(field) ? Number(field.schema.cast(typedValue, { assert: false })) : 0;
+  return Math.abs(amount) >= MIN_GROUPED_AMOUNT ? isolateLtr(formatNumber(amount)) : null;
 }
 
 interface ChoiceInputProps {
