@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import { formatNumber, formatPercent, formatSignedPercent, isolateLtr } from './format';
 import { formatDate, formatMarketTime } from './format-date';
-import type { Language } from './language';
+import type { Language, Localized } from './language';
 import { countDaysBetween, getMarketDay, type IsoDate } from './market-time';
 
 // The briefing, the stock page and the push word a move alike. They say what coincided with it, never what caused it.
@@ -41,19 +41,26 @@ export function describeMove(
   return { ar: `${change}، ولا إفصاح حتى ${time}`, en: `${change}, with no filing as of ${time}` }[language];
 }
 
-/** `Volume 3.2× usual · Sector −1.2% · EGX30 +0.4%`. Empty when none of them is known. */
+/** `Volume 3.2× usual`, then `Sector −1.2% · EGX30 +0.4%` on a second line. Empty when none of them is known. */
 export function describeMoveContext(move: MoveFigures, language: Language): string {
   const { volumeRatio, sectorChangePct, indexChangePct } = move;
-  return compact([
-    volumeRatio !== null &&
-      {
-        ar: `التداول ${formatPercent(volumeRatio * 100, 0)} من المعتاد`,
-        en: `Volume ${formatVolumeRatio(volumeRatio)} usual`,
-      }[language],
-    sectorChangePct !== null &&
-      `${{ ar: 'القطاع', en: 'Sector' }[language]}\u00a0${formatSignedPercent(sectorChangePct, 1)}`,
-    indexChangePct !== null && `${isolateLtr('EGX30')}\u00a0${formatSignedPercent(indexChangePct, 1)}`,
-  ]).join(' · ');
+  const describeChange = (label: Localized, changePct: number | null): string | null =>
+    changePct === null ? null : `${label[language]}\u00a0${formatSignedPercent(changePct, 1)}`;
+  const changes = compact([
+    describeChange({ ar: 'القطاع', en: 'Sector' }, sectorChangePct),
+    describeChange({ ar: 'المؤشر', en: 'EGX30' }, indexChangePct),
+  ]);
+  return compact([volumeRatio !== null && describeVolume(volumeRatio, language), changes.join(' · ')]).join(
+    '\n',
+  );
+}
+
+function describeVolume(ratio: number, language: Language): string {
+  if (language === 'en') return `Volume ${formatVolumeRatio(ratio)} usual`;
+  // ضعف means at least double.
+  return ratio < 2
+    ? `التداول ${formatPercent(ratio * 100, 0)} من المعتاد`
+    : `التداول ${formatNumber(ratio, 1, 1)} ضعف المعتاد`;
 }
 
 export function formatVolumeRatio(ratio: number): string {

@@ -65,7 +65,7 @@ it('a large move says what coincided with it', async () => {
   overrideBriefing({ stocks: [{ company: FWRY, largeMove }] });
   await renderRoute('/');
   expect(getBriefing()).toHaveTextContent(
-    /Fell 10\.1% today, with no filing as of 12:00 PMVolume .4×. usual · .EGX30. .\+1\.1%/,
+    /Fell 10\.1% today, with no filing as of 12:00 PMVolume .4×. usual EGX30 .\+1\.1%/,
   );
 });
 
