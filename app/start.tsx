@@ -41,7 +41,7 @@ export function start(services: Services, Wrapper: ComponentType<PropsWithChildr
 
   function App(): ReactNode {
     return (
-      <StartupGate>
+      <StartupGate notifications={services.notifications}>
         <Providers>
           <Wrapper>
             <Router />

@@ -2,6 +2,7 @@ import { SECOND_MS } from '@egx/rules/durations';
 import { compact } from 'es-toolkit';
 import { Client, fetchExchange, type Exchange } from 'urql';
 import { createCacheExchange } from './cache';
+import { createPublicQueryExchange } from './public-queries';
 import { createSubscriptionExchange } from './subscriptions';
 
 const REQUEST_TIMEOUT_MS = 20 * SECOND_MS;
@@ -10,10 +11,14 @@ export function createApiClient(apiUrl: string, authExchange: Exchange): Client 
   const url = `${apiUrl}/graphql`;
   return new Client({
     url,
-    // POST keeps the user's company ids out of URLs, which proxies log.
-    preferGetMethod: false,
     fetch: fetchWithTimeout,
-    exchanges: [createCacheExchange(), createSubscriptionExchange(url), authExchange, fetchExchange],
+    exchanges: [
+      createCacheExchange(),
+      createSubscriptionExchange(url),
+      createPublicQueryExchange(),
+      authExchange,
+      fetchExchange,
+    ],
   });
 }
 

@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 import { onResume } from '../device/connectivity';
+import { isRefreshDeferred } from '../device/refresh-deferral';
 import { getRetryDelayMs } from './retry-delay';
 
 export interface SyncTask {
@@ -10,7 +11,7 @@ export interface SyncTask {
 
 /**
  * Runs `runSync` now, on reconnection and on return to the foreground, and with backoff after it rejects.
- * Runs never overlap, and none is retried in the background.
+ * Runs never overlap, and none is retried in the background. `deferRefreshes` does not delay `requestRun`.
  */
 export function startSyncTask(runSync: () => Promise<void>): SyncTask {
   let isRunning = false;
@@ -45,7 +46,7 @@ export function startSyncTask(runSync: () => Promise<void>): SyncTask {
   }
 
   const unsubscribe = onResume(requestRun);
-  requestRun();
+  if (!isRefreshDeferred()) requestRun();
   return {
     requestRun,
     stop: () => {

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { useClient, useQuery, type AnyVariables, type DocumentInput, type UseQueryState } from 'urql';
 import { useResumeEffect } from '../device/connectivity';
 import { SKIP_REFETCH_CONTEXT } from './offline-exchanges';
+import { BYPASS_CDN_CONTEXT } from './public-queries';
 
 /** `available` also covers a request in flight. */
 export type NextPageStatus = 'none' | 'available' | 'failed';
@@ -54,6 +55,7 @@ export function useEventPages<Data, Variables extends AnyVariables & { after?: s
     setIsRefreshing(true);
     const { error } = await client.query(query, variables, {
       ...SKIP_REFETCH_CONTEXT,
+      ...BYPASS_CDN_CONTEXT,
       requestPolicy: 'network-only',
     });
     setIsRefreshing(false);

@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
+import { isRefreshDeferred, useRefreshDeferral } from './refresh-deferral';
 
 // By default NetInfo probes a Google host. The app's own requests show whether the server is reachable.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -25,17 +26,21 @@ export function onNetworkChange(listener: (isConnected: boolean) => void): () =>
 
 /**
  * Calls `listener` when the server answers again after being unreachable, and when the app returns to the
- * foreground. Returns the function that unsubscribes.
+ * foreground or, if an alert opened it, when `deferRefreshes` ends. Returns the function that unsubscribes.
  */
 export function onResume(listener: () => void): () => void {
   const unsubscribeFromStore = useConnectivity.subscribe((current, previous) => {
     if (previous.isOffline && !current.isOffline) listener();
   });
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') listener();
+    if (appState === 'active' && !isRefreshDeferred()) listener();
+  });
+  const unsubscribeFromDeferral = useRefreshDeferral.subscribe((current, previous) => {
+    if (previous.pathname !== null && current.pathname === null) listener();
   });
   return () => {
     unsubscribeFromStore();
+    unsubscribeFromDeferral();
     appStateSubscription.remove();
   };
 }

@@ -37,10 +37,13 @@ function createAuthConfig(utilities: AuthUtilities): AuthConfig {
     addAuthToOperation(operation) {
       const session = getSession();
       if (!session || operation.context.isAnonymous) return operation;
+      // A CDN can answer a GET. An editor must see an edit at once, and so sends every query by POST.
+      if (operation.context.preferGetMethod && session.viewer.role !== 'editor') return operation;
       const credentials: Credentials = { userId: session.viewer.id, accessToken: session.accessToken };
       // One user's operation must not be repeated with the next user's token.
       if ((getCredentials(operation) ?? credentials).userId !== credentials.userId) return operation;
-      return utilities.appendHeaders(makeOperation(operation.kind, operation, { credentials }), {
+      const context = { credentials, preferGetMethod: false };
+      return utilities.appendHeaders(makeOperation(operation.kind, operation, context), {
         Authorization: `Bearer ${session.accessToken}`,
       });
     },

@@ -1,13 +1,15 @@
 import { exportEntry, getEntryInterval } from '@egx/rules/calendar-export';
-import type { Language, Localized } from '@egx/rules/language';
+import { LANGUAGES, type Language, type Localized } from '@egx/rules/language';
 import {
+  foldLines,
   ICalCalendar,
   ICalEventStatus,
   ICalEventTransparency,
   type ICalCalendarData,
   type ICalEventData,
 } from 'ical-generator';
-import type { VisibleEntry } from './entries';
+import { LRUCache } from 'lru-cache';
+import { MAX_ENTRY_COUNT, type VisibleEntry } from './entries';
 
 const FEED_NAME: Localized = { ar: 'أجندة البورصة المصرية', en: 'Egyptian market calendar' };
 const FEED_REFRESH_SECONDS = 3600;
@@ -28,6 +30,9 @@ const EVENT_STATUSES = {
   cancelled: ICalEventStatus.CANCELLED,
 };
 
+/** By content. ical-generator encodes each character separately to fold a line, which is most of a feed's cost. */
+const serializedEntries = new LRUCache<string, string>({ max: MAX_ENTRY_COUNT * LANGUAGES.length });
+
 export function serializeFeed(entries: VisibleEntry[], language: Language): string {
   return serializeCalendar(entries, language, { name: FEED_NAME[language], ttl: FEED_REFRESH_SECONDS });
 }
@@ -40,13 +45,21 @@ export function serializeCalendar(
   const calendar = new ICalCalendar({
     ...properties,
     prodId: { company: 'egx-news', product: 'calendar', language: language.toUpperCase() },
-    events: entries.map((entry) => toEventData(entry, language)),
   });
+  const components =
+    entries.map((entry) => serializeEntry(entry, language)).join('') || `${UTC_TIME_ZONE_COMPONENT}\r\n`;
   // RFC 5545 ends every line with CRLF; ical-generator omits the last one.
-  const text = `${calendar.toString()}\r\n`;
-  return entries.length > 0
-    ? text
-    : text.replace('END:VCALENDAR', `${UTC_TIME_ZONE_COMPONENT}\r\nEND:VCALENDAR`);
+  return calendar.toString().replace('END:VCALENDAR', (lastLine) => `${components}${lastLine}\r\n`);
+}
+
+function serializeEntry(entry: VisibleEntry, language: Language): string {
+  const { id, sequence, status, updatedAt } = entry;
+  const key = JSON.stringify([id, sequence, status, updatedAt.getTime(), exportEntry(entry, language)]);
+  const text =
+    serializedEntries.get(key) ??
+    foldLines(new ICalCalendar().createEvent(toEventData(entry, language)).toString());
+  serializedEntries.set(key, text);
+  return text;
 }
 
 function toEventData(entry: VisibleEntry, language: Language): ICalEventData {

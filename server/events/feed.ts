@@ -8,7 +8,6 @@ import { ApiError } from '../platform/errors';
 import type { Runtime } from '../runtime';
 import { selectCompanyEntries } from './company-entries';
 import { loadEventRows, type EventVersion } from './event-cache';
-import { loadFeedHead } from './feed-head';
 import type { EventRow } from './tables';
 
 /** An absent filter matches every event. */
@@ -58,19 +57,12 @@ export async function getFeedPage(runtime: Runtime, request: FeedRequest): Promi
 }
 
 async function listFeedRows(runtime: Runtime, request: FeedRequest): Promise<FeedRow[]> {
-  const { minImportance, companyIds, kinds, ownedCompanyIds, pageSize, cursor } = request;
-  // Not prepared: the best plan for a filter depends on its values, and the page size is part of the text.
-  if (companyIds || kinds || listFilterConditions(request).length > 0 || pageSize !== DEFAULT_PAGE_SIZE)
-    return (await selectFeedRows(request).execute(runtime.db)).rows;
-  if (cursor !== null) return (await executePrepared(runtime, selectFeedRows(request))).rows;
-
-  // The most requested page. Only ownership differs between users, so concurrent requests share one query.
-  const entries = (await loadFeedHead(runtime, minImportance)) ?? [];
-  return entries
-    .map((entry) => ({ isOwned: entry.companyIds.some((id) => ownedCompanyIds.includes(id)), ...entry }))
-    .sort(
-      (first, second) => first.groupRank - second.groupRank || Number(second.isOwned) - Number(first.isOwned),
-    );
+  const { companyIds, kinds, pageSize } = request;
+  const query = selectFeedRows(request);
+  // The best plan for a filter depends on its values, and the page size is part of the text.
+  const needsOwnPlan =
+    companyIds || kinds || listFilterConditions(request).length > 0 || pageSize !== DEFAULT_PAGE_SIZE;
+  return (await (needsOwnPlan ? query.execute(runtime.db) : executePrepared(runtime, query))).rows;
 }
 
 function selectFeedRows(request: FeedRequest): RawBuilder<FeedRow> {

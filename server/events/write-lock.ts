@@ -11,6 +11,8 @@ export function runEventTransaction<Result>(
 ): Promise<Result> {
   return db.transaction().execute(async (transaction) => {
     await acquireWriteLock(transaction);
+    // Its commit invalidates the caches of `createPublicCache`.
+    await sql`update events_version set version = version + 1`.execute(transaction);
     return write(transaction);
   });
 }

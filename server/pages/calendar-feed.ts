@@ -2,7 +2,7 @@ import { LANGUAGES, type Language } from '@egx/rules/language';
 import { MAX_USER_STOCKS } from '@egx/rules/limits';
 import { addDays, getMarketDay } from '@egx/rules/market-time';
 import { compact } from 'es-toolkit';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { findEntry, listEntries, MAX_RANGE_DAYS } from '../calendar/entries';
 import { serializeCalendar, serializeFeed } from '../calendar/icalendar';
 import { ACTION_COSTS } from '../platform/http/limits';
@@ -11,7 +11,6 @@ import type { Runtime } from '../runtime';
 const CONTENT_TYPE = 'text/calendar; charset=utf-8';
 /** A subscribed calendar deletes what the feed no longer lists. */
 const FEED_HISTORY_DAYS = 30;
-const FEED_CACHE_SECONDS = 300;
 
 const querystring = {
   type: 'object',
@@ -25,7 +24,7 @@ const params = {
 export function registerCalendarRoutes(http: FastifyInstance, { db, companies, now }: Runtime): void {
   http.get<{ Querystring: { lang: Language; symbols?: string } }>(
     '/calendar.ics',
-    { schema: { querystring }, config: { cost: ACTION_COSTS.calendarFeed } },
+    { schema: { querystring }, config: { cost: ACTION_COSTS.calendarFeed, isPublic: isMarketFeed } },
     async ({ query }, reply) => {
       const symbols = compact((query.symbols ?? '').split(/[\s,]+/));
       if (symbols.length > MAX_USER_STOCKS)
@@ -39,10 +38,8 @@ export function registerCalendarRoutes(http: FastifyInstance, { db, companies, n
         to: addDays(today, MAX_RANGE_DAYS),
         companyIds: symbols.length > 0 ? compact(companyIds) : null,
       });
-      return reply
-        .type(CONTENT_TYPE)
-        .header('cache-control', `public, max-age=${FEED_CACHE_SECONDS}`)
-        .send(serializeFeed(entries, query.lang));
+      reply.type(CONTENT_TYPE);
+      return serializeFeed(entries, query.lang);
     },
   );
 
@@ -58,4 +55,9 @@ export function registerCalendarRoutes(http: FastifyInstance, { db, companies, n
         .send(serializeCalendar([entry], request.query.lang));
     },
   );
+}
+
+/** A list of symbols is a user's watchlist, which no cache may keep. */
+function isMarketFeed({ query }: FastifyRequest): boolean {
+  return !(query as { symbols?: unknown }).symbols;
 }

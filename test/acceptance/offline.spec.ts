@@ -9,7 +9,7 @@ import { expect, test } from './support/fixtures';
 import { COMPANY_IDS, createItem, SERVER_TIME } from './support/records';
 import { seedWatchlist } from './support/stocks';
 
-const API_PATTERN = '**/graphql';
+const API_PATTERN = /\/graphql\b/;
 /** Covers the app's interval between probes. */
 const BACKGROUND_TIMEOUT = { timeout: 30_000 };
 

@@ -62,6 +62,7 @@ export function createExpoAdapter(tapBuffer: TapBuffer): Notifications {
       return () => subscription.remove();
     },
     onTap: tapBuffer.onTap,
+    getPendingTap: tapBuffer.getPendingTap,
   };
 }
 

@@ -29,4 +29,6 @@ export interface Notifications {
   onReceive: (listener: (data: PushData) => void) => Unsubscribe;
   /** Reports each tap once to a single listener, also a tap from before it subscribed. */
   onTap: (listener: (data: PushData) => void) => Unsubscribe;
+  /** Returns the tap that `onTap` has not reported yet, such as the one that started the app. */
+  getPendingTap: () => PushData | null;
 }

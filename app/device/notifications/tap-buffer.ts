@@ -1,7 +1,7 @@
 import { parsePushData, type PushData } from '@egx/rules/alerts';
 import type { Notifications } from './notifications';
 
-export interface TapBuffer extends Pick<Notifications, 'onTap'> {
+export interface TapBuffer extends Pick<Notifications, 'onTap' | 'getPendingTap'> {
   /** `deliveryId` identifies one arrival of a push. A tap that starts the app can be reported twice with it. */
   reportTap: (deliveryId: unknown, data: unknown) => void;
 }
@@ -25,6 +25,7 @@ export function createTapBuffer(): TapBuffer {
       pendingData = parsePushData(data);
       flushPendingTap();
     },
+    getPendingTap: () => pendingData,
     onTap(listener) {
       activeListener = listener;
       flushPendingTap();

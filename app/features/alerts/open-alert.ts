@@ -2,6 +2,7 @@ import type { PushData } from '@egx/rules/alerts';
 import { router } from 'expo-router';
 import type { Client } from 'urql';
 import { graphql } from '../../api/graphql';
+import { deferRefreshes } from '../../device/refresh-deferral';
 import { openEvent } from '../../navigation/open-event';
 import { openStock } from '../../navigation/open-stock';
 import { openReviewEvent } from '../../navigation/review-routes';
@@ -16,6 +17,13 @@ const MarkEventAlertsReadMutation = graphql(`
     }
   }
 `);
+
+/** Limits requests to those of the alert's event or stock, until the user leaves that screen. */
+export function deferRefreshesForAlert({ kind, eventId, companyId }: PushData): void {
+  if (kind === 'held_event') return;
+  if (eventId) deferRefreshes(`/event/${eventId}`);
+  else if (companyId) deferRefreshes(`/stock/${companyId}`);
+}
 
 /** Opens the event or the stock of a tapped notification on top of the feed. */
 export function openAlert(client: Client, { kind, eventId, companyId }: PushData): void {

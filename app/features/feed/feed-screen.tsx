@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
+import { DeferredMount } from '../../api/deferred-mount';
 import { useFeedCriteria } from '../../stores/feed-criteria';
 import { TitleHeader } from '../../ui/header';
 import { IconButton } from '../../ui/icon-button';
@@ -16,9 +17,13 @@ export function FeedScreen(): ReactNode {
     <Screen>
       <TitleHeader title={t`Feed`}>
         <IconButton icon={Search} label={t`Search`} onPress={() => router.navigate('/search')} />
-        <InboxButton />
+        <DeferredMount>
+          <InboxButton />
+        </DeferredMount>
       </TitleHeader>
-      <FeedList criteria={criteria} />
+      <DeferredMount>
+        <FeedList criteria={criteria} />
+      </DeferredMount>
     </Screen>
   );
 }

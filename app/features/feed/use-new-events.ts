@@ -6,6 +6,7 @@ import { graphql } from '../../api/graphql';
 import { useReconnectEffect } from '../../api/subscriptions';
 import { EventCardFragment, type CardEvent } from '../../components/event/event-card';
 import { useResumeEffect } from '../../device/connectivity';
+import { isRefreshDeferred } from '../../device/refresh-deferral';
 import { matchesCriteria, type FeedCriteria } from '../../stores/feed-criteria';
 import { isVisitOver } from './briefing/visit-store';
 import type { FeedEvent } from './feed-query';
@@ -122,7 +123,9 @@ export function useNewEvents(
     );
     if (data && dismissalCount.current === initialDismissalCount) setMissedEvents(data.feed.events);
   }
-  useReconnectEffect(() => void loadMissedEvents());
+  useReconnectEffect(() => {
+    if (!isRefreshDeferred()) void loadMissedEvents();
+  });
   // A socket can outlive a short loss of network, or take long to notice it.
   useResumeEffect(() => void loadMissedEvents());
 

@@ -2,6 +2,7 @@ import { LocaleProvider, Stack } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { useClient } from 'urql';
+import { DeferredMount } from '../../api/deferred-mount';
 import { StockLimitSheet } from '../../components/watchlist/stock-limit-sheet';
 import { useDirection } from '../../i18n/language';
 import { closeSheets } from '../../ui/sheet-queue';
@@ -39,7 +40,9 @@ export function RootLayout(): ReactNode {
       <StockLimitSheet />
       <ExpiredSessionSheet />
       <EntrySheetHost />
-      <CalendarSync />
+      <DeferredMount>
+        <CalendarSync />
+      </DeferredMount>
       <ToastHost />
     </LocaleProvider>
   );

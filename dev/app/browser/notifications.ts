@@ -35,6 +35,7 @@ export function createBrowserNotifications(): Notifications {
       return () => void receiveListeners.delete(listener);
     },
     onTap: tapBuffer.onTap,
+    getPendingTap: tapBuffer.getPendingTap,
   };
 }
 

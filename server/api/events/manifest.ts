@@ -1,9 +1,11 @@
+import { MINUTE_MS } from '@egx/rules/durations';
 import { HIGH_IMPORTANCE, MIN_IMPORTANCE } from '@egx/rules/events';
 import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE } from '@egx/rules/limits';
-import { differenceBy, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 import { array, object } from 'yup';
 import { getFeedPage, type FeedRequest } from '../../events/feed';
 import { listPublishedEvents } from '../../events/lookup';
+import { createPublicCache } from '../../events/public-cache';
 import type { EventRow } from '../../events/tables';
 import { computeDigest } from '../../platform/digest';
 import { parseInput } from '../../platform/validation';
@@ -31,6 +33,9 @@ interface Manifest {
   digest: string;
   entries: ManifestEntry[];
 }
+
+const sharedEntryLists = createPublicCache<ManifestEntry[]>({ maxAgeMs: MINUTE_MS });
+const personalRevisions = createPublicCache<string>({ maxAgeMs: MINUTE_MS });
 
 const eventsArgumentsSchema = object({ ids: array().max(MAX_PAGE_SIZE) });
 
@@ -88,29 +93,42 @@ async function listManifestEntries(
   companyIds: string[],
 ): Promise<ManifestEntry[]> {
   const { runtime } = context;
-  const [latestEvents, highEvents, followedEvents] = await Promise.all([
-    listFeedEvents(runtime, { minImportance, companyIds: null, pageSize: OFFLINE_EVENT_COUNT }),
-    listFeedEvents(runtime, {
+  const sharedEntries = await sharedEntryLists.loadValue(runtime, String(minImportance), () =>
+    listSharedEntries(context, minImportance),
+  );
+  if (companyIds.length === 0) return sharedEntries;
+
+  const followedEvents = await listFeedEvents(runtime, {
+    minImportance: MIN_IMPORTANCE,
+    omitsPaperwork: minImportance > MIN_IMPORTANCE,
+    companyIds,
+    pageSize: DEFAULT_PAGE_SIZE,
+  });
+  const sharedIds = new Set(sharedEntries.map(({ eventId }) => eventId));
+  const personalEntries = followedEvents
+    .filter(({ id }) => !sharedIds.has(id))
+    .map(async (event) => ({
+      eventId: event.id,
+      revision: await personalRevisions.loadValue(runtime, event.id, () => computeRevision(context, event)),
+      isPersonal: true,
+    }));
+  return [...sharedEntries, ...(await Promise.all(personalEntries))];
+}
+
+async function listSharedEntries(context: RequestContext, minImportance: number): Promise<ManifestEntry[]> {
+  const eventLists = await Promise.all([
+    listFeedEvents(context.runtime, { minImportance, companyIds: null, pageSize: OFFLINE_EVENT_COUNT }),
+    listFeedEvents(context.runtime, {
       minImportance: HIGH_IMPORTANCE,
       companyIds: null,
       pageSize: DEFAULT_PAGE_SIZE,
     }),
-    companyIds.length > 0
-      ? listFeedEvents(runtime, {
-          minImportance: MIN_IMPORTANCE,
-          omitsPaperwork: minImportance > MIN_IMPORTANCE,
-          companyIds,
-          pageSize: DEFAULT_PAGE_SIZE,
-        })
-      : [],
   ]);
-  const sharedEvents = uniqBy([...latestEvents, ...highEvents], ({ id }) => id);
-  const personalEvents = differenceBy(followedEvents, sharedEvents, ({ id }) => id);
   return Promise.all(
-    [...sharedEvents, ...personalEvents].map(async (event) => ({
+    uniqBy(eventLists.flat(), ({ id }) => id).map(async (event) => ({
       eventId: event.id,
       revision: await computeRevision(context, event),
-      isPersonal: personalEvents.includes(event),
+      isPersonal: false,
     })),
   );
 }

@@ -1,3 +1,4 @@
+import { attempt } from 'es-toolkit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import { API_LIMITS } from '../../platform/http/limits';
@@ -10,6 +11,10 @@ declare module 'fastify' {
     /** A probe never waits and is never refused, because either would take a healthy process out of service. */
     isProbe?: boolean;
   }
+}
+
+interface RequestExtensions {
+  persistedQuery?: { sha256Hash?: unknown } | null;
 }
 
 /** What the GraphQL server reports about an admitted request. */
@@ -62,8 +67,17 @@ export function registerAdmission(http: FastifyInstance, acquirePermit: AcquireP
   };
 }
 
-function getDocumentSource({ routeOptions, method, body, query }: FastifyRequest): string | undefined {
+/** Returns the text of the request's document, or the hash of a persisted one. */
+function getDocumentSource({ routeOptions, body, query }: FastifyRequest): string | undefined {
   if (routeOptions.url !== '/graphql') return undefined;
-  const parameters = (method === 'POST' ? body : query) as { query?: unknown } | null | undefined;
-  return typeof parameters?.query === 'string' ? parameters.query : undefined;
+  const parameters = (body ?? query) as { query?: unknown; extensions?: unknown };
+  const source = parameters.query || getDocumentHash(parameters.extensions);
+  return typeof source === 'string' ? source : undefined;
+}
+
+function getDocumentHash(extensions: unknown): unknown {
+  const [, parsedExtensions] = attempt(
+    () => (typeof extensions === 'string' ? JSON.parse(extensions) : extensions) as RequestExtensions | null,
+  );
+  return parsedExtensions?.persistedQuery?.sha256Hash;
 }

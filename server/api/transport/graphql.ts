@@ -19,11 +19,16 @@ export async function registerGraphql(
     queryDepth: API_LIMITS.documentDepth,
     graphql: { parseOptions: { maxTokens: API_LIMITS.documentTokens } },
     context: ({ headers, ip }) => ({ runtime, authorization: headers.authorization, ipAddress: ip }),
-    errorFormatter: (result, context) =>
-      mercurius.defaultErrorFormatter(
-        { ...result, errors: result.errors.map((error) => maskUnexpectedError(error, runtime.log)) },
-        context,
-      ),
+    // A hash in place of the document keeps the URL of a GET short.
+    persistedQueryProvider: mercurius.persistedQueryDefaults.automatic(API_LIMITS.cachedDocuments),
+    additionalRouteOptions: { config: { isPublic: () => true } },
+    errorFormatter(result, context) {
+      const errors = result.errors.map((error) => maskUnexpectedError(error, runtime.log));
+      const { statusCode, response } = mercurius.defaultErrorFormatter({ ...result, errors }, context);
+      // An unknown hash is a step of the protocol: the client then sends the document.
+      const isUnknownHash = errors[0]?.message === 'PersistedQueryNotFound';
+      return { statusCode: isUnknownHash ? 200 : statusCode, response };
+    },
   });
   limitOperations(http, meter);
 }

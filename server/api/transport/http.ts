@@ -13,6 +13,7 @@ import type { Runtime } from '../../runtime';
 import { registerAdmission } from './admission';
 import { registerGraphql } from './graphql';
 import { registerHealthRoutes } from './health';
+import { registerPublicResponses } from './public-responses';
 import { createRequestLimiter } from './request-limiter';
 import { registerSockets } from './sockets';
 
@@ -59,6 +60,7 @@ export async function createHttpServer(runtime: Runtime, workers: WorkerState): 
     globalDecompression: false,
     syncThreshold: MAX_SYNCHRONOUS_GZIP_BYTES,
   });
+  registerPublicResponses(http, runtime);
   const documentMeter = registerAdmission(http, acquirePermit);
   await registerGraphql(http, runtime, documentMeter);
   await http.register(registerPages, { runtime });

@@ -20,6 +20,7 @@ beforeEach(() => {
     dismissNotifications: jest.fn().mockResolvedValue(),
     onTokenChange: () => () => {},
     onTap: tapBuffer.onTap,
+    getPendingTap: tapBuffer.getPendingTap,
     onReceive(listener) {
       pushListeners.add(listener);
       return () => pushListeners.delete(listener);

@@ -4,6 +4,7 @@ export {
   failRequest,
   interceptOperation,
   listRequests,
+  listUrls,
   setOnline,
   stallRequest,
 } from './network';

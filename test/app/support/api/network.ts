@@ -3,12 +3,14 @@ import { act } from '@testing-library/react-native';
 import { executeOperation } from './resolvers';
 import { closeSockets, createWebSocketClass } from './sockets';
 
-let isOnline, requests, interceptors, networkListeners;
+let isOnline, requests, urls, interceptors, networkListeners, queriesByHash;
 
 beforeEach(() => {
   isOnline = true;
   requests = [];
+  urls = [];
   interceptors = [];
+  queriesByHash = new Map();
   networkListeners = new Set();
   globalThis.fetch = handleFetch;
   globalThis.WebSocket = createWebSocketClass(() => isOnline);
@@ -28,9 +30,13 @@ export async function setOnline(isConnected) {
   });
 }
 
-/** Returns the `variables` and `headers` of each request of an operation, answered or not. */
+/** Returns the `method`, `variables` and `headers` of each request of an operation, or of all with `*`, answered or not. */
 export function listRequests(operationName) {
-  return requests.filter((request) => request.operationName === operationName);
+  return requests.filter((request) => ['*', request.operationName].includes(operationName));
+}
+
+export function listUrls() {
+  return urls;
 }
 
 /**
@@ -55,8 +61,15 @@ export async function dropResponse(respond) {
   failRequest();
 }
 
-async function handleFetch(_url, { body, headers }) {
-  const request = { ...JSON.parse(body), headers };
+async function handleFetch(url, { method, body, headers }) {
+  urls.push(url);
+  const request = { ...(body ? JSON.parse(body) : parseUrlParameters(url)), method, headers };
+  const hash = request.extensions?.persistedQuery.sha256Hash;
+  request.query ??= queriesByHash.get(hash);
+  if (hash) queriesByHash.set(hash, request.query);
+  // Only the request that follows, which has the document, is listed and intercepted.
+  if (isOnline && !request.query) return Response.json({ errors: [{ message: 'PersistedQueryNotFound' }] });
+
   requests.push(request);
   if (!isOnline) failRequest();
 
@@ -68,4 +81,9 @@ async function handleFetch(_url, { body, headers }) {
   if (!interceptor) return respond();
   interceptor.remainingCount -= 1;
   return interceptor.handleRequest(respond);
+}
+
+function parseUrlParameters(url) {
+  const { variables = '{}', extensions, ...parameters } = Object.fromEntries(new URL(url).searchParams);
+  return { ...parameters, variables: JSON.parse(variables), extensions: JSON.parse(extensions) };
 }
