@@ -90,6 +90,11 @@ export function formatMoney(
   return attachCurrency(digits, currency, language, grammaticalCase);
 }
 
+/** A computed amount per share: `EGP 1.27`, `0.057 دولار`. Above 1, three decimals would read as thousands. */
+export function formatPerShare(amount: number, currency: string, language: Language): string {
+  return formatMoney(Number(amount.toFixed(amount < 1 ? 3 : 2)) || amount, currency, language, 'nominative');
+}
+
 /** A rounded sum, scaled from a million up: `4.2 مليار جنيه`, `EGP 22.58 billion`, `EGP 146,884`. */
 export function formatAmount(
   amount: number,

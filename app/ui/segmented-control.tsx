@@ -41,7 +41,8 @@ export function SegmentedControl<const Value>({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  option: { flexGrow: 1 },
+  // Six options fit a card in a window of 320.
+  option: { flexGrow: 1, minWidth: 32 },
   // At most three options in a row.
   wideOption: { minWidth: '30%' },
   segment: { paddingHorizontal: SPACING.xs, paddingVertical: 5, borderRadius: RADIUS.full },

@@ -1,4 +1,4 @@
-import { formatCompactAmount, getChartUnit } from '@egx/rules/format';
+import { formatCompactAmount, formatPerShare, getChartUnit } from '@egx/rules/format';
 import { expect, test } from 'vitest';
 
 test.each([
@@ -14,4 +14,11 @@ test.each([
 test("takes a chart's unit from its largest magnitude", () => {
   const { name, formatValue } = getChartUnit([-1_650_000_000, 850_000_000], 'EGP', 'ar');
   expect([name, formatValue(850_000_000)]).toEqual(['بالمليار جنيه', '0.85']);
+});
+
+test.each([
+  [1.2704, 'EGP 1.27'],
+  [0.05714, 'EGP 0.057'],
+])('formats %d a share as %s', (amount, expected) => {
+  expect(formatPerShare(amount, 'EGP', 'en')).toBe(expected);
 });

@@ -1,4 +1,4 @@
-import { formatPrice, getChartUnit } from '@egx/rules/format';
+import { formatPerShare, getChartUnit } from '@egx/rules/format';
 import { getYear } from '@egx/rules/months';
 import { useLingui } from '@lingui/react/macro';
 import { compact, range, sumBy, uniq } from 'es-toolkit';
@@ -72,7 +72,7 @@ function DividendChartCard({
       tone,
       value: latest ? total : null,
       valueLabel: latest ? formatValue(total) : '–',
-      accessibleName: `${label}: ${latest ? formatPrice(total, currency, language) : t`None on record`}`,
+      accessibleName: `${label}: ${latest ? formatPerShare(total, currency, language) : t`None on record`}`,
       onPress: latest && (() => openEvent(latest.eventId)),
     };
   });

@@ -47,13 +47,13 @@ function DividendRow({ dividend, isProposed }: { dividend: Dividend; isProposed:
   const language = useLanguage();
   const { formatDay } = useDateFormatter();
   const { currency, cutOffDate, instalments } = dividend;
-  const formatPerShare = (perShare: number): string =>
+  const formatFiledAmount = (perShare: number): string =>
     bindFigures(formatMoney(perShare, currency, language, 'nominative'));
-  const total = formatPerShare(dividend.perShare);
+  const total = formatFiledAmount(dividend.perShare);
   const cutOff = cutOffDate && formatDate(cutOffDate, language, { hasYear: true });
 
   const payments = instalments.map(({ perShare, paymentDate }) => {
-    const amount = formatPerShare(perShare);
+    const amount = formatFiledAmount(perShare);
     const date = paymentDate && formatDay(paymentDate);
     if (instalments.length === 1) return date && t`Payment on ${date}`;
     return date ? t`${amount} on ${date}` : t`${amount}, with no date on record`;

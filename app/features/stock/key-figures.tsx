@@ -2,7 +2,7 @@ import {
   formatCompactAmount,
   formatNumber,
   formatPercent,
-  formatPrice,
+  formatPerShare,
   formatPriceDigits,
   isolateLtr,
 } from '@egx/rules/format';
@@ -48,7 +48,7 @@ export function KeyFigures({ quote, history, showsSession, showsPeriod }: KeyFig
     (payments) => sumBy(payments, ({ adjustedPerShare }) => adjustedPerShare),
   );
   const paidAmounts = Object.entries(paidByCurrency).map(([currency, amount]) =>
-    formatPrice(amount, currency, language),
+    formatPerShare(amount, currency, language),
   );
   const comparableAmount = quote && paidAmounts.length === 1 ? paidByCurrency[quote.currency] : undefined;
 

@@ -79,7 +79,7 @@ describe('the stock page', () => {
   it('opens on the key figures', async () => {
     await renderRoute('/stock/COMI');
     expect(screen.getByLabelText('Key figures')).toHaveTextContent(
-      /EGP 42\.2bn.*Paid, 12 monthsEGP 2\.00.*2\.5%/,
+      /EGP 42\.2bn.*Paid, 12 monthsEGP 2Dividend yield2\.5%/,
     );
   });
 
@@ -107,7 +107,7 @@ describe('the stock page', () => {
   it('charts dividends per share of today', async () => {
     await renderRoute('/stock/COMI');
     await pressControl('tab', 'Dividends');
-    expect(screen.getByRole('button', { name: '2026: EGP 2.00' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: '2026: EGP 2' })).toBeOnTheScreen();
   });
 
   it('has its results offline without having been viewed', async () => {

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@egx/rules/durations';
+import { MINUTE_MS, SECOND_MS } from '@egx/rules/durations';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { advanceTime, pressButton } from '../support/actions';
@@ -44,7 +44,8 @@ it('a long list mounts its last stock only when it is scrolled', async () => {
   expect(screen.queryByRole('button', { name: 'AB24' })).toBeNull();
 
   fireEvent.scroll(getRow('AB0'), { nativeEvent: { contentOffset: { y: 400 } } });
-  expect(await screen.findByRole('button', { name: 'AB24' })).toBeOnTheScreen();
+  await advanceTime(SECOND_MS);
+  expect(getRow('AB24')).toBeOnTheScreen();
 });
 
 describe('the edit mode', () => {
