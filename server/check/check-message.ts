@@ -57,7 +57,7 @@ export async function checkMessage(
   const issuers = uniq(compact([claim?.lines, ...terms.map(({ lines }) => lines)]));
   return {
     verdict,
-    headline: composeHeadline(verdict, differences),
+    headline: composeHeadline(verdict, differences, evidence?.stage),
     companies: compact(issuers.slice(0, MAX_CLAIM_COUNT).map(([company]) => company)),
     subject: claim?.subject && SUBJECTS[claim.subject],
     highlights: claim ? listHighlights(terms, claim) : [],

@@ -1,3 +1,4 @@
+import type { Stage } from '@egx/rules/events';
 import type { Localized } from '@egx/rules/language';
 import type { Verdict } from '@egx/rules/message-check';
 import { partition, uniqBy } from 'es-toolkit';
@@ -28,6 +29,11 @@ const HEADLINES: Record<Verdict, Localized> = {
   unclear: { ar: 'لم نتعرف على الشركة المقصودة', en: 'We could not tell which company this is about' },
 };
 
+const TENTATIVE_HEADLINE: Localized = {
+  ar: 'يوجد إفصاح رسمي، والأمر لم يُحسم بعد',
+  en: 'Officially filed, but not final yet',
+};
+
 const DIFFERENCE_HEADLINES: Partial<Record<Difference['kind'], Localized>> = {
   figure: { ar: 'الخبر رسمي، والرقم مختلف', en: 'Official, but the figure differs' },
   date: { ar: 'الخبر رسمي، والموعد مختلف', en: 'Official, but the date differs' },
@@ -36,7 +42,12 @@ const DIFFERENCE_HEADLINES: Partial<Record<Difference['kind'], Localized>> = {
   state: { ar: 'الوضع في آخر إفصاح مختلف', en: 'The latest filing says otherwise' },
 };
 
-export function composeHeadline(verdict: Verdict, differences: Difference[]): Localized {
+export function composeHeadline(
+  verdict: Verdict,
+  differences: Difference[],
+  stage: Stage | undefined,
+): Localized {
+  if (verdict === 'official' && (stage === 'intended' || stage === 'proposed')) return TENTATIVE_HEADLINE;
   const contradiction = verdict === 'differs' ? differences.find(({ published }) => published) : undefined;
   return (contradiction && DIFFERENCE_HEADLINES[contradiction.kind]) ?? HEADLINES[verdict];
 }

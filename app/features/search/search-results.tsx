@@ -73,8 +73,8 @@ export function SearchResults({ searchText, companies }: SearchResultsProps): Re
       estimatedItemHeight={110}
       header={
         <Column gap="sm" style={styles.header}>
-          {searchText.includes(' ') && <CheckOffer text={searchText} />}
           <StockLinks heading={t`Stocks`} companies={companies} />
+          {searchText.includes(' ') && <CheckOffer text={searchText} />}
           {!!events?.length && <SectionHeading>{t`Latest events`}</SectionHeading>}
         </Column>
       }
