@@ -4,7 +4,8 @@ import { Platform } from 'react-native';
 
 declare global {
   /** Injected by browser tests, so that one web export can serve many test servers. */
-  var egxDev: { apiUrl?: string; pushPort?: number; launchPushData?: PushData } | undefined;
+  var egxDev:
+    { apiUrl?: string; pushPort?: number; dataSource?: string; launchPushData?: PushData } | undefined;
 }
 
 const DEFAULT_API_PORT = '4000';

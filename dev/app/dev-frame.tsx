@@ -6,7 +6,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 const RIBBON_TEXT: Localized =
-  process.env.EXPO_PUBLIC_DATA_SOURCE === 'file'
+  (globalThis.egxDev?.dataSource ?? process.env.EXPO_PUBLIC_DATA_SOURCE) === 'file'
     ? { ar: 'بيانات من ملف مسجَّل', en: 'Replayed file' }
     : { ar: 'بيانات تجريبية: الأخبار والأسعار غير حقيقية', en: 'Invented data: not real news or prices' };
 

@@ -2,13 +2,14 @@ import type { Language } from '@egx/rules/language';
 import type { Browser, Page, ViewportSize } from '@playwright/test';
 import { PHONE_OPTIONS } from '../../tooling/browser/chromium';
 import { seedStores, skipOnboarding, type StoreStates } from '../../tooling/browser/storage-state';
-import { injectApiUrl } from '../../tooling/browser/web-app';
+import { injectApiUrl, injectDataSource, type DataSource } from '../../tooling/browser/web-app';
 import { waitUntil } from '../../tooling/wait-until';
 import type { ColorScheme } from './scenes';
 
 interface Screenshot {
   url: string;
   apiUrl: string;
+  dataSource: DataSource;
   /** The server's time, which the browser's clock starts from. */
   time: Date;
   language: Language;
@@ -19,7 +20,7 @@ interface Screenshot {
 }
 
 export async function captureScreenshot(browser: Browser, screenshot: Screenshot): Promise<void> {
-  const { url, apiUrl, time, language, colorScheme, viewport, stores, outputPath } = screenshot;
+  const { url, apiUrl, dataSource, time, language, colorScheme, viewport, stores, outputPath } = screenshot;
   const context = await browser.newContext({
     ...PHONE_OPTIONS,
     viewport,
@@ -30,6 +31,7 @@ export async function captureScreenshot(browser: Browser, screenshot: Screenshot
   context.on('weberror', (webError) => console.error(webError.error()));
   await context.clock.setSystemTime(time);
   await injectApiUrl(context, apiUrl);
+  await injectDataSource(context, dataSource);
   // The first value of a store wins, so `stores` can replace the onboarding state.
   await seedStores(context, {
     ...stores,

@@ -89,6 +89,7 @@ await runCommand(async ({ signal, addCleanup }) => {
     await captureScreenshot(browser, {
       url: new URL(await resolveRoute(server.runtime, route), webApp.url).href,
       apiUrl: server.url,
+      dataSource: (options.archive ?? options.feed) ? 'file' : 'sample',
       time: market.now(),
       language,
       colorScheme,

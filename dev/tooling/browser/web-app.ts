@@ -8,6 +8,9 @@ import { resolveProjectPath } from '../paths';
 
 const EXPORT_DIRECTORY = resolveProjectPath('dev/app/dist');
 
+/** What the development ribbon says about the data. */
+export type DataSource = 'file' | 'sample';
+
 /** Exports the development entry for the web. With `REUSE_EXPORT=1`, an existing export is kept. */
 export async function exportWebApp(signal?: AbortSignal): Promise<void> {
   if (process.env.REUSE_EXPORT === '1' && existsSync(path.join(EXPORT_DIRECTORY, 'index.html'))) return;
@@ -33,4 +36,8 @@ export async function injectApiUrl(context: BrowserContext, apiUrl: string): Pro
 
 export async function injectPushPort(context: BrowserContext, pushPort: number): Promise<void> {
   await context.addInitScript(`globalThis.egxDev = { ...globalThis.egxDev, pushPort: ${pushPort} };`);
+}
+
+export async function injectDataSource(context: BrowserContext, dataSource: DataSource): Promise<void> {
+  await context.addInitScript(`globalThis.egxDev = { ...globalThis.egxDev, dataSource: '${dataSource}' };`);
 }
