@@ -58,6 +58,12 @@ export async function takeOutdatedAlerts(
   return groupBy(outdated, ({ eventId }) => eventId);
 }
 
+/** Keeps a later refresh from pushing, as an update, what an import or a reread has changed. */
+export async function recordFactsAsTold(transaction: Transaction, changes: EventChange[]): Promise<void> {
+  if (changes.every(({ previous }) => !previous.publishedAt)) return;
+  await takeOutdatedAlerts(transaction, await loadToldAlerts(transaction, changes), changes);
+}
+
 /** An event that an editor merged from two topics shows one of them, and what was told of the other still holds. */
 function isMergedWithOtherTopic({ toldFacts }: ToldAlert, change: EventChange | undefined): boolean {
   if (!change || change.current.reading.topic === toldFacts.reading.topic) return false;

@@ -57,6 +57,11 @@ export async function unlistCompanies(db: Database, companyIds: string[], announ
   await sendNotifications(db, 'companies_changed', ['']);
 }
 
+/** For a delisting that was cancelled or misread. The exchange's next company list then lists the companies again. */
+export async function deleteDelistings(db: Database, companyIds: string[]): Promise<void> {
+  if (companyIds.length > 0) await db.deleteFrom('delistings').where('companyId', 'in', companyIds).execute();
+}
+
 /** Returns the ISINs that the exchange's list may still have although their final delisting was announced. */
 export async function listRecentlyDelistedIsins(db: Database, now: Date): Promise<(string | null)[]> {
   const rows = await db

@@ -1,3 +1,5 @@
+import { partition } from 'es-toolkit';
+import { recordFactsAsTold } from '../alerts/outdated-alerts';
 import { enqueueEventAlerts } from '../alerts/triggers';
 import { updateCalendar } from '../calendar/publish';
 import type { EventChange } from '../events/change';
@@ -106,15 +108,20 @@ export async function joinReports(
 }
 
 /** Takes events through steps 4 and 5 when an input other than their items has changed, such as a price. */
-export const scoreQueue: Queue<{ eventId: string }, PipelineRuntime> = {
+export const scoreQueue: Queue<{ eventId: string; isSilent?: boolean }, PipelineRuntime> = {
   name: 'score',
   batchSize: 100,
   concurrency: 1,
   timeoutSeconds: 30,
   retryLimit: 12,
   async handleJobs(runtime, payloads) {
-    const eventIds = payloads.map((payload) => payload.eventId);
-    await runEventTransaction(runtime.db, (transaction) => refreshEvents(transaction, runtime, eventIds));
+    const [silentIds = [], liveIds = []] = partition(payloads, ({ isSilent = false }) => isSilent).map((jobs) =>
+      jobs.map(({ eventId }) => eventId),
+    );
+    await runEventTransaction(runtime.db, async (transaction) => {
+      await refreshEvents(transaction, runtime, liveIds);
+      await refreshEvents(transaction, runtime, silentIds, { isSilent: true });
+    });
   },
 };
 
@@ -156,15 +163,15 @@ async function publishChanges(
   await runtime.jobs.enqueueJobs(
     transaction,
     scoreQueue,
-    outdatedIds.map((eventId) => ({ eventId })),
+    outdatedIds.map((eventId) => ({ eventId, isSilent })),
   );
   await updateSearchIndex(
     transaction,
     changes.map(({ current }) => current),
   );
   await updateCalendar(transaction, runtime, changes, matterUpdate);
-  await updateMarket(transaction, runtime, changes);
-  if (isSilent) return;
+  await updateMarket(transaction, runtime, { changes, matterUpdate }, isSilent);
+  if (isSilent) return recordFactsAsTold(transaction, changes);
   await enqueueEventAlerts(transaction, runtime, changes);
   await sendNotifications(
     transaction,

@@ -1,4 +1,3 @@
-import { DAY_MS } from '@egx/rules/durations';
 import { countBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import { pMapIterable } from 'p-map';
@@ -78,13 +77,12 @@ async function storeKnownCloses(runtime: PipelineRuntime, closes: Close[]): Prom
   return closes.filter(({ symbol }) => !directory.findBySymbol(symbol));
 }
 
-/** Gives stored dividends their yield. Those of the last day are left out, because rescoring them could alert. */
-async function rescoreDividends({ db, jobs, now }: PipelineRuntime, companyIds: string[]): Promise<void> {
+/** Gives stored dividends their yield. */
+async function rescoreDividends({ db, jobs }: PipelineRuntime, companyIds: string[]): Promise<void> {
   if (companyIds.length === 0) return;
   const { rows } = await sql<{ eventId: string }>`
     select events.id as event_id from feed_entries join events on events.id = event_id
     where company_ids && ${companyIds}::text[] and superseded_by is null and reading ->> 'topic' = 'dividend'
-      and (select max(published_at) from source_items where event_id = events.id) < ${new Date(now().getTime() - DAY_MS)}
   `.execute(db);
-  await jobs.enqueueJobs(db, scoreQueue, rows);
+  await jobs.enqueueJobs(db, scoreQueue, rows.map(({ eventId }) => ({ eventId, isSilent: true })));
 }

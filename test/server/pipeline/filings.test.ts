@@ -1,6 +1,8 @@
 import { loadCompanyDirectory } from '@egx/server/market/company-cache';
 import { refreshCompanies } from '@egx/server/sources/company-refresh';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { createUser } from '../../support/accounts';
+import { fetchReviewEvent, mutateEvent } from '../../support/review';
 import { startTestServer } from '../../support/server';
 
 const TIME = '2026-06-15T12:00:00+03:00';
@@ -53,6 +55,17 @@ test("the exchange's list does not list a delisted company again before its last
   const { isin, symbol } = await findCompany('DOMT');
   await refreshCompanies(server.runtime, [{ isin, symbol }]);
   expect((await findCompany('DOMT')).isListed).toBe(false);
+});
+
+test("the exchange's list lists a company again once an editor hides its delisting", async () => {
+  const title = 'Final De-listing of Eastern Company (EAST.CA)';
+  await ingestFiling(title, `${COMMITTEE_APPROVAL} the final de-listing.`);
+  const editor = await createUser(server, { role: 'editor' });
+  const event = await fetchReviewEvent(editor, (await queryEvent(title, 'id')).id);
+  const { isin, symbol, isListed } = await findCompany('EAST');
+  await mutateEvent(editor, 'setEventHidden', event, { isHidden: true });
+  await refreshCompanies(server.runtime, [{ isin, symbol }]);
+  expect([isListed, (await findCompany('EAST')).isListed]).toEqual([false, true]);
 });
 
 test('permission to start a delisting keeps the company listed', async () => {

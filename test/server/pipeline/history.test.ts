@@ -5,7 +5,9 @@ import { countReviewEvents } from '@egx/server/review/lists';
 import { parseItemRecord } from '@egx/server/sources/records';
 import { noop } from 'es-toolkit';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { waitForPipeline } from '../../../dev/tooling/pipeline';
 import { clearTables } from '../../support/clear-tables';
+import { createResultsFiling } from '../../support/history';
 import { createAdvisingExplainer, DIVIDEND_TITLE, SUSPENSION_TITLE } from '../../support/review';
 import { startTestServer } from '../../support/server';
 
@@ -61,6 +63,20 @@ test('an import creates no alert, even for a filing of this minute', async () =>
   await importRecords([createRecord({ title: SUSPENSION_TITLE, publishedAt: NOW })]);
   expect(await listRows('events')).toMatchObject([{ importance: 4 }]);
   expect(await listRows('alerts')).toEqual([]);
+});
+
+test('an import that changes the facts of a pushed event sends no update', async () => {
+  await server.ingestRecords({
+    items: [{ ...createResultsFiling('COMI', '2026-03-31', 3, 2e6, 1e6), publishedAt: NOW }],
+  });
+  await importRecords(
+    ['03-31', '06-30', '09-30', '12-31'].map((day, index) =>
+      createResultsFiling('COMI', `2025-${day}`, 3 * (index + 1), (index + 2) * 1e9, (index + 1) * 1e9),
+    ),
+  );
+  await waitForPipeline(server.runtime);
+  expect(await countReviewEvents(server.db, 'flagged')).toBe(1);
+  expect(await listRows('alerts')).toMatchObject([{ kind: 'event' }]);
 });
 
 test('a repeated import changes nothing', async () => {

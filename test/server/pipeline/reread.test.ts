@@ -1,4 +1,5 @@
 import { runEventTransaction } from '@egx/server/events/write-lock';
+import { scoreQueue } from '@egx/server/pipeline/pipeline';
 import { enqueueReread, rereadItems } from '@egx/server/pipeline/reread';
 import { READER_VERSION } from '@egx/server/reading/version';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
@@ -83,6 +84,39 @@ test("a reread that raises today's event creates no alert", async () => {
   await storeMisreadSuspension();
   await runReread();
   expect(await listRows('alerts')).toEqual([]);
+});
+
+test('a later refresh does not push the facts that a reread changed', async () => {
+  const eventId = await ingestItem(server, { sourceId: 'misread' });
+  await outdateReadings({ misread: DIVIDEND_TITLE.replace('0.50', '0.75') });
+  await runReread();
+  await scoreQueue.handleJobs(server.runtime, [{ eventId }]);
+  expect(await listRows('alerts')).toMatchObject([{ kind: 'event' }]);
+});
+
+test('a delisting that only a reread finds unlists no company', async () => {
+  const eventId = await ingestItem(server, {
+    sourceId: 'misread',
+    symbol: 'JUFO.CA',
+    title: UNRECOGNIZED_TITLE,
+  });
+  const body = 'The Listing Committee held on 15/06/2026 has approved the final de-listing.';
+  await server.db.updateTable('sourceItems').set({ body }).execute();
+  await outdateReadings({ misread: 'Final De-listing of Juhayna (JUFO.CA)' });
+  await runReread();
+  await scoreQueue.handleJobs(server.runtime, [{ eventId }]);
+  expect((await getEvent(eventId)).reading).toMatchObject({ stage: 'declared', facts: { action: 'delisting' } });
+  expect(await listRows('delistings')).toEqual([]);
+});
+
+test('a reread keeps what the documents of a filing say', async () => {
+  const eventId = await ingestItem(server, { title: UNRECOGNIZED_TITLE });
+  const action = { topic: 'dividend', stage: 'proposed', facts: { perShare: 2, currency: 'EGP' } };
+  const documentFindings = { actions: [action], hasNews: true, excerpt: {}, hasUnconfirmedFigure: false };
+  await server.db.updateTable('sourceItems').set({ documentFindings }).execute();
+  await outdateReadings();
+  await runReread();
+  expect((await getEvent(eventId)).reading).toMatchObject(action);
 });
 
 test('a reread with the same result keeps the version and the feed entry of an event', async () => {
