@@ -6,7 +6,7 @@ import { multiplyShares } from './personal-line/entitlement';
 export const PAYMENT_STATUSES = ['paid', 'declared', 'proposed'] as const;
 export type PaymentStatus = (typeof PAYMENT_STATUSES)[number];
 
-interface ShareChange {
+export interface ShareChange {
   factor: number;
   exDate: IsoDate;
 }
@@ -48,6 +48,18 @@ export function listChangesBetween<Change extends ShareChange>(
 
 export function applyShareChanges(shareCount: number, changes: readonly ShareChange[]): number {
   return changes.reduce((count, { factor }) => multiplyShares(count, factor), shareCount);
+}
+
+/** Takes today's count back through the bonus issues and splits that took effect after `day`. */
+export function computePastShareCount(
+  shareCount: number,
+  changes: readonly ShareChange[],
+  day: IsoDate,
+  today: IsoDate,
+): number {
+  return Math.round(
+    listChangesBetween(changes, day, today).reduce((count, { factor }) => count / factor, shareCount),
+  );
 }
 
 /** Values `positions` in each currency apart. */

@@ -1,6 +1,6 @@
 import type { Stage, Standing, Topic } from '../events';
 import { getIssuerKey } from '../issuers';
-import type { IsoDate } from '../market-time';
+import { addDays, type IsoDate } from '../market-time';
 
 export interface ShareLine {
   id: string;
@@ -99,11 +99,14 @@ export function computeEntitlement(
 }
 
 /** After the cut-off, today's share count may not be the one that the entitlement was set by. */
-export function isPastCutOff({ facts, stage }: HoldingEvent, today: IsoDate): boolean {
-  if (stage === 'completed') return true;
-  if (facts?.cutOffDate) return today > facts.cutOffDate;
+export function isPastCutOff(event: HoldingEvent, today: IsoDate): boolean {
+  return event.stage === 'completed' || today > (getLastEntitledDay(event) ?? today);
+}
+
+/** Returns the cut-off, or else the day before the ex-date or the payment. */
+export function getLastEntitledDay({ facts }: HoldingEvent): IsoDate | null {
   const firstDayWithout = facts?.exDate ?? facts?.paymentDate;
-  return firstDayWithout ? today >= firstDayWithout : false;
+  return facts?.cutOffDate ?? (firstDayWithout ? addDays(firstDayWithout, -1) : null);
 }
 
 function listSubjectLines(companies: readonly ShareLine[]): ShareLine[] {

@@ -1,9 +1,11 @@
 import { formatCount, formatMoney, isolateLtr, type GrammaticalCase } from '../format';
 import { formatDate } from '../format-date';
+import { computePastShareCount, type ShareChange } from '../holdings';
 import type { Language, Localized } from '../language';
 import type { IsoDate } from '../market-time';
 import {
   computeEntitlement,
+  getLastEntitledDay,
   isPastCutOff,
   type Entitlement,
   type HoldingEvent,
@@ -17,6 +19,8 @@ interface Holding {
   ticker: string;
   /** Undefined when the user has not entered it. */
   shareCount: number | undefined;
+  /** The company's bonus issues and splits. `shareCount` includes those that have taken effect. */
+  shareChanges?: readonly ShareChange[];
 }
 
 const DEADLINES: Partial<Record<Entitlement['kind'], Localized>> = {
@@ -47,9 +51,17 @@ export function describeHolding(
   language: Language,
   today: IsoDate,
 ): string {
-  const entitlement = holding.shareCount && computeEntitlement(event, holding.line, holding.shareCount);
+  const entitledCount =
+    holding.shareCount &&
+    computePastShareCount(
+      holding.shareCount,
+      holding.shareChanges ?? [],
+      getLastEntitledDay(event) ?? today,
+      today,
+    );
+  const entitlement = entitledCount && computeEntitlement(event, holding.line, entitledCount);
   // The count shows only where it explains a figure, because users share screenshots.
-  const shareCount = entitlement ? holding.shareCount : undefined;
+  const shareCount = entitlement ? entitledCount : undefined;
   const possession = describePossession({ ...holding, shareCount }, event.companies.length > 1);
   const ownership = { ar: `تملك ${possession.ar}`, en: `You own ${possession.en}` }[language];
   if (!entitlement) return ownership;

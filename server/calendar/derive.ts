@@ -1,8 +1,9 @@
 import type { CalendarEntryStatus, CalendarEntryType } from '@egx/rules/calendar';
 import type { IsoDate } from '@egx/rules/market-time';
 import { groupBy, sumBy } from 'es-toolkit';
+import { findUnreadCorrection } from '../events/matters/action-view';
 import { listDates } from '../events/matters/terms';
-import type { AppliedStatement, Matter, Terms } from '../model/matter';
+import { isPaymentPostponed, type AppliedStatement, type Matter, type Terms } from '../model/matter';
 import { findTopicDefinition } from '../topics/table';
 import { isTentative } from '../wording/stage';
 
@@ -22,6 +23,8 @@ export interface DerivedEntry extends ScheduledDate {
   filings: AppliedStatement[];
   /** The filing that last set the terms. */
   source: AppliedStatement;
+  /** A later filing corrected `facts` to terms that could not be read. */
+  hasWithdrawnTerms: boolean;
 }
 
 /** Returns the calendar entries that the present terms of `matter` give. */
@@ -35,14 +38,18 @@ export function deriveEntries(matter: Matter): DerivedEntry[] {
   );
   if (!source || !hasFinalDate) return [];
   return listScheduledDates(matter).map((scheduled) => {
-    const isPastCutOff =
-      status === 'postponed' && scheduled.type.endsWith('_cutoff') && scheduled.date < source.day;
+    const { type, date } = scheduled;
+    const precedesPostponement =
+      type === 'dividend_payment'
+        ? !isPaymentPostponed(matter, date)
+        : type.endsWith('_cutoff') && date < source.day;
     return {
       ...scheduled,
-      status: isPastCutOff ? 'scheduled' : status,
+      status: status === 'postponed' && precedesPostponement ? 'scheduled' : status,
       companyIds: matter.companyIds,
       filings,
       source,
+      hasWithdrawnTerms: findUnreadCorrection(filings) !== undefined,
     };
   });
 }

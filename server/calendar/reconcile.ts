@@ -118,7 +118,7 @@ function composeRow(
     noticeIds: entry.filings.map(({ eventId }) => eventId),
     instalmentIndex: entry.instalmentIndex,
     lastFiledAt: new Date(entry.source.filedAtMs),
-    terms: toStoredJson(pick(entry.facts, ENTRY_TERM_NAMES)),
+    terms: entry.hasWithdrawnTerms ? null : toStoredJson(pick(entry.facts, ENTRY_TERM_NAMES)),
     isWithdrawn: false,
   };
   if (row?.derivedDigest === derivedDigest) return { ...row, ...links };

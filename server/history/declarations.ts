@@ -1,11 +1,8 @@
 import type { HistoryMatter, Provenance } from '../model/history';
-import type { Terms } from '../model/matter';
 import { isTentative } from '../wording/stage';
 
-/** A matter's present terms, with the filing that states its amount. */
-export interface FiledTerms extends Provenance {
-  terms: Terms;
-}
+/** A matter in its present terms, with the filing that states its amount. */
+export type FiledTerms = HistoryMatter & Provenance;
 
 /** Returns the matters of `topic` that took place or will, with final dates. */
 export function listDeclarations(matters: HistoryMatter[], topic: 'dividend' | 'capital'): FiledTerms[] {
@@ -23,11 +20,12 @@ export function isDeclared({ stage, status, terms, statements }: HistoryMatter):
   );
 }
 
-export function getFiledTerms({ terms, statements }: HistoryMatter): FiledTerms | null {
+export function getFiledTerms(matter: HistoryMatter): FiledTerms | null {
+  const { terms, statements } = matter;
   const filings = statements.filter(({ isOfficial, effect }) => isOfficial && effect !== 'context');
   const filing =
     filings.findLast(
       ({ facts }) => facts.perShare === terms.perShare && facts.shareRatio === terms.shareRatio,
     ) ?? filings.at(-1);
-  return filing ? { eventId: filing.eventId, filedOn: filing.day, terms } : null;
+  return filing ? { ...matter, eventId: filing.eventId, filedOn: filing.day } : null;
 }

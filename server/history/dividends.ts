@@ -1,6 +1,7 @@
 import { countDaysBetween, type IsoDate } from '@egx/rules/market-time';
 import { sortBy } from 'es-toolkit';
 import type { Dividend, HistoryMatter, ShareChange } from '../model/history';
+import { isPaymentPostponed } from '../model/matter';
 import { getFiledTerms, isDeclared, listDeclarations, type FiledTerms } from './declarations';
 
 /** An assembly decides within this time, so an older proposal was refused or its declaration was missed. */
@@ -25,28 +26,32 @@ export function findProposedDividend(
   return isRecent ? toDividend(proposal, pastChanges) : null;
 }
 
-function toDividend({ eventId, filedOn, terms }: FiledTerms, pastChanges: ShareChange[]): Dividend | null {
-  const { perShare, currency, cutOffDate = null, exDate = null, paymentDate } = terms;
+function toDividend(matter: FiledTerms, pastChanges: ShareChange[]): Dividend | null {
+  const { eventId, filedOn, terms } = matter;
+  const { perShare, currency, cutOffDate = null, exDate = null } = terms;
   if (!perShare || !currency) return null;
-  const date = cutOffDate ?? exDate ?? paymentDate ?? filedOn;
-  const factor = pastChanges
-    .filter((change) => change.exDate > date || change.exDate === exDate)
-    .reduce((product, change) => product * change.factor, 1);
+  const date = cutOffDate ?? exDate ?? terms.paymentDate ?? filedOn;
+  const computeFactor = (entitlementDay: IsoDate): number =>
+    pastChanges
+      .filter(
+        (change) => change.exDate > entitlementDay || (entitlementDay === date && change.exDate === exDate),
+      )
+      .reduce((product, change) => product * change.factor, 1);
+  const instalments = terms.instalments?.length ? terms.instalments : [{ ...terms, perShare }];
   return {
     eventId,
     filedOn,
     perShare,
-    adjustedPerShare: perShare / factor,
+    adjustedPerShare: perShare / computeFactor(date),
     currency,
     cutOffDate,
     exDate,
     date,
-    instalments: (terms.instalments?.length ? terms.instalments : [{ perShare, paymentDate }]).map(
-      (instalment) => ({
-        perShare: instalment.perShare,
-        adjustedPerShare: instalment.perShare / factor,
-        paymentDate: instalment.paymentDate ?? null,
-      }),
-    ),
+    instalments: instalments.map(({ paymentDate, ...instalment }) => ({
+      perShare: instalment.perShare,
+      adjustedPerShare: instalment.perShare / computeFactor(instalment.cutOffDate ?? date),
+      cutOffDate: instalment.cutOffDate ?? cutOffDate,
+      paymentDate: paymentDate && !isPaymentPostponed(matter, paymentDate) ? paymentDate : null,
+    })),
   };
 }

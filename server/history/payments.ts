@@ -4,7 +4,7 @@ import type { CompanyHistory, Dividend, Instalment } from '../model/history';
 
 const RECENT_DAY_COUNT = 365;
 
-export interface Payment extends Instalment, Pick<Dividend, 'eventId' | 'currency' | 'cutOffDate'> {
+export interface Payment extends Instalment, Pick<Dividend, 'eventId' | 'currency'> {
   isProposed: boolean;
 }
 
@@ -15,14 +15,13 @@ export function listRecentPayments(
 ): Payment[] {
   const yearAgo = addDays(today, -RECENT_DAY_COUNT);
   return compact([...dividends, proposedDividend]).flatMap((dividend) => {
-    const { eventId, currency, cutOffDate, date, instalments } = dividend;
+    const { eventId, currency, date, instalments } = dividend;
     return instalments
       .filter(({ paymentDate }) => (paymentDate ?? date) > yearAgo)
       .map((instalment) => ({
         ...instalment,
         eventId,
         currency,
-        cutOffDate,
         isProposed: dividend === proposedDividend,
       }));
   });

@@ -46,6 +46,9 @@ export interface PerShareAmount {
 }
 
 export interface Instalment extends PerShareAmount {
+  /** Its own, or else the dividend's. */
+  cutOffDate: IsoDate | null;
+  /** Null until it is announced, and while it is postponed. */
   paymentDate: IsoDate | null;
 }
 

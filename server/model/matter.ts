@@ -177,3 +177,14 @@ export interface PresentView {
   /** The event's reading with the present terms of its matters. */
   reading: Reading;
 }
+
+/** A dividend's postponement concerns the payments that were not yet due, and always the last one. */
+export function isPaymentPostponed(
+  { status, terms, statements }: Pick<Matter, 'status' | 'terms' | 'statements'>,
+  paymentDate: IsoDate,
+): boolean {
+  if (status !== 'postponed') return false;
+  const postponement = statements.findLast(({ effect }) => effect === 'postponement');
+  const lastPayment = terms.instalments?.at(-1) ?? terms;
+  return !postponement || paymentDate >= postponement.day || paymentDate === lastPayment.paymentDate;
+}

@@ -33,7 +33,8 @@ export async function updateMarket(
       listCompanies(companies.getDirectory(), reading.companyIds),
     );
     const newIds = difference(lines?.map(({ id }) => id) ?? [], appliedIds);
-    if (newIds.length > 0 && otherIssuers.length === 0) await unlistCompanies(transaction, newIds, current.rankedAt);
+    if (newIds.length > 0 && otherIssuers.length === 0)
+      await unlistCompanies(transaction, newIds, current.rankedAt);
   }
 }
 
@@ -44,7 +45,8 @@ function isFinalDelisting({ status, standing, reading }: EventRow): boolean {
 
 function listDelistedIds(matters: Matter[]): string[] {
   return matters.flatMap(({ terms, standing, status, stage, companyIds }) => {
-    const isInForce = standing === 'official' && status === 'active' && ['declared', 'completed'].includes(stage);
+    const isInForce =
+      standing === 'official' && status === 'active' && ['declared', 'completed'].includes(stage);
     return terms.action === 'delisting' && isInForce ? companyIds : [];
   });
 }

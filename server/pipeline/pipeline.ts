@@ -115,8 +115,8 @@ export const scoreQueue: Queue<{ eventId: string; isSilent?: boolean }, Pipeline
   timeoutSeconds: 30,
   retryLimit: 12,
   async handleJobs(runtime, payloads) {
-    const [silentIds = [], liveIds = []] = partition(payloads, ({ isSilent = false }) => isSilent).map((jobs) =>
-      jobs.map(({ eventId }) => eventId),
+    const [silentIds = [], liveIds = []] = partition(payloads, ({ isSilent = false }) => isSilent).map(
+      (jobs) => jobs.map(({ eventId }) => eventId),
     );
     await runEventTransaction(runtime.db, async (transaction) => {
       await refreshEvents(transaction, runtime, liveIds);

@@ -1,5 +1,5 @@
 import { formatCount, formatMoney } from '@egx/rules/format';
-import { listChangesBetween } from '@egx/rules/holdings';
+import { computePastShareCount } from '@egx/rules/holdings';
 import { multiplyShares } from '@egx/rules/personal-line/entitlement';
 import { useLingui } from '@lingui/react/macro';
 import { round } from 'es-toolkit';
@@ -23,14 +23,11 @@ export function useOwnerAmount(entry: CalendarEntry): string | null {
   if (hidesAmounts || !entry.terms || entry.status !== 'scheduled') return null;
 
   const { currency, cutOffDate, perShare, pricePerShare, shareRatio } = entry.terms;
-  // Today's count, taken back through the bonus issues and splits since the entitlement was set.
-  const laterChanges = listChangesBetween(
+  const shareCount = computePastShareCount(
+    holding.shareCount,
     holding.history?.shareChanges ?? [],
     cutOffDate ?? entry.date,
     today,
-  );
-  const shareCount = Math.round(
-    laterChanges.reduce((count, { factor }) => count / factor, holding.shareCount),
   );
   const newShareCount = shareRatio ? multiplyShares(shareCount, shareRatio) : 0;
   const shares = formatCount(newShareCount, 'share', language);

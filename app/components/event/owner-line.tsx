@@ -90,9 +90,6 @@ export function OwnerLine({ event, requiresAmount = false }: OwnerLineProps): Re
   const shownHoldings = useHoldings().filter(
     ({ pendingChanges }) => !hidesAmounts && pendingChanges.length === 0,
   );
-  const shareCounts = Object.fromEntries(
-    shownHoldings.map(({ companyId, shareCount }) => [companyId, shareCount]),
-  );
   const ownedIds = useWatchItems().flatMap((item) => (item.isOwned ? item.companyId : []));
   const { facts, stage, standing } = event;
   if (ownedIds.length === 0) return null;
@@ -109,7 +106,13 @@ export function OwnerLine({ event, requiresAmount = false }: OwnerLineProps): Re
   return event.companies
     .filter((line) => ownedIds.includes(line.id))
     .map((line) => {
-      const holding = { line, ticker: getTicker(line.symbol), shareCount: shareCounts[line.id] };
+      const { shareCount, history } = shownHoldings.find(({ companyId }) => companyId === line.id) ?? {};
+      const holding = {
+        line,
+        ticker: getTicker(line.symbol),
+        shareCount,
+        shareChanges: history?.shareChanges,
+      };
       const hasAmount = actions.some(
         (action) => holding.shareCount && computeEntitlement(action, line, holding.shareCount),
       );

@@ -51,11 +51,16 @@ export function getActionView(matter: Matter, statement: AppliedStatement): Acti
 
   const revision = findCause('revision');
   const view = (revision && getRevisedView(matter, statement, revision)) ?? getCurrentView(matter, statement);
-  // A filing that states terms again removes the doubt.
-  const lastWord = laterFilings.findLast(
+  const unreadCorrection = findUnreadCorrection(laterFilings);
+  return unreadCorrection ? { ...view, state: 'revised', cause: unreadCorrection } : view;
+}
+
+/** Returns a correction whose terms could not be read, unless a later one of `filings` states terms again. */
+export function findUnreadCorrection(filings: AppliedStatement[]): AppliedStatement | undefined {
+  const filing = filings.findLast(
     ({ effect, facts }) => effect === 'unread_correction' || listKeyTerms(facts).length > 0,
   );
-  return lastWord?.effect === 'unread_correction' ? { ...view, state: 'revised', cause: lastWord } : view;
+  return filing?.effect === 'unread_correction' ? filing : undefined;
 }
 
 /** Returns undefined when all that `statement` says still holds. */

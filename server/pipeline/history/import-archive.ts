@@ -84,5 +84,9 @@ async function rescoreDividends({ db, jobs }: PipelineRuntime, companyIds: strin
     select events.id as event_id from feed_entries join events on events.id = event_id
     where company_ids && ${companyIds}::text[] and superseded_by is null and reading ->> 'topic' = 'dividend'
   `.execute(db);
-  await jobs.enqueueJobs(db, scoreQueue, rows.map(({ eventId }) => ({ eventId, isSilent: true })));
+  await jobs.enqueueJobs(
+    db,
+    scoreQueue,
+    rows.map(({ eventId }) => ({ eventId, isSilent: true })),
+  );
 }

@@ -148,6 +148,13 @@ test('makes the figure conditional from the day after the cut-off', () => {
   );
 });
 
+test('uses the count at the cut-off after a later bonus issue', () => {
+  const shareChanges = [{ factor: 1.25, exDate: '2027-01-20' }];
+  expect(getLine(DIVIDEND, { today: '2027-01-21', shareChanges })).toMatch(
+    /^If you owned 400 shares at the cut-off: EGP 760/,
+  );
+});
+
 test('a truncated ratio gives the same shares as the exact fraction', () => {
   const smallInteger = fc.integer({ min: 1, max: 30 });
   fc.assert(

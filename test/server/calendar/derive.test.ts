@@ -78,6 +78,14 @@ test('a corrected amount keeps the dates', () => {
   expect(entry.facts).toEqual({ ...DIVIDEND.facts, perShare: 4 });
 });
 
+test('a postponement leaves an instalment that was already paid', () => {
+  const postponement = createStatement('dividend', {}, { stage: 'postponed', day: '2027-02-10' });
+  const payments = listAllEntries([DIVIDEND_IN_INSTALMENTS, postponement]).filter(
+    ({ type }) => type === 'dividend_payment',
+  );
+  expect(payments.map(({ status }) => status)).toEqual(['scheduled', 'postponed']);
+});
+
 test('a postponed payment leaves the cut-off scheduled', () => {
   const postponement = createStatement('dividend', { paymentDate: '2027-02-07' }, { stage: 'postponed' });
   expect(listEntries([DIVIDEND, postponement])).toMatchObject([

@@ -14,6 +14,13 @@ const PROPOSAL = createDatedStatement('2026-02-10', 'dividend', 'proposed', {
   currency: 'EGP',
 });
 const DECLARATION = createDatedStatement('2026-04-01', 'dividend', 'declared', TERMS);
+const INSTALMENT_DECLARATION = createDatedStatement('2026-04-01', 'dividend', 'declared', {
+  ...TERMS,
+  instalments: [
+    { perShare: 1.5, cutOffDate: '2026-04-12', paymentDate: '2026-04-15' },
+    { perShare: 2, cutOffDate: '2026-05-24', paymentDate: '2026-05-27' },
+  ],
+});
 const EX_DATE = '2026-05-11';
 
 function createCapitalChange(facts) {
@@ -38,6 +45,21 @@ describe('a dividend', () => {
   test('does not count after its cancellation', () => {
     const cancellation = createDatedStatement('2026-04-05', 'dividend', 'cancelled', { couponNumber: 7 });
     expect(deriveFromStatements([DECLARATION, cancellation]).dividends).toEqual([]);
+  });
+
+  test('has no date for a postponed payment, and keeps that of an earlier one', () => {
+    const postponement = createDatedStatement('2026-05-25', 'dividend', 'postponed', { couponNumber: 7 });
+    expect(
+      deriveFromStatements([INSTALMENT_DECLARATION, postponement]).dividends[0].instalments,
+    ).toMatchObject([{ paymentDate: '2026-04-15' }, { paymentDate: null }]);
+  });
+
+  test('is paid on the bonus shares for an instalment whose cut-off follows their ex-date', () => {
+    const statements = [INSTALMENT_DECLARATION, createCapitalChange({ action: 'bonus', shareRatio: 1 })];
+    expect(deriveFromStatements(statements).dividends[0].instalments).toMatchObject([
+      { adjustedPerShare: 0.75, cutOffDate: '2026-04-12' },
+      { adjustedPerShare: 2, cutOffDate: '2026-05-24' },
+    ]);
   });
 
   test('is a proposal until it is declared', () => {

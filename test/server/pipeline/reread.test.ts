@@ -105,7 +105,10 @@ test('a delisting that only a reread finds unlists no company', async () => {
   await outdateReadings({ misread: 'Final De-listing of Juhayna (JUFO.CA)' });
   await runReread();
   await scoreQueue.handleJobs(server.runtime, [{ eventId }]);
-  expect((await getEvent(eventId)).reading).toMatchObject({ stage: 'declared', facts: { action: 'delisting' } });
+  expect((await getEvent(eventId)).reading).toMatchObject({
+    stage: 'declared',
+    facts: { action: 'delisting' },
+  });
   expect(await listRows('delistings')).toEqual([]);
 });
 
