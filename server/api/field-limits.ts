@@ -50,16 +50,18 @@ export function evaluateFieldLimit(limit: FieldLimit<Arguments>, args: Arguments
   return typeof limit === 'function' ? limit(args) : limit;
 }
 
+type SchemaField = GraphQLField<unknown, RequestContext, Arguments>;
+
 /** Makes each field of `schema` truncate its result to its `maxItems`, so that no response exceeds its cost. */
 export function enforceListBounds(schema: GraphQLSchema): GraphQLSchema {
   for (const type of Object.values(schema.getTypeMap()).filter(isObjectType)) {
-    for (const field of Object.values(type.getFields()))
+    for (const field of Object.values<SchemaField>(type.getFields()))
       enforceListBound(field, `${type.name}.${field.name}`);
   }
   return schema;
 }
 
-function enforceListBound(field: GraphQLField<unknown, RequestContext, Arguments>, coordinate: string): void {
+function enforceListBound(field: SchemaField, coordinate: string): void {
   const { resolve = defaultFieldResolver, extensions } = field;
   const { maxItems } = extensions;
   if (maxItems === undefined) return;

@@ -147,7 +147,7 @@ function listEventEvidence(event: LoadedEvent, matters: LoadedMatter[]): Evidenc
       standing: stage === 'denial' || state === 'denied' ? 'denied' : event.standing,
       stage,
       status: stage === 'cancelled' || stage === 'postponed' ? stage : state === 'ended' ? state : 'active',
-      terms: facts as Evidence['terms'],
+      terms: facts,
       text: createEventText([event]),
       eventIds: uniq([
         ...(development?.eventIds ?? []),

@@ -53,7 +53,7 @@ export function useEventReveal({
     );
   }
 
-  const continueReveal = useEffectEvent(async () => {
+  const continueReveal = useEffectEvent(() => {
     if (!isRevealPending.current) return;
     const row = rows.find((candidate) =>
       unseenEvents.some(({ id }) => listEventIds([candidate]).includes(id)),
@@ -61,12 +61,9 @@ export function useEventReveal({
     if (!row && unseenEvents.length > 0) return loadNextPage();
     isRevealPending.current = false;
     if (!row) return;
-    await listRef.current?.scrollToIndex({
-      index: rows.indexOf(row),
-      viewPosition: REVEAL_POSITION,
-      animated: false,
-    });
-    markRowsSeen([row]);
+    return listRef.current
+      ?.scrollToIndex({ index: rows.indexOf(row), viewPosition: REVEAL_POSITION, animated: false })
+      .then(() => markRowsSeen([row]));
   });
   useEffect(() => void continueReveal(), [rows, queuedEvents]);
 
