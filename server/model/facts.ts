@@ -76,6 +76,8 @@ export interface CapitalFacts extends EntitlementDates, OfferTerms, DateChange {
   shareRatio?: number;
   oldCapital?: number;
   newCapital?: number;
+  /** A rights issue offers the shares that its first round left over. */
+  isSecondRound?: boolean;
 }
 
 export interface DealFacts {
@@ -128,6 +130,8 @@ export interface AssemblyFacts extends DateChange {
   date?: IsoDate;
   time?: IsoTime;
   isSecondMeeting?: boolean;
+  /** An authority announced the meeting, so the company may not be its caller. */
+  isFromAuthority?: boolean;
 }
 
 export interface RateFacts {

@@ -9,7 +9,7 @@ export interface Amount extends Span {
   currency: string;
 }
 
-type StatedAmount = NumberMention & { currency: string | undefined };
+type StatedAmount = NumberMention & { currency: string | undefined; isInSubunits?: boolean };
 
 interface Units {
   scales: PhraseMatch<number>[];
@@ -17,8 +17,11 @@ interface Units {
 }
 
 const DEFAULT_CURRENCY = 'EGP';
-/** The currency of each hundredth unit. */
-const SUBUNIT_CURRENCIES: Record<string, string> = { piastre: 'EGP', cent: 'USD' };
+const SUBUNITS: Partial<Record<string, { currency: string; countPerUnit: number }>> = {
+  piastre: { currency: 'EGP', countPerUnit: 100 },
+  millieme: { currency: 'EGP', countPerUnit: 1000 },
+  cent: { currency: 'USD', countPerUnit: 100 },
+};
 /** No share is priced or pays near this, and no company-wide sum is below it. */
 const MAX_PER_SHARE_AMOUNT = 10_000;
 const EXACT_WORDS = { matchSuffixes: false };
@@ -32,6 +35,7 @@ const CURRENCIES = compileVocabulary<string>(
       'Egyptian| pound|pounds',
     ],
     piastre: ['قرش|قرشا|قروش|قرشين|قرشان', 'piastre|piastres|piaster|piasters|PT'],
+    millieme: ['مليم|مليما|مليمات', 'millieme|milliemes'],
     USD: ['دولار|دولارا|دولارات|دولارين|دولاران أمريكي|', 'USD', 'US| dollar|dollars'],
     cent: ['سنت|سنتا|سنتات أمريكي|', 'US| cents|cent'],
     EUR: ['يورو', 'EUR|euro|euros'],
@@ -64,7 +68,10 @@ const COUNTED_NOUNS = compileVocabulary({
 const TRAILING_FRACTIONS = new Map([
   ['ونصف', 0.5],
   ['وربع', 0.25],
+  ['and a half', 0.5],
+  ['and a quarter', 0.25],
 ]);
+const FEE_WORD = /^(ك?مصاريف|ك?مصروفات|fees?|expenses)$/;
 const PLURAL_ENDING = /(ات|ملايين|الاف|قروش)$/;
 const DUAL_ENDING = /(ين|ان|(ليار|ليون|الف)ي)$/;
 
@@ -86,7 +93,7 @@ export function findAmounts(sentence: Sentence): Amount[] {
     .filter(({ value }) => Number.isFinite(value))
     .map((amount) => {
       currency = amount.currency ?? currency;
-      return { ...amount, value: roundFigure(amount.value), currency };
+      return { start: amount.start, end: amount.end, value: roundFigure(amount.value), currency };
     });
 }
 
@@ -95,7 +102,7 @@ export function isPerShareSize({ value }: Pick<Amount, 'value'>): boolean {
 }
 
 export function findCurrency({ tokens, separators }: Sentence): string | undefined {
-  const word = CURRENCIES.findLongest(tokens).find(({ value }) => !SUBUNIT_CURRENCIES[value]);
+  const word = CURRENCIES.findLongest(tokens).find(({ value }) => !SUBUNITS[value]);
   return word?.value ?? CURRENCY_SIGNS[/[$€]/.exec(separators.join(''))?.[0] ?? ''];
 }
 
@@ -109,7 +116,10 @@ function findImpliedNumbers(sentence: Sentence, numbers: NumberMention[], units:
   const { scales, currencies } = units;
   return [...scales, ...currencies].flatMap((unit) => {
     if (findCueBefore(numbers, unit, 0) ?? findCueBefore(scales, unit, 0)) return [];
-    const value = getImpliedCount(sentence, unit, findCueAfter(currencies, unit, 0) !== undefined);
+    const value = getImpliedCount(sentence, unit, {
+      precedesCurrency: findCueAfter(currencies, unit, 0) !== undefined,
+      precedesNumber: findCueAfter(numbers, unit, 0) !== undefined,
+    });
     return value ? [{ start: unit.start, end: unit.start, value }] : [];
   });
 }
@@ -117,14 +127,16 @@ function findImpliedNumbers(sentence: Sentence, numbers: NumberMention[], units:
 function getImpliedCount(
   { tokens }: Sentence,
   unit: PhraseMatch<unknown>,
-  precedesCurrency: boolean,
+  { precedesCurrency, precedesNumber }: { precedesCurrency: boolean; precedesNumber: boolean },
 ): number | undefined {
   const word = tokens[unit.start] ?? '';
   if (isLatinWord(word) || PLURAL_ENDING.test(word) || /[ال]ل$/.test(unit.prefix)) return undefined;
   if (DUAL_ENDING.test(word)) return 2;
   // مليارا is the dual directly before a currency, and the accusative of one elsewhere.
   if (word.endsWith('ا')) return precedesCurrency ? 2 : 1;
-  return precedesCurrency || /^(واحد|ونصف|وربع|و|للسهم|لكل)$/.test(tokens[unit.end] ?? '') ? 1 : undefined;
+  const next = tokens[unit.end] ?? '';
+  const isCounted = precedesNumber ? next.startsWith('و') : /^(و|للسهم|لكل)$/.test(next);
+  return precedesCurrency || isCounted ? 1 : undefined;
 }
 
 function readAmount(sentence: Sentence, number: NumberMention, units: Units): StatedAmount | undefined {
@@ -143,8 +155,10 @@ function readAmount(sentence: Sentence, number: NumberMention, units: Units): St
     return hasScaleWord ? { ...span, value, currency: undefined } : undefined;
   }
   const fullSpan = { start: Math.min(span.start, currency.start), end: Math.max(span.end, currency.end) };
-  const mainCurrency = SUBUNIT_CURRENCIES[currency.value];
-  return { ...fullSpan, value: mainCurrency ? value / 100 : value, currency: mainCurrency ?? currency.value };
+  const subunit = SUBUNITS[currency.value];
+  return subunit
+    ? { ...fullSpan, value: value / subunit.countPerUnit, currency: subunit.currency, isInSubunits: true }
+    : { ...fullSpan, value, currency: currency.value };
 }
 
 function findUnitAfter<Unit extends Span>(sentence: Sentence, units: Unit[], span: Span): Unit | undefined {
@@ -184,21 +198,17 @@ function joinCompoundAmounts(sentence: Sentence, amounts: StatedAmount[]): State
   const joinedAmounts: StatedAmount[] = [];
   for (const amount of amounts) {
     const previous = joinedAmounts.at(-1);
-    const isInPiastres = /^قرو?ش/.test(tokens[amount.end - 1] ?? '');
-    const followsConjunction = previous?.end === amount.start - 1 && tokens[previous.end] === 'و';
-    if (
-      followsConjunction &&
-      (!previous.currency || isInPiastres) &&
-      amount.value < getAmountScale(sentence, previous)
-    ) {
+    if (previous && continuesAmount(sentence, previous, amount)) {
       Object.assign(previous, {
         end: amount.end,
-        value: previous.value + amount.value,
+        // The half of "مليار ونصف المليار" is already in the previous part.
+        value: previous.value + (TRAILING_FRACTIONS.has(tokens[amount.start] ?? '') ? 0 : amount.value),
         currency: amount.currency,
       });
     } else {
-      const fraction = TRAILING_FRACTIONS.get(tokens[amount.end] ?? '') ?? 0;
-      const end = amount.end + Number(fraction > 0 || tokens[amount.end] === 'واحد');
+      const fractionEnd = amount.end + (tokens[amount.end] === 'and' ? 3 : 1);
+      const fraction = TRAILING_FRACTIONS.get(tokens.slice(amount.end, fractionEnd).join(' ')) ?? 0;
+      const end = fraction > 0 ? fractionEnd : amount.end + Number(tokens[amount.end] === 'واحد');
       joinedAmounts.push({
         ...amount,
         end,
@@ -207,6 +217,21 @@ function joinCompoundAmounts(sentence: Sentence, amounts: StatedAmount[]): State
     }
   }
   return joinedAmounts;
+}
+
+/** A part whose value is NaN continues the sum too, so that the first part is not read alone. */
+function continuesAmount(sentence: Sentence, previous: StatedAmount, part: StatedAmount): boolean {
+  const { tokens } = sentence;
+  const link = tokens.slice(previous.end, part.start).join(' ');
+  const isLinked = link
+    ? link === 'و' || (link === 'and' && part.isInSubunits)
+    : tokens[part.start]?.startsWith('و');
+  if (!isLinked || part.value >= getAmountScale(sentence, previous)) return false;
+  if (!previous.currency) return true;
+  const isFee = tokens.slice(part.end, part.end + 2).some((token) => FEE_WORD.test(token));
+  return (
+    part.isInSubunits === true && !previous.isInSubunits && part.currency === previous.currency && !isFee
+  );
 }
 
 function getAmountScale(sentence: Sentence, { start, end }: Span): number {

@@ -1,4 +1,5 @@
-import { createPhraseMatcher } from '@egx/rules/phrases';
+import { createPhraseMatcher, type PhraseMatch } from '@egx/rules/phrases';
+import { sumBy } from 'es-toolkit';
 import type { Sentence, Span } from './sentences';
 
 export interface NumberMention extends Span {
@@ -18,9 +19,14 @@ const MAX_ROUNDING_ERROR = 0.005;
 const NEGLIGIBLE_ERROR = 1e-5;
 /** The end of the text before the digits of "EGP .75". */
 const BARE_DECIMAL_POINT = /[ :$(]\.$/;
+/** What may stand between two words of one number. */
+const WORD_LINK = /^(|و|and|and a)$/;
+/** Hundreds, units, ten or tens, and a fraction, in the order of either language. `+` is a conjunction. */
+const WORD_ORDER = /^(h\+)?(ux|u\+t|tu|[uxt])(\+f)?$/;
 
 const NUMBER_WORDS = createPhraseMatcher(
   [
+    ['أرباع|أثلاث|أخماس|أعشار|ثلثي|ثلثا|thirds|fifths|tenths', NaN],
     ['ربع', 0.25],
     ['ثلث', 1 / 3],
     ['نصف|half|half-a', 0.5],
@@ -35,6 +41,7 @@ const NUMBER_WORDS = createPhraseMatcher(
     ['تسعة|تسع|nine', 9],
     ['عشرة|عشر|ten', 10],
     ['twelve', 12],
+    ['fifteen', 15],
     ['عشرين|عشرون|twenty', 20],
     ['ثلاثين|ثلاثون|thirty', 30],
     ['أربعين|أربعون|forty', 40],
@@ -44,7 +51,7 @@ const NUMBER_WORDS = createPhraseMatcher(
     ['ثمانين|ثمانون|eighty', 80],
     ['تسعين|تسعون|ninety', 90],
     ['مائة|مئة|hundred', 100],
-    ['مائتي|مائتا|مئتي|مئتا', 200],
+    ['مائتين|مائتان|مائتي|مائتا|مئتي|مئتا', 200],
     ['ثلاثمائة', 300],
     ['أربعمائة', 400],
     ['خمسمائة', 500],
@@ -64,15 +71,11 @@ export function parseNumber(token: string | undefined): number | undefined {
 }
 
 /**
- * Finds numbers in digits or in one word. A malformed number, each bound of a range (6-7) and each word
- * of a number in several words (خمسة عشر) has the value NaN, so that no caller reads a part of it.
+ * Finds numbers in digits or in words. A malformed number, each bound of a range (6-7) and words that are
+ * not a plain sum (ثلاثة أرباع) have the value NaN, so that no caller reads a part of them.
  */
 export function findNumbers(sentence: Sentence): NumberMention[] {
   const { tokens } = sentence;
-  const wordNumbers = NUMBER_WORDS.findLongest(tokens).map(({ start, end, value }, index, words) => {
-    const isCompound = words[index - 1]?.end === start || words[index + 1]?.start === end;
-    return { start, end, value: isCompound ? NaN : value };
-  });
   const digitNumbers = tokens.flatMap((token, start) => {
     if (!/^\d/.test(token)) return [];
     const isBound = startsRange(sentence, start) || startsRange(sentence, start - 1);
@@ -80,7 +83,34 @@ export function findNumbers(sentence: Sentence): NumberMention[] {
     const digits = hasBarePoint ? `0.${token}` : token;
     return [{ start, end: start + 1, value: isBound ? NaN : (parseNumber(digits) ?? NaN) }];
   });
-  return [...wordNumbers, ...digitNumbers].sort((first, second) => first.start - second.start);
+  return [...findWordNumbers(tokens), ...digitNumbers].sort((first, second) => first.start - second.start);
+}
+
+function findWordNumbers(tokens: string[]): NumberMention[] {
+  const runs: (Span & { words: PhraseMatch<number>[] })[] = [];
+  for (const word of NUMBER_WORDS.findLongest(tokens)) {
+    const run = runs.at(-1);
+    if (run && /^و?$/.test(word.prefix) && WORD_LINK.test(tokens.slice(run.end, word.start).join(' '))) {
+      run.words.push(word);
+      run.end = word.end;
+    } else {
+      runs.push({ start: word.start, end: word.end, words: [word] });
+    }
+  }
+  return runs.map(({ start, end, words }) => {
+    // واحد may count the noun before it: "جنيه واحد وخمسون قرشًا" is not 51 piastres.
+    const isSum = words.length === 1 || (!tokens[start]?.startsWith('واحد') && isInWordOrder(words));
+    return { start, end, value: isSum ? sumBy(words, ({ value }) => value) : NaN };
+  });
+}
+
+function isInWordOrder(words: PhraseMatch<number>[]): boolean {
+  const codes = words.map(({ value, start, prefix }, index) => {
+    const hasConjunction = index > 0 && (prefix !== '' || words[index - 1]?.end !== start);
+    const rank = [value < 1, value < 10, value < 20, value < 100, value >= 100].indexOf(true);
+    return `${hasConjunction ? '+' : ''}${'fuxth'[rank] ?? '?'}`;
+  });
+  return WORD_ORDER.test(codes.join(''));
 }
 
 function startsRange({ tokens, separators }: Sentence, index: number): boolean {

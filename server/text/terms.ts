@@ -11,7 +11,7 @@ export const GRAMMAR_PHRASES = {
     'يوم|الموافق|تاريخ|الساعة|تمام|قدره|قدرها|البالغ|بواقع|مبلغ|قيمة|عدد|نسبة|حدود|الواحد',
     'السبت|الأحد|الاثنين|الثلاثاء|الأربعاء|الخميس|الجمعة',
     'the|a|an|its|their|of|on|at|in|is|are|was|were|be|been|being|has|have|will|shall|s|that|which|it|such|any',
-    'date|today|amount|amounts|amounted|amounting|amounted-to|amounting-to|within|st|nd|rd|th',
+    'date|today|amount|amounts|amounted|amounting|amounted-to|amounting-to|corresponding-to|within|st|nd|rd|th',
     'Saturday|Sunday|Monday|Tuesday|Wednesday|Thursday|Friday',
   ],
   /** Dropped too. It marks the value after it as approximate. */
@@ -58,6 +58,8 @@ export const GRAMMAR_PHRASES = {
     'كان|كانت من| المقرر|مقررا',
     'reference|referring|further to',
     'سبق أن|للشركة|للبنك',
+    'قامت|قام الشركة|البنك خلال|في عام|سنة|الأعوام|السنوات',
+    'having|previously paid|distributed',
   ],
   /** Like `reference`, but only at the start of a sentence. */
   basedOn: ['بناء|بناءا|عطفا على', 'based on', 'last year', 'في| العام الماضي'],
@@ -71,6 +73,13 @@ export const GRAMMAR_PHRASES = {
     'subsidiary|subsidiaries|affiliate|arm|unit',
     'participate|participates|participating|participation|subscribes|subscribing in|to',
     'received|receives|receiving cash| dividend|dividends',
+  ],
+  /** Says that the company which was named before it, or which takes the decision, is an affiliate. */
+  namedAffiliate: [
+    'هي إحدى| شركة|الشركات|شركاتها تابعة',
+    'المملوكة للشركة|للبنك|لها بنسبة|بالكامل',
+    'is a wholly-owned|fully-owned| subsidiary',
+    'by its|the-company-s|the-bank-s subsidiary',
   ],
   /** A phrase that only keeps a shorter one inside it from matching. */
   word: [

@@ -9,6 +9,7 @@ const PAST_CUES = ['reference', 'pressStory'];
 const OPENING_PAST_CUES = ['after', 'basedOn'];
 /** The action in the object of one of these is not announced: the profit in a budget, the offering that has a deadline. */
 const SUBORDINATING_NOUNS = ['budget', 'deadline', 'periodicForm', 'auditor'];
+const AFFILIATES = ['affiliate', 'namedAffiliate'];
 const MAIN_VERBS = ['statement', 'decided', 'declared'];
 
 /** Sets the `context` of each of `terms` that `sentence` recalls, makes conditional, negates or says of an affiliate. */
@@ -44,6 +45,9 @@ export function markContexts(sentence: Sentence, terms: Term[]): void {
       markScope(index, 'conditional', (term) => isConjunction(term) || isMainVerb(term));
     } else if (concept === 'cancelled' && isReplaced(terms.slice(index))) {
       markScope(index - 1, 'past', (term) => term.concept === 'approved');
+    } else if (concept === 'reason' && concernsAffiliate(terms.slice(index + 1))) {
+      // Trading in the issuer resumes "as it received an offer for a subsidiary".
+      markScope(index, 'affiliate', (term, length) => length > 0 && term.concept === 'decided');
     } else if (concept === 'negation') {
       markScope(
         index,
@@ -58,8 +62,8 @@ export function markContexts(sentence: Sentence, terms: Term[]): void {
 
 /** An affiliate that is named after a sum, or as a purpose or a cause, does not own the action. */
 function concernsAffiliate(terms: Term[]): boolean {
-  const concepts = ['affiliate', 'purpose', 'reason', 'after', 'PRICE', 'AMOUNT'];
-  return terms.find(({ concept }) => concepts.includes(concept))?.concept === 'affiliate';
+  const concepts = [...AFFILIATES, 'purpose', 'reason', 'after', 'PRICE', 'AMOUNT'];
+  return AFFILIATES.includes(terms.find(({ concept }) => concepts.includes(concept))?.concept ?? '');
 }
 
 /** In "X ترفع رأسمال «Y»", the capital is that of the quoted company and not of the verb's subject. */

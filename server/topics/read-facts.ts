@@ -1,10 +1,10 @@
-import { difference, omitBy } from 'es-toolkit';
+import { difference, omitBy, takeWhile } from 'es-toolkit';
 import type { Action, Classification, DateCheck, SourceSpan } from '../model/reading';
 import type { Figure } from '../text/figures';
 import type { ItemText } from '../text/item-text';
 import { locateSpan } from '../text/sentences';
 import type { Statement } from './definition';
-import { annotateText, type AnnotatedText } from './lexicon';
+import { annotateText, mentionsAny, type AnnotatedText } from './lexicon';
 import { findTopicDefinition } from './table';
 
 /** Reads an action of a known topic and stage from a filing or a press item. */
@@ -13,9 +13,10 @@ export function readFacts(itemText: ItemText, { topic, stage }: Classification):
   if (!definition) return { topic, stage, facts: {} };
   const text = annotateText(itemText);
   // Composed text would state an affiliate's dividend or capital as the listed company's own.
-  const concernsAffiliate = text.title.some(({ terms }) =>
-    terms.some(({ context }) => context === 'affiliate'),
-  );
+  const concernsAffiliate =
+    text.title.some(({ terms }) =>
+      takeWhile(terms, ({ concept }) => concept !== 'reason').some(({ context }) => context === 'affiliate'),
+    ) || mentionsAny(text.sentences, 'namedAffiliate');
   if (concernsAffiliate && (topic === 'dividend' || topic === 'capital')) return { topic, stage, facts: {} };
   return createAction({ topic, stage }, definition.readStatement(text, stage), text);
 }

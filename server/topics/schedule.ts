@@ -24,6 +24,8 @@ const POSSIBLE_DAYS = {
   offerEnd: { min: -30, max: 120 },
   date: { min: -3, max: 120 },
 } satisfies Record<string, DayRange>;
+/** From a cut-off to its payment, which the exchange sets three sessions later. */
+const SETTLEMENT_DAYS = { min: 1, max: 10 };
 type DateRole = keyof typeof POSSIBLE_DAYS;
 export type ScheduledDate = Figure<DateRole | 'former' | 'moved' | 'other'>;
 
@@ -46,6 +48,7 @@ const findDateFigures = createFigureFinder({
     'cutOff ~5 PRICE perShare|share? [DATE]',
     'holder ~5 sessionEnd word? session? [DATE]',
     'holder until? session? word? [DATE]',
+    'holder starting [DATE] entitled',
   ],
   subscriptionStart: [
     'opening subscription to? rights? ~4 [DATE]',
@@ -109,7 +112,10 @@ export function buildSchedule<Role extends DateRole>(
     const figure = findFigure(dates, role);
     return figure ? [{ role, ...checkDate(figure, publicationDay, POSSIBLE_DAYS[role]) }] : [];
   });
-  const entries = statedDates.flatMap(({ role, date }) => (date ? [[role, date] as const] : []));
+  const possibleEntries = statedDates.flatMap(({ role, date }) => (date ? [[role, date] as const] : []));
+  const entries = hasMistypedExDate(Object.fromEntries(possibleEntries))
+    ? possibleEntries.filter(([role]) => role !== 'exDate')
+    : possibleEntries;
   const orderedEntries = entries.filter(([, date], index) =>
     entries.every(([, otherDate], otherIndex) =>
       otherIndex < index ? otherDate <= date : otherDate >= date,
@@ -117,6 +123,15 @@ export function buildSchedule<Role extends DateRole>(
   );
   const schedule = Object.fromEntries(orderedEntries) as Partial<Record<Role, IsoDate>>;
   return { ...schedule, ...(orderedEntries.length < statedDates.length && { hasImpossibleDate: true }) };
+}
+
+/** Of a cut-off and an ex-date that are out of order, the payment date can confirm the cut-off. */
+function hasMistypedExDate({ cutOffDate, exDate, paymentDate }: Partial<Record<string, IsoDate>>): boolean {
+  if (!cutOffDate || !exDate || exDate >= cutOffDate) return false;
+  return (
+    isInDayRange(paymentDate, cutOffDate, SETTLEMENT_DAYS) &&
+    !isInDayRange(paymentDate, exDate, SETTLEMENT_DAYS)
+  );
 }
 
 /** Reads the Y of "X instead of Y", or else the date that a recalled notice gave for the same role. */

@@ -17,11 +17,24 @@ export const SHARED_PHRASES = {
     'صوتت|صوت|التصويت الجمعية| ضد',
     'زالت|زوال|انتفاء|انتفت أسباب|مبررات',
     'no-longer|revoke|revoked|abandon|abandoned|voted-against|voted-down',
+    'فسخ|فسخت|بطلان|إبطال|اعترضت',
+    'terminate|terminates|terminated|termination|annul|annuls|annulled|annulment',
+    'FRA|regulator|authority objected',
   ],
+  /** A refusal that follows the action that it ends. */
+  failed: [
+    'لم يحصل|تحصل|يحظ|تحظ|ينل|تنل على| أغلبية',
+    'قرر|قررت|تقرر ترحيل كامل-الأرباح|الأرباح-بالكامل',
+    'was|were not approved|accepted|ratified|passed',
+    'was|were|been rejected|refused|cancelled|withdrawn|annulled|voted-down by',
+    'failed-to|did-not pass',
+    'failed-to|did-not obtain|win|secure|reach the|a required|necessary| majority',
+  ],
+  suspended: ['suspend|suspends|suspended'],
   postponed: [
     conjugateVerbs('ؤجل'),
     'تأجيل|أجلت|إرجاء',
-    'وقف|إيقاف|تعليق سريان|إجراءات',
+    'وقف|إيقاف|تعليق سريان|إجراءات|صرف|توزيع',
     'postpone|postpones|postponed|postponement|postponing|adjourns|adjourned|rescheduled|defers|deferred',
   ],
   intended: [
@@ -36,7 +49,12 @@ export const SHARED_PHRASES = {
     'لم يتخذ|تتخذ|يتم-اتخاذ أي| قرار|قرارا',
     'preliminary|no-decision|MoU|memorandum-of-understanding|letter-of-intent',
   ],
-  underStudy: ['قيد|محل|تحت|مرحلة الدراسة|البحث|التفاوض', 'under study|review|consideration|negotiation'],
+  underStudy: [
+    'قيد|محل|تحت|مرحلة الدراسة|البحث|التفاوض',
+    'جاري|جار دراسة',
+    'under study|review|consideration|negotiation',
+    'being studied',
+  ],
   submitted: ['إيداع|أودعت|أودع|طلب|تقدمت', 'draft|deposit|deposited|request|application'],
   received: [`تلقت|تلقي|علم|${conjugateVerbs('تلق تلقى')}`, 'received|aware'],
   proposed: [...STAGE_PHRASES.proposed, 'توصية|مقترحة'],
@@ -57,7 +75,11 @@ export const SHARED_PHRASES = {
   regulator: [
     'الهيئة العامة| للرقابة-المالية|',
     'الرقابة-المالية|مجلس-إدارة-الهيئة',
-    'FRA|EFSA|regulatory-authority',
+    'FRA|EFSA|regulatory-authority|supervisory-authority',
+  ],
+  otherAuthority: [
+    'الهيئة المصرية| العامة| للاستثمار|للبترول|للتنمية|للسلع',
+    'GAFI|authority-for-investment',
   ],
   resolutions: ['قرارات|قرار|قرارت', 'resolutions|resolution|decisions|decision'],
   minutes: ['محضر|محضري|محاضر', 'minutes'],
@@ -71,7 +93,19 @@ export const SHARED_PHRASES = {
   ],
   company: ['شركة|بنك', 'company|bank|co'],
   share: ['سهم|أسهم|سهما', 'share|shares|stock|stocks'],
-  perShare: ['للسهم|لسهم', 'لكل|عن-كل سهم', 'per|a|for-each share', 'shr|apiece'],
+  perShare: [
+    'للسهم|لسهم',
+    'لكل|عن-كل سهم',
+    'per|a|for-each share',
+    'per ordinary|common share',
+    'shr|apiece',
+  ],
+  perOtherUnit: [
+    'للسهم|لكل-سهم ممتاز',
+    'لكل|عن-كل سهمين|شهادة',
+    'per|for-each preferred|preference|GDR|depositary',
+  ],
+  entitled: ['entitled|eligible'],
   price: ['سعر|تسعر|تسعير', 'price|priced|prices'],
   otherPrice: [
     'قيمة دفترية|سوقية',
@@ -91,7 +125,10 @@ export const SHARED_PHRASES = {
     'cut-off|cutoff|of-record|end-of-right|end-of-the-right',
     'entitled to rights issue',
   ],
-  holder: ['حامل|حاملي|مالك|مالكي|مشتري السهم|الأسهم', 'shareholders|holders|owner-of-the-shares'],
+  holder: [
+    'حامل|حاملي|مالك|مالكي|مشتري السهم|الأسهم',
+    'shareholders|holders|owner-of-the-shares|buyer-of-the-share|share-buyer',
+  ],
   sessionEnd: ['بنهاية|بإغلاق|نهاية|إغلاق جلسة|تداول|تعاملات', 'by|till|until|at the| end|close of'],
   exDate: [
     'تحريك الحدود',

@@ -1,5 +1,5 @@
 import type { Stage } from '@egx/rules/events';
-import { partition, takeWhile } from 'es-toolkit';
+import { partition, takeRightWhile, takeWhile } from 'es-toolkit';
 import type { AnnotatedSentence, Term } from '../text/terms';
 import { assertsAny, isTermOf, listAsserted, type AnnotatedText, type Concept } from './lexicon';
 import { APPROVABLE_STAGES } from './stage-vocabulary';
@@ -77,6 +77,10 @@ function listStages(sentence: AnnotatedSentence, nouns: readonly Concept[]): Sta
       case 'intended':
       case 'completed':
         return governsNoun(terms, index, isNoun) ? concept : [];
+      case 'failed':
+        return isSubject(terms.slice(0, index), isNoun) ? 'cancelled' : [];
+      case 'suspended':
+        return isNoun(following[0]) ? 'postponed' : [];
       case 'planned':
         return governsNoun(terms, index, isNoun) ? 'intended' : [];
       case 'submitted':
@@ -111,6 +115,12 @@ function isRefused(terms: Term[], index: number): boolean {
     terms[index]?.context === 'negated' &&
     terms.slice(0, index).findLast((term) => !isTermOf(term, REFUSAL_LINKS))?.concept === 'negation'
   );
+}
+
+/** In "the appeal against the delisting was rejected", the subject is the appeal. */
+function isSubject(precedingTerms: Term[], isNoun: (term: Term) => boolean): boolean {
+  const clause = takeRightWhile(precedingTerms, ({ concept }) => concept !== 'and');
+  return clause.some(isNoun) && !clause.some((term) => isTermOf(term, [...OBJECT_ENDS, 'approved']));
 }
 
 /** A filing lists several decisions, so a verb counts only when the action is its object or its passive subject. */

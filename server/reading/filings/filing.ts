@@ -39,6 +39,7 @@ const NAME_LINE = /^(?:[اإ]?سم (?:الشرك[ةه]|البنك)|(?:Company(?:
 const CODE_LINE =
   /^(?:كود [^:]{1,30}|(?:رمز السهم|المصدر|العنوان|ISIN(?: Code)?|Reuters(?: Code)?|(?:Stock )?Symbols?(?: \(ticker\))?|Source) {0,20}):[^:]*$/i;
 const CONTENT_LABEL = /^(?:مضمون ال[اإ]علان|Content) ?:/gim;
+const QUOTED_HEADLINE = /((?:عنوان|titled?|headline)[ :]{0,3}["“«][^"”»\n]{1,300})/i;
 const ATTACHMENT_LINE = /(?:\(|Size: ?)[\d,.]{1,12} ?[KM]B\)?$/i;
 
 /** One item is parsed for its issuer, its reading and its summary. */
@@ -76,7 +77,7 @@ function createFiling(item: SourceItem): Filing {
       .replace(CONTENT_LABEL, blankText);
     return parseItemText({
       title: item.title.replace(issuerText.slice(leadInLength), blankText),
-      body: headerName ? content.replaceAll(headerName, blankText) : content,
+      body: headerName ? blankIssuerName(content, headerName) : content,
       publishedAt: item.publishedAt,
     });
   });
@@ -103,6 +104,14 @@ function isContentLine(line: string): boolean {
     line.length > MAX_NAME_LENGTH ||
     ![NAME_LINE, CODE_LINE, ATTACHMENT_LINE].some((pattern) => pattern.test(line.trim()))
   );
+}
+
+/** A quoted press headline keeps the name, because the card shows that quotation. */
+function blankIssuerName(content: string, name: string): string {
+  return content
+    .split(QUOTED_HEADLINE)
+    .map((part, index) => (index % 2 === 0 ? part.replaceAll(name, blankText) : part))
+    .join('');
 }
 
 function blankText(text: string): string {

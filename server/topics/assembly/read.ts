@@ -26,6 +26,8 @@ export function readAssembly(text: AnnotatedText, stage: Stage): Statement<Assem
       ...buildSchedule(meeting ? [meeting] : [], ['date'], text.publicationDay),
       time: getIsoValue(time),
       isSecondMeeting: isSecondMeeting || undefined,
+      isFromAuthority:
+        (meeting !== undefined && assertsAny(text.title, 'regulator', 'otherAuthority')) || undefined,
       ...(meeting && readFormerDates(dates, ['date'])),
     },
     figures: meeting && time ? [meeting, { ...meeting, ...time, role: 'time' }] : candidates,

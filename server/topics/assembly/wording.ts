@@ -2,7 +2,7 @@ import { isWithdrawn } from '@egx/rules/events';
 import type { Localized } from '@egx/rules/language';
 import type { EventSubject } from '../../model/event';
 import type { AssemblyFacts } from '../../model/facts';
-import { composeCompanyClause } from '../../wording/company-name';
+import { composeCompanyClause, prefixCompanyName } from '../../wording/company-name';
 import {
   composeSentence,
   describeDate,
@@ -72,6 +72,11 @@ export function composeAssemblyWording(facts: AssemblyFacts, subject: EventSubje
     isMoved ? { ar: 'إلى', en: 'to' } : { ar: 'يوم', en: 'for' },
     describeDate(facts.date),
   ]);
+  const announcement = joinPhrases([
+    { ar: 'الدعوة إلى', en: '' },
+    name,
+    fillTemplate(describeDate(facts.date), 'يوم {}', 'called for {}'),
+  ]);
   const schedule = composeSentence(
     fillTemplate(
       describeFullDate(facts.date),
@@ -81,7 +86,9 @@ export function composeAssemblyWording(facts: AssemblyFacts, subject: EventSubje
     fillTemplate(describeTime(facts.time), 'الساعة {}', 'at {}'),
   );
   return {
-    title: composeCompanyClause(company, predicate),
+    title: facts.isFromAuthority
+      ? prefixCompanyName(company, announcement)
+      : composeCompanyClause(company, predicate),
     summary: [schedule, facts.isSecondMeeting && SECOND_MEETING_NOTE],
     why,
   };

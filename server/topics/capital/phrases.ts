@@ -30,6 +30,7 @@ export const CAPITAL_ACTION_PHRASES = {
   ],
   increase: [
     `زيادة|رفع|ترفع|يرفع|تزيد|يزيد|مضاعفة|تضاعف|يضاعف ${CAPITAL}`,
+    `زيادة ${CAPITAL} المرخص به| والمصدر`,
     'capital increase|hike|raise',
     'increase|increases|increasing|raise|raises|raising|hike|hikes|lift|lifts|double|doubles|ups of|in| the|its| company-s|bank-s| issued|paid-in|issued-and-paid-in|issued-and-paid-up| capital',
   ],
@@ -50,11 +51,11 @@ export const CAPITAL_PHRASES = {
   ],
   changeBy: ['بزيادة|بتخفيض قدرها|قدره', 'such increase amounting'],
   /** A second round offers the shares that the first left over, in no fixed ratio. */
-  secondRound: ['الأسهم المتبقية', 'غير المغطى', 'remaining|uncovered shares|part|portion'],
+  secondRound: ['عدد| الأسهم المتبقية', 'غير مغطى', 'remaining|uncovered shares|part|portion'],
   shareCount: ['عدد الأسهم', 'number of shares'],
   splitDate: ['تاريخ تنفيذ| التجزئة|التعديل', 'split|modification date'],
   firstExDay: ['أول يوم لتداول|تداول السهم غير محمل'],
-  premium: ['علاوة إصدار|', 'issue|issuance| premium'],
+  premium: ['علاوة إصدار|', 'issue|issuance| premium fee|fees|'],
   fee: ['مصاريف|مصروفات إصدار', 'issue|issuance|issuing fee|fees|expenses', 'fees'],
   waivedRights: [
     'دون|عدم|إلغاء إعمال| حق|حقوق|لحقوق|لحق أولوية',

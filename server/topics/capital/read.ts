@@ -3,7 +3,7 @@ import { findFigure, getNumber, listFigures } from '../../text/figures';
 import { isSameFigure, roundFigure } from '../../text/numbers';
 import type { AnnotatedSentence } from '../../text/terms';
 import type { Statement } from '../definition';
-import { createFigureFinder, mentionsAny, type AnnotatedText, type Concept } from '../lexicon';
+import { assertsAny, createFigureFinder, mentionsAny, type AnnotatedText, type Concept } from '../lexicon';
 import {
   buildSchedule,
   ENTITLEMENT_ROLES,
@@ -33,7 +33,11 @@ const RATIO_TO_ONE = /(?<![\d:])(?:(\d{1,3}):1|1:(\d{1,3}))(?![\d:])/;
 
 // The gaps of 25 terms hold a company's full name in both languages.
 const findFigures = createFigureFinder({
-  other: ['authorized ~25 from|to|becomes [AMOUNT]', 'authorized ~25 from AMOUNT ~3 to|becomes [AMOUNT]'],
+  other: [
+    'authorized ~25 from|to|becomes [AMOUNT]',
+    'authorized ~25 from AMOUNT ~3 to|becomes [AMOUNT]',
+    'price ~3 [PRICE] perShare? and premium',
+  ],
   oldCapital: [
     `${CAPITAL} ~25 from [AMOUNT] ~6 to|becomes`,
     `${CAPITAL} ~25 to AMOUNT from|insteadOf [AMOUNT]`,
@@ -51,6 +55,7 @@ const findFigures = createFigureFinder({
     'price ~3 [PRICE]',
     'subscription|share ~4 fairValue ~2 [PRICE]',
     'rights|subscription [PRICE] perShare',
+    'secondRound ~3 [PRICE] perShare',
   ],
   shareRatio: ['[RATIO]'],
   sharePercent: [
@@ -66,9 +71,8 @@ export function readCapital(text: AnnotatedText): Statement<CapitalFacts> {
   const getValue = (role: Figures[number]['role']): number | undefined =>
     getNumber(findFigure(figures, role));
   const isIncrease = (getValue('newCapital') ?? 0) > (getValue('oldCapital') ?? Infinity);
-  const isListing = listFigures(figures, 'newCapital')
-    .slice(0, 1)
-    .some(({ sentence }) => mentionsAny([sentence], 'increaseListing'));
+  const capitalSentence = findFigure(figures, 'newCapital')?.sentence;
+  const isListing = mentionsAny(capitalSentence ? [capitalSentence] : sentences, 'increaseListing');
   const action =
     findAction(sentences, { hasRatio: getValue('shareRatio') !== undefined, isListing }) ??
     (isIncrease ? 'increase' : undefined);
@@ -94,6 +98,9 @@ export function readCapital(text: AnnotatedText): Statement<CapitalFacts> {
     facts: {
       action,
       shareRatio: agreedRatio ?? ratios[0],
+      // A first round may name the shares that it could leave over, but only it has a ratio.
+      isSecondRound:
+        (isSecondRound && assertsAny(sentences, 'secondRound') && !getValue('shareRatio')) || undefined,
       ...capital,
       ...price,
       currency,
@@ -152,8 +159,11 @@ function findPrice(
       ? { pricePerShare: getNumber(price), currency: stated.currency }
       : {};
   }
-  const parValue = findFigure(figures, 'parValue');
   const premium = getNumber(findFigure(figures, 'premium'));
+  // The total of "EGP 7 (par value EGP 2 + premium EGP 5)" stands next to "par value" too.
+  const [first, second] = listFigures(figures, 'parValue');
+  const isTotal = first?.value === roundFigure(Number(second?.value) + Number(premium));
+  const parValue = isTotal ? second : first;
   if (!parValue) return {};
   const isAtPar =
     (action === 'rights' || mentionsAny([parValue.sentence], 'subscription')) &&

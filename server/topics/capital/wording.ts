@@ -79,7 +79,7 @@ export function composeCapitalWording(facts: CapitalFacts, subject: EventSubject
 
   const entitlement = facts.action && ENTITLEMENTS[facts.action];
   return {
-    title: entitlement ? appendCutOff(title, facts) : title,
+    title: entitlement && !facts.isSecondRound ? appendCutOff(title, facts) : title,
     summary: [describeExample(facts), describeCapitalChange(facts), ...describeDates(facts)],
     why: reading.stage === 'completed' ? [] : explainCapitalChange(facts, subject.quote),
     meaning: (entitlement && explainEntitlement(entitlement, facts)) ?? meaning,
@@ -101,6 +101,11 @@ function describeAction(facts: CapitalFacts): Localized | null {
         );
       return joinPhrases([{ ar: 'توزيع أسهم مجانية', en: 'bonus issue' }, describeRatio(facts.shareRatio)]);
     case 'rights':
+      if (facts.isSecondRound)
+        return joinPhrases([
+          { ar: 'فتح الاكتتاب في الأسهم المتبقية من زيادة رأس المال', en: 'second round of rights issue' },
+          fillTemplate(price, 'بسعر {} للسهم', 'at {} a share'),
+        ]);
       return joinPhrases([
         { ar: 'زيادة رأس المال', en: 'rights issue' },
         fillTemplate(!price && capital, 'إلى {}', 'raising capital to {}'),

@@ -94,7 +94,11 @@ function findBidder(sentence: AnnotatedSentence): DealFacts['bidder'] {
   const start = terms.find(({ concept, context }) => concept === 'bidder' && !context)?.end ?? tokens.length;
   const { length } = takeWhile(tokens.slice(start), (token, index) => {
     const isPreposition = token === 'for' && /^(the|up|all|shares|\d)/.test(tokens[start + index + 1] ?? '');
+    // An Arabic filing repeats a foreign bidder's name in Latin letters.
+    const isRepeat =
+      index > 2 && /^[a-z]/.test(token) && /\p{Script=Arabic}/u.test(tokens[start + index - 1] ?? '');
     return (
+      !isRepeat &&
       !NAME_ENDS.test(token) &&
       !isPreposition &&
       (index < 2 || !/[(,،]/.test(separators[start + index] ?? ''))

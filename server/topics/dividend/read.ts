@@ -3,7 +3,7 @@ import type { DividendFacts } from '../../model/facts';
 import type { DateCheck } from '../../model/reading';
 import { findCurrency } from '../../text/amounts';
 import { findFigure, getNumber, listFigures, type Figure } from '../../text/figures';
-import { roundFigure } from '../../text/numbers';
+import { isSameFigure, roundFigure } from '../../text/numbers';
 import type { Statement } from '../definition';
 import { assertsAny, createFigureFinder, type AnnotatedText } from '../lexicon';
 import { buildSchedule, ENTITLEMENT_ROLES, findScheduledDates, readFormerDates } from '../schedule';
@@ -12,6 +12,7 @@ import { buildSchedule, ENTITLEMENT_ROLES, findScheduledDates, readFormerDates }
 const ROUNDING_STEP = 0.001;
 const MAX_RELATIVE_ERROR = 0.02;
 const ORDINALS = [/اول|first|1/, /ثاني|second|2/, /ثالث|third|3/, /رابع|fourth|4/];
+const TWO_INSTALMENTS = /قسطين|دفعتين/;
 const OTHER_MEASURES =
   'parValue|earnings|netProfit|capital|increase|price|otherPrice|employees|insteadOf|from';
 
@@ -23,7 +24,12 @@ const findFigures = createFigureFinder({
     'PRICE|AMOUNT perShare? consideration [PRICE|AMOUNT]',
     '[PRICE] perShare? to|becomes dividend? PRICE',
     '[AMOUNT] employees',
+    '[PRICE] perOtherUnit',
+    '[PRICE] perShare? netOfTax',
+    '[PRICE] consideration? word NUMBER share',
+    'comparison dividend? [PRICE]',
   ],
+  instalmentCount: ['[NUMBER] equal? instalments'],
   special: [
     'PRICE perShare? ~2 and payment|dividend? special ~~3 [PRICE]',
     'PRICE perShare? ~2 and [PRICE] perShare? dividend|payment? special',
@@ -47,6 +53,7 @@ export function readDividend(text: AnnotatedText): Statement<DividendFacts> {
     ({ role, context }) =>
       ['perShare', 'instalment', 'trailingInstalment'].includes(role) && context !== 'past',
   );
+  const special = findFigure(figures, 'special');
   const total = findFigure(figures, 'totalAmount');
   const currency = amounts[0]
     ? (amounts[0].currency ?? text.body.map(findCurrency).find(Boolean))
@@ -68,7 +75,7 @@ export function readDividend(text: AnnotatedText): Statement<DividendFacts> {
   const facts = {
     couponNumber: getNumber(figures.find(({ role }) => role === 'couponNumber')),
     instalmentNumber: amounts.every(isInstalment) ? findInstalmentNumber(text) : undefined,
-    perShare: addSpecialDividend(amounts, findFigure(figures, 'special')),
+    perShare: addSpecialDividend(amounts, special),
     percentOfPar: getNumber(findFigure(figures, 'percentOfPar')),
     totalAmount: total?.currency === currency ? getNumber(total) : undefined,
     currency,
@@ -81,8 +88,10 @@ export function readDividend(text: AnnotatedText): Statement<DividendFacts> {
       (amount.currency ?? currency) === currency &&
       !text.title.some((sentence) => sentence === amount.sentence),
   );
-  const plan = findPlan(bodyAmounts, datesByRole.at(-1)?.length ?? 0, text);
-  if (plan === 'inconsistent') return { ...statement, disputedFacts: ['perShare'] };
+  const paymentCount = datesByRole.at(-1)?.length ?? 0;
+  const plan = findPlan(bodyAmounts, paymentCount, hasEqualInstalments(text, figures, paymentCount));
+  if (plan === 'inconsistent' || (plan.length === 0 && !special && hasConflictingAmounts(bodyAmounts)))
+    return { ...statement, disputedFacts: ['perShare'] };
   // The first payment date of an unknown plan would read as the day on which the whole amount is paid.
   if (plan.length === 0)
     return assertsAny(text.sentences, 'instalments')
@@ -106,6 +115,19 @@ function addSpecialDividend(amounts: Figure[], special: Figure | undefined): num
   const [first, second = 0] = sortBy(amounts, [(amount) => Number(isInstalment(amount))]).map(getNumber);
   const extra = getNumber(special);
   return first && extra && !isSumOf(first, [second, extra]) ? roundFigure(first + extra) : first;
+}
+
+/** True when two different amounts each read as the dividend, as in "was given as 1.50, and is 1.05". */
+function hasConflictingAmounts(amounts: Figure[]): boolean {
+  const [first, ...others] = amounts.filter((amount) => !amount.context && !isInstalment(amount));
+  return others.some((other) => !isSameFigure(Number(other.value), Number(first?.value)));
+}
+
+/** True when the text names equal instalments, and no other count of them than `paymentCount`. */
+function hasEqualInstalments({ sentences }: AnnotatedText, figures: Figure[], paymentCount: number): boolean {
+  const hasDual = sentences.some(({ tokens }) => tokens.some((token) => TWO_INSTALMENTS.test(token)));
+  const statedCount = hasDual ? 2 : getNumber(findFigure(figures, 'instalmentCount'));
+  return paymentCount > 1 && (statedCount ?? paymentCount) === paymentCount && assertsAny(sentences, 'equal');
 }
 
 function findInstalmentNumber({ sentences }: AnnotatedText): number | undefined {
@@ -139,11 +161,7 @@ function isInstalment({ role, sentence }: Figure): boolean {
 }
 
 /** Returns two or more amounts per share, or none when `amounts` are not a complete plan. */
-function findPlan(
-  amounts: Figure[],
-  paymentCount: number,
-  { sentences }: AnnotatedText,
-): number[] | 'inconsistent' {
+function findPlan(amounts: Figure[], paymentCount: number, isEqualPlan: boolean): number[] | 'inconsistent' {
   const [values = [], parts = [], [total] = []] = [amounts, ...partition(amounts, isInstalment)].map(
     (figures) => figures.flatMap((figure) => getNumber(figure) ?? []),
   );
@@ -155,6 +173,5 @@ function findPlan(
   );
   if (plan) return plan;
   if (parts.length > 1 && parts.length >= paymentCount) return total ? 'inconsistent' : parts;
-  const isEqualPlan = total && paymentCount > 1 && assertsAny(sentences, 'equal');
-  return isEqualPlan ? Array<number>(paymentCount).fill(roundFigure(total / paymentCount)) : [];
+  return total && isEqualPlan ? Array<number>(paymentCount).fill(roundFigure(total / paymentCount)) : [];
 }

@@ -47,7 +47,8 @@ export const HALT_TOPIC: TopicDefinition<HaltFacts> = {
 
 /** A decision is a delisting only when that is its object, which an unknown word before it leaves open. */
 function statesStep(sentence: AnnotatedSentence): boolean {
-  if (findStatedStage([sentence], SUBJECTS) !== 'unstated') return true;
+  // A correction may be of anything that the sentence names, such as the agenda that had a delisting on it.
+  if (!['unstated', 'correction'].includes(findStatedStage([sentence], SUBJECTS))) return true;
   const { terms } = sentence;
   const index = terms.findIndex(({ concept }) => concept === 'delisting');
   const governor = terms.slice(0, Math.max(index, 0)).findLast(({ concept }) => concept !== 'company');

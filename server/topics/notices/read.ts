@@ -73,7 +73,7 @@ export function findCompanyTopic([text]: AnnotatedText[], kind: FilingKind | und
     ...ASSEMBLY_CONCEPTS,
   );
   const isAffiliateAction =
-    mentionsAny(text.sentences, 'affiliate') &&
+    mentionsAny(text.sentences, 'affiliate', 'namedAffiliate') &&
     mentionsAny(text.sentences, 'increase', 'dividend', 'acquisition', 'stakeSale', 'merger', 'AMOUNT');
   return isAffiliateAction ||
     assertsAny(text.sentences, 'business', 'appointment', 'property') ||
@@ -150,7 +150,7 @@ function readNoticeFacts(text: AnnotatedText, kind: FilingKind | undefined, figu
       return { quote: localizeText(quote) };
     }
     case 'statement':
-      return mentionsAny(title, 'release', 'statement') && !mentionsAny(title, 'regarding')
+      return mentionsAny(title, 'release', 'statement') && !mentionsAny(title, 'regarding', 'otherAuthority')
         ? { hasBareTitle: true }
         : { subject: localizeText(findTitleSubject(title)) };
     case 'contract':
@@ -177,7 +177,9 @@ function findTitleSubject(title: AnnotatedSentence[]): string | undefined {
   const cue = sentence?.terms[index];
   if (
     !cue ||
-    !sentence.terms.slice(index).some((term) => isTermOf(term, ['word', 'business', 'affiliate', 'property']))
+    !sentence.terms
+      .slice(index)
+      .some((term) => isTermOf(term, ['word', 'business', 'affiliate', 'property', 'otherAuthority']))
   )
     return undefined;
   const subject = sentence.text

@@ -5,7 +5,7 @@ import { listCueValues } from '../../text/cues';
 import { getIsoValue, type Figure } from '../../text/figures';
 import { parseNumber, roundFigure } from '../../text/numbers';
 import { buildRange, findPeriod } from '../../text/periods';
-import { getPunctuation, splitField, type Sentence } from '../../text/sentences';
+import { splitField, type Sentence } from '../../text/sentences';
 import type { AnnotatedSentence } from '../../text/terms';
 import type { Statement } from '../definition';
 import { isTermOf, mentionsAny } from '../lexicon';
@@ -19,6 +19,8 @@ interface ResultRow {
 }
 
 const MAX_UNSCALED_FACTOR = 30;
+const LOSS_WORD = /^(?:loss|losses|خساره|خساير|خسائر)$/;
+const SCALE_NOTE = /^\D*(?:in thousands?|in millions?|بالالف|بالالاف|بالمليون|بالملايين)\D*$/;
 const COMPARATIVE = /^(?:ال)?مقارنه$|^compar(?:ative|ison)$/;
 
 export function hasResultsForm(body: readonly AnnotatedSentence[]): boolean {
@@ -32,6 +34,8 @@ export function readResultsForm(
 ): Statement<ResultsFigures>[] {
   const rows = listRows(body);
   const currencyLine = body.find(({ terms }) => terms[0]?.concept === 'currencyLabel');
+  const scaleNote = body.find(({ tokens }) => SCALE_NOTE.test(tokens.join(' ')));
+  const formScale = (currencyLine && findScale(currencyLine)) ?? (scaleNote && findScale(scaleNote)) ?? 1;
   const getPeriod = (row: ResultRow | undefined): Period | undefined =>
     row?.periodLine && (findDateRange(row.periodLine) ?? findPeriod(row.periodLine, publicationDay));
   const isComparative = (row: ResultRow): boolean =>
@@ -41,7 +45,7 @@ export function readResultsForm(
   return rows.flatMap((row, index) => {
     if (isComparative(row)) return [];
     const priorRow = rows.slice(index + 1, index + 2).find(isComparative);
-    const [current, prior] = [readResult(row, currencyLine), priorRow && readResult(priorRow, currencyLine)];
+    const [current, prior] = [readResult(row, formScale), priorRow && readResult(priorRow, formScale)];
     const facts = {
       basis: findBasis(row.periodLine ? [row.periodLine] : []),
       period: getPeriod(row),
@@ -88,24 +92,27 @@ function listRows(body: readonly AnnotatedSentence[]): ResultRow[] {
   });
 }
 
-/** A loss is a number under a loss label, in parentheses, or with a minus sign on either side. */
+/** A loss is a number under a loss label or beside that word, in parentheses, or with a minus sign on either side. */
 function readResult(
   { line, value }: ResultRow,
-  currencyLine: Sentence | undefined,
+  formScale: number,
 ): (Omit<Figure, 'role'> & { profit: number; scale: number }) | undefined {
   const index = value.tokens.findIndex((token) => /^\d/.test(token));
   const number = parseNumber(value.tokens[index]);
   // Digits directly after the number are the rest of a mistyped one: "12, 345,678".
   const isBroken = /^[1-9]|^0+[1-9]/.test(value.tokens[index + 1] ?? '');
-  const scale = findScale(value) ?? (currencyLine && findScale(currencyLine)) ?? 1;
+  const scale = findScale(value) ?? formScale;
   // Only millions are given with three decimals. Elsewhere, the point of "45.300" may separate thousands.
   const isAmbiguous = scale < 1e6 && /^\d+\.\d{3,}$|,(?:\d{1,2}|\d{4,})$/.test(value.tokens[index] ?? '');
-  if (number === undefined || isBroken || isAmbiguous) return undefined;
+  // The dash of ":- 45" and of a final "45 -" may be a minus sign or punctuation.
+  const hasLooseDash = /:[-–] $/.test(value.separators[index] ?? '') || /\d [-−–]\s*$/.test(line.text);
+  if (number === undefined || isBroken || isAmbiguous || hasLooseDash) return undefined;
   const magnitude = roundFigure(number * scale);
   const isLoss =
     line.terms[0]?.concept === 'netLoss' ||
-    /[-−(]$/.test(getPunctuation(value, index)) ||
-    /^[-−]/.test(value.separators[index + 1] ?? '');
+    /[-−–(]\s*$/.test(value.separators.slice(0, index + 1).join('')) ||
+    LOSS_WORD.test(value.tokens[index === 0 ? 1 : 0] ?? '') ||
+    /^[-−–]/.test(value.separators[index + 1] ?? '');
   const start = line.tokens.length - value.tokens.length + index;
   const profit = isLoss && magnitude > 0 ? -magnitude : magnitude;
   return { concept: 'NUMBER', sentence: line, start, end: start + 1, value: magnitude, profit, scale };

@@ -109,7 +109,9 @@ function findMeasure(cues: SentenceCues, span: Span): Measure {
   const lastEnd = Math.max(span.end, measure.end);
   const nextMeasureStart = measures.find(({ start }) => start >= lastEnd)?.start ?? Infinity;
   const ownQualifiers = qualifiers.filter(({ start }) => start >= measure.end && start < nextMeasureStart);
-  const qualifier = ownQualifiers.findLast(({ start }) => start <= lastEnd) ?? ownQualifiers[0];
+  const qualifier =
+    ownQualifiers.findLast(({ start, prefix }) => start < lastEnd || (start === lastEnd && prefix !== 'و')) ??
+    ownQualifiers[0];
   return qualifier?.value === 'other' ? 'other' : measure.value;
 }
 

@@ -40,6 +40,17 @@ test.each([
   ['جنيه ونصف', 1.5, 'EGP'],
   ['3 جنيهات و25 قرشًا', 3.25, 'EGP'],
   ['مليار و200 مليون جنيه', 1.2e9, 'EGP'],
+  ['خمسة وعشرين مليون جنيه', 25e6, 'EGP'],
+  ['خمسة عشر قرشًا', 0.15, 'EGP'],
+  ['جنيهين وخمسين قرشًا', 2.5, 'EGP'],
+  ['جنيه وخمسة وعشرين قرشًا', 1.25, 'EGP'],
+  ['واحد دولار أمريكي وخمسة سنتات', 1.05, 'USD'],
+  ['مليار وخمسمائة مليون جنيه', 1.5e9, 'EGP'],
+  ['one pound and twenty-five piastres', 1.25, 'EGP'],
+  ['two and a half pounds', 2.5, 'EGP'],
+  ['two pounds and a half', 2.5, 'EGP'],
+  ['مليار ونصف المليار جنيه', 1.5e9, 'EGP'],
+  ['جنيه و125 مليمًا', 1.125, 'EGP'],
   ['in 2026 EGP 3bn', 3e9, 'EGP'],
 ])('reads %s', (text, value, currency) => {
   expect(listAmounts(text)).toEqual([[value, currency]]);
@@ -50,12 +61,22 @@ test.each([
   ['nine months', 'in 9M 2026'],
   ['an unstated number', 'بمليارات الدولارات'],
   ['the currency as a subject', 'سعر الجنيه والدولار'],
-  ['a number in several words', 'خمسة وعشرين مليون جنيه'],
+  ['words that multiply', 'two hundred and fifty million pounds'],
+  ['a fraction in several words', 'ثلاثة أرباع جنيه للسهم'],
+  ['a range in words', 'بين خمسة وعشرة ملايين جنيه'],
+  ['a "one" that may belong to either part', 'جنيه واحد وخمسون قرشًا'],
   ['a comma that may be a decimal point', '3,125 مليار جنيه'],
   ['a figure cut off before its scale', 'dividends of EGP 500…'],
   ['a malformed number', '1,23,4 مليون جنيه'],
 ])('finds no amount in %s', (_, text) => {
   expect(listAmounts(text)).toEqual([]);
+});
+
+test('does not add the issue fee to the price before it', () => {
+  expect(listAmounts('5 جنيهات وخمسة قروش مصاريف إصدار')).toEqual([
+    [5, 'EGP'],
+    [0.05, 'EGP'],
+  ]);
 });
 
 test('reads an integer in the digits and grouping of any locale', () => {

@@ -153,5 +153,5 @@ test('a second round has no ratio', () => {
     'عدد الأسهم بعد الاكتتاب : 1,000 سهم',
     'الأسهم المتبقية : 15 سهم',
   ];
-  expect(readCapital('زيادة رأس المال', ...lines)).toEqual({ action: 'rights' });
+  expect(readCapital('زيادة رأس المال', ...lines)).toEqual({ action: 'rights', isSecondRound: true });
 });

@@ -5,6 +5,9 @@ import { deriveFromFiling } from '../../../support/reports';
 test.each([
   'Last year the company paid a dividend of EGP 2 per share',
   'سبق للشركة توزيع كوبون بواقع 2 جنيه للسهم',
+  'قامت الشركة خلال عام 2024 بتوزيع كوبون بواقع 2 جنيه للسهم',
+  'وافقت جمعية شركة طيبة، المملوكة للشركة بنسبة 99%، على توزيع كوبون بواقع 4 جنيهات للسهم',
+  'ورد استدراك يحذف البند الخاص بشطب الشركة',
   'The company expects to pay a dividend of EGP 2 per share',
   'قررت لجنة القيد إنذار الشركة بالشطب',
   'The listing committee decided to tell the company that it risks delisting',
@@ -28,4 +31,39 @@ test.each([
 
 test('a dividend that is a part of the capital has no amount per share', () => {
   expect(readRelease('اقتراح توزيع أرباح نقدية بنسبة 20% من رأس المال').facts).toEqual({ percentOfPar: 20 });
+});
+
+test.each([
+  'The assembly approved a dividend of EGP 5 for every 10 shares',
+  'وافقت الجمعية على توزيع أرباح نقدية بواقع 3 جنيهات لكل 10 أسهم',
+  'The assembly approved a dividend of USD 0.10 per GDR',
+  'The assembly approved a dividend of EGP 0.90 per preferred share',
+  'وافقت الجمعية على توزيع كوبون 1.9 جنيه للسهم بعد خصم الضريبة',
+])('"%s" has no gross amount for one ordinary share', (body) => {
+  expect(readRelease(body).facts).toEqual({});
+});
+
+test.each([
+  'ورد أن قيمة الكوبون 1.5 جنيه للسهم والصحيح 1.05 جنيه للسهم',
+  'The dividend was wrongly stated as EGP 1.50 per share. It is EGP 1.05 per share.',
+])('disputes the two amounts of "%s"', (body) => {
+  expect(readRelease(body).disputedFacts).toEqual(['perShare']);
+});
+
+test.each([
+  'وافق المجلس على زيادة رأس مال شركة طيبة من 50 مليون جنيه إلى 90 مليون جنيه وهي إحدى الشركات التابعة',
+  'The board approved increasing the capital of Tiba to EGP 90 million. Tiba is a wholly owned subsidiary.',
+  'A dividend of EGP 4 per share was approved by its subsidiary Tiba',
+])('does not give the issuer the figures of "%s"', (body) => {
+  expect(readRelease(body).facts).toEqual({});
+});
+
+test('an offer for a subsidiary that explains a resumption is no offer for the issuer', () => {
+  const reading = readRelease('تقرر إعادة التعامل على السهم حيث تلقى المجلس عرض شراء لشركة طيبة التابعة');
+  expect([reading.topic, reading.otherActions]).toEqual(['halt', undefined]);
+});
+
+test('a price that excludes the premium is not the subscription price', () => {
+  const body = 'The board approved a rights issue at a price of EGP 2 per share plus a premium of EGP 3';
+  expect(readRelease(body).facts).toEqual({ action: 'rights' });
 });
