@@ -1,3 +1,4 @@
+import { MARKET_TIME_ZONE } from '@egx/rules/market-time';
 import { groupBy, mapValues } from 'es-toolkit';
 import { sql } from 'kysely';
 import { getQuoteCutoff } from '../market/quotes';
@@ -19,6 +20,7 @@ interface QuoteRequest {
 /**
  * Returns, by event id and company id, the delayed quote as of the event's first authoritative item, so that
  * rescoring does not follow later prices. An event that is slightly older than a company's quotes gets the first.
+ * A close that was adjusted for a later capital change is left out, since it would give a wrong yield or premium.
  */
 export async function findEventQuotes(
   db: Database,
@@ -45,6 +47,10 @@ export async function findEventQuotes(
       (${delayedQuotes} and as_of <= cutoff + ${MAX_QUOTE_LAG}::interval order by as_of limit 1)
       order by as_of desc limit 1
     ) as quote
+    where previous_close is not null or not exists (
+      select from adjusted_closes
+      where company_id = lookup.company_id and as_of < ex_date::timestamp at time zone ${MARKET_TIME_ZONE}
+    )
   `.execute(db);
   return mapValues(
     groupBy(rows, ({ eventId }) => eventId),

@@ -7,10 +7,11 @@ import type { Quote } from '../model/quote';
 import type { Database } from '../platform/db/database';
 import type { Runtime } from '../runtime';
 import { findHistories } from './history-cache';
-import { adjustDailyChange, getPriceDivisor, listExDates } from './price-adjustments';
+import { adjustDailyChange, getFiledDivisor, getPriceDivisor, listExDates } from './price-adjustments';
 
 /** How long after an ex-date a thinly traded share may have its first quote. */
 const MAX_FIRST_QUOTE_DELAY_DAYS = 30;
+const EARLIEST_DAY = '1900-01-01';
 
 type PriceRuntime = Pick<Runtime, 'db' | 'companies' | 'now'>;
 
@@ -20,6 +21,7 @@ interface PriceAdjustment {
   /** The first day with a quote from `exDate` on. */
   firstDay: IsoDate;
   closeBefore: number;
+  /** 1 when the publisher of the closes has adjusted them already. */
   divisor: number;
 }
 
@@ -37,7 +39,7 @@ export async function findAdjustedQuotes(
   const adjustments = await findAdjustments(runtime.db, [...quotes.values()], histories, startDay);
   for (const { companyId, firstDay, closeBefore, divisor } of adjustments) {
     const quote = quotes.get(companyId);
-    if (quote && getMarketDay(quote.asOf) === firstDay)
+    if (quote && divisor !== 1 && getMarketDay(quote.asOf) === firstDay)
       quotes.set(companyId, adjustDailyChange(quote, closeBefore, divisor));
   }
   return quotes;
@@ -61,7 +63,27 @@ export async function adjustPriceSeries(
     const laterAdjustments = adjustments.filter(({ exDate }) => exDate > day);
     return { ...point, last: laterAdjustments.reduce((price, { divisor }) => price / divisor, point.last) };
   };
-  return { points: points.map(adjustPoint), isAdjusted: adjustments.length > 0 };
+  return { points: points.map(adjustPoint), isAdjusted: adjustments.some(({ divisor }) => divisor !== 1) };
+}
+
+/** Records which imported closes their publisher has adjusted. Returns the ids of the companies with a new record. */
+export async function recordAdjustedCloses(runtime: PriceRuntime): Promise<string[]> {
+  const { db, companies, now } = runtime;
+  const quotes = await findDelayedQuotes(db, companies.getDirectory().companies.map(({ id }) => id), now());
+  const histories = await findHistories(runtime, [...quotes.keys()]);
+  const adjustments = await findAdjustments(db, [...quotes.values()], histories, EARLIEST_DAY);
+  const appliedAdjustments = adjustments.filter(({ divisor }) => divisor === 1);
+  const { rows } = await sql<{ companyId: string }>`
+    insert into adjusted_closes as stored
+    select company_id, max(ex_date) from unnest(
+      ${appliedAdjustments.map(({ companyId }) => companyId)}::text[],
+      ${appliedAdjustments.map(({ exDate }) => exDate)}::date[]
+    ) as adjustment (company_id, ex_date)
+    group by company_id
+    on conflict (company_id) do update set ex_date = excluded.ex_date where stored.ex_date <> excluded.ex_date
+    returning company_id
+  `.execute(db);
+  return rows.map(({ companyId }) => companyId);
 }
 
 /** Returns the adjustments after `startDay` and up to each of `latestQuotes`. Usually it needs no statement. */
@@ -110,7 +132,7 @@ async function findAdjustments(
   `.execute(db);
   return rows.flatMap(({ before, after, ...row }) => {
     const history = histories.get(row.companyId);
-    const divisor = history ? getPriceDivisor(history, row.exDate, before, after) : 1;
-    return divisor === 1 ? [] : { ...row, closeBefore: before.last, divisor };
+    if (!history || getFiledDivisor(history, row.exDate, before) === 1) return [];
+    return { ...row, closeBefore: before.last, divisor: getPriceDivisor(history, row.exDate, before, after) };
   });
 }

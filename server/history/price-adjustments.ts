@@ -19,15 +19,20 @@ export function getPriceDivisor(
   before: Close,
   after: Close,
 ): number {
-  const divisor = [
+  const divisor = getFiledDivisor(history, exDate, before);
+  const isExchangeQuote = before.previousClose !== null;
+  const step = before.last / after.last;
+  return isExchangeQuote || isCloserRatio(step, divisor, 1) ? divisor : 1;
+}
+
+/** Returns the divisor that the terms of the capital changes of `exDate` give. */
+export function getFiledDivisor(history: CompanyHistory, exDate: IsoDate, before: Close): number {
+  return [
     ...history.shareChanges.filter((change) => change.exDate === exDate).map(({ factor }) => factor),
     ...history.rightsIssues
       .filter((issue) => issue.exDate === exDate)
       .map((issue) => getRightsDivisor(issue, before)),
   ].reduce((product, factor) => product * factor, 1);
-  const isExchangeQuote = before.previousClose !== null;
-  const step = before.last / after.last;
-  return isExchangeQuote || isCloserRatio(step, divisor, 1) ? divisor : 1;
 }
 
 /** Measures the change of a quote on its ex-date from the adjusted close, unless its source did so. */

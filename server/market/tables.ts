@@ -19,6 +19,7 @@ declare module '../platform/db/tables' {
   interface Tables {
     companies: Omit<Company, DefaultedColumn> & { [Column in DefaultedColumn]: Generated<Company[Column]> };
     quotes: Quote;
+    adjustedCloses: { companyId: string; exDate: IsoDate };
     rightQuotes: RightQuote;
     indexQuotes: IndexQuote;
     marketSummaries: MarketSummary;

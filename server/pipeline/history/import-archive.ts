@@ -1,6 +1,7 @@
 import { countBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import { pMapIterable } from 'p-map';
+import { recordAdjustedCloses } from '../../history/adjusted-prices';
 import { storeIndexQuotes } from '../../market/indices';
 import { storeQuotes } from '../../market/quotes';
 import type { CellOptions } from '../../platform/csv/cells';
@@ -56,6 +57,7 @@ export async function importArchive(
 
     // The filings have registered the delisted companies.
     const unknownCloses = await storeKnownCloses(runtime, deferredCloses);
+    await rescorePricedEvents(runtime, await recordAdjustedCloses(runtime));
     await history.rejectRows(
       Object.entries(countBy(unknownCloses, ({ symbol }) => symbol)).map(([symbol, closeCount]) => ({
         location: `closes of ${symbol}`,
@@ -73,16 +75,17 @@ async function storeKnownCloses(runtime: PipelineRuntime, closes: Close[]): Prom
     const company = directory.findBySymbol(symbol);
     return company ? { ...close, companyId: company.id, currency: company.currency } : [];
   });
-  await rescoreDividends(runtime, await storeQuotes(runtime.db, quotes));
+  await rescorePricedEvents(runtime, await storeQuotes(runtime.db, quotes));
   return closes.filter(({ symbol }) => !directory.findBySymbol(symbol));
 }
 
-/** Gives stored dividends their yield. */
-async function rescoreDividends({ db, jobs }: PipelineRuntime, companyIds: string[]): Promise<void> {
+/** Rescores the stored events that state a yield or a premium. */
+async function rescorePricedEvents({ db, jobs }: PipelineRuntime, companyIds: string[]): Promise<void> {
   if (companyIds.length === 0) return;
   const { rows } = await sql<{ eventId: string }>`
     select events.id as event_id from feed_entries join events on events.id = event_id
-    where company_ids && ${companyIds}::text[] and superseded_by is null and reading ->> 'topic' = 'dividend'
+    where company_ids && ${companyIds}::text[] and superseded_by is null
+      and reading ->> 'topic' in ('dividend', 'capital', 'deal')
   `.execute(db);
   await jobs.enqueueJobs(
     db,
