@@ -18,14 +18,17 @@ const TEXT_COLUMNS = ['titleAr', 'titleEn', 'detailsAr', 'detailsEn'] as const;
 const NO_DETAILS = { summaryAr: null, summaryEn: null, detailsAr: null, detailsEn: null };
 
 /** The action and the fact that the date of an entry comes from. */
-const ENTRY_SOURCES: Partial<Record<CalendarEntryType, [Topic, FactName]>> = {
+const ENTRY_SOURCES: Record<CalendarEntryType, [Topic, FactName] | null> = {
   dividend_cutoff: ['dividend', 'cutOffDate'],
   dividend_payment: ['dividend', 'paymentDate'],
   bonus_cutoff: ['capital', 'cutOffDate'],
   rights_cutoff: ['capital', 'cutOffDate'],
+  subscription_end: ['capital', 'subscriptionEnd'],
+  offer_end: ['deal', 'offerEnd'],
   agm: ['assembly', 'date'],
   board_meeting: ['routine', 'date'],
   ipo: ['ipo', 'subscriptionStart'],
+  rate_decision: null,
 };
 
 /**

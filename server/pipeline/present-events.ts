@@ -1,6 +1,6 @@
 import { compact, difference, groupBy, isEqual, pick } from 'es-toolkit';
 import type { EventChange } from '../events/change';
-import { deriveEvent } from '../events/derive';
+import { deriveEvent, deriveSourceReading } from '../events/derive';
 import { loadEventInputs } from '../events/inputs';
 import { derivePresentView } from '../events/matters/development';
 import { listStatements, type ReportedEvent } from '../events/matters/statements';
@@ -54,10 +54,11 @@ export async function derivePresentEvents(
         derived,
         (requestedIds.has(row.id) ? isHidden : undefined) ?? row.status === 'hidden',
       );
+      const sourceReading = row.overrides.corrections ? deriveSourceReading(inputs) : derived.reading;
       return {
         row,
         inputs,
-        reported: { ...derived, ...pick(row, ['id', 'threadId', 'deniedBy']), status, items: inputs.items },
+        reported: { ...derived, ...pick(row, ['id', 'threadId', 'deniedBy']), status, sourceReading, items: inputs.items },
       };
     });
   }

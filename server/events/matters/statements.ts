@@ -5,12 +5,15 @@ import type { DerivedEvent, StoredItem } from '../../model/event';
 import type { MatterTopic, Statement, Terms } from '../../model/matter';
 import { listActions, type Action, type Reading } from '../../model/reading';
 import { groupByReport } from '../../model/source-item';
+import { getAction } from '../corrections';
 import { selectAuthoritativeItems } from '../sourcing';
 import { listChanges, listExtraTerms, listKeyTerms } from './terms';
 
 /** An event as its own reports and its editors have it, before any other event is considered. */
 export interface ReportedEvent extends Pick<DerivedEvent, 'reading' | 'standing' | 'importance' | 'text'> {
   id: string;
+  /** `reading` without its editors' corrections. */
+  sourceReading: Reading;
   status: EventStatus;
   threadId: string | null;
   deniedBy: string | null;
@@ -34,7 +37,7 @@ export function listStatements(event: ReportedEvent): Statement[] {
     const facts = action.facts as Terms;
     // The press names fiscal periods loosely, and a pause in trading ends without a notice.
     const isIdentifiable = isOfficial || (reading.companyIds.length > 0 && topic !== 'results');
-    const item = topic && isIdentifiable && !facts.durationMinutes && findStatingItem(event.items, action);
+    const item = topic && isIdentifiable && !facts.durationMinutes && findStatingItem(event.items, getAction(event.sourceReading, action.topic));
     if (!item) return [];
     return [
       {

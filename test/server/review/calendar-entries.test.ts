@@ -1,7 +1,7 @@
 import { omit, pick } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { getErrorCode } from '../../support/accounts';
-import { fetchReviewEvent, generateSymbol, getEventVersion, mutateEvent } from '../../support/review';
+import { correctFacts, fetchReviewEvent, generateSymbol, getEventVersion, mutateEvent } from '../../support/review';
 import { startReviewServer } from './setup';
 
 const ENTRY_FIELDS = 'id sequence type status date endDate titleAr titleEn detailsAr detailsEn eventId';
@@ -147,6 +147,17 @@ test('every bundled rate meeting can be opened', async () => {
   const meetings = (await fetchEntries()).filter(({ type }) => type === 'rate_decision');
   expect(meetings).not.toEqual([]);
   for (const meeting of meetings) expect(await fetchEntry(meeting)).toMatchObject(meeting);
+});
+
+test.each([
+  ['subscription_end', 'capital', { action: 'rights', subscriptionEnd: '2026-07-12' }],
+  ['offer_end', 'deal', { action: 'tender_offer', offerEnd: '2026-07-12' }],
+])("a filing's %s can be moved", async (type, topic, facts) => {
+  const symbol = generateSymbol();
+  await correctFacts(editor, await createEvent({ symbol }), facts, { topic, stage: 'declared' });
+  const [entry] = await fetchEntries(symbol);
+  await editEntry(entry, symbol, { date: '2026-07-19' });
+  expect(await fetchEntries(symbol)).toMatchObject([{ id: entry.id, type, date: '2026-07-19' }]);
 });
 
 describe("a filing's cut-off", () => {

@@ -4,7 +4,9 @@ import { mergeEvents, moveItem } from '@egx/server/pipeline/regroup';
 import { pick, sortBy, without } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { createWatcher } from '../../../support/alerts';
+import { createUser } from '../../../support/accounts';
+import { createWatcher, waitForAlerts } from '../../../support/alerts';
+import { correctFacts, fetchReviewEvent } from '../../../support/review';
 import {
   applyEdit,
   publishItems,
@@ -26,6 +28,7 @@ import {
 setUpAlertServer();
 
 const AMOUNTS = [3.55, 0.35, 1.75];
+const EDITOR_AMOUNT = 2.45;
 const CUT_OFFS = ['2026-06-22', '2026-06-29', '2026-07-06'];
 const CANCELLATION_MINUTE = 59;
 
@@ -205,6 +208,25 @@ async function checkSequence(sequence) {
     });
     expect(await getManifestDigest()).not.toBe(digest);
   }
+  await checkEditorCorrection(getExpectedTerms(reports), follower);
+}
+
+/** Corrects the amount on the event that the calendar leads to. */
+async function checkEditorCorrection(filedTerms, follower) {
+  if (!filedTerms.perShare || filedTerms.isCancelled) return;
+  const editor = await createUser(server, { role: 'editor' });
+  const { calendarEntries } = await queryData('{ calendarEntries(types: [dividend_cutoff]) { eventId } }');
+  const { pushCount } = await countNotices(follower);
+  const event = await fetchReviewEvent(editor, calendarEntries[0].eventId);
+  expect((await correctFacts(editor, event, { perShare: EDITOR_AMOUNT })).errors).toBeUndefined();
+  await waitForAlerts(server);
+
+  const terms = { ...filedTerms, perShare: EDITOR_AMOUNT };
+  await expectPresentEvents(terms);
+  await expectPresentCalendar(terms);
+  expect(sender.listNotifications(follower).slice(pushCount)).toMatchObject([
+    { body: expect.stringContaining(String(EDITOR_AMOUNT)) },
+  ]);
 }
 
 test(

@@ -66,6 +66,13 @@ async function mergeCorrection() {
   await runMutation((event) => mutateEvent(editor, 'mergeEvent', event, { target }));
 }
 
+/** The third filing restores the first one's terms, and so joins its event. */
+async function correctRestoredAmount() {
+  await publishItems(createDividend({ perShare: 0.35, cutOffDate: CUT_OFF_DATE }, CORRECTION_TITLE));
+  expect(await publishItems(createDividend({ perShare: DECLARED_AMOUNT, cutOffDate: CUT_OFF_DATE }))).toBe(eventId);
+  await correctAmount();
+}
+
 async function undoCorrection() {
   await correctAmount();
   await runMutation((event) => mutateEvent(editor, 'undoEventAction', event));
@@ -121,6 +128,7 @@ test.each([
   ['its declaration', async () => {}, [DECLARED_AMOUNT], DECLARED_AMOUNT],
   ["a filing's correction", publishCorrection, [CORRECTED_AMOUNT], CORRECTED_AMOUNT],
   ["an editor's correction", correctAmount, [CORRECTED_AMOUNT], CORRECTED_AMOUNT],
+  ["an editor's correction of restored terms", correctRestoredAmount, [CORRECTED_AMOUNT], CORRECTED_AMOUNT],
   ["the undo of an editor's correction", undoCorrection, [DECLARED_AMOUNT], DECLARED_AMOUNT],
   ['a merge into its correction', mergeCorrection, [CORRECTED_AMOUNT], CORRECTED_AMOUNT],
   [
