@@ -64,6 +64,6 @@ function getTradingHours(day: IsoDate, calendar: TradingCalendar): TradingHours 
   return { opensAt: toInstant(day, OPEN_TIME), closesAt: toInstant(day, closeTime) };
 }
 
-function toInstant(day: IsoDate, time: IsoTime): Date {
+export function toInstant(day: IsoDate, time: IsoTime): Date {
   return DateTime.fromISO(`${day}T${time}`, { zone: MARKET_TIME_ZONE }).toJSDate();
 }

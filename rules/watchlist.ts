@@ -5,7 +5,7 @@ export const DEFAULT_ALERT_LEVEL: AlertLevel = 'high';
 export const MAX_EDITS_PER_REQUEST = 100;
 
 /** How many of a phone's latest removals can be undone. */
-export const MAX_REMOVALS = 10;
+const MAX_REMOVALS = 10;
 
 /** Older events never count as unread, which bounds the cost of counting. */
 export const UNREAD_WINDOW_DAYS = 30;

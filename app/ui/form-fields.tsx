@@ -40,11 +40,6 @@ export function FormTextField<Values extends FieldValues>({
   );
 }
 
-/** Holds the typed text. The schema converts it to a number. */
-export function FormNumberField<Values extends FieldValues>(props: FormFieldProps<Values>): ReactNode {
-  return <FormTextField inputMode="decimal" {...props} />;
-}
-
 export function FormChipGroup<Values extends FieldValues, Name extends FieldPath<Values>>({
   control,
   name,

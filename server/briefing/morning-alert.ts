@@ -1,5 +1,10 @@
-import { addDays, getMarketDay, parseMarketTime, type IsoDate, type IsoTime } from '@egx/rules/market-time';
-import { getNextTradingDay, isTradingDay, type TradingCalendar } from '@egx/rules/trading-calendar';
+import { addDays, getMarketDay, type IsoDate, type IsoTime } from '@egx/rules/market-time';
+import {
+  getNextTradingDay,
+  isTradingDay,
+  toInstant,
+  type TradingCalendar,
+} from '@egx/rules/trading-calendar';
 import { keyBy, orderBy } from 'es-toolkit';
 import { claimAlert } from '../alerts/claim';
 import { saveAlertWithLines, selectLineRecipients } from '../alerts/lines';
@@ -98,8 +103,4 @@ async function listNewsLines({ db, companies, now }: Runtime, lastReadAt: Date):
 function getPreviousTradingDay(day: IsoDate, calendar: TradingCalendar): IsoDate {
   const previousDay = addDays(day, -1);
   return isTradingDay(previousDay, calendar) ? previousDay : getPreviousTradingDay(previousDay, calendar);
-}
-
-function toInstant(day: IsoDate, time: IsoTime): Date {
-  return parseMarketTime(`${day}T${time}`).toJSDate();
 }

@@ -57,12 +57,6 @@ export async function rereadLine(image: GrayImage, line: Line): Promise<Word[]> 
   return lines.flatMap(({ words }) => words);
 }
 
-/** Ends the OCR threads, which would keep the process alive. */
-export async function stopOcrEngines(): Promise<void> {
-  for (const engine of engines.values()) await (await engine).terminate();
-  engines.clear();
-}
-
 async function startEngine(lang: Language): Promise<Worker> {
   const engine = await createWorker(MODEL_NAMES[lang], OEM.LSTM_ONLY, {
     langPath: resolveModelDirectory(MODEL_NAMES[lang]),

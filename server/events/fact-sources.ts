@@ -18,7 +18,7 @@ export interface FactSource {
 type FiledItem = Pick<StoredItem, 'lang' | 'title' | 'body' | 'reading'>;
 
 /** On each side of the figure. A decision of the listing committee has lines of a thousand characters. */
-export const MAX_CONTEXT_LENGTH = 100;
+const MAX_CONTEXT_LENGTH = 100;
 
 /** Returns the official items of each event, newest first, by event id. */
 export async function listFiledItems(

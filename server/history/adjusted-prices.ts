@@ -69,7 +69,11 @@ export async function adjustPriceSeries(
 /** Records which imported closes their publisher has adjusted. Returns the ids of the companies with a new record. */
 export async function recordAdjustedCloses(runtime: PriceRuntime): Promise<string[]> {
   const { db, companies, now } = runtime;
-  const quotes = await findDelayedQuotes(db, companies.getDirectory().companies.map(({ id }) => id), now());
+  const quotes = await findDelayedQuotes(
+    db,
+    companies.getDirectory().companies.map(({ id }) => id),
+    now(),
+  );
   const histories = await findHistories(runtime, [...quotes.keys()]);
   const adjustments = await findAdjustments(db, [...quotes.values()], histories, EARLIEST_DAY);
   const appliedAdjustments = adjustments.filter(({ divisor }) => divisor === 1);

@@ -32,7 +32,7 @@ export interface Terms
 }
 
 /** The terms that a reader acts on. A change to one of them revises a matter. */
-export const KEY_FIGURES = [
+const KEY_FIGURES = [
   'netProfit',
   'priorNetProfit',
   'perShare',

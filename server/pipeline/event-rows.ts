@@ -22,7 +22,7 @@ const SAVED_COLUMNS = [
 ] as const;
 
 /** Returns each event once, in the order of `eventIds`. */
-export async function loadEvents(transaction: Transaction, eventIds: string[]): Promise<EventRow[]> {
+async function loadEvents(transaction: Transaction, eventIds: string[]): Promise<EventRow[]> {
   if (eventIds.length === 0) return [];
   const { rows } = await sql<EventRow>`
     select events.* from unnest(${[...new Set(eventIds)]}::uuid[]) with ordinality as requested (id, position)

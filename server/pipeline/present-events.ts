@@ -58,7 +58,13 @@ export async function derivePresentEvents(
       return {
         row,
         inputs,
-        reported: { ...derived, ...pick(row, ['id', 'threadId', 'deniedBy']), status, sourceReading, items: inputs.items },
+        reported: {
+          ...derived,
+          ...pick(row, ['id', 'threadId', 'deniedBy']),
+          status,
+          sourceReading,
+          items: inputs.items,
+        },
       };
     });
   }

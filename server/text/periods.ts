@@ -1,4 +1,4 @@
-import type { IsoDate } from '@egx/rules/market-time';
+import { parseDay, type IsoDate } from '@egx/rules/market-time';
 import { compileVocabulary, createPhraseMatcher } from '@egx/rules/phrases';
 import { getMonthCount } from '@egx/rules/results';
 import { DateTime } from 'luxon';
@@ -187,10 +187,6 @@ function listYears(sentence: Sentence): number[] {
 /** A `month` above 12 falls in the next year. */
 function getMonthEnd(year: number, month: number): IsoDate {
   return formatDay(DateTime.utc(year).plus({ months: month }).minus({ days: 1 }));
-}
-
-function parseDay(date: IsoDate): DateTime {
-  return DateTime.fromISO(date, { zone: 'utc' });
 }
 
 function formatDay(day: DateTime): IsoDate {

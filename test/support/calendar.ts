@@ -66,10 +66,6 @@ export async function queryEntries(server, symbol) {
   return (await queryAllEntries(server, symbol)).filter(({ type }) => type !== 'dividend_payment');
 }
 
-export async function queryPayments(server, symbol) {
-  return (await queryAllEntries(server, symbol)).filter(({ type }) => type === 'dividend_payment');
-}
-
 async function queryAllEntries(server, symbol) {
   const { data } = await server.executeQuery(
     `query ($companyIds: [ID!]) {

@@ -2,7 +2,7 @@ import { graphql, type ResultOf } from '../../api/graphql';
 
 // Every query uses the same fragment for a type: the cache merges lists of objects without an id by position.
 
-export const StatementFragment = graphql(`
+const StatementFragment = graphql(`
   fragment Statement on Statement {
     end
     monthCount

@@ -21,7 +21,7 @@ const SHAREHOLDER_TABLE = `<table>
   <tr><td>نفيسة متولي الدمنهوري</td><td>48,500</td></tr>
 </table>`;
 
-export function listBoardDecisions(decision: string): string[] {
+function listBoardDecisions(decision: string): string[] {
   return [
     'السادة / البورصة المصرية - إدارة الإفصاح<br>تحية طيبة وبعد،',
     'نتشرف بإحاطة سيادتكم بأن مجلس إدارة الشركة قد اجتمع اليوم بمقرها، وفيما يلي ملخص قرارات مجلس الإدارة:',

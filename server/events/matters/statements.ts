@@ -37,7 +37,11 @@ export function listStatements(event: ReportedEvent): Statement[] {
     const facts = action.facts as Terms;
     // The press names fiscal periods loosely, and a pause in trading ends without a notice.
     const isIdentifiable = isOfficial || (reading.companyIds.length > 0 && topic !== 'results');
-    const item = topic && isIdentifiable && !facts.durationMinutes && findStatingItem(event.items, getAction(event.sourceReading, action.topic));
+    const item =
+      topic &&
+      isIdentifiable &&
+      !facts.durationMinutes &&
+      findStatingItem(event.items, getAction(event.sourceReading, action.topic));
     if (!item) return [];
     return [
       {

@@ -142,7 +142,7 @@ export function mergeActions(actions: readonly Action[]): Action[] {
 }
 
 /** Also drops `spans`, which refer to a text that is not kept. */
-export function replaceFacts({ topic, stage }: Action, facts: object): Action {
+function replaceFacts({ topic, stage }: Action, facts: object): Action {
   return { topic, stage, facts };
 }
 

@@ -103,17 +103,24 @@ test('gives a stored dividend its yield', async () => {
 test.each([
   ['states', 'unadjusted', 'ETEL', 10],
   ['omits', 'adjusted', 'SWDY', 20],
-])('a dividend %s its yield when the closes are %s for a later bonus issue', async (expected, _closes, ticker, exClose) => {
-  const symbol = `${ticker}.CA`;
-  const eventId = await ingestItem(server, { symbol, publishedAt: '2026-08-05T12:00' });
-  const bonusTerms = { shareRatio: 1, cutOffDate: '2026-08-10', exDate: '2026-08-11' };
-  await server.ingestRecords({ items: [createBonusFiling(ticker, '2026-08-09', bonusTerms)] });
-  const closes = [`2026-08-03,${symbol},20,1`, `2026-08-04,${symbol},20,1`, `2026-08-11,${symbol},${exClose},1`];
-  await runImport(writeArchive(path.join(temporaryDirectory.path, ticker), { rows: [], closes }));
-  await waitForPipeline(server.runtime);
-  const { whyEn } = await fetchPublicEvent(server, eventId);
-  expect(whyEn.includes('share price of EGP 20') ? 'states' : 'omits').toBe(expected);
-});
+])(
+  'a dividend %s its yield when the closes are %s for a later bonus issue',
+  async (expected, _closes, ticker, exClose) => {
+    const symbol = `${ticker}.CA`;
+    const eventId = await ingestItem(server, { symbol, publishedAt: '2026-08-05T12:00' });
+    const bonusTerms = { shareRatio: 1, cutOffDate: '2026-08-10', exDate: '2026-08-11' };
+    await server.ingestRecords({ items: [createBonusFiling(ticker, '2026-08-09', bonusTerms)] });
+    const closes = [
+      `2026-08-03,${symbol},20,1`,
+      `2026-08-04,${symbol},20,1`,
+      `2026-08-11,${symbol},${exClose},1`,
+    ];
+    await runImport(writeArchive(path.join(temporaryDirectory.path, ticker), { rows: [], closes }));
+    await waitForPipeline(server.runtime);
+    const { whyEn } = await fetchPublicEvent(server, eventId);
+    expect(whyEn.includes('share price of EGP 20') ? 'states' : 'omits').toBe(expected);
+  },
+);
 
 test('--from and --until include their days', async () => {
   const times = ['2019-03-01T23:59:00', '2019-03-02T00:00:00', '2019-03-03T23:59:00', '2019-03-04T00:00:00'];

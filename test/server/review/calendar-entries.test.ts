@@ -1,7 +1,13 @@
 import { omit, pick } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { getErrorCode } from '../../support/accounts';
-import { correctFacts, fetchReviewEvent, generateSymbol, getEventVersion, mutateEvent } from '../../support/review';
+import {
+  correctFacts,
+  fetchReviewEvent,
+  generateSymbol,
+  getEventVersion,
+  mutateEvent,
+} from '../../support/review';
 import { startReviewServer } from './setup';
 
 const ENTRY_FIELDS = 'id sequence type status date endDate titleAr titleEn detailsAr detailsEn eventId';

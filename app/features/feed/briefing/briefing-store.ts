@@ -77,7 +77,7 @@ export const useBriefingStore = createCacheStore<BriefingState>('briefing', Brie
 
 onSignOut(() => clearCacheStore(useBriefingStore));
 
-export function getBriefingVariables(
+function getBriefingVariables(
   items: readonly WatchItem[],
   lastVisitAt: string | null,
 ): VariablesOf<typeof BriefingQuery> {

@@ -28,11 +28,7 @@ export function formatFilingDate(date) {
   return parseDay(date).toFormat('dd/MM/yyyy');
 }
 
-export function formatDividendForm({
-  perShare = 3.5,
-  cutOffDate = '2026-06-22',
-  paymentDate = '2026-07-20',
-} = {}) {
+function formatDividendForm({ perShare = 3.5, cutOffDate = '2026-06-22', paymentDate = '2026-07-20' } = {}) {
   return [
     'Coupon No. : 12',
     `Dividend per Share : EGP ${perShare.toFixed(2)}`,

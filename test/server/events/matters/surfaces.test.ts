@@ -69,7 +69,9 @@ async function mergeCorrection() {
 /** The third filing restores the first one's terms, and so joins its event. */
 async function correctRestoredAmount() {
   await publishItems(createDividend({ perShare: 0.35, cutOffDate: CUT_OFF_DATE }, CORRECTION_TITLE));
-  expect(await publishItems(createDividend({ perShare: DECLARED_AMOUNT, cutOffDate: CUT_OFF_DATE }))).toBe(eventId);
+  expect(await publishItems(createDividend({ perShare: DECLARED_AMOUNT, cutOffDate: CUT_OFF_DATE }))).toBe(
+    eventId,
+  );
   await correctAmount();
 }
 
