@@ -34,7 +34,7 @@ export const SPARKLINE_SAMPLING: Sampling = { period: { days: 0 }, bucketSize: '
  */
 export async function findPriceSeries(
   db: Database,
-  delayedQuotes: readonly Quote[],
+  delayedQuotes: readonly Pick<Quote, 'companyId' | 'currency' | 'asOf'>[],
   { period, bucketSize }: Sampling,
 ): Promise<Map<string, PricePoint[]>> {
   const startTimes = delayedQuotes.map(({ asOf }) =>

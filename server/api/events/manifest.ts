@@ -1,10 +1,9 @@
 import { MINUTE_MS } from '@egx/rules/durations';
 import { HIGH_IMPORTANCE, MIN_IMPORTANCE } from '@egx/rules/events';
 import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE } from '@egx/rules/limits';
-import { uniqBy } from 'es-toolkit';
+import { compact, uniq, uniqBy } from 'es-toolkit';
 import { array, object } from 'yup';
 import { getFeedPage, type FeedRequest } from '../../events/feed';
-import { listPublishedEvents } from '../../events/lookup';
 import { createPublicCache } from '../../events/public-cache';
 import type { EventRow } from '../../events/tables';
 import { computeDigest } from '../../platform/digest';
@@ -13,7 +12,7 @@ import type { Runtime } from '../../runtime';
 import { builder, type RequestContext } from '../builder';
 import { loadEventEntries } from '../calendar/entries';
 import { getQueryCost } from '../field-limits';
-import { EventType } from './event';
+import { EventType, loadPublishedEvent } from './event';
 import { feedArgumentsSchema } from './feed';
 import { loadThread } from './thread';
 
@@ -80,9 +79,10 @@ builder.queryFields((t) => ({
     description: 'The published events among `ids`, in no order. Hidden and merged events are left out.',
     args: { ids: t.arg.idList({ required: true }) },
     extensions: { maxItems: ({ ids }) => ids.length, cost: ({ ids }) => getQueryCost(ids.length) },
-    resolve: (_root, args, { runtime }) => {
+    resolve: async (_root, args, context) => {
       parseInput(eventsArgumentsSchema, args);
-      return listPublishedEvents(runtime.db, args.ids);
+      const eventIds = uniq(args.ids.map((id) => id.toLowerCase()));
+      return compact(await Promise.all(eventIds.map((eventId) => loadPublishedEvent(context, eventId))));
     },
   }),
 }));

@@ -1,10 +1,14 @@
+import { MINUTE_MS } from '@egx/rules/durations';
 import { MAX_USER_STOCKS } from '@egx/rules/limits';
 import { UNREAD_WINDOW_DAYS } from '@egx/rules/watchlist';
-import { compact } from 'es-toolkit';
+import { orderBy, uniqBy } from 'es-toolkit';
 import { array, object } from 'yup';
 import { findPriceSeries, SPARKLINE_SAMPLING } from '../../market/price-history';
 import type { Company } from '../../model/company';
+import type { Quote } from '../../model/quote';
+import { createCachedBatchLoader } from '../../platform/cached-loader';
 import { parseInput } from '../../platform/validation';
+import type { Runtime } from '../../runtime';
 import {
   listUnreadEntries,
   MAX_LISTED_UNREAD_EVENTS,
@@ -12,9 +16,8 @@ import {
   readMarkerSchema,
   type UnreadEntry,
 } from '../../watchlist/unread';
-import { builder } from '../builder';
+import { builder, type RequestContext } from '../builder';
 import { FIELD_COSTS } from '../field-limits';
-import { createBatchLoader } from '../loader';
 import { CompanyType, loadDelayedQuote } from '../market/companies';
 
 interface WatchedStock {
@@ -25,15 +28,32 @@ interface WatchedStock {
 
 /** Ten hours, twice the length of a session. */
 const MAX_SPARKLINE_POINTS = 40;
+const SPARKLINE_CACHE_MS = MINUTE_MS;
 /** Counting the unread events of one company. */
 export const MARKER_COST = 200;
 
 export const markersSchema = object({ markers: array(readMarkerSchema).max(MAX_USER_STOCKS) });
 
-const loadSparkline = createBatchLoader(async (context, companyIds) => {
-  const quotes = await Promise.all(companyIds.map((companyId) => loadDelayedQuote(context, companyId)));
-  return findPriceSeries(context.runtime.db, compact(quotes), SPARKLINE_SAMPLING);
-});
+type SparklineKey = [companyId: string, currency: Quote['currency'], endTimeMs: number];
+
+/** The key names the quote that ends the series, so a new quote shows at once. */
+const loadSparklineByKey = createCachedBatchLoader(async ({ db }: Runtime, keys: readonly string[]) => {
+  const endQuotes = keys.map((key) => {
+    const [companyId, currency, endTimeMs] = JSON.parse(key) as SparklineKey;
+    return { key, companyId, currency, asOf: new Date(endTimeMs) };
+  });
+  // Concurrent requests can end one company's series at different quotes.
+  const latestQuotes = uniqBy(orderBy(endQuotes, ['asOf'], ['desc']), ({ companyId }) => companyId);
+  const series = await findPriceSeries(db, latestQuotes, SPARKLINE_SAMPLING);
+  return new Map(endQuotes.map(({ key, companyId }) => [key, series.get(companyId)?.map(({ last }) => last)]));
+}, SPARKLINE_CACHE_MS);
+
+async function loadSparkline(context: RequestContext, companyId: string): Promise<number[]> {
+  const quote = await loadDelayedQuote(context, companyId);
+  if (!quote) return [];
+  const key: SparklineKey = [companyId, quote.currency, quote.asOf.getTime()];
+  return (await loadSparklineByKey(context.runtime, JSON.stringify(key))) ?? [];
+}
 
 export const ReadMarkerInput = builder.inputType('ReadMarkerInput', {
   fields: (t) => ({
@@ -77,8 +97,7 @@ const WatchedStockType = builder.objectRef<WatchedStock>('WatchedStock').impleme
     sparkline: t.floatList({
       description: "The delayed prices of the latest quote's session, one for each 15 minutes.",
       extensions: { maxItems: MAX_SPARKLINE_POINTS, cost: MAX_SPARKLINE_POINTS * FIELD_COSTS.row },
-      resolve: async ({ company }, _args, context) =>
-        (await loadSparkline(context, company.id))?.map((point) => point.last) ?? [],
+      resolve: ({ company }, _args, context) => loadSparkline(context, company.id),
     }),
   }),
 });

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { useOnboarding } from '@egx/app/stores/onboarding-store';
-import { MINUTE_MS } from '@egx/rules/durations';
+import { MINUTE_MS, SECOND_MS } from '@egx/rules/durations';
 import { MAX_GUEST_STOCKS, MAX_USER_STOCKS } from '@egx/rules/limits';
 import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
@@ -19,6 +19,7 @@ it('the sign-in prompt also works during onboarding', async () => {
   serverData.companies = [createCompany('JUFO')];
   seedWatchlist(generateTickers(MAX_GUEST_STOCKS));
   await renderRoute('/');
+  await advanceTime(SECOND_MS);
   await pressControl('checkbox', 'JUFO');
   await pressButton('Sign in or create an account');
   await completeSignIn();
