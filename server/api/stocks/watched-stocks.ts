@@ -45,7 +45,9 @@ const loadSparklineByKey = createCachedBatchLoader(async ({ db }: Runtime, keys:
   // Concurrent requests can end one company's series at different quotes.
   const latestQuotes = uniqBy(orderBy(endQuotes, ['asOf'], ['desc']), ({ companyId }) => companyId);
   const series = await findPriceSeries(db, latestQuotes, SPARKLINE_SAMPLING);
-  return new Map(endQuotes.map(({ key, companyId }) => [key, series.get(companyId)?.map(({ last }) => last)]));
+  return new Map(
+    endQuotes.map(({ key, companyId }) => [key, series.get(companyId)?.map(({ last }) => last)]),
+  );
 }, SPARKLINE_CACHE_MS);
 
 async function loadSparkline(context: RequestContext, companyId: string): Promise<number[]> {
