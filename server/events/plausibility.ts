@@ -16,6 +16,8 @@ const DOLLAR_REPORTER_SYMBOLS = ['ORAS.CA', 'VLMRA.CA'];
 const MAX_SCALE_FACTOR = 150;
 /** Two filings, in two languages each. */
 const MIN_SCALE_SAMPLE_SIZE = 4;
+/** A share at five times its earnings seems to cost 5,000 times them when "in thousands" is missing. */
+const MAX_MARKET_VALUE_TO_RESULT = 5000;
 
 /** Returns the reading of `item` without its figures if they are implausible, and null if they are plausible. */
 export function redactImplausibleFigures(item: StoredItem, inputs: EventInputs): Reading | null {
@@ -27,7 +29,7 @@ export function redactImplausibleFigures(item: StoredItem, inputs: EventInputs):
     reading.topic === 'results' &&
     (exceedsMarketValue(reading.facts, quote) ||
       hasOddCurrency(item, inputs) ||
-      hasOddScale(reading.facts, inputs.priorResults))
+      hasOddScale(reading.facts, inputs.priorResults, quote))
   )
     return { ...reading, facts: pick(reading.facts, ['basis', 'period']) };
   const isDisputed = listActions(item.reading).some(
@@ -74,14 +76,26 @@ function hasOddCurrency(item: StoredItem, inputs: EventInputs): boolean {
   return currency !== (DOLLAR_REPORTER_SYMBOLS.includes(company?.symbol ?? '') ? 'USD' : company?.currency);
 }
 
-/** True when both figures of a filing are far from those of each recent one, as when it omits "in thousands". */
-function hasOddScale(figures: ResultsFigures, priorResults: ResultsFigures[]): boolean {
+/**
+ * True when both figures of a filing are far from those of each recent one, as when it omits "in thousands".
+ * With too few recent filings, the market value is the reference.
+ */
+function hasOddScale(
+  figures: ResultsFigures,
+  priorResults: ResultsFigures[],
+  quote: Quote | undefined,
+): boolean {
   const getSize = ({ netProfit = 0, priorNetProfit = 0 }: ResultsFigures): number =>
     Math.max(Math.abs(netProfit), Math.abs(priorNetProfit));
   const factors = priorResults
     .filter(({ currency, netProfit }) => netProfit && currency === figures.currency)
     .map((prior) => getSize(figures) / getSize(prior));
-  if (!figures.priorNetProfit || factors.length < MIN_SCALE_SAMPLE_SIZE) return false;
+  if (!figures.priorNetProfit) return false;
+  if (factors.length < MIN_SCALE_SAMPLE_SIZE)
+    return (
+      quote?.currency === figures.currency &&
+      (quote?.marketValue ?? 0) > getSize(figures) * MAX_MARKET_VALUE_TO_RESULT
+    );
   return Math.min(...factors) > MAX_SCALE_FACTOR || Math.max(...factors) < 1 / MAX_SCALE_FACTOR;
 }
 

@@ -92,6 +92,15 @@ describe('other checks', () => {
     expect(deriveFromItems([filing], { priorResults }).flagReasons).toEqual(expected);
   });
 
+  it.each([
+    [{ netProfit: 4_100_000, priorNetProfit: 3_200_000 }, ['implausible_figures']],
+    [{ netProfit: 4_100_000, priorNetProfit: 900e6 }, []],
+  ])('with no history and a market value of EGP 30 billion, gives %j the flags %j', (figures, expected) => {
+    const filing = createFiling('results', { currency: 'EGP', ...figures });
+    const quotes = createQuotes({ marketValue: 30e9 });
+    expect(deriveFromItems([filing], { quotes }).flagReasons).toEqual(expected);
+  });
+
   it('accepts a loss somewhat above the market value', () => {
     const filing = createFiling('results', { ...RESULTS, netProfit: -777e6 });
     expect(deriveFromItems([filing], { quotes: createQuotes({ marketValue: 500e6 }) }).flagReasons).toEqual(
