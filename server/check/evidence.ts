@@ -1,6 +1,6 @@
 import type { FilingKind, Stage, Standing, Topic } from '@egx/rules/events';
 import { countDaysBetween, getMarketDay, type IsoDate } from '@egx/rules/market-time';
-import { orderBy, uniq } from 'es-toolkit';
+import { omit, orderBy, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 import { selectCompanyEntries } from '../events/company-entries';
 import { getReportedReading } from '../events/matters/development';
@@ -8,7 +8,7 @@ import type { MatterRow } from '../events/matters/tables';
 import { listDates } from '../events/matters/terms';
 import type { EventRow } from '../events/tables';
 import type { NoticeFacts } from '../model/facts';
-import type { Matter, MatterTopic, Terms } from '../model/matter';
+import { KEY_TERMS, type Matter, type MatterTopic, type Terms } from '../model/matter';
 import { listActions } from '../model/reading';
 import type { ShareLines } from '../model/share-lines';
 import type { Database } from '../platform/db/database';
@@ -127,10 +127,15 @@ function createMatterEvidence(matter: LoadedMatter, events: LoadedEvent[]): Evid
   const titledFiling = filings.find(
     ({ reading, state }) => reading.topic === matter.topic && state === 'current',
   );
+  // A call of two assemblies has this cause when one of them was moved, and each keeps its terms.
+  const hasWithdrawnTerms =
+    matter.topic !== 'assembly' &&
+    filings.some(({ development }) => development?.cause?.effect === 'unread_correction');
   return {
     ...matter,
+    terms: hasWithdrawnTerms ? omit(matter.terms, [...KEY_TERMS, 'instalments']) : matter.terms,
     latestEventId: titledFiling?.id ?? matter.latestEventId,
-    text: createEventText(filings),
+    text: createEventText(hasWithdrawnTerms ? filings.filter(({ state }) => state === 'current') : filings),
   };
 }
 

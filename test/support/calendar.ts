@@ -61,7 +61,7 @@ export async function saveEntryOfEvent(server, eventId, input) {
   await server.db.updateTable('calendarEntries').set({ eventId }).where('id', '=', current.id).execute();
 }
 
-/** Leaves out payments, which `queryPayments` returns. */
+/** Leaves out payments. */
 export async function queryEntries(server, symbol) {
   return (await queryAllEntries(server, symbol)).filter(({ type }) => type !== 'dividend_payment');
 }

@@ -152,7 +152,12 @@ test.each([
   },
 );
 
-test("a correction without readable terms removes the owner's amount from the calendar too", async () => {
+test("a correction without readable terms withdraws the owner's amounts and the official verdict", async () => {
   await publishItems(createFiling(CORRECTION_TITLE));
-  expect(await readSurfaces()).toMatchObject({ ownerLine: [], calendar: [], deadlines: [] });
+  expect(await readSurfaces()).toMatchObject({
+    ownerLine: [],
+    calendar: [],
+    deadlines: [],
+    messageCheck: [],
+  });
 });
