@@ -1,8 +1,9 @@
 import { compileVocabulary } from '@egx/rules/phrases';
-import { omit, union } from 'es-toolkit';
+import { omit, range, union } from 'es-toolkit';
 import type { CompanyDirectory } from '../model/company';
 import type { Reading } from '../model/reading';
 import { findCueAfter, findCueBefore } from '../text/cues';
+import { CLAUSE_BREAK } from '../text/sentences';
 import { findMentions } from './companies/mentions';
 import { parsePassage, type Passage } from './companies/passage';
 
@@ -86,10 +87,18 @@ function orderOfferParties(offer: DealReading, passage: Passage, parties: Party[
   return hasSecondIssuer ? { ...offer, facts: { ...facts, hasUnknownTarget: true } } : offer;
 }
 
-function findBidderIds(offer: DealReading, { tokens }: Passage, parties: Party[]): string[] {
+function findBidderIds(offer: DealReading, passage: Passage, parties: Party[]): string[] {
   const namedIds = listRoleIds(parties, 'bidder');
-  if (namedIds.length > 0 || OWN_OFFERS.findAll(tokens).length === 0) return namedIds;
+  if (namedIds.length > 0 || !statesOwnOffer(passage)) return namedIds;
   return parties.find((party) => isFirstCompany(party, offer))?.companyIds ?? offer.companyIds.slice(0, 1);
+}
+
+/** In "Gulf Dairy, which owns 35% of the company, submitted an offer", the company is not the verb's subject. */
+function statesOwnOffer(passage: Passage): boolean {
+  return OWN_OFFERS.findAll(passage.tokens).some(
+    ({ start, end }) =>
+      !range(start + 1, end).some((index) => CLAUSE_BREAK.test(passage.getSeparator(index))),
+  );
 }
 
 function isFirstCompany({ companyIds }: Party, offer: DealReading): boolean {

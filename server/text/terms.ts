@@ -59,7 +59,9 @@ export const GRAMMAR_PHRASES = {
     'reference|referring|further to',
     'سبق أن|للشركة|للبنك',
     'قامت|قام الشركة|البنك خلال|في عام|سنة|الأعوام|السنوات',
+    'كوبون|توزيعات العام|السنة السابق|السابقة|الماضي|الماضية',
     'having|previously paid|distributed',
+    'last|previous|prior year s dividend',
   ],
   /** Like `reference`, but only at the start of a sentence. */
   basedOn: ['بناء|بناءا|عطفا على', 'based on', 'last year', 'في| العام الماضي'],
@@ -88,7 +90,7 @@ export const GRAMMAR_PHRASES = {
     'بعد النظر-في|دراسة',
     'ذات غرض الاستحواذ',
     'استحواذ ذات غرض',
-    'after-studying|purpose-acquisition',
+    'after-studying|purpose-acquisition|de-merger|de-merge|de-merging',
     'and its subsidiaries',
   ],
 };

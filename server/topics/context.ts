@@ -1,3 +1,4 @@
+import { parseDay, type IsoDate } from '@egx/rules/market-time';
 import { getPunctuation, OPENING_QUOTE, type Sentence } from '../text/sentences';
 import type { Term } from '../text/terms';
 
@@ -9,11 +10,13 @@ const PAST_CUES = ['reference', 'pressStory'];
 const OPENING_PAST_CUES = ['after', 'basedOn'];
 /** The action in the object of one of these is not announced: the profit in a budget, the offering that has a deadline. */
 const SUBORDINATING_NOUNS = ['budget', 'deadline', 'periodicForm', 'auditor'];
+const OPENING_YEAR = /^(?:in|during|و?في|و?خلال) (?:عام |سنه )?(\d{4})$/;
+const COURT = /محكمه|court/;
 const AFFILIATES = ['affiliate', 'namedAffiliate'];
 const MAIN_VERBS = ['statement', 'decided', 'declared'];
 
 /** Sets the `context` of each of `terms` that `sentence` recalls, makes conditional, negates or says of an affiliate. */
-export function markContexts(sentence: Sentence, terms: Term[]): void {
+export function markContexts(sentence: Sentence, terms: Term[], publicationDay: IsoDate): void {
   // The comma may stand before a filler, which is no term.
   const followsComma = (term: Term): boolean =>
     /[,،]/.test(sentence.separators.slice(terms[terms.indexOf(term) - 1]?.end, term.start + 1).join(''));
@@ -33,7 +36,8 @@ export function markContexts(sentence: Sentence, terms: Term[]): void {
     for (const term of rest.slice(0, end)) if (term.concept !== 'pressStory') term.context ??= context;
   }
 
-  for (const [index, { concept, context }] of terms.entries()) {
+  if (opensWithEarlierYear(sentence, terms, publicationDay)) markScope(0, 'past');
+  for (const [index, { concept, context, start }] of terms.entries()) {
     if (context) continue;
     if (PAST_CUES.includes(concept) || (OPENING_PAST_CUES.includes(concept) && index === 0)) {
       markScope(index, 'past', (term) => isMainVerb(term) && followsComma(term), isMainVerb, followsComma);
@@ -41,6 +45,9 @@ export function markContexts(sentence: Sentence, terms: Term[]): void {
       markScope(index, 'conditional', isMainVerb);
     } else if (concept === 'pending') {
       markScope(index, 'conditional', followsComma);
+    } else if (concept === 'lawsuit' && !COURT.test(sentence.tokens[start] ?? '')) {
+      // What a plaintiff asks for has not happened, unlike what a court rules.
+      markScope(index, 'conditional', (term) => followsComma(term) || isMainVerb(term));
     } else if (SUBORDINATING_NOUNS.includes(concept)) {
       markScope(index, 'conditional', (term) => isConjunction(term) || isMainVerb(term));
     } else if (concept === 'cancelled' && isReplaced(terms.slice(index))) {
@@ -58,6 +65,14 @@ export function markContexts(sentence: Sentence, terms: Term[]): void {
   }
   if (concernsAffiliate(terms) || terms.some((term) => namesOtherCapital(sentence, term)))
     markScope(-1, 'affiliate');
+}
+
+/** True for "In 2019 the company raised its capital". Results are always of an earlier period, and still news. */
+function opensWithEarlierYear({ tokens }: Sentence, terms: Term[], publicationDay: IsoDate): boolean {
+  const number = terms.slice(0, 4).find(({ concept }) => concept === 'NUMBER');
+  const year = number && OPENING_YEAR.exec(tokens.slice(0, number.end).join(' '))?.[1];
+  if (!year || terms.some(({ concept }) => ['netProfit', 'netLoss'].includes(concept))) return false;
+  return Number(year) < parseDay(publicationDay).year;
 }
 
 /** An affiliate that is named after a sum, or as a purpose or a cause, does not own the action. */

@@ -43,7 +43,7 @@ export function annotateText({ title, body, publicationDay }: ItemText): Annotat
   function annotateOnce(sentence: SourceSentence | AnnotatedSentence<Concept>): AnnotatedSentence<Concept> {
     if ('terms' in sentence) return sentence;
     const annotated = annotateSentence(sentence, MATCHER, publicationDay);
-    markContexts(sentence, annotated.terms);
+    markContexts(sentence, annotated.terms, publicationDay);
     return annotated;
   }
   const parts = { title: title.map(annotateOnce), body: body.map(annotateOnce) };

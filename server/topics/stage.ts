@@ -57,7 +57,8 @@ export function resolveAssemblyMatter(stated: Stage, { title, sentences }: Annot
 function listStages(sentence: AnnotatedSentence, nouns: readonly Concept[]): Stage[] {
   const { terms } = sentence;
   const isNoun = (term: Term | undefined): boolean => isTermOf(term, nouns);
-  if (isRefused(terms, terms.findLastIndex(isNoun))) return ['cancelled'];
+  const hasRefusal = terms.some((term, index) => isNoun(term) && isRefused(terms, index));
+  if (hasRefusal && terms.findLast(isNoun)?.context === 'negated') return ['cancelled'];
   // In "approved the accounts and proposed a dividend", the first verb is another decision's.
   const start = terms
     .slice(0, terms.findIndex(isNoun))

@@ -13,6 +13,7 @@ import { findIssuers, findNamedIssuers, isDebtFiling } from '../issuer';
 import { classifyPressItem } from '../press/classify-press-item';
 import { hasKeyFact, isDenial, isNewsPause, readActions, readMarketActions } from './actions';
 import { hasShareCode, parseFiling, type Filing } from './filing';
+import { omitOtherCompanyActions } from './other-companies';
 import { reconcileAction } from './reconcile';
 
 /** One language of a filing. */
@@ -108,16 +109,24 @@ function reconcileVersions(
   const isDenied =
     kind !== 'price_move_statement' &&
     versions.some(({ text }) => isDenial(issuers ? text.sentences : text.title));
-  const [original = [], translation = []] = versions.map((version) =>
+  const ownVersions = versions.map((version) => ({
+    ...version,
+    text: omitOtherCompanyActions(version.text, version.filing, issuers ?? []),
+  }));
+  const hasOtherCompanyAction = ownVersions[0]?.text !== versions[0]?.text;
+  const [original = [], translation = []] = ownVersions.map((version) =>
     readMaterialActions(version, issuers).filter(
       ({ topic }) => !isDenied || topic === 'halt' || topic === 'results',
     ),
   );
   // A loose translation can name an action that the original does not, so there it needs a figure as evidence.
+  // A figure is no evidence where it may be another company's.
   const drafts = [
     original,
     translation.filter(
-      (action) => hasKeyFact(action) || original.some(({ topic }) => topic === action.topic),
+      (action) =>
+        (hasKeyFact(action) && !hasOtherCompanyAction) ||
+        original.some(({ topic }) => topic === action.topic),
     ),
   ];
   // A pause only gives the market time to read the filing, which remains the news.

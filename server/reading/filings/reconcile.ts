@@ -58,6 +58,7 @@ export function reconcileAction(
       );
       const likelyValues = [first, second].filter((_, index) => !unlikelyNames[index]?.includes(name));
       const isChosen = likelyValues.length === 1 || DESCRIPTIVE_FACTS.includes(name);
+      if (name === 'period' && isYearOnlyInTranslation(first, second)) return [[name, first]];
       const value =
         settleValue(first, second) ??
         settleSwappedDate(first, second, publicationDay) ??
@@ -117,6 +118,14 @@ function settleValue(original: unknown, translation: unknown): unknown {
     (name) => original[name] === undefined || settleValue(original[name], translation[name]) !== undefined,
   );
   return isSettled ? toMerged(translation, original) : undefined;
+}
+
+/** The exchange translates "الفترة المالية" as "the fiscal year", whatever the period's length. */
+function isYearOnlyInTranslation(original: unknown, translation: unknown): boolean {
+  if (!isPlainObject(original) || !isPlainObject(translation)) return false;
+  return (
+    original.end === translation.end && original.monthCount === undefined && translation.monthCount === 12
+  );
 }
 
 function settleNumber(original: number, translation: number): number | undefined {

@@ -1,3 +1,4 @@
+import { compileVocabulary } from '@egx/rules/phrases';
 import { takeWhile, uniq } from 'es-toolkit';
 import type { DealFacts } from '../../model/facts';
 import { findFigure, getNumber, listFigures } from '../../text/figures';
@@ -16,8 +17,23 @@ const ACTIONS: Partial<Record<string, DealFacts['action']>> = {
 const TRADE = 'tenderOffer|acquisition|stakeSale|stake|purchase|sale|floated|publicOffering|offer';
 const OTHER_MEASURES = 'otherMeasure|earnings|netProfit|netLoss|premium|otherPrice';
 const MAX_NAME_LENGTH = 12;
+/** Allows for "entire 25% stake". */
+const MAX_HOLDING_LENGTH = 3;
 /** The words that follow a bidder's name. */
 const NAME_ENDS = /^(لشراء|للاستحواذ|علي|لاسهم|بسعر|وذلك|ليصبح|بشان|حتي|طبقا|وفقا|ش|مقدم|to|on|at|s|sae)$/;
+
+/** What another party acquires from the issuer. The issuer's name is blank here, as in "shares owned by … in". */
+const ISSUER_HOLDINGS = compileVocabulary({
+  holding: [
+    'استحواذ|تستحوذ|يستحوذ|استحوذت على كامل| حصة|مساهمة الشركة|البنك في|البالغة|بشركة',
+    'الأسهم|الحصة المملوكة للشركة|للبنك|لشركة|لبنك في',
+    'shares|stake owned|held by the-company|the-bank| in',
+  ],
+  possessive: [
+    'acquire|acquires|acquired|acquiring|acquisition-of all-of| the company|bank s',
+    'offer|offers|bid to acquire all-of| its',
+  ],
+});
 
 /** Also reads the terms of a public offering, which is a sale of a stake. */
 const findTradeFigures = createFigureFinder({
@@ -59,9 +75,11 @@ export function readDeal(text: AnnotatedText): Statement<DealFacts> {
   const [firstAction] = sentences.flatMap(({ terms }) =>
     terms.flatMap(({ concept }) => ACTIONS[concept] ?? []),
   );
+  const action =
+    firstAction === 'acquisition' && sentences.some(namesIssuerHolding) ? 'stake_sale' : firstAction;
   return {
     facts: {
-      action: isTenderOffer ? 'tender_offer' : firstAction,
+      action: isTenderOffer ? 'tender_offer' : action,
       ...price,
       value: getNumber(value),
       currency: price.currency ?? value?.currency,
@@ -87,6 +105,13 @@ export function readSharePrice(
   const prices = listFigures(figures, 'pricePerShare');
   const price = uniq(prices.map(getNumber)).length === 1 ? prices[0] : undefined;
   return { figures, pricePerShare: getNumber(price), currency: price?.currency };
+}
+
+/** "The company's shares" are its own capital, and not a holding in another company. */
+function namesIssuerHolding({ tokens }: AnnotatedSentence): boolean {
+  return ISSUER_HOLDINGS.findAll(tokens).some(
+    ({ value, end }) => value === 'holding' || tokens.slice(end, end + MAX_HOLDING_LENGTH).includes('stake'),
+  );
 }
 
 function findBidder(sentence: AnnotatedSentence): DealFacts['bidder'] {

@@ -18,7 +18,7 @@ export const DIVIDEND_PHRASES = {
   instalments: ['قسطين|دفعتين|أقساط|دفعات', 'instalments|installments|tranches'],
   ordinal: ['الأول|الأولى|الثاني|الثانية|الثالث|الرابع|الأخير', 'first|second|third|fourth|1st|2nd|3rd|4th'],
   equal: ['متساويين|متساويتين|متساوية|بالتساوي', 'equal'],
-  comparison: ['مقارنة ب|مع|', 'compared to|with', 'versus|vs'],
+  comparison: ['مقارنة ب|مع|', 'compared to|with', 'versus|vs|against'],
   netOfTax: ['بعد خصم ضريبة|ضرائب', 'net of withholding| tax'],
   special: ['استثنائي|استثنائية|استثنائيا|إضافي|إضافية|إضافيا', 'special|exceptional|additional|extra'],
 };

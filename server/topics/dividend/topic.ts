@@ -1,4 +1,5 @@
 import type { DividendFacts } from '../../model/facts';
+import type { AnnotatedSentence } from '../../text/terms';
 import type { TopicDefinition } from '../definition';
 import { assertsAny, createFigureFinder, mentionsAny } from '../lexicon';
 import { namesAction, resolveAssemblyMatter } from '../stage';
@@ -17,7 +18,10 @@ export const DIVIDEND_TOPIC: TopicDefinition<DividendFacts> = {
   isForm: ({ body }) => mentionsAny(body, 'dividendForm'),
   // "The dividend date" is one term, which names a dividend unless bonus shares are named too.
   isAnnounced: (sentences, text) =>
-    namesAction(sentences, SUBJECTS) ||
+    namesAction(
+      sentences.filter((sentence) => !isEmployeePayout(sentence)),
+      SUBJECTS,
+    ) ||
     findPayouts(sentences).some(({ context }) => !context) ||
     (sentences.some((sentence) => assertsAny([sentence], 'cutOff') && sentence.tokens.includes('dividend')) &&
       !mentionsAny(text.sentences, 'bonus')),
@@ -34,3 +38,12 @@ export const DIVIDEND_TOPIC: TopicDefinition<DividendFacts> = {
     (getDividendYield(facts, quote) ?? 0) >= HIGH_YIELD_PERCENT ? 'dividend_yield' : null,
   composeWording: composeDividendWording,
 };
+
+/** The employees' share of the profit has the same name as a dividend. */
+function isEmployeePayout(sentence: AnnotatedSentence): boolean {
+  const { terms } = sentence;
+  return (
+    !mentionsAny([sentence], 'perShare', 'couponNumber') &&
+    terms.every(({ concept }, index) => concept !== 'dividend' || terms[index + 1]?.concept === 'employees')
+  );
+}

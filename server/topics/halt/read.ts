@@ -27,9 +27,13 @@ const POSSIBLE_DAYS = { min: -30, max: 180 };
 const SESSION_HOURS = { first: '08:00', last: '16:00' };
 
 const findFigures = createFigureFinder({
-  other: ['held|until|pending|closing|reason|inquiry|regarding|call ~8 [DATE|TIME]'],
+  other: [
+    'held|until|pending|closing|reason|inquiry|regarding|call ~8 [DATE|TIME]',
+    '[DATE] starting session? DATE',
+  ],
   date: [
     'suspension|resumption ~5 [DATE]',
+    'suspension|resumption ~5 DATE starting session? [DATE]',
     'suspension|resumption|delisting|finalDelisting|removal ~22 starting|from opening? session? word? TIME? from? session? word? [DATE]',
   ],
   time: [

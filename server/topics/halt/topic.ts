@@ -2,7 +2,7 @@ import { isUnderWay } from '@egx/rules/events';
 import type { HaltFacts } from '../../model/facts';
 import type { AnnotatedSentence } from '../../text/terms';
 import type { TopicDefinition } from '../definition';
-import { assertsAny, mentionsAny } from '../lexicon';
+import { assertsAny, isTermOf, mentionsAny } from '../lexicon';
 import { findStatedStage, namesAction, resolveAssemblyMatter } from '../stage';
 import { findHaltAction, readHalt } from './read';
 import { composeHaltWording } from './wording';
@@ -47,10 +47,26 @@ export const HALT_TOPIC: TopicDefinition<HaltFacts> = {
 
 /** A decision is a delisting only when that is its object, which an unknown word before it leaves open. */
 function statesStep(sentence: AnnotatedSentence): boolean {
+  if (hasOtherObject(sentence)) return false;
   // A correction may be of anything that the sentence names, such as the agenda that had a delisting on it.
   if (!['unstated', 'correction'].includes(findStatedStage([sentence], SUBJECTS))) return true;
   const { terms } = sentence;
   const index = terms.findIndex(({ concept }) => concept === 'delisting');
   const governor = terms.slice(0, Math.max(index, 0)).findLast(({ concept }) => concept !== 'company');
-  return assertsAny([sentence], 'decided', 'starting') && governor?.concept !== 'word';
+  return assertsAny([sentence], 'decided', 'starting') && !isTermOf(governor, ['word', 'comparison']);
+}
+
+/** "شطب" also removes a branch or a trademark from a register, and writes off a balance. */
+function hasOtherObject(sentence: AnnotatedSentence): boolean {
+  const { terms, tokens } = sentence;
+  return (
+    !mentionsAny([sentence], 'share', 'exchange', 'listingCommittee') &&
+    terms.some(
+      ({ concept, end }, index) =>
+        concept === 'delisting' &&
+        /^[وب]?شطب$/.test(tokens[end - 1] ?? '') &&
+        terms[index + 1]?.concept === 'word' &&
+        !/^(?:اختياري|اجباري)/.test(tokens[end] ?? ''),
+    )
+  );
 }

@@ -27,6 +27,7 @@ export const NOTICE_PHRASES = {
   breach: ['لعدم التزام', 'مخالفة', 'violation|violating|breach'],
   article: ['المادة|المادتين|المواد رقم|', 'article|articles no|'],
   lawsuit: [
+    'دعوى|طعن|طعنا بطلان|ببطلان|لإبطال|بإلغاء|لإلغاء|بوقف|لوقف',
     'دعوى|دعاوى قضائية|رقم',
     'الدعوى|قضية|قضايا|تحكيم|محكمة|نزاع',
     'lawsuit|lawsuits|arbitration|court|legal-case',

@@ -44,7 +44,7 @@ const COMING_DAYS = { min: -1, max: 60 };
 const MAX_HOLIDAY_LENGTH = 10;
 const MAX_SUBJECT_LENGTH = 110;
 const MARKET_SUFFIX = /\((?:سوق الشركات|بورصة النيل|SMEs|Nilex).{0,40}$/i;
-const QUOTATION = /["“«]([^"“”«»\n]{15,160})["”»](?![^"“”«»\n]{0,60}["“”«»])/;
+const QUOTATION = /["“«]([^"“”«»\n]{15,160})["”»](?![^"“”«»\n]{0,60}["“”«»]|[^"“”«»\n]*[”»])/;
 
 const findFigures = createFigureFinder({
   other: ['reopening|insteadOf ~~5 [DATE]'],

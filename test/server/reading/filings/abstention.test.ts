@@ -7,8 +7,15 @@ test.each([
   'سبق للشركة توزيع كوبون بواقع 2 جنيه للسهم',
   'قامت الشركة خلال عام 2024 بتوزيع كوبون بواقع 2 جنيه للسهم',
   'وافقت جمعية شركة طيبة، المملوكة للشركة بنسبة 99%، على توزيع كوبون بواقع 4 جنيهات للسهم',
+  'وافق المجلس على زيادة رأس مال شركة طيبة من 50 مليون جنيه إلى 90 مليون جنيه وهي إحدى الشركات التابعة',
   'ورد استدراك يحذف البند الخاص بشطب الشركة',
   'The company expects to pay a dividend of EGP 2 per share',
+  'In 2019 the company increased its capital to EGP 400 million through bonus shares',
+  'وافقت الجمعية العامة على توزيع أرباح نقدية على العاملين بقيمة 25 مليون جنيه',
+  'قرر المجلس شطب فرع الشركة بالإسكندرية من السجل التجاري',
+  'The board decided against delisting',
+  'أقام مساهم دعوى ببطلان قرار الجمعية بزيادة رأس المال إلى 250 مليون جنيه',
+  'The assembly approved the de-merger at EGP 2 per share',
   'قررت لجنة القيد إنذار الشركة بالشطب',
   'The listing committee decided to tell the company that it risks delisting',
 ])('"%s" announces no action', (body) => {
@@ -51,7 +58,7 @@ test.each([
 });
 
 test.each([
-  'وافق المجلس على زيادة رأس مال شركة طيبة من 50 مليون جنيه إلى 90 مليون جنيه وهي إحدى الشركات التابعة',
+  'وافق المجلس على زيادة رأس مال طيبة من 50 مليون جنيه إلى 90 مليون جنيه وهي إحدى الشركات التابعة',
   'The board approved increasing the capital of Tiba to EGP 90 million. Tiba is a wholly owned subsidiary.',
   'A dividend of EGP 4 per share was approved by its subsidiary Tiba',
 ])('does not give the issuer the figures of "%s"', (body) => {
@@ -66,4 +73,26 @@ test('an offer for a subsidiary that explains a resumption is no offer for the i
 test('a price that excludes the premium is not the subscription price', () => {
   const body = 'The board approved a rights issue at a price of EGP 2 per share plus a premium of EGP 3';
   expect(readRelease(body).facts).toEqual({ action: 'rights' });
+});
+
+test.each([
+  'The board recommended that no dividend be paid for 2026, against EGP 2 per share for 2025',
+  'قرر المجلس عدم توزيع أرباح عن عام 2026 علماً بأن كوبون العام السابق كان 2 جنيه للسهم',
+])('the refused dividend of "%s" does not take the prior amount', (body) => {
+  const { stage, facts } = readRelease(body);
+  expect([stage, facts]).toEqual(['cancelled', {}]);
+});
+
+test('a resumption does not take the date of its suspension', () => {
+  const { facts } = readRelease(
+    'EGX decided to lift the suspension imposed on 03/01/2027, effective 11/01/2027',
+  );
+  expect(facts).toEqual({ action: 'resumption', date: '2027-01-11' });
+});
+
+test('a headline with unbalanced quotation marks is not quoted', () => {
+  const { kind, facts } = readRelease(
+    'Referring to the news published under the title “Oasis Glass Industries”, has a long-term plan to open three more furnaces in Upper Egypt before the end of the decade”, the company sent a release',
+  );
+  expect([kind, facts.quote]).toEqual(['press_response', undefined]);
 });

@@ -84,3 +84,11 @@ test('the order of the languages does not change their readings', () => {
     { seed: 1, numRuns: 30 },
   );
 });
+
+test('a period is no full year when only the translation calls it one', () => {
+  const versions = {
+    ar: ['بيان من X بخصوص نتائج أعمال الشركة', 'نتائج الأعمال عن الفترة المالية المنتهية في 30/09/2026'],
+    en: ['Release from X Regarding its Financial Results', 'Results for the fiscal year ended 30/09/2026'],
+  };
+  expect(listFacts(versions, 'period')).toEqual([{ end: '2026-09-30' }, { end: '2026-09-30' }]);
+});
