@@ -22,6 +22,7 @@ export function createCalendarEntry(overrides = {}) {
     detailsAr: null,
     detailsEn: 'EGP 1.90 a share',
     eventId: null,
+    terms: null,
     companies: [],
     ...overrides,
   };

@@ -103,7 +103,7 @@ describe('with a chosen calendar', () => {
     const [{ id }] = calendarState.events;
     renderInApp(<CalendarSync />, {
       services: { deviceCalendar },
-      handleRequest: () => ({ calendarEntries: [MOVED_ENTRY] }),
+      handleRequest: () => ({ calendarEntries: [MOVED_ENTRY], holidays: [] }),
     });
 
     // An all-day event starts at local noon on iOS, and at UTC midnight on Android.
@@ -131,7 +131,9 @@ describe('with a chosen calendar', () => {
       renderInApp(<CalendarSync />, {
         services: { deviceCalendar },
         handleRequest: ({ operationName }) =>
-          operationName === 'Calendar' ? { calendarEntries: [SURVIVOR] } : { calendarSuccessors },
+          operationName === 'Calendar'
+            ? { calendarEntries: [SURVIVOR], holidays: [] }
+            : { calendarSuccessors },
       });
     }
 

@@ -34,7 +34,7 @@ beforeEach(async () => {
     </>,
     {
       services: { deviceCalendar, sharing: { shareText } },
-      handleRequest: () => ({ calendarEntries: ENTRIES, companies: [] }),
+      handleRequest: () => ({ calendarEntries: ENTRIES, holidays: [], companies: [] }),
     },
   );
   await waitFor(() => expect(savedCalendar.store.getState().data).toBeDefined());
