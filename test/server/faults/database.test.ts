@@ -1,5 +1,6 @@
 import { runEventTransaction } from '@egx/server/events/write-lock';
 import { createDatabase, createPool } from '@egx/server/platform/db/database';
+import { migrateDatabase } from '@egx/server/platform/db/migrate';
 import { sendNotifications } from '@egx/server/platform/db/notifications';
 import { acquireStartupLock } from '@egx/server/platform/db/startup-lock';
 import { sql } from 'kysely';
@@ -91,6 +92,7 @@ describe.concurrent('database outage', TEST_OPTIONS, () => {
     const { proxy, directUrl } = await createProxiedDatabase(onTestFinished);
     const unreachableDb = createDatabase(openPool(proxy.url, onTestFinished));
     const db = createDatabase(openPool(directUrl, onTestFinished));
+    await migrateDatabase(db);
 
     const interruptedWrite = runEventTransaction(unreachableDb, (transaction) => {
       proxy.dropTraffic();

@@ -29,11 +29,19 @@ const HOSTILE_TEXTS = {
 };
 const TEXT_TYPE_NAMES = ['String', 'ID', 'Date', 'DateTime'];
 const REFUSAL_CODES = without(ERROR_CODES, 'INTERNAL', 'RATE_LIMITED');
+const OFFER_WITH_TEXT_FACT = {
+  topic: 'deal',
+  stage: 'declared',
+  facts: [{ name: 'bidder_en', value: 'Oasis Holding' }],
+};
 /** Added to the arguments of the access tests, where those would leave a text value unread. */
 const ADDED_ARGUMENTS = {
   'entry.id': { entry: { sequence: 0 } },
   'edits[0].lastReadAt': { edits: [{ type: 'add' }] },
   'edits[0].afterCompanyId': { edits: [{ type: 'move' }] },
+  'action.facts[0].name': { action: OFFER_WITH_TEXT_FACT },
+  'action.facts[0].value': { action: OFFER_WITH_TEXT_FACT },
+  'correction.facts[0].value': { correction: OFFER_WITH_TEXT_FACT },
 };
 const JSON_HEADERS = { 'content-type': 'application/json' };
 
