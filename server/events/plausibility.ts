@@ -27,7 +27,9 @@ export function redactImplausibleFigures(item: StoredItem, inputs: EventInputs):
     return { ...reading, facts: omit(reading.facts, ['perShare', 'totalAmount', 'currency', 'instalments']) };
   if (
     reading.topic === 'results' &&
-    (exceedsMarketValue(reading.facts, quote) ||
+    // A result of exactly 0 is most likely a field that was left unfilled.
+    (reading.facts.netProfit === 0 ||
+      exceedsMarketValue(reading.facts, quote) ||
       hasOddCurrency(item, inputs) ||
       hasOddScale(reading.facts, inputs.priorResults, quote))
   )

@@ -51,8 +51,7 @@ export function readResultsForm(
       period: getPeriod(row),
       priorPeriod: getPeriod(priorRow),
       currency: findCurrency(row.value) ?? (currencyLine && findCurrency(currencyLine)),
-      // A result of exactly 0 is most likely a field that was left unfilled.
-      netProfit: current?.profit === 0 ? undefined : current?.profit,
+      netProfit: current?.profit,
       priorNetProfit: prior?.profit,
     };
     const figures = [

@@ -30,6 +30,18 @@ describe('a profit above the market value', () => {
   });
 });
 
+describe('a profit of exactly 0', () => {
+  const event = deriveFromItems([createFiling('results', { ...RESULTS, netProfit: 0 })]);
+
+  it('is flagged', () => {
+    expect(event.flagReasons).toEqual(['implausible_figures']);
+  });
+
+  it('is not published', () => {
+    expect(event.reading.facts).not.toHaveProperty('netProfit');
+  });
+});
+
 describe('results in dollars', () => {
   it.each([
     [['EGP'], ['implausible_figures']],
