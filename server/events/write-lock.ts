@@ -31,9 +31,6 @@ export async function previewEventTransaction<Result>(
   }
 }
 
-/** Also turns JIT off: compiling a batch's statements takes longer than running them. */
 async function acquireWriteLock(transaction: Transaction): Promise<void> {
-  await sql`select set_config('jit', 'off', true), pg_advisory_xact_lock(hashtext('events'))`.execute(
-    transaction,
-  );
+  await sql`select pg_advisory_xact_lock(hashtext('events'))`.execute(transaction);
 }

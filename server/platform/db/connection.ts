@@ -12,15 +12,18 @@ const HEARTBEATS_PER_TIMEOUT = 4;
 const SERVER_TCP_OPTIONS = '-c tcp_keepalives_idle=10 -c tcp_keepalives_interval=5 -c tcp_user_timeout=30000';
 /** PostgreSQL would compile a statement whose estimated cost is high, which takes longer than running any of ours. */
 const PLANNER_OPTIONS = '-c jit=off';
+const OPTIONS_PARAMETER = /(?<=[?&])options=[^&]*/;
 
 /** Makes both ends close a connection that is silent for `timeoutMs`, which also releases its locks. */
 export function createConnectionConfig(databaseUrl: string, timeoutMs: number): pg.ClientConfig {
+  // pg would let the `options` of the URL replace ours, so they are moved after them.
+  const urlOptions = new URLSearchParams(OPTIONS_PARAMETER.exec(databaseUrl)?.[0]).get('options');
   return {
-    connectionString: databaseUrl,
+    connectionString: databaseUrl.replace(OPTIONS_PARAMETER, ''),
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: timeoutMs,
     idle_in_transaction_session_timeout: timeoutMs,
-    options: `${SERVER_TCP_OPTIONS} ${PLANNER_OPTIONS}`,
+    options: [SERVER_TCP_OPTIONS, PLANNER_OPTIONS, urlOptions].join(' '),
     // `query_timeout` would reject the query, but leave the dead connection in the pool.
     stream: () => createSocket(timeoutMs + SOCKET_TIMEOUT_MARGIN_MS),
   };
