@@ -2,17 +2,20 @@ import type { Role } from '@egx/rules/accounts';
 import { SECOND_MS } from '@egx/rules/durations';
 import { attempt } from 'es-toolkit';
 import jwt from 'jsonwebtoken';
+import { LRUCache } from 'lru-cache';
 import { ApiError } from '../platform/errors';
 import type { Runtime } from '../runtime';
 
 export const ACCESS_TOKEN_LIFETIME_SECONDS = 900;
 const ALGORITHM = 'HS256';
 const AUDIENCE = 'egx-api';
+const MAX_CACHED_TOKEN_COUNT = 10_000;
 
 interface Claims {
   sid: string;
   sub: string;
   iat: number;
+  exp: number;
 }
 
 /** The `role` claim is informational: authorization reads the role from the database. */
@@ -34,10 +37,18 @@ export function verifyAccessToken(runtime: Runtime, accessToken: string): string
   return verifyClaims(runtime, accessToken).sid;
 }
 
-/** Returns undefined for an expired or invalid token. It does not check that the session still exists. */
-export function findTokenUserId(runtime: Runtime, accessToken: string): string | undefined {
-  const [, claims] = attempt(() => verifyClaims(runtime, accessToken));
-  return claims?.sub;
+/**
+ * The returned function gives undefined for an expired or invalid token, and verifies each signature once.
+ * It does not check that the session still exists.
+ */
+export function createTokenUserFinder(runtime: Runtime): (accessToken: string) => string | undefined {
+  const claimsByToken = new LRUCache<string, Claims>({ max: MAX_CACHED_TOKEN_COUNT });
+  return (accessToken) => {
+    const claims = claimsByToken.get(accessToken) ?? attempt(() => verifyClaims(runtime, accessToken))[1];
+    if (!claims || claims.exp <= toUnixSeconds(runtime.now())) return undefined;
+    claimsByToken.set(accessToken, claims);
+    return claims.sub;
+  };
 }
 
 /** Returns undefined for an invalid token. It accepts an expired one, so it must not authorize a request. */

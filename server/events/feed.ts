@@ -58,11 +58,10 @@ export async function getFeedPage(runtime: Runtime, request: FeedRequest): Promi
 
 async function listFeedRows(runtime: Runtime, request: FeedRequest): Promise<FeedRow[]> {
   const { companyIds, kinds, pageSize } = request;
-  const query = selectFeedRows(request);
   // The best plan for a filter depends on its values, and the page size is part of the text.
   const needsOwnPlan =
     companyIds || kinds || listFilterConditions(request).length > 0 || pageSize !== DEFAULT_PAGE_SIZE;
-  return (await (needsOwnPlan ? query.execute(runtime.db) : executePrepared(runtime, query))).rows;
+  return (await executePrepared(runtime, selectFeedRows(request), { reusesPlan: !needsOwnPlan })).rows;
 }
 
 function selectFeedRows(request: FeedRequest): RawBuilder<FeedRow> {

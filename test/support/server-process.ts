@@ -14,6 +14,7 @@ export async function startServerProcess(settings) {
   const child = spawn(process.execPath, ['server/dist/main.js'], {
     cwd: resolveProjectPath(),
     env: {
+      NODE_ENV: 'production',
       PGPASSWORD: process.env.PGPASSWORD,
       ...ACCOUNT_SETTINGS,
       PORT: '0',

@@ -14,7 +14,7 @@ export const feedArgumentsSchema = object({
   companyIds: companyIdsSchema,
   ownedCompanyIds: companyIdsSchema,
   first: number().min(1).max(MAX_PAGE_SIZE),
-});
+}).strict();
 
 export const EventPageType = builder.objectRef<EventPage>('EventPage').implement({
   fields: (t) => ({

@@ -2,7 +2,7 @@ import type { EventEmitter } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import { MINUTE_MS, SECOND_MS } from '@egx/rules/durations';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
-import { findTokenUserId, getBearerToken } from '../../accounts/access-tokens';
+import { createTokenUserFinder, getBearerToken } from '../../accounts/access-tokens';
 import { ApiError } from '../../platform/errors';
 import { createAdmissionQueue } from '../../platform/http/admission-queue';
 import { ACTION_COSTS, ADMISSION_LIMITS, API_LIMITS } from '../../platform/http/limits';
@@ -46,6 +46,7 @@ export type AcquirePermit = (request: LimitedRequest) => Promise<Permit | RateLi
  */
 export function createRequestLimiter(runtime: Runtime, hasUrgentJobs: () => boolean): AcquirePermit {
   const { maxCostPerMinute } = runtime.config;
+  const findTokenUserId = createTokenUserFinder(runtime);
   const budgets = new RateLimiterMemory({ points: maxCostPerMinute, duration: MINUTE_MS / SECOND_MS });
   const enqueueRequest = createAdmissionQueue({
     ...ADMISSION_LIMITS,
@@ -60,7 +61,7 @@ export function createRequestLimiter(runtime: Runtime, hasUrgentJobs: () => bool
   }
 
   return async ({ ipAddress, authorization, operationKey, connection }) => {
-    const userId = authorization && findTokenUserId(runtime, getBearerToken(authorization));
+    const userId = authorization && findTokenUserId(getBearerToken(authorization));
     const clientKey = userId ? `user ${userId}` : `network ${getNetwork(ipAddress)}`;
     const retryAfterSeconds = userId ? await spendBudget(clientKey, ACTION_COSTS.request) : 0;
     if (retryAfterSeconds > 0) return new RateLimitError(retryAfterSeconds);

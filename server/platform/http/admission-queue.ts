@@ -60,11 +60,16 @@ export function createAdmissionQueue(limits: AdmissionLimits): EnqueueRequest {
   let lastTurn = 0;
 
   function getOperation(clientKey: string, key: string): Operation {
-    const share = { runningCost: 0, turn: lastTurn };
-    const client: Client = clients.get(clientKey) ?? { ...share, key: clientKey, operations: new Map() };
+    const client: Client = clients.get(clientKey) ?? {
+      key: clientKey,
+      runningCost: 0,
+      turn: lastTurn,
+      operations: new Map(),
+    };
     const operation = client.operations.get(key) ?? {
-      ...share,
       key,
+      runningCost: 0,
+      turn: lastTurn,
       client,
       waiting: new Set(),
       running: new Set(),
