@@ -1,4 +1,5 @@
 import { tokenizeText } from './folding';
+import { memoizeByWord } from './word-cache';
 
 export interface PhraseMatch<Value> {
   value: Value;
@@ -76,20 +77,15 @@ function removeSuffix({ word, prefix }: WordForm): WordForm[] {
   return stems.map((candidate) => ({ word: candidate, prefix }));
 }
 
-/** A few thousand words make up nearly all of the market's text. */
-const MAX_CACHED_WORD_COUNT = 20_000;
-const formsByWord = new Map<string, WordForm[]>();
+const listPrefixForms = memoizeByWord(removePrefixes);
+const listAffixForms = memoizeByWord((token) => {
+  const prefixForms = listPrefixForms(token);
+  return [...prefixForms, ...prefixForms.flatMap(removeSuffix)];
+});
 
 function listWordForms(token: string, matchSuffixes: boolean): WordForm[] {
   if (token < FIRST_ARABIC_LETTER) return [{ word: token, prefix: '' }];
-  if (!matchSuffixes) return removePrefixes(token);
-  const cachedForms = formsByWord.get(token);
-  if (cachedForms) return cachedForms;
-  const prefixForms = removePrefixes(token);
-  const forms = [...prefixForms, ...prefixForms.flatMap(removeSuffix)];
-  if (formsByWord.size >= MAX_CACHED_WORD_COUNT) formsByWord.clear();
-  formsByWord.set(token, forms);
-  return forms;
+  return matchSuffixes ? listAffixForms(token) : listPrefixForms(token);
 }
 
 /** One sentence is matched against many vocabularies, so its word forms are kept as long as its tokens are. */
@@ -146,7 +142,7 @@ function findMatchesAt<Value>(
         const isDuplicate = matches.some((match) => match.end === end && match.value === value);
         if (!isDuplicate) matches.push({ value, start, end, prefix });
       }
-      visitNode(child, end, prefix);
+      if (child.children.size > 0) visitNode(child, end, prefix);
     }
   }
   visitNode(root, start, '');
@@ -183,10 +179,10 @@ export function createPhraseMatcher<Value>(
   function findAll(tokens: readonly string[]): PhraseMatch<Value>[] {
     const formsByToken = getFormsByToken(tokens, matchSuffixes);
     const matches: PhraseMatch<Value>[] = [];
-    formsByToken.forEach((forms, start) => {
+    for (let start = 0; start < formsByToken.length; start++) {
       // Most tokens start no phrase, and this test allocates nothing.
-      if (forms.some(isFirstWord)) matches.push(...findMatchesAt(root, formsByToken, start));
-    });
+      if (formsByToken[start]?.some(isFirstWord)) matches.push(...findMatchesAt(root, formsByToken, start));
+    }
     return matches;
   }
   return { findAll, findLongest: (tokens) => removeContainedMatches(findAll(tokens)) };

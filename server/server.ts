@@ -29,10 +29,12 @@ import { createLogger } from './platform/monitoring/logger';
 import { startDeletionJournal } from './privacy/deletions';
 import { createDocumentReader } from './reading/documents/worker-pool';
 import type { Runtime, Services } from './runtime';
+import { searchIndexQueue } from './search/indexing';
 
 const QUEUES = [
   ingestQueue,
   scoreQueue,
+  searchIndexQueue,
   rereadQueue,
   fanOutQueue,
   ...DELIVERY_QUEUES,

@@ -2,14 +2,15 @@ import { DOCUMENT_QUEUE } from '@egx/server/pipeline/documents/queue';
 import { ingestQueue, scoreQueue } from '@egx/server/pipeline/pipeline';
 import { rereadQueue } from '@egx/server/pipeline/reread';
 import type { Runtime } from '@egx/server/runtime';
+import { searchIndexQueue } from '@egx/server/search/indexing';
 import { waitUntil } from './wait-until';
 
 /** A feed file may hold years of records. */
-const FIRST_IMPORT_TIMEOUT_MS = 900_000;
+export const FIRST_IMPORT_TIMEOUT_MS = 900_000;
 
-/** Resolves when every stored item has been read, joined and scored. */
+/** Resolves when every stored item has been read, joined, scored and indexed. */
 export async function waitForPipeline({ jobs }: Runtime, timeoutMs?: number): Promise<void> {
-  for (const { name } of [ingestQueue, scoreQueue]) {
+  for (const { name } of [ingestQueue, scoreQueue, searchIndexQueue]) {
     await waitUntil(async () => (await jobs.countPendingJobs(name)) === 0, {
       description: `the jobs of queue "${name}"`,
       intervalMs: 5,

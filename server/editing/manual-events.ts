@@ -39,7 +39,7 @@ export function addManualEvent(request: StatementRequest, statement: Statement):
     for (const sourceItem of createItems(statement, editedAt)) {
       const item = await storeItem(transaction, sourceItem, editedAt);
       const storedItem = { ...item, reading: readStatement(statement, item, directory) };
-      const fingerprint = createFingerprint(storedItem, directory);
+      const fingerprint = createFingerprint(storedItem, storedItem.reading, directory);
       items.push({ ...storedItem, fingerprint, receivedAt: editedAt, readerVersion: null, isPending: true });
     }
     await discardPreviousEntry(transaction, request, items);

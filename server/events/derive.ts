@@ -69,7 +69,7 @@ export function deriveEvent(inputs: EventInputs, explain: Explainer): DerivedEve
     standing: subject.standing,
     importance,
     importanceReasons,
-    rankedAt: findRankingItem(items, inputs).publishedAt,
+    rankedAt: findRankingTime(items, inputs),
     sourceCount: countSources(items),
     development: present?.development ?? null,
     text,
@@ -127,12 +127,14 @@ function createSubject(
   };
 }
 
-/** Returns the item that last raised the importance, by scoring each prefix of `items` (oldest first). */
-function findRankingItem(items: CheckedItem[], inputs: EventInputs): CheckedItem {
+/** Returns the time of the item that last raised the importance, by scoring each prefix of `items` (oldest first). */
+function findRankingTime(items: CheckedItem[], inputs: EventInputs): Date {
+  const [firstItem] = items;
+  if (!firstItem) throw new Error('findRankingTime requires at least one item');
+  if (!items.some(({ publishedAt }) => publishedAt > firstItem.publishedAt)) return firstItem.publishedAt;
   const scores = items.map((_, index) =>
     sumImportance(listImportanceReasons(createSubject(items.slice(0, index + 1), inputs))),
   );
-  const item = items[scores.findLastIndex((score, index) => score > (scores[index - 1] ?? 0))];
-  if (!item) throw new Error('findRankingItem requires at least one item');
-  return item;
+  const rankingIndex = scores.findLastIndex((score, index) => score > (scores[index - 1] ?? 0));
+  return (items[rankingIndex] ?? firstItem).publishedAt;
 }

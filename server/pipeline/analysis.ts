@@ -33,7 +33,7 @@ export const analyzeReports: ReportAnalyzer = async (reports, directory) => {
 function analyzeReport(versions: SourceItem[], directory: CompanyDirectory): ReportAnalysis {
   return {
     fingerprints: zipWith(versions, readReport(versions, directory), (item, reading) =>
-      createFingerprint({ ...item, reading: applyFindings(reading, item.documentFindings) }, directory),
+      createFingerprint(item, applyFindings(reading, item.documentFindings), directory),
     ),
     hasUnregisteredIssuer: versions.some((item) => readUnregisteredIssuer(item, directory)),
   };

@@ -12,7 +12,7 @@ import type { Transaction } from '../platform/db/database';
 import { sendNotifications } from '../platform/db/notifications';
 import type { Queue } from '../platform/jobs/queue';
 import type { PipelineRuntime, Runtime } from '../runtime';
-import { updateSearchIndex } from '../search/indexing';
+import { searchIndexQueue } from '../search/indexing';
 import type { ParsedItem } from '../sources/records';
 import { analyzeReports, type ReportAnalyzer } from './analysis';
 import { enqueueDocumentJobs } from './documents/queue';
@@ -165,9 +165,11 @@ async function publishChanges(
     scoreQueue,
     outdatedIds.map((eventId) => ({ eventId, isSilent })),
   );
-  await updateSearchIndex(
+  await runtime.jobs.enqueueJobs(
     transaction,
-    changes.map(({ current }) => current),
+    searchIndexQueue,
+    [{ eventIds: changes.map(({ current }) => current.id) }],
+    { priority: isSilent ? 0 : LIVE_ITEM_PRIORITY },
   );
   await updateCalendar(transaction, runtime, changes, matterUpdate);
   await updateMarket(transaction, runtime, { changes, matterUpdate }, isSilent);

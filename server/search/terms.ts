@@ -2,6 +2,7 @@ import { removeGenericWords } from '@egx/rules/company-search';
 import { tokenizeText } from '@egx/rules/folding';
 import { hasArticle, removePrefixes } from '@egx/rules/phrases';
 import { listSpellingKeys } from '@egx/rules/spelling';
+import { memoizeByWord } from '@egx/rules/word-cache';
 import { compact, uniq } from 'es-toolkit';
 import type { Company, CompanyDirectory } from '../model/company';
 import { listSynonyms } from './synonyms';
@@ -30,11 +31,17 @@ interface CompanyNames {
 
 const companyNamesByDirectory = new WeakMap<CompanyDirectory, CompanyNames[]>();
 
+const listWordTerms = memoizeByWord((word) =>
+  removePrefixes(word)
+    .map((form) => form.word)
+    .filter((term) => term.length <= MAX_TERM_LENGTH),
+);
+
 /** Returns each folded word of `texts`, both with and without its attached prefixes. */
 export function listTextTerms(texts: (string | null | undefined)[]): string[] {
-  const words = compact(texts).flatMap(splitWords);
-  const terms = words.flatMap(removePrefixes).map((form) => form.word);
-  return uniq(terms).filter((term) => term.length <= MAX_TERM_LENGTH);
+  const terms = new Set<string>();
+  for (const word of splitWords(texts.join(' '))) for (const term of listWordTerms(word)) terms.add(term);
+  return [...terms];
 }
 
 /** Events are indexed by company id and not by name, so a new name or alias also finds older events. */
@@ -43,9 +50,7 @@ export function getCompanyTerm(companyId: string): string {
 }
 
 export function parseQuery(text: string, directory: CompanyDirectory): QueryWord[] {
-  const words = removeGenericWords(uniq(splitWords(text))).sort(
-    (first, second) => second.length - first.length,
-  );
+  const words = removeGenericWords(splitWords(text)).sort((first, second) => second.length - first.length);
   return words.slice(0, MAX_WORD_COUNT).map((word) => {
     const forms = removePrefixes(word);
     const stems = [
@@ -76,11 +81,10 @@ function findCompanyTerms(prefix: string, stems: string[], directory: CompanyDir
   );
 }
 
-/** Drops single letters, thousands separators and the `.CA` of a symbol. */
+/** Returns the distinct words, without single letters, thousands separators and the `.CA` of a symbol. */
 function splitWords(text: string): string[] {
-  return tokenizeText(text.replace(SYMBOL_SUFFIX, ''))
-    .filter((token) => token.length > 1 || /\d/.test(token))
-    .map((token) => token.replaceAll(',', ''));
+  const tokens = tokenizeText(text.replace(SYMBOL_SUFFIX, '')).map((token) => token.replaceAll(',', ''));
+  return uniq(tokens).filter((token) => token.length > 1 || /\d/.test(token));
 }
 
 function getCompanyNames(directory: CompanyDirectory): CompanyNames[] {

@@ -76,14 +76,15 @@ export function parseNumber(token: string | undefined): number | undefined {
  */
 export function findNumbers(sentence: Sentence): NumberMention[] {
   const { tokens } = sentence;
-  const digitNumbers = tokens.flatMap((token, start) => {
-    if (!/^\d/.test(token)) return [];
+  const numbers = findWordNumbers(tokens);
+  for (const [start, token] of tokens.entries()) {
+    if (!/^\d/.test(token)) continue;
     const isBound = startsRange(sentence, start) || startsRange(sentence, start - 1);
     const hasBarePoint = BARE_DECIMAL_POINT.test(sentence.separators[start] ?? '') && !token.includes('.');
     const digits = hasBarePoint ? `0.${token}` : token;
-    return [{ start, end: start + 1, value: isBound ? NaN : (parseNumber(digits) ?? NaN) }];
-  });
-  return [...findWordNumbers(tokens), ...digitNumbers].sort((first, second) => first.start - second.start);
+    numbers.push({ start, end: start + 1, value: isBound ? NaN : (parseNumber(digits) ?? NaN) });
+  }
+  return numbers.sort((first, second) => first.start - second.start);
 }
 
 function findWordNumbers(tokens: string[]): NumberMention[] {

@@ -24,11 +24,12 @@ export interface Span {
 
 export const CLAUSE_BREAK = /[:،,؛;؟?!|]|\.\./;
 export const OPENING_QUOTE = /["«“]/;
+// Each lookbehind follows its literal character, so that it is not tried at every position of the text.
 // A period after one or two letters ends an abbreviation (ج.م. or No.), not a sentence.
 const SENTENCE_BOUNDARY =
-  /([\n!?؟;؛•]|\.{2,}|(?<=[\p{L}\p{M}]{3}|\p{L}{4} {1,3}|[\d%٪)"»”] {0,3}|bn|mn|\dm)\.(?=\s(?![a-z]|[AP]M)))/u;
-const ARABIC_COMMA_IN_NUMBER = /(?<=\p{Nd})،(?=\p{Nd})/gu;
-const LINE_BREAK_AFTER_LABEL = /(?<=: ?)\n(?![^\n]*:)/g;
+  /([\n!?؟;؛•]|\.{2,}|\.(?<=(?:[\p{L}\p{M}]{3}|\p{L}{4} {1,3}|[\d%٪)"»”] {0,3}|bn|mn|\dm)\.)(?=\s(?![a-z]|[AP]M)))/u;
+const ARABIC_COMMA_IN_NUMBER = /،(?<=\p{Nd}،)(?=\p{Nd})/gu;
+const LINE_BREAK_AFTER_LABEL = /\n(?<=: ?\n)(?![^\n]*:)/g;
 const SOURCE_TOKEN = /\p{Nd}+(?:[.,٫٬]\p{Nd}+)*|[\p{L}\p{M}\p{Cf}]+/gu;
 
 /** Splits `text` into sentences. A `label: value` line is one sentence, also with its value on the next line. */

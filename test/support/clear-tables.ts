@@ -1,4 +1,5 @@
 import { runEventTransaction } from '@egx/server/events/write-lock';
+import { lockSearchIndex } from '@egx/server/search/indexing';
 import { sql } from 'kysely';
 
 /**
@@ -16,7 +17,8 @@ export async function clearTables(db, tableNames) {
   `.execute(db);
   const deletions = rows.map(({ name }) => sql.raw(`deleted_${name} as (delete from ${name})`));
   // One statement, so that foreign keys are checked after all deletions.
-  await runEventTransaction(db, (transaction) =>
-    sql`with ${sql.join(deletions)} select`.execute(transaction),
-  );
+  await runEventTransaction(db, async (transaction) => {
+    await lockSearchIndex(transaction);
+    await sql`with ${sql.join(deletions)} select`.execute(transaction);
+  });
 }

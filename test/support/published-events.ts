@@ -27,19 +27,17 @@ export function insertPublishedEvents(server, descriptions) {
     const events = await transaction.insertInto('events').values(rows).returningAll().execute();
     const changes = events.map((current) => ({ previous: { status: 'pending' }, current }));
     await updateFeedEntries(transaction, changes);
-    await updateSearchIndex(transaction, events);
+    await updateSearchIndex(
+      transaction,
+      events.map(({ id }) => id),
+    );
     return events;
   });
 }
 
 export function updatePublishedEvent(server, previous, columns) {
   return runEventTransaction(server.db, async (transaction) => {
-    const current = await transaction
-      .updateTable('events')
-      .set(columns)
-      .where('id', '=', previous.id)
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    await updateSearchIndex(transaction, [current]);
+    await transaction.updateTable('events').set(columns).where('id', '=', previous.id).execute();
+    await updateSearchIndex(transaction, [previous.id]);
   });
 }

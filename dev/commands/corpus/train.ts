@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { collectEvidence, type Evidence } from '@egx/server/events/joining/evidence';
 import { createFingerprint, hasSharedTopic, type Fingerprint } from '@egx/server/events/joining/fingerprint';
-import { listLookupKeys } from '@egx/server/events/joining/indexed-item';
+import { listIndexKeys } from '@egx/server/events/joining/indexed-item';
 import { isVetoed } from '@egx/server/events/joining/vetoes';
 import { loadBundledCompanies } from '@egx/server/market/bundled-companies';
 import { createCompanyDirectory } from '@egx/server/model/company';
@@ -29,7 +29,7 @@ interface LabelledPair {
 /** Excludes the pairs that a veto, typed facts or a series decide. */
 function dependsOnWording(first: Fingerprint, second: Fingerprint): boolean {
   return (
-    intersection(listLookupKeys(first), listLookupKeys(second)).length > 0 &&
+    intersection(listIndexKeys(first), listIndexKeys(second)).length > 0 &&
     !isVetoed(first, second) &&
     !hasSharedTopic(first, second, ['results', 'dividend', 'capital', 'halt', 'assembly', 'rate', 'debt']) &&
     ![first, second].every(({ series }) => series?.kind === 'wrap' || series?.kind === 'release')
@@ -41,9 +41,9 @@ async function listLabelledPairs(set: CorpusSet): Promise<LabelledPair[]> {
   const items = (await readLabelledLines(set))
     .map(({ item, eventKey }) => ({
       eventKey,
-      fingerprint: createFingerprint({ ...item, reading: readItem(item, directory) }, directory),
+      fingerprint: createFingerprint(item, readItem(item, directory), directory),
     }))
-    .filter(({ fingerprint }) => listLookupKeys(fingerprint).length > 0);
+    .filter(({ fingerprint }) => listIndexKeys(fingerprint).length > 0);
   return items.flatMap((item, index) =>
     items.slice(0, index).flatMap((other) => {
       if (!dependsOnWording(item.fingerprint, other.fingerprint)) return [];

@@ -3,7 +3,6 @@ import { isWithinDays, type Fingerprint } from './fingerprint';
 import { getLookupWindowDays, listLookupKeys, type IndexedItem } from './indexed-item';
 import type { KnownItems } from './known-items';
 import type { CandidateEvent, Report } from './placement';
-import { isAnswer } from './vetoes';
 
 /** Returns the versions of the report of `items` as they were last placed. A new report has none. */
 export function listKnownVersions(items: IndexedItem[], knownItems: KnownItems): IndexedItem[] {
@@ -32,7 +31,7 @@ export function listCandidateEvents(
   isComparable: (item: IndexedItem) => boolean = () => true,
 ): CandidateEvent[] {
   const neighbours = knownItems
-    .listByLookupKeys(report.versions.flatMap(listLookupKeys))
+    .listByIndexKeys(report.versions.flatMap(listLookupKeys))
     .filter((other) => report.versions.some((version) => isNeighbour(version, other.fingerprint)));
   const eventIds = [report, ...neighbours].map(({ eventId }) => eventId).filter((id) => id !== null);
   const members = knownItems.listByEventIds(eventIds);
@@ -47,11 +46,5 @@ export function listCandidateEvents(
 }
 
 function isNeighbour(version: Fingerprint, other: Fingerprint): boolean {
-  // A third of all filings are bond notices, under one lookup key. One of another day is another event.
-  if (version.day !== other.day && isBondNotice(version) && isBondNotice(other)) return false;
   return isWithinDays(version, other, getLookupWindowDays(version));
-}
-
-function isBondNotice(item: Fingerprint): boolean {
-  return item.isOfficial && item.reading.topic === 'debt' && !isAnswer(item);
 }

@@ -57,12 +57,14 @@ export interface Fingerprint {
 export type PairRule = (first: Fingerprint, second: Fingerprint) => boolean;
 
 export function createFingerprint(
-  item: SourceItem & { reading: Reading },
+  item: SourceItem,
+  reading: Reading,
   directory: CompanyDirectory,
 ): Fingerprint {
-  const { reading } = item;
   const isOfficial = isOfficialItem(item);
-  const excerpt = { ...item, body: (isOfficial ? item.body : getLead(item)).slice(0, MAX_LEAD_LENGTH) };
+  const lead = (isOfficial ? item.body : getLead(item)).slice(0, MAX_LEAD_LENGTH);
+  // `parseFiling` caches by the item's identity, and most filings are short.
+  const excerpt = lead === item.body ? item : { ...item, body: lead };
   const {
     title,
     body,

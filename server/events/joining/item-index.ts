@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Transaction } from '../../platform/db/database';
 import { READER_VERSION } from '../../reading/version';
-import { getLookupWindowDays, listLookupKeys, type IndexedItem } from './indexed-item';
+import { getLookupWindowDays, listIndexKeys, listLookupKeys, type IndexedItem } from './indexed-item';
 
 /** Bounds the work for one item when a source floods a key. A busy week has a few hundred. */
 const MAX_CANDIDATE_COUNT = 500;
@@ -61,7 +61,7 @@ export async function saveItems(
     reader_version: readerVersion,
     event_id: eventId,
     fingerprint,
-    keys: listLookupKeys(fingerprint),
+    keys: listIndexKeys(fingerprint),
     time: new Date(fingerprint.publishedAtMs),
   }));
   // A key that an edit made obsolete stays: it only loads an item that is then no candidate.

@@ -1,4 +1,4 @@
-import { listLookupKeys, type IndexedItem } from './indexed-item';
+import { listIndexKeys, type IndexedItem } from './indexed-item';
 
 /** The items that a batch is compared with. Every list is in the order in which its items were first saved. */
 export interface KnownItems {
@@ -6,7 +6,7 @@ export interface KnownItems {
   saveItem(item: IndexedItem): void;
   listBySourceId(sourceId: string): IndexedItem[];
   listByEventIds(eventIds: string[]): IndexedItem[];
-  listByLookupKeys(lookupKeys: string[]): IndexedItem[];
+  listByIndexKeys(indexKeys: string[]): IndexedItem[];
 }
 
 interface Entry {
@@ -25,13 +25,13 @@ export function createKnownItems(initialItems: IndexedItem[]): KnownItems {
   const entriesById = new Map<string, Entry>();
   const sourceIndex = createIndex(({ sourceId }) => [sourceId]);
   const eventIndex = createIndex(({ eventId }) => (eventId ? [eventId] : []));
-  const lookupIndex = createIndex(({ fingerprint }) => listLookupKeys(fingerprint));
+  const keyIndex = createIndex(({ fingerprint }) => listIndexKeys(fingerprint));
 
   function saveItem(item: IndexedItem): void {
     const previousEntry = entriesById.get(item.id);
     const entry = { position: previousEntry?.position ?? entriesById.size, item };
     entriesById.set(item.id, entry);
-    for (const index of [sourceIndex, eventIndex, lookupIndex]) {
+    for (const index of [sourceIndex, eventIndex, keyIndex]) {
       if (previousEntry) index.removeEntry(previousEntry);
       index.addEntry(entry);
     }
@@ -42,7 +42,7 @@ export function createKnownItems(initialItems: IndexedItem[]): KnownItems {
     saveItem,
     listBySourceId: (sourceId) => sourceIndex.listItems([sourceId]),
     listByEventIds: eventIndex.listItems,
-    listByLookupKeys: lookupIndex.listItems,
+    listByIndexKeys: keyIndex.listItems,
   };
 }
 

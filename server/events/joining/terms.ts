@@ -1,6 +1,7 @@
 import { tokenizeText } from '@egx/rules/folding';
 import { detectLanguage } from '@egx/rules/language';
 import { compileVocabulary } from '@egx/rules/phrases';
+import { memoizeByWord } from '@egx/rules/word-cache';
 import { uniq } from 'es-toolkit';
 import type { Company } from '../../model/company';
 import {
@@ -23,21 +24,21 @@ const QUOTATION = /[«"“”]([^«»"“”]{2,60})[»"“”]/g;
 
 const LATIN_WORDS = /[a-z]+(?: [a-z]+)*/gi;
 
+/** A light stemmer: a stem need not be a word, only the same for the inflections of one word. */
+const stemWord = memoizeByWord((word) =>
+  word
+    .replace(ARABIC_ARTICLE, '')
+    .replace(ARABIC_SUFFIX, '')
+    .replace(ARABIC_PARTICLES, '')
+    .replace(ENGLISH_SUFFIX, ''),
+);
+
 const conceptMatcher = compileVocabulary(CONCEPTS);
 const stopStems = new Set(tokenizeText(STOP_WORDS).map(stemWord));
 const rareTerms = new Set(RARE_CONCEPTS.map(toConceptTerm));
 const nameTerms = new Set(NAME_CONCEPTS.map(toConceptTerm));
 const matterTerms = new Set(MATTER_CONCEPTS.map(toConceptTerm));
 const broadTerms = new Set([...MATTER_CONCEPTS, ...BROAD_CONCEPTS].map(toConceptTerm));
-
-/** A light stemmer: a stem need not be a word, only the same for the inflections of one word. */
-function stemWord(word: string): string {
-  return word
-    .replace(ARABIC_ARTICLE, '')
-    .replace(ARABIC_SUFFIX, '')
-    .replace(ARABIC_PARTICLES, '')
-    .replace(ENGLISH_SUFFIX, '');
-}
 
 export function toConceptTerm(concept: Concept): string {
   return `#${concept}`;

@@ -1,7 +1,7 @@
 import { containsAdvice } from '@egx/rules/advice';
 import { tokenizeText } from '@egx/rules/folding';
 import type { Language, Localized } from '@egx/rules/language';
-import { sanitizeLine, truncateText } from '@egx/rules/sanitize';
+import { truncateText } from '@egx/rules/sanitize';
 import { sortBy } from 'es-toolkit';
 import type { EventSubject, StoredItem } from '../../model/event';
 import { getLead } from '../../model/lead';
@@ -59,7 +59,10 @@ function quotePressHeadline({ items, standing }: EventSubject, language: Languag
 }
 
 function removeSecurityCodes(text: string): string {
-  return sanitizeLine(text.replace(PARENTHESIZED_TEXT, (match) => match.replace(SECURITY_CODES, ' ')));
+  return text
+    .replace(PARENTHESIZED_TEXT, (match) => match.replace(SECURITY_CODES, ' '))
+    .replace(/ {2,}/g, ' ')
+    .trim();
 }
 
 function extractFilingContent(item: StoredItem): string {

@@ -60,7 +60,8 @@ function findArabicOwnerName(sentence: AnnotatedSentence, index: number): Term[]
 function findEnglishOwnerName(sentence: AnnotatedSentence, index: number): Term[] {
   const { terms, tokens } = sentence;
   const isOwnedNoun = isTermOf(terms[index], OWNED_NOUNS) && tokens[terms[index]?.end ?? 0] === 'of';
-  if (!isOwnedNoun && index > 0) return [];
+  const isSubject = index === 0 && terms.some((term) => isTermOf(term, DECISION_VERBS));
+  if (!isOwnedNoun && !isSubject) return [];
   const start = isOwnedNoun ? index + 1 : 0;
   const name = takeWhile(listNameWords(sentence, start), (word) => isCapitalized(sentence, word));
   const [next, afterNext] = terms.slice(start + name.length);
@@ -72,6 +73,7 @@ function findEnglishOwnerName(sentence: AnnotatedSentence, index: number): Term[
 
 function listNameWords(sentence: AnnotatedSentence, index: number): Term[] {
   const words = takeWhile(sentence.terms.slice(index), ({ concept }) => concept === 'word');
+  if (words.length === 0) return [];
   const start = sentence.terms[index - 1]?.start ?? 0;
   const [from, to] = locateSpan(sentence, { start, end: (words.at(-1)?.end ?? start) + 1 });
   return BLANKED_NAME.test(sentence.text.slice(from - sentence.offset, to - sentence.offset)) ? [] : words;
