@@ -19,6 +19,8 @@ interface CardListProps<Item> {
   getType?: (item: Item) => string;
   /** A new function re-renders all visible items, so keep its identity stable. */
   renderItem: (item: Item) => ReactNode;
+  /** Reuses a cell's views for another item of its type. An item with state then needs a `key`. */
+  recyclesItems?: boolean;
   /** Sizes the pool of cells, so estimate low. */
   estimatedItemHeight: number;
   header?: ReactElement;
@@ -37,6 +39,7 @@ export function CardList<Item>({
   getKey,
   getType,
   renderItem,
+  recyclesItems = false,
   estimatedItemHeight,
   header,
   footer,
@@ -61,7 +64,7 @@ export function CardList<Item>({
         keyExtractor={getKey}
         getItemType={getType}
         renderItem={renderCell}
-        recycleItems={false}
+        recycleItems={recyclesItems}
         estimatedItemSize={estimatedItemHeight}
         ListHeaderComponent={header}
         ListFooterComponent={footer}

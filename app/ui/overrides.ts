@@ -1,5 +1,5 @@
 import { createContext, type ComponentType } from 'react';
-import type { ColorSchemeName, ScrollViewProps, TextStyle } from 'react-native';
+import type { ColorSchemeName, ScrollViewProps } from 'react-native';
 import type { Direction } from '../i18n/language';
 import type { DateTimeInputProps } from './date-time-input';
 import type { DirectionViewProps } from './direction-view';
@@ -8,7 +8,7 @@ import type { DirectionViewProps } from './direction-view';
 export interface UiOverrides {
   DateTimeInput?: ComponentType<DateTimeInputProps>;
   DirectionView?: ComponentType<DirectionViewProps>;
-  getTextAlign?: (edge: 'start' | 'end', layoutDirection: Direction) => TextStyle['textAlign'];
+  getTextAlign?: (edge: 'start' | 'end', layoutDirection: Direction) => 'left' | 'right';
   setColorScheme?: (scheme: ColorSchemeName) => void;
   useNativeDriver?: boolean;
   listKeyboardProps?: Pick<ScrollViewProps, 'keyboardDismissMode' | 'keyboardShouldPersistTaps'>;

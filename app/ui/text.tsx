@@ -1,15 +1,11 @@
 import type { Language } from '@egx/rules/language';
+import { mapValues } from 'es-toolkit';
 import { use, type ReactNode } from 'react';
-import {
-  Text as NativeText,
-  Platform,
-  type TextProps as NativeTextProps,
-  type TextStyle,
-} from 'react-native';
+import { Text as NativeText, Platform, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { DIRECTIONS, useLanguage } from '../i18n/language';
 import { getFontScale } from './font-scale';
 import { UiOverridesContext } from './overrides';
-import { MAX_FONT_SCALE, TYPOGRAPHY, useColors, type ColorName } from './theme';
+import { createThemedStyles, MAX_FONT_SCALE, TYPOGRAPHY, type ColorName } from './theme';
 
 const RIGHT_TO_LEFT_MARK = '\u200f';
 
@@ -43,17 +39,11 @@ export function Text({
   children,
   ...props
 }: TextProps): ReactNode {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   const { getTextAlign = getNativeTextAlign } = use(UiOverridesContext);
   const interfaceLanguage = useLanguage();
   const contentLanguage = language ?? interfaceLanguage;
-  const textStyle: TextStyle = {
-    // Without it, text in a row overflows instead of wrapping.
-    flexShrink: 1,
-    color: colors[color],
-    textAlign: align === 'center' ? align : getTextAlign(align, DIRECTIONS[interfaceLanguage]),
-    writingDirection: DIRECTIONS[contentLanguage],
-  };
+  const textAlign = align === 'center' ? align : getTextAlign(align, DIRECTIONS[interfaceLanguage]);
   return (
     <NativeText
       lang={language}
@@ -61,7 +51,14 @@ export function Text({
       maxFontSizeMultiplier={maxFontSizeMultiplier}
       // Larger text gets more lines, so that it is not truncated earlier.
       numberOfLines={numberOfLines && Math.round(numberOfLines * getFontScale(maxFontSizeMultiplier))}
-      style={[TYPOGRAPHY[variant], textStyle, style]}
+      style={[
+        styles.text,
+        styles[variant],
+        colorStyles[color],
+        styles[textAlign],
+        styles[DIRECTIONS[contentLanguage]],
+        style,
+      ]}
       {...props}
     >
       {needsDirectionMark(children, contentLanguage) && RIGHT_TO_LEFT_MARK}
@@ -71,7 +68,7 @@ export function Text({
 }
 
 /** iOS and Android swap `left` and `right` in a right-to-left layout. */
-function getNativeTextAlign(edge: 'start' | 'end'): TextStyle['textAlign'] {
+function getNativeTextAlign(edge: 'start' | 'end'): 'left' | 'right' {
   return edge === 'start' ? 'left' : 'right';
 }
 
@@ -80,3 +77,16 @@ function needsDirectionMark(content: ReactNode, language: Language): boolean {
   if (Platform.OS !== 'android' || language !== 'ar' || typeof content !== 'string') return false;
   return /^[^a-zء-ي]*[a-z]/i.test(content) && /[ء-ي]/.test(content);
 }
+
+const useColorStyles = createThemedStyles((colors) => mapValues(colors, (color) => ({ color })));
+
+const styles = StyleSheet.create({
+  ...TYPOGRAPHY,
+  // Without it, text in a row overflows instead of wrapping.
+  text: { flexShrink: 1 },
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  ltr: { writingDirection: 'ltr' },
+  rtl: { writingDirection: 'rtl' },
+});

@@ -1,6 +1,6 @@
 import { EXPLAINED_IMPORTANCE, HIGH_IMPORTANCE, MAX_IMPORTANCE } from '@egx/rules/events';
 import { useLingui } from '@lingui/react/macro';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getFontScale } from '../../ui/font-scale';
 import { Text } from '../../ui/text';
@@ -10,7 +10,11 @@ const SIZE = 24;
 /** Keeps the badge inside a chart marker's button. */
 const MAX_WIDTH_SCALE = 1.65;
 
-export function ImportanceBadge({ importance }: { importance: number }): ReactNode {
+export const ImportanceBadge = memo(function ImportanceBadge({
+  importance,
+}: {
+  importance: number;
+}): ReactNode {
   const { t } = useLingui();
   const colors = useColors();
   const { background, foreground } = getBadgeColors(importance);
@@ -29,7 +33,7 @@ export function ImportanceBadge({ importance }: { importance: number }): ReactNo
       </Text>
     </View>
   );
-}
+});
 
 function getBadgeColors(importance: number): { background: ColorName; foreground: ColorName } {
   if (importance === MAX_IMPORTANCE) return { background: 'critical', foreground: 'onCritical' };

@@ -165,6 +165,7 @@ export function FeedList({ criteria }: { criteria: FeedCriteria }): ReactNode {
           getKey={getFeedRowKey}
           getType={getFeedRowType}
           renderItem={renderFeedRow}
+          recyclesItems
           estimatedItemHeight={110}
           header={HEADER}
           footer={renderFooter()}

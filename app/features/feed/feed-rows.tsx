@@ -75,6 +75,7 @@ export function renderFeedRow(row: FeedRow): ReactNode {
     case 'results':
       return (
         <ResultsTable
+          key={row.id}
           day={row.day}
           listedEvents={row.events}
           highlightedIds={row.highlightedIds}
@@ -82,6 +83,6 @@ export function renderFeedRow(row: FeedRow): ReactNode {
         />
       );
     case 'ad':
-      return <FeedAd slot={row.slot} />;
+      return <FeedAd key={row.slot.key} slot={row.slot} />;
   }
 }

@@ -7,6 +7,7 @@ import { Icon, type IconSource } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { createThemedStyles, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useWatchlistPreload } from './use-watchlist-preload';
 
 const MAX_LABEL_FONT_SCALE = 1.25;
 
@@ -27,6 +28,7 @@ export function TabBar({
   const { t } = useLingui();
   const styles = useStyles();
   const selectedRouteName = state.routes[state.index]?.name;
+  useWatchlistPreload(navigation);
 
   function selectTab(routeName: string): void {
     const target = state.routes.find((route) => route.name === routeName)?.key;

@@ -1,17 +1,15 @@
 import type { WatchItem } from '@egx/rules/watchlist';
 import { useLingui } from '@lingui/react/macro';
-import { keyBy, maxBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit';
 import { useScrollToTop } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
 import { useQuery } from 'urql';
 import { useIsScreenVisible } from '../../api/polling';
 import { QueryFallback } from '../../api/query-fallback';
 import { usePolledQuery } from '../../api/use-polled-query';
-import { UpcomingDates } from '../../components/calendar/upcoming-dates';
 import { useSavedCompanies } from '../../components/company/companies-query';
 import { PriceStatus } from '../../components/company/trading-state';
 import {
@@ -26,7 +24,6 @@ import {
 } from '../../components/watchlist/watchlist-query';
 import { useIsOffline } from '../../device/connectivity';
 import { useSavedData } from '../../stores/saved-result';
-import { moveWatchItem } from '../../stores/watchlist-store';
 import { Callout } from '../../ui/callout';
 import { RefreshControl } from '../../ui/refresh-control';
 import { SectionPlaceholder } from '../../ui/section-placeholder';
@@ -34,12 +31,11 @@ import { Tabs } from '../../ui/tabs';
 import { SPACING } from '../../ui/theme';
 import { DividendsTab } from './dividends-tab';
 import { HoldingsCard } from './holdings-card';
+import { PricesTab } from './prices-tab';
 import { ResultsTab } from './results-tab';
 import { ShareCountOffer } from './share-count-offer';
 import { useMountedRowCount } from './use-mounted-row-count';
-import { WatchlistRow } from './watchlist-row';
 
-const LONG_PRESS_MS = 350;
 const SCROLL_THROTTLE_MS = 100;
 
 export function WatchlistBody({
@@ -89,47 +85,10 @@ export function WatchlistBody({
     );
 
   const stocks = data?.watchedStocks ?? [];
-  const stocksById = keyBy(stocks, (stock) => stock.id);
   const newestQuoteTime = maxBy(
     stocks.flatMap(({ company }) => company.quote?.asOf ?? []),
     Date.parse,
   );
-
-  function renderPrices(): ReactNode {
-    return (
-      <>
-        <Sortable.Grid
-          data={items.slice(0, mountedRowCount)}
-          keyExtractor={getItemKey}
-          renderItem={({ item, index }) => (
-            <WatchlistRow
-              item={item}
-              stock={stocksById[item.companyId]}
-              index={index}
-              rowCount={items.length}
-              newestQuoteTime={newestQuoteTime}
-              isEditing={isEditing}
-            />
-          )}
-          onDragEnd={({ key, toIndex }) => moveWatchItem(key, toIndex)}
-          customHandle
-          hapticsEnabled
-          dragActivationDelay={isEditing ? 0 : LONG_PRESS_MS}
-          scrollableRef={scrollRef}
-          rowGap={SPACING.sm}
-          overDrag="vertical"
-          enableActiveItemSnap={false}
-          activeItemScale={1.03}
-        />
-        {mountedRowCount >= items.length && (
-          <UpcomingDates
-            heading={t`Coming up for your stocks`}
-            companyIds={items.map(({ companyId }) => companyId)}
-          />
-        )}
-      </>
-    );
-  }
 
   function renderHistoryTab(): ReactNode {
     if (!summaries && summariesResult.fetching) return <SectionPlaceholder />;
@@ -176,13 +135,20 @@ export function WatchlistBody({
           text={t`Prices could not be updated. Pull down to try again.`}
         />
       )}
-      {tab === 'prices' ? renderPrices() : renderHistoryTab()}
+      {tab === 'prices' ? (
+        <PricesTab
+          items={items}
+          stocks={stocks}
+          newestQuoteTime={newestQuoteTime}
+          rowCount={mountedRowCount}
+          isEditing={isEditing}
+          scrollRef={scrollRef}
+        />
+      ) : (
+        renderHistoryTab()
+      )}
     </Animated.ScrollView>
   );
-}
-
-function getItemKey(item: WatchItem): string {
-  return item.companyId;
 }
 
 const styles = StyleSheet.create({

@@ -1,8 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
+import { useIsFocused } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { EmptyWatchlist } from '../../components/watchlist/empty-watchlist';
 import { openStockPicker } from '../../navigation/open-stock-picker';
 import { useWatchItems } from '../../stores/watchlist-store';
@@ -17,6 +18,9 @@ export function WatchlistScreen(): ReactNode {
   const [isEditing, setIsEditing] = useState(false);
   const isEmpty = items.length === 0;
   if (isEmpty && isEditing) setIsEditing(false);
+  // A preloaded screen renders its rows in the background, so that the visible one stays responsive.
+  const isFocused = useIsFocused();
+  const showsBody = useDeferredValue(true, isFocused) || isFocused;
 
   return (
     <Screen>
@@ -36,7 +40,7 @@ export function WatchlistScreen(): ReactNode {
           message={t`Add the stocks that you own or follow, to see their prices and what happened to them.`}
         />
       ) : (
-        <WatchlistBody items={items} isEditing={isEditing} />
+        showsBody && <WatchlistBody items={items} isEditing={isEditing} />
       )}
     </Screen>
   );
