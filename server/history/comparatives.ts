@@ -2,7 +2,7 @@ import { getMonthEnd, MONTHS_PER_YEAR } from '@egx/rules/months';
 import { groupBy } from 'es-toolkit';
 import type { Statement } from '../model/history';
 import { getFiscalYearKey, getPeriodKey, indexByPeriod } from './period-key';
-import { isSameFigure } from './units';
+import { isWithinRoundingTolerance } from './units';
 
 /** A dropped or doubled digit changes a figure by a factor of about ten, which is 1 on this logarithmic scale. */
 const DIGIT_ERROR_TOLERANCE = 0.1;
@@ -19,7 +19,7 @@ export function applyComparatives(statements: Statement[]): Statement[] {
   const statementsByEnd = groupBy(statements, getEndKey);
   const isContradicted = (comparative: Statement): boolean =>
     statementsByEnd[getEndKey(comparative)]?.every(
-      ({ netProfit }) => !isSameFigure(netProfit, comparative.netProfit),
+      ({ netProfit }) => !isWithinRoundingTolerance(netProfit, comparative.netProfit),
     ) ?? false;
 
   return [
@@ -48,6 +48,7 @@ function isMistyped({ netProfit }: Statement, comparative: Statement | undefined
   if (!comparative) return false;
   const digitDifference = Math.abs(Math.log10(comparative.netProfit / netProfit));
   return (
-    isSameFigure(netProfit, -comparative.netProfit) || Math.abs(digitDifference - 1) < DIGIT_ERROR_TOLERANCE
+    isWithinRoundingTolerance(netProfit, -comparative.netProfit) ||
+    Math.abs(digitDifference - 1) < DIGIT_ERROR_TOLERANCE
   );
 }

@@ -1,5 +1,6 @@
 import { countDaysBetween, type IsoDate } from '@egx/rules/market-time';
 import { sortBy } from 'es-toolkit';
+import { findUnreadCorrection } from '../events/matters/action-view';
 import type { Dividend, HistoryMatter, ShareChange } from '../model/history';
 import { isPaymentPostponed } from '../model/matter';
 import { getFiledTerms, isDeclared, listDeclarations, type FiledTerms } from './declarations';
@@ -47,6 +48,8 @@ function toDividend(matter: FiledTerms, pastChanges: ShareChange[]): Dividend | 
     cutOffDate,
     exDate,
     date,
+    hasWithdrawnTerms:
+      findUnreadCorrection(matter.statements.filter(({ isOfficial }) => isOfficial)) !== undefined,
     instalments: instalments.map(({ paymentDate, ...instalment }) => ({
       perShare: instalment.perShare,
       adjustedPerShare: instalment.perShare / computeFactor(instalment.cutOffDate ?? date),

@@ -8,16 +8,17 @@ export interface Payment extends Instalment, Pick<Dividend, 'eventId' | 'currenc
   isProposed: boolean;
 }
 
-/** Lists the instalments that were paid in the year to `today`, or are still declared or proposed. */
+/** Lists the instalments that were paid in the year to `today`, or are declared or proposed on terms that still hold. */
 export function listRecentPayments(
   { dividends, proposedDividend }: CompanyHistory,
   today: IsoDate,
 ): Payment[] {
   const yearAgo = addDays(today, -RECENT_DAY_COUNT);
   return compact([...dividends, proposedDividend]).flatMap((dividend) => {
-    const { eventId, currency, date, instalments } = dividend;
+    const { eventId, currency, date, instalments, hasWithdrawnTerms } = dividend;
     return instalments
       .filter(({ paymentDate }) => (paymentDate ?? date) > yearAgo)
+      .filter(({ paymentDate }) => !hasWithdrawnTerms || (paymentDate !== null && paymentDate < today))
       .map((instalment) => ({
         ...instalment,
         eventId,

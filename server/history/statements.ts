@@ -7,7 +7,7 @@ import type { HistoryMatter, Statement } from '../model/history';
 import type { AppliedStatement as Filing } from '../model/matter';
 import { applyComparatives } from './comparatives';
 import { getPeriodKey, indexByPeriod } from './period-key';
-import { isSameFigure, repairUnits, UNIT_FACTORS } from './units';
+import { isWithinRoundingTolerance, repairUnits, UNIT_FACTORS } from './units';
 
 /** Filings write 30 March for the end of March. */
 const MAX_DAYS_BEFORE_MONTH_END = 3;
@@ -96,7 +96,7 @@ function repairQuarterOnlyStatements(statements: Statement[]): Statement[] {
     const lastYearPrevious = lastYear && findPrevious(lastYear);
     if (!priorNetProfit || !lastYear || !lastYearPrevious) return statement;
     const findUnit = (figure: number): number | undefined =>
-      [1, ...UNIT_FACTORS].find((factor) => isSameFigure(figure, priorNetProfit * factor));
+      [1, ...UNIT_FACTORS].find((factor) => isWithinRoundingTolerance(figure, priorNetProfit * factor));
     const unit = findUnit(lastYear.netProfit - lastYearPrevious.netProfit);
     if (!unit || findUnit(lastYear.netProfit)) return statement;
 

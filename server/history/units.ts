@@ -12,7 +12,7 @@ const IMPLAUSIBLE_RATIO = 300;
 /** Allows for rounding to thousands or to a tenth of a million. */
 const ROUNDING_TOLERANCE = 0.005;
 
-export function isSameFigure(first: number, second: number): boolean {
+export function isWithinRoundingTolerance(first: number, second: number): boolean {
   return Math.abs(first - second) <= ROUNDING_TOLERANCE * Math.abs(first);
 }
 
@@ -41,7 +41,9 @@ export function repairUnits(statements: Statement[]): Statement[] {
       ),
     ].filter((ratio) => Number.isFinite(ratio) && ratio !== 0);
 
-    const factor = UNIT_FACTORS.find((unit) => ratios.some((ratio) => isSameFigure(unit, ratio)));
+    const factor = UNIT_FACTORS.find((unit) =>
+      ratios.some((ratio) => isWithinRoundingTolerance(unit, ratio)),
+    );
     // The unit can be missing from only one of a filing's two lines.
     const rescaled = factor === undefined ? null : rescaleStatement(statement, factor);
     if (rescaled && !isOutlier(rescaled, SUSPECT_RATIO)) return rescaled;

@@ -58,6 +58,8 @@ export interface Dividend extends Provenance, PerShareAmount {
   exDate: IsoDate | null;
   /** The day that places it in a year: its cut-off, or else its payment or its filing. */
   date: IsoDate;
+  /** A later filing corrected these terms, and its own could not be read. */
+  hasWithdrawnTerms: boolean;
   /** At least one. */
   instalments: Instalment[];
 }

@@ -46,6 +46,7 @@ const DividendFragment = graphql(`
     adjustedPerShare
     currency
     eventId
+    hasWithdrawnTerms
     instalments {
       perShare
       paymentDate

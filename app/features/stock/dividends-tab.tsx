@@ -63,6 +63,7 @@ function DividendRow({ dividend, isProposed }: { dividend: Dividend; isProposed:
       icon={Banknote}
       title={t`${total} a share`}
       subtitle={compact([
+        dividend.hasWithdrawnTerms && t`A later correction may have changed these terms`,
         isProposed && t`Not declared yet`,
         cutOff && t`Cut-off on ${cutOff}`,
         ...payments,

@@ -21,6 +21,9 @@ export const DividendType = builder.objectRef<Dividend>('Dividend').implement({
     perShare: t.exposeFloat('perShare', { description: 'As filed, for all instalments together.' }),
     adjustedPerShare: t.exposeFloat('adjustedPerShare', ADJUSTED_AMOUNT),
     currency: t.exposeString('currency'),
+    hasWithdrawnTerms: t.exposeBoolean('hasWithdrawnTerms', {
+      description: 'A later filing corrected these terms, and its own could not be read.',
+    }),
     instalments: t.expose('instalments', {
       type: [InstalmentType],
       description: 'At least one.',

@@ -1,3 +1,4 @@
+import { listRecentPayments } from '@egx/server/history/payments';
 import { getPriceDivisor } from '@egx/server/history/price-adjustments';
 import { describe, expect, test } from 'vitest';
 import { createDatedStatement, deriveFromStatements } from '../../support/history';
@@ -40,6 +41,19 @@ describe('a dividend', () => {
     expect(deriveFromStatements([DECLARATION, correction]).dividends).toMatchObject([
       { perShare: 0.35, eventId: correction.eventId },
     ]);
+  });
+
+  describe('after a correction without readable terms', () => {
+    const correction = createDatedStatement('2026-04-02', 'dividend', 'correction', {});
+    const history = deriveFromStatements([DECLARATION, correction]);
+
+    test('is marked', () => {
+      expect(history.dividends).toMatchObject([{ perShare: 3.5, hasWithdrawnTerms: true }]);
+    });
+
+    test('is no coming payment', () => {
+      expect(listRecentPayments(history, '2026-04-10')).toEqual([]);
+    });
   });
 
   test('does not count after its cancellation', () => {
