@@ -396,6 +396,9 @@ type Dividend {
   eventId: ID!
   exDate: Date
 
+  """A later filing corrected these terms, and its own could not be read."""
+  hasWithdrawnTerms: Boolean!
+
   """At least one."""
   instalments: [Instalment!]!
 
@@ -511,7 +514,7 @@ type Event {
   otherActions: [EventAction!]!
 
   """
-  Best first. In the other language if the attachments have none in `lang`.
+  Best first. In the other language if the attachments have none in `lang`. Empty while figures are withheld.
   """
   passages(lang: Language! = ar): [Passage!]!
 

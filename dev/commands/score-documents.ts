@@ -4,7 +4,10 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { parseStartTime } from '@egx/server/admin/period-options';
 import { MAX_SCANNED_PAGES_PER_DOCUMENT } from '@egx/server/documents/limits';
+import { loadBundledCompanies } from '@egx/server/market/bundled-companies';
+import { normalizeSymbol } from '@egx/server/model/company';
 import { createDocumentReader } from '@egx/server/reading/documents/worker-pool';
+import { listIssuerNames } from '@egx/server/reading/filings/other-companies';
 import { Command } from 'commander';
 import { runCommand } from '../tooling/command';
 import { CommandError } from '../tooling/errors';
@@ -33,11 +36,15 @@ await runCommand(async ({ addCleanup }) => {
       .trim()
       .split('\n')
       .map(async (line) => {
-        const { file, date } = JSON.parse(line) as { file: string; date: string };
+        const { file, symbol, date } = JSON.parse(line) as { file: string; symbol: string; date: string };
+        const issuers = loadBundledCompanies().filter(
+          (company) => company.symbol === normalizeSymbol(symbol),
+        );
         const context = {
           publishedAt: parseStartTime(date),
           titles: [],
           filingText: '',
+          issuerNames: listIssuerNames(issuers),
           maxScannedPages: MAX_SCANNED_PAGES_PER_DOCUMENT,
         };
         const { passages, findings } = await reader.readDocument(

@@ -2,10 +2,12 @@ import { readFile, stat } from 'node:fs/promises';
 import type { Command } from 'commander';
 import { pick } from 'es-toolkit';
 import { MAX_FILE_BYTES, MAX_SCANNED_PAGES_PER_DOCUMENT } from '../documents/limits';
+import { loadBundledCompanies } from '../market/bundled-companies';
 import { normalizeSymbol } from '../model/company';
 import { enqueuePastDocumentJobs } from '../pipeline/documents/queue';
 import { describeError } from '../platform/errors';
 import { createDocumentReader } from '../reading/documents/worker-pool';
+import { listIssuerNames } from '../reading/filings/other-companies';
 import { loadFeeds } from '../sources/feeds';
 import { AdminError, runWithPipeline, type AdminContext } from './context';
 import { parseEndTime, parseStartTime } from './period-options';
@@ -20,7 +22,11 @@ export function addDocumentCommands(program: Command, context: AdminContext): vo
     .command('read-document')
     .description('print, without a database, the passages and actions that a PDF would be published with')
     .argument('<file>', 'a PDF file')
-    .option('--symbol <symbol>', 'the company that filed it, which the output repeats', normalizeSymbol)
+    .option(
+      '--symbol <symbol>',
+      "the company that filed it, to tell its actions from others'",
+      normalizeSymbol,
+    )
     .option('--date <date>', 'the day of its publication (default: today)', parseStartTime)
     .action((filePath: string, options: ReadOptions) => printDocumentReading(context, filePath, options));
   program
@@ -46,6 +52,7 @@ async function printDocumentReading(
       publishedAt: date,
       titles: [],
       filingText: '',
+      issuerNames: listIssuerNames(loadBundledCompanies().filter((company) => company.symbol === symbol)),
       maxScannedPages: MAX_SCANNED_PAGES_PER_DOCUMENT,
     });
     const quotes = passages.map((passage) => pick(passage, ['page', 'lang', 'text']));

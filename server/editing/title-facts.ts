@@ -15,7 +15,7 @@ export function findRestatedFigures(event: EventRow, text: TextValues): FactValu
     compareTitles(event, event[field] ?? '', text[field] ?? ''),
   );
   const name = Object.keys(arabicValues).find(
-    (key) => key in englishValues && !isSameFigure(arabicValues[key], englishValues[key]),
+    (key) => key in englishValues && !areEqualNumbers(arabicValues[key], englishValues[key]),
   );
   if (name)
     throw new ApiError('INVALID_INPUT', `titleAr and titleEn differ in ${name}`, { field: 'titleEn' });
@@ -29,8 +29,8 @@ function compareTitles(event: EventRow, title: string, editedTitle: string): Fac
     readTitle(event, editedTitle),
     (value, name) =>
       typeof value === 'number' &&
-      isSameFigure(titleValues[name], currentValues[name]) &&
-      !isSameFigure(value, currentValues[name]),
+      areEqualNumbers(titleValues[name], currentValues[name]) &&
+      !areEqualNumbers(value, currentValues[name]),
   );
 }
 
@@ -39,6 +39,6 @@ function readTitle({ reading, rankedAt }: EventRow, title: string): FactValues {
 }
 
 /** Rounding a figure is a change of wording. */
-function isSameFigure(first?: FactValue | null, second?: FactValue | null): boolean {
+function areEqualNumbers(first?: FactValue | null, second?: FactValue | null): boolean {
   return typeof first === 'number' && typeof second === 'number' && isEqualWithinRounding(first, second);
 }

@@ -1,9 +1,17 @@
 import { isEqual } from 'es-toolkit';
 import type { EventOverrides, EventSubject, Flag, StoredItem } from '../model/event';
 import { lacksSize, listActions } from '../model/reading';
+import type { EventRow } from './tables';
 
 export function createFiguresFlag({ reading }: StoredItem): Flag {
   return { reason: 'implausible_figures', evidence: reading.facts };
+}
+
+/** True until an editor confirms the figures. Approving the flag publishes the event without them. */
+export function hasImplausibleFigures({ flags, overrides }: Pick<EventRow, 'flags' | 'overrides'>): boolean {
+  return [...flags, ...(overrides.approvedFlags ?? [])].some(
+    (flag) => flag.reason === 'implausible_figures' && !includesFlag(overrides.confirmedFlags, flag),
+  );
 }
 
 export function createDateFlag({ publisher, sourceId }: StoredItem): Flag {

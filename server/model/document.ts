@@ -80,6 +80,8 @@ export interface DocumentContext {
   titles: string[];
   /** The filing's own text in both languages. */
   filingText: string;
+  /** An action of a company with another name is not read. Empty if the issuer is unknown. */
+  issuerNames: string[];
   maxScannedPages: number;
 }
 

@@ -62,7 +62,7 @@ const SCALES = createPhraseMatcher(
 const COUNTED_NOUNS = compileVocabulary({
   noun: [
     'سهم|سهما|أسهم|حق|طن|متر|وحدة|عميل|مشترك|فدان|برميل|معاملة|دينار|ليرة|يوان',
-    'share|shares|stocks|treasury|rights|tons|tonnes|sqm|units|customers|users|subscribers|transactions',
+    'share|shares|stock|stocks|dinar|dinars|Jordanian-dinars|treasury|rights|tons|tonnes|sqm|units|customers|users|subscribers|transactions',
   ],
 });
 const TRAILING_FRACTIONS = new Map([
@@ -143,10 +143,9 @@ function readAmount(sentence: Sentence, number: NumberMention, units: Units): St
   const scale = findUnitAfter(sentence, units.scales, number);
   const span = { start: number.start, end: scale?.end ?? number.end };
   const value = number.value * (scale?.value ?? 1);
-  // In "2,889 مليار" the comma may be a decimal point. An ellipsis may have replaced the scale.
-  const hasAmbiguousComma =
-    (scale?.value ?? 1) >= 1e9 && /^\d+,\d{3}$/.test(sentence.tokens[number.start] ?? '');
-  if (hasAmbiguousComma || getPunctuation(sentence, span.end) === '...') return undefined;
+  if (scale && isAmbiguousWithScale(sentence, number, scale)) return undefined;
+  // An ellipsis may have replaced the scale.
+  if (getPunctuation(sentence, span.end) === '...') return undefined;
 
   const currency = findAdjacentCurrency(sentence, span, units.currencies);
   if (!currency) {
@@ -159,6 +158,17 @@ function readAmount(sentence: Sentence, number: NumberMention, units: Units): St
   return subunit
     ? { ...fullSpan, value: value / subunit.countPerUnit, currency: subunit.currency, isInSubunits: true }
     : { ...fullSpan, value, currency: currency.value };
+}
+
+/** "54,245,490 million" states its scale twice, and the comma of "66,850 مليون" may be a decimal point. */
+function isAmbiguousWithScale(
+  { tokens }: Sentence,
+  number: NumberMention,
+  scale: PhraseMatch<number>,
+): boolean {
+  if (scale.value < 1e6) return false;
+  const isEnglishMillions = scale.value === 1e6 && isLatinWord(tokens[scale.start]);
+  return number.value >= 1e6 || (!isEnglishMillions && /^\d+,\d{3}$/.test(tokens[number.start] ?? ''));
 }
 
 function findUnitAfter<Unit extends Span>(sentence: Sentence, units: Unit[], span: Span): Unit | undefined {

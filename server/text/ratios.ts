@@ -6,6 +6,8 @@ import { getPunctuation, type Sentence } from './sentences';
 
 /** The most tokens between the new shares and "for each", as in "سهم مجاني تقريبًا لكل". */
 const MAX_RATIO_GAP = 2;
+/** Past this factor, a number counts all new shares, or its comma is a decimal point: "سهم لكل 8,333 سهم". */
+const MAX_RATIO = 1000;
 const ADJECTIVES = 'bonus|free|new|original|existing|old|held|underlying|outstanding|';
 
 const SHARE_WORDS = compileVocabulary(
@@ -37,7 +39,7 @@ export function findShareRatios(sentence: Sentence): NumberMention[] {
     const held = findCueAfter(counts, cue, 1) ?? findCueAfter(numbers, cue, 0);
     if (!issued || !held || [issued, held].some(({ start }) => parseYear(sentence.tokens[start]))) return [];
     const value = issued.value / held.value;
-    return Number.isFinite(value) && value > 0 ? { start: issued.start, end: held.end, value } : [];
+    return value > 1 / MAX_RATIO && value < MAX_RATIO ? { start: issued.start, end: held.end, value } : [];
   });
 }
 

@@ -37,6 +37,7 @@ export const GRAMMAR_PHRASES = {
   reason: ['حيث|بسبب|نتيجة|في-ضوء|بدعم|بفضل', 'as|because|due-to|in-light-of|backed|driven'],
   purpose: ['لتمويل|لدعم|للاستثمار|لسداد|بغرض|بهدف', 'to finance|fund|support|repay', 'for the purpose'],
   negation: ['عدم|لن|لا|لم|ليس|ليست|دون', 'no|not|without|non'],
+  soFar: ['حتى|إلى الآن|تاريخه', 'until-now|till-now|so-far'],
   /** The rest of the sentence may not happen. */
   condition: [
     'في| حالة|حال عدم',

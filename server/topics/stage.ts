@@ -111,9 +111,11 @@ function listStages(sentence: AnnotatedSentence, nouns: readonly Concept[]): Sta
   });
 }
 
+/** What has not happened "so far" is not refused. */
 function isRefused(terms: Term[], index: number): boolean {
   return (
     terms[index]?.context === 'negated' &&
+    !terms.some(({ concept }) => concept === 'soFar') &&
     terms.slice(0, index).findLast((term) => !isTermOf(term, REFUSAL_LINKS))?.concept === 'negation'
   );
 }

@@ -11,6 +11,7 @@ export const DOCUMENT_CONTEXT = {
   publishedAt: new Date('2026-11-15T10:00:00Z'),
   titles: [],
   filingText: '',
+  issuerNames: [],
   maxScannedPages: 8,
 };
 

@@ -7,6 +7,7 @@ import {
   type EventPassage,
 } from '../../documents/event-documents';
 import { MAX_CROP_BYTES, MAX_PASSAGE_LENGTH } from '../../documents/limits';
+import { hasImplausibleFigures } from '../../events/flags';
 import { MAX_ATTACHMENTS_PER_ITEM } from '../../sources/records';
 import { builder, LanguageEnum } from '../builder';
 import { FIELD_COSTS, getTextCost } from '../field-limits';
@@ -75,9 +76,11 @@ builder.objectFields(EventType, (t) => ({
   }),
   passages: t.field({
     type: [PassageType],
-    description: 'Best first. In the other language if the attachments have none in `lang`.',
+    description:
+      'Best first. In the other language if the attachments have none in `lang`. Empty while figures are withheld.',
     args: { lang: t.arg({ type: LanguageEnum, required: true, defaultValue: 'ar' }) },
     extensions: { maxItems: MAX_EVENT_PASSAGES, cost: MAX_ATTACHMENTS_PER_ITEM * FIELD_COSTS.row },
-    resolve: async (event, { lang }, context) => (await PASSAGE_LOADERS[lang](context, event.id)) ?? [],
+    resolve: async (event, { lang }, context) =>
+      hasImplausibleFigures(event) ? [] : ((await PASSAGE_LOADERS[lang](context, event.id)) ?? []),
   }),
 }));

@@ -11,6 +11,7 @@ import {
 } from '../../documents/limits';
 import { deleteUnlinkedDocuments, listDocuments, saveDocument, type ReportKey } from '../../documents/store';
 import { runEventTransaction } from '../../events/write-lock';
+import { listCompanies } from '../../model/company';
 import type { DocumentContext } from '../../model/document';
 import { getSourceText, type Reading } from '../../model/reading';
 import type { ReceivedItem } from '../../model/source-item';
@@ -18,6 +19,8 @@ import type { Database } from '../../platform/db/database';
 import type { Queue } from '../../platform/jobs/queue';
 import { listReadableAttachments } from '../../reading/documents/attachments';
 import { mergeFindings, selectNewFindings } from '../../reading/documents/findings';
+import { parseFiling } from '../../reading/filings/filing';
+import { listIssuerNames } from '../../reading/filings/other-companies';
 import type { Runtime } from '../../runtime';
 import { SourceError } from '../../sources/errors';
 import { joinReports, readItems } from '../pipeline';
@@ -68,12 +71,13 @@ async function handleDocumentJob(runtime: Runtime, job: DocumentJob): Promise<vo
 
 /** Saves a reading or a failure for each attachment that has no reading yet. Returns a failure that may pass. */
 async function readAttachments(
-  { db, feeds, documentReader, now }: Runtime,
+  { db, feeds, companies, documentReader, now }: Runtime,
   key: ReportKey,
   versions: Report,
 ): Promise<SourceError | undefined> {
   const fetchDocument = findDocumentFetcher(feeds, key.publisher);
   const { signal } = documentReader;
+  const issuers = listCompanies(companies.getDirectory(), versions[0].reading.companyIds);
   let temporaryError: SourceError | undefined;
   const attachments = listReadableAttachments(versions);
   await deleteUnlinkedDocuments(
@@ -90,6 +94,7 @@ async function readAttachments(
       publishedAt: versions[0].publishedAt,
       titles: [...names, ...versions.map(({ title }) => title)],
       filingText: versions.map(getSourceText).join('\n'),
+      issuerNames: listIssuerNames(issuers, versions.map(parseFiling)),
       maxScannedPages: Math.min(remainingPages, MAX_SCANNED_PAGES_PER_DOCUMENT),
     };
     try {

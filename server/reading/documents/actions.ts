@@ -49,10 +49,10 @@ export function findDecisionMaker(
 export function readSentenceActions(
   sentence: ConfirmedSentence,
   decisionMaker: DecisionMaker,
-  publishedAt: Date,
+  { publishedAt, issuerNames }: DocumentContext,
 ): Action[] {
   const read = (body: string): Action[] =>
-    readProseActions({ title: SUBJECTS[decisionMaker ?? 'nobody'], body, publishedAt });
+    readProseActions({ title: SUBJECTS[decisionMaker ?? 'nobody'], body, publishedAt }, issuerNames);
   const { prose, isScanned } = sentence;
   if (Number(OPENING_YEAR_PATTERN.exec(prose)?.[1]) < publishedAt.getUTCFullYear()) return [];
   return read(prose)

@@ -1,7 +1,7 @@
 import { normalizeDigits } from '@egx/rules/folding';
 import type { Language } from '@egx/rules/language';
 import { DateTime } from 'luxon';
-import type { Word } from '../../model/document';
+import type { Line, Word } from '../../model/document';
 import { joinWords, type DocumentSentence } from './sentences';
 import { findSpelledAmounts } from './spelled-amounts';
 
@@ -44,12 +44,13 @@ export function listKnownFigures(sentences: readonly DocumentSentence[], filingT
   return { ar: listFor('ar'), en: listFor('en') };
 }
 
-export function needsSecondReading({ isScanned, lang, words }: DocumentSentence): boolean {
-  if (!isScanned) return false;
+/** A second reading confirms English digits, and Arabic amounts and ratios in words, which can span lines. */
+export function listLinesToReread({ lines, lang, words }: DocumentSentence): Line[] {
+  const scannedLines = lines.filter((line) => line.lang === lang && line.source === 'ocr');
+  const hasDigits = (word: Word): boolean => DIGITS_PATTERN.test(word.text) && words.includes(word);
+  if (lang === 'en') return scannedLines.filter((line) => line.words.some(hasDigits));
   const text = joinWords(words);
-  return lang === 'en'
-    ? DIGITS_PATTERN.test(text)
-    : findSpelledAmounts(text).length > 0 || text.includes('لكل');
+  return findSpelledAmounts(text).length > 0 || text.includes('لكل') ? scannedLines : [];
 }
 
 /** `secondWords` are the sentence's lines as OCR read them again, or none. */

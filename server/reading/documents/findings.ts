@@ -3,7 +3,7 @@ import { isEqual, pick, sortBy } from 'es-toolkit';
 import type { DocumentFindings } from '../../model/document';
 import { lacksSize, listActions, SIZE_FACTS, type Action, type Reading } from '../../model/reading';
 import { getKind, mergeActions } from './actions';
-import { isSameFigure } from './results';
+import { isEqualAtStatedPrecision } from './results';
 
 /** These recall a whole period's decisions, or a third party's, so their documents announce nothing. */
 const RETROSPECTIVE_KINDS: (FilingKind | undefined)[] = [
@@ -103,7 +103,7 @@ function addFacts(own: Action, documented: Action | undefined): Action {
   if (!documented) return own;
   if (own.topic === 'results' && documented.topic === 'results' && own.facts.netProfit !== undefined) {
     const isSameStatement =
-      isSameFigure(own.facts.netProfit, documented.facts.netProfit ?? NaN) &&
+      isEqualAtStatedPrecision(own.facts.netProfit, documented.facts.netProfit ?? NaN) &&
       own.facts.currency === documented.facts.currency;
     return isSameStatement
       ? { ...own, facts: { ...pick(documented.facts, ['revenue']), ...own.facts } }

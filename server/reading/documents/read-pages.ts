@@ -13,8 +13,8 @@ import {
 import {
   confirmSentence,
   listKnownFigures,
+  listLinesToReread,
   MASK,
-  needsSecondReading,
   type ConfirmedSentence,
 } from './confirmation';
 import {
@@ -66,9 +66,7 @@ export async function readPages(
   const confirm: Confirmer = async (selection) => {
     const confirmedSentences = [];
     for (const sentence of selection.slice(0, MAX_STATEMENTS)) {
-      const lines = needsSecondReading(sentence)
-        ? sentence.lines.filter(({ lang, source }) => lang === sentence.lang && source === 'ocr')
-        : [];
+      const lines = listLinesToReread(sentence);
       const secondWords = await Promise.all(lines.map((line) => getPageRereader(sentence.page)(line)));
       confirmedSentences.push({
         ...sentence,
@@ -129,7 +127,7 @@ async function readDecisions(
   candidates: Candidate[],
   decisionMaker: DecisionMaker,
   confirm: Confirmer,
-  { publishedAt }: DocumentContext,
+  context: DocumentContext,
 ): Promise<Evidence[]> {
   // A list of decisions has news anywhere. A release has it in its main sentence, and in others that announce something.
   const mainSentences = selectPassages(candidates).filter(
@@ -143,7 +141,7 @@ async function readDecisions(
   );
   const evidence: Evidence[] = [];
   const read = (sentence: ConfirmedSentence): Action[] =>
-    readSentenceActions(sentence, decisionMaker, publishedAt);
+    readSentenceActions(sentence, decisionMaker, context);
   for (const sentence of await confirm(statements)) {
     for (const action of read(sentence)) {
       const recitedActions = (await confirm(compact([sentence.recital]))).flatMap(read);

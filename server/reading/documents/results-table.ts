@@ -5,7 +5,7 @@ import type { Box, DocumentPage } from '../../model/document';
 import type { ResultsFigures } from '../../model/facts';
 import { roundFigure } from '../../text/numbers';
 import type { ConfirmedSentence } from './confirmation';
-import { isSameFigure } from './results';
+import { isEqualAtStatedPrecision } from './results';
 import { joinWords, type DocumentSentence } from './sentences';
 import { ROW_LABELS } from './vocabulary';
 
@@ -63,7 +63,7 @@ export function findComparison(
     const isPrior = (current: Cell, prior: Cell, scale: number): boolean => {
       const change = 100 * (current.value / prior.value - 1);
       if (percents.length > 0 && !percents.some((text) => isPrintedChange(text, change))) return false;
-      if (priorNetProfit !== undefined) return isSameFigure(priorNetProfit, prior.value * scale);
+      if (priorNetProfit !== undefined) return isEqualAtStatedPrecision(priorNetProfit, prior.value * scale);
       if (statedChangePercent !== undefined) return Math.abs(change - statedChangePercent) < 1;
       const isAdjacent = Math.abs(cells.indexOf(current) - cells.indexOf(prior)) === 1;
       return (
@@ -74,7 +74,7 @@ export function findComparison(
     };
     return TABLE_SCALES.flatMap((scale) =>
       cells
-        .filter(({ value }) => isSameFigure(netProfit, value * scale))
+        .filter(({ value }) => isEqualAtStatedPrecision(netProfit, value * scale))
         .flatMap((current) =>
           cells
             .filter((prior) => prior !== current && prior.value > 0 && isPrior(current, prior, scale))

@@ -50,7 +50,7 @@ export function findProfitStatements(
     return { sentence, figures: { ...figures, netProfit } };
   });
   const groups = statements.map((first) =>
-    statements.filter(({ figures }) => isSameFigure(first.figures.netProfit, figures.netProfit)),
+    statements.filter(({ figures }) => isEqualAtStatedPrecision(first.figures.netProfit, figures.netProfit)),
   );
   const [firstGroup = []] = groups;
   const first = mergeFigures(firstGroup);
@@ -87,7 +87,7 @@ export function buildResults(
 }
 
 /** True if one figure is the other one, rounded or cut to fewer digits. */
-export function isSameFigure(first: number, second: number): boolean {
+export function isEqualAtStatedPrecision(first: number, second: number): boolean {
   const difference = Math.abs(first - second);
   return (
     difference < Math.max(getPrecision(first), getPrecision(second)) && difference <= 0.05 * Math.abs(first)

@@ -22,17 +22,25 @@ const ARABIC_NAME_PREFIX = /^ل?(?:شركه|بنك)$/;
 /** `parseFiling` replaces the issuer's name with spaces. */
 const BLANKED_NAME = / {4}/;
 
+/** Empty without `issuers`. */
+export function listIssuerNames(issuers: Company[], filings: Filing[] = []): string[] {
+  if (issuers.length === 0) return [];
+  return compact([
+    ...issuers.flatMap((issuer) => [
+      issuer.nameAr,
+      issuer.nameEn,
+      issuer.shortNameAr,
+      issuer.shortNameEn,
+      ...issuer.aliases,
+    ]),
+    ...filings.flatMap(({ heading, issuerName }) => [heading, issuerName]),
+  ]);
+}
+
 /** Cuts each sentence where it turns to the action of a named company other than the issuer. Returns `text` itself if none does. */
-export function omitOtherCompanyActions(
-  text: AnnotatedText,
-  filing: Filing,
-  issuers: Company[],
-): AnnotatedText {
-  if (issuers.length === 0) return text;
-  const issuerNames = issuers.flatMap((issuer) =>
-    compact([issuer.nameAr, issuer.nameEn, issuer.shortNameAr, issuer.shortNameEn, ...issuer.aliases]),
-  );
-  const issuerTokens = new Set(tokenizeText([filing.heading, filing.issuerName, ...issuerNames].join(' ')));
+export function omitOtherCompanyActions(text: AnnotatedText, issuerNames: string[]): AnnotatedText {
+  if (issuerNames.length === 0) return text;
+  const issuerTokens = new Set(tokenizeText(issuerNames.join(' ')));
   const body = text.body.map((sentence) => {
     // A deal names its other party, and is the issuer's news nevertheless.
     if (mentionsAny([sentence], ...TOPIC_TABLE.deal.subjects)) return sentence;

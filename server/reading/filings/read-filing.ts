@@ -13,7 +13,7 @@ import { findIssuers, findNamedIssuers, isDebtFiling } from '../issuer';
 import { classifyPressItem } from '../press/classify-press-item';
 import { hasKeyFact, isDenial, isNewsPause, readActions, readMarketActions } from './actions';
 import { hasShareCode, parseFiling, type Filing } from './filing';
-import { omitOtherCompanyActions } from './other-companies';
+import { listIssuerNames, omitOtherCompanyActions } from './other-companies';
 import { reconcileAction } from './reconcile';
 
 /** One language of a filing. */
@@ -111,7 +111,7 @@ function reconcileVersions(
     versions.some(({ text }) => isDenial(issuers ? text.sentences : text.title));
   const ownVersions = versions.map((version) => ({
     ...version,
-    text: omitOtherCompanyActions(version.text, version.filing, issuers ?? []),
+    text: omitOtherCompanyActions(version.text, listIssuerNames(issuers ?? [], [version.filing])),
   }));
   const hasOtherCompanyAction = ownVersions[0]?.text !== versions[0]?.text;
   const [original = [], translation = []] = ownVersions.map((version) =>

@@ -60,7 +60,7 @@ export function reconcileAction(
       const isChosen = likelyValues.length === 1 || DESCRIPTIVE_FACTS.includes(name);
       if (name === 'period' && isYearOnlyInTranslation(first, second)) return [[name, first]];
       const value =
-        settleValue(first, second) ??
+        settleValue(first, second, lead.topic === 'results') ??
         settleSwappedDate(first, second, publicationDay) ??
         (isChosen ? likelyValues[0] : undefined);
       return value === undefined ? [] : [[name, value]];
@@ -99,23 +99,25 @@ function getFact(action: { facts: object } | undefined, name: string): unknown {
 }
 
 /** Returns the value that both support, or undefined when they contradict each other. */
-function settleValue(original: unknown, translation: unknown): unknown {
+function settleValue(original: unknown, translation: unknown, mayOmitScale: boolean): unknown {
   if (original === undefined || translation === undefined || original === translation)
     return original ?? translation;
   if (typeof original === 'number' && typeof translation === 'number')
-    return settleNumber(original, translation);
+    return settleNumber(original, translation, mayOmitScale);
   if (typeof original === 'string' && typeof translation === 'string') {
     // A translation calls an increase a rights issue also when the subscription is over.
     if ([original, translation].sort().join() === 'increase,rights') return original;
     return REFINEMENTS.find((pair) => pair.includes(original) && pair.includes(translation))?.[1];
   }
   if (Array.isArray(original) && Array.isArray(translation) && original.length === translation.length) {
-    const values = original.map((value, index) => settleValue(value, translation[index]));
+    const values = original.map((value, index) => settleValue(value, translation[index], mayOmitScale));
     return values.includes(undefined) ? undefined : values;
   }
   if (!isPlainObject(original) || !isPlainObject(translation)) return undefined;
   const isSettled = Object.keys(original).every(
-    (name) => original[name] === undefined || settleValue(original[name], translation[name]) !== undefined,
+    (name) =>
+      original[name] === undefined ||
+      settleValue(original[name], translation[name], mayOmitScale) !== undefined,
   );
   return isSettled ? toMerged(translation, original) : undefined;
 }
@@ -128,8 +130,9 @@ function isYearOnlyInTranslation(original: unknown, translation: unknown): boole
   );
 }
 
-function settleNumber(original: number, translation: number): number | undefined {
+function settleNumber(original: number, translation: number, mayOmitScale: boolean): number | undefined {
   if (isSameFigure(original, translation)) return maxBy([original, translation], countSignificantDigits);
+  if (!mayOmitScale) return undefined;
   // The same digits in both, where one language left out "in thousands".
   const [smaller = 0, larger] = [original, translation].sort(
     (first, second) => Math.abs(first) - Math.abs(second),

@@ -48,6 +48,7 @@ export const CAPITAL_PHRASES = {
     `قيد| زيادة|رفع| ${CAPITAL} المرخص|المصرح`,
     'المرخص|المصرح',
     'authorized|authorised capital| increase|',
+    'authorize|allowed|licensed capital',
   ],
   changeBy: ['بزيادة|بتخفيض قدرها|قدره', 'such increase amounting'],
   /** A second round offers the shares that the first left over, in no fixed ratio. */

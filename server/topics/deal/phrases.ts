@@ -35,6 +35,8 @@ export const DEAL_PHRASES = {
   otherMeasure: [
     'نمو|عائد|خصم|تقييم|تملك|يملك|تمتلك|يمتلك|المالكة|المالك|المملوكة|المكملة',
     'growth|discount|IRR|return|valuation|valuing|values|owns|owning|owned|holds',
+    'حقوق-الملكية|اضمحلال',
+    'evaluation|total-equity|net-worth|impairment',
     'completing|complementing|complementary|remaining',
   ],
   /** A purchase or a sale is a deal only when its object is a company or its shares. */

@@ -16,6 +16,8 @@ const ACTIONS: Partial<Record<string, DealFacts['action']>> = {
 };
 const TRADE = 'tenderOffer|acquisition|stakeSale|stake|purchase|sale|floated|publicOffering|offer';
 const OTHER_MEASURES = 'otherMeasure|earnings|netProfit|netLoss|premium|otherPrice';
+/** The sums in a sentence with one of these are a party's capital, and not a price. */
+const CAPITAL_CHANGES = ['merger', 'increaseListing', 'authorized'] as const;
 const MAX_NAME_LENGTH = 12;
 /** Allows for "entire 25% stake". */
 const MAX_HOLDING_LENGTH = 3;
@@ -44,7 +46,9 @@ const findTradeFigures = createFigureFinder({
     'otherMeasure word? word? NUMBER share and? representing? [PERCENT]',
     '[PERCENT|AMOUNT] premium|earnings|netProfit',
     'parValue|fairValue|fee ~5 [PRICE]',
-    'from|insteadOf|raised|changeBy [PERCENT|PRICE]',
+    'from|insteadOf|raised|changeBy [PERCENT|PRICE|AMOUNT]',
+    'from AMOUNT ~3 to [AMOUNT]',
+    'capital ~6 becomes [AMOUNT]',
     'otherPrice NUMBER|PERCENT|PRICE and [PERCENT|PRICE]',
   ],
   pricePerShare: ['price ~5 [PRICE]', 'becomes price? [PRICE] perShare'],
@@ -54,7 +58,7 @@ const findTradeFigures = createFigureFinder({
   ceiling: ['until|upTo [PERCENT]'],
   stakePercent: [`${TRADE}|representing ~5 [PERCENT]`, '[PERCENT] stake'],
   partOfShares: [`${TRADE} ~12 [PERCENT] from? word? share|capital`],
-  value: [`${TRADE}|merger|consideration ~12 [AMOUNT]`, 'PERCENT ~10 [AMOUNT]', '[AMOUNT] offer|acquisition'],
+  value: [`${TRADE}|consideration ~12 [AMOUNT]`, 'PERCENT ~10 [AMOUNT]', '[AMOUNT] offer|acquisition'],
 });
 const findBarePrices = createFigureFinder({ pricePerShare: ['[PRICE] perShare|share'] });
 
@@ -62,7 +66,8 @@ export function readDeal(text: AnnotatedText): Statement<DealFacts> {
   const { sentences, publicationDay } = text;
   const { figures, ...price } = readSharePrice(sentences);
   const value = listFigures(figures, 'value').find(
-    ({ currency }) => currency === (price.currency ?? currency),
+    ({ currency, sentence }) =>
+      currency === (price.currency ?? currency) && !mentionsAny([sentence], ...CAPITAL_CHANGES),
   );
   const isTenderOffer = mentionsAny(sentences, 'tenderOffer');
   const stake =

@@ -77,7 +77,7 @@ export function readDividend(text: AnnotatedText): Statement<DividendFacts> {
     instalmentNumber: amounts.every(isInstalment) ? findInstalmentNumber(text) : undefined,
     perShare: addSpecialDividend(amounts, special),
     percentOfPar: getNumber(findFigure(figures, 'percentOfPar')),
-    totalAmount: total?.currency === currency ? getNumber(total) : undefined,
+    totalAmount: total?.value && total.currency === currency ? getNumber(total) : undefined,
     currency,
     ...buildInstalmentSchedule(0),
     ...readFormerDates(dates, ENTITLEMENT_ROLES),

@@ -198,3 +198,14 @@ test('takes the prior profit and the revenue from the columns of the stated peri
     revenue: 3.2e9,
   });
 });
+
+test.each([
+  ['Oasis Glass', ['dividend']],
+  ['Nile Packaging', []],
+])('reads the dividend of %s only if that is the issuer', async (name, expectedTopics) => {
+  const { findings } = await readTypedPage(
+    [`The general assembly of ${name} approved a cash dividend of EGP 2.75 per share for the year.`],
+    { issuerNames: ['Oasis Glass'] },
+  );
+  expect(findings.actions.map(({ topic }) => topic)).toEqual(expectedTopics);
+});

@@ -55,6 +55,7 @@ afterAll(async () => {
 async function ingestAndRead(items) {
   await server.ingestRecords({ items });
   await waitForDocuments(server.runtime);
+  await waitForPipeline(server.runtime);
 }
 
 function createLinkedFiling(issuer, subject, filePaths, time = NOW) {
@@ -146,6 +147,15 @@ test("alerts a follower of a document's action", async () => {
 
 test('finds a word inside a document', async () => {
   expect(await searchEventIds('الغلاية')).toEqual([(await fetchEvent('factory-stop.pdf')).id]);
+});
+
+test('quotes nothing while figures are withheld', async () => {
+  const filePath = '/withheld/factory-stop.pdf';
+  await ingestAndRead(createLinkedFiling(WAHA, BOARD_DECISIONS, [filePath], NOW.minus({ days: 40 })));
+  const { id, passages } = await fetchEvent(filePath);
+  const flags = JSON.stringify([{ reason: 'implausible_figures', evidence: {} }]);
+  await server.db.updateTable('events').set({ flags }).where('id', '=', id).execute();
+  expect([passages.length > 0, (await fetchEvent(filePath)).passages]).toEqual([true, []]);
 });
 
 test('links a shareholder list without fetching it', async () => {

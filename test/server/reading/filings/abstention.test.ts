@@ -1,3 +1,4 @@
+import { listActions } from '@egx/server/model/reading';
 import { expect, test } from 'vitest';
 import { readRelease } from '../../../support/reading';
 import { deriveFromFiling } from '../../../support/reports';
@@ -95,4 +96,47 @@ test('a headline with unbalanced quotation marks is not quoted', () => {
     'Referring to the news published under the title “Oasis Glass Industries”, has a long-term plan to open three more furnaces in Upper Egypt before the end of the decade”, the company sent a release',
   );
   expect([kind, facts.quote]).toEqual(['press_response', undefined]);
+});
+
+test.each([
+  ['a comma that may be a decimal point', 'تم الاستحواذ على 100% من أسهم شركة طيبة بقيمة 41,250 مليون جنيه'],
+  ['a scale that is stated twice', 'The company acquired 60% of Tiba Foods for EGP 41,250,000 million'],
+  ['a count of shares', 'A tender offer was submitted to purchase 30 million stock of the company'],
+  [
+    'the capital after a merger',
+    'The board approved the merger, and the capital of the merging company will be EGP 300 million',
+  ],
+  [
+    'the ends of a capital increase',
+    'The company acquired 60% of Tiba Foods by raising its capital from EGP 90 million to EGP 120 million',
+  ],
+  ["the target's equity", 'The company acquired 60% of Tiba Foods, whose total equity is EGP 90 million'],
+])('a deal has no value from %s', (_description, body) => {
+  const deal = listActions(readRelease(body)).find(({ topic }) => topic === 'deal');
+  expect(deal.facts).not.toHaveProperty('value');
+});
+
+test.each([
+  'قررت الشركة زيادة رأس المال بالاكتتاب لقدامى المساهمين بواقع سهم لكل 6,250 سهم أصلية',
+  'قررت الشركة زيادة رأس المال لقدامى المساهمين بعدد 80,000,000 سهم بقيمة اسمية لكل سهم 5 جنيه',
+])('"%s" has no share ratio', (body) => {
+  const { facts } = readRelease(body);
+  expect([facts.action, facts.shareRatio]).toEqual(['rights', undefined]);
+});
+
+test.each(['authorized', 'authorize', 'allowed', 'licensed'])(
+  'the %s capital is not the issued one',
+  (word) => {
+    const { facts } = readRelease(
+      `The assembly approved 1 bonus share for every 4 shares, increasing the ${word} capital from EGP 100 million to EGP 250 million`,
+    );
+    expect(facts).toEqual({ action: 'bonus', shareRatio: 0.25 });
+  },
+);
+
+test.each([
+  'لا يوجد أي مقترح لتوزيع الأرباح حتى الآن',
+  'There was no proposal for a cash dividend until now',
+])('"%s" cancels no dividend', (body) => {
+  expect(readRelease(body).stage).not.toBe('cancelled');
 });

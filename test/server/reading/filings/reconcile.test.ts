@@ -92,3 +92,14 @@ test('a period is no full year when only the translation calls it one', () => {
   };
   expect(listFacts(versions, 'period')).toEqual([{ end: '2026-09-30' }, { end: '2026-09-30' }]);
 });
+
+test('a capital that the translation makes a thousand times larger is withheld', () => {
+  const { reading } = deriveFromFiling({
+    ar: ['بيان من X', 'وافقت الجمعية على زيادة رأس المال المصدر من 120 مليون جنيه إلى 154.375 مليون جنيه'],
+    en: [
+      'Release from X',
+      'The assembly approved a capital increase from EGP 120 million to EGP 154,375 million',
+    ],
+  });
+  expect(reading.facts).toEqual({ action: 'increase', currency: 'EGP', oldCapital: 120e6 });
+});
