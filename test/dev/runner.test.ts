@@ -15,9 +15,13 @@ const TEST_OPTIONS = { timeout: START_TIMEOUT_MS + 60_000 };
 async function startRunner(expectedOutput) {
   const args = [...ISOLATION_ARGS, '--feed', await writeFeedFile([DIVIDEND_RECORD])];
   const runner = startScript('dev', args, { env: { SCRATCH_DATABASE_PREFIX: DATABASE_PREFIX } });
+  let hasExited = false;
+  void runner.resultPromise.then(() => (hasExited = true));
+  const getOutput = () => runner.output.stdout + runner.output.stderr;
   await expect
-    .poll(() => runner.output.stdout + runner.output.stderr, { timeout: START_TIMEOUT_MS })
-    .toContain(expectedOutput);
+    .poll(() => hasExited || getOutput().includes(expectedOutput), { timeout: START_TIMEOUT_MS })
+    .toBe(true);
+  expect(getOutput()).toContain(expectedOutput);
   return runner;
 }
 

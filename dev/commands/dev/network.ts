@@ -1,10 +1,13 @@
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
+import { createServer } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { InvalidArgumentError } from 'commander';
+import { randomInt, retry } from 'es-toolkit';
 import { CommandError, getErrorCode } from '../../tooling/errors';
 
 const MAX_PORT = 65_535;
+/** Below the ephemeral range, where any connection could take a port between its probe and its use. */
+const ARBITRARY_PORTS = { min: 20_000, max: 30_000, attemptCount: 10 };
 
 export function parsePort(text: string): number {
   if (!/^\d+$/.test(text) || Number(text) > MAX_PORT) throw new InvalidArgumentError(`Use 0 to ${MAX_PORT}.`);
@@ -13,9 +16,13 @@ export function parsePort(text: string): number {
 
 /** Returns `port` if it is free, or any free port if `port` is 0. */
 export async function resolveFreePort(port: number, optionName: string): Promise<number> {
+  const { min, max, attemptCount } = ARBITRARY_PORTS;
+  if (port === 0) return retry(() => resolveFreePort(randomInt(min, max), optionName), attemptCount);
   try {
     // macOS lets a wildcard and a loopback listener share a port, so both are probed.
-    return await probePort(await probePort(port), '127.0.0.1');
+    await probePort(port);
+    await probePort(port, '127.0.0.1');
+    return port;
   } catch (error) {
     const explanation =
       getErrorCode(error) === 'EADDRINUSE'
@@ -25,12 +32,10 @@ export async function resolveFreePort(port: number, optionName: string): Promise
   }
 }
 
-async function probePort(port: number, host?: string): Promise<number> {
+async function probePort(port: number, host?: string): Promise<void> {
   const server = createServer((socket) => socket.destroy()).listen(port, host);
   await once(server, 'listening');
-  const address = server.address() as AddressInfo;
   await once(server.close(), 'close');
-  return address.port;
 }
 
 export function findLanAddress(): string {
