@@ -30,7 +30,7 @@ export function mergeReadings(items: StoredItem[]): Reading {
   const preference = isOfficial ? 'recency' : 'precision';
   const facts = (topic === 'results' ? mergeResultsFacts : mergeFacts)(candidates, preference);
   // The reading that names the most parties is the one that knows which of them is the subject.
-  const fullestReading = maxBy(topicReadings.toReversed(), (reading) => reading.companyIds.length);
+  const fullestReading = maxBy(topicReadings.toReversed(), countOrderedParties);
   const otherActions = uniqBy(
     readings.flatMap((reading) => reading.otherActions ?? []),
     (action) => action.topic,
@@ -44,6 +44,10 @@ export function mergeReadings(items: StoredItem[]): Reading {
     ...(otherActions.length > 0 && { otherActions }),
     ...(leadReading.kind && { kind: leadReading.kind }),
   };
+}
+
+function countOrderedParties({ topic, facts, companyIds }: Reading): number {
+  return topic === 'deal' && facts.hasUnknownTarget ? 0 : companyIds.length;
 }
 
 /** Outlets word one step differently, so the stage that most of `readings` state wins, then the first. */

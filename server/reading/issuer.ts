@@ -1,3 +1,4 @@
+import { foldText } from '@egx/rules/folding';
 import { sortBy, uniq } from 'es-toolkit';
 import type { Company, CompanyDirectory } from '../model/company';
 import { isOfficialItem, type SourceItem } from '../model/source-item';
@@ -10,6 +11,8 @@ import { findCompanyByName } from './filings/registered-names';
 export type Issuer = Pick<Company, 'id' | 'symbol'> & Partial<Pick<Company, 'isin' | 'nameAr' | 'nameEn'>>;
 
 const MAX_LIST_LINE_LENGTH = 120;
+/** A subscription right has its issuer's symbol, and a name of its own. */
+const RIGHT_NAME = /^(?:rights? issue|subscription right|حق (?:ال)?اكتتاب)/;
 
 /** Returns the share lines whose ISIN, symbol or former symbol `filing` carries, those in pounds first. */
 export function findIssuers({ isins, symbols }: Filing, directory: CompanyDirectory): Company[] {
@@ -63,7 +66,8 @@ export function readUnregisteredIssuer(item: SourceItem, directory: CompanyDirec
   if (!isOfficialItem(item)) return null;
   const filing = parseFiling(item);
   const nameField = item.lang === 'ar' ? 'nameAr' : 'nameEn';
-  const name = filing.issuerName ? { [nameField]: filing.issuerName } : undefined;
+  const { issuerName } = filing;
+  const name = issuerName && !RIGHT_NAME.test(foldText(issuerName)) ? { [nameField]: issuerName } : undefined;
 
   const [knownLine] = findIssuers(filing, directory);
   if (knownLine)

@@ -27,6 +27,7 @@ const VETOES: PairRule[] = [
   isOutsideEventWindow,
   hasOtherMaterialTopic,
   hasOtherIssuer,
+  hasOtherTarget,
   hasOtherStage,
   hasOtherStep,
   isAnotherTransaction,
@@ -66,6 +67,18 @@ export function isOutsideEventWindow(first: Fingerprint, second: Fingerprint): b
 
 function hasOtherMaterialTopic({ reading: first }: Fingerprint, { reading: second }: Fingerprint): boolean {
   return first.topic !== second.topic && isMaterialTopic(first.topic) && isMaterialTopic(second.topic);
+}
+
+/** The target of one tender offer can be the bidder of the next. */
+function hasOtherTarget(first: Fingerprint, second: Fingerprint): boolean {
+  const [firstId, secondId] = [first, second].map(findFiledTargetId);
+  return firstId !== undefined && secondId !== undefined && firstId !== secondId;
+}
+
+function findFiledTargetId({ isOfficial, reading }: Fingerprint): string | undefined {
+  const hasTarget =
+    reading.topic === 'deal' && reading.facts.action === 'tender_offer' && !reading.facts.hasUnknownTarget;
+  return isOfficial && hasTarget ? reading.companyIds[0] : undefined;
 }
 
 function hasOtherStage(first: Fingerprint, second: Fingerprint): boolean {

@@ -1,5 +1,5 @@
 import { tokenizeText } from '@egx/rules/folding';
-import { maxBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit';
 import type { Company, CompanyDirectory } from '../../model/company';
 import { findShareLines, type ShareLines } from '../../model/share-lines';
 
@@ -14,9 +14,11 @@ export function findCompanyByName(text: string, directory: CompanyDirectory): Sh
   const names = namesByDirectory.get(directory) ?? listNames(directory);
   namesByDirectory.set(directory, names);
   const textKey = createKey(text);
-  const match = maxBy(
+  // An old filing with a former symbol and no ISIN registers a listed company a second time.
+  const [match] = orderBy(
     names.filter(({ key }) => textKey.includes(key)),
-    ({ key }) => key.length,
+    [({ key }) => key.length, ({ company }) => company.isListed],
+    ['desc', 'desc'],
   );
   return match ? findShareLines(match.company, directory) : [];
 }

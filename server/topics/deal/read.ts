@@ -22,7 +22,10 @@ const MAX_NAME_LENGTH = 12;
 /** Allows for "entire 25% stake". */
 const MAX_HOLDING_LENGTH = 3;
 /** The words that follow a bidder's name. */
-const NAME_ENDS = /^(لشراء|للاستحواذ|علي|لاسهم|بسعر|وذلك|ليصبح|بشان|حتي|طبقا|وفقا|ش|مقدم|to|on|at|s|sae)$/;
+const NAME_ENDS =
+  /^(لشراء|للاستحواذ|علي|لاسهم|بسعر|وذلك|ليصبح|بشان|حتي|طبقا|وفقا|ش|مقدم|to|up|on|at|about|s|sae)$/;
+/** Capitalized words and their connectors, unlike "the offering company". */
+const ENGLISH_NAME = /^(?:the (?:company )?)?(?:(?:[^a-z\s]\S*|for|and|of) )*(?:[^a-z\s]\S*|company)$/;
 
 /** What another party acquires from the issuer. The issuer's name is blank here, as in "shares owned by … in". */
 const ISSUER_HOLDINGS = compileVocabulary({
@@ -141,5 +144,6 @@ function findBidder(sentence: AnnotatedSentence): DealFacts['bidder'] {
   if (!isNamed) return undefined;
   const [from, to] = locateSpan(sentence, { start, end: start + length });
   const name = text.slice(from - offset, to - offset).replace(/["“”«»/()\s]+/g, ' ');
-  return localizeText(name);
+  const bidder = localizeText(name);
+  return bidder?.en && !ENGLISH_NAME.test(name) ? undefined : bidder;
 }

@@ -18,6 +18,15 @@ describe('mergeReadings', () => {
     expect(mergeReadings(items).stage).toBe('approved');
   });
 
+  it("does not take an offer's subject from a filing whose target is unknown", () => {
+    const offer = { action: 'tender_offer' };
+    const items = [
+      createFiling('deal', offer, { companyIds: ['TARGET'] }),
+      createFiling('deal', { ...offer, hasUnknownTarget: true }, { companyIds: ['HOLDER', 'TARGET'] }),
+    ];
+    expect(mergeReadings(items).companyIds).toEqual(['TARGET', 'HOLDER']);
+  });
+
   it('prefers the later filing', () => {
     const items = ['2027-02-01', '2027-02-08'].map((date) => createFiling('assembly', { date }));
     expect(mergeReadings(items).facts).toEqual({ date: '2027-02-08' });

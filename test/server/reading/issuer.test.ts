@@ -1,3 +1,5 @@
+import { createCompanyDirectory } from '@egx/server/model/company';
+import { findCompanyByName } from '@egx/server/reading/filings/registered-names';
 import { readUnregisteredIssuer } from '@egx/server/reading/issuer';
 import { describe, expect, test } from 'vitest';
 import { createOfficialItem, DIRECTORY, readOfficialItem } from '../../support/reading';
@@ -35,6 +37,13 @@ describe('the companies of a filing', () => {
   });
 });
 
+test('a name that an unlisted company shares finds the listed one', () => {
+  const company = DIRECTORY.findById('GLAS');
+  const unlistedCopy = { ...company, id: 'OLD.CA', symbol: 'OLD.CA', isin: null, isListed: false };
+  const directory = createCompanyDirectory([unlistedCopy, company]);
+  expect(findCompanyByName(company.nameAr, directory)).toEqual([company]);
+});
+
 describe('readUnregisteredIssuer', () => {
   function readIssuer(...itemFields) {
     return readUnregisteredIssuer(createOfficialItem(...itemFields), DIRECTORY);
@@ -51,6 +60,13 @@ describe('readUnregisteredIssuer', () => {
       isin: 'EGS00051C016',
       symbol: 'GULL.CA',
       nameEn: 'Gull Foods',
+    });
+  });
+
+  test('does not name an issuer after its subscription right', () => {
+    expect(readIssuer('Notice (GULL_r1.CA)', 'Company Name : Rights Issue Of Gull Foods -1')).toEqual({
+      id: 'GULL.CA',
+      symbol: 'GULL.CA',
     });
   });
 

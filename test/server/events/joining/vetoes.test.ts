@@ -10,6 +10,10 @@ const DISTINCT_PAIRS = {
     createResultsFiling(0, { monthCount: 3 }),
     createResultsFiling(0, { monthCount: 6 }),
   ],
+  'an offer for a company and its own offer for another': [
+    createFiling(0, 'A tender offer for the shares of Lotusia Glass at EGP 40 per share'),
+    createFiling(1, `A tender offer submitted by Lotusia Glass for the shares of ${COMPANIES[1].nameEn}`),
+  ],
   'press reports of two periods': [
     createArticle(0, 'ارتفاع صافي أرباح شركة لوتسيا للزجاج المجمعة بعد الضرائب خلال الربع الأول من 2026'),
     createArticle(1, 'ارتفاع صافي أرباح شركة لوتسيا للزجاج المجمعة بعد الضرائب خلال النصف الأول من 2026'),

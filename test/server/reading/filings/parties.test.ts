@@ -51,3 +51,14 @@ test.each([
 ])('"%s" has the action %s', (body, action) => {
   expect(readRelease(body).facts.action).toBe(action);
 });
+
+test.each([
+  ['Gull Holding for Investments up to 90% of the shares', { en: 'Gull Holding for Investments' }],
+  ['the offering company', undefined],
+  ['a number of companies and funds', undefined],
+  ['Gull Holding for buying shares', undefined],
+])('the bidder of an offer "submitted by %s" is a name or nothing', (words, expectedBidder) => {
+  expect(readRelease(`FRA approved the tender offer submitted by ${words}`).facts.bidder).toEqual(
+    expectedBidder,
+  );
+});
