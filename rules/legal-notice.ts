@@ -21,6 +21,7 @@ export const LEGAL_NOTICE: Localized<LegalNotice> = {
         heading: 'إذا استخدمت التطبيق دون حساب',
         paragraphs: [
           'تُحفظ قائمة أسهمك على هاتفك. يرسل التطبيق إلى خادمنا الأسهم التي تتابعها أو تملكها ووقت آخر اطلاع على كل منها ليعرض أخبارها، ولا نحتفظ بذلك.',
+          'بحساب أو دونه، يُرسل نص البحث أو الرسالة التي تتحقق منها إلى خادمنا للرد عليك، ولا يُحفظ فيه.',
         ],
       },
       {
@@ -70,6 +71,7 @@ export const LEGAL_NOTICE: Localized<LegalNotice> = {
         heading: 'If you use the app without an account',
         paragraphs: [
           'Your watchlist is kept on your phone. To show their news, the app sends our server the stocks you follow or own and when you last read each one. We do not keep this.',
+          'With or without an account, the text of a search or of a message that you check goes to our server for the answer, and is not kept there.',
         ],
       },
       {

@@ -24,7 +24,7 @@ export function FigureGrid({ figures }: { figures: readonly Figure[] }): ReactNo
         ({ label, value, marker }) =>
           value !== null && (
             <Column key={label} accessible style={{ width: `${Math.floor(1000 / columnCount) / 10}%` }}>
-              <Row gap="xs">
+              <Row gap="xs" style={styles.label}>
                 {marker}
                 <Text variant="caption" color="muted">
                   {label}
@@ -40,4 +40,5 @@ export function FigureGrid({ figures }: { figures: readonly Figure[] }): ReactNo
 
 const styles = StyleSheet.create({
   grid: { rowGap: SPACING.sm },
+  label: { paddingEnd: SPACING.sm },
 });

@@ -55,6 +55,16 @@ test('a row shows its delayed price and unread count until the stock is opened',
   await expect(getWatchlistRow(page, 'SWDY')).toBeInViewport({ ratio: 0.9 });
 });
 
+test('a list that was preloaded behind the feed shows its rows in order', async ({ page }) => {
+  await skipOnboarding(page.context(), 'en');
+  await page.goto('/');
+  await expect(page.getByText('Value of your shares')).toBeAttached({ timeout: 30_000 });
+  await page.getByRole('tab', { name: 'Watchlist' }).click();
+  await expect(getWatchlistRow(page, 'SWDY')).toBeInViewport({ ratio: 0.9 });
+  const getRowTop = async (ticker) => (await getWatchlistRow(page, ticker).boundingBox()).y;
+  await expect.poll(async () => (await getRowTop('SWDY')) - (await getRowTop('COMI'))).toBeGreaterThan(100);
+});
+
 for (const { language, swipeDistance, undoLabel } of [
   { language: 'en', swipeDistance: -160, undoLabel: 'Undo' },
   { language: 'ar', swipeDistance: 160, undoLabel: 'تراجع' },

@@ -58,7 +58,7 @@ export function KeyFigures({ quote, history, showsSession, showsPeriod }: KeyFig
       value: quote?.marketValue ? formatCompactAmount(quote.marketValue, quote.currency, language) : null,
     },
     {
-      label: profit && profit.netProfit < 0 ? t`Loss, 12 months` : t`Profit, 12 months`,
+      label: profit && profit.netProfit < 0 ? t`Loss, 12 mo` : t`Profit, 12 mo`,
       value: profit && formatCompactAmount(Math.abs(profit.netProfit), profit.currency, language),
     },
     { label: t`Paid, 12 months`, value: history ? paidAmounts.sort().join('\n') || t`None on record` : null },

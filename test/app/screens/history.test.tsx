@@ -110,6 +110,14 @@ describe('the stock page', () => {
     expect(screen.getByRole('button', { name: '2026: EGP 2' })).toBeOnTheScreen();
   });
 
+  it('warns of a dividend whose correction could not be read', async () => {
+    const dividend = { date: '2026-05-11', perShare: 2, adjustedPerShare: 2, currency: 'EGP' };
+    seedHistory({ dividends: [{ ...dividend, hasWithdrawnTerms: true }] });
+    await renderRoute('/stock/COMI');
+    await pressControl('tab', 'Dividends');
+    expect(screen.getByText(/A later correction may have changed these terms/)).toBeOnTheScreen();
+  });
+
   it('has its results offline without having been viewed', async () => {
     await renderRoute('/');
     await setOnline(false);
