@@ -15,7 +15,7 @@ import {
 } from '../tooling/databases';
 import { CommandError } from '../tooling/errors';
 import { computePathId } from '../tooling/paths';
-import { FIRST_IMPORT_TIMEOUT_MS, waitForPipeline } from '../tooling/pipeline';
+import { FIRST_IMPORT_TIMEOUT_MS, waitForPipeline, waitForSearchIndex } from '../tooling/pipeline';
 import { ACCOUNT_SETTINGS } from './account-settings';
 import { canMigrate, listMigrationDigests, readState, writeState } from './database-state';
 
@@ -109,6 +109,8 @@ async function importIntoDatabase(
         listener.onProgress(progress);
       },
     });
+    console.log('Indexing for search.');
+    await waitForSearchIndex(server.runtime, signal);
     await waitForPipeline(server.runtime, FIRST_IMPORT_TIMEOUT_MS);
     // A copy keeps the statistics and the visibility map, and autovacuum would see no reason to make them there.
     await server.runtime.pool.query('vacuum analyze');

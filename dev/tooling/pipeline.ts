@@ -19,6 +19,16 @@ export async function waitForPipeline({ jobs }: Runtime, timeoutMs?: number): Pr
   }
 }
 
+/** Resolves when the search index has caught up with an import, which can take many minutes. */
+export function waitForSearchIndex({ jobs }: Runtime, signal: AbortSignal): Promise<void> {
+  return waitUntil(async () => (await jobs.countPendingJobs(searchIndexQueue.name)) === 0, {
+    description: 'the search index',
+    intervalMs: 200,
+    timeoutMs: Infinity,
+    signal,
+  });
+}
+
 /** Resolves when a feed's first batch has been stored and has passed through the pipeline. */
 export async function waitForFirstImport(runtime: Runtime): Promise<void> {
   const feedQuery = runtime.db.selectFrom('feeds').select('name').where('firstImportedAt', 'is not', null);
