@@ -78,6 +78,7 @@ async function fetchEvent(filePath) {
 }
 
 async function searchEventIds(query) {
+  await waitForPipeline(server.runtime);
   const { data } = await server.executeQuery(
     'query ($query: String!) { searchEvents(text: $query) { events { id } } }',
     { query },

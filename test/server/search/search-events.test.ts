@@ -6,6 +6,7 @@ import { range } from 'es-toolkit';
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
+import { waitForPipeline } from '../../../dev/tooling/pipeline';
 import { insertPublishedEvents, updatePublishedEvent } from '../../support/published-events';
 import { startTestServer } from '../../support/server';
 
@@ -18,7 +19,10 @@ beforeAll(async () => {
   server = await startTestServer({ time: '2026-06-18T12:00:00+03:00' });
 });
 afterAll(() => server.stop());
-beforeEach(() => sql`truncate search_postings, search_documents`.execute(server.db));
+beforeEach(async () => {
+  await waitForPipeline(server.runtime);
+  await sql`truncate search_postings, search_documents`.execute(server.db);
+});
 
 async function searchIds(text) {
   const { data, errors } = await server.executeQuery(SEARCH_QUERY, { text });
@@ -178,6 +182,7 @@ it('finds ingested filings, and only the survivor after a merge', async () => {
   await runEventTransaction(server.db, async (transaction) =>
     refreshEvents(transaction, server.runtime, await mergeEvents(transaction, survivorId, mergedId)),
   );
+  await waitForPipeline(server.runtime);
   expect(await searchIds('swdy')).toEqual([survivorId]);
 });
 

@@ -18,8 +18,8 @@ beforeAll(async () => {
     services: { pushSender },
     createDatabase: restoreReleaseDatabase,
   });
-  await waitForPipeline(server.runtime);
   await waitForReread(server.runtime);
+  await waitForPipeline(server.runtime);
   await waitForAlerts(server);
   user = await resumeSession(stored.user);
   editor = await resumeSession(stored.editor);

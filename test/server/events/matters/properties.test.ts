@@ -4,6 +4,7 @@ import { mergeEvents, moveItem } from '@egx/server/pipeline/regroup';
 import { pick, sortBy, without } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { waitForPipeline } from '../../../../dev/tooling/pipeline';
 import { createUser } from '../../../support/accounts';
 import { createWatcher, waitForAlerts } from '../../../support/alerts';
 import { correctFacts, fetchReviewEvent } from '../../../support/review';
@@ -125,6 +126,7 @@ function listStaleTexts(terms) {
 
 async function expectPresentEvents(terms) {
   const fields = `events { id standing stage titleEn summaryEn whyEn facts { ... on DividendFacts { perShare cutOffDate } } }`;
+  await waitForPipeline(server.runtime);
   const { feed, searchEvents } = await queryData(
     `{ feed(minImportance: 1) { ${fields} } searchEvents(text: "dividends") { ${fields} } }`,
   );

@@ -2,6 +2,7 @@ import { computeEntitlement } from '@egx/rules/personal-line/entitlement';
 import { reminderQueue } from '@egx/server/alerts/reminders';
 import { mapValues, uniq } from 'es-toolkit';
 import { beforeEach, expect, test } from 'vitest';
+import { waitForPipeline } from '../../../../dev/tooling/pipeline';
 import { createUser } from '../../../support/accounts';
 import { createWatcher, getCompanyId, waitForAlerts } from '../../../support/alerts';
 import { correctFacts, fetchReviewEvent, getEventVersion, mutateEvent } from '../../../support/review';
@@ -103,6 +104,7 @@ async function sendReminders() {
 
 /** Returns the amounts that each surface presents as payable. */
 async function readSurfaces() {
+  await waitForPipeline(server.runtime);
   const data = await queryData(SURFACES_QUERY, { eventId, companyId: getCompanyId(server, 'COMI') });
   const { viewer } = (await owner.executeQuery('{ viewer { inbox { alerts { event { stage titleEn } } } } }'))
     .data;
