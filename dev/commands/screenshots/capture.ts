@@ -2,7 +2,7 @@ import type { Language } from '@egx/rules/language';
 import type { Browser, Page, ViewportSize } from '@playwright/test';
 import { PHONE_OPTIONS } from '../../tooling/browser/chromium';
 import { seedStores, skipOnboarding, type StoreStates } from '../../tooling/browser/storage-state';
-import { injectApiUrl, injectDataSource, type DataSource } from '../../tooling/browser/web-app';
+import { injectDevSettings, type DataSource } from '../../tooling/browser/web-app';
 import { waitUntil } from '../../tooling/wait-until';
 import type { ColorScheme } from './scenes';
 
@@ -30,8 +30,7 @@ export async function captureScreenshot(browser: Browser, screenshot: Screenshot
   });
   context.on('weberror', (webError) => console.error(webError.error()));
   await context.clock.setSystemTime(time);
-  await injectApiUrl(context, apiUrl);
-  await injectDataSource(context, dataSource);
+  await injectDevSettings(context, { apiUrl, dataSource });
   // The first value of a store wins, so `stores` can replace the onboarding state.
   await seedStores(context, {
     ...stores,

@@ -11,6 +11,12 @@ const EXPORT_DIRECTORY = resolveProjectPath('dev/app/dist');
 /** What the development ribbon says about the data. */
 export type DataSource = 'file' | 'sample';
 
+interface DevSettings {
+  apiUrl: string;
+  pushPort?: number;
+  dataSource?: DataSource;
+}
+
 /** Exports the development entry for the web. With `REUSE_EXPORT=1`, an existing export is kept. */
 export async function exportWebApp(signal?: AbortSignal): Promise<void> {
   if (process.env.REUSE_EXPORT === '1' && existsSync(path.join(EXPORT_DIRECTORY, 'index.html'))) return;
@@ -28,16 +34,8 @@ export async function serveWebApp(): Promise<{ url: string; stop: () => Promise<
   return { url: await http.listen({ host: '127.0.0.1', port: 0 }), stop: () => http.close() };
 }
 
-export async function injectApiUrl(context: BrowserContext, apiUrl: string): Promise<void> {
+export async function injectDevSettings(context: BrowserContext, settings: DevSettings): Promise<void> {
   await context.addInitScript(
-    `globalThis.egxDev = { ...globalThis.egxDev, apiUrl: ${JSON.stringify(apiUrl)} };`,
+    `globalThis.egxDev = { ...globalThis.egxDev, ...${JSON.stringify(settings)} };`,
   );
-}
-
-export async function injectPushPort(context: BrowserContext, pushPort: number): Promise<void> {
-  await context.addInitScript(`globalThis.egxDev = { ...globalThis.egxDev, pushPort: ${pushPort} };`);
-}
-
-export async function injectDataSource(context: BrowserContext, dataSource: DataSource): Promise<void> {
-  await context.addInitScript(`globalThis.egxDev = { ...globalThis.egxDev, dataSource: '${dataSource}' };`);
 }

@@ -1,6 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { startSocketSender } from '../../../dev/stand-ins/socket-sender';
-import { injectApiUrl, injectPushPort, serveWebApp } from '../../../dev/tooling/browser/web-app';
+import { injectDevSettings, serveWebApp } from '../../../dev/tooling/browser/web-app';
 import { startTestServer } from '../../support/server';
 import { monitorContext } from './monitor';
 
@@ -34,8 +34,7 @@ export const test = baseTest.extend({
   },
 
   context: async ({ context, server, expectedConsoleError }, provide) => {
-    await injectApiUrl(context, server.url);
-    await injectPushPort(context, server.pushPort);
+    await injectDevSettings(context, { apiUrl: server.url, pushPort: server.pushPort });
     const { consoleErrors, externalUrls } = monitorContext(context);
     await provide(context);
     expect(externalUrls, 'requests to a host other than loopback').toEqual([]);
